@@ -1,0 +1,55 @@
+// A zone with daylight saving time, far from UTC, so that date mistakes show on every machine.
+process.env.TZ = 'America/Los_Angeles';
+
+const aliases = {
+  '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+};
+
+/** Packages that ship syntax which Jest must transform first. */
+const UNTRANSFORMED = ['uniwind', 'lucide-react-native', '@shopify/flash-list', '@gorhom', 'uuid'];
+
+/** Tests that render, and tests of device adapters, run once as each phone. */
+const PHONE_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/apps/mobile/src/device/**/*.test.ts'];
+
+function phoneProject(os) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${os}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: PHONE_TESTS,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
+    transform: {
+      ...preset.transform,
+      '\\.mjs$': 'babel-jest',
+      '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
+      pattern.replace('(.pnpm|', `(.pnpm|${UNTRANSFORMED.join('|')}|`),
+    ),
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...aliases,
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  // The API's tests and the browser journeys run on Node's own test runner.
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '/src/device/',
+    '/apps/api/',
+    '/test/(contract|journeys)/',
+  ],
+  moduleNameMapper: aliases,
+};
+
+module.exports = {
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,162 @@
+import {
+  conditioningLoadOf,
+  loadOfCardio,
+  maxHeartRateAtAge,
+  paceOf,
+  pauseRecording,
+  recordHeartRate,
+  recordingTotals,
+  resumeRecording,
+  startRecording,
+  weeklyConditioningTarget,
+  zoneOf,
+  zoneStarts,
+} from '@rung/domain';
+import { aCardioLog, aSessionOf, aTarget } from '@test/support/builders';
+
+describe('zones', () => {
+  it('begin at 90, 108, 126, 144 and 162 at age 40', () => {
+    expect(zoneStarts(maxHeartRateAtAge(40))).toEqual([90, 108, 126, 144, 162]);
+  });
+
+  it('assume a maximum of 190 when none is known', () => {
+    expect(zoneStarts(null)).toEqual([95, 114, 133, 152, 171]);
+  });
+
+  it.each([
+    [89, 0],
+    [90, 1],
+    [161, 4],
+    [162, 5],
+    [200, 5],
+  ])('put %d bpm of 180 in zone %d', (bpm, zone) => {
+    expect(zoneOf(bpm, 180)).toBe(zone);
+  });
+});
+
+describe('conditioning load', () => {
+  it('is 80 for 10 minutes in zone 2 and 20 in zone 3', () => {
+    expect(loadOfCardio(aCardioLog({ zoneS: [0, 600, 1200, 0, 0], effort: 10 }))).toBe(80);
+  });
+
+  it.each([
+    [5, 90],
+    [null, 60],
+  ])('for 30 minutes at effort %s is %d', (effort, load) => {
+    expect(loadOfCardio(aCardioLog({ effort }))).toBe(load);
+  });
+
+  it('goes by effort when zones cover under half of the time', () => {
+    expect(loadOfCardio(aCardioLog({ zoneS: [0, 0, 0, 0, 899], effort: 5 }))).toBe(90);
+  });
+
+  it('is 24 for 8 sets of swings at effort 7', () => {
+    expect(conditioningLoadOf(aSessionOf(aTarget({ liftId: 'two-hand-swing', rounds: 8 })))).toBe(
+      24,
+    );
+  });
+
+  it('counts each pass through a complex once', () => {
+    expect(conditioningLoadOf(aSessionOf(aTarget({ liftId: 'ridge-line', rounds: 4 })))).toBe(24);
+  });
+
+  it('leaves out slow lifts', () => {
+    expect(conditioningLoadOf(aSessionOf(aTarget()))).toBe(0);
+  });
+});
+
+describe('the weekly conditioning target', () => {
+  it('is 5% over the mean of the last four weeks', () => {
+    expect(weeklyConditioningTarget([900, 180, 200, 220, 200], 46)).toBe(210);
+  });
+
+  it('does not grow after a tired week', () => {
+    expect(weeklyConditioningTarget([180, 200, 220, 200], 45)).toBe(200);
+  });
+
+  it('is 60 for someone new', () => {
+    expect(weeklyConditioningTarget([], null)).toBe(60);
+  });
+});
+
+describe('pace', () => {
+  it.each([
+    ['run', 'kg', 5000, 1500, { seconds: 300, per: 'km' }],
+    ['run', 'lb', 5000, 1500, { seconds: 483, per: 'mi' }],
+    ['row', 'kg', 2000, 480, { seconds: 120, per: '500 m' }],
+    ['ski', 'lb', 1000, 250, { seconds: 125, per: '500 m' }],
+    ['swim', 'kg', 1000, 1200, { seconds: 120, per: '100 m' }],
+    ['bike', 'kg', 15_000, 1800, { value: 30, unit: 'km/h' }],
+  ])('of a %s for someone who lifts in %s', (modality, unit, distanceM, durationS, pace) => {
+    expect(paceOf({ modality, distanceM, durationS }, unit)).toMatchObject(pace);
+  });
+
+  it('is absent without a distance', () => {
+    expect(paceOf(aCardioLog(), 'kg')).toBeNull();
+  });
+});
+
+describe('a live recording', () => {
+  const withReadings = (readings, from = startRecording(0)) =>
+    readings.reduce(
+      (recording, [second, bpm]) => recordHeartRate(recording, bpm, second * 1000, 180),
+      from,
+    );
+
+  it('leaves paused time off the clock', () => {
+    const resumed = resumeRecording(pauseRecording(startRecording(0), 60_000), 300_000);
+
+    expect(recordingTotals(resumed, 330_000).durationS).toBe(90);
+  });
+
+  it('gives each reading’s time to its zone', () => {
+    expect(
+      recordingTotals(
+        withReadings([
+          [0, 110],
+          [2, 130],
+          [5, 170],
+        ]),
+        6000,
+      ).zoneS,
+    ).toEqual([0, 2, 3, 0, 1]);
+  });
+
+  it('gives no zone to time more than 5 s after the last reading', () => {
+    expect(
+      recordingTotals(
+        withReadings([
+          [0, 130],
+          [60, 130],
+        ]),
+        120_000,
+      ).zoneS,
+    ).toEqual([0, 0, 10, 0, 0]);
+  });
+
+  it('gives no zone to time under half the maximum', () => {
+    expect(recordingTotals(withReadings([[0, 80]]), 4000).zoneS).toEqual([0, 0, 0, 0, 0]);
+  });
+
+  it('ignores readings while paused', () => {
+    const paused = pauseRecording(startRecording(0), 1000);
+
+    expect(recordingTotals(withReadings([[2, 150]], paused), 5000).averageHeartRate).toBeNull();
+  });
+
+  it('weighs the average by how long each reading held', () => {
+    expect(
+      recordingTotals(
+        withReadings([
+          [0, 100],
+          [3, 140],
+        ]),
+        4000,
+      ).averageHeartRate,
+    ).toBe(110);
+  });
+
+  it('stops at ten hours when it was left running', () => {
+    expect(recordingTotals(startRecording(0), 86_400_000).durationS).toBe(36_000);
+  });
+});

@@ -1,0 +1,27 @@
+import { sum } from '../numbers.ts';
+
+const DEFAULT_MAX_HEART_RATE = 190;
+const ZONE_START_PERCENTS = [50, 60, 70, 80, 90];
+
+export const NO_ZONE_TIME: number[] = [0, 0, 0, 0, 0];
+
+export function maxHeartRateAtAge(age: number): number {
+  return 220 - age;
+}
+
+/** The heart rate at which each of the five zones begins. */
+export function zoneStarts(maxHeartRate: number | null): number[] {
+  return ZONE_START_PERCENTS.map(percent =>
+    Math.round(((maxHeartRate ?? DEFAULT_MAX_HEART_RATE) * percent) / 100),
+  );
+}
+
+/** From 1 to 5, or 0 below the first zone. */
+export function zoneOf(bpm: number, maxHeartRate: number | null): number {
+  return zoneStarts(maxHeartRate).filter(start => bpm >= start).length;
+}
+
+/** The seconds in each zone times the zone's number. */
+export function zoneWeightedSeconds(zoneS: number[]): number {
+  return sum(zoneS.map((seconds, index) => seconds * (index + 1)));
+}

@@ -1,0 +1,187 @@
+import { choiceToTake, offersAfter, replay } from '@rung/domain';
+import {
+  aCoach,
+  after,
+  aSessionOf,
+  aTarget,
+  enrolled,
+  nextSession,
+  nextTarget,
+  ranges,
+} from '@test/support/builders';
+
+const plan = { programId: 'first-bell-3', dayIndex: 0, enrollmentId: null };
+const atTop = (target, how) =>
+  aSessionOf(aTarget({ reps: 8, rounds: 4, ...target }), how, { plan });
+
+function offersFrom(start, ...sessions) {
+  const { coach, reports } = replay(start, sessions);
+  return offersAfter(coach, reports.at(-1));
+}
+
+function earnedWith(profile, target) {
+  return offersFrom(aCoach(profile), atTop(target), atTop(target));
+}
+
+describe('earning it', () => {
+  it('takes two sessions in a row at the top, at effort 7', () => {
+    expect(offersFrom(aCoach(), atTop(), atTop())).toMatchObject([
+      { kind: 'heavier_bell', start: { loadKg: 16 } },
+    ]);
+  });
+
+  it('takes more than one such session', () => {
+    expect(offersFrom(aCoach(), atTop())).toEqual([]);
+  });
+
+  it('never happens at effort 8', () => {
+    expect(offersFrom(aCoach(), atTop({}, { effort: 8 }), atTop({}, { effort: 8 }))).toEqual([]);
+  });
+
+  it('starts over after a full session that does not qualify', () => {
+    expect(offersFrom(aCoach(), atTop(), atTop({}, { effort: 8 }), atTop())).toEqual([]);
+  });
+
+  it('starts over at another load', () => {
+    expect(
+      offersFrom(aCoach({ bellsKg: [8, 12, 16] }), atTop({ loadKg: 8 }), atTop({ loadKg: 12 })),
+    ).toEqual([]);
+  });
+
+  it('is not set back by a lighter week', () => {
+    const lighter = { rounds: 3, reducedFrom: { reps: 8, rounds: 4 } };
+
+    expect(offersFrom(aCoach(), atTop(), atTop(lighter), atTop())).toHaveLength(1);
+  });
+
+  it('counts top reps for top rounds even when less was prescribed', () => {
+    const eager = () => atTop({ reps: 5, rounds: 2 }, { reps: [8, 8, 8, 8] });
+
+    expect(offersFrom(aCoach(), eager(), eager())).toHaveLength(1);
+  });
+
+  it('takes seven sessions at the least for someone who follows the plan', () => {
+    const streaks = [];
+    let coach = enrolled();
+    while (streaks.length < 7) {
+      coach = after(coach, nextSession(coach));
+      streaks.push(coach.positions['goblet-squat'].streak);
+    }
+
+    expect(streaks).toEqual([0, 0, 0, 0, 0, 1, 2]);
+  });
+
+  it('does not apply to a bodyweight lift', () => {
+    expect(earnedWith({}, { liftId: 'push-up', loadKg: 0 })).toEqual([]);
+  });
+});
+
+describe('the offer', () => {
+  it('changes nothing until it is taken', () => {
+    expect(nextTarget(after(enrolled(), atTop(), atTop()), 'goblet-squat').loadKg).toBe(12);
+  });
+
+  it('returns after each further qualifying session', () => {
+    expect(offersFrom(aCoach(), atTop(), atTop(), atTop())).toHaveLength(1);
+  });
+
+  it('still stands when the extra reps given meanwhile feel hard', () => {
+    expect(offersFrom(aCoach(), atTop(), atTop(), atTop({ reps: 12 }, { effort: 9 }))).toHaveLength(
+      1,
+    );
+  });
+
+  it('once taken, restarts the ladder with the new bell', () => {
+    const coach = after(enrolled(), atTop(), atTop());
+    const [offer] = earnedWith({});
+
+    const moved = after(coach, { ...choiceToTake(offer), id: 'move', at: coach.lastEntryAt + 1 });
+
+    expect(nextTarget(moved, 'goblet-squat')).toMatchObject({
+      loadKg: 16,
+      reps: 3,
+      rounds: 2,
+      restS: 90,
+    });
+  });
+
+  it.each([
+    [16, 20, 5],
+    [12, 16, 3],
+  ])('from %d to %d kg restarts at %d reps', (loadKg, heavierKg, reps) => {
+    expect(earnedWith({ bellsKg: [loadKg, heavierKg] }, { loadKg })).toMatchObject([
+      { start: { reps }, betweenKg: null },
+    ]);
+  });
+
+  it.each([
+    [8, 16, 12],
+    [16, 24, 20],
+  ])('from %d to %d kg names %d kg as a bell between', (loadKg, heavierKg, betweenKg) => {
+    expect(earnedWith({ bellsKg: [loadKg, heavierKg] }, { loadKg })).toMatchObject([{ betweenKg }]);
+  });
+
+  it('asks for a bell 4 kg heavier when the user has none', () => {
+    expect(earnedWith({ bellsKg: [12] })).toMatchObject([{ kind: 'add_bell', bellKg: 16 }]);
+  });
+
+  it('asks for 45 lb after 35 lb', () => {
+    expect(earnedWith({ bellsKg: [15.88], unit: 'lb' }, { loadKg: 15.88 })).toMatchObject([
+      { kind: 'add_bell', bellKg: 20.41 },
+    ]);
+  });
+
+  it('moves a two-bell lift only to the next pair', () => {
+    const offers = earnedWith(
+      { bellsKg: [16, 16, 20, 24, 24] },
+      { liftId: 'double-press', loadKg: 32 },
+    );
+
+    expect(offers).toMatchObject([{ start: { loadKg: 48 } }]);
+  });
+
+  it.each([
+    ['barbell-front-squat', 'kg', 60, 65],
+    ['barbell-press', 'kg', 40, 42.5],
+    ['barbell-front-squat', 'lb', 61.23, 65.77],
+    ['barbell-row', 'lb', 43.09, 45.36],
+  ])('takes the %s, counted in %s, from %d to %d kg', (liftId, unit, loadKg, heavierKg) => {
+    expect(earnedWith({ unit }, { liftId, loadKg })).toMatchObject([
+      { start: { loadKg: heavierKg } },
+    ]);
+  });
+
+  it('never goes above 100 kg', () => {
+    expect(earnedWith({}, { liftId: 'barbell-front-squat', loadKg: 97.5 })).toEqual([]);
+  });
+});
+
+describe('an easier variant that passes the same test', () => {
+  it('brings back the program’s lift at half its start reps', () => {
+    const standIn = { liftId: 'two-hand-press', programLiftId: 'press', loadKg: 16 };
+
+    expect(earnedWith({ bellsKg: [16] }, standIn)[0]).toMatchObject({
+      kind: 'harder_lift',
+      harderId: 'press',
+      start: { loadKg: 16, reps: 3 },
+    });
+  });
+
+  it('leads back one variant at a time', () => {
+    const standIn = {
+      liftId: 'incline-push-up',
+      programLiftId: 'press',
+      loadKg: 0,
+      reps: 10,
+      ranges: ranges([6, 10]),
+    };
+
+    expect(earnedWith({ bellsKg: [24] }, standIn)).toMatchObject([{ harderId: 'two-hand-press' }]);
+  });
+
+  it('does not offer a two-bell lift to someone without a pair', () => {
+    const offers = earnedWith({}, { liftId: 'press', programLiftId: 'double-press' });
+
+    expect(offers.map(({ kind }) => kind)).toEqual(['heavier_bell']);
+  });
+});

@@ -1,0 +1,49 @@
+import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import type { ProgramDay } from '../catalogue/programDay.ts';
+import type { Dose } from '../history/session.ts';
+import { prescribe } from './prescribe.ts';
+import { nextDay } from './queue.ts';
+import type { ByLift, Coach } from './state.ts';
+
+/** A null dose means that the lift is not being trained on that side of the change. */
+export type LiftDifference = { liftId: LiftId; before: Dose | null; after: Dose | null };
+
+export type Differences = {
+  lifts: LiftDifference[];
+  /** Set when the queue has moved. */
+  nextDay: ProgramDay | null;
+};
+
+function dosesOf(coach: Coach): ByLift<Dose> {
+  const doses: ByLift<Dose> = {};
+  for (const liftId of LIFT_IDS) {
+    if (!coach.shelvedLifts.includes(liftId)) doses[liftId] = coach.positions[liftId];
+  }
+  // A lift that has never been trained has no position, but it does have a prescription.
+  for (const target of prescribe(coach, nextDay(coach))) doses[target.liftId] = target;
+  return doses;
+}
+
+function isSameDose(a: Dose | null, b: Dose | null): boolean {
+  return (
+    a?.loadKg === b?.loadKg &&
+    a?.reps === b?.reps &&
+    a?.rounds === b?.rounds &&
+    a?.restS === b?.restS
+  );
+}
+
+/** What a correction or a choice does to the training ahead. */
+export function differencesBetween(before: Coach, after: Coach): Differences {
+  const [was, is] = [dosesOf(before), dosesOf(after)];
+  const hasQueueMoved =
+    after.enrollment !== null && after.enrollment.nextDayIndex !== before.enrollment?.nextDayIndex;
+  return {
+    lifts: LIFT_IDS.map(liftId => ({
+      liftId,
+      before: was[liftId] ?? null,
+      after: is[liftId] ?? null,
+    })).filter(lift => !isSameDose(lift.before, lift.after)),
+    nextDay: hasQueueMoved ? nextDay(after) : null,
+  };
+}

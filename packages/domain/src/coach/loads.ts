@@ -1,0 +1,85 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import type { BellClass } from '../catalogue/lift.ts';
+import { LIFTS } from '../catalogue/lifts.ts';
+import { LIMITS } from '../limits.ts';
+import type { Level, Profile } from '../profile.ts';
+import { fromKg, toKg, type Unit } from '../units.ts';
+
+const GUIDE_KG: Record<BellClass, Record<Level, number>> = {
+  lightest: { new: 8, intermediate: 12, advanced: 16 },
+  light: { new: 8, intermediate: 16, advanced: 20 },
+  medium: { new: 12, intermediate: 16, advanced: 24 },
+  heavy: { new: 12, intermediate: 24, advanced: 32 },
+};
+
+/** A 53 lb bell is sold as the 24 kg one, and weighs a little more. */
+const POUND_BELL_SLACK_KG = 0.25;
+
+/** These are held in both hands and below the shoulders, so a beginner is safe with a big bell. */
+const FORGIVING_LIFTS: LiftId[] = ['goblet-squat', 'two-hand-row', 'doorstep'];
+const FORGIVING_LIMIT_KG = 24;
+
+const EMPTY_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
+const LEG_PLATE_STEP: Record<Unit, number> = { kg: 5, lb: 10 };
+const ARM_PLATE_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
+
+export function bellCountOf(liftId: LiftId): number {
+  return LIFTS[liftId].needsPair ? 2 : 1;
+}
+
+export function usesBell(liftId: LiftId): boolean {
+  const { loadClass } = LIFTS[liftId];
+  return loadClass !== 'bodyweight' && loadClass !== 'barbell';
+}
+
+/** The loads that the user's bells make for this lift, lightest first. A pair counts as its total. */
+export function ownedLoads(liftId: LiftId, { bellsKg }: Profile): number[] {
+  if (!usesBell(liftId)) return [];
+  const count = bellCountOf(liftId);
+  return [...new Set(bellsKg)]
+    .filter(kg => bellsKg.filter(other => other === kg).length >= count)
+    .map(kg => kg * count)
+    .filter(kg => kg <= LIMITS.loadKg.max)
+    .sort((a, b) => a - b);
+}
+
+function plateChange(liftId: LiftId, loadKg: number, direction: 1 | -1, unit: Unit): number | null {
+  const { pattern } = LIFTS[liftId];
+  const step = pattern === 'squat' || pattern === 'hinge' ? LEG_PLATE_STEP : ARM_PLATE_STEP;
+  const weight = fromKg(loadKg, unit) + direction * step[unit];
+  const isPossible =
+    direction === 1 ? toKg(weight, unit) <= LIMITS.loadKg.max : weight >= EMPTY_BAR[unit];
+  return isPossible ? toKg(weight, unit) : null;
+}
+
+export function heavierLoad(liftId: LiftId, loadKg: number, profile: Profile): number | null {
+  if (LIFTS[liftId].loadClass === 'barbell') return plateChange(liftId, loadKg, 1, profile.unit);
+  return ownedLoads(liftId, profile).find(kg => kg > loadKg) ?? null;
+}
+
+export function lighterLoad(liftId: LiftId, loadKg: number, profile: Profile): number | null {
+  if (LIFTS[liftId].loadClass === 'barbell') return plateChange(liftId, loadKg, -1, profile.unit);
+  return ownedLoads(liftId, profile).findLast(kg => kg < loadKg) ?? null;
+}
+
+function isAtMost(liftId: LiftId, loadKg: number, bellKg: number): boolean {
+  return loadKg / bellCountOf(liftId) <= bellKg + POUND_BELL_SLACK_KG;
+}
+
+/** Null when the user has nothing to do the lift with, such as no pair. */
+export function startingLoad(liftId: LiftId, profile: Profile): number | null {
+  const { loadClass } = LIFTS[liftId];
+  if (loadClass === 'bodyweight') return 0;
+  if (loadClass === 'barbell') return toKg(EMPTY_BAR[profile.unit], profile.unit);
+  const loads = ownedLoads(liftId, profile);
+  const guideKg = GUIDE_KG[loadClass][profile.level];
+  return loads.findLast(kg => isAtMost(liftId, kg, guideKg)) ?? loads[0] ?? null;
+}
+
+export function isTooHeavyToStart(liftId: LiftId, loadKg: number, level: Level): boolean {
+  const { loadClass } = LIFTS[liftId];
+  if (loadClass === 'bodyweight' || loadClass === 'barbell') return false;
+  const isForgiving = loadClass === 'heavy' || FORGIVING_LIFTS.includes(liftId);
+  const limitKg = Math.max(1.5 * GUIDE_KG[loadClass][level], isForgiving ? FORGIVING_LIMIT_KG : 0);
+  return !isAtMost(liftId, loadKg, limitKg);
+}

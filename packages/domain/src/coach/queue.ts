@@ -1,0 +1,60 @@
+import { addDays, datesFrom, weekdayOf, type LocalDate } from '../calendar.ts';
+import { dayCountOf, programDay, type ProgramDay } from '../catalogue/programDay.ts';
+import { getProgram, matchProgram } from '../catalogue/programs.ts';
+import type { SessionPlan } from '../history/session.ts';
+import type { Profile } from '../profile.ts';
+import type { Coach, Enrollment } from './state.ts';
+
+export type Today =
+  | { kind: 'no_program' }
+  | { kind: 'program_day'; day: ProgramDay }
+  | { kind: 'rest_day' | 'done'; day: ProgramDay; nextDate: LocalDate };
+
+export function queuedDay({ programId, nextDayIndex }: Enrollment): ProgramDay {
+  return programDay(getProgram(programId), nextDayIndex);
+}
+
+/** The queued day, or with no program, the first day of the one that matches the user. */
+export function nextDay({ enrollment, profile }: Coach): ProgramDay {
+  return enrollment ? queuedDay(enrollment) : programDay(matchProgram(profile), 0);
+}
+
+export function nextPlan(coach: Coach): SessionPlan {
+  const { program, index } = nextDay(coach);
+  return { programId: program.id, dayIndex: index, enrollmentId: coach.enrollment?.id ?? null };
+}
+
+export function dayOfPlan({ programId, dayIndex }: SessionPlan): ProgramDay {
+  return programDay(getProgram(programId), dayIndex);
+}
+
+export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {
+  return weekdays.some(weekday => weekday === weekdayOf(date));
+}
+
+function nextTrainingDate(profile: Profile, today: LocalDate): LocalDate {
+  const tomorrow = addDays(today, 1);
+  return (
+    datesFrom(tomorrow, addDays(today, 7)).find(date => isTrainingDay(profile, date)) ?? tomorrow
+  );
+}
+
+export function todayIn({ enrollment, profile }: Coach, today: LocalDate): Today {
+  if (!enrollment) return { kind: 'no_program' };
+  const day = queuedDay(enrollment);
+  const nextDate = nextTrainingDate(profile, today);
+  if (enrollment.lastSessionDate === today) return { kind: 'done', day, nextDate };
+  if (enrollment.lastSessionDate === null || isTrainingDay(profile, today)) {
+    return { kind: 'program_day', day };
+  }
+  return { kind: 'rest_day', day, nextDate };
+}
+
+/** Moves the queue past a day, and past any before it. Passing the retest ends the enrollment. */
+export function passDay(coach: Coach, enrollment: Enrollment, dayIndex: number): Coach {
+  if (dayIndex >= dayCountOf(getProgram(enrollment.programId))) {
+    return { ...coach, enrollment: null, completedProgramId: enrollment.programId };
+  }
+  const nextDayIndex = Math.max(enrollment.nextDayIndex, dayIndex + 1);
+  return { ...coach, enrollment: { ...enrollment, nextDayIndex } };
+}

@@ -1,0 +1,41 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import { LIFTS } from '../catalogue/lifts.ts';
+import type { Dose } from '../history/session.ts';
+import { roundTo } from '../numbers.ts';
+import { formatWeight, type Unit } from '../units.ts';
+
+export function plural(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function isTimed(liftId: LiftId): boolean {
+  return LIFTS[liftId].measure === 'seconds';
+}
+
+/** "8 reps" or "30 s". */
+export function formatAmount(liftId: LiftId, amount: number): string {
+  return isTimed(liftId) ? `${amount} s` : plural(amount, 'rep');
+}
+
+/** "16 kg", or "2 × 16 kg" for a pair. */
+export function formatLoad(liftId: LiftId, loadKg: number, unit: Unit): string {
+  return LIFTS[liftId].needsPair
+    ? `2 × ${formatWeight(loadKg / 2, unit)}`
+    : formatWeight(loadKg, unit);
+}
+
+type Scheme = Pick<Dose, 'rounds' | 'reps'>;
+
+/** "3 × 8" or "2 × 30 s". */
+export function formatScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
+  return `${rounds} × ${reps}${isTimed(liftId) ? ' s' : ''}`;
+}
+
+/** "3 rounds of 8" or "2 rounds of 30 s". */
+export function spellScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
+  return `${plural(rounds, 'round')} of ${reps}${isTimed(liftId) ? ' s' : ''}`;
+}
+
+export function formatEffort(effort: number): string {
+  return String(roundTo(effort, 1));
+}

@@ -1,0 +1,20 @@
+import type { Instant, LocalDate } from '../calendar.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import type { Ranges } from '../catalogue/ranges.ts';
+import type { Profile } from '../profile.ts';
+
+export type ChoiceDetails =
+  | { kind: 'change_profile'; changes: Partial<Profile> }
+  | {
+      kind: 'start_program';
+      programId: string;
+      /** Set when the same family goes on at another number of days, from this week. */
+      continuesAtWeek: number | null;
+    }
+  | { kind: 'skip_day'; enrollmentId: string; dayIndex: number }
+  | { kind: 'move_bell'; liftId: LiftId; loadKg: number }
+  | { kind: 'take_up_lift'; liftId: LiftId; loadKg: number; ranges: Ranges }
+  | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
+
+/** Something that the user decided. The id of a `start_program` is the id of its enrollment. */
+export type Choice = ChoiceDetails & { id: string; at: Instant };

@@ -1,0 +1,88 @@
+import type { Instant, LocalDate } from '../calendar.ts';
+import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
+import type { Ranges } from '../catalogue/ranges.ts';
+
+/** How much of a lift to do. For a timed lift, `reps` is seconds. */
+export type Dose = { loadKg: number; reps: number; rounds: number; restS: number };
+
+/** One lift of a session, as it was prescribed. */
+export type Target = Dose & {
+  liftId: LiftId;
+  /** The program's own lift. It differs from `liftId` when an easier variant stands in. */
+  programLiftId: LiftId;
+  effort: number;
+  ranges: Ranges;
+  /** In a reduced session, what the target would have been. */
+  reducedFrom: { reps: number; rounds: number } | null;
+};
+
+export const SIDES = ['left', 'right'] as const;
+export type Side = (typeof SIDES)[number];
+
+export const SET_METHODS = ['camera', 'manual', 'video', 'complex'] as const;
+
+export type SetLog = {
+  id: string;
+  /** The complex that the set was part of, or else the same as `exerciseId`. */
+  liftId: LiftId;
+  exerciseId: ExerciseId;
+  round: number;
+  /** Null for a lift that works both sides at once. */
+  side: Side | null;
+  method: (typeof SET_METHODS)[number];
+  /** 0 for a hold or a carry, which therefore adds no volume. */
+  reps: number;
+  seconds: number | null;
+  loadKg: number;
+  /** RPE, from 1 to 10. Null marks a warm-up set, the only kind that is not rated. */
+  effort: number | null;
+  loggedAt: Instant;
+};
+
+export const MODALITIES = ['run', 'row', 'bike', 'ski', 'swim', 'sled', 'other'] as const;
+export type Modality = (typeof MODALITIES)[number];
+
+export type CardioLog = {
+  id: string;
+  modality: Modality;
+  durationS: number;
+  distanceM: number | null;
+  effort: number | null;
+  /** The seconds in each of the five heart rate zones. */
+  zoneS: number[];
+  averageHeartRate: number | null;
+  /** The round of a lift that this was done in place of. */
+  replaces: { liftId: LiftId; round: number } | null;
+  loggedAt: Instant;
+};
+
+export type SessionPlan = {
+  programId: string;
+  dayIndex: number;
+  /** Null for a one-off day, which moves no queue. */
+  enrollmentId: string | null;
+};
+
+export type Session = {
+  id: string;
+  /** Its place in the history: its start, unless the phone's clock had been set back. */
+  at: Instant;
+  date: LocalDate;
+  startedAt: Instant;
+  /** Null while the session is in progress. */
+  endedAt: Instant | null;
+  /** The score at its start. */
+  readiness: number | null;
+  plan: SessionPlan | null;
+  targets: Target[];
+  sets: SetLog[];
+  cardio: CardioLog[];
+};
+
+export function isEmptySession({ sets, cardio }: Session): boolean {
+  return sets.length === 0 && cardio.length === 0;
+}
+
+export function targetOf({ targets }: Session, liftId: LiftId): Target | null {
+  return targets.find(target => target.liftId === liftId) ?? null;
+}

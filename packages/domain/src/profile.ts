@@ -1,0 +1,39 @@
+import type { Weekday } from './calendar.ts';
+import type { Unit } from './units.ts';
+
+export const LEVELS = ['new', 'intermediate', 'advanced'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const GOALS = [
+  'strength',
+  'hypertrophy',
+  'power',
+  'density',
+  'conditioning',
+  'skill',
+] as const;
+export type Goal = (typeof GOALS)[number];
+
+export type Profile = {
+  level: Level;
+  goal: Goal;
+  weekdays: Weekday[];
+  /** A weight listed twice is a pair. */
+  bellsKg: number[];
+  unit: Unit;
+  maxHeartRate: number | null;
+};
+
+/** The profile of someone who has not answered the opening questions yet. */
+export const BLANK_PROFILE: Profile = {
+  level: 'new',
+  goal: 'strength',
+  weekdays: [],
+  bellsKg: [],
+  unit: 'kg',
+  maxHeartRate: null,
+};
+
+export function isProfileComplete({ weekdays, bellsKg }: Profile): boolean {
+  return weekdays.length > 0 && bellsKg.length > 0;
+}

@@ -1,0 +1,60 @@
+import type { LocalDate } from '../calendar.ts';
+import { amountOf, volumeOf, workingLoadOf, type WorkingSet } from '../history/sets.ts';
+import { sum } from '../numbers.ts';
+
+export type BestSet = { amount: number; loadKg: number };
+
+/** What the working sets of one lift came to in one session. */
+export type Performance = {
+  date: LocalDate;
+  /** The working load. */
+  loadKg: number;
+  /** The reps or seconds of each set. */
+  amounts: number[];
+  rounds: number;
+  best: BestSet;
+  volumeKg: number;
+  effort: number;
+  /** Null for a lift done off the plan. */
+  restS: number | null;
+};
+
+export type Verdict = 'improving' | 'steady' | 'eased_back';
+
+/** Epley's estimate of the heaviest single rep. */
+export function estimatedMaxKg({ amount, loadKg }: BestSet): number {
+  return amount === 0 ? 0 : loadKg * (1 + amount / 30);
+}
+
+export function isBetterSet(set: BestSet, than: BestSet): boolean {
+  return (estimatedMaxKg(set) - estimatedMaxKg(than) || set.amount - than.amount) > 0;
+}
+
+/** `sets` is never empty. */
+export function performanceOf(
+  sets: WorkingSet[],
+  date: LocalDate,
+  restS: number | null,
+): Performance {
+  return {
+    date,
+    loadKg: workingLoadOf(sets),
+    amounts: sets.map(amountOf),
+    rounds: new Set(sets.map(set => set.round)).size,
+    best: sets
+      .map(set => ({ amount: amountOf(set), loadKg: set.loadKg }))
+      .reduce((best, set) => (isBetterSet(set, best) ? set : best)),
+    volumeKg: volumeOf(sets),
+    effort: sum(sets.map(set => set.effort)) / sets.length,
+    restS,
+  };
+}
+
+/** A heavier working load is better, then more total reps, then less rest. */
+export function compare(before: Performance, after: Performance): Verdict {
+  const restSaved = before.restS === null || after.restS === null ? 0 : before.restS - after.restS;
+  const gain =
+    after.loadKg - before.loadKg || sum(after.amounts) - sum(before.amounts) || restSaved;
+  if (gain === 0) return 'steady';
+  return gain > 0 ? 'improving' : 'eased_back';
+}

@@ -1,0 +1,85 @@
+import { datesFrom, mondayOf, type LocalDate } from '../calendar.ts';
+import type { ExerciseId } from '../catalogue/ids.ts';
+import { LIFTS } from '../catalogue/lifts.ts';
+import type { Report } from '../coach/report.ts';
+import type { Modality } from '../history/session.ts';
+import { groupBy } from '../lists.ts';
+import { roundTo, sum } from '../numbers.ts';
+import type { ReadinessDay } from '../readiness/signals.ts';
+import { estimatedMaxKg } from './performance.ts';
+
+// Every function here takes its reports oldest first.
+
+export type WeekTotals = {
+  monday: LocalDate;
+  sessions: number;
+  volumeKg: number;
+  conditioningLoad: number;
+};
+
+/** One row for each ISO week from `from` to `to`, the weeks without training included. */
+export function weeklyTotals(reports: Report[], from: LocalDate, to: LocalDate): WeekTotals[] {
+  const byWeek = groupBy(reports, ({ date }) => mondayOf(date));
+  return datesFrom(mondayOf(from), to, 7).map(monday => {
+    const week = byWeek.get(monday) ?? [];
+    return {
+      monday,
+      sessions: week.length,
+      volumeKg: roundTo(sum(week.map(report => report.volumeKg)), 2),
+      conditioningLoad: sum(week.map(report => report.conditioningLoad)),
+    };
+  });
+}
+
+export type TrendPoint = { date: LocalDate; value: number; loadKg: number };
+
+/** Whether a lift's trend is an estimated maximum in kg. Otherwise it is the best set's amount. */
+export function hasEstimatedTrend(exerciseId: ExerciseId): boolean {
+  const { loadClass, measure } = LIFTS[exerciseId];
+  return loadClass !== 'bodyweight' && measure === 'reps';
+}
+
+export function liftTrend(reports: Report[], exerciseId: ExerciseId): TrendPoint[] {
+  const isEstimated = hasEstimatedTrend(exerciseId);
+  return reports.flatMap(({ date, lifts }) => {
+    const performance = lifts.find(({ liftId }) => liftId === exerciseId)?.performance;
+    if (!performance || performance.best.amount === 0) return [];
+    const { best, loadKg } = performance;
+    return [{ date, loadKg, value: isEstimated ? roundTo(estimatedMaxKg(best), 1) : best.amount }];
+  });
+}
+
+export type ReadinessPoint = { date: LocalDate; score: number };
+
+/** The score at each day's first session, or else that day's last score. */
+export function readinessTrend(reports: Report[], days: ReadinessDay[]): ReadinessPoint[] {
+  const scores = new Map<LocalDate, number>();
+  const keepFirst = (date: LocalDate, score: number | null): void => {
+    if (score !== null && !scores.has(date)) scores.set(date, score);
+  };
+  for (const { date, readiness } of reports) keepFirst(date, readiness);
+  for (const { date, score } of days) keepFirst(date, score);
+  return [...scores]
+    .map(([date, score]) => ({ date, score }))
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+export type CardioTotals = {
+  modality: Modality;
+  count: number;
+  durationS: number;
+  distanceM: number;
+};
+
+/** The sport with the most time comes first. */
+export function cardioTotals(reports: Report[]): CardioTotals[] {
+  const logs = reports.flatMap(({ cardio }) => cardio);
+  return [...groupBy(logs, log => log.modality)]
+    .map(([modality, ofSport]) => ({
+      modality,
+      count: ofSport.length,
+      durationS: sum(ofSport.map(log => log.durationS)),
+      distanceM: sum(ofSport.map(log => log.distanceM ?? 0)),
+    }))
+    .sort((a, b) => b.durationS - a.durationS);
+}

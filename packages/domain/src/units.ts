@@ -1,0 +1,19 @@
+import { roundTo } from './numbers.ts';
+
+export const UNITS = ['kg', 'lb'] as const;
+export type Unit = (typeof UNITS)[number];
+
+const KG_PER_UNIT: Record<Unit, number> = { kg: 1, lb: 0.45359237 };
+
+export function toKg(weight: number, unit: Unit): number {
+  return roundTo(weight * KG_PER_UNIT[unit], 2);
+}
+
+/** Pounds keep one decimal, which hides the rounding that storing them as kilograms cost. */
+export function fromKg(kg: number, unit: Unit): number {
+  return roundTo(kg / KG_PER_UNIT[unit], unit === 'kg' ? 2 : 1);
+}
+
+export function formatWeight(kg: number, unit: Unit): string {
+  return `${fromKg(kg, unit)} ${unit}`;
+}
