@@ -30,6 +30,7 @@ export * from './coach/state.ts';
 export * from './coach/wording.ts';
 export * from './history/choice.ts';
 export * from './history/entry.ts';
+export * from './history/logs.ts';
 export * from './history/session.ts';
 export * from './history/sets.ts';
 export * from './limits.ts';

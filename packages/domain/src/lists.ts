@@ -19,3 +19,9 @@ export function countTo(last: number): number[] {
   for (let number = 1; number <= last; number += 1) numbers.push(number);
   return numbers;
 }
+
+export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
+  return countTo(Math.ceil(items.length / size)).map(number =>
+    items.slice((number - 1) * size, number * size),
+  );
+}

@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '../calendar.ts';
-import { matchProgram, type Program } from '../catalogue/programs.ts';
+import { getProgram, matchProgram, programOf, type Program } from '../catalogue/programs.ts';
 import { LEVELS, type Goal, type Profile } from '../profile.ts';
 import { compare } from '../progress/performance.ts';
 import { READINESS_TO_ADD } from './judge.ts';
@@ -60,4 +60,17 @@ export function adviseNextProgram(
   return nextLevel && weeks >= WEEKS_TO_LEVEL_UP
     ? { program: matchProgram({ level: nextLevel, goal, weekdays }), why: 'next_level' }
     : { program: matchProgram({ level, goal: FOLLOWING_GOAL[goal], weekdays }), why: 'new_goal' };
+}
+
+/** The active family at the number of days that the user now trains, if that has changed. */
+export function programForNewDays({ enrollment, profile }: Coach): Program | null {
+  const active = enrollment && getProgram(enrollment.programId);
+  const days = profile.weekdays.length;
+  return active && active.daysPerWeek !== days ? programOf(active.family.id, days) : null;
+}
+
+/** The program for the user's goal and level, if they are not on it already. */
+export function programForNewAnswers({ enrollment, profile }: Coach): Program | null {
+  const program = matchProgram(profile);
+  return program.id === enrollment?.programId ? null : program;
 }

@@ -84,7 +84,11 @@ export function stepDown(
   return { change: 'fewer_reps', next: { ...position, reps: floor } };
 }
 
-export type LadderStage = { kind: 'reps' | 'rounds' | 'rest'; steps: number; climbed: number };
+export type LadderStage = {
+  kind: 'reps' | 'seconds' | 'rounds' | 'rest';
+  steps: number;
+  climbed: number;
+};
 
 export function ladderStages(liftId: LiftId, position: Position): LadderStage[] {
   const { reps, rounds, restS } = position.ranges;
@@ -101,7 +105,12 @@ export function ladderStages(liftId: LiftId, position: Position): LadderStage[] 
   // After a back-off or a much heavier bell, the climb begins below the program's start.
   const lowestReps = Math.min(reps.start, position.reps);
   return [
-    stage('reps', reps.top - lowestReps, position.reps - lowestReps, repStepOf(liftId)),
+    stage(
+      LIFTS[liftId].measure,
+      reps.top - lowestReps,
+      position.reps - lowestReps,
+      repStepOf(liftId),
+    ),
     stage('rounds', rounds.top - rounds.start, position.rounds - rounds.start, 1),
     stage('rest', restS.start - restS.floor, restS.start - position.restS, REST_STEP_S),
   ];

@@ -1,8 +1,11 @@
+import type { Choice } from '../history/choice.ts';
 import { inHistoryOrder, isChoice, type Entry } from '../history/entry.ts';
+import { isEmptySession } from '../history/session.ts';
+import { isProfileComplete, type Profile } from '../profile.ts';
 import { afterChoice } from './afterChoice.ts';
 import { afterSession } from './afterSession.ts';
 import { reportSession, type Report } from './report.ts';
-import type { Coach } from './state.ts';
+import { NEW_COACH, type Coach } from './state.ts';
 
 export type Replay = { coach: Coach; reports: Report[] };
 
@@ -15,11 +18,17 @@ export function replay(start: Coach, entries: Entry[]): Replay {
   for (const entry of ordered) {
     if (isChoice(entry)) {
       coach = afterChoice(coach, entry);
-    } else if (entry.endedAt !== null) {
+    } else if (entry.endedAt !== null && !isEmptySession(entry)) {
       const report = reportSession(coach, entry);
       coach = afterSession(coach, entry, report);
       reports.push(report);
     }
   }
   return { coach: { ...coach, lastEntryAt: ordered.at(-1)?.at ?? coach.lastEntryAt }, reports };
+}
+
+/** The profile that these choices add up to. Null until the opening questions are answered. */
+export function profileFrom(choices: Choice[]): Profile | null {
+  const { profile } = replay(NEW_COACH, choices).coach;
+  return isProfileComplete(profile) ? profile : null;
 }

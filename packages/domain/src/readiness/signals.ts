@@ -1,4 +1,5 @@
 import { addDays, instantAt, type Instant, type LocalDate } from '../calendar.ts';
+import { isWithin, LIMITS, type Limit } from '../limits.ts';
 import { mean, roundTo } from '../numbers.ts';
 
 /** Sources measure differently, so a reading is only ever compared with others from its own. */
@@ -59,27 +60,40 @@ function sleepOn(date: LocalDate, asleep: Interval[]): Reading | null {
 }
 
 /** The mean of the day's samples from whichever source measured last. */
-function readingOn(date: LocalDate, samples: HealthSample[]): Reading | null {
+function readingOn(date: LocalDate, samples: HealthSample[], possible: Limit): Reading | null {
   const from = instantAt(date, 0);
   const until = instantAt(addDays(date, 1), 0);
   const ofDay = samples
-    .filter(({ at, value }) => at >= from && at < until && value > 0)
+    .filter(({ at, value }) => at >= from && at < until && isWithin(value, possible))
     .sort((a, b) => a.at - b.at);
   const source = ofDay.at(-1)?.source;
   const value = mean(ofDay.filter(sample => sample.source === source).map(sample => sample.value));
   return source === undefined || value === null ? null : { value: roundTo(value, 1), source };
 }
 
-/** Fills a day from the health store. What the user typed or measured themselves wins. */
-export function withHealthSamples(day: ReadinessDay, samples: HealthSamples): ReadinessDay {
-  const update = (stored: Reading | null, found: Reading | null): Reading | null =>
-    stored?.source === TYPED_SOURCE || stored?.source === MONITOR_SOURCE
-      ? stored
-      : (found ?? stored);
+function isOwn(reading: Reading | null): boolean {
+  return reading?.source === TYPED_SOURCE || reading?.source === MONITOR_SOURCE;
+}
+
+/** The later reading wins, except over one that the user typed or measured themselves. */
+export function mergeDays(earlier: ReadinessDay, later: ReadinessDay): ReadinessDay {
+  const pick = (signal: 'sleep' | 'hrv' | 'restingHeartRate'): Reading | null =>
+    isOwn(earlier[signal]) && !isOwn(later[signal])
+      ? earlier[signal]
+      : (later[signal] ?? earlier[signal]);
   return {
-    ...day,
-    sleep: update(day.sleep, sleepOn(day.date, samples.asleep)),
-    hrv: update(day.hrv, readingOn(day.date, samples.hrv)),
-    restingHeartRate: update(day.restingHeartRate, readingOn(day.date, samples.restingHeartRate)),
+    ...later,
+    sleep: pick('sleep'),
+    hrv: pick('hrv'),
+    restingHeartRate: pick('restingHeartRate'),
   };
+}
+
+export function withHealthSamples(day: ReadinessDay, samples: HealthSamples): ReadinessDay {
+  return mergeDays(day, {
+    ...day,
+    sleep: sleepOn(day.date, samples.asleep),
+    hrv: readingOn(day.date, samples.hrv, LIMITS.hrvMs),
+    restingHeartRate: readingOn(day.date, samples.restingHeartRate, LIMITS.heartRate),
+  });
 }

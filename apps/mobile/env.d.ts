@@ -1,0 +1,12 @@
+/// <reference types="expo/types" />
+/// <reference types="uniwind/types" />
+
+declare module '*.jpg' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

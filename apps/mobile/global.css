@@ -1,0 +1,3 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import '@rung/ui/theme.css';

@@ -1,0 +1,31 @@
+import '../global.css';
+
+import { useFontsReady } from '@rung/ui';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createAppContext } from '@/application/openApp';
+import { NoticeBar } from '@/features/notices/NoticeBar';
+import { AppScope } from '@/hooks/useApp';
+import { Root } from '@/navigation/Root';
+import type { Services } from '@/ports/services';
+
+type AppProps = { services: Services };
+
+export function App({ services }: AppProps): ReactNode {
+  const [context] = useState(() => createAppContext(services));
+  if (!useFontsReady()) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppScope value={context}>
+          <StatusBar style="auto" />
+          <Root />
+          <NoticeBar />
+        </AppScope>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  localDateOf,
+  pauseRecording,
+  recordHeartRate,
+  resumeRecording,
+  startRecording,
+  type Instant,
+  type Modality,
+  type Recording,
+} from '@rung/domain';
+import type { CardioPlace, LiveCardio } from '@/data/local/schema';
+import type { UserContext } from '../context';
+import { logCardio, type CardioEntry } from './log';
+
+function store({ shelf, training }: UserContext, liveCardio: LiveCardio): void {
+  shelf.set('liveCardio', liveCardio);
+  training.setState({ liveCardio });
+}
+
+function changeRecording(
+  context: UserContext,
+  change: (recording: Recording, now: Instant) => Recording,
+): void {
+  const { liveCardio } = context.training.getState();
+  if (liveCardio)
+    store(context, {
+      ...liveCardio,
+      recording: change(liveCardio.recording, context.services.clock.now()),
+    });
+}
+
+export function startLiveCardio(
+  context: UserContext,
+  modality: Modality,
+  place: CardioPlace,
+): void {
+  if (context.training.getState().liveCardio) return;
+  const startedAt = context.services.clock.now();
+  store(context, { modality, place, startedAt, recording: startRecording(startedAt) });
+}
+
+export function pauseLiveCardio(context: UserContext): void {
+  changeRecording(context, pauseRecording);
+}
+
+export function resumeLiveCardio(context: UserContext): void {
+  changeRecording(context, resumeRecording);
+}
+
+export function addHeartRate(context: UserContext, bpm: number): void {
+  const { maxHeartRate } = context.training.getState().coach.profile;
+  changeRecording(context, (recording, now) => recordHeartRate(recording, bpm, now, maxHeartRate));
+}
+
+export function dropLiveCardio({ shelf, training }: UserContext): void {
+  shelf.remove('liveCardio');
+  training.setState({ liveCardio: null });
+}
+
+export function finishLiveCardio(
+  context: UserContext,
+  { place, startedAt }: LiveCardio,
+  entry: CardioEntry,
+): string | null {
+  const sessionId = logCardio(context, place, localDateOf(startedAt), entry);
+  dropLiveCardio(context);
+  return sessionId;
+}

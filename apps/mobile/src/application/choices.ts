@@ -1,0 +1,55 @@
+import {
+  matchProgram,
+  nextEntryAt,
+  queuedDay,
+  type ChoiceDetails,
+  type Profile,
+  type Program,
+} from '@rung/domain';
+import { writeChoice } from '@/data/local/rows';
+import type { UserContext } from './context';
+import { publish } from './refresh';
+import { discardIfUntouched } from './session/finish';
+
+export function choose(context: UserContext, details: ChoiceDetails): void {
+  const { services, shelf, training } = context;
+  // A session that was only looked at would otherwise keep the targets from before this choice.
+  discardIfUntouched(context);
+  const at = nextEntryAt(training.getState().coach, services.clock.now());
+  writeChoice(shelf, { ...details, id: services.newId(), at });
+  publish(context);
+}
+
+export function changeProfile(context: UserContext, changes: Partial<Profile>): void {
+  choose(context, { kind: 'change_profile', changes });
+}
+
+export function startProgram(context: UserContext, { id }: Program): void {
+  choose(context, { kind: 'start_program', programId: id, continuesAtWeek: null });
+}
+
+/** Goes on with the active family at another number of days, from day 1 of the same week. */
+export function continueAs(context: UserContext, { id }: Program): void {
+  const { enrollment } = context.training.getState().coach;
+  choose(context, {
+    kind: 'start_program',
+    programId: id,
+    continuesAtWeek: enrollment && queuedDay(enrollment).week,
+  });
+}
+
+export function skipQueuedDay(context: UserContext): void {
+  const { enrollment } = context.training.getState().coach;
+  if (enrollment)
+    choose(context, {
+      kind: 'skip_day',
+      enrollmentId: enrollment.id,
+      dayIndex: enrollment.nextDayIndex,
+    });
+}
+
+export function completeOnboarding(context: UserContext, profile: Profile): void {
+  // The profile goes last: it is what ends onboarding, and Home must not open without a program.
+  startProgram(context, matchProgram(profile));
+  changeProfile(context, profile);
+}

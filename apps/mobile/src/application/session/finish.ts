@@ -1,0 +1,63 @@
+import { isEmptySession, logsOf, type Instant } from '@rung/domain';
+import { eraseSession, writeSession } from '@/data/local/rows';
+import type { OpenSession } from '@/stores/training';
+import type { UserContext } from '../context';
+import { publish } from '../refresh';
+import { requireOpen } from './open';
+
+/** After this long with nothing logged, the user has forgotten to finish and is not training. */
+const IDLE_MS = 30 * 60_000;
+
+function close(context: UserContext): void {
+  context.shelf.remove('activity');
+  context.training.setState({ open: null });
+  publish(context);
+}
+
+export function discardSession(context: UserContext): void {
+  eraseSession(context.shelf, requireOpen(context).session.id);
+  close(context);
+}
+
+export function hasUnconfirmedRounds({ activity }: OpenSession): boolean {
+  return Object.values(activity.complexRounds).some(rounds => rounds > 0);
+}
+
+export function isUntouched(open: OpenSession): boolean {
+  return isEmptySession(open.session) && !hasUnconfirmedRounds(open);
+}
+
+export function discardIfUntouched(context: UserContext): void {
+  const { open } = context.training.getState();
+  if (open && isUntouched(open)) discardSession(context);
+}
+
+/** A session opened on an earlier day and never begun would put today's sets on that day. */
+export function discardIfStale(context: UserContext): void {
+  const { open, today } = context.training.getState();
+  if (!open || open.activity.isBackdated) return;
+  const { date, startedAt } = open.session;
+  if (date < today && context.services.clock.now() - startedAt > IDLE_MS)
+    discardIfUntouched(context);
+}
+
+function endOf({ session, activity }: OpenSession, now: Instant): Instant {
+  if (activity.isBackdated) return session.startedAt;
+  const lastLogAt = Math.max(...logsOf(session).map(({ loggedAt }) => loggedAt));
+  return Math.max(session.startedAt, now - lastLogAt > IDLE_MS ? lastLogAt : now);
+}
+
+/** Returns the id of the completed session, or null if nothing was logged and it was discarded. */
+export function finishSession(context: UserContext): string | null {
+  const open = requireOpen(context);
+  const { session } = open;
+  if (isEmptySession(session)) {
+    discardSession(context);
+    return null;
+  }
+  writeSession(context.shelf, { ...session, endedAt: endOf(open, context.services.clock.now()) }, [
+    session.id,
+  ]);
+  close(context);
+  return session.id;
+}

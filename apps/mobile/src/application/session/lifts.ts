@@ -1,0 +1,59 @@
+import {
+  dayOfPlan,
+  easierTarget,
+  targetOf,
+  type Coach,
+  type LiftId,
+  type Session,
+  type Target,
+} from '@rung/domain';
+import type { UserContext } from '../context';
+import { changeActivity, changeTargets, requireOpen } from './open';
+
+/** Turns to a lift, which joins the session if it is not in it. Null turns to the next to do. */
+export function pickLift(context: UserContext, liftId: LiftId | null): void {
+  const { session, activity } = requireOpen(context);
+  const isNew =
+    liftId !== null && !targetOf(session, liftId) && !activity.addedLiftIds.includes(liftId);
+  changeActivity(context, {
+    pickedLiftId: liftId,
+    addedLiftIds: isNew ? [...activity.addedLiftIds, liftId] : activity.addedLiftIds,
+    skippedLiftIds: activity.skippedLiftIds.filter(skipped => skipped !== liftId),
+    timer: null,
+  });
+}
+
+export function skipLift(context: UserContext, liftId: LiftId): void {
+  const { skippedLiftIds, addedLiftIds } = requireOpen(context).activity;
+  changeActivity(context, {
+    pickedLiftId: null,
+    skippedLiftIds: [...skippedLiftIds, liftId],
+    addedLiftIds: addedLiftIds.filter(added => added !== liftId),
+  });
+}
+
+export function endWarmUp(context: UserContext): void {
+  changeActivity(context, { isWarmedUp: true });
+}
+
+/** Null if the lift has no easier variant, or the session has that one already. */
+export function easierOption(coach: Coach, session: Session, target: Target): Target | null {
+  const easier = session.plan && easierTarget(coach, dayOfPlan(session.plan), target);
+  return easier && !targetOf(session, easier.liftId) ? easier : null;
+}
+
+export function replaceTarget(context: UserContext, liftId: LiftId, replacement: Target): void {
+  const { targets } = requireOpen(context).session;
+  changeTargets(
+    context,
+    targets.map(target => (target.liftId === liftId ? replacement : target)),
+  );
+  pickLift(context, replacement.liftId);
+}
+
+export function setFirstBarbellLoad(context: UserContext, target: Target, loadKg: number): void {
+  replaceTarget(context, target.liftId, { ...target, loadKg });
+  changeActivity(context, {
+    weighedLiftIds: [...requireOpen(context).activity.weighedLiftIds, target.liftId],
+  });
+}

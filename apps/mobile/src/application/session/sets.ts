@@ -1,0 +1,49 @@
+import {
+  isInSlot,
+  isWorkingSet,
+  repsAndSeconds,
+  type ExerciseId,
+  type SetLog,
+  type Slot,
+} from '@rung/domain';
+import type { UserContext } from '../context';
+import { agendaLift } from './agenda';
+import { changeActivity, changeLogs, nextLogAt, requireOpen } from './open';
+import { restAfterRound } from './timers';
+
+/** What the user says of a set. A null effort makes it a warm-up. */
+export type SetEntry = { amount: number; loadKg: number; effort: number | null };
+
+export function withEntry(set: SetLog, { amount, loadKg, effort }: SetEntry): SetLog {
+  return { ...set, ...repsAndSeconds(set.liftId, amount), loadKg, effort };
+}
+
+/** Logs the same entry in each slot: one set, or left and right at once. */
+export function logSets(
+  context: UserContext,
+  exerciseId: ExerciseId,
+  slots: Slot[],
+  { amount, loadKg, effort }: SetEntry,
+): void {
+  const logged = agendaLift(requireOpen(context), exerciseId).sets.filter(isWorkingSet);
+  // A double tap sends the same slots twice.
+  const emptySlots = slots.filter(slot => !logged.some(set => isInSlot(set, slot)));
+  const loggedAt = nextLogAt(context);
+  const sets = emptySlots.map((slot, index): SetLog => ({
+    id: context.services.newId(),
+    liftId: exerciseId,
+    exerciseId,
+    ...slot,
+    method: 'manual',
+    ...repsAndSeconds(exerciseId, amount),
+    loadKg,
+    effort,
+    loggedAt: loggedAt + index,
+  }));
+  changeLogs(context, { sets });
+
+  const [next] = agendaLift(requireOpen(context), exerciseId).nextSlots;
+  const isRoundComplete = slots.every(({ round }) => round !== next?.round);
+  if (isRoundComplete) restAfterRound(context, exerciseId);
+  else changeActivity(context, { pickedLiftId: exerciseId, timer: null });
+}

@@ -1,0 +1,59 @@
+import { offPlanDose, type LiftId } from '@rung/domain';
+import type { UserContext } from '../context';
+import { agendaLift, agendaOf, isToDo } from './agenda';
+import { changeActivity, requireOpen } from './open';
+
+/** Time to get from the phone into position. */
+const LEAD_IN_MS = 5000;
+
+export const REST_EXTENSION_S = 15;
+
+export function startCountdown(
+  context: UserContext,
+  kind: 'hold' | 'round',
+  liftId: LiftId,
+  seconds: number,
+): void {
+  const startsAt = context.services.clock.now() + LEAD_IN_MS;
+  changeActivity(context, {
+    pickedLiftId: liftId,
+    timer: { kind, liftId, startsAt, endsAt: startsAt + seconds * 1000 },
+  });
+}
+
+/** Ends a hold or a round now. One that has not begun is dropped. */
+export function stopCountdown(context: UserContext): void {
+  const { timer } = requireOpen(context).activity;
+  const now = context.services.clock.now();
+  const hasBegun = timer !== null && now > timer.startsAt;
+  changeActivity(context, {
+    timer: hasBegun ? { ...timer, endsAt: Math.min(timer.endsAt, now) } : null,
+  });
+}
+
+export function clearTimer(context: UserContext): void {
+  changeActivity(context, { timer: null });
+}
+
+export function extendRest(context: UserContext): void {
+  const { timer } = requireOpen(context).activity;
+  if (timer)
+    changeActivity(context, {
+      timer: { ...timer, endsAt: timer.endsAt + REST_EXTENSION_S * 1000 },
+    });
+}
+
+/** After a round: moves on if the lift is complete, and rests unless that was the last of all. */
+export function restAfterRound(context: UserContext, liftId: LiftId): void {
+  const open = requireOpen(context);
+  const { target, openSlots } = agendaLift(open, liftId);
+  const staysOnLift = target === null || openSlots.length > 0;
+  const rests = !open.activity.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));
+
+  const { restS } = target ?? offPlanDose(context.training.getState().coach, liftId);
+  const startsAt = context.services.clock.now();
+  changeActivity(context, {
+    pickedLiftId: staysOnLift ? liftId : null,
+    timer: rests ? { kind: 'rest', liftId, startsAt, endsAt: startsAt + restS * 1000 } : null,
+  });
+}

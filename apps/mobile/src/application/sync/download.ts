@@ -1,0 +1,78 @@
+import { routes, type ChangesPage } from '@rung/contract';
+import { logsOf, mergeDays, withLogs, type ReadinessDay, type Session } from '@rung/domain';
+import { dequal } from 'dequal/lite';
+import { rowKeys } from '@/data/local/indexes';
+import { eraseSession, writeChoice, writeDay, writeSession } from '@/data/local/rows';
+import type { SyncPoint, UserShelf } from '@/data/local/schema';
+import { callApi } from '../account/callApi';
+import type { UserContext } from '../context';
+import { refresh } from '../refresh';
+import { unsyncedLogs } from './unsynced';
+
+/** The server's copy wins, except for what this phone has changed and not yet sent. */
+function receiveSession(shelf: UserShelf, remote: Session): void {
+  const local = shelf.get(`session/${remote.id}`);
+  if (!local) return writeSession(shelf, remote, []);
+  if (!local.row) return;
+
+  const header = local.unsyncedIds.includes(remote.id) ? local.row : remote;
+  const merged = withLogs(
+    { ...header, sets: remote.sets, cardio: remote.cardio },
+    unsyncedLogs(local.row, local.unsyncedIds),
+  );
+  // Most downloads only echo this phone's own uploads, and need no replay.
+  if (!dequal(merged, local.row)) writeSession(shelf, merged, []);
+}
+
+function receiveDay(shelf: UserShelf, remote: ReadinessDay): void {
+  const local = shelf.get(`day/${remote.date}`);
+  if (local && local.unsyncedIds.length > 0) writeDay(shelf, mergeDays(remote, local.row));
+  else writeDay(shelf, remote, []);
+}
+
+function receive(shelf: UserShelf, page: ChangesPage): void {
+  for (const session of page.sessions) receiveSession(shelf, session);
+  for (const id of page.deletedSessionIds) eraseSession(shelf, id, []);
+  for (const day of page.days) receiveDay(shelf, day);
+  for (const choice of page.choices) {
+    if (!shelf.get(`choice/${choice.id}`)) writeChoice(shelf, choice, []);
+  }
+}
+
+/** For a server that has gone back to a backup: this phone may hold the only copy of the rest. */
+function markAllUnsynced(shelf: UserShelf): void {
+  const keys = rowKeys(shelf);
+  shelf.set('outbox', keys);
+  for (const key of keys) {
+    const stored = shelf.get(key);
+    if (!stored) continue;
+    const ownId = key.slice(key.indexOf('/') + 1);
+    const logIds = stored.row && 'sets' in stored.row ? logsOf(stored.row).map(({ id }) => id) : [];
+    shelf.set(key, {
+      ...stored,
+      unsyncedIds: [...new Set([ownId, ...logIds, ...stored.unsyncedIds])],
+    });
+  }
+}
+
+export async function download(context: UserContext): Promise<void> {
+  const { shelf, sync } = context;
+  let point: SyncPoint = shelf.get('syncPoint') ?? { epoch: null, cursor: 0, isRestoring: false };
+  let latest: number;
+
+  do {
+    const page = await callApi(context, routes.downloadChanges, { after: point.cursor });
+    const isNewEpoch = point.epoch !== null && point.epoch !== page.epoch;
+    if (isNewEpoch) markAllUnsynced(shelf);
+    else receive(shelf, page);
+
+    latest = page.latest;
+    point = { ...point, epoch: page.epoch, cursor: isNewEpoch ? 0 : page.cursor };
+    shelf.set('syncPoint', point);
+    if (point.isRestoring) sync.setState({ restored: point.cursor / Math.max(1, latest) });
+  } while (point.cursor < latest);
+
+  refresh(context);
+  shelf.set('syncPoint', { ...point, isRestoring: false });
+  sync.setState({ restored: null });
+}

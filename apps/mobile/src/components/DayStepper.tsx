@@ -1,0 +1,31 @@
+import { addDays, type LocalDate } from '@rung/domain';
+import { IconButton, Text } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useToday } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/format';
+
+type DayStepperProps = { date: LocalDate; onChange: (date: LocalDate) => void };
+
+export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
+  const today = useToday();
+  return (
+    <View className="flex-row items-center rounded-full bg-sunken p-1">
+      <IconButton
+        icon="chevron-left"
+        label={t('common.dayBefore')}
+        onPress={() => onChange(addDays(date, -1))}
+      />
+      <Text variant="emphasis" className="flex-1 text-center" aria-live="polite">
+        {formatDay(date, today)}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t('common.dayAfter')}
+        isDisabled={date >= today}
+        onPress={() => onChange(addDays(date, 1))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { IconButton } from '@rung/ui';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStack } from '@/hooks/useStack';
+import { t } from '@/i18n';
+
+type HeaderProps = PropsWithChildren<{
+  /** For a screen that keeps running when it is left. */
+  minimizes?: boolean;
+  action?: ReactNode;
+  onBack?: () => void;
+}>;
+
+export function Header({ minimizes, action, onBack, children }: HeaderProps): ReactNode {
+  const stack = useStack();
+  return (
+    <View className="flex-row items-center gap-3 px-gutter pt-2 pb-1">
+      <IconButton
+        icon={minimizes ? 'chevron-down' : 'chevron-left'}
+        label={minimizes ? t('common.minimize') : t('common.back')}
+        onPress={onBack ?? (() => stack.goBack())}
+      />
+      <View className="flex-1">{children}</View>
+      {action ?? <View className="w-12" />}
+    </View>
+  );
+}

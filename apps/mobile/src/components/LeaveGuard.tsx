@@ -1,0 +1,34 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useStack } from '@/hooks/useStack';
+import { t } from '@/i18n';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** The back button and the swipe. A screen that has saved leaves with `replace` or `popTo`. */
+const WAYS_BACK = ['GO_BACK', 'POP'];
+
+type LeaveGuardProps = { hasChanges: boolean };
+
+/** Asks before going back throws away what was entered. */
+export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
+  const stack = useStack();
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (WAYS_BACK.includes(action.type)) setHeldBack(action);
+    else stack.dispatch(action);
+  });
+
+  if (!heldBack) return null;
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('forms.leave.title')}
+      text={t('forms.leave.text')}
+      confirmLabel={t('forms.leave.confirm')}
+      cancelLabel={t('forms.leave.cancel')}
+      onConfirm={() => stack.dispatch(heldBack)}
+      onClose={() => setHeldBack(null)}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { LIFTS, type LiftId, type Target, type Unit } from '@rung/domain';
+import { List, Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { describeDose } from '@/i18n/describe';
+import { LoadBell } from './LoadBell';
+
+type TargetListProps = { targets: Target[]; unit: Unit; onOpen: (liftId: LiftId) => void };
+
+export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNode {
+  return (
+    <List>
+      {targets.map(({ liftId, ...dose }) => (
+        <Row
+          key={liftId}
+          leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
+          title={LIFTS[liftId].name}
+          detail={describeDose(liftId, dose, unit)}
+          onPress={() => onOpen(liftId)}
+        />
+      ))}
+    </List>
+  );
+}

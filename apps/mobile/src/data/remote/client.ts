@@ -1,0 +1,23 @@
+import { errorSchema, hasBody, Refusal } from '@rung/contract';
+import axios, { type CreateAxiosDefaults } from 'axios';
+import type { Api } from '@/ports/api';
+
+const TIMEOUT_MS = 15_000;
+
+export function createApiClient(config: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>): Api {
+  const http = axios.create({ ...config, timeout: TIMEOUT_MS, validateStatus: null });
+
+  return async (route, input, token) => {
+    const { status, data } = await http.request<unknown>({
+      method: route.method,
+      url: route.path,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      ...(hasBody(route) ? { data: input } : { params: input }),
+    });
+    if (status < 300) return route.reply.parse(data);
+
+    // Any other body came from something in between, such as a proxy or a hotel's sign-in page.
+    const { message, field } = errorSchema.parse(data);
+    throw new Refusal(status, message, field);
+  };
+}

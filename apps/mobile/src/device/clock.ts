@@ -1,0 +1,3 @@
+import type { Clock } from '@/ports/phone';
+
+export const systemClock: Clock = { now: () => Date.now() };

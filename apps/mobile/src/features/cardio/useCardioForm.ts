@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  distanceUnitOf,
+  isWithin,
+  LIMITS,
+  METRES_IN,
+  MODALITIES,
+  parseDecimal,
+  roundTo,
+  type CardioLog,
+  type DistanceUnit,
+  type Modality,
+  type Unit,
+} from '@rung/domain';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { useProfile } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { formatCount } from '@/i18n/format';
+
+export type CardioFacts = Pick<CardioLog, 'modality' | 'durationS' | 'distanceM' | 'effort'>;
+type Typed = {
+  modality: Modality;
+  minutes: string;
+  seconds: string;
+  distance: string;
+  effort: number | null;
+};
+export type CardioForm = UseFormReturn<Typed, unknown, CardioFacts>;
+
+/** NaN for anything but a number from 0 up, which then fails every limit. */
+function readAmount(text: string): number {
+  const value = text.trim() === '' ? 0 : parseDecimal(text);
+  return value === null || value < 0 ? NaN : value;
+}
+
+function readMetres(text: string, unit: DistanceUnit): number | null {
+  if (text.trim() === '') return null;
+  // Nobody rows "2,000" to mean two metres.
+  const hasThousands = unit === 'm' && /^\d{1,3}([., ]\d{3})+$/.test(text.trim());
+  return Math.round(readAmount(hasThousands ? text.replace(/\D/g, '') : text) * METRES_IN[unit]);
+}
+
+export function cardioSchema(unit: Unit): z.ZodType<CardioFacts, Typed> {
+  return z
+    .object({
+      modality: z.enum(MODALITIES),
+      minutes: z.string(),
+      seconds: z.string(),
+      distance: z.string(),
+      effort: z.number().nullable(),
+    })
+    .transform(({ modality, minutes, seconds, distance, effort }, context) => {
+      const distanceUnit = distanceUnitOf(modality, unit);
+      const durationS = Math.round(readAmount(minutes) * 60 + readAmount(seconds));
+      const distanceM = readMetres(distance, distanceUnit);
+
+      if (!isWithin(durationS, LIMITS.cardioSeconds)) {
+        context.addIssue({ code: 'custom', path: ['minutes'], message: t('cardio.badDuration') });
+      }
+      if (distanceM !== null && !isWithin(distanceM, LIMITS.distanceM)) {
+        const max = formatCount(LIMITS.distanceM.max / METRES_IN[distanceUnit]);
+        const message = t('cardio.badDistance', { max });
+        context.addIssue({ code: 'custom', path: ['distance'], message });
+      }
+      return { modality, durationS, distanceM, effort };
+    });
+}
+
+export function useCardioForm({
+  modality = 'run',
+  durationS,
+  distanceM,
+  effort = null,
+}: Partial<CardioFacts>): CardioForm {
+  const { unit } = useProfile();
+  return useForm({
+    resolver: zodResolver(cardioSchema(unit)),
+    defaultValues: {
+      modality,
+      minutes: durationS ? String(Math.floor(durationS / 60)) : '',
+      seconds: durationS ? String(durationS % 60) : '',
+      distance: distanceM
+        ? String(roundTo(distanceM / METRES_IN[distanceUnitOf(modality, unit)], 3))
+        : '',
+      effort,
+    },
+  });
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useApp } from '@/hooks/useApp';
+import type { BluetoothState, Monitor } from '@/ports/heartRate';
+import type { Stop } from '@/ports/phone';
+
+type MonitorScan = {
+  state: BluetoothState | 'failed';
+  found: Monitor[];
+  restart: () => void;
+};
+
+export function useMonitorScan(): MonitorScan {
+  const { monitors } = useApp().services;
+  const [state, setState] = useState<MonitorScan['state']>('ready');
+  const [found, setFound] = useState<Monitor[]>([]);
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    let isWanted = true;
+    let stop: Stop | undefined;
+    const add = (monitor: Monitor): void =>
+      setFound(known => (known.some(({ id }) => id === monitor.id) ? known : [...known, monitor]));
+    const fail = (): void => setState('failed');
+
+    monitors.prepare().then(prepared => {
+      setState(prepared);
+      if (isWanted && prepared === 'ready') stop = monitors.scan(add, fail);
+    }, fail);
+
+    return () => {
+      isWanted = false;
+      stop?.();
+    };
+  }, [monitors, tries]);
+
+  return { state, found, restart: () => setTries(tries + 1) };
+}

@@ -1,0 +1,64 @@
+import {
+  clamp,
+  fromKg,
+  heavierLoad,
+  LIFTS,
+  lighterLoad,
+  LIMITS,
+  ownedLoads,
+  roundTo,
+  type LiftId,
+  type Profile,
+  type Unit,
+} from '@rung/domain';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { BoundTo } from '@/components/forms/Field';
+import { StepperField, type StepFrom } from '@/components/forms/StepperField';
+import { typedWeight, type TypedNumber } from '@/components/forms/typedNumbers';
+import { useProfile } from '@/hooks/useUser';
+import { t } from '@/i18n';
+
+/** The step beyond the lightest or the heaviest bell owned. */
+const PLAIN_STEP: Record<Unit, number> = { kg: 2, lb: 5 };
+
+export function typedLoad(liftId: LiftId, initialKg: number, profile: Profile): TypedNumber {
+  return typedWeight(LIMITS.loadKg, profile.unit, [initialKg, ...ownedLoads(liftId, profile)]);
+}
+
+type LoadFieldProps<Values extends FieldValues, Parsed> = BoundTo<Values, Parsed> & {
+  liftId: LiftId;
+};
+
+/** Steps from bell to bell. A bodyweight lift has no load to enter. */
+export function LoadField<Values extends FieldValues, Parsed>({
+  liftId,
+  ...binding
+}: LoadFieldProps<Values, Parsed>): ReactNode {
+  const profile = useProfile();
+  const { unit } = profile;
+  if (LIFTS[liftId].loadClass === 'bodyweight') return null;
+
+  const stepFrom: StepFrom = (weight, direction) => {
+    const kg = typedLoad(liftId, 0, profile).safeParse(String(weight)).data;
+    const neighbourKg =
+      kg === undefined ? null : (direction === 1 ? heavierLoad : lighterLoad)(liftId, kg, profile);
+    if (neighbourKg !== null) return fromKg(neighbourKg, unit);
+    return clamp(
+      roundTo(weight + direction * PLAIN_STEP[unit], 2),
+      0,
+      Math.floor(fromKg(LIMITS.loadKg.max, unit)),
+    );
+  };
+
+  const unitLabel = LIFTS[liftId].needsPair ? t('sets.inAll', { unit }) : unit;
+  return (
+    <StepperField
+      {...binding}
+      label={t('sets.load')}
+      unit={unitLabel}
+      hasDecimals
+      stepFrom={stepFrom}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { LIFTS, type CardioLog, type LogChanges, type SetLog } from '@rung/domain';
+import { Icon, Row } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import type { UserContext } from '@/application/context';
+import { MODALITY_ICONS } from '@/components/cardio/modalityIcons';
+import { CorrectCardioSheet } from '@/features/cardio/CorrectCardioSheet';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useProfile } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { describeCardio, describeSet, nameSet } from '@/i18n/describe';
+import { dotted } from '@/i18n/format';
+import { CorrectSetSheet } from './CorrectSetSheet';
+
+type LogRowProps = {
+  log: SetLog | CardioLog;
+  onCorrect: (user: UserContext, changes: LogChanges) => void;
+};
+
+/** Something logged. A tap opens it to be corrected or removed. */
+export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
+  const { unit } = useProfile();
+  const attempt = useAttempt();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const row = {
+    trailing: <Icon name="pencil" tone="quiet" size={16} />,
+    onPress: () => setIsOpen(true),
+  };
+  const sheet = {
+    onClose: () => setIsOpen(false),
+    onChange: (changes: LogChanges) =>
+      attempt(user => {
+        onCorrect(user, changes);
+        setIsOpen(false);
+      }),
+  };
+
+  if ('modality' in log) {
+    return (
+      <>
+        <Row
+          {...row}
+          icon={MODALITY_ICONS[log.modality]}
+          title={t(`cardio.modalities.${log.modality}`)}
+          detail={describeCardio(log, unit)}
+        />
+        {isOpen && <CorrectCardioSheet {...sheet} log={log} />}
+      </>
+    );
+  }
+  const movement = log.liftId !== log.exerciseId && LIFTS[log.exerciseId].name;
+  return (
+    <>
+      <Row
+        {...row}
+        icon="circle-check"
+        iconTone="positive"
+        title={dotted(nameSet(log), movement)}
+        detail={describeSet(log, unit)}
+      />
+      {isOpen && <CorrectSetSheet {...sheet} set={log} />}
+    </>
+  );
+}

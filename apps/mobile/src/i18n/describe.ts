@@ -1,0 +1,128 @@
+import {
+  amountOf,
+  dayOfPlan,
+  distanceUnitOf,
+  estimatedSeconds,
+  formatAmount,
+  formatEffort,
+  formatLoad,
+  formatScheme,
+  LIFTS,
+  METRES_IN,
+  paceOf,
+  roundTo,
+  sum,
+  type BestSet,
+  type CardioLog,
+  type Dose,
+  type LiftId,
+  type Modality,
+  type Pace,
+  type Performance,
+  type ProgramDay,
+  type Report,
+  type SetLog,
+  type Slot,
+  type Target,
+  type Unit,
+} from '@rung/domain';
+import { t } from '@/i18n';
+import { dotted, formatClock, formatCount, formatDuration } from './format';
+
+/** "3 × 8 each side · 16 kg" */
+export function describeDose(liftId: LiftId, dose: Dose, unit: Unit): string {
+  const scheme = formatScheme(liftId, dose);
+  return dotted(
+    LIFTS[liftId].sides === 2 ? t('lift.eachSide', { what: scheme }) : scheme,
+    dose.loadKg > 0 && formatLoad(liftId, dose.loadKg, unit),
+  );
+}
+
+/** "Next: 3 × 8 · 16 kg · 60 s rest" */
+export function describeNext(liftId: LiftId, dose: Dose, unit: Unit): string {
+  return t('lift.next', { dose: describeDose(liftId, dose, unit), rest: dose.restS });
+}
+
+/** "8 reps · 16 kg" */
+export function describeWork(liftId: LiftId, { amount, loadKg }: BestSet, unit: Unit): string {
+  return dotted(formatAmount(liftId, amount), loadKg > 0 && formatLoad(liftId, loadKg, unit));
+}
+
+function describeEffort(effort: number | null): string | null {
+  return effort === null ? null : t('lift.effort', { effort: formatEffort(effort) });
+}
+
+export function describeSet(set: SetLog, unit: Unit): string {
+  return dotted(
+    describeWork(set.liftId, { amount: amountOf(set), loadKg: set.loadKg }, unit),
+    describeEffort(set.effort),
+  );
+}
+
+/** "Round 2, left" */
+export function nameSlot({ round, side }: Slot): string {
+  const name = t('lift.round', { round });
+  return side ? `${name}, ${t(`lift.sides.${side}`)}` : name;
+}
+
+export function nameSet(set: SetLog): string {
+  return set.effort === null ? t('lift.warmUp') : nameSlot(set);
+}
+
+/** "4 × 8 · 12 kg · effort 7", or with uneven sets, their total. */
+export function describePerformance(
+  liftId: LiftId,
+  { amounts, rounds, best, loadKg, effort }: Performance,
+  unit: Unit,
+): string {
+  const isEven = amounts.every(amount => amount === best.amount);
+  return dotted(
+    isEven
+      ? formatScheme(liftId, { rounds, reps: best.amount })
+      : t('lift.inAll', { amount: formatAmount(liftId, sum(amounts)) }),
+    loadKg > 0 && formatLoad(liftId, loadKg, unit),
+    describeEffort(effort),
+  );
+}
+
+/** "5 lifts · about 24 min" */
+export function describeSize(targets: Target[]): string {
+  return dotted(
+    t('lift.count', { count: targets.length }),
+    t('lift.about', { time: formatDuration(estimatedSeconds(targets)) }),
+  );
+}
+
+/** "First Bell, day 2" */
+export function nameDay({ program, day, isRetest }: ProgramDay): string {
+  const { title } = program.family;
+  return isRetest ? t('programs.retestOf', { title }) : t('programs.dayOf', { title, day });
+}
+
+export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): string {
+  if (plan) return nameDay(dayOfPlan(plan));
+  return setCount === 0 && firstCardio
+    ? t(`cardio.modalities.${firstCardio.modality}`)
+    : t('session.free');
+}
+
+export function describeDistance(modality: Modality, metres: number, unit: Unit): string {
+  const distanceUnit = distanceUnitOf(modality, unit);
+  return `${distanceUnit === 'm' ? formatCount(metres) : roundTo(metres / METRES_IN[distanceUnit], 2)} ${distanceUnit}`;
+}
+
+export function describePace(pace: Pace): string {
+  return pace.kind === 'speed'
+    ? `${roundTo(pace.value, 1)} ${pace.unit}`
+    : t('cardio.per', { time: formatClock(pace.seconds), distance: pace.per });
+}
+
+export function describeCardio(log: CardioLog, unit: Unit): string {
+  const pace = paceOf(log, unit);
+  return dotted(
+    formatClock(log.durationS),
+    log.distanceM !== null && describeDistance(log.modality, log.distanceM, unit),
+    pace && describePace(pace),
+    describeEffort(log.effort),
+  );
+}

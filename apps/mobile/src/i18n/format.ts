@@ -1,0 +1,47 @@
+import { addDays, fromKg, type LocalDate, type Unit } from '@rung/domain';
+import dayjs from 'dayjs';
+import { t } from '@/i18n';
+
+const wholeNumbers = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+
+export function formatCount(value: number): string {
+  return wholeNumbers.format(value);
+}
+
+export function formatVolume(kg: number, unit: Unit): string {
+  return `${formatCount(fromKg(kg, unit))} ${unit}`;
+}
+
+/** "4:05", or "1:04:05" from an hour. */
+export function formatClock(seconds: number): string {
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+}
+
+/** "40 s", "25 min" or "2 h 5 min". */
+export function formatDuration(seconds: number): string {
+  if (seconds < 60) return t('common.seconds', { seconds });
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return t('common.minutes', { minutes });
+  return t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+}
+
+/** "4 Jan", with the year when it is not this one. */
+export function formatDate(date: LocalDate, today: LocalDate): string {
+  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "Mon 4 Jan". */
+export function formatDay(date: LocalDate, today: LocalDate): string {
+  if (date === today) return t('common.today');
+  if (date === addDays(today, -1)) return t('common.yesterday');
+  if (date === addDays(today, 1)) return t('common.tomorrow');
+  return `${dayjs(date).format('ddd')} ${formatDate(date, today)}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,75 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { Icon, Text, useColor, type IconName } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashGuard } from '@/features/notices/CrashGuard';
+import { ResumeBars } from '@/features/training/ResumeBars';
+import { t } from '@/i18n';
+import type { TabRoutes } from '@/routes';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ProgramsScreen } from '@/screens/programs/ProgramsScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'house',
+  Programs: 'layers',
+  Progress: 'chart-no-axes-column',
+  Profile: 'user',
+};
+
+const BAR_HEIGHT = 58;
+
+function tabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <>
+      <ResumeBars />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+export function Tabs(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const tabBarStyle = {
+    backgroundColor: useColor('card'),
+    borderColor: useColor('wash'),
+    height: BAR_HEIGHT + bottom,
+    paddingTop: 2,
+  };
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarStyle,
+        tabBarAccessibilityLabel: t(`app.tabs.${name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon name={TAB_ICONS[name]} tone={focused ? 'accent' : 'quiet'} size={24} />
+        ),
+        tabBarLabel: ({ focused }) => (
+          <Text
+            variant={focused ? 'tag' : 'caption'}
+            tone={focused ? 'accent' : 'quiet'}
+            allowFontScaling={false}
+          >
+            {t(`app.tabs.${name}`)}
+          </Text>
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={{ freezeOnBlur: false }} />
+      <Tab.Screen name="Programs" component={ProgramsScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

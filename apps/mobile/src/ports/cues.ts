@@ -1,0 +1,17 @@
+import type { Instant } from '@rung/domain';
+
+export type Cues = {
+  /** A light tap that says "logged". */
+  confirm: () => Promise<void>;
+  buzz: () => Promise<void>;
+  /** Plays over the user's music, and never stops it. */
+  chime: () => Promise<void>;
+};
+
+export type Alert = { at: Instant; title: string; hasSound: boolean };
+
+/** One notification for when the phone is locked. A new one takes the place of the last. */
+export type Alerts = {
+  schedule: (alert: Alert) => Promise<void>;
+  cancel: () => Promise<void>;
+};

@@ -1,0 +1,12 @@
+import type { Instant } from '@rung/domain';
+
+export type Stop = () => void;
+
+/** Reports the current value as soon as it is known, and then each change. */
+export type Watch<Value> = (listener: (value: Value) => void) => Stop;
+
+export type Clock = { now: () => Instant };
+
+export type TextFile = { name: string; mimeType: string; text: string };
+
+export type FileSharing = (file: TextFile) => Promise<void>;

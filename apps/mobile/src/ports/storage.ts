@@ -1,0 +1,13 @@
+export type Storage = {
+  getString: (key: string) => string | undefined;
+  /** Throws if the value could not be written. */
+  set: (key: string, value: string) => void;
+  remove: (key: string) => unknown;
+  getAllKeys: () => string[];
+};
+
+export type TokenVault = {
+  read: () => Promise<string | null>;
+  write: (token: string) => Promise<void>;
+  clear: () => Promise<void>;
+};

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DaysPerWeek, LiftId } from '@rung/domain';
+import type { CardioPlace } from '@/data/local/schema';
+
+export type TabRoutes = {
+  Home: undefined;
+  Programs: undefined;
+  Progress: undefined;
+  Profile: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: { mode: 'signUp' | 'signIn' };
+  Code: { email: string };
+
+  Restoring: undefined;
+  NewPassword: undefined;
+  Onboarding: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Session: undefined;
+  Summary: { sessionId: string };
+  LiftGuide: { liftId: LiftId };
+  LiftPicker: undefined;
+  Cardio: { place: CardioPlace; minutes?: number };
+  LiveCardio: undefined;
+  Readiness: undefined;
+  Program: { familyId: string; daysPerWeek: DaysPerWeek };
+  History: undefined;
+  PastSession: { sessionId: string };
+  Bells: { addKg: number[] } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

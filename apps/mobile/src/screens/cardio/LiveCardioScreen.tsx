@@ -1,0 +1,82 @@
+import { Button, IconButton, Screen, Text } from '@rung/ui';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { pauseLiveCardio, resumeLiveCardio } from '@/application/cardio/live';
+import { Header } from '@/components/Header';
+import { MonitorSheet } from '@/features/monitor/MonitorSheet';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useTraining } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { FinishCardioSheet } from './components/FinishCardioSheet';
+import { LiveClock, LiveHeartRate, LiveZones } from './components/LiveReadouts';
+
+export function LiveCardioScreen(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const attempt = useAttempt();
+  const modality = useTraining(({ liveCardio }) => liveCardio?.modality ?? 'other');
+  const isPaused = useTraining(({ liveCardio }) => liveCardio?.recording.runningSince === null);
+  const hasMonitor = useTraining(({ preferences }) => preferences.monitor !== null);
+  const [sheet, setSheet] = useState<'monitor' | 'finish' | null>(null);
+  const close = (): void => setSheet(null);
+
+  function finish(): void {
+    attempt(pauseLiveCardio);
+    setSheet('finish');
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          minimizes
+          action={
+            <IconButton
+              icon="bluetooth"
+              label={t('monitor.title')}
+              onPress={() => setSheet('monitor')}
+            />
+          }
+        >
+          <Text role="heading" variant="lead" className="text-center">
+            {t(`cardio.modalities.${modality}`)}
+          </Text>
+        </Header>
+      }
+      footer={
+        <View className="flex-row gap-2">
+          {isPaused ? (
+            <Button
+              label={t('cardio.resume')}
+              icon="play"
+              variant="secondary"
+              className="flex-1"
+              onPress={() => attempt(resumeLiveCardio)}
+            />
+          ) : (
+            <Button
+              label={t('cardio.pause')}
+              icon="pause"
+              variant="secondary"
+              className="flex-1"
+              onPress={() => attempt(pauseLiveCardio)}
+            />
+          )}
+          <Button label={t('session.finish.short')} className="flex-1" onPress={finish} />
+        </View>
+      }
+    >
+      <View className="grow items-center justify-center">
+        <LiveClock isPaused={isPaused} />
+        {hasMonitor ? (
+          <LiveHeartRate />
+        ) : (
+          <Button label={t('cardio.connect')} variant="link" onPress={() => setSheet('monitor')} />
+        )}
+      </View>
+      <LiveZones />
+      {sheet === 'monitor' && <MonitorSheet onClose={close} />}
+      {sheet === 'finish' && <FinishCardioSheet onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { addDays, isDecided, mondayOf, sum } from '@rung/domain';
+import { List, Row, Section } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { HistoryWeek } from '@/application/reading/historyByWeek';
+import { Direction } from '@/components/lifts/Direction';
+import { useStack } from '@/hooks/useStack';
+import { useProfile, useToday } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { nameReport } from '@/i18n/describe';
+import { dotted, formatDate, formatDay, formatDuration, formatVolume } from '@/i18n/format';
+
+export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
+  const stack = useStack();
+  const today = useToday();
+  const { unit } = useProfile();
+  const title =
+    monday === mondayOf(today)
+      ? t('history.thisWeek')
+      : `${formatDate(monday, monday)} – ${formatDate(addDays(monday, 6), today)}`;
+  const volumeKg = sum(reports.map(report => report.volumeKg));
+
+  return (
+    <View className="px-gutter pb-3">
+      <Section title={title} aside={volumeKg > 0 ? formatVolume(volumeKg, unit) : undefined}>
+        <List>
+          {reports.map(report => (
+            <Row
+              key={report.sessionId}
+              title={nameReport(report)}
+              detail={dotted(
+                formatDay(report.date, today),
+                report.volumeKg > 0 && formatVolume(report.volumeKg, unit),
+                report.durationS > 0 && formatDuration(report.durationS),
+              )}
+              trailing={
+                report.lifts.some(isDecided) ? <Direction of={report.decision} /> : undefined
+              }
+              onPress={() => stack.navigate('PastSession', { sessionId: report.sessionId })}
+            />
+          ))}
+        </List>
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { prescribe, todayIn } from '@rung/domain';
+import { Card, Icon, List, Row } from '@rung/ui';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReadinessScore } from '@/components/ReadinessScore';
+import { useStartTraining } from '@/features/training/useStartTraining';
+import { useStack } from '@/hooks/useStack';
+import { useCoach, useToday, useTraining } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { EaseBackCard } from './components/EaseBackCard';
+import { HomeHeader } from './components/HomeHeader';
+import { QueuedLifts } from './components/QueuedLifts';
+import { TodayCard } from './components/TodayCard';
+import { WeekStrip } from './components/WeekStrip';
+
+export function HomeScreen(): ReactNode {
+  const stack = useStack();
+  const start = useStartTraining();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const coach = useCoach();
+  const today = todayIn(coach, useToday());
+  const score = useTraining(({ readiness }) => readiness.score);
+  const targets = today.kind === 'no_program' ? [] : prescribe(coach, today.day);
+
+  return (
+    <View className="flex-1 bg-page">
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView>
+        <HomeHeader today={today} />
+        <View className="gap-3 px-gutter pt-3 pb-6">
+          <WeekStrip />
+          <EaseBackCard />
+          <TodayCard today={today} targets={targets} />
+          <Card onPress={() => stack.navigate('Readiness')}>
+            <ReadinessScore
+              score={score}
+              trailing={<Icon name="chevron-right" tone="quiet" size={18} />}
+            />
+          </Card>
+          <List>
+            <Row
+              icon="footprints"
+              iconTone="accent"
+              title={t('home.cardio')}
+              detail={t('home.cardioDetail')}
+              onPress={start.cardio}
+            />
+            <Row
+              icon="plus"
+              iconTone="accent"
+              title={t('home.offPlan')}
+              detail={t('home.offPlanDetail')}
+              onPress={() => stack.navigate('LiftPicker')}
+            />
+          </List>
+          {today.kind !== 'no_program' && (
+            <QueuedLifts day={today.day} targets={targets} isToday={today.kind === 'program_day'} />
+          )}
+        </View>
+      </ScrollView>
+      <View className="absolute inset-x-0 top-0 bg-scrim" style={{ height: top }} />
+    </View>
+  );
+}

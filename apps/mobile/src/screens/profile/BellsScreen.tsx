@@ -1,0 +1,47 @@
+import { differencesBetween, replay } from '@rung/domain';
+import { Button, FieldError, Intro, Screen, Section } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { changeProfile } from '@/application/choices';
+import { DifferenceList } from '@/components/DifferenceList';
+import { Header } from '@/components/Header';
+import { BellPicker } from '@/components/profile/BellPicker';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useCoach } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/routes';
+
+export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactNode {
+  const attempt = useAttempt();
+  const coach = useCoach();
+  const addKg = route.params?.addKg ?? [];
+  const [bellsKg, setBellsKg] = useState([
+    ...coach.profile.bellsKg.filter(kg => !addKg.includes(kg)),
+    ...addKg,
+  ]);
+  const preview = replay(coach, [
+    { kind: 'change_profile', changes: { bellsKg }, id: 'preview', at: coach.lastEntryAt },
+  ]).coach;
+
+  const save = (): void =>
+    attempt(user => {
+      changeProfile(user, { bellsKg });
+      navigation.goBack();
+    });
+
+  return (
+    <Screen
+      header={<Header />}
+      footer={<Button label={t('common.save')} isDisabled={bellsKg.length === 0} onPress={save} />}
+    >
+      <Intro title={t('onboarding.bells.title')} text={t('onboarding.bells.text')} />
+      <BellPicker bellsKg={bellsKg} unit={coach.profile.unit} onChange={setBellsKg} />
+      {bellsKg.length === 0 ? (
+        <FieldError message={t('profile.bells.none')} />
+      ) : (
+        <Section title={t('profile.bells.effect')}>
+          <DifferenceList differences={differencesBetween(coach, preview)} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

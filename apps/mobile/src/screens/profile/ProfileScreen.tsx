@@ -1,0 +1,75 @@
+import { UNITS } from '@rung/domain';
+import { Intro, List, Row, Screen, Section, Segments, Toggle } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { changeProfile } from '@/application/choices';
+import { changePreferences } from '@/application/preferences';
+import { HealthRow } from '@/features/health/HealthRow';
+import { MonitorRow } from '@/features/monitor/MonitorRow';
+import { useAppState } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useProfile, useTraining } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { AccountSection } from './components/AccountSection';
+import { DataSection } from './components/DataSection';
+import { PlanSection } from './components/PlanSection';
+import { ZonesRow } from './components/ZonesRow';
+
+export function ProfileScreen(): ReactNode {
+  const attempt = useAttempt();
+  const account = useAppState(({ auth }) => (auth.status === 'signed_in' ? auth.account : null));
+  const { unit } = useProfile();
+  const hasSounds = useTraining(({ preferences }) => preferences.hasSounds);
+  const sounds = t('profile.sounds');
+
+  return (
+    <Screen isTab>
+      <Intro title={t('app.tabs.Profile')} text={account?.email} />
+      <PlanSection />
+      <Section title={t('profile.recovery')}>
+        <List>
+          <HealthRow />
+          <MonitorRow />
+          <ZonesRow />
+        </List>
+      </Section>
+      <Section title={t('profile.preferences')}>
+        <List>
+          <Row
+            icon="weight"
+            title={t('profile.unit')}
+            trailing={
+              <Segments
+                label={t('profile.unit')}
+                values={UNITS}
+                selected={unit}
+                labelOf={String}
+                onSelect={chosen => attempt(user => changeProfile(user, { unit: chosen }))}
+              />
+            }
+          />
+          <Row
+            icon="volume-2"
+            title={sounds}
+            detail={t('profile.soundsDetail')}
+            trailing={
+              <Toggle
+                label={sounds}
+                isOn={hasSounds}
+                onChange={isOn => attempt(user => changePreferences(user, { hasSounds: isOn }))}
+              />
+            }
+          />
+          <Row
+            icon="bell"
+            title={t('profile.permissions')}
+            detail={Platform.OS === 'android' ? t('profile.androidAlerts') : t('profile.alerts')}
+            onPress={() => attempt(() => Linking.openSettings())}
+          />
+        </List>
+      </Section>
+      <DataSection />
+      {account && <AccountSection account={account} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { LIFTS, type LiftId } from '@rung/domain';
+import { Option, type IconName } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { rememberTracking } from '@/application/preferences';
+import { Sheet } from '@/components/Sheet';
+import type { Tracking } from '@/data/local/schema';
+import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
+
+const METHODS: { method: Tracking; icon: IconName }[] = [
+  { method: 'manual', icon: 'pencil' },
+  { method: 'cardio', icon: 'footprints' },
+];
+
+type TrackingSheetProps = {
+  liftId: LiftId;
+  current: Tracking;
+  onChosen: (method: Tracking) => void;
+  onClose: () => void;
+};
+
+export function TrackingSheet({
+  liftId,
+  current,
+  onChosen,
+  onClose,
+}: TrackingSheetProps): ReactNode {
+  const attempt = useAttempt();
+  const choose = (method: Tracking): void =>
+    attempt(user => {
+      rememberTracking(user, liftId, method);
+      onClose();
+      onChosen(method);
+    });
+
+  return (
+    <Sheet
+      title={t('session.tracking.title')}
+      text={t('session.tracking.text', { lift: LIFTS[liftId].name })}
+      onClose={onClose}
+    >
+      {METHODS.map(({ method, icon }) => (
+        <Option
+          key={method}
+          icon={icon}
+          title={t(`session.tracking.${method}.name`)}
+          detail={t(`session.tracking.${method}.detail`)}
+          isSelected={method === current}
+          onPress={() => choose(method)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { COMPLEXES, formatAmount, LIFTS, type ComplexId } from '@rung/domain';
+import { List, Row, Screen, Section, Text } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { changeLogs } from '@/application/session/open';
+import { LogRow } from '@/features/sets/LogRow';
+import { useStack } from '@/hooks/useStack';
+import { useCoach } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { Agenda } from '../components/Agenda';
+import { ComplexActions } from '../components/ComplexActions';
+import { ConfirmComplexSheet } from '../components/ConfirmComplexSheet';
+import { Countdown } from '../components/Countdown';
+import { LiftCard } from '../components/LiftCard';
+import { SessionHeader } from '../components/SessionHeader';
+import { nameNextRound, nextWork, type LiftStageProps } from './liftStage';
+
+type ComplexStageProps = LiftStageProps & { complexId: ComplexId };
+
+export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactNode {
+  const { open, agenda, lift } = stage;
+  const stack = useStack();
+  const work = nextWork(useCoach(), lift);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { movements, sides } = COMPLEXES[complexId];
+  const { timer, complexRounds, isBackdated } = open.activity;
+  const round = timer?.kind === 'round' ? timer : null;
+
+  return (
+    <Screen
+      header={<SessionHeader open={open} />}
+      footer={
+        <ComplexActions {...stage} complexId={complexId} onConfirm={() => setIsConfirming(true)} />
+      }
+    >
+      {round ? (
+        <>
+          <Text role="heading" variant="title" className="text-center">
+            {nameNextRound(open, lift)}
+          </Text>
+          <Countdown timer={round} caption={LIFTS[complexId].name} />
+        </>
+      ) : (
+        <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
+      )}
+      <Section
+        title={t('session.complex.chain')}
+        aside={sides === 2 ? t('session.complex.sides') : undefined}
+      >
+        <List>
+          {movements.map((liftId, index) => (
+            <Row
+              key={liftId}
+              leading={
+                <Text variant="heading" tone="accent" className="min-w-6">
+                  {index + 1}
+                </Text>
+              }
+              title={LIFTS[liftId].name}
+              value={formatAmount(liftId, work.amount)}
+              onPress={() => stack.navigate('LiftGuide', { liftId })}
+            />
+          ))}
+        </List>
+      </Section>
+      {!round && lift.sets.length > 0 && (
+        <List>
+          {lift.sets.map(set => (
+            <LogRow key={set.id} log={set} onCorrect={changeLogs} />
+          ))}
+        </List>
+      )}
+      {!round && <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />}
+      {isConfirming && (
+        <ConfirmComplexSheet
+          complexId={complexId}
+          timedRounds={isBackdated ? null : (complexRounds[complexId] ?? 0)}
+          initial={work}
+          targetEffort={lift.target?.effort}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

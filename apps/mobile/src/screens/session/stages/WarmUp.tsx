@@ -1,0 +1,44 @@
+import { Button, Intro, List, Row, Screen, Text } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { endWarmUp } from '@/application/session/lifts';
+import { useAttempt } from '@/hooks/useAttempt';
+import { t } from '@/i18n';
+import type { OpenSession } from '@/stores/training';
+import { SessionHeader } from '../components/SessionHeader';
+
+const DRILLS = ['march', 'arms', 'hinge', 'squat'] as const;
+
+type WarmUpProps = { open: OpenSession };
+
+export function WarmUp({ open }: WarmUpProps): ReactNode {
+  const attempt = useAttempt();
+  const goOn = (): void => attempt(endWarmUp);
+  return (
+    <Screen
+      header={<SessionHeader open={open} />}
+      footer={
+        <>
+          <Button label={t('session.warmUp.skip')} variant="link" onPress={goOn} />
+          <Button label={t('session.warmUp.done')} icon="check" onPress={goOn} />
+        </>
+      }
+    >
+      <Intro title={t('session.warmUp.title')} text={t('session.warmUp.text')} />
+      <List>
+        {DRILLS.map((drill, index) => (
+          <Row
+            key={drill}
+            leading={
+              <Text variant="heading" tone="accent" className="min-w-6">
+                {index + 1}
+              </Text>
+            }
+            title={t(`session.drills.${drill}.name`)}
+            value={t(`session.drills.${drill}.amount`)}
+            detail={t(`session.drills.${drill}.cue`)}
+          />
+        ))}
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { explainLift, isDecided, LIFTS, type LiftReport, type Report } from '@rung/domain';
+import { Card, Text } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Direction } from '@/components/lifts/Direction';
+import { LiftLadder } from '@/components/lifts/LiftLadder';
+import { useStack } from '@/hooks/useStack';
+import { useCoach } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { describeNext, describePerformance } from '@/i18n/describe';
+
+type LiftResultProps = { lift: LiftReport; report: Report };
+
+export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
+  const { liftId, outcome, performance } = lift;
+  const stack = useStack();
+  const { profile, positions, shelvedLifts } = useCoach();
+  const position = outcome && !shelvedLifts.includes(liftId) ? positions[liftId] : undefined;
+  const hasMovedOn = position !== undefined && position.loadKg !== outcome?.next.loadKg;
+
+  return (
+    <Card onPress={() => stack.navigate('LiftGuide', { liftId })}>
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="lead">{LIFTS[liftId].name}</Text>
+          {outcome ? (
+            <Direction of={outcome.decision} />
+          ) : (
+            <Text variant="label" tone="quiet">
+              {t('session.offPlan')}
+            </Text>
+          )}
+        </View>
+        <Text variant="small" tone="quiet">
+          {isDecided(lift) && !hasMovedOn
+            ? explainLift(lift, report, profile)
+            : describePerformance(liftId, performance, profile.unit)}
+        </Text>
+        {position && <Text variant="label">{describeNext(liftId, position, profile.unit)}</Text>}
+      </View>
+      {position && <LiftLadder liftId={liftId} position={position} />}
+    </Card>
+  );
+}

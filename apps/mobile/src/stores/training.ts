@@ -1,0 +1,16 @@
+import type { Coach, LocalDate, Readiness, Session } from '@rung/domain';
+import type { History } from '@/data/local/history';
+import type { Activity, LiveCardio, Preferences } from '@/data/local/schema';
+
+export type OpenSession = { session: Session; activity: Activity };
+
+/** What is stored for the user, held in memory for the screens. Storage is always written first. */
+export type TrainingState = {
+  today: LocalDate;
+  coach: Coach;
+  history: History;
+  readiness: Readiness;
+  open: OpenSession | null;
+  liveCardio: LiveCardio | null;
+  preferences: Preferences;
+};

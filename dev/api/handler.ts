@@ -1,0 +1,34 @@
+import { invalidRequest, refusals, type Route } from '@rung/contract';
+import type { Member, Store } from './store';
+
+export type Call = { store: Store; token: string };
+
+export type Handler = { route: Route; answer: (input: unknown, call: Call) => unknown };
+
+export function handlePublic<Parsed, Reply>(
+  route: Route<unknown, Parsed, Reply>,
+  answer: (input: Parsed, call: Call) => NoInfer<Reply | Promise<Reply>>,
+): Handler {
+  return {
+    route,
+    answer(input, call) {
+      const parsed = route.input.safeParse(input);
+      if (!parsed.success) throw invalidRequest(parsed.error);
+      return answer(parsed.data, call);
+    },
+  };
+}
+
+export function handle<Parsed, Reply>(
+  route: Route<unknown, Parsed, Reply>,
+  answer: (input: Parsed, member: Member, call: Call) => NoInfer<Reply | Promise<Reply>>,
+): Handler {
+  return {
+    route,
+    answer(input, call) {
+      const member = call.store.tokens.get(call.token);
+      if (!member) throw refusals.signedOut();
+      return handlePublic(route, parsed => answer(parsed, member, call)).answer(input, call);
+    },
+  };
+}

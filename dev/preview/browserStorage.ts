@@ -1,0 +1,19 @@
+import { del, entries, set } from 'idb-keyval';
+import type { Storage } from '@/ports/storage';
+import { createMemoryStorage } from '@test/fakes/storage';
+
+/** Outlives a reload. It is kept in IndexedDB, because years of history outgrow localStorage. */
+export async function openBrowserStorage(): Promise<Storage> {
+  const memory = createMemoryStorage(await entries<string, string>());
+  return {
+    ...memory,
+    set(key, value) {
+      memory.set(key, value);
+      void set(key, value);
+    },
+    remove(key) {
+      memory.remove(key);
+      void del(key);
+    },
+  };
+}

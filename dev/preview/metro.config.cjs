@@ -1,0 +1,1 @@
+module.exports = require('@rung/mobile/metro.config.cjs');

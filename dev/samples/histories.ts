@@ -1,0 +1,102 @@
+import {
+  addDays,
+  adviseNextProgram,
+  BASELINE_DAYS,
+  BLANK_PROFILE,
+  blankDay,
+  datesFrom,
+  getProgram,
+  matchProgram,
+  readinessOf,
+  roundTo,
+  todayIn,
+  weekdayOf,
+  type Entry,
+  type LocalDate,
+  type Profile,
+  type ReadinessDay,
+} from '@rung/domain';
+import { createSimulation, type Simulation } from './simulation';
+
+export type SampleHistory = { entries: Entry[]; days: ReadinessDay[] };
+
+export type Life = {
+  seed: string;
+  answers: Partial<Profile>;
+  from: LocalDate;
+  until: LocalDate;
+  /** Lifting stops for good once this many sessions are done. */
+  sessions?: number;
+  hasCardio?: boolean;
+};
+
+const GROWTH = 0.018;
+const SUNDAY = 7;
+
+function nightBefore(date: LocalDate, random: () => number): ReadinessDay {
+  const rested = random() + random() - 1;
+  return {
+    ...blankDay(date),
+    sleep: { value: roundTo(7.2 + rested * 1.6, 1), source: 'health' },
+    hrv: { value: Math.round(60 + rested * 12), source: 'watch' },
+    restingHeartRate: { value: Math.round(58 - rested * 4), source: 'watch' },
+  };
+}
+
+function goForCardio({ random, doCardio }: Simulation, date: LocalDate): void {
+  const durationS = Math.round(1200 + random() * 1200);
+  const isRun = random() < 0.7;
+  doCardio(date, {
+    modality: isRun ? 'run' : 'row',
+    durationS,
+    distanceM: Math.round((durationS * (isRun ? 2.7 + random() * 0.3 : 3.7)) / 10) * 10,
+    effort: 5,
+    zoneS: [0.1, 0.45, 0.35, 0.1, 0].map(share => Math.floor(durationS * share)),
+    averageHeartRate: 132,
+  });
+}
+
+function startNextProgram({ coach, reports, choose }: Simulation, date: LocalDate): void {
+  const { profile, completedProgramId } = coach();
+  const retest = reports.findLast(report => report.retest)?.retest;
+  const program =
+    completedProgramId && retest
+      ? adviseNextProgram(profile, getProgram(completedProgramId), retest).program
+      : matchProgram(profile);
+  choose(date, { kind: 'start_program', programId: program.id, continuesAtWeek: null });
+}
+
+/** Someone who trains on each of their days and follows the coach from program to program. */
+export function live({
+  seed,
+  answers,
+  from,
+  until,
+  sessions = Infinity,
+  hasCardio,
+}: Life): SampleHistory {
+  const simulation = createSimulation(seed, GROWTH);
+  const days: ReadinessDay[] = [];
+  let trained = 0;
+  simulation.choose(from, { kind: 'change_profile', changes: { ...BLANK_PROFILE, ...answers } });
+
+  for (const date of datesFrom(from, until)) {
+    if (!simulation.coach().enrollment) startNextProgram(simulation, date);
+
+    const night = nightBefore(date, simulation.random);
+    const { score } = readinessOf(
+      night,
+      days.slice(-BASELINE_DAYS),
+      simulation.coach().lastRated?.effort ?? null,
+    );
+    days.push({ ...night, score });
+
+    if (trained < sessions && todayIn(simulation.coach(), date).kind === 'program_day') {
+      simulation.train(date, score);
+      trained += 1;
+    } else if (hasCardio && weekdayOf(date) === SUNDAY) {
+      goForCardio(simulation, date);
+    }
+  }
+  return { entries: simulation.entries, days };
+}

@@ -1,0 +1,61 @@
+import { addDays, WEEKDAYS, weekdayOf, type LocalDate, type Weekday } from '@rung/domain';
+import { live, type Life, type SampleHistory } from './histories';
+
+export const TEST_PASSWORD = 'kettlebell';
+
+export type Login = {
+  email: string;
+  about: string;
+  /** Null for an account that has not answered the opening questions. */
+  life: (Pick<Life, 'answers' | 'sessions' | 'hasCardio'> & { weeksAgo: number }) | null;
+};
+
+export const LOGINS = {
+  new: { email: 'new@rung.test', about: 'has just signed up', life: null },
+  earning: {
+    email: 'earning@rung.test',
+    about: 'is one good session from a heavier bell',
+    life: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
+  },
+  midway: {
+    email: 'midway@rung.test',
+    about: 'is in week 8 of 12',
+    life: { weeksAgo: 7, answers: { bellsKg: [12, 16] }, hasCardio: true },
+  },
+  lastDay: {
+    email: 'last-day@rung.test',
+    about: 'is on the last day of a program',
+    life: { weeksAgo: 12, sessions: 35, answers: { bellsKg: [12, 16, 20] } },
+  },
+  returning: {
+    email: 'returning@rung.test',
+    about: 'is back after seven weeks off',
+    life: { weeksAgo: 11, sessions: 12, answers: { goal: 'density', bellsKg: [12, 16] } },
+  },
+  veteran: {
+    email: 'veteran@rung.test',
+    about: 'has two years of history',
+    life: {
+      weeksAgo: 104,
+      hasCardio: true,
+      answers: { level: 'intermediate', bellsKg: [12, 16, 20, 24, 28, 32] },
+    },
+  },
+} satisfies Record<string, Login>;
+
+/** Three days a week with today among them, so that there is always a session to try. */
+function weekdaysAround(today: LocalDate): Weekday[] {
+  const chosen = [0, 2, 4].map(offset => weekdayOf(addDays(today, offset)));
+  return WEEKDAYS.filter(weekday => chosen.includes(weekday));
+}
+
+export function historyOf({ email, life }: Login, today: LocalDate): SampleHistory {
+  if (!life) return { entries: [], days: [] };
+  return live({
+    ...life,
+    seed: email,
+    answers: { weekdays: weekdaysAround(today), ...life.answers },
+    from: addDays(today, -7 * life.weeksAgo),
+    until: addDays(today, -1),
+  });
+}

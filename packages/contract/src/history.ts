@@ -1,0 +1,130 @@
+import {
+  EXERCISE_IDS,
+  LIFTS,
+  LIMITS,
+  MODALITIES,
+  movementsOf,
+  SET_METHODS,
+  SIDES,
+  sidesOf,
+  type CardioLog,
+  type Choice,
+  type ReadinessDay,
+  type Session,
+  type SetLog,
+  type Target,
+} from '@rung/domain';
+import { z } from 'zod';
+import { profileSchema } from './account.ts';
+import {
+  dayIndex,
+  effort,
+  id,
+  instant,
+  liftId,
+  listUpTo,
+  loadKg,
+  localDate,
+  numberWithin,
+  plainText,
+  programId,
+  ranges,
+  restS,
+  rounds,
+  score,
+  targetReps,
+  wholeWithin,
+} from './values.ts';
+
+const target = z.object({
+  liftId,
+  programLiftId: liftId,
+  loadKg,
+  reps: targetReps,
+  rounds,
+  restS,
+  effort,
+  ranges,
+  reducedFrom: z.object({ reps: targetReps, rounds }).nullable(),
+}) satisfies z.ZodType<Target>;
+
+export const setLog = z
+  .object({
+    id,
+    liftId,
+    exerciseId: z.enum(EXERCISE_IDS, 'Unknown exercise'),
+    round: rounds,
+    side: z.enum(SIDES).nullable(),
+    method: z.enum(SET_METHODS),
+    reps: wholeWithin(LIMITS.reps),
+    seconds: wholeWithin(LIMITS.holdSeconds).nullable(),
+    loadKg,
+    effort: effort.nullable(),
+    loggedAt: instant,
+  })
+  .refine(set => movementsOf(set.liftId).includes(set.exerciseId), {
+    path: ['exerciseId'],
+    error: 'Not a movement of this lift',
+  })
+  .refine(set => sidesOf(set.liftId).includes(set.side), {
+    path: ['side'],
+    error: 'One-sided lifts have a side, and no others',
+  })
+  .refine(set => (set.seconds !== null) === (LIFTS[set.liftId].measure === 'seconds'), {
+    path: ['seconds'],
+    error: 'Holds and carries have seconds, and no others',
+  }) satisfies z.ZodType<SetLog>;
+
+const cardioLog = z.object({
+  id,
+  modality: z.enum(MODALITIES),
+  durationS: wholeWithin(LIMITS.cardioSeconds),
+  distanceM: wholeWithin(LIMITS.distanceM).nullable(),
+  effort: effort.nullable(),
+  zoneS: z.array(wholeWithin({ min: 0, max: LIMITS.cardioSeconds.max })).length(5),
+  averageHeartRate: wholeWithin(LIMITS.heartRate).nullable(),
+  replaces: z.object({ liftId, round: rounds }).nullable(),
+  loggedAt: instant,
+}) satisfies z.ZodType<CardioLog>;
+
+const entry = z.object({ id, at: instant });
+
+export const session = entry.extend({
+  date: localDate,
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  readiness: score.nullable(),
+  plan: z.object({ programId, dayIndex, enrollmentId: id.nullable() }).nullable(),
+  targets: listUpTo(20, target),
+  sets: listUpTo(LIMITS.setsInSession.max, setLog),
+  cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
+}) satisfies z.ZodType<Session>;
+
+export const enrollment = entry.extend({
+  programId,
+  continuesAtWeek: wholeWithin({ min: 1, max: 26 }).nullable(),
+});
+
+/** The choices that have no route of their own. */
+export const trainingChoice = z.discriminatedUnion('kind', [
+  entry.extend({ kind: z.literal('skip_day'), enrollmentId: id, dayIndex }),
+  entry.extend({ kind: z.literal('move_bell'), liftId, loadKg }),
+  entry.extend({ kind: z.literal('take_up_lift'), liftId, loadKg, ranges }),
+  entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
+]);
+
+export const choice = z.discriminatedUnion('kind', [
+  entry.extend({ kind: z.literal('change_profile'), changes: profileSchema.partial() }),
+  enrollment.extend({ kind: z.literal('start_program') }),
+  ...trainingChoice.options,
+]) satisfies z.ZodType<Choice>;
+
+const source = plainText(255);
+
+export const readinessDay = z.object({
+  date: localDate,
+  sleep: z.object({ value: numberWithin(LIMITS.sleepHours), source }).nullable(),
+  hrv: z.object({ value: numberWithin(LIMITS.hrvMs), source }).nullable(),
+  restingHeartRate: z.object({ value: numberWithin(LIMITS.heartRate), source }).nullable(),
+  score: score.nullable(),
+}) satisfies z.ZodType<ReadinessDay>;

@@ -1,0 +1,6 @@
+export * from './account.ts';
+export * from './batch.ts';
+export * from './errors.ts';
+export * from './programs.ts';
+export * from './routes.ts';
+export * from './sync.ts';

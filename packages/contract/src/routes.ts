@@ -1,0 +1,159 @@
+import { z } from 'zod';
+import {
+  codeSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  profileSchema,
+  signedInSchema,
+  userSchema,
+} from './account.ts';
+import { batchOf, batchReply } from './batch.ts';
+import { enrollment, readinessDay, trainingChoice } from './history.ts';
+import { programList } from './programs.ts';
+import { changesPage, sessionUpload, setUpload } from './sync.ts';
+import { id, instant } from './values.ts';
+
+/** `Input` is what a client sends, and `Parsed` is the same as a handler gets it. */
+export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
+  summary: string;
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  /** Every other route needs a bearer token. */
+  isPublic?: true;
+  /** The body, or for GET and DELETE the query. */
+  input: z.ZodType<Parsed, Input>;
+  reply: z.ZodType<Reply>;
+};
+
+const nothing = z.object({});
+
+export const routes = {
+  signUp: {
+    summary: 'Create an account with a password',
+    method: 'POST',
+    path: '/auth/signup',
+    isPublic: true,
+    input: z.object({ email: emailSchema, password: newPasswordSchema }),
+    reply: signedInSchema,
+  },
+  logIn: {
+    summary: 'Sign in with a password',
+    method: 'POST',
+    path: '/auth/login',
+    isPublic: true,
+    input: z.object({ email: emailSchema, password: passwordSchema }),
+    reply: signedInSchema,
+  },
+  requestCode: {
+    summary: 'Email a one-time code',
+    method: 'POST',
+    path: '/auth/code/request',
+    isPublic: true,
+    input: z.object({ email: emailSchema }),
+    reply: nothing,
+  },
+  verifyCode: {
+    summary: 'Sign in or sign up with a one-time code',
+    method: 'POST',
+    path: '/auth/code/verify',
+    isPublic: true,
+    input: z.object({ email: emailSchema, code: codeSchema }),
+    reply: signedInSchema,
+  },
+  logOut: {
+    summary: 'End the token that is sent',
+    method: 'DELETE',
+    path: '/auth/token',
+    input: nothing,
+    reply: nothing,
+  },
+  getMe: {
+    summary: 'Read the account and its profile',
+    method: 'GET',
+    path: '/me',
+    input: nothing,
+    reply: userSchema,
+  },
+  updateMe: {
+    summary: 'Change parts of the profile, as of `at` or else now',
+    method: 'PUT',
+    path: '/me',
+    input: profileSchema.extend({ id, at: instant }).partial(),
+    reply: userSchema,
+  },
+  setPassword: {
+    summary: 'Set a new password and end every other token',
+    method: 'PUT',
+    path: '/me/password',
+    input: z.object({ password: newPasswordSchema }),
+    reply: nothing,
+  },
+  deleteMe: {
+    summary: 'Delete the account and everything in it',
+    method: 'DELETE',
+    path: '/me',
+    input: nothing,
+    reply: nothing,
+  },
+  listPrograms: {
+    summary: 'List the programs',
+    method: 'GET',
+    path: '/programs',
+    input: nothing,
+    reply: programList,
+  },
+  enroll: {
+    summary: 'Start a program',
+    method: 'POST',
+    path: '/enrollments',
+    input: enrollment,
+    reply: nothing,
+  },
+  uploadChoices: {
+    summary: 'Save skipped days, changes of bell or lift, and easing back',
+    method: 'POST',
+    path: '/choices',
+    input: z.object({ choices: batchOf(trainingChoice) }),
+    reply: batchReply,
+  },
+  uploadSessions: {
+    summary: 'Save, edit or delete sessions',
+    method: 'POST',
+    path: '/sessions',
+    input: z.object({ sessions: batchOf(sessionUpload) }),
+    reply: batchReply,
+  },
+  uploadSets: {
+    summary: 'Add or correct sets in sessions already saved',
+    method: 'POST',
+    path: '/sets',
+    input: z.object({ sets: batchOf(setUpload) }),
+    reply: batchReply,
+  },
+  uploadReadiness: {
+    summary: 'Save days of readiness',
+    method: 'POST',
+    path: '/readiness',
+    input: z.object({ days: batchOf(readinessDay) }),
+    reply: batchReply,
+  },
+  downloadChanges: {
+    summary: 'Read a page of what has changed since a revision',
+    method: 'GET',
+    path: '/changes',
+    input: z.object({
+      after: z.coerce
+        .number<number>()
+        .int()
+        .min(0)
+        .max(2 ** 30)
+        .default(0),
+    }),
+    reply: changesPage,
+  },
+} as const satisfies Record<string, Route>;
+
+export function hasBody({ method }: Route): boolean {
+  return method === 'POST' || method === 'PUT';
+}

@@ -1,0 +1,52 @@
+import { LIFT_IDS, LIMITS, PROGRAMS, type Limit } from '@rung/domain';
+import { z } from 'zod';
+
+export const numberWithin = ({ min, max }: Limit): z.ZodNumber => z.number().min(min).max(max);
+export const wholeWithin = (limit: Limit): z.ZodNumber => numberWithin(limit).int();
+
+/**
+ * Zod looks at every element before it looks at the length. This stops at the length, so that
+ * a huge list of bad elements is refused at once.
+ */
+export function listUpTo<Item extends z.ZodType>(
+  max: number,
+  item: Item,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
+    z.array(item).max(max),
+  );
+}
+
+export const id = z.uuid().toLowerCase();
+export const instant = wholeWithin({ min: 0, max: Date.UTC(2200, 0) });
+export const localDate = z.iso
+  .date()
+  .refine(date => date >= '1969' && date < '2200', 'Expected a date from 1969 to 2199');
+export const liftId = z.enum(LIFT_IDS, 'Unknown lift');
+export const programId = z.enum(
+  PROGRAMS.map(program => program.id),
+  'Unknown program',
+);
+export const dayIndex = wholeWithin({ min: 0, max: 1000 });
+export const loadKg = numberWithin(LIMITS.loadKg);
+export const effort = wholeWithin(LIMITS.effort);
+export const score = wholeWithin({ min: 0, max: 100 });
+export const targetReps = wholeWithin({ min: 1, max: LIMITS.reps.max });
+export const rounds = wholeWithin(LIMITS.rounds);
+export const restS = wholeWithin({ min: 0, max: 3600 });
+
+export const ranges = z.object({
+  reps: z.object({ start: targetReps, top: targetReps }),
+  rounds: z.object({ start: rounds, top: rounds }),
+  restS: z.object({ start: restS, floor: restS }),
+});
+
+/** One line of text that any database and screen can take. */
+export function plainText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .min(1)
+    .max(maxLength)
+    .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'Must not contain control characters');
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { useColor } from '../theme/colors';
+import { ChartFrame } from './ChartFrame';
+
+export type TimelinePoint = {
+  date: Date;
+  /** Null breaks the line. */
+  value: number | null;
+  isMarked?: boolean;
+};
+
+type TimelineProps = { points: TimelinePoint[]; formatDate: (date: Date) => string };
+
+const MOST_POINTS_WITH_LARGE_DOTS = 30;
+
+/** A line over real time, so that points far apart in time are far apart on the page. */
+export function Timeline({ points, formatDate }: TimelineProps): ReactNode {
+  const color = useColor('accent');
+  const markColor = useColor('strong');
+  const card = useColor('card');
+  const data = points.map(({ date, value, isMarked }) => ({
+    date,
+    value,
+    mark: isMarked ? value : null,
+  }));
+  const radius = points.length > MOST_POINTS_WITH_LARGE_DOTS ? 1.5 : 3.5;
+  return (
+    <ChartFrame>
+      {canvas => (
+        <LineChart
+          {...canvas}
+          data={data}
+          xKey="date"
+          series={[
+            { yKey: 'value', color, strokeWidth: 2, dot: { radius, fill: color, strokeWidth: 0 } },
+            {
+              yKey: 'mark',
+              strokeOpacity: 0,
+              dot: { radius: 5.5, fill: card, stroke: markColor, strokeWidth: 2.5 },
+            },
+          ]}
+          legend={false}
+          showHorizontalGridLines
+          yDomain={{ includeZero: false, nice: true }}
+          formatXLabel={date => formatDate(new Date(date))}
+        />
+      )}
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type EmptyStateProps = { icon: IconName; title: string; text: string; action?: ReactNode };
+
+export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-3 px-4 py-10">
+      <View className="size-16 items-center justify-center rounded-full bg-card">
+        <Icon name={icon} tone="accent" size={28} />
+      </View>
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text tone="quiet" className="pb-2 text-center">
+        {text}
+      </Text>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export type Stat = { value: string | number; label: string };
+
+type StatsProps = { stats: Stat[] };
+
+/** Large numbers with small labels, in a row that wraps. */
+export function Stats({ stats }: StatsProps): ReactNode {
+  return (
+    <View
+      className={`flex-row flex-wrap gap-y-2 ${stats.length > 2 ? 'justify-between gap-x-4' : 'gap-x-10'}`}
+    >
+      {stats.map(({ value, label }) => (
+        <View key={label} accessible aria-label={`${value} ${label}`}>
+          <Text variant="title">{value}</Text>
+          <Text variant="small" tone="quiet">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

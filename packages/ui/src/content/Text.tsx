@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants/lite';
+
+const text = tv({
+  variants: {
+    variant: {
+      caption: 'font-body text-12 leading-4',
+      tag: 'font-emphasis text-12 leading-4',
+      small: 'font-body text-14 leading-5',
+      label: 'font-emphasis text-14 leading-5',
+      body: 'font-body text-16 leading-6',
+      emphasis: 'font-emphasis text-16 leading-6',
+      lead: 'font-emphasis text-18 leading-6',
+      heading: 'font-display text-22 leading-7',
+      title: 'font-display text-30 leading-9',
+      display: 'font-display text-44 leading-12',
+      timer: 'font-display text-64 leading-18',
+      giant: 'font-display text-160 leading-42',
+    },
+    tone: {
+      strong: 'text-strong',
+      quiet: 'text-quiet',
+      accent: 'text-accent',
+      'on-accent': 'text-on-accent',
+      positive: 'text-positive',
+      caution: 'text-caution',
+      danger: 'text-danger',
+    },
+  },
+});
+
+type Variants = VariantProps<typeof text>;
+
+type TextProps = NativeTextProps &
+  Variants & {
+    /** For digits that change, so that they do not jitter. */
+    tabular?: boolean;
+  };
+
+/** Type that is large already grows less with the phone's text size, so that it still fits. */
+const MAX_SCALE: Partial<Record<NonNullable<Variants['variant']>, number>> = {
+  heading: 1.6,
+  title: 1.3,
+  display: 1.1,
+  timer: 1,
+  giant: 1,
+};
+
+export function Text({
+  variant = 'body',
+  tone = 'strong',
+  tabular,
+  className,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      className={text({ variant, tone, className })}
+      style={[tabular && { fontVariant: ['tabular-nums'] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+// Imported one by one, because the package's index would put every icon in the bundle.
+import Activity from 'lucide-react-native/icons/activity';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
+import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
+import Bike from 'lucide-react-native/icons/bike';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Copy from 'lucide-react-native/icons/copy';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Equal from 'lucide-react-native/icons/equal';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Feather from 'lucide-react-native/icons/feather';
+import Footprints from 'lucide-react-native/icons/footprints';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import Kayak from 'lucide-react-native/icons/kayak';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Layers from 'lucide-react-native/icons/layers';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Square from 'lucide-react-native/icons/square';
+import Target from 'lucide-react-native/icons/target';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import User from 'lucide-react-native/icons/user';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import WavesLadder from 'lucide-react-native/icons/waves-ladder';
+import Weight from 'lucide-react-native/icons/weight';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Wind from 'lucide-react-native/icons/wind';
+import Zap from 'lucide-react-native/icons/zap';
+
+export const ICONS = {
+  'activity': Activity,
+  'arrow-down': ArrowDown,
+  'arrow-up': ArrowUp,
+  'bell': Bell,
+  'biceps-flexed': BicepsFlexed,
+  'bike': Bike,
+  'bluetooth': Bluetooth,
+  'bluetooth-off': BluetoothOff,
+  'calendar': Calendar,
+  'chart-no-axes-column': ChartNoAxesColumn,
+  'check': Check,
+  'chevron-down': ChevronDown,
+  'chevron-left': ChevronLeft,
+  'chevron-right': ChevronRight,
+  'chevrons-right': ChevronsRight,
+  'circle': Circle,
+  'circle-alert': CircleAlert,
+  'circle-check': CircleCheck,
+  'cloud-download': CloudDownload,
+  'copy': Copy,
+  'dumbbell': Dumbbell,
+  'equal': Equal,
+  'eye': Eye,
+  'eye-off': EyeOff,
+  'feather': Feather,
+  'footprints': Footprints,
+  'heart-pulse': HeartPulse,
+  'house': House,
+  'info': Info,
+  'kayak': Kayak,
+  'key-round': KeyRound,
+  'layers': Layers,
+  'log-out': LogOut,
+  'mail': Mail,
+  'minus': Minus,
+  'moon': Moon,
+  'mountain-snow': MountainSnow,
+  'pause': Pause,
+  'pencil': Pencil,
+  'person-standing': PersonStanding,
+  'play': Play,
+  'plus': Plus,
+  'refresh-cw': RefreshCw,
+  'search': Search,
+  'share': Share,
+  'skip-forward': SkipForward,
+  'sliders-horizontal': SlidersHorizontal,
+  'square': Square,
+  'target': Target,
+  'timer': Timer,
+  'trash': Trash,
+  'trending-up': TrendingUp,
+  'user': User,
+  'volume-2': Volume2,
+  'waves-ladder': WavesLadder,
+  'weight': Weight,
+  'wifi-off': WifiOff,
+  'wind': Wind,
+  'zap': Zap,
+};

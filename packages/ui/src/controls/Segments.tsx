@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '../content/Text';
+
+type SegmentsProps<Value> = {
+  label: string;
+  values: readonly Value[];
+  selected: Value;
+  labelOf: (value: Value) => string;
+  onSelect: (value: Value) => void;
+};
+
+export function Segments<Value extends string | number>({
+  label,
+  values,
+  selected,
+  labelOf,
+  onSelect,
+}: SegmentsProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-hero bg-sunken p-1"
+    >
+      {values.map(value => (
+        <Pressable
+          key={value}
+          role="radio"
+          aria-checked={value === selected}
+          hitSlop={{ top: 4, bottom: 4 }}
+          onPress={() => onSelect(value)}
+          className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-2 active:opacity-70 ${value === selected ? 'bg-card' : ''}`}
+        >
+          <Text variant="label" tone={value === selected ? 'accent' : 'quiet'}>
+            {labelOf(value)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '../content/Text';
+import { HUES, useColor, type Hue } from '../theme/colors';
+
+type BellProps = {
+  kg: number;
+  /** The weight as the user reads it. */
+  label: string;
+  height: number;
+};
+
+const HUE_BY_KG: [number, Hue][] = [
+  [8, 'pink'],
+  [12, 'blue'],
+  [16, 'yellow'],
+  [20, 'purple'],
+  [24, 'green'],
+  [28, 'orange'],
+  [32, 'red'],
+];
+
+const HANDLE = 'M19 35 12.4 17.5C9.8 10.5 13 5.5 20 5.5h24c7 0 10.2 5 7.6 12L45 35';
+const BANDS = 'M14.1 22l1.9 5M49.9 22 48 27';
+const BODY = 'M18.5 79a27 27 0 1 1 27 0Z';
+
+function nearestHue(kg: number): Hue {
+  const [, hue] = HUE_BY_KG.reduce((best, next) =>
+    Math.abs(next[0] - kg) < Math.abs(best[0] - kg) ? next : best,
+  );
+  return hue;
+}
+
+/** A load, drawn as a kettlebell with its competition colour. Words beside it say the same. */
+export function Bell({ kg, label, height }: BellProps): ReactNode {
+  const iron = useColor('strong');
+  const width = height * 0.8;
+  const fontSize = height * Math.min(0.32, 0.86 / label.length);
+  return (
+    <View aria-hidden style={{ width, height }}>
+      <Svg width={width} height={height} viewBox="0 0 64 80">
+        <Path d={HANDLE} stroke={iron} strokeWidth={7} fill="none" />
+        <Path d={BANDS} stroke={HUES[nearestHue(kg)]} strokeWidth={7.4} />
+        <Path d={BODY} fill={iron} />
+      </Svg>
+      <View className="absolute inset-x-0 bottom-0 h-3/5 items-center justify-center">
+        <Text
+          variant="heading"
+          tone="on-accent"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

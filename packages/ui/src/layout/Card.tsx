@@ -1,0 +1,21 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { OnDark } from '../theme/OnDark';
+
+type CardProps = PropsWithChildren<{
+  /** The one dark card of a screen. */
+  isHero?: boolean;
+  onPress?: () => void;
+}>;
+
+export function Card({ isHero, onPress, children }: CardProps): ReactNode {
+  const look = isHero ? 'gap-3 rounded-hero bg-hero p-5' : 'gap-3 rounded-card bg-card p-4';
+  const content = isHero ? <OnDark>{children}</OnDark> : children;
+
+  if (!onPress) return <View className={look}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${look} active:opacity-70`}>
+      {content}
+    </Pressable>
+  );
+}

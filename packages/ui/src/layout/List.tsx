@@ -1,0 +1,84 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from '../content/Icon';
+import { Text } from '../content/Text';
+import type { Tone } from '../theme/colors';
+import { useIsInSheet } from './sheetContext';
+
+/** A card of rows with a line between them. */
+export function List({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className={`overflow-hidden rounded-card ${useIsInSheet() ? 'bg-page' : 'bg-card'}`}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <View className="mx-4 h-px bg-wash" />}
+          {row}
+        </>
+      ))}
+    </View>
+  );
+}
+
+type RowProps = {
+  title: string;
+  detail?: string;
+  value?: string;
+  tone?: Tone;
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  /** Takes the place of the chevron that a row which can be pressed ends in. */
+  trailing?: ReactNode;
+  isHighlighted?: boolean;
+  onPress?: () => void;
+};
+
+export function Row({
+  title,
+  detail,
+  value,
+  tone,
+  icon,
+  iconTone = tone,
+  leading,
+  trailing,
+  isHighlighted,
+  onPress,
+}: RowProps): ReactNode {
+  const look = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={iconTone} /> : leading}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="emphasis" tone={tone} className="shrink">
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text tone={isHighlighted ? 'strong' : 'quiet'} className="shrink">
+              {value}
+            </Text>
+          )}
+        </View>
+        {detail !== undefined && (
+          <Text variant="small" tone="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-right" tone="quiet" size={18} />)}
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View accessible={!trailing} className={look}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${look} active:bg-wash`}>
+      {content}
+    </Pressable>
+  );
+}

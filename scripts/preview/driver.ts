@@ -1,0 +1,62 @@
+import { TEST_PASSWORD, type Login } from '@dev/samples/logins';
+import type { Locator, Page } from 'playwright-core';
+import type { Preview } from './server';
+
+export type Device = { width: number; height: number; colorScheme: 'light' | 'dark' };
+
+export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light' };
+
+type Words = string | RegExp;
+
+/** Uses the app in a browser the way a person would: by the words on the screen. */
+export type Driver = {
+  page: Page;
+  /** What the page threw, which should be nothing. */
+  errors: string[];
+  tap: (...names: Words[]) => Promise<void>;
+  type: (label: string, text: string) => Promise<void>;
+  see: (text: Words) => Promise<void>;
+  signIn: (login: Pick<Login, 'email'>) => Promise<void>;
+};
+
+export async function openPhone(
+  { browser, url }: Preview,
+  { width, height, colorScheme }: Device = PHONE,
+): Promise<Driver> {
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    colorScheme,
+    reducedMotion: 'reduce',
+  });
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.message));
+  page.setDefaultTimeout(15_000);
+  await page.clock.install();
+  await page.goto(url);
+
+  const control = (name: Words): Locator =>
+    (['button', 'radio', 'checkbox', 'tab', 'switch'] as const)
+      .map(role => page.getByRole(role, { name, exact: true }))
+      .reduce((either, other) => either.or(other))
+      .first();
+
+  const driver: Driver = {
+    page,
+    errors,
+    async tap(...names) {
+      // Near the corner, because a sheet covers the middle of its own backdrop.
+      for (const name of names) await control(name).click({ position: { x: 16, y: 12 } });
+    },
+    type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
+    see: text => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    async signIn({ email }) {
+      await driver.tap('Sign in');
+      await driver.type('Email', email);
+      await driver.type('Password', TEST_PASSWORD);
+      await driver.tap('Sign in');
+    },
+  };
+  return driver;
+}

@@ -1,0 +1,45 @@
+import { connectInProcess } from '@dev/api/inProcess';
+import { serveOverHttp } from '@dev/api/overHttp';
+import { createStandIn } from '@dev/api/standIn';
+import { seedLogins } from '@dev/samples/seed';
+import { localDateOf } from '@rung/domain';
+import express from 'express';
+import getPort from 'get-port';
+import { chromium, type Browser } from 'playwright-core';
+import which from 'which';
+import { runExpo } from '../expo';
+
+export type Preview = { url: string; browser: Browser; close: () => Promise<void> };
+
+async function findChromium(): Promise<string> {
+  const path = await which(process.env.CHROMIUM ?? 'chromium', { nothrow: true });
+  if (!path)
+    throw new Error('Chromium was not found. Put `chromium` on the PATH, or its path in CHROMIUM.');
+  return path;
+}
+
+export function buildPreview(): void {
+  runExpo('dev/preview', ['export', '--platform', 'web']);
+}
+
+/** Serves the built preview with a stand-in API of its own, which holds the test logins. */
+export async function startPreview(): Promise<Preview> {
+  const executablePath = await findChromium();
+
+  const standIn = createStandIn(() => undefined);
+  await seedLogins(connectInProcess(standIn), localDateOf(Date.now()));
+  const port = await getPort({ host: '127.0.0.1' });
+  const server = express()
+    .use(express.static('dev/preview/dist'), serveOverHttp(standIn))
+    .listen(port, '127.0.0.1');
+  const browser = await chromium.launch({ executablePath });
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    browser,
+    async close() {
+      await browser.close();
+      server.close();
+    },
+  };
+}

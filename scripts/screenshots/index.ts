@@ -1,0 +1,64 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { openPhone, PHONE, type Device } from '../preview/driver';
+import { buildPreview, startPreview } from '../preview/server';
+import { TOURS } from './tours';
+
+const {
+  values,
+  positionals: [folder],
+} = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', default: String(PHONE.width) },
+    height: { type: 'string', default: String(PHONE.height) },
+    'large-text': { type: 'boolean' },
+    tour: { type: 'string', multiple: true },
+  },
+});
+if (!folder) {
+  console.error(
+    'Usage: npm run screenshots -- <folder> [--width N] [--height N] [--large-text] [--tour NAME]',
+  );
+  process.exit(2);
+}
+
+/** A browser has no text size setting, so this sets each size to what a phone at 200% draws. */
+const LARGE_TEXT =
+  ':root { --text-12: 24px; --text-14: 28px; --text-16: 32px; --text-18: 36px; --text-22: 35px; --text-30: 39px; --text-44: 48px }';
+const SETTLE_MS = 400;
+
+async function photograph(output: string, colorScheme: Device['colorScheme']): Promise<void> {
+  const preview = await startPreview();
+  for (const [name, tour] of Object.entries(TOURS)) {
+    if (values.tour && !values.tour.includes(name)) continue;
+    const driver = await openPhone(preview, {
+      width: Number(values.width),
+      height: Number(values.height),
+      colorScheme,
+    });
+    const { page, errors } = driver;
+    if (values['large-text']) await page.addStyleTag({ content: LARGE_TEXT });
+
+    const shoot = async (screen: string): Promise<void> => {
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: join(output, `${screen}-${colorScheme}.png`) });
+    };
+    await tour({ ...driver, shoot }).catch(async (error: unknown) => {
+      await shoot(`failed-${name}`);
+      errors.push(String(error));
+    });
+    await page.context().close();
+    if (errors.length > 0) {
+      console.error(`The ${name} tour failed in ${colorScheme}: ${errors.join('\n')}`);
+      process.exitCode = 1;
+    }
+  }
+  await preview.close();
+}
+
+buildPreview();
+
+await mkdir(folder, { recursive: true });
+await Promise.all([photograph(folder, 'light'), photograph(folder, 'dark')]);

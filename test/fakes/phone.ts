@@ -1,0 +1,70 @@
+import { v4 as uuid } from 'uuid';
+import { systemClock } from '@/device/clock';
+import type { Api } from '@/ports/api';
+import type { Alert } from '@/ports/cues';
+import type { TextFile, Watch } from '@/ports/phone';
+import type { Services } from '@/ports/services';
+import type { Storage } from '@/ports/storage';
+import { createFakeHealth, type FakeHealth } from './health';
+import { createFakeVault, createMemoryStorage } from './storage';
+import { createFakeStrap, type FakeStrap } from './strap';
+
+type Switch = { isOn: () => boolean; turn: (isOn: boolean) => void; watch: Watch<boolean> };
+
+function createSwitch(initially: boolean): Switch {
+  let current = initially;
+  const listeners = new Set<(isOn: boolean) => void>();
+  return {
+    isOn: () => current,
+    turn(isOn) {
+      current = isOn;
+      listeners.forEach(listener => listener(isOn));
+    },
+    watch(listener) {
+      listeners.add(listener);
+      listener(current);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** The services of a phone, with the means to drive them and to see what they were asked to do. */
+export type FakePhone = {
+  services: Services;
+  network: Switch;
+  lowPower: Switch;
+  health: FakeHealth;
+  strap: FakeStrap;
+  output: { cues: string[]; alert: Alert | null; sharedFiles: TextFile[] };
+};
+
+export function createFakePhone(api: Api, storage: Storage = createMemoryStorage()): FakePhone {
+  const network = createSwitch(true);
+  const lowPower = createSwitch(false);
+  const health = createFakeHealth();
+  const strap = createFakeStrap();
+  const output: FakePhone['output'] = { cues: [], alert: null, sharedFiles: [] };
+
+  const cue = (name: string): Promise<void> => Promise.resolve(void output.cues.push(name));
+  function setAlert(alert: Alert | null): Promise<void> {
+    output.alert = alert;
+    return Promise.resolve();
+  }
+
+  const services: Services = {
+    api: (...request) =>
+      network.isOn() ? api(...request) : Promise.reject(new Error('Network Error')),
+    storage,
+    tokenVault: createFakeVault(storage),
+    clock: systemClock,
+    newId: () => uuid(),
+    watchOnline: network.watch,
+    watchLowPower: lowPower.watch,
+    cues: { confirm: () => cue('confirm'), buzz: () => cue('buzz'), chime: () => cue('chime') },
+    alerts: { schedule: setAlert, cancel: () => setAlert(null) },
+    health,
+    monitors: strap,
+    shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
+  };
+  return { services, network, lowPower, health, strap, output };
+}
