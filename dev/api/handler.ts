@@ -1,7 +1,7 @@
-import { invalidRequest, refusals, type Route } from '@rung/contract';
+import { parseInput, refusals, type Route } from '@rung/contract';
 import type { Member, Store } from './store';
 
-export type Call = { store: Store; token: string };
+export type Call = { store: Store; token: string; pathParameters: object };
 
 export type Handler = { route: Route; answer: (input: unknown, call: Call) => unknown };
 
@@ -11,11 +11,7 @@ export function handlePublic<Parsed, Reply>(
 ): Handler {
   return {
     route,
-    answer(input, call) {
-      const parsed = route.input.safeParse(input);
-      if (!parsed.success) throw invalidRequest(parsed.error);
-      return answer(parsed.data, call);
-    },
+    answer: (input, call) => answer(parseInput(route, input, call.pathParameters), call),
   };
 }
 

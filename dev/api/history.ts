@@ -1,5 +1,6 @@
 import {
   answerBatch,
+  idsInUpload,
   ITEM_REFUSALS,
   listPrograms,
   Refusal,
@@ -36,17 +37,16 @@ const saveChoice: Save<Choice> = (choice, member, store) => {
 };
 
 const saveSession: Save<SessionUpload> = (upload, member, store) => {
-  const logIds = upload.isDeleted ? [] : logsOf(upload).map(({ id }) => id);
-  if (isTaken(store, member, [upload.id, ...logIds])) return ITEM_REFUSALS.idTaken;
+  if (isTaken(store, member, idsInUpload(upload))) return ITEM_REFUSALS.idTaken;
 
   const stored = member.sessions.get(upload.id)?.row;
   if (upload.isDeleted || stored === null) {
     revise(member, member.sessions, upload.id, null);
     return null;
   }
-  const { sets, cardio, removedLogIds } = upload;
+  const { sets, cardio, removedLogIds, ...sentHeader } = upload;
   removedLogIds.forEach(id => member.removedLogIds.add(id));
-  const header = stored && stored.endedAt !== null ? stored : upload;
+  const header = stored && stored.endedAt !== null ? stored : sentHeader;
   const before = { ...header, sets: stored?.sets ?? [], cardio: stored?.cardio ?? [] };
   revise(
     member,
@@ -58,12 +58,9 @@ const saveSession: Save<SessionUpload> = (upload, member, store) => {
 };
 
 const saveSet: Save<SetUpload> = ({ sessionId, ...set }, member, store) => {
-  const stored = member.sessions.get(sessionId);
+  const stored = member.sessions.get(sessionId)?.row;
   if (!stored) return ITEM_REFUSALS.unknownSession;
-  return (
-    stored.row &&
-    saveSession({ ...stored.row, sets: [set], cardio: [], removedLogIds: [] }, member, store)
-  );
+  return saveSession({ ...stored, sets: [set], cardio: [], removedLogIds: [] }, member, store);
 };
 
 function saveEach<Item>(

@@ -1,5 +1,7 @@
 import { Refusal } from '@rung/contract';
+import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
+import type { Handler } from './handler';
 import { historyHandlers } from './history';
 import type { Store } from './store';
 
@@ -9,17 +11,28 @@ export type StandIn = (request: Request) => Promise<{ status: number; body: unkn
 
 const HANDLERS = [...accountHandlers, ...historyHandlers];
 
+function findHandler(method: string, path: string): { handler: Handler; pathParameters: object } {
+  for (const handler of HANDLERS) {
+    const matched = handler.route.method === method && match(handler.route.path)(path);
+    if (matched) return { handler, pathParameters: matched.params };
+  }
+  throw new Refusal(404, 'There is no such route.');
+}
+
 /** The API in memory. The contract tests hold it to the same answers as the real one. */
 export function createStandIn(sendCode: Store['sendCode']): StandIn {
   const store: Store = { members: new Map(), tokens: new Map(), codes: new Map(), sendCode };
 
   return async ({ method, path, authorization = '', input }) => {
     try {
-      const handler = HANDLERS.find(({ route }) => route.method === method && route.path === path);
-      if (!handler) throw new Refusal(404, 'There is no such route.');
+      const { handler, pathParameters } = findHandler(method, path);
       return {
         status: 200,
-        body: await handler.answer(input, { store, token: authorization.replace('Bearer ', '') }),
+        body: await handler.answer(input, {
+          store,
+          pathParameters,
+          token: authorization.replace('Bearer ', ''),
+        }),
       };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,5 +1,4 @@
 import {
-  addDays,
   adviseNextProgram,
   BASELINE_DAYS,
   BLANK_PROFILE,

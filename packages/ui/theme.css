@@ -1,7 +1,6 @@
 @source './src';
 
 @theme {
-  --color-*: initial;
   --text-*: initial;
   --radius-*: initial;
 
@@ -10,14 +9,23 @@
   --font-display: 'Archivo-ExtraBold';
 
   --text-12: 12px;
+  --text-12--line-height: 1.34;
   --text-14: 14px;
+  --text-14--line-height: 1.43;
   --text-16: 16px;
+  --text-16--line-height: 1.5;
   --text-18: 18px;
+  --text-18--line-height: 1.34;
   --text-22: 22px;
+  --text-22--line-height: 1.28;
   --text-30: 30px;
+  --text-30--line-height: 1.2;
   --text-44: 44px;
+  --text-44--line-height: 1.1;
   --text-64: 64px;
+  --text-64--line-height: 1.12;
   --text-160: 160px;
+  --text-160--line-height: 1.05;
 
   --spacing: 4px;
   --spacing-gutter: 20px;

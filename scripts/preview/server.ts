@@ -7,7 +7,7 @@ import express from 'express';
 import getPort from 'get-port';
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
-import { runExpo } from '../expo';
+import { runExpo } from '@dev/expo';
 
 export type Preview = { url: string; browser: Browser; close: () => Promise<void> };
 

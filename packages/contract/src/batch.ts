@@ -6,19 +6,29 @@ export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
 export type Checked<Item> = { item: Item; refusal: null } | { item: null; refusal: string };
 
-/** A list whose items are checked one by one, so that a bad item never blocks the rest. */
-export function batchOf<Item extends z.ZodType>(
-  schema: Item,
-): z.ZodType<Checked<z.output<Item>>[], z.input<Item>[]> {
-  const unchecked = z.any().meta(z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' }));
-  const check = (input: unknown): Checked<z.output<Item>> => {
-    const { success, data, error } = schema.safeParse(input);
-    return success ? { item: data, refusal: null } : { item: null, refusal: describeIssue(error) };
-  };
-  return z
-    .array(unchecked)
-    .max(BATCH_SIZE)
-    .transform(inputs => inputs.map(check));
+/**
+ * A list whose items are checked one by one, so that a bad item never blocks the rest.
+ * `keysOf` names what may appear only once in a batch.
+ */
+export function batchOf<Item, Input>(
+  schema: z.ZodType<Item, Input>,
+  keysOf: (item: Item) => string[],
+): z.ZodType<Checked<Item>[], Input[]> {
+  function checkEach(inputs: unknown[]): Checked<Item>[] {
+    const seen = new Set<string>();
+    return inputs.map(input => {
+      const { success, data, error } = schema.safeParse(input);
+      if (!success) return { item: null, refusal: describeIssue(error) };
+      for (const key of keysOf(data)) {
+        if (seen.has(key)) return { item: null, refusal: `${key} appears twice in this batch.` };
+        seen.add(key);
+      }
+      return { item: data, refusal: null };
+    });
+  }
+
+  const documented = z.any().meta(z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' }));
+  return z.array(documented).max(BATCH_SIZE).transform(checkEach);
 }
 
 /** One result for each item, in the order sent. A null `refusal` means that it was saved. */

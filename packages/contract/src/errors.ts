@@ -31,7 +31,3 @@ export const refusals = {
 export function describeIssue({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }
-
-export function invalidRequest(error: z.ZodError): Refusal {
-  return new Refusal(400, describeIssue(error), error.issues[0]?.path[0]?.toString());
-}

@@ -1,5 +1,7 @@
 import {
+  dayCountOf,
   EXERCISE_IDS,
+  getProgram,
   LIFTS,
   LIMITS,
   MODALITIES,
@@ -87,6 +89,13 @@ const cardioLog = z.object({
   loggedAt: instant,
 }) satisfies z.ZodType<CardioLog>;
 
+const plan = z
+  .object({ programId, dayIndex, enrollmentId: id.nullable() })
+  .refine(sent => sent.dayIndex <= dayCountOf(getProgram(sent.programId)), {
+    path: ['dayIndex'],
+    error: 'The program has no such day',
+  });
+
 const entry = z.object({ id, at: instant });
 
 export const session = entry.extend({
@@ -94,7 +103,7 @@ export const session = entry.extend({
   startedAt: instant,
   endedAt: instant.nullable(),
   readiness: score.nullable(),
-  plan: z.object({ programId, dayIndex, enrollmentId: id.nullable() }).nullable(),
+  plan: plan.nullable(),
   targets: listUpTo(20, target),
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),

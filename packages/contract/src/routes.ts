@@ -11,20 +11,9 @@ import {
 import { batchOf, batchReply } from './batch.ts';
 import { enrollment, readinessDay, trainingChoice } from './history.ts';
 import { programList } from './programs.ts';
-import { changesPage, sessionUpload, setUpload } from './sync.ts';
+import type { Route } from './route.ts';
+import { changesPage, idsInUpload, sessionUpload, setUpload } from './sync.ts';
 import { id, instant } from './values.ts';
-
-/** `Input` is what a client sends, and `Parsed` is the same as a handler gets it. */
-export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
-  summary: string;
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
-  path: string;
-  /** Every other route needs a bearer token. */
-  isPublic?: true;
-  /** The body, or for GET and DELETE the query. */
-  input: z.ZodType<Parsed, Input>;
-  reply: z.ZodType<Reply>;
-};
 
 const nothing = z.object({});
 
@@ -114,28 +103,28 @@ export const routes = {
     summary: 'Save skipped days, changes of bell or lift, and easing back',
     method: 'POST',
     path: '/choices',
-    input: z.object({ choices: batchOf(trainingChoice) }),
+    input: z.object({ choices: batchOf(trainingChoice, choice => [choice.id]) }),
     reply: batchReply,
   },
   uploadSessions: {
     summary: 'Save, edit or delete sessions',
     method: 'POST',
     path: '/sessions',
-    input: z.object({ sessions: batchOf(sessionUpload) }),
+    input: z.object({ sessions: batchOf(sessionUpload, idsInUpload) }),
     reply: batchReply,
   },
   uploadSets: {
     summary: 'Add or correct sets in sessions already saved',
     method: 'POST',
     path: '/sets',
-    input: z.object({ sets: batchOf(setUpload) }),
+    input: z.object({ sets: batchOf(setUpload, set => [set.id]) }),
     reply: batchReply,
   },
   uploadReadiness: {
     summary: 'Save days of readiness',
     method: 'POST',
     path: '/readiness',
-    input: z.object({ days: batchOf(readinessDay) }),
+    input: z.object({ days: batchOf(readinessDay, day => [day.date]) }),
     reply: batchReply,
   },
   downloadChanges: {
@@ -153,7 +142,3 @@ export const routes = {
     reply: changesPage,
   },
 } as const satisfies Record<string, Route>;
-
-export function hasBody({ method }: Route): boolean {
-  return method === 'POST' || method === 'PUT';
-}

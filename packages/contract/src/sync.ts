@@ -1,4 +1,4 @@
-import { LIMITS } from '@rung/domain';
+import { LIMITS, logsOf } from '@rung/domain';
 import { z } from 'zod';
 import { choice, readinessDay, session, setLog } from './history.ts';
 import { id, listUpTo } from './values.ts';
@@ -15,12 +15,7 @@ const sessionEdit = session
   .refine(({ startedAt, endedAt }) => endedAt === null || endedAt >= startedAt, {
     path: ['endedAt'],
     error: 'Must not be before the start',
-  })
-  .refine(
-    ({ sets, cardio }) =>
-      new Set([...sets, ...cardio].map(log => log.id)).size === sets.length + cardio.length,
-    'Two logs have the same id',
-  );
+  });
 
 export const sessionUpload = z.discriminatedUnion('isDeleted', [
   sessionEdit,
@@ -46,3 +41,7 @@ export type SessionEdit = z.output<typeof sessionEdit>;
 export type SessionUpload = z.output<typeof sessionUpload>;
 export type SetUpload = z.output<typeof setUpload>;
 export type ChangesPage = z.output<typeof changesPage>;
+
+export function idsInUpload(upload: SessionUpload): string[] {
+  return upload.isDeleted ? [upload.id] : [upload.id, ...logsOf(upload).map(log => log.id)];
+}

@@ -42,4 +42,5 @@ export * from './progress/performance.ts';
 export * from './progress/series.ts';
 export * from './readiness/score.ts';
 export * from './readiness/signals.ts';
+export * from './reps/pose.ts';
 export * from './units.ts';

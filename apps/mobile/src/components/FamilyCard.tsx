@@ -34,7 +34,12 @@ export function FamilyCard({
               {status}
             </Text>
           ) : (
-            <Icon name={GOAL_ICONS[goal]} tone="accent" />
+            <View className="flex-row items-center gap-2">
+              <Text variant="small" tone="quiet">
+                {t(`profile.levels.${level}`)}
+              </Text>
+              <Icon name={GOAL_ICONS[goal]} tone="accent" />
+            </View>
           )}
         </View>
         <Text variant="small" tone="quiet">
@@ -42,7 +47,6 @@ export function FamilyCard({
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
-        <Tag label={t(`profile.levels.${level}`)} />
         <Tag label={t(`profile.goals.${goal}`)} />
         <Tag label={t('programs.weeks', { weeks })} />
         <Tag label={t('programs.days', { days: daysPerWeek ?? '2–5' })} />

@@ -18,6 +18,8 @@ export type BodyArea = (typeof BODY_AREAS)[number];
 
 export type BellClass = 'lightest' | 'light' | 'medium' | 'heavy';
 
+export type CountedMovement = 'squat' | 'press' | 'row' | 'swing' | 'snatch';
+
 export type Range = { start: number; top: number };
 
 type LiftBasics = {
@@ -37,7 +39,7 @@ export type Exercise = LiftBasics & {
   /** What the exercise loads. */
   areas: readonly BodyArea[];
   /** The movement that a camera can count, if any. */
-  counter?: 'squat' | 'press' | 'row' | 'swing' | 'snatch';
+  counter?: CountedMovement;
   setUp: string;
   cues: string[];
   fault: string;

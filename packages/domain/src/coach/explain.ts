@@ -8,7 +8,14 @@ import { loadToEarn } from './offers.ts';
 import { hasEarnedBell, type Position } from './position.ts';
 import { dayOfPlan } from './queue.ts';
 import type { LiftReport, Report } from './report.ts';
-import { formatAmount, formatEffort, formatLoad, formatScheme, spellScheme } from './wording.ts';
+import {
+  capitalize,
+  formatAmount,
+  formatEffort,
+  formatLoad,
+  formatScheme,
+  spellScheme,
+} from './wording.ts';
 
 export type DecidedLift = LiftReport & { outcome: Outcome };
 
@@ -105,8 +112,15 @@ function reason(
 
 /** For example "22 of 30 reps, so next time is 3 rounds of 4." */
 export function explainLift(lift: DecidedLift, report: Report, profile: Profile): string {
-  const sentence = reason(lift, report, profile);
-  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
+  return capitalize(reason(lift, report, profile));
+}
+
+/** For example "22 of 30 reps", for where the next target is shown beside it. */
+export function explainEvidence(
+  { liftId, outcome, performance }: DecidedLift,
+  { readiness }: Report,
+): string {
+  return capitalize(evidence(liftId, outcome, performance, readiness));
 }
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five'];

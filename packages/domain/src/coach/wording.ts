@@ -8,6 +8,10 @@ export function plural(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function isTimed(liftId: LiftId): boolean {
   return LIFTS[liftId].measure === 'seconds';
 }

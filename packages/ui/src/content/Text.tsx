@@ -5,18 +5,18 @@ import { tv, type VariantProps } from 'tailwind-variants/lite';
 const text = tv({
   variants: {
     variant: {
-      caption: 'font-body text-12 leading-4',
-      tag: 'font-emphasis text-12 leading-4',
-      small: 'font-body text-14 leading-5',
-      label: 'font-emphasis text-14 leading-5',
-      body: 'font-body text-16 leading-6',
-      emphasis: 'font-emphasis text-16 leading-6',
-      lead: 'font-emphasis text-18 leading-6',
-      heading: 'font-display text-22 leading-7',
-      title: 'font-display text-30 leading-9',
-      display: 'font-display text-44 leading-12',
-      timer: 'font-display text-64 leading-18',
-      giant: 'font-display text-160 leading-42',
+      caption: 'font-body text-12',
+      tag: 'font-emphasis text-12',
+      small: 'font-body text-14',
+      label: 'font-emphasis text-14',
+      body: 'font-body text-16',
+      emphasis: 'font-emphasis text-16',
+      lead: 'font-emphasis text-18',
+      heading: 'font-display text-22',
+      title: 'font-display text-30',
+      display: 'font-display text-44',
+      timer: 'font-display text-64',
+      giant: 'font-display text-160',
     },
     tone: {
       strong: 'text-strong',
@@ -47,7 +47,16 @@ const MAX_SCALE: Partial<Record<NonNullable<Variants['variant']>, number>> = {
   giant: 1,
 };
 
+/** Keeps "16 kg" and "3 × 8" from being split across two lines. */
+function withUnbrokenAmounts(children: ReactNode): ReactNode {
+  if (typeof children !== 'string') return children;
+  return children
+    .replace(/(\d) (?=(kg|lb|s|min|h|bpm)\b)/g, '$1\u00a0')
+    .replaceAll(' × ', '\u00a0×\u00a0');
+}
+
 export function Text({
+  children,
   variant = 'body',
   tone = 'strong',
   tabular,
@@ -61,6 +70,8 @@ export function Text({
       className={text({ variant, tone, className })}
       style={[tabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
-    />
+    >
+      {withUnbrokenAmounts(children)}
+    </NativeText>
   );
 }

@@ -14,7 +14,7 @@ export function ZoneBars({ zoneS }: ZoneBarsProps): ReactNode {
     <View className="flex-col-reverse gap-3">
       {zoneS.map((seconds, index) => (
         <View key={index} accessible className="flex-row items-center gap-3">
-          <Text variant="small" tone="quiet" tabular>
+          <Text variant="small" tone="quiet" className="min-w-13">
             {t('cardio.zone', { zone: index + 1 })}
           </Text>
           <View className="flex-1">

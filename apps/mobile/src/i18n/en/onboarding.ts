@@ -21,7 +21,7 @@ export const onboarding = {
   },
   plan: {
     title: 'Here is your plan',
-    text: 'It changes after every session, by what you did.',
+    text: 'It adjusts after every session.',
   },
   goalReasons: {
     strength: 'Few reps and long rests, so that each set is strong.',

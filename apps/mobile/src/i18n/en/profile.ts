@@ -1,6 +1,6 @@
 export const profile = {
   levels: {
-    new: 'New',
+    new: 'New to bells',
     intermediate: 'Intermediate',
     advanced: 'Advanced',
   },

@@ -12,7 +12,7 @@ type WeeklyCardProps = PropsWithChildren<
   WeeksProps & {
     name: string;
     emptySentence: string;
-    valueOf: (week: WeekTotals) => number;
+    measure: (week: WeekTotals) => number;
     format: (value: number) => string;
   }
 >;
@@ -25,11 +25,11 @@ function WeeklyCard({
   weeks,
   name,
   emptySentence,
-  valueOf,
+  measure,
   format,
   children,
 }: WeeklyCardProps): ReactNode {
-  const values = weeks.map(valueOf);
+  const values = weeks.map(measure);
   const firstTrained = values.findIndex(value => value > 0);
   if (firstTrained === -1)
     return (
@@ -48,7 +48,7 @@ function WeeklyCard({
   return (
     <ChartCard name={name} headline={format(values.at(-1) ?? 0)} sentence={sentence}>
       <Bars
-        bars={weeks.map(week => ({ key: week.monday, value: valueOf(week) }))}
+        bars={weeks.map(week => ({ key: week.monday, value: measure(week) }))}
         formatKey={axisDates(weeks.map(({ monday }) => monday))}
         formatValue={shortNumber}
       />
@@ -64,7 +64,7 @@ export function VolumeCard({ weeks }: WeeksProps): ReactNode {
       weeks={weeks}
       name={t('progress.volume')}
       emptySentence={t('progress.noVolume')}
-      valueOf={({ volumeKg }) => fromKg(volumeKg, unit)}
+      measure={({ volumeKg }) => fromKg(volumeKg, unit)}
       format={value => `${formatCount(value)} ${unit}`}
     />
   );
@@ -76,7 +76,7 @@ export function ConditioningCard({ weeks }: WeeksProps): ReactNode {
       weeks={weeks}
       name={t('progress.conditioning')}
       emptySentence={t('progress.noConditioning')}
-      valueOf={({ conditioningLoad }) => conditioningLoad}
+      measure={({ conditioningLoad }) => conditioningLoad}
       format={formatCount}
     >
       <Text variant="caption" tone="quiet">

@@ -1,4 +1,11 @@
-import { explainLift, isDecided, LIFTS, type LiftReport, type Report } from '@rung/domain';
+import {
+  explainEvidence,
+  explainLift,
+  isDecided,
+  LIFTS,
+  type LiftReport,
+  type Report,
+} from '@rung/domain';
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,7 +23,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
   const stack = useStack();
   const { profile, positions, shelvedLifts } = useCoach();
   const position = outcome && !shelvedLifts.includes(liftId) ? positions[liftId] : undefined;
-  const hasMovedOn = position !== undefined && position.loadKg !== outcome?.next.loadKg;
+  const explain = position ? explainEvidence : explainLift;
 
   return (
     <Card onPress={() => stack.navigate('LiftGuide', { liftId })}>
@@ -32,8 +39,8 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
           )}
         </View>
         <Text variant="small" tone="quiet">
-          {isDecided(lift) && !hasMovedOn
-            ? explainLift(lift, report, profile)
+          {isDecided(lift)
+            ? explain(lift, report, profile)
             : describePerformance(liftId, performance, profile.unit)}
         </Text>
         {position && <Text variant="label">{describeNext(liftId, position, profile.unit)}</Text>}

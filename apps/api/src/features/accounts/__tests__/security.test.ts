@@ -1,0 +1,98 @@
+import { anEmail, clientOf, PASSWORD, useApi } from '@test/support/http';
+import { expect } from 'expect';
+import { describe, it } from 'node:test';
+
+const times = (count, action) => Promise.all(Array.from({ length: count }, action));
+
+describe('account security', () => {
+  const api = useApi();
+  const lastUsed = (userId, days) =>
+    api.query(
+      'update tokens set last_used_at = last_used_at - make_interval(days => $2) where user_id = $1',
+      [userId, days],
+    );
+
+  it('hashes passwords with Argon2id at OWASP’s strength', async () => {
+    const { id } = await api.signUp();
+
+    const [{ password_hash }] = await api.query('select password_hash from users where id = $1', [
+      id,
+    ]);
+
+    expect(password_hash.split(/[$,]/)).toEqual(
+      expect.arrayContaining(['argon2id', 'm=19456', 't=2', 'p=1']),
+    );
+  });
+
+  it('stores neither a token nor a code as it was sent', async () => {
+    const { email, token } = await api.signUp();
+    const code = await api.codeFor(email);
+
+    const stored = JSON.stringify(
+      await api.query('select hash from tokens union all select hash from login_codes'),
+    );
+
+    expect([stored.includes(token), stored.includes(code)]).toEqual([false, false]);
+  });
+
+  it('ends a token that has not been used for 90 days', async () => {
+    const ada = await api.signUp();
+
+    await lastUsed(ada.id, 91);
+
+    expect((await ada.get('/me')).status).toBe(401);
+  });
+
+  it('keeps a token alive for as long as it is used', async () => {
+    const ada = await api.signUp();
+    await lastUsed(ada.id, 60);
+    await ada.get('/me');
+
+    await lastUsed(ada.id, 60);
+
+    expect((await ada.get('/me')).status).toBe(200);
+  });
+
+  it('refuses a code after ten minutes', async () => {
+    const email = anEmail();
+    const code = await api.codeFor(email);
+
+    await api.query(
+      "update login_codes set expires_at = expires_at - interval '10 minutes' where email = $1",
+      [email],
+    );
+
+    expect((await api.stranger().post('/auth/code/verify', { email, code })).status).toBe(401);
+  });
+
+  it('stops guesses at one account’s password, across addresses and instances', async () => {
+    const { email } = await api.signUp();
+    await times(10, () => api.stranger().post('/auth/login', { email, password: 'a guess' }));
+
+    const reply = await clientOf(await api.startInstance()).post('/auth/login', {
+      email,
+      password: PASSWORD,
+    });
+
+    expect(reply).toEqual({
+      status: 429,
+      body: { message: 'Too many attempts. Try again in 15 minutes.' },
+    });
+  });
+
+  it('stops one address that tries many accounts', async () => {
+    const client = api.stranger();
+    await times(100, () => client.post('/auth/code/verify', { email: anEmail(), code: '123456' }));
+
+    expect(
+      (await client.post('/auth/login', { email: anEmail(), password: PASSWORD })).status,
+    ).toBe(429);
+  });
+
+  it('sends one address at most five codes an hour', async () => {
+    const email = anEmail();
+    await times(5, () => api.codeFor(email));
+
+    expect((await api.stranger().post('/auth/code/request', { email })).status).toBe(429);
+  });
+});

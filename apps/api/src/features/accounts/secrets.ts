@@ -1,0 +1,33 @@
+import argon2 from 'argon2';
+import { hash, randomBytes } from 'node:crypto';
+
+/** OWASP's first recommendation for Argon2id. */
+const STRENGTH = {
+  type: argon2.argon2id,
+  memoryCost: 19_456,
+  timeCost: 2,
+  parallelism: 1,
+} as const;
+
+/** For what can be guessed: passwords and codes. Keyboards differ in how they compose accents. */
+export function hashSecret(secret: string): Promise<string> {
+  return argon2.hash(secret.normalize('NFKC'), STRENGTH);
+}
+
+/** Takes as long with no hash as with a wrong one, so that timing tells nobody who has an account. */
+export async function isSecretOf(
+  storedHash: string | null | undefined,
+  secret: string,
+): Promise<boolean> {
+  if (storedHash) return argon2.verify(storedHash, secret.normalize('NFKC'));
+  await hashSecret(secret);
+  return false;
+}
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function fingerprint(text: string): string {
+  return hash('sha256', text, 'base64url');
+}

@@ -1,0 +1,76 @@
+import { UNITS, type Weekday } from '@rung/domain';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../../database/columns.ts';
+import { goal, level } from '../catalogue/tables.ts';
+
+export const unit = pgEnum('unit', UNITS);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    passwordHash: text(),
+    isEmailConfirmed: boolean().notNull().default(false),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
+
+    // The profile, as the user's dated changes add up.
+    level: level().notNull().default('new'),
+    goal: goal().notNull().default('strength'),
+    weekdays: smallint().array().$type<Weekday[]>().notNull().default([]),
+    bellsKg: doublePrecision().array().notNull().default([]),
+    unit: unit().notNull().default('kg'),
+    maxHeartRate: smallint(),
+
+    /** Rises by one for each row written. Downloads page on it. */
+    revision: integer().notNull().default(0),
+    epoch: uuid().notNull().defaultRandom(),
+  },
+  table => [check('users_email_lower_case', sql`${table.email} = lower(${table.email})`)],
+);
+
+/** The column that ties a row to its user, and removes it with them. */
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const tokens = pgTable(
+  'tokens',
+  { hash: text().primaryKey(), userId: userReference(), lastUsedAt: instant().notNull() },
+  table => [index('tokens_user').on(table.userId)],
+);
+
+/** By email, because the account may not exist yet. */
+export const loginCodes = pgTable(
+  'login_codes',
+  {
+    email: text().primaryKey(),
+    hash: text().notNull(),
+    expiresAt: instant().notNull(),
+    triesLeft: smallint().notNull(),
+  },
+  table => [index('login_codes_expiry').on(table.expiresAt)],
+);
+
+/** In the shape that rate-limiter-flexible expects. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

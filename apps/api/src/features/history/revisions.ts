@@ -1,0 +1,45 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Queries } from '../../database/connect.ts';
+import { users } from '../accounts/tables.ts';
+import { callersRow } from '../accounts/users.ts';
+
+export type Writer = {
+  transaction: Queries;
+  userId: string;
+  /** A fresh revision for each of the rows that were announced. */
+  nextRevision: () => number;
+};
+
+/**
+ * Runs a write to a user's history. Taking the revisions locks the user's row until the commit, so
+ * revisions become visible in order and a download can never pass one that is still to appear.
+ */
+export function writeHistory<Result>(
+  db: Queries,
+  userId: string,
+  rowCount: number,
+  write: (writer: Writer) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async transaction => {
+    const { last } = callersRow(
+      await transaction
+        .update(users)
+        .set({ revision: sql`${users.revision} + ${rowCount}` })
+        .where(eq(users.id, userId))
+        .returning({ last: users.revision }),
+    );
+    let revision = last - rowCount;
+    return write({ transaction, userId, nextRevision: () => (revision += 1) });
+  });
+}
+
+/** The rows of one user that were written after one revision, up to another. */
+export type Span = { userId: string; after: number; upTo: number };
+
+export function inSpan(
+  table: { userId: PgColumn; revision: PgColumn },
+  { userId, after, upTo }: Span,
+): SQL {
+  return sql`${table.userId} = ${userId} and ${table.revision} > ${after} and ${table.revision} <= ${upTo}`;
+}

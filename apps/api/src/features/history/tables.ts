@@ -1,0 +1,198 @@
+import {
+  LIMITS,
+  MODALITIES,
+  SET_METHODS,
+  SIDES,
+  type CardioLog,
+  type ChoiceDetails,
+  type ExerciseId,
+  type LiftId,
+  type Target,
+} from '@rung/domain';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+  type ForeignKeyBuilder,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
+import { checkWithin, instant } from '../../database/columns.ts';
+import { userReference } from '../accounts/tables.ts';
+import { exercises, programDays, programs } from '../catalogue/tables.ts';
+
+export const side = pgEnum('side', SIDES);
+export const setMethod = pgEnum('set_method', SET_METHODS);
+export const modality = pgEnum('modality', MODALITIES);
+
+const SCORE = { min: 0, max: 100 };
+
+/** What every entry of the history has. */
+const entryColumns = () => ({
+  id: uuid().primaryKey(),
+  userId: userReference(),
+  revision: integer().notNull(),
+  at: instant().notNull(),
+});
+
+export const enrollments = pgTable(
+  'enrollments',
+  {
+    ...entryColumns(),
+    programId: text()
+      .notNull()
+      .references(() => programs.id),
+    continuesAtWeek: smallint(),
+  },
+  table => [index('enrollments_revision').on(table.userId, table.revision)],
+);
+
+/** Every choice but starting a program. */
+export const choices = pgTable(
+  'choices',
+  { ...entryColumns(), details: jsonb().$type<ChoiceDetails>().notNull() },
+  table => [index('choices_revision').on(table.userId, table.revision)],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...entryColumns(),
+    date: date().notNull(),
+    startedAt: instant().notNull(),
+    /** Null while it is in progress. */
+    endedAt: instant(),
+    readiness: smallint(),
+    programId: text(),
+    dayIndex: smallint(),
+    /** No foreign key: a session must be saved even if its enrollment has not arrived. */
+    enrollmentId: uuid(),
+    targets: jsonb().$type<Target[]>().notNull(),
+  },
+  table => [
+    index('sessions_revision').on(table.userId, table.revision),
+    unique('sessions_owner').on(table.id, table.userId),
+    foreignKey({
+      name: 'sessions_program_day',
+      columns: [table.programId, table.dayIndex],
+      foreignColumns: [programDays.programId, programDays.dayIndex],
+    }),
+    check('sessions_end_after_start', sql`${table.endedAt} >= ${table.startedAt}`),
+    checkWithin('sessions_readiness', table.readiness, SCORE),
+  ],
+);
+
+/** Ties a row to a session of the same user, and removes it with that session. */
+export function inOwnSession(
+  name: string,
+  table: { sessionId: PgColumn; userId: PgColumn },
+): ForeignKeyBuilder {
+  return foreignKey({
+    name,
+    columns: [table.sessionId, table.userId],
+    foreignColumns: [sessions.id, sessions.userId],
+  }).onDelete('cascade');
+}
+
+const logColumns = () => ({
+  id: uuid().primaryKey(),
+  sessionId: uuid().notNull(),
+  userId: uuid().notNull(),
+  effort: smallint(),
+  loggedAt: instant().notNull(),
+});
+
+export const setLogs = pgTable(
+  'set_logs',
+  {
+    ...logColumns(),
+    liftId: text().$type<LiftId>().notNull(),
+    exerciseId: text()
+      .$type<ExerciseId>()
+      .notNull()
+      .references(() => exercises.id),
+    round: smallint().notNull(),
+    side: side(),
+    method: setMethod().notNull(),
+    reps: smallint().notNull(),
+    seconds: smallint(),
+    loadKg: doublePrecision().notNull(),
+  },
+  table => [
+    inOwnSession('set_logs_session', table),
+    index('set_logs_by_session').on(table.sessionId),
+    checkWithin('set_logs_reps', table.reps, LIMITS.reps),
+    checkWithin('set_logs_seconds', table.seconds, LIMITS.holdSeconds),
+    checkWithin('set_logs_load', table.loadKg, LIMITS.loadKg),
+    checkWithin('set_logs_effort', table.effort, LIMITS.effort),
+  ],
+);
+
+export const cardioLogs = pgTable(
+  'cardio_logs',
+  {
+    ...logColumns(),
+    modality: modality().notNull(),
+    durationS: integer().notNull(),
+    distanceM: integer(),
+    zoneS: integer().array().notNull(),
+    averageHeartRate: smallint(),
+    replaces: jsonb().$type<CardioLog['replaces']>(),
+  },
+  table => [
+    inOwnSession('cardio_logs_session', table),
+    index('cardio_logs_by_session').on(table.sessionId),
+    checkWithin('cardio_logs_duration', table.durationS, LIMITS.cardioSeconds),
+    checkWithin('cardio_logs_effort', table.effort, LIMITS.effort),
+    check('cardio_logs_five_zones', sql`cardinality(${table.zoneS}) = 5`),
+  ],
+);
+
+export const readinessDays = pgTable(
+  'readiness_days',
+  {
+    userId: userReference(),
+    date: date().notNull(),
+    revision: integer().notNull(),
+    sleepH: doublePrecision(),
+    sleepSource: text(),
+    hrvMs: doublePrecision(),
+    hrvSource: text(),
+    rhr: doublePrecision(),
+    rhrSource: text(),
+    score: smallint(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.date] }),
+    index('readiness_days_revision').on(table.userId, table.revision),
+    checkWithin('readiness_days_score', table.score, SCORE),
+  ],
+);
+
+// Tombstones. They beat any edit, however late it arrives.
+
+export const deletedSessions = pgTable(
+  'deleted_sessions',
+  { userId: userReference(), id: uuid().notNull(), revision: integer().notNull() },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('deleted_sessions_revision').on(table.userId, table.revision),
+  ],
+);
+
+export const removedLogs = pgTable(
+  'removed_logs',
+  { userId: userReference(), id: uuid().notNull() },
+  table => [primaryKey({ columns: [table.userId, table.id] })],
+);

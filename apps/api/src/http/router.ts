@@ -1,0 +1,56 @@
+import { hasBody, parseInput, refusals, type Route } from '@rung/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+export type Caller = { userId: string; tokenHash: string };
+
+/** Null when the request has no token that is still good. */
+export type Authenticate = (request: FastifyRequest) => Promise<Caller | null>;
+
+type Serve<Second> = <Parsed, Reply>(
+  route: Route<unknown, Parsed, Reply>,
+  handle: (input: Parsed, second: Second) => NoInfer<Reply | Promise<Reply>>,
+) => void;
+
+/** Serves the contract's routes, with each handler's input and reply typed by its route. */
+export type Router = {
+  app: FastifyInstance;
+  authenticate: Authenticate;
+  public: Serve<FastifyRequest>;
+  signedIn: Serve<Caller>;
+};
+
+function inputOf<Parsed>(
+  route: Route<unknown, Parsed>,
+  { body, query, params }: FastifyRequest,
+): Parsed {
+  return parseInput(route, hasBody(route) ? body : query, params);
+}
+
+export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
+  app.decorateRequest('caller', null);
+
+  return {
+    app,
+    authenticate,
+    public(route, handle) {
+      app.route({
+        method: route.method,
+        url: route.path,
+        handler: request => handle(inputOf(route, request), request),
+      });
+    },
+    signedIn(route, handle) {
+      app.route({
+        method: route.method,
+        url: route.path,
+        // Before the body is read, so that a stranger cannot make the server parse one.
+        async onRequest(request) {
+          const caller = await authenticate(request);
+          if (!caller) throw refusals.signedOut();
+          request.setDecorator('caller', caller);
+        },
+        handler: request => handle(inputOf(route, request), request.getDecorator<Caller>('caller')),
+      });
+    },
+  };
+}

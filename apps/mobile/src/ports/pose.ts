@@ -1,0 +1,18 @@
+import type { Picture, PoseFrame } from '@rung/domain';
+import type { ComponentType } from 'react';
+
+export type Facing = 'front' | 'back';
+
+export type PoseViewProps = {
+  facing: Facing;
+  onPose: (frame: PoseFrame, picture: Picture) => void;
+  /** The camera or the model has failed, and no more poses will come. */
+  onFailed: () => void;
+};
+
+export type PoseSource = {
+  /** Asks for the camera if it has to. False when it is refused. */
+  requestAccess: () => Promise<boolean>;
+  /** Shows the whole picture, centred in its parent. The front camera shows it as a mirror does. */
+  View: ComponentType<PoseViewProps>;
+};

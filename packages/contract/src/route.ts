@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import { describeIssue, Refusal } from './errors.ts';
+
+/** `Input` is what a client sends, and `Parsed` is the same as a handler gets it. */
+export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
+  summary: string;
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** A part such as `:id` is filled from the input's field of that name. */
+  path: string;
+  /** Every other route needs a bearer token. */
+  isPublic?: true;
+  /** The body, or for GET and DELETE the query. */
+  input: z.ZodType<Parsed, Input>;
+  reply: z.ZodType<Reply>;
+};
+
+export const PATH_PARAMETER = /:(\w+)/g;
+
+const MAX_DEPTH = 12;
+
+export function hasBody({ method }: Route): boolean {
+  return method === 'POST' || method === 'PUT';
+}
+
+function isDeeperThan(value: unknown, depth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth === 0 || Object.values(value).some(inner => isDeeperThan(inner, depth - 1));
+}
+
+export function parseInput<Parsed>(
+  route: Route<unknown, Parsed>,
+  sent: unknown = {},
+  pathParameters?: unknown,
+): Parsed {
+  if (isDeeperThan(sent, MAX_DEPTH))
+    throw new Refusal(400, `The body is nested more than ${MAX_DEPTH} deep.`);
+  if (typeof sent !== 'object' || sent === null || Array.isArray(sent))
+    throw new Refusal(400, 'The body must be a JSON object.');
+
+  const { success, data, error } = route.input.safeParse(Object.assign({}, sent, pathParameters));
+  if (!success) throw new Refusal(400, describeIssue(error), error.issues[0]?.path[0]?.toString());
+  return data;
+}

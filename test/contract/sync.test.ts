@@ -1,0 +1,167 @@
+import { blankDay, chunksOf, datesFrom } from '@rung/domain';
+import { aCardioLog, aChoice, anId, aSessionOf, aTarget } from '@test/support/builders';
+import { describeContract } from '@test/support/http';
+import { expect } from 'expect';
+import { it } from 'node:test';
+
+const plan = { programId: 'first-bell-3', dayIndex: 0, enrollmentId: null };
+const aFullSession = (changes?) =>
+  aSessionOf(
+    aTarget({ loadKg: 15.88 }),
+    {},
+    { plan, readiness: 58, cardio: [aCardioLog()], ...changes },
+  );
+const editOf = (session, changes) => ({ ...session, sets: [], cardio: [], ...changes });
+
+describeContract('sync', api => {
+  async function userWithSession() {
+    const user = await api.signUp();
+    const session = aFullSession();
+    await user.upload(session);
+    return {
+      user,
+      session,
+      storedReps: async () => (await user.changes()).sessions[0].sets.map(({ reps }) => reps),
+    };
+  }
+
+  it('lists the 92 programs', async () => {
+    const { programs } = (await (await api.signUp()).get('/programs')).body;
+
+    expect(programs).toHaveLength(92);
+  });
+
+  it('gives a session back exactly as it was sent', async () => {
+    const { user, session } = await userWithSession();
+
+    expect((await user.changes()).sessions).toEqual([session]);
+  });
+
+  it('stores a session once, however often it is sent', async () => {
+    const { user, session } = await userWithSession();
+
+    await Promise.all([user.upload(session), user.upload(session)]);
+
+    expect((await user.changes()).sessions).toEqual([session]);
+  });
+
+  it('saves the good sessions of a batch and names the fault in a bad one', async () => {
+    const user = await api.signUp();
+
+    const reply = await user.upload(aSessionOf(aTarget(), { reps: [501] }), aFullSession());
+
+    expect(reply.body.results).toEqual([
+      { refusal: expect.stringMatching(/^sets\.0\.reps: .*500/) },
+      { refusal: null },
+    ]);
+  });
+
+  it('refuses the second copy of a session in one batch', async () => {
+    const session = aFullSession();
+
+    const reply = await (await api.signUp()).upload(session, session);
+
+    expect(reply.body.results).toEqual([
+      { refusal: null },
+      { refusal: expect.stringContaining('twice') },
+    ]);
+  });
+
+  it('merges edits to different sets of one session', async () => {
+    const { user, session, storedReps } = await userWithSession();
+
+    await user.upload(editOf(session, { sets: [{ ...session.sets[0], reps: 1 }] }));
+    await user.upload(editOf(session, { sets: [{ ...session.sets[1], reps: 2 }] }));
+
+    expect(await storedReps()).toEqual([1, 2]);
+  });
+
+  it('corrects a set that is sent by itself', async () => {
+    const { user, session, storedReps } = await userWithSession();
+
+    await user.post('/sets', { sets: [{ ...session.sets[1], sessionId: session.id, reps: 9 }] });
+
+    expect(await storedReps()).toEqual([5, 9]);
+  });
+
+  it('refuses a set whose session it does not have', async () => {
+    const { user, session } = await userWithSession();
+
+    const reply = await user.post('/sets', { sets: [{ ...session.sets[0], sessionId: anId() }] });
+
+    expect(reply).toEqual({ status: 422, body: { message: 'There is no such session.' } });
+  });
+
+  it('keeps a removed set removed when an edit of it arrives later', async () => {
+    const { user, session, storedReps } = await userWithSession();
+    await user.upload(editOf(session, { removedLogIds: [session.sets[0].id] }));
+
+    await user.upload(session);
+
+    expect(await storedReps()).toEqual([5]);
+  });
+
+  it('keeps a deleted session deleted when an edit of it arrives later', async () => {
+    const { user, session } = await userWithSession();
+    await user.upload({ id: session.id, isDeleted: true });
+
+    await user.upload(session);
+
+    expect(await user.changes()).toMatchObject({ sessions: [], deletedSessionIds: [session.id] });
+  });
+
+  it('holds a session back from other phones until it is completed', async () => {
+    const user = await api.signUp();
+    const session = aFullSession();
+    await user.upload({ ...session, endedAt: null });
+    const { sessions, cursor } = await user.changes();
+
+    await user.upload(editOf(session, {}));
+
+    expect([sessions, (await user.changes(cursor)).sessions]).toEqual([[], [session]]);
+  });
+
+  it('does not reopen a completed session when an old request arrives late', async () => {
+    const { user, session } = await userWithSession();
+
+    await user.upload({ ...session, endedAt: null });
+
+    expect((await user.changes()).sessions).toEqual([session]);
+  });
+
+  it('gives back enrollments and other choices', async () => {
+    const user = await api.signUp();
+    const enrollment = aChoice('start_program', {
+      programId: 'first-bell-3',
+      continuesAtWeek: null,
+    });
+    const move = aChoice('move_bell', { liftId: 'press', loadKg: 16 });
+
+    await user.post('/enrollments', enrollment);
+    await user.post('/choices', { choices: [move] });
+
+    expect((await user.changes()).choices).toEqual([enrollment, move]);
+  });
+
+  it('keeps the last version of a day of readiness', async () => {
+    const user = await api.signUp();
+    const day = { ...blankDay('2027-01-04'), sleep: { value: 7.5, source: 'typed' }, score: 53 };
+
+    await user.post('/readiness', { days: [blankDay('2027-01-04')] });
+    await user.post('/readiness', { days: [day] });
+
+    expect((await user.changes()).days).toEqual([day]);
+  });
+
+  it('pages through a long history with nothing lost or repeated', async () => {
+    const user = await api.signUp();
+    const dates = datesFrom('2025-01-01', '2026-06-30');
+    for (const days of chunksOf(dates.map(blankDay), 50)) await user.post('/readiness', { days });
+
+    const first = await user.changes();
+    const second = await user.changes(first.cursor);
+
+    expect(first.cursor).toBeLessThan(first.latest);
+    expect([...first.days, ...second.days].map(({ date }) => date).sort()).toEqual(dates);
+  });
+});

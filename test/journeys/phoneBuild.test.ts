@@ -1,0 +1,44 @@
+import { runExpo } from '@dev/expo';
+import { expect } from 'expect';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+describe('the production bundle', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'rung-export-'));
+  before(() => {
+    const flags = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps'];
+    runExpo('apps/mobile', ['export', ...flags, '--output-dir', folder], {
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    });
+  });
+  after(() => rmSync(folder, { recursive: true }));
+
+  function sourcesOf(platform) {
+    const bundles = join(folder, '_expo/static/js', platform);
+    const map = readdirSync(bundles).find(name => name.endsWith('.map'));
+    return JSON.parse(readFileSync(join(bundles, map), 'utf8')).sources;
+  }
+
+  for (const platform of ['ios', 'android']) {
+    it(`for ${platform} holds the device services, and nothing from dev/ or test/`, () => {
+      const own = sourcesOf(platform).filter(path => !path.includes('node_modules'));
+
+      expect(own).toContainEqual(expect.stringContaining('src/device/services.ts'));
+      expect(own.filter(path => /(^|\/)(dev|test|__tests__)\//.test(path))).toEqual([]);
+    });
+
+    it(`for ${platform} holds three fonts and only the icons that are used`, () => {
+      const sources = sourcesOf(platform);
+      const usedIcons = readFileSync('packages/ui/src/content/icons.ts', 'utf8').match(
+        /^import /gm,
+      );
+
+      expect(sources.filter(path => path.endsWith('.ttf'))).toHaveLength(3);
+      expect(sources.filter(path => /lucide-react-native.*\/icons\//.test(path))).toHaveLength(
+        usedIcons.length,
+      );
+    });
+  }
+});

@@ -1,0 +1,152 @@
+import { connectInProcess } from '@dev/api/inProcess';
+import { createStandIn } from '@dev/api/standIn';
+import { TEST_PASSWORD } from '@dev/samples/logins';
+import { seedAccount } from '@dev/samples/seed';
+import { NEW_COACH } from '@rung/domain';
+import { createFakePhone } from '@test/fakes/phone';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { App } from '@/App';
+import { signIn } from '@/application/account/signIn';
+import { createAppContext, resumeSignIn } from '@/application/openApp';
+import { aChoice, after, aProfile, nextSession } from './builders';
+
+export const EMAIL = 'ada@example.com';
+export const PASSWORD = TEST_PASSWORD;
+
+/** Lets time pass with the app in front. */
+export function wait(seconds) {
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+/** Lets time pass with the app suspended, so that no timer runs until it is back. */
+export function putAway(seconds) {
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  return wait(0.2);
+}
+
+/** Something that the phone or a sensor does. */
+export async function happen(event) {
+  await act(async () => void event());
+  await wait(0);
+}
+
+export function control(name) {
+  return screen.getAllByRole(/^(button|radio|checkbox|tab)$/, { name })[0];
+}
+
+export async function tap(...names) {
+  for (const name of names) {
+    fireEvent.press(control(name));
+    await wait(0);
+  }
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait(0);
+}
+
+export async function turn(label, isOn) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+  await wait(0);
+}
+
+const backHandlers = new Set();
+
+/** Android's back button, which goes to the latest listener first. */
+export function pressBack() {
+  return happen(() => [...backHandlers].reverse().some(handler => handler()));
+}
+
+async function open(phone) {
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+    backHandlers.add(handler);
+    return { remove: () => backHandlers.delete(handler) };
+  });
+  render(<App services={phone.services} />);
+  await wait(0);
+  await wait(0);
+}
+
+/** A phone with the app installed and not yet opened. */
+export function newPhone(api?) {
+  const codes = new Map();
+  const server = api ?? connectInProcess(createStandIn((email, code) => codes.set(email, code)));
+  const phone = createFakePhone(server);
+  return {
+    ...phone,
+    server,
+    codes,
+    open: () => open(phone),
+    /** Kills the app and opens it again. */
+    restart() {
+      screen.unmount();
+      return open(phone);
+    },
+  };
+}
+
+export async function launchSignedOut() {
+  const phone = newPhone();
+  await phone.open();
+  return phone;
+}
+
+/** The history of someone who has just finished onboarding. */
+export function onboarded(profile = {}, programId = 'first-bell-3') {
+  return [
+    aChoice('change_profile', { changes: aProfile(profile) }),
+    aChoice('start_program', { programId, continuesAtWeek: null }),
+  ];
+}
+
+/** The same history, with the next session done as planned on each of these dates. */
+export function trainedOn(dates, entries = onboarded()) {
+  return dates.reduce(
+    (history, date) => [...history, nextSession(after(NEW_COACH, ...history), {}, { date })],
+    entries,
+  );
+}
+
+export function skippedTo(dayIndex, entries = onboarded()) {
+  return [
+    ...entries,
+    aChoice('skip_day', {
+      enrollmentId: after(NEW_COACH, ...entries).enrollment.id,
+      dayIndex: dayIndex - 1,
+    }),
+  ];
+}
+
+/** Opens the app on Home, signed in to an account with this history. */
+export async function launch(entries = onboarded(), phone = newPhone()) {
+  const token = await seedAccount(phone.server, EMAIL, { entries, days: [] });
+  const context = createAppContext(phone.services);
+  await resumeSignIn(context);
+  await signIn(context, { email: EMAIL, password: PASSWORD });
+  await phone.open();
+  return { ...phone, askServer: (route, input = {}) => phone.server(route, input, token) };
+}
+
+export async function launchIntoSession(entries?) {
+  const phone = await launch(entries);
+  await tap('Start session', 'Skip the warm-up');
+  return phone;
+}
+
+/** Logs the next round, and skips the rest that follows it. */
+export async function logRound({ effort = 7, reps = undefined } = {}) {
+  await tap('Done as planned');
+  if (reps !== undefined) await type('Reps', String(reps));
+  await tap(new RegExp(`^Effort ${effort}:`));
+  if (screen.queryByText('Skip rest')) await tap('Skip rest');
+}
+
+export async function logRounds(count, how?) {
+  for (let round = 0; round < count; round += 1) await logRound(how);
+}
+
+export function finishEarly() {
+  return tap('Finish', 'Finish now');
+}

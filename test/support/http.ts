@@ -1,0 +1,79 @@
+import { serveOverHttp } from '@dev/api/overHttp';
+import { createStandIn } from '@dev/api/standIn';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { after, before, describe } from 'node:test';
+import { startRealApi } from './realApi';
+
+export const PASSWORD = 'a long password';
+
+export function anEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** A plain HTTP client. Each has an address of its own, so that tests share no rate limit. */
+export function clientOf(url, token?) {
+  const address = randomUUID();
+
+  async function sendRaw(method, path, body, contentType = 'application/json') {
+    const headers = {
+      'x-forwarded-for': address,
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': contentType }),
+    };
+    const response = await fetch(url + path, { method, headers, body });
+    return { status: response.status, body: await response.json() };
+  }
+  const send = (method, path, body?) => sendRaw(method, path, JSON.stringify(body));
+
+  return {
+    send,
+    sendRaw,
+    get: path => send('GET', path),
+    post: (path, body = {}) => send('POST', path, body),
+    put: (path, body = {}) => send('PUT', path, body),
+    delete: path => send('DELETE', path),
+    upload: (...sessions) => send('POST', '/sessions', { sessions }),
+    changes: async (since = 0) => (await send('GET', `/changes?after=${since}`)).body,
+  };
+}
+
+async function startStandIn() {
+  const codes = new Map();
+  const server = serveOverHttp(createStandIn((email, code) => codes.set(email, code))).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    codes,
+    close: () => void server.close(),
+  };
+}
+
+/** Runs an API for the tests of the enclosing `describe`. */
+export function useApi(start = startRealApi) {
+  const api = {
+    stranger: () => clientOf(api.url),
+    async signUp(email = anEmail()) {
+      const { token, user } = (
+        await api.stranger().post('/auth/signup', { email, password: PASSWORD })
+      ).body;
+      return { ...clientOf(api.url, token), id: user.id, email, token };
+    },
+    async codeFor(email) {
+      await api.stranger().post('/auth/code/request', { email });
+      return api.codes.get(email);
+    },
+  };
+  before(async () => Object.assign(api, await start()));
+  after(() => api.close());
+  return api;
+}
+
+/** Holds the real API and the stand-in to the same tests. */
+export function describeContract(name, defineTests) {
+  describe(`${name}, on the real API`, () => defineTests(useApi()));
+  describe(`${name}, on the stand-in`, () => defineTests(useApi(startStandIn)));
+}

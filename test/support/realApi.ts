@@ -1,0 +1,41 @@
+import { catchMail } from '@dev/mailCatcher';
+import { readSettings } from '@rung/api/src/settings.ts';
+import { createApi, listen } from '@rung/api/src/start.ts';
+import { createThrowAwayDatabase, query } from './database';
+
+/** The real API on a throw-away database, with a real mail server on loopback. */
+export async function startRealApi(overrides = {}) {
+  const database = await createThrowAwayDatabase();
+  const codes = new Map();
+  const mail = await catchMail((email, code) => codes.set(email, code));
+  const env = {
+    ...mail.settings,
+    DATABASE_URL: database.url,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PROXY_HOPS: '1',
+    LOG_LEVEL: 'error',
+    ...overrides,
+  };
+  const apps = [];
+
+  async function startInstance(changes = {}) {
+    const settings = readSettings({ ...env, ...changes });
+    const app = await createApi(settings);
+    apps.push(app);
+    return listen(app, settings);
+  }
+
+  return {
+    url: await startInstance(),
+    env,
+    codes,
+    startInstance,
+    query: (text, values?) => query(database.url, text, values),
+    async close() {
+      await Promise.all(apps.map(app => app.close()));
+      mail.close();
+      await database.drop();
+    },
+  };
+}
