@@ -14,6 +14,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// There are no native views either, and a sheet warns when it finds no handle for its own.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // Metro compiles the theme, and Jest does not.
 jest.mock('uniwind', () => ({ ...jest.requireActual('uniwind'), useCSSVariable: () => '#000000' }));
 
