@@ -22,6 +22,11 @@ export const refusals = {
   signedOut: (): Refusal => new Refusal(401, 'Sign in to continue.'),
   wrongPassword: (): Refusal =>
     new Refusal(401, 'That email and password do not match.', 'password'),
+  unpaid: (): Refusal => new Refusal(402, 'This needs a subscription.'),
+  notFound: (what: string): Refusal => new Refusal(404, `There is no such ${what}.`),
+  notOwner: (): Refusal => new Refusal(403, 'Only the owner of the group can do that.'),
+  notYourself: (): Refusal => new Refusal(400, 'You cannot do that to yourself.'),
+  unknownJoinCode: (): Refusal => new Refusal(404, 'No group has that code.', 'code'),
   wrongCode: (): Refusal => new Refusal(401, 'That code is wrong or has expired.', 'code'),
   emailTaken: (): Refusal =>
     new Refusal(409, 'This email already has an account. Sign in instead.', 'email'),

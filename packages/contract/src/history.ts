@@ -1,5 +1,7 @@
 import {
+  BODY_AREAS,
   dayCountOf,
+  type Adaptation,
   EXERCISE_IDS,
   getProgram,
   LIFTS,
@@ -38,7 +40,13 @@ import {
   wholeWithin,
 } from './values.ts';
 
-const target = z.object({
+export const adaptation = z.object({
+  painAreas: listUpTo(BODY_AREAS.length, z.enum(BODY_AREAS)).default([]),
+  isTired: z.boolean().default(false),
+  minutes: wholeWithin(LIMITS.sessionMinutes).nullable().default(null),
+}) satisfies z.ZodType<Adaptation>;
+
+export const target = z.object({
   liftId,
   programLiftId: liftId,
   loadKg,
@@ -62,6 +70,10 @@ export const setLog = z
     seconds: wholeWithin(LIMITS.holdSeconds).nullable(),
     loadKg,
     effort: effort.nullable(),
+    video: z
+      .object({ id, formScores: listUpTo(LIMITS.reps.max, score).nullable() })
+      .nullable()
+      .default(null),
     loggedAt: instant,
   })
   .refine(set => movementsOf(set.liftId).includes(set.exerciseId), {
@@ -104,6 +116,7 @@ export const session = entry.extend({
   endedAt: instant.nullable(),
   readiness: score.nullable(),
   plan: plan.nullable(),
+  adaptation: adaptation.nullable().default(null),
   targets: listUpTo(20, target),
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
@@ -117,6 +130,7 @@ export const enrollment = entry.extend({
 /** The choices that have no route of their own. */
 export const trainingChoice = z.discriminatedUnion('kind', [
   entry.extend({ kind: z.literal('skip_day'), enrollmentId: id, dayIndex }),
+  entry.extend({ kind: z.literal('see_paywall') }),
   entry.extend({ kind: z.literal('move_bell'), liftId, loadKg }),
   entry.extend({ kind: z.literal('take_up_lift'), liftId, loadKg, ranges }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),

@@ -37,9 +37,12 @@ function operationOf(operationId: string, route: Route): object {
   return {
     operationId,
     summary: route.summary,
-    security: route.isPublic ? [] : [{ bearer: [] }],
+    security: route.access === 'public' ? [] : [{ bearer: [] }],
     parameters: fields.filter(field => field.in !== 'body'),
-    requestBody: inBody.length > 0 ? json(body) : undefined,
+    ...(inBody.length > 0 && { requestBody: json(body) }),
+    ...(route.takesFile && {
+      requestBody: { content: { 'video/*': { schema: { type: 'string', format: 'binary' } } } },
+    }),
     responses: {
       200: { description: 'Done', ...json(schemaOf(route.reply)) },
       default: { description: 'Refused or failed', ...json(schemaOf(errorSchema)) },

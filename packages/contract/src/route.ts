@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { describeIssue, Refusal } from './errors.ts';
+import { describeIssue, Refusal, refusals } from './errors.ts';
 
 /** `Input` is what a client sends, and `Parsed` is the same as a handler gets it. */
 export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
@@ -7,8 +7,13 @@ export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** A part such as `:id` is filled from the input's field of that name. */
   path: string;
-  /** Every other route needs a bearer token. */
-  isPublic?: true;
+  /**
+   * Left out, the route needs a bearer token. A `paid` one needs a subscription too, and a
+   * `sampled` one is paid except for what its handler gives away.
+   */
+  access?: 'public' | 'paid' | 'sampled';
+  /** The body is a file, so the input travels in the query. */
+  takesFile?: true;
   /** The body, or for GET and DELETE the query. */
   input: z.ZodType<Parsed, Input>;
   reply: z.ZodType<Reply>;
@@ -18,13 +23,35 @@ export const PATH_PARAMETER = /:(\w+)/g;
 
 const MAX_DEPTH = 12;
 
-export function hasBody({ method }: Route): boolean {
-  return method === 'POST' || method === 'PUT';
+export function hasBody({ method, takesFile }: Route): boolean {
+  return !takesFile && (method === 'POST' || method === 'PUT');
 }
 
 function isDeeperThan(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return depth === 0 || Object.values(value).some(inner => isDeeperThan(inner, depth - 1));
+}
+
+export function pathOf({ path }: Route, input: unknown): string {
+  const fields = new Map(Object.entries(input ?? {}));
+  return path.replace(PATH_PARAMETER, (_match, name: string) =>
+    encodeURIComponent(String(fields.get(name))),
+  );
+}
+
+/** Someone without a subscription hears that they need one, whatever they sent. */
+export function admit<Parsed>(
+  { access }: Route,
+  isSubscriber: boolean,
+  parse: () => Parsed,
+): Parsed {
+  if (isSubscriber || access === undefined) return parse();
+  if (access === 'paid') throw refusals.unpaid();
+  try {
+    return parse();
+  } catch {
+    throw refusals.unpaid();
+  }
 }
 
 export function parseInput<Parsed>(

@@ -9,20 +9,22 @@ import {
   userSchema,
 } from './account.ts';
 import { batchOf, batchReply } from './batch.ts';
+import { billingRoutes } from './billing.ts';
+import { coachRoutes } from './coach.ts';
+import { groupRoutes } from './groups.ts';
 import { enrollment, readinessDay, trainingChoice } from './history.ts';
 import { programList } from './programs.ts';
 import type { Route } from './route.ts';
 import { changesPage, idsInUpload, sessionUpload, setUpload } from './sync.ts';
-import { id, instant } from './values.ts';
-
-const nothing = z.object({});
+import { id, instant, nothing } from './values.ts';
+import { videoRoutes } from './videos.ts';
 
 export const routes = {
   signUp: {
     summary: 'Create an account with a password',
     method: 'POST',
     path: '/auth/signup',
-    isPublic: true,
+    access: 'public',
     input: z.object({ email: emailSchema, password: newPasswordSchema }),
     reply: signedInSchema,
   },
@@ -30,7 +32,7 @@ export const routes = {
     summary: 'Sign in with a password',
     method: 'POST',
     path: '/auth/login',
-    isPublic: true,
+    access: 'public',
     input: z.object({ email: emailSchema, password: passwordSchema }),
     reply: signedInSchema,
   },
@@ -38,7 +40,7 @@ export const routes = {
     summary: 'Email a one-time code',
     method: 'POST',
     path: '/auth/code/request',
-    isPublic: true,
+    access: 'public',
     input: z.object({ email: emailSchema }),
     reply: nothing,
   },
@@ -46,7 +48,7 @@ export const routes = {
     summary: 'Sign in or sign up with a one-time code',
     method: 'POST',
     path: '/auth/code/verify',
-    isPublic: true,
+    access: 'public',
     input: z.object({ email: emailSchema, code: codeSchema }),
     reply: signedInSchema,
   },
@@ -141,4 +143,8 @@ export const routes = {
     }),
     reply: changesPage,
   },
+  ...videoRoutes,
+  ...billingRoutes,
+  ...coachRoutes,
+  ...groupRoutes,
 } as const satisfies Record<string, Route>;

@@ -42,11 +42,16 @@ export const ranges = z.object({
   restS: z.object({ start: restS, floor: restS }),
 });
 
-/** One line of text that any database and screen can take. */
+export const nothing = z.object({});
+
+/** One line of text that any database and screen can take. An emoji counts as one character. */
 export function plainText(maxLength: number): z.ZodString {
   return z
     .string()
-    .min(1)
-    .max(maxLength)
+    .trim()
+    .refine(
+      text => text !== '' && [...text.slice(0, 2 * maxLength + 1)].length <= maxLength,
+      `Use 1 to ${maxLength} characters.`,
+    )
     .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'Must not contain control characters');
 }

@@ -19,6 +19,11 @@ export function localDateOf(instant: Instant): LocalDate {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 
+/** For the server, which does not know where the user is. */
+export function utcDateOf(instant: Instant): LocalDate {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
 export function instantAt(date: LocalDate, hour: number): Instant {
   return dayjs(date).hour(hour).valueOf();
 }
@@ -33,7 +38,7 @@ export function isoWeekOf(date: LocalDate): string {
 // `Date` reads a bare date as midnight UTC, so no day here is 23 or 25 hours long.
 
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  return utcDateOf(Date.parse(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {

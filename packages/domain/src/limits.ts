@@ -14,6 +14,7 @@ export const LIMITS = {
   weekdays: { min: 2, max: 5 },
   cardioSeconds: { min: 1, max: 10 * 3600 },
   distanceM: { min: 1, max: 1_000_000 },
+  sessionMinutes: { min: 5, max: 240 },
   sleepHours: { min: 0, max: 24 },
   hrvMs: { min: 1, max: 1000 },
   heartRate: { min: 25, max: 250 },

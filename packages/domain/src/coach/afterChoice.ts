@@ -99,6 +99,8 @@ export function afterChoice(coach: Coach, choice: Choice): Coach {
         choice.liftId,
         cautiousStart(choice.liftId, choice.loadKg, choice.ranges),
       );
+    case 'see_paywall':
+      return { ...coach, hasSeenPaywall: true };
     case 'ease_back':
       return easeBack(coach, choice);
   }

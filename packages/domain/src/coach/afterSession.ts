@@ -1,4 +1,3 @@
-import { targetOf, type Session } from '../history/session.ts';
 import { addToRecord } from '../progress/liftRecord.ts';
 import { passDay } from './queue.ts';
 import type { Report } from './report.ts';
@@ -6,7 +5,6 @@ import type { Coach } from './state.ts';
 
 function moveLifts(
   coach: Coach,
-  session: Session,
   { lifts }: Report,
 ): Pick<Coach, 'positions' | 'records' | 'shelvedLifts'> {
   const positions = { ...coach.positions };
@@ -14,7 +12,7 @@ function moveLifts(
   const shelved = new Set(coach.shelvedLifts);
 
   for (const { liftId, performance, outcome } of lifts) {
-    const isFull = targetOf(session, liftId)?.reducedFrom === null;
+    const isFull = outcome?.isReduced === false;
     records[liftId] = addToRecord(records[liftId], performance, isFull);
     if (!outcome) continue;
     positions[liftId] = outcome.next;
@@ -35,11 +33,11 @@ function moveQueue(coach: Coach, { plan, date, lifts }: Report): Coach {
   return passDay(coach, { ...enrollment, lastSessionDate: date, firstPerformances }, plan.dayIndex);
 }
 
-export function afterSession(coach: Coach, session: Session, report: Report): Coach {
+export function afterSession(coach: Coach, report: Report): Coach {
   const { date, reps, volumeKg, effort, lifts } = report;
   const trained = {
     ...coach,
-    ...moveLifts(coach, session, report),
+    ...moveLifts(coach, report),
     lastRated: effort === null ? coach.lastRated : { date, reps, volumeKg, effort },
     lastSessionDate: date,
     lastLiftingDate: lifts.length > 0 ? date : coach.lastLiftingDate,

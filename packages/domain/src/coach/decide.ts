@@ -21,6 +21,7 @@ export type Outcome = Judgement &
     programLiftId: LiftId;
     /** Whether the user worked with another load than the one prescribed. */
     isNewLoad: boolean;
+    isReduced: boolean;
   };
 
 function moreCautious(a: Judgement, b: Judgement): Judgement {
@@ -107,6 +108,7 @@ export function decide(attempt: Attempt, before: Position | undefined, profile: 
   return {
     programLiftId: target.programLiftId,
     isNewLoad: workingLoadKg !== target.loadKg,
+    isReduced: target.reducedFrom !== null,
     decision,
     cause,
     done: sum(judgements.map(({ done }) => done)),

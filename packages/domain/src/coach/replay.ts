@@ -20,7 +20,7 @@ export function replay(start: Coach, entries: Entry[]): Replay {
       coach = afterChoice(coach, entry);
     } else if (entry.endedAt !== null && !isEmptySession(entry)) {
       const report = reportSession(coach, entry);
-      coach = afterSession(coach, entry, report);
+      coach = afterSession(coach, report);
       reports.push(report);
     }
   }

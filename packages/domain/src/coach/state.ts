@@ -33,6 +33,8 @@ export type Coach = {
   lastSessionDate: LocalDate | null;
   lastLiftingDate: LocalDate | null;
   easedBackDate: LocalDate | null;
+  /** It opens by itself once for each account, after the first session. */
+  hasSeenPaywall: boolean;
   lastEntryAt: Instant;
 };
 
@@ -47,6 +49,7 @@ export const NEW_COACH: Coach = {
   lastSessionDate: null,
   lastLiftingDate: null,
   easedBackDate: null,
+  hasSeenPaywall: false,
   lastEntryAt: 0,
 };
 

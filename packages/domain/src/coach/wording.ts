@@ -1,8 +1,9 @@
+import { distanceUnitOf, METRES_IN, type Pace } from '../cardio/pace.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import type { Dose } from '../history/session.ts';
+import type { Dose, Modality } from '../history/session.ts';
 import { roundTo } from '../numbers.ts';
-import { formatWeight, type Unit } from '../units.ts';
+import { formatWeight, fromKg, type Unit } from '../units.ts';
 
 export function plural(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -42,4 +43,33 @@ export function spellScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
 
 export function formatEffort(effort: number): string {
   return String(roundTo(effort, 1));
+}
+
+const wholeNumbers = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+
+export function formatCount(value: number): string {
+  return wholeNumbers.format(value);
+}
+
+export function formatVolume(kg: number, unit: Unit): string {
+  return `${formatCount(fromKg(kg, unit))} ${unit}`;
+}
+
+/** "4:05", or "1:04:05" from an hour. */
+export function formatClock(seconds: number): string {
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+}
+
+export function formatDistance(modality: Modality, metres: number, unit: Unit): string {
+  const name = distanceUnitOf(modality, unit);
+  return `${name === 'm' ? formatCount(metres) : roundTo(metres / METRES_IN[name], 2)} ${name}`;
+}
+
+export function formatPace(pace: Pace): string {
+  return pace.kind === 'speed'
+    ? `${roundTo(pace.value, 1)} ${pace.unit}`
+    : `${formatClock(pace.seconds)} per ${pace.per}`;
 }

@@ -14,6 +14,7 @@ export type ChoiceDetails =
   | { kind: 'skip_day'; enrollmentId: string; dayIndex: number }
   | { kind: 'move_bell'; liftId: LiftId; loadKg: number }
   | { kind: 'take_up_lift'; liftId: LiftId; loadKg: number; ranges: Ranges }
+  | { kind: 'see_paywall' }
   | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
 
 /** Something that the user decided. The id of a `start_program` is the id of its enrollment. */

@@ -1,5 +1,6 @@
 import type { Instant, LocalDate } from '../calendar.ts';
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
+import type { BodyArea } from '../catalogue/lift.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 
 /** How much of a lift to do. For a timed lift, `reps` is seconds. */
@@ -15,6 +16,9 @@ export type Target = Dose & {
   /** In a reduced session, what the target would have been. */
   reducedFrom: { reps: number; rounds: number } | null;
 };
+
+/** Why a session was made smaller than its program day. */
+export type Adaptation = { painAreas: BodyArea[]; isTired: boolean; minutes: number | null };
 
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];
@@ -36,6 +40,8 @@ export type SetLog = {
   loadKg: number;
   /** RPE, from 1 to 10. Null marks a warm-up set, the only kind that is not rated. */
   effort: number | null;
+  /** For a filmed set. Only a subscriber's has a score for each rep. */
+  video: { id: string; formScores: number[] | null } | null;
   loggedAt: Instant;
 };
 
@@ -74,6 +80,7 @@ export type Session = {
   /** The score at its start. */
   readiness: number | null;
   plan: SessionPlan | null;
+  adaptation: Adaptation | null;
   targets: Target[];
   sets: SetLog[];
   cardio: CardioLog[];

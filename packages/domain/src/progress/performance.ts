@@ -11,6 +11,8 @@ export type Performance = {
   loadKg: number;
   /** The reps or seconds of each set. */
   amounts: number[];
+  /** The part of the amounts done on the left, which is 0 unless the lift is one-sided. */
+  onLeft: number;
   rounds: number;
   best: BestSet;
   volumeKg: number;
@@ -40,6 +42,7 @@ export function performanceOf(
     date,
     loadKg: workingLoadOf(sets),
     amounts: sets.map(amountOf),
+    onLeft: sum(sets.filter(set => set.side === 'left').map(amountOf)),
     rounds: new Set(sets.map(set => set.round)).size,
     best: sets
       .map(set => ({ amount: amountOf(set), loadKg: set.loadKg }))

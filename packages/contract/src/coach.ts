@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { adaptation, target } from './history.ts';
+import type { Route } from './route.ts';
+import { id, localDate, nothing, plainText } from './values.ts';
+
+export const FREE_READS = 2;
+export const READ_KINDS = ['session', 'weekly', 'monthly', 'last30', 'brief'] as const;
+export const CHAT_MESSAGES_SHOWN = 200;
+
+/** The user's own date. Left out, it is the date in UTC. */
+const today = localDate.optional();
+
+const writing = z.object({
+  text: z.string(),
+  citations: z.array(z.object({ sessionId: id, date: localDate })),
+  /** Such a text leads to Adapt today, and is never left to a model. */
+  leadsToAdapting: z.boolean(),
+});
+
+const chatMessage = writing.extend({ id, role: z.enum(['user', 'coach']) });
+
+const readRequest = z
+  .object({ kind: z.enum(READ_KINDS), sessionId: id.optional(), today })
+  .refine(({ kind, sessionId }) => (kind === 'session') === (sessionId !== undefined), {
+    path: ['sessionId'],
+    error: 'Give it for a session read, and no other',
+  });
+
+export type Writing = z.output<typeof writing>;
+export type ChatMessage = z.output<typeof chatMessage>;
+export type ReadKind = (typeof READ_KINDS)[number];
+export type ReadRequest = z.output<typeof readRequest>;
+
+export const coachRoutes = {
+  read: {
+    summary: 'A written read, review or brief',
+    method: 'POST',
+    path: '/ai/read',
+    access: 'sampled',
+    input: readRequest,
+    reply: writing.extend({ freeReadsLeft: z.int() }),
+  },
+  adapt: {
+    summary: 'The next session, rebuilt for pain, tiredness or time',
+    method: 'POST',
+    path: '/ai/adapt',
+    access: 'paid',
+    input: adaptation,
+    reply: z.object({ before: z.array(target), after: z.array(target), text: z.string() }),
+  },
+  chat: {
+    summary: 'Ask the coach, and get the thread',
+    method: 'POST',
+    path: '/ai/chat',
+    access: 'paid',
+    input: z.object({ text: plainText(500), today }),
+    reply: z.object({ messages: z.array(chatMessage) }),
+  },
+  getChat: {
+    summary: 'The latest messages, oldest first',
+    method: 'GET',
+    path: '/ai/chat',
+    access: 'paid',
+    input: nothing,
+    reply: z.object({ messages: z.array(chatMessage) }),
+  },
+} as const satisfies Record<string, Route>;

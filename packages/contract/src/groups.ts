@@ -1,0 +1,168 @@
+import { z } from 'zod';
+import type { Route } from './route.ts';
+import { id, liftId, localDate, nothing, plainText } from './values.ts';
+
+/** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
+const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
+
+export function newJoinCode(randomBelow: (limit: number) => number): string {
+  return Array.from(
+    { length: 6 },
+    () => JOIN_CODE_ALPHABET[randomBelow(JOIN_CODE_ALPHABET.length)],
+  ).join('');
+}
+export const FEED_PAGE_SIZE = 20;
+
+const name = plainText(40);
+const joinCode = z
+  .string()
+  .max(40)
+  .overwrite(code => code.replace(/[\s-]/g, '').toUpperCase())
+  .regex(/^[A-Z\d]{6}$/, 'Enter the six letters and digits of the code.');
+
+const inGroup = z.object({ id });
+const ofMember = inGroup.extend({ memberId: id });
+const ofSession = inGroup.extend({ sessionId: id });
+
+/** A member's id is their own for each group, so that it links them to nothing else. */
+const member = z.object({ memberId: id, displayName: z.string(), isMe: z.boolean() });
+
+const group = z.object({
+  id,
+  name: z.string(),
+  joinCode: z.string(),
+  isOwner: z.boolean(),
+  memberCount: z.int(),
+  displayName: z.string(),
+});
+
+const feedItem = member.extend({
+  shareId: z.int(),
+  date: localDate,
+  volumeKg: z.number(),
+  cardioS: z.int(),
+  lifts: z.array(z.object({ liftId, loadKg: z.number() })),
+});
+
+const listedMember = member.extend({ isOwner: z.boolean(), isBlocked: z.boolean() });
+const standing = member.extend({ rank: z.int(), volumeKg: z.number() });
+
+export type Group = z.output<typeof group>;
+export type GroupMember = z.output<typeof listedMember>;
+export type FeedItem = z.output<typeof feedItem>;
+export type Standing = z.output<typeof standing>;
+
+export const groupRoutes = {
+  listGroups: {
+    summary: 'List my groups',
+    method: 'GET',
+    path: '/groups',
+    input: nothing,
+    reply: z.object({ groups: z.array(group) }),
+  },
+  createGroup: {
+    summary: 'Create a group',
+    method: 'POST',
+    path: '/groups',
+    input: z.object({ name, displayName: name }),
+    reply: group,
+  },
+  joinGroup: {
+    summary: 'Join a group by its code',
+    method: 'POST',
+    path: '/groups/join',
+    input: z.object({ code: joinCode, displayName: name }),
+    reply: group,
+  },
+  getGroup: {
+    summary: 'Read a group',
+    method: 'GET',
+    path: '/groups/:id',
+    input: inGroup,
+    reply: group,
+  },
+  renameGroup: {
+    summary: 'Rename a group that I own',
+    method: 'PUT',
+    path: '/groups/:id',
+    input: inGroup.extend({ name }),
+    reply: nothing,
+  },
+  deleteGroup: {
+    summary: 'Delete a group that I own',
+    method: 'DELETE',
+    path: '/groups/:id',
+    input: inGroup,
+    reply: nothing,
+  },
+  leaveGroup: {
+    summary: 'Leave a group, with my shared sessions',
+    method: 'DELETE',
+    path: '/groups/:id/membership',
+    input: inGroup,
+    reply: nothing,
+  },
+  listMembers: {
+    summary: 'List the members, longest-standing first',
+    method: 'GET',
+    path: '/groups/:id/members',
+    input: inGroup,
+    reply: z.object({ members: z.array(listedMember) }),
+  },
+  removeMember: {
+    summary: 'Remove a member, which changes the join code',
+    method: 'DELETE',
+    path: '/groups/:id/members/:memberId',
+    input: ofMember,
+    reply: nothing,
+  },
+  blockMember: {
+    summary: 'Hide a member and me from each other in every group, or stop',
+    method: 'PUT',
+    path: '/groups/:id/members/:memberId/block',
+    input: ofMember.extend({ isBlocked: z.boolean() }),
+    reply: nothing,
+  },
+  reportName: {
+    summary: 'Report a member’s name, or with no member the group’s',
+    method: 'POST',
+    path: '/groups/:id/reports',
+    input: inGroup.extend({ memberId: id.optional() }),
+    reply: nothing,
+  },
+  shareSession: {
+    summary: 'Share a completed session',
+    method: 'PUT',
+    path: '/groups/:id/sessions/:sessionId',
+    input: ofSession,
+    reply: nothing,
+  },
+  unshareSession: {
+    summary: 'Take a shared session back',
+    method: 'DELETE',
+    path: '/groups/:id/sessions/:sessionId',
+    input: ofSession,
+    reply: nothing,
+  },
+  listShares: {
+    summary: 'List the groups that a session is shared with',
+    method: 'GET',
+    path: '/sessions/:sessionId/shares',
+    input: z.object({ sessionId: id }),
+    reply: z.object({ groupIds: z.array(id) }),
+  },
+  getFeed: {
+    summary: 'A page of shared sessions, the latest shared first',
+    method: 'GET',
+    path: '/groups/:id/feed',
+    input: inGroup.extend({ before: z.coerce.number<number>().int().min(0).optional() }),
+    reply: z.object({ items: z.array(feedItem) }),
+  },
+  getLeaderboard: {
+    summary: 'The members by shared volume, in the ISO week of `today` or else of the date in UTC',
+    method: 'GET',
+    path: '/groups/:id/leaderboard',
+    input: inGroup.extend({ today: localDate.optional() }),
+    reply: z.object({ week: z.string(), standings: z.array(standing) }),
+  },
+} as const satisfies Record<string, Route>;

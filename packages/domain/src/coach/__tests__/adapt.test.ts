@@ -1,0 +1,65 @@
+import { adapt, estimatedSeconds, NO_ADAPTATION, PROGRAMS, withReadiness } from '@rung/domain';
+import { aTarget, enrolled, nextTargets } from '@test/support/builders';
+import fc from 'fast-check';
+
+const fours = (...liftIds) =>
+  liftIds.map(liftId => aTarget({ liftId, rounds: 4, reps: 10, restS: 60 }));
+const adapted = (targets, adaptation) => adapt(targets, { ...NO_ADAPTATION, ...adaptation });
+const day = fours('goblet-squat', 'press', 'two-hand-swing');
+
+it('makes 4 × 10 into 4 × 7 on a tired day', () => {
+  expect(adapted(day, { isTired: true })[0]).toMatchObject({
+    rounds: 4,
+    reps: 7,
+    reducedFrom: { rounds: 4, reps: 10 },
+  });
+});
+
+it('keeps a tired hold on steps of 5 s', () => {
+  expect(adapted([aTarget({ liftId: 'plank', reps: 25 })], { isTired: true })[0].reps).toBe(20);
+});
+
+it.each([
+  [34, true],
+  [35, false],
+  [null, false],
+])('at readiness %s counts the day as tired: %s', (readiness, isTired) => {
+  expect(withReadiness(NO_ADAPTATION, readiness).isTired).toBe(isTired);
+});
+
+it('removes each lift and complex that loads a painful area', () => {
+  const left = adapted(fours('goblet-squat', 'press', 'garden-path'), { painAreas: ['shoulder'] });
+
+  expect(left.map(({ liftId }) => liftId)).toEqual(['goblet-squat']);
+});
+
+it('fits 24 minutes into 20 with 4, 3 and 3 rounds', () => {
+  const fitted = adapted(day, { minutes: 20 });
+
+  expect([fitted.map(({ rounds }) => rounds), estimatedSeconds(fitted)]).toEqual([
+    [4, 3, 3],
+    19 * 60 + 45,
+  ]);
+});
+
+it('drops lifts from the end once each has one round', () => {
+  expect(adapted(day, { minutes: 5 }).map(({ liftId }) => liftId)).toEqual([
+    'goblet-squat',
+    'press',
+  ]);
+});
+
+it('fits any program’s day into any limit, and leaves something to do', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...PROGRAMS),
+      fc.integer({ min: 5, max: 60 }),
+      ({ id }, minutes) => {
+        const seconds = estimatedSeconds(adapted(nextTargets(enrolled({}, id)), { minutes }));
+
+        expect(seconds > 0 && seconds <= minutes * 60).toBe(true);
+      },
+    ),
+    { seed: 1 },
+  );
+});

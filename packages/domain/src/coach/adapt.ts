@@ -1,0 +1,54 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import type { BodyArea } from '../catalogue/lift.ts';
+import { EXERCISES, movementsOf, repStepOf } from '../catalogue/lifts.ts';
+import type { Adaptation, Target } from '../history/session.ts';
+import { readinessBand } from '../readiness/score.ts';
+import { estimatedSeconds } from './prescribe.ts';
+
+export const NO_ADAPTATION: Adaptation = { painAreas: [], isTired: false, minutes: null };
+
+export const TIRED_PERCENT = 70;
+
+export function isAdapted({ painAreas, isTired, minutes }: Adaptation): boolean {
+  return painAreas.length > 0 || isTired || minutes !== null;
+}
+
+/** Being run down has the same effect as bad sleep, and the two do not add up. */
+export function withReadiness(adaptation: Adaptation, readiness: number | null): Adaptation {
+  return readiness !== null && readinessBand(readiness) === 'run_down'
+    ? { ...adaptation, isTired: true }
+    : adaptation;
+}
+
+export function loadsAnyOf(liftId: LiftId, areas: BodyArea[]): boolean {
+  return movementsOf(liftId).some(id => EXERCISES[id].areas.some(area => areas.includes(area)));
+}
+
+function reduce(target: Target, changes: Partial<Target>): Target {
+  const { reps, rounds } = target.reducedFrom ?? target;
+  return { ...target, ...changes, reducedFrom: { reps, rounds } };
+}
+
+function withFewerReps(target: Target): Target {
+  const step = repStepOf(target.liftId);
+  const reps = Math.max(1, Math.round((target.reps * TIRED_PERCENT) / (100 * step))) * step;
+  return reduce(target, { reps });
+}
+
+/** Takes a round from the lift with most, the later on a tie. When all have one, the last goes. */
+function fitInto(targets: Target[], minutes: number): Target[] {
+  if (estimatedSeconds(targets) <= minutes * 60) return targets;
+  const most = Math.max(...targets.map(({ rounds }) => rounds));
+  if (most === 1) return fitInto(targets.slice(0, -1), minutes);
+  const trimmed = targets.findLast(({ rounds }) => rounds === most);
+  return fitInto(
+    targets.map(target => (target === trimmed ? reduce(target, { rounds: most - 1 }) : target)),
+    minutes,
+  );
+}
+
+export function adapt(targets: Target[], { painAreas, isTired, minutes }: Adaptation): Target[] {
+  const painless = targets.filter(({ liftId }) => !loadsAnyOf(liftId, painAreas));
+  const rested = isTired ? painless.map(withFewerReps) : painless;
+  return minutes === null ? rested : fitInto(rested, minutes);
+}

@@ -1,0 +1,38 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import type { Session } from '../history/session.ts';
+import { volumeOf, workingLoadOf } from '../history/sets.ts';
+import { groupBy } from '../lists.ts';
+import { sum } from '../numbers.ts';
+
+/** All that a group ever sees of a session. */
+export type SharedView = {
+  volumeKg: number;
+  cardioS: number;
+  lifts: { liftId: LiftId; loadKg: number }[];
+};
+
+export function sharedViewOf({ sets, cardio }: Session): SharedView {
+  return {
+    volumeKg: volumeOf(sets),
+    cardioS: sum(cardio.map(log => log.durationS)),
+    lifts: [...groupBy(sets, set => set.liftId)].map(([liftId, ofLift]) => ({
+      liftId,
+      loadKg: workingLoadOf(ofLift),
+    })),
+  };
+}
+
+/** Most volume first. Equal volumes share a rank. */
+export function rankByVolume<Row extends { volumeKg: number }>(
+  rows: Row[],
+): (Row & { rank: number })[] {
+  const ranked: (Row & { rank: number })[] = [];
+  for (const row of [...rows].sort((a, b) => b.volumeKg - a.volumeKg)) {
+    const above = ranked.at(-1);
+    ranked.push({
+      ...row,
+      rank: above?.volumeKg === row.volumeKg ? above.rank : ranked.length + 1,
+    });
+  }
+  return ranked;
+}

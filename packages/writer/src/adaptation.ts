@@ -1,0 +1,65 @@
+import { Refusal, type Writing } from '@rung/contract';
+import {
+  adapt,
+  estimatedSeconds,
+  isProfileComplete,
+  loadsAnyOf,
+  nextDay,
+  plural,
+  prescribe,
+  sum,
+  TIRED_PERCENT,
+  type Adaptation,
+  type Coach,
+  type Target,
+} from '@rung/domain';
+import { compose, listOf, nameOf } from './words.ts';
+
+export const PAIN_ADVICE =
+  'Stop at once on any sharp pain, and have pain that lasts examined by a doctor or a physiotherapist.';
+
+function aboutPain(before: Target[], { painAreas }: Adaptation): string[] {
+  if (painAreas.length === 0) return [];
+  const removed = before
+    .filter(({ liftId }) => loadsAnyOf(liftId, painAreas))
+    .map(({ liftId }) => nameOf(liftId));
+  if (removed.length === before.length)
+    return [
+      'Every lift in this session loads where it hurts, so make today a rest day. The session will wait.',
+      PAIN_ADVICE,
+    ];
+  if (removed.length === 0) return ['Nothing in this session loads where it hurts.', PAIN_ADVICE];
+  return [`To spare where it hurts, today goes without the ${listOf(removed)}.`, PAIN_ADVICE];
+}
+
+function aboutTime(before: Target[], adaptation: Adaptation): string | null {
+  const { minutes } = adaptation;
+  const untimed = adapt(before, { ...adaptation, minutes: null });
+  if (minutes === null || untimed.length === 0) return null;
+  if (estimatedSeconds(untimed) <= minutes * 60) return `It fits in ${minutes} minutes as it is.`;
+  const roundsIn = (targets: Target[]): number => sum(targets.map(({ rounds }) => rounds));
+  return `To fit ${minutes} minutes, it has ${plural(roundsIn(untimed) - roundsIn(adapt(before, adaptation)), 'round')} fewer. Your rests stay the same.`;
+}
+
+export function adaptNextSession(
+  coach: Coach,
+  adaptation: Adaptation,
+): { before: Target[]; after: Target[]; explanation: Writing } {
+  if (!isProfileComplete(coach.profile))
+    throw new Refusal(409, 'There is no session to adapt until the profile is complete.');
+  const before = prescribe(coach, nextDay(coach));
+  const after = adapt(before, adaptation);
+  const isTraining = after.length > 0;
+  const writing = compose([
+    ...aboutPain(before, adaptation),
+    isTraining &&
+      adaptation.isTired &&
+      `You are short of recovery, so each set has ${TIRED_PERCENT}% of its reps.`,
+    aboutTime(before, adaptation),
+  ]);
+  return {
+    before,
+    after,
+    explanation: { ...writing, leadsToAdapting: adaptation.painAreas.length > 0 },
+  };
+}

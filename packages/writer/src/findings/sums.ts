@@ -1,0 +1,78 @@
+import {
+  daysBetween,
+  formatCount,
+  formatDistance,
+  formatVolume,
+  groupBy,
+  plural,
+  roundTo,
+  sum,
+  type Modality,
+  type SessionTotals,
+  type Unit,
+} from '@rung/domain';
+import { within, type Period, type Training } from '../training.ts';
+import { duration, listOf, type Remark } from '../words.ts';
+
+const SPORTS: Record<Modality, string> = {
+  run: 'running',
+  row: 'rowing',
+  bike: 'cycling',
+  ski: 'skiing',
+  swim: 'swimming',
+  sled: 'sled work',
+  other: 'other cardio',
+};
+
+export function volumeIn(sessions: Pick<SessionTotals, 'volumeKg'>[]): number {
+  return sum(sessions.map(({ volumeKg }) => volumeKg));
+}
+
+export function describeTotals(sessions: SessionTotals[], { name }: Period, unit: Unit): Remark {
+  if (sessions.length === 0) return { text: `You logged no session ${name}.` };
+  const total = (key: 'reps' | 'setCount' | 'durationS'): number =>
+    sum(sessions.map(session => session[key]));
+  const lifted = `${formatCount(total('reps'))} reps in ${formatCount(total('setCount'))} sets, for ${formatVolume(volumeIn(sessions), unit)} lifted`;
+  return {
+    text: `You did ${plural(sessions.length, 'session')} ${name}, ${duration(total('durationS'))} in all${total('setCount') > 0 ? `: ${lifted}` : ''}.`,
+    cites: sessions.slice(-1),
+  };
+}
+
+export function describeCardio(
+  sessions: SessionTotals[],
+  { name }: Period,
+  unit: Unit,
+  only: Modality | null = null,
+): Remark {
+  const isAsked = ({ modality }: { modality: Modality }): boolean =>
+    only === null || modality === only;
+  const sports = [
+    ...groupBy(sessions.flatMap(({ cardio }) => cardio).filter(isAsked), log => log.modality),
+  ].map(([modality, logs]) => {
+    const metres = sum(logs.map(log => log.distanceM ?? 0));
+    const covered = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
+    return `${duration(sum(logs.map(log => log.durationS)))} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${covered})`;
+  });
+  if (sports.length === 0)
+    return { text: `You logged no ${only ? SPORTS[only] : 'cardio'} ${name}.` };
+  return {
+    text: `You did ${listOf(sports)} ${name}.`,
+    cites: sessions.filter(({ cardio }) => cardio.some(isAsked)).slice(-2),
+  };
+}
+
+export function describeConsistency({ totals, coach }: Training, period: Period): Remark {
+  const lifted = within(totals, period).filter(({ setCount }) => setCount > 0);
+  const [first] = lifted;
+  if (!first) return { text: `You did not lift ${period.name}.` };
+
+  // Someone who began inside the period is not blamed for the weeks before.
+  const from = totals.some(({ date }) => date < period.from) ? period.from : first.date;
+  const days = new Set(lifted.map(({ date }) => date)).size;
+  const perWeek = roundTo(days / Math.max(1, (daysBetween(from, period.to) + 1) / 7), 1);
+  return {
+    text: `You lifted on ${plural(days, 'day')} ${period.name}, which is ${perWeek} a week against the ${coach.profile.weekdays.length} you planned.`,
+    cites: lifted.slice(-1),
+  };
+}

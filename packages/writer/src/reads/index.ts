@@ -1,0 +1,139 @@
+import type { ReadKind, Writing } from '@rung/contract';
+import {
+  addDays,
+  easeBackOffer,
+  formatVolume,
+  isDecided,
+  nextDay,
+  plural,
+  prescribe,
+  type LocalDate,
+  type Report,
+} from '@rung/domain';
+import { concernsIn } from '../findings/concerns.ts';
+import { bellsAhead, describeBellAhead, describeGain, gainsOver } from '../findings/gains.ts';
+import { oneThing } from '../findings/oneThing.ts';
+import { describeCardio, describeConsistency, describeTotals, volumeIn } from '../findings/sums.ts';
+import { describeNextSession, describeReadiness } from '../findings/today.ts';
+import { within, type Period, type Training } from '../training.ts';
+import { compose, day, dose, listOf, nameOf, type Remark } from '../words.ts';
+import { readSession } from './session.ts';
+
+const REVIEW_DAYS = { weekly: 7, monthly: 30 };
+const LONG_READ_SESSIONS = 30;
+const NOTABLE_PERCENT = 5;
+
+export function lastDays(days: number, today: LocalDate): Period {
+  return { from: addDays(today, 1 - days), to: today, name: `in the last ${days} days` };
+}
+
+/** The dates whose totals a read needs: its own period, and the one before to compare with. */
+export function periodOfRead(kind: ReadKind, today: LocalDate): Period {
+  return lastDays(kind === 'weekly' || kind === 'monthly' ? 2 * REVIEW_DAYS[kind] : 1, today);
+}
+
+function describeLifts(reports: Report[], { coach }: Training): (Remark | string)[] {
+  const decisions = reports.flatMap(({ lifts }) =>
+    lifts.filter(isDecided).map(({ outcome }) => outcome.decision),
+  );
+  if (decisions.length === 0) return [];
+  const tallies = Object.entries({ add: 'moved up', hold: 'held', back_off: 'backed off' }).flatMap(
+    ([wanted, verb]) => {
+      const times = decisions.filter(decision => decision === wanted).length;
+      return times === 0 ? [] : `${verb} ${times === 1 ? 'once' : `${times} times`}`;
+    },
+  );
+  return [
+    `Your lifts ${listOf(tallies)}.`,
+    ...gainsOver(reports)
+      .slice(0, 2)
+      .map(gain => describeGain(gain, coach.profile.unit)),
+  ];
+}
+
+function describeChange(now: number, before: number, days: number): string | null {
+  if (before === 0 || now === 0) return null;
+  const percent = Math.round((100 * (now - before)) / before);
+  if (Math.abs(percent) < NOTABLE_PERCENT) return `That is level with the ${days} days before.`;
+  return `That is ${Math.abs(percent)}% ${percent > 0 ? 'more' : 'less'} volume than in the ${days} days before.`;
+}
+
+function review(training: Training, days: number): Writing {
+  const {
+    today,
+    totals,
+    recent,
+    coach: {
+      profile: { unit },
+    },
+  } = training;
+  const period = lastDays(days, today);
+  const sessions = within(totals, period);
+  const before = within(totals, lastDays(days, addDays(today, -days)));
+  if (sessions.length === 0)
+    return compose([describeTotals(sessions, period, unit), describeNextSession(training)]);
+
+  return compose(
+    [
+      describeTotals(sessions, period, unit),
+      describeChange(volumeIn(sessions), volumeIn(before), days),
+      days > 7 && describeConsistency(training, { ...period, name: 'in that time' }),
+      sessions.some(({ cardio }) => cardio.length > 0) &&
+        describeCardio(sessions, { ...period, name: 'as well' }, unit),
+    ],
+    describeLifts(within(recent, period), training),
+    concernsIn(training),
+    [oneThing(training)],
+  );
+}
+
+function longRead(training: Training, first: Report, reports: Report[]): Writing {
+  const [nearest] = bellsAhead(training);
+  return compose(
+    [
+      {
+        text: `Since ${day(first.date, training.today)} you have done ${plural(reports.length, 'session')} and lifted ${formatVolume(volumeIn(reports), training.coach.profile.unit)}.`,
+        cites: [first],
+      },
+      ...describeLifts(reports, training),
+    ],
+    [...concernsIn(training), nearest && describeBellAhead(nearest)],
+    [oneThing(training)],
+  );
+}
+
+function brief(training: Training): Writing {
+  const { coach, today, recent } = training;
+  const [opener] = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
+  const away = easeBackOffer(coach, today);
+  return compose(
+    [
+      describeNextSession(training),
+      opener &&
+        `It opens with the ${nameOf(opener.liftId)} at ${dose(opener.liftId, opener, coach.profile.unit)}.`,
+      describeReadiness(training),
+    ],
+    [
+      away
+        ? `One thing to do: ease back in, since you last lifted ${away.daysAway} days ago.`
+        : recent.length > 0 && oneThing(training),
+    ],
+  );
+}
+
+export function writeRead(kind: ReadKind, training: Training): Writing {
+  if (kind === 'brief') return brief(training);
+  const reports = training.recent.slice(-LONG_READ_SESSIONS);
+  const [first] = reports;
+  const last = reports.at(-1);
+  if (!first || !last)
+    return compose([
+      'There is nothing to read until your first session.',
+      describeNextSession(training),
+    ]);
+
+  if (kind === 'session') return readSession(training, last);
+  return kind === 'last30'
+    ? longRead(training, first, reports)
+    : review(training, REVIEW_DAYS[kind]);
+}

@@ -1,0 +1,73 @@
+import {
+  isChoice,
+  NEW_COACH,
+  replay,
+  totalsOf,
+  type Coach,
+  type Entry,
+  type LiftId,
+  type LiftReport,
+  type LocalDate,
+  type ReadinessDay,
+  type Report,
+  type SessionTotals,
+} from '@rung/domain';
+
+export const RECENT_SESSIONS = 60;
+export const RECENT_DAYS = 120;
+
+/** All that the writer knows. Lists run from oldest to newest. */
+export type Training = {
+  today: LocalDate;
+  coach: Coach;
+  /** The latest sessions, or for a session read, those that lead up to it. */
+  recent: Report[];
+  /** Every session of the period that is asked about, and maybe more. */
+  totals: SessionTotals[];
+  days: ReadinessDay[];
+};
+
+/** `name` ends a sentence: "last week", "in March". */
+export type Period = { from: LocalDate; to: LocalDate; name: string };
+
+export function within<Dated extends { date: LocalDate }>(
+  items: Dated[],
+  { from, to }: Omit<Period, 'name'>,
+): Dated[] {
+  return items.filter(({ date }) => date >= from && date <= to);
+}
+
+/** One lift in one session. */
+export type Outing = LiftReport & { report: Report };
+
+export function outingsOf(reports: Report[], liftId: LiftId): Outing[] {
+  return reports.flatMap(report =>
+    report.lifts.filter(lift => lift.liftId === liftId).map(lift => ({ ...lift, report })),
+  );
+}
+
+/** The most recently trained come first. */
+export function liftsIn(reports: Report[]): LiftId[] {
+  return [
+    ...new Set([...reports].reverse().flatMap(({ lifts }) => lifts.map(({ liftId }) => liftId))),
+  ];
+}
+
+/** For a history that is all in memory. */
+export function trainingFrom(
+  entries: Entry[],
+  days: ReadinessDay[],
+  today: LocalDate,
+  upToSessionId?: string,
+): Training {
+  const { coach, reports } = replay(NEW_COACH, entries);
+  const byId = new Map(entries.map(entry => [entry.id, entry]));
+  const totals = reports.flatMap(report => {
+    const session = byId.get(report.sessionId);
+    return session && !isChoice(session) ? [totalsOf(session, report)] : [];
+  });
+  const end = upToSessionId
+    ? reports.findIndex(({ sessionId }) => sessionId === upToSessionId) + 1
+    : reports.length;
+  return { today, coach, recent: reports.slice(0, end).slice(-RECENT_SESSIONS), totals, days };
+}

@@ -1,0 +1,106 @@
+import type { Writing } from '@rung/contract';
+import {
+  formatDistance,
+  formatPace,
+  formatAmount,
+  formatLoad,
+  formatScheme,
+  isComplex,
+  LIFTS,
+  paceOf,
+  plural,
+  roundTo,
+  sum,
+  type BestSet,
+  type Dose,
+  type LiftId,
+  type LocalDate,
+  type Modality,
+  type Performance,
+  type SessionTotals,
+  type Unit,
+} from '@rung/domain';
+import dayjs from 'dayjs';
+
+type Citation = Writing['citations'][number];
+
+/** A sentence or two, with the sessions that it rests on. */
+export type Remark = { text: string; cites?: Citation[] };
+
+type Part = Remark | string | null | undefined | false;
+
+const MOST_CITATIONS = 4;
+
+/** Each argument is a paragraph. Parts that have nothing to say are left out. */
+export function compose(...paragraphs: Part[][]): Writing {
+  const remarks = paragraphs
+    .map(parts =>
+      parts.flatMap<Remark>(part => (typeof part === 'string' ? { text: part } : part || [])),
+    )
+    .filter(parts => parts.length > 0);
+  const cited = remarks.flat().flatMap(({ cites = [] }) => cites);
+  const citations = new Map(cited.map(({ sessionId, date }) => [sessionId, { sessionId, date }]));
+  return {
+    text: remarks.map(parts => parts.map(({ text }) => text).join(' ')).join('\n\n'),
+    citations: [...citations.values()].slice(0, MOST_CITATIONS),
+    leadsToAdapting: false,
+  };
+}
+
+/** A lift's name inside a sentence. A complex has a proper name, and keeps its capitals. */
+export function nameOf(liftId: LiftId): string {
+  const { name } = LIFTS[liftId];
+  return isComplex(liftId) ? name : name.charAt(0).toLowerCase() + name.slice(1);
+}
+
+const lists = new Intl.ListFormat('en-GB');
+
+export function listOf(items: string[]): string {
+  return lists.format(items);
+}
+
+export function duration(seconds: number): string {
+  const minutes = Math.round(seconds / 60);
+  return minutes < 120 ? plural(minutes, 'minute') : `${roundTo(minutes / 60, 1)} hours`;
+}
+
+/** "4 January", with the year when it is not this one. */
+export function day(date: LocalDate, today: LocalDate): string {
+  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
+}
+
+function withLoad(liftId: LiftId, work: string, loadKg: number, unit: Unit): string {
+  return loadKg > 0 ? `${work} with ${formatLoad(liftId, loadKg, unit)}` : work;
+}
+
+/** "3 × 8 with 16 kg" */
+export function dose(liftId: LiftId, target: Dose, unit: Unit): string {
+  return withLoad(liftId, formatScheme(liftId, target), target.loadKg, unit);
+}
+
+export function set(liftId: LiftId, { amount, loadKg }: BestSet, unit: Unit): string {
+  return withLoad(liftId, formatAmount(liftId, amount), loadKg, unit);
+}
+
+export function work(
+  liftId: LiftId,
+  { amounts, best, rounds, loadKg }: Performance,
+  unit: Unit,
+): string {
+  const isEven = amounts.every(amount => amount === best.amount);
+  return withLoad(
+    liftId,
+    isEven
+      ? formatScheme(liftId, { rounds, reps: best.amount })
+      : `${formatAmount(liftId, sum(amounts))} in all`,
+    loadKg,
+    unit,
+  );
+}
+
+/** "30 minutes for 5 km, at 6:00 per km" */
+export function outing(log: SessionTotals['cardio'][number], unit: Unit): string {
+  const pace = paceOf(log, unit);
+  if (!pace || !log.distanceM) return duration(log.durationS);
+  return `${duration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
+}
