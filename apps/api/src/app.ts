@@ -5,10 +5,30 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serveAccount } from './features/accounts/accountRoutes.ts';
 import { serveSignIn } from './features/accounts/signInRoutes.ts';
 import { createAuthenticator } from './features/accounts/tokens.ts';
+import { serveBilling } from './features/billing/routes.ts';
+import { serveCoach } from './features/coach/routes.ts';
+import { serveGroups } from './features/groups/groupRoutes.ts';
+import { serveMembers } from './features/groups/memberRoutes.ts';
+import { serveShares } from './features/groups/shareRoutes.ts';
 import { serveHistory } from './features/history/routes.ts';
+import { servePages } from './features/pages/routes.ts';
+import { serveVideos } from './features/videos/routes.ts';
 import { answerError } from './http/errors.ts';
 import { createRouter } from './http/router.ts';
 import type { Services } from './services.ts';
+
+const FEATURES = [
+  serveSignIn,
+  serveAccount,
+  serveHistory,
+  serveVideos,
+  serveBilling,
+  serveCoach,
+  serveGroups,
+  serveMembers,
+  serveShares,
+  servePages,
+];
 
 export function buildApp(services: Services): FastifyInstance {
   const { db, settings } = services;
@@ -33,8 +53,6 @@ export function buildApp(services: Services): FastifyInstance {
   app.get('/openapi.json', () => openApi);
 
   const router = createRouter(app, createAuthenticator(db));
-  serveSignIn(router, services);
-  serveAccount(router, services);
-  serveHistory(router, services);
+  FEATURES.forEach(serve => serve(router, services));
   return app;
 }

@@ -1,22 +1,22 @@
-import { hasBody, parseInput, refusals, type Route } from '@rung/contract';
+import { admit, hasBody, parseInput, refusals, type Route } from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-export type Caller = { userId: string; tokenHash: string };
+export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean; address: string };
 
 /** Null when the request has no token that is still good. */
 export type Authenticate = (request: FastifyRequest) => Promise<Caller | null>;
 
-type Serve<Second> = <Parsed, Reply>(
+type Serve<Context extends unknown[]> = <Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
-  handle: (input: Parsed, second: Second) => NoInfer<Reply | Promise<Reply>>,
+  handle: (input: Parsed, ...context: Context) => NoInfer<Reply | Promise<Reply>>,
 ) => void;
 
 /** Serves the contract's routes, with each handler's input and reply typed by its route. */
 export type Router = {
   app: FastifyInstance;
   authenticate: Authenticate;
-  public: Serve<FastifyRequest>;
-  signedIn: Serve<Caller>;
+  public: Serve<[FastifyRequest]>;
+  signedIn: Serve<[Caller, FastifyRequest]>;
 };
 
 function inputOf<Parsed>(
@@ -49,7 +49,11 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           if (!caller) throw refusals.signedOut();
           request.setDecorator('caller', caller);
         },
-        handler: request => handle(inputOf(route, request), request.getDecorator<Caller>('caller')),
+        handler(request) {
+          const caller = request.getDecorator<Caller>('caller');
+          const input = admit(route, caller.isSubscriber, () => inputOf(route, request));
+          return handle(input, caller, request);
+        },
       });
     },
   };

@@ -2,12 +2,14 @@ import { refusals, routes } from '@rung/contract';
 import { eq } from 'drizzle-orm';
 import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
+import { groupsOf, leaveGroup } from '../groups/membership.ts';
+import { removeClips } from '../videos/files.ts';
 import { hashSecret } from './secrets.ts';
 import { loginCodes, tokens, users } from './tables.ts';
 import { endToken, endTokensOf } from './tokens.ts';
 import { callersRow, getUser, lockUser, toUser } from './users.ts';
 
-export function serveAccount(router: Router, { db }: Services): void {
+export function serveAccount(router: Router, { db, settings }: Services): void {
   router.signedIn(routes.getMe, async (_input, { userId }) => toUser(await getUser(db, userId)));
 
   router.signedIn(routes.logOut, async (_input, { tokenHash }) => {
@@ -30,11 +32,14 @@ export function serveAccount(router: Router, { db }: Services): void {
 
   router.signedIn(routes.deleteMe, async (_input, { userId }) => {
     await db.transaction(async transaction => {
+      for (const { id } of await groupsOf(transaction, userId))
+        await leaveGroup(transaction, userId, id);
       const { email } = callersRow(
         await transaction.delete(users).where(eq(users.id, userId)).returning(),
       );
       await transaction.delete(loginCodes).where(eq(loginCodes.email, email));
     });
+    await removeClips(settings.VIDEO_FOLDER, userId);
     return {};
   });
 }

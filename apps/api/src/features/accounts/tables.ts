@@ -1,3 +1,4 @@
+import { FREE_READS } from '@rung/contract';
 import { UNITS, type Weekday } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -28,6 +29,8 @@ export const users = pgTable(
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
+
+    freeReadsLeft: smallint().notNull().default(FREE_READS),
 
     // The profile, as the user's dated changes add up.
     level: level().notNull().default('new'),

@@ -1,6 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import type { Authenticate } from '../../http/router.ts';
+import { entitlements } from '../billing/tables.ts';
 import { fingerprint, newToken } from './secrets.ts';
 import { tokens } from './tables.ts';
 
@@ -22,13 +23,19 @@ export async function endTokensOf(db: Queries, userId: string, exceptHash = ''):
 }
 
 export function createAuthenticator(db: Queries): Authenticate {
+  const isSubscriber = exists(
+    db
+      .select()
+      .from(entitlements)
+      .where(and(eq(entitlements.userId, tokens.userId), gt(entitlements.expiresAt, sql`now()`))),
+  );
   const findToken = db
-    .select()
+    .select({ ...getTableColumns(tokens), isSubscriber: isSubscriber.mapWith(Boolean) })
     .from(tokens)
     .where(eq(tokens.hash, sql.placeholder('hash')))
     .prepare('find_token');
 
-  return async ({ headers }) => {
+  return async ({ headers, ip }) => {
     const sent = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
     const [token] = sent ? await findToken.execute({ hash: fingerprint(sent) }) : [];
     if (!token) return null;
@@ -38,6 +45,11 @@ export function createAuthenticator(db: Queries): Authenticate {
     // Once a day is enough to keep it alive, and spares every other request a write.
     if (unusedDays > 1)
       await db.update(tokens).set({ lastUsedAt: Date.now() }).where(eq(tokens.hash, token.hash));
-    return { userId: token.userId, tokenHash: token.hash };
+    return {
+      userId: token.userId,
+      tokenHash: token.hash,
+      isSubscriber: token.isSubscriber,
+      address: ip,
+    };
   };
 }

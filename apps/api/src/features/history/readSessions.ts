@@ -42,6 +42,7 @@ export async function readSessions(db: Queries, where: SQL | undefined): Promise
       programId,
       dayIndex,
       enrollmentId,
+      adaptation,
       targets,
     }) => ({
       id,
@@ -51,6 +52,7 @@ export async function readSessions(db: Queries, where: SQL | undefined): Promise
       endedAt,
       readiness,
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },
+      adaptation,
       targets,
       sets: setsOf(id),
       cardio: cardioOf(id),

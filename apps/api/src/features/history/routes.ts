@@ -11,6 +11,7 @@ import { randomUUID } from 'node:crypto';
 import type { Caller, Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
 import { getUser, toUser } from '../accounts/users.ts';
+import { removeClips } from '../videos/files.ts';
 import { readChanges } from './changes.ts';
 import { saveChoice, saveChoices } from './choices.ts';
 import { saveDays } from './days.ts';
@@ -18,7 +19,7 @@ import { writeHistory, type Writer } from './revisions.ts';
 import { saveSessions } from './saveSessions.ts';
 import { saveSets } from './saveSets.ts';
 
-export function serveHistory(router: Router, { db }: Services): void {
+export function serveHistory(router: Router, { db, settings }: Services): void {
   function saveBatch<Item>(
     batch: Checked<Item>[],
     { userId }: Caller,
@@ -53,9 +54,13 @@ export function serveHistory(router: Router, { db }: Services): void {
   router.signedIn(routes.uploadChoices, ({ choices }, caller) =>
     saveBatch<Choice>(choices, caller, saveChoices),
   );
-  router.signedIn(routes.uploadSessions, ({ sessions }, caller) =>
-    saveBatch(sessions, caller, saveSessions),
-  );
+  router.signedIn(routes.uploadSessions, async ({ sessions }, caller) => {
+    const reply = await saveBatch(sessions, caller, saveSessions);
+    for (const { item } of sessions) {
+      if (item?.isDeleted) await removeClips(settings.VIDEO_FOLDER, caller.userId, item.id);
+    }
+    return reply;
+  });
   router.signedIn(routes.uploadSets, ({ sets }, caller) => saveBatch(sets, caller, saveSets));
   router.signedIn(routes.uploadReadiness, ({ days }, caller) => saveBatch(days, caller, saveDays));
   router.signedIn(routes.downloadChanges, ({ after }, { userId }) =>

@@ -3,6 +3,8 @@ import { groupBy, LIMITS } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAmong } from '../../database/isAmong.ts';
 import { upsertMany } from '../../database/upsertMany.ts';
+import { refreshShares } from '../groups/shares.ts';
+import { videos } from '../videos/tables.ts';
 import { findKnownIds, type Known } from './knownIds.ts';
 import type { Writer } from './revisions.ts';
 import { cardioLogs, deletedSessions, removedLogs, sessions, setLogs } from './tables.ts';
@@ -48,6 +50,9 @@ async function deleteSessions(
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
+  await transaction
+    .delete(videos)
+    .where(and(eq(videos.userId, userId), isAmong(videos.sessionId, ids)));
   const tombstones = ids.map(id => ({ userId, id, revision: nextRevision() }));
   await upsertMany(transaction, deletedSessions, tombstones, {
     key: [deletedSessions.userId, deletedSessions.id],
@@ -101,6 +106,10 @@ async function applyEdits(
   await removeLogs(
     writer,
     edits.flatMap(({ removedLogIds }) => removedLogIds),
+  );
+  await refreshShares(
+    transaction,
+    edits.filter(isCompleted).map(({ id }) => id),
   );
 }
 

@@ -3,10 +3,12 @@ import {
   MODALITIES,
   SET_METHODS,
   SIDES,
+  type Adaptation,
   type CardioLog,
   type ChoiceDetails,
   type ExerciseId,
   type LiftId,
+  type SetLog,
   type Target,
 } from '@rung/domain';
 import { sql } from 'drizzle-orm';
@@ -78,6 +80,7 @@ export const sessions = pgTable(
     dayIndex: smallint(),
     /** No foreign key: a session must be saved even if its enrollment has not arrived. */
     enrollmentId: uuid(),
+    adaptation: jsonb().$type<Adaptation>(),
     targets: jsonb().$type<Target[]>().notNull(),
   },
   table => [
@@ -128,6 +131,7 @@ export const setLogs = pgTable(
     reps: smallint().notNull(),
     seconds: smallint(),
     loadKg: doublePrecision().notNull(),
+    video: jsonb().$type<SetLog['video']>(),
   },
   table => [
     inOwnSession('set_logs_session', table),

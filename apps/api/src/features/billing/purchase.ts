@@ -1,0 +1,35 @@
+import { Refusal, type Receipt } from '@rung/contract';
+import type { Instant } from '@rung/domain';
+
+/** What a store has vouched for. */
+export type Purchase = {
+  store: Receipt['store'];
+  /** The same through every renewal. */
+  subscriptionId: string;
+  /** An earlier subscription that this one has taken the place of. */
+  replacesId?: string;
+  /** The account that was signed in when it was bought. */
+  accountId?: string;
+  isTrial: boolean;
+  isRefunded: boolean;
+  expiresAt: Instant;
+  /** These two order statements that arrive late or twice: by period, then by age. */
+  paidAt: Instant;
+  statedAt: Instant;
+};
+
+export type Store = {
+  verify: (proof: string) => Promise<Purchase>;
+  /** Null for a notification that is about no subscription of ours. */
+  readNotification: (
+    payload: string,
+    isKnown: (subscriptionId: string) => Promise<boolean>,
+  ) => Promise<Purchase | null>;
+};
+
+export type Stores = Partial<Record<Receipt['store'], Store>>;
+
+export const unverified = (): Refusal =>
+  new Refusal(422, 'The store does not recognise this purchase.', 'proof');
+export const storeIsDown = (): Refusal =>
+  new Refusal(503, 'The store could not be reached. Your purchase is safe, so try again shortly.');

@@ -1,0 +1,27 @@
+import { STORES } from '@rung/contract';
+import { boolean, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from '../../database/columns.ts';
+import { userReference } from '../accounts/tables.ts';
+
+export const store = pgEnum('store', STORES);
+
+/** One row for each subscription, which is what ties a purchase to one account. */
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    store: store().notNull(),
+    subscriptionId: text().notNull(),
+    userId: userReference(),
+    isTrial: boolean().notNull(),
+    expiresAt: instant().notNull(),
+    paidAt: instant().notNull(),
+    statedAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.store, table.subscriptionId] }),
+    index('entitlements_user').on(table.userId),
+  ],
+);
+
+/** Tied to no user: an old receipt must stay worthless even after its account is deleted. */
+export const refundedPayments = pgTable('refunded_payments', { id: text().primaryKey() });

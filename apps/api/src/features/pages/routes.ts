@@ -1,0 +1,16 @@
+import type { Router } from '../../http/router.ts';
+import type { Services } from '../../services.ts';
+import { renderPages } from './pages.ts';
+
+export function servePages(
+  { app }: Router,
+  { settings: { OPERATOR_NAME, OPERATOR_EMAIL } }: Services,
+): void {
+  const operator = {
+    name: OPERATOR_NAME ?? 'the publisher named on its store page',
+    email: OPERATOR_EMAIL ?? 'the support address on its store page',
+  };
+  for (const [path, html] of renderPages(operator)) {
+    app.get(path, (_request, reply) => reply.type('text/html; charset=utf-8').send(html));
+  }
+}

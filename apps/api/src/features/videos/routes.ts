@@ -1,0 +1,88 @@
+import { MAX_CLIP, Refusal, refusals, routes, withoutForm } from '@rung/contract';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { dirname } from 'node:path';
+import type { Queries } from '../../database/connect.ts';
+import type { Router } from '../../http/router.ts';
+import type { Services } from '../../services.ts';
+import { createLimiter } from '../accounts/limits.ts';
+import { lockUser } from '../accounts/users.ts';
+import { deletedSessions } from '../history/tables.ts';
+import { cleanClip } from './clips/cleanClip.ts';
+import { clipPath } from './files.ts';
+import { startQueue } from './queue.ts';
+import { videos } from './tables.ts';
+
+const MAX_BYTES = MAX_CLIP.megabytes * 2 ** 20;
+
+/** The request's body, refused as soon as it says that it is too large or turns out to be. */
+async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
+  const tooLarge = new Refusal(413, `A clip can be at most ${MAX_CLIP.megabytes} MB.`);
+  if (Number(request.headers['content-length']) > MAX_BYTES) throw tooLarge;
+  let bytes = 0;
+  const chunks: AsyncIterable<Buffer> = request.iterator({ destroyOnReturn: false });
+  for await (const chunk of chunks) {
+    bytes += chunk.length;
+    if (bytes > MAX_BYTES) throw tooLarge;
+    yield chunk;
+  }
+}
+
+/** An upload is slow, and its session or its account may have been deleted meanwhile. */
+function addVideo(db: Queries, video: Omit<typeof videos.$inferInsert, 'analysis'>): Promise<void> {
+  return db.transaction(async transaction => {
+    await lockUser(transaction, video.userId);
+    const isDeleted = and(
+      eq(deletedSessions.userId, video.userId),
+      eq(deletedSessions.id, video.sessionId),
+    );
+    if ((await transaction.$count(deletedSessions, isDeleted)) > 0)
+      throw refusals.notFound('session');
+    await transaction
+      .insert(videos)
+      .values({ ...video, analysis: { status: 'working', share: 0 } });
+  });
+}
+
+export function serveVideos(router: Router, services: Services): void {
+  const { db, settings } = services;
+  const enqueue = startQueue(router.app, services);
+  const uploads = createLimiter(db, 'video', { attempts: 100, minutes: 60 });
+  // Leaves the body unread, for the route to stream to the disk.
+  router.app.addContentTypeParser(
+    [/^video\//, /^application\/octet-stream/],
+    (_request, _body, done) => done(null),
+  );
+
+  router.signedIn(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
+    if (body !== undefined)
+      throw new Refusal(415, 'Send the clip itself as the body, with a video content type.');
+    await uploads.spend(userId);
+    const video = { ...set, userId, id: randomUUID() };
+    const path = clipPath(settings.VIDEO_FOLDER, video);
+    const uploadPath = `${path}.upload`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await writeFile(uploadPath, bodyOf(raw));
+      await addVideo(db, { ...video, ...(await cleanClip(uploadPath, path, MAX_CLIP.seconds)) });
+    } catch (error) {
+      await rm(path, { force: true });
+      throw error;
+    } finally {
+      await rm(uploadPath, { force: true });
+    }
+    await enqueue(video.id);
+    return { id: video.id };
+  });
+
+  router.signedIn(routes.getAnalysis, async ({ id }, { userId, isSubscriber }) => {
+    const [video] = await db
+      .select()
+      .from(videos)
+      .where(and(eq(videos.id, id), eq(videos.userId, userId)));
+    if (!video) throw refusals.notFound('video');
+    return isSubscriber ? video.analysis : withoutForm(video.analysis);
+  });
+}
