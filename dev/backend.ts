@@ -4,6 +4,7 @@ import { createApi, listen } from '@rung/api/src/start.ts';
 import { once } from 'node:events';
 import { serveOverHttp } from './api/overHttp';
 import { createStandIn } from './api/standIn';
+import { fakeStore } from './billing/fakeStore';
 import { catchMail } from './mailCatcher';
 
 function showCode(email: string, code: string): void {
@@ -26,7 +27,7 @@ export async function startBackend(port: number): Promise<string> {
     PORT: String(port),
     LOG_LEVEL: 'warn',
   });
-  const app = await createApi(settings);
+  const app = await createApi(settings, { apple: fakeStore });
   // Only the preview needs this. A phone is not bound by a browser's rules.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   await listen(app, settings);

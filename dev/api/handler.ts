@@ -1,5 +1,5 @@
-import { parseInput, refusals, type Route } from '@rung/contract';
-import type { Member, Store } from './store';
+import { admit, parseInput, refusals, type Route } from '@rung/contract';
+import { isSubscriber, type Member, type Store } from './store';
 
 export type Call = { store: Store; token: string; pathParameters: object };
 
@@ -24,7 +24,10 @@ export function handle<Parsed, Reply>(
     answer(input, call) {
       const member = call.store.tokens.get(call.token);
       if (!member) throw refusals.signedOut();
-      return handlePublic(route, parsed => answer(parsed, member, call)).answer(input, call);
+      const parsed = admit(route, isSubscriber(member), () =>
+        parseInput(route, input, call.pathParameters),
+      );
+      return answer(parsed, member, call);
     },
   };
 }

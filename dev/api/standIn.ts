@@ -1,15 +1,24 @@
 import { Refusal } from '@rung/contract';
 import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
+import { coachHandlers } from './coach';
+import { groupHandlers } from './groups';
 import type { Handler } from './handler';
 import { historyHandlers } from './history';
 import type { Store } from './store';
+import { videoHandlers } from './videos';
 
 type Request = { method: string; path: string; authorization: string | undefined; input: unknown };
 
 export type StandIn = (request: Request) => Promise<{ status: number; body: unknown }>;
 
-const HANDLERS = [...accountHandlers, ...historyHandlers];
+const HANDLERS = [
+  ...accountHandlers,
+  ...historyHandlers,
+  ...videoHandlers,
+  ...coachHandlers,
+  ...groupHandlers,
+];
 
 function findHandler(method: string, path: string): { handler: Handler; pathParameters: object } {
   for (const handler of HANDLERS) {
@@ -21,7 +30,14 @@ function findHandler(method: string, path: string): { handler: Handler; pathPara
 
 /** The API in memory. The contract tests hold it to the same answers as the real one. */
 export function createStandIn(sendCode: Store['sendCode']): StandIn {
-  const store: Store = { members: new Map(), tokens: new Map(), codes: new Map(), sendCode };
+  const store: Store = {
+    members: new Map(),
+    tokens: new Map(),
+    codes: new Map(),
+    groups: [],
+    lastShareId: 0,
+    sendCode,
+  };
 
   return async ({ method, path, authorization = '', input }) => {
     try {

@@ -97,5 +97,6 @@ export function live({
       goForCardio(simulation, date);
     }
   }
+  simulation.choose(until, { kind: 'see_paywall' });
   return { entries: simulation.entries, days };
 }

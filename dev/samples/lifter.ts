@@ -51,6 +51,7 @@ export function createLifter(growth: number, random: () => number): Lifter {
           round,
           side,
           method: isComplex(liftId) ? 'complex' : 'manual',
+          video: null,
           ...repsAndSeconds(liftId, done * step),
           loadKg,
           effort: clamp(Math.round(10 - (possible - done)), 5, 10),

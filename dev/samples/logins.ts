@@ -6,6 +6,9 @@ export const TEST_PASSWORD = 'kettlebell';
 export type Login = {
   email: string;
   about: string;
+  isSubscriber?: true;
+  /** Their name in the sample group, if they are in it. */
+  displayName?: string;
   /** Null for an account that has not answered the opening questions. */
   life: (Pick<Life, 'answers' | 'sessions' | 'hasCardio'> & { weeksAgo: number }) | null;
 };
@@ -15,11 +18,13 @@ export const LOGINS = {
   earning: {
     email: 'earning@rung.test',
     about: 'is one good session from a heavier bell',
+    displayName: 'Earning',
     life: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
   },
   midway: {
     email: 'midway@rung.test',
     about: 'is in week 8 of 12',
+    displayName: 'Midway',
     life: { weeksAgo: 7, answers: { bellsKg: [12, 16] }, hasCardio: true },
   },
   lastDay: {
@@ -34,7 +39,9 @@ export const LOGINS = {
   },
   veteran: {
     email: 'veteran@rung.test',
-    about: 'has two years of history',
+    about: 'has two years of history, and subscribes',
+    isSubscriber: true,
+    displayName: 'Veteran',
     life: {
       weeksAgo: 104,
       hasCardio: true,

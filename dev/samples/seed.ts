@@ -2,6 +2,7 @@ import { BATCH_SIZE, Refusal, routes } from '@rung/contract';
 import { chunksOf, isChoice, type LocalDate } from '@rung/domain';
 import { sendChoice } from '@/data/remote/sendChoice';
 import type { Api } from '@/ports/api';
+import { fakeReceipt } from '../billing/fakeBilling';
 import type { SampleHistory } from './histories';
 import { historyOf, LOGINS, TEST_PASSWORD, type Login } from './logins';
 
@@ -23,15 +24,46 @@ export async function seedAccount(
   return token;
 }
 
-/** A login that exists already, as in a database used before, is left as it is. */
-export async function seedLogins(
-  api: Api,
-  today: LocalDate,
-  logins: Login[] = Object.values(LOGINS),
-): Promise<void> {
-  for (const login of logins) {
-    await seedAccount(api, login.email, historyOf(login, today)).catch((error: unknown) => {
-      if (!(error instanceof Refusal && error.field === 'email')) throw error;
-    });
+type Sharer = { displayName: string; token: string; history: SampleHistory };
+
+const SESSIONS_SHARED = 8;
+
+async function seedGroup(api: Api, sharers: Sharer[]): Promise<void> {
+  const [owner, ...others] = sharers;
+  if (!owner) return;
+  const { id, joinCode } = await api(
+    routes.createGroup,
+    { name: 'Garage crew', displayName: owner.displayName },
+    owner.token,
+  );
+  for (const { displayName, token } of others)
+    await api(routes.joinGroup, { code: joinCode, displayName }, token);
+
+  const shares = sharers.flatMap(({ token, history }) =>
+    history.entries
+      .filter(entry => !isChoice(entry))
+      .slice(-SESSIONS_SHARED)
+      .map(session => ({ session, token })),
+  );
+  for (const { session, token } of shares.sort((a, b) => a.session.at - b.session.at)) {
+    await api(routes.shareSession, { id, sessionId: session.id }, token);
   }
+}
+
+/** A database that has the logins already is left as it is. */
+export async function seedLogins(api: Api, today: LocalDate): Promise<void> {
+  const sharers: Sharer[] = [];
+  try {
+    for (const login of Object.values<Login>(LOGINS)) {
+      const history = historyOf(login, today);
+      const token = await seedAccount(api, login.email, history);
+      const { id } = await api(routes.getMe, {}, token);
+      if (login.isSubscriber) await api(routes.addPurchase, fakeReceipt(id, { days: 365 }), token);
+      if (login.displayName) sharers.push({ displayName: login.displayName, token, history });
+    }
+  } catch (error) {
+    if (error instanceof Refusal && error.field === 'email') return;
+    throw error;
+  }
+  await seedGroup(api, sharers);
 }

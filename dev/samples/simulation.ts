@@ -71,6 +71,7 @@ export function createSimulation(seed: string, growth: number): Simulation {
       endedAt: at + durationS * 1000,
       readiness: null,
       plan: null,
+      adaptation: null,
       targets: [],
       sets: [],
       cardio: [],

@@ -1,3 +1,4 @@
+import { createFakeBilling, type FakeBilling } from '@dev/billing/fakeBilling';
 import { v4 as uuid } from 'uuid';
 import { systemClock } from '@/device/clock';
 import type { Api } from '@/ports/api';
@@ -5,6 +6,7 @@ import type { Alert } from '@/ports/cues';
 import type { TextFile, Watch } from '@/ports/phone';
 import type { Services } from '@/ports/services';
 import type { Storage } from '@/ports/storage';
+import { createFakeCamera, createFakeClips, type FakeCamera, type FakeClips } from './camera';
 import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeVault, createMemoryStorage } from './storage';
 import { createFakeStrap, type FakeStrap } from './strap';
@@ -35,6 +37,9 @@ export type FakePhone = {
   lowPower: Switch;
   health: FakeHealth;
   strap: FakeStrap;
+  camera: FakeCamera;
+  clips: FakeClips;
+  billing: FakeBilling;
   output: { cues: string[]; alert: Alert | null; sharedFiles: TextFile[] };
 };
 
@@ -43,6 +48,9 @@ export function createFakePhone(api: Api, storage: Storage = createMemoryStorage
   const lowPower = createSwitch(false);
   const health = createFakeHealth();
   const strap = createFakeStrap();
+  const camera = createFakeCamera();
+  const clips = createFakeClips(api);
+  const billing = createFakeBilling();
   const output: FakePhone['output'] = { cues: [], alert: null, sharedFiles: [] };
 
   const cue = (name: string): Promise<void> => Promise.resolve(void output.cues.push(name));
@@ -54,17 +62,26 @@ export function createFakePhone(api: Api, storage: Storage = createMemoryStorage
   const services: Services = {
     api: (...request) =>
       network.isOn() ? api(...request) : Promise.reject(new Error('Network Error')),
+    siteUrl: 'https://rung.test',
+    billing,
     storage,
     tokenVault: createFakeVault(storage),
     clock: systemClock,
     newId: () => uuid(),
     watchOnline: network.watch,
     watchLowPower: lowPower.watch,
-    cues: { confirm: () => cue('confirm'), buzz: () => cue('buzz'), chime: () => cue('chime') },
+    cues: {
+      confirm: () => cue('confirm'),
+      buzz: () => cue('buzz'),
+      chime: () => cue('chime'),
+      say: cue,
+    },
     alerts: { schedule: setAlert, cancel: () => setAlert(null) },
     health,
     monitors: strap,
+    pose: camera,
+    clips,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
   };
-  return { services, network, lowPower, health, strap, output };
+  return { services, network, lowPower, health, strap, camera, clips, billing, output };
 }

@@ -2,6 +2,7 @@ import { connectInProcess } from '@dev/api/inProcess';
 import { createStandIn } from '@dev/api/standIn';
 import { TEST_PASSWORD } from '@dev/samples/logins';
 import { seedAccount } from '@dev/samples/seed';
+import { routes } from '@rung/contract';
 import { NEW_COACH } from '@rung/domain';
 import { createFakePhone } from '@test/fakes/phone';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -93,8 +94,12 @@ export async function launchSignedOut() {
   return phone;
 }
 
-/** The history of someone who has just finished onboarding. */
+/** The history of someone who has finished onboarding, and will not be shown the paywall unasked. */
 export function onboarded(profile = {}, programId = 'first-bell-3') {
+  return [...justOnboarded(profile, programId), aChoice('see_paywall')];
+}
+
+export function justOnboarded(profile = {}, programId = 'first-bell-3') {
   return [
     aChoice('change_profile', { changes: aProfile(profile) }),
     aChoice('start_program', { programId, continuesAtWeek: null }),
@@ -120,13 +125,20 @@ export function skippedTo(dayIndex, entries = onboarded()) {
 }
 
 /** Opens the app on Home, signed in to an account with this history. */
-export async function launch(entries = onboarded(), phone = newPhone()) {
-  const token = await seedAccount(phone.server, EMAIL, { entries, days: [] });
+export async function launch(entries = onboarded(), phone = newPhone(), email = EMAIL) {
+  const token = await seedAccount(phone.server, email, { entries, days: [] });
   const context = createAppContext(phone.services);
   await resumeSignIn(context);
-  await signIn(context, { email: EMAIL, password: PASSWORD });
+  await signIn(context, { email, password: PASSWORD });
   await phone.open();
   return { ...phone, askServer: (route, input = {}) => phone.server(route, input, token) };
+}
+
+export async function launchAsSubscriber(entries?) {
+  const phone = await launch(entries);
+  await phone.billing.purchase('rung.coach.month', (await phone.askServer(routes.getMe)).id);
+  await phone.restart();
+  return phone;
 }
 
 export async function launchIntoSession(entries?) {

@@ -1,5 +1,6 @@
 import { serveOverHttp } from '@dev/api/overHttp';
 import { createStandIn } from '@dev/api/standIn';
+import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, describe } from 'node:test';
@@ -61,6 +62,11 @@ export function useApi(start = startRealApi) {
         await api.stranger().post('/auth/signup', { email, password: PASSWORD })
       ).body;
       return { ...clientOf(api.url, token), id: user.id, email, token };
+    },
+    async subscriber() {
+      const user = await api.signUp();
+      await user.post('/purchases', fakeReceipt(user.id, { days: 30 }));
+      return user;
     },
     async codeFor(email) {
       await api.stranger().post('/auth/code/request', { email });

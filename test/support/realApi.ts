@@ -1,10 +1,14 @@
+import { fakeStore } from '@dev/billing/fakeStore';
 import { catchMail } from '@dev/mailCatcher';
 import { readSettings } from '@rung/api/src/settings.ts';
 import { createApi, listen } from '@rung/api/src/start.ts';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createThrowAwayDatabase, query } from './database';
 
 /** The real API on a throw-away database, with a real mail server on loopback. */
-export async function startRealApi(overrides = {}) {
+export async function startRealApi(stores = { apple: fakeStore }) {
   const database = await createThrowAwayDatabase();
   const codes = new Map();
   const mail = await catchMail((email, code) => codes.set(email, code));
@@ -15,13 +19,13 @@ export async function startRealApi(overrides = {}) {
     PORT: '0',
     PROXY_HOPS: '1',
     LOG_LEVEL: 'error',
-    ...overrides,
+    VIDEO_FOLDER: await mkdtemp(join(tmpdir(), 'rung-videos-')),
   };
   const apps = [];
 
   async function startInstance(changes = {}) {
     const settings = readSettings({ ...env, ...changes });
-    const app = await createApi(settings);
+    const app = await createApi(settings, stores);
     apps.push(app);
     return listen(app, settings);
   }
@@ -36,6 +40,7 @@ export async function startRealApi(overrides = {}) {
       await Promise.all(apps.map(app => app.close()));
       mail.close();
       await database.drop();
+      await rm(env.VIDEO_FOLDER, { recursive: true });
     },
   };
 }

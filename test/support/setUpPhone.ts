@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { notifyManager } from '@tanstack/react-query';
 import { MONDAY } from './builders';
 
 jest.mock(
@@ -16,6 +17,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // There are no native views either, and a sheet warns when it finds no handle for its own.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: (_source, setUp) =>
+    jest.requireActual('react').useState(() => {
+      const player = { play: jest.fn(), addListener: () => ({ remove() {} }) };
+      setUp(player);
+      return player;
+    })[0],
+}));
+
+// React Query would tell components of a result on a timer, which these tests hold still.
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 // Metro compiles the theme, and Jest does not.
 jest.mock('uniwind', () => ({ ...jest.requireActual('uniwind'), useCSSVariable: () => '#000000' }));

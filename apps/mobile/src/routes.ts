@@ -1,14 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DaysPerWeek, LiftId } from '@rung/domain';
+import type { CountedMovement, DaysPerWeek, ExerciseId, LiftId } from '@rung/domain';
 import type { CardioPlace } from '@/data/local/schema';
 
 export type TabRoutes = {
   Home: undefined;
   Programs: undefined;
   Progress: undefined;
+  Groups: undefined;
   Profile: undefined;
 };
+
+export type PaidScreen = 'Adapt' | 'Chat' | 'Reviews';
 
 export type Routes = {
   Welcome: undefined;
@@ -21,6 +24,8 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Session: undefined;
+  Camera: { exerciseId: ExerciseId; movement: CountedMovement };
+  Video: { exerciseId: ExerciseId };
   Summary: { sessionId: string };
   LiftGuide: { liftId: LiftId };
   LiftPicker: undefined;
@@ -31,6 +36,12 @@ export type Routes = {
   History: undefined;
   PastSession: { sessionId: string };
   Bells: { addKg: number[] } | undefined;
+  Group: { id: string };
+  GroupSettings: { id: string };
+  Paywall: { leadsTo: PaidScreen } | undefined;
+  Adapt: undefined;
+  Chat: undefined;
+  Reviews: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -4,6 +4,7 @@ export * from './content/Banner';
 export * from './content/EmptyState';
 export * from './content/Icon';
 export * from './content/Intro';
+export * from './content/Skeleton';
 export * from './content/Stats';
 export * from './content/Tag';
 export * from './content/Text';

@@ -1,3 +1,4 @@
+import { FREE_READS, NO_ENTITLEMENT } from '@rung/contract';
 import { localDateOf } from '@rung/domain';
 import { createStore } from 'zustand/vanilla';
 import { readSession } from '@/data/local/rows';
@@ -29,6 +30,11 @@ export function createUserContext(context: AppContext, userId: string): UserCont
     open: readOpenSession(shelf),
     liveCardio: shelf.get('liveCardio'),
     preferences: shelf.get('preferences') ?? DEFAULT_PREFERENCES,
+    subscription: shelf.get('subscription') ?? {
+      entitlement: NO_ENTITLEMENT,
+      freeReadsLeft: FREE_READS,
+    },
+    accepted: shelf.get('accepted'),
   }));
   const sync = createSyncStore(shelf.get('syncPoint')?.isRestoring ?? false);
   return { ...context, userId, shelf, training, sync, heart: createHeartStore() };

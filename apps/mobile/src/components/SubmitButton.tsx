@@ -7,6 +7,7 @@ type SubmitButtonProps = {
   label: string;
   request: Request;
   isDestructive?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 };
 
@@ -15,6 +16,7 @@ export function SubmitButton({
   label,
   request,
   isDestructive,
+  isDisabled = false,
   onPress,
 }: SubmitButtonProps): ReactNode {
   const isOnline = useAppState(state => state.isOnline);
@@ -23,7 +25,7 @@ export function SubmitButton({
       label={label}
       variant={isDestructive ? 'danger' : 'primary'}
       isBusy={request.isBusy}
-      isDisabled={!isOnline}
+      isDisabled={isDisabled || !isOnline}
       onPress={onPress}
     />
   );

@@ -5,11 +5,14 @@ import { createApiClient } from '@/data/remote/client';
 import type { Services } from '@/ports/services';
 import { createAlerts } from './alerts';
 import { appleHealth } from './appleHealth';
+import { createBilling } from './billing';
 import { createMonitors } from './bluetoothMonitors';
+import { createClips } from './clips';
 import { systemClock } from './clock';
 import { createCues } from './cues';
 import { healthConnect } from './healthConnect';
 import { watchOnline } from './network';
+import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
 import { shareFile } from './shareFile';
 import { tokenVault } from './tokenVault';
@@ -17,6 +20,8 @@ import { tokenVault } from './tokenVault';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     api: createApiClient({ baseURL: apiUrl }),
+    siteUrl: apiUrl,
+    billing: createBilling(),
     // Left to itself, MMKV answers a damaged file by discarding all of it.
     storage: createMMKV({ id: 'rung', recoveryStrategy: 'recover-on-error' }),
     tokenVault,
@@ -28,6 +33,8 @@ export function createDeviceServices(apiUrl: string): Services {
     alerts: createAlerts(),
     health: Platform.OS === 'ios' ? appleHealth : healthConnect,
     monitors: createMonitors(),
+    pose: poseSource,
+    clips: createClips(apiUrl),
     shareFile,
   };
 }

@@ -11,6 +11,10 @@ export type Request = {
   problem: Problem | null;
 };
 
+export function problemOf(error: unknown): Problem {
+  return error instanceof Refusal ? error : { message: t('app.unreachable') };
+}
+
 /** The state of a call to the API that the user is waiting for. */
 export function useRequest(): Request {
   const isOnline = useAppState(state => state.isOnline);
@@ -22,9 +26,7 @@ export function useRequest(): Request {
     setIsBusy(true);
     setProblem(null);
     request()
-      .catch((error: unknown) =>
-        setProblem(error instanceof Refusal ? error : { message: t('app.unreachable') }),
-      )
+      .catch((error: unknown) => setProblem(problemOf(error)))
       .finally(() => setIsBusy(false));
   }
 

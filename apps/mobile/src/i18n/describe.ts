@@ -1,23 +1,21 @@
 import {
   amountOf,
   dayOfPlan,
-  distanceUnitOf,
   estimatedSeconds,
   formatAmount,
+  formatClock,
+  formatDistance,
   formatEffort,
   formatLoad,
+  formatPace,
   formatScheme,
   LIFTS,
-  METRES_IN,
   paceOf,
-  roundTo,
   sum,
   type BestSet,
   type CardioLog,
   type Dose,
   type LiftId,
-  type Modality,
-  type Pace,
   type Performance,
   type ProgramDay,
   type Report,
@@ -27,7 +25,7 @@ import {
   type Unit,
 } from '@rung/domain';
 import { t } from '@/i18n';
-import { dotted, formatClock, formatCount, formatDuration } from './format';
+import { dotted, formatDuration } from './format';
 
 /** "3 × 8 each side · 16 kg" */
 export function describeDose(liftId: LiftId, dose: Dose, unit: Unit): string {
@@ -106,23 +104,12 @@ export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): s
     : t('session.free');
 }
 
-export function describeDistance(modality: Modality, metres: number, unit: Unit): string {
-  const distanceUnit = distanceUnitOf(modality, unit);
-  return `${distanceUnit === 'm' ? formatCount(metres) : roundTo(metres / METRES_IN[distanceUnit], 2)} ${distanceUnit}`;
-}
-
-export function describePace(pace: Pace): string {
-  return pace.kind === 'speed'
-    ? `${roundTo(pace.value, 1)} ${pace.unit}`
-    : t('cardio.per', { time: formatClock(pace.seconds), distance: pace.per });
-}
-
 export function describeCardio(log: CardioLog, unit: Unit): string {
   const pace = paceOf(log, unit);
   return dotted(
     formatClock(log.durationS),
-    log.distanceM !== null && describeDistance(log.modality, log.distanceM, unit),
-    pace && describePace(pace),
+    log.distanceM !== null && formatDistance(log.modality, log.distanceM, unit),
+    pace && formatPace(pace),
     describeEffort(log.effort),
   );
 }

@@ -1,24 +1,6 @@
-import { addDays, fromKg, type LocalDate, type Unit } from '@rung/domain';
+import { addDays, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
 import { t } from '@/i18n';
-
-const wholeNumbers = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
-
-export function formatCount(value: number): string {
-  return wholeNumbers.format(value);
-}
-
-export function formatVolume(kg: number, unit: Unit): string {
-  return `${formatCount(fromKg(kg, unit))} ${unit}`;
-}
-
-/** "4:05", or "1:04:05" from an hour. */
-export function formatClock(seconds: number): string {
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
-  const hours = Math.floor(seconds / 3600);
-  const minutes = Math.floor(seconds / 60) % 60;
-  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
-}
 
 /** "40 s", "25 min" or "2 h 5 min". */
 export function formatDuration(seconds: number): string {

@@ -7,9 +7,11 @@ import { Icon, Text, useColor, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/features/notices/CrashGuard';
+import { useFirstOffer } from '@/features/paywall/useFirstOffer';
 import { ResumeBars } from '@/features/training/ResumeBars';
 import { t } from '@/i18n';
 import type { TabRoutes } from '@/routes';
+import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ProgramsScreen } from '@/screens/programs/ProgramsScreen';
@@ -21,6 +23,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'house',
   Programs: 'layers',
   Progress: 'chart-no-axes-column',
+  Groups: 'users',
   Profile: 'user',
 };
 
@@ -36,6 +39,7 @@ function tabBar(props: BottomTabBarProps): ReactNode {
 }
 
 export function Tabs(): ReactNode {
+  useFirstOffer();
   const { bottom } = useSafeAreaInsets();
   const tabBarStyle = {
     backgroundColor: useColor('card'),
@@ -69,6 +73,7 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Home" component={HomeScreen} options={{ freezeOnBlur: false }} />
       <Tab.Screen name="Programs" component={ProgramsScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -6,6 +6,8 @@ export type Cues = {
   buzz: () => Promise<void>;
   /** Plays over the user's music, and never stops it. */
   chime: () => Promise<void>;
+  /** Speaks over the user's music, and over anything that it was still saying. */
+  say: (words: string) => Promise<void>;
 };
 
 export type Alert = { at: Instant; title: string; hasSound: boolean };

@@ -1,13 +1,19 @@
 import type { Api } from './api';
+import type { Billing } from './billing';
+import type { Clips } from './clips';
 import type { Alerts, Cues } from './cues';
 import type { HealthSource } from './health';
 import type { HeartRateMonitors } from './heartRate';
 import type { Clock, FileSharing, Watch } from './phone';
+import type { PoseSource } from './pose';
 import type { Storage, TokenVault } from './storage';
 
 /** Everything outside the app's own code. An entry point chooses what stands behind each. */
 export type Services = {
   api: Api;
+  /** Where the terms and the privacy page are. */
+  siteUrl: string;
+  billing: Billing;
   storage: Storage;
   tokenVault: TokenVault;
   clock: Clock;
@@ -18,5 +24,7 @@ export type Services = {
   alerts: Alerts;
   health: HealthSource;
   monitors: HeartRateMonitors;
+  pose: PoseSource;
+  clips: Clips;
   shareFile: FileSharing;
 };

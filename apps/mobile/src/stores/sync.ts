@@ -6,6 +6,8 @@ export type SyncState = {
   restored: number | null;
   /** Each rise asks for a sync. */
   requests: number;
+  /** How many of those the latest sync covered, whether or not it succeeded. */
+  answered: number;
 };
 
 export function createSyncStore(isRestoring: boolean): StoreApi<SyncState> {
@@ -13,5 +15,6 @@ export function createSyncStore(isRestoring: boolean): StoreApi<SyncState> {
     status: 'idle',
     restored: isRestoring ? 0 : null,
     requests: 0,
+    answered: 0,
   }));
 }

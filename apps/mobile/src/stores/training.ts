@@ -1,6 +1,12 @@
 import type { Coach, LocalDate, Readiness, Session } from '@rung/domain';
 import type { History } from '@/data/local/history';
-import type { Activity, LiveCardio, Preferences } from '@/data/local/schema';
+import type {
+  AcceptedAdaptation,
+  Activity,
+  LiveCardio,
+  Preferences,
+  Subscription,
+} from '@/data/local/schema';
 
 export type OpenSession = { session: Session; activity: Activity };
 
@@ -13,4 +19,6 @@ export type TrainingState = {
   open: OpenSession | null;
   liveCardio: LiveCardio | null;
   preferences: Preferences;
+  subscription: Subscription;
+  accepted: AcceptedAdaptation | null;
 };

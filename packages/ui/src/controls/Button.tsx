@@ -12,6 +12,7 @@ const button = tv({
       primary: 'min-h-14 bg-accent px-5',
       secondary: 'min-h-14 bg-wash px-5',
       danger: 'min-h-14 bg-danger px-5',
+      chip: 'min-h-12 bg-tint px-4',
       link: 'min-h-12 min-w-12',
       dangerLink: 'min-h-12 min-w-12',
     },
@@ -23,6 +24,7 @@ const TONES = {
   primary: 'on-accent',
   secondary: 'strong',
   danger: 'on-accent',
+  chip: 'accent',
   link: 'accent',
   dangerLink: 'danger',
 } satisfies Record<string, Tone>;
@@ -62,7 +64,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text variant="emphasis" tone={tone} className="shrink text-center">
+      <Text
+        variant={variant === 'chip' ? 'label' : 'emphasis'}
+        maxFontSizeMultiplier={1.5}
+        tone={tone}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../content/Text';
 import { HUES, useColor, type Hue } from '../theme/colors';
+import { BELL_PATHS } from './bellPaths';
 
 type BellProps = {
   kg: number;
@@ -21,10 +22,6 @@ const HUE_BY_KG: [number, Hue][] = [
   [32, 'red'],
 ];
 
-const HANDLE = 'M19 35 12.4 17.5C9.8 10.5 13 5.5 20 5.5h24c7 0 10.2 5 7.6 12L45 35';
-const BANDS = 'M14.1 22l1.9 5M49.9 22 48 27';
-const BODY = 'M18.5 79a27 27 0 1 1 27 0Z';
-
 function nearestHue(kg: number): Hue {
   const [, hue] = HUE_BY_KG.reduce((best, next) =>
     Math.abs(next[0] - kg) < Math.abs(best[0] - kg) ? next : best,
@@ -40,9 +37,9 @@ export function Bell({ kg, label, height }: BellProps): ReactNode {
   return (
     <View aria-hidden style={{ width, height }}>
       <Svg width={width} height={height} viewBox="0 0 64 80">
-        <Path d={HANDLE} stroke={iron} strokeWidth={7} fill="none" />
-        <Path d={BANDS} stroke={HUES[nearestHue(kg)]} strokeWidth={7.4} />
-        <Path d={BODY} fill={iron} />
+        <Path d={BELL_PATHS.handle} stroke={iron} strokeWidth={7} fill="none" />
+        <Path d={BELL_PATHS.bands} stroke={HUES[nearestHue(kg)]} strokeWidth={7.4} />
+        <Path d={BELL_PATHS.body} fill={iron} />
       </Svg>
       <View className="absolute inset-x-0 bottom-0 h-3/5 items-center justify-center">
         <Text

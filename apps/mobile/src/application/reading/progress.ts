@@ -1,8 +1,10 @@
 import {
   addDays,
   cardioTotals,
+  mean,
   mondayOf,
   readinessTrend,
+  weeklyConditioningTarget,
   weeklyTotals,
   type CardioTotals,
   type LocalDate,
@@ -39,5 +41,27 @@ export function progressOver(history: History, period: Period, today: LocalDate)
     weeks: weeklyTotals(reports, from, today),
     readiness: readinessTrend(reports, history.readinessDays(from, today)),
     cardio: cardioTotals(reports),
+  };
+}
+
+/** This week's conditioning load, and the target that the weeks before it set. */
+export function conditioningThisWeek(
+  history: History,
+  today: LocalDate,
+): { load: number; target: number } {
+  const { weeks, readiness } = progressOver(history, 'twelveWeeks', today);
+  const fullWeeks = weeks.slice(
+    weeks.findIndex(({ sessions }) => sessions > 0),
+    -1,
+  );
+  const lastWeeksScores = readiness
+    .filter(({ date }) => mondayOf(date) === mondayWeeksBack(today, 2))
+    .map(({ score }) => score);
+  return {
+    load: weeks.at(-1)?.conditioningLoad ?? 0,
+    target: weeklyConditioningTarget(
+      fullWeeks.map(week => week.conditioningLoad),
+      mean(lastWeeksScores),
+    ),
   };
 }

@@ -59,6 +59,7 @@ export function confirmComplex(
       id: context.services.newId(),
       liftId: complexId,
       method: 'complex',
+      video: null,
       seconds: null,
       loadKg,
       effort,

@@ -6,6 +6,7 @@ import {
   type SetLog,
   type Slot,
 } from '@rung/domain';
+import type { Activity } from '@/data/local/schema';
 import type { UserContext } from '../context';
 import { agendaLift } from './agenda';
 import { changeActivity, changeLogs, nextLogAt, requireOpen } from './open';
@@ -13,6 +14,11 @@ import { restAfterRound } from './timers';
 
 /** What the user says of a set. A null effort makes it a warm-up. */
 export type SetEntry = { amount: number; loadKg: number; effort: number | null };
+
+/** How a set was tracked. */
+export type SetOrigin = Pick<SetLog, 'method' | 'video'> & Pick<Activity, 'feedback'>;
+
+const BY_HAND: SetOrigin = { method: 'manual', video: null, feedback: null };
 
 export function withEntry(set: SetLog, { amount, loadKg, effort }: SetEntry): SetLog {
   return { ...set, ...repsAndSeconds(set.liftId, amount), loadKg, effort };
@@ -24,6 +30,7 @@ export function logSets(
   exerciseId: ExerciseId,
   slots: Slot[],
   { amount, loadKg, effort }: SetEntry,
+  { method, video, feedback } = BY_HAND,
 ): void {
   const logged = agendaLift(requireOpen(context), exerciseId).sets.filter(isWorkingSet);
   // A double tap sends the same slots twice.
@@ -34,7 +41,8 @@ export function logSets(
     liftId: exerciseId,
     exerciseId,
     ...slot,
-    method: 'manual',
+    method,
+    video,
     ...repsAndSeconds(exerciseId, amount),
     loadKg,
     effort,
@@ -44,6 +52,6 @@ export function logSets(
 
   const [next] = agendaLift(requireOpen(context), exerciseId).nextSlots;
   const isRoundComplete = slots.every(({ round }) => round !== next?.round);
+  changeActivity(context, { pickedLiftId: exerciseId, timer: null, feedback });
   if (isRoundComplete) restAfterRound(context, exerciseId);
-  else changeActivity(context, { pickedLiftId: exerciseId, timer: null });
 }

@@ -1,5 +1,7 @@
 import {
+  adapt,
   instantAt,
+  isAdapted,
   nextDay,
   nextEntryAt,
   nextPlan,
@@ -10,6 +12,7 @@ import {
 } from '@rung/domain';
 import { writeSession } from '@/data/local/rows';
 import type { Activity } from '@/data/local/schema';
+import { todaysAdaptation } from '../adaptation';
 import type { UserContext } from '../context';
 
 /** A session typed in for an earlier day has no time of its own. */
@@ -27,6 +30,7 @@ export function newSession({ services, training }: UserContext, date: LocalDate)
     endedAt: null,
     readiness: isToday ? readiness.score : null,
     plan: null,
+    adaptation: null,
     targets: [],
     sets: [],
     cardio: [],
@@ -50,6 +54,7 @@ function begin(
     weighedLiftIds: [],
     complexRounds: {},
     timer: null,
+    feedback: null,
     ...changes,
   };
   shelf.set('activity', activity);
@@ -59,11 +64,14 @@ function begin(
 
 /** Starts the queued day, or with no program a one-off day. */
 export function startPlannedSession(context: UserContext): void {
-  const { coach, today } = context.training.getState();
+  const state = context.training.getState();
+  const { coach, today } = state;
+  const adaptation = todaysAdaptation(state);
   const session = {
     ...newSession(context, today),
     plan: nextPlan(coach),
-    targets: prescribe(coach, nextDay(coach)),
+    adaptation: isAdapted(adaptation) ? adaptation : null,
+    targets: adapt(prescribe(coach, nextDay(coach)), adaptation),
   };
   begin(context, session, {});
 }

@@ -1,5 +1,6 @@
 import type { Stop } from '@/ports/phone';
 import type { UserContext } from '../context';
+import { requestSync } from '../refresh';
 import { download } from './download';
 import { upload } from './upload';
 
@@ -21,22 +22,22 @@ export function keepInSync(context: UserContext): Stop {
 
   async function run(): Promise<void> {
     const { status, requests } = sync.getState();
-    if (isStopped || status === 'syncing' || !app.getState().isOnline) return;
+    if (isStopped || status === 'syncing') return;
+    if (!app.getState().isOnline) return sync.setState({ status: 'failed', answered: requests });
     clearTimeout(retry);
     sync.setState({ status: 'syncing' });
     try {
       await syncOnce(context);
       failures = 0;
-      sync.setState({ status: 'idle' });
-      if (sync.getState().requests !== requests) void run();
     } catch {
       retry = setTimeout(
         () => void run(),
         Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS),
       );
       failures += 1;
-      sync.setState({ status: 'failed' });
     }
+    sync.setState({ status: failures === 0 ? 'idle' : 'failed', answered: requests });
+    if (sync.getState().requests !== requests) void run();
   }
 
   const stopOnRequests = sync.subscribe(
@@ -53,4 +54,18 @@ export function keepInSync(context: UserContext): Stop {
     stopOnRequests();
     stopOnReconnect();
   };
+}
+
+/** Asks for a sync, and waits until one that began after the asking has ended. */
+export function whenSynced(context: UserContext): Promise<void> {
+  const wanted = context.sync.getState().requests + 1;
+  return new Promise((resolve, reject) => {
+    const stop = context.sync.subscribe(({ answered, status }) => {
+      if (answered < wanted) return;
+      stop();
+      if (status === 'failed') reject(new Error('The sync failed.'));
+      else resolve();
+    });
+    requestSync(context);
+  });
 }

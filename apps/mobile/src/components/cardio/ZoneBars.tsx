@@ -1,8 +1,8 @@
+import { formatClock } from '@rung/domain';
 import { Meter, Text, type Hue } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
-import { formatClock } from '@/i18n/format';
 
 const ZONE_HUES: Hue[] = ['steel', 'blue', 'green', 'orange', 'red'];
 

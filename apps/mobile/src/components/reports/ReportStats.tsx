@@ -1,9 +1,8 @@
-import { fromKg, type Report } from '@rung/domain';
+import { formatCount, fromKg, type Report } from '@rung/domain';
 import { Stats } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatCount } from '@/i18n/format';
 
 type ReportStatsProps = { report: Report };
 

@@ -1,4 +1,6 @@
+import type { ChatMessage, Entitlement, Writing } from '@rung/contract';
 import type {
+  Adaptation,
   ByLift,
   CardioLog,
   Choice,
@@ -38,7 +40,9 @@ export type Timer = {
   endsAt: Instant;
 };
 
-export type Tracking = 'manual' | 'cardio';
+export type Tracking = 'camera' | 'manual' | 'video' | 'cardio';
+
+export type Feedback = { praise: string; cue: string };
 
 /** How the session in progress is going, beyond what it has logged. */
 export type Activity = {
@@ -54,6 +58,8 @@ export type Activity = {
   /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
   complexRounds: ByLift<number>;
   timer: Timer | null;
+  /** What the camera made of the last set, if it counted that one. */
+  feedback: Feedback | null;
 };
 
 /** Where a cardio log goes: into the session in progress, or into one of its own. */
@@ -74,6 +80,11 @@ export type Preferences = {
   monitor: Monitor | null;
   tracking: ByLift<Tracking>;
 };
+
+/** As the API last stated it. */
+export type Subscription = { entitlement: Entitlement; freeReadsLeft: number };
+
+export type AcceptedAdaptation = { date: LocalDate; adaptation: Adaptation };
 
 export type SyncPoint = { epoch: string | null; cursor: number; isRestoring: boolean };
 
@@ -106,6 +117,12 @@ export type UserSchema = {
   liveCardio: LiveCardio;
   preferences: Preferences;
   syncPoint: SyncPoint;
+  subscription: Subscription;
+  accepted: AcceptedAdaptation;
+
+  // What the coach has written, kept to be read offline. A read is under its session or its kind.
+  [key: `read/${string}`]: { date: LocalDate; writing: Writing };
+  chat: ChatMessage[];
 };
 
 export type UserShelf = Shelf<UserSchema>;

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { importHealth } from '@/application/readiness';
 import { publish } from '@/application/refresh';
 import { discardIfStale } from '@/application/session/finish';
+import { refreshEntitlement } from '@/application/subscription';
 import { keepInSync } from '@/application/sync/keepInSync';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClock } from '@/hooks/useClock';
@@ -22,7 +23,7 @@ export function BackgroundWork(): null {
       attempt(context => {
         publish(context);
         discardIfStale(context);
-        return importHealth(context);
+        return Promise.all([importHealth(context), refreshEntitlement(context)]);
       });
     catchUp();
     const subscription = AppState.addEventListener(
@@ -33,6 +34,10 @@ export function BackgroundWork(): null {
   }, [attempt, today]);
 
   useEffect(() => keepInSync(user), [user]);
+  useEffect(
+    () => user.services.billing.watchPurchases(() => attempt(refreshEntitlement)),
+    [user, attempt],
+  );
   useTimerCues();
   useMonitorLink();
   return null;

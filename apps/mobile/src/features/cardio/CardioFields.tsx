@@ -1,4 +1,4 @@
-import { distanceUnitOf, paceOf } from '@rung/domain';
+import { distanceUnitOf, formatPace, paceOf } from '@rung/domain';
 import { OptionFrame, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { useProfile } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { describePace } from '@/i18n/describe';
 import { cardioSchema, type CardioForm } from './useCardioForm';
 
 const EFFORTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const;
@@ -49,7 +48,7 @@ export function CardioFields({ form: { control } }: CardioFieldsProps): ReactNod
         name="distance"
         label={t('cardio.distance', { unit: distanceUnitOf(modality, unit) })}
         keyboardType="decimal-pad"
-        hint={pace ? describePace(pace) : undefined}
+        hint={pace ? formatPace(pace) : undefined}
       />
       <View className="gap-1.5">
         <Text variant="label">{t('cardio.effort')}</Text>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   distanceUnitOf,
+  formatCount,
   isWithin,
   LIMITS,
   METRES_IN,
@@ -16,7 +17,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useProfile } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatCount } from '@/i18n/format';
 
 export type CardioFacts = Pick<CardioLog, 'modality' | 'durationS' | 'distanceM' | 'effort'>;
 type Typed = {

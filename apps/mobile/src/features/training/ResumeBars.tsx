@@ -1,4 +1,4 @@
-import { recordedMs } from '@rung/domain';
+import { formatClock, recordedMs } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { MODALITY_ICONS } from '@/components/cardio/modalityIcons';
@@ -7,7 +7,6 @@ import { useClock } from '@/hooks/useClock';
 import { useStack } from '@/hooks/useStack';
 import { useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatClock } from '@/i18n/format';
 import type { OpenSession } from '@/stores/training';
 
 function SessionBar({ session, activity: { timer } }: OpenSession): ReactNode {

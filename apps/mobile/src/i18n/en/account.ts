@@ -37,6 +37,7 @@ export const account = {
     text: 'Every session, ladder and reading goes from our server and from this phone, for good. Export your history first if you want to keep it.',
     confirm: 'Delete everything',
     open: 'Delete account',
+    subscription: 'This does not cancel your subscription. Cancel that in the store first.',
   },
   title: 'Account',
   confirmEmail: 'Confirm your email',

@@ -6,6 +6,7 @@ export const app = {
     Programs: 'Programs',
     Progress: 'Progress',
     Profile: 'Profile',
+    Groups: 'Groups',
   },
   offline: 'You are offline. This needs connection.',
   unreachable: 'Rung could not be reached. Check your connection and try again.',
@@ -15,4 +16,6 @@ export const app = {
     text: 'Everything you logged is safe on this phone.',
   },
   name: 'Rung',
+  terms: 'Terms',
+  privacy: 'Privacy',
 } as const;

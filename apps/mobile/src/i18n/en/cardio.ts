@@ -45,5 +45,4 @@ export const cardio = {
   resume: 'Resume',
   pause: 'Pause',
   connect: 'Connect a heart rate monitor',
-  per: '{{time}} per {{distance}}',
 } as const;

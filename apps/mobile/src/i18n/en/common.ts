@@ -34,4 +34,5 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  loading: 'Loading',
 } as const;

@@ -87,4 +87,12 @@ export const home = {
       'You last lifted {{daysAway}} days ago. You can restart each ladder with the same bells, or go on where you left off.',
     accept: 'Ease back in',
   },
+  adapted: {
+    waits: 'Your session waits for the next day that you train.',
+    sleep: 'You slept badly, so today is {{percent}}% of the reps.',
+    readiness: 'Your readiness is {{score}}, so today is {{percent}}% of the reps.',
+    pain: 'Lifts that load where it hurts are left out.',
+    time: 'It is trimmed to fit {{minutes}} minutes.',
+    undo: 'Undo',
+  },
 } as const;

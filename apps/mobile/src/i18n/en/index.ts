@@ -1,14 +1,18 @@
 import { account } from './account';
 import { app } from './app';
+import { camera } from './camera';
 import { cardio } from './cardio';
+import { coach } from './coach';
 import { common } from './common';
 import { forms } from './forms';
+import { groups } from './groups';
 import { guide } from './guide';
 import { history } from './history';
 import { home } from './home';
 import { lift } from './lift';
 import { monitor } from './monitor';
 import { onboarding } from './onboarding';
+import { paywall } from './paywall';
 import { profile } from './profile';
 import { programs } from './programs';
 import { progress } from './progress';
@@ -16,19 +20,24 @@ import { readiness } from './readiness';
 import { session } from './session';
 import { sets } from './sets';
 import { summary } from './summary';
+import { video } from './video';
 
 export const en = {
   account,
   app,
+  camera,
   cardio,
+  coach,
   common,
   forms,
+  groups,
   guide,
   history,
   home,
   lift,
   monitor,
   onboarding,
+  paywall,
   profile,
   programs,
   progress,
@@ -36,4 +45,5 @@ export const en = {
   session,
   sets,
   summary,
+  video,
 };

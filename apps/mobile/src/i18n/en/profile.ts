@@ -77,10 +77,10 @@ export const profile = {
   plan: 'Your training',
   weekdays: 'Training days',
   levelEffect: 'It sets the bell that each new lift starts with.',
-  sounds: 'Timer sounds',
+  sounds: 'Sounds',
   recovery: 'Recovery and heart rate',
   preferences: 'Preferences',
-  soundsDetail: 'They play over your music',
+  soundsDetail: 'Timers and the rep count, over your music',
   permissions: 'Permissions',
   androidAlerts:
     'Allow notifications, and alarms and reminders, to hear a rest end on time with the phone locked',

@@ -36,4 +36,10 @@ export const progress = {
     year: 'Year',
     all: 'All',
   },
+  target: {
+    title: 'Weekly conditioning target',
+    share: '{{load}} of {{target}}',
+    met: 'You have reached it. It follows the load that you carried in the last four weeks.',
+    left: 'About {{minutes}} minutes of easy cardio would reach it. It follows the load that you carried in the last four weeks.',
+  },
 } as const;

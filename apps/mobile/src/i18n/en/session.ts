@@ -52,6 +52,16 @@ export const session = {
     title: 'Track this set',
     text: 'Your choice is remembered for {{lift}}.',
     open: 'Tracking',
+    camera: {
+      name: 'Camera',
+      detail: 'Prop the phone up, and it counts aloud',
+      action: 'Count with the camera',
+    },
+    video: {
+      name: 'Video',
+      detail: 'Film the set, and see it rep by rep',
+      action: 'Film this set',
+    },
   },
   setCount_one: '{{count}} set',
   setCount_other: '{{count}} sets',

@@ -1,15 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import { prescribe, todayIn } from '@rung/domain';
+import { adapt, NO_ADAPTATION, prescribe, todayIn } from '@rung/domain';
 import { Card, Icon, List, Row } from '@rung/ui';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+import { todaysAdaptation } from '@/application/adaptation';
 import { ReadinessScore } from '@/components/ReadinessScore';
+import { ReadCard } from '@/features/coach/ReadCard';
+import { useIsSubscriber } from '@/features/paywall/useGate';
 import { useStartTraining } from '@/features/training/useStartTraining';
 import { useStack } from '@/hooks/useStack';
 import { useCoach, useToday, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
+import { CoachSection } from './components/CoachSection';
 import { EaseBackCard } from './components/EaseBackCard';
 import { HomeHeader } from './components/HomeHeader';
 import { QueuedLifts } from './components/QueuedLifts';
@@ -24,7 +29,11 @@ export function HomeScreen(): ReactNode {
   const coach = useCoach();
   const today = todayIn(coach, useToday());
   const score = useTraining(({ readiness }) => readiness.score);
-  const targets = today.kind === 'no_program' ? [] : prescribe(coach, today.day);
+  const isSubscriber = useIsSubscriber();
+  const inForce = useTraining(useShallow(todaysAdaptation));
+  // Once today's session is done, the one on show is for another day.
+  const adaptation = today.kind === 'done' ? NO_ADAPTATION : inForce;
+  const targets = today.kind === 'no_program' ? [] : adapt(prescribe(coach, today.day), adaptation);
 
   return (
     <View className="flex-1 bg-page">
@@ -34,13 +43,14 @@ export function HomeScreen(): ReactNode {
         <View className="gap-3 px-gutter pt-3 pb-6">
           <WeekStrip />
           <EaseBackCard />
-          <TodayCard today={today} targets={targets} />
+          <TodayCard today={today} targets={targets} adaptation={adaptation} />
           <Card onPress={() => stack.navigate('Readiness')}>
             <ReadinessScore
               score={score}
               trailing={<Icon name="chevron-right" tone="quiet" size={18} />}
             />
           </Card>
+          {isSubscriber && <ReadCard kind="brief" title={t('coach.brief')} />}
           <List>
             <Row
               icon="footprints"
@@ -60,6 +70,7 @@ export function HomeScreen(): ReactNode {
           {today.kind !== 'no_program' && (
             <QueuedLifts day={today.day} targets={targets} isToday={today.kind === 'program_day'} />
           )}
+          <CoachSection />
         </View>
       </ScrollView>
       <View className="absolute inset-x-0 top-0 bg-scrim" style={{ height: top }} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { changeProfile } from '@/application/choices';
 import { changePreferences } from '@/application/preferences';
+import { PageLinks } from '@/components/PageLinks';
 import { HealthRow } from '@/features/health/HealthRow';
 import { MonitorRow } from '@/features/monitor/MonitorRow';
 import { useAppState } from '@/hooks/useApp';
@@ -13,6 +14,7 @@ import { t } from '@/i18n';
 import { AccountSection } from './components/AccountSection';
 import { DataSection } from './components/DataSection';
 import { PlanSection } from './components/PlanSection';
+import { SubscriptionList } from './components/SubscriptionList';
 import { ZonesRow } from './components/ZonesRow';
 
 export function ProfileScreen(): ReactNode {
@@ -25,6 +27,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen isTab>
       <Intro title={t('app.tabs.Profile')} text={account?.email} />
+      <SubscriptionList />
       <PlanSection />
       <Section title={t('profile.recovery')}>
         <List>
@@ -70,6 +73,7 @@ export function ProfileScreen(): ReactNode {
       </Section>
       <DataSection />
       {account && <AccountSection account={account} />}
+      <PageLinks />
     </Screen>
   );
 }

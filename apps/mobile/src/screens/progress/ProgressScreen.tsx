@@ -5,6 +5,7 @@ import { useStartTraining } from '@/features/training/useStartTraining';
 import { useStack } from '@/hooks/useStack';
 import { useToday, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
+import { ConditioningTarget } from './components/ConditioningTarget';
 import { LiftTrendCard } from './components/LiftTrendCard';
 import { ReadinessCard } from './components/ReadinessCard';
 import { CardioTotalList, PersonalBests, Retests } from './components/Records';
@@ -49,6 +50,7 @@ export function ProgressScreen(): ReactNode {
           <LiftTrendCard reports={progress.reports} />
           <ReadinessCard points={progress.readiness} />
           <ConditioningCard weeks={progress.weeks} />
+          <ConditioningTarget />
           <CardioTotalList totals={progress.cardio} />
           <Retests reports={progress.reports} />
           <PersonalBests />

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Direction } from '@/components/lifts/Direction';
 import { ReportStats } from '@/components/reports/ReportStats';
 import { RetestCards } from '@/components/reports/RetestCards';
+import { SessionRead } from '@/features/coach/SessionRead';
+import { ShareButton } from '@/features/groups/ShareButton';
 import { useProfile, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
@@ -48,6 +50,8 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
       {report.cardio.map(log => (
         <CardioCard key={log.id} log={log} />
       ))}
+      <SessionRead sessionId={report.sessionId} isAutomatic={isJudged} />
+      <ShareButton sessionId={report.sessionId} />
     </Screen>
   );
 }

@@ -5,18 +5,22 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import morning from '@/assets/morning.jpg';
+import still from '@/assets/montage-still.jpg';
+import { useMayMove } from '@/hooks/useMayMove';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
+import { Montage } from './Montage';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const mayMove = useMayMove();
   const isFocused = useIsFocused();
   return (
     <OnDark>
       <View className="flex-1 bg-page">
         {isFocused && <StatusBar style="light" />}
-        <Image source={morning} style={StyleSheet.absoluteFill} contentPosition={{ left: '80%' }} />
+        <Image source={still} style={StyleSheet.absoluteFill} />
+        {mayMove && isFocused && <Montage />}
         <ScrollView bounces={false} contentContainerClassName="grow justify-end">
           <Scrim>
             <View className="gap-3 px-gutter" style={{ paddingBottom: bottom + 16 }}>

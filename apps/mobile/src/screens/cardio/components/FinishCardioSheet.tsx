@@ -1,4 +1,4 @@
-import { recordingTotals } from '@rung/domain';
+import { formatClock, recordingTotals } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { dropLiveCardio, finishLiveCardio } from '@/application/cardio/live';
@@ -9,7 +9,6 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useStack } from '@/hooks/useStack';
 import { useTraining, useUser } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatClock } from '@/i18n/format';
 
 type FinishCardioSheetProps = { onClose: () => void };
 

@@ -1,4 +1,4 @@
-import { recordedMs, recordingTotals, zoneOf } from '@rung/domain';
+import { formatClock, recordedMs, recordingTotals, zoneOf } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { ZoneCard } from '@/components/cardio/ZoneCard';
 import { useClock } from '@/hooks/useClock';
 import { useHeartLink, useProfile, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatClock } from '@/i18n/format';
 
 // Each of these subscribes by itself, so that a tick or a reading redraws only what shows it.
 

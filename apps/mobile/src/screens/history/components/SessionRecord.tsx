@@ -7,6 +7,8 @@ import { Direction } from '@/components/lifts/Direction';
 import { ReportStats } from '@/components/reports/ReportStats';
 import { RetestCards } from '@/components/reports/RetestCards';
 import type { PastSession } from '@/data/local/history';
+import { SessionRead } from '@/features/coach/SessionRead';
+import { ShareButton } from '@/features/groups/ShareButton';
 import { LogRow } from '@/features/sets/LogRow';
 import { useStack } from '@/hooks/useStack';
 import { useProfile, useToday } from '@/hooks/useUser';
@@ -35,6 +37,8 @@ export function SessionRecord({
       <Intro title={nameReport(report)} text={dotted(formatDay(report.date, today), readiness)} />
       {refusal !== null && <Banner message={t('history.refused', { refusal })} />}
       <ReportStats report={report} />
+      <SessionRead sessionId={session.id} isAutomatic={false} />
+      <ShareButton sessionId={session.id} />
       {report.retest && <RetestCards rows={report.retest} />}
       {[...groupBy(session.sets, set => set.liftId)].map(([liftId, sets]) => {
         const decided = report.lifts.filter(isDecided).find(lift => lift.liftId === liftId);

@@ -1,4 +1,4 @@
-import { addDays, isDecided, mondayOf, sum } from '@rung/domain';
+import { addDays, formatVolume, isDecided, mondayOf, sum } from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { useStack } from '@/hooks/useStack';
 import { useProfile, useToday } from '@/hooks/useUser';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
-import { dotted, formatDate, formatDay, formatDuration, formatVolume } from '@/i18n/format';
+import { dotted, formatDate, formatDay, formatDuration } from '@/i18n/format';
 
 export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
   const stack = useStack();

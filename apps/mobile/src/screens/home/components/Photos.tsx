@@ -12,10 +12,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import grip from '@/assets/grip.jpg';
 import morning from '@/assets/morning.jpg';
+import pair from '@/assets/pair.jpg';
 import row from '@/assets/row.jpg';
+import step from '@/assets/step.jpg';
 import { useMayMove } from '@/hooks/useMayMove';
 
-const PHOTOS = [row, morning, grip];
+const PHOTOS = [row, morning, pair, grip, step];
 const SHOWN_MS = 5000;
 const FADE_MS = 800;
 const ZOOM = 1.07;

@@ -1,4 +1,4 @@
-import { LIFTS, type Target, type Today } from '@rung/domain';
+import { isAdapted, LIFTS, type Adaptation, type Target, type Today } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { useProfile, useToday, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
 import { describeSize, nameDay } from '@/i18n/describe';
 import { dotted, formatDay } from '@/i18n/format';
+import { AdaptedNote } from './AdaptedNote';
 import { AdviceSheet } from './AdviceSheet';
 
 type LeadProps = { title: string; text: string; firstLift?: Target };
@@ -30,7 +31,7 @@ function Lead({ title, text, firstLift }: LeadProps): ReactNode {
   );
 }
 
-type TodayCardProps = { today: Today; targets: Target[] };
+type TodayCardProps = { today: Today; targets: Target[]; adaptation: Adaptation };
 
 function Plan({ today, targets }: TodayCardProps): ReactNode {
   const stack = useStack();
@@ -56,6 +57,9 @@ function Plan({ today, targets }: TodayCardProps): ReactNode {
         />
       </>
     );
+  }
+  if (targets.length === 0) {
+    return <Lead title={t('coach.adapt.rest')} text={t('home.adapted.waits')} />;
   }
   if (today.kind === 'program_day') {
     const { isRetest } = today.day;
@@ -89,6 +93,7 @@ export function TodayCard(props: TodayCardProps): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Card>
+      {isAdapted(props.adaptation) && <AdaptedNote {...props.adaptation} />}
       <Plan {...props} />
       <Button
         label={t('home.ask')}

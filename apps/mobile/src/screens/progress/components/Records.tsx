@@ -1,4 +1,11 @@
-import { compare, EXERCISE_IDS, LIFTS, type CardioTotals, type Report } from '@rung/domain';
+import {
+  compare,
+  EXERCISE_IDS,
+  formatDistance,
+  LIFTS,
+  type CardioTotals,
+  type Report,
+} from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { MODALITY_ICONS } from '@/components/cardio/modalityIcons';
@@ -6,7 +13,7 @@ import { LoadBell } from '@/components/lifts/LoadBell';
 import { useStack } from '@/hooks/useStack';
 import { useCoach, useProfile, useToday } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { describeDistance, describeWork, nameReport } from '@/i18n/describe';
+import { describeWork, nameReport } from '@/i18n/describe';
 import { dotted, formatDate, formatDuration } from '@/i18n/format';
 
 type RecordListProps = { title: string; aside?: string; rows: ReactNode[] };
@@ -33,7 +40,7 @@ export function CardioTotalList({ totals }: CardioTotalListProps): ReactNode {
       detail={dotted(
         t('progress.times', { count }),
         formatDuration(durationS),
-        distanceM > 0 && describeDistance(modality, distanceM, unit),
+        distanceM > 0 && formatDistance(modality, distanceM, unit),
       )}
     />
   ));

@@ -1,9 +1,8 @@
-import { fromKg, mean, roundTo, type WeekTotals } from '@rung/domain';
+import { formatCount, fromKg, mean, roundTo, type WeekTotals } from '@rung/domain';
 import { Bars, Text } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatCount } from '@/i18n/format';
 import { axisDates, ChartCard } from './ChartCard';
 
 type WeeksProps = { weeks: WeekTotals[] };

@@ -1,9 +1,15 @@
-import { formatEffort, roundTo, type HeartSignal, type Readiness, type Signal } from '@rung/domain';
+import {
+  formatEffort,
+  formatVolume,
+  roundTo,
+  type HeartSignal,
+  type Readiness,
+  type Signal,
+} from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useCoach } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { formatVolume } from '@/i18n/format';
 
 function formatPoints(signal: Signal | null): string {
   const points = roundTo(signal?.points ?? 0, 1);

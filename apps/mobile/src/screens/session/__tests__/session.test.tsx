@@ -138,7 +138,7 @@ describe('a rest', () => {
   it('ends with only the haptic when sounds are off', async () => {
     const phone = await launchIntoRest();
     await tap('Leave it running', 'Profile');
-    await turn('Timer sounds', false);
+    await turn('Sounds', false);
 
     await wait(90);
 

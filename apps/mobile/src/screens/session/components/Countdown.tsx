@@ -1,10 +1,10 @@
+import { formatClock } from '@rung/domain';
 import { Ring, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Timer } from '@/data/local/schema';
 import { useClock } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { formatClock } from '@/i18n/format';
 
 type CountdownProps = { timer: Timer; caption: string };
 

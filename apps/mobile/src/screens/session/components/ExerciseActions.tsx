@@ -1,4 +1,4 @@
-import { formatAmount, LIFTS } from '@rung/domain';
+import { EXERCISES, formatAmount, type ExerciseId } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,21 +11,29 @@ import { useStack } from '@/hooks/useStack';
 import { useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
 import type { OpenSession } from '@/stores/training';
+import type { CameraTrouble } from './LogSetSheet';
 import { TrackingSheet } from './TrackingSheet';
+
+const HALF = { variant: 'secondary', className: 'flex-1' } as const;
 
 type ExerciseActionsProps = {
   open: OpenSession;
   lift: AgendaLift;
+  exerciseId: ExerciseId;
   amount: number;
-  onLog: () => void;
+  onLog: (cameraTrouble?: CameraTrouble) => void;
 };
 
-export function ExerciseActions({ open, lift, amount, onLog }: ExerciseActionsProps): ReactNode {
-  const {
-    liftId,
-    target,
-    openSlots: [dueSlot],
-  } = lift;
+export function ExerciseActions({
+  open,
+  lift,
+  exerciseId,
+  amount,
+  onLog,
+}: ExerciseActionsProps): ReactNode {
+  const { liftId, target } = lift;
+  const [dueSlot] = lift.openSlots;
+  const { measure, counter: movement } = EXERCISES[exerciseId];
   const stack = useStack();
   const attempt = useAttempt();
   const tracking = useTraining(({ preferences }) => preferences.tracking[liftId] ?? 'manual');
@@ -33,6 +41,13 @@ export function ExerciseActions({ open, lift, amount, onLog }: ExerciseActionsPr
 
   const track: Record<Tracking, () => void> = {
     manual: onLog,
+    camera: () =>
+      attempt(async ({ services }) => {
+        if (movement && (await services.pose.requestAccess()))
+          stack.navigate('Camera', { exerciseId, movement });
+        else onLog('refused');
+      }),
+    video: () => stack.navigate('Video', { exerciseId }),
     cardio: () =>
       stack.navigate('Cardio', {
         place: { kind: 'in_session', replaces: dueSlot ? { liftId, round: dueSlot.round } : null },
@@ -42,13 +57,7 @@ export function ExerciseActions({ open, lift, amount, onLog }: ExerciseActionsPr
   if (target && !dueSlot) {
     return (
       <View className="flex-row gap-2">
-        <Button
-          label={t('session.extraSet')}
-          icon="plus"
-          variant="secondary"
-          className="flex-1"
-          onPress={onLog}
-        />
+        <Button {...HALF} label={t('session.extraSet')} icon="plus" onPress={onLog} />
         <Button
           label={t('session.goOn')}
           className="flex-1"
@@ -59,35 +68,40 @@ export function ExerciseActions({ open, lift, amount, onLog }: ExerciseActionsPr
   }
 
   const manualLabel = target ? t('session.asPlanned') : t('session.logSet');
-  const isTimed = LIFTS[liftId].measure === 'seconds' && !open.activity.isBackdated;
   return (
     <>
       <View className="flex-row gap-2">
-        {isTimed && (
+        {measure === 'seconds' && !open.activity.isBackdated && (
           <Button
+            {...HALF}
             label={t('session.time', { amount: formatAmount(liftId, amount) })}
             icon="timer"
-            variant="secondary"
-            className="flex-1"
             onPress={() => attempt(user => startCountdown(user, 'hold', liftId, amount))}
           />
         )}
+        {movement && tracking === 'manual' && (
+          <Button
+            {...HALF}
+            label={t('session.tracking.camera.name')}
+            icon="scan"
+            onPress={track.camera}
+          />
+        )}
         <Button
+          {...HALF}
           label={t('session.tracking.open')}
           icon="sliders-horizontal"
-          variant="secondary"
-          className="flex-1"
           onPress={() => setIsChoosing(true)}
         />
       </View>
-      <Button
-        label={tracking === 'manual' ? manualLabel : t(`session.tracking.${tracking}.action`)}
-        icon="check"
-        onPress={track[tracking]}
-      />
+      {tracking === 'manual' ? (
+        <Button label={manualLabel} icon="check" onPress={onLog} />
+      ) : (
+        <Button label={t(`session.tracking.${tracking}.action`)} onPress={track[tracking]} />
+      )}
       {isChoosing && (
         <TrackingSheet
-          liftId={liftId}
+          liftId={exerciseId}
           current={tracking}
           onChosen={method => track[method]()}
           onClose={() => setIsChoosing(false)}

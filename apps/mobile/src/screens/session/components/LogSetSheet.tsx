@@ -1,19 +1,28 @@
 import { LIFTS, SIDES, type BestSet, type ExerciseId, type Side, type Slot } from '@rung/domain';
-import { Segments } from '@rung/ui';
+import { List, Row, Segments } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { logSets, type SetEntry } from '@/application/session/sets';
+import { Linking } from 'react-native';
+import { logSets, type SetEntry, type SetOrigin } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
 import { SetForm } from '@/features/sets/SetForm';
 import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
 
-type LogSetSheetProps = {
+export type SetToLog = {
   exerciseId: ExerciseId;
   /** One set, or the left and the right of a round. */
   slots: Slot[];
   initial: BestSet;
   targetEffort: number | undefined;
+};
+
+export type CameraTrouble = 'refused' | 'failed';
+
+type LogSetSheetProps = SetToLog & {
+  origin?: SetOrigin;
+  /** Why the user is entering a set that they meant a camera to count. */
+  cameraTrouble?: CameraTrouble;
   onLogged?: () => void;
   onClose: () => void;
 };
@@ -23,6 +32,8 @@ export function LogSetSheet({
   slots,
   initial,
   targetEffort,
+  origin,
+  cameraTrouble,
   onLogged,
   onClose,
 }: LogSetSheetProps): ReactNode {
@@ -37,6 +48,7 @@ export function LogSetSheet({
         exerciseId,
         slots.filter(({ side }) => sides === 'both' || side === sides),
         entry,
+        origin,
       );
       onLogged?.();
       return user.services.cues.confirm();
@@ -47,6 +59,17 @@ export function LogSetSheet({
       title={dotted(LIFTS[exerciseId].name, onlySide && t(`sets.sides.${onlySide}`))}
       onClose={onClose}
     >
+      {cameraTrouble && (
+        <List>
+          <Row
+            icon="camera-off"
+            iconTone="caution"
+            title={t('common.openSettings')}
+            detail={t(`camera.trouble.${cameraTrouble}`)}
+            onPress={() => attempt(() => Linking.openSettings())}
+          />
+        </List>
+      )}
       {slots.length > 1 && (
         <Segments
           label={t('sets.side')}

@@ -1,11 +1,11 @@
-import { getProgram } from '@rung/domain';
+import { formatClock, getProgram } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { useClock } from '@/hooks/useClock';
 import { useToday } from '@/hooks/useUser';
 import { t } from '@/i18n';
-import { dotted, formatClock, formatDay } from '@/i18n/format';
+import { dotted, formatDay } from '@/i18n/format';
 import type { OpenSession } from '@/stores/training';
 import { FinishButton } from './FinishButton';
 

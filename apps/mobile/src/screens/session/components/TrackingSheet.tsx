@@ -1,4 +1,4 @@
-import { LIFTS, type LiftId } from '@rung/domain';
+import { EXERCISES, type ExerciseId } from '@rung/domain';
 import { Option, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { rememberTracking } from '@/application/preferences';
@@ -7,13 +7,15 @@ import type { Tracking } from '@/data/local/schema';
 import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/i18n';
 
-const METHODS: { method: Tracking; icon: IconName }[] = [
+const METHODS: { method: Tracking; icon: IconName; needsCounter?: true }[] = [
+  { method: 'camera', icon: 'scan', needsCounter: true },
   { method: 'manual', icon: 'pencil' },
+  { method: 'video', icon: 'video', needsCounter: true },
   { method: 'cardio', icon: 'footprints' },
 ];
 
 type TrackingSheetProps = {
-  liftId: LiftId;
+  liftId: ExerciseId;
   current: Tracking;
   onChosen: (method: Tracking) => void;
   onClose: () => void;
@@ -25,6 +27,7 @@ export function TrackingSheet({
   onChosen,
   onClose,
 }: TrackingSheetProps): ReactNode {
+  const { name, counter } = EXERCISES[liftId];
   const attempt = useAttempt();
   const choose = (method: Tracking): void =>
     attempt(user => {
@@ -36,10 +39,10 @@ export function TrackingSheet({
   return (
     <Sheet
       title={t('session.tracking.title')}
-      text={t('session.tracking.text', { lift: LIFTS[liftId].name })}
+      text={t('session.tracking.text', { lift: name })}
       onClose={onClose}
     >
-      {METHODS.map(({ method, icon }) => (
+      {METHODS.filter(({ needsCounter }) => !needsCounter || counter).map(({ method, icon }) => (
         <Option
           key={method}
           icon={icon}

@@ -10,7 +10,7 @@ import { Agenda } from '../components/Agenda';
 import { Countdown } from '../components/Countdown';
 import { ExerciseActions } from '../components/ExerciseActions';
 import { LiftCard } from '../components/LiftCard';
-import { LogSetSheet } from '../components/LogSetSheet';
+import { LogSetSheet, type CameraTrouble } from '../components/LogSetSheet';
 import { RoundList } from '../components/RoundList';
 import { SessionHeader } from '../components/SessionHeader';
 import { nextWork, type LiftStageProps } from './liftStage';
@@ -26,7 +26,7 @@ export function ExerciseStage({
 }: ExerciseStageProps): ReactNode {
   const attempt = useAttempt();
   const work = nextWork(useCoach(), lift);
-  const [isLogging, setIsLogging] = useState(false);
+  const [logging, setLogging] = useState<{ cameraTrouble?: CameraTrouble } | null>(null);
   const { timer } = open.activity;
   const header = <SessionHeader open={open} />;
   const sheet = { exerciseId, targetEffort: lift.target?.effort };
@@ -58,7 +58,7 @@ export function ExerciseStage({
     );
   }
 
-  const close = (): void => setIsLogging(false);
+  const close = (): void => setLogging(null);
   return (
     <Screen
       header={header}
@@ -67,15 +67,17 @@ export function ExerciseStage({
           open={open}
           lift={lift}
           amount={work.amount}
-          onLog={() => setIsLogging(true)}
+          exerciseId={exerciseId}
+          onLog={cameraTrouble => setLogging({ cameraTrouble })}
         />
       }
     >
       <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
       <RoundList lift={lift} work={work} />
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
-      {isLogging && (
+      {logging && (
         <LogSetSheet
+          {...logging}
           {...sheet}
           slots={lift.nextSlots}
           initial={work}

@@ -17,6 +17,7 @@ import { dotted } from '@/i18n/format';
 import type { OpenSession } from '@/stores/training';
 import { Countdown } from '../components/Countdown';
 import { SessionHeader } from '../components/SessionHeader';
+import { SetFeedback } from '../components/SetFeedback';
 import { nameNextRound, nextWork } from './liftStage';
 
 type RestProps = { open: OpenSession; timer: Timer; next: AgendaLift };
@@ -27,6 +28,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
   const coach = useCoach();
   const { unit } = coach.profile;
   const { liftId } = next;
+  const { feedback } = open.activity;
   const work = nextWork(coach, next);
 
   const rested = isComplex(timer.liftId)
@@ -54,6 +56,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
       }
     >
       <Countdown timer={timer} caption={t('session.rest')} />
+      {feedback && lastRound.at(-1)?.method === 'camera' && <SetFeedback {...feedback} />}
       <Section title={t('session.upNext')}>
         <List>
           <Row

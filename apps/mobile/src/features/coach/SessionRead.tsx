@@ -1,0 +1,38 @@
+import { List, Row } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { keptRead } from '@/application/coachTexts';
+import { useIsSubscriber } from '@/features/paywall/useGate';
+import { useTraining, useUser } from '@/hooks/useUser';
+import { t } from '@/i18n';
+import { ReadCard } from './ReadCard';
+
+type SessionReadProps = {
+  sessionId: string;
+  /** Otherwise it waits for a tap, so that browsing never spends a free sample. */
+  isAutomatic: boolean;
+};
+
+export function SessionRead({ sessionId, isAutomatic }: SessionReadProps): ReactNode {
+  const user = useUser();
+  const isSubscriber = useIsSubscriber();
+  const freeReadsLeft = useTraining(({ subscription }) => subscription.freeReadsLeft);
+  const [isWanted, setIsWanted] = useState(
+    () => isAutomatic || keptRead(user, { kind: 'session', sessionId }) !== undefined,
+  );
+  const title = t('coach.sessionRead');
+  const samples = isSubscriber ? undefined : t('coach.samplesLeft', { count: freeReadsLeft });
+
+  if (isWanted)
+    return <ReadCard kind="session" sessionId={sessionId} title={title} aside={samples} />;
+  return (
+    <List>
+      <Row
+        icon="sparkles"
+        iconTone="accent"
+        title={title}
+        detail={samples}
+        onPress={() => setIsWanted(true)}
+      />
+    </List>
+  );
+}

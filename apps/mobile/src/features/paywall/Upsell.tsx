@@ -1,0 +1,22 @@
+import { List, Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { useStack } from '@/hooks/useStack';
+import { t } from '@/i18n';
+
+type UpsellProps = { title: string };
+
+/** Stands where a subscriber would get something. */
+export function Upsell({ title }: UpsellProps): ReactNode {
+  const stack = useStack();
+  return (
+    <List>
+      <Row
+        icon="sparkles"
+        iconTone="accent"
+        title={title}
+        detail={t('paywall.partOf')}
+        onPress={() => stack.navigate('Paywall')}
+      />
+    </List>
+  );
+}

@@ -1,0 +1,21 @@
+export const video = {
+  steps: {
+    uploading: 'Uploading your clip',
+    analysing: 'Finding your reps',
+  },
+  tooBig: 'A clip can be up to {{seconds}} s and {{megabytes}} MB. Trim it to the one set.',
+  pick: 'Pick a clip',
+  record: 'Film the set',
+  title: 'See a set rep by rep',
+  text: 'Film from the side, with your whole body in view, for up to {{seconds}} s. The clip is uploaded to be analysed, and kept without its sound or location.',
+  another: 'Use another clip',
+  failed: 'This clip was not analysed',
+  save: 'Save as a set',
+  perRep: 'a rep',
+  form: 'form, of 100',
+  rep: 'Rep {{number}}',
+  barsMeaning: 'Each bar is the seconds that a rep took. Tap one to play it.',
+  upsell: 'A form score for each rep',
+  start: 'Start filming',
+  repTime: 'Rep {{number}}, {{seconds}} seconds',
+} as const;

@@ -1,0 +1,28 @@
+import type { Receipt } from '@rung/contract';
+import type { Stop } from './phone';
+
+export type Offer = {
+  id: string;
+  period: 'month' | 'year';
+  /** As the store writes it, in the user's currency. */
+  price: string;
+  trialDays: number | null;
+};
+
+export type PurchaseOutcome =
+  { status: 'purchased'; receipt: Receipt } | { status: 'cancelled' | 'pending' };
+
+/** The phone's store. Each call rejects when the store refuses or cannot be reached. */
+export type Billing = {
+  getOffers: () => Promise<Offer[]>;
+  purchase: (offerId: string, accountId: string) => Promise<PurchaseOutcome>;
+  /** Like `getEntitlement`, but may ask for the store password. */
+  restore: () => Promise<Receipt[]>;
+  /** Receipts for what the store account owns. Only the API can turn them into access. */
+  getEntitlement: () => Promise<Receipt[]>;
+  /** Tells the store that the purchase has been granted. */
+  finish: (receipt: Receipt) => Promise<void>;
+  /** For a renewal, or a pending purchase that has gone through. */
+  watchPurchases: (listener: () => void) => Stop;
+  manageUrl: string;
+};

@@ -1,0 +1,24 @@
+import { EmptyState, List, Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { t } from '@/i18n';
+
+const OPENERS = ['progress', 'bell', 'totals'] as const;
+
+type OpenersProps = { onAsk: (question: string) => void };
+
+export function Openers({ onAsk }: OpenersProps): ReactNode {
+  return (
+    <>
+      <EmptyState
+        icon="message-circle"
+        title={t('coach.chat.emptyTitle')}
+        text={t('coach.chat.emptyText')}
+      />
+      <List>
+        {OPENERS.map(opener => t(`coach.chat.openers.${opener}`)).map(question => (
+          <Row key={question} title={question} onPress={() => onAsk(question)} />
+        ))}
+      </List>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { routes } from '@rung/contract';
+import { Button, EmptyState, Intro, List, Row, Screen } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Fetched } from '@/components/Fetched';
+import { Sheet } from '@/components/Sheet';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useStack } from '@/hooks/useStack';
+import { t } from '@/i18n';
+import { CreateForm, JoinForm } from './components/GroupForms';
+
+export function GroupsScreen(): ReactNode {
+  const stack = useStack();
+  const query = useApiQuery(routes.listGroups, {});
+  const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
+  const Form = sheet === 'create' ? CreateForm : JoinForm;
+
+  function open({ id }: { id: string }): void {
+    setSheet(null);
+    stack.navigate('Group', { id });
+  }
+
+  return (
+    <Screen
+      isTab
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('groups.join')}
+            variant="secondary"
+            className="grow"
+            onPress={() => setSheet('join')}
+          />
+          <Button label={t('groups.create')} className="grow" onPress={() => setSheet('create')} />
+        </View>
+      }
+    >
+      <Intro title={t('app.tabs.Groups')} />
+      <Fetched query={query}>
+        {({ groups }) =>
+          groups.length === 0 ? (
+            <EmptyState
+              icon="users"
+              title={t('groups.empty.title')}
+              text={t('groups.empty.text')}
+            />
+          ) : (
+            <List>
+              {groups.map(group => (
+                <Row
+                  key={group.id}
+                  icon="users"
+                  iconTone="accent"
+                  title={group.name}
+                  detail={t('groups.members', { count: group.memberCount })}
+                  onPress={() => open(group)}
+                />
+              ))}
+            </List>
+          )
+        }
+      </Fetched>
+      {sheet && (
+        <Sheet title={t(`groups.${sheet}`)} onClose={() => setSheet(null)}>
+          <Form displayName={query.data?.groups.at(-1)?.displayName ?? ''} onDone={open} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

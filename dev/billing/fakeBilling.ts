@@ -1,0 +1,63 @@
+import type { Receipt } from '@rung/contract';
+import type { Billing, Offer } from '@/ports/billing';
+
+export const STORE_MOODS = ['approves', 'cancels', 'refuses', 'times-out'] as const;
+
+export type FakeBilling = Billing & { mood: (typeof STORE_MOODS)[number] };
+
+const OFFERS: Offer[] = [
+  { id: 'rung.coach.year', period: 'year', price: '$59.99', trialDays: null },
+  { id: 'rung.coach.month', period: 'month', price: '$7.99', trialDays: null },
+  { id: 'rung.coach.year.trial', period: 'year', price: '$59.99', trialDays: 7 },
+  { id: 'rung.coach.month.trial', period: 'month', price: '$7.99', trialDays: 7 },
+];
+
+const DAYS_IN = { month: 30, year: 365 };
+const TIMEOUT_MS = 3000;
+
+export function fakeReceipt(
+  accountId: string,
+  { days, isTrial = false }: { days: number; isTrial?: boolean },
+): Receipt {
+  return {
+    store: 'apple',
+    proof: ['fake', accountId, isTrial, Date.now() + days * 86_400_000].join(),
+  };
+}
+
+export function createFakeBilling(): FakeBilling {
+  let owned: Receipt[] = [];
+
+  async function answer<Value>(value: () => Value): Promise<Value> {
+    if (billing.mood !== 'times-out') return value();
+    await new Promise(resolve => setTimeout(resolve, TIMEOUT_MS));
+    throw new Error('The store did not answer.');
+  }
+
+  const billing: FakeBilling = {
+    mood: 'approves',
+    manageUrl: 'https://apps.apple.com/account/subscriptions',
+    // Like the real stores, it offers a trial only to someone who has never subscribed.
+    getOffers: () =>
+      answer(() => OFFERS.map(offer => (owned.length > 0 ? { ...offer, trialDays: null } : offer))),
+    purchase: (offerId, accountId) =>
+      answer(() => {
+        const offer = OFFERS.find(({ id }) => id === offerId);
+        if (!offer || billing.mood === 'refuses') throw new Error('The payment was declined.');
+        if (billing.mood === 'cancels') return { status: 'cancelled' };
+
+        const trialDays = owned.length > 0 ? null : offer.trialDays;
+        const receipt = fakeReceipt(accountId, {
+          days: trialDays ?? DAYS_IN[offer.period],
+          isTrial: trialDays !== null,
+        });
+        owned = [receipt];
+        return { status: 'purchased', receipt };
+      }),
+    restore: () => answer(() => owned),
+    getEntitlement: () => answer(() => owned),
+    finish: () => Promise.resolve(),
+    watchPurchases: () => () => undefined,
+  };
+  return billing;
+}

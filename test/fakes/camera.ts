@@ -1,0 +1,54 @@
+import { routes } from '@rung/contract';
+import type { PoseFrame, Trace } from '@rung/domain';
+import { useEffect, useEffectEvent } from 'react';
+import type { Api } from '@/ports/api';
+import type { Clip, Clips, RecorderProps } from '@/ports/clips';
+import type { PoseSource, PoseViewProps } from '@/ports/pose';
+
+/** A camera that sees whatever recorded keypoints it is shown. */
+export type FakeCamera = PoseSource & {
+  isAllowed: boolean;
+  show: (trace: Trace, frames?: PoseFrame[]) => void;
+  fail: () => void;
+};
+
+export function createFakeCamera(): FakeCamera {
+  const views = new Set<PoseViewProps>();
+
+  function FakeView(props: PoseViewProps): null {
+    useEffect(() => {
+      views.add(props);
+      return () => void views.delete(props);
+    }, [props]);
+    return null;
+  }
+
+  const camera: FakeCamera = {
+    isAllowed: true,
+    show: ({ width, height, frames: all }, frames = all) =>
+      frames.forEach(frame => [...views].forEach(({ onPose }) => onPose(frame, { width, height }))),
+    fail: () => [...views].forEach(({ onFailed }) => onFailed()),
+    requestAccess: () => Promise.resolve(camera.isAllowed),
+    View: FakeView,
+  };
+  return camera;
+}
+
+/** Picking and filming both give `clip`. */
+export type FakeClips = Clips & { clip: Clip };
+
+export function createFakeClips(api: Api): FakeClips {
+  function FakeRecorder({ isRecording, onClip }: RecorderProps): null {
+    const deliver = useEffectEvent(() => onClip(clips.clip));
+    useEffect(() => (isRecording ? () => deliver() : undefined), [isRecording]);
+    return null;
+  }
+
+  const clips: FakeClips = {
+    clip: { uri: 'file:///clip.mov', bytes: 9_000_000, durationMs: 20_000 },
+    pick: () => Promise.resolve(clips.clip),
+    Recorder: FakeRecorder,
+    upload: ({ set, token }) => api(routes.uploadVideo, set, token),
+  };
+  return clips;
+}
