@@ -1,0 +1,37 @@
+import type { Posture } from '../posture.ts';
+
+type Measure = (posture: Posture) => number | null;
+
+export function between(postures: readonly Posture[], fromMs: number, toMs: number): Posture[] {
+  return postures.filter(({ t }) => t >= fromMs && t <= toMs);
+}
+
+/** Null when the measure is hidden in all of them. */
+export function highest(postures: readonly Posture[], measure: Measure): Posture | null {
+  let best = null;
+  let bestValue = -Infinity;
+  for (const posture of postures) {
+    const value = measure(posture);
+    if (value !== null && value >= bestValue) {
+      best = posture;
+      bestValue = value;
+    }
+  }
+  return best;
+}
+
+export function lowest(postures: readonly Posture[], measure: Measure): Posture | null {
+  return highest(postures, posture => {
+    const value = measure(posture);
+    return value === null ? null : -value;
+  });
+}
+
+/** What is hidden is neither above nor below a line. */
+export function isAbove(height: number | null, line: number): boolean {
+  return height !== null && height >= line;
+}
+
+export function isBelow(height: number | null, line: number): boolean {
+  return height !== null && height < line;
+}

@@ -1,0 +1,51 @@
+import { higherWristHeight, type Posture } from '../posture.ts';
+import type { MovementRule, Rep } from '../rep.ts';
+import { between, highest, isAbove, isBelow, lowest } from './postures.ts';
+
+/** Thighs within about 25 degrees of level. */
+const DEEP_HIPS = 0.36;
+/** Nobody stands lower, whatever their build. */
+const STANDING_HIPS = 0.52;
+const SHARE_OF_STARTING_HEIGHT = 0.82;
+const FIRST_HALF_OF_DESCENT_MS = 1000;
+const WRIST_AT_CHEST = -0.4;
+const STOOPED_TRUNK = 0.5;
+
+function heightOf({ hipHeight }: Posture): number | null {
+  return hipHeight;
+}
+
+/** A free hand may hang low in a rack squat, but then the chest is up and so is the bell. */
+function reachesForFloor(posture: Posture): boolean {
+  const { trunkHeight, hipHeight, left, right } = posture;
+  const knees = -trunkHeight - (hipHeight ?? 0);
+  const carriesBell =
+    trunkHeight > STOOPED_TRUNK && isAbove(higherWristHeight(posture), WRIST_AT_CHEST);
+  return !carriesBell && (isBelow(left.wristHeight, knees) || isBelow(right.wristHeight, knees));
+}
+
+function isDeep({ hipHeight }: Posture): boolean {
+  return isBelow(hipHeight, DEEP_HIPS);
+}
+
+function isUp({ hipHeight }: Posture): boolean {
+  return isAbove(hipHeight, STANDING_HIPS);
+}
+
+function findRep(recent: readonly Posture[], now: Posture): Rep | null {
+  if (!isUp(now)) return null;
+  const lastDeep = recent.findLast(isDeep);
+  if (!lastDeep) return null;
+
+  const sankAt =
+    recent.findLast(posture => posture.t < lastDeep.t && isUp(posture))?.t ?? -Infinity;
+  const start = highest(between(recent, sankAt - FIRST_HALF_OF_DESCENT_MS, sankAt), heightOf);
+  if (isBelow(now.hipHeight, (start?.hipHeight ?? 0) * SHARE_OF_STARTING_HEIGHT)) return null;
+
+  const deep = between(recent, sankAt, now.t).filter(isDeep);
+  if (deep.some(reachesForFloor)) return null;
+  const bottom = lowest(deep, heightOf) ?? lastDeep;
+  return { startMs: (start ?? bottom).t, finishMs: now.t, bottom, top: now };
+}
+
+export const SQUAT: MovementRule = { findRep, heightOf };
