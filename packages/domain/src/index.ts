@@ -45,5 +45,8 @@ export * from './progress/shared.ts';
 export * from './progress/totals.ts';
 export * from './readiness/score.ts';
 export * from './readiness/signals.ts';
+export * from './reps/counter.ts';
 export * from './reps/pose.ts';
+export type { Rep } from './reps/rep.ts';
+export { BONES, isWholeBodyInView } from './reps/skeleton.ts';
 export * from './units.ts';
