@@ -2,6 +2,7 @@ import { account } from './account';
 import { app } from './app';
 import { cardio } from './cardio';
 import { common } from './common';
+import { figure } from './figure';
 import { forms } from './forms';
 import { guide } from './guide';
 import { history } from './history';
@@ -22,6 +23,7 @@ export const en = {
   app,
   cardio,
   common,
+  figure,
   forms,
   guide,
   history,

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStack } from '@/hooks/useStack';
 import { t } from '@/i18n';
+import { LiftFigure } from '../figure/LiftFigure';
+import { LiftThumbnail } from '../figure/LiftThumbnail';
 
 type ExerciseGuideProps = { exerciseId: ExerciseId };
 
@@ -11,6 +13,9 @@ export function ExerciseGuide({ exerciseId }: ExerciseGuideProps): ReactNode {
   const { setUp, cues, fault } = EXERCISES[exerciseId];
   return (
     <>
+      <Card>
+        <LiftFigure exerciseId={exerciseId} />
+      </Card>
       <Card isHero>
         <Text variant="label" tone="accent">
           {t('guide.setUp')}
@@ -58,6 +63,7 @@ export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
         {movements.map(liftId => (
           <Row
             key={liftId}
+            leading={<LiftThumbnail exerciseId={liftId} />}
             title={EXERCISES[liftId].name}
             detail={EXERCISES[liftId].cues[0]}
             onPress={() => stack.push('LiftGuide', { liftId })}
