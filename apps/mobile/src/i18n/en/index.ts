@@ -4,6 +4,7 @@ import { camera } from './camera';
 import { cardio } from './cardio';
 import { coach } from './coach';
 import { common } from './common';
+import { figure } from './figure';
 import { forms } from './forms';
 import { groups } from './groups';
 import { guide } from './guide';
@@ -29,6 +30,7 @@ export const en = {
   cardio,
   coach,
   common,
+  figure,
   forms,
   groups,
   guide,
