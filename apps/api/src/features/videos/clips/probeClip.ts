@@ -1,0 +1,41 @@
+import type { Picture } from '@rung/domain';
+import { execa } from 'execa';
+import { z } from 'zod';
+import { clipInput, FIRST_VIDEO } from './clipInput.ts';
+
+const TIMEOUT_MS = 10_000;
+
+const videoStream = z.object({
+  codec_name: z.string().default('unknown'),
+  width: z.number(),
+  height: z.number(),
+  side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
+});
+
+const report = z.object({
+  streams: z.array(videoStream),
+  format: z.object({ duration: z.coerce.number().default(0) }),
+});
+
+/** The size is that of the upright picture. The duration is 0 where the file states none. */
+export type ClipFacts = Picture & { codec: string; durationMs: number };
+
+/** Null for a container with no video in it. Rejects for a file that is no container. */
+export async function probeClip(path: string): Promise<ClipFacts | null> {
+  const { stdout } = await execa({
+    timeout: TIMEOUT_MS,
+  })`ffprobe ${clipInput(path)} -select_streams ${FIRST_VIDEO} -show_streams -show_format -of json`;
+  const { streams, format } = report.parse(JSON.parse(stdout));
+  const [video] = streams;
+  if (!video) return null;
+
+  const isSideways = video.side_data_list.some(
+    ({ rotation = 0 }) => Math.abs(rotation) % 180 === 90,
+  );
+  return {
+    width: isSideways ? video.height : video.width,
+    height: isSideways ? video.width : video.height,
+    codec: video.codec_name,
+    durationMs: Math.round(format.duration * 1000),
+  };
+}

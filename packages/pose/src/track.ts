@@ -1,0 +1,93 @@
+import type { Picture } from '@rung/domain';
+import { gapBetween, moveTowards, type Square } from './square.ts';
+
+/** What is remembered of the lifter from one frame to the next. Times are in milliseconds. */
+export type Track = {
+  /** Where the landmark model looks next. Null while nobody is followed. */
+  body: Square | null;
+  /** Where the lifter has been lately. A lifter keeps to one spot, and passers-by do not. */
+  spot: Square | null;
+  isLost: boolean;
+  seenAt: number;
+  searchedAt: number;
+  isSearchZoomed: boolean;
+  /** Since when someone else has stood out far more than the person followed. */
+  upstagedAt: number | null;
+};
+
+export const NO_TRACK: Track = {
+  body: null,
+  spot: null,
+  isLost: true,
+  seenAt: -Infinity,
+  searchedAt: -Infinity,
+  isSearchZoomed: false,
+  upstagedAt: null,
+};
+
+const SEARCH_EVERY_MS = { lost: 150, following: 1000 };
+
+/** Longer than someone takes to walk through the picture. */
+const PATIENCE_MS = 3000;
+
+/** A deep squat or hinge takes a body about this far from its spot. */
+const SPOT_GAP = 0.3;
+
+const UPSTAGING_RATIO = 1.5;
+
+/** People film themselves large and in the middle. */
+function prominence(body: Square, picture: Picture): number {
+  'worklet';
+  const offCentre = Math.min(Math.abs(body.x / picture.width - 0.5), 0.5);
+  return body.side * (1 - 1.5 * offCentre);
+}
+
+function startFollowing(track: Track, body: Square, t: number): Track {
+  'worklet';
+  return { ...track, body, spot: null, seenAt: t, upstagedAt: null };
+}
+
+/** Where the detector should look in this frame, or null when it need not run. */
+export function areaToSearch(track: Track, { width, height }: Picture, t: number): Square | null {
+  'worklet';
+  if (t - track.searchedAt < SEARCH_EVERY_MS[track.isLost ? 'lost' : 'following']) return null;
+  const side = track.isSearchZoomed ? Math.min(width, height) : Math.max(width, height);
+  return { x: width / 2, y: height / 2, side, tilt: 0 };
+}
+
+/** Decides which of the people that the detector found is the lifter. */
+export function chooseLifter(before: Track, people: Square[], picture: Picture, t: number): Track {
+  'worklet';
+  // Someone far away is too small to find in the whole picture, so its middle gets a turn.
+  const isSearchZoomed = people.length === 0 && !before.isSearchZoomed;
+  const track = { ...before, searchedAt: t, isSearchZoomed };
+  const { body, spot } = track;
+
+  const [foremost] = [...people].sort((a, b) => prominence(b, picture) - prominence(a, picture));
+  if (!foremost) return track;
+  if (!body || !spot) return startFollowing(track, foremost, t);
+
+  const isUpstaged = prominence(foremost, picture) > prominence(spot, picture) * UPSTAGING_RATIO;
+  const upstagedAt = isUpstaged ? (track.upstagedAt ?? t) : null;
+  if (upstagedAt !== null && t - upstagedAt >= PATIENCE_MS)
+    return startFollowing(track, foremost, t);
+
+  if (!track.isLost && gapBetween(body, spot) < SPOT_GAP) return { ...track, upstagedAt };
+  const [onSpot] = people
+    .filter(person => gapBetween(person, spot) < SPOT_GAP)
+    .sort((a, b) => gapBetween(a, spot) - gapBetween(b, spot));
+  return { ...track, upstagedAt, body: onSpot ?? body };
+}
+
+/** Takes the body that the landmark model found in this frame, if it found one. */
+export function followLifter(track: Track, body: Square | undefined, t: number): Track {
+  'worklet';
+  const unseenMs = t - track.seenAt;
+  if (!body) {
+    const spot = unseenMs < PATIENCE_MS ? track.spot : null;
+    return { ...track, body: spot, spot, isLost: true };
+  }
+  const drift = track.isLost ? 0 : Math.min(unseenMs / PATIENCE_MS, 1);
+  const spot = moveTowards(track.spot ?? body, body, drift);
+  return { ...track, body, spot, isLost: false, seenAt: t };
+}
