@@ -27,9 +27,9 @@ async function loadModel(file: string): Promise<Model> {
   return async values => {
     const input = new Tensor(values, shape);
     const tensors = await model.run([input]);
-    const outputs = tensors.map(tensor => new Float32Array(tensor.toTypedArray()));
+    const outputs = tensors.map(tensor => tensor.toTypedArray());
     [input, ...tensors].forEach(tensor => tensor.delete());
-    return outputs;
+    return outputs.filter(output => output instanceof Float32Array);
   };
 }
 

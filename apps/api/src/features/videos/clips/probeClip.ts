@@ -1,9 +1,7 @@
 import type { Picture } from '@rung/domain';
-import { execa } from 'execa';
 import { z } from 'zod';
-import { clipInput, FIRST_VIDEO } from './clipInput.ts';
-
-const TIMEOUT_MS = 10_000;
+import { FIRST_VIDEO } from './clipInput.ts';
+import { runOnClip } from './runOnClip.ts';
 
 const videoStream = z.object({
   codec_name: z.string().default('unknown'),
@@ -20,12 +18,18 @@ const report = z.object({
 /** The size is that of the upright picture. The duration is 0 where the file states none. */
 export type ClipFacts = Picture & { codec: string; durationMs: number };
 
-/** Null for a container with no video in it. Rejects for a file that is no container. */
+/** Null for a file that holds no video. */
 export async function probeClip(path: string): Promise<ClipFacts | null> {
-  const { stdout } = await execa({
-    timeout: TIMEOUT_MS,
-  })`ffprobe ${clipInput(path)} -select_streams ${FIRST_VIDEO} -show_streams -show_format -of json`;
-  const { streams, format } = report.parse(JSON.parse(stdout));
+  const json = await runOnClip('ffprobe', path, [
+    '-select_streams',
+    FIRST_VIDEO,
+    '-show_streams',
+    '-show_format',
+    '-of',
+    'json',
+  ]);
+  if (json === null) return null;
+  const { streams, format } = report.parse(JSON.parse(json));
   const [video] = streams;
   if (!video) return null;
 

@@ -1,25 +1,42 @@
-import type { PoseFrame, Trace } from '@rung/domain';
+import type { Picture, PoseFrame, Trace } from '@rung/domain';
 import { execaNode } from 'execa';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
+import { z } from 'zod';
 import { probeClip } from './probeClip.ts';
-import { scaledForModel } from './readFrames.ts';
-import { tracedFrame } from './tracerMessages.ts';
 
 const TRACER = new URL('./tracerProcess.ts', import.meta.url);
 const TIMEOUT_MS = 15 * 60_000;
+
+/** A higher number yields more, and only root may give a child a lower one than its own. */
+const PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+
+/** A lifter half as tall as a landscape picture still fills the landmark model's input. */
+const LONG_SIDE = 640;
+
+/** Four decimals are finer than a pixel, and make a trace a third of the size. */
+const rounded = z.number().transform(value => Number(value.toFixed(4)));
+
+const tracedFrame = z.object({
+  t: z.number(),
+  keypoints: z.array(z.tuple([rounded, rounded, rounded])),
+});
+
+function scaledForModel({ width, height }: Picture): Picture {
+  const scale = LONG_SIDE / Math.max(width, height);
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
 
 /** The models run in a process of their own at low priority, so that requests come first. */
 export async function traceClip(path: string, onProgress: (share: number) => void): Promise<Trace> {
   const clip = await probeClip(path);
   if (!clip) throw new Error(`${path} holds no video.`);
-  const picture = scaledForModel(clip);
+  const { width, height } = scaledForModel(clip);
 
-  const tracer = execaNode(TRACER, {
+  const tracer = execaNode(TRACER, [path, String(width), String(height)], {
     nodeOptions: ['--import', import.meta.resolve('tsx')],
-    ipcInput: { path, picture },
     timeout: TIMEOUT_MS,
   });
-  if (tracer.pid) setPriority(tracer.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  if (tracer.pid) setPriority(tracer.pid, PRIORITY);
 
   const frames: PoseFrame[] = [];
   for await (const message of tracer.getEachMessage()) {
@@ -27,7 +44,6 @@ export async function traceClip(path: string, onProgress: (share: number) => voi
     frames.push(frame);
     if (frame.t < clip.durationMs) onProgress(frame.t / clip.durationMs);
   }
-  await tracer;
   onProgress(1);
-  return { ...picture, frames };
+  return { width, height, frames };
 }

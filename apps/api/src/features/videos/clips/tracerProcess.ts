@@ -1,13 +1,14 @@
-import { getOneMessage, sendMessage } from 'execa';
 import { loadModels } from './models.ts';
 import { createPoseFinder } from './poseFinder.ts';
 import { readFrames } from './readFrames.ts';
-import { tracerJob } from './tracerMessages.ts';
 
-const { path, picture } = tracerJob.parse(await getOneMessage());
+const [path, width, height] = process.argv.slice(2);
+if (!path || !process.send) throw new Error('Only traceClip starts this process.');
+
+const picture = { width: Number(width), height: Number(height) };
 const findPose = createPoseFinder(await loadModels());
 
-// Sending fails once the parent has gone, which ends this process and its FFmpeg too.
+// Sending fails once the parent has gone, which ends this process and with it FFmpeg.
 for await (const { t, pixels } of readFrames(path, picture)) {
-  await sendMessage({ t, keypoints: await findPose(pixels, t) });
+  process.send({ t, keypoints: await findPose(pixels, t) });
 }
