@@ -10,3 +10,8 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.tflite' {
+  const asset: number;
+  export default asset;
+}

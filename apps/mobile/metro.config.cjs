@@ -5,6 +5,9 @@ const { withUniwindConfig } = require('uniwind/metro');
 // Every entry point shares this file, and Expo runs from the folder of the entry.
 const entryFolder = process.cwd();
 
-module.exports = withUniwindConfig(getDefaultConfig(entryFolder), {
+const config = getDefaultConfig(entryFolder);
+config.resolver.assetExts.push('tflite');
+
+module.exports = withUniwindConfig(config, {
   cssEntryFile: path.relative(entryFolder, path.join(__dirname, 'global.css')),
 });

@@ -42,6 +42,13 @@ function prominence(body: Square, picture: Picture): number {
   return body.side * (1 - 1.5 * offCentre);
 }
 
+function personAt(place: Square, people: Square[]): Square | undefined {
+  'worklet';
+  return people
+    .filter(person => gapBetween(person, place) < SPOT_GAP)
+    .sort((a, b) => gapBetween(a, place) - gapBetween(b, place))[0];
+}
+
 function startFollowing(track: Track, body: Square, t: number): Track {
   'worklet';
   return { ...track, body, spot: null, seenAt: t, upstagedAt: null };
@@ -72,22 +79,23 @@ export function chooseLifter(before: Track, people: Square[], picture: Picture, 
   if (upstagedAt !== null && t - upstagedAt >= PATIENCE_MS)
     return startFollowing(track, foremost, t);
 
-  if (!track.isLost && gapBetween(body, spot) < SPOT_GAP) return { ...track, upstagedAt };
-  const [onSpot] = people
-    .filter(person => gapBetween(person, spot) < SPOT_GAP)
-    .sort((a, b) => gapBetween(a, spot) - gapBetween(b, spot));
-  return { ...track, upstagedAt, body: onSpot ?? body };
+  // Off the spot, the landmark model may have left with someone who walked past the lifter.
+  const isOnSpot = !track.isLost && gapBetween(body, spot) < SPOT_GAP;
+  const found = isOnSpot ? body : (personAt(spot, people) ?? personAt(body, people));
+  return { ...track, upstagedAt, body: found ?? body };
 }
 
 /** Takes the body that the landmark model found in this frame, if it found one. */
 export function followLifter(track: Track, body: Square | undefined, t: number): Track {
   'worklet';
   const unseenMs = t - track.seenAt;
-  if (!body) {
-    const spot = unseenMs < PATIENCE_MS ? track.spot : null;
-    return { ...track, body: spot, spot, isLost: true };
+  if (body) {
+    const drift = track.isLost ? 0 : Math.min(unseenMs / PATIENCE_MS, 1);
+    const spot = moveTowards(track.spot ?? body, body, drift);
+    return { ...track, body, spot, isLost: false, seenAt: t };
   }
-  const drift = track.isLost ? 0 : Math.min(unseenMs / PATIENCE_MS, 1);
-  const spot = moveTowards(track.spot ?? body, body, drift);
-  return { ...track, body, spot, isLost: false, seenAt: t };
+  if (!track.spot || unseenMs >= PATIENCE_MS)
+    return { ...track, body: null, spot: null, isLost: true };
+  // One blurred frame is enough to lose someone, so the same square gets a second try.
+  return { ...track, body: track.isLost ? track.spot : track.body, isLost: true };
 }
