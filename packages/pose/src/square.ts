@@ -35,7 +35,7 @@ export function pointIn(square: Square, across: number, down: number): Point {
 export function gapBetween(one: Square, other: Square): number {
   'worklet';
   const apart = Math.hypot(one.x - other.x, one.y - other.y, (one.side - other.side) / 2);
-  return apart / Math.max(one.side, other.side);
+  return apart / ((one.side + other.side) / 2);
 }
 
 export function moveTowards(from: Square, to: Square, share: number): Square {

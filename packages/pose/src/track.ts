@@ -25,7 +25,7 @@ export const NO_TRACK: Track = {
   upstagedAt: null,
 };
 
-const SEARCH_EVERY_MS = { lost: 150, following: 1000 };
+const SEARCH_EVERY_MS = { onSpot: 1000, offSpot: 150 };
 
 /** Longer than someone takes to walk through the picture. */
 const PATIENCE_MS = 3000;
@@ -40,6 +40,11 @@ function prominence(body: Square, picture: Picture): number {
   'worklet';
   const offCentre = Math.min(Math.abs(body.x / picture.width - 0.5), 0.5);
   return body.side * (1 - 1.5 * offCentre);
+}
+
+function isOnSpot({ body, spot, isLost }: Track): boolean {
+  'worklet';
+  return !isLost && body !== null && spot !== null && gapBetween(body, spot) < SPOT_GAP;
 }
 
 function personAt(place: Square, people: Square[]): Square | undefined {
@@ -57,7 +62,7 @@ function startFollowing(track: Track, body: Square, t: number): Track {
 /** Where the detector should look in this frame, or null when it need not run. */
 export function areaToSearch(track: Track, { width, height }: Picture, t: number): Square | null {
   'worklet';
-  if (t - track.searchedAt < SEARCH_EVERY_MS[track.isLost ? 'lost' : 'following']) return null;
+  if (t - track.searchedAt < SEARCH_EVERY_MS[isOnSpot(track) ? 'onSpot' : 'offSpot']) return null;
   const side = track.isSearchZoomed ? Math.min(width, height) : Math.max(width, height);
   return { x: width / 2, y: height / 2, side, tilt: 0 };
 }
@@ -80,8 +85,7 @@ export function chooseLifter(before: Track, people: Square[], picture: Picture, 
     return startFollowing(track, foremost, t);
 
   // Off the spot, the landmark model may have left with someone who walked past the lifter.
-  const isOnSpot = !track.isLost && gapBetween(body, spot) < SPOT_GAP;
-  const found = isOnSpot ? body : (personAt(spot, people) ?? personAt(body, people));
+  const found = isOnSpot(track) ? body : (personAt(spot, people) ?? personAt(body, people));
   return { ...track, upstagedAt, body: found ?? body };
 }
 

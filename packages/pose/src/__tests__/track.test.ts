@@ -63,7 +63,7 @@ describe('the track', () => {
 
   test('returns to the lifter after leaving with a passer-by', () => {
     const peopleAt = t => [person(t * 0.16, 300), LIFTER];
-    expect(followedAfter(2500, peopleAt)).not.toBe(LIFTER);
+    expect(followedAfter(2400, peopleAt)).not.toBe(LIFTER);
     expect(followedAfter(3000, peopleAt)).toBe(LIFTER);
   });
 

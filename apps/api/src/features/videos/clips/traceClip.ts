@@ -10,8 +10,8 @@ const TIMEOUT_MS = 15 * 60_000;
 /** A higher number yields more, and only root may give a child a lower one than its own. */
 const PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
 
-/** A lifter half as tall as a landscape picture still fills the landmark model's input. */
-const LONG_SIDE = 640;
+/** Frames are fitted into this. In less, a lifter a third of the picture's height is misread. */
+const BOX = { width: 960, height: 640 };
 
 /** Four decimals are finer than a pixel, and make a trace a third of the size. */
 const rounded = z.number().transform(value => Number(value.toFixed(4)));
@@ -22,7 +22,7 @@ const tracedFrame = z.object({
 });
 
 function scaledForModel({ width, height }: Picture): Picture {
-  const scale = LONG_SIDE / Math.max(width, height);
+  const scale = Math.min(BOX.width / width, BOX.height / height);
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }
 
