@@ -15,3 +15,8 @@ declare module '*.mp4' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.tflite' {
+  const asset: number;
+  export default asset;
+}
