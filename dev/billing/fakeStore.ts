@@ -18,7 +18,6 @@ export const fakeStore: Store = {
       isRefunded: false,
       expiresAt,
       paidAt: now,
-      statedAt: now,
     });
   },
   readNotification: () => Promise.resolve(null),

@@ -1,4 +1,4 @@
-import { happen, launch, tap, wait } from '@test/support/app';
+import { happen, launch, launchSignedOut, tap, wait } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -47,4 +47,22 @@ it('stops changing the photos while Home is off screen', async () => {
   await tap('Home');
 
   expect(screen.queryByTestId('photo-1')).toBeNull();
+});
+
+it('plays Welcome’s montage muted, looping and mixed with the user’s music', async () => {
+  await launchSignedOut();
+
+  expect(screen.getByTestId('montage').props.player).toMatchObject({
+    muted: true,
+    loop: true,
+    audioMixingMode: 'mixWithOthers',
+  });
+});
+
+it('shows a still in place of the montage under reduce motion', async () => {
+  setReduceMotion(true);
+
+  await launchSignedOut();
+
+  expect(screen.queryByTestId('montage')).toBeNull();
 });

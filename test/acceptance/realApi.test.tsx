@@ -1,3 +1,4 @@
+import { seedAccount } from '@dev/samples/seed';
 import { routes } from '@rung/contract';
 import { connectToRealApi } from '@test/support/apiProcess';
 import {
@@ -8,8 +9,10 @@ import {
   newPhone,
   onboarded,
   tap,
+  turn,
   type,
 } from '@test/support/app';
+import { aSessionOf, aTarget } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
 // The build of axios for phones cannot reach a real server from Jest.
@@ -41,5 +44,37 @@ it('acceptance 7: a set and a run logged offline outlive a restart, and sync onc
   expect((await phone.askServer(routes.downloadChanges)).sessions).toMatchObject([
     { sets: [{ exerciseId: 'goblet-squat', method: 'manual', reps: 4, loadKg: 12, effort: 8 }] },
     { cardio: [{ modality: 'run', durationS: 1500 }] },
+  ]);
+});
+
+it('acceptance 11: two members share sessions, and the leaderboard orders them by volume', async () => {
+  const bosSession = aSessionOf(aTarget({ loadKg: 16 }));
+  const bo = await seedAccount(realApi.api, 'bo@example.com', { entries: [bosSession], days: [] });
+  const { id, joinCode } = await realApi.api(
+    routes.createGroup,
+    { name: 'Garage crew', displayName: 'Bo' },
+    bo,
+  );
+  await realApi.api(routes.shareSession, { id, sessionId: bosSession.id }, bo);
+  const phone = await launch(
+    [...onboarded(), aSessionOf(aTarget({ reps: 8 }))],
+    newPhone(realApi.api),
+    'cy@example.com',
+  );
+  await realApi.settle();
+  await phone.askServer(routes.joinGroup, { code: joinCode, displayName: 'Cy' });
+
+  await tap('Progress', 'History', 'Free session', 'Share with a group');
+  await realApi.settle();
+  await turn('Garage crew', true);
+  await realApi.settle();
+  await tap('Close', 'Back', 'Groups');
+  await realApi.settle();
+  await tap('Garage crew');
+  await realApi.settle();
+
+  expect(screen.getAllByLabelText(/^Rank/)).toEqual([
+    screen.getByLabelText('Rank 1: You, 192 kg'),
+    screen.getByLabelText('Rank 2: Bo, 160 kg'),
   ]);
 });

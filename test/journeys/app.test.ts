@@ -1,3 +1,4 @@
+import { LOGINS } from '@dev/samples/logins';
 import { expect } from 'expect';
 import { after, before, describe, it } from 'node:test';
 import { openPhone } from '../../scripts/preview/driver';
@@ -24,7 +25,7 @@ describe('in Chromium, at the size of a phone', () => {
     await tap('Start session', 'I’m warm');
     await trainAsPlanned(driver);
     await see('Goblet squat: all 10 reps at effort 7, so next time is 2 rounds of 6.');
-    await tap('Done');
+    await tap('Done', 'Close');
     await see('Done for today');
     await page.reload();
     await tap('Start it now', 'I’m warm');
@@ -32,5 +33,32 @@ describe('in Chromium, at the size of a phone', () => {
     await see('Last time 2 × 5 · 12 kg · effort 7');
     await see('6 reps · 12 kg');
     expect(driver.errors).toEqual([]);
+  });
+
+  it('two users go from creating a group to its leaderboard', async () => {
+    const [ada, bo] = [await openPhone(preview), await openPhone(preview)];
+    await ada.signIn(LOGINS.earning);
+    await ada.tap('Groups', 'Create a group');
+    await ada.type('Group name', 'Iron club');
+    await ada.tap('Create');
+    const invitation = await ada.page.getByText(/^Invite with code/).innerText();
+    await ada.tap('Back');
+
+    await bo.signIn(LOGINS.veteran);
+    await bo.tap('Groups', 'Join by code');
+    await bo.type('Code', invitation.slice(-6).toLowerCase());
+    await bo.tap('Join', 'Back');
+
+    for (const { page, tap } of [ada, bo]) {
+      await tap('Home', /^Train off the plan/, /^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
+      await tap('Share with a group', 'Iron club');
+      await page.getByRole('switch', { name: 'Iron club', checked: true }).waitFor();
+      await tap('Close', 'Done');
+    }
+    await ada.tap('Groups', /^Iron club/);
+
+    await ada.page.getByLabel(/^Rank 1: Veteran, [1-9]/).waitFor();
+    await ada.page.getByLabel(/^Rank 2: You, [1-9]/).waitFor();
+    expect([...ada.errors, ...bo.errors]).toEqual([]);
   });
 });

@@ -42,3 +42,46 @@ describe('the production bundle', () => {
     });
   }
 });
+
+describe('the generated native configuration', () => {
+  const { ios, android } = JSON.parse(
+    runExpo('apps/mobile', ['config', '--type', 'introspect', '--json']),
+  )._internal.modResults;
+
+  it('gives iOS a reason of our own for each permission, and asks for no others', () => {
+    // The development client adds this one, and takes it out again for a release.
+    const { NSLocalNetworkUsageDescription: _, ...infoPlist } = ios.infoPlist;
+    const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    const ours = expect.stringMatching(/^Rung /);
+
+    expect(Object.fromEntries(reasons)).toEqual({
+      NSBluetoothAlwaysUsageDescription: ours,
+      NSCameraUsageDescription: ours,
+      NSHealthShareUsageDescription: ours,
+      NSPhotoLibraryUsageDescription: ours,
+    });
+  });
+
+  it('asks Android only for what the app uses', () => {
+    const asked = android.manifest.manifest['uses-permission'].filter(
+      ({ $ }) => $['tools:node'] !== 'remove',
+    );
+
+    expect(
+      asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort(),
+    ).toEqual([
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'CAMERA',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'health.READ_HEART_RATE_VARIABILITY',
+      'health.READ_RESTING_HEART_RATE',
+      'health.READ_SLEEP',
+    ]);
+  });
+});

@@ -1,6 +1,7 @@
 import { serveOverHttp } from '@dev/api/overHttp';
 import { createStandIn } from '@dev/api/standIn';
 import { fakeReceipt } from '@dev/billing/fakeBilling';
+import { hasBody, pathOf } from '@rung/contract';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, describe } from 'node:test';
@@ -82,4 +83,27 @@ export function useApi(start = startRealApi) {
 export function describeContract(name, defineTests) {
   describe(`${name}, on the real API`, () => defineTests(useApi()));
   describe(`${name}, on the stand-in`, () => defineTests(useApi(startStandIn)));
+}
+
+/** Calls a route of the contract, with its path filled in from the input. */
+export function callRoute(client, route, input) {
+  const query = hasBody(route) ? '' : `?${new URLSearchParams(input)}`;
+  return client.send(
+    route.method,
+    pathOf(route, input) + query,
+    hasBody(route) ? input : undefined,
+  );
+}
+
+/** Runs an Express app on loopback for the tests of the enclosing `describe`. */
+export function useServer(app) {
+  const running = {};
+  let server;
+  before(async () => {
+    server = app.listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    running.url = `http://127.0.0.1:${server.address().port}`;
+  });
+  after(() => server.close().closeAllConnections());
+  return running;
 }

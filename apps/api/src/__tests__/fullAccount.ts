@@ -1,9 +1,23 @@
 import { blankDay } from '@rung/domain';
 import { aCardioLog, aChoice, anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { analysisOf, uploadClip } from '@test/support/videos';
+
+async function aGroupWith(api, user, session) {
+  const friend = await api.signUp();
+  const { id, joinCode } = (await user.post('/groups', { name: 'Garage crew', displayName: 'Ada' }))
+    .body;
+  await friend.post('/groups/join', { code: joinCode, displayName: 'Bo' });
+  const [own, friends] = (await user.get(`/groups/${id}/members`)).body.members;
+
+  await user.put(`/groups/${id}/sessions/${session.id}`);
+  await user.put(`/groups/${id}/members/${friends.memberId}/block`, { isBlocked: true });
+  await user.post(`/groups/${id}/reports`, { memberId: friends.memberId });
+  return { friend, groupId: id, memberId: own.memberId };
+}
 
 /** An account with something in every table that can hold a user's rows. */
 export async function aFullAccount(api) {
-  const user = await api.signUp();
+  const user = await api.subscriber();
   const profileChange = { ...aProfile(), id: anId(), at: 1 };
   const enrollment = aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null });
   const choice = aChoice('move_bell', { liftId: 'press', loadKg: 16 });
@@ -16,11 +30,24 @@ export async function aFullAccount(api) {
   await user.upload({ ...session, removedLogIds: [anId()] }, { id: anId(), isDeleted: true });
   await user.post('/readiness', { days: [day] });
   await api.codeFor(user.email);
-  return { user, profileChange, enrollment, choice, session, day };
+  await user.post('/ai/read', { kind: 'session', sessionId: session.id });
+  await user.post('/ai/chat', { text: 'hello' });
+  const videoId = (await uploadClip(user, session.id)).body.id;
+  await analysisOf(user, videoId);
+  return {
+    user,
+    profileChange,
+    enrollment,
+    choice,
+    session,
+    day,
+    videoId,
+    ...(await aGroupWith(api, user, session)),
+  };
 }
 
-/** Holds counters under hashed keys, which must outlive an account to be of any use. */
-const NOT_OF_A_USER = ['rate_limits'];
+/** These name no user, and must outlive an account to be of any use. */
+const NOT_OF_A_USER = ['rate_limits', 'refunded_payments'];
 const CATALOGUE = ['exercises', 'complexes', 'programs', 'program_days'];
 
 /** Every row of every other table, as text. The tables come from the schema, so none is missed. */

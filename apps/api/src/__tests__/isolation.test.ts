@@ -1,18 +1,15 @@
+import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
 import { anId, aSession } from '@test/support/builders';
-import { useApi } from '@test/support/http';
+import { callRoute, useApi } from '@test/support/http';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
 import { aFullAccount, rowsByTable } from './fullAccount.ts';
 
-/** For each route, the input with which another user would try to reach Ada's rows. */
+/** The input with which another user would try to reach Ada's rows. */
 const INTRUSIONS = {
-  logOut: () => ({}),
-  getMe: () => ({}),
   updateMe: ({ profileChange }) => ({ ...profileChange, goal: 'power' }),
   setPassword: () => ({ password: 'taken over at last' }),
-  deleteMe: () => ({}),
-  listPrograms: () => ({}),
   enroll: ({ enrollment }) => ({ ...enrollment, programId: 'deep-lungs-5' }),
   uploadChoices: ({ choice }) => ({ choices: [{ ...choice, loadKg: 48 }] }),
   uploadSessions: ({ session }) => ({
@@ -27,12 +24,16 @@ const INTRUSIONS = {
     sets: [{ ...session.sets[0], id: anId(), sessionId: session.id }],
   }),
   uploadReadiness: ({ day }) => ({ days: [{ ...day, score: 1 }] }),
-  downloadChanges: () => ({}),
+  read: ({ session }) => ({ kind: 'session', sessionId: session.id }),
+  chat: () => ({ text: 'what did I do last session' }),
+  addPurchase: ({ user }) => fakeReceipt(user.id, { days: -1 }),
+  getAnalysis: ({ videoId }) => ({ id: videoId }),
 };
 
-function call(client, { method, path }, input) {
-  const filled = path.replace(/:(\w+)/g, (_, name) => input[name]);
-  return client.send(method, filled, method === 'POST' || method === 'PUT' ? input : undefined);
+/** Any other route gets the ids of Ada's group, her place in it and her session. */
+function intrusion(name, ada) {
+  const ids = { id: ada.groupId, memberId: ada.memberId, sessionId: ada.session.id };
+  return INTRUSIONS[name]?.(ada) ?? { ...ids, name: 'Mine', displayName: 'Eve', isBlocked: true };
 }
 
 describe('one user’s data', () => {
@@ -44,13 +45,15 @@ describe('one user’s data', () => {
     adasRows = Object.values(await rowsByTable(api)).flat();
   });
 
-  for (const [name, route] of Object.entries(routes).filter(([, { isPublic }]) => !isPublic)) {
+  for (const [name, route] of Object.entries(routes).filter(
+    ([, { access }]) => access !== 'public',
+  )) {
     it(`is closed to ${name} without a token`, async () => {
-      expect((await call(api.stranger(), route, INTRUSIONS[name](ada))).status).toBe(401);
+      expect((await callRoute(api.stranger(), route, intrusion(name, ada))).status).toBe(401);
     });
 
     it(`is neither read nor changed by ${name} with another user’s token`, async () => {
-      const reply = await call(await api.signUp(), route, INTRUSIONS[name](ada));
+      const reply = await callRoute(await api.subscriber(), route, intrusion(name, ada));
 
       const idsInReply = JSON.stringify(reply.body).match(/[\da-f-]{36}/g) ?? [];
       expect(reply.status).toBeLessThan(500);
@@ -70,10 +73,11 @@ describe('deleting an account', () => {
       Object.entries(await rowsByTable(api)).flatMap(([table, rows]) =>
         test(rows) ? [table] : [],
       );
-    const { user } = await aFullAccount(api);
+    const { user, friend } = await aFullAccount(api);
     expect(await tablesWhere(rows => rows.length === 0)).toEqual([]);
 
     await user.delete('/me');
+    await friend.delete('/me');
 
     expect(await tablesWhere(rows => rows.length > 0)).toEqual([]);
   });

@@ -98,6 +98,17 @@ describe('the API', () => {
     );
   });
 
+  it('names the operator on its privacy page, as text', async () => {
+    const url = await api.startInstance({
+      OPERATOR_NAME: 'Bell & <Co>',
+      OPERATOR_EMAIL: 'hi@example.com',
+    });
+
+    expect(await (await fetch(`${url}/privacy`)).text()).toContain(
+      'Rung is run by Bell &amp; &lt;Co&gt;.',
+    );
+  });
+
   it('finishes a request that is under way when it is told to stop', async () => {
     const port = await getPort({ host: '127.0.0.1' });
     const child = runApi({ ...api.env, PORT: String(port), LOG_LEVEL: 'info' });

@@ -18,20 +18,8 @@ type AppleSettings = {
 
 /** The library vouches for the signature alone, and accepts any product, expired or refunded. */
 function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt = 0): Purchase {
-  const {
-    originalTransactionId,
-    productId = '',
-    purchaseDate,
-    expiresDate,
-    signedDate,
-  } = transaction;
-  if (
-    !PRODUCT_IDS.includes(productId) ||
-    !originalTransactionId ||
-    !purchaseDate ||
-    !expiresDate ||
-    !signedDate
-  )
+  const { originalTransactionId, productId = '', purchaseDate, expiresDate } = transaction;
+  if (!PRODUCT_IDS.includes(productId) || !originalTransactionId || !purchaseDate || !expiresDate)
     throw unverified();
   return {
     store: 'apple',
@@ -41,7 +29,6 @@ function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt = 0):
     isRefunded: transaction.revocationDate !== undefined,
     expiresAt: Math.max(expiresDate, graceEndsAt),
     paidAt: purchaseDate,
-    statedAt: signedDate,
   };
 }
 

@@ -86,7 +86,6 @@ export function createGoogleStore(settings: GoogleSettings): Store {
       isRefunded: false,
       expiresAt: STATES_WITH_ACCESS.includes(subscriptionState) ? Date.parse(item.expiryTime) : now,
       paidAt: now,
-      statedAt: now,
     };
   }
 

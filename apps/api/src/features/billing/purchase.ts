@@ -13,9 +13,8 @@ export type Purchase = {
   isTrial: boolean;
   isRefunded: boolean;
   expiresAt: Instant;
-  /** These two order statements that arrive late or twice: by period, then by age. */
+  /** Orders statements that arrive late or twice. Google's are always of the present moment. */
   paidAt: Instant;
-  statedAt: Instant;
 };
 
 export type Store = {

@@ -24,26 +24,36 @@ async function ownerOf(
   return held?.userId ?? (buyerExists ? buyerId : undefined);
 }
 
-async function record(db: Queries, userId: string, purchase: Purchase): Promise<void> {
-  const { store, subscriptionId, replacesId, isTrial, paidAt, statedAt } = purchase;
-  const paymentId = `${subscriptionId}/${paidAt}`;
-  if (purchase.isRefunded)
-    await db.insert(refundedPayments).values({ id: paymentId }).onConflictDoNothing();
-  const wasRefunded = (await db.$count(refundedPayments, eq(refundedPayments.id, paymentId))) > 0;
+/** Remembers a refund, and says whether this payment has ever had one. */
+async function noteRefund(
+  db: Queries,
+  { subscriptionId, paidAt, isRefunded }: Purchase,
+): Promise<boolean> {
+  const id = `${subscriptionId}/${paidAt}`;
+  if (isRefunded) await db.insert(refundedPayments).values({ id }).onConflictDoNothing();
+  return (await db.$count(refundedPayments, eq(refundedPayments.id, id))) > 0;
+}
 
-  const state = { isTrial, paidAt, statedAt, expiresAt: wasRefunded ? paidAt : purchase.expiresAt };
+async function record(db: Queries, userId: string, purchase: Purchase): Promise<void> {
+  const { store, subscriptionId, replacesId, isTrial, paidAt } = purchase;
+  const wasRefunded = await noteRefund(db, purchase);
+  // Apple's receipts do not mention a grace period, so only a refund may shorten a period.
+  const isNews = sql`excluded.paid_at > ${entitlements.paidAt} or (excluded.paid_at = ${entitlements.paidAt}
+    and (${wasRefunded} or excluded.expires_at > ${entitlements.expiresAt}))`;
+
+  const state = { isTrial, paidAt, expiresAt: wasRefunded ? paidAt : purchase.expiresAt };
   await db
     .insert(entitlements)
     .values({ store, subscriptionId, userId, ...state })
     .onConflictDoUpdate({
       target: [entitlements.store, entitlements.subscriptionId],
       set: state,
-      setWhere: sql`(excluded.paid_at, excluded.stated_at) >= (${entitlements.paidAt}, ${entitlements.statedAt})`,
+      setWhere: isNews,
     });
   if (replacesId)
     await db
       .update(entitlements)
-      .set({ expiresAt: statedAt })
+      .set({ expiresAt: paidAt })
       .where(isSubscription(store, replacesId));
 }
 
@@ -69,6 +79,7 @@ export function serveBilling(router: Router, { db, stores }: Services): void {
     const purchase = await storeNamed(name).readNotification(payload, isKnown);
     const ownerId = purchase && (await ownerOf(db, purchase));
     if (purchase && ownerId) await record(db, ownerId, purchase);
+    else if (purchase) await noteRefund(db, purchase);
     return {};
   }
 

@@ -15,7 +15,6 @@ export const entitlements = pgTable(
     isTrial: boolean().notNull(),
     expiresAt: instant().notNull(),
     paidAt: instant().notNull(),
-    statedAt: instant().notNull(),
   },
   table => [
     primaryKey({ columns: [table.store, table.subscriptionId] }),

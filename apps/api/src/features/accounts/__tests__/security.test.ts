@@ -89,6 +89,14 @@ describe('account security', () => {
     ).toBe(429);
   });
 
+  it('stops guesses at groups’ join codes', async () => {
+    const user = await api.signUp();
+    const guess = () => user.post('/groups/join', { code: 'AAAAAA', displayName: 'Eve' });
+    await times(15, guess);
+
+    expect((await guess()).status).toBe(429);
+  });
+
   it('sends one address at most five codes an hour', async () => {
     const email = anEmail();
     await times(5, () => api.codeFor(email));

@@ -1,0 +1,123 @@
+import { TRACES } from '@test/fakes/traces';
+import { control, happen, launchAsSubscriber, launchIntoSession, tap, wait } from '@test/support/app';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+/** The recorded set of squats has this many reps. */
+const SQUATS = ;
+
+async function squatOnCamera(phone) {
+  await tap('Camera', 'Start the countdown now');
+  await wait(5);
+  await happen(() => phone.camera.show(TRACES.squat));
+}
+
+it('acceptance 2: with the camera denied, a squat set falls back to manual entry with a settings link', async () => {
+  const { camera } = await launchIntoSession();
+  camera.isAllowed = false;
+
+  await tap('Camera', 'Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText('Reps')).toHaveDisplayValue('5');
+});
+
+describe('the camera', () => {
+  it('is not offered for a lift that it cannot count', async () => {
+    await launchIntoSession();
+
+    await tap('Deadlift', 'Tracking');
+
+    expect(screen.getAllByRole('radio')).toEqual([control('Manual'), control('Cardio')]);
+  });
+
+  it('counts down by itself once the whole body is in view', async () => {
+    const { camera } = await launchIntoSession();
+    await tap('Camera');
+
+    await happen(() => camera.show(TRACES.squat));
+    await wait(2);
+
+    expect(screen.getByText('Get ready')).toBeOnTheScreen();
+  });
+
+  it('speaks the count', async () => {
+    const phone = await launchIntoSession();
+
+    await squatOnCamera(phone);
+
+    expect(phone.output.cues).toEqual(['Get ready', 'Go', expect.stringMatching(`^${SQUATS}`)]);
+  });
+
+  it('saves a count that the user has corrected', async () => {
+    await squatOnCamera(await launchIntoSession());
+
+    await tap('Stop', 'Reps up', /^Effort 7/);
+
+    expect(screen.getByText(`${SQUATS + 1} reps · 12 kg · effort 7`)).toBeOnTheScreen();
+  });
+
+  it('keeps the count so far when it fails', async () => {
+    const phone = await launchIntoSession();
+    await squatOnCamera(phone);
+
+    await happen(phone.camera.fail);
+
+    expect(screen.getByLabelText('Reps')).toHaveDisplayValue(String(SQUATS));
+  });
+
+  it('gives a subscriber feedback during the rest', async () => {
+    const phone = await launchAsSubscriber();
+    await tap('Start session', 'I’m warm');
+    await squatOnCamera(phone);
+
+    await tap('Stop', /^Effort 7/);
+
+    expect(screen.getByRole('heading', { name: 'Feedback from the camera' })).toBeOnTheScreen();
+  });
+});
+
+describe('a video set', () => {
+  async function openVideo() {
+    const phone = await launchIntoSession();
+    await tap('Tracking', 'Video');
+    return phone;
+  }
+
+  it('is filmed, analysed and saved as a set', async () => {
+    await openVideo();
+
+    await tap('Film the set', 'Start filming', 'Stop');
+    await wait(0);
+    await tap('Save as a set', /^Effort 8/);
+
+    expect(screen.getByText(`${SQUATS} reps · 12 kg · effort 8`)).toBeOnTheScreen();
+  });
+
+  it('that is too long is refused before it is sent', async () => {
+    const { clips } = await openVideo();
+    clips.clip.durationMs = 121_000;
+
+    await tap('Pick a clip');
+
+    expect(screen.getByText(/up to 120 s and 400 MB/)).toBeOnTheScreen();
+  });
+
+  it('stops uploading when it is cancelled', async () => {
+    const { clips } = await openVideo();
+    const upload = jest.spyOn(clips, 'upload').mockReturnValue(new Promise(() => undefined));
+
+    await tap('Pick a clip', 'Cancel');
+
+    expect(upload.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+
+  it('needs connection', async () => {
+    const { network } = await openVideo();
+
+    await happen(() => network.turn(false));
+
+    expect(screen.getByText(/needs connection/)).toBeOnTheScreen();
+    expect(control('Pick a clip')).toBeDisabled();
+  });
+});

@@ -1,0 +1,187 @@
+import {
+  control,
+  finishEarly,
+  happen,
+  justOnboarded,
+  launch,
+  launchAsSubscriber,
+  launchIntoSession,
+  logRounds,
+  putAway,
+  tap,
+  trainedOn,
+  type,
+  wait,
+} from '@test/support/app';
+import { screen } from '@testing-library/react-native';
+
+const TRIAL = 'Start 7-day free trial';
+const paywall = () => screen.queryByText('A coach that reads your training, and answers from it.');
+
+async function finishSquats() {
+  await logRounds(2);
+  await finishEarly();
+}
+
+async function trainAgain() {
+  await tap('Start it now', 'I’m warm');
+  await finishSquats();
+}
+
+it('acceptance 6: the trial is offered by itself once, after the first session', async () => {
+  await launchIntoSession(justOnboarded());
+  await finishSquats();
+  expect(paywall()).toBeNull();
+
+  await tap('Done');
+  expect(control(TRIAL)).toBeOnTheScreen();
+
+  await tap('Close');
+  await trainAgain();
+  await tap('Done');
+  expect(paywall()).toBeNull();
+});
+
+it('acceptance 8: Coach chat opens the paywall for a free user with no reads left', async () => {
+  await launchIntoSession();
+  await finishSquats();
+  await tap('Done');
+  await trainAgain();
+  expect(screen.getByText('0 free reads left')).toBeOnTheScreen();
+
+  await tap('Done', 'Coach chat');
+
+  expect(paywall()).toBeOnTheScreen();
+});
+
+it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 minutes', async () => {
+  await launchAsSubscriber();
+
+  await tap('Adapt today', '20 minutes', 'Rebuild the session');
+  expect(screen.getByLabelText('24 min before')).toBeOnTheScreen();
+  await tap('Use this session');
+
+  expect(screen.getByText('5 lifts · about 19 min')).toBeOnTheScreen();
+});
+
+describe('the paywall', () => {
+  async function openPaywall(mood = 'approves') {
+    const phone = await launch(trainedOn(['2027-01-01']));
+    phone.billing.mood = mood;
+    await tap('Coach chat');
+    return phone;
+  }
+
+  it('offers no trial before the first session', async () => {
+    await launch();
+
+    await tap('Coach chat');
+
+    expect(control('Subscribe')).toBeOnTheScreen();
+  });
+
+  it('leads on to the feature that was tapped', async () => {
+    await openPaywall();
+
+    await tap(TRIAL);
+
+    expect(screen.getByText('Ask your coach')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancels', /nothing was charged/],
+    ['refuses', /did not complete the purchase/],
+  ])('says so when the store %s', async (mood, message) => {
+    await openPaywall(mood);
+
+    await tap(TRIAL);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the store is unreachable', async () => {
+    const { billing } = await openPaywall('times-out');
+    await wait(3);
+    billing.mood = 'approves';
+
+    await tap('Try again');
+
+    expect(screen.getByText('$59.99')).toBeOnTheScreen();
+  });
+});
+
+describe('a subscriber', () => {
+  it('keeps the subscription and the brief when nothing can be reached', async () => {
+    const phone = await launchAsSubscriber();
+    phone.billing.mood = 'times-out';
+    await happen(() => phone.network.turn(false));
+
+    await phone.restart();
+    await wait(3);
+
+    expect(screen.getByText(/It opens with the goblet squat at 2 × 5/)).toBeOnTheScreen();
+  });
+
+  it('gets a 70% day when run down, with the reason', async () => {
+    await launchAsSubscriber();
+    await tap('Start session', 'I’m warm');
+    await logRounds(2, { effort: 9 });
+    await finishEarly();
+    await tap('Done');
+    await putAway(48 * 3600);
+
+    await tap(/^Readiness$/, 'Enter last night’s sleep');
+    await type('Hours asleep', '5');
+    await tap('Save', 'Back');
+
+    expect(
+      screen.getByText('Your readiness is 30, so today is 70% of the reps.'),
+    ).toBeOnTheScreen();
+    expect(control('Goblet squat')).toHaveTextContent(/2 × 4/);
+  });
+
+  it('gets a rest day when pain rules out every lift', async () => {
+    await launchAsSubscriber();
+
+    await tap('Adapt today', 'Pain', 'Lower back, trunk', 'Rebuild the session', 'Rest today');
+
+    expect(screen.queryByText('Start session')).toBeNull();
+  });
+
+  it('opens a cited session from an answer', async () => {
+    await launchAsSubscriber(trainedOn(['2027-01-01']));
+    await tap('Coach chat');
+    await type('Ask about your training', 'hows my squat');
+
+    await tap('Send', 'Fri 1 Jan');
+
+    expect(control('Delete session')).toBeOnTheScreen();
+  });
+
+  it('is told that chat needs connection, and nothing is queued', async () => {
+    const phone = await launchAsSubscriber();
+    await happen(() => phone.network.turn(false));
+    await tap('Coach chat', 'How is my squat going?');
+    expect(screen.getByText(/needs connection/)).toBeOnTheScreen();
+
+    await happen(() => phone.network.turn(true));
+
+    expect(screen.getByText('Ask your coach')).toBeOnTheScreen();
+  });
+
+  it('reads the last 30 sessions from Reviews', async () => {
+    await launchAsSubscriber(trainedOn(['2027-01-01', '2027-01-04']));
+
+    await tap('Reviews', 'Read last 30 sessions');
+
+    expect(screen.getByText(/^Since 1 January you have done 2 sessions/)).toBeOnTheScreen();
+  });
+
+  it('has a weekly conditioning target', async () => {
+    await launchAsSubscriber(trainedOn(['2027-01-04']));
+
+    await tap('Progress');
+
+    expect(screen.getByText('0 of 60')).toBeOnTheScreen();
+  });
+});
