@@ -28,8 +28,9 @@ const RULES: Record<CountedMovement, MovementRule> = {
 const MEMORY_MS = 6000;
 const SHORTEST_FRAME_MS = 25;
 
-/** A rep counts on entering its finish. It may rise for this long, and no other comes as soon. */
-const SETTLING_MS = 700;
+/** A rep counts on entering its finish, and has peaked once it has not risen for this long. */
+const PEAKED_MS = 400;
+const SHORTEST_REP_MS = 700;
 
 export function createRepCounter(movement: CountedMovement, picture: Picture): RepCounter {
   const { findRep, heightOf } = RULES[movement];
@@ -49,10 +50,10 @@ export function createRepCounter(movement: CountedMovement, picture: Picture): R
     while (recent[0] && now.t - recent[0].t > MEMORY_MS) recent.shift();
 
     const last = reps.at(-1);
-    if (last && now.t - last.finishMs <= SETTLING_MS) {
-      reps[reps.length - 1] = { ...last, top: highest([last.top, now], heightOf) ?? last.top };
-      return;
+    if (last && now.t - last.top.t <= PEAKED_MS) {
+      reps[reps.length - 1] = { ...last, top: highest([now, last.top], heightOf) ?? last.top };
     }
+    if (last && now.t - last.finishMs <= SHORTEST_REP_MS) return;
 
     const rep = findRep(recent, now);
     if (!rep) return;

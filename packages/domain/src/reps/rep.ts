@@ -6,7 +6,7 @@ export type Rep = {
   /** The moment at which it counted. */
   finishMs: number;
   bottom: Posture;
-  /** Follows the lifter for a moment after the count, to the highest point. */
+  /** Follows the lifter after the count, to the highest point. */
   top: Posture;
 };
 

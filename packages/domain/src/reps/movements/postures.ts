@@ -6,7 +6,7 @@ export function between(postures: readonly Posture[], fromMs: number, toMs: numb
   return postures.filter(({ t }) => t >= fromMs && t <= toMs);
 }
 
-/** Null when the measure is hidden in all of them. */
+/** The last of equals, or null when the measure is hidden in all of them. */
 export function highest(postures: readonly Posture[], measure: Measure): Posture | null {
   let best = null;
   let bestValue = -Infinity;

@@ -1,6 +1,6 @@
 import { higherElbowHeight, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
-import { hasArmOverhead } from './overhead.ts';
+import { hasArmOverhead, reachOf } from './overhead.ts';
 import { between, isBelow, lowest } from './postures.ts';
 
 const SHOULDER_LEVEL = 0;
@@ -18,4 +18,4 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
   return { startMs: bottom.t, finishMs: now.t, bottom, top: now };
 }
 
-export const PRESS: MovementRule = { findRep, heightOf: higherElbowHeight };
+export const PRESS: MovementRule = { findRep, heightOf: reachOf };

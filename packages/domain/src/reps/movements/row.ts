@@ -1,4 +1,4 @@
-import { higherElbowHeight, riseBetween, type Arm, type Posture } from '../posture.ts';
+import { riseBetween, type Arm, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
 import { between, isAbove, isBelow, lowest } from './postures.ts';
 
@@ -7,8 +7,9 @@ const SHORT_TRUNK = 0.9;
 const WIDE_SHOULDERS = 0.6;
 const HANGING_ELBOW = -0.38;
 const HANGING_WRIST = -0.7;
+const SHORTEST_PULL = 0.3;
 const LONGEST_PULL_MS = 2500;
-const SHORTEST_PULL = 0.2;
+const LOADED_FOREARM = 0.2;
 /** Sinking onto a supporting hand bends that arm just as a row does. */
 const SINKING = -0.15;
 
@@ -24,25 +25,29 @@ function hangs({ elbowHeight, wristHeight }: Arm): boolean {
   return isBelow(elbowHeight, HANGING_ELBOW) && !isAbove(wristHeight, HANGING_WRIST);
 }
 
-/** The ribs lie further below the shoulder the more upright the trunk is. */
-function isAtRibs(arm: Arm, hanging: Arm, trunkHeight: number): boolean {
-  if (hanging.elbowHeight === null) return false;
-  const ribs = hanging.elbowHeight * Math.max(0.35, 0.8 * trunkHeight);
-  const handStayedDown = isBelow(
-    arm.wristHeight,
-    (hanging.wristHeight ?? -Infinity) + SHORTEST_PULL,
-  );
-  return isAbove(arm.elbowHeight, ribs) && !handStayedDown;
+function isAtRibs({ elbowHeight, wristHeight }: Arm, hanging: Arm): boolean {
+  if (elbowHeight === null || hanging.elbowHeight === null) return false;
+  // The elbow is half way up once the upper arm has turned 60 degrees.
+  if (elbowHeight < Math.max(HANGING_ELBOW, hanging.elbowHeight / 2)) return false;
+  if (wristHeight === null) return true;
+
+  // A bell keeps the forearm steeper than the upper arm, unlike a free arm held out behind.
+  const isLoaded = elbowHeight - wristHeight > Math.max(LOADED_FOREARM, -elbowHeight);
+  return isLoaded && !isAbove(hanging.wristHeight, wristHeight - SHORTEST_PULL);
+}
+
+/** Both elbows, because the supporting one may be the higher. */
+function heightOf({ left, right }: Posture): number {
+  return (left.elbowHeight ?? HANGING_ELBOW) + (right.elbowHeight ?? HANGING_ELBOW);
 }
 
 function findRepOf(side: 'left' | 'right', recent: readonly Posture[], now: Posture): Rep | null {
-  if (!isAbove(now[side].elbowHeight, HANGING_ELBOW)) return null;
   const hanging = between(recent, now.t - LONGEST_PULL_MS, now.t).filter(
     posture => isBentOver(posture) && hangs(posture[side]),
   );
   const bottom = lowest(hanging, posture => posture[side].elbowHeight);
   if (!bottom || riseBetween(bottom, now) < SINKING) return null;
-  if (!isAtRibs(now[side], bottom[side], now.trunkHeight)) return null;
+  if (!isAtRibs(now[side], bottom[side])) return null;
   return { startMs: bottom.t, finishMs: now.t, bottom, top: now };
 }
 
@@ -51,4 +56,4 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
   return findRepOf('left', recent, now) ?? findRepOf('right', recent, now);
 }
 
-export const ROW: MovementRule = { findRep, heightOf: higherElbowHeight };
+export const ROW: MovementRule = { findRep, heightOf };

@@ -1,10 +1,11 @@
-import { higherElbowHeight, riseBetween, type Posture } from '../posture.ts';
+import { riseBetween, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
-import { hasArmOverhead, isOverhead } from './overhead.ts';
+import { hasArmOverhead, isOverhead, reachOf } from './overhead.ts';
 import { between, highest, isAbove } from './postures.ts';
 
-/** A bell that takes longer from the backswing to overhead has stopped at the shoulder. */
-const LONGEST_FLIGHT_MS = 1500;
+/** A bell that takes longer from the waist to overhead has stopped at the shoulder. */
+const LONGEST_FLIGHT_MS = 1200;
+const UPSWING_MS = 600;
 const WRIST_AT_WAIST = -0.55;
 const UPRIGHT_DEGREES = 30;
 const SLIGHT_DIP = 0.1;
@@ -24,10 +25,12 @@ function hasBellDown(side: 'left' | 'right', posture: Posture): boolean {
 
 function findRepOf(side: 'left' | 'right', recent: readonly Posture[], now: Posture): Rep | null {
   if (!isOverhead(now[side])) return null;
-  const withBellDown = between(recent, now.t - LONGEST_FLIGHT_MS, now.t).filter(posture =>
-    hasBellDown(side, posture),
-  );
-  const bottom = highest(withBellDown, posture => riseBetween(posture, now));
+  const withBellDown = recent.filter(posture => hasBellDown(side, posture));
+  const leaving = withBellDown.at(-1);
+  if (!leaving || now.t - leaving.t > LONGEST_FLIGHT_MS) return null;
+
+  const upswing = between(withBellDown, leaving.t - UPSWING_MS, leaving.t);
+  const bottom = highest(upswing, posture => riseBetween(posture, now));
   if (!bottom || !cameFromHips(bottom, now)) return null;
   return { startMs: bottom.t, finishMs: now.t, bottom, top: now };
 }
@@ -37,4 +40,4 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
   return findRepOf('left', recent, now) ?? findRepOf('right', recent, now);
 }
 
-export const SNATCH: MovementRule = { findRep, heightOf: higherElbowHeight };
+export const SNATCH: MovementRule = { findRep, heightOf: reachOf };

@@ -10,18 +10,33 @@ const SHARE_OF_STARTING_HEIGHT = 0.82;
 const FIRST_HALF_OF_DESCENT_MS = 1000;
 const WRIST_AT_CHEST = -0.4;
 const STOOPED_TRUNK = 0.5;
+const UPRIGHT_TRUNK = 0.75;
+const LEVEL_THIGHS = 0.15;
 
 function heightOf({ hipHeight }: Posture): number | null {
   return hipHeight;
+}
+
+function hasHandAtChest(posture: Posture): boolean {
+  return isAbove(higherWristHeight(posture), WRIST_AT_CHEST);
 }
 
 /** A free hand may hang low in a rack squat, but then the chest is up and so is the bell. */
 function reachesForFloor(posture: Posture): boolean {
   const { trunkHeight, hipHeight, left, right } = posture;
   const knees = -trunkHeight - (hipHeight ?? 0);
-  const carriesBell =
-    trunkHeight > STOOPED_TRUNK && isAbove(higherWristHeight(posture), WRIST_AT_CHEST);
+  const carriesBell = trunkHeight > STOOPED_TRUNK && hasHandAtChest(posture);
   return !carriesBell && (isBelow(left.wristHeight, knees) || isBelow(right.wristHeight, knees));
+}
+
+/** Fetching a bell is done higher or more stooped than this, or changes what the hands hold. */
+function isSquatWithArmsHanging(start: Posture, bottom: Posture, finish: Posture): boolean {
+  return (
+    bottom.trunkHeight >= UPRIGHT_TRUNK &&
+    isBelow(bottom.hipHeight, LEVEL_THIGHS) &&
+    !hasHandAtChest(start) &&
+    !hasHandAtChest(finish)
+  );
 }
 
 function isDeep({ hipHeight }: Posture): boolean {
@@ -39,13 +54,14 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
 
   const sankAt =
     recent.findLast(posture => posture.t < lastDeep.t && isUp(posture))?.t ?? -Infinity;
-  const start = highest(between(recent, sankAt - FIRST_HALF_OF_DESCENT_MS, sankAt), heightOf);
-  if (isBelow(now.hipHeight, (start?.hipHeight ?? 0) * SHARE_OF_STARTING_HEIGHT)) return null;
+  const standing = highest(between(recent, sankAt - FIRST_HALF_OF_DESCENT_MS, sankAt), heightOf);
+  if (isBelow(now.hipHeight, (standing?.hipHeight ?? 0) * SHARE_OF_STARTING_HEIGHT)) return null;
 
   const deep = between(recent, sankAt, now.t).filter(isDeep);
-  if (deep.some(reachesForFloor)) return null;
   const bottom = lowest(deep, heightOf) ?? lastDeep;
-  return { startMs: (start ?? bottom).t, finishMs: now.t, bottom, top: now };
+  const start = standing ?? bottom;
+  if (deep.some(reachesForFloor) && !isSquatWithArmsHanging(start, bottom, now)) return null;
+  return { startMs: start.t, finishMs: now.t, bottom, top: now };
 }
 
 export const SQUAT: MovementRule = { findRep, heightOf };
