@@ -43,6 +43,8 @@ export * from './progress/series.ts';
 export * from './readiness/score.ts';
 export * from './readiness/signals.ts';
 export * from './reps/counter.ts';
+export * from './reps/form/feedback.ts';
+export * from './reps/form/score.ts';
 export * from './reps/pose.ts';
 export type { Rep } from './reps/rep.ts';
 export { BONES, isWholeBodyInView } from './reps/skeleton.ts';
