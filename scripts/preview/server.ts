@@ -11,7 +11,7 @@ import { runExpo } from '@dev/expo';
 
 export type Preview = { url: string; browser: Browser; close: () => Promise<void> };
 
-async function findChromium(): Promise<string> {
+export async function findChromium(): Promise<string> {
   const path = await which(process.env.CHROMIUM ?? 'chromium', { nothrow: true });
   if (!path)
     throw new Error('Chromium was not found. Put `chromium` on the PATH, or its path in CHROMIUM.');

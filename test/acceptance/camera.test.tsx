@@ -1,10 +1,17 @@
 import { TRACES } from '@test/fakes/traces';
-import { control, happen, launchAsSubscriber, launchIntoSession, tap, wait } from '@test/support/app';
+import {
+  control,
+  happen,
+  launchAsSubscriber,
+  launchIntoSession,
+  tap,
+  wait,
+} from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 /** The recorded set of squats has this many reps. */
-const SQUATS = ;
+const SQUATS = 5;
 
 async function squatOnCamera(phone) {
   await tap('Camera', 'Start the countdown now');

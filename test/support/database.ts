@@ -33,5 +33,5 @@ export async function createThrowAwayDatabase(): Promise<{
   );
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => query(serverUrl, `drop database ${name} with (force)`) };
+  return { url: url.href, drop: () => query(serverUrl, `drop database ${name}`) };
 }

@@ -58,7 +58,7 @@ describe('bad input', () => {
   const api = useApi();
   let user;
   before(async () => {
-    user = await api.signUp();
+    user = await api.subscriber();
   });
 
   for (const [fault, body, status, message] of BAD_BODIES) {

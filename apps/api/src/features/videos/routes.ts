@@ -51,9 +51,8 @@ export function serveVideos(router: Router, services: Services): void {
   const enqueue = startQueue(router.app, services);
   const uploads = createLimiter(db, 'video', { attempts: 100, minutes: 60 });
   // Leaves the body unread, for the route to stream to the disk.
-  router.app.addContentTypeParser(
-    [/^video\//, /^application\/octet-stream/],
-    (_request, _body, done) => done(null),
+  router.app.addContentTypeParser(/^(video\/|application\/octet-stream)/, (_request, _body, done) =>
+    done(null),
   );
 
   router.signedIn(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
