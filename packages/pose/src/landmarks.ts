@@ -49,7 +49,7 @@ export function landmarkInput(pixels: Pixels, body: Square): Float32Array<ArrayB
 /** Null when nobody is in the square that the model was given. */
 export function decodePose(outputs: Outputs, given: Square, picture: Picture): Pose | null {
   'worklet';
-  const [landmarks, presence, , heatmap] = outputs;
+  const [landmarks, presence, heatmap] = outputs;
   if (valueAt(presence, 0) < MIN_PRESENCE) return null;
 
   const locate = (landmark: number): Point => {

@@ -34,6 +34,7 @@ export async function traceClip(path: string, onProgress: (share: number) => voi
 
   const tracer = execaNode(TRACER, [path, String(width), String(height)], {
     nodeOptions: ['--import', import.meta.resolve('tsx')],
+    ipc: true,
     timeout: TIMEOUT_MS,
   });
   if (tracer.pid) setPriority(tracer.pid, PRIORITY);

@@ -126,7 +126,7 @@ function findLandmarks(input) {
     landmarks.set([dot.x, dot.y - 102], 34 * 5);
   }
   const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
-  return [landmarks, Float32Array.of(dot ? 1 : 0), new Float32Array(256 * 256), heatmap];
+  return [landmarks, Float32Array.of(dot ? 1 : 0), heatmap];
 }
 
 export const fastTflite = {
