@@ -77,7 +77,7 @@ describe('the paywall', () => {
 
     await tap('Coach chat');
 
-    expect(control('Subscribe')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   });
 
   it('leads on to the feature that was tapped', async () => {

@@ -1,6 +1,14 @@
+// Runs the real API for a parent process, and answers any message with how it is doing.
+
 import { startRealApi } from './realApi';
 
-const { url, close } = await startRealApi();
+const { url, env, codes, close } = await startRealApi();
 process.send(url);
-process.on('message', () => process.send({ peakMb: process.resourceUsage().maxRSS / 1024 }));
+process.on('message', () =>
+  process.send({
+    peakMb: process.resourceUsage().maxRSS / 1024,
+    databaseUrl: env.DATABASE_URL,
+    codes: Object.fromEntries(codes),
+  }),
+);
 process.once('disconnect', close);

@@ -1,7 +1,9 @@
 import { routes } from '@rung/contract';
 import { Button, EmptyState, Intro, List, Row, Screen } from '@rung/ui';
+import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import bellsInARow from '@/assets/row.jpg';
 import { Fetched } from '@/components/Fetched';
 import { Sheet } from '@/components/Sheet';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -36,6 +38,9 @@ export function GroupsScreen(): ReactNode {
       }
     >
       <Intro title={t('app.tabs.Groups')} />
+      <View className="aspect-video overflow-hidden rounded-card">
+        <Image source={bellsInARow} contentPosition={{ top: '25%' }} style={StyleSheet.absoluteFill} />
+      </View>
       <Fetched query={query}>
         {({ groups }) =>
           groups.length === 0 ? (

@@ -1,19 +1,8 @@
 import { LOGINS } from '@dev/samples/logins';
-import type { Driver } from '../preview/driver';
-import { trainAsPlanned } from '../preview/steps';
+import { trainAsPlanned } from '../../preview/steps';
+import { scrollTo, type Tour } from './tour';
 
-type Tour = (driver: Driver & { shoot: (screen: string) => Promise<void> }) => Promise<void>;
-
-async function scrollTo({ page }: Pick<Driver, 'page'>, text: string): Promise<void> {
-  await page
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .evaluate(element => element.scrollIntoView());
-}
-
-/** Between them, these visit every screen and sheet. */
-export const TOURS: Record<string, Tour> = {
+export const TRAINING_TOURS: Record<string, Tour> = {
   async account({ page, tap, type, shoot }) {
     await shoot('welcome');
     await tap('Create an account');
@@ -77,7 +66,11 @@ export const TOURS: Record<string, Tour> = {
     await trainAsPlanned(driver);
     await shoot('summary');
     await tap('Done');
+    await shoot('paywall');
+    await tap('Close');
     await shoot('home-done');
+    await tap('Groups');
+    await shoot('groups-empty');
   },
 
   async heavierBell(driver) {

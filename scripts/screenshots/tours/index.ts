@@ -1,0 +1,6 @@
+import { EXTRA_TOURS } from './extras';
+import type { Tour } from './tour';
+import { TRAINING_TOURS } from './training';
+
+/** Between them, these visit every screen and sheet. */
+export const TOURS: Record<string, Tour> = { ...TRAINING_TOURS, ...EXTRA_TOURS };
