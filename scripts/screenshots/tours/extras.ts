@@ -16,7 +16,7 @@ export const EXTRA_TOURS: Record<string, Tour> = {
     await shoot('camera');
     await tap('Stop', /^Effort 7/);
     await shoot('camera-feedback');
-    await tap('Skip rest', 'Tracking', 'Video');
+    await tap('Skip rest', 'Tracking', /^Video/);
     await shoot('video');
     await tap('Pick a clip');
     await see('Save as a set');
@@ -34,7 +34,7 @@ export const EXTRA_TOURS: Record<string, Tour> = {
     await type('Ask about your training', 'how much did I lift last month');
     await tap('Send');
     await shoot('chat');
-    await tap('Back', /^Adapt today/, 'Pain', 'Knee, thigh', 'Time limit');
+    await tap('Back', /^Adapt today/, 'Pain', 'Knee, thigh', '30 minutes');
     await shoot('adapt');
     await tap('Rebuild the session');
     await shoot('adapt-rebuilt');

@@ -1,40 +1,49 @@
 import { NEW_COACH, replay, type Coach, type Report } from '@rung/domain';
+import { dequal } from 'dequal';
 import { entriesIn, monthsOf } from './indexes';
 import type { Month, UserShelf } from './schema';
 
-// The replay is stored month by month, and a change replays only from its own month onward.
-// So finishing a session costs the same after ten years as after ten weeks.
+// The replay is stored month by month. A change replays its own month, and the next one only if
+// the coach now leaves it differently. So a change costs the same after ten years as after ten weeks.
+
+/** Oldest first. */
+function staleMonths(shelf: UserShelf): Month[] {
+  return shelf.get('staleMonths') ?? [];
+}
 
 /** Call before the history changes. If the app dies before the replay, the next start does it. */
 export function markStale(shelf: UserShelf, month: Month): void {
-  const staleFrom = shelf.get('staleFrom');
-  if (staleFrom === null || month < staleFrom) shelf.set('staleFrom', month);
+  const stale = staleMonths(shelf);
+  if (!stale.includes(month)) shelf.set('staleMonths', [...stale, month].sort());
 }
 
-/** The latest stored coach that is still good, and the months that come after it. */
-function lastCheckpoint(shelf: UserShelf): { coach: Coach; laterMonths: Month[] } {
+function coachAfter(shelf: UserShelf, month: Month | undefined): Coach {
+  if (month === undefined) return NEW_COACH;
+  return shelf.get(`coach/${month}`) ?? replayMonth(shelf, month);
+}
+
+function replayMonth(shelf: UserShelf, month: Month): Coach {
   const months = monthsOf(shelf);
-  const staleFrom = shelf.get('staleFrom');
-  const goodMonths = months.filter(month => staleFrom === null || month < staleFrom);
-  for (const month of goodMonths.reverse()) {
-    const coach = shelf.get(`coach/${month}`);
-    if (coach) return { coach, laterMonths: months.filter(later => later > month) };
-  }
-  return { coach: NEW_COACH, laterMonths: months };
+  const previous = months.findLast(other => other < month);
+  const next = months.find(other => other > month);
+  const { coach, reports } = replay(coachAfter(shelf, previous), entriesIn(shelf, month));
+
+  if (next && !dequal(coach, shelf.get(`coach/${month}`))) markStale(shelf, next);
+  shelf.set(`reports/${month}`, reports);
+  shelf.set(`coach/${month}`, coach);
+  shelf.set(
+    'staleMonths',
+    staleMonths(shelf).filter(other => other !== month),
+  );
+  return coach;
 }
 
 /** Brings the replay up to date. When it already is, no session is read. */
 export function currentCoach(shelf: UserShelf): Coach {
-  const checkpoint = lastCheckpoint(shelf);
-  let { coach } = checkpoint;
-  for (const month of checkpoint.laterMonths) {
-    const replayed = replay(coach, entriesIn(shelf, month));
-    coach = replayed.coach;
-    shelf.set(`reports/${month}`, replayed.reports);
-    shelf.set(`coach/${month}`, coach);
-  }
-  shelf.remove('staleFrom');
-  return coach;
+  const [stale] = staleMonths(shelf);
+  if (stale === undefined) return coachAfter(shelf, monthsOf(shelf).at(-1));
+  replayMonth(shelf, stale);
+  return currentCoach(shelf);
 }
 
 export function reportsIn(shelf: UserShelf, month: Month): Report[] {

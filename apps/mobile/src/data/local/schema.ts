@@ -111,7 +111,8 @@ export type UserSchema = {
   // The replay of the history: each month's reports, and the coach at that month's end.
   [key: `reports/${Month}`]: Report[];
   [key: `coach/${Month}`]: Coach;
-  staleFrom: Month;
+  /** Months whose replay is out of date. */
+  staleMonths: Month[];
 
   activity: Activity;
   liveCardio: LiveCardio;

@@ -39,7 +39,11 @@ export function GroupsScreen(): ReactNode {
     >
       <Intro title={t('app.tabs.Groups')} />
       <View className="aspect-video overflow-hidden rounded-card">
-        <Image source={bellsInARow} contentPosition={{ top: '25%' }} style={StyleSheet.absoluteFill} />
+        <Image
+          source={bellsInARow}
+          contentPosition={{ top: '25%' }}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <Fetched query={query}>
         {({ groups }) =>

@@ -3,8 +3,8 @@ import { isChoice, NEW_COACH, replay } from '@rung/domain';
 import { createMemoryStorage } from '@test/fakes/storage';
 import { aProfile } from '@test/support/builders';
 import { openHistory } from '../history';
-import { currentCoach } from '../replayed';
-import { readSession, writeChoice, writeSession } from '../rows';
+import { currentCoach, markStale } from '../replayed';
+import { eraseSession, readSession, writeChoice, writeSession } from '../rows';
 import { createShelf } from '../shelf';
 
 const { entries } = live({
@@ -36,10 +36,33 @@ it('opens without reading any session', () => {
 
   currentCoach(shelf);
 
-  expect(read.mock.calls.flat()).toEqual(['ada/months', 'ada/staleFrom', 'ada/coach/2027-01']);
+  expect(read.mock.calls.flat()).toEqual(['ada/staleMonths', 'ada/months', 'ada/coach/2027-01']);
 });
 
-it.each([0, 1, 2, 3, 4, 5, 8])(
+it.each(sessions.filter((_session, index) => index % 4 === 0))(
+  'equals a replay of everything after the session of $date is deleted',
+  session => {
+    const { shelf } = storedHistory();
+
+    eraseSession(shelf, session.id);
+
+    expect({ coach: currentCoach(shelf), reports: openHistory(shelf).reportsSince(null) }).toEqual(
+      replay(NEW_COACH, entries.filter(entry => entry !== session)),
+    );
+  },
+);
+
+it('leaves later months alone when a correction does not reach them', () => {
+  const { storage, shelf } = storedHistory();
+  writeSession(shelf, sessions[0], []);
+  const read = jest.spyOn(storage, 'getString');
+
+  currentCoach(shelf);
+
+  expect(read.mock.calls.flat().filter(key => key.includes('entries'))).toEqual(['ada/entries/2026-10']);
+});
+
+it.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
   'agrees with its sessions after dying %d writes into a correction',
   writesLeft => {
     const { storage, shelf } = storedHistory();
@@ -69,7 +92,7 @@ describe('a damaged record', () => {
     key => {
       const { storage, shelf } = storedHistory();
       storage.set(`ada/${key}`, '{"cut sho');
-      shelf.set('staleFrom', '2027-01');
+      markStale(shelf, '2027-01');
 
       currentCoach(shelf);
 
