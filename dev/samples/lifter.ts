@@ -11,7 +11,7 @@ import {
   type Target,
 } from '@rung/domain';
 
-export type PerformedSet = Omit<SetLog, 'id' | 'loggedAt'>;
+type PerformedSet = Omit<SetLog, 'id' | 'loggedAt'>;
 
 /** Does a target as well as it can, and gets stronger for it. */
 export type Lifter = (target: Target) => PerformedSet[];

@@ -7,6 +7,7 @@ import { serveSignIn } from './features/accounts/signInRoutes.ts';
 import { createAuthenticator } from './features/accounts/tokens.ts';
 import { serveBilling } from './features/billing/routes.ts';
 import { serveCoach } from './features/coach/routes.ts';
+import { serveFeeds } from './features/groups/feedRoutes.ts';
 import { serveGroups } from './features/groups/groupRoutes.ts';
 import { serveMembers } from './features/groups/memberRoutes.ts';
 import { serveShares } from './features/groups/shareRoutes.ts';
@@ -27,6 +28,7 @@ const FEATURES = [
   serveGroups,
   serveMembers,
   serveShares,
+  serveFeeds,
   servePages,
 ];
 

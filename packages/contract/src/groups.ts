@@ -50,7 +50,7 @@ const standing = member.extend({ rank: z.int(), volumeKg: z.number() });
 export type Group = z.output<typeof group>;
 export type GroupMember = z.output<typeof listedMember>;
 export type FeedItem = z.output<typeof feedItem>;
-export type Standing = z.output<typeof standing>;
+type Standing = z.output<typeof standing>;
 
 export const groupRoutes = {
   listGroups: {

@@ -15,7 +15,6 @@ import {
   type Dose,
   type LiftId,
   type LocalDate,
-  type Modality,
   type Performance,
   type SessionTotals,
   type Unit,

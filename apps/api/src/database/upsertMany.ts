@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Queries } from './connect.ts';
@@ -9,11 +9,19 @@ type Conflict = {
   owner?: PgColumn;
 };
 
-const nameOf = (column: PgColumn): SQL => sql`${sql.identifier(toSnakeCase(column.name))}`;
-const listOf = (parts: SQL[]): SQL => sql.join(parts, sql`, `);
+const nameOf = (column: PgColumn): string => `"${toSnakeCase(column.name)}"`;
+const isInstant = (column: PgColumn): boolean => column.getSQLType().startsWith('timestamp');
 
-function isInstant(column: PgColumn): boolean {
-  return column.getSQLType().startsWith('timestamp');
+function fieldFor(column: PgColumn): string {
+  return `"${column.name}" ${isInstant(column) ? 'numeric' : column.getSQLType()}`;
+}
+
+function valueFor(column: PgColumn): string {
+  return isInstant(column) ? `to_timestamp("${column.name}" / 1000)` : `"${column.name}"`;
+}
+
+function replacementFor(column: PgColumn): string {
+  return `${nameOf(column)} = excluded.${nameOf(column)}`;
 }
 
 /**
@@ -28,20 +36,13 @@ export async function upsertMany<Table extends PgTable>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns: PgColumn[] = Object.values(getTableColumns(table));
-  const fields = columns.map(
-    column =>
-      sql`${sql.identifier(column.name)} ${sql.raw(isInstant(column) ? 'numeric' : column.getSQLType())}`,
-  );
-  const values = columns.map(column =>
-    isInstant(column)
-      ? sql`to_timestamp(${sql.identifier(column.name)} / 1000)`
-      : sql`${sql.identifier(column.name)}`,
-  );
+  const isSameOwner = owner ? `${getTableName(table)}.${replacementFor(owner)}` : 'true';
 
+  // The raw parts come from the table's definition, and never from a request.
   await db.execute(sql`
-    insert into ${table} (${listOf(columns.map(nameOf))})
-    select ${listOf(values)} from json_to_recordset(${JSON.stringify(rows)}) as sent(${listOf(fields)})
-    on conflict (${listOf(key.map(nameOf))})
-    do update set ${listOf(columns.map(column => sql`${nameOf(column)} = excluded.${nameOf(column)}`))}
-    where ${owner ? sql`${owner} = excluded.${nameOf(owner)}` : sql`true`}`);
+    insert into ${table} (${sql.raw(columns.map(nameOf).join())})
+    select ${sql.raw(columns.map(valueFor).join())}
+    from json_to_recordset(${JSON.stringify(rows)}) as sent(${sql.raw(columns.map(fieldFor).join())})
+    on conflict (${sql.raw(key.map(nameOf).join())})
+    do update set ${sql.raw(columns.map(replacementFor).join())} where ${sql.raw(isSameOwner)}`);
 }

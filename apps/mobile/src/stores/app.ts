@@ -11,7 +11,7 @@ export type Auth =
   | { status: 'signed_in'; account: Account; token: string; needsPassword: boolean };
 
 /** A short message that floats above whichever screen is showing. */
-export type Notice = { message: string; isError: boolean };
+type Notice = { message: string; isError: boolean };
 
 export type AppState = { auth: Auth; isOnline: boolean; notice: Notice | null };
 

@@ -4,7 +4,7 @@ import type { LiftId } from './ids.ts';
 export const EQUIPMENT = ['kb', 'kb_bodyweight', 'kb_barbell'] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
-export type MainLift = {
+type MainLift = {
   lift: LiftId;
   /** Takes over on days B and C. Day A never changes, so the retest measures lifts still trained. */
   later?: { lift: LiftId; fromWeek: number };

@@ -1,7 +1,7 @@
 import type { Level } from '../profile.ts';
 import type { ExerciseId, LiftId } from './ids.ts';
 
-export type Pattern =
+type Pattern =
   'hinge' | 'ballistic' | 'squat' | 'lunge' | 'push' | 'pull' | 'carry' | 'trunk' | 'get-up';
 
 export const BODY_AREAS = [

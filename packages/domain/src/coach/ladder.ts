@@ -5,7 +5,7 @@ import type { Profile } from '../profile.ts';
 import { heavierLoad, lighterLoad } from './loads.ts';
 import { changeBell, hasEarnedBell, repFloor, type Position } from './position.ts';
 
-export type Change =
+type Change =
   | 'more_reps'
   | 'more_rounds'
   | 'less_rest'

@@ -17,7 +17,7 @@ export type Enrollment = {
   firstPerformances: ByLift<Performance>;
 };
 
-export type RatedSession = { date: LocalDate; reps: number; volumeKg: number; effort: number };
+type RatedSession = { date: LocalDate; reps: number; volumeKg: number; effort: number };
 
 /** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
 export type Coach = {

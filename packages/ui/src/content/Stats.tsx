@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-export type Stat = { value: string | number; label: string };
+type Stat = { value: string | number; label: string };
 
 type StatsProps = { stats: Stat[] };
 

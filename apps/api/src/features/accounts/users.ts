@@ -1,7 +1,8 @@
 import { refusals, type User } from '@rung/contract';
 import { isProfileComplete } from '@rung/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
+import { prepared } from '../../database/prepared.ts';
 import { users } from './tables.ts';
 
 export type UserRow = typeof users.$inferSelect;
@@ -27,8 +28,15 @@ export function callersRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+const selectUser = prepared('select_user', db =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export async function getUser(db: Queries, userId: string): Promise<UserRow> {
-  return callersRow(await db.select().from(users).where(eq(users.id, userId)));
+  return callersRow(await selectUser(db).execute({ userId }));
 }
 
 /** Holds the user's row until the transaction ends, so that their writes happen one at a time. */

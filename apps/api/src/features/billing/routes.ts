@@ -2,6 +2,7 @@ import { entitlementFrom, Refusal, routes, type Entitlement, type Receipt } from
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queries } from '../../database/connect.ts';
+import { prepared } from '../../database/prepared.ts';
 import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
 import { createLimiter } from '../accounts/limits.ts';
@@ -57,11 +58,15 @@ async function record(db: Queries, userId: string, purchase: Purchase): Promise<
       .where(isSubscription(store, replacesId));
 }
 
+const selectEntitlements = prepared('select_entitlements', db =>
+  db
+    .select()
+    .from(entitlements)
+    .where(eq(entitlements.userId, sql.placeholder('userId'))),
+);
+
 async function entitlementOf(db: Queries, userId: string): Promise<Entitlement> {
-  return entitlementFrom(
-    await db.select().from(entitlements).where(eq(entitlements.userId, userId)),
-    Date.now(),
-  );
+  return entitlementFrom(await selectEntitlements(db).execute({ userId }), Date.now());
 }
 
 export function serveBilling(router: Router, { db, stores }: Services): void {

@@ -9,21 +9,20 @@ import {
   type Replay,
   type Session,
 } from '@rung/domain';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { upsertMany } from '../../database/upsertMany.ts';
 import { lockUser } from '../accounts/users.ts';
 import { readChoices } from '../history/choices.ts';
-import { readSessions } from '../history/readSessions.ts';
-import { inSpan, type Span } from '../history/revisions.ts';
-import { deletedSessions, sessions } from '../history/tables.ts';
+import { readCompletedSessions, readDeletedSessionIds } from '../history/readSessions.ts';
+import type { Span } from '../history/revisions.ts';
 import { coachStates, loadProgress, sessionReports } from './tables.ts';
 
 type Entries = { sessions: Session[]; choices: Choice[] };
 
 async function readEntries(db: Queries, span: Span): Promise<Entries> {
   return {
-    sessions: await readSessions(db, and(inSpan(sessions, span), isNotNull(sessions.endedAt))),
+    sessions: await readCompletedSessions(db, span),
     choices: await readChoices(db, span),
   };
 }
@@ -89,10 +88,7 @@ export function currentCoach(db: Queries, userId: string): Promise<Coach> {
     const changesThePast = [...entries.sessions, ...entries.choices].some(
       ({ at }) => at <= start.lastEntryAt,
     );
-    if (
-      changesThePast ||
-      (await transaction.$count(deletedSessions, inSpan(deletedSessions, span))) > 0
-    ) {
+    if (changesThePast || (await readDeletedSessionIds(transaction, span)).length > 0) {
       start = NEW_COACH;
       entries = await readEntries(transaction, { ...span, after: 0 });
       await transaction.delete(sessionReports).where(eq(sessionReports.userId, userId));

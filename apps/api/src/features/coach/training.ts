@@ -1,10 +1,9 @@
 import { refusals } from '@rung/contract';
 import { addDays, type LocalDate } from '@rung/domain';
 import { RECENT_DAYS, RECENT_SESSIONS, type Training } from '@rung/writer';
-import { and, between, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
-import { readDays } from '../history/days.ts';
-import { readinessDays } from '../history/tables.ts';
+import { readDaysBetween } from '../history/days.ts';
 import { currentCoach } from './replayed.ts';
 import { sessionReports } from './tables.ts';
 
@@ -34,13 +33,7 @@ export async function readTraining(
       .from(sessionReports)
       .where(and(isOwn, totalsFrom ? gte(sessionReports.date, totalsFrom) : undefined))
       .orderBy(sessionReports.at),
-    readDays(
-      db,
-      and(
-        eq(readinessDays.userId, userId),
-        between(readinessDays.date, addDays(today, -RECENT_DAYS), today),
-      ),
-    ),
+    readDaysBetween(db, userId, addDays(today, -RECENT_DAYS), today),
   ]);
   if (upToSessionId && latest[0]?.report.sessionId !== upToSessionId)
     throw refusals.notFound('session');

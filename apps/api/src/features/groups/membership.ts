@@ -1,31 +1,36 @@
 import { newJoinCode, refusals, type Group } from '@rung/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Queries } from '../../database/connect.ts';
+import { prepared } from '../../database/prepared.ts';
 import { groupMembers, groups } from './tables.ts';
 
 type GroupRow = typeof groups.$inferSelect;
 type MemberRow = typeof groupMembers.$inferSelect;
 
-export function groupsOf(db: Queries, userId: string, where?: SQL): Promise<Group[]> {
-  return db
+const selectGroups = prepared('select_groups', db =>
+  db
     .select({
       id: groups.id,
       name: groups.name,
       joinCode: groups.joinCode,
-      isOwner: sql<boolean>`${groups.ownerId} = ${userId}`,
+      isOwner: sql<boolean>`${groups.ownerId} = ${sql.placeholder('userId')}`,
       memberCount: sql<number>`(select count(*)::int from group_members everyone where everyone.group_id = ${groups.id})`,
       displayName: groupMembers.displayName,
     })
     .from(groupMembers)
     .innerJoin(groups, eq(groups.id, groupMembers.groupId))
-    .where(and(eq(groupMembers.userId, userId), where))
-    .orderBy(groupMembers.joinOrder);
+    .where(eq(groupMembers.userId, sql.placeholder('userId')))
+    .orderBy(groupMembers.joinOrder),
+);
+
+export function groupsOf(db: Queries, userId: string): Promise<Group[]> {
+  return selectGroups(db).execute({ userId });
 }
 
 /** To anyone outside it, a group does not exist. */
 export async function requireGroup(db: Queries, userId: string, groupId: string): Promise<Group> {
-  const [group] = await groupsOf(db, userId, eq(groups.id, groupId));
+  const group = (await groupsOf(db, userId)).find(({ id }) => id === groupId);
   if (!group) throw refusals.notFound('group');
   return group;
 }

@@ -1,23 +1,44 @@
-import type { Reading, ReadinessDay } from '@rung/domain';
-import type { SQL } from 'drizzle-orm';
+import type { LocalDate, Reading, ReadinessDay } from '@rung/domain';
+import { and, between, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
+import { prepared } from '../../database/prepared.ts';
 import { upsertMany } from '../../database/upsertMany.ts';
-import type { Writer } from './revisions.ts';
+import { inSpan, type Span, type Writer } from './revisions.ts';
 import { readinessDays } from './tables.ts';
 
 function toReading(value: number | null, source: string | null): Reading | null {
   return value === null || source === null ? null : { value, source };
 }
 
-export async function readDays(db: Queries, where: SQL | undefined): Promise<ReadinessDay[]> {
-  const rows = await db.select().from(readinessDays).where(where);
-  return rows.map(row => ({
+function toDay(row: typeof readinessDays.$inferSelect): ReadinessDay {
+  return {
     date: row.date,
     sleep: toReading(row.sleepH, row.sleepSource),
     hrv: toReading(row.hrvMs, row.hrvSource),
     restingHeartRate: toReading(row.rhr, row.rhrSource),
     score: row.score,
-  }));
+  };
+}
+
+const selectDays = prepared('select_days', db =>
+  db.select().from(readinessDays).where(inSpan(readinessDays)),
+);
+
+export async function readDaysIn(db: Queries, span: Span): Promise<ReadinessDay[]> {
+  return (await selectDays(db).execute(span)).map(toDay);
+}
+
+export async function readDaysBetween(
+  db: Queries,
+  userId: string,
+  from: LocalDate,
+  to: LocalDate,
+): Promise<ReadinessDay[]> {
+  const rows = await db
+    .select()
+    .from(readinessDays)
+    .where(and(eq(readinessDays.userId, userId), between(readinessDays.date, from, to)));
+  return rows.map(toDay);
 }
 
 export async function saveDays(

@@ -1,61 +1,69 @@
 import { groupBy, type Session } from '@rung/domain';
-import type { SQL } from 'drizzle-orm';
+import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
-import { isAmong } from '../../database/isAmong.ts';
-import { cardioLogs, sessions, setLogs } from './tables.ts';
+import { prepared } from '../../database/prepared.ts';
+import { inSpan, type Span } from './revisions.ts';
+import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
 type LogRow = { sessionId: string; userId: string };
+
+const selectSets = prepared('select_sets', db =>
+  db
+    .select()
+    .from(setLogs)
+    .where(sql`${setLogs.sessionId} = any(${sql.placeholder('ids')})`)
+    .orderBy(setLogs.loggedAt, setLogs.id),
+);
+
+const selectCardio = prepared('select_cardio', db =>
+  db
+    .select()
+    .from(cardioLogs)
+    .where(sql`${cardioLogs.sessionId} = any(${sql.placeholder('ids')})`)
+    .orderBy(cardioLogs.loggedAt, cardioLogs.id),
+);
+
+const selectCompleted = prepared('select_completed_sessions', db =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(inSpan(sessions), isNotNull(sessions.endedAt)))
+    .orderBy(sessions.revision),
+);
+
+const selectDeleted = prepared('select_deleted_sessions', db =>
+  db.select().from(deletedSessions).where(inSpan(deletedSessions)),
+);
 
 function bySession<Row extends LogRow>(rows: Row[]): (id: string) => Omit<Row, keyof LogRow>[] {
   const groups = groupBy(rows, row => row.sessionId);
   return id => (groups.get(id) ?? []).map(({ sessionId: _session, userId: _user, ...log }) => log);
 }
 
-export async function readSessions(db: Queries, where: SQL | undefined): Promise<Session[]> {
-  const rows = await db.select().from(sessions).where(where).orderBy(sessions.revision);
+async function withLogs(db: Queries, rows: (typeof sessions.$inferSelect)[]): Promise<Session[]> {
   if (rows.length === 0) return [];
-
   const ids = rows.map(({ id }) => id);
-  const setsOf = bySession(
-    await db
-      .select()
-      .from(setLogs)
-      .where(isAmong(setLogs.sessionId, ids))
-      .orderBy(setLogs.loggedAt, setLogs.id),
-  );
-  const cardioOf = bySession(
-    await db
-      .select()
-      .from(cardioLogs)
-      .where(isAmong(cardioLogs.sessionId, ids))
-      .orderBy(cardioLogs.loggedAt, cardioLogs.id),
-  );
+  const setsOf = bySession(await selectSets(db).execute({ ids }));
+  const cardioOf = bySession(await selectCardio(db).execute({ ids }));
 
   return rows.map(
-    ({
-      id,
-      at,
-      date,
-      startedAt,
-      endedAt,
-      readiness,
-      programId,
-      dayIndex,
-      enrollmentId,
-      adaptation,
-      targets,
-    }) => ({
-      id,
-      at,
-      date,
-      startedAt,
-      endedAt,
-      readiness,
+    ({ userId: _user, revision: _revision, programId, dayIndex, enrollmentId, ...session }) => ({
+      ...session,
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },
-      adaptation,
-      targets,
-      sets: setsOf(id),
-      cardio: cardioOf(id),
+      sets: setsOf(session.id),
+      cardio: cardioOf(session.id),
     }),
   );
+}
+
+export async function readSessions(db: Queries, where: SQL | undefined): Promise<Session[]> {
+  return withLogs(db, await db.select().from(sessions).where(where));
+}
+
+export async function readCompletedSessions(db: Queries, span: Span): Promise<Session[]> {
+  return withLogs(db, await selectCompleted(db).execute(span));
+}
+
+export async function readDeletedSessionIds(db: Queries, span: Span): Promise<string[]> {
+  return (await selectDeleted(db).execute(span)).map(({ id }) => id);
 }

@@ -37,9 +37,8 @@ export function writeHistory<Result>(
 /** The rows of one user that were written after one revision, up to another. */
 export type Span = { userId: string; after: number; upTo: number };
 
-export function inSpan(
-  table: { userId: PgColumn; revision: PgColumn },
-  { userId, after, upTo }: Span,
-): SQL {
-  return sql`${table.userId} = ${userId} and ${table.revision} > ${after} and ${table.revision} <= ${upTo}`;
+/** For a prepared query that is run with a `Span`. */
+export function inSpan({ userId, revision }: { userId: PgColumn; revision: PgColumn }): SQL {
+  return sql`${userId} = ${sql.placeholder('userId')}
+    and ${revision} > ${sql.placeholder('after')} and ${revision} <= ${sql.placeholder('upTo')}`;
 }

@@ -75,7 +75,7 @@ async function applyEdits(
     edits.flatMap(edit =>
       logsIn(edit)
         .filter(({ id }) => known.get(id)?.kind !== 'tombstone')
-        .map(log => ({ ...log, sessionId: edit.id, userId })),
+        .map(log => ({ sessionId: edit.id, userId, ...log })),
     );
 
   // Once a session is completed, only its logs can change.

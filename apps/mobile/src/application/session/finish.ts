@@ -19,7 +19,7 @@ export function discardSession(context: UserContext): void {
   close(context);
 }
 
-export function hasUnconfirmedRounds({ activity }: OpenSession): boolean {
+function hasUnconfirmedRounds({ activity }: OpenSession): boolean {
   return Object.values(activity.complexRounds).some(rounds => rounds > 0);
 }
 

@@ -25,7 +25,7 @@ export type Account = { id: string; email: string; isEmailConfirmed: boolean };
 export type DeviceShelf = Shelf<{ formatVersion: number; account: Account }>;
 
 /** A row and its "not synced yet" mark are one value, so that no crash can separate them. */
-export type Synced<Row> = {
+type Synced<Row> = {
   row: Row;
   /** What the server has not confirmed: the row's own id, and for a session the ids of logs. */
   unsyncedIds: string[];
@@ -92,8 +92,8 @@ export type SyncPoint = { epoch: string | null; cursor: number; isRestoring: boo
 export type Month = string;
 
 export type SessionKey = `session/${string}`;
-export type ChoiceKey = `choice/${string}`;
-export type DayKey = `day/${LocalDate}`;
+type ChoiceKey = `choice/${string}`;
+type DayKey = `day/${LocalDate}`;
 export type EntryKey = SessionKey | ChoiceKey;
 export type RowKey = EntryKey | DayKey;
 

@@ -47,7 +47,10 @@ it.each(sessions.filter((_session, index) => index % 4 === 0))(
     eraseSession(shelf, session.id);
 
     expect({ coach: currentCoach(shelf), reports: openHistory(shelf).reportsSince(null) }).toEqual(
-      replay(NEW_COACH, entries.filter(entry => entry !== session)),
+      replay(
+        NEW_COACH,
+        entries.filter(entry => entry !== session),
+      ),
     );
   },
 );
@@ -59,7 +62,9 @@ it('leaves later months alone when a correction does not reach them', () => {
 
   currentCoach(shelf);
 
-  expect(read.mock.calls.flat().filter(key => key.includes('entries'))).toEqual(['ada/entries/2026-10']);
+  expect(read.mock.calls.flat().filter(key => key.includes('entries'))).toEqual([
+    'ada/entries/2026-10',
+  ]);
 });
 
 it.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(

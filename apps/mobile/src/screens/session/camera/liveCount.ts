@@ -9,7 +9,7 @@ import {
 } from '@rung/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type Phase = 'setting_up' | 'counting_down' | 'counting' | 'stopped' | 'failed';
+type Phase = 'setting_up' | 'counting_down' | 'counting' | 'stopped' | 'failed';
 
 export type LiveCount = {
   phase: Phase;
