@@ -19,7 +19,7 @@ export async function findChromium(): Promise<string> {
 }
 
 export function buildPreview(): void {
-  runExpo('dev/preview', ['export', '--platform', 'web']);
+  runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify']);
 }
 
 /** Serves the built preview with a stand-in API of its own, which holds the test logins. */

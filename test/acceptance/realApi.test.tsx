@@ -68,7 +68,7 @@ it('acceptance 11: two members share sessions, and the leaderboard orders them b
   await realApi.settle();
   await turn('Garage crew', true);
   await realApi.settle();
-  await tap('Close', 'Back', 'Groups');
+  await tap('Close', 'Back', 'Back', 'Groups');
   await realApi.settle();
   await tap('Garage crew');
   await realApi.settle();

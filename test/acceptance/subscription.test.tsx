@@ -73,11 +73,11 @@ describe('the paywall', () => {
   }
 
   it('offers no trial before the first session', async () => {
-    await launch();
+    await launch(justOnboarded());
 
     await tap('Coach chat');
 
-    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+    expect(control('Subscribe')).toBeOnTheScreen();
   });
 
   it('leads on to the feature that was tapped', async () => {

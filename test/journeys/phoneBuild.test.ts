@@ -8,7 +8,15 @@ import { after, before, describe, it } from 'node:test';
 describe('the production bundle', () => {
   const folder = mkdtempSync(join(tmpdir(), 'rung-export-'));
   before(() => {
-    const flags = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps'];
+    const flags = [
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--no-bytecode',
+      '--no-minify',
+      '--source-maps',
+    ];
     runExpo('apps/mobile', ['export', ...flags, '--output-dir', folder], {
       EXPO_PUBLIC_API_URL: 'https://api.example.com',
     });

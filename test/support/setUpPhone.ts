@@ -34,6 +34,9 @@ notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 // Metro compiles the theme, and Jest does not.
 jest.mock('uniwind', () => ({ ...jest.requireActual('uniwind'), useCSSVariable: () => '#000000' }));
 
+// React takes a stack trace for every element, and Jest would have each one go 100 frames deep.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: MONDAY });
 });

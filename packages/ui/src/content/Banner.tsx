@@ -8,7 +8,7 @@ type BannerProps = { message: string; tone?: 'accent' | 'caution' | 'danger'; ic
 export function Banner({
   message,
   tone = 'danger',
-  icon = 'circle-alert',
+  icon = 'circle-exclamation-point',
 }: BannerProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 

@@ -5,7 +5,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
-import Bike from 'lucide-react-native/icons/bike';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -17,8 +16,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleExclamationPoint from 'lucide-react-native/icons/circle-exclamation-point';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Copy from 'lucide-react-native/icons/copy';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -43,7 +42,8 @@ import Moon from 'lucide-react-native/icons/moon';
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
+import PersonArmsSpread from 'lucide-react-native/icons/person-arms-spread';
+import PersonCycling from 'lucide-react-native/icons/person-cycling';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -78,7 +78,6 @@ export const ICONS = {
   'ban': Ban,
   'bell': Bell,
   'biceps-flexed': BicepsFlexed,
-  'bike': Bike,
   'bluetooth': Bluetooth,
   'bluetooth-off': BluetoothOff,
   'calendar': Calendar,
@@ -90,8 +89,8 @@ export const ICONS = {
   'chevron-right': ChevronRight,
   'chevrons-right': ChevronsRight,
   'circle': Circle,
-  'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
+  'circle-exclamation-point': CircleExclamationPoint,
   'cloud-download': CloudDownload,
   'copy': Copy,
   'dumbbell': Dumbbell,
@@ -116,7 +115,8 @@ export const ICONS = {
   'mountain-snow': MountainSnow,
   'pause': Pause,
   'pencil': Pencil,
-  'person-standing': PersonStanding,
+  'person-arms-spread': PersonArmsSpread,
+  'person-cycling': PersonCycling,
   'play': Play,
   'plus': Plus,
   'refresh-cw': RefreshCw,

@@ -4,7 +4,7 @@ import type { IconName } from '@rung/ui';
 export const MODALITY_ICONS: Record<Modality, IconName> = {
   run: 'footprints',
   row: 'kayak',
-  bike: 'bike',
+  bike: 'person-cycling',
   ski: 'mountain-snow',
   swim: 'waves-ladder',
   sled: 'chevrons-right',

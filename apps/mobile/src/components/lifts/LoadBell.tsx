@@ -14,7 +14,7 @@ export function LoadBell({ liftId, loadKg, unit, height }: LoadBellProps): React
   return (
     <View className="aspect-4/5 items-center justify-center" style={{ height }}>
       <Icon
-        name={LIFTS[liftId].loadClass === 'barbell' ? 'dumbbell' : 'person-standing'}
+        name={LIFTS[liftId].loadClass === 'barbell' ? 'dumbbell' : 'person-arms-spread'}
         size={height * 0.7}
       />
     </View>

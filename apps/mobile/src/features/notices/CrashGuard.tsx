@@ -17,7 +17,7 @@ export class CrashGuard extends Component<PropsWithChildren, CrashGuardState> {
     return (
       <Screen>
         <EmptyState
-          icon="circle-alert"
+          icon="circle-exclamation-point"
           title={t('app.crash.title')}
           text={t('app.crash.text')}
           action={

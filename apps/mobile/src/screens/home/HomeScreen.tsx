@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { adapt, NO_ADAPTATION, prescribe, todayIn } from '@rung/domain';
 import { Card, Icon, List, Row } from '@rung/ui';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { todaysAdaptation } from '@/application/adaptation';
+import { LightStatusBar } from '@/components/LightStatusBar';
 import { ReadinessScore } from '@/components/ReadinessScore';
 import { ReadCard } from '@/features/coach/ReadCard';
 import { useIsSubscriber } from '@/features/paywall/useGate';
@@ -25,7 +24,6 @@ export function HomeScreen(): ReactNode {
   const stack = useStack();
   const start = useStartTraining();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const coach = useCoach();
   const today = todayIn(coach, useToday());
   const score = useTraining(({ readiness }) => readiness.score);
@@ -37,7 +35,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <View className="flex-1 bg-page">
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <ScrollView>
         <HomeHeader today={today} />
         <View className="gap-3 px-gutter pt-3 pb-6">

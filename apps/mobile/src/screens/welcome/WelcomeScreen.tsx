@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Button, OnDark, Scrim, Text } from '@rung/ui';
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import still from '@/assets/montage-still.jpg';
+import { LightStatusBar } from '@/components/LightStatusBar';
 import { useMayMove } from '@/hooks/useMayMove';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   return (
     <OnDark>
       <View className="flex-1 bg-page">
-        {isFocused && <StatusBar style="light" />}
+        <LightStatusBar />
         <Image source={still} style={StyleSheet.absoluteFill} />
         {mayMove && isFocused && <Montage />}
         <ScrollView bounces={false} contentContainerClassName="grow justify-end">

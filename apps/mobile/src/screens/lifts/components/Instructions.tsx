@@ -34,7 +34,7 @@ export function ExerciseGuide({ exerciseId }: ExerciseGuideProps): ReactNode {
       </Card>
       <Card>
         <View className="flex-row items-center gap-2">
-          <Icon name="circle-alert" tone="caution" />
+          <Icon name="circle-exclamation-point" tone="caution" />
           <Text variant="label" tone="caution">
             {t('guide.fault')}
           </Text>

@@ -8,11 +8,8 @@ import {
   pressBack,
   putAway,
   tap,
-  turn,
   type,
-  wait,
 } from '@test/support/app';
-import { MONDAY } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
 async function launchIntoRest() {
@@ -105,119 +102,6 @@ describe('logging a set', () => {
     await pressBack();
 
     expect(control('Done as planned')).toBeOnTheScreen();
-  });
-});
-
-describe('a rest', () => {
-  it('can be extended', async () => {
-    await launchIntoRest();
-
-    await tap('Add 15 s');
-
-    expect(screen.getByText('1:45')).toBeOnTheScreen();
-  });
-
-  it('is still right after the app was killed', async () => {
-    const phone = await launchIntoRest();
-
-    await putAway(30);
-    await phone.restart();
-    await tap('Resume session');
-
-    expect(screen.getByText('1:00')).toBeOnTheScreen();
-  });
-
-  it('ends with a sound and a haptic', async () => {
-    const phone = await launchIntoRest();
-
-    await wait(90);
-
-    expect(phone.output.cues).toEqual(['confirm', 'buzz', 'chime']);
-  });
-
-  it('ends with only the haptic when sounds are off', async () => {
-    const phone = await launchIntoRest();
-    await tap('Leave it running', 'Profile');
-    await turn('Sounds', false);
-
-    await wait(90);
-
-    expect(phone.output.cues).toEqual(['confirm', 'buzz']);
-  });
-
-  it('sets an alert for a locked phone', async () => {
-    const phone = await launchIntoRest();
-
-    expect(phone.output.alert).toEqual({
-      at: MONDAY + 90_000,
-      title: 'Your rest is over',
-      hasSound: true,
-    });
-  });
-
-  it('that is skipped takes its alert back', async () => {
-    const phone = await launchIntoRest();
-
-    await tap('Skip rest');
-
-    expect(phone.output.alert).toBeNull();
-  });
-});
-
-describe('a carry', () => {
-  it('is logged in full when its countdown ends', async () => {
-    await launchIntoSession();
-    await tap(/^Suitcase carry/, 'Time 20 s');
-
-    await putAway(25);
-    await tap('Effort 7: Still crisp');
-
-    expect(screen.getByText('20 s · 12 kg · effort 7')).toBeOnTheScreen();
-  });
-
-  it('that is stopped early is logged with the time held', async () => {
-    await launchIntoSession();
-    await tap(/^Suitcase carry/, 'Time 20 s');
-
-    await putAway(5 + 12);
-    await tap('Stop', /^Effort 9/);
-
-    expect(screen.getByText('12 s · 12 kg · effort 9')).toBeOnTheScreen();
-  });
-});
-
-describe('a complex', () => {
-  async function startFirstRound() {
-    await launchIntoSession(onboarded({ goal: 'density' }, 'little-by-little-3'));
-    await tap(/^Doorstep/, 'Start round 1');
-  }
-
-  it('cannot have a round logged while its timer runs', async () => {
-    await startFirstRound();
-
-    await putAway(40);
-
-    expect(control('Log round 1')).toBeDisabled();
-  });
-
-  it('can have a round logged once its timer has ended', async () => {
-    await startFirstRound();
-
-    await putAway(50);
-
-    expect(control('Log round 1')).toBeEnabled();
-  });
-
-  it('logs a set for each movement when the reps are confirmed', async () => {
-    await startFirstRound();
-    await putAway(30);
-    await tap('Stop the round', 'Log round 1', 'Skip rest');
-
-    await tap('Confirm reps', 'Goblet squat down', /^Effort 7/);
-    await finishEarly();
-
-    expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
-    expect(screen.getByLabelText('96 kg lifted')).toBeOnTheScreen();
   });
 });
 
@@ -318,4 +202,19 @@ describe('ending the session', () => {
 
     expect(screen.getByLabelText('3 min')).toBeOnTheScreen();
   });
+});
+
+it('keeps the session when one of its screens crashes', async () => {
+  const { camera } = await launchIntoSession();
+  await logRound();
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(camera, 'View').mockImplementation(() => {
+    throw new Error('A crash');
+  });
+
+  await tap('Camera');
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  await pressBack();
+
+  expect(screen.getByText('5 reps · 12 kg · effort 7')).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { IconButton, OnDark, Text } from '@rung/ui';
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/Header';
+import { LightStatusBar } from '@/components/LightStatusBar';
 import { t } from '@/i18n';
 import type { Facing } from '@/ports/pose';
 
@@ -29,7 +28,6 @@ export function CameraStage({
   children,
 }: CameraStageProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const turn = onTurn && (
     <IconButton
       icon="switch-camera"
@@ -41,7 +39,7 @@ export function CameraStage({
   return (
     <OnDark>
       <View className="flex-1 justify-between bg-page">
-        {isFocused && <StatusBar style="light" />}
+        <LightStatusBar />
         <View aria-hidden className="absolute inset-0">
           {camera}
         </View>

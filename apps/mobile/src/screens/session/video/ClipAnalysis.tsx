@@ -55,7 +55,7 @@ export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNod
       }
     >
       {failure ? (
-        <EmptyState icon="circle-alert" title={t('video.failed')} text={failure} />
+        <EmptyState icon="circle-exclamation-point" title={t('video.failed')} text={failure} />
       ) : (
         <Working step={id ? 'analysing' : 'uploading'} {...analysis} />
       )}
