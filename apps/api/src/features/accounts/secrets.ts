@@ -1,13 +1,8 @@
-import argon2 from 'argon2';
+import * as argon2 from '@node-rs/argon2';
 import { hash, randomBytes } from 'node:crypto';
 
-/** OWASP's first recommendation for Argon2id. */
-const STRENGTH = {
-  type: argon2.argon2id,
-  memoryCost: 19_456,
-  timeCost: 2,
-  parallelism: 1,
-} as const;
+/** OWASP's first recommendation for Argon2id, which is the library's default variant. */
+const STRENGTH = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 /** For what can be guessed: passwords and codes. Keyboards differ in how they compose accents. */
 export function hashSecret(secret: string): Promise<string> {

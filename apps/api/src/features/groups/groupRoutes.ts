@@ -44,14 +44,12 @@ export function serveGroups(router: Router, { db }: Services): void {
   router.signedIn(routes.createGroup, ({ name, displayName }, { userId }) =>
     db.transaction(async transaction => {
       const groupId = crypto.randomUUID();
-      await transaction
-        .insert(groups)
-        .values({
-          id: groupId,
-          name,
-          ownerId: userId,
-          joinCode: await unusedJoinCode(transaction),
-        });
+      await transaction.insert(groups).values({
+        id: groupId,
+        name,
+        ownerId: userId,
+        joinCode: await unusedJoinCode(transaction),
+      });
       await join(transaction, { groupId, userId, displayName });
       return requireGroup(transaction, userId, groupId);
     }),

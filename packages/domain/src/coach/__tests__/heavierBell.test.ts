@@ -54,6 +54,18 @@ describe('earning it', () => {
     expect(offersFrom(aCoach(), atTop(), atTop(lighter), atTop())).toHaveLength(1);
   });
 
+  it('starts over after a back-off, even in a lighter week', () => {
+    const lighter = { rounds: 3, reducedFrom: { reps: 8, rounds: 4 } };
+
+    expect(offersFrom(aCoach(), atTop(), atTop(lighter, { effort: 10 }), atTop())).toEqual([]);
+  });
+
+  it('does not count a round done with a lighter bell', () => {
+    const lastRoundLighter = atTop({}, { loadKg: [12, 12, 12, 8] });
+
+    expect(offersFrom(aCoach(), lastRoundLighter, atTop())).toEqual([]);
+  });
+
   it('counts top reps for top rounds even when less was prescribed', () => {
     const eager = () => atTop({ reps: 5, rounds: 2 }, { reps: [8, 8, 8, 8] });
 

@@ -116,6 +116,12 @@ describe('a back-off', () => {
     });
   });
 
+  it('prescribes a lift that was too hard again once the user has done it well', () => {
+    const coach = after(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }), aSessionOf(aTarget()));
+
+    expect(nextTarget(coach, 'goblet-squat').reps).toBe(6);
+  });
+
   it('goes to half the start reps when there is no easier variant either', () => {
     const squat = { liftId: 'bodyweight-squat', loadKg: 0, reps: 10, ranges: ranges([8, 12]) };
 

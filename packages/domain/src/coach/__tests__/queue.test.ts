@@ -47,6 +47,13 @@ describe('today, for someone who trains on Monday, Wednesday and Friday', () => 
 });
 
 describe('the queue', () => {
+  it('does not go back when another phone sends an earlier day', () => {
+    const start = enrolled();
+    const onDayFive = skipTo(start, 4);
+
+    expect(after(onDayFive, nextSession(start)).enrollment.nextDayIndex).toBe(4);
+  });
+
   it('is left alone by cardio', () => {
     expect(todayIn(after(enrolled(), aSession({ cardio: [aCardioLog()] })), MON)).toMatchObject({
       kind: 'program_day',

@@ -40,11 +40,9 @@ describe('an App Store purchase', () => {
         signedTransactionInfo: await transaction(changes),
         signedRenewalInfo: await apple.sign({ ...APP, signedDate, ...renewal }),
       };
-      await api
-        .stranger()
-        .post('/stores/apple', {
-          signedPayload: await apple.sign({ notificationType, signedDate, data }),
-        });
+      await api.stranger().post('/stores/apple', {
+        signedPayload: await apple.sign({ notificationType, signedDate, data }),
+      });
     }
     const send = async (proof, sender = user) =>
       sender.post('/purchases', { store: 'apple', proof: await proof });

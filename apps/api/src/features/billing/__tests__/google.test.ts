@@ -104,13 +104,11 @@ describe('a Google Play purchase', () => {
     await send();
     isAtGoogle('EXPIRED');
 
-    await api
-      .stranger()
-      .post('/stores/google', {
-        message: {
-          data: btoa(JSON.stringify({ subscriptionNotification: { purchaseToken: token } })),
-        },
-      });
+    await api.stranger().post('/stores/google', {
+      message: {
+        data: btoa(JSON.stringify({ subscriptionNotification: { purchaseToken: token } })),
+      },
+    });
 
     expect((await user.get('/entitlement')).body.status).toBe('expired');
   });
