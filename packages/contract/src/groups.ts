@@ -50,7 +50,6 @@ const standing = member.extend({ rank: z.int(), volumeKg: z.number() });
 export type Group = z.output<typeof group>;
 export type GroupMember = z.output<typeof listedMember>;
 export type FeedItem = z.output<typeof feedItem>;
-type Standing = z.output<typeof standing>;
 
 export const groupRoutes = {
   listGroups: {

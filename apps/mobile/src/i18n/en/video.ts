@@ -14,7 +14,7 @@ export const video = {
   perRep: 'a rep',
   form: 'form, of 100',
   rep: 'Rep {{number}}',
-  barsMeaning: 'Each bar is the seconds that a rep took. Tap one to play it.',
+  barsMeaning: 'Seconds for each rep. Tap a bar to play it.',
   upsell: 'A form score for each rep',
   start: 'Start filming',
   repTime: 'Rep {{number}}, {{seconds}} seconds',

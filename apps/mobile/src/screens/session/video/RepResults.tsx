@@ -1,6 +1,6 @@
 import type { AnalysedRep } from '@rung/contract';
-import { mean, roundTo } from '@rung/domain';
-import { Button, Card, Screen, Stats, Text } from '@rung/ui';
+import { EXERCISES, mean, roundTo } from '@rung/domain';
+import { Button, Card, Intro, Screen, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { Upsell } from '@/features/paywall/Upsell';
@@ -33,6 +33,7 @@ export function RepResults({ videoId, clip, set, reps, onBack }: RepResultsProps
       header={<Header onBack={onBack} />}
       footer={<Button label={t('video.save')} icon="check" onPress={() => setIsSaving(true)} />}
     >
+      <Intro title={EXERCISES[set.exerciseId].name} />
       <Stats
         stats={[
           { value: reps.length, label: t('summary.stats.reps', { count: reps.length }) },
