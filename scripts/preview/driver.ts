@@ -6,6 +6,9 @@ export type Device = { width: number; height: number; colorScheme: 'light' | 'da
 
 export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light' };
 
+/** A sheet covers the middle of the backdrop that closes it. */
+const NEAR_THE_CORNER = { position: { x: 16, y: 8 } };
+
 type Words = string | RegExp;
 
 /** Uses the app in a browser the way a person would: by the words on the screen. */
@@ -20,7 +23,7 @@ export type Driver = {
 };
 
 export async function openPhone(
-  { browser, url }: Preview,
+  { browser, url, morning }: Preview,
   { width, height, colorScheme }: Device = PHONE,
 ): Promise<Driver> {
   const context = await browser.newContext({
@@ -33,7 +36,7 @@ export async function openPhone(
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.message));
   page.setDefaultTimeout(15_000);
-  await page.clock.install();
+  await page.clock.install({ time: morning });
   await page.goto(url);
 
   const control = (name: Words): Locator =>
@@ -46,8 +49,7 @@ export async function openPhone(
     page,
     errors,
     async tap(...names) {
-      // Near the corner, because a sheet covers the middle of its own backdrop.
-      for (const name of names) await control(name).click({ position: { x: 16, y: 12 } });
+      for (const name of names) await control(name).click(name === 'Close' ? NEAR_THE_CORNER : {});
     },
     type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     see: text => page.getByText(text).filter({ visible: true }).first().waitFor(),

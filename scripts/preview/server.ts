@@ -2,14 +2,20 @@ import { connectInProcess } from '@dev/api/inProcess';
 import { serveOverHttp } from '@dev/api/overHttp';
 import { createStandIn } from '@dev/api/standIn';
 import { seedLogins } from '@dev/samples/seed';
-import { localDateOf } from '@rung/domain';
+import { instantAt, localDateOf, type Instant } from '@rung/domain';
 import express from 'express';
 import getPort from 'get-port';
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 import { runExpo } from '@dev/expo';
 
-export type Preview = { url: string; browser: Browser; close: () => Promise<void> };
+export type Preview = {
+  url: string;
+  browser: Browser;
+  /** Each phone's clock starts here, so that no run crosses midnight. */
+  morning: Instant;
+  close: () => Promise<void>;
+};
 
 export async function findChromium(): Promise<string> {
   const path = await which(process.env.CHROMIUM ?? 'chromium', { nothrow: true });
@@ -27,7 +33,8 @@ export async function startPreview(): Promise<Preview> {
   const executablePath = await findChromium();
 
   const standIn = createStandIn(() => undefined);
-  await seedLogins(connectInProcess(standIn), localDateOf(Date.now()));
+  const today = localDateOf(Date.now());
+  await seedLogins(connectInProcess(standIn), today);
   const port = await getPort({ host: '127.0.0.1' });
   const server = express()
     .use(express.static('dev/preview/dist'), serveOverHttp(standIn))
@@ -37,6 +44,7 @@ export async function startPreview(): Promise<Preview> {
   return {
     url: `http://127.0.0.1:${port}`,
     browser,
+    morning: instantAt(today, 9),
     async close() {
       await browser.close();
       server.close();

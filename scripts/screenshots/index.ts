@@ -25,8 +25,10 @@ if (!folder) {
 }
 
 /** A browser has no text size setting, so this sets each size to what a phone at 200% draws. */
-const LARGE_TEXT =
-  ':root { --text-12: 24px; --text-14: 28px; --text-16: 32px; --text-18: 36px; --text-22: 35px; --text-30: 39px; --text-44: 48px }';
+const LARGE_TEXT = `
+  :root { --text-12: 24px; --text-14: 28px; --text-16: 32px; --text-18: 36px }
+  :root { --text-22: 35px; --text-30: 39px; --text-44: 48px }
+  [role=tablist] { --text-12: 12px }`;
 const SETTLE_MS = 400;
 
 async function photograph(output: string, colorScheme: Device['colorScheme']): Promise<void> {

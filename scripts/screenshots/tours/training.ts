@@ -185,7 +185,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('progress-records');
     await tap('History');
     await shoot('history');
-    await tap(/, day \d/);
+    await tap(/, day\s\d/);
     await shoot('past-session');
     await tap(/^Round 1/);
     await type('Reps', '0');

@@ -17,17 +17,58 @@ export type SheetProps = PropsWithChildren<{
 
 const FADE_MS = 140;
 
+function Panel({ title, text, closeLabel, onClose, children }: SheetProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const backgroundStyle = useResolveClassNames('rounded-hero rounded-b-none bg-card');
+  const handleStyle = useResolveClassNames('w-10 bg-outline');
+
+  // A tap outside a form is meant for the keyboard, and must not throw away what was typed.
+  const pressOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(FADE_MS)}
+      exiting={FadeOut.duration(FADE_MS)}
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onClose}
+    >
+      <Pressable
+        role="button"
+        aria-label={closeLabel}
+        onPress={pressOutside}
+        className="flex-1 bg-scrim"
+      />
+      <BottomSheet
+        accessible={false}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={top + 12}
+        backgroundStyle={backgroundStyle}
+        handleIndicatorStyle={handleStyle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-gutter" style={{ paddingBottom: bottom + 12 }}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {text !== undefined && <Text tone="quiet">{text}</Text>}
+            <InSheetContext value>{children}</InSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
 /**
  * A bottom sheet, open for as long as it is mounted.
  *
  * Its children are drawn under the `SheetHost`, one render late. So they see only the contexts
  * above the host, and the state of a text input belongs in a component inside the sheet.
  */
-export function Sheet({ title, text, closeLabel, onClose, children }: SheetProps): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
+export function Sheet({ onClose, ...panel }: SheetProps): ReactNode {
   const count = use(CountSheetContext);
-  const backgroundStyle = useResolveClassNames('rounded-hero rounded-b-none bg-card');
-  const handleStyle = useResolveClassNames('w-10 bg-outline');
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -43,43 +84,9 @@ export function Sheet({ title, text, closeLabel, onClose, children }: SheetProps
     return () => subscription.remove();
   }, [onClose]);
 
-  // A tap outside a form is meant for the keyboard, and must not throw away what was typed.
-  const pressOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
-
   return (
     <Portal>
-      <Animated.View
-        entering={FadeIn.duration(FADE_MS)}
-        exiting={FadeOut.duration(FADE_MS)}
-        style={StyleSheet.absoluteFill}
-        onAccessibilityEscape={onClose}
-      >
-        <Pressable
-          role="button"
-          aria-label={closeLabel}
-          onPress={pressOutside}
-          className="flex-1 bg-scrim"
-        />
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose
-          keyboardBlurBehavior="restore"
-          topInset={top + 12}
-          backgroundStyle={backgroundStyle}
-          handleIndicatorStyle={handleStyle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-gutter" style={{ paddingBottom: bottom + 12 }}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {text !== undefined && <Text tone="quiet">{text}</Text>}
-              <InSheetContext value>{children}</InSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
+      <Panel {...panel} onClose={onClose} />
     </Portal>
   );
 }

@@ -94,6 +94,9 @@ describe('chat', () => {
     ['why’d you drop my reps', 'Press: 12 of 20 reps, so next time is 2 rounds of 4.'],
     ['why did the press not go up', 'Press: 12 of 20 reps'],
     ['when can i squat a heavier bell', 'Your goblet squat is 4 good sessions from 16 kg'],
+    ['am i close to the 16 on squats', 'Your goblet squat is 4 good sessions from 16 kg'],
+    ['how much rest between sets of squats', 'with 90 s of rest'],
+    ['how many days in a row have i trained', 'You lifted on 4 days'],
     ['whats on for tmrw', 'First Bell, week 1, day 1'],
     ['what week am i in', 'You are in week 1 of 12'],
     ['am I good to train today', 'Your readiness is 50.'],
@@ -107,6 +110,12 @@ describe('chat', () => {
     ['who won the game', 'I cannot answer that from your training.'],
   ])('answers "%s"', (question, expected) => {
     expect(answer(question, training).text).toContain(expected);
+  });
+
+  it('gives the heart rate variability when asked for it', () => {
+    const night = { ...blankDay(TODAY), hrv: { value: 62, source: 'watch' } };
+
+    expect(answer('what is my hrv', trainingOf([], [night])).text).toContain('averaged 62 ms');
   });
 
   it('gives no diagnosis for pain, and leads to Adapt today', () => {

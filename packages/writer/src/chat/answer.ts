@@ -81,7 +81,7 @@ const last: Answer = (question, training) => {
     report.effort === null ? '' : `, at an average effort of ${formatEffort(report.effort)}`;
   return compose([
     {
-      text: `On ${day(report.date, today)} you did ${listOf(done) || 'only warm-up sets'}${howHard}.`,
+      text: `On ${day(report.date, today)} you did ${listOf(done) || 'only warm-up sets'}. It took ${plural(Math.round(report.durationS / 60), 'minute')}${howHard}.`,
       cites: [report],
     },
   ]);
@@ -110,10 +110,15 @@ const next: Answer = ({ liftIds }, training) => {
 
 const readiness: Answer = ({ period: asked }, training) => {
   const period = asked && asked.from < asked.to ? asked : lastDays(7, training.today);
-  const hours = mean(within(training.days, period).flatMap(({ sleep }) => sleep?.value ?? []));
+  const days = within(training.days, period);
+  const hours = mean(days.flatMap(({ sleep }) => sleep?.value ?? []));
+  const hrvMs = mean(days.flatMap(({ hrv }) => hrv?.value ?? []));
+  const pulse = mean(days.flatMap(({ restingHeartRate }) => restingHeartRate?.value ?? []));
   return compose([
     describeReadiness(training),
     hours !== null && `You slept ${roundTo(hours, 1)} hours a night ${period.name}.`,
+    hrvMs !== null && `Your heart rate variability averaged ${Math.round(hrvMs)} ms.`,
+    pulse !== null && `Your resting heart rate averaged ${Math.round(pulse)}.`,
     sleepLink(training),
   ]);
 };

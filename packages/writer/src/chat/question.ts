@@ -82,7 +82,8 @@ function liftsNamed(text: string, { recent, coach }: Training): LiftId[] {
 }
 
 export function readQuestion(typed: string, training: Training): Question {
-  const text = respell(plain(typed));
+  // Days "in a row" are about neither the lift nor the sport.
+  const text = respell(plain(typed)).replace(' in a row', '');
   const liftIds = liftsNamed(text, training);
   const period = periodIn(typed, training.today);
   const sport = MODALITIES.find(modality => SPORT_WORDS[modality].test(text)) ?? null;

@@ -41,7 +41,7 @@ const TOPICS = [
     'bell',
     anyOf(
       'heavier, bigger, (next|new) (bell|kettlebell|kb|weight|size), earn*, increase, upgrade, buy',
-      '(mov|go|step|level)* up, (ready for|use|get(?= the)|(move|get|go) (on )?to) (the |a )?\\d+(kg|lb)?, (add|more) weight',
+      '(mov|go|step|level|siz)* up, (ready for|close to|far from|use|get(?= the)|(move|get|go) (on )?to) (the |a )?\\d+(kg|lb)?, (add|more) weight',
     ),
   ],
   [
@@ -89,6 +89,7 @@ const TOPICS = [
     'next',
     anyOf(
       'next, tomorrow, tmrw?, upcoming, coming up, (?<!with the )plan, program*, schedule*, todays, tonight',
+      'what(s| is) on, how (much|long) (to )?rest, rest between',
       '(what|which|when|how (many|much|long|heavy))\\b.+\\b(should|do) i, (is|for|on|doing|training) today',
     ),
   ],

@@ -36,5 +36,5 @@ export const programs = {
   daysAWeek: 'Days a week',
   week: 'Week {{week}}',
   retestOf: '{{title}}, retest',
-  dayOf: '{{title}}, day {{day}}',
+  dayOf: '{{title}}, day {{day}}',
 } as const;

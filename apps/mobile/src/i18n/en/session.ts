@@ -100,7 +100,7 @@ export const session = {
   stats: {
     rounds: 'rounds',
     rest: 'rest',
-    effort: 'effort of 10',
+    effort: 'effort',
   },
   lastTime: 'Last time {{what}}',
   firstTime: 'Your first time with this lift',

@@ -27,7 +27,7 @@ export function Plans({ plans, selected, onSelect }: PlansProps): ReactNode {
           label={describePrice(plan)}
           isSelected={plan === selected}
           onPress={() => onSelect(plan)}
-          className="grow basis-32 p-4"
+          className="min-w-32 grow p-4"
         >
           <Text variant="title">{plan.price}</Text>
           <Text variant="small" tone="quiet">

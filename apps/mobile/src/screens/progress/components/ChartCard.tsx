@@ -30,8 +30,8 @@ export function ChartCard({
   return (
     <Card>
       <View>
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+          <View className="shrink">
             <Text role="heading" variant="label" tone="quiet">
               {name}
             </Text>
