@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 /** Expo then asks nothing of the network, and opens no window. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -13,4 +14,13 @@ export function runExpo(folder: string, args: string[], env: Record<string, stri
     env: { ...process.env, ...EXPO_ENV, CI: '1', ...env },
     encoding: 'utf8',
   });
+}
+
+/** Bundles for production, unminified and on every core, to be quick. */
+export function exportApp(folder: string, flags: string[], env?: Record<string, string>): void {
+  runExpo(
+    folder,
+    ['export', '--no-minify', `--max-workers=${availableParallelism()}`, ...flags],
+    env,
+  );
 }

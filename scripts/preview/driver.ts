@@ -19,11 +19,12 @@ export type Driver = {
   tap: (...names: Words[]) => Promise<void>;
   type: (label: string, text: string) => Promise<void>;
   see: (text: Words) => Promise<void>;
+  codeFor: (login: Pick<Login, 'email'>) => string;
   signIn: (login: Pick<Login, 'email'>) => Promise<void>;
 };
 
 export async function openPhone(
-  { browser, url, morning }: Preview,
+  { browser, url, morning, codes }: Preview,
   { width, height, colorScheme }: Device = PHONE,
 ): Promise<Driver> {
   const context = await browser.newContext({
@@ -53,6 +54,7 @@ export async function openPhone(
     },
     type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     see: text => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    codeFor: ({ email }) => codes.get(email) ?? '',
     async signIn({ email }) {
       await driver.tap('Sign in');
       await driver.type('Email', email);

@@ -1,19 +1,21 @@
 import { connectInProcess } from '@dev/api/inProcess';
 import { serveOverHttp } from '@dev/api/overHttp';
 import { createStandIn } from '@dev/api/standIn';
+import { exportApp } from '@dev/expo';
 import { seedLogins } from '@dev/samples/seed';
 import { instantAt, localDateOf, type Instant } from '@rung/domain';
 import express from 'express';
 import getPort from 'get-port';
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
-import { runExpo } from '@dev/expo';
 
 export type Preview = {
   url: string;
   browser: Browser;
   /** Each phone's clock starts here, so that no run crosses midnight. */
   morning: Instant;
+  /** The latest one-time code for each email. */
+  codes: Map<string, string>;
   close: () => Promise<void>;
 };
 
@@ -25,14 +27,15 @@ export async function findChromium(): Promise<string> {
 }
 
 export function buildPreview(): void {
-  runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify']);
+  exportApp('dev/preview', ['--platform', 'web']);
 }
 
 /** Serves the built preview with a stand-in API of its own, which holds the test logins. */
 export async function startPreview(): Promise<Preview> {
   const executablePath = await findChromium();
 
-  const standIn = createStandIn(() => undefined);
+  const codes = new Map<string, string>();
+  const standIn = createStandIn((email, code) => void codes.set(email, code));
   const today = localDateOf(Date.now());
   await seedLogins(connectInProcess(standIn), today);
   const port = await getPort({ host: '127.0.0.1' });
@@ -45,6 +48,7 @@ export async function startPreview(): Promise<Preview> {
     url: `http://127.0.0.1:${port}`,
     browser,
     morning: instantAt(today, 9),
+    codes,
     async close() {
       await browser.close();
       server.close();

@@ -1,4 +1,4 @@
-import { runExpo } from '@dev/expo';
+import { exportApp, runExpo } from '@dev/expo';
 import { expect } from 'expect';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,16 +8,8 @@ import { after, before, describe, it } from 'node:test';
 describe('the production bundle', () => {
   const folder = mkdtempSync(join(tmpdir(), 'rung-export-'));
   before(() => {
-    const flags = [
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--no-bytecode',
-      '--no-minify',
-      '--source-maps',
-    ];
-    runExpo('apps/mobile', ['export', ...flags, '--output-dir', folder], {
+    const flags = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps'];
+    exportApp('apps/mobile', [...flags, '--output-dir', folder], {
       EXPO_PUBLIC_API_URL: 'https://api.example.com',
     });
   });

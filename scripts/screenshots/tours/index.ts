@@ -1,6 +1,7 @@
 import { EXTRA_TOURS } from './extras';
 import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
+import { TROUBLE_TOURS } from './troubles';
 
 /** Between them, these visit every screen and sheet. */
-export const TOURS: Record<string, Tour> = { ...TRAINING_TOURS, ...EXTRA_TOURS };
+export const TOURS: Record<string, Tour> = { ...TRAINING_TOURS, ...EXTRA_TOURS, ...TROUBLE_TOURS };

@@ -29,10 +29,8 @@ export function rankByVolume<Row extends { volumeKg: number }>(
   const ranked: (Row & { rank: number })[] = [];
   for (const row of [...rows].sort((a, b) => b.volumeKg - a.volumeKg)) {
     const above = ranked.at(-1);
-    ranked.push({
-      ...row,
-      rank: above?.volumeKg === row.volumeKg ? above.rank : ranked.length + 1,
-    });
+    const rank = above?.volumeKg === row.volumeKg ? above.rank : ranked.length + 1;
+    ranked.push({ rank, ...row });
   }
   return ranked;
 }

@@ -33,14 +33,14 @@ export function CardioFields({ form: { control } }: CardioFieldsProps): ReactNod
           name="minutes"
           label={t('cardio.minutes')}
           keyboardType="decimal-pad"
-          className="flex-2"
+          className="flex-1"
         />
         <Field
           control={control}
           name="seconds"
           label={t('cardio.seconds')}
           keyboardType="number-pad"
-          className="min-w-28 flex-1"
+          className="flex-1"
         />
       </View>
       <Field

@@ -111,3 +111,17 @@ describe.each([
     expect(count('press', [...clean(), [800, OVERHEAD], [10_000, OVERHEAD], [900, RACK]])).toBe(1);
   });
 });
+
+it('counts double presses when the far elbow is guessed just above the shoulder', () => {
+  const lowered = { ...RACK, freeArm: 94, freeForearm: 170 };
+  const presses = times(3, [
+    [800, bothArms(175)],
+    [300, bothArms(175)],
+    [900, lowered],
+    [300, lowered],
+  ]);
+
+  expect(
+    countReps('press', film(wholeSet([[1000, GOBLET], ...presses]), { turn: 90 })),
+  ).toHaveLength(3);
+});

@@ -3,7 +3,8 @@ import type { MovementRule, Rep } from '../rep.ts';
 import { hasArmOverhead, reachOf } from './overhead.ts';
 import { between, isBelow, lowest } from './postures.ts';
 
-const SHOULDER_LEVEL = 0;
+/** With room for the far elbow, which a pose model has to guess. */
+const SHOULDER_LEVEL = 0.06;
 const RACK_TO_SHOULDER_LEVEL_MS = 700;
 /** Someone who stoops to the bell may lift the free arm behind them. */
 const UPRIGHT_DEGREES = 40;

@@ -1,0 +1,56 @@
+import { LOGINS } from '@dev/samples/logins';
+import { scrollTo, type Tour } from './tour';
+
+const neverAnswer = (): void => undefined;
+
+/** Screens that are waiting, offline or refused. */
+export const TROUBLE_TOURS: Record<string, Tour> = {
+  async restoring({ page, signIn, shoot }) {
+    await page.route(/\/changes/, neverAnswer);
+    await signIn(LOGINS.veteran);
+    await shoot('restoring');
+    await page.context().setOffline(true);
+    await shoot('restoring-offline');
+  },
+
+  async firstCode({ tap, type, see, codeFor, shoot }) {
+    await tap('Sign in');
+    await type('Email', LOGINS.new.email);
+    await tap('Email me a code instead');
+    await see('Check your email');
+    await type('Code', codeFor(LOGINS.new));
+    await tap('Continue');
+    await shoot('new-password');
+  },
+
+  async offline(driver) {
+    const { page, tap, signIn, shoot } = driver;
+    await page.route(/\/(groups|ai\/read)$/, neverAnswer);
+    await signIn(LOGINS.veteran);
+    await tap(/^Reviews/);
+    await shoot('reviews-loading');
+    await tap('Back', 'Groups');
+    await shoot('groups-loading');
+
+    await page.context().setOffline(true);
+    await shoot('groups-offline');
+    await tap('Home', /^Coach chat/);
+    await shoot('chat-offline');
+    await tap('Back', /^Adapt today/);
+    await shoot('adapt-offline');
+    await tap('Back', /^Train off the plan/, /^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
+    await shoot('summary-offline');
+    await tap('Done', 'Profile');
+    await scrollTo(driver, 'Your data');
+    await shoot('profile-offline');
+  },
+
+  async storeDown({ page, tap, see, signIn, shoot }) {
+    await page.goto(`${page.url()}?store=times-out`);
+    await signIn(LOGINS.returning);
+    await tap(/^Coach chat/);
+    await shoot('paywall-loading');
+    await see('Try again');
+    await shoot('paywall-store-down');
+  },
+};
