@@ -10,7 +10,7 @@ import { describe, it } from 'node:test';
 import { readSettings } from '../settings.ts';
 
 function runApi(env) {
-  return spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+  return spawn('npm', ['run', '--silent', 'api'], {
     env: { PATH: process.env.PATH, ...env },
   });
 }

@@ -35,3 +35,13 @@ export function isAbove(height: number | null, line: number): boolean {
 export function isBelow(height: number | null, line: number): boolean {
   return height !== null && height < line;
 }
+
+/** A held position wavers by up to this much, in trunk lengths. */
+const WAVER = 0.06;
+
+/** When the lifter moved off from a held posture, so that the wait is not timed as part of the rep. */
+export function leftAt(held: Posture, postures: readonly Posture[], measure: Measure): number {
+  const isStillThere = (posture: Posture): boolean =>
+    Math.abs((measure(posture) ?? Infinity) - (measure(held) ?? 0)) <= WAVER;
+  return (postures.findLast(isStillThere) ?? held).t;
+}

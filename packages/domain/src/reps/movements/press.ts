@@ -1,7 +1,7 @@
 import { higherElbowHeight, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
 import { hasArmOverhead, reachOf } from './overhead.ts';
-import { between, isBelow, lowest } from './postures.ts';
+import { between, isBelow, leftAt, lowest } from './postures.ts';
 
 /** With room for the far elbow, which a pose model has to guess. */
 const SHOULDER_LEVEL = 0.06;
@@ -16,7 +16,12 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
 
   const firstHalf = between(recent, lowered.t - RACK_TO_SHOULDER_LEVEL_MS, lowered.t);
   const bottom = lowest(firstHalf, higherElbowHeight) ?? lowered;
-  return { startMs: bottom.t, finishMs: now.t, bottom, top: now };
+  return {
+    startMs: leftAt(bottom, firstHalf, higherElbowHeight),
+    finishMs: now.t,
+    bottom,
+    top: now,
+  };
 }
 
 export const PRESS: MovementRule = { findRep, heightOf: reachOf };

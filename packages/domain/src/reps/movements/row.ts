@@ -1,6 +1,6 @@
 import { riseBetween, type Arm, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
-import { between, isAbove, isBelow, lowest } from './postures.ts';
+import { between, isAbove, isBelow, leftAt, lowest } from './postures.ts';
 
 const BENT_OVER_DEGREES = 25;
 const SHORT_TRUNK = 0.9;
@@ -45,10 +45,11 @@ function findRepOf(side: 'left' | 'right', recent: readonly Posture[], now: Post
   const hanging = between(recent, now.t - LONGEST_PULL_MS, now.t).filter(
     posture => isBentOver(posture) && hangs(posture[side]),
   );
-  const bottom = lowest(hanging, posture => posture[side].elbowHeight);
+  const elbowHeightOf = (posture: Posture): number | null => posture[side].elbowHeight;
+  const bottom = lowest(hanging, elbowHeightOf);
   if (!bottom || riseBetween(bottom, now) < SINKING) return null;
   if (!isAtRibs(now[side], bottom[side])) return null;
-  return { startMs: bottom.t, finishMs: now.t, bottom, top: now };
+  return { startMs: leftAt(bottom, hanging, elbowHeightOf), finishMs: now.t, bottom, top: now };
 }
 
 function findRep(recent: readonly Posture[], now: Posture): Rep | null {

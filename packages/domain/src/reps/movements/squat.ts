@@ -1,6 +1,6 @@
 import { higherWristHeight, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
-import { between, highest, isAbove, isBelow, lowest } from './postures.ts';
+import { between, highest, isAbove, isBelow, leftAt, lowest } from './postures.ts';
 
 /** Thighs within about 25 degrees of level. */
 const DEEP_HIPS = 0.36;
@@ -61,7 +61,8 @@ function findRep(recent: readonly Posture[], now: Posture): Rep | null {
   const bottom = lowest(deep, heightOf) ?? lastDeep;
   const start = standing ?? bottom;
   if (deep.some(reachesForFloor) && !isSquatWithArmsHanging(start, bottom, now)) return null;
-  return { startMs: start.t, finishMs: now.t, bottom, top: now };
+  const startMs = leftAt(start, between(recent, start.t, bottom.t), heightOf);
+  return { startMs, finishMs: now.t, bottom, top: now };
 }
 
 export const SQUAT: MovementRule = { findRep, heightOf };
