@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { tv, type VariantProps } from 'tailwind-variants/lite';
 
 const text = tv({
+  base: 'max-w-full',
   variants: {
     variant: {
       caption: 'font-body text-12',

@@ -39,9 +39,14 @@ export function Stepper({
             keyboardType={keyboardType}
             returnKeyType="done"
             selectTextOnFocus
-            className="w-full p-0 text-center font-display text-22 text-strong"
+            className="min-h-12 w-full px-0 pt-0 pb-4 text-center font-display text-22 text-strong"
           />
-          <Text variant="caption" tone="quiet" className="text-center" aria-hidden>
+          <Text
+            variant="caption"
+            tone="quiet"
+            className="pointer-events-none -mt-4 text-center"
+            aria-hidden
+          >
             {unit}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { useColor } from '../theme/colors';
 
 type ToggleProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
@@ -7,6 +7,14 @@ type ToggleProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => 
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const trackColor = { true: useColor('accent'), false: useColor('outline') };
   return (
-    <Switch aria-label={label} value={isOn} onValueChange={onChange} trackColor={trackColor} />
+    // The platform's switch is smaller than a thumb, so the space around it toggles too.
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPress={() => onChange(!isOn)}
+      className="min-h-12 min-w-12 justify-center"
+    >
+      <Switch aria-label={label} value={isOn} onValueChange={onChange} trackColor={trackColor} />
+    </Pressable>
   );
 }
