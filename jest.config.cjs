@@ -15,7 +15,7 @@ const ON_BOTH_PHONES = [
   '<rootDir>/apps/mobile/src/device/**/*.test.*',
 ];
 
-/** No screen differs between the phones, so their own tests run as one. */
+/** The screens behave alike on both phones, so their own tests run on one. */
 const SCREEN_TESTS = '<rootDir>/**/*.test.tsx';
 
 function phoneProject(os, testMatch) {

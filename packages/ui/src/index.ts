@@ -6,6 +6,7 @@ export * from './content/Icon';
 export * from './content/Intro';
 export * from './content/Skeleton';
 export * from './content/Stats';
+export * from './content/StepNumber';
 export * from './content/Tag';
 export * from './content/Text';
 export * from './controls/Button';

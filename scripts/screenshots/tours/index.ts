@@ -3,5 +3,5 @@ import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
 import { TROUBLE_TOURS } from './troubles';
 
-/** Between them, these visit every screen and sheet. */
+/** Between them, these visit every screen and the main sheets. */
 export const TOURS: Record<string, Tour> = { ...TRAINING_TOURS, ...EXTRA_TOURS, ...TROUBLE_TOURS };

@@ -1,5 +1,5 @@
 import { COMPLEXES, formatAmount, LIFTS, type ComplexId } from '@rung/domain';
-import { List, Row, Screen, Section, Text } from '@rung/ui';
+import { List, Row, Screen, Section, StepNumber, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { changeLogs } from '@/application/session/open';
 import { LogRow } from '@/features/sets/LogRow';
@@ -50,11 +50,7 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
           {movements.map((liftId, index) => (
             <Row
               key={liftId}
-              leading={
-                <Text variant="heading" tone="accent" className="min-w-6">
-                  {index + 1}
-                </Text>
-              }
+              leading={<StepNumber number={index + 1} />}
               title={LIFTS[liftId].name}
               value={formatAmount(liftId, work.amount)}
               onPress={() => stack.navigate('LiftGuide', { liftId })}

@@ -1,4 +1,4 @@
-import { Button, Intro, List, Row, Screen, Text } from '@rung/ui';
+import { Button, Intro, List, Row, Screen, StepNumber } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { endWarmUp } from '@/application/session/lifts';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -28,11 +28,7 @@ export function WarmUp({ open }: WarmUpProps): ReactNode {
         {DRILLS.map((drill, index) => (
           <Row
             key={drill}
-            leading={
-              <Text variant="heading" tone="accent" className="min-w-6">
-                {index + 1}
-              </Text>
-            }
+            leading={<StepNumber number={index + 1} />}
             title={t(`session.drills.${drill}.name`)}
             value={t(`session.drills.${drill}.amount`)}
             detail={t(`session.drills.${drill}.cue`)}
