@@ -121,6 +121,13 @@ CREATE TABLE "chat_messages" (
 	"role" "chat_role" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coach_months" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"coach" json NOT NULL,
+	CONSTRAINT "coach_months_user_id_month_pk" PRIMARY KEY("user_id","month")
+);
+--> statement-breakpoint
 CREATE TABLE "coach_states" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" integer NOT NULL,
@@ -224,6 +231,7 @@ CREATE TABLE "deleted_sessions" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"revision" integer NOT NULL,
+	"at" timestamp (3) with time zone,
 	CONSTRAINT "deleted_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -313,6 +321,7 @@ ALTER TABLE "program_days" ADD CONSTRAINT "program_days_program_id_programs_id_f
 ALTER TABLE "ai_reads" ADD CONSTRAINT "ai_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_reads" ADD CONSTRAINT "ai_reads_session" FOREIGN KEY ("session_id","user_id") REFERENCES "public"."sessions"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_months" ADD CONSTRAINT "coach_months_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_states" ADD CONSTRAINT "coach_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "load_progress" ADD CONSTRAINT "load_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_reports" ADD CONSTRAINT "session_reports_session" FOREIGN KEY ("session_id","user_id") REFERENCES "public"."sessions"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -355,5 +364,6 @@ CREATE INDEX "deleted_sessions_revision" ON "deleted_sessions" USING btree ("use
 CREATE INDEX "enrollments_revision" ON "enrollments" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "readiness_days_revision" ON "readiness_days" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_revision" ON "sessions" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "sessions_in_order" ON "sessions" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "set_logs_by_session" ON "set_logs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "videos_session" ON "videos" USING btree ("user_id","session_id");

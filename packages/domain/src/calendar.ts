@@ -9,11 +9,14 @@ export type Instant = number;
 /** A day on the user's own calendar, as YYYY-MM-DD. These sort as text. */
 export type LocalDate = string;
 
+/** A month of the history, as YYYY-MM in UTC. The replay is stored by these. */
+export type Month = string;
+
 /** ISO numbering: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function localDateOf(instant: Instant): LocalDate {
   return dayjs(instant).format('YYYY-MM-DD');
@@ -22,6 +25,10 @@ export function localDateOf(instant: Instant): LocalDate {
 /** For the server, which does not know where the user is. */
 export function utcDateOf(instant: Instant): LocalDate {
   return new Date(instant).toISOString().slice(0, 10);
+}
+
+export function monthOf(instant: Instant): Month {
+  return utcDateOf(instant).slice(0, 7);
 }
 
 export function instantAt(date: LocalDate, hour: number): Instant {

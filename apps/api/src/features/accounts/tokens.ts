@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rung/domain';
 import { and, eq, exists, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import type { Authenticate } from '../../http/router.ts';
@@ -5,7 +6,6 @@ import { entitlements } from '../billing/tables.ts';
 import { fingerprint, newToken } from './secrets.ts';
 import { tokens } from './tables.ts';
 
-const DAY_MS = 86_400_000;
 const UNUSED_DAYS_TO_EXPIRE = 90;
 
 export async function issueToken(db: Queries, userId: string): Promise<string> {

@@ -8,7 +8,7 @@ import type { Services } from '../../services.ts';
 import { createLimiter } from '../accounts/limits.ts';
 import { createReword } from './model.ts';
 import { getRead } from './reads.ts';
-import { currentCoach } from './replayed.ts';
+import { currentCoach } from './currentCoach.ts';
 import { chatMessages } from './tables.ts';
 import { readTraining } from './training.ts';
 

@@ -40,6 +40,13 @@ export const coachStates = pgTable('coach_states', {
   state: json().$type<Omit<Coach, 'positions'>>().notNull(),
 });
 
+/** The coach at the end of each month, from which a correction is replayed. */
+export const coachMonths = pgTable(
+  'coach_months',
+  { userId: userReference(), month: text().notNull(), coach: json().$type<Coach>().notNull() },
+  table => [primaryKey({ columns: [table.userId, table.month] })],
+);
+
 export const loadProgress = pgTable(
   'load_progress',
   {

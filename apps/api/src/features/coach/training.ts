@@ -4,7 +4,7 @@ import { RECENT_DAYS, RECENT_SESSIONS, type Training } from '@rung/writer';
 import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { readDaysBetween } from '../history/days.ts';
-import { currentCoach } from './replayed.ts';
+import { currentCoach } from './currentCoach.ts';
 import { sessionReports } from './tables.ts';
 
 type Wanted = { today: LocalDate; totalsFrom?: LocalDate; upToSessionId?: string };

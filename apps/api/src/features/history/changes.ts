@@ -1,7 +1,7 @@
 import { REVISIONS_PER_PAGE, type ChangesPage } from '@rung/contract';
 import type { Queries } from '../../database/connect.ts';
 import { getUser } from '../accounts/users.ts';
-import { readChoices } from './choices.ts';
+import { readChoices } from './readChoices.ts';
 import { readDaysIn } from './days.ts';
 import { readCompletedSessions, readDeletedSessionIds } from './readSessions.ts';
 

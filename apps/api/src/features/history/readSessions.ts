@@ -2,6 +2,7 @@ import { groupBy, type Session } from '@rung/domain';
 import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { prepared } from '../../database/prepared.ts';
+import { inMonth, type UserMonth } from './months.ts';
 import { inSpan, type Span } from './revisions.ts';
 import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
@@ -31,6 +32,13 @@ const selectCompleted = prepared('select_completed_sessions', db =>
     .orderBy(sessions.revision),
 );
 
+const selectOfMonth = prepared('select_sessions_of_month', db =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(inMonth(sessions), isNotNull(sessions.endedAt))),
+);
+
 const selectDeleted = prepared('select_deleted_sessions', db =>
   db.select().from(deletedSessions).where(inSpan(deletedSessions)),
 );
@@ -40,7 +48,7 @@ function bySession<Row extends LogRow>(rows: Row[]): (id: string) => Omit<Row, k
   return id => (groups.get(id) ?? []).map(({ sessionId: _session, userId: _user, ...log }) => log);
 }
 
-async function withLogs(db: Queries, rows: (typeof sessions.$inferSelect)[]): Promise<Session[]> {
+async function toSessions(db: Queries, rows: (typeof sessions.$inferSelect)[]): Promise<Session[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
   const setsOf = bySession(await selectSets(db).execute({ ids }));
@@ -57,11 +65,15 @@ async function withLogs(db: Queries, rows: (typeof sessions.$inferSelect)[]): Pr
 }
 
 export async function readSessions(db: Queries, where: SQL | undefined): Promise<Session[]> {
-  return withLogs(db, await db.select().from(sessions).where(where));
+  return toSessions(db, await db.select().from(sessions).where(where));
 }
 
 export async function readCompletedSessions(db: Queries, span: Span): Promise<Session[]> {
-  return withLogs(db, await selectCompleted(db).execute(span));
+  return toSessions(db, await selectCompleted(db).execute(span));
+}
+
+export async function readSessionsOfMonth(db: Queries, month: UserMonth): Promise<Session[]> {
+  return toSessions(db, await selectOfMonth(db).execute(month));
 }
 
 export async function readDeletedSessionIds(db: Queries, span: Span): Promise<string[]> {

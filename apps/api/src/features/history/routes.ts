@@ -13,7 +13,7 @@ import type { Services } from '../../services.ts';
 import { getUser, toUser } from '../accounts/users.ts';
 import { removeClips } from '../videos/files.ts';
 import { readChanges } from './changes.ts';
-import { saveChoice, saveChoices } from './choices.ts';
+import { saveChoice, saveChoices } from './saveChoices.ts';
 import { saveDays } from './days.ts';
 import { writeHistory, type Writer } from './revisions.ts';
 import { saveSessions } from './saveSessions.ts';

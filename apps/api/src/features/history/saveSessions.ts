@@ -53,13 +53,19 @@ async function deleteSessions(
   await transaction
     .delete(videos)
     .where(and(eq(videos.userId, userId), isAmong(videos.sessionId, ids)));
-  const tombstones = ids.map(id => ({ userId, id, revision: nextRevision() }));
+  const deleted = await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), isAmong(sessions.id, ids)))
+    .returning({ id: sessions.id, at: sessions.at });
+  const tombstones = ids.map(id => ({
+    userId,
+    id,
+    revision: nextRevision(),
+    at: deleted.find(session => session.id === id)?.at ?? null,
+  }));
   await upsertMany(transaction, deletedSessions, tombstones, {
     key: [deletedSessions.userId, deletedSessions.id],
   });
-  await transaction
-    .delete(sessions)
-    .where(and(eq(sessions.userId, userId), isAmong(sessions.id, ids)));
 }
 
 async function applyEdits(

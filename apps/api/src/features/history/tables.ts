@@ -85,6 +85,7 @@ export const sessions = pgTable(
   },
   table => [
     index('sessions_revision').on(table.userId, table.revision),
+    index('sessions_in_order').on(table.userId, table.at),
     unique('sessions_owner').on(table.id, table.userId),
     foreignKey({
       name: 'sessions_program_day',
@@ -188,7 +189,13 @@ export const readinessDays = pgTable(
 
 export const deletedSessions = pgTable(
   'deleted_sessions',
-  { userId: userReference(), id: uuid().notNull(), revision: integer().notNull() },
+  {
+    userId: userReference(),
+    id: uuid().notNull(),
+    revision: integer().notNull(),
+    /** Where it stood in the history. Null if it was deleted before it ever arrived. */
+    at: instant(),
+  },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('deleted_sessions_revision').on(table.userId, table.revision),

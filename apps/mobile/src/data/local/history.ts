@@ -1,12 +1,13 @@
 import {
   addDays,
   datesFrom,
+  monthOf,
   type LocalDate,
   type ReadinessDay,
   type Report,
   type Session,
 } from '@rung/domain';
-import { monthOf, monthsOf } from './indexes';
+import { monthsOf } from './indexes';
 import { reportsIn } from './replayed';
 import type { UserShelf } from './schema';
 

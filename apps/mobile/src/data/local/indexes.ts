@@ -1,11 +1,7 @@
-import { groupBy, type Entry, type Instant } from '@rung/domain';
-import type { EntryKey, Month, RowKey, UserShelf } from './schema';
+import { groupBy, monthOf, type Entry, type Month } from '@rung/domain';
+import type { EntryKey, RowKey, UserShelf } from './schema';
 
 // An index is written before its row. After a crash it may name a row too many, but never too few.
-
-export function monthOf(at: Instant): Month {
-  return new Date(at).toISOString().slice(0, 7);
-}
 
 function entryKeys(shelf: UserShelf): EntryKey[] {
   return [...shelf.keysUnder('session'), ...shelf.keysUnder('choice')];

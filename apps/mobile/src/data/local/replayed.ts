@@ -1,7 +1,7 @@
-import { NEW_COACH, replay, type Coach, type Report } from '@rung/domain';
+import { NEW_COACH, replay, type Coach, type Month, type Report } from '@rung/domain';
 import { dequal } from 'dequal';
 import { entriesIn, monthsOf } from './indexes';
-import type { Month, UserShelf } from './schema';
+import type { UserShelf } from './schema';
 
 // The replay is stored month by month. A change replays its own month, and the next one only if
 // the coach now leaves it differently. So a change costs the same after ten years as after ten weeks.

@@ -1,11 +1,12 @@
 import {
   blankDay,
+  monthOf,
   type Choice,
   type LocalDate,
   type ReadinessDay,
   type Session,
 } from '@rung/domain';
-import { addToMonth, addToOutbox, monthOf } from './indexes';
+import { addToMonth, addToOutbox } from './indexes';
 import { markStale } from './replayed';
 import type { UserShelf } from './schema';
 

@@ -9,6 +9,7 @@ import type {
   LiftId,
   LocalDate,
   Modality,
+  Month,
   ReadinessDay,
   Recording,
   Report,
@@ -87,9 +88,6 @@ export type Subscription = { entitlement: Entitlement; freeReadsLeft: number };
 export type AcceptedAdaptation = { date: LocalDate; adaptation: Adaptation };
 
 export type SyncPoint = { epoch: string | null; cursor: number; isRestoring: boolean };
-
-/** A month of the history, as YYYY-MM in UTC. */
-export type Month = string;
 
 export type SessionKey = `session/${string}`;
 type ChoiceKey = `choice/${string}`;

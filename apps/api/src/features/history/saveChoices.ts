@@ -1,33 +1,10 @@
 import { ITEM_REFUSALS } from '@rung/contract';
 import { NEW_COACH, replay, type Choice } from '@rung/domain';
 import { and, eq, ne } from 'drizzle-orm';
-import type { Queries } from '../../database/connect.ts';
-import { prepared } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
-import { inSpan, type Span, type Writer } from './revisions.ts';
+import { readChoices } from './readChoices.ts';
+import type { Writer } from './revisions.ts';
 import { choices, enrollments } from './tables.ts';
-
-const selectEnrollments = prepared('select_enrollments', db =>
-  db.select().from(enrollments).where(inSpan(enrollments)),
-);
-const selectChoices = prepared('select_choices', db =>
-  db.select().from(choices).where(inSpan(choices)),
-);
-
-export async function readChoices(db: Queries, span: Span): Promise<Choice[]> {
-  const started = await selectEnrollments(db).execute(span);
-  const others = await selectChoices(db).execute(span);
-  return [
-    ...started.map(({ id, at, programId, continuesAtWeek }): Choice => ({
-      kind: 'start_program',
-      id,
-      at,
-      programId,
-      continuesAtWeek,
-    })),
-    ...others.map(({ id, at, details }): Choice => ({ ...details, id, at })),
-  ];
-}
 
 /** A choice never changes, so a repeat is left as it is. Returns why it was refused, if it was. */
 export async function saveChoice(

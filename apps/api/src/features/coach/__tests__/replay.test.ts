@@ -1,0 +1,80 @@
+import { NEW_COACH, replay } from '@rung/domain';
+import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { useApi } from '@test/support/http';
+import { expect } from 'expect';
+import { describe, it } from 'node:test';
+
+/** A session of the goblet squat at the top of its ladder, so that each one builds on the last. */
+function topSessionAt(time, how = {}) {
+  const at = Date.parse(time);
+  return aSessionOf(aTarget({ reps: 8, rounds: 4 }), how, { at, date: time.slice(0, 10) });
+}
+
+describe('the stored replay', () => {
+  const api = useApi();
+
+  async function subscriberWith(...sessions) {
+    const user = await api.subscriber();
+    await user.put('/me', { ...aProfile(), at: 1 });
+    await user.upload(...sessions);
+    await user.post('/ai/adapt');
+    return user;
+  }
+
+  async function storedReplay(user) {
+    await user.post('/ai/adapt');
+    const reports = await api.query(
+      'select report from session_reports where user_id = $1 order by at',
+      [user.id],
+    );
+    const [squat] = await api.query('select streak from load_progress where user_id = $1', [
+      user.id,
+    ]);
+    return { reports: reports.map(({ report }) => report), streak: squat?.streak };
+  }
+
+  it('carries a correction through the months after it', async () => {
+    const first = topSessionAt('2026-09-10');
+    const user = await subscriberWith(
+      first,
+      topSessionAt('2026-10-10'),
+      topSessionAt('2026-12-10'),
+    );
+
+    await user.upload({ ...first, sets: first.sets.map(set => ({ ...set, effort: 9 })) });
+
+    expect((await storedReplay(user)).streak).toBe(2);
+  });
+
+  it('carries the deletion of a month’s only session through the months after it', async () => {
+    const middle = topSessionAt('2026-10-10');
+    const user = await subscriberWith(
+      topSessionAt('2026-09-10'),
+      middle,
+      topSessionAt('2026-12-10'),
+    );
+
+    await user.upload({ id: middle.id, isDeleted: true });
+
+    expect((await storedReplay(user)).streak).toBe(2);
+  });
+
+  it('fits a late arrival into a month that had nothing', async () => {
+    const user = await subscriberWith(topSessionAt('2026-09-10'), topSessionAt('2026-12-10'));
+
+    await user.upload(topSessionAt('2026-11-10', { effort: 9 }));
+
+    expect((await storedReplay(user)).streak).toBe(1);
+  });
+
+  it('gives the phone’s reports for sessions on either side of a month’s first instant', async () => {
+    const sessions = ['2026-10-31T23:59:59.999Z', '2026-11-01T00:00:00.000Z'].map(time =>
+      topSessionAt(time),
+    );
+    const profile = aChoice('change_profile', { changes: aProfile(), at: 1 });
+
+    const { reports } = await storedReplay(await subscriberWith(...sessions));
+
+    expect(reports).toEqual(replay(NEW_COACH, [profile, ...sessions]).reports);
+  });
+});

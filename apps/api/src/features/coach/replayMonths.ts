@@ -1,0 +1,89 @@
+import {
+  explainSession,
+  NEW_COACH,
+  replay,
+  totalsOf,
+  type Coach,
+  type Month,
+  type Replay,
+  type Session,
+} from '@rung/domain';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import type { Queries } from '../../database/connect.ts';
+import { upsertMany } from '../../database/upsertMany.ts';
+import { readChoicesOfMonth } from '../history/readChoices.ts';
+import { readChangedMonths, type UserMonth } from '../history/months.ts';
+import { readSessionsOfMonth } from '../history/readSessions.ts';
+import type { Span } from '../history/revisions.ts';
+import { coachMonths, sessionReports } from './tables.ts';
+
+/** The coach as the latest stored month left it, or with `before`, the latest month before that. */
+export async function readLatestCoach(db: Queries, userId: string, before?: Month): Promise<Coach> {
+  const [latest] = await db
+    .select()
+    .from(coachMonths)
+    .where(and(eq(coachMonths.userId, userId), before ? lt(coachMonths.month, before) : undefined))
+    .orderBy(desc(coachMonths.month))
+    .limit(1);
+  return latest?.coach ?? NEW_COACH;
+}
+
+function storeReports(
+  db: Queries,
+  userId: string,
+  sessions: Session[],
+  { coach, reports }: Replay,
+): Promise<void> {
+  const byId = new Map(reports.map(report => [report.sessionId, report]));
+  const rows = sessions.flatMap(session => {
+    const report = byId.get(session.id);
+    if (!report) return [];
+    return {
+      sessionId: session.id,
+      userId,
+      at: session.at,
+      date: session.date,
+      decision: report.decision,
+      decisionReason: explainSession(report, coach.profile),
+      report,
+      totals: totalsOf(session, report),
+    };
+  });
+  return upsertMany(db, sessionReports, rows, { key: [sessionReports.sessionId] });
+}
+
+/** Says whether the coach leaves the month differently than before. */
+async function replayMonth(db: Queries, { userId, month }: UserMonth): Promise<boolean> {
+  const sessions = await readSessionsOfMonth(db, { userId, month });
+  const choices = await readChoicesOfMonth(db, { userId, month });
+  const replayed = replay(await readLatestCoach(db, userId, month), [...sessions, ...choices]);
+  const [before] = await db
+    .select()
+    .from(coachMonths)
+    .where(and(eq(coachMonths.userId, userId), eq(coachMonths.month, month)));
+
+  await storeReports(db, userId, sessions, replayed);
+  await upsertMany(db, coachMonths, [{ userId, month, coach: replayed.coach }], {
+    key: [coachMonths.userId, coachMonths.month],
+  });
+  return !isDeepStrictEqual(replayed.coach, before?.coach);
+}
+
+/** Replays each month that changed, and goes on only while the coach comes out differently. */
+export async function replayChangedMonths(db: Queries, span: Span): Promise<void> {
+  const { userId } = span;
+  const changed = new Set(await readChangedMonths(db, span));
+  const stored = await db
+    .select({ month: coachMonths.month })
+    .from(coachMonths)
+    .where(eq(coachMonths.userId, userId));
+  const months = [...new Set([...changed, ...stored.map(({ month }) => month)])].sort();
+
+  let hasCoachChanged = false;
+  for (const month of months) {
+    if (hasCoachChanged || changed.has(month)) {
+      hasCoachChanged = await replayMonth(db, { userId, month });
+    }
+  }
+}
