@@ -9,13 +9,14 @@ export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light' };
 /** A sheet covers the middle of the backdrop that closes it. */
 const NEAR_THE_CORNER = { position: { x: 16, y: 8 } };
 
-type Words = string | RegExp;
+export type Words = string | RegExp;
 
 /** Uses the app in a browser the way a person would: by the words on the screen. */
 export type Driver = {
   page: Page;
   /** What the page threw, which should be nothing. */
   errors: string[];
+  control: (name: Words) => Locator;
   tap: (...names: Words[]) => Promise<void>;
   type: (label: string, text: string) => Promise<void>;
   see: (text: Words) => Promise<void>;
@@ -49,6 +50,7 @@ export async function openPhone(
   const driver: Driver = {
     page,
     errors,
+    control,
     async tap(...names) {
       for (const name of names) await control(name).click(name === 'Close' ? NEAR_THE_CORNER : {});
     },

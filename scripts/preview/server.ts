@@ -31,7 +31,7 @@ export function buildPreview(): void {
 }
 
 /** Serves the built preview with a stand-in API of its own, which holds the test logins. */
-export async function startPreview(): Promise<Preview> {
+export async function startPreview(browserFlags: string[] = []): Promise<Preview> {
   const executablePath = await findChromium();
 
   const codes = new Map<string, string>();
@@ -42,7 +42,7 @@ export async function startPreview(): Promise<Preview> {
   const server = express()
     .use(express.static('dev/preview/dist'), serveOverHttp(standIn))
     .listen(port, '127.0.0.1');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath, args: browserFlags });
 
   return {
     url: `http://127.0.0.1:${port}`,

@@ -3,6 +3,7 @@ import { Card, Icon, Tag, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
+import { LiftThumbnail } from './figure/LiftThumbnail';
 import { GOAL_ICONS } from './profile/GoalOptions';
 
 type FamilyCardProps = {
@@ -45,6 +46,11 @@ export function FamilyCard({
         <Text variant="small" tone="quiet">
           {summary}
         </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-3">
+        {family.mainLifts.map(({ lift }) => (
+          <LiftThumbnail key={lift} liftId={lift} />
+        ))}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Tag label={t(`profile.goals.${goal}`)} />

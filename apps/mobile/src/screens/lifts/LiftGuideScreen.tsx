@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
-import { ComplexGuide, ExerciseGuide } from './components/Instructions';
+import { ComplexGuide } from './components/ComplexGuide';
+import { ExerciseGuide } from './components/ExerciseGuide';
 import { OwnProgress } from './components/OwnProgress';
 
 export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>): ReactNode {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { pickLift } from '@/application/session/lifts';
 import { startFreeSession } from '@/application/session/start';
 import { DayStepper } from '@/components/DayStepper';
+import { LiftThumbnail } from '@/components/figure/LiftThumbnail';
 import { Header } from '@/components/Header';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToday, useTraining } from '@/hooks/useUser';
@@ -67,7 +68,12 @@ export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): Rea
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
-            <Row title={LIFTS[item].name} value={kindOf(item)} onPress={() => pick(item)} />
+            <Row
+              leading={<LiftThumbnail liftId={item} />}
+              title={LIFTS[item].name}
+              detail={kindOf(item)}
+              onPress={() => pick(item)}
+            />
           )}
           ListEmptyComponent={
             <EmptyState icon="search" title={t('guide.noMatch')} text={t('guide.noMatchText')} />

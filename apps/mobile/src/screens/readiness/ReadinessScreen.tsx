@@ -1,4 +1,4 @@
-import { isWithin, LIMITS, NEUTRAL_SCORE } from '@rung/domain';
+import { isWithin, LIMITS, NEUTRAL_SCORE, roundTo } from '@rung/domain';
 import { Button, Card, List, Row, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { saveSleep } from '@/application/readiness';
@@ -60,7 +60,7 @@ export function ReadinessScreen(): ReactNode {
         <Sheet title={t('readiness.sleep.title')} onClose={close}>
           <NumberForm
             label={t('readiness.sleep.label')}
-            initial={readiness.sleep?.value}
+            initial={readiness.sleep && roundTo(readiness.sleep.value, 1)}
             schema={typedNumber(t('readiness.sleep.bad', LIMITS.sleepHours), hours =>
               isWithin(hours, LIMITS.sleepHours),
             )}

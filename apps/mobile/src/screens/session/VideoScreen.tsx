@@ -1,6 +1,7 @@
 import { MAX_CLIP } from '@rung/contract';
-import { Button, EmptyState, Screen, Text } from '@rung/ui';
+import { Button, Card, Intro, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { LiftFigure } from '@/components/figure/LiftFigure';
 import { Header } from '@/components/Header';
 import { RequestBanner } from '@/components/RequestBanner';
 import { useAppState } from '@/hooks/useApp';
@@ -59,7 +60,10 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
       }
     >
       <RequestBanner problem={null} />
-      <EmptyState icon="video" title={t('video.title')} text={t('video.text', MAX_CLIP)} />
+      <Intro title={t('video.title')} text={t('video.text', MAX_CLIP)} />
+      <Card>
+        <LiftFigure exerciseId={set.exerciseId} />
+      </Card>
       {camera !== 'off' && (
         <LogSetSheet
           {...set}

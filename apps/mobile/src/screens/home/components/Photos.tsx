@@ -14,10 +14,12 @@ import grip from '@/assets/grip.jpg';
 import morning from '@/assets/morning.jpg';
 import pair from '@/assets/pair.jpg';
 import row from '@/assets/row.jpg';
+import squat from '@/assets/squat.jpg';
 import step from '@/assets/step.jpg';
+import swing from '@/assets/swing.jpg';
 import { useMayMove } from '@/hooks/useMayMove';
 
-const PHOTOS = [row, morning, pair, grip, step];
+const PHOTOS = [swing, morning, row, squat, pair, grip, step];
 const SHOWN_MS = 5000;
 const FADE_MS = 800;
 const ZOOM = 1.07;

@@ -10,10 +10,13 @@ import { Agenda } from '../components/Agenda';
 import { Countdown } from '../components/Countdown';
 import { ExerciseActions } from '../components/ExerciseActions';
 import { LiftCard } from '../components/LiftCard';
+import { LiftReminder } from '../components/LiftReminder';
 import { LogSetSheet, type CameraTrouble } from '../components/LogSetSheet';
 import { RoundList } from '../components/RoundList';
 import { SessionHeader } from '../components/SessionHeader';
 import { nextWork, type LiftStageProps } from './liftStage';
+
+const SESSIONS_TO_LEARN = 3;
 
 type ExerciseStageProps = LiftStageProps & { exerciseId: ExerciseId };
 
@@ -25,7 +28,9 @@ export function ExerciseStage({
   isTimerRunning,
 }: ExerciseStageProps): ReactNode {
   const attempt = useAttempt();
-  const work = nextWork(useCoach(), lift);
+  const coach = useCoach();
+  const work = nextWork(coach, lift);
+  const isLearning = (coach.records[exerciseId]?.recent.length ?? 0) < SESSIONS_TO_LEARN;
   const [logging, setLogging] = useState<{ cameraTrouble?: CameraTrouble } | null>(null);
   const { timer } = open.activity;
   const header = <SessionHeader open={open} />;
@@ -74,6 +79,7 @@ export function ExerciseStage({
     >
       <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
       <RoundList lift={lift} work={work} />
+      {isLearning && <LiftReminder exerciseId={exerciseId} />}
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
       {logging && (
         <LogSetSheet

@@ -16,6 +16,7 @@ import { describeWork } from '@/i18n/describe';
 import { dotted } from '@/i18n/format';
 import type { OpenSession } from '@/stores/training';
 import { Countdown } from '../components/Countdown';
+import { LiftReminder } from '../components/LiftReminder';
 import { SessionHeader } from '../components/SessionHeader';
 import { SetFeedback } from '../components/SetFeedback';
 import { nameNextRound, nextWork } from './liftStage';
@@ -57,6 +58,15 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
     >
       <Countdown timer={timer} caption={t('session.rest')} />
       {feedback && lastRound.at(-1)?.method === 'camera' && <SetFeedback {...feedback} />}
+      {lastRound.length > 0 && (
+        <Section title={t('session.justLogged')} aside={LIFTS[timer.liftId].name}>
+          <List>
+            {lastRound.map(set => (
+              <LogRow key={set.id} log={set} onCorrect={changeLogs} />
+            ))}
+          </List>
+        </Section>
+      )}
       <Section title={t('session.upNext')}>
         <List>
           <Row
@@ -67,15 +77,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
           />
         </List>
       </Section>
-      {lastRound.length > 0 && (
-        <Section title={t('session.justLogged')} aside={LIFTS[timer.liftId].name}>
-          <List>
-            {lastRound.map(set => (
-              <LogRow key={set.id} log={set} onCorrect={changeLogs} />
-            ))}
-          </List>
-        </Section>
-      )}
+      {!isComplex(liftId) && <LiftReminder exerciseId={liftId} />}
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
-import { Button, Intro, List, Row, Screen, StepNumber } from '@rung/ui';
+import { Button, Intro, List, Row, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { endWarmUp } from '@/application/session/lifts';
+import { Thumbnail } from '@/components/figure/LiftThumbnail';
+import { DRILLS } from '@/components/figure/movements/drills';
 import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/i18n';
 import type { OpenSession } from '@/stores/training';
 import { SessionHeader } from '../components/SessionHeader';
-
-const DRILLS = ['march', 'arms', 'hinge', 'squat'] as const;
 
 type WarmUpProps = { open: OpenSession };
 
@@ -25,10 +25,10 @@ export function WarmUp({ open }: WarmUpProps): ReactNode {
     >
       <Intro title={t('session.warmUp.title')} text={t('session.warmUp.text')} />
       <List>
-        {DRILLS.map((drill, index) => (
+        {DRILLS.map(({ name: drill, movement }) => (
           <Row
             key={drill}
-            leading={<StepNumber number={index + 1} />}
+            leading={<Thumbnail movement={movement} />}
             title={t(`session.drills.${drill}.name`)}
             value={t(`session.drills.${drill}.amount`)}
             detail={t(`session.drills.${drill}.cue`)}
