@@ -27,6 +27,11 @@ function phoneProject(os, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
     transform: {
       ...preset.transform,
+      // The screens are tested as they ship, through React Compiler.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform: os, supportsReactCompiler: true } },
+      ],
       '\\.mjs$': 'babel-jest',
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
     },

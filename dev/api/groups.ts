@@ -159,14 +159,14 @@ export const groupHandlers: Handler[] = [
   // There is no operator here to read a report.
   inGroup(routes.reportName, () => ({})),
 
-  inGroup(routes.shareSession, ({ sessionId }, _circle, { member, shares }, store) => {
+  inGroup(routes.shareSession, ({ sessionId }, _group, { member, shares }, store) => {
     if (!member.sessions.get(sessionId)?.row?.endedAt) throw refusals.notFound('session');
     store.lastShareId += 1;
     if (!shares.has(sessionId)) shares.set(sessionId, store.lastShareId);
     return {};
   }),
 
-  inGroup(routes.unshareSession, ({ sessionId }, _circle, { shares }) => {
+  inGroup(routes.unshareSession, ({ sessionId }, _group, { shares }) => {
     shares.delete(sessionId);
     return {};
   }),

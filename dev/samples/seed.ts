@@ -1,5 +1,5 @@
 import { BATCH_SIZE, Refusal, routes } from '@rung/contract';
-import { chunksOf, isChoice, type LocalDate } from '@rung/domain';
+import { chunksOf, isChoice, isSession, type LocalDate } from '@rung/domain';
 import { sendChoice } from '@/data/remote/sendChoice';
 import type { Api } from '@/ports/api';
 import { fakeReceipt } from '../billing/fakeBilling';
@@ -16,8 +16,7 @@ export async function seedAccount(
   const asUser: Api = (route, input) => api(route, input, token);
 
   for (const choice of entries.filter(isChoice)) await sendChoice(asUser, choice);
-  const allSessions = entries.flatMap(entry => (isChoice(entry) ? [] : [entry]));
-  for (const sessions of chunksOf(allSessions, BATCH_SIZE))
+  for (const sessions of chunksOf(entries.filter(isSession), BATCH_SIZE))
     await asUser(routes.uploadSessions, { sessions });
   for (const batch of chunksOf(days, BATCH_SIZE))
     await asUser(routes.uploadReadiness, { days: batch });
@@ -41,7 +40,7 @@ async function seedGroup(api: Api, sharers: Sharer[]): Promise<void> {
 
   const shares = sharers.flatMap(({ token, history }) =>
     history.entries
-      .filter(entry => !isChoice(entry))
+      .filter(isSession)
       .slice(-SESSIONS_SHARED)
       .map(session => ({ session, token })),
   );

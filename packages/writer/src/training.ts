@@ -1,5 +1,5 @@
 import {
-  isChoice,
+  isSession,
   NEW_COACH,
   replay,
   totalsOf,
@@ -61,10 +61,10 @@ export function trainingFrom(
   upToSessionId?: string,
 ): Training {
   const { coach, reports } = replay(NEW_COACH, entries);
-  const byId = new Map(entries.map(entry => [entry.id, entry]));
+  const byId = new Map(entries.filter(isSession).map(session => [session.id, session]));
   const totals = reports.flatMap(report => {
     const session = byId.get(report.sessionId);
-    return session && !isChoice(session) ? [totalsOf(session, report)] : [];
+    return session ? [totalsOf(session, report)] : [];
   });
   const end = upToSessionId
     ? reports.findIndex(({ sessionId }) => sessionId === upToSessionId) + 1

@@ -4,8 +4,13 @@ import { useStack } from '@/hooks/useStack';
 import { t } from '@/i18n';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** The back button and the swipe. A screen that has saved leaves with `replace` or `popTo`. */
-const WAYS_BACK = ['GO_BACK', 'POP'];
+/** Goes back without the question. So do `replace` and `popTo`. */
+export const BACK_AFTER_SAVING = { type: 'GO_BACK', payload: { hasSaved: true } };
+
+/** The back button and the swipe. */
+function abandons({ type, payload = {} }: NavigationAction): boolean {
+  return ['GO_BACK', 'POP'].includes(type) && !('hasSaved' in payload);
+}
 
 type LeaveGuardProps = { hasChanges: boolean };
 
@@ -15,7 +20,7 @@ export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (WAYS_BACK.includes(action.type)) setHeldBack(action);
+    if (abandons(action)) setHeldBack(action);
     else stack.dispatch(action);
   });
 

@@ -1,4 +1,3 @@
-import { daysBetween, type LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS, variantsOf } from '../catalogue/lifts.ts';
 import { rangesIn } from '../catalogue/programDay.ts';
@@ -99,21 +98,4 @@ export function choiceToTake(offer: Offer & { start: Position }): ChoiceDetails 
   return offer.kind === 'harder_lift'
     ? { kind: 'take_up_lift', liftId: offer.harderId, loadKg, ranges }
     : { kind: 'move_bell', liftId: offer.liftId, loadKg };
-}
-
-export type EaseBackOffer = { daysAway: number; goLighter: boolean };
-
-const DAYS_TO_EASE_BACK = 14;
-const DAYS_TO_GO_LIGHTER = 42;
-
-export function easeBackOffer(
-  { lastLiftingDate, easedBackDate }: Coach,
-  today: LocalDate,
-): EaseBackOffer | null {
-  if (lastLiftingDate === null || (easedBackDate !== null && easedBackDate > lastLiftingDate))
-    return null;
-  const daysAway = daysBetween(lastLiftingDate, today);
-  return daysAway < DAYS_TO_EASE_BACK
-    ? null
-    : { daysAway, goLighter: daysAway >= DAYS_TO_GO_LIGHTER };
 }

@@ -7,7 +7,7 @@ import { targetOf, type CardioLog, type Session, type SessionPlan } from '../his
 import { isWorkingSet, volumeOf, type WorkingSet } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
-import { performanceOf, type Performance } from '../progress/performance.ts';
+import { compare, performanceOf, type Performance } from '../progress/performance.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
 import type { Coach } from './state.ts';
@@ -20,6 +20,10 @@ export type LiftReport = {
 };
 
 export type RetestRow = { liftId: LiftId; before: Performance | null; after: Performance };
+
+export function hasImproved({ before, after }: RetestRow): boolean {
+  return before !== null && compare(before, after) === 'improving';
+}
 
 /** What a completed session came to. */
 export type Report = {

@@ -8,6 +8,10 @@ export function isChoice(entry: Entry): entry is Choice {
   return 'kind' in entry;
 }
 
+export function isSession(entry: Entry): entry is Session {
+  return !isChoice(entry);
+}
+
 /** Orders by time and then id, so that every phone replays the same history the same way. */
 export function inHistoryOrder(a: Entry, b: Entry): number {
   return a.at - b.at || (a.id < b.id ? -1 : 1);

@@ -12,19 +12,24 @@ export type TimelinePoint = {
 
 type TimelineProps = { points: TimelinePoint[]; formatDate: (date: Date) => string };
 
-const MOST_POINTS_WITH_LARGE_DOTS = 30;
+const MOST_DOTS = 30;
 
 /** A line over real time, so that points far apart in time are far apart on the page. */
 export function Timeline({ points, formatDate }: TimelineProps): ReactNode {
   const color = useColor('accent');
   const markColor = useColor('strong');
   const card = useColor('card');
-  const data = points.map(({ date, value, isMarked }) => ({
+  // A line shows a long series well enough, and cheaply, except where a point has no neighbour.
+  const isGap = (index: number): boolean => (points[index]?.value ?? null) === null;
+  const hasDot = (index: number): boolean =>
+    points.length <= MOST_DOTS || (isGap(index - 1) && isGap(index + 1));
+  const data = points.map(({ date, value, isMarked }, index) => ({
     date,
     value,
+    dot: hasDot(index) ? value : null,
     mark: isMarked ? value : null,
   }));
-  const radius = points.length > MOST_POINTS_WITH_LARGE_DOTS ? 1.5 : 3.5;
+
   return (
     <ChartFrame>
       {canvas => (
@@ -33,7 +38,8 @@ export function Timeline({ points, formatDate }: TimelineProps): ReactNode {
           data={data}
           xKey="date"
           series={[
-            { yKey: 'value', color, strokeWidth: 2, dot: { radius, fill: color, strokeWidth: 0 } },
+            { yKey: 'value', color, strokeWidth: 2, dot: false },
+            { yKey: 'dot', strokeOpacity: 0, dot: { radius: 3.5, fill: color, strokeWidth: 0 } },
             {
               yKey: 'mark',
               strokeOpacity: 0,

@@ -1,78 +1,49 @@
-import { inHistoryOrder, isChoice, LIFTS, type Session } from '@rung/domain';
-import Papa from 'papaparse';
+import { inHistoryOrder, isChoice, isSession, type Entry } from '@rung/domain';
 import { entriesIn, monthsOf } from '@/data/local/indexes';
+import type { UserShelf } from '@/data/local/schema';
 import type { UserContext } from '../context';
+import { CSV_HEADER, csvLinesOf } from './csv';
 
-const COLUMNS = [
-  'date',
-  'session_id',
-  'kind',
-  'name',
-  'complex',
-  'round',
-  'side',
-  'reps',
-  'seconds',
-  'load_kg',
-  'effort',
-  'method',
-  'distance_m',
-  'average_bpm',
-] as const;
+export type ExportFormat = 'csv' | 'json';
 
-type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
-
-function rowsOf({ id, date, sets, cardio }: Session): Row[] {
-  const setRows = sets.map((set): Row => ({
-    kind: set.effort === null ? 'warm-up' : 'set',
-    name: LIFTS[set.exerciseId].name,
-    complex: set.liftId === set.exerciseId ? null : LIFTS[set.liftId].name,
-    round: set.round,
-    side: set.side,
-    reps: set.reps,
-    seconds: set.seconds,
-    load_kg: set.loadKg,
-    effort: set.effort,
-    method: set.method,
-  }));
-  const cardioRows = cardio.map((log): Row => ({
-    kind: 'cardio',
-    name: log.modality,
-    seconds: log.durationS,
-    effort: log.effort,
-    distance_m: log.distanceM,
-    average_bpm: log.averageHeartRate,
-  }));
-  return [...setRows, ...cardioRows].map(row => ({ date, session_id: id, ...row }));
+/** Gives the thread back between months, because years of them take seconds. */
+async function mapMonths<Result>(
+  shelf: UserShelf,
+  read: (entries: Entry[]) => Result,
+): Promise<Result[]> {
+  const results = [];
+  for (const month of monthsOf(shelf)) {
+    results.push(read(entriesIn(shelf, month).sort(inHistoryOrder)));
+    await new Promise(resolve => setTimeout(resolve));
+  }
+  return results;
 }
 
-export async function exportHistory(
-  { services, shelf, training }: UserContext,
-  format: 'csv' | 'json',
-): Promise<void> {
-  const { today, coach } = training.getState();
-  const entries = monthsOf(shelf)
-    .flatMap(month => entriesIn(shelf, month))
-    .sort(inHistoryOrder);
-  const sessions = entries.flatMap(entry => (isChoice(entry) ? [] : [entry]));
-  const name = `rung-${today}.${format}`;
+async function toCsv({ shelf }: UserContext): Promise<string> {
+  const months = await mapMonths(shelf, entries => csvLinesOf(entries.filter(isSession)));
+  return CSV_HEADER + months.join('');
+}
 
-  if (format === 'csv') {
-    const text = Papa.unparse(
-      { fields: [...COLUMNS], data: sessions.flatMap(rowsOf) },
-      { escapeFormulae: true },
-    );
-    return services.shareFile({ name, mimeType: 'text/csv', text });
-  }
-  const readiness = shelf
-    .keysUnder('day')
-    .sort()
-    .flatMap(key => shelf.get(key)?.row ?? []);
-  const text = JSON.stringify({
-    profile: coach.profile,
-    sessions,
+async function toJson({ shelf, training }: UserContext): Promise<string> {
+  const entries = (await mapMonths(shelf, ofMonth => ofMonth)).flat();
+  return JSON.stringify({
+    profile: training.getState().coach.profile,
+    sessions: entries.filter(isSession),
     choices: entries.filter(isChoice),
-    readiness,
+    readiness: shelf
+      .keysUnder('day')
+      .sort()
+      .flatMap(key => shelf.get(key)?.row ?? []),
   });
-  return services.shareFile({ name, mimeType: 'application/json', text });
+}
+
+const FORMATS = {
+  csv: { mimeType: 'text/csv', write: toCsv },
+  json: { mimeType: 'application/json', write: toJson },
+};
+
+export async function exportHistory(context: UserContext, format: ExportFormat): Promise<void> {
+  const { mimeType, write } = FORMATS[format];
+  const name = `rung-${context.training.getState().today}.${format}`;
+  await context.services.shareFile({ name, mimeType, text: await write(context) });
 }

@@ -2,26 +2,28 @@ import { routes, type ChangesPage } from '@rung/contract';
 import { logsOf, mergeDays, withLogs, type ReadinessDay, type Session } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { rowKeys } from '@/data/local/indexes';
-import { eraseSession, writeChoice, writeDay, writeSession } from '@/data/local/rows';
+import { eraseSession, readDay, writeChoice, writeDay, writeSession } from '@/data/local/rows';
 import type { SyncPoint, UserShelf } from '@/data/local/schema';
 import { callApi } from '../account/callApi';
 import type { UserContext } from '../context';
 import { refresh } from '../refresh';
 import { unsyncedLogs } from './unsynced';
 
-/** The server's copy wins, except for what this phone has changed and not yet sent. */
-function receiveSession(shelf: UserShelf, remote: Session): void {
+/**
+ * The server's copy wins, except for what this phone has changed and not yet sent.
+ * Null when that leaves the phone's copy as it is.
+ */
+function newsIn(shelf: UserShelf, remote: Session): Session | null {
   const local = shelf.get(`session/${remote.id}`);
-  if (!local) return writeSession(shelf, remote, []);
-  if (!local.row) return;
+  if (!local) return remote;
+  if (!local.row) return null;
 
   const header = local.unsyncedIds.includes(remote.id) ? local.row : remote;
   const merged = withLogs(
     { ...header, sets: remote.sets, cardio: remote.cardio },
     unsyncedLogs(local.row, local.unsyncedIds),
   );
-  // Most downloads only echo this phone's own uploads, and need no replay.
-  if (!dequal(merged, local.row)) writeSession(shelf, merged, []);
+  return dequal(merged, local.row) ? null : merged;
 }
 
 function receiveDay(shelf: UserShelf, remote: ReadinessDay): void {
@@ -30,13 +32,17 @@ function receiveDay(shelf: UserShelf, remote: ReadinessDay): void {
   else writeDay(shelf, remote, []);
 }
 
-function receive(shelf: UserShelf, page: ChangesPage): void {
-  for (const session of page.sessions) receiveSession(shelf, session);
+/** Says whether the page held anything new. Most only echo this phone's own uploads. */
+function receive(shelf: UserShelf, page: ChangesPage): boolean {
+  const sessions = page.sessions.flatMap(session => newsIn(shelf, session) ?? []);
+  const days = page.days.filter(day => !dequal(day, readDay(shelf, day.date)));
+  const choices = page.choices.filter(({ id }) => !shelf.get(`choice/${id}`));
+
+  for (const session of sessions) writeSession(shelf, session, []);
   for (const id of page.deletedSessionIds) eraseSession(shelf, id, []);
-  for (const day of page.days) receiveDay(shelf, day);
-  for (const choice of page.choices) {
-    if (!shelf.get(`choice/${choice.id}`)) writeChoice(shelf, choice, []);
-  }
+  for (const day of days) receiveDay(shelf, day);
+  for (const choice of choices) writeChoice(shelf, choice, []);
+  return [sessions, page.deletedSessionIds, days, choices].some(rows => rows.length > 0);
 }
 
 /** For a server that has gone back to a backup: this phone may hold the only copy of the rest. */
@@ -64,7 +70,8 @@ export async function download(context: UserContext): Promise<void> {
     const page = await callApi(context, routes.downloadChanges, { after: point.cursor });
     const isNewEpoch = point.epoch !== null && point.epoch !== page.epoch;
     if (isNewEpoch) markAllUnsynced(shelf);
-    else receive(shelf, page);
+    // A restore replays once, at its end.
+    else if (receive(shelf, page) && !point.isRestoring) refresh(context);
 
     latest = page.latest;
     point = { ...point, epoch: page.epoch, cursor: isNewEpoch ? 0 : page.cursor };
@@ -72,6 +79,7 @@ export async function download(context: UserContext): Promise<void> {
     if (point.isRestoring) sync.setState({ restored: point.cursor / Math.max(1, latest) });
   } while (point.cursor < latest);
 
+  if (!point.isRestoring) return;
   refresh(context);
   shelf.set('syncPoint', { ...point, isRestoring: false });
   sync.setState({ restored: null });

@@ -36,11 +36,18 @@ export function pendingSessions(shelf: UserShelf): Pending<`session/${string}`>[
   );
 }
 
-export type Waiting = { sessions: number; others: number; refusals: string[] };
+export type Waiting = {
+  sessions: number;
+  others: number;
+  /** Why the server turned a row down, by the row's id. */
+  refusals: Map<string, string>;
+};
 
 export function waitingToSync(shelf: UserShelf): Waiting {
   const sessions = pendingSessions(shelf);
   const others = [...pendingIn(shelf, 'choice'), ...pendingIn(shelf, 'day')];
-  const refusals = [...sessions, ...others].flatMap(({ refusal }) => refusal ?? []);
+  const refusals = new Map(
+    [...sessions, ...others].flatMap(({ id, refusal }) => (refusal ? [[id, refusal]] : [])),
+  );
   return { sessions: sessions.length, others: others.length, refusals };
 }

@@ -1,5 +1,5 @@
-import { EXERCISES, type ExerciseId } from '@rung/domain';
-import { useMemo, type ReactNode } from 'react';
+import { clamp, EXERCISES, type ExerciseId } from '@rung/domain';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMayMove } from '@/hooks/useMayMove';
 import { t } from '@/i18n';
@@ -18,8 +18,8 @@ type LiftFigureProps = { exerciseId: ExerciseId };
 export function LiftFigure({ exerciseId }: LiftFigureProps): ReactNode {
   const mayMove = useMayMove();
   const movement = MOVEMENTS[exerciseId];
-  const stage = useMemo(() => stageOf(movement), [movement]);
-  const height = Math.max(MIN_HEIGHT, Math.min(MAX_HEIGHT, stage.top * POINTS_PER_CM));
+  const stage = stageOf(movement);
+  const height = clamp(stage.top * POINTS_PER_CM, MIN_HEIGHT, MAX_HEIGHT);
   const label = t(mayMove ? 'figure.moving' : 'figure.stills', {
     lift: EXERCISES[exerciseId].name,
   });

@@ -9,9 +9,10 @@ import {
 } from '@rung/domain';
 import { monthsOf } from './indexes';
 import { reportsIn } from './replayed';
+import { readSession } from './rows';
 import type { UserShelf } from './schema';
 
-export type PastSession = { session: Session; report: Report; refusal: string | null };
+export type PastSession = { session: Session; report: Report };
 
 /** Reads only the months that a question needs. */
 export type History = {
@@ -53,10 +54,10 @@ export function openHistory(shelf: UserShelf): History {
       return { reports: reports.reverse(), hasMore: false };
     },
     pastSession(id) {
-      const stored = shelf.get(`session/${id}`);
-      if (!stored?.row) return null;
-      const report = reportsOf(monthOf(stored.row.at)).find(({ sessionId }) => sessionId === id);
-      return report ? { session: stored.row, report, refusal: stored.refusal } : null;
+      const session = readSession(shelf, id);
+      if (!session) return null;
+      const report = reportsOf(monthOf(session.at)).find(({ sessionId }) => sessionId === id);
+      return report ? { session, report } : null;
     },
     readinessDays: (from, to) =>
       datesFrom(from, to).flatMap(date => shelf.get(`day/${date}`)?.row ?? []),

@@ -20,12 +20,16 @@ export function ReadCard({ title, aside, ...wanted }: ReadCardProps): ReactNode 
   const facts = useTraining(({ today, coach, readiness }) =>
     [today, coach.lastEntryAt, readiness.score].join(),
   );
-  const { data, error, refetch } = useQuery({
+  const {
+    data: writing,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['read', wanted, facts, isSubscriber],
     queryFn: () => fetchRead(user, wanted),
+    initialData: () => keptRead(user, wanted),
     enabled: isOnline,
   });
-  const writing = data ?? keptRead(user, wanted);
   if (!writing && error instanceof Refusal && error.status === 402) return <Upsell title={title} />;
 
   return (
@@ -44,7 +48,7 @@ export function ReadCard({ title, aside, ...wanted }: ReadCardProps): ReactNode 
       {writing ? (
         <CoachText {...writing} />
       ) : (
-        <Fetched query={{ data, error, refetch }}>{() => null}</Fetched>
+        <Fetched query={{ data: writing, error, refetch }}>{() => null}</Fetched>
       )}
     </Card>
   );

@@ -63,10 +63,11 @@ export const profile = {
   level: 'Level',
   goal: 'Goal',
   data: 'Your data',
-  exportCsv: 'Export as CSV',
-  exportCsvDetail: 'Every set and cardio log, for a spreadsheet',
-  exportJson: 'Export as JSON',
-  exportJsonDetail: 'Your whole history, with targets and readiness',
+  export: {
+    csv: { title: 'Export as CSV', detail: 'Every set and cardio log, for a spreadsheet' },
+    json: { title: 'Export as JSON', detail: 'Your whole history, with targets and readiness' },
+    busy: 'Putting your file together',
+  },
   frequency: {
     title: 'Switch to {{days}} days a week?',
     text: '{{title}} has a version for {{days}} days. You would go on from day 1 of week {{week}}, with the same targets.',

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { correctSession, deleteSession, type Consequences } from '@/application/corrections';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Header } from '@/components/Header';
-import { useSync, useTraining } from '@/hooks/useUser';
+import { useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { ConsequencesSheet } from './components/ConsequencesSheet';
@@ -11,8 +11,6 @@ import { SessionRecord } from './components/SessionRecord';
 
 export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSession'>): ReactNode {
   const { sessionId } = route.params;
-  // The server's refusal of this session is read again after each sync.
-  useSync(({ status }) => status);
   const past = useTraining(({ history }) => history).pastSession(sessionId);
   const [isDeleting, setIsDeleting] = useState(false);
   const [consequences, setConsequences] = useState<Consequences | null>(null);

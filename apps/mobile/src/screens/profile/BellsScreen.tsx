@@ -1,9 +1,11 @@
 import { differencesBetween, replay } from '@rung/domain';
 import { Button, FieldError, Intro, Screen, Section } from '@rung/ui';
+import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
 import { changeProfile } from '@/application/choices';
 import { DifferenceList } from '@/components/DifferenceList';
 import { Header } from '@/components/Header';
+import { BACK_AFTER_SAVING, LeaveGuard } from '@/components/LeaveGuard';
 import { BellPicker } from '@/components/profile/BellPicker';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCoach } from '@/hooks/useUser';
@@ -14,10 +16,10 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
   const attempt = useAttempt();
   const coach = useCoach();
   const addKg = route.params?.addKg ?? [];
-  const [bellsKg, setBellsKg] = useState([
-    ...coach.profile.bellsKg.filter(kg => !addKg.includes(kg)),
-    ...addKg,
-  ]);
+  const initialKg = [...coach.profile.bellsKg.filter(kg => !addKg.includes(kg)), ...addKg].sort(
+    (a, b) => a - b,
+  );
+  const [bellsKg, setBellsKg] = useState(initialKg);
   const preview = replay(coach, [
     { kind: 'change_profile', changes: { bellsKg }, id: 'preview', at: coach.lastEntryAt },
   ]).coach;
@@ -25,7 +27,7 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
   const save = (): void =>
     attempt(user => {
       changeProfile(user, { bellsKg });
-      navigation.goBack();
+      navigation.dispatch(BACK_AFTER_SAVING);
     });
 
   return (
@@ -42,6 +44,7 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
           <DifferenceList differences={differencesBetween(coach, preview)} />
         </Section>
       )}
+      <LeaveGuard hasChanges={!dequal(bellsKg, initialKg)} />
     </Screen>
   );
 }

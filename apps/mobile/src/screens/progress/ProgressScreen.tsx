@@ -1,14 +1,16 @@
 import { Button, EmptyState, Intro, Screen, Segments } from '@rung/ui';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { PERIODS, progressOver, type Period } from '@/application/reading/progress';
 import { useStartTraining } from '@/features/training/useStartTraining';
 import { useStack } from '@/hooks/useStack';
 import { useToday, useTraining } from '@/hooks/useUser';
 import { t } from '@/i18n';
+import { CardioTotalList } from './components/CardioTotalList';
 import { ConditioningTarget } from './components/ConditioningTarget';
 import { LiftTrendCard } from './components/LiftTrendCard';
+import { PersonalBests } from './components/PersonalBests';
 import { ReadinessCard } from './components/ReadinessCard';
-import { CardioTotalList, PersonalBests, Retests } from './components/Records';
+import { Retests } from './components/Retests';
 import { ConditioningCard, VolumeCard } from './components/WeeklyCards';
 
 export function ProgressScreen(): ReactNode {
@@ -20,10 +22,7 @@ export function ProgressScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('twelveWeeks');
   // The tap shows at once, and years of charts follow.
   const chartedPeriod = useDeferredValue(period);
-  const progress = useMemo(
-    () => progressOver(history, chartedPeriod, today),
-    [history, chartedPeriod, today],
-  );
+  const progress = progressOver(history, chartedPeriod, today);
 
   return (
     <Screen isTab>

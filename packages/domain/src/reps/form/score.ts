@@ -1,4 +1,5 @@
 import type { CountedMovement } from '../../catalogue/lift.ts';
+import { capitalize } from '../../coach/wording.ts';
 import { sum } from '../../numbers.ts';
 import type { Rep } from '../rep.ts';
 import { NAMED_LOSS, pointsLost, type FormCheck } from './check.ts';
@@ -11,17 +12,13 @@ export type FormScore = {
   cue: string;
 };
 
-function asSentence(words: string): string {
-  return `${words.charAt(0).toUpperCase()}${words.slice(1)}.`;
-}
-
 function scoreRep(checks: FormCheck[], rep: Rep, set: readonly Rep[]): FormScore {
   const losses = checks.map(check => pointsLost(check, rep, set) ?? 0);
   const score = Math.max(0, Math.round(100 - sum(losses)));
   const greatest = Math.max(...losses);
   const worst = checks[losses.indexOf(greatest)];
   return worst && greatest >= NAMED_LOSS
-    ? { score, cause: worst.cause, cue: asSentence(worst.advice) }
+    ? { score, cause: worst.cause, cue: `${capitalize(worst.advice)}.` }
     : { score, cause: 'Clean rep', cue: 'Keep it the same.' };
 }
 

@@ -12,6 +12,7 @@ import { ShareButton } from '@/features/groups/ShareButton';
 import { LogRow } from '@/features/sets/LogRow';
 import { useStack } from '@/hooks/useStack';
 import { useProfile, useToday } from '@/hooks/useUser';
+import { useWaiting } from '@/hooks/useWaiting';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
 import { dotted, formatDay } from '@/i18n/format';
@@ -20,22 +21,18 @@ type SessionRecordProps = PastSession & {
   onCorrect: (user: UserContext, changes: LogChanges) => void;
 };
 
-export function SessionRecord({
-  session,
-  report,
-  refusal,
-  onCorrect,
-}: SessionRecordProps): ReactNode {
+export function SessionRecord({ session, report, onCorrect }: SessionRecordProps): ReactNode {
   const stack = useStack();
   const today = useToday();
   const profile = useProfile();
+  const refusal = useWaiting().refusals.get(session.id);
   const readiness =
     report.readiness !== null && t('history.readiness', { score: report.readiness });
 
   return (
     <>
       <Intro title={nameReport(report)} text={dotted(formatDay(report.date, today), readiness)} />
-      {refusal !== null && <Banner message={t('history.refused', { refusal })} />}
+      {refusal !== undefined && <Banner message={t('history.refused', { refusal })} />}
       <ReportStats report={report} />
       <SessionRead sessionId={session.id} isAutomatic={false} />
       <ShareButton sessionId={session.id} />

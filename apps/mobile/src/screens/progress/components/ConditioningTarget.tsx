@@ -1,5 +1,5 @@
 import { Card, Meter, Text } from '@rung/ui';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { conditioningThisWeek } from '@/application/reading/progress';
 import { Upsell } from '@/features/paywall/Upsell';
 import { useIsSubscriber } from '@/features/paywall/useGate';
@@ -9,9 +9,11 @@ import { t } from '@/i18n';
 export function ConditioningTarget(): ReactNode {
   const today = useToday();
   const history = useTraining(state => state.history);
-  const { load, target } = useMemo(() => conditioningThisWeek(history, today), [history, today]);
+  const isSubscriber = useIsSubscriber();
   const title = t('progress.target.title');
-  if (!useIsSubscriber()) return <Upsell title={title} />;
+  if (!isSubscriber) return <Upsell title={title} />;
+
+  const { load, target } = conditioningThisWeek(history, today);
 
   return (
     <Card>

@@ -8,6 +8,7 @@ import {
   pressBack,
   putAway,
   tap,
+  trainedOn,
   type,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
@@ -217,4 +218,29 @@ it('keeps the session when one of its screens crashes', async () => {
   await pressBack();
 
   expect(screen.getByText('5 reps · 12 kg · effort 7')).toBeOnTheScreen();
+});
+
+describe('a lift’s cues', () => {
+  const SQUAT_CUE = /^Sit down between your heels/;
+
+  it('are on its screen while the lift is new', async () => {
+    await launchIntoSession();
+
+    expect(screen.getByText(SQUAT_CUE)).toBeOnTheScreen();
+  });
+
+  it('leave its screen after three sessions', async () => {
+    await launchIntoSession(trainedOn(['2026-12-28', '2026-12-30', '2027-01-01']));
+
+    expect(screen.queryByText(SQUAT_CUE)).toBeNull();
+  });
+
+  it('are shown during the rest before it', async () => {
+    await launchIntoSession();
+    await logRound();
+
+    await tap('Done as planned', /^Effort 7/);
+
+    expect(screen.getByText(/^Send your hips back/)).toBeOnTheScreen();
+  });
 });

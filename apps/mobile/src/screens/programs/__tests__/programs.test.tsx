@@ -1,0 +1,37 @@
+import { control, launch, tap } from '@test/support/app';
+import { screen } from '@testing-library/react-native';
+
+it('counts the programs that pass the filters', async () => {
+  await launch();
+
+  await tap('Programs', 'Level', 'Advanced', 'Goal', /^Strength/);
+
+  expect(screen.getByText('2 programs')).toBeOnTheScreen();
+});
+
+it('offers a way out of a filter that nothing passes', async () => {
+  await launch();
+  await tap('Programs', 'Goal', /^Skill/, 'Equipment', 'With a barbell');
+
+  await tap('Show any equipment');
+
+  expect(screen.getByText('3 programs')).toBeOnTheScreen();
+});
+
+it('replaces the active program after a confirmation', async () => {
+  await launch();
+  await tap('Programs', 'More Breath', 'Start this program');
+  expect(screen.getByText(/This ends First Bell in week 1/)).toBeOnTheScreen();
+
+  await tap('Start More Breath');
+
+  expect(screen.getByText('Conditioning · Week 1 · Move and breathe')).toBeOnTheScreen();
+});
+
+it('asks for new weekdays when the program has more days', async () => {
+  await launch();
+
+  await tap('Programs', 'More Breath', '4 days', 'Start this program');
+
+  expect(control('Start More Breath')).toBeDisabled();
+});

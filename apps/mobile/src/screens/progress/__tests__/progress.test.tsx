@@ -1,0 +1,27 @@
+import { launch, tap, trainedOn } from '@test/support/app';
+import { screen } from '@testing-library/react-native';
+
+it('says what will appear before the first session', async () => {
+  await launch();
+
+  await tap('Progress');
+
+  expect(screen.getByText('Nothing to chart yet')).toBeOnTheScreen();
+});
+
+it('claims no trend from one session', async () => {
+  await launch(trainedOn(['2027-01-04']));
+
+  await tap('Progress');
+
+  expect(screen.getByText('Too early')).toBeOnTheScreen();
+  expect(screen.getByText('Your estimated best single rep was 14 kg on 4 Jan.')).toBeOnTheScreen();
+});
+
+it('reads only the chosen period', async () => {
+  await launch(trainedOn(['2026-11-02', '2027-01-01', '2027-01-04']));
+
+  await tap('Progress', '4 weeks');
+
+  expect(screen.getByText(/went from 14.4 kg to 14.8 kg since 1 Jan/)).toBeOnTheScreen();
+});

@@ -1,0 +1,47 @@
+import { getProgram, matchProgram, programOf, type Program } from '../catalogue/programs.ts';
+import { LEVELS, type Goal, type Profile } from '../profile.ts';
+import { hasImproved, type RetestRow } from './report.ts';
+import type { Coach } from './state.ts';
+
+/** At the top level, each goal leads to one that builds on it. */
+const FOLLOWING_GOAL: Record<Goal, Goal> = {
+  skill: 'hypertrophy',
+  hypertrophy: 'strength',
+  strength: 'power',
+  power: 'density',
+  density: 'conditioning',
+  conditioning: 'skill',
+};
+
+/** Fewer weeks than this are too little practice for the next level's lifts. */
+const WEEKS_TO_LEVEL_UP = 8;
+
+export type NextProgram = { program: Program; why: 'repeat' | 'next_level' | 'new_goal' };
+
+export function adviseNextProgram(
+  { weekdays }: Profile,
+  { family }: Program,
+  retest: RetestRow[],
+): NextProgram {
+  const { level, goal, weeks } = family;
+  if (retest.filter(hasImproved).length * 2 <= retest.length) {
+    return { program: matchProgram({ level, goal, weekdays }), why: 'repeat' };
+  }
+  const nextLevel = LEVELS[LEVELS.indexOf(level) + 1];
+  return nextLevel && weeks >= WEEKS_TO_LEVEL_UP
+    ? { program: matchProgram({ level: nextLevel, goal, weekdays }), why: 'next_level' }
+    : { program: matchProgram({ level, goal: FOLLOWING_GOAL[goal], weekdays }), why: 'new_goal' };
+}
+
+/** The active family at the number of days that the user now trains, if that has changed. */
+export function programForNewDays({ enrollment, profile }: Coach): Program | null {
+  const active = enrollment && getProgram(enrollment.programId);
+  const days = profile.weekdays.length;
+  return active && active.daysPerWeek !== days ? programOf(active.family.id, days) : null;
+}
+
+/** The program for the user's goal and level, if they are not on it already. */
+export function programForNewAnswers({ enrollment, profile }: Coach): Program | null {
+  const program = matchProgram(profile);
+  return program.id === enrollment?.programId ? null : program;
+}
