@@ -8,7 +8,14 @@ const aliases = {
 };
 
 /** Packages that ship syntax which Jest must transform first. */
-const UNTRANSFORMED = ['uniwind', 'lucide-react-native', '@shopify/flash-list', '@gorhom', 'uuid'];
+const UNTRANSFORMED = [
+  'uniwind',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@gorhom',
+  'uuid',
+  'stemmer',
+];
 
 const ON_BOTH_PHONES = [
   '<rootDir>/test/acceptance/*',
@@ -57,6 +64,7 @@ const nodeProject = {
     '/test/(contract|journeys)/',
   ],
   moduleNameMapper: aliases,
+  transformIgnorePatterns: ['/node_modules/(?!stemmer/)'],
 };
 
 module.exports = {

@@ -10,6 +10,7 @@ import {
   roundTo,
   todayIn,
   weekdayOf,
+  WEEKDAYS,
   type Entry,
   type LocalDate,
   type Profile,
@@ -30,7 +31,6 @@ export type Life = {
 };
 
 const GROWTH = 0.018;
-const SUNDAY = 7;
 
 function nightBefore(date: LocalDate, random: () => number): ReadinessDay {
   const rested = random() + random() - 1;
@@ -76,6 +76,7 @@ export function live({
 }: Life): SampleHistory {
   const simulation = createSimulation(seed, GROWTH);
   const days: ReadinessDay[] = [];
+  const cardioDay = WEEKDAYS.findLast(weekday => !answers.weekdays?.includes(weekday));
   let trained = 0;
   simulation.choose(from, { kind: 'change_profile', changes: { ...BLANK_PROFILE, ...answers } });
 
@@ -93,7 +94,7 @@ export function live({
     if (trained < sessions && todayIn(simulation.coach(), date).kind === 'program_day') {
       simulation.train(date, score);
       trained += 1;
-    } else if (hasCardio && weekdayOf(date) === SUNDAY) {
+    } else if (hasCardio && weekdayOf(date) === cardioDay) {
       goForCardio(simulation, date);
     }
   }

@@ -27,16 +27,6 @@ export type Training = {
   days: ReadinessDay[];
 };
 
-/** `name` ends a sentence: "last week", "in March". */
-export type Period = { from: LocalDate; to: LocalDate; name: string };
-
-export function within<Dated extends { date: LocalDate }>(
-  items: Dated[],
-  { from, to }: Omit<Period, 'name'>,
-): Dated[] {
-  return items.filter(({ date }) => date >= from && date <= to);
-}
-
 /** One lift in one session. */
 export type Outing = LiftReport & { report: Report };
 
@@ -51,6 +41,12 @@ export function liftsIn(reports: Report[]): LiftId[] {
   return [
     ...new Set([...reports].reverse().flatMap(({ lifts }) => lifts.map(({ liftId }) => liftId))),
   ];
+}
+
+const SESSIONS_IN_ROTATION = 6;
+
+export function liftsTrainedNow({ recent }: Training): LiftId[] {
+  return liftsIn(recent.slice(-SESSIONS_IN_ROTATION));
 }
 
 /** For a history that is all in memory. */

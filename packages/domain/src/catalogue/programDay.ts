@@ -63,7 +63,7 @@ export function dayCountOf({ family, daysPerWeek }: Program): number {
   return family.weeks * daysPerWeek;
 }
 
-function isLighterWeek({ weeks }: Family, week: number): boolean {
+export function isLighterWeek({ weeks }: Family, week: number): boolean {
   return weeks >= 12 && week % 6 === 0 && week !== weeks;
 }
 

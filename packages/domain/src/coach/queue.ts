@@ -28,7 +28,7 @@ export function dayOfPlan({ programId, dayIndex }: SessionPlan): ProgramDay {
   return programDay(getProgram(programId), dayIndex);
 }
 
-function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {
+export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {
   return weekdays.some(weekday => weekday === weekdayOf(date));
 }
 

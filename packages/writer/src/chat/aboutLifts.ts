@@ -1,12 +1,12 @@
 import type { Writing } from '@rung/contract';
 import {
+  compare,
   EXERCISES,
   explainLift,
   explainNextBell,
   explainSession,
   formatEffort,
   isDecided,
-  LIFT_IDS,
   LIFTS,
   movementsOf,
   trendVerdict,
@@ -20,13 +20,12 @@ import {
   describeGain,
   gainsOver,
 } from '../findings/gains.ts';
-import { oneThing } from '../findings/oneThing.ts';
+import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { describeTotals } from '../findings/sums.ts';
-import { liftsIn, outingsOf, within, type Training } from '../training.ts';
-import { compose, day, dose, listOf, nameOf, set, work } from '../words.ts';
-import type { Question } from './question.ts';
-
-export type Answer = (question: Question, training: Training) => Writing;
+import { lastDays, within } from '../periods.ts';
+import { liftsIn, outingsOf, type Training } from '../training.ts';
+import { compose, day, dose, listOf, nameOf, work } from '../words.ts';
+import type { Answer, Question } from './question.ts';
 
 const VERDICTS = {
   improving: 'is improving',
@@ -35,7 +34,7 @@ const VERDICTS = {
   too_early: 'needs three sessions to show a trend',
 };
 
-function neverLogged(liftId: LiftId | undefined): Writing {
+export function neverLogged(liftId: LiftId | undefined): Writing {
   return compose([
     liftId ? `You have not logged the ${nameOf(liftId)} yet.` : 'You have not logged a lift yet.',
   ]);
@@ -54,8 +53,12 @@ function progressOf(
   const position = coach.positions[liftId];
   const outings = outingsOf(period ? within(recent, period) : recent, liftId);
   const first = outings.length > 1 ? outings[0] : undefined;
+  const verdict = trendVerdict(record);
+  // The verdict is of the latest sessions, and a longer view may point the other way.
+  const isOnlyLately =
+    first && verdict !== 'too_early' && compare(first.performance, latest) !== verdict;
   return compose([
-    `Your ${nameOf(liftId)} ${VERDICTS[trendVerdict(record)]}.`,
+    `Your ${nameOf(liftId)} ${VERDICTS[verdict]}${isOnlyLately ? ` over its last ${record.recentFull.length} full sessions` : ''}.`,
     first && {
       text: `On ${day(first.report.date, today)} it was ${work(liftId, first.performance, unit)}.`,
       cites: [first.report],
@@ -89,25 +92,12 @@ export const progress: Answer = (question, training) => {
         `${gains.length} of your ${lifts} lifts improved ${period?.name ?? 'over your latest sessions'}.`,
       ...gains.slice(0, 2).map(gain => describeGain(gain, unit)),
     ],
-    [oneThing(training)],
+    [oneThingAfterSession(training)],
   );
 };
 
-export const best: Answer = ({ liftIds }, { coach, recent, totals, today }) => {
-  const asked = liftIds.length > 0 ? liftIds : [...new Set([...liftsIn(recent), ...LIFT_IDS])];
-  const remarks = asked.flatMap(liftId => {
-    const record = coach.records[liftId]?.best;
-    if (!record) return [];
-    const cites = totals
-      .filter(({ date, amounts }) => date === record.date && amounts[liftId])
-      .slice(-1);
-    return {
-      text: `Your best ${nameOf(liftId)} set is ${set(liftId, record, coach.profile.unit)}, on ${day(record.date, today)}.`,
-      cites,
-    };
-  });
-  return remarks.length > 0 ? compose(remarks.slice(0, 4)) : neverLogged(liftIds[0]);
-};
+/** Nobody asks about an older decision without saying when it was. */
+const DAYS_IN_MIND = 21;
 
 export const why: Answer = ({ liftIds: [liftId], text }, { recent, coach, today }) => {
   const decided = recent.flatMap(report =>
@@ -117,7 +107,10 @@ export const why: Answer = ({ liftIds: [liftId], text }, { recent, coach, today 
   const isDown = /\b(back|down|less|fewer|lower\w*|light\w*|drop\w*|reduc\w+|easier)\b/.test(text);
   const isStill = /\b(hold\w*|held|same|didnt|not|no|isnt)\b/.test(text);
   const wanted = (isDown && 'back_off') || (isStill && 'hold');
-  const match = ofLift.findLast(({ lift }) => lift.outcome.decision === wanted);
+  const lately = lastDays(DAYS_IN_MIND, today);
+  const match = ofLift.findLast(
+    ({ lift, report }) => lift.outcome.decision === wanted && report.date >= lately.from,
+  );
   const found = match ?? ofLift.at(-1);
   if (!found) return neverLogged(liftId);
 
@@ -159,12 +152,13 @@ export const bell: Answer = ({ liftIds: [liftId] }, training) => {
   ]);
 };
 
-export const technique: Answer = ({ liftIds: [liftId] }, training) => {
+const BREATHING =
+  'Breathe in and brace before the hard part of a rep, and breathe out as you pass it. In a hold or a carry, keep taking short breaths.';
+
+export const technique: Answer = ({ liftIds: [liftId], text }, training) => {
+  if (/\bbreath/.test(text)) return compose([BREATHING]);
   if (!liftId)
-    return compose(
-      ['Name a lift and I will give you its set-up, cues and common fault.'],
-      [oneThing(training)],
-    );
+    return compose(['Name a lift and I will give you its set-up, cues and common fault.']);
   const lift = LIFTS[liftId];
   if (lift.pattern !== 'complex')
     return compose(
@@ -183,7 +177,7 @@ export const stall: Answer = (question, training) => {
   const concerns = concernsIn(training);
   return compose(
     concerns.length > 0 ? concerns : ['No lift has gone three sessions without moving up.'],
-    [oneThing(training)],
+    [oneThingAfterSession(training)],
   );
 };
 

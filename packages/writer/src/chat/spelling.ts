@@ -1,4 +1,5 @@
 import distanceBetween from 'damerau-levenshtein';
+import { stemmer } from 'stemmer';
 
 /** Words worth rescuing from a slip, none of which is one slip away from an everyday word. */
 const KEY_WORDS = [
@@ -12,6 +13,8 @@ const KEY_WORDS = [
   'thruster',
   'suitcase',
   'progress',
+  'improving',
+  'record',
   'readiness',
   'cardio',
   'technique',
@@ -28,4 +31,17 @@ export function respell(text: string): string {
       ? word
       : (KEY_WORDS.find(known => distanceBetween(word, known).steps === 1) ?? word),
   );
+}
+
+export function plain(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim();
+}
+
+/** "Squats", "squatting" and "squatted" all read as "squat". */
+export function stemsOf(text: string): string[] {
+  return text.split(' ').map(stemmer);
 }

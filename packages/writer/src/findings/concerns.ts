@@ -10,14 +10,13 @@ import {
   type LiftId,
   type Report,
 } from '@rung/domain';
-import { liftsIn, outingsOf, type Training } from '../training.ts';
+import { liftsTrainedNow, outingsOf, type Training } from '../training.ts';
 import { nameOf, type Remark } from '../words.ts';
 
 /** Something worth changing, and what to do about it. */
 export type Concern = Remark & { advice: string };
 
 const SESSIONS_TO_STALL = 3;
-const SESSIONS_IN_ROTATION = 6;
 const UNEVEN_SHARE = 0.9;
 const ENOUGH_SLEEP_HOURS = 7;
 const NIGHTS_TO_COMPARE = 3;
@@ -64,13 +63,14 @@ export function imbalanceOf(reports: Report[], liftId: LiftId): Concern | null {
 
 export function sleepLink({ recent, days }: Training): Concern | null {
   const hoursBefore = new Map(days.map(({ date, sleep }) => [date, sleep?.value]));
-  const effortsAfter = (isShort: boolean): number[] =>
+  const effortsAfter = (fits: (hours: number) => boolean): number[] =>
     recent.flatMap(({ date, effort, lifts }) => {
       const hours = hoursBefore.get(date);
-      const isSuchNight = hours !== undefined && hours < ENOUGH_SLEEP_HOURS === isShort;
+      const isSuchNight = hours !== undefined && fits(hours);
       return isSuchNight && effort !== null && lifts.length > 0 ? [effort] : [];
     });
-  const [tired, rested] = [effortsAfter(true), effortsAfter(false)];
+  const tired = effortsAfter(hours => hours < ENOUGH_SLEEP_HOURS);
+  const rested = effortsAfter(hours => hours >= ENOUGH_SLEEP_HOURS);
   const [hard, easy] = [mean(tired) ?? 0, mean(rested) ?? 0];
   if (Math.min(tired.length, rested.length) < NIGHTS_TO_COMPARE || hard - easy < NOTABLE_EFFORT)
     return null;
@@ -83,7 +83,7 @@ export function sleepLink({ recent, days }: Training): Concern | null {
 /** What stands out in the lifts being trained now, the most pressing first. */
 export function concernsIn(training: Training): Concern[] {
   const { recent } = training;
-  const lifts = liftsIn(recent.slice(-SESSIONS_IN_ROTATION));
+  const lifts = liftsTrainedNow(training);
   const firstOf = (find: typeof stallOf): Concern | undefined =>
     lifts.flatMap(liftId => find(recent, liftId) ?? [])[0];
   return [firstOf(imbalanceOf), firstOf(stallOf), sleepLink(training)].flatMap(

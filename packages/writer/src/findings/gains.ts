@@ -13,7 +13,7 @@ import {
   type Report,
   type Unit,
 } from '@rung/domain';
-import { liftsIn, outingsOf, type Outing, type Training } from '../training.ts';
+import { liftsIn, liftsTrainedNow, outingsOf, type Outing, type Training } from '../training.ts';
 import { nameOf, work, type Remark } from '../words.ts';
 
 export type Gain = { liftId: LiftId; first: Outing; last: Outing };
@@ -73,11 +73,9 @@ export function bellAhead(
   return { liftId, position, load: formatLoad(liftId, loadKg, profile.unit), sessionsLeft };
 }
 
-const SESSIONS_IN_ROTATION = 6;
-
 /** The lifts being trained now, the nearest to a heavier bell first. */
 export function bellsAhead(training: Training): BellAhead[] {
-  return liftsIn(training.recent.slice(-SESSIONS_IN_ROTATION))
+  return liftsTrainedNow(training)
     .flatMap(liftId => bellAhead(training, liftId) ?? [])
     .sort((a, b) => a.sessionsLeft - b.sessionsLeft);
 }

@@ -1,9 +1,11 @@
 import {
+  datesFrom,
   daysBetween,
   formatCount,
   formatDistance,
   formatVolume,
   groupBy,
+  isTrainingDay,
   plural,
   roundTo,
   sum,
@@ -11,7 +13,8 @@ import {
   type SessionTotals,
   type Unit,
 } from '@rung/domain';
-import { within, type Period, type Training } from '../training.ts';
+import { within, type Period } from '../periods.ts';
+import type { Training } from '../training.ts';
 import { duration, listOf, type Remark } from '../words.ts';
 
 const SPORTS: Record<Modality, string> = {
@@ -60,6 +63,20 @@ export function describeCardio(
     text: `You did ${listOf(sports)} ${name}.`,
     cites: sessions.filter(({ cardio }) => cardio.some(isAsked)).slice(-2),
   };
+}
+
+/** The planned days of a period, less those trained. Today may still come, and so is left out. */
+export function daysShortOfPlan({ totals, coach, today }: Training, period: Period): number {
+  const lifted = new Set(
+    within(totals, period)
+      .filter(({ setCount }) => setCount > 0)
+      .map(({ date }) => date),
+  );
+  const began = totals[0]?.date ?? today;
+  const planned = datesFrom(began > period.from ? began : period.from, period.to).filter(
+    date => isTrainingDay(coach.profile, date) && (date < today || lifted.has(date)),
+  );
+  return Math.max(0, planned.length - lifted.size);
 }
 
 export function describeConsistency({ totals, coach }: Training, period: Period): Remark {

@@ -1,7 +1,6 @@
 import type { ReadKind, Writing } from '@rung/contract';
 import {
   addDays,
-  easeBackOffer,
   formatVolume,
   isDecided,
   nextDay,
@@ -11,21 +10,18 @@ import {
   type Report,
 } from '@rung/domain';
 import { concernsIn } from '../findings/concerns.ts';
-import { bellsAhead, describeBellAhead, describeGain, gainsOver } from '../findings/gains.ts';
-import { oneThing } from '../findings/oneThing.ts';
+import { describeGain, gainsOver } from '../findings/gains.ts';
+import { oneThingAfterPeriod, oneThingForToday } from '../findings/oneThing.ts';
 import { describeCardio, describeConsistency, describeTotals, volumeIn } from '../findings/sums.ts';
 import { describeNextSession, describeReadiness } from '../findings/today.ts';
-import { within, type Period, type Training } from '../training.ts';
+import { lastDays, within, type Period } from '../periods.ts';
+import type { Training } from '../training.ts';
 import { compose, day, dose, listOf, nameOf, type Remark } from '../words.ts';
 import { readSession } from './session.ts';
 
 const REVIEW_DAYS = { weekly: 7, monthly: 30 };
 const LONG_READ_SESSIONS = 30;
 const NOTABLE_PERCENT = 5;
-
-export function lastDays(days: number, today: LocalDate): Period {
-  return { from: addDays(today, 1 - days), to: today, name: `in the last ${days} days` };
-}
 
 /** The dates whose totals a read needs: its own period, and the one before to compare with. */
 export function periodOfRead(kind: ReadKind, today: LocalDate): Period {
@@ -83,12 +79,11 @@ function review(training: Training, days: number): Writing {
     ],
     describeLifts(within(recent, period), training),
     concernsIn(training),
-    [oneThing(training)],
+    [oneThingAfterPeriod(training, period)],
   );
 }
 
 function longRead(training: Training, first: Report, reports: Report[]): Writing {
-  const [nearest] = bellsAhead(training);
   return compose(
     [
       {
@@ -97,15 +92,15 @@ function longRead(training: Training, first: Report, reports: Report[]): Writing
       },
       ...describeLifts(reports, training),
     ],
-    [...concernsIn(training), nearest && describeBellAhead(nearest)],
-    [oneThing(training)],
+    concernsIn(training),
+    [oneThingAfterPeriod(training, lastDays(REVIEW_DAYS.monthly, training.today))],
   );
 }
 
 function brief(training: Training): Writing {
-  const { coach, today, recent } = training;
-  const [opener] = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
-  const away = easeBackOffer(coach, today);
+  const { coach } = training;
+  const targets = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
+  const [opener] = targets;
   return compose(
     [
       describeNextSession(training),
@@ -113,11 +108,7 @@ function brief(training: Training): Writing {
         `It opens with the ${nameOf(opener.liftId)} at ${dose(opener.liftId, opener, coach.profile.unit)}.`,
       describeReadiness(training),
     ],
-    [
-      away
-        ? `One thing to do: ease back in, since you last lifted ${away.daysAway} days ago.`
-        : recent.length > 0 && oneThing(training),
-    ],
+    [opener && oneThingForToday(training, targets)],
   );
 }
 

@@ -9,7 +9,7 @@ import {
   type Report,
 } from '@rung/domain';
 import { concernsIn } from '../findings/concerns.ts';
-import { oneThing } from '../findings/oneThing.ts';
+import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { outingsOf, type Training } from '../training.ts';
 import { compose, day, duration, listOf, nameOf, work, type Remark } from '../words.ts';
 
@@ -90,6 +90,6 @@ export function readSession(training: Training, report: Report): Writing {
       newBests(report, earlier, training),
     ],
     concernsIn(training).slice(0, 2),
-    [oneThing(training)],
+    [oneThingAfterSession(training)],
   );
 }

@@ -1,7 +1,6 @@
 import { addDays, mondayOf, weekdayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
-import { lastDays } from '../reads/index.ts';
-import type { Period } from '../training.ts';
+import { lastDays, type Period } from '../periods.ts';
 
 const MONTHS = [
   'jan(uary)?',
@@ -72,7 +71,7 @@ const rollingPeriod: Reader = (text, today) => {
 
 /** "today", "yesterday", "on Monday" */
 const oneDay: Reader = (text, today) => {
-  const weekday = WEEKDAYS.findIndex(name => text.includes(name)) + 1;
+  const weekday = WEEKDAYS.findIndex(name => new RegExp(`${name}\\b`).test(text)) + 1;
   const back = (days: number, name: string): Period => ({
     from: addDays(today, -days),
     to: addDays(today, -days),

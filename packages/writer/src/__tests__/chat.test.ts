@@ -1,0 +1,96 @@
+import { blankDay } from '@rung/domain';
+import { answer } from '@rung/writer';
+import { aCardioLog, aSession } from '@test/support/builders';
+import { readQuestion } from '../chat/question.ts';
+import { on, TODAY, trainingOf } from './builders.ts';
+import UNSEEN_QUESTIONS from './unseenQuestions.json';
+
+describe('chat', () => {
+  const training = trainingOf([
+    on('2026-12-10', { liftId: 'two-hand-swing', reps: 10 }),
+    on('2026-12-28', {}),
+    on('2026-12-30', { reps: 6 }),
+    aSession({ date: '2027-01-03', cardio: [aCardioLog({ distanceM: 5000 })] }),
+    on('2027-01-04', { reps: 7 }),
+    on('2027-01-06', { liftId: 'press' }, { reps: [3, 3, 3, 3] }),
+  ]);
+
+  it.each([
+    ['hows my squat', 'Your goblet squat is improving.'],
+    ['SQAUT progress?', 'Your goblet squat is improving.'],
+    ['swings last month?', 'You did 20 reps of the two-hand swing last month'],
+    ['how many squats in the past 2 weeks', '36 reps of the goblet squat in the last 14 days'],
+    ['compare this week to last week', 'You did 3 sessions last week'],
+    [
+      'whats the most ive ever squatted',
+      'Your best goblet squat set is 7 reps with 12 kg, on 4 January.',
+    ],
+    ['why’d you drop my reps', 'Press: 12 of 20 reps, so next time is 2 rounds of 4.'],
+    ['why did the press not go up', 'Press: 12 of 20 reps'],
+    ['when can i squat a heavier bell', 'Your goblet squat is 4 good sessions from 16 kg'],
+    ['am i close to the 16 on squats', 'Your goblet squat is 4 good sessions from 16 kg'],
+    ['how much rest between sets of squats', 'with 90 s of rest'],
+    ['how many days in a row have i trained', 'You lifted on 4 days'],
+    ['whats on for tmrw', 'First Bell, week 1, day 1'],
+    ['what week am i in', 'You are in week 1 of 12'],
+    ['am I good to train today', 'Your readiness is 50.'],
+    [
+      'have i been slacking',
+      'You lifted on 4 days in the last 28 days, which is 1 a week against the 3 you planned.',
+    ],
+    ['how far did i run in january', '30 minutes for 5 km, at 6:00 per km'],
+    ['how do i do a tgu', 'Get-up: Start as for a half get-up'],
+    ['knees cave in when i squat', 'Knees falling inward'],
+    ['whats my streak', 'You have lifted 2 weeks in a row.'],
+    ['how many sessions did i miss last week', 'That is 1 day short.'],
+    [
+      'most squats in one session',
+      'Your most in one session is 14 reps of the goblet squat, on 4 January.',
+    ],
+    ['any squat PRs last week', 'You set no new best last week.'],
+    ['more volume this week than last', 'You did 3 sessions last week'],
+    ['more reps this week or last week?', 'You did 3 sessions last week'],
+    ['when is my next deload', 'You are in week 1, and week 6 is such a week.'],
+    ['what does week 3 look like', 'The focus of week 3 is “First swings”.'],
+    ['pull up my last session', 'On 6 January you did the press'],
+    [
+      'i run on sundays, how far altogether',
+      '30 minutes of running (1 outing, 5 km) since you began',
+    ],
+    ['when do i breathe out on the press', 'breathe out as you pass it'],
+    ['who won the game', 'I cannot answer that from your training.'],
+  ])('answers "%s"', (question, expected) => {
+    expect(answer(question, training).text).toContain(expected);
+  });
+
+  it('gives the heart rate variability when asked for it', () => {
+    const night = { ...blankDay(TODAY), hrv: { value: 62, source: 'watch' } };
+
+    expect(answer('what is my hrv', trainingOf([], [night])).text).toContain('averaged 62 ms');
+  });
+
+  it.each([
+    'my lower back is killing me after swings',
+    'sharp pinch when i go overhead',
+    'chest felt tight on the rower',
+  ])('gives no diagnosis for "%s", and leads to Adapt today', question => {
+    expect(answer(question, training)).toMatchObject({
+      text: expect.stringContaining('I cannot tell what is causing that.'),
+      leadsToAdapting: true,
+    });
+  });
+
+  it('says that tomorrow is a rest day when it is one', () => {
+    expect(answer('whats on tomorrow', { ...training, today: '2027-01-08' }).text).toMatch(
+      /^Tomorrow is a rest day/,
+    );
+  });
+
+  it('finds the topic of most questions that are not among its examples', () => {
+    const missed = Object.entries(UNSEEN_QUESTIONS).flatMap(([topic, questions]) =>
+      questions.filter(question => readQuestion(question, training).topic !== topic),
+    );
+
+    expect(missed.length).toBeLessThanOrEqual(12);
+  });
+});

@@ -1,0 +1,44 @@
+import { addDays, mondayOf, plural } from '@rung/domain';
+import { daysShortOfPlan, describeConsistency } from '../findings/sums.ts';
+import { lastDays } from '../periods.ts';
+import { compose } from '../words.ts';
+import { totals } from './aboutSessions.ts';
+import type { Answer } from './question.ts';
+
+const USUAL_DAYS = 28;
+
+export const consistency: Answer = (question, training) =>
+  question.liftIds.length > 0
+    ? totals(question, training)
+    : compose([
+        describeConsistency(training, question.period ?? lastDays(USUAL_DAYS, training.today)),
+      ]);
+
+export const missed: Answer = ({ period: asked }, training) => {
+  const period = asked ?? lastDays(USUAL_DAYS, training.today);
+  const shortfall = daysShortOfPlan(training, period);
+  return compose([
+    describeConsistency(training, period),
+    shortfall > 0
+      ? `That is ${plural(shortfall, 'day')} short. Your program waits for you, so no session is lost.`
+      : 'You have missed nothing.',
+  ]);
+};
+
+/** Counts weeks, because the plan itself has days off. */
+export const streak: Answer = (_question, training) => {
+  const lifted = training.totals.filter(({ setCount }) => setCount > 0);
+  const mondays = new Set(lifted.map(({ date }) => mondayOf(date)));
+  const thisMonday = mondayOf(training.today);
+  // A week that is still going breaks nothing.
+  const latestMonday = mondays.has(thisMonday) ? thisMonday : addDays(thisMonday, -7);
+  let weeks = 0;
+  while (mondays.has(addDays(latestMonday, -7 * weeks))) weeks += 1;
+
+  return compose([
+    weeks === 0
+      ? 'A session this week starts a new streak.'
+      : `You have lifted ${plural(weeks, 'week')} in a row.`,
+    describeConsistency(training, lastDays(USUAL_DAYS, training.today)),
+  ]);
+};
