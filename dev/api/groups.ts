@@ -1,5 +1,6 @@
 import {
   FEED_PAGE_SIZE,
+  LEADERS_SHOWN,
   newJoinCode,
   refusals,
   routes,
@@ -7,15 +8,7 @@ import {
   type Group,
   type Route,
 } from '@rung/contract';
-import {
-  isoWeekOf,
-  mondayOf,
-  rankByVolume,
-  roundTo,
-  sharedViewOf,
-  sum,
-  utcDateOf,
-} from '@rung/domain';
+import { isoWeekOf, mondayOf, roundTo, sharedViewOf, sum, utcDateOf } from '@rung/domain';
 import { v4 as randomId } from 'uuid';
 import { handle, type Handler } from './handler';
 import type { StoredGroup, Member, Seat, Store } from './store';
@@ -189,6 +182,13 @@ export const groupHandlers: Handler[] = [
         volumeKg: roundTo(sum(thisWeek.map(({ volumeKg }) => volumeKg)), 2),
       };
     });
-    return { week: isoWeekOf(today), standings: rankByVolume(rows) };
+    const standings = rows
+      .map(row => ({
+        ...row,
+        rank: 1 + rows.filter(other => other.volumeKg > row.volumeKg).length,
+      }))
+      .sort((a, b) => a.rank - b.rank)
+      .filter(({ isMe }, index) => isMe || index < LEADERS_SHOWN);
+    return { week: isoWeekOf(today), standings };
   }),
 ];

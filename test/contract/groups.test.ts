@@ -1,4 +1,5 @@
 import { routes } from '@rung/contract';
+import { countTo } from '@rung/domain';
 import { aCardioLog, anId, aSessionOf, aTarget } from '@test/support/builders';
 import { callRoute, describeContract } from '@test/support/http';
 import { expect } from 'expect';
@@ -80,6 +81,20 @@ describeContract('groups', api => {
     await Promise.all([share(ada, 5), share(bo, 8), share(cy, 8)]);
 
     expect(await board()).toEqual(['1 Bo 80', '1 Cy 80', '3 Ada 50']);
+  });
+
+  it('gives the last of a large group the twenty leaders, and then their own row', async () => {
+    const { path, joinCode, ada, share } = await groupOf(...countTo(20).map(String));
+    const last = await api.signUp();
+    await last.post('/groups/join', { code: joinCode, displayName: 'Zed' });
+    await share(ada, 5);
+
+    const { standings } = (await last.get(`${path}/leaderboard?today=2027-01-04`)).body;
+
+    expect(standings.slice(19)).toMatchObject([
+      { displayName: '19' },
+      { displayName: 'Zed', rank: 2 },
+    ]);
   });
 
   it('puts Sunday night in Honolulu and Monday morning in Auckland in their own weeks, across New Year', async () => {

@@ -12,6 +12,7 @@ export function newJoinCode(randomBelow: (limit: number) => number): string {
   ).join('');
 }
 export const FEED_PAGE_SIZE = 20;
+export const LEADERS_SHOWN = 20;
 
 const name = plainText(40);
 const joinCode = z
@@ -158,7 +159,8 @@ export const groupRoutes = {
     reply: z.object({ items: z.array(feedItem) }),
   },
   getLeaderboard: {
-    summary: 'The members by shared volume, in the ISO week of `today` or else of the date in UTC',
+    summary:
+      'The leaders by shared volume, and me, in the ISO week of `today` or else of the date in UTC',
     method: 'GET',
     path: '/groups/:id/leaderboard',
     input: inGroup.extend({ today: localDate.optional() }),

@@ -8,6 +8,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database, or a transaction in it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
 export async function connect(url: string): Promise<Database> {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
   // When the database restarts, every connection emits an error that would end the process.
@@ -21,5 +23,5 @@ export async function connect(url: string): Promise<Database> {
     const [cause] = error instanceof AggregateError ? error.errors.map(String) : [String(error)];
     throw new SettingError(`DATABASE_URL does not lead to a database (${cause}).`);
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }

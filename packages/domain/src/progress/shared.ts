@@ -21,16 +21,3 @@ export function sharedViewOf({ sets, cardio }: Session): SharedView {
     })),
   };
 }
-
-/** Most volume first. Equal volumes share a rank. */
-export function rankByVolume<Row extends { volumeKg: number }>(
-  rows: Row[],
-): (Row & { rank: number })[] {
-  const ranked: (Row & { rank: number })[] = [];
-  for (const row of [...rows].sort((a, b) => b.volumeKg - a.volumeKg)) {
-    const above = ranked.at(-1);
-    const rank = above?.volumeKg === row.volumeKg ? above.rank : ranked.length + 1;
-    ranked.push({ rank, ...row });
-  }
-  return ranked;
-}

@@ -1,8 +1,15 @@
 import { listPrograms } from '@rung/contract';
 import { COMPLEXES, countTo, dayCountOf, EXERCISES, programDay, PROGRAMS } from '@rung/domain';
 import type { Queries } from '../../database/connect.ts';
-import { upsertMany } from '../../database/upsertMany.ts';
+import { upserter } from '../../database/upserter.ts';
 import { complexes, exercises, programDays, programs } from './tables.ts';
+
+const upsertExercises = upserter(exercises, { key: [exercises.id] });
+const upsertComplexes = upserter(complexes, { key: [complexes.id] });
+const upsertPrograms = upserter(programs, { key: [programs.id] });
+const upsertProgramDays = upserter(programDays, {
+  key: [programDays.programId, programDays.dayIndex],
+});
 
 /** Copies the catalogue from the code into the tables that users' rows refer to. */
 export async function storeCatalogue(db: Queries): Promise<void> {
@@ -20,10 +27,8 @@ export async function storeCatalogue(db: Queries): Promise<void> {
     }),
   );
 
-  await upsertMany(db, exercises, exerciseRows, { key: [exercises.id] });
-  await upsertMany(db, complexes, complexRows, { key: [complexes.id] });
-  await upsertMany(db, programs, listPrograms().programs, { key: [programs.id] });
-  await upsertMany(db, programDays, dayRows, {
-    key: [programDays.programId, programDays.dayIndex],
-  });
+  await upsertExercises(db, exerciseRows);
+  await upsertComplexes(db, complexRows);
+  await upsertPrograms(db, listPrograms().programs);
+  await upsertProgramDays(db, dayRows);
 }

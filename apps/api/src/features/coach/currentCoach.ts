@@ -1,10 +1,15 @@
 import { LIFT_IDS, NEW_COACH, type Coach } from '@rung/domain';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
-import { upsertMany } from '../../database/upsertMany.ts';
+import { upserter } from '../../database/upserter.ts';
 import { lockUser } from '../accounts/users.ts';
 import { readLatestCoach, replayChangedMonths } from './replayMonths.ts';
 import { coachStates, loadProgress } from './tables.ts';
+
+const upsertLoadProgress = upserter(loadProgress, {
+  key: [loadProgress.userId, loadProgress.liftId],
+});
+const upsertCoachStates = upserter(coachStates, { key: [coachStates.userId] });
 
 type Stored = { coach: Coach; revision: number };
 
@@ -26,10 +31,8 @@ async function store(db: Queries, userId: string, { coach, revision }: Stored): 
   );
 
   await db.delete(loadProgress).where(eq(loadProgress.userId, userId));
-  await upsertMany(db, loadProgress, positionRows, {
-    key: [loadProgress.userId, loadProgress.liftId],
-  });
-  await upsertMany(db, coachStates, [{ userId, revision, state }], { key: [coachStates.userId] });
+  await upsertLoadProgress(db, positionRows);
+  await upsertCoachStates(db, [{ userId, revision, state }]);
 }
 
 /** Brings the replay up to date with what has been synced. When it already is, no session is read. */

@@ -11,12 +11,15 @@ import {
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import type { Queries } from '../../database/connect.ts';
-import { upsertMany } from '../../database/upsertMany.ts';
+import { upserter } from '../../database/upserter.ts';
 import { readChoicesOfMonth } from '../history/readChoices.ts';
 import { readChangedMonths, type UserMonth } from '../history/months.ts';
 import { readSessionsOfMonth } from '../history/readSessions.ts';
 import type { Span } from '../history/revisions.ts';
 import { coachMonths, sessionReports } from './tables.ts';
+
+const upsertSessionReports = upserter(sessionReports, { key: [sessionReports.sessionId] });
+const upsertCoachMonths = upserter(coachMonths, { key: [coachMonths.userId, coachMonths.month] });
 
 /** The coach as the latest stored month left it, or with `before`, the latest month before that. */
 export async function readLatestCoach(db: Queries, userId: string, before?: Month): Promise<Coach> {
@@ -50,7 +53,7 @@ function storeReports(
       totals: totalsOf(session, report),
     };
   });
-  return upsertMany(db, sessionReports, rows, { key: [sessionReports.sessionId] });
+  return upsertSessionReports(db, rows);
 }
 
 /** Says whether the coach leaves the month differently than before. */
@@ -64,9 +67,7 @@ async function replayMonth(db: Queries, { userId, month }: UserMonth): Promise<b
     .where(and(eq(coachMonths.userId, userId), eq(coachMonths.month, month)));
 
   await storeReports(db, userId, sessions, replayed);
-  await upsertMany(db, coachMonths, [{ userId, month, coach: replayed.coach }], {
-    key: [coachMonths.userId, coachMonths.month],
-  });
+  await upsertCoachMonths(db, [{ userId, month, coach: replayed.coach }]);
   return !isDeepStrictEqual(replayed.coach, before?.coach);
 }
 

@@ -1,5 +1,5 @@
-import { FEED_PAGE_SIZE, routes } from '@rung/contract';
-import { addDays, isoWeekOf, mondayOf, rankByVolume, utcDateOf } from '@rung/domain';
+import { FEED_PAGE_SIZE, LEADERS_SHOWN, routes } from '@rung/contract';
+import { addDays, isoWeekOf, mondayOf, utcDateOf } from '@rung/domain';
 import { and, between, desc, eq, lt, sql } from 'drizzle-orm';
 import { prepared } from '../../database/prepared.ts';
 import type { Router } from '../../http/router.ts';
@@ -39,9 +39,19 @@ const selectFeed = prepared('select_feed', db =>
     .limit(FEED_PAGE_SIZE),
 );
 
-const selectVolumes = prepared('select_volumes', db =>
-  db
-    .select({ ...member, volumeKg: sql<number>`coalesce(sum(${volumeKg}), 0)::float8` })
+const weekVolume = sql`coalesce(sum(${volumeKg}), 0)`;
+
+const selectStandings = prepared('select_standings', db => {
+  const ranked = db
+    .select({
+      ...member,
+      isMe: member.isMe.as('is_me'),
+      volumeKg: sql<number>`${weekVolume}::float8`.as('volume_kg'),
+      rank: sql<number>`rank() over (order by ${weekVolume} desc)::int`.as('rank'),
+      place: sql`row_number() over (order by ${weekVolume} desc, ${groupMembers.joinOrder})`.as(
+        'place',
+      ),
+    })
     .from(groupMembers)
     .leftJoin(
       sharedSessions,
@@ -49,8 +59,15 @@ const selectVolumes = prepared('select_volumes', db =>
     )
     .where(and(eq(groupMembers.groupId, group), isVisible))
     .groupBy(groupMembers.id)
-    .orderBy(groupMembers.joinOrder),
-);
+    .as('ranked');
+  const { memberId, displayName, isMe, rank, place } = ranked;
+
+  return db
+    .select({ memberId, displayName, isMe, rank, volumeKg: ranked.volumeKg })
+    .from(ranked)
+    .where(sql`${place} <= ${LEADERS_SHOWN} or ${isMe}`)
+    .orderBy(place);
+});
 
 export function serveFeeds(router: Router, { db }: Services): void {
   router.signedIn(routes.getFeed, async ({ id, before = Number.MAX_SAFE_INTEGER }, { userId }) => {
@@ -63,13 +80,13 @@ export function serveFeeds(router: Router, { db }: Services): void {
     async ({ id, today = utcDateOf(Date.now()) }, { userId }) => {
       await requireGroup(db, userId, id);
       const monday = mondayOf(today);
-      const rows = await selectVolumes(db).execute({
+      const standings = await selectStandings(db).execute({
         id,
         userId,
         monday,
         sunday: addDays(monday, 6),
       });
-      return { week: isoWeekOf(today), standings: rankByVolume(rows) };
+      return { week: isoWeekOf(today), standings };
     },
   );
 }

@@ -2,9 +2,13 @@ import type { LocalDate, Reading, ReadinessDay } from '@rung/domain';
 import { and, between, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { prepared } from '../../database/prepared.ts';
-import { upsertMany } from '../../database/upsertMany.ts';
+import { upserter } from '../../database/upserter.ts';
 import { inSpan, type Span, type Writer } from './revisions.ts';
 import { readinessDays } from './tables.ts';
+
+const upsertReadinessDays = upserter(readinessDays, {
+  key: [readinessDays.userId, readinessDays.date],
+});
 
 function toReading(value: number | null, source: string | null): Reading | null {
   return value === null || source === null ? null : { value, source };
@@ -57,9 +61,7 @@ export async function saveDays(
     rhrSource: restingHeartRate?.source ?? null,
     score,
   }));
-  await upsertMany(transaction, readinessDays, rows, {
-    key: [readinessDays.userId, readinessDays.date],
-  });
+  await upsertReadinessDays(transaction, rows);
   // A day is keyed by its user, so none can be refused.
   return new Map();
 }

@@ -1,6 +1,7 @@
 import type { SessionUpload } from '@rung/contract';
 import { logsOf } from '@rung/domain';
 import { sql } from 'drizzle-orm';
+import { prepared } from '../../database/prepared.ts';
 import type { Writer } from './revisions.ts';
 
 /** What the database already holds under an id. */
@@ -11,27 +12,39 @@ export type Known = {
   sessionId: string | null;
 };
 
-/** Everything that bears on these uploads: the ids that they name, and their sessions' other logs. */
-export async function findKnownIds(
-  { transaction, userId }: Writer,
-  uploads: SessionUpload[],
-): Promise<Known[]> {
-  const sessionIds = sql.param(uploads.map(({ id }) => id));
-  const logIds = sql.param(
-    uploads.flatMap(upload => (upload.isDeleted ? [] : logsOf(upload).map(({ id }) => id))),
-  );
+const user = sql.placeholder('userId');
+const sessionIds = sql.placeholder('sessionIds');
+const logIds = sql.placeholder('logIds');
 
-  const { rows } = await transaction.execute<Known>(sql`
+const selectKnown = prepared('select_known_ids', db =>
+  db.select({
+    id: sql<string>`id`,
+    kind: sql<Known['kind']>`kind`,
+    userId: sql<string>`user_id`,
+    sessionId: sql<string | null>`session_id`,
+  }).from(sql`(
     select id, case when ended_at is null then 'open_session' else 'completed_session' end as kind,
-      user_id as "userId", id as "sessionId"
+      user_id, id as session_id
       from sessions where id = any(${sessionIds})
     union all select id, 'set', user_id, session_id
       from set_logs where id = any(${logIds}) or session_id = any(${sessionIds})
     union all select id, 'cardio', user_id, session_id
       from cardio_logs where id = any(${logIds}) or session_id = any(${sessionIds})
     union all select id, 'tombstone', user_id, null
-      from deleted_sessions where user_id = ${userId} and id = any(${sessionIds})
+      from deleted_sessions where user_id = ${user} and id = any(${sessionIds})
     union all select id, 'tombstone', user_id, null
-      from removed_logs where user_id = ${userId} and id = any(${logIds})`);
-  return rows;
+      from removed_logs where user_id = ${user} and id = any(${logIds})
+  ) as known`),
+);
+
+/** Everything that bears on these uploads: the ids that they name, and their sessions' other logs. */
+export function findKnownIds(
+  { transaction, userId }: Writer,
+  uploads: SessionUpload[],
+): Promise<Known[]> {
+  return selectKnown(transaction).execute({
+    userId,
+    sessionIds: uploads.map(({ id }) => id),
+    logIds: uploads.flatMap(upload => (upload.isDeleted ? [] : logsOf(upload).map(({ id }) => id))),
+  });
 }

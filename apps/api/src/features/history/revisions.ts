@@ -1,6 +1,8 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Queries } from '../../database/connect.ts';
+import type { Database, Queries } from '../../database/connect.ts';
+import { inTransaction } from '../../database/inTransaction.ts';
+import { prepared } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
 import { callersRow } from '../accounts/users.ts';
 
@@ -11,24 +13,26 @@ export type Writer = {
   nextRevision: () => number;
 };
 
+const takeRevisions = prepared('take_revisions', db =>
+  db
+    .update(users)
+    .set({ revision: sql`${users.revision} + ${sql.placeholder('rowCount')}` })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning({ last: users.revision }),
+);
+
 /**
  * Runs a write to a user's history. Taking the revisions locks the user's row until the commit, so
  * revisions become visible in order and a download can never pass one that is still to appear.
  */
 export function writeHistory<Result>(
-  db: Queries,
+  db: Database,
   userId: string,
   rowCount: number,
   write: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async transaction => {
-    const { last } = callersRow(
-      await transaction
-        .update(users)
-        .set({ revision: sql`${users.revision} + ${rowCount}` })
-        .where(eq(users.id, userId))
-        .returning({ last: users.revision }),
-    );
+  return inTransaction(db, async transaction => {
+    const { last } = callersRow(await takeRevisions(transaction).execute({ userId, rowCount }));
     let revision = last - rowCount;
     return write({ transaction, userId, nextRevision: () => (revision += 1) });
   });

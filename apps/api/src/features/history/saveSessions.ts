@@ -2,12 +2,20 @@ import { idsInUpload, ITEM_REFUSALS, type SessionEdit, type SessionUpload } from
 import { groupBy, LIMITS } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAmong } from '../../database/isAmong.ts';
-import { upsertMany } from '../../database/upsertMany.ts';
+import { upserter } from '../../database/upserter.ts';
 import { refreshShares } from '../groups/shares.ts';
 import { videos } from '../videos/tables.ts';
 import { findKnownIds, type Known } from './knownIds.ts';
 import type { Writer } from './revisions.ts';
 import { cardioLogs, deletedSessions, removedLogs, sessions, setLogs } from './tables.ts';
+
+const upsertRemovedLogs = upserter(removedLogs, { key: [removedLogs.userId, removedLogs.id] });
+const upsertDeletedSessions = upserter(deletedSessions, {
+  key: [deletedSessions.userId, deletedSessions.id],
+});
+const upsertSessions = upserter(sessions, { key: [sessions.id], owner: sessions.userId });
+const upsertSetLogs = upserter(setLogs, { key: [setLogs.id], owner: setLogs.userId });
+const upsertCardioLogs = upserter(cardioLogs, { key: [cardioLogs.id], owner: cardioLogs.userId });
 
 function isTaken(upload: SessionUpload, userId: string, known: Map<string, Known>): boolean {
   return idsInUpload(upload).some(id => {
@@ -34,11 +42,9 @@ function isOverfull({ sets, cardio, removedLogIds }: SessionEdit, stored: Known[
 
 async function removeLogs({ transaction, userId }: Writer, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await upsertMany(
+  await upsertRemovedLogs(
     transaction,
-    removedLogs,
     [...new Set(ids)].map(id => ({ userId, id })),
-    { key: [removedLogs.userId, removedLogs.id] },
   );
   for (const table of [setLogs, cardioLogs]) {
     await transaction.delete(table).where(and(eq(table.userId, userId), isAmong(table.id, ids)));
@@ -63,9 +69,7 @@ async function deleteSessions(
     revision: nextRevision(),
     at: deleted.find(session => session.id === id)?.at ?? null,
   }));
-  await upsertMany(transaction, deletedSessions, tombstones, {
-    key: [deletedSessions.userId, deletedSessions.id],
-  });
+  await upsertDeletedSessions(transaction, tombstones);
 }
 
 async function applyEdits(
@@ -96,18 +100,14 @@ async function applyEdits(
       userId,
       revision: nextRevision(),
     }));
-  await upsertMany(transaction, sessions, headers, { key: [sessions.id], owner: sessions.userId });
-  await upsertMany(
+  await upsertSessions(transaction, headers);
+  await upsertSetLogs(
     transaction,
-    setLogs,
     logRows(({ sets }) => sets),
-    { key: [setLogs.id], owner: setLogs.userId },
   );
-  await upsertMany(
+  await upsertCardioLogs(
     transaction,
-    cardioLogs,
     logRows(({ cardio }) => cardio),
-    { key: [cardioLogs.id], owner: cardioLogs.userId },
   );
   await removeLogs(
     writer,

@@ -7,9 +7,6 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useProfile, useToday } from '@/hooks/useUser';
 import { t } from '@/i18n';
 
-/** Of a large group, the leaders are shown, and then the user's own row. */
-const LEADERS_SHOWN = 20;
-
 type LeaderboardProps = { groupId: string };
 
 export function Leaderboard({ groupId }: LeaderboardProps): ReactNode {
@@ -17,7 +14,6 @@ export function Leaderboard({ groupId }: LeaderboardProps): ReactNode {
   const { unit } = useProfile();
   const standings = useApiQuery(routes.getLeaderboard, { id: groupId, today }).data?.standings;
   const mostKg = Math.max(1, standings?.[0]?.volumeKg ?? 0);
-  const shown = standings?.filter(({ isMe }, index) => isMe || index < LEADERS_SHOWN);
 
   return (
     <Section
@@ -25,7 +21,7 @@ export function Leaderboard({ groupId }: LeaderboardProps): ReactNode {
       aside={t('groups.daysLeft', { count: 8 - weekdayOf(today) })}
     >
       <View className="rounded-card bg-card p-2">
-        {shown?.map(({ memberId, rank, displayName, isMe, volumeKg }) => {
+        {standings?.map(({ memberId, rank, displayName, isMe, volumeKg }) => {
           const name = isMe ? t('groups.you') : displayName;
           const volume = formatVolume(volumeKg, unit);
           return (
