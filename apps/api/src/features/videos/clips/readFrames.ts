@@ -4,8 +4,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { clipInput, FIRST_VIDEO } from './clipInput.ts';
 
-/** A brisk swing takes 1.3 s, so it gets 15 frames. */
-const FRAMES_PER_SECOND = 12;
+/** A brisk swing takes 1.3 s, so it gets 13 frames. */
+const FRAMES_PER_SECOND = 10;
 
 /** Yields the same array each time, refilled. */
 async function* inPiecesOf(

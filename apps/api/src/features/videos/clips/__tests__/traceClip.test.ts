@@ -34,8 +34,8 @@ function errorAt({ width, height, frames }, t, truth) {
 
 function expectSquat(traced, rep) {
   const start = (rep - 1) * 2000;
-  expect(errorAt(traced, start + 250, STANDING)).toBeLessThan(TOLERANCE);
-  expect(errorAt(traced, start + 1250, LOWEST)).toBeLessThan(TOLERANCE);
+  expect(errorAt(traced, start + 200, STANDING)).toBeLessThan(TOLERANCE);
+  expect(errorAt(traced, start + 1300, LOWEST)).toBeLessThan(TOLERANCE);
 }
 
 describe('a plain clip', () => {
@@ -58,14 +58,14 @@ describe('a plain clip', () => {
     expect(sure).toHaveLength(17);
   });
 
-  test('has twelve frames a second, from its start to its end', () => {
-    expect(plain.frames.slice(0, 4).map(({ t }) => t)).toEqual([0, 83, 167, 250]);
-    expect(plain.frames).toHaveLength(78);
+  test('has ten frames a second, from its start to its end', () => {
+    expect(plain.frames.slice(0, 4).map(({ t }) => t)).toEqual([0, 100, 200, 300]);
+    expect(plain.frames).toHaveLength(65);
   });
 
   test('reports progress that rises from 0 to 1', () => {
     expect(shares).toEqual(shares.toSorted((a, b) => a - b));
-    expect([shares[0], shares[39], shares.at(-1)]).toEqual([0, 0.5, 1]);
+    expect([shares[0], shares[26], shares.at(-1)]).toEqual([0, 0.4, 1]);
   });
 });
 
@@ -99,7 +99,7 @@ describe('the trace stays on the lifter', { concurrency: 2 }, () => {
 
 test('a clip with nobody in it has frames without keypoints', async () => {
   const { frames } = await trace(await derive('nobody.mp4', '-f lavfi -i testsrc2 -map 1 -t 1'));
-  expect(frames.map(({ keypoints }) => keypoints)).toEqual(Array(12).fill([]));
+  expect(frames.map(({ keypoints }) => keypoints)).toEqual(Array(10).fill([]));
 });
 
 test('a file that is no video is rejected', async () => {
