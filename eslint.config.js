@@ -19,6 +19,7 @@ export default defineConfig(
   {
     rules: {
       complexity: ['error', 15],
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       'max-depth': ['error', 3],
       'max-lines': ['error', { max: 300, skipBlankLines: true }],

@@ -94,8 +94,9 @@ export const accountHandlers: Handler[] = [
     endOtherTokens(call, member);
     call.store.tokens.delete(call.token);
     call.store.members.delete(member.email);
-    for (const group of call.store.groups)
+    for (const group of call.store.groups) {
       group.seats = group.seats.filter(seat => seat.member !== member);
+    }
     return {};
   }),
 ];

@@ -28,8 +28,9 @@ export const coachHandlers: Handler[] = [
 
   handle(routes.addPurchase, async ({ proof }, member) => {
     const purchase = await fakeStore.verify(proof);
-    if (purchase.accountId !== member.id)
+    if (purchase.accountId !== member.id) {
       throw new Refusal(409, 'This subscription belongs to another Rung account.');
+    }
     member.purchases = [purchase];
     return entitlementFrom(member.purchases, Date.now());
   }),
@@ -38,8 +39,9 @@ export const coachHandlers: Handler[] = [
     const key = sessionId ?? kind;
     const isSample = !isSubscriber(member) && !member.reads.has(key);
     if (isSample && (kind !== 'session' || member.freeReadsLeft === 0)) throw refusals.unpaid();
-    if (sessionId && !member.sessions.get(sessionId)?.row?.endedAt)
+    if (sessionId && !member.sessions.get(sessionId)?.row?.endedAt) {
       throw refusals.notFound('session');
+    }
 
     const kept = isSubscriber(member) ? undefined : member.reads.get(key);
     const read = kept ?? writeRead(kind, trainingOf(member, today, sessionId));

@@ -16,10 +16,12 @@ export async function seedAccount(
   const asUser: Api = (route, input) => api(route, input, token);
 
   for (const choice of entries.filter(isChoice)) await sendChoice(asUser, choice);
-  for (const sessions of chunksOf(entries.filter(isSession), BATCH_SIZE))
+  for (const sessions of chunksOf(entries.filter(isSession), BATCH_SIZE)) {
     await asUser(routes.uploadSessions, { sessions });
-  for (const batch of chunksOf(days, BATCH_SIZE))
+  }
+  for (const batch of chunksOf(days, BATCH_SIZE)) {
     await asUser(routes.uploadReadiness, { days: batch });
+  }
   return token;
 }
 
@@ -35,8 +37,9 @@ async function seedGroup(api: Api, sharers: Sharer[]): Promise<void> {
     { name: 'Garage crew', displayName: owner.displayName },
     owner.token,
   );
-  for (const { displayName, token } of others)
+  for (const { displayName, token } of others) {
     await api(routes.joinGroup, { code: joinCode, displayName }, token);
+  }
 
   const shares = sharers.flatMap(({ token, history }) =>
     history.entries

@@ -33,7 +33,7 @@ for shot in ${PHOTOS-row morning pair grip step}; do
   render "$shot" 1200 1200
   "${ffmpeg[@]}" -i "$renders/$shot-1200.png" -q:v 4 "$assets/$shot.jpg"
 done
-shadow two-hand-swing left 300 1080
+shadow two-hand-swing right 300 1080
 shadow goblet-squat right 300 1080
 "${ffmpeg[@]}" -ss 0.75 -i "$renders/two-hand-swing-1080.mkv" -frames:v 1 -q:v 3 "$assets/swing.jpg"
 "${ffmpeg[@]}" -ss 1.4 -i "$renders/goblet-squat-1080.mkv" -frames:v 1 -q:v 3 "$assets/squat.jpg"

@@ -21,8 +21,9 @@ export type Preview = {
 
 export async function findChromium(): Promise<string> {
   const path = await which(process.env.CHROMIUM ?? 'chromium', { nothrow: true });
-  if (!path)
+  if (!path) {
     throw new Error('Chromium was not found. Put `chromium` on the PATH, or its path in CHROMIUM.');
+  }
   return path;
 }
 

@@ -80,8 +80,9 @@ function decisionsAndFollowUps({ entries, reports, profile }) {
       continue;
     }
     for (const target of entry.targets) {
-      if (pending.has(target.liftId))
+      if (pending.has(target.liftId)) {
         pairs.push({ ...pending.get(target.liftId), target: { ...target, ...target.reducedFrom } });
+      }
     }
     const report = reports.find(({ sessionId }) => sessionId === entry.id);
     for (const lift of report.lifts.filter(isDecided)) {

@@ -16,8 +16,9 @@ export function createFakeHealth(): FakeHealth {
     isLocked: false,
     requestAccess: () => Promise.resolve(health.answer),
     read({ start, end }) {
-      if (health.isLocked)
+      if (health.isLocked) {
         return Promise.reject(new Error('Protected health data is inaccessible'));
+      }
       const { asleep, hrv, restingHeartRate } = health.samples;
       const isInPeriod = ({ at }: HealthSample): boolean => at >= start && at <= end;
       return Promise.resolve({

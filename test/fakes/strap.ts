@@ -33,8 +33,9 @@ export function createFakeStrap(): FakeStrap {
       return () => clearInterval(advertising);
     },
     connect(id, connecting) {
-      if (id !== STRAP.id || !strap.isInRange)
+      if (id !== STRAP.id || !strap.isInRange) {
         return Promise.reject(new Error('Operation timed out'));
+      }
       listener = connecting;
       return Promise.resolve(() => {
         if (listener === connecting) listener = null;

@@ -49,12 +49,13 @@ const environment = z
     for (const pair of PAIRS) {
       const given = pair.find(name => settings[name] !== undefined);
       const missing = pair.find(name => settings[name] === undefined);
-      if (given && missing)
+      if (given && missing) {
         context.addIssue({
           code: 'custom',
           path: [missing],
           message: `must be set when ${given} is`,
         });
+      }
     }
   });
 

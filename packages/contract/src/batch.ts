@@ -56,7 +56,8 @@ export async function answerBatch<Item>(
     refusal: checked.refusal === null ? (refused.get(checked.item) ?? null) : checked.refusal,
   }));
   const [first] = results;
-  if (first?.refusal && results.every(({ refusal }) => refusal))
+  if (first?.refusal && results.every(({ refusal }) => refusal)) {
     throw new Refusal(422, first.refusal);
+  }
   return { results };
 }

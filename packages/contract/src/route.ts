@@ -59,10 +59,12 @@ export function parseInput<Parsed>(
   sent: unknown = {},
   pathParameters?: unknown,
 ): Parsed {
-  if (isDeeperThan(sent, MAX_DEPTH))
+  if (isDeeperThan(sent, MAX_DEPTH)) {
     throw new Refusal(400, `The body is nested more than ${MAX_DEPTH} deep.`);
-  if (typeof sent !== 'object' || sent === null || Array.isArray(sent))
+  }
+  if (typeof sent !== 'object' || sent === null || Array.isArray(sent)) {
     throw new Refusal(400, 'The body must be a JSON object.');
+  }
 
   const { success, data, error } = route.input.safeParse(Object.assign({}, sent, pathParameters));
   if (!success) throw new Refusal(400, describeIssue(error), error.issues[0]?.path[0]?.toString());

@@ -81,8 +81,9 @@ export function chooseLifter(before: Track, people: Square[], picture: Picture, 
 
   const isUpstaged = prominence(foremost, picture) > prominence(spot, picture) * UPSTAGING_RATIO;
   const upstagedAt = isUpstaged ? (track.upstagedAt ?? t) : null;
-  if (upstagedAt !== null && t - upstagedAt >= PATIENCE_MS)
+  if (upstagedAt !== null && t - upstagedAt >= PATIENCE_MS) {
     return startFollowing(track, foremost, t);
+  }
 
   // Off the spot, the landmark model may have left with someone who walked past the lifter.
   const found = isOnSpot(track) ? body : (personAt(spot, people) ?? personAt(body, people));
@@ -98,8 +99,9 @@ export function followLifter(track: Track, body: Square | undefined, t: number):
     const spot = moveTowards(track.spot ?? body, body, drift);
     return { ...track, body, spot, isLost: false, seenAt: t };
   }
-  if (!track.spot || unseenMs >= PATIENCE_MS)
+  if (!track.spot || unseenMs >= PATIENCE_MS) {
     return { ...track, body: null, spot: null, isLost: true };
+  }
   // One blurred frame is enough to lose someone, so the same square gets a second try.
   return { ...track, body: track.isLost ? track.spot : track.body, isLost: true };
 }

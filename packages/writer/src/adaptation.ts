@@ -23,11 +23,12 @@ function aboutPain(before: Target[], { painAreas }: Adaptation): string[] {
   const removed = before
     .filter(({ liftId }) => loadsAnyOf(liftId, painAreas))
     .map(({ liftId }) => nameOf(liftId));
-  if (removed.length === before.length)
+  if (removed.length === before.length) {
     return [
       'Every lift in this session loads where it hurts, so make today a rest day. The session will wait.',
       PAIN_ADVICE,
     ];
+  }
   if (removed.length === 0) return ['Nothing in this session loads where it hurts.', PAIN_ADVICE];
   return [`To spare where it hurts, today goes without the ${listOf(removed)}.`, PAIN_ADVICE];
 }
@@ -45,8 +46,9 @@ export function adaptNextSession(
   coach: Coach,
   adaptation: Adaptation,
 ): { before: Target[]; after: Target[]; explanation: Writing } {
-  if (!isProfileComplete(coach.profile))
+  if (!isProfileComplete(coach.profile)) {
     throw new Refusal(409, 'There is no session to adapt until the profile is complete.');
+  }
   const before = prescribe(coach, nextDay(coach));
   const after = adapt(before, adaptation);
   const isTraining = after.length > 0;

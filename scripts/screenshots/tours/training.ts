@@ -201,7 +201,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('profile');
     await tap(/^Bells/, '16 kg');
     await shoot('profile-bells');
-    await tap('Back', /^Heart rate zones/);
+    await tap('Back', 'Leave', /^Heart rate zones/);
     await shoot('profile-zones');
     await tap('Close');
     await scrollTo(driver, 'Your data');

@@ -20,8 +20,9 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal(413, `The body is larger than ${MAX_BODY_BYTES / 2 ** 20} MB.`);
   }
-  if (error.statusCode !== undefined && error.statusCode < 500)
+  if (error.statusCode !== undefined && error.statusCode < 500) {
     return new Refusal(error.statusCode, error.message);
+  }
 
   // Drizzle's own error quotes the values of the query, which do not belong in a log.
   const cause = error instanceof DrizzleQueryError ? error.cause : error;

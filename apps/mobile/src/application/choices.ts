@@ -40,12 +40,13 @@ export function continueAs(context: UserContext, { id }: Program): void {
 
 export function skipQueuedDay(context: UserContext): void {
   const { enrollment } = context.training.getState().coach;
-  if (enrollment)
+  if (enrollment) {
     choose(context, {
       kind: 'skip_day',
       enrollmentId: enrollment.id,
       dayIndex: enrollment.nextDayIndex,
     });
+  }
 }
 
 export function completeOnboarding(context: UserContext, profile: Profile): void {

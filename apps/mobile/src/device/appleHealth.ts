@@ -40,8 +40,9 @@ export const appleHealth: HealthSource = {
   async read({ start, end }) {
     // A query before any request crashes, as it would after a restore to a new phone.
     // Asking again shows nothing once the user has answered.
-    if ((await appleHealth.requestAccess()) === 'unavailable')
+    if ((await appleHealth.requestAccess()) === 'unavailable') {
       throw new Error('Apple Health is unavailable.');
+    }
 
     const query = {
       limit: NO_LIMIT,

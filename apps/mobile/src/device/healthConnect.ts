@@ -30,8 +30,9 @@ async function readAll<Type extends WantedType>(
   { start, end }: Interval,
 ): Promise<RecordResult<Type>[]> {
   const granted = await getGrantedPermissions();
-  if (!granted.some(({ recordType, accessType }) => recordType === type && accessType === 'read'))
+  if (!granted.some(({ recordType, accessType }) => recordType === type && accessType === 'read')) {
     return [];
+  }
 
   const timeRangeFilter = {
     operator: 'between',

@@ -10,8 +10,9 @@ export function easeBackOffer(
   { lastLiftingDate, easedBackDate }: Coach,
   today: LocalDate,
 ): EaseBackOffer | null {
-  if (lastLiftingDate === null || (easedBackDate !== null && easedBackDate > lastLiftingDate))
+  if (lastLiftingDate === null || (easedBackDate !== null && easedBackDate > lastLiftingDate)) {
     return null;
+  }
   const daysAway = daysBetween(lastLiftingDate, today);
   return daysAway < DAYS_TO_EASE_BACK
     ? null

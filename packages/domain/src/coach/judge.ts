@@ -74,8 +74,9 @@ function causeToBackOff(
   );
 
   if (twoRoundsInARow(results, isShortRound)) return 'short_rounds';
-  if (twoRoundsInARow(sets, round => isMaximal(mean(round.map(set => set.effort)))))
+  if (twoRoundsInARow(sets, round => isMaximal(mean(round.map(set => set.effort))))) {
     return 'maximal_rounds';
+  }
   if (failed.length >= 2) return 'failed_sets';
   if (isMaximal(effort) && isMaximal(previousEffort)) return 'maximal_sessions';
   return null;

@@ -77,8 +77,9 @@ export function stepDown(
   }
 
   const lighterKg = lighterLoad(liftId, position.loadKg, profile);
-  if (lighterKg !== null)
+  if (lighterKg !== null) {
     return { change: 'lighter_load', next: changeBell(liftId, position, lighterKg) };
+  }
   if (LIFTS[liftId].easier) return { change: 'easier_variant', next: position };
   if (isAtFloor) return { change: 'none', next: position };
   return { change: 'fewer_reps', next: { ...position, reps: floor } };

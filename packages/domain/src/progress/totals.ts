@@ -19,8 +19,9 @@ export function totalsOf(
 ): SessionTotals {
   const amounts: ByLift<number> = {};
   for (const set of sets) {
-    for (const id of new Set([set.liftId, set.exerciseId]))
+    for (const id of new Set([set.liftId, set.exerciseId])) {
       amounts[id] = (amounts[id] ?? 0) + amountOf(set);
+    }
   }
   const logs = cardio.map(log => ({
     modality: log.modality,

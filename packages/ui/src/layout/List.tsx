@@ -70,12 +70,13 @@ export function Row({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible={!trailing} className={look}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable role="button" onPress={() => onPress()} className={`${look} active:bg-wash`}>
       {content}

@@ -1,6 +1,6 @@
 import { blankDay } from '@rung/domain';
 import { answer } from '@rung/writer';
-import { aCardioLog, aSession } from '@test/support/builders';
+import { aCardioLog, aSession, aSessionOf, aTarget } from '@test/support/builders';
 import { readQuestion } from '../chat/question.ts';
 import { on, TODAY, trainingOf } from './builders.ts';
 import UNSEEN_QUESTIONS from './unseenQuestions.json';
@@ -78,6 +78,24 @@ describe('chat', () => {
       text: expect.stringContaining('I cannot tell what is causing that.'),
       leadsToAdapting: true,
     });
+  });
+
+  it('compares a lift within its latest program', () => {
+    const inProgram = (enrollmentId, date, reps) =>
+      aSessionOf(
+        aTarget({ reps }),
+        {},
+        { date, plan: { programId: 'first-bell-3', dayIndex: 0, enrollmentId } },
+      );
+    const history = [
+      inProgram('old', '2026-12-01', 16),
+      inProgram('new', '2027-01-04', 5),
+      inProgram('new', '2027-01-06', 6),
+    ];
+
+    expect(answer('hows my squat', trainingOf(history)).text).toContain(
+      'On 4 January it was 2 × 5',
+    );
   });
 
   it('says that tomorrow is a rest day when it is one', () => {

@@ -25,8 +25,9 @@ function mostInASession(liftId: LiftId, { totals, today }: Training): Writing {
 export const best: Answer = ({ liftIds, period, text }, training) => {
   const { coach, recent, totals, today } = training;
   const [likeliest] = liftIds;
-  if (likeliest && /\b(session|workout|day)\b/.test(text))
+  if (likeliest && /\b(session|workout|day)\b/.test(text)) {
     return mostInASession(likeliest, training);
+  }
 
   const asked = likeliest ? liftIds : [...new Set([...liftsIn(recent), ...LIFT_IDS])];
   const bests = asked.flatMap(liftId => {

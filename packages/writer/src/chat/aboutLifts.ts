@@ -23,7 +23,7 @@ import {
 import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { describeTotals } from '../findings/sums.ts';
 import { lastDays, within } from '../periods.ts';
-import { liftsIn, outingsOf, type Training } from '../training.ts';
+import { liftsIn, outingsOf, type Outing, type Training } from '../training.ts';
 import { compose, day, dose, listOf, nameOf, work } from '../words.ts';
 import type { Answer, Question } from './question.ts';
 
@@ -40,6 +40,12 @@ export function neverLogged(liftId: LiftId | undefined): Writing {
   ]);
 }
 
+/** Another program asks for other reps, so its numbers would only confuse. */
+function inLatestProgram(outings: Outing[]): Outing[] {
+  const enrollmentId = outings.at(-1)?.report.plan?.enrollmentId;
+  return outings.filter(({ report }) => report.plan?.enrollmentId === enrollmentId);
+}
+
 function progressOf(
   liftId: LiftId,
   { period }: Question,
@@ -51,7 +57,9 @@ function progressOf(
 
   const { unit } = coach.profile;
   const position = coach.positions[liftId];
-  const outings = outingsOf(period ? within(recent, period) : recent, liftId);
+  const outings = period
+    ? outingsOf(within(recent, period), liftId)
+    : inLatestProgram(outingsOf(recent, liftId));
   const first = outings.length > 1 ? outings[0] : undefined;
   const verdict = trendVerdict(record);
   // The verdict is of the latest sessions, and a longer view may point the other way.
@@ -129,10 +137,11 @@ export const why: Answer = ({ liftIds: [liftId], text }, { recent, coach, today 
 
 export const bell: Answer = ({ liftIds: [liftId] }, training) => {
   const { coach, recent } = training;
-  if (liftId && LIFTS[liftId].loadClass === 'bodyweight')
+  if (liftId && LIFTS[liftId].loadClass === 'bodyweight') {
     return compose([
       `The ${nameOf(liftId)} uses no bell, so it grows by reps, rounds and less rest.`,
     ]);
+  }
   const [nearest, ...others] = liftId
     ? [bellAhead(training, liftId)].flatMap(found => found ?? [])
     : bellsAhead(training);
@@ -155,16 +164,18 @@ export const bell: Answer = ({ liftIds: [liftId] }, training) => {
 const BREATHING =
   'Breathe in and brace before the hard part of a rep, and breathe out as you pass it. In a hold or a carry, keep taking short breaths.';
 
-export const technique: Answer = ({ liftIds: [liftId], text }, training) => {
+export const technique: Answer = ({ liftIds: [liftId], text }) => {
   if (/\bbreath/.test(text)) return compose([BREATHING]);
-  if (!liftId)
+  if (!liftId) {
     return compose(['Name a lift and I will give you its set-up, cues and common fault.']);
+  }
   const lift = LIFTS[liftId];
-  if (lift.pattern !== 'complex')
+  if (lift.pattern !== 'complex') {
     return compose(
       [`${lift.name}: ${lift.setUp}`, ...lift.cues],
       [`The common fault: ${lift.fault}`],
     );
+  }
   const movements = movementsOf(liftId);
   return compose(
     [`${lift.name} is the ${listOf(movements.map(nameOf))}, without putting the bell down.`],
@@ -185,10 +196,11 @@ export const balance: Answer = ({ liftIds }, { recent }) => {
   const oneSided = liftsIn(recent)
     .filter(id => LIFTS[id].sides === 2 && (liftIds.length === 0 || liftIds.includes(id)))
     .slice(0, 4);
-  if (oneSided.length === 0)
+  if (oneSided.length === 0) {
     return compose([
       'You have logged nothing of that kind one side at a time, so there are no sides to compare.',
     ]);
+  }
   const [uneven] = oneSided.flatMap(liftId => imbalanceOf(recent, liftId) ?? []);
   if (uneven) return compose([uneven], [`One thing to do: ${uneven.advice}`]);
   return compose([

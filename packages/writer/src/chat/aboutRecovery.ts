@@ -1,4 +1,5 @@
 import { addDays, mean, roundTo } from '@rung/domain';
+import { sleepLink } from '../findings/concerns.ts';
 import { describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
 import type { Training } from '../training.ts';
@@ -54,6 +55,7 @@ export const readiness: Answer = ({ period: asked, text }, training) => {
   const writing = compose([
     ...signals.map(signal => describeSignal(signal, period, training)),
     describeReadiness(training),
+    sleepLink(training),
     isInDoubt && 'If you feel worse than that, Adapt today makes the session lighter.',
   ]);
   return { ...writing, leadsToAdapting: isInDoubt };

@@ -51,8 +51,9 @@ const calendarPeriod: Reader = (text, today) => {
     ) ?? [];
   if (!name) return null;
   const back = which === 'this' ? 0 : 1;
-  if (unit === 'month' || unit === 'year')
+  if (unit === 'month' || unit === 'year') {
     return whole(dayjs(today).subtract(back, unit), unit, name);
+  }
   const from = addDays(mondayOf(today), -7 * back);
   return { from, to: addDays(from, 6), name };
 };
@@ -100,7 +101,8 @@ export function periodIn(question: string, today: LocalDate): Period | null {
     read => read(text, today) ?? [],
   );
   if (!period) return null;
-  if (/\bsince\b/.test(text))
+  if (/\bsince\b/.test(text)) {
     return { from: period.from, to: today, name: `since ${period.name.replace(/^(in|on) /, '')}` };
+  }
   return { ...period, to: period.to < today ? period.to : today };
 }

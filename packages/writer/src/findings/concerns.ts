@@ -24,12 +24,15 @@ const NOTABLE_EFFORT = 0.4;
 
 export function adviceFor(liftId: LiftId, cause: Cause): string {
   const name = nameOf(liftId);
-  if (cause === 'low_readiness')
+  if (cause === 'low_readiness') {
     return 'get a full night of sleep before the next session, since only your readiness held you back.';
-  if (cause === 'mixed_loads')
+  }
+  if (cause === 'mixed_loads') {
     return `keep one bell for every set of the ${name}, even if that is the lighter one.`;
-  if (cause === 'high_effort')
+  }
+  if (cause === 'high_effort') {
     return `take every second of your rests on the ${name}, so that the last set has two reps to spare.`;
+  }
   return `check your ${name} for its usual fault. ${EXERCISES[movementsOf(liftId)[0]].fault}`;
 }
 
@@ -72,8 +75,9 @@ export function sleepLink({ recent, days }: Training): Concern | null {
   const tired = effortsAfter(hours => hours < ENOUGH_SLEEP_HOURS);
   const rested = effortsAfter(hours => hours >= ENOUGH_SLEEP_HOURS);
   const [hard, easy] = [mean(tired) ?? 0, mean(rested) ?? 0];
-  if (Math.min(tired.length, rested.length) < NIGHTS_TO_COMPARE || hard - easy < NOTABLE_EFFORT)
+  if (Math.min(tired.length, rested.length) < NIGHTS_TO_COMPARE || hard - easy < NOTABLE_EFFORT) {
     return null;
+  }
   return {
     text: `Your ${tired.length} sessions after less than ${ENOUGH_SLEEP_HOURS} hours of sleep averaged effort ${formatEffort(hard)}, against ${formatEffort(easy)} after longer nights.`,
     advice: `get ${ENOUGH_SLEEP_HOURS} hours of sleep or more before your next session.`,

@@ -57,8 +57,9 @@ export function describeCardio(
     const covered = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
     return `${duration(sum(logs.map(log => log.durationS)))} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${covered})`;
   });
-  if (sports.length === 0)
+  if (sports.length === 0) {
     return { text: `You logged no ${only ? SPORTS[only] : 'cardio'} ${name}.` };
+  }
   return {
     text: `You did ${listOf(sports)} ${name}.`,
     cites: sessions.filter(({ cardio }) => cardio.some(isAsked)).slice(-2),

@@ -29,8 +29,9 @@ export function describeReadiness({ today, days, coach }: Training): string {
     days,
     coach.lastRated?.effort ?? null,
   );
-  if (score === null)
+  if (score === null) {
     return 'There is no readiness score yet today. Enter last night’s sleep to get one.';
+  }
 
   const reasons = [
     sleep && `${roundTo(sleep.value, 1)} hours of sleep`,

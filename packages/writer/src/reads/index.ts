@@ -66,8 +66,9 @@ function review(training: Training, days: number): Writing {
   const period = lastDays(days, today);
   const sessions = within(totals, period);
   const before = within(totals, lastDays(days, addDays(today, -days)));
-  if (sessions.length === 0)
+  if (sessions.length === 0) {
     return compose([describeTotals(sessions, period, unit), describeNextSession(training)]);
+  }
 
   return compose(
     [
@@ -117,11 +118,12 @@ export function writeRead(kind: ReadKind, training: Training): Writing {
   const reports = training.recent.slice(-LONG_READ_SESSIONS);
   const [first] = reports;
   const last = reports.at(-1);
-  if (!first || !last)
+  if (!first || !last) {
     return compose([
       'There is nothing to read until your first session.',
       describeNextSession(training),
     ]);
+  }
 
   if (kind === 'session') return readSession(training, last);
   return kind === 'last30'

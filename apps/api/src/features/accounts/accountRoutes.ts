@@ -22,8 +22,9 @@ export function serveAccount(router: Router, { db, settings }: Services): void {
     await db.transaction(async transaction => {
       await lockUser(transaction, userId);
       // The token may have been ended while the password was being hashed.
-      if ((await transaction.$count(tokens, eq(tokens.hash, tokenHash))) === 0)
+      if ((await transaction.$count(tokens, eq(tokens.hash, tokenHash))) === 0) {
         throw refusals.signedOut();
+      }
       await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
       await endTokensOf(transaction, userId, tokenHash);
     });
@@ -32,8 +33,9 @@ export function serveAccount(router: Router, { db, settings }: Services): void {
 
   router.signedIn(routes.deleteMe, async (_input, { userId }) => {
     await db.transaction(async transaction => {
-      for (const { id } of await groupsOf(transaction, userId))
+      for (const { id } of await groupsOf(transaction, userId)) {
         await leaveGroup(transaction, userId, id);
+      }
       const { email } = callersRow(
         await transaction.delete(users).where(eq(users.id, userId)).returning(),
       );

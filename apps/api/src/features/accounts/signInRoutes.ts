@@ -59,8 +59,9 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
     await byAddress.spend(ip);
     await passwordTries.spend(email);
     const [found] = await db.select().from(users).where(eq(users.email, email));
-    if (!(await isSecretOf(found?.passwordHash, password)) || !found)
+    if (!(await isSecretOf(found?.passwordHash, password)) || !found) {
       throw refusals.wrongPassword();
+    }
     await passwordTries.forgive(email);
 
     return db.transaction(async transaction => {

@@ -43,8 +43,9 @@ export function createAuthenticator(db: Queries): Authenticate {
     const unusedDays = (Date.now() - token.lastUsedAt) / DAY_MS;
     if (unusedDays > UNUSED_DAYS_TO_EXPIRE) return null;
     // Once a day is enough to keep it alive, and spares every other request a write.
-    if (unusedDays > 1)
+    if (unusedDays > 1) {
       await db.update(tokens).set({ lastUsedAt: Date.now() }).where(eq(tokens.hash, token.hash));
+    }
     return {
       userId: token.userId,
       tokenHash: token.hash,

@@ -19,8 +19,9 @@ type AppleSettings = {
 /** The library vouches for the signature alone, and accepts any product, expired or refunded. */
 function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt = 0): Purchase {
   const { originalTransactionId, productId = '', purchaseDate, expiresDate } = transaction;
-  if (!PRODUCT_IDS.includes(productId) || !originalTransactionId || !purchaseDate || !expiresDate)
+  if (!PRODUCT_IDS.includes(productId) || !originalTransactionId || !purchaseDate || !expiresDate) {
     throw unverified();
+  }
   return {
     store: 'apple',
     subscriptionId: originalTransactionId,

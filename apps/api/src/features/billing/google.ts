@@ -55,8 +55,9 @@ async function accessToken({ email, privateKey, tokenUrl }: GoogleSettings): Pro
       assertion,
     }),
   });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`Google refused the service account with status ${response.status}.`);
+  }
   return z.object({ access_token: z.string() }).parse(await response.json()).access_token;
 }
 
@@ -67,8 +68,9 @@ export function createGoogleStore(settings: GoogleSettings): Store {
     const response = await ask(url, {
       headers: { authorization: `Bearer ${await accessToken(settings)}` },
     });
-    if (!response.ok)
+    if (!response.ok) {
       throw UNKNOWN_TOKEN_STATUSES.includes(response.status) ? unverified() : storeIsDown();
+    }
 
     const { subscriptionState, lineItems, linkedPurchaseToken, externalAccountIdentifiers } =
       subscription.parse(await response.json());

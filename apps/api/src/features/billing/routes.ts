@@ -51,11 +51,12 @@ async function record(db: Queries, userId: string, purchase: Purchase): Promise<
       set: state,
       setWhere: isNews,
     });
-  if (replacesId)
+  if (replacesId) {
     await db
       .update(entitlements)
       .set({ expiresAt: paidAt })
       .where(isSubscription(store, replacesId));
+  }
 }
 
 const selectEntitlements = prepared('select_entitlements', db =>

@@ -29,11 +29,13 @@ function numbersIn(text: string): string[] {
 
 function faithfulTo(draft: Writing, { text, sessionIds }: z.output<typeof reply>): Writing {
   const citations = draft.citations.filter(({ sessionId }) => sessionIds.includes(sessionId));
-  if (citations.length < new Set(sessionIds).size)
+  if (citations.length < new Set(sessionIds).size) {
     throw new Error('The model cited a session that it was not given.');
+  }
   const known = numbersIn(draft.text);
-  if (numbersIn(text).some(number => !known.includes(number)))
+  if (numbersIn(text).some(number => !known.includes(number))) {
     throw new Error('The model made up a number.');
+  }
   if (text.includes('\0')) throw new Error('The model wrote a character that cannot be stored.');
   return { ...draft, text, citations };
 }

@@ -35,8 +35,9 @@ export async function readTraining(
       .orderBy(sessionReports.at),
     readDaysBetween(db, userId, addDays(today, -RECENT_DAYS), today),
   ]);
-  if (upToSessionId && latest[0]?.report.sessionId !== upToSessionId)
+  if (upToSessionId && latest[0]?.report.sessionId !== upToSessionId) {
     throw refusals.notFound('session');
+  }
 
   return {
     today,

@@ -26,8 +26,9 @@ export function serveMembers(router: Router, { db }: Services): void {
 
   router.signedIn(routes.removeMember, ({ id, memberId }, { userId }) =>
     changeGroup(db, { userId, groupId: id, role: 'owner' }, async transaction => {
-      if ((await requireMember(transaction, id, memberId)).userId === userId)
+      if ((await requireMember(transaction, id, memberId)).userId === userId) {
         throw refusals.notYourself();
+      }
       await transaction.delete(groupMembers).where(eq(groupMembers.id, memberId));
       await transaction
         .update(groups)
@@ -40,12 +41,13 @@ export function serveMembers(router: Router, { db }: Services): void {
     changeGroup(db, { userId, groupId: id, role: 'member' }, async transaction => {
       const { userId: blockedId } = await requireMember(transaction, id, memberId);
       if (blockedId === userId) throw refusals.notYourself();
-      if (isBlocked)
+      if (isBlocked) {
         await transaction.insert(blocks).values({ userId, blockedId }).onConflictDoNothing();
-      else
+      } else {
         await transaction
           .delete(blocks)
           .where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)));
+      }
     }),
   );
 

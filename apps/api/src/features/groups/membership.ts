@@ -89,8 +89,10 @@ export function leaveGroup(
       .where(inGroup)
       .orderBy(groupMembers.joinOrder)
       .limit(1);
-    if (heir)
+    if (heir) {
       await transaction.update(groups).set({ ownerId: heir.userId }).where(eq(groups.id, groupId));
-    else await transaction.delete(groups).where(eq(groups.id, groupId));
+    } else {
+      await transaction.delete(groups).where(eq(groups.id, groupId));
+    }
   });
 }

@@ -13,8 +13,9 @@ export async function readChanges(
 ): Promise<ChangesPage> {
   const { epoch, revision: latest } = await getUser(db, userId);
   const cursor = Math.min(after + REVISIONS_PER_PAGE, latest);
-  if (cursor <= after)
+  if (cursor <= after) {
     return { epoch, cursor, latest, sessions: [], deletedSessionIds: [], choices: [], days: [] };
+  }
 
   const span = { userId, after, upTo: cursor };
   return {

@@ -13,18 +13,20 @@ export async function saveChoice(
 ): Promise<string | null> {
   const entry = { id, at, userId, revision: nextRevision() };
   const table = details.kind === 'start_program' ? enrollments : choices;
-  if (details.kind === 'start_program')
+  if (details.kind === 'start_program') {
     await transaction
       .insert(enrollments)
       .values({ ...entry, ...details })
       .onConflictDoNothing();
-  else
+  } else {
     await transaction
       .insert(choices)
       .values({ ...entry, details })
       .onConflictDoNothing();
-  if ((await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0)
+  }
+  if ((await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0) {
     return ITEM_REFUSALS.idTaken;
+  }
 
   if (details.kind === 'change_profile') {
     const { profile } = replay(

@@ -130,9 +130,11 @@ export async function saveSessions(
 
   const refused = new Map<SessionUpload, string>();
   for (const upload of uploads) {
-    if (isTaken(upload, writer.userId, known)) refused.set(upload, ITEM_REFUSALS.idTaken);
-    else if (!upload.isDeleted && isOverfull(upload, bySession.get(upload.id) ?? []))
+    if (isTaken(upload, writer.userId, known)) {
+      refused.set(upload, ITEM_REFUSALS.idTaken);
+    } else if (!upload.isDeleted && isOverfull(upload, bySession.get(upload.id) ?? [])) {
       refused.set(upload, ITEM_REFUSALS.sessionFull);
+    }
   }
 
   const accepted = uploads.filter(

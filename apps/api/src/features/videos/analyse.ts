@@ -25,10 +25,11 @@ export async function analyseVideo(db: Queries, folder: string, id: string): Pro
   const trace = await traceClip(clipPath(folder, video), exact => {
     const share = Math.floor(exact * PROGRESS_STEPS) / PROGRESS_STEPS;
     // Progress is a courtesy, so failing to record it does not fail the analysis.
-    if (share > shown)
+    if (share > shown) {
       writing = writing
         .then(() => setAnalysis(db, id, { status: 'working', share }))
         .catch(() => undefined);
+    }
     shown = share;
   }).finally(() => writing);
   await setAnalysis(db, id, analysisOf(video.exerciseId, trace));

@@ -38,8 +38,9 @@ function addVideo(db: Queries, video: Omit<typeof videos.$inferInsert, 'analysis
       eq(deletedSessions.userId, video.userId),
       eq(deletedSessions.id, video.sessionId),
     );
-    if ((await transaction.$count(deletedSessions, isDeleted)) > 0)
+    if ((await transaction.$count(deletedSessions, isDeleted)) > 0) {
       throw refusals.notFound('session');
+    }
     await transaction
       .insert(videos)
       .values({ ...video, analysis: { status: 'working', share: 0 } });
@@ -56,8 +57,9 @@ export function serveVideos(router: Router, services: Services): void {
   );
 
   router.signedIn(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
-    if (body !== undefined)
+    if (body !== undefined) {
       throw new Refusal(415, 'Send the clip itself as the body, with a video content type.');
+    }
     await uploads.spend(userId);
     const video = { ...set, userId, id: randomUUID() };
     const path = clipPath(settings.VIDEO_FOLDER, video);

@@ -15,8 +15,9 @@ export async function leave(
 /** Stops work that outlives a sign-out from using the next account's token, or storing a reply. */
 export function requireSignedIn({ app, userId }: UserContext): Auth & { status: 'signed_in' } {
   const { auth } = app.getState();
-  if (auth.status !== 'signed_in' || auth.account.id !== userId)
+  if (auth.status !== 'signed_in' || auth.account.id !== userId) {
     throw new Error('This user has signed out.');
+  }
   return auth;
 }
 
@@ -32,8 +33,9 @@ export async function callApi<Input, Reply>(
     return reply;
   } catch (error) {
     const isTokenDead = error instanceof Refusal && error.status === 401;
-    if (isTokenDead && requireSignedIn(context).token === token)
+    if (isTokenDead && requireSignedIn(context).token === token) {
       await leave(context, account.email);
+    }
     throw error;
   }
 }

@@ -10,8 +10,9 @@ async function enter(
 ): Promise<void> {
   const { profile, ...account } = user;
   const shelf = openUserShelf(context, account.id);
-  if (!shelf.get('syncPoint'))
+  if (!shelf.get('syncPoint')) {
     shelf.set('syncPoint', { epoch: null, cursor: 0, isRestoring: profile !== null });
+  }
 
   await context.services.tokenVault.write(token);
   context.device.set('account', account);

@@ -22,11 +22,12 @@ function changeRecording(
   change: (recording: Recording, now: Instant) => Recording,
 ): void {
   const { liveCardio } = context.training.getState();
-  if (liveCardio)
+  if (liveCardio) {
     store(context, {
       ...liveCardio,
       recording: change(liveCardio.recording, context.services.clock.now()),
     });
+  }
 }
 
 export function startLiveCardio(

@@ -37,8 +37,9 @@ export function discardIfStale(context: UserContext): void {
   const { open, today } = context.training.getState();
   if (!open || open.activity.isBackdated) return;
   const { date, startedAt } = open.session;
-  if (date < today && context.services.clock.now() - startedAt > IDLE_MS)
+  if (date < today && context.services.clock.now() - startedAt > IDLE_MS) {
     discardIfUntouched(context);
+  }
 }
 
 function endOf({ session, activity }: OpenSession, now: Instant): Instant {

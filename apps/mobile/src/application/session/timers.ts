@@ -37,10 +37,11 @@ export function clearTimer(context: UserContext): void {
 
 export function extendRest(context: UserContext): void {
   const { timer } = requireOpen(context).activity;
-  if (timer)
+  if (timer) {
     changeActivity(context, {
       timer: { ...timer, endsAt: timer.endsAt + REST_EXTENSION_S * 1000 },
     });
+  }
 }
 
 /** After a round: moves on if the lift is complete, and rests unless that was the last of all. */

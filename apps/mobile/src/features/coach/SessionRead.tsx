@@ -22,8 +22,9 @@ export function SessionRead({ sessionId, isAutomatic }: SessionReadProps): React
   const title = t('coach.sessionRead');
   const samples = isSubscriber ? undefined : t('coach.samplesLeft', { count: freeReadsLeft });
 
-  if (isWanted)
+  if (isWanted) {
     return <ReadCard kind="session" sessionId={sessionId} title={title} aside={samples} />;
+  }
   return (
     <List>
       <Row

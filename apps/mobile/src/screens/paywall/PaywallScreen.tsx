@@ -31,8 +31,9 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
     request.send(async () => {
       setSetback(null);
       const outcome = await transaction();
-      if (!isEntitled(user.training.getState().subscription.entitlement))
+      if (!isEntitled(user.training.getState().subscription.entitlement)) {
         return setSetback(outcome);
+      }
       notify(user, t('paywall.welcome'));
       if (route.params) navigation.replace(route.params.leadsTo);
       else navigation.goBack();

@@ -23,8 +23,9 @@ function Stage(open: OpenSession): ReactNode {
 
   if (!isWarmedUp) return <WarmUp open={open} />;
   if (!lift) return <AllDone open={open} agenda={agenda} />;
-  if (timer?.kind === 'rest' && isTimerRunning)
+  if (timer?.kind === 'rest' && isTimerRunning) {
     return <Rest open={open} timer={timer} next={lift} />;
+  }
 
   const { liftId, target } = lift;
   const isUnweighed =

@@ -27,8 +27,9 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
   }
 
   if (clip) return <ClipAnalysis clip={clip} set={set} onDrop={() => take(null)} />;
-  if (camera === 'on')
+  if (camera === 'on') {
     return <Filming title={title} onDone={take} onFailed={() => setCamera('failed')} />;
+  }
   return (
     <Screen
       header={

@@ -20,12 +20,13 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
   const profile = useProfile();
   const report = useTraining(({ history }) => history).pastSession(route.params.sessionId)?.report;
   const footer = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
-  if (!report)
+  if (!report) {
     return (
       <Screen footer={footer}>
         <Intro title={t('history.gone')} />
       </Screen>
     );
+  }
 
   const isJudged = report.lifts.some(isDecided);
   const title = isJudged

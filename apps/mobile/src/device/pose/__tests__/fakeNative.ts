@@ -121,8 +121,9 @@ function findLandmarks(input) {
   const dot = findDot(input, 256);
   const landmarks = new Float32Array(39 * 5);
   if (dot) {
-    for (let landmark = 0; landmark < 34; landmark++)
+    for (let landmark = 0; landmark < 34; landmark++) {
       landmarks.set([dot.x, dot.y, 0, 9, 9], landmark * 5);
+    }
     landmarks.set([dot.x, dot.y - 102], 34 * 5);
   }
   const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
@@ -131,8 +132,9 @@ function findLandmarks(input) {
 
 export const fastTflite = {
   async loadTensorflowModel({ url }) {
-    if (!phone.canLoadModel || !url.startsWith('file:'))
+    if (!phone.canLoadModel || !url.startsWith('file:')) {
       throw new Error('Failed to load the model.');
+    }
     const model = url.includes('detection') ? detect : findLandmarks;
     return new NativeObject({
       runSync([input]) {

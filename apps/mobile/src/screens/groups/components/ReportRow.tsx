@@ -9,10 +9,11 @@ type ReportRowProps = { groupId: string; memberId?: string };
 export function ReportRow({ groupId, memberId }: ReportRowProps): ReactNode {
   const { request, change } = useApiChange();
   const [isSent, setIsSent] = useState(false);
-  if (isSent)
+  if (isSent) {
     return (
       <Row icon="check" title={t('groups.report.sent')} detail={t('groups.report.sentDetail')} />
     );
+  }
   return (
     <Row
       icon="flag"

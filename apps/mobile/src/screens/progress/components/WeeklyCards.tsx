@@ -30,12 +30,13 @@ function WeeklyCard({
 }: WeeklyCardProps): ReactNode {
   const values = weeks.map(measure);
   const firstTrained = values.findIndex(value => value > 0);
-  if (firstTrained === -1)
+  if (firstTrained === -1) {
     return (
       <ChartCard name={name} headline="—" sentence={emptySentence}>
         {children}
       </ChartCard>
     );
+  }
 
   // Weeks before the user began, and this unfinished one, would drag the average down.
   const usual = mean(values.slice(firstTrained, -1));

@@ -65,11 +65,12 @@ export function createLiveCounter(movement: CountedMovement): LiveCounter {
       const { phase, isInView, secondsToGo } = store.getState();
       ticksInView = isInView ? ticksInView + 1 : 0;
       if (phase === 'setting_up' && ticksInView >= TICKS_TO_SETTLE) enter('counting_down');
-      if (phase === 'counting_down')
+      if (phase === 'counting_down') {
         store.setState({
           secondsToGo: secondsToGo - 1,
           phase: secondsToGo > 1 ? phase : 'counting',
         });
+      }
     },
   };
 }

@@ -16,8 +16,9 @@ import type { OpenSession } from '@/stores/training';
 
 function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: string } {
   const logged = t('session.setCount', { count: lift.sets.length });
-  if (lift.target && isToDo(lift))
+  if (lift.target && isToDo(lift)) {
     return { icon: 'circle', detail: describeDose(lift.liftId, lift.target, unit) };
+  }
   if (lift.openSlots.length > 0) return { icon: 'skip-forward', detail: t('session.skipped') };
   return { icon: lift.sets.length > 0 ? 'circle-check' : 'circle', detail: logged };
 }

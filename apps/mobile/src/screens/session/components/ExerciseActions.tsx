@@ -43,9 +43,11 @@ export function ExerciseActions({
     manual: onLog,
     camera: () =>
       attempt(async ({ services }) => {
-        if (movement && (await services.pose.requestAccess()))
+        if (movement && (await services.pose.requestAccess())) {
           stack.navigate('Camera', { exerciseId, movement });
-        else onLog('refused');
+        } else {
+          onLog('refused');
+        }
       }),
     video: () => stack.navigate('Video', { exerciseId }),
     cardio: () =>

@@ -34,8 +34,9 @@ export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNod
     refetchInterval: ({ state }) => state.data?.status === 'working' && POLL_MS,
   });
   const analysis = result.data ?? { status: 'working', share: id ? 0 : sentShare };
-  if (id && analysis.status === 'done')
+  if (id && analysis.status === 'done') {
     return <RepResults videoId={id} clip={clip} set={set} reps={analysis.reps} onBack={onDrop} />;
+  }
 
   const { error, refetch } = id ? result : upload;
   const failure =
