@@ -38,7 +38,7 @@ function nextStreak(
   decision: Decision,
   streak: number,
 ): number {
-  if (movements.every(qualifies)) return streak + 1;
+  if (movements.every(qualifies)) return Math.min(streak + 1, SESSIONS_TO_EARN_BELL);
   if (decision === 'back_off') return 0;
   // Neither is held against the user: a reduced session cannot reach the top, and the extra reps
   // given while an earned bell waits are bound to feel harder.

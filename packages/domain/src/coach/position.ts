@@ -9,7 +9,10 @@ import { lighterLoad } from './loads.ts';
 /** Where the user stands on one lift's ladder. */
 export type Position = Dose & {
   ranges: Ranges;
-  /** Qualifying sessions in a row at this load. */
+  /**
+   * Qualifying sessions in a row at this load, up to the number that earns a bell. If it went on
+   * counting, a correction would change every later month, and each would have to be replayed.
+   */
   streak: number;
 };
 

@@ -4,6 +4,7 @@ import {
   replay,
   totalsOf,
   type Coach,
+  type Instant,
   type Month,
   type Replay,
   type Session,
@@ -13,7 +14,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Queries } from '../../database/connect.ts';
 import { upserter } from '../../database/upserter.ts';
 import { readChoicesOfMonth } from '../history/readChoices.ts';
-import { readChangedMonths, type UserMonth } from '../history/months.ts';
+import { readChangedMonths, type RestOfMonth } from '../history/months.ts';
 import { readSessionsOfMonth } from '../history/readSessions.ts';
 import type { Span } from '../history/revisions.ts';
 import { coachMonths, sessionReports } from './tables.ts';
@@ -57,15 +58,19 @@ function storeReports(
 }
 
 /** Says whether the coach leaves the month differently than before. */
-async function replayMonth(db: Queries, { userId, month }: UserMonth): Promise<boolean> {
-  const sessions = await readSessionsOfMonth(db, { userId, month });
-  const choices = await readChoicesOfMonth(db, { userId, month });
-  const replayed = replay(await readLatestCoach(db, userId, month), [...sessions, ...choices]);
+async function replayMonth(db: Queries, { userId, month, from }: RestOfMonth): Promise<boolean> {
   const [before] = await db
     .select()
     .from(coachMonths)
     .where(and(eq(coachMonths.userId, userId), eq(coachMonths.month, month)));
+  // The usual change is a new session, which needs nothing before it replayed.
+  const isAppended =
+    before !== undefined && from > Math.max(before.coach.lastEntryAt, Date.parse(month));
+  const start = isAppended ? before.coach : await readLatestCoach(db, userId, month);
+  const wanted = { userId, month, from: isAppended ? from : Date.parse(month) };
 
+  const sessions = await readSessionsOfMonth(db, wanted);
+  const replayed = replay(start, [...sessions, ...(await readChoicesOfMonth(db, wanted))]);
   await storeReports(db, userId, sessions, replayed);
   await upsertCoachMonths(db, [{ userId, month, coach: replayed.coach }]);
   return !isDeepStrictEqual(replayed.coach, before?.coach);
@@ -74,17 +79,16 @@ async function replayMonth(db: Queries, { userId, month }: UserMonth): Promise<b
 /** Replays each month that changed, and goes on only while the coach comes out differently. */
 export async function replayChangedMonths(db: Queries, span: Span): Promise<void> {
   const { userId } = span;
-  const changed = new Set(await readChangedMonths(db, span));
+  const changed = await readChangedMonths(db, span);
   const stored = await db
     .select({ month: coachMonths.month })
     .from(coachMonths)
     .where(eq(coachMonths.userId, userId));
-  const months = [...new Set([...changed, ...stored.map(({ month }) => month)])].sort();
+  const months = [...new Set([...changed.keys(), ...stored.map(({ month }) => month)])].sort();
 
   let hasCoachChanged = false;
   for (const month of months) {
-    if (hasCoachChanged || changed.has(month)) {
-      hasCoachChanged = await replayMonth(db, { userId, month });
-    }
+    const from: Instant | undefined = hasCoachChanged ? Date.parse(month) : changed.get(month);
+    if (from !== undefined) hasCoachChanged = await replayMonth(db, { userId, month, from });
   }
 }

@@ -2,12 +2,12 @@ import type { Choice } from '@rung/domain';
 import type { SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { prepared } from '../../database/prepared.ts';
-import { inMonth, type UserMonth } from './months.ts';
+import { inMonth, type RestOfMonth } from './months.ts';
 import { inSpan, type Span } from './revisions.ts';
 import { choices, enrollments } from './tables.ts';
 
 /** Choices lie in two tables, and `where` picks from both. */
-function choiceReader<Wanted extends Span | UserMonth>(
+function choiceReader<Wanted extends Span | RestOfMonth>(
   name: string,
   where: (table: typeof enrollments | typeof choices) => SQL,
 ): (db: Queries, wanted: Wanted) => Promise<Choice[]> {
@@ -35,4 +35,4 @@ function choiceReader<Wanted extends Span | UserMonth>(
 }
 
 export const readChoices = choiceReader<Span>('in_span', inSpan);
-export const readChoicesOfMonth = choiceReader<UserMonth>('of_month', inMonth);
+export const readChoicesOfMonth = choiceReader<RestOfMonth>('of_month', inMonth);

@@ -2,7 +2,7 @@ import { groupBy, type Session } from '@rung/domain';
 import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { prepared } from '../../database/prepared.ts';
-import { inMonth, type UserMonth } from './months.ts';
+import { inMonth, type RestOfMonth } from './months.ts';
 import { inSpan, type Span } from './revisions.ts';
 import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
@@ -72,7 +72,7 @@ export async function readCompletedSessions(db: Queries, span: Span): Promise<Se
   return toSessions(db, await selectCompleted(db).execute(span));
 }
 
-export async function readSessionsOfMonth(db: Queries, month: UserMonth): Promise<Session[]> {
+export async function readSessionsOfMonth(db: Queries, month: RestOfMonth): Promise<Session[]> {
   return toSessions(db, await selectOfMonth(db).execute(month));
 }
 

@@ -9,6 +9,7 @@ import {
   nextTarget,
   ranges,
 } from '@test/support/builders';
+import { countTo } from '../../lists.ts';
 
 const plan = { programId: 'first-bell-3', dayIndex: 0, enrollmentId: null };
 const atTop = (target, how) =>
@@ -196,4 +197,10 @@ describe('an easier variant that passes the same test', () => {
 
     expect(offers.map(({ kind }) => kind)).toEqual(['heavier_bell']);
   });
+});
+
+it('stops counting qualifying sessions once the bell is earned', () => {
+  const sessions = countTo(5).map(() => aSessionOf(aTarget({ reps: 8, rounds: 4 })));
+
+  expect(after(aCoach(), ...sessions).positions['goblet-squat'].streak).toBe(2);
 });
