@@ -1,7 +1,7 @@
 import type { SessionUpload } from '@rung/contract';
 import { logsOf } from '@rung/domain';
 import { sql } from 'drizzle-orm';
-import { prepared } from '../../database/prepared.ts';
+import { plannedEachTime } from '../../database/prepared.ts';
 import type { Writer } from './revisions.ts';
 
 /** What the database already holds under an id. */
@@ -16,7 +16,7 @@ const user = sql.placeholder('userId');
 const sessionIds = sql.placeholder('sessionIds');
 const logIds = sql.placeholder('logIds');
 
-const selectKnown = prepared('select_known_ids', db =>
+const selectKnown = plannedEachTime(db =>
   db.select({
     id: sql<string>`id`,
     kind: sql<Known['kind']>`kind`,

@@ -1,14 +1,14 @@
 import { groupBy, type Session } from '@rung/domain';
 import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
-import { prepared } from '../../database/prepared.ts';
+import { plannedEachTime, prepared } from '../../database/prepared.ts';
 import { inMonth, type RestOfMonth } from './months.ts';
 import { inSpan, type Span } from './revisions.ts';
 import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
 type LogRow = { sessionId: string; userId: string };
 
-const selectSets = prepared('select_sets', db =>
+const selectSets = plannedEachTime(db =>
   db
     .select()
     .from(setLogs)
@@ -16,7 +16,7 @@ const selectSets = prepared('select_sets', db =>
     .orderBy(setLogs.loggedAt, setLogs.id),
 );
 
-const selectCardio = prepared('select_cardio', db =>
+const selectCardio = plannedEachTime(db =>
   db
     .select()
     .from(cardioLogs)
