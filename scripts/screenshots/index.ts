@@ -28,6 +28,7 @@ if (!folder) {
 const LARGE_TEXT = `
   :root { --text-12: 24px; --text-14: 28px; --text-16: 32px; --text-18: 36px }
   :root { --text-22: 35px; --text-30: 39px; --text-44: 48px }
+  [role=button][aria-label] { --text-16: 24px }
   [role=tablist] { --text-12: 12px }`;
 const SETTLE_MS = 400;
 

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Icon, Text, useColor, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/features/notices/CrashGuard';
 import { useFirstOffer } from '@/features/paywall/useFirstOffer';
@@ -60,13 +61,16 @@ export function Tabs(): ReactNode {
           <Icon name={TAB_ICONS[name]} tone={focused ? 'accent' : 'quiet'} size={24} />
         ),
         tabBarLabel: ({ focused }) => (
-          <Text
-            variant={focused ? 'tag' : 'caption'}
-            tone={focused ? 'accent' : 'quiet'}
-            allowFontScaling={false}
-          >
-            {t(`app.tabs.${name}`)}
-          </Text>
+          // On the narrowest phones, the longest name needs its tab's padding too.
+          <View className="-mx-1">
+            <Text
+              variant={focused ? 'tag' : 'caption'}
+              tone={focused ? 'accent' : 'quiet'}
+              allowFontScaling={false}
+            >
+              {t(`app.tabs.${name}`)}
+            </Text>
+          </View>
         ),
       })}
     >

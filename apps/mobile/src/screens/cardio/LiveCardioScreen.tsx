@@ -44,13 +44,13 @@ export function LiveCardioScreen(): ReactNode {
         </Header>
       }
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {isPaused ? (
             <Button
               label={t('cardio.resume')}
               icon="play"
               variant="secondary"
-              className="flex-1"
+              className="min-w-2/5 grow"
               onPress={() => attempt(resumeLiveCardio)}
             />
           ) : (
@@ -58,11 +58,11 @@ export function LiveCardioScreen(): ReactNode {
               label={t('cardio.pause')}
               icon="pause"
               variant="secondary"
-              className="flex-1"
+              className="min-w-2/5 grow"
               onPress={() => attempt(pauseLiveCardio)}
             />
           )}
-          <Button label={t('session.finish.short')} className="flex-1" onPress={finish} />
+          <Button label={t('session.finish.short')} className="min-w-2/5 grow" onPress={finish} />
         </View>
       }
     >

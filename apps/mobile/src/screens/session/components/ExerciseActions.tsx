@@ -14,7 +14,7 @@ import type { OpenSession } from '@/stores/training';
 import type { CameraTrouble } from './LogSetSheet';
 import { TrackingSheet } from './TrackingSheet';
 
-const HALF = { variant: 'secondary', className: 'flex-1' } as const;
+const HALF = { variant: 'secondary', className: 'min-w-2/5 grow' } as const;
 
 type ExerciseActionsProps = {
   open: OpenSession;
@@ -58,11 +58,11 @@ export function ExerciseActions({
 
   if (target && !dueSlot) {
     return (
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button {...HALF} label={t('session.extraSet')} icon="plus" onPress={onLog} />
         <Button
           label={t('session.goOn')}
-          className="flex-1"
+          className="min-w-2/5 grow"
           onPress={() => attempt(user => pickLift(user, null))}
         />
       </View>
@@ -72,7 +72,7 @@ export function ExerciseActions({
   const manualLabel = target ? t('session.asPlanned') : t('session.logSet');
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {measure === 'seconds' && !open.activity.isBackdated && (
           <Button
             {...HALF}

@@ -41,16 +41,16 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
     <Screen
       header={<SessionHeader open={open} />}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('session.extend', { seconds: REST_EXTENSION_S })}
             variant="secondary"
-            className="flex-1"
+            className="min-w-2/5 grow"
             onPress={() => attempt(extendRest)}
           />
           <Button
             label={t('session.skipRest')}
-            className="flex-1"
+            className="min-w-2/5 grow"
             onPress={() => attempt(clearTimer)}
           />
         </View>
