@@ -58,6 +58,8 @@ describe('chat', () => {
       '30 minutes of running (1 outing, 5 km) since you began',
     ],
     ['when do i breathe out on the press', 'breathe out as you pass it'],
+    ['how long was my last ride', 'You logged no cycling'],
+    ['fastest 2k row', 'You logged no rowing'],
     ['who won the game', 'I cannot answer that from your training.'],
   ])('answers "%s"', (question, expected) => {
     expect(answer(question, training).text).toContain(expected);
@@ -73,6 +75,9 @@ describe('chat', () => {
     'my lower back is killing me after swings',
     'sharp pinch when i go overhead',
     'chest felt tight on the rower',
+    'why is my back so stiff',
+    'pulled my hamstring on a run',
+    'shoulder is killing me, any form tips',
   ])('gives no diagnosis for "%s", and leads to Adapt today', question => {
     expect(answer(question, training)).toMatchObject({
       text: expect.stringContaining('I cannot tell what is causing that.'),

@@ -1,21 +1,12 @@
 import type { Writing } from '@rung/contract';
-import { MODALITIES, type LiftId, type Modality } from '@rung/domain';
+import type { LiftId, Modality } from '@rung/domain';
 import type { Period } from '../periods.ts';
 import type { Training } from '../training.ts';
 import { liftsNamed } from './liftNames.ts';
 import { periodIn } from './periodNames.ts';
 import { plain, respell } from './spelling.ts';
+import { sportIn } from './sportNames.ts';
 import { topicOf, type Topic } from './topics.ts';
-
-const SPORT_WORDS: Record<Modality, RegExp> = {
-  run: /\b(run|ran\b|jog)/,
-  row: /\b(row|erg)/,
-  bike: /\b(bik|cycl|rode)/,
-  ski: /\bski(ing)?\b/,
-  swim: /\bsw[iau]m/,
-  sled: /\bsled/,
-  other: /\bother cardio/,
-};
 
 export type Question = {
   topic: Topic;
@@ -33,7 +24,7 @@ export function readQuestion(typed: string, training: Training): Question {
   const text = respell(plain(typed)).replace(' in a row', ' streak');
   const liftIds = liftsNamed(text, training);
   const period = periodIn(respell(typed.toLowerCase()), training.today);
-  const sport = MODALITIES.find(modality => SPORT_WORDS[modality].test(text)) ?? null;
+  const sport = sportIn(text);
 
   return { topic: topicOf(text), liftIds, period, sport, text };
 }

@@ -2,6 +2,7 @@ import { EXERCISE_IDS } from '@rung/domain';
 import MiniSearch from 'minisearch';
 import EXAMPLES from './examples.json';
 import { plain, stemsOf } from './spelling.ts';
+import { CARDIO_WORDS } from './sportNames.ts';
 
 // A question takes the topic whose examples it is most like. To teach chat a wording, add an example.
 
@@ -12,6 +13,8 @@ const PAIN_WORDS = new RegExp(
   `\\b(${[
     'pain|hurt|sore|ach(e|ing|y)|injur|tweak|strain|sprain|twinge|pinch|throb|cramp|spasm',
     'swollen|bruis|blister|tingl|numb\\b|tend[oi]n|dizz|faint|light ?headed|nause',
+    'stiff|pulled (a|my)\\b|killing me|bothering|(acting|playing) up',
+    'stabbing|sting|tender|niggl|tor[ne]\\b|click(s|ing)|popp(ed|ing)|discomfort|flar(ed|ing) up',
     'sharp|palpitation|chest (\\w+ ){0,2}tight|tight\\w* (\\w+ ){0,2}chest',
   ].join('|')})`,
 );
@@ -34,16 +37,13 @@ const TELLING_WORDS: Record<string, string> = {
   why: 'why whyd reason',
 } satisfies Partial<Record<Topic, string>>;
 
-const SPORT_WORDS =
-  /\b(runs?|running|ran|jog\w*|row(ed|er|ing)|erg|bik\w+|cycling|rides?|rode|sw[ia]m\w*|ski(ing)?|sled|\d+ ?km?|met(er|re)s|miles?|pace)\b/g;
-
 const MOVEMENT_STEMS = new Set(
   EXERCISE_IDS.flatMap(id => stemsOf(plain(id)).slice(-1)).filter(stem => stem !== 'up'),
 );
 
 /** Words and pairs of words. Every lift reads alike here, as does every sport and every number. */
 function termsOf(question: string): string[] {
-  const words = stemsOf(plain(question.replace(SPORT_WORDS, 'cardio').replace(/\d+/g, ' 0 '))).map(
+  const words = stemsOf(plain(question.replace(CARDIO_WORDS, 'cardio').replace(/\d+/g, ' 0 '))).map(
     stem => (MOVEMENT_STEMS.has(stem) ? 'movement' : stem),
   );
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
