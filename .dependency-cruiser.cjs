@@ -4,13 +4,14 @@ const TESTS = '/__tests__/';
 /** The app's folders from the top down. Each may import only those below it. */
 const LAYERS = [
   'navigation',
-  'screens',
+
   'features',
   'components',
   'hooks',
   'application',
   'stores',
   'data',
+  'types',
   'ports',
   'i18n',
 ];
@@ -29,9 +30,20 @@ module.exports = {
       ),
     ),
     forbid(
-      'screens-keep-their-pieces',
-      { path: `${APP}screens/([^/]+)/` },
-      { path: `${APP}screens/`, pathNot: `${APP}screens/$1/` },
+      'only-navigation-imports-a-screen',
+      { path: APP, pathNot: `${APP}navigation/` },
+      { path: `${APP}features/.+Screen\\.tsx$` },
+    ),
+    forbid(
+      'screens-leave-data-to-the-application',
+      { path: `${APP}(navigation|features|components|hooks|routes)`, pathNot: TESTS },
+      { path: `${APP}data/` },
+    ),
+    forbid('fakes-know-nothing-of-dev', { path: '^test/fakes/' }, { path: '^dev/' }),
+    forbid(
+      'dev-takes-only-fakes-from-test',
+      { path: '^dev/' },
+      { path: '^test/(?!fakes|fixtures)' },
     ),
     forbid(
       'only-an-entry-imports-the-device',
@@ -53,7 +65,7 @@ module.exports = {
     forbid(
       'domain-is-pure',
       { path: '^packages/domain/', pathNot: TESTS },
-      { pathNot: '^packages/domain/|^node_modules/dayjs/' },
+      { pathNot: '^packages/domain/|^node_modules/(dayjs|dequal)/' },
     ),
   ],
   options: {

@@ -1,7 +1,7 @@
 import {
   CODE_MINUTES,
   CODE_TRIES,
-  refusals,
+  apiErrors,
   routes,
   type SignedIn,
   type User,
@@ -34,21 +34,21 @@ function endOtherTokens({ store, token }: Call, member: Member): void {
 
 function useUpCode({ codes }: Store, email: string, code: string): void {
   const sent = codes.get(email);
-  if (!sent || sent.triesLeft === 0 || sent.expiresAt < Date.now()) throw refusals.wrongCode();
+  if (!sent || sent.triesLeft === 0 || sent.expiresAt < Date.now()) throw apiErrors.wrongCode();
   sent.triesLeft -= 1;
-  if (sent.code !== code) throw refusals.wrongCode();
+  if (sent.code !== code) throw apiErrors.wrongCode();
   codes.delete(email);
 }
 
 export const accountHandlers: Handler[] = [
   handlePublic(routes.signUp, ({ email, password }, { store }) => {
-    if (store.members.has(email)) throw refusals.emailTaken();
+    if (store.members.has(email)) throw apiErrors.emailTaken();
     return signIn(store, addMember(store, email, password));
   }),
 
   handlePublic(routes.logIn, ({ email, password }, { store }) => {
     const member = store.members.get(email);
-    if (member?.password !== password) throw refusals.wrongPassword();
+    if (member?.password !== password) throw apiErrors.wrongPassword();
     return signIn(store, member);
   }),
 

@@ -1,4 +1,4 @@
-import { CHAT_MESSAGES_SHOWN, entitlementFrom, Refusal, refusals, routes } from '@rung/contract';
+import { CHAT_MESSAGES_SHOWN, entitlementFrom, ApiError, apiErrors, routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
 import { adaptNextSession, answer, trainingFrom, writeRead, type Training } from '@rung/writer';
 import { v4 as randomId } from 'uuid';
@@ -29,7 +29,7 @@ export const coachHandlers: Handler[] = [
   handle(routes.addPurchase, async ({ proof }, member) => {
     const purchase = await fakeStore.verify(proof);
     if (purchase.accountId !== member.id) {
-      throw new Refusal(409, 'This subscription belongs to another Rung account.');
+      throw new ApiError(409, 'This subscription belongs to another Rung account.');
     }
     member.purchases = [purchase];
     return entitlementFrom(member.purchases, Date.now());
@@ -38,9 +38,9 @@ export const coachHandlers: Handler[] = [
   handle(routes.read, ({ kind, sessionId, today }, member) => {
     const key = sessionId ?? kind;
     const isSample = !isSubscriber(member) && !member.reads.has(key);
-    if (isSample && (kind !== 'session' || member.freeReadsLeft === 0)) throw refusals.unpaid();
+    if (isSample && (kind !== 'session' || member.freeReadsLeft === 0)) throw apiErrors.unpaid();
     if (sessionId && !member.sessions.get(sessionId)?.row?.endedAt) {
-      throw refusals.notFound('session');
+      throw apiErrors.notFound('session');
     }
 
     const kept = isSubscriber(member) ? undefined : member.reads.get(key);

@@ -2,7 +2,7 @@ import {
   FEED_PAGE_SIZE,
   LEADERS_SHOWN,
   newJoinCode,
-  refusals,
+  apiErrors,
   routes,
   type FeedItem,
   type Group,
@@ -51,19 +51,19 @@ function inGroup<Parsed extends { id: string }, Reply>(
 ): Handler {
   return handle(route, (input, member, { store }) => {
     const found = seatsOf(store, member).find(({ group }) => group.id === input.id);
-    if (!found) throw refusals.notFound('group');
+    if (!found) throw apiErrors.notFound('group');
     return answer(input, found.group, found.seat, store);
   });
 }
 
 function requireOwner({ seats }: StoredGroup, mine: Seat): void {
-  if (mine !== seats[0]) throw refusals.notOwner();
+  if (mine !== seats[0]) throw apiErrors.notOwner();
 }
 
 function otherSeat({ seats }: StoredGroup, mine: Seat, memberId: string): Seat {
   const seat = seats.find(other => other.memberId === memberId);
-  if (!seat) throw refusals.notFound('member');
-  if (seat === mine) throw refusals.notYourself();
+  if (!seat) throw apiErrors.notFound('member');
+  if (seat === mine) throw apiErrors.notYourself();
   return seat;
 }
 
@@ -97,7 +97,7 @@ export const groupHandlers: Handler[] = [
 
   handle(routes.joinGroup, ({ code, displayName }, member, { store }) => {
     const group = store.groups.find(({ joinCode, seats }) => joinCode === code && seats.length > 0);
-    if (!group) throw refusals.unknownJoinCode();
+    if (!group) throw apiErrors.unknownJoinCode();
     return takeSeat(group, member, displayName);
   }),
 
@@ -153,7 +153,7 @@ export const groupHandlers: Handler[] = [
   inGroup(routes.reportName, () => ({})),
 
   inGroup(routes.shareSession, ({ sessionId }, _group, { member, shares }, store) => {
-    if (!member.sessions.get(sessionId)?.row?.endedAt) throw refusals.notFound('session');
+    if (!member.sessions.get(sessionId)?.row?.endedAt) throw apiErrors.notFound('session');
     store.lastShareId += 1;
     if (!shares.has(sessionId)) shares.set(sessionId, store.lastShareId);
     return {};

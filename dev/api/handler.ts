@@ -1,4 +1,4 @@
-import { admit, parseInput, refusals, type Route } from '@rung/contract';
+import { admit, parseInput, apiErrors, type Route } from '@rung/contract';
 import { isSubscriber, type Member, type Store } from './store';
 
 export type Call = { store: Store; token: string; pathParameters: object };
@@ -23,7 +23,7 @@ export function handle<Parsed, Reply>(
     route,
     answer(input, call) {
       const member = call.store.tokens.get(call.token);
-      if (!member) throw refusals.signedOut();
+      if (!member) throw apiErrors.signedOut();
       const parsed = admit(route, isSubscriber(member), () =>
         parseInput(route, input, call.pathParameters),
       );

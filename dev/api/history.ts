@@ -1,9 +1,9 @@
 import {
   answerBatch,
   idsInUpload,
-  ITEM_REFUSALS,
+  ITEM_ERRORS,
   listPrograms,
-  Refusal,
+  ApiError,
   REVISIONS_PER_PAGE,
   routes,
   type SessionUpload,
@@ -31,13 +31,13 @@ function isTaken({ members }: Store, member: Member, ids: string[]): boolean {
 type Save<Item> = (item: Item, member: Member, store: Store) => string | null;
 
 const saveChoice: Save<Choice> = (choice, member, store) => {
-  if (isTaken(store, member, [choice.id])) return ITEM_REFUSALS.idTaken;
+  if (isTaken(store, member, [choice.id])) return ITEM_ERRORS.idTaken;
   if (!member.choices.has(choice.id)) revise(member, member.choices, choice.id, choice);
   return null;
 };
 
 const saveSession: Save<SessionUpload> = (upload, member, store) => {
-  if (isTaken(store, member, idsInUpload(upload))) return ITEM_REFUSALS.idTaken;
+  if (isTaken(store, member, idsInUpload(upload))) return ITEM_ERRORS.idTaken;
 
   const stored = member.sessions.get(upload.id)?.row;
   if (upload.isDeleted || stored === null) {
@@ -59,7 +59,7 @@ const saveSession: Save<SessionUpload> = (upload, member, store) => {
 
 const saveSet: Save<SetUpload> = ({ sessionId, ...set }, member, store) => {
   const stored = member.sessions.get(sessionId)?.row;
-  if (!stored) return ITEM_REFUSALS.unknownSession;
+  if (!stored) return ITEM_ERRORS.unknownSession;
   return saveSession({ ...stored, sets: [set], cardio: [], removedLogIds: [] }, member, store);
 };
 
@@ -80,7 +80,7 @@ function saveEach<Item>(
 
 function saveOwnChoice(choice: Choice, member: Member, store: Store): void {
   const refusal = saveChoice(choice, member, store);
-  if (refusal) throw new Refusal(409, refusal, 'id');
+  if (refusal) throw new ApiError(409, refusal, 'id');
 }
 
 export const historyHandlers: Handler[] = [

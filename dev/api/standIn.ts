@@ -1,4 +1,4 @@
-import { Refusal } from '@rung/contract';
+import { ApiError } from '@rung/contract';
 import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
 import { coachHandlers } from './coach';
@@ -25,7 +25,7 @@ function findHandler(method: string, path: string): { handler: Handler; pathPara
     const matched = handler.route.method === method && match(handler.route.path)(path);
     if (matched) return { handler, pathParameters: matched.params };
   }
-  throw new Refusal(404, 'There is no such route.');
+  throw new ApiError(404, 'There is no such route.');
 }
 
 /** The API in memory. The contract tests hold it to the same answers as the real one. */
@@ -51,7 +51,7 @@ export function createStandIn(sendCode: Store['sendCode']): StandIn {
         }),
       };
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof ApiError)) throw error;
       return { status: error.status, body: { message: error.message, field: error.field } };
     }
   };

@@ -1,4 +1,4 @@
-import { FREE_READS, type ChatMessage, type Writing } from '@rung/contract';
+import { FREE_READS, type ChatMessage, type CoachText } from '@rung/contract';
 import type { Choice, ExerciseId, ReadinessDay, Session } from '@rung/domain';
 import { v4 as randomId, v5 as derivedId } from 'uuid';
 
@@ -17,7 +17,7 @@ export type Member = {
   days: Map<string, Revised<ReadinessDay>>;
   purchases: { expiresAt: number; isTrial: boolean }[];
   freeReadsLeft: number;
-  reads: Map<string, Writing>;
+  reads: Map<string, CoachText>;
   messages: ChatMessage[];
   videos: Map<string, ExerciseId>;
   blocked: Set<Member>;

@@ -1,5 +1,5 @@
-import { analysisOf, refusals, routes, withoutForm } from '@rung/contract';
-import { EXERCISES } from '@rung/domain';
+import { apiErrors, routes } from '@rung/contract';
+import { analysisOf, EXERCISES, withoutForm } from '@rung/domain';
 import { TRACES } from '@test/fakes/traces';
 import { v4 as randomId } from 'uuid';
 import { handle, type Handler } from './handler';
@@ -16,7 +16,7 @@ export const videoHandlers: Handler[] = [
   handle(routes.getAnalysis, ({ id }, member) => {
     const exerciseId = member.videos.get(id);
     const movement = exerciseId && EXERCISES[exerciseId].counter;
-    if (!exerciseId || !movement) throw refusals.notFound('video');
+    if (!exerciseId || !movement) throw apiErrors.notFound('video');
     const analysis = analysisOf(exerciseId, TRACES[movement]);
     return isSubscriber(member) ? analysis : withoutForm(analysis);
   }),

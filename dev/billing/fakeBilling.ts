@@ -1,11 +1,11 @@
 import type { Receipt } from '@rung/contract';
-import type { Billing, Offer } from '@/ports/billing';
+import type { Billing, SubscriptionOffer } from '@/ports/billing';
 
-export const STORE_MOODS = ['approves', 'cancels', 'refuses', 'times-out'] as const;
+export const STORE_OUTCOMES = ['approves', 'cancels', 'refuses', 'times-out'] as const;
 
-export type FakeBilling = Billing & { mood: (typeof STORE_MOODS)[number] };
+export type FakeBilling = Billing & { outcome: (typeof STORE_OUTCOMES)[number] };
 
-const OFFERS: Offer[] = [
+const OFFERS: SubscriptionOffer[] = [
   { id: 'rung.coach.year', period: 'year', price: '$59.99', trialDays: null },
   { id: 'rung.coach.month', period: 'month', price: '$7.99', trialDays: null },
   { id: 'rung.coach.year.trial', period: 'year', price: '$59.99', trialDays: 7 },
@@ -29,13 +29,13 @@ export function createFakeBilling(): FakeBilling {
   let owned: Receipt[] = [];
 
   async function answer<Value>(value: () => Value): Promise<Value> {
-    if (billing.mood !== 'times-out') return value();
+    if (billing.outcome !== 'times-out') return value();
     await new Promise(resolve => setTimeout(resolve, TIMEOUT_MS));
     throw new Error('The store did not answer.');
   }
 
   const billing: FakeBilling = {
-    mood: 'approves',
+    outcome: 'approves',
     manageUrl: 'https://apps.apple.com/account/subscriptions',
     // Like the real stores, it offers a trial only to someone who has never subscribed.
     getOffers: () =>
@@ -43,8 +43,8 @@ export function createFakeBilling(): FakeBilling {
     purchase: (offerId, accountId) =>
       answer(() => {
         const offer = OFFERS.find(({ id }) => id === offerId);
-        if (!offer || billing.mood === 'refuses') throw new Error('The payment was declined.');
-        if (billing.mood === 'cancels') return { status: 'cancelled' };
+        if (!offer || billing.outcome === 'refuses') throw new Error('The payment was declined.');
+        if (billing.outcome === 'cancels') return { status: 'cancelled' };
 
         const trialDays = owned.length > 0 ? null : offer.trialDays;
         const receipt = fakeReceipt(accountId, {

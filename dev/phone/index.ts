@@ -2,14 +2,17 @@ import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { createDeviceServices } from '@/device/services';
 import { registerApp } from '@/registerApp';
-import { createFakeBilling, STORE_MOODS } from '../billing/fakeBilling';
+import { createFakeBilling, STORE_OUTCOMES } from '../billing/fakeBilling';
 
 // The API runs on the machine that this bundle came from.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
 const billing = createFakeBilling();
 void registerDevMenuItems(
-  STORE_MOODS.map(mood => ({ name: `The store ${mood}`, callback: () => (billing.mood = mood) })),
+  STORE_OUTCOMES.map(outcome => ({
+    name: `The store ${outcome}`,
+    callback: () => (billing.outcome = outcome),
+  })),
 );
 
 registerApp({

@@ -1,9 +1,9 @@
 import { del, entries, set } from 'idb-keyval';
-import type { Storage } from '@/ports/storage';
+import type { KeyValueStore } from '@/ports/storage';
 import { createMemoryStorage } from '@test/fakes/storage';
 
 /** Outlives a reload. It is kept in IndexedDB, because years of history outgrow localStorage. */
-export async function openBrowserStorage(): Promise<Storage> {
+export async function openBrowserStorage(): Promise<KeyValueStore> {
   const memory = createMemoryStorage(await entries<string, string>());
   return {
     ...memory,

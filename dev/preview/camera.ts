@@ -27,6 +27,6 @@ export function aimCamera({ camera, clips }: FakePhone, apiUrl: string): void {
         signal,
       },
     );
-    return readReply(routes.uploadVideo, response.status, await response.json());
+    return readReply(routes.uploadVideo, response.status, await response.text());
   };
 }

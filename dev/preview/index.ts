@@ -1,11 +1,11 @@
 import '@expo/metro-runtime';
 import './textInputState';
 
+import { createFakePhone } from '@test/fakes/phone';
 import { createApiClient } from '@/data/remote/client';
 import { watchOnline } from '@/device/network';
 import { registerApp } from '@/registerApp';
-import { createFakePhone } from '@test/fakes/phone';
-import { STORE_MOODS } from '../billing/fakeBilling';
+import { createFakeBilling, STORE_OUTCOMES } from '../billing/fakeBilling';
 import { openBrowserStorage } from './browserStorage';
 import { aimCamera } from './camera';
 import { downloadFile } from './downloadFile';
@@ -13,12 +13,18 @@ import { wearSensors } from './sensors';
 
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT ?? location.port;
 const apiUrl = `http://${location.hostname}:${apiPort}`;
-const storeMood = new URLSearchParams(location.search).get('store');
+const storeOutcome = new URLSearchParams(location.search).get('store');
 
 void openBrowserStorage().then(storage => {
-  const phone = createFakePhone(createApiClient({ baseURL: apiUrl }), storage);
-  phone.billing.mood = STORE_MOODS.find(mood => mood === storeMood) ?? 'approves';
+  const billing = createFakeBilling();
+  billing.outcome = STORE_OUTCOMES.find(outcome => outcome === storeOutcome) ?? 'approves';
+  const phone = createFakePhone({ api: createApiClient({ baseURL: apiUrl }), billing, storage });
   aimCamera(phone, apiUrl);
   wearSensors(phone);
-  registerApp({ ...phone.services, siteUrl: apiUrl, watchOnline, shareFile: downloadFile });
+  registerApp({
+    ...phone.services,
+    siteUrl: apiUrl,
+    watchOnline: listener => watchOnline(listener, phone.services.reportError),
+    shareFile: downloadFile,
+  });
 });

@@ -1,6 +1,6 @@
-import { BATCH_SIZE, Refusal, routes } from '@rung/contract';
+import { ApiError, BATCH_SIZE, routes } from '@rung/contract';
 import { chunksOf, isChoice, isSession, type LocalDate } from '@rung/domain';
-import { sendChoice } from '@/data/remote/sendChoice';
+import { sendChoice } from '@/application/sync/sendChoice';
 import type { Api } from '@/ports/api';
 import { fakeReceipt } from '../billing/fakeBilling';
 import type { SampleHistory } from './histories';
@@ -64,7 +64,7 @@ export async function seedLogins(api: Api, today: LocalDate): Promise<void> {
       if (login.displayName) sharers.push({ displayName: login.displayName, token, history });
     }
   } catch (error) {
-    if (error instanceof Refusal && error.field === 'email') return;
+    if (error instanceof ApiError && error.field === 'email') return;
     throw error;
   }
   await seedGroup(api, sharers);

@@ -3,7 +3,7 @@ import {
   easeBackOffer,
   estimatedSeconds,
   instantAt,
-  NEW_COACH,
+  INITIAL_COACH_STATE,
   nextDay,
   nextEntryAt,
   nextPlan,
@@ -12,7 +12,7 @@ import {
   replay,
   type CardioLog,
   type ChoiceDetails,
-  type Coach,
+  type CoachState,
   type Entry,
   type LocalDate,
   type Report,
@@ -27,7 +27,7 @@ export type Simulation = {
   entries: Entry[];
   reports: Report[];
   random: () => number;
-  coach: () => Coach;
+  coach: () => CoachState;
   choose: (date: LocalDate, details: ChoiceDetails) => void;
   /** Does the next session, and takes whatever the coach offers before and after it. */
   train: (date: LocalDate, readiness?: number | null) => void;
@@ -43,7 +43,7 @@ export function createSimulation(seed: string, growth: number): Simulation {
     uuid({ random: Uint8Array.from({ length: 16 }, () => random() * 256) });
   const entries: Entry[] = [];
   const reports: Report[] = [];
-  let coach = NEW_COACH;
+  let coach = INITIAL_COACH_STATE;
 
   function add(entry: Entry): Report[] {
     const result = replay(coach, [entry]);

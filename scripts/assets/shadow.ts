@@ -1,22 +1,22 @@
+import { EXERCISE_IDS } from '@rung/domain';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { EXERCISE_IDS } from '@rung/domain';
 import { z } from 'zod';
-import { draw, type Layer } from '@/components/figure/geometry/drawing';
-import { stageOf } from '@/components/figure/geometry/framing';
+import { draw, type Layer } from '@/features/figure/geometry/drawing';
+import { stageOf } from '@/features/figure/geometry/framing';
 import {
   at,
   between,
   headingOf,
   tilted,
   travel,
-  type Point,
-} from '@/components/figure/geometry/point';
-import type { FullPose } from '@/components/figure/geometry/pose';
-import { disc, taper } from '@/components/figure/geometry/shapes';
-import { skeletonOf, type Joints } from '@/components/figure/geometry/skeleton';
-import { durationOf, poseAt } from '@/components/figure/geometry/timeline';
-import { MOVEMENTS } from '@/components/figure/movements';
+  type Vector,
+} from '@/features/figure/geometry/point';
+import type { FullPose } from '@/features/figure/geometry/pose';
+import { disc, taper } from '@/features/figure/geometry/shapes';
+import { skeletonOf, type Joints } from '@/features/figure/geometry/skeleton';
+import { durationOf, poseAt } from '@/features/figure/geometry/timeline';
+import { MOVEMENTS } from '@/features/figure/movements';
 
 // Draws the figure of a lift's guide as a mask for its shadow, one SVG a frame. imagery.sh runs it.
 
@@ -50,7 +50,7 @@ function calfOf({ middle: knee, end: ankle }: Joints): string {
 /** A nose, tied-up hair, glutes and calves, without which the shadow is a mannequin's. */
 function curvesOf(pose: FullPose): string[] {
   const { head, hip, nearLeg } = skeletonOf(pose);
-  const onHead = (x: number, y: number): Point => tilted(head, at(x, y), pose.lean + pose.nod);
+  const onHead = (x: number, y: number): Vector => tilted(head, at(x, y), pose.lean + pose.nod);
   return [
     taper(onHead(7, 1), 2.6, onHead(10.6, -3.6), 1.3),
     disc(onHead(-10.5, 7), 5),

@@ -65,9 +65,9 @@ it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 min
 });
 
 describe('the paywall', () => {
-  async function openPaywall(mood = 'approves') {
+  async function openPaywall(outcome = 'approves') {
     const phone = await launch(trainedOn(['2027-01-01']));
-    phone.billing.mood = mood;
+    phone.billing.outcome = outcome;
     await tap('Coach chat');
     return phone;
   }
@@ -91,8 +91,8 @@ describe('the paywall', () => {
   it.each([
     ['cancels', /nothing was charged/],
     ['refuses', /did not complete the purchase/],
-  ])('says so when the store %s', async (mood, message) => {
-    await openPaywall(mood);
+  ])('says so when the store %s', async (outcome, message) => {
+    await openPaywall(outcome);
 
     await tap(TRIAL);
 
@@ -102,7 +102,7 @@ describe('the paywall', () => {
   it('offers a retry when the store is unreachable', async () => {
     const { billing } = await openPaywall('times-out');
     await wait(3);
-    billing.mood = 'approves';
+    billing.outcome = 'approves';
 
     await tap('Try again');
 
@@ -113,7 +113,7 @@ describe('the paywall', () => {
 describe('a subscriber', () => {
   it('keeps the subscription and the brief when nothing can be reached', async () => {
     const phone = await launchAsSubscriber();
-    phone.billing.mood = 'times-out';
+    phone.billing.outcome = 'times-out';
     await happen(() => phone.network.turn(false));
 
     await phone.restart();

@@ -5,7 +5,7 @@ import {
   isChoice,
   isDecided,
   LIFTS,
-  NEW_COACH,
+  INITIAL_COACH_STATE,
   ownedLoads,
   PROGRAMS,
   replay,
@@ -179,7 +179,7 @@ describe('simulated lifters, in every program', () => {
 
   it('end where a replay of their history, in any order, ends', () => {
     for (const { entries, reports, coach } of walks) {
-      const replayed = replay(NEW_COACH, entries.toReversed());
+      const replayed = replay(INITIAL_COACH_STATE, entries.toReversed());
 
       expect(JSON.stringify(replayed)).toBe(JSON.stringify({ coach: coach(), reports }));
     }

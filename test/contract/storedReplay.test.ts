@@ -1,11 +1,11 @@
 import { live } from '@dev/samples/histories';
-import { isChoice, NEW_COACH, replay } from '@rung/domain';
+import { INITIAL_COACH_STATE, isChoice, replay } from '@rung/domain';
 import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
 import { callRoute, useApi } from '@test/support/http';
 import { expect } from 'expect';
 import { describe, it } from 'node:test';
 import seedrandom from 'seedrandom';
-import { sendChoice } from '@/data/remote/sendChoice';
+import { sendChoice } from '@/application/sync/sendChoice';
 
 /** A session of the goblet squat at the top of its ladder, so that each one builds on the last. */
 function topSessionAt(time, how = {}) {
@@ -94,7 +94,9 @@ describe('the stored replay', () => {
       await user.post('/ai/adapt');
     }
 
-    expect((await storedReplay(user)).reports).toEqual(replay(NEW_COACH, entries).reports);
+    expect((await storedReplay(user)).reports).toEqual(
+      replay(INITIAL_COACH_STATE, entries).reports,
+    );
   });
 
   it('gives the phone’s reports for sessions on either side of a month’s first instant', async () => {
@@ -105,6 +107,6 @@ describe('the stored replay', () => {
 
     const { reports } = await storedReplay(await subscriberWith(...sessions));
 
-    expect(reports).toEqual(replay(NEW_COACH, [profile, ...sessions]).reports);
+    expect(reports).toEqual(replay(INITIAL_COACH_STATE, [profile, ...sessions]).reports);
   });
 });

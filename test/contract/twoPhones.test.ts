@@ -1,150 +1,85 @@
 import { TEST_PASSWORD } from '@dev/samples/logins';
-import { inHistoryOrder, isChoice, NEW_COACH, replay } from '@rung/domain';
-import { createFakePhone } from '@test/fakes/phone';
+import { DAY_MS, inHistoryOrder, INITIAL_COACH_STATE, isSession, replay } from '@rung/domain';
 import { aCardioLog, aProfile, MONDAY } from '@test/support/builders';
-import { anEmail, clientOf, describeContract, useApi } from '@test/support/http';
+import { startHeadlessApp, storedEntries } from '@test/support/headlessApp';
+import { anEmail, describeContract, useApi } from '@test/support/http';
+import { createRandomUser } from '@test/support/randomUser';
+import { startUnreliablePhone } from '@test/support/unreliablePhone';
 import { expect } from 'expect';
-import { describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import seedrandom from 'seedrandom';
 import { signIn, signUp } from '@/application/account/signIn';
 import { logCardio } from '@/application/cardio/log';
-import { changeProfile, completeOnboarding } from '@/application/choices';
-import { correctSession, deleteSession } from '@/application/corrections';
-import { createAppContext } from '@/application/openApp';
-import { createUserContext } from '@/application/openUser';
-import { saveSleep } from '@/application/readiness';
-import { agendaOf } from '@/application/session/agenda';
-import { finishSession } from '@/application/session/finish';
-import { logSets } from '@/application/session/sets';
-import { startPlannedSession } from '@/application/session/start';
-import { syncOnce } from '@/application/sync/keepInSync';
-import { waitingToSync } from '@/application/sync/unsynced';
-import { entriesIn, monthsOf } from '@/data/local/indexes';
+import { completeOnboarding } from '@/application/choices';
+import { readPendingChanges } from '@/application/sync/unsynced';
 import { createApiClient } from '@/data/remote/client';
 
-const DAY_MS = 86_400_000;
+async function twoPhonesOfOneUser(url, random) {
+  const credentials = { email: anEmail(), password: TEST_PASSWORD };
+  let now = MONDAY;
+  const rightClock = () => (now += 600_000);
+  const wrongClock = () => now + Math.round((random() - 0.7) * 90 * DAY_MS);
 
-/** The app without its screens. `line.carry` decides what becomes of each request. */
-async function aPhone(url, enter, email, clock = { now: () => MONDAY }) {
-  const client = createApiClient({ baseURL: url });
-  const line = { carry: send => send() };
-  const { services } = createFakePhone((...request) => line.carry(() => client(...request)));
-  const app = createAppContext({ ...services, clock });
-  await enter(app, { email, password: TEST_PASSWORD });
-  const { account, token } = app.app.getState().auth;
+  const first = await startUnreliablePhone(url, rightClock, random);
+  await signUp(first.app(), credentials);
+  completeOnboarding(first.context(), aProfile());
+  await first.syncReliably();
 
-  const phone = {
-    line,
-    server: clientOf(url, token),
-    user: createUserContext(app, account.id),
-    restart: () => (phone.user = createUserContext(app, account.id)),
-    state: () => phone.user.training.getState(),
-    entries: () =>
-      monthsOf(phone.user.shelf)
-        .flatMap(month => entriesIn(phone.user.shelf, month))
-        .sort(inHistoryOrder),
-  };
-  return phone;
-}
-
-function logASet({ user, state }) {
-  startPlannedSession(user);
-  const [{ liftId, nextSlots }] = agendaOf(state().open);
-  logSets(user, liftId, nextSlots, { amount: 5, loadKg: 12, effort: 7 });
-  return state().open.session;
-}
-
-/** Does random things on two phones, and keeps its own account of the sets that must survive. */
-function createChaos(random) {
-  const pick = list => list[Math.floor(random() * list.length)];
-  const sessionBySet = new Map();
-  const gone = new Set();
-
-  const withPastSession = act => phone => {
-    const session = pick(
-      phone.entries().filter(entry => !isChoice(entry) && entry.endedAt && entry.sets.length > 1),
-    );
-    if (session) act(phone.user, session, pick(session.sets));
-  };
-  const train = phone => {
-    const session = logASet(phone);
-    session.sets.forEach(({ id }) => sessionBySet.set(id, session.id));
-  };
-  const actions = [
-    ...Array(6).fill(train),
-    ({ user, state }) => state().open && finishSession(user),
-    ({ user, state }) => logCardio(user, { kind: 'alone' }, state().today, aCardioLog()),
-    ({ user }) => changeProfile(user, { bellsKg: pick([[12], [12, 16], [8, 16]]) }),
-    ({ user }) => saveSleep(user, pick([5, 7, 9])),
-    withPastSession((user, { id }, set) =>
-      correctSession(user, id, { sets: [{ ...set, reps: pick([1, 4, 9]) }] }),
-    ),
-    withPastSession((user, { id }, set) => {
-      const isWhole = random() < 0.3;
-      gone.add(isWhole ? id : set.id);
-      return isWhole
-        ? deleteSession(user, id)
-        : correctSession(user, id, { removedLogIds: [set.id] });
-    }),
-  ];
-  const act = phone => pick(actions)(phone);
-
-  const lost = () => Promise.reject(new Error('Network Error'));
-  const fates = phone => [
-    ...Array(12).fill(send => send()),
-    lost,
-    send => send().then(lost),
-    send => send().then(send),
-    // The user does something while the request is under way.
-    send => send().finally(() => act(phone)),
-  ];
-
-  return {
-    survivingSetIds: () =>
-      [...sessionBySet].filter(ids => !ids.some(id => gone.has(id))).map(([id]) => id),
-    async step(phones) {
-      const phone = pick(phones);
-      phone.line.carry = send => pick(fates(phone))(send);
-      const roll = random();
-      if (roll < 0.7) act(phone);
-      else if (roll < 0.8) phone.restart();
-      else await syncOnce(phone.user).catch(error => expect(error.message).toBe('Network Error'));
-      phone.line.carry = send => send();
-    },
-  };
+  const second = await startUnreliablePhone(url, wrongClock, random);
+  await signIn(second.app(), credentials);
+  await second.syncReliably();
+  return [first, second];
 }
 
 describeContract('two phones on a bad network, one with a wrong clock', api => {
   for (const seed of ['one', 'two', 'three', 'four']) {
-    it(`end equal to the server, with no set lost or doubled (seed ${seed})`, async () => {
+    describe(`after 250 random steps (seed ${seed})`, () => {
       const random = seedrandom(seed);
-      const email = anEmail();
-      let now = MONDAY;
-      const first = await aPhone(api.url, signUp, email, { now: () => (now += 600_000) });
-      completeOnboarding(first.user, aProfile());
-      await syncOnce(first.user);
-      const second = await aPhone(api.url, signIn, email, {
-        now: () => now + Math.round((random() - 0.7) * 90 * DAY_MS),
+      const user = createRandomUser(random);
+      let phones;
+      let onServer;
+
+      before(async () => {
+        phones = await twoPhonesOfOneUser(api.url, random);
+        for (let step = 0; step < 250; step += 1) {
+          const phone = phones[Math.round(random())];
+          const roll = random();
+          if (roll < 0.7) user.act(phone.context());
+          else if (roll < 0.8) await phone.restart();
+          else await phone.syncUnreliably({ meanwhile: () => user.act(phone.context()) });
+        }
+
+        // The second round brings each phone what the other sent in the first.
+        for (const phone of [...phones, ...phones]) {
+          user.finish(phone.context());
+          await phone.syncReliably();
+        }
+        const { sessions, choices } = await phones[0].downloadAll();
+        onServer = [...sessions, ...choices].sort(inHistoryOrder);
       });
-      await syncOnce(second.user);
-      const chaos = createChaos(random);
 
-      for (let step = 0; step < 250; step += 1) await chaos.step([first, second]);
-      for (const { user, state } of [first, second, first, second]) {
-        if (state().open) finishSession(user);
-        await syncOnce(user);
-      }
+      it('the server has each set that was not removed, once', () => {
+        const sets = onServer.filter(isSession).flatMap(session => session.sets);
 
-      const { sessions, choices } = await first.server.changes();
-      const onServer = [...sessions, ...choices].sort(inHistoryOrder);
-      expect(sessions.flatMap(({ sets }) => sets.map(({ id }) => id)).sort()).toEqual(
-        chaos.survivingSetIds().sort(),
-      );
-      for (const phone of [first, second]) {
-        expect(phone.entries()).toEqual(onServer);
-        expect(phone.state().coach).toEqual(replay(NEW_COACH, onServer).coach);
-        expect(waitingToSync(phone.user.shelf).sessions).toBe(0);
-      }
+        expect(sets.map(set => set.id).sort()).toEqual(user.keptSetIds().sort());
+      });
+
+      it('each phone has the history that the server has', () => {
+        for (const phone of phones)
+          expect(storedEntries(phone.context().storage)).toEqual(onServer);
+      });
+
+      it('each phone coaches from that history', () => {
+        const { coach } = replay(INITIAL_COACH_STATE, onServer);
+
+        for (const phone of phones)
+          expect(phone.context().training.getState().coach).toEqual(coach);
+      });
+
+      it('no session is left to send', () => {
+        for (const phone of phones)
+          expect(readPendingChanges(phone.context().storage).sessions).toBe(0);
+      });
     });
   }
 });
@@ -153,15 +88,14 @@ describe('after the server goes back to a backup', () => {
   const api = useApi();
 
   it('a phone sends again what the server has lost', async () => {
-    const phone = await aPhone(api.url, signUp, anEmail());
-    completeOnboarding(phone.user, aProfile());
-    const { id, sets } = logASet(phone);
-    finishSession(phone.user);
-    await syncOnce(phone.user);
+    const phone = await startHeadlessApp({ api: createApiClient({ baseURL: api.url }) });
+    await signUp(phone.app(), { email: anEmail(), password: TEST_PASSWORD });
+    const id = logCardio(phone.context(), { kind: 'alone' }, '2027-01-04', aCardioLog());
+    await phone.context().runSync();
     await api.query('delete from sessions; update users set epoch = gen_random_uuid()');
 
-    await syncOnce(phone.user);
+    await phone.context().runSync();
 
-    expect((await phone.server.changes()).sessions).toMatchObject([{ id, sets }]);
+    expect(await api.query('select id from sessions')).toEqual([{ id }]);
   });
 });

@@ -27,7 +27,7 @@ export function createFakeCamera(): FakeCamera {
     isAllowed: true,
     show: ({ width, height, frames: all }, frames = all) =>
       frames.forEach(frame => [...views].forEach(({ onPose }) => onPose(frame, { width, height }))),
-    fail: () => [...views].forEach(({ onFailed }) => onFailed()),
+    fail: () => [...views].forEach(({ onFailed }) => onFailed(new Error('The camera is in use.'))),
     requestAccess: () => Promise.resolve(camera.isAllowed),
     View: FakeView,
   };

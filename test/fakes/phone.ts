@@ -1,14 +1,15 @@
-import { createFakeBilling, type FakeBilling } from '@dev/billing/fakeBilling';
 import { v4 as uuid } from 'uuid';
+import { createErrorLog } from '@/data/local/errorLog';
 import { systemClock } from '@/device/clock';
-import type { Api } from '@/ports/api';
+import { NetworkError, type Api } from '@/ports/api';
+import type { Billing } from '@/ports/billing';
 import type { Alert } from '@/ports/cues';
 import type { TextFile, Watch } from '@/ports/phone';
 import type { Services } from '@/ports/services';
-import type { Storage } from '@/ports/storage';
+import type { KeyValueStore } from '@/ports/storage';
 import { createFakeCamera, createFakeClips, type FakeCamera, type FakeClips } from './camera';
 import { createFakeHealth, type FakeHealth } from './health';
-import { createFakeVault, createMemoryStorage } from './storage';
+import { createFakeTokenStore, createMemoryStorage } from './storage';
 import { createFakeStrap, type FakeStrap } from './strap';
 
 type Switch = { isOn: () => boolean; turn: (isOn: boolean) => void; watch: Watch<boolean> };
@@ -39,18 +40,23 @@ export type FakePhone = {
   strap: FakeStrap;
   camera: FakeCamera;
   clips: FakeClips;
-  billing: FakeBilling;
+
   output: { cues: string[]; alert: Alert | null; sharedFiles: TextFile[] };
 };
 
-export function createFakePhone(api: Api, storage: Storage = createMemoryStorage()): FakePhone {
+type PhoneSetup = { api: Api; billing: Billing; storage?: KeyValueStore };
+
+export function createFakePhone({
+  api,
+  billing,
+  storage = createMemoryStorage(),
+}: PhoneSetup): FakePhone {
   const network = createSwitch(true);
   const lowPower = createSwitch(false);
   const health = createFakeHealth();
   const strap = createFakeStrap();
   const camera = createFakeCamera();
   const clips = createFakeClips(api);
-  const billing = createFakeBilling();
   const output: FakePhone['output'] = { cues: [], alert: null, sharedFiles: [] };
 
   const cue = (name: string): Promise<void> => Promise.resolve(void output.cues.push(name));
@@ -60,12 +66,13 @@ export function createFakePhone(api: Api, storage: Storage = createMemoryStorage
   }
 
   const services: Services = {
+    ...createErrorLog(storage, systemClock),
     api: (...request) =>
-      network.isOn() ? api(...request) : Promise.reject(new Error('Network Error')),
+      network.isOn() ? api(...request) : Promise.reject(new NetworkError('The phone is offline.')),
     siteUrl: 'https://rung.test',
     billing,
     storage,
-    tokenVault: createFakeVault(storage),
+    tokenStore: createFakeTokenStore(storage),
     clock: systemClock,
     newId: () => uuid(),
     watchOnline: network.watch,
@@ -83,5 +90,5 @@ export function createFakePhone(api: Api, storage: Storage = createMemoryStorage
     clips,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
   };
-  return { services, network, lowPower, health, strap, camera, clips, billing, output };
+  return { services, network, lowPower, health, strap, camera, clips, output };
 }

@@ -1,6 +1,6 @@
-import type { Storage, TokenVault } from '@/ports/storage';
+import type { KeyValueStore, TokenStore } from '@/ports/storage';
 
-export function createMemoryStorage(entries: [string, string][] = []): Storage {
+export function createMemoryStorage(entries: [string, string][] = []): KeyValueStore {
   const values = new Map(entries);
   return {
     getString: key => values.get(key),
@@ -12,7 +12,7 @@ export function createMemoryStorage(entries: [string, string][] = []): Storage {
 
 export const TOKEN_KEY = 'keychain/token';
 
-export function createFakeVault(storage: Storage): TokenVault {
+export function createFakeTokenStore(storage: KeyValueStore): TokenStore {
   return {
     read: () => Promise.resolve(storage.getString(TOKEN_KEY) ?? null),
     write: token => Promise.resolve(storage.set(TOKEN_KEY, token)),

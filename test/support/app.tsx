@@ -1,15 +1,16 @@
 import { connectInProcess } from '@dev/api/inProcess';
 import { createStandIn } from '@dev/api/standIn';
+import { createFakeBilling } from '@dev/billing/fakeBilling';
 import { TEST_PASSWORD } from '@dev/samples/logins';
 import { seedAccount } from '@dev/samples/seed';
 import { routes } from '@rung/contract';
-import { NEW_COACH } from '@rung/domain';
+import { INITIAL_COACH_STATE } from '@rung/domain';
 import { createFakePhone } from '@test/fakes/phone';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { App } from '@/App';
 import { signIn } from '@/application/account/signIn';
-import { createAppContext, resumeSignIn } from '@/application/openApp';
+import { createAppContext, startApp } from '@/application/openApp';
 import { aChoice, after, aProfile, nextSession } from './builders';
 
 export const EMAIL = 'ada@example.com';
@@ -74,9 +75,11 @@ async function open(phone) {
 export function newPhone(api?) {
   const codes = new Map();
   const server = api ?? connectInProcess(createStandIn((email, code) => codes.set(email, code)));
-  const phone = createFakePhone(server);
+  const billing = createFakeBilling();
+  const phone = createFakePhone({ api: server, billing });
   return {
     ...phone,
+    billing,
     server,
     codes,
     open: () => open(phone),
@@ -109,7 +112,10 @@ export function justOnboarded(profile = {}, programId = 'first-bell-3') {
 /** The same history, with the next session done as planned on each of these dates. */
 export function trainedOn(dates, entries = onboarded()) {
   return dates.reduce(
-    (history, date) => [...history, nextSession(after(NEW_COACH, ...history), {}, { date })],
+    (history, date) => [
+      ...history,
+      nextSession(after(INITIAL_COACH_STATE, ...history), {}, { date }),
+    ],
     entries,
   );
 }
@@ -118,7 +124,7 @@ export function skippedTo(dayIndex, entries = onboarded()) {
   return [
     ...entries,
     aChoice('skip_day', {
-      enrollmentId: after(NEW_COACH, ...entries).enrollment.id,
+      enrollmentId: after(INITIAL_COACH_STATE, ...entries).enrollment.id,
       dayIndex: dayIndex - 1,
     }),
   ];
@@ -128,7 +134,7 @@ export function skippedTo(dayIndex, entries = onboarded()) {
 export async function launch(entries = onboarded(), phone = newPhone(), email = EMAIL) {
   const token = await seedAccount(phone.server, email, { entries, days: [] });
   const context = createAppContext(phone.services);
-  await resumeSignIn(context);
+  await startApp(context);
   await signIn(context, { email, password: PASSWORD });
   await phone.open();
   return { ...phone, askServer: (route, input = {}) => phone.server(route, input, token) };

@@ -3,7 +3,7 @@ import {
   isComplex,
   LIFTS,
   movementsOf,
-  NEW_COACH,
+  INITIAL_COACH_STATE,
   nextDay,
   NO_ZONE_TIME,
   prescribe,
@@ -137,7 +137,7 @@ export function after(coach, ...entries) {
 }
 
 export function aCoach(profile = {}) {
-  return after(NEW_COACH, aChoice('change_profile', { changes: aProfile(profile) }));
+  return after(INITIAL_COACH_STATE, aChoice('change_profile', { changes: aProfile(profile) }));
 }
 
 export function enrolled(profile = {}, programId = 'first-bell-3') {

@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import { MAX_BODY_BYTES, openApiDocument, Refusal } from '@rung/contract';
+import { MAX_BODY_BYTES, openApiDocument, ApiError } from '@rung/contract';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serveAccount } from './features/accounts/accountRoutes.ts';
@@ -44,7 +44,7 @@ export function buildApp(services: Services): FastifyInstance {
   app.register(helmet);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'There is no such route.');
+    throw new ApiError(404, 'There is no such route.');
   });
 
   app.get('/health', async () => {

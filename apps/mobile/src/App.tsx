@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createAppContext } from '@/application/openApp';
-import { NoticeBar } from '@/features/notices/NoticeBar';
-import { AppScope } from '@/hooks/useApp';
+import { NoticeBar } from '@/components/NoticeBar';
+import { AppContextProvider } from '@/hooks/useAppContext';
 import { Root } from '@/navigation/Root';
 import type { Services } from '@/ports/services';
 
@@ -20,11 +20,11 @@ export function App({ services }: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppScope value={context}>
+        <AppContextProvider value={context}>
           <StatusBar style="auto" />
           <Root />
           <NoticeBar />
-        </AppScope>
+        </AppContextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

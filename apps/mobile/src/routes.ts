@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountedMovement, DaysPerWeek, ExerciseId, LiftId } from '@rung/domain';
-import type { CardioPlace } from '@/data/local/schema';
+import type { CardioPlace } from '@/types/cardio';
 
 export type TabRoutes = {
   Home: undefined;

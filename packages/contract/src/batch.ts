@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeIssue, Refusal } from './errors.ts';
+import { describeIssue, ApiError } from './errors.ts';
 
 export const BATCH_SIZE = 50;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
@@ -38,7 +38,7 @@ export const batchReply = z.object({
 
 export type BatchReply = z.output<typeof batchReply>;
 
-export const ITEM_REFUSALS = {
+export const ITEM_ERRORS = {
   idTaken: 'This id is already in use.',
   unknownSession: 'There is no such session.',
   sessionFull: 'This session holds as many logs as one can.',
@@ -57,7 +57,7 @@ export async function answerBatch<Item>(
   }));
   const [first] = results;
   if (first?.refusal && results.every(({ refusal }) => refusal)) {
-    throw new Refusal(422, first.refusal);
+    throw new ApiError(422, first.refusal);
   }
   return { results };
 }

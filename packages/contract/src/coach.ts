@@ -10,14 +10,14 @@ export const CHAT_MESSAGES_SHOWN = 200;
 /** The user's own date. Left out, it is the date in UTC. */
 const today = localDate.optional();
 
-const writing = z.object({
+const coachText = z.object({
   text: z.string(),
   citations: z.array(z.object({ sessionId: id, date: localDate })),
   /** Such a text leads to Adapt today, and is never left to a model. */
   leadsToAdapting: z.boolean(),
 });
 
-const chatMessage = writing.extend({ id, role: z.enum(['user', 'coach']) });
+const chatMessage = coachText.extend({ id, role: z.enum(['user', 'coach']) });
 
 const readRequest = z
   .object({ kind: z.enum(READ_KINDS), sessionId: id.optional(), today })
@@ -26,7 +26,7 @@ const readRequest = z
     error: 'Give it for a session read, and no other',
   });
 
-export type Writing = z.output<typeof writing>;
+export type CoachText = z.output<typeof coachText>;
 export type ChatMessage = z.output<typeof chatMessage>;
 export type ReadKind = (typeof READ_KINDS)[number];
 export type ReadRequest = z.output<typeof readRequest>;
@@ -38,7 +38,7 @@ export const coachRoutes = {
     path: '/ai/read',
     access: 'sampled',
     input: readRequest,
-    reply: writing.extend({ freeReadsLeft: z.int() }),
+    reply: coachText.extend({ freeReadsLeft: z.int() }),
   },
   adapt: {
     summary: 'The next session, rebuilt for pain, tiredness or time',

@@ -7,7 +7,8 @@ export const errorSchema = z.object({
 });
 
 /** A request that the API answered with an error. The server throws it and the client rethrows it. */
-export class Refusal extends Error {
+export class ApiError extends Error {
+  override name = 'ApiError';
   readonly status: number;
   readonly field: string | undefined;
 
@@ -18,18 +19,18 @@ export class Refusal extends Error {
   }
 }
 
-export const refusals = {
-  signedOut: (): Refusal => new Refusal(401, 'Sign in to continue.'),
-  wrongPassword: (): Refusal =>
-    new Refusal(401, 'That email and password do not match.', 'password'),
-  unpaid: (): Refusal => new Refusal(402, 'This needs a subscription.'),
-  notFound: (what: string): Refusal => new Refusal(404, `There is no such ${what}.`),
-  notOwner: (): Refusal => new Refusal(403, 'Only the owner of the group can do that.'),
-  notYourself: (): Refusal => new Refusal(400, 'You cannot do that to yourself.'),
-  unknownJoinCode: (): Refusal => new Refusal(404, 'No group has that code.', 'code'),
-  wrongCode: (): Refusal => new Refusal(401, 'That code is wrong or has expired.', 'code'),
-  emailTaken: (): Refusal =>
-    new Refusal(409, 'This email already has an account. Sign in instead.', 'email'),
+export const apiErrors = {
+  signedOut: (): ApiError => new ApiError(401, 'Sign in to continue.'),
+  wrongPassword: (): ApiError =>
+    new ApiError(401, 'That email and password do not match.', 'password'),
+  unpaid: (): ApiError => new ApiError(402, 'This needs a subscription.'),
+  notFound: (what: string): ApiError => new ApiError(404, `There is no such ${what}.`),
+  notOwner: (): ApiError => new ApiError(403, 'Only the owner of the group can do that.'),
+  notYourself: (): ApiError => new ApiError(400, 'You cannot do that to yourself.'),
+  unknownJoinCode: (): ApiError => new ApiError(404, 'No group has that code.', 'code'),
+  wrongCode: (): ApiError => new ApiError(401, 'That code is wrong or has expired.', 'code'),
+  emailTaken: (): ApiError =>
+    new ApiError(409, 'This email already has an account. Sign in instead.', 'email'),
 };
 
 /** The first problem, with the path to it: "sets.0.reps: Too big: …". */

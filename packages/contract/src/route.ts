@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { describeIssue, Refusal, refusals } from './errors.ts';
+import { describeIssue, ApiError, apiErrors } from './errors.ts';
 
 /** `Input` is what a client sends, and `Parsed` is the same as a handler gets it. */
 export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
@@ -46,11 +46,11 @@ export function admit<Parsed>(
   parse: () => Parsed,
 ): Parsed {
   if (isSubscriber || access === undefined) return parse();
-  if (access === 'paid') throw refusals.unpaid();
+  if (access === 'paid') throw apiErrors.unpaid();
   try {
     return parse();
   } catch {
-    throw refusals.unpaid();
+    throw apiErrors.unpaid();
   }
 }
 
@@ -60,13 +60,13 @@ export function parseInput<Parsed>(
   pathParameters?: unknown,
 ): Parsed {
   if (isDeeperThan(sent, MAX_DEPTH)) {
-    throw new Refusal(400, `The body is nested more than ${MAX_DEPTH} deep.`);
+    throw new ApiError(400, `The body is nested more than ${MAX_DEPTH} deep.`);
   }
   if (typeof sent !== 'object' || sent === null || Array.isArray(sent)) {
-    throw new Refusal(400, 'The body must be a JSON object.');
+    throw new ApiError(400, 'The body must be a JSON object.');
   }
 
   const { success, data, error } = route.input.safeParse(Object.assign({}, sent, pathParameters));
-  if (!success) throw new Refusal(400, describeIssue(error), error.issues[0]?.path[0]?.toString());
+  if (!success) throw new ApiError(400, describeIssue(error), error.issues[0]?.path[0]?.toString());
   return data;
 }

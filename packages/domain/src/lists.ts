@@ -1,4 +1,4 @@
-/** Stands in for `Map.groupBy`, which Node 20 lacks. Groups keep the order of first appearance. */
+/** Like `Map.groupBy`, which Node 20 lacks. Groups keep the order of first appearance. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,

@@ -1,4 +1,4 @@
-import { Refusal, type Writing } from '@rung/contract';
+import { ApiError, type CoachText } from '@rung/contract';
 import {
   adapt,
   estimatedSeconds,
@@ -10,7 +10,7 @@ import {
   sum,
   TIRED_PERCENT,
   type Adaptation,
-  type Coach,
+  type CoachState,
   type Target,
 } from '@rung/domain';
 import { compose, listOf, nameOf } from './words.ts';
@@ -43,11 +43,11 @@ function aboutTime(before: Target[], adaptation: Adaptation): string | null {
 }
 
 export function adaptNextSession(
-  coach: Coach,
+  coach: CoachState,
   adaptation: Adaptation,
-): { before: Target[]; after: Target[]; explanation: Writing } {
+): { before: Target[]; after: Target[]; explanation: CoachText } {
   if (!isProfileComplete(coach.profile)) {
-    throw new Refusal(409, 'There is no session to adapt until the profile is complete.');
+    throw new ApiError(409, 'There is no session to adapt until the profile is complete.');
   }
   const before = prescribe(coach, nextDay(coach));
   const after = adapt(before, adaptation);

@@ -1,9 +1,9 @@
 import {
   isSession,
-  NEW_COACH,
+  INITIAL_COACH_STATE,
   replay,
   totalsOf,
-  type Coach,
+  type CoachState,
   type Entry,
   type LiftId,
   type LiftReport,
@@ -19,7 +19,7 @@ export const RECENT_DAYS = 120;
 /** All that the writer knows. Lists run from oldest to newest. */
 export type Training = {
   today: LocalDate;
-  coach: Coach;
+  coach: CoachState;
   /** The latest sessions, or for a session read, those that lead up to it. */
   recent: Report[];
   /** Every session of the period that is asked about, and maybe more. */
@@ -28,9 +28,9 @@ export type Training = {
 };
 
 /** One lift in one session. */
-export type Outing = LiftReport & { report: Report };
+export type LiftInSession = LiftReport & { report: Report };
 
-export function outingsOf(reports: Report[], liftId: LiftId): Outing[] {
+export function sessionsOfLift(reports: Report[], liftId: LiftId): LiftInSession[] {
   return reports.flatMap(report =>
     report.lifts.filter(lift => lift.liftId === liftId).map(lift => ({ ...lift, report })),
   );
@@ -56,7 +56,7 @@ export function trainingFrom(
   today: LocalDate,
   upToSessionId?: string,
 ): Training {
-  const { coach, reports } = replay(NEW_COACH, entries);
+  const { coach, reports } = replay(INITIAL_COACH_STATE, entries);
   const byId = new Map(entries.filter(isSession).map(session => [session.id, session]));
   const totals = reports.flatMap(report => {
     const session = byId.get(report.sessionId);

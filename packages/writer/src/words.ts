@@ -1,4 +1,4 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import {
   formatDistance,
   formatPace,
@@ -21,7 +21,7 @@ import {
 } from '@rung/domain';
 import dayjs from 'dayjs';
 
-type Citation = Writing['citations'][number];
+type Citation = CoachText['citations'][number];
 
 /** A sentence or two, with the sessions that it rests on. */
 export type Remark = { text: string; cites?: Citation[] };
@@ -31,7 +31,7 @@ type Part = Remark | string | null | undefined | false;
 const MOST_CITATIONS = 4;
 
 /** Each argument is a paragraph. Parts that have nothing to say are left out. */
-export function compose(...paragraphs: Part[][]): Writing {
+export function compose(...paragraphs: Part[][]): CoachText {
   const remarks = paragraphs
     .map(parts =>
       parts.flatMap<Remark>(part => (typeof part === 'string' ? { text: part } : part || [])),
@@ -58,13 +58,13 @@ export function listOf(items: string[]): string {
   return lists.format(items);
 }
 
-export function duration(seconds: number): string {
+export function formatDuration(seconds: number): string {
   const minutes = Math.round(seconds / 60);
   return minutes < 120 ? plural(minutes, 'minute') : `${roundTo(minutes / 60, 1)} hours`;
 }
 
 /** "4 January", with the year when it is not this one. */
-export function day(date: LocalDate, today: LocalDate): string {
+export function formatDate(date: LocalDate, today: LocalDate): string {
   return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
 }
 
@@ -73,15 +73,15 @@ function withLoad(liftId: LiftId, work: string, loadKg: number, unit: Unit): str
 }
 
 /** "3 × 8 with 16 kg" */
-export function dose(liftId: LiftId, target: Dose, unit: Unit): string {
+export function formatDose(liftId: LiftId, target: Dose, unit: Unit): string {
   return withLoad(liftId, formatScheme(liftId, target), target.loadKg, unit);
 }
 
-export function set(liftId: LiftId, { amount, loadKg }: BestSet, unit: Unit): string {
+export function formatSet(liftId: LiftId, { amount, loadKg }: BestSet, unit: Unit): string {
   return withLoad(liftId, formatAmount(liftId, amount), loadKg, unit);
 }
 
-export function work(
+export function formatPerformance(
   liftId: LiftId,
   { amounts, best, rounds, loadKg }: Performance,
   unit: Unit,
@@ -98,8 +98,8 @@ export function work(
 }
 
 /** "30 minutes for 5 km, at 6:00 per km" */
-export function outing(log: SessionTotals['cardio'][number], unit: Unit): string {
+export function formatCardio(log: SessionTotals['cardio'][number], unit: Unit): string {
   const pace = paceOf(log, unit);
-  if (!pace || !log.distanceM) return duration(log.durationS);
-  return `${duration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
+  if (!pace || !log.distanceM) return formatDuration(log.durationS);
+  return `${formatDuration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
 }

@@ -1,4 +1,4 @@
-import { MAX_BODY_BYTES, Refusal } from '@rung/contract';
+import { MAX_BODY_BYTES, ApiError } from '@rung/contract';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -15,21 +15,21 @@ function isOutage(error: unknown): boolean {
   );
 }
 
-function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
-  if (error instanceof Refusal) return error;
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return new Refusal(413, `The body is larger than ${MAX_BODY_BYTES / 2 ** 20} MB.`);
+    return new ApiError(413, `The body is larger than ${MAX_BODY_BYTES / 2 ** 20} MB.`);
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
-    return new Refusal(error.statusCode, error.message);
+    return new ApiError(error.statusCode, error.message);
   }
 
   // Drizzle's own error quotes the values of the query, which do not belong in a log.
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   request.log.error(cause);
   return isOutage(cause)
-    ? new Refusal(503, 'Rung is unavailable for a moment. Try again shortly.')
-    : new Refusal(500, 'Something went wrong on our side. Try again.');
+    ? new ApiError(503, 'Rung is unavailable for a moment. Try again shortly.')
+    : new ApiError(500, 'Something went wrong on our side. Try again.');
 }
 
 export function answerError(
@@ -37,6 +37,6 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { status, message, field } = toRefusal(error, request);
+  const { status, message, field } = toApiError(error, request);
   return reply.status(status).send({ message, field });
 }

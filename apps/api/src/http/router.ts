@@ -1,4 +1,4 @@
-import { admit, hasBody, parseInput, refusals, type Route } from '@rung/contract';
+import { admit, hasBody, parseInput, apiErrors, type Route } from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean; address: string };
@@ -46,7 +46,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         // Before the body is read, so that a stranger cannot make the server parse one.
         async onRequest(request) {
           const caller = await authenticate(request);
-          if (!caller) throw refusals.signedOut();
+          if (!caller) throw apiErrors.signedOut();
           request.setDecorator('caller', caller);
         },
         handler(request) {

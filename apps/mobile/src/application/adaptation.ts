@@ -19,9 +19,9 @@ export function todaysAdaptation({
 }
 
 export function acceptAdaptation(context: UserContext, adaptation: Adaptation): void {
-  const { shelf, training } = context;
+  const { storage, training } = context;
   discardIfUntouched(context);
   const accepted = { date: training.getState().today, adaptation };
-  shelf.set('accepted', accepted);
+  storage.set('accepted', accepted);
   training.setState({ accepted });
 }

@@ -6,18 +6,18 @@ import {
   type Profile,
   type Program,
 } from '@rung/domain';
-import { writeChoice } from '@/data/local/rows';
+import { saveChoice } from '@/data/local/rows';
 import type { UserContext } from './context';
-import { publish } from './refresh';
+import { refreshAndSync } from './refresh';
 import { discardIfUntouched } from './session/finish';
 
 export function choose(context: UserContext, details: ChoiceDetails): void {
-  const { services, shelf, training } = context;
+  const { services, storage, training } = context;
   // A session that was only looked at would otherwise keep the targets from before this choice.
   discardIfUntouched(context);
   const at = nextEntryAt(training.getState().coach, services.clock.now());
-  writeChoice(shelf, { ...details, id: services.newId(), at });
-  publish(context);
+  saveChoice(storage, { ...details, id: services.newId(), at });
+  refreshAndSync(context);
 }
 
 export function changeProfile(context: UserContext, changes: Partial<Profile>): void {

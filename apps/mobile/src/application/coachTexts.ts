@@ -1,17 +1,17 @@
-import { Refusal, routes, type ChatMessage, type ReadKind, type Writing } from '@rung/contract';
+import { routes, type ChatMessage, type CoachText, type ReadKind } from '@rung/contract';
 import { withReadiness, type Adaptation, type Target } from '@rung/domain';
-import { callApi } from './account/callApi';
+import { callApi } from './callApi';
 import type { UserContext } from './context';
-import { keepSubscription, refreshEntitlement } from './subscription';
-import { whenSynced } from './sync/keepInSync';
+import { hasStatus } from './errors';
+import { refreshEntitlement, saveSubscription } from './subscription';
 
 /** The coach writes from what the server holds, so everything is synced first. */
 async function askCoach<Reply>(context: UserContext, ask: () => Promise<Reply>): Promise<Reply> {
-  await whenSynced(context);
+  await context.runSync();
   try {
     return await ask();
   } catch (error) {
-    if (error instanceof Refusal && error.status === 402) await refreshEntitlement(context);
+    if (hasStatus(error, 402)) await refreshEntitlement(context);
     throw error;
   }
 }
@@ -19,27 +19,31 @@ async function askCoach<Reply>(context: UserContext, ask: () => Promise<Reply>):
 export type WantedRead = { kind: ReadKind; sessionId?: string };
 
 /** The text last fetched. Yesterday's brief is not passed off as today's. */
-export function keptRead(
-  { shelf, training }: UserContext,
+export function cachedRead(
+  { storage, training }: UserContext,
   { kind, sessionId }: WantedRead,
-): Writing | undefined {
-  const kept = shelf.get(`read/${sessionId ?? kind}`);
+): CoachText | undefined {
+  const kept = storage.get(`read/${sessionId ?? kind}`);
   return kind === 'brief' && kept?.date !== training.getState().today ? undefined : kept?.writing;
 }
 
-export async function fetchRead(context: UserContext, wanted: WantedRead): Promise<Writing> {
+export async function fetchRead(context: UserContext, wanted: WantedRead): Promise<CoachText> {
   const { today } = context.training.getState();
   const { freeReadsLeft, ...writing } = await askCoach(context, () =>
     callApi(context, routes.read, { ...wanted, today }),
   );
-  context.shelf.set(`read/${wanted.sessionId ?? wanted.kind}`, { date: today, writing });
-  keepSubscription(context, { freeReadsLeft });
+  context.storage.set(`read/${wanted.sessionId ?? wanted.kind}`, { date: today, writing });
+  saveSubscription(context, { freeReadsLeft });
   return writing;
+}
+
+export function cachedChat({ storage }: UserContext): ChatMessage[] {
+  return storage.get('chat') ?? [];
 }
 
 export async function fetchChat(context: UserContext): Promise<ChatMessage[]> {
   const { messages } = await callApi(context, routes.getChat, {});
-  context.shelf.set('chat', messages);
+  context.storage.set('chat', messages);
   return messages;
 }
 
@@ -48,7 +52,7 @@ export async function askQuestion(context: UserContext, text: string): Promise<C
   const { messages } = await askCoach(context, () =>
     callApi(context, routes.chat, { text, today }),
   );
-  context.shelf.set('chat', messages);
+  context.storage.set('chat', messages);
   return messages;
 }
 

@@ -1,23 +1,27 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { DeviceShelf, UserShelf } from '@/data/local/schema';
+import type { DeviceStorage, UserStorage } from '@/data/local/schema';
 import type { Services } from '@/ports/services';
 import type { AppState } from '@/stores/app';
 import type { HeartState } from '@/stores/heart';
 import type { SyncState } from '@/stores/sync';
 import type { TrainingState } from '@/stores/training';
 
-// Every operation in this folder is a plain function that takes one of these first.
+// Every action in this folder is a plain function that takes one of these first.
 
 export type AppContext = {
   services: Services;
-  device: DeviceShelf;
+  deviceStorage: DeviceStorage;
   app: StoreApi<AppState>;
+  /** Null while nobody is signed in. */
+  signedIn: StoreApi<UserContext | null>;
 };
 
 export type UserContext = AppContext & {
   userId: string;
-  shelf: UserShelf;
+  storage: UserStorage;
   training: StoreApi<TrainingState>;
   heart: StoreApi<HeartState>;
   sync: StoreApi<SyncState>;
+  /** Settles with a sync that began after the call. Syncs run one at a time. */
+  runSync: () => Promise<void>;
 };

@@ -6,9 +6,9 @@ import {
   type Differences,
   type LogChanges,
 } from '@rung/domain';
-import { eraseSession, readSession, writeSession } from '@/data/local/rows';
+import { saveDeletion, readSession, saveEditedSession } from '@/data/local/rows';
 import type { UserContext } from './context';
-import { publish } from './refresh';
+import { refreshAndSync } from './refresh';
 import { discardIfUntouched } from './session/finish';
 import { idsIn } from './session/open';
 
@@ -28,7 +28,7 @@ function withConsequences(
   const before = was.history.pastSession(sessionId)?.report.decision;
 
   change();
-  publish(context);
+  refreshAndSync(context);
 
   const is = context.training.getState();
   const after = is.history.pastSession(sessionId)?.report.decision;
@@ -40,7 +40,7 @@ function withConsequences(
 }
 
 export function deleteSession(context: UserContext, sessionId: string): Consequences {
-  return withConsequences(context, sessionId, () => eraseSession(context.shelf, sessionId));
+  return withConsequences(context, sessionId, () => saveDeletion(context.storage, sessionId));
 }
 
 /** Removing a session's last log deletes the session. */
@@ -50,9 +50,10 @@ export function correctSession(
   changes: LogChanges,
 ): Consequences {
   return withConsequences(context, sessionId, () => {
-    const stored = readSession(context.shelf, sessionId);
+    const stored = readSession(context.storage, sessionId);
     const session = stored && withLogs(stored, changes);
-    if (session && !isEmptySession(session)) writeSession(context.shelf, session, idsIn(changes));
-    else eraseSession(context.shelf, sessionId);
+    if (session && !isEmptySession(session))
+      saveEditedSession(context.storage, session, idsIn(changes));
+    else saveDeletion(context.storage, sessionId);
   });
 }

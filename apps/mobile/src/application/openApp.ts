@@ -1,26 +1,48 @@
-import { FORMAT_VERSION } from '@/data/local/schema';
+import { createStore } from 'zustand/vanilla';
+import { migrateStorage, NewerFormatError } from '@/data/local/migrations';
+import { t } from '@/i18n';
 import type { Services } from '@/ports/services';
-import { createAppStore, type Auth } from '@/stores/app';
-import type { AppContext } from './context';
-import { openDeviceShelf } from './shelves';
+import { createAppStore } from '@/stores/app';
+import type { AppContext, UserContext } from './context';
+import { notifyError } from './notices';
+import { openDeviceStorage } from './openStorage';
+import { openUser } from './openUser';
 
 export function createAppContext(services: Services): AppContext {
-  const app = createAppStore();
-  return { services, app, device: openDeviceShelf({ services, app }) };
+  return {
+    services,
+    deviceStorage: openDeviceStorage(services),
+    app: createAppStore(),
+    signedIn: createStore<UserContext | null>(() => null),
+  };
 }
 
-export async function resumeSignIn({ services, device, app }: AppContext): Promise<void> {
-  let auth: Auth = { status: 'signed_out', expiredEmail: null };
+async function readToken(context: AppContext): Promise<string | null> {
+  const { tokenStore, reportError } = context.services;
   try {
     // iOS keeps the token through a reinstall, and nothing else. A new install starts signed out.
-    if (device.get('formatVersion') === null) {
-      await services.tokenVault.clear();
-      device.set('formatVersion', FORMAT_VERSION);
-    }
-    const account = device.get('account');
-    const token = await services.tokenVault.read();
-    if (account && token) auth = { status: 'signed_in', account, token, needsPassword: false };
-  } finally {
-    app.setState({ auth });
+    if (context.deviceStorage.get('account') === null) await tokenStore.clear();
+    return await tokenStore.read();
+  } catch (error) {
+    reportError(error);
+    notifyError(context, t('account.lostSignIn'));
+    return null;
+  }
+}
+
+/** Brings the storage up to date, and resumes the last sign-in. */
+export async function startApp(context: AppContext): Promise<void> {
+  const { services, deviceStorage, app } = context;
+  try {
+    migrateStorage(services.storage, deviceStorage);
+    const token = await readToken(context);
+    const account = deviceStorage.get('account');
+    if (account && token) openUser(context, { account, token, needsPassword: false });
+    else app.setState({ auth: { status: 'signed_out', expiredEmail: null } });
+  } catch (error) {
+    services.reportError(error);
+    app.setState({
+      auth: { status: error instanceof NewerFormatError ? 'needs_update' : 'failed' },
+    });
   }
 }

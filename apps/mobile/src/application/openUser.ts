@@ -2,13 +2,19 @@ import { FREE_READS, NO_ENTITLEMENT } from '@rung/contract';
 import { localDateOf } from '@rung/domain';
 import { createStore } from 'zustand/vanilla';
 import { readSession } from '@/data/local/rows';
-import type { Preferences, UserShelf } from '@/data/local/schema';
+import type { UserStorage } from '@/data/local/schema';
+import { updateReplay } from '@/data/local/storedReplay';
+import type { SignIn } from '@/stores/app';
 import { createHeartStore } from '@/stores/heart';
 import { createSyncStore } from '@/stores/sync';
-import type { OpenSession, TrainingState } from '@/stores/training';
+import type { TrainingState } from '@/stores/training';
+import type { Preferences } from '@/types/account';
+import type { OpenSession } from '@/types/session';
 import type { AppContext, UserContext } from './context';
-import { readCoaching } from './refresh';
-import { openUserShelf } from './shelves';
+import { openUserStorage } from './openStorage';
+import { readCoaching, refresh } from './refresh';
+import { syncOnce } from './sync/keepInSync';
+import { oneAtATime } from './sync/oneAtATime';
 
 const DEFAULT_PREFERENCES: Preferences = {
   hasSounds: true,
@@ -17,25 +23,43 @@ const DEFAULT_PREFERENCES: Preferences = {
   tracking: {},
 };
 
-function readOpenSession(shelf: UserShelf): OpenSession | null {
-  const activity = shelf.get('activity');
-  const session = activity && readSession(shelf, activity.sessionId);
-  return activity && session?.endedAt === null ? { session, activity } : null;
+function readOpenSession(storage: UserStorage): OpenSession | null {
+  const progress = storage.get('activity');
+  const session = progress && readSession(storage, progress.sessionId);
+  return progress && session?.endedAt === null ? { session, progress } : null;
 }
 
-export function createUserContext(context: AppContext, userId: string): UserContext {
-  const shelf = openUserShelf(context, userId);
+function createUserContext(appContext: AppContext, userId: string): UserContext {
+  const storage = openUserStorage(appContext, userId, () => refresh(context));
+  const coach = updateReplay(storage);
   const training = createStore<TrainingState>(() => ({
-    ...readCoaching(shelf, localDateOf(context.services.clock.now())),
-    open: readOpenSession(shelf),
-    liveCardio: shelf.get('liveCardio'),
-    preferences: shelf.get('preferences') ?? DEFAULT_PREFERENCES,
-    subscription: shelf.get('subscription') ?? {
+    ...readCoaching(storage, coach, localDateOf(appContext.services.clock.now())),
+    open: readOpenSession(storage),
+    liveCardio: storage.get('liveCardio'),
+    preferences: storage.get('preferences') ?? DEFAULT_PREFERENCES,
+    subscription: storage.get('subscription') ?? {
       entitlement: NO_ENTITLEMENT,
       freeReadsLeft: FREE_READS,
     },
-    accepted: shelf.get('accepted'),
+    accepted: storage.get('accepted'),
   }));
-  const sync = createSyncStore(shelf.get('syncPoint')?.isRestoring ?? false);
-  return { ...context, userId, shelf, training, sync, heart: createHeartStore() };
+  const sync = createSyncStore(storage.get('syncPoint')?.isRestoring ?? false);
+  const context: UserContext = {
+    ...appContext,
+    userId,
+    storage,
+    training,
+    sync,
+    heart: createHeartStore(),
+    runSync: oneAtATime(() => syncOnce(context)),
+  };
+  return context;
+}
+
+/** A user who is signed in already, and only has a new token, keeps their context. */
+export function openUser(context: AppContext, signIn: SignIn): void {
+  const { app, signedIn } = context;
+  const { id } = signIn.account;
+  if (signedIn.getState()?.userId !== id) signedIn.setState(createUserContext(context, id), true);
+  app.setState({ auth: { status: 'signed_in', ...signIn } });
 }

@@ -1,13 +1,14 @@
 import type { LiftId } from '@rung/domain';
-import type { Preferences, Tracking } from '@/data/local/schema';
+import type { Preferences } from '@/types/account';
+import type { Tracking } from '@/types/session';
 import type { UserContext } from './context';
 
 export function changePreferences(
-  { shelf, training }: UserContext,
+  { storage, training }: UserContext,
   changes: Partial<Preferences>,
 ): void {
   const preferences = { ...training.getState().preferences, ...changes };
-  shelf.set('preferences', preferences);
+  storage.set('preferences', preferences);
   training.setState({ preferences });
 }
 

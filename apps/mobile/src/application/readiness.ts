@@ -9,16 +9,16 @@ import {
   type ReadinessDay,
 } from '@rung/domain';
 import { dequal } from 'dequal/lite';
-import { readDay, writeDay } from '@/data/local/rows';
+import { readDay, saveEditedDay } from '@/data/local/rows';
 import type { HealthAccess } from '@/ports/health';
 import type { UserContext } from './context';
 import { changePreferences } from './preferences';
-import { publish } from './refresh';
+import { refreshAndSync } from './refresh';
 
 function changeToday(context: UserContext, changes: Partial<ReadinessDay>): void {
-  const { shelf, training } = context;
-  writeDay(shelf, { ...readDay(shelf, training.getState().today), ...changes });
-  publish(context);
+  const { storage, training } = context;
+  saveEditedDay(storage, { ...readDay(storage, training.getState().today), ...changes });
+  refreshAndSync(context);
 }
 
 export function saveSleep(context: UserContext, hours: number): void {
@@ -30,23 +30,23 @@ export function saveRestingHeartRate(context: UserContext, bpm: number): void {
 }
 
 export async function importHealth(context: UserContext): Promise<void> {
-  const { services, shelf, training } = context;
+  const { services, storage, training } = context;
   const { today, preferences } = training.getState();
   if (!preferences.readsHealth) return;
 
   const firstDate = addDays(today, -BASELINE_DAYS);
   const period = { start: nightEnding(firstDate).start, end: services.clock.now() };
   // A locked phone or a busy store is routine. The stored values stand until the next try.
-  const samples = await services.health.read(period).catch(() => null);
+  const samples = await services.health.read(period).catch(services.reportError);
   if (!samples) return;
 
   const changed = datesFrom(firstDate, today).flatMap(date => {
-    const stored = readDay(shelf, date);
+    const stored = readDay(storage, date);
     const filled = withHealthSamples(stored, samples);
     return dequal(stored, filled) ? [] : [filled];
   });
-  changed.forEach(day => writeDay(shelf, day));
-  if (changed.length > 0) publish(context);
+  changed.forEach(day => saveEditedDay(storage, day));
+  if (changed.length > 0) refreshAndSync(context);
 }
 
 export async function connectHealth(context: UserContext): Promise<HealthAccess> {

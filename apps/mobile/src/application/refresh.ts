@@ -1,41 +1,48 @@
-import { addDays, BASELINE_DAYS, localDateOf, readinessOf, type LocalDate } from '@rung/domain';
+import {
+  addDays,
+  BASELINE_DAYS,
+  localDateOf,
+  readinessOf,
+  type CoachState,
+  type LocalDate,
+} from '@rung/domain';
 import { openHistory } from '@/data/local/history';
-import { currentCoach } from '@/data/local/replayed';
-import { readDay, writeDay } from '@/data/local/rows';
-import type { UserShelf } from '@/data/local/schema';
+import { readDay, saveEditedDay } from '@/data/local/rows';
+import type { UserStorage } from '@/data/local/schema';
+import { updateReplay } from '@/data/local/storedReplay';
 import type { TrainingState } from '@/stores/training';
 import type { UserContext } from './context';
 
 type Coaching = Pick<TrainingState, 'today' | 'coach' | 'history' | 'readiness'>;
 
-export function readCoaching(shelf: UserShelf, today: LocalDate): Coaching {
-  const coach = currentCoach(shelf);
-  const history = openHistory(shelf);
+export function readCoaching(storage: UserStorage, coach: CoachState, today: LocalDate): Coaching {
+  const history = openHistory(storage);
   const earlierDays = history.readinessDays(addDays(today, -BASELINE_DAYS), addDays(today, -1));
   const readiness = readinessOf(
-    readDay(shelf, today),
+    readDay(storage, today),
     earlierDays,
     coach.lastRated?.effort ?? null,
   );
   return { today, coach, history, readiness };
 }
 
-/** Shows the screens what storage now holds, as of today. */
-export function refresh({ services, shelf, training }: UserContext): void {
-  const coaching = readCoaching(shelf, localDateOf(services.clock.now()));
+/** Brings the replay and today's score up to date, and shows the screens the result. */
+export function refresh({ services, storage, training }: UserContext): void {
+  const coaching = readCoaching(storage, updateReplay(storage), localDateOf(services.clock.now()));
   training.setState(coaching);
 
-  const day = readDay(shelf, coaching.today);
+  const day = readDay(storage, coaching.today);
   const { score } = coaching.readiness;
-  if (day.score !== score) writeDay(shelf, { ...day, score });
+  if (day.score !== score) saveEditedDay(storage, { ...day, score });
 }
 
-export function requestSync({ sync }: UserContext): void {
-  sync.setState(({ requests }) => ({ requests: requests + 1 }));
+/** Starts a sync that nobody waits for. */
+export function requestSync({ runSync, services }: UserContext): void {
+  runSync().catch(services.reportError);
 }
 
 /** Follows every change that the user makes to their history. */
-export function publish(context: UserContext): void {
+export function refreshAndSync(context: UserContext): void {
   refresh(context);
   requestSync(context);
 }

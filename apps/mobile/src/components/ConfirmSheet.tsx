@@ -1,6 +1,6 @@
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useAttempt, type Operation } from '@/hooks/useAttempt';
+import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
 import { Sheet } from './Sheet';
 
@@ -11,7 +11,7 @@ type ConfirmSheetProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  onConfirm: Operation;
+  onConfirm: Action;
   onClose: () => void;
 };
 
@@ -22,11 +22,11 @@ export function ConfirmSheet({
   onConfirm,
   ...sheet
 }: ConfirmSheetProps): ReactNode {
-  const attempt = useAttempt();
+  const run = useRunAction();
 
   function confirm(): void {
     sheet.onClose();
-    attempt(onConfirm);
+    run(onConfirm);
   }
 
   return (

@@ -2,7 +2,7 @@ import { addDays, type LocalDate } from '@rung/domain';
 import { IconButton, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useToday } from '@/hooks/useUser';
+import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 

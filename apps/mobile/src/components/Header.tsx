@@ -1,7 +1,7 @@
 import { IconButton } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStack } from '@/hooks/useStack';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 
 type HeaderProps = PropsWithChildren<{
@@ -12,13 +12,13 @@ type HeaderProps = PropsWithChildren<{
 }>;
 
 export function Header({ minimizes, action, onBack, children }: HeaderProps): ReactNode {
-  const stack = useStack();
+  const navigation = useStackNavigation();
   return (
     <View className="flex-row items-center gap-3 px-gutter pt-2 pb-1">
       <IconButton
         icon={minimizes ? 'chevron-down' : 'chevron-left'}
         label={minimizes ? t('common.minimize') : t('common.back')}
-        onPress={onBack ?? (() => stack.goBack())}
+        onPress={onBack ?? (() => navigation.goBack())}
       />
       <View className="flex-1">{children}</View>
       {action ?? <View className="w-12" />}

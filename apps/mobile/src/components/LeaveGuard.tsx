@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useStack } from '@/hooks/useStack';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -16,12 +16,12 @@ type LeaveGuardProps = { hasChanges: boolean };
 
 /** Asks before going back throws away what was entered. */
 export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
-  const stack = useStack();
+  const navigation = useStackNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (abandons(action)) setHeldBack(action);
-    else stack.dispatch(action);
+    else navigation.dispatch(action);
   });
 
   if (!heldBack) return null;
@@ -32,7 +32,7 @@ export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
       text={t('forms.leave.text')}
       confirmLabel={t('forms.leave.confirm')}
       cancelLabel={t('forms.leave.cancel')}
-      onConfirm={() => stack.dispatch(heldBack)}
+      onConfirm={() => navigation.dispatch(heldBack)}
       onClose={() => setHeldBack(null)}
     />
   );

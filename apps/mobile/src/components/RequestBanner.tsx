@@ -1,14 +1,18 @@
 import { Banner } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useAppState } from '@/hooks/useApp';
-import type { Problem } from '@/hooks/useRequest';
-import { t } from '@/i18n';
+import { describeError, fieldOf } from '@/application/errors';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { OfflineBanner } from './OfflineBanner';
 
-type RequestBannerProps = { problem: Problem | null };
+type RequestBannerProps = {
+  error: unknown;
+  /** The fields that show their own errors. */
+  fields?: string[];
+};
 
-/** Says that the phone is offline, or why a request failed if no field of the form does. */
-export function RequestBanner({ problem }: RequestBannerProps): ReactNode {
-  const isOnline = useAppState(state => state.isOnline);
-  if (!isOnline) return <Banner tone="caution" icon="wifi-off" message={t('app.offline')} />;
-  return problem && !problem.field ? <Banner message={problem.message} /> : null;
+/** Says that the phone is offline, or why a request failed. */
+export function RequestBanner({ error, fields = [] }: RequestBannerProps): ReactNode {
+  if (!useIsOnline()) return <OfflineBanner />;
+  if (!error || fields.some(field => field === fieldOf(error))) return null;
+  return <Banner message={describeError(error)} />;
 }

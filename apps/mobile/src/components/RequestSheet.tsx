@@ -1,6 +1,5 @@
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
-import type { Request } from '@/hooks/useRequest';
 import { t } from '@/i18n';
 import { RequestBanner } from './RequestBanner';
 import { Sheet } from './Sheet';
@@ -10,7 +9,7 @@ type RequestSheetProps = {
   title: string;
   text: string;
   confirmLabel: string;
-  request: Request;
+  mutation: { error: Error | null; isPending: boolean };
   extra?: ReactNode;
   onConfirm: () => void;
   onClose: () => void;
@@ -19,7 +18,7 @@ type RequestSheetProps = {
 /** Confirms something destructive that the server has to do. */
 export function RequestSheet({
   confirmLabel,
-  request,
+  mutation,
   extra,
   onConfirm,
   ...sheet
@@ -27,8 +26,13 @@ export function RequestSheet({
   return (
     <Sheet {...sheet}>
       {extra}
-      <RequestBanner problem={request.problem} />
-      <SubmitButton isDestructive label={confirmLabel} request={request} onPress={onConfirm} />
+      <RequestBanner error={mutation.error} />
+      <SubmitButton
+        isDestructive
+        label={confirmLabel}
+        isBusy={mutation.isPending}
+        onPress={onConfirm}
+      />
       <Button label={t('common.cancel')} variant="secondary" onPress={sheet.onClose} />
     </Sheet>
   );

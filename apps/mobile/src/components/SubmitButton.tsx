@@ -1,11 +1,10 @@
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useAppState } from '@/hooks/useApp';
-import type { Request } from '@/hooks/useRequest';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 type SubmitButtonProps = {
   label: string;
-  request: Request;
+  isBusy: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -14,17 +13,17 @@ type SubmitButtonProps = {
 /** The button that sends a request: busy while it runs, and disabled while offline. */
 export function SubmitButton({
   label,
-  request,
+  isBusy,
   isDestructive,
   isDisabled = false,
   onPress,
 }: SubmitButtonProps): ReactNode {
-  const isOnline = useAppState(state => state.isOnline);
+  const isOnline = useIsOnline();
   return (
     <Button
       label={label}
       variant={isDestructive ? 'danger' : 'primary'}
-      isBusy={request.isBusy}
+      isBusy={isBusy}
       isDisabled={isDisabled || !isOnline}
       onPress={onPress}
     />

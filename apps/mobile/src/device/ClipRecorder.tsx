@@ -10,14 +10,18 @@ const OPTIONS = { maxDuration: MAX_CLIP.seconds - 1, codec: 'avc1' } as const;
 export function ClipRecorder({ facing, isRecording, onClip, onFailed }: RecorderProps): ReactNode {
   const view = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
-  const deliver = useEffectEvent((clip?: Clip) => (clip ? onClip(clip) : onFailed()));
+  const fail = useEffectEvent(onFailed);
+  const deliver = useEffectEvent((clip?: Clip) => {
+    if (clip) onClip(clip);
+    else onFailed(new Error('The camera gave no clip.'));
+  });
 
   useEffect(() => {
     const camera = view.current;
     if (!camera || !isReady || !isRecording) return;
     camera.recordAsync(OPTIONS).then(
       clip => deliver(clip),
-      () => deliver(),
+      error => fail(error),
     );
     return () => camera.stopRecording();
   }, [isReady, isRecording]);
@@ -32,7 +36,7 @@ export function ClipRecorder({ facing, isRecording, onClip, onFailed }: Recorder
       facing={facing}
       style={StyleSheet.absoluteFill}
       onCameraReady={() => setIsReady(true)}
-      onMountError={onFailed}
+      onMountError={({ message }) => onFailed(new Error(message))}
     />
   );
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import type { Billing, Offer } from '@/ports/billing';
+import type { Billing, SubscriptionOffer } from '@/ports/billing';
 
 dayjs.extend(duration);
 
@@ -22,14 +22,14 @@ type StoreBilling = {
   addListener: (event: 'onPurchase', listener: () => void) => { remove: () => void };
 };
 
-const PERIODS: Record<string, Offer['period']> = { P1M: 'month', P1Y: 'year' };
+const PERIODS: Record<string, SubscriptionOffer['period']> = { P1M: 'month', P1Y: 'year' };
 
 const MANAGE_URLS = {
   apple: 'https://apps.apple.com/account/subscriptions',
   google: 'https://play.google.com/store/account/subscriptions',
 };
 
-function toOffers({ id, price, period: length, trial }: NativeOffer): Offer[] {
+function toOffers({ id, price, period: length, trial }: NativeOffer): SubscriptionOffer[] {
   const period = PERIODS[length];
   return period
     ? [{ id, price, period, trialDays: trial ? Math.round(dayjs.duration(trial).asDays()) : null }]

@@ -1,8 +1,9 @@
 import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State, type Device } from 'react-native-ble-plx';
+import type { ReportError } from '@/ports/errors';
 import type { BluetoothState, HeartRateMonitors, MonitorListener } from '@/ports/heartRate';
-import type { Stop } from '@/ports/phone';
+import type { Unsubscribe } from '@/ports/phone';
 
 const HEART_RATE_SERVICE = '0000180d-0000-1000-8000-00805f9b34fb';
 const MEASUREMENT = '00002a37-0000-1000-8000-00805f9b34fb';
@@ -40,7 +41,11 @@ function settledState(manager: BleManager): Promise<BluetoothState> {
   });
 }
 
-function listen(device: Device, { onPacket, onLost }: MonitorListener): Stop {
+function listen(
+  device: Device,
+  { onPacket, onLost }: MonitorListener,
+  reportError: ReportError,
+): Unsubscribe {
   let isOpen = true;
 
   function close(): void {
@@ -48,11 +53,14 @@ function listen(device: Device, { onPacket, onLost }: MonitorListener): Stop {
     isOpen = false;
     subscriptions.forEach(subscription => subscription.remove());
     // This rejects when the monitor has gone already, which is the state that is wanted.
-    device.cancelConnection().catch(() => null);
+    device.cancelConnection().catch(reportError);
   }
 
-  function lose(): void {
-    if (isOpen) onLost();
+  function lose(error: Error | null): void {
+    // Closing ends the subscriptions with an "operation cancelled", which is no fault.
+    if (!isOpen) return;
+    if (error) reportError(error);
+    onLost();
     close();
   }
 
@@ -62,7 +70,7 @@ function listen(device: Device, { onPacket, onLost }: MonitorListener): Stop {
       HEART_RATE_SERVICE,
       MEASUREMENT,
       (error, characteristic) => {
-        if (error) lose();
+        if (error) lose(error);
         else if (characteristic?.value) onPacket(toByteArray(characteristic.value));
       },
     ),
@@ -70,7 +78,7 @@ function listen(device: Device, { onPacket, onLost }: MonitorListener): Stop {
   return close;
 }
 
-export function createMonitors(): HeartRateMonitors {
+export function createMonitors(reportError: ReportError): HeartRateMonitors {
   // Creating the manager brings up the iOS permission dialog, so that waits for the first use.
   let created: BleManager | undefined;
   const manager = (): BleManager => (created ??= new BleManager());
@@ -81,20 +89,20 @@ export function createMonitors(): HeartRateMonitors {
     scan(onFound, onFailed) {
       manager()
         .startDeviceScan([HEART_RATE_SERVICE], null, (error, device) => {
-          if (error) onFailed();
+          if (error) onFailed(error);
           else if (device) onFound({ id: device.id, name: device.localName ?? device.name });
         })
         .catch(onFailed);
-      return () => void manager().stopDeviceScan();
+      return () => void manager().stopDeviceScan().catch(reportError);
     },
 
     async connect(monitorId, listener) {
       const device = await manager().connectToDevice(monitorId, { timeout: CONNECT_TIMEOUT_MS });
       try {
-        return listen(await device.discoverAllServicesAndCharacteristics(), listener);
+        return listen(await device.discoverAllServicesAndCharacteristics(), listener, reportError);
       } catch (error) {
         // Left connected, every later attempt would fail with "already connected".
-        await device.cancelConnection();
+        await device.cancelConnection().catch(reportError);
         throw error;
       }
     },

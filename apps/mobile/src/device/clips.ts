@@ -2,6 +2,7 @@ import { routes } from '@rung/contract';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { readReply } from '@/data/remote/client';
+import { NetworkError } from '@/ports/api';
 import type { Clips } from '@/ports/clips';
 import { ClipRecorder } from './ClipRecorder';
 
@@ -22,18 +23,19 @@ export function createClips(apiUrl: string): Clips {
 
     // Streams from the disk, and is not bound by the 15 s that every other request has.
     async upload({ clip, set, token, signal, onProgress }) {
-      const { status, body } = await new File(clip.uri).upload(
-        `${apiUrl}${routes.uploadVideo.path}?${new URLSearchParams(set).toString()}`,
-        {
+      const { status, body } = await new File(clip.uri)
+        .upload(`${apiUrl}${routes.uploadVideo.path}?${new URLSearchParams(set).toString()}`, {
           headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/octet-stream' },
           // A background session would wait for a network, and uploads are never queued.
           sessionType: 'foreground',
           signal,
           onProgress: ({ bytesSent, totalBytes }) =>
             onProgress(bytesSent / Math.max(1, totalBytes)),
-        },
-      );
-      return readReply(routes.uploadVideo, status, JSON.parse(body));
+        })
+        .catch((error: unknown) => {
+          throw signal.aborted ? error : new NetworkError(error);
+        });
+      return readReply(routes.uploadVideo, status, body);
     },
   };
 }

@@ -1,10 +1,14 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import type { Watch } from '@/ports/phone';
+import type { ReportError } from '@/ports/errors';
+import type { Unsubscribe } from '@/ports/phone';
 
-export const watchOnline: Watch<boolean> = listener => {
+export function watchOnline(
+  listener: (isOnline: boolean) => void,
+  reportError: ReportError,
+): Unsubscribe {
   // An unknown state counts as online, so that a request is at least tried.
   const report = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
   const subscription = addNetworkStateListener(report);
-  void getNetworkStateAsync().then(report);
+  getNetworkStateAsync().then(report, reportError);
   return () => subscription.remove();
-};
+}

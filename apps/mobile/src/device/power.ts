@@ -1,8 +1,12 @@
 import { addLowPowerModeListener, isLowPowerModeEnabledAsync } from 'expo-battery';
-import type { Watch } from '@/ports/phone';
+import type { ReportError } from '@/ports/errors';
+import type { Unsubscribe } from '@/ports/phone';
 
-export const watchLowPower: Watch<boolean> = listener => {
+export function watchLowPower(
+  listener: (isLowPower: boolean) => void,
+  reportError: ReportError,
+): Unsubscribe {
   const subscription = addLowPowerModeListener(({ lowPowerMode }) => listener(lowPowerMode));
-  void isLowPowerModeEnabledAsync().then(listener);
+  isLowPowerModeEnabledAsync().then(listener, reportError);
   return () => subscription.remove();
-};
+}

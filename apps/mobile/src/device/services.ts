@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
+import { createErrorLog } from '@/data/local/errorLog';
 import { createApiClient } from '@/data/remote/client';
 import type { Services } from '@/ports/services';
 import { createAlerts } from './alerts';
@@ -15,24 +16,31 @@ import { watchOnline } from './network';
 import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
 import { shareFile } from './shareFile';
-import { tokenVault } from './tokenVault';
+import { tokenStore } from './tokenStore';
+import { reportUncaughtErrors } from './uncaughtErrors';
 
 export function createDeviceServices(apiUrl: string): Services {
+  // Left to itself, MMKV answers a damaged file by discarding all of it.
+  const storage = createMMKV({ id: 'rung', recoveryStrategy: 'recover-on-error' });
+  const { reportError, readErrorReports } = createErrorLog(storage, systemClock);
+  reportUncaughtErrors(reportError);
+
   return {
+    reportError,
+    readErrorReports,
     api: createApiClient({ baseURL: apiUrl }),
     siteUrl: apiUrl,
     billing: createBilling(),
-    // Left to itself, MMKV answers a damaged file by discarding all of it.
-    storage: createMMKV({ id: 'rung', recoveryStrategy: 'recover-on-error' }),
-    tokenVault,
+    storage,
+    tokenStore,
     clock: systemClock,
     newId: randomUUID,
-    watchOnline,
-    watchLowPower,
+    watchOnline: listener => watchOnline(listener, reportError),
+    watchLowPower: listener => watchLowPower(listener, reportError),
     cues: createCues(),
     alerts: createAlerts(),
     health: Platform.OS === 'ios' ? appleHealth : healthConnect,
-    monitors: createMonitors(),
+    monitors: createMonitors(reportError),
     pose: poseSource,
     clips: createClips(apiUrl),
     shareFile,

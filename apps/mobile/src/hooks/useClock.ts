@@ -1,6 +1,6 @@
 import type { Instant } from '@rung/domain';
 import { useSyncExternalStore } from 'react';
-import { useApp } from './useApp';
+import { useAppContext } from './useAppContext';
 
 const TICK_MS = 200;
 
@@ -13,6 +13,6 @@ function everyTick(onTick: () => void): () => void {
 export function useClock<Value extends string | number | boolean>(
   read: (now: Instant) => Value,
 ): Value {
-  const { clock } = useApp().services;
+  const { clock } = useAppContext().services;
   return useSyncExternalStore(everyTick, () => read(clock.now()));
 }

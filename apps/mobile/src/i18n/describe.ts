@@ -25,12 +25,12 @@ import {
   type Unit,
 } from '@rung/domain';
 import { t } from '@/i18n';
-import { dotted, formatDuration } from './format';
+import { joinWithDots, formatDuration } from './format';
 
 /** "3 × 8 each side · 16 kg" */
 export function describeDose(liftId: LiftId, dose: Dose, unit: Unit): string {
   const scheme = formatScheme(liftId, dose);
-  return dotted(
+  return joinWithDots(
     LIFTS[liftId].sides === 2 ? t('lift.eachSide', { what: scheme }) : scheme,
     dose.loadKg > 0 && formatLoad(liftId, dose.loadKg, unit),
   );
@@ -43,7 +43,7 @@ export function describeNext(liftId: LiftId, dose: Dose, unit: Unit): string {
 
 /** "8 reps · 16 kg" */
 export function describeWork(liftId: LiftId, { amount, loadKg }: BestSet, unit: Unit): string {
-  return dotted(formatAmount(liftId, amount), loadKg > 0 && formatLoad(liftId, loadKg, unit));
+  return joinWithDots(formatAmount(liftId, amount), loadKg > 0 && formatLoad(liftId, loadKg, unit));
 }
 
 function describeEffort(effort: number | null): string | null {
@@ -51,7 +51,7 @@ function describeEffort(effort: number | null): string | null {
 }
 
 export function describeSet(set: SetLog, unit: Unit): string {
-  return dotted(
+  return joinWithDots(
     describeWork(set.liftId, { amount: amountOf(set), loadKg: set.loadKg }, unit),
     describeEffort(set.effort),
   );
@@ -74,7 +74,7 @@ export function describePerformance(
   unit: Unit,
 ): string {
   const isEven = amounts.every(amount => amount === best.amount);
-  return dotted(
+  return joinWithDots(
     isEven
       ? formatScheme(liftId, { rounds, reps: best.amount })
       : t('lift.inAll', { amount: formatAmount(liftId, sum(amounts)) }),
@@ -85,7 +85,7 @@ export function describePerformance(
 
 /** "5 lifts · about 24 min" */
 export function describeSize(targets: Target[]): string {
-  return dotted(
+  return joinWithDots(
     t('lift.count', { count: targets.length }),
     t('lift.about', { time: formatDuration(estimatedSeconds(targets)) }),
   );
@@ -106,7 +106,7 @@ export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): s
 
 export function describeCardio(log: CardioLog, unit: Unit): string {
   const pace = paceOf(log, unit);
-  return dotted(
+  return joinWithDots(
     formatClock(log.durationS),
     log.distanceM !== null && formatDistance(log.modality, log.distanceM, unit),
     pace && formatPace(pace),

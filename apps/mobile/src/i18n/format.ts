@@ -24,6 +24,6 @@ export function formatDay(date: LocalDate, today: LocalDate): string {
 }
 
 /** Joins the parts that are present with a middle dot. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

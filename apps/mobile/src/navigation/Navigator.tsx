@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SheetHost, useColor } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { CrashGuard } from '@/features/notices/CrashGuard';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import type { Routes } from '@/routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
@@ -20,7 +20,7 @@ export function Navigator({ initialState, children }: NavigatorProps): ReactNode
       <SheetHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children: screen }) => <CrashGuard>{screen}</CrashGuard>}
+          screenLayout={({ children: screen }) => <ErrorBoundary>{screen}</ErrorBoundary>}
         >
           {children}
         </Stack.Navigator>

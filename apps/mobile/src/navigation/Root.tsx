@@ -1,25 +1,27 @@
 import { useEffect, type ReactNode } from 'react';
-import { notifyError } from '@/application/notices';
-import { resumeSignIn } from '@/application/openApp';
-import { CrashGuard } from '@/features/notices/CrashGuard';
-import { useApp, useAppState } from '@/hooks/useApp';
-import { t } from '@/i18n';
+import { useStore } from 'zustand';
+import { startApp } from '@/application/openApp';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ErrorScreen } from '@/components/ErrorScreen';
+import { useAppContext, useAppState } from '@/hooks/useAppContext';
 import { SignedIn } from './SignedIn';
 import { SignedOut } from './SignedOut';
 
 export function Root(): ReactNode {
-  const context = useApp();
+  const context = useAppContext();
   const auth = useAppState(state => state.auth);
+  const user = useStore(context.signedIn);
 
-  useEffect(() => {
-    resumeSignIn(context).catch(() => notifyError(context, t('account.lostSignIn')));
-    return context.services.watchOnline(isOnline => context.app.setState({ isOnline }));
-  }, [context]);
+  useEffect(() => void startApp(context), [context]);
 
   return (
-    <CrashGuard>
+    <ErrorBoundary>
+      {auth.status === 'failed' && (
+        <ErrorScreen kind="start" onRetry={() => void startApp(context)} />
+      )}
+      {auth.status === 'needs_update' && <ErrorScreen kind="update" />}
       {auth.status === 'signed_out' && <SignedOut hasExpired={auth.expiredEmail !== null} />}
-      {auth.status === 'signed_in' && <SignedIn key={auth.account.id} userId={auth.account.id} />}
-    </CrashGuard>
+      {auth.status === 'signed_in' && user && <SignedIn key={user.userId} context={user} />}
+    </ErrorBoundary>
   );
 }

@@ -1,49 +1,42 @@
 import { isProfileComplete } from '@rung/domain';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { createUserContext } from '@/application/openUser';
-import { BackgroundWork } from '@/features/background/BackgroundWork';
-import { useApp, useAppState } from '@/hooks/useApp';
-import { UserScope, useSync, useTraining } from '@/hooks/useUser';
-import { NewPasswordScreen } from '@/screens/account/NewPasswordScreen';
-import { RestoringScreen } from '@/screens/account/RestoringScreen';
-import { CardioScreen } from '@/screens/cardio/CardioScreen';
-import { LiveCardioScreen } from '@/screens/cardio/LiveCardioScreen';
-import { AdaptScreen } from '@/screens/coach/AdaptScreen';
-import { ChatScreen } from '@/screens/coach/ChatScreen';
-import { ReviewsScreen } from '@/screens/coach/ReviewsScreen';
-import { GroupScreen } from '@/screens/groups/GroupScreen';
-import { GroupSettingsScreen } from '@/screens/groups/GroupSettingsScreen';
-import { HistoryScreen } from '@/screens/history/HistoryScreen';
-import { PastSessionScreen } from '@/screens/history/PastSessionScreen';
-import { LiftGuideScreen } from '@/screens/lifts/LiftGuideScreen';
-import { LiftPickerScreen } from '@/screens/lifts/LiftPickerScreen';
-import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
-import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
-import { BellsScreen } from '@/screens/profile/BellsScreen';
-import { ProgramScreen } from '@/screens/programs/ProgramScreen';
-import { ReadinessScreen } from '@/screens/readiness/ReadinessScreen';
-import { CameraScreen } from '@/screens/session/CameraScreen';
-import { SessionScreen } from '@/screens/session/SessionScreen';
-import { VideoScreen } from '@/screens/session/VideoScreen';
-import { SummaryScreen } from '@/screens/summary/SummaryScreen';
+import type { ReactNode } from 'react';
+import type { UserContext } from '@/application/context';
+import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
+import { RestoringScreen } from '@/features/account/RestoringScreen';
+import { CameraScreen } from '@/features/camera/CameraScreen';
+import { CardioScreen } from '@/features/cardio/CardioScreen';
+import { LiveCardioScreen } from '@/features/cardio/LiveCardioScreen';
+import { AdaptScreen } from '@/features/coach/AdaptScreen';
+import { ChatScreen } from '@/features/coach/ChatScreen';
+import { ReviewsScreen } from '@/features/coach/ReviewsScreen';
+import { GroupScreen } from '@/features/groups/GroupScreen';
+import { GroupSettingsScreen } from '@/features/groups/GroupSettingsScreen';
+import { HistoryScreen } from '@/features/history/HistoryScreen';
+import { PastSessionScreen } from '@/features/history/PastSessionScreen';
+import { LiftGuideScreen } from '@/features/lifts/LiftGuideScreen';
+import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
+import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { PaywallScreen } from '@/features/paywall/PaywallScreen';
+import { BellsScreen } from '@/features/profile/BellsScreen';
+import { ProgramScreen } from '@/features/programs/ProgramScreen';
+import { ReadinessScreen } from '@/features/readiness/ReadinessScreen';
+import { SessionScreen } from '@/features/session/SessionScreen';
+import { SummaryScreen } from '@/features/summary/SummaryScreen';
+import { VideoScreen } from '@/features/video/VideoScreen';
+import { useAppState } from '@/hooks/useAppContext';
+import { UserContextProvider, useSync, useTraining } from '@/hooks/useUserContext';
+import { BackgroundWork } from './BackgroundWork';
 import { Navigator, Stack } from './Navigator';
+import { QueryProvider } from './QueryProvider';
 import { Tabs } from './Tabs';
 
 const FROM_BELOW = { animation: 'slide_from_bottom' } as const;
-
-/** A failure shows at once with a way to try again, and nothing waits for a connection. */
-const QUERY_DEFAULTS = {
-  retry: false,
-  networkMode: 'always',
-  refetchOnWindowFocus: false,
-} as const;
 
 function useStage(): 'password' | 'restoring' | 'onboarding' | 'training' {
   const needsPassword = useAppState(
     ({ auth }) => auth.status === 'signed_in' && auth.needsPassword,
   );
-  const isRestoring = useSync(({ restored }) => restored !== null);
+  const isRestoring = useSync(state => state.isRestoring);
   const isOnboarded = useTraining(({ coach }) => isProfileComplete(coach.profile));
   if (needsPassword) return 'password';
   if (isRestoring) return 'restoring';
@@ -85,20 +78,15 @@ function Screens(): ReactNode {
   );
 }
 
-type SignedInProps = { userId: string };
+type SignedInProps = { context: UserContext };
 
-export function SignedIn({ userId }: SignedInProps): ReactNode {
-  const app = useApp();
-  const [user] = useState(() => createUserContext(app, userId));
-  const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
-  );
+export function SignedIn({ context }: SignedInProps): ReactNode {
   return (
-    <UserScope value={user}>
-      <QueryClientProvider client={queries}>
+    <UserContextProvider value={context}>
+      <QueryProvider>
         <Screens />
-      </QueryClientProvider>
+      </QueryProvider>
       <BackgroundWork />
-    </UserScope>
+    </UserContextProvider>
   );
 }

@@ -7,16 +7,16 @@ import { Icon, Text, useColor, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashGuard } from '@/features/notices/CrashGuard';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { GroupsScreen } from '@/features/groups/GroupsScreen';
+import { HomeScreen } from '@/features/home/HomeScreen';
 import { useFirstOffer } from '@/features/paywall/useFirstOffer';
-import { ResumeBars } from '@/features/training/ResumeBars';
+import { ProfileScreen } from '@/features/profile/ProfileScreen';
+import { ProgramsScreen } from '@/features/programs/ProgramsScreen';
+import { ProgressScreen } from '@/features/progress/ProgressScreen';
+import { ResumeBars } from '@/features/session/ResumeBars';
 import { t } from '@/i18n';
 import type { TabRoutes } from '@/routes';
-import { GroupsScreen } from '@/screens/groups/GroupsScreen';
-import { HomeScreen } from '@/screens/home/HomeScreen';
-import { ProfileScreen } from '@/screens/profile/ProfileScreen';
-import { ProgramsScreen } from '@/screens/programs/ProgramsScreen';
-import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -51,7 +51,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         freezeOnBlur: true,

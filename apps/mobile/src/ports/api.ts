@@ -1,6 +1,15 @@
 import type { Route } from '@rung/contract';
 
-/** Rejects with a `Refusal` when the API says no, and with another error when it says nothing. */
+/** No reply came from the API. It may have done the work all the same. */
+export class NetworkError extends Error {
+  override name = 'NetworkError';
+
+  constructor(cause: unknown) {
+    super('The API did not answer.', { cause });
+  }
+}
+
+/** Rejects with an `ApiError` when the API says no, and with a `NetworkError` when it says nothing. */
 export type Api = <Input, Reply>(
   route: Route<Input, unknown, Reply>,
   input: NoInfer<Input>,

@@ -1,7 +1,7 @@
 import type { Receipt } from '@rung/contract';
-import type { Stop } from './phone';
+import type { Unsubscribe } from './phone';
 
-export type Offer = {
+export type SubscriptionOffer = {
   id: string;
   period: 'month' | 'year';
   /** As the store writes it, in the user's currency. */
@@ -9,12 +9,12 @@ export type Offer = {
   trialDays: number | null;
 };
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   { status: 'purchased'; receipt: Receipt } | { status: 'cancelled' | 'pending' };
 
 /** The phone's store. Each call rejects when the store refuses or cannot be reached. */
 export type Billing = {
-  getOffers: () => Promise<Offer[]>;
+  getOffers: () => Promise<SubscriptionOffer[]>;
   purchase: (offerId: string, accountId: string) => Promise<PurchaseOutcome>;
   /** Like `getEntitlement`, but may ask for the store password. */
   restore: () => Promise<Receipt[]>;
@@ -23,6 +23,6 @@ export type Billing = {
   /** Tells the store that the purchase has been granted. */
   finish: (receipt: Receipt) => Promise<void>;
   /** For a renewal, or a pending purchase that has gone through. */
-  watchPurchases: (listener: () => void) => Stop;
+  watchPurchases: (listener: () => void) => Unsubscribe;
   manageUrl: string;
 };

@@ -9,7 +9,7 @@ export type RecorderProps = {
   /** Turning this off ends the clip, and so does reaching the longest that a clip may be. */
   isRecording: boolean;
   onClip: (clip: Clip) => void;
-  onFailed: () => void;
+  onFailed: (error: unknown) => void;
 };
 
 export type Upload = {

@@ -1,4 +1,4 @@
-import type { Stop } from './phone';
+import type { Unsubscribe } from './phone';
 
 export type Monitor = { id: string; name: string | null };
 
@@ -14,7 +14,7 @@ export type HeartRateMonitors = {
   /** Asks for permission if it has to. */
   prepare: () => Promise<BluetoothState>;
   /** May report the same monitor more than once. */
-  scan: (onFound: (monitor: Monitor) => void, onFailed: () => void) => Stop;
+  scan: (onFound: (monitor: Monitor) => void, onFailed: (error: unknown) => void) => Unsubscribe;
   /** Rejects when the monitor cannot be reached. */
-  connect: (monitorId: string, listener: MonitorListener) => Promise<Stop>;
+  connect: (monitorId: string, listener: MonitorListener) => Promise<Unsubscribe>;
 };

@@ -1,9 +1,9 @@
 import type { Instant } from '@rung/domain';
 
-export type Stop = () => void;
+export type Unsubscribe = () => void;
 
 /** Reports the current value as soon as it is known, and then each change. */
-export type Watch<Value> = (listener: (value: Value) => void) => Stop;
+export type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
 export type Clock = { now: () => Instant };
 

@@ -7,7 +7,7 @@ export type PoseViewProps = {
   facing: Facing;
   onPose: (frame: PoseFrame, picture: Picture) => void;
   /** The camera or the model has failed, and no more poses will come. */
-  onFailed: () => void;
+  onFailed: (error: unknown) => void;
 };
 
 export type PoseSource = {

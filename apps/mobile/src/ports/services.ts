@@ -2,20 +2,21 @@ import type { Api } from './api';
 import type { Billing } from './billing';
 import type { Clips } from './clips';
 import type { Alerts, Cues } from './cues';
+import type { ErrorLog } from './errors';
 import type { HealthSource } from './health';
 import type { HeartRateMonitors } from './heartRate';
 import type { Clock, FileSharing, Watch } from './phone';
 import type { PoseSource } from './pose';
-import type { Storage, TokenVault } from './storage';
+import type { KeyValueStore, TokenStore } from './storage';
 
 /** Everything outside the app's own code. An entry point chooses what stands behind each. */
-export type Services = {
+export type Services = ErrorLog & {
   api: Api;
   /** Where the terms and the privacy page are. */
   siteUrl: string;
   billing: Billing;
-  storage: Storage;
-  tokenVault: TokenVault;
+  storage: KeyValueStore;
+  tokenStore: TokenStore;
   clock: Clock;
   newId: () => string;
   watchOnline: Watch<boolean>;

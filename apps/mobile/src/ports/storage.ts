@@ -1,4 +1,4 @@
-export type Storage = {
+export type KeyValueStore = {
   getString: (key: string) => string | undefined;
   /** Throws if the value could not be written. */
   set: (key: string, value: string) => void;
@@ -6,7 +6,7 @@ export type Storage = {
   getAllKeys: () => string[];
 };
 
-export type TokenVault = {
+export type TokenStore = {
   read: () => Promise<string | null>;
   write: (token: string) => Promise<void>;
   clear: () => Promise<void>;

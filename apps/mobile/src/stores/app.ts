@@ -1,24 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Account } from '@/data/local/schema';
+import type { Account } from '@/types/account';
 
-export type Auth =
-  | { status: 'starting' }
+export type SignIn = { account: Account; token: string; needsPassword: boolean };
+
+type Auth =
+  | { status: 'starting' | 'failed' | 'needs_update' }
   | {
       status: 'signed_out';
       /** Set when it was the server that ended the sign-in. */
       expiredEmail: string | null;
     }
-  | { status: 'signed_in'; account: Account; token: string; needsPassword: boolean };
+  | ({ status: 'signed_in' } & SignIn);
 
 /** A short message that floats above whichever screen is showing. */
 type Notice = { message: string; isError: boolean };
 
-export type AppState = { auth: Auth; isOnline: boolean; notice: Notice | null };
+export type AppState = { auth: Auth; notice: Notice | null };
 
 export function createAppStore(): StoreApi<AppState> {
   return createStore<AppState>(() => ({
     auth: { status: 'starting' },
-    isOnline: true,
+
     notice: null,
   }));
 }

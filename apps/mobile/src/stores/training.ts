@@ -1,19 +1,13 @@
-import type { Coach, LocalDate, Readiness, Session } from '@rung/domain';
-import type { History } from '@/data/local/history';
-import type {
-  AcceptedAdaptation,
-  Activity,
-  LiveCardio,
-  Preferences,
-  Subscription,
-} from '@/data/local/schema';
-
-export type OpenSession = { session: Session; activity: Activity };
+import type { CoachState, LocalDate, Readiness } from '@rung/domain';
+import type { Preferences, Subscription } from '@/types/account';
+import type { LiveCardio } from '@/types/cardio';
+import type { History } from '@/types/history';
+import type { AcceptedAdaptation, OpenSession } from '@/types/session';
 
 /** What is stored for the user, held in memory for the screens. Storage is always written first. */
 export type TrainingState = {
   today: LocalDate;
-  coach: Coach;
+  coach: CoachState;
   history: History;
   readiness: Readiness;
   open: OpenSession | null;

@@ -6,7 +6,7 @@ import { zoneWeightedSeconds } from './zones.ts';
 
 const UNRATED_ZONE = 2;
 
-/** Without a monitor, half the effort stands in for the zone. */
+/** Without a monitor, half the effort is taken as the zone. */
 function loadFromEffort(seconds: number, effort: number | null): number {
   return (seconds / 60) * (effort === null ? UNRATED_ZONE : Math.ceil(effort / 2));
 }

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../calendar.ts';
 import { READINESS_TO_ADD } from './judge.ts';
 import { todayIn } from './queue.ts';
-import type { Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 export type Advice =
   'resume' | 'rest_done' | 'program_day' | 'rest_tired' | 'train_early' | 'one_off' | 'easy_cardio';
@@ -12,7 +12,7 @@ type Situation = { today: LocalDate; readiness: number | null; hasUnfinishedSess
 
 /** The answer to "what should I train today?". The first case that fits wins. */
 export function adviseToday(
-  coach: Coach,
+  coach: CoachState,
   { today, readiness, hasUnfinishedSession }: Situation,
 ): Advice {
   const { kind } = todayIn(coach, today);

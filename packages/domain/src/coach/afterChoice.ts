@@ -1,3 +1,4 @@
+import type { ByLift } from '../catalogue/byLift.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import type { Choice } from '../history/choice.ts';
@@ -5,11 +6,11 @@ import type { Profile } from '../profile.ts';
 import { isTooHeavyToStart, lighterLoad, ownedLoads } from './loads.ts';
 import { cautiousStart, changeBell, startPosition, type Position } from './position.ts';
 import { passDay } from './queue.ts';
-import type { ByLift, Coach } from './state.ts';
+import type { ReplayState } from './state.ts';
 
 /** Returning null from `move` forgets the position, so that the lift starts as if it were new. */
 function movePositions(
-  coach: Coach,
+  coach: ReplayState,
   move: (liftId: LiftId, position: Position) => Position | null,
 ): ByLift<Position> {
   const positions: ByLift<Position> = {};
@@ -29,10 +30,10 @@ function withoutBell(liftId: LiftId, position: Position, profile: Profile): Posi
   return changeBell(liftId, position, lightestKg);
 }
 
-function changeProfile(coach: Coach, changes: Partial<Profile>): Coach {
+function changeProfile(coach: ReplayState, changes: Partial<Profile>): ReplayState {
   const profile = { ...coach.profile, ...changes };
-  // A lift is shelved for want of a lighter bell, so getting one brings it back.
-  const returning = coach.shelvedLifts.filter(
+  // A lift is replaced for want of a lighter bell, so getting one brings it back.
+  const returning = coach.replacedLifts.filter(
     liftId => lighterLoad(liftId, coach.positions[liftId]?.loadKg ?? 0, profile) !== null,
   );
   const positions = movePositions(coach, (liftId, position) => {
@@ -41,14 +42,14 @@ function changeProfile(coach: Coach, changes: Partial<Profile>): Coach {
     const mustMove = (owns(coach.profile) && !owns(profile)) || returning.includes(liftId);
     return mustMove ? withoutBell(liftId, position, profile) : position;
   });
-  const shelvedLifts = coach.shelvedLifts.filter(liftId => !returning.includes(liftId));
-  return { ...coach, profile, positions, shelvedLifts };
+  const replacedLifts = coach.replacedLifts.filter(liftId => !returning.includes(liftId));
+  return { ...coach, profile, positions, replacedLifts };
 }
 
 function startProgram(
-  coach: Coach,
+  coach: ReplayState,
   { id, programId, continuesAtWeek }: Choice & { kind: 'start_program' },
-): Coach {
+): ReplayState {
   const continued = continuesAtWeek === null ? null : coach.enrollment;
   const enrollment = {
     id,
@@ -60,7 +61,10 @@ function startProgram(
   return { ...coach, enrollment };
 }
 
-function easeBack(coach: Coach, { date, goLighter }: Choice & { kind: 'ease_back' }): Coach {
+function easeBack(
+  coach: ReplayState,
+  { date, goLighter }: Choice & { kind: 'ease_back' },
+): ReplayState {
   const positions = movePositions(coach, (liftId, { loadKg, reps, ranges }) => {
     const lighterKg = goLighter ? lighterLoad(liftId, loadKg, coach.profile) : null;
     if (lighterKg !== null) return startPosition(lighterKg, ranges);
@@ -70,15 +74,15 @@ function easeBack(coach: Coach, { date, goLighter }: Choice & { kind: 'ease_back
   return { ...coach, positions, easedBackDate: date };
 }
 
-function withPosition(coach: Coach, liftId: LiftId, position: Position): Coach {
+function withPosition(coach: ReplayState, liftId: LiftId, position: Position): ReplayState {
   return {
     ...coach,
     positions: { ...coach.positions, [liftId]: position },
-    shelvedLifts: coach.shelvedLifts.filter(shelved => shelved !== liftId),
+    replacedLifts: coach.replacedLifts.filter(replaced => replaced !== liftId),
   };
 }
 
-export function afterChoice(coach: Coach, choice: Choice): Coach {
+export function afterChoice(coach: ReplayState, choice: Choice): ReplayState {
   switch (choice.kind) {
     case 'change_profile':
       return changeProfile(coach, choice.changes);

@@ -1,28 +1,28 @@
-import { addToRecord } from '../progress/liftRecord.ts';
 import { passDay } from './queue.ts';
 import type { Report } from './report.ts';
-import type { Coach } from './state.ts';
+import type { ReplayState } from './state.ts';
 
 function moveLifts(
-  coach: Coach,
+  coach: ReplayState,
   { lifts }: Report,
-): Pick<Coach, 'positions' | 'records' | 'shelvedLifts'> {
+): Pick<ReplayState, 'positions' | 'lastAttempts' | 'replacedLifts'> {
   const positions = { ...coach.positions };
-  const records = { ...coach.records };
-  const shelved = new Set(coach.shelvedLifts);
+  const lastAttempts = { ...coach.lastAttempts };
+  const replaced = new Set(coach.replacedLifts);
 
   for (const { liftId, performance, outcome } of lifts) {
     const isFull = outcome?.isReduced === false;
-    records[liftId] = addToRecord(records[liftId], performance, isFull);
+    const fullRounds = isFull ? performance.rounds : (lastAttempts[liftId]?.fullRounds ?? null);
+    lastAttempts[liftId] = { effort: performance.effort, fullRounds };
     if (!outcome) continue;
     positions[liftId] = outcome.next;
-    if (outcome.change === 'easier_variant') shelved.add(liftId);
-    else shelved.delete(liftId);
+    if (outcome.change === 'easier_variant') replaced.add(liftId);
+    else replaced.delete(liftId);
   }
-  return { positions, records, shelvedLifts: [...shelved] };
+  return { positions, lastAttempts, replacedLifts: [...replaced] };
 }
 
-function moveQueue(coach: Coach, { plan, date, lifts }: Report): Coach {
+function moveQueue(coach: ReplayState, { plan, date, lifts }: Report): ReplayState {
   const { enrollment } = coach;
   if (!enrollment || plan?.enrollmentId !== enrollment.id) return coach;
 
@@ -33,7 +33,7 @@ function moveQueue(coach: Coach, { plan, date, lifts }: Report): Coach {
   return passDay(coach, { ...enrollment, lastSessionDate: date, firstPerformances }, plan.dayIndex);
 }
 
-export function afterSession(coach: Coach, report: Report): Coach {
+export function afterSession(coach: ReplayState, report: Report): ReplayState {
   const { date, reps, volumeKg, effort, lifts } = report;
   const trained = {
     ...coach,

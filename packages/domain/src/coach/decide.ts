@@ -12,12 +12,12 @@ import {
   type Decision,
   type Judgement,
 } from './judge.ts';
-import { stepDown, stepUp, type Step } from './ladder.ts';
+import { stepDown, stepUp, type LadderStep } from './ladder.ts';
 import { SESSIONS_TO_EARN_BELL, type Position } from './position.ts';
 
 /** What the coach decided about one lift, why, and where that leaves it. */
 export type Outcome = Judgement &
-  Step & {
+  LadderStep & {
     programLiftId: LiftId;
     /** Whether the user worked with another load than the one prescribed. */
     isNewLoad: boolean;
@@ -58,7 +58,7 @@ function takeStep(
   decision: Decision,
   position: Position,
   profile: Profile,
-): Step {
+): LadderStep {
   const { liftId } = attempt.target;
   switch (decision) {
     case 'add': {

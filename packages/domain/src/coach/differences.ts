@@ -1,9 +1,10 @@
+import type { ByLift } from '../catalogue/byLift.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { Dose } from '../history/session.ts';
 import { prescribe } from './prescribe.ts';
 import { nextDay } from './queue.ts';
-import type { ByLift, Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 /** A null dose means that the lift is not being trained on that side of the change. */
 export type LiftDifference = { liftId: LiftId; before: Dose | null; after: Dose | null };
@@ -14,10 +15,10 @@ export type Differences = {
   nextDay: ProgramDay | null;
 };
 
-function dosesOf(coach: Coach): ByLift<Dose> {
+function dosesOf(coach: CoachState): ByLift<Dose> {
   const doses: ByLift<Dose> = {};
   for (const liftId of LIFT_IDS) {
-    if (!coach.shelvedLifts.includes(liftId)) doses[liftId] = coach.positions[liftId];
+    if (!coach.replacedLifts.includes(liftId)) doses[liftId] = coach.positions[liftId];
   }
   // A lift that has never been trained has no position, but it does have a prescription.
   for (const target of prescribe(coach, nextDay(coach))) doses[target.liftId] = target;
@@ -34,7 +35,7 @@ function isSameDose(a: Dose | null, b: Dose | null): boolean {
 }
 
 /** What a correction or a choice does to the training ahead. */
-export function differencesBetween(before: Coach, after: Coach): Differences {
+export function differencesBetween(before: CoachState, after: CoachState): Differences {
   const [was, is] = [dosesOf(before), dosesOf(after)];
   const hasQueueMoved =
     after.enrollment !== null && after.enrollment.nextDayIndex !== before.enrollment?.nextDayIndex;

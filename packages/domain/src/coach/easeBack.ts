@@ -1,5 +1,5 @@
 import { daysBetween, type LocalDate } from '../calendar.ts';
-import type { Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 export type EaseBackOffer = { daysAway: number; goLighter: boolean };
 
@@ -7,7 +7,7 @@ const DAYS_TO_EASE_BACK = 14;
 const DAYS_TO_GO_LIGHTER = 42;
 
 export function easeBackOffer(
-  { lastLiftingDate, easedBackDate }: Coach,
+  { lastLiftingDate, easedBackDate }: CoachState,
   today: LocalDate,
 ): EaseBackOffer | null {
   if (lastLiftingDate === null || (easedBackDate !== null && easedBackDate > lastLiftingDate)) {

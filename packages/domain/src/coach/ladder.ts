@@ -15,7 +15,7 @@ type Change =
   | 'lighter_load'
   | 'easier_variant';
 
-export type Step = { change: Change; next: Position };
+export type LadderStep = { change: Change; next: Position };
 
 const REST_STEP_S = 15;
 const BACK_OFF_SHARE = 0.1;
@@ -31,7 +31,7 @@ export function stepUp(
   position: Position,
   lowestSet: number,
   profile: Profile,
-): Step {
+): LadderStep {
   const { reps, rounds, restS, ranges } = position;
   const step = repStepOf(liftId);
 
@@ -63,7 +63,7 @@ export function stepDown(
   position: Position,
   wasFarShort: boolean,
   profile: Profile,
-): Step {
+): LadderStep {
   const floor = repFloor(liftId, position.ranges);
   const isAtFloor = position.reps <= floor;
 

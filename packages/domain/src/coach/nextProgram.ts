@@ -1,7 +1,7 @@
 import { getProgram, matchProgram, programOf, type Program } from '../catalogue/programs.ts';
 import { LEVELS, type Goal, type Profile } from '../profile.ts';
 import { hasImproved, type RetestRow } from './report.ts';
-import type { Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 /** At the top level, each goal leads to one that builds on it. */
 const FOLLOWING_GOAL: Record<Goal, Goal> = {
@@ -34,14 +34,14 @@ export function adviseNextProgram(
 }
 
 /** The active family at the number of days that the user now trains, if that has changed. */
-export function programForNewDays({ enrollment, profile }: Coach): Program | null {
+export function programForNewDays({ enrollment, profile }: CoachState): Program | null {
   const active = enrollment && getProgram(enrollment.programId);
   const days = profile.weekdays.length;
   return active && active.daysPerWeek !== days ? programOf(active.family.id, days) : null;
 }
 
 /** The program for the user's goal and level, if they are not on it already. */
-export function programForNewAnswers({ enrollment, profile }: Coach): Program | null {
+export function programForNewAnswers({ enrollment, profile }: CoachState): Program | null {
   const program = matchProgram(profile);
   return program.id === enrollment?.programId ? null : program;
 }

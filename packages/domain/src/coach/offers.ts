@@ -10,7 +10,7 @@ import { bellCountOf, heavierLoad, startingLoad, usesBell } from './loads.ts';
 import { cautiousStart, changeBell, hasEarnedBell, type Position } from './position.ts';
 import { variantRanges } from './prescribe.ts';
 import type { Report } from './report.ts';
-import type { Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 /** Something that a lift has earned. Nothing changes until the user takes it. */
 export type Offer = { liftId: LiftId; earnedAt: Position } & (
@@ -53,19 +53,19 @@ function bellOffer(liftId: LiftId, earnedAt: Position, profile: Profile): Offer 
   return { kind: 'heavier_bell', liftId, earnedAt, start, betweenKg: isBigJump ? bellKg : null };
 }
 
-type StandIn = { liftId: LiftId; programLiftId: LiftId; earnedAt: Position };
+type Variant = { liftId: LiftId; programLiftId: LiftId; earnedAt: Position };
 
 /** The way back to the program's lift goes one variant at a time. */
 function harderLiftOffer(
-  coach: Coach,
+  coach: CoachState,
   program: Program,
-  { liftId, programLiftId, earnedAt }: StandIn,
+  { liftId, programLiftId, earnedAt }: Variant,
 ): Offer | null {
   const harderId = variantsOf(programLiftId).find(id => LIFTS[id].easier === liftId);
   if (!harderId) return null;
   const left = coach.positions[harderId];
   const firstKg = startingLoad(harderId, coach.profile);
-  const isTrainedAlready = left !== undefined && !coach.shelvedLifts.includes(harderId);
+  const isTrainedAlready = left !== undefined && !coach.replacedLifts.includes(harderId);
   if (isTrainedAlready || firstKg === null) return null;
 
   const ranges = variantRanges(
@@ -79,14 +79,14 @@ function harderLiftOffer(
 }
 
 /** What the lifts of a session have earned and the user has not yet taken. */
-export function offersAfter(coach: Coach, { plan, lifts }: Report): Offer[] {
+export function offersAfter(coach: CoachState, { plan, lifts }: Report): Offer[] {
   if (!plan) return [];
   return lifts.flatMap(({ liftId, outcome }) => {
     const earnedAt = coach.positions[liftId];
     if (!outcome || !earnedAt || !hasEarnedBell(earnedAt)) return [];
-    const standIn = { liftId, programLiftId: outcome.programLiftId, earnedAt };
+    const variant = { liftId, programLiftId: outcome.programLiftId, earnedAt };
     const offers = [
-      harderLiftOffer(coach, getProgram(plan.programId), standIn),
+      harderLiftOffer(coach, getProgram(plan.programId), variant),
       bellOffer(liftId, earnedAt, coach.profile),
     ];
     return offers.filter(offer => offer !== null);

@@ -8,18 +8,18 @@ import { SECONDS_PER_SET } from '../history/sets.ts';
 import { sum } from '../numbers.ts';
 import { isTooHeavyToStart, startingLoad } from './loads.ts';
 import { carryOver, startPosition, type Position } from './position.ts';
-import type { Coach } from './state.ts';
+import type { CoachState } from './state.ts';
 
 const OFF_PLAN_REST_S = 60;
 
-function canTrain({ profile, positions, shelvedLifts }: Coach, liftId: LiftId): boolean {
+function canTrain({ profile, positions, replacedLifts }: CoachState, liftId: LiftId): boolean {
   const loadKg = startingLoad(liftId, profile);
-  if (loadKg === null || shelvedLifts.includes(liftId)) return false;
+  if (loadKg === null || replacedLifts.includes(liftId)) return false;
   return positions[liftId] !== undefined || !isTooHeavyToStart(liftId, loadKg, profile.level);
 }
 
 /** The lift itself, or the first easier variant that suits the user and their bells. */
-function trainableVariant(coach: Coach, liftId: LiftId): LiftId {
+function trainableVariant(coach: CoachState, liftId: LiftId): LiftId {
   const { easier } = LIFTS[liftId];
   return easier && !canTrain(coach, liftId) ? trainableVariant(coach, easier) : liftId;
 }
@@ -29,7 +29,7 @@ function trainableVariant(coach: Coach, liftId: LiftId): LiftId {
  * so if it already has a ladder in this program, it keeps that one.
  */
 export function variantRanges(
-  { enrollment, positions }: Coach,
+  { enrollment, positions }: CoachState,
   program: Program,
   replaced: Ranges,
   liftId: LiftId,
@@ -39,14 +39,14 @@ export function variantRanges(
   return rangesIn(program, liftId) ?? earlier ?? { ...replaced, reps: LIFTS[liftId].range };
 }
 
-function positionOn({ profile, positions }: Coach, liftId: LiftId, ranges: Ranges): Position {
+function positionOn({ profile, positions }: CoachState, liftId: LiftId, ranges: Ranges): Position {
   const position = positions[liftId];
   return position
     ? carryOver(liftId, position, ranges, profile)
     : startPosition(startingLoad(liftId, profile) ?? 0, ranges);
 }
 
-function targetFor(coach: Coach, day: ProgramDay, item: Item, wantedLiftId: LiftId): Target {
+function targetFor(coach: CoachState, day: ProgramDay, item: Item, wantedLiftId: LiftId): Target {
   const liftId = trainableVariant(coach, wantedLiftId);
   const ranges = variantRanges(coach, day.program, item.ranges, liftId);
   const { loadKg, reps, rounds, restS } = positionOn(coach, liftId, ranges);
@@ -64,7 +64,7 @@ function targetFor(coach: Coach, day: ProgramDay, item: Item, wantedLiftId: Lift
 }
 
 /** A program day at this user's loads, reps, rounds and rests. */
-export function prescribe(coach: Coach, day: ProgramDay): Target[] {
+export function prescribe(coach: CoachState, day: ProgramDay): Target[] {
   const targets = day.items.map(item => targetFor(coach, day, item, item.liftId));
   return targets.filter(
     target => target === targets.find(({ liftId }) => liftId === target.liftId),
@@ -72,7 +72,7 @@ export function prescribe(coach: Coach, day: ProgramDay): Target[] {
 }
 
 /** What a target becomes if the user asks for its easier variant today. */
-export function easierTarget(coach: Coach, day: ProgramDay, target: Target): Target | null {
+export function easierTarget(coach: CoachState, day: ProgramDay, target: Target): Target | null {
   const { easier } = LIFTS[target.liftId];
   const item = { liftId: target.programLiftId, ranges: target.ranges, effort: target.effort };
   return easier ? targetFor(coach, day, item, easier) : null;
@@ -80,7 +80,7 @@ export function easierTarget(coach: Coach, day: ProgramDay, target: Target): Tar
 
 /** What a lift done off the plan comes filled in with. */
 export function offPlanDose(
-  { profile, positions, records }: Coach,
+  { profile, positions, records }: CoachState,
   liftId: LiftId,
 ): Omit<Dose, 'rounds'> {
   const last = records[liftId]?.recent.at(-1);

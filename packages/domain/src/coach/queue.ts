@@ -3,7 +3,7 @@ import { dayCountOf, programDay, type ProgramDay } from '../catalogue/programDay
 import { getProgram, matchProgram } from '../catalogue/programs.ts';
 import type { SessionPlan } from '../history/session.ts';
 import type { Profile } from '../profile.ts';
-import type { Coach, Enrollment } from './state.ts';
+import type { CoachState, Enrollment, ReplayState } from './state.ts';
 
 export type Today =
   | { kind: 'no_program' }
@@ -15,11 +15,11 @@ export function queuedDay({ programId, nextDayIndex }: Enrollment): ProgramDay {
 }
 
 /** The queued day, or with no program, the first day of the one that matches the user. */
-export function nextDay({ enrollment, profile }: Coach): ProgramDay {
+export function nextDay({ enrollment, profile }: CoachState): ProgramDay {
   return enrollment ? queuedDay(enrollment) : programDay(matchProgram(profile), 0);
 }
 
-export function nextPlan(coach: Coach): SessionPlan {
+export function nextPlan(coach: CoachState): SessionPlan {
   const { program, index } = nextDay(coach);
   return { programId: program.id, dayIndex: index, enrollmentId: coach.enrollment?.id ?? null };
 }
@@ -39,7 +39,7 @@ function nextTrainingDate(profile: Profile, today: LocalDate): LocalDate {
   );
 }
 
-export function todayIn({ enrollment, profile }: Coach, today: LocalDate): Today {
+export function todayIn({ enrollment, profile }: CoachState, today: LocalDate): Today {
   if (!enrollment) return { kind: 'no_program' };
   const day = queuedDay(enrollment);
   const nextDate = nextTrainingDate(profile, today);
@@ -51,7 +51,7 @@ export function todayIn({ enrollment, profile }: Coach, today: LocalDate): Today
 }
 
 /** Moves the queue past a day, and past any before it. Passing the retest ends the enrollment. */
-export function passDay(coach: Coach, enrollment: Enrollment, dayIndex: number): Coach {
+export function passDay(coach: ReplayState, enrollment: Enrollment, dayIndex: number): ReplayState {
   if (dayIndex >= dayCountOf(getProgram(enrollment.programId))) {
     return { ...coach, enrollment: null, completedProgramId: enrollment.programId };
   }

@@ -1,34 +1,46 @@
+import type { ByLift } from '../catalogue/byLift.ts';
 import type { Choice } from '../history/choice.ts';
 import { inHistoryOrder, isChoice, type Entry } from '../history/entry.ts';
 import { isEmptySession } from '../history/session.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
+import { mergeRecords, recordOf, type LiftRecord } from '../progress/liftRecord.ts';
 import { afterChoice } from './afterChoice.ts';
 import { afterSession } from './afterSession.ts';
 import { reportSession, type Report } from './report.ts';
-import { NEW_COACH, type Coach } from './state.ts';
+import { INITIAL_COACH_STATE, type CoachState, type ReplayState } from './state.ts';
 
-export type Replay = { coach: Coach; reports: Report[] };
+export type Replay = { coach: CoachState; reports: Report[] };
+
+function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
+  const records: ByLift<LiftRecord> = {};
+  for (const { liftId, performance, outcome } of lifts) {
+    records[liftId] = recordOf(performance, outcome?.isReduced === false);
+  }
+  return records;
+}
 
 /** Takes the coach through entries that come after all it has seen. Unfinished sessions wait. */
-export function replay(start: Coach, entries: Entry[]): Replay {
-  let coach = start;
+export function replay(start: CoachState, entries: Entry[]): Replay {
+  let state: ReplayState = start;
   const reports: Report[] = [];
   const ordered = [...entries].sort(inHistoryOrder);
 
   for (const entry of ordered) {
     if (isChoice(entry)) {
-      coach = afterChoice(coach, entry);
+      state = afterChoice(state, entry);
     } else if (entry.endedAt !== null && !isEmptySession(entry)) {
-      const report = reportSession(coach, entry);
-      coach = afterSession(coach, report);
+      const report = reportSession(state, entry);
+      state = afterSession(state, report);
       reports.push(report);
     }
   }
-  return { coach: { ...coach, lastEntryAt: ordered.at(-1)?.at ?? coach.lastEntryAt }, reports };
+  const records = reports.map(recordsIn).reduce(mergeRecords, start.records);
+  const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
+  return { coach: { ...state, lastEntryAt, records }, reports };
 }
 
 /** The profile that these choices add up to. Null until the opening questions are answered. */
 export function profileFrom(choices: Choice[]): Profile | null {
-  const { profile } = replay(NEW_COACH, choices).coach;
+  const { profile } = replay(INITIAL_COACH_STATE, choices).coach;
   return isProfileComplete(profile) ? profile : null;
 }

@@ -10,7 +10,7 @@ import { mean, sum } from '../numbers.ts';
 import { compare, performanceOf, type Performance } from '../progress/performance.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
-import type { Coach } from './state.ts';
+import type { ReplayState } from './state.ts';
 
 export type LiftReport = {
   liftId: LiftId;
@@ -46,7 +46,7 @@ export type Report = {
 };
 
 function reportLift(
-  coach: Coach,
+  coach: ReplayState,
   session: Session,
   liftId: LiftId,
   sets: WorkingSet[],
@@ -55,15 +55,15 @@ function reportLift(
   const performance = performanceOf(sets, session.date, target?.restS ?? null);
   if (!target) return { liftId, performance, outcome: null };
 
-  const record = coach.records[liftId];
+  const previous = coach.lastAttempts[liftId];
   const attempt = {
     target,
     sets,
     cardio: session.cardio,
     workingLoadKg: performance.loadKg,
     effort: performance.effort,
-    previousEffort: record?.recent.at(-1)?.effort ?? null,
-    previousFullRounds: record?.recentFull.at(-1)?.rounds ?? null,
+    previousEffort: previous?.effort ?? null,
+    previousFullRounds: previous?.fullRounds ?? null,
     readiness: session.readiness,
   };
   return { liftId, performance, outcome: decide(attempt, coach.positions[liftId], coach.profile) };
@@ -75,7 +75,7 @@ function sessionDecision(lifts: LiftReport[]): Decision {
 }
 
 function retestRows(
-  { enrollment }: Coach,
+  { enrollment }: ReplayState,
   plan: SessionPlan | null,
   lifts: LiftReport[],
 ): RetestRow[] | null {
@@ -90,7 +90,7 @@ function retestRows(
     }));
 }
 
-export function reportSession(coach: Coach, session: Session): Report {
+export function reportSession(coach: ReplayState, session: Session): Report {
   const { sets, cardio, startedAt, endedAt } = session;
   const workingSets = sets.filter(isWorkingSet);
   const lifts = [...groupBy(workingSets, set => set.liftId)].map(([liftId, liftSets]) =>

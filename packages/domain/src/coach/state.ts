@@ -1,11 +1,10 @@
 import type { Instant, LocalDate } from '../calendar.ts';
+import type { ByLift } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
 import type { Position } from './position.ts';
-
-export type ByLift<Value> = Partial<Record<LiftId, Value>>;
 
 export type Enrollment = {
   id: string;
@@ -19,16 +18,25 @@ export type Enrollment = {
 
 type RatedSession = { date: LocalDate; reps: number; volumeKg: number; effort: number };
 
-/** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
-export type Coach = {
+type LastAttempt = {
+  effort: number;
+  /** The rounds done in the last session that was not reduced. */
+  fullRounds: number | null;
+};
+
+/**
+ * All that one entry of the history passes on to the next. Nothing here may remember for ever, as
+ * a running count or an all-time best does: a correction would then replay every later month.
+ */
+export type ReplayState = {
   profile: Profile;
   enrollment: Enrollment | null;
   /** The program last taken through to its retest. */
   completedProgramId: string | null;
   positions: ByLift<Position>;
-  /** Lifts that proved too hard, whose easier variants stand in. */
-  shelvedLifts: LiftId[];
-  records: ByLift<LiftRecord>;
+  /** Lifts that proved too hard, and have been replaced by easier variants. */
+  replacedLifts: LiftId[];
+  lastAttempts: ByLift<LastAttempt>;
   lastRated: RatedSession | null;
   lastSessionDate: LocalDate | null;
   lastLiftingDate: LocalDate | null;
@@ -38,12 +46,16 @@ export type Coach = {
   lastEntryAt: Instant;
 };
 
-export const NEW_COACH: Coach = {
+/** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
+export type CoachState = ReplayState & { records: ByLift<LiftRecord> };
+
+export const INITIAL_COACH_STATE: CoachState = {
   profile: BLANK_PROFILE,
   enrollment: null,
   completedProgramId: null,
   positions: {},
-  shelvedLifts: [],
+  replacedLifts: [],
+  lastAttempts: {},
   records: {},
   lastRated: null,
   lastSessionDate: null,
@@ -54,6 +66,6 @@ export const NEW_COACH: Coach = {
 };
 
 /** Where a new entry goes in the history: after all the others, even if the clock says otherwise. */
-export function nextEntryAt({ lastEntryAt }: Coach, now: Instant): Instant {
+export function nextEntryAt({ lastEntryAt }: CoachState, now: Instant): Instant {
   return Math.max(now, lastEntryAt + 1);
 }

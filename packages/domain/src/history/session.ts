@@ -9,7 +9,7 @@ export type Dose = { loadKg: number; reps: number; rounds: number; restS: number
 /** One lift of a session, as it was prescribed. */
 export type Target = Dose & {
   liftId: LiftId;
-  /** The program's own lift. It differs from `liftId` when an easier variant stands in. */
+  /** The program's own lift. It differs from `liftId` when an easier variant takes its place. */
   programLiftId: LiftId;
   effort: number;
   ranges: Ranges;

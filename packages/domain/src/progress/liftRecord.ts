@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar.ts';
+import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import {
   compare,
   isBetterSet,
@@ -20,19 +21,33 @@ const RECENT_SESSIONS = 3;
 const SESSIONS_IN_TREND = 5;
 const SESSIONS_FOR_VERDICT = 3;
 
-export function addToRecord(
-  record: LiftRecord | undefined,
-  performance: Performance,
-  isFull: boolean,
-): LiftRecord {
-  const { recent = [], recentFull = [], best } = record ?? {};
+function mergeRecord(earlier: LiftRecord, later: LiftRecord): LiftRecord {
   return {
-    recent: [...recent, performance].slice(-RECENT_SESSIONS),
-    recentFull: isFull ? [...recentFull, performance].slice(-SESSIONS_IN_TREND) : recentFull,
-    best:
-      best && !isBetterSet(performance.best, best)
-        ? best
-        : { ...performance.best, date: performance.date },
+    recent: earlier.recent.concat(later.recent).slice(-RECENT_SESSIONS),
+    recentFull: earlier.recentFull.concat(later.recentFull).slice(-SESSIONS_IN_TREND),
+    best: isBetterSet(later.best, earlier.best) ? later.best : earlier.best,
+  };
+}
+
+/** The records of two stretches of history, one straight after the other. */
+export function mergeRecords(
+  earlier: ByLift<LiftRecord>,
+  later: ByLift<LiftRecord>,
+): ByLift<LiftRecord> {
+  const merged = { ...earlier };
+  for (const [liftId, record] of entriesOf(later)) {
+    const before = earlier[liftId];
+    merged[liftId] = before ? mergeRecord(before, record) : record;
+  }
+  return merged;
+}
+
+/** The record of a single session. */
+export function recordOf(performance: Performance, isFull: boolean): LiftRecord {
+  return {
+    recent: [performance],
+    recentFull: isFull ? [performance] : [],
+    best: { ...performance.best, date: performance.date },
   };
 }
 

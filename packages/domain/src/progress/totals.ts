@@ -1,5 +1,5 @@
+import type { ByLift } from '../catalogue/byLift.ts';
 import type { Report } from '../coach/report.ts';
-import type { ByLift } from '../coach/state.ts';
 import type { CardioLog, Session } from '../history/session.ts';
 import { amountOf } from '../history/sets.ts';
 

@@ -1,14 +1,14 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import { formatAmount, LIFT_IDS, type LiftId } from '@rung/domain';
 import { within } from '../periods.ts';
 import { liftsIn, type Training } from '../training.ts';
-import { compose, day, nameOf, set } from '../words.ts';
+import { compose, formatDate, nameOf, formatSet } from '../words.ts';
 import { neverLogged } from './aboutLifts.ts';
 import type { Answer } from './question.ts';
 
 const MOST_BESTS = 4;
 
-function mostInASession(liftId: LiftId, { totals, today }: Training): Writing {
+function mostInASession(liftId: LiftId, { totals, today }: Training): CoachText {
   const [most] = totals
     .map(session => ({ session, amount: session.amounts[liftId] ?? 0 }))
     .sort((a, b) => b.amount - a.amount);
@@ -16,7 +16,7 @@ function mostInASession(liftId: LiftId, { totals, today }: Training): Writing {
 
   return compose([
     {
-      text: `Your most in one session is ${formatAmount(liftId, most.amount)} of the ${nameOf(liftId)}, on ${day(most.session.date, today)}.`,
+      text: `Your most in one session is ${formatAmount(liftId, most.amount)} of the ${nameOf(liftId)}, on ${formatDate(most.session.date, today)}.`,
       cites: [most.session],
     },
   ]);
@@ -41,7 +41,7 @@ export const best: Answer = ({ liftIds, period, text }, training) => {
   return compose([
     period && ofPeriod.length === 0 && `You set no new best ${period.name}.`,
     ...shown.slice(0, MOST_BESTS).map(record => ({
-      text: `Your best ${nameOf(record.liftId)} set is ${set(record.liftId, record, coach.profile.unit)}, on ${day(record.date, today)}.`,
+      text: `Your best ${nameOf(record.liftId)} set is ${formatSet(record.liftId, record, coach.profile.unit)}, on ${formatDate(record.date, today)}.`,
       cites: totals
         .filter(({ date, amounts }) => date === record.date && amounts[record.liftId])
         .slice(-1),

@@ -1,7 +1,7 @@
 import type { SessionTotals } from '@rung/domain';
 import { describeCardio } from '../findings/sums.ts';
 import { allTime, lastDays, within } from '../periods.ts';
-import { compose, day, outing, type Remark } from '../words.ts';
+import { compose, formatDate, formatCardio, type Remark } from '../words.ts';
 import type { Answer } from './question.ts';
 
 type Log = SessionTotals & SessionTotals['cardio'][number];
@@ -36,7 +36,7 @@ export const cardio: Answer = ({ period: asked, sport, text }, { totals, coach, 
   );
   const describe = (name: string, log: Log | undefined): Remark | undefined =>
     log && {
-      text: `The ${name} was ${outing(log, unit)}, on ${day(log.date, today)}.`,
+      text: `The ${name} was ${formatCardio(log, unit)}, on ${formatDate(log.date, today)}.`,
       cites: [log],
     };
 

@@ -1,4 +1,4 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import {
   compare,
   EXERCISES,
@@ -23,8 +23,8 @@ import {
 import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { describeTotals } from '../findings/sums.ts';
 import { lastDays, within } from '../periods.ts';
-import { liftsIn, outingsOf, type Outing, type Training } from '../training.ts';
-import { compose, day, dose, listOf, nameOf, work } from '../words.ts';
+import { liftsIn, sessionsOfLift, type LiftInSession, type Training } from '../training.ts';
+import { compose, formatDate, formatDose, listOf, nameOf, formatPerformance } from '../words.ts';
 import type { Answer, Question } from './question.ts';
 
 const VERDICTS = {
@@ -34,14 +34,14 @@ const VERDICTS = {
   too_early: 'needs three sessions to show a trend',
 };
 
-export function neverLogged(liftId: LiftId | undefined): Writing {
+export function neverLogged(liftId: LiftId | undefined): CoachText {
   return compose([
     liftId ? `You have not logged the ${nameOf(liftId)} yet.` : 'You have not logged a lift yet.',
   ]);
 }
 
 /** Another program asks for other reps, so its numbers would only confuse. */
-function inLatestProgram(outings: Outing[]): Outing[] {
+function inLatestProgram(outings: LiftInSession[]): LiftInSession[] {
   const enrollmentId = outings.at(-1)?.report.plan?.enrollmentId;
   return outings.filter(({ report }) => report.plan?.enrollmentId === enrollmentId);
 }
@@ -50,7 +50,7 @@ function progressOf(
   liftId: LiftId,
   { period }: Question,
   { coach, recent, today }: Training,
-): Writing {
+): CoachText {
   const record = coach.records[liftId];
   const latest = record?.recent.at(-1);
   if (!record || !latest) return neverLogged(liftId);
@@ -58,8 +58,8 @@ function progressOf(
   const { unit } = coach.profile;
   const position = coach.positions[liftId];
   const outings = period
-    ? outingsOf(within(recent, period), liftId)
-    : inLatestProgram(outingsOf(recent, liftId));
+    ? sessionsOfLift(within(recent, period), liftId)
+    : inLatestProgram(sessionsOfLift(recent, liftId));
   const first = outings.length > 1 ? outings[0] : undefined;
   const verdict = trendVerdict(record);
   // The verdict is of the latest sessions, and a longer view may point the other way.
@@ -68,17 +68,17 @@ function progressOf(
   return compose([
     `Your ${nameOf(liftId)} ${VERDICTS[verdict]}${isOnlyLately ? ` over its last ${record.recentFull.length} full sessions` : ''}.`,
     first && {
-      text: `On ${day(first.report.date, today)} it was ${work(liftId, first.performance, unit)}.`,
+      text: `On ${formatDate(first.report.date, today)} it was ${formatPerformance(liftId, first.performance, unit)}.`,
       cites: [first.report],
     },
     {
-      text: `On ${day(latest.date, today)} you did ${work(liftId, latest, unit)} at effort ${formatEffort(latest.effort)}.`,
-      cites: outingsOf(recent, liftId)
+      text: `On ${formatDate(latest.date, today)} you did ${formatPerformance(liftId, latest, unit)} at effort ${formatEffort(latest.effort)}.`,
+      cites: sessionsOfLift(recent, liftId)
         .slice(-1)
         .map(({ report }) => report),
     },
     stallOf(recent, liftId),
-    position && `Next is ${dose(liftId, position, unit)}.`,
+    position && `Next is ${formatDose(liftId, position, unit)}.`,
   ]);
 }
 
@@ -131,7 +131,10 @@ export const why: Answer = ({ liftIds: [liftId], text }, { recent, coach, today 
     wanted &&
       !match &&
       `Your recent sessions have no ${wanted === 'hold' ? 'hold' : 'back-off'}${liftId ? ' for that lift' : ''}.`,
-    { text: `The decision was made on ${day(report.date, today)}. ${reason}`, cites: [report] },
+    {
+      text: `The decision was made on ${formatDate(report.date, today)}. ${reason}`,
+      cites: [report],
+    },
   ]);
 };
 
@@ -150,13 +153,13 @@ export const bell: Answer = ({ liftIds: [liftId] }, training) => {
   return compose([
     {
       text: describeBellAhead(nearest),
-      cites: outingsOf(recent, nearest.liftId)
+      cites: sessionsOfLift(recent, nearest.liftId)
         .slice(-1)
         .map(({ report }) => report),
     },
     nearest.sessionsLeft === 0
       ? 'Summary offers it after each session of that lift, once that bell is in your profile.'
-      : `It stands at ${dose(nearest.liftId, nearest.position, coach.profile.unit)}. ${explainNextBell(nearest.liftId, nearest.position, coach.profile)}`,
+      : `It stands at ${formatDose(nearest.liftId, nearest.position, coach.profile.unit)}. ${explainNextBell(nearest.liftId, nearest.position, coach.profile)}`,
     ...others.slice(0, 1).map(describeBellAhead),
   ]);
 };

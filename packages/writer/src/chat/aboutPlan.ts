@@ -11,7 +11,7 @@ import {
   queuedDay,
 } from '@rung/domain';
 import { describeNextSession } from '../findings/today.ts';
-import { compose, dose, listOf, nameOf } from '../words.ts';
+import { compose, formatDose, listOf, nameOf } from '../words.ts';
 import type { Answer } from './question.ts';
 
 export const next: Answer = ({ liftIds, text }, training) => {
@@ -21,12 +21,12 @@ export const next: Answer = ({ liftIds, text }, training) => {
   const [asked] = liftIds.flatMap(liftId => {
     const target = targets.find(planned => planned.liftId === liftId) ?? coach.positions[liftId];
     return target
-      ? `Your next ${nameOf(liftId)} is ${dose(liftId, target, unit)}, with ${target.restS} s of rest.`
+      ? `Your next ${nameOf(liftId)} is ${formatDose(liftId, target, unit)}, with ${target.restS} s of rest.`
       : [];
   });
   const lifts = targets.map(
     target =>
-      `the ${nameOf(target.liftId)} (${dose(target.liftId, target, unit)}, ${target.restS} s rest)`,
+      `the ${nameOf(target.liftId)} (${formatDose(target.liftId, target, unit)}, ${target.restS} s rest)`,
   );
   const isFreeTomorrow =
     /\b(tomorrow|tmrw?)\b/.test(text) && !isTrainingDay(coach.profile, addDays(training.today, 1));

@@ -1,7 +1,7 @@
 import { formatCount, formatEffort, LIFTS, mean, plural, sum } from '@rung/domain';
 import { describeTotals } from '../findings/sums.ts';
 import { allTime, lastDays, within } from '../periods.ts';
-import { compose, day, listOf, nameOf, outing, work } from '../words.ts';
+import { compose, formatDate, listOf, nameOf, formatCardio, formatPerformance } from '../words.ts';
 import { progress } from './aboutLifts.ts';
 import { periodIn } from './periodNames.ts';
 import type { Answer } from './question.ts';
@@ -49,15 +49,15 @@ export const last: Answer = (question, training) => {
   const done = [
     ...report.lifts.map(
       ({ liftId, performance }) =>
-        `the ${nameOf(liftId)} (${work(liftId, performance, coach.profile.unit)})`,
+        `the ${nameOf(liftId)} (${formatPerformance(liftId, performance, coach.profile.unit)})`,
     ),
-    ...report.cardio.map(log => `cardio (${outing(log, coach.profile.unit)})`),
+    ...report.cardio.map(log => `cardio (${formatCardio(log, coach.profile.unit)})`),
   ];
   const howHard =
     report.effort === null ? '' : `, at an average effort of ${formatEffort(report.effort)}`;
   return compose([
     {
-      text: `On ${day(report.date, today)} you did ${listOf(done) || 'only warm-up sets'}. It took ${plural(Math.round(report.durationS / 60), 'minute')}${howHard}.`,
+      text: `On ${formatDate(report.date, today)} you did ${listOf(done) || 'only warm-up sets'}. It took ${plural(Math.round(report.durationS / 60), 'minute')}${howHard}.`,
       cites: [report],
     },
   ]);

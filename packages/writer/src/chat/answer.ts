@@ -1,4 +1,4 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import { PAIN_ADVICE } from '../adaptation.ts';
 import { describeNextSession } from '../findings/today.ts';
 import type { Training } from '../training.ts';
@@ -52,7 +52,7 @@ const ANSWERS: Record<Topic, Answer> = {
   elsewhere: () => compose(['I cannot answer that from your training.', THINGS_TO_ASK]),
 };
 
-export function answer(typed: string, training: Training): Writing {
+export function answer(typed: string, training: Training): CoachText {
   const question = readQuestion(typed, training);
   return ANSWERS[question.topic](question, training);
 }

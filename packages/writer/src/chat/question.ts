@@ -1,4 +1,4 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import type { LiftId, Modality } from '@rung/domain';
 import type { Period } from '../periods.ts';
 import type { Training } from '../training.ts';
@@ -17,7 +17,7 @@ export type Question = {
   text: string;
 };
 
-export type Answer = (question: Question, training: Training) => Writing;
+export type Answer = (question: Question, training: Training) => CoachText;
 
 export function readQuestion(typed: string, training: Training): Question {
   // Days "in a row" are about neither the lift nor the sport.

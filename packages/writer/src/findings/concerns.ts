@@ -10,7 +10,7 @@ import {
   type LiftId,
   type Report,
 } from '@rung/domain';
-import { liftsTrainedNow, outingsOf, type Training } from '../training.ts';
+import { liftsTrainedNow, sessionsOfLift, type Training } from '../training.ts';
 import { nameOf, type Remark } from '../words.ts';
 
 /** Something worth changing, and what to do about it. */
@@ -37,7 +37,7 @@ export function adviceFor(liftId: LiftId, cause: Cause): string {
 }
 
 export function stallOf(reports: Report[], liftId: LiftId): Concern | null {
-  const outings = outingsOf(reports, liftId).filter(({ outcome }) => outcome !== null);
+  const outings = sessionsOfLift(reports, liftId).filter(({ outcome }) => outcome !== null);
   const stuck = outings.slice(
     outings.findLastIndex(({ outcome }) => outcome?.decision === 'add') + 1,
   );
@@ -53,7 +53,7 @@ export function stallOf(reports: Report[], liftId: LiftId): Concern | null {
 
 export function imbalanceOf(reports: Report[], liftId: LiftId): Concern | null {
   if (LIFTS[liftId].sides === 1) return null;
-  const outings = outingsOf(reports, liftId).slice(-3);
+  const outings = sessionsOfLift(reports, liftId).slice(-3);
   const left = sum(outings.map(({ performance }) => performance.onLeft));
   const right = sum(outings.flatMap(({ performance }) => performance.amounts)) - left;
   if (Math.min(left, right) >= Math.max(left, right) * UNEVEN_SHARE) return null;

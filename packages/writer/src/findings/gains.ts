@@ -13,10 +13,16 @@ import {
   type Report,
   type Unit,
 } from '@rung/domain';
-import { liftsIn, liftsTrainedNow, outingsOf, type Outing, type Training } from '../training.ts';
-import { nameOf, work, type Remark } from '../words.ts';
+import {
+  liftsIn,
+  liftsTrainedNow,
+  sessionsOfLift,
+  type LiftInSession,
+  type Training,
+} from '../training.ts';
+import { nameOf, formatPerformance, type Remark } from '../words.ts';
 
-export type Gain = { liftId: LiftId; first: Outing; last: Outing };
+export type Gain = { liftId: LiftId; first: LiftInSession; last: LiftInSession };
 
 /** A heavier bell outweighs any number of extra reps. */
 function sizeOf({ first: { performance: before }, last: { performance: after } }: Gain): number {
@@ -29,7 +35,7 @@ function sizeOf({ first: { performance: before }, last: { performance: after } }
 export function gainsOver(reports: Report[]): Gain[] {
   return liftsIn(reports)
     .flatMap(liftId => {
-      const outings = outingsOf(reports, liftId).filter(
+      const outings = sessionsOfLift(reports, liftId).filter(
         ({ outcome }) => outcome?.isReduced === false,
       );
       const [first] = outings;
@@ -43,8 +49,8 @@ export function gainsOver(reports: Report[]): Gain[] {
 
 export function describeGain({ liftId, first, last }: Gain, unit: Unit): Remark {
   const [before, after] = [
-    work(liftId, first.performance, unit),
-    work(liftId, last.performance, unit),
+    formatPerformance(liftId, first.performance, unit),
+    formatPerformance(liftId, last.performance, unit),
   ];
   const text =
     before === after

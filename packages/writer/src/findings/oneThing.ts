@@ -11,8 +11,8 @@ import {
   type Target,
 } from '@rung/domain';
 import type { Period } from '../periods.ts';
-import { outingsOf, type Training } from '../training.ts';
-import { dose, nameOf } from '../words.ts';
+import { sessionsOfLift, type Training } from '../training.ts';
+import { formatDose, nameOf } from '../words.ts';
 import { adviceFor, concernsIn, stallOf } from './concerns.ts';
 import { bellsAhead, describeBellAhead, type BellAhead } from './gains.ts';
 import { daysShortOfPlan } from './sums.ts';
@@ -80,7 +80,7 @@ export function oneThingAfterSession(training: Training): string {
     (troubled && adviceFor(troubled.liftId, troubled.outcome.cause)) ??
       concernsIn(training)[0]?.advice ??
       bellToTake(training) ??
-      `give the ${nameOf(liftId)} your attention at ${dose(liftId, outcome.next, training.coach.profile.unit)}. ${firstCueOf(liftId)}`,
+      `give the ${nameOf(liftId)} your attention at ${formatDose(liftId, outcome.next, training.coach.profile.unit)}. ${firstCueOf(liftId)}`,
   );
 }
 
@@ -91,7 +91,7 @@ export function oneThingForToday(training: Training, targets: Target[]): string 
   const { recent } = training;
   const [leastKnown] = targets
     .map(({ liftId }) => liftId)
-    .sort((a, b) => outingsOf(recent, a).length - outingsOf(recent, b).length);
+    .sort((a, b) => sessionsOfLift(recent, a).length - sessionsOfLift(recent, b).length);
   return oneThing(
     targets.flatMap(({ liftId }) => stallOf(recent, liftId)?.advice ?? [])[0] ??
       bellToEarn(training, targets) ??

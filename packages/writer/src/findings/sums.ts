@@ -15,7 +15,7 @@ import {
 } from '@rung/domain';
 import { within, type Period } from '../periods.ts';
 import type { Training } from '../training.ts';
-import { duration, listOf, type Remark } from '../words.ts';
+import { formatDuration, listOf, type Remark } from '../words.ts';
 
 const SPORTS: Record<Modality, string> = {
   run: 'running',
@@ -37,7 +37,7 @@ export function describeTotals(sessions: SessionTotals[], { name }: Period, unit
     sum(sessions.map(session => session[key]));
   const lifted = `${formatCount(total('reps'))} reps in ${formatCount(total('setCount'))} sets, for ${formatVolume(volumeIn(sessions), unit)} lifted`;
   return {
-    text: `You did ${plural(sessions.length, 'session')} ${name}, ${duration(total('durationS'))} in all${total('setCount') > 0 ? `: ${lifted}` : ''}.`,
+    text: `You did ${plural(sessions.length, 'session')} ${name}, ${formatDuration(total('durationS'))} in all${total('setCount') > 0 ? `: ${lifted}` : ''}.`,
     cites: sessions.slice(-1),
   };
 }
@@ -55,7 +55,7 @@ export function describeCardio(
   ].map(([modality, logs]) => {
     const metres = sum(logs.map(log => log.distanceM ?? 0));
     const covered = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
-    return `${duration(sum(logs.map(log => log.durationS)))} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${covered})`;
+    return `${formatDuration(sum(logs.map(log => log.durationS)))} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${covered})`;
   });
   if (sports.length === 0) {
     return { text: `You logged no ${only ? SPORTS[only] : 'cardio'} ${name}.` };

@@ -12,7 +12,7 @@ import {
 } from '@rung/domain';
 import dayjs from 'dayjs';
 import type { Training } from '../training.ts';
-import { duration, listOf } from '../words.ts';
+import { formatDuration, listOf } from '../words.ts';
 
 const MEANINGS: Record<ReadinessBand, string> = {
   run_down: 'You are run down, so a session today is cut to 70%.',
@@ -51,7 +51,7 @@ export function describeNextSession({ coach, today }: Training): string {
   const name = isRetest
     ? `the ${program.family.title} retest`
     : `${program.family.title}, week ${week}, day ${day}`;
-  const session = `${name}, about ${duration(estimatedSeconds(prescribe(coach, nextDay(coach))))}`;
+  const session = `${name}, about ${formatDuration(estimatedSeconds(prescribe(coach, nextDay(coach))))}`;
   if (state.kind === 'program_day') return `Today is ${session}.`;
 
   const when =

@@ -1,4 +1,4 @@
-import type { ReadKind, Writing } from '@rung/contract';
+import type { ReadKind, CoachText } from '@rung/contract';
 import {
   addDays,
   formatVolume,
@@ -16,7 +16,7 @@ import { describeCardio, describeConsistency, describeTotals, volumeIn } from '.
 import { describeNextSession, describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
 import type { Training } from '../training.ts';
-import { compose, day, dose, listOf, nameOf, type Remark } from '../words.ts';
+import { compose, formatDate, formatDose, listOf, nameOf, type Remark } from '../words.ts';
 import { readSession } from './session.ts';
 
 const REVIEW_DAYS = { weekly: 7, monthly: 30 };
@@ -54,7 +54,7 @@ function describeChange(now: number, before: number, days: number): string | nul
   return `That is ${Math.abs(percent)}% ${percent > 0 ? 'more' : 'less'} volume than in the ${days} days before.`;
 }
 
-function review(training: Training, days: number): Writing {
+function review(training: Training, days: number): CoachText {
   const {
     today,
     totals,
@@ -84,11 +84,11 @@ function review(training: Training, days: number): Writing {
   );
 }
 
-function longRead(training: Training, first: Report, reports: Report[]): Writing {
+function longRead(training: Training, first: Report, reports: Report[]): CoachText {
   return compose(
     [
       {
-        text: `Since ${day(first.date, training.today)} you have done ${plural(reports.length, 'session')} and lifted ${formatVolume(volumeIn(reports), training.coach.profile.unit)}.`,
+        text: `Since ${formatDate(first.date, training.today)} you have done ${plural(reports.length, 'session')} and lifted ${formatVolume(volumeIn(reports), training.coach.profile.unit)}.`,
         cites: [first],
       },
       ...describeLifts(reports, training),
@@ -98,7 +98,7 @@ function longRead(training: Training, first: Report, reports: Report[]): Writing
   );
 }
 
-function brief(training: Training): Writing {
+function brief(training: Training): CoachText {
   const { coach } = training;
   const targets = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
   const [opener] = targets;
@@ -106,14 +106,14 @@ function brief(training: Training): Writing {
     [
       describeNextSession(training),
       opener &&
-        `It opens with the ${nameOf(opener.liftId)} at ${dose(opener.liftId, opener, coach.profile.unit)}.`,
+        `It opens with the ${nameOf(opener.liftId)} at ${formatDose(opener.liftId, opener, coach.profile.unit)}.`,
       describeReadiness(training),
     ],
     [opener && oneThingForToday(training, targets)],
   );
 }
 
-export function writeRead(kind: ReadKind, training: Training): Writing {
+export function writeRead(kind: ReadKind, training: Training): CoachText {
   if (kind === 'brief') return brief(training);
   const reports = training.recent.slice(-LONG_READ_SESSIONS);
   const [first] = reports;

@@ -1,4 +1,4 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import {
   compare,
   formatEffort,
@@ -10,15 +10,25 @@ import {
 } from '@rung/domain';
 import { concernsIn } from '../findings/concerns.ts';
 import { oneThingAfterSession } from '../findings/oneThing.ts';
-import { outingsOf, type Training } from '../training.ts';
-import { compose, day, duration, listOf, nameOf, work, type Remark } from '../words.ts';
+import { sessionsOfLift, type Training } from '../training.ts';
+import {
+  compose,
+  formatDate,
+  formatDuration,
+  listOf,
+  nameOf,
+  formatPerformance,
+  type Remark,
+} from '../words.ts';
 
 function overview(report: Report, earlier: Report[], { coach, today }: Training): Remark {
   if (report.lifts.length === 0) {
     const last = earlier.findLast(({ cardio, lifts }) => cardio.length > 0 && lifts.length === 0);
-    const against = last ? `, against ${last.conditioningLoad} on ${day(last.date, today)}` : '';
+    const against = last
+      ? `, against ${last.conditioningLoad} on ${formatDate(last.date, today)}`
+      : '';
     return {
-      text: `That was ${duration(report.durationS)} for a conditioning load of ${report.conditioningLoad}${against}.`,
+      text: `That was ${formatDuration(report.durationS)} for a conditioning load of ${report.conditioningLoad}${against}.`,
       cites: last && [last],
     };
   }
@@ -32,7 +42,7 @@ function overview(report: Report, earlier: Report[], { coach, today }: Training)
       .join();
   const twin = earlier.findLast(other => liftsOf(other) === liftsOf(report));
   const against = twin
-    ? `, against ${describe(twin)} for the same lifts on ${day(twin.date, today)}`
+    ? `, against ${describe(twin)} for the same lifts on ${formatDate(twin.date, today)}`
     : '';
   return { text: `That was ${describe(report)}${against}.`, cites: twin && [twin] };
 }
@@ -43,8 +53,8 @@ function againstLastTime(
   { coach }: Training,
 ): Remark {
   const { unit } = coach.profile;
-  const now = `${work(liftId, performance, unit)} at effort ${formatEffort(performance.effort)}`;
-  const last = outingsOf(earlier, liftId).at(-1);
+  const now = `${formatPerformance(liftId, performance, unit)} at effort ${formatEffort(performance.effort)}`;
+  const last = sessionsOfLift(earlier, liftId).at(-1);
   if (!last) return { text: `The ${nameOf(liftId)} starts from ${now}.` };
 
   const extraEffort = performance.effort - last.performance.effort;
@@ -55,14 +65,14 @@ function againstLastTime(
     eased_back: '',
   }[compare(last.performance, performance)];
   return {
-    text: `The ${nameOf(liftId)} was ${now}, after ${work(liftId, last.performance, unit)} at ${formatEffort(last.performance.effort)}.${meaning}`,
+    text: `The ${nameOf(liftId)} was ${now}, after ${formatPerformance(liftId, last.performance, unit)} at ${formatEffort(last.performance.effort)}.${meaning}`,
     cites: [last.report],
   };
 }
 
 function newBests({ lifts, date }: Report, earlier: Report[], { coach }: Training): string | null {
   const bettered = lifts.filter(({ liftId, performance }) => {
-    const before = outingsOf(earlier, liftId);
+    const before = sessionsOfLift(earlier, liftId);
     const beatsRecent =
       before.length > 0 &&
       before.every(outing => isBetterSet(performance.best, outing.performance.best));
@@ -80,7 +90,7 @@ function mostTelling({ lifts }: Report): LiftReport | undefined {
 }
 
 /** Reads the last of the recent sessions. */
-export function readSession(training: Training, report: Report): Writing {
+export function readSession(training: Training, report: Report): CoachText {
   const earlier = training.recent.slice(0, -1);
   const lift = mostTelling(report);
   return compose(

@@ -1,4 +1,4 @@
-import { refusals, routes } from '@rung/contract';
+import { apiErrors, routes } from '@rung/contract';
 import { eq } from 'drizzle-orm';
 import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
@@ -23,7 +23,7 @@ export function serveAccount(router: Router, { db, settings }: Services): void {
       await lockUser(transaction, userId);
       // The token may have been ended while the password was being hashed.
       if ((await transaction.$count(tokens, eq(tokens.hash, tokenHash))) === 0) {
-        throw refusals.signedOut();
+        throw apiErrors.signedOut();
       }
       await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
       await endTokensOf(transaction, userId, tokenHash);

@@ -1,4 +1,4 @@
-import { Refusal } from '@rung/contract';
+import { ApiError } from '@rung/contract';
 import { plural } from '@rung/domain';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -32,7 +32,7 @@ export function createLimiter(
     async spend(who) {
       await limiter.consume(fingerprint(who)).catch((outcome: unknown) => {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        throw new Refusal(
+        throw new ApiError(
           429,
           `Too many attempts. Try again in ${plural(Math.ceil(outcome.msBeforeNext / 60_000), 'minute')}.`,
         );

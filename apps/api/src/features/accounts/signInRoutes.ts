@@ -1,4 +1,4 @@
-import { Refusal, refusals, routes, type SignedIn } from '@rung/contract';
+import { ApiError, apiErrors, routes, type SignedIn } from '@rung/contract';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import type { Caller, Router } from '../../http/router.ts';
@@ -51,7 +51,7 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
       .values({ email, passwordHash: await hashSecret(password) })
       .onConflictDoNothing()
       .returning();
-    if (!user) throw refusals.emailTaken();
+    if (!user) throw apiErrors.emailTaken();
     return signIn(db, user);
   });
 
@@ -60,25 +60,25 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
     await passwordTries.spend(email);
     const [found] = await db.select().from(users).where(eq(users.email, email));
     if (!(await isSecretOf(found?.passwordHash, password)) || !found) {
-      throw refusals.wrongPassword();
+      throw apiErrors.wrongPassword();
     }
     await passwordTries.forgive(email);
 
     return db.transaction(async transaction => {
       // The password may have been ended while it was being checked.
       const user = await lockUser(transaction, found.id);
-      if (user.passwordHash !== found.passwordHash) throw refusals.wrongPassword();
+      if (user.passwordHash !== found.passwordHash) throw apiErrors.wrongPassword();
       return signIn(transaction, user);
     });
   });
 
   router.public(routes.requestCode, async ({ email }, { ip, log }) => {
-    if (!mailer) throw new Refusal(503, 'Codes by email are unavailable. Use a password.');
+    if (!mailer) throw new ApiError(503, 'Codes by email are unavailable. Use a password.');
     await byAddress.spend(ip);
     await codeRequests.spend(email);
     await mailer.sendCode(email, await issueCode(db, email)).catch((error: unknown) => {
       log.error(error);
-      throw new Refusal(
+      throw new ApiError(
         503,
         'The code could not be sent. Check the address, or try again shortly.',
       );
@@ -88,7 +88,7 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
 
   router.public(routes.verifyCode, async ({ email, code }, request) => {
     await byAddress.spend(request.ip);
-    if (!(await redeemCode(db, email, code))) throw refusals.wrongCode();
+    if (!(await redeemCode(db, email, code))) throw apiErrors.wrongCode();
     await passwordTries.forgive(email);
     const caller = await router.authenticate(request);
     return db.transaction(transaction => proveEmail(transaction, email, caller));

@@ -1,4 +1,4 @@
-import { refusals, type User } from '@rung/contract';
+import { apiErrors, type User } from '@rung/contract';
 import { isProfileComplete } from '@rung/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
@@ -24,7 +24,7 @@ export function toUser({
 
 /** The caller's row is missing only if the account was deleted while the request ran. */
 export function callersRow<Row>([row]: Row[]): Row {
-  if (!row) throw refusals.signedOut();
+  if (!row) throw apiErrors.signedOut();
   return row;
 }
 

@@ -1,4 +1,4 @@
-import { Refusal, type Receipt } from '@rung/contract';
+import { ApiError, type Receipt } from '@rung/contract';
 import type { Instant } from '@rung/domain';
 
 /** What a store has vouched for. */
@@ -28,7 +28,7 @@ export type Store = {
 
 export type Stores = Partial<Record<Receipt['store'], Store>>;
 
-export const unverified = (): Refusal =>
-  new Refusal(422, 'The store does not recognise this purchase.', 'proof');
-export const storeIsDown = (): Refusal =>
-  new Refusal(503, 'The store could not be reached. Your purchase is safe, so try again shortly.');
+export const unverified = (): ApiError =>
+  new ApiError(422, 'The store does not recognise this purchase.', 'proof');
+export const storeIsDown = (): ApiError =>
+  new ApiError(503, 'The store could not be reached. Your purchase is safe, so try again shortly.');

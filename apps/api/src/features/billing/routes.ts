@@ -1,4 +1,4 @@
-import { entitlementFrom, Refusal, routes, type Entitlement, type Receipt } from '@rung/contract';
+import { entitlementFrom, ApiError, routes, type Entitlement, type Receipt } from '@rung/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queries } from '../../database/connect.ts';
@@ -75,7 +75,7 @@ export function serveBilling(router: Router, { db, stores }: Services): void {
 
   function storeNamed(name: Receipt['store']): Store {
     const store = stores[name];
-    if (!store) throw new Refusal(409, 'Subscriptions are not on sale through this store.');
+    if (!store) throw new ApiError(409, 'Subscriptions are not on sale through this store.');
     return store;
   }
 
@@ -95,7 +95,7 @@ export function serveBilling(router: Router, { db, stores }: Services): void {
     await verifications.spend(userId);
     const purchase = await storeNamed(store).verify(proof);
     if (((await ownerOf(db, purchase)) ?? userId) !== userId) {
-      throw new Refusal(409, 'This subscription belongs to another Rung account.');
+      throw new ApiError(409, 'This subscription belongs to another Rung account.');
     }
     await record(db, userId, purchase);
     return entitlementOf(db, userId);

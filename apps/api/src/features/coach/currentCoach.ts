@@ -1,4 +1,4 @@
-import { LIFT_IDS, NEW_COACH, type Coach } from '@rung/domain';
+import { LIFT_IDS, INITIAL_COACH_STATE, type CoachState } from '@rung/domain';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { upserter } from '../../database/upserter.ts';
@@ -11,11 +11,11 @@ const upsertLoadProgress = upserter(loadProgress, {
 });
 const upsertCoachStates = upserter(coachStates, { key: [coachStates.userId] });
 
-type Stored = { coach: Coach; revision: number };
+type Stored = { coach: CoachState; revision: number };
 
 async function readStored(db: Queries, userId: string): Promise<Stored> {
   const [stored] = await db.select().from(coachStates).where(eq(coachStates.userId, userId));
-  if (!stored) return { coach: NEW_COACH, revision: 0 };
+  if (!stored) return { coach: INITIAL_COACH_STATE, revision: 0 };
 
   const rows = await db.select().from(loadProgress).where(eq(loadProgress.userId, userId));
   const positions = Object.fromEntries(
@@ -36,7 +36,7 @@ async function store(db: Queries, userId: string, { coach, revision }: Stored): 
 }
 
 /** Brings the replay up to date with what has been synced. When it already is, no session is read. */
-export function currentCoach(db: Queries, userId: string): Promise<Coach> {
+export function currentCoach(db: Queries, userId: string): Promise<CoachState> {
   return db.transaction(async transaction => {
     const { revision } = await lockUser(transaction, userId);
     const stored = await readStored(transaction, userId);

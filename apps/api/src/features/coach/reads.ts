@@ -1,4 +1,4 @@
-import { refusals, type ReadRequest, type Writing } from '@rung/contract';
+import { apiErrors, type ReadRequest, type CoachText } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
 import { periodOfRead, writeRead } from '@rung/writer';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -11,7 +11,7 @@ import type { Reword } from './model.ts';
 import { aiReads } from './tables.ts';
 import { readTraining } from './training.ts';
 
-type Read = Writing & { basis: string };
+type Read = CoachText & { basis: string };
 
 async function findRead(
   db: Queries,
@@ -37,7 +37,7 @@ function keepRead(
   return db.transaction(async transaction => {
     const { freeReadsLeft } = await lockUser(transaction, userId);
     if (!isSubscriber && !(await findRead(transaction, userId, request))) {
-      if (freeReadsLeft === 0) throw refusals.unpaid();
+      if (freeReadsLeft === 0) throw apiErrors.unpaid();
       await transaction
         .update(users)
         .set({ freeReadsLeft: freeReadsLeft - 1 })
@@ -78,7 +78,7 @@ export async function getRead(
   reword: Reword,
   caller: Caller,
   request: ReadRequest,
-): Promise<Writing & { freeReadsLeft: number }> {
+): Promise<CoachText & { freeReadsLeft: number }> {
   const samplesLeft = async (): Promise<number> => (await getUser(db, caller.userId)).freeReadsLeft;
   const written = await findRead(db, caller.userId, request);
   const mayWrite =
@@ -86,7 +86,7 @@ export async function getRead(
     (request.kind === 'session' && (written !== undefined || (await samplesLeft()) > 0));
 
   const read = mayWrite ? await upToDate(db, reword, caller, request, written) : written;
-  if (!read) throw refusals.unpaid();
+  if (!read) throw apiErrors.unpaid();
   const { basis: _, ...writing } = read;
   return { ...writing, freeReadsLeft: await samplesLeft() };
 }

@@ -1,9 +1,9 @@
 import {
   explainSession,
-  NEW_COACH,
+  INITIAL_COACH_STATE,
   replay,
   totalsOf,
-  type Coach,
+  type CoachState,
   type Instant,
   type Month,
   type Replay,
@@ -23,14 +23,18 @@ const upsertSessionReports = upserter(sessionReports, { key: [sessionReports.ses
 const upsertCoachMonths = upserter(coachMonths, { key: [coachMonths.userId, coachMonths.month] });
 
 /** The coach as the latest stored month left it, or with `before`, the latest month before that. */
-export async function readLatestCoach(db: Queries, userId: string, before?: Month): Promise<Coach> {
+export async function readLatestCoach(
+  db: Queries,
+  userId: string,
+  before?: Month,
+): Promise<CoachState> {
   const [latest] = await db
     .select()
     .from(coachMonths)
     .where(and(eq(coachMonths.userId, userId), before ? lt(coachMonths.month, before) : undefined))
     .orderBy(desc(coachMonths.month))
     .limit(1);
-  return latest?.coach ?? NEW_COACH;
+  return latest?.coach ?? INITIAL_COACH_STATE;
 }
 
 function storeReports(

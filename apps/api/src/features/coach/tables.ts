@@ -1,7 +1,7 @@
-import { READ_KINDS, type Writing } from '@rung/contract';
+import { READ_KINDS, type CoachText } from '@rung/contract';
 import {
   DECISIONS,
-  type Coach,
+  type CoachState,
   type LiftId,
   type Ranges,
   type Report,
@@ -37,13 +37,13 @@ export const chatRole = pgEnum('chat_role', ['user', 'coach']);
 export const coachStates = pgTable('coach_states', {
   userId: userReference().primaryKey(),
   revision: integer().notNull(),
-  state: json().$type<Omit<Coach, 'positions'>>().notNull(),
+  state: json().$type<Omit<CoachState, 'positions'>>().notNull(),
 });
 
 /** The coach at the end of each month, from which a correction is replayed. */
 export const coachMonths = pgTable(
   'coach_months',
-  { userId: userReference(), month: text().notNull(), coach: json().$type<Coach>().notNull() },
+  { userId: userReference(), month: text().notNull(), coach: json().$type<CoachState>().notNull() },
   table => [primaryKey({ columns: [table.userId, table.month] })],
 );
 
@@ -83,7 +83,7 @@ export const sessionReports = pgTable(
 const writingColumns = () => ({
   userId: userReference(),
   text: text().notNull(),
-  citations: json().$type<Writing['citations']>().notNull(),
+  citations: json().$type<CoachText['citations']>().notNull(),
   leadsToAdapting: boolean().notNull(),
   createdAt: instant()
     .notNull()

@@ -1,4 +1,4 @@
-import { refusals } from '@rung/contract';
+import { apiErrors } from '@rung/contract';
 import { addDays, type LocalDate } from '@rung/domain';
 import { RECENT_DAYS, RECENT_SESSIONS, type Training } from '@rung/writer';
 import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
@@ -36,7 +36,7 @@ export async function readTraining(
     readDaysBetween(db, userId, addDays(today, -RECENT_DAYS), today),
   ]);
   if (upToSessionId && latest[0]?.report.sessionId !== upToSessionId) {
-    throw refusals.notFound('session');
+    throw apiErrors.notFound('session');
   }
 
   return {

@@ -1,4 +1,4 @@
-import { Refusal, refusals, routes } from '@rung/contract';
+import { ApiError, apiErrors, routes } from '@rung/contract';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import type { Router } from '../../http/router.ts';
@@ -14,13 +14,13 @@ async function join(transaction: Queries, member: typeof groupMembers.$inferInse
   if (
     (await transaction.$count(groupMembers, eq(groupMembers.userId, member.userId))) >= MOST_GROUPS
   ) {
-    throw new Refusal(409, `You can be in at most ${MOST_GROUPS} groups.`);
+    throw new ApiError(409, `You can be in at most ${MOST_GROUPS} groups.`);
   }
   if (
     (await transaction.$count(groupMembers, eq(groupMembers.groupId, member.groupId))) >=
     MOST_MEMBERS
   ) {
-    throw new Refusal(409, `This group is full, at ${MOST_MEMBERS} members.`);
+    throw new ApiError(409, `This group is full, at ${MOST_MEMBERS} members.`);
   }
   await transaction
     .insert(groupMembers)
@@ -64,7 +64,7 @@ export function serveGroups(router: Router, { db }: Services): void {
         .from(groups)
         .where(eq(groups.joinCode, code))
         .for('update');
-      if (!group) throw refusals.unknownJoinCode();
+      if (!group) throw apiErrors.unknownJoinCode();
       await join(transaction, { groupId: group.id, userId, displayName });
       return requireGroup(transaction, userId, group.id);
     });

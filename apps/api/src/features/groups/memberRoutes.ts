@@ -1,4 +1,4 @@
-import { refusals, routes } from '@rung/contract';
+import { apiErrors, routes } from '@rung/contract';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
@@ -27,7 +27,7 @@ export function serveMembers(router: Router, { db }: Services): void {
   router.signedIn(routes.removeMember, ({ id, memberId }, { userId }) =>
     changeGroup(db, { userId, groupId: id, role: 'owner' }, async transaction => {
       if ((await requireMember(transaction, id, memberId)).userId === userId) {
-        throw refusals.notYourself();
+        throw apiErrors.notYourself();
       }
       await transaction.delete(groupMembers).where(eq(groupMembers.id, memberId));
       await transaction
@@ -40,7 +40,7 @@ export function serveMembers(router: Router, { db }: Services): void {
   router.signedIn(routes.blockMember, ({ id, memberId, isBlocked }, { userId }) =>
     changeGroup(db, { userId, groupId: id, role: 'member' }, async transaction => {
       const { userId: blockedId } = await requireMember(transaction, id, memberId);
-      if (blockedId === userId) throw refusals.notYourself();
+      if (blockedId === userId) throw apiErrors.notYourself();
       if (isBlocked) {
         await transaction.insert(blocks).values({ userId, blockedId }).onConflictDoNothing();
       } else {

@@ -1,4 +1,4 @@
-import { newJoinCode, refusals, type Group } from '@rung/contract';
+import { newJoinCode, apiErrors, type Group } from '@rung/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Queries } from '../../database/connect.ts';
@@ -31,7 +31,7 @@ export function groupsOf(db: Queries, userId: string): Promise<Group[]> {
 /** To anyone outside it, a group does not exist. */
 export async function requireGroup(db: Queries, userId: string, groupId: string): Promise<Group> {
   const group = (await groupsOf(db, userId)).find(({ id }) => id === groupId);
-  if (!group) throw refusals.notFound('group');
+  if (!group) throw apiErrors.notFound('group');
   return group;
 }
 
@@ -44,7 +44,7 @@ export async function requireMember(
     .select()
     .from(groupMembers)
     .where(and(eq(groupMembers.groupId, groupId), eq(groupMembers.id, memberId)));
-  if (!member) throw refusals.notFound('member');
+  if (!member) throw apiErrors.notFound('member');
   return member;
 }
 
@@ -61,7 +61,7 @@ export function changeGroup(
       .where(eq(groups.id, groupId))
       .for('update');
     const { isOwner } = await requireGroup(transaction, userId, groupId);
-    if (!group || (role === 'owner' && !isOwner)) throw refusals.notOwner();
+    if (!group || (role === 'owner' && !isOwner)) throw apiErrors.notOwner();
     await change(transaction, group);
     return {};
   });

@@ -1,4 +1,4 @@
-import { refusals, routes } from '@rung/contract';
+import { apiErrors, routes } from '@rung/contract';
 import { sharedViewOf } from '@rung/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Router } from '../../http/router.ts';
@@ -18,7 +18,7 @@ export function serveShares(router: Router, { db }: Services): void {
         transaction,
         and(eq(sessions.id, sessionId), eq(sessions.userId, userId), isNotNull(sessions.endedAt)),
       );
-      if (!session) throw refusals.notFound('session');
+      if (!session) throw apiErrors.notFound('session');
       await transaction
         .insert(sharedSessions)
         .values({ groupId: id, userId, sessionId, date: session.date, ...sharedViewOf(session) })

@@ -1,7 +1,7 @@
 import {
   answerBatch,
   listPrograms,
-  Refusal,
+  ApiError,
   routes,
   type BatchReply,
   type Checked,
@@ -32,7 +32,7 @@ export function serveHistory(router: Router, { db, settings }: Services): void {
 
   async function saveOne(choice: Choice, { userId }: Caller): Promise<void> {
     const refusal = await writeHistory(db, userId, 1, writer => saveChoice(writer, choice));
-    if (refusal) throw new Refusal(409, refusal, 'id');
+    if (refusal) throw new ApiError(409, refusal, 'id');
   }
 
   const programs = listPrograms();

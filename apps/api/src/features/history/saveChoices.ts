@@ -1,5 +1,5 @@
-import { ITEM_REFUSALS } from '@rung/contract';
-import { NEW_COACH, replay, type Choice } from '@rung/domain';
+import { ITEM_ERRORS } from '@rung/contract';
+import { INITIAL_COACH_STATE, replay, type Choice } from '@rung/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { readChoices } from './readChoices.ts';
@@ -25,12 +25,12 @@ export async function saveChoice(
       .onConflictDoNothing();
   }
   if ((await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0) {
-    return ITEM_REFUSALS.idTaken;
+    return ITEM_ERRORS.idTaken;
   }
 
   if (details.kind === 'change_profile') {
     const { profile } = replay(
-      NEW_COACH,
+      INITIAL_COACH_STATE,
       await readChoices(transaction, { userId, after: 0, upTo: entry.revision }),
     ).coach;
     await transaction.update(users).set(profile).where(eq(users.id, userId));

@@ -1,4 +1,4 @@
-import { idsInUpload, ITEM_REFUSALS, type SessionEdit, type SessionUpload } from '@rung/contract';
+import { idsInUpload, ITEM_ERRORS, type SessionEdit, type SessionUpload } from '@rung/contract';
 import { groupBy, LIMITS } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAmong } from '../../database/isAmong.ts';
@@ -131,9 +131,9 @@ export async function saveSessions(
   const refused = new Map<SessionUpload, string>();
   for (const upload of uploads) {
     if (isTaken(upload, writer.userId, known)) {
-      refused.set(upload, ITEM_REFUSALS.idTaken);
+      refused.set(upload, ITEM_ERRORS.idTaken);
     } else if (!upload.isDeleted && isOverfull(upload, bySession.get(upload.id) ?? [])) {
-      refused.set(upload, ITEM_REFUSALS.sessionFull);
+      refused.set(upload, ITEM_ERRORS.sessionFull);
     }
   }
 

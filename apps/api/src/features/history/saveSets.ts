@@ -1,4 +1,4 @@
-import { ITEM_REFUSALS, type SetUpload } from '@rung/contract';
+import { ITEM_ERRORS, type SetUpload } from '@rung/contract';
 import { groupBy } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAmong } from '../../database/isAmong.ts';
@@ -25,7 +25,7 @@ export async function saveSets(writer: Writer, sets: SetUpload[]): Promise<Map<S
   const refused = new Map<SetUpload, string>();
   for (const set of sets) {
     const edit = edits.find(({ id }) => id === set.sessionId);
-    const refusal = edit ? refusedEdits.get(edit) : ITEM_REFUSALS.unknownSession;
+    const refusal = edit ? refusedEdits.get(edit) : ITEM_ERRORS.unknownSession;
     if (refusal) refused.set(set, refusal);
   }
   return refused;

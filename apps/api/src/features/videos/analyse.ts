@@ -1,4 +1,4 @@
-import { analysisOf } from '@rung/contract';
+import { analysisOf } from '@rung/domain';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connect.ts';
 import { traceClip } from './clips/traceClip.ts';

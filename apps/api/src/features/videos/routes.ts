@@ -1,4 +1,5 @@
-import { MAX_CLIP, Refusal, refusals, routes, withoutForm } from '@rung/contract';
+import { ApiError, apiErrors, MAX_CLIP, routes } from '@rung/contract';
+import { withoutForm } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
@@ -19,7 +20,7 @@ const MAX_BYTES = MAX_CLIP.megabytes * 2 ** 20;
 
 /** The request's body, refused as soon as it says that it is too large or turns out to be. */
 async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
-  const tooLarge = new Refusal(413, `A clip can be at most ${MAX_CLIP.megabytes} MB.`);
+  const tooLarge = new ApiError(413, `A clip can be at most ${MAX_CLIP.megabytes} MB.`);
   if (Number(request.headers['content-length']) > MAX_BYTES) throw tooLarge;
   let bytes = 0;
   const chunks: AsyncIterable<Buffer> = request.iterator({ destroyOnReturn: false });
@@ -39,7 +40,7 @@ function addVideo(db: Queries, video: Omit<typeof videos.$inferInsert, 'analysis
       eq(deletedSessions.id, video.sessionId),
     );
     if ((await transaction.$count(deletedSessions, isDeleted)) > 0) {
-      throw refusals.notFound('session');
+      throw apiErrors.notFound('session');
     }
     await transaction
       .insert(videos)
@@ -58,7 +59,7 @@ export function serveVideos(router: Router, services: Services): void {
 
   router.signedIn(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
     if (body !== undefined) {
-      throw new Refusal(415, 'Send the clip itself as the body, with a video content type.');
+      throw new ApiError(415, 'Send the clip itself as the body, with a video content type.');
     }
     await uploads.spend(userId);
     const video = { ...set, userId, id: randomUUID() };
@@ -83,7 +84,7 @@ export function serveVideos(router: Router, services: Services): void {
       .select()
       .from(videos)
       .where(and(eq(videos.id, id), eq(videos.userId, userId)));
-    if (!video) throw refusals.notFound('video');
+    if (!video) throw apiErrors.notFound('video');
     return isSubscriber ? video.analysis : withoutForm(video.analysis);
   });
 }

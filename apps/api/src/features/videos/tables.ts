@@ -1,5 +1,4 @@
-import type { Analysis } from '@rung/contract';
-import type { ExerciseId } from '@rung/domain';
+import type { Analysis, ExerciseId } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import { index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';

@@ -1,6 +1,6 @@
 import { inHistoryOrder, isChoice, isSession, type Entry } from '@rung/domain';
 import { entriesIn, monthsOf } from '@/data/local/indexes';
-import type { UserShelf } from '@/data/local/schema';
+import type { UserStorage } from '@/data/local/schema';
 import type { UserContext } from '../context';
 import { CSV_HEADER, csvLinesOf } from './csv';
 
@@ -8,32 +8,32 @@ export type ExportFormat = 'csv' | 'json';
 
 /** Gives the thread back between months, because years of them take seconds. */
 async function mapMonths<Result>(
-  shelf: UserShelf,
+  storage: UserStorage,
   read: (entries: Entry[]) => Result,
 ): Promise<Result[]> {
   const results = [];
-  for (const month of monthsOf(shelf)) {
-    results.push(read(entriesIn(shelf, month).sort(inHistoryOrder)));
-    await new Promise(resolve => setTimeout(resolve));
+  for (const month of monthsOf(storage)) {
+    results.push(read(entriesIn(storage, month).sort(inHistoryOrder)));
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
   }
   return results;
 }
 
-async function toCsv({ shelf }: UserContext): Promise<string> {
-  const months = await mapMonths(shelf, entries => csvLinesOf(entries.filter(isSession)));
+async function toCsv({ storage }: UserContext): Promise<string> {
+  const months = await mapMonths(storage, entries => csvLinesOf(entries.filter(isSession)));
   return CSV_HEADER + months.join('');
 }
 
-async function toJson({ shelf, training }: UserContext): Promise<string> {
-  const entries = (await mapMonths(shelf, ofMonth => ofMonth)).flat();
+async function toJson({ storage, training }: UserContext): Promise<string> {
+  const entries = (await mapMonths(storage, ofMonth => ofMonth)).flat();
   return JSON.stringify({
     profile: training.getState().coach.profile,
     sessions: entries.filter(isSession),
     choices: entries.filter(isChoice),
-    readiness: shelf
+    readiness: storage
       .keysUnder('day')
       .sort()
-      .flatMap(key => shelf.get(key)?.row ?? []),
+      .flatMap(key => storage.get(key)?.row ?? []),
   });
 }
 

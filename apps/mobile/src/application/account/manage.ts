@@ -1,16 +1,19 @@
 import { routes } from '@rung/contract';
+import { clearSignIn, requireSignedIn } from '../auth';
+import { callApi } from '../callApi';
 import type { UserContext } from '../context';
-import { callApi, leave, requireSignedIn } from './callApi';
 
 export async function signOut(context: UserContext): Promise<void> {
   const { token } = requireSignedIn(context);
-  await leave(context, null);
+  await clearSignIn(context, null);
   // Signing out works offline too. The token is gone from the phone, and expires unused.
-  await context.services.api(routes.logOut, {}, token).catch(() => null);
+  await context.services.api(routes.logOut, {}, token).catch(context.services.reportError);
 }
 
 export function stopAskingForPassword(context: UserContext): void {
-  context.app.setState({ auth: { ...requireSignedIn(context), needsPassword: false } });
+  context.app.setState({
+    auth: { ...requireSignedIn(context), status: 'signed_in', needsPassword: false },
+  });
 }
 
 export async function setPassword(context: UserContext, password: string): Promise<void> {
@@ -20,6 +23,6 @@ export async function setPassword(context: UserContext, password: string): Promi
 
 export async function deleteAccount(context: UserContext): Promise<void> {
   await callApi(context, routes.deleteMe, {});
-  await leave(context, null);
-  context.shelf.clear();
+  await clearSignIn(context, null);
+  context.storage.clear();
 }

@@ -1,32 +1,28 @@
 import { routes, type SignedIn } from '@rung/contract';
 import type { AppContext } from '../context';
-import { openUserShelf } from '../shelves';
+import { markForRestore } from '../openStorage';
+import { openUser } from '../openUser';
 
 export type Credentials = { email: string; password: string };
 
-async function enter(
+async function saveSignIn(
   context: AppContext,
   { token, user, wasPasswordCleared }: SignedIn,
 ): Promise<void> {
   const { profile, ...account } = user;
-  const shelf = openUserShelf(context, account.id);
-  if (!shelf.get('syncPoint')) {
-    shelf.set('syncPoint', { epoch: null, cursor: 0, isRestoring: profile !== null });
-  }
-
-  await context.services.tokenVault.write(token);
-  context.device.set('account', account);
-  context.app.setState({
-    auth: { status: 'signed_in', account, token, needsPassword: wasPasswordCleared },
-  });
+  // Without a profile, the account has no history to wait for.
+  if (profile !== null) markForRestore(context.services, account.id);
+  await context.services.tokenStore.write(token);
+  context.deviceStorage.set('account', account);
+  openUser(context, { account, token, needsPassword: wasPasswordCleared });
 }
 
 export async function signUp(context: AppContext, credentials: Credentials): Promise<void> {
-  await enter(context, await context.services.api(routes.signUp, credentials));
+  await saveSignIn(context, await context.services.api(routes.signUp, credentials));
 }
 
 export async function signIn(context: AppContext, credentials: Credentials): Promise<void> {
-  await enter(context, await context.services.api(routes.logIn, credentials));
+  await saveSignIn(context, await context.services.api(routes.logIn, credentials));
 }
 
 export async function requestCode({ services }: AppContext, email: string): Promise<void> {
@@ -37,5 +33,5 @@ export async function requestCode({ services }: AppContext, email: string): Prom
 export async function verifyCode(context: AppContext, email: string, code: string): Promise<void> {
   const { auth } = context.app.getState();
   const token = auth.status === 'signed_in' ? auth.token : undefined;
-  await enter(context, await context.services.api(routes.verifyCode, { email, code }, token));
+  await saveSignIn(context, await context.services.api(routes.verifyCode, { email, code }, token));
 }

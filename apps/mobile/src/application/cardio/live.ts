@@ -8,12 +8,12 @@ import {
   type Modality,
   type Recording,
 } from '@rung/domain';
-import type { CardioPlace, LiveCardio } from '@/data/local/schema';
+import type { CardioPlace, LiveCardio } from '@/types/cardio';
 import type { UserContext } from '../context';
 import { logCardio, type CardioEntry } from './log';
 
-function store({ shelf, training }: UserContext, liveCardio: LiveCardio): void {
-  shelf.set('liveCardio', liveCardio);
+function store({ storage, training }: UserContext, liveCardio: LiveCardio): void {
+  storage.set('liveCardio', liveCardio);
   training.setState({ liveCardio });
 }
 
@@ -53,8 +53,8 @@ export function addHeartRate(context: UserContext, bpm: number): void {
   changeRecording(context, (recording, now) => recordHeartRate(recording, bpm, now, maxHeartRate));
 }
 
-export function dropLiveCardio({ shelf, training }: UserContext): void {
-  shelf.remove('liveCardio');
+export function dropLiveCardio({ storage, training }: UserContext): void {
+  storage.remove('liveCardio');
   training.setState({ liveCardio: null });
 }
 

@@ -1,8 +1,8 @@
 import type { CardioLog, LocalDate } from '@rung/domain';
-import { writeSession } from '@/data/local/rows';
-import type { CardioPlace } from '@/data/local/schema';
+import { saveEditedSession } from '@/data/local/rows';
+import type { CardioPlace } from '@/types/cardio';
 import type { UserContext } from '../context';
-import { publish } from '../refresh';
+import { refreshAndSync } from '../refresh';
 import { changeLogs, nextLogAt } from '../session/open';
 import { newSession } from '../session/start';
 import { restAfterRound } from '../session/timers';
@@ -16,7 +16,7 @@ export function logCardio(
   date: LocalDate,
   entry: CardioEntry,
 ): string | null {
-  const { services, shelf, training } = context;
+  const { services, storage, training } = context;
   const id = services.newId();
 
   // The session may have been finished while the cardio clock ran.
@@ -29,7 +29,7 @@ export function logCardio(
 
   const session = newSession(context, date);
   const cardio = [{ ...entry, id, replaces: null, loggedAt: services.clock.now() }];
-  writeSession(shelf, { ...session, endedAt: session.startedAt, cardio }, [session.id, id]);
-  publish(context);
+  saveEditedSession(storage, { ...session, endedAt: session.startedAt, cardio }, [session.id, id]);
+  refreshAndSync(context);
   return session.id;
 }

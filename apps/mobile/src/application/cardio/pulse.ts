@@ -1,5 +1,5 @@
 import { recordHeartRate, recordingTotals, startRecording } from '@rung/domain';
-import type { Stop } from '@/ports/phone';
+import type { Unsubscribe } from '@/ports/phone';
 import type { UserContext } from '../context';
 
 export const PULSE_SECONDS = 60;
@@ -10,12 +10,12 @@ export type Pulse = { secondsLeft: number; restingBpm: number | null };
 export function takePulse(
   { heart, services: { clock } }: UserContext,
   onProgress: (pulse: Pulse) => void,
-): Stop {
+): Unsubscribe {
   let recording = startRecording(clock.now());
 
-  const unsubscribe = heart.subscribe(({ link }) => {
-    if (link.status !== 'live') return;
-    recording = recordHeartRate(recording, link.bpm, clock.now(), null);
+  const unsubscribe = heart.subscribe(({ connection }) => {
+    if (connection.status !== 'live') return;
+    recording = recordHeartRate(recording, connection.bpm, clock.now(), null);
     const secondsLeft = Math.max(0, PULSE_SECONDS - Math.floor(recording.measuredMs / 1000));
     const isDone = secondsLeft === 0;
     onProgress({

@@ -9,7 +9,7 @@ import {
   type Slot,
   type Target,
 } from '@rung/domain';
-import type { OpenSession } from '@/stores/training';
+import type { OpenSession } from '@/types/session';
 
 /** One lift of the session in progress. */
 export type AgendaLift = {
@@ -33,7 +33,7 @@ function extraSlots(liftId: LiftId, target: Target | null, sets: SetLog[]): Slot
   return unfinished.length > 0 ? unfinished : slotsOf(round + 1);
 }
 
-export function agendaLift({ session, activity }: OpenSession, liftId: LiftId): AgendaLift {
+export function agendaLift({ session, progress }: OpenSession, liftId: LiftId): AgendaLift {
   const target = targetOf(session, liftId);
   const sets = session.sets.filter(set => set.liftId === liftId);
   const working = sets.filter(isWorkingSet);
@@ -49,7 +49,7 @@ export function agendaLift({ session, activity }: OpenSession, liftId: LiftId): 
     sets,
     openSlots,
     nextSlots,
-    isSkipped: activity.skippedLiftIds.includes(liftId),
+    isSkipped: progress.skippedLiftIds.includes(liftId),
   };
 }
 
@@ -58,7 +58,7 @@ export function agendaOf(open: OpenSession): AgendaLift[] {
   const planned = targets.map(({ liftId }) => liftId);
   const liftIds = new Set([
     ...planned,
-    ...open.activity.addedLiftIds,
+    ...open.progress.addedLiftIds,
     ...sets.map(({ liftId }) => liftId),
   ]);
   return [...liftIds].map(liftId => agendaLift(open, liftId));
@@ -74,8 +74,8 @@ export function isPartway({ openSlots, sets }: AgendaLift): boolean {
 }
 
 /** The lift that the user picked, or else the first with sets left. Null when all are done. */
-export function currentLift(agenda: AgendaLift[], { activity }: OpenSession): AgendaLift | null {
+export function currentLift(agenda: AgendaLift[], { progress }: OpenSession): AgendaLift | null {
   return (
-    agenda.find(({ liftId }) => liftId === activity.pickedLiftId) ?? agenda.find(isToDo) ?? null
+    agenda.find(({ liftId }) => liftId === progress.pickedLiftId) ?? agenda.find(isToDo) ?? null
   );
 }

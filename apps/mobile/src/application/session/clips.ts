@@ -1,8 +1,8 @@
-import { MAX_CLIP, Refusal } from '@rung/contract';
+import { ApiError, MAX_CLIP } from '@rung/contract';
 import type { ExerciseId } from '@rung/domain';
 import { t } from '@/i18n';
 import type { Upload } from '@/ports/clips';
-import { requireSignedIn } from '../account/callApi';
+import { withToken } from '../callApi';
 import type { UserContext } from '../context';
 import { requireOpen } from './open';
 
@@ -14,10 +14,11 @@ export async function uploadClip(
 ): Promise<string> {
   const { bytes = 0, durationMs = 0 } = upload.clip;
   if (bytes > MAX_CLIP.megabytes * 2 ** 20 || durationMs > MAX_CLIP.seconds * 1000) {
-    throw new Refusal(413, t('video.tooBig', MAX_CLIP));
+    throw new ApiError(413, t('video.tooBig', MAX_CLIP));
   }
   const set = { sessionId: requireOpen(context).session.id, exerciseId };
-  return (
-    await context.services.clips.upload({ ...upload, set, token: requireSignedIn(context).token })
-  ).id;
+  const { id } = await withToken(context, token =>
+    context.services.clips.upload({ ...upload, set, token }),
+  );
+  return id;
 }

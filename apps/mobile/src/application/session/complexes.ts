@@ -1,12 +1,12 @@
 import { COMPLEXES, countTo, sidesOf, type ComplexId, type SetLog } from '@rung/domain';
 import type { UserContext } from '../context';
 import { agendaLift } from './agenda';
-import { changeActivity, changeLogs, nextLogAt, requireOpen } from './open';
+import { updateProgress, changeLogs, nextLogAt, requireOpen } from './open';
 import { restAfterRound } from './timers';
 
 function setRounds(context: UserContext, complexId: ComplexId, rounds: number): void {
-  const { complexRounds } = requireOpen(context).activity;
-  changeActivity(context, {
+  const { complexRounds } = requireOpen(context).progress;
+  updateProgress(context, {
     complexRounds: { ...complexRounds, [complexId]: rounds },
     timer: null,
   });
@@ -20,7 +20,7 @@ export function confirmedRounds(sets: SetLog[]): number {
 /** Counts the round whose timer has ended or been stopped. */
 export function logRound(context: UserContext, complexId: ComplexId): void {
   const open = requireOpen(context);
-  const { timer, complexRounds } = open.activity;
+  const { timer, complexRounds } = open.progress;
   if (timer?.kind !== 'round' || timer.endsAt > context.services.clock.now()) return;
 
   const rounds = (complexRounds[complexId] ?? 0) + 1;

@@ -1,26 +1,26 @@
 import { isEmptySession, logsOf, type Instant } from '@rung/domain';
-import { eraseSession, writeSession } from '@/data/local/rows';
-import type { OpenSession } from '@/stores/training';
+import { saveDeletion, saveEditedSession } from '@/data/local/rows';
+import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
-import { publish } from '../refresh';
+import { refreshAndSync } from '../refresh';
 import { requireOpen } from './open';
 
 /** After this long with nothing logged, the user has forgotten to finish and is not training. */
 const IDLE_MS = 30 * 60_000;
 
 function close(context: UserContext): void {
-  context.shelf.remove('activity');
+  context.storage.remove('activity');
   context.training.setState({ open: null });
-  publish(context);
+  refreshAndSync(context);
 }
 
 export function discardSession(context: UserContext): void {
-  eraseSession(context.shelf, requireOpen(context).session.id);
+  saveDeletion(context.storage, requireOpen(context).session.id);
   close(context);
 }
 
-function hasUnconfirmedRounds({ activity }: OpenSession): boolean {
-  return Object.values(activity.complexRounds).some(rounds => rounds > 0);
+function hasUnconfirmedRounds({ progress }: OpenSession): boolean {
+  return Object.values(progress.complexRounds).some(rounds => rounds > 0);
 }
 
 export function isUntouched(open: OpenSession): boolean {
@@ -35,15 +35,15 @@ export function discardIfUntouched(context: UserContext): void {
 /** A session opened on an earlier day and never begun would put today's sets on that day. */
 export function discardIfStale(context: UserContext): void {
   const { open, today } = context.training.getState();
-  if (!open || open.activity.isBackdated) return;
+  if (!open || open.progress.isBackdated) return;
   const { date, startedAt } = open.session;
   if (date < today && context.services.clock.now() - startedAt > IDLE_MS) {
     discardIfUntouched(context);
   }
 }
 
-function endOf({ session, activity }: OpenSession, now: Instant): Instant {
-  if (activity.isBackdated) return session.startedAt;
+function endOf({ session, progress }: OpenSession, now: Instant): Instant {
+  if (progress.isBackdated) return session.startedAt;
   const lastLogAt = Math.max(...logsOf(session).map(({ loggedAt }) => loggedAt));
   return Math.max(session.startedAt, now - lastLogAt > IDLE_MS ? lastLogAt : now);
 }
@@ -56,9 +56,11 @@ export function finishSession(context: UserContext): string | null {
     discardSession(context);
     return null;
   }
-  writeSession(context.shelf, { ...session, endedAt: endOf(open, context.services.clock.now()) }, [
-    session.id,
-  ]);
+  saveEditedSession(
+    context.storage,
+    { ...session, endedAt: endOf(open, context.services.clock.now()) },
+    [session.id],
+  );
   close(context);
   return session.id;
 }

@@ -2,30 +2,30 @@ import {
   dayOfPlan,
   easierTarget,
   targetOf,
-  type Coach,
+  type CoachState,
   type LiftId,
   type Session,
   type Target,
 } from '@rung/domain';
 import type { UserContext } from '../context';
-import { changeActivity, changeTargets, requireOpen } from './open';
+import { updateProgress, changeTargets, requireOpen } from './open';
 
 /** Turns to a lift, which joins the session if it is not in it. Null turns to the next to do. */
 export function pickLift(context: UserContext, liftId: LiftId | null): void {
-  const { session, activity } = requireOpen(context);
+  const { session, progress } = requireOpen(context);
   const isNew =
-    liftId !== null && !targetOf(session, liftId) && !activity.addedLiftIds.includes(liftId);
-  changeActivity(context, {
+    liftId !== null && !targetOf(session, liftId) && !progress.addedLiftIds.includes(liftId);
+  updateProgress(context, {
     pickedLiftId: liftId,
-    addedLiftIds: isNew ? [...activity.addedLiftIds, liftId] : activity.addedLiftIds,
-    skippedLiftIds: activity.skippedLiftIds.filter(skipped => skipped !== liftId),
+    addedLiftIds: isNew ? [...progress.addedLiftIds, liftId] : progress.addedLiftIds,
+    skippedLiftIds: progress.skippedLiftIds.filter(skipped => skipped !== liftId),
     timer: null,
   });
 }
 
 export function skipLift(context: UserContext, liftId: LiftId): void {
-  const { skippedLiftIds, addedLiftIds } = requireOpen(context).activity;
-  changeActivity(context, {
+  const { skippedLiftIds, addedLiftIds } = requireOpen(context).progress;
+  updateProgress(context, {
     pickedLiftId: null,
     skippedLiftIds: [...skippedLiftIds, liftId],
     addedLiftIds: addedLiftIds.filter(added => added !== liftId),
@@ -33,11 +33,11 @@ export function skipLift(context: UserContext, liftId: LiftId): void {
 }
 
 export function endWarmUp(context: UserContext): void {
-  changeActivity(context, { isWarmedUp: true });
+  updateProgress(context, { isWarmedUp: true });
 }
 
 /** Null if the lift has no easier variant, or the session has that one already. */
-export function easierOption(coach: Coach, session: Session, target: Target): Target | null {
+export function easierOption(coach: CoachState, session: Session, target: Target): Target | null {
   const easier = session.plan && easierTarget(coach, dayOfPlan(session.plan), target);
   return easier && !targetOf(session, easier.liftId) ? easier : null;
 }
@@ -53,7 +53,7 @@ export function replaceTarget(context: UserContext, liftId: LiftId, replacement:
 
 export function setFirstBarbellLoad(context: UserContext, target: Target, loadKg: number): void {
   replaceTarget(context, target.liftId, { ...target, loadKg });
-  changeActivity(context, {
-    weighedLiftIds: [...requireOpen(context).activity.weighedLiftIds, target.liftId],
+  updateProgress(context, {
+    weighedLiftIds: [...requireOpen(context).progress.weighedLiftIds, target.liftId],
   });
 }

@@ -1,7 +1,6 @@
 import { logsOf, withLogs, type Instant, type LogChanges, type Target } from '@rung/domain';
-import { writeSession } from '@/data/local/rows';
-import type { Activity } from '@/data/local/schema';
-import type { OpenSession } from '@/stores/training';
+import { saveEditedSession } from '@/data/local/rows';
+import type { OpenSession, SessionProgress } from '@/types/session';
 import type { UserContext } from '../context';
 
 export function requireOpen({ training }: UserContext): OpenSession {
@@ -10,11 +9,11 @@ export function requireOpen({ training }: UserContext): OpenSession {
   return open;
 }
 
-export function changeActivity(context: UserContext, changes: Partial<Activity>): void {
+export function updateProgress(context: UserContext, changes: Partial<SessionProgress>): void {
   const open = requireOpen(context);
-  const activity = { ...open.activity, ...changes };
-  context.shelf.set('activity', activity);
-  context.training.setState({ open: { ...open, activity } });
+  const progress = { ...open.progress, ...changes };
+  context.storage.set('activity', progress);
+  context.training.setState({ open: { ...open, progress } });
 }
 
 export function idsIn({ sets = [], cardio = [], removedLogIds = [] }: LogChanges): string[] {
@@ -24,14 +23,14 @@ export function idsIn({ sets = [], cardio = [], removedLogIds = [] }: LogChanges
 export function changeLogs(context: UserContext, changes: LogChanges): void {
   const open = requireOpen(context);
   const session = withLogs(open.session, changes);
-  writeSession(context.shelf, session, idsIn(changes));
+  saveEditedSession(context.storage, session, idsIn(changes));
   context.training.setState({ open: { ...open, session } });
 }
 
 export function changeTargets(context: UserContext, targets: Target[]): void {
   const open = requireOpen(context);
   const session = { ...open.session, targets };
-  writeSession(context.shelf, session, [session.id]);
+  saveEditedSession(context.storage, session, [session.id]);
   context.training.setState({ open: { ...open, session } });
 }
 

@@ -6,17 +6,17 @@ import {
   type SetLog,
   type Slot,
 } from '@rung/domain';
-import type { Activity } from '@/data/local/schema';
+import type { SessionProgress } from '@/types/session';
 import type { UserContext } from '../context';
 import { agendaLift } from './agenda';
-import { changeActivity, changeLogs, nextLogAt, requireOpen } from './open';
+import { changeLogs, nextLogAt, requireOpen, updateProgress } from './open';
 import { restAfterRound } from './timers';
 
 /** What the user says of a set. A null effort makes it a warm-up. */
 export type SetEntry = { amount: number; loadKg: number; effort: number | null };
 
 /** How a set was tracked. */
-export type SetOrigin = Pick<SetLog, 'method' | 'video'> & Pick<Activity, 'feedback'>;
+export type SetOrigin = Pick<SetLog, 'method' | 'video'> & Pick<SessionProgress, 'feedback'>;
 
 const BY_HAND: SetOrigin = { method: 'manual', video: null, feedback: null };
 
@@ -52,6 +52,6 @@ export function logSets(
 
   const [next] = agendaLift(requireOpen(context), exerciseId).nextSlots;
   const isRoundComplete = slots.every(({ round }) => round !== next?.round);
-  changeActivity(context, { pickedLiftId: exerciseId, timer: null, feedback });
+  updateProgress(context, { pickedLiftId: exerciseId, timer: null, feedback });
   if (isRoundComplete) restAfterRound(context, exerciseId);
 }

@@ -10,8 +10,8 @@ import {
   type LocalDate,
   type Session,
 } from '@rung/domain';
-import { writeSession } from '@/data/local/rows';
-import type { Activity } from '@/data/local/schema';
+import { saveEditedSession } from '@/data/local/rows';
+import type { SessionProgress } from '@/types/session';
 import { todaysAdaptation } from '../adaptation';
 import type { UserContext } from '../context';
 
@@ -38,13 +38,13 @@ export function newSession({ services, training }: UserContext, date: LocalDate)
 }
 
 function begin(
-  { shelf, training }: UserContext,
+  { storage, training }: UserContext,
   session: Session,
-  changes: Partial<Activity>,
+  changes: Partial<SessionProgress>,
 ): void {
   // A second tap on Start must not replace the session that the first one began.
   if (training.getState().open) return;
-  const activity: Activity = {
+  const progress: SessionProgress = {
     sessionId: session.id,
     isBackdated: session.date !== training.getState().today,
     isWarmedUp: false,
@@ -57,9 +57,9 @@ function begin(
     feedback: null,
     ...changes,
   };
-  shelf.set('activity', activity);
-  writeSession(shelf, session, [session.id]);
-  training.setState({ open: { session, activity } });
+  storage.set('activity', progress);
+  saveEditedSession(storage, session, [session.id]);
+  training.setState({ open: { session, progress } });
 }
 
 /** Starts the queued day, or with no program a one-off day. */

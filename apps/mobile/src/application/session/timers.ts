@@ -1,7 +1,7 @@
 import { offPlanDose, type LiftId } from '@rung/domain';
 import type { UserContext } from '../context';
 import { agendaLift, agendaOf, isToDo } from './agenda';
-import { changeActivity, requireOpen } from './open';
+import { updateProgress, requireOpen } from './open';
 
 /** Time to get from the phone into position. */
 const LEAD_IN_MS = 5000;
@@ -15,7 +15,7 @@ export function startCountdown(
   seconds: number,
 ): void {
   const startsAt = context.services.clock.now() + LEAD_IN_MS;
-  changeActivity(context, {
+  updateProgress(context, {
     pickedLiftId: liftId,
     timer: { kind, liftId, startsAt, endsAt: startsAt + seconds * 1000 },
   });
@@ -23,22 +23,22 @@ export function startCountdown(
 
 /** Ends a hold or a round now. One that has not begun is dropped. */
 export function stopCountdown(context: UserContext): void {
-  const { timer } = requireOpen(context).activity;
+  const { timer } = requireOpen(context).progress;
   const now = context.services.clock.now();
   const hasBegun = timer !== null && now > timer.startsAt;
-  changeActivity(context, {
+  updateProgress(context, {
     timer: hasBegun ? { ...timer, endsAt: Math.min(timer.endsAt, now) } : null,
   });
 }
 
 export function clearTimer(context: UserContext): void {
-  changeActivity(context, { timer: null });
+  updateProgress(context, { timer: null });
 }
 
 export function extendRest(context: UserContext): void {
-  const { timer } = requireOpen(context).activity;
+  const { timer } = requireOpen(context).progress;
   if (timer) {
-    changeActivity(context, {
+    updateProgress(context, {
       timer: { ...timer, endsAt: timer.endsAt + REST_EXTENSION_S * 1000 },
     });
   }
@@ -49,11 +49,11 @@ export function restAfterRound(context: UserContext, liftId: LiftId): void {
   const open = requireOpen(context);
   const { target, openSlots } = agendaLift(open, liftId);
   const staysOnLift = target === null || openSlots.length > 0;
-  const rests = !open.activity.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));
+  const rests = !open.progress.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));
 
   const { restS } = target ?? offPlanDose(context.training.getState().coach, liftId);
   const startsAt = context.services.clock.now();
-  changeActivity(context, {
+  updateProgress(context, {
     pickedLiftId: staysOnLift ? liftId : null,
     timer: rests ? { kind: 'rest', liftId, startsAt, endsAt: startsAt + restS * 1000 } : null,
   });

@@ -2,9 +2,16 @@ import { routes, type ChangesPage } from '@rung/contract';
 import { logsOf, mergeDays, withLogs, type ReadinessDay, type Session } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { rowKeys } from '@/data/local/indexes';
-import { eraseSession, readDay, writeChoice, writeDay, writeSession } from '@/data/local/rows';
-import type { SyncPoint, UserShelf } from '@/data/local/schema';
-import { callApi } from '../account/callApi';
+import {
+  readDay,
+  saveDownloadedChoice,
+  saveDownloadedDay,
+  saveDownloadedDeletion,
+  saveDownloadedSession,
+  saveEditedDay,
+} from '@/data/local/rows';
+import type { SyncPoint, UserStorage } from '@/data/local/schema';
+import { callApi } from '../callApi';
 import type { UserContext } from '../context';
 import { refresh } from '../refresh';
 import { unsyncedLogs } from './unsynced';
@@ -13,8 +20,8 @@ import { unsyncedLogs } from './unsynced';
  * The server's copy wins, except for what this phone has changed and not yet sent.
  * Null when that leaves the phone's copy as it is.
  */
-function newsIn(shelf: UserShelf, remote: Session): Session | null {
-  const local = shelf.get(`session/${remote.id}`);
+function mergeSession(storage: UserStorage, remote: Session): Session | null {
+  const local = storage.get(`session/${remote.id}`);
   if (!local) return remote;
   if (!local.row) return null;
 
@@ -26,35 +33,35 @@ function newsIn(shelf: UserShelf, remote: Session): Session | null {
   return dequal(merged, local.row) ? null : merged;
 }
 
-function receiveDay(shelf: UserShelf, remote: ReadinessDay): void {
-  const local = shelf.get(`day/${remote.date}`);
-  if (local && local.unsyncedIds.length > 0) writeDay(shelf, mergeDays(remote, local.row));
-  else writeDay(shelf, remote, []);
+function receiveDay(storage: UserStorage, remote: ReadinessDay): void {
+  const local = storage.get(`day/${remote.date}`);
+  if (local && local.unsyncedIds.length > 0) saveEditedDay(storage, mergeDays(remote, local.row));
+  else saveDownloadedDay(storage, remote);
 }
 
 /** Says whether the page held anything new. Most only echo this phone's own uploads. */
-function receive(shelf: UserShelf, page: ChangesPage): boolean {
-  const sessions = page.sessions.flatMap(session => newsIn(shelf, session) ?? []);
-  const days = page.days.filter(day => !dequal(day, readDay(shelf, day.date)));
-  const choices = page.choices.filter(({ id }) => !shelf.get(`choice/${id}`));
+function receive(storage: UserStorage, page: ChangesPage): boolean {
+  const sessions = page.sessions.flatMap(session => mergeSession(storage, session) ?? []);
+  const days = page.days.filter(day => !dequal(day, readDay(storage, day.date)));
+  const choices = page.choices.filter(({ id }) => !storage.get(`choice/${id}`));
 
-  for (const session of sessions) writeSession(shelf, session, []);
-  for (const id of page.deletedSessionIds) eraseSession(shelf, id, []);
-  for (const day of days) receiveDay(shelf, day);
-  for (const choice of choices) writeChoice(shelf, choice, []);
+  for (const session of sessions) saveDownloadedSession(storage, session);
+  for (const id of page.deletedSessionIds) saveDownloadedDeletion(storage, id);
+  for (const day of days) receiveDay(storage, day);
+  for (const choice of choices) saveDownloadedChoice(storage, choice);
   return [sessions, page.deletedSessionIds, days, choices].some(rows => rows.length > 0);
 }
 
 /** For a server that has gone back to a backup: this phone may hold the only copy of the rest. */
-function markAllUnsynced(shelf: UserShelf): void {
-  const keys = rowKeys(shelf);
-  shelf.set('outbox', keys);
+function markAllUnsynced(storage: UserStorage): void {
+  const keys = rowKeys(storage);
+  storage.set('outbox', keys);
   for (const key of keys) {
-    const stored = shelf.get(key);
+    const stored = storage.get(key);
     if (!stored) continue;
     const ownId = key.slice(key.indexOf('/') + 1);
     const logIds = stored.row && 'sets' in stored.row ? logsOf(stored.row).map(({ id }) => id) : [];
-    shelf.set(key, {
+    storage.set(key, {
       ...stored,
       unsyncedIds: [...new Set([ownId, ...logIds, ...stored.unsyncedIds])],
     });
@@ -62,25 +69,25 @@ function markAllUnsynced(shelf: UserShelf): void {
 }
 
 export async function download(context: UserContext): Promise<void> {
-  const { shelf, sync } = context;
-  let point: SyncPoint = shelf.get('syncPoint') ?? { epoch: null, cursor: 0, isRestoring: false };
+  const { storage, sync } = context;
+  let point: SyncPoint = storage.get('syncPoint') ?? { epoch: null, cursor: 0, isRestoring: false };
   let latest: number;
 
   do {
     const page = await callApi(context, routes.downloadChanges, { after: point.cursor });
     const isNewEpoch = point.epoch !== null && point.epoch !== page.epoch;
-    if (isNewEpoch) markAllUnsynced(shelf);
+    if (isNewEpoch) markAllUnsynced(storage);
     // A restore replays once, at its end.
-    else if (receive(shelf, page) && !point.isRestoring) refresh(context);
+    else if (receive(storage, page) && !point.isRestoring) refresh(context);
 
     latest = page.latest;
     point = { ...point, epoch: page.epoch, cursor: isNewEpoch ? 0 : page.cursor };
-    shelf.set('syncPoint', point);
-    if (point.isRestoring) sync.setState({ restored: point.cursor / Math.max(1, latest) });
+    storage.set('syncPoint', point);
+    if (point.isRestoring) sync.setState({ restoredShare: point.cursor / Math.max(1, latest) });
   } while (point.cursor < latest);
 
   if (!point.isRestoring) return;
   refresh(context);
-  shelf.set('syncPoint', { ...point, isRestoring: false });
-  sync.setState({ restored: null });
+  storage.set('syncPoint', { ...point, isRestoring: false });
+  sync.setState({ isRestoring: false });
 }

@@ -1,4 +1,6 @@
-import type { Stop } from '@/ports/phone';
+import { ApiError } from '@rung/contract';
+import { NetworkError } from '@/ports/api';
+import type { Unsubscribe } from '@/ports/phone';
 import type { UserContext } from '../context';
 import { requestSync } from '../refresh';
 import { download } from './download';
@@ -9,63 +11,44 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** Downloads first, so that what is sent has been merged with the other phones' changes. */
 export async function syncOnce(context: UserContext): Promise<void> {
-  await download(context);
-  await upload(context);
+  const { sync } = context;
+  sync.setState({ status: 'syncing' });
+  try {
+    await download(context);
+    await upload(context);
+    sync.setState({ status: 'idle', error: null });
+  } catch (error) {
+    sync.setState({ status: 'failed', error });
+    throw error;
+  }
 }
 
-/** Syncs now, on reconnecting and on request, one run at a time, backing off after failures. */
-export function keepInSync(context: UserContext): Stop {
-  const { app, sync } = context;
-  let failures = 0;
+/** Any other failure would only happen again, so it waits for the next change or the next start. */
+function isTemporary(error: unknown): boolean {
+  if (error instanceof ApiError) return error.status === 429 || error.status >= 500;
+  return error instanceof NetworkError;
+}
+
+/** Syncs whenever the phone comes online, and tries again after a temporary failure. */
+export function keepInSync(context: UserContext): Unsubscribe {
+  let retryMs = FIRST_RETRY_MS;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
 
-  async function run(): Promise<void> {
-    const { status, requests } = sync.getState();
-    if (isStopped || status === 'syncing') return;
-    if (!app.getState().isOnline) return sync.setState({ status: 'failed', answered: requests });
+  const stopRetrying = context.sync.subscribe(({ status, error }) => {
     clearTimeout(retry);
-    sync.setState({ status: 'syncing' });
-    try {
-      await syncOnce(context);
-      failures = 0;
-    } catch {
-      retry = setTimeout(
-        () => void run(),
-        Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS),
-      );
-      failures += 1;
+    if (status === 'idle') retryMs = FIRST_RETRY_MS;
+    if (status === 'failed' && isTemporary(error)) {
+      retry = setTimeout(() => requestSync(context), retryMs);
+      retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
     }
-    sync.setState({ status: failures === 0 ? 'idle' : 'failed', answered: requests });
-    if (sync.getState().requests !== requests) void run();
-  }
-
-  const stopOnRequests = sync.subscribe(
-    (now, before) => now.requests !== before.requests && void run(),
-  );
-  const stopOnReconnect = app.subscribe(
-    (now, before) => now.isOnline && !before.isOnline && void run(),
-  );
-  void run();
+  });
+  const stopWatching = context.services.watchOnline(isOnline => {
+    if (isOnline) requestSync(context);
+  });
 
   return () => {
-    isStopped = true;
     clearTimeout(retry);
-    stopOnRequests();
-    stopOnReconnect();
+    stopRetrying();
+    stopWatching();
   };
-}
-
-/** Asks for a sync, and waits until one that began after the asking has ended. */
-export function whenSynced(context: UserContext): Promise<void> {
-  const wanted = context.sync.getState().requests + 1;
-  return new Promise((resolve, reject) => {
-    const stop = context.sync.subscribe(({ answered, status }) => {
-      if (answered < wanted) return;
-      stop();
-      if (status === 'failed') reject(new Error('The sync failed.'));
-      else resolve();
-    });
-    requestSync(context);
-  });
 }

@@ -1,6 +1,6 @@
 import { isEmptySession, logsOf, type LogChanges, type Session } from '@rung/domain';
 import { outboxOf } from '@/data/local/indexes';
-import type { RowKey, UserSchema, UserShelf } from '@/data/local/schema';
+import type { RowKey, UserSchema, UserStorage } from '@/data/local/schema';
 
 /** The part of a session that the server has not confirmed. An id with no log is a removal. */
 export function unsyncedLogs(session: Session, unsyncedIds: string[]): Required<LogChanges> {
@@ -16,13 +16,13 @@ export function unsyncedLogs(session: Session, unsyncedIds: string[]): Required<
 export type Pending<Key extends RowKey> = UserSchema[Key] & { key: Key; id: string };
 
 export function pendingIn<Folder extends 'session' | 'choice' | 'day'>(
-  shelf: UserShelf,
+  storage: UserStorage,
   folder: Folder,
 ): Pending<`${Folder}/${string}`>[] {
-  return outboxOf(shelf)
+  return outboxOf(storage)
     .filter((key): key is `${Folder}/${string}` => key.startsWith(`${folder}/`))
     .flatMap(key => {
-      const stored = shelf.get(key);
+      const stored = storage.get(key);
       return stored && stored.unsyncedIds.length > 0
         ? [{ ...stored, key, id: key.slice(folder.length + 1) }]
         : [];
@@ -30,24 +30,24 @@ export function pendingIn<Folder extends 'session' | 'choice' | 'day'>(
 }
 
 /** A session that was opened and has nothing in it yet is not worth sending. */
-export function pendingSessions(shelf: UserShelf): Pending<`session/${string}`>[] {
-  return pendingIn(shelf, 'session').filter(
+export function pendingSessions(storage: UserStorage): Pending<`session/${string}`>[] {
+  return pendingIn(storage, 'session').filter(
     ({ row }) => !(row?.endedAt === null && isEmptySession(row)),
   );
 }
 
-export type Waiting = {
+export type PendingChanges = {
   sessions: number;
   others: number;
-  /** Why the server turned a row down, by the row's id. */
-  refusals: Map<string, string>;
+  /** Those that the server has turned down. */
+  rejectedIds: string[];
 };
 
-export function waitingToSync(shelf: UserShelf): Waiting {
-  const sessions = pendingSessions(shelf);
-  const others = [...pendingIn(shelf, 'choice'), ...pendingIn(shelf, 'day')];
-  const refusals = new Map(
-    [...sessions, ...others].flatMap(({ id, refusal }) => (refusal ? [[id, refusal]] : [])),
-  );
-  return { sessions: sessions.length, others: others.length, refusals };
+export function readPendingChanges(storage: UserStorage): PendingChanges {
+  const sessions = pendingSessions(storage);
+  const others = [...pendingIn(storage, 'choice'), ...pendingIn(storage, 'day')];
+  const rejectedIds = [...sessions, ...others]
+    .filter(row => row.refusal !== null)
+    .map(row => row.id);
+  return { sessions: sessions.length, others: others.length, rejectedIds };
 }

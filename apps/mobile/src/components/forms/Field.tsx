@@ -1,7 +1,7 @@
 import { TextField, type TextFieldProps } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import type { Problem } from '@/hooks/useRequest';
+import { describeError, fieldOf } from '@/application/errors';
 
 export type BoundTo<Values extends FieldValues, Parsed> = {
   control: Control<Values, unknown, Parsed>;
@@ -11,18 +11,19 @@ export type BoundTo<Values extends FieldValues, Parsed> = {
 type FieldProps<Values extends FieldValues, Parsed> = TextFieldProps &
   BoundTo<Values, Parsed> & {
     /** What the server said, which shows here if it is about this field. */
-    problem?: Problem | null;
+    requestError?: Error | null;
   };
 
 export function Field<Values extends FieldValues, Parsed>({
   control,
   name,
-  problem,
+  requestError,
   ...textField
 }: FieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const error =
-    fieldState.error?.message ?? (problem?.field === name ? problem.message : undefined);
+    fieldState.error?.message ??
+    (fieldOf(requestError) === name ? describeError(requestError) : undefined);
   return (
     <TextField {...textField} value={field.value} onChangeText={field.onChange} error={error} />
   );

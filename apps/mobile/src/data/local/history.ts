@@ -1,36 +1,16 @@
-import {
-  addDays,
-  datesFrom,
-  monthOf,
-  type LocalDate,
-  type ReadinessDay,
-  type Report,
-  type Session,
-} from '@rung/domain';
+import { addDays, datesFrom, monthOf, type Report } from '@rung/domain';
+import type { History } from '@/types/history';
 import { monthsOf } from './indexes';
-import { reportsIn } from './replayed';
 import { readSession } from './rows';
-import type { UserShelf } from './schema';
-
-export type PastSession = { session: Session; report: Report };
-
-/** Reads only the months that a question needs. */
-export type History = {
-  /** Oldest first. With no date, all of them. */
-  reportsSince: (date: LocalDate | null) => Report[];
-  /** Newest first: at least `count` if there are that many, in whole months. */
-  latestReports: (count: number) => { reports: Report[]; hasMore: boolean };
-  pastSession: (id: string) => PastSession | null;
-  readinessDays: (from: LocalDate, to: LocalDate) => ReadinessDay[];
-};
+import type { UserStorage } from './schema';
 
 /** A view of the history as it is now. Open a new one after a change. */
-export function openHistory(shelf: UserShelf): History {
-  const months = monthsOf(shelf);
+export function openHistory(storage: UserStorage): History {
+  const months = monthsOf(storage);
   const read = new Map<string, Report[]>();
 
   function reportsOf(month: string): Report[] {
-    const reports = read.get(month) ?? reportsIn(shelf, month);
+    const reports = read.get(month) ?? storage.get(`reports/${month}`) ?? [];
     read.set(month, reports);
     return reports;
   }
@@ -54,12 +34,12 @@ export function openHistory(shelf: UserShelf): History {
       return { reports: reports.reverse(), hasMore: false };
     },
     pastSession(id) {
-      const session = readSession(shelf, id);
+      const session = readSession(storage, id);
       if (!session) return null;
       const report = reportsOf(monthOf(session.at)).find(({ sessionId }) => sessionId === id);
       return report ? { session, report } : null;
     },
     readinessDays: (from, to) =>
-      datesFrom(from, to).flatMap(date => shelf.get(`day/${date}`)?.row ?? []),
+      datesFrom(from, to).flatMap(date => storage.get(`day/${date}`)?.row ?? []),
   };
 }

@@ -1,69 +1,71 @@
-import { groupBy, monthOf, type Entry, type Month } from '@rung/domain';
-import type { EntryKey, RowKey, UserShelf } from './schema';
+import { monthOf, type Entry, type Month } from '@rung/domain';
+import type { EntryKey, RowKey, UserStorage } from './schema';
 
 // An index is written before its row. After a crash it may name a row too many, but never too few.
 
-function entryKeys(shelf: UserShelf): EntryKey[] {
-  return [...shelf.keysUnder('session'), ...shelf.keysUnder('choice')];
+function entryKeys(storage: UserStorage): EntryKey[] {
+  return [...storage.keysUnder('session'), ...storage.keysUnder('choice')];
 }
 
-export function rowKeys(shelf: UserShelf): RowKey[] {
-  return [...entryKeys(shelf), ...shelf.keysUnder('day')];
+export function rowKeys(storage: UserStorage): RowKey[] {
+  return [...entryKeys(storage), ...storage.keysUnder('day')];
 }
 
-/** For a first start, and for when an index has been damaged. */
-function rebuildMonths(shelf: UserShelf): Map<Month, EntryKey[]> {
-  const dated = entryKeys(shelf).flatMap(key => {
-    const entry = shelf.get(key)?.row;
-    return entry ? [{ key, month: monthOf(entry.at) }] : [];
-  });
+/** What the month indexes should hold, found the slow way. It is used while one is damaged. */
+function scanMonths(storage: UserStorage): Map<Month, EntryKey[]> {
   const keysByMonth = new Map<Month, EntryKey[]>();
-  for (const [month, rows] of groupBy(dated, row => row.month)) {
-    const keys = rows.map(({ key }) => key);
-    keysByMonth.set(month, keys);
-    shelf.set(`entries/${month}`, keys);
+  for (const key of entryKeys(storage)) {
+    const entry = storage.get(key)?.row;
+    if (!entry) continue;
+    const month = monthOf(entry.at);
+    keysByMonth.set(month, [...(keysByMonth.get(month) ?? []), key]);
   }
-  shelf.set('months', [...keysByMonth.keys()].sort());
   return keysByMonth;
 }
 
+export function rebuildMonthIndexes(storage: UserStorage): void {
+  const keysByMonth = scanMonths(storage);
+  for (const [month, keys] of keysByMonth) storage.set(`entries/${month}`, keys);
+  storage.set('months', [...keysByMonth.keys()].sort());
+}
+
 /** Oldest first. */
-export function monthsOf(shelf: UserShelf): Month[] {
-  return shelf.get('months') ?? [...rebuildMonths(shelf).keys()].sort();
+export function monthsOf(storage: UserStorage): Month[] {
+  return storage.get('months') ?? [...scanMonths(storage).keys()].sort();
 }
 
-function keysIn(shelf: UserShelf, month: Month): EntryKey[] {
-  return shelf.get(`entries/${month}`) ?? rebuildMonths(shelf).get(month) ?? [];
+function keysIn(storage: UserStorage, month: Month): EntryKey[] {
+  return storage.get(`entries/${month}`) ?? scanMonths(storage).get(month) ?? [];
 }
 
-export function entriesIn(shelf: UserShelf, month: Month): Entry[] {
-  return keysIn(shelf, month).flatMap<Entry>(key => shelf.get(key)?.row ?? []);
+export function entriesIn(storage: UserStorage, month: Month): Entry[] {
+  return keysIn(storage, month).flatMap<Entry>(key => storage.get(key)?.row ?? []);
 }
 
-export function addToMonth(shelf: UserShelf, month: Month, key: EntryKey): void {
-  const months = monthsOf(shelf);
+export function addToMonth(storage: UserStorage, month: Month, key: EntryKey): void {
+  const months = monthsOf(storage);
   const isNewMonth = !months.includes(month);
-  const keys = isNewMonth ? [] : keysIn(shelf, month);
-  if (!keys.includes(key)) shelf.set(`entries/${month}`, [...keys, key]);
-  if (isNewMonth) shelf.set('months', [...months, month].sort());
+  const keys = isNewMonth ? [] : keysIn(storage, month);
+  if (!keys.includes(key)) storage.set(`entries/${month}`, [...keys, key]);
+  if (isNewMonth) storage.set('months', [...months, month].sort());
 }
 
-function isUnsynced(shelf: UserShelf, key: RowKey): boolean {
-  return (shelf.get(key)?.unsyncedIds.length ?? 0) > 0;
+function isUnsynced(storage: UserStorage, key: RowKey): boolean {
+  return (storage.get(key)?.unsyncedIds.length ?? 0) > 0;
 }
 
-export function outboxOf(shelf: UserShelf): RowKey[] {
-  return shelf.get('outbox') ?? rowKeys(shelf).filter(key => isUnsynced(shelf, key));
+export function outboxOf(storage: UserStorage): RowKey[] {
+  return storage.get('outbox') ?? rowKeys(storage).filter(key => isUnsynced(storage, key));
 }
 
-export function addToOutbox(shelf: UserShelf, key: RowKey): void {
-  const outbox = outboxOf(shelf);
-  if (!outbox.includes(key)) shelf.set('outbox', [...outbox, key]);
+export function addToOutbox(storage: UserStorage, key: RowKey): void {
+  const outbox = outboxOf(storage);
+  if (!outbox.includes(key)) storage.set('outbox', [...outbox, key]);
 }
 
-export function pruneOutbox(shelf: UserShelf): void {
-  shelf.set(
+export function pruneOutbox(storage: UserStorage): void {
+  storage.set(
     'outbox',
-    outboxOf(shelf).filter(key => isUnsynced(shelf, key)),
+    outboxOf(storage).filter(key => isUnsynced(storage, key)),
   );
 }

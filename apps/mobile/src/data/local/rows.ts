@@ -7,46 +7,82 @@ import {
   type Session,
 } from '@rung/domain';
 import { addToMonth, addToOutbox } from './indexes';
-import { markStale } from './replayed';
-import type { UserShelf } from './schema';
+import type { UserStorage } from './schema';
+import { invalidateMonth, writeAndReplay } from './storedReplay';
 
-// `unsyncedIds` names what this phone has changed. It is empty for a row from the server.
-
-export function readSession(shelf: UserShelf, id: string): Session | null {
-  return shelf.get(`session/${id}`)?.row ?? null;
+export function readSession(storage: UserStorage, id: string): Session | null {
+  return storage.get(`session/${id}`)?.row ?? null;
 }
 
-export function writeSession(shelf: UserShelf, session: Session, changedIds: string[]): void {
+export function readDay(storage: UserStorage, date: LocalDate): ReadinessDay {
+  return storage.get(`day/${date}`)?.row ?? blankDay(date);
+}
+
+/** `changedIds` names the logs that changed, or the session itself for anything else in it. */
+export function saveEditedSession(
+  storage: UserStorage,
+  session: Session,
+  changedIds: string[],
+): void {
   const key = `session/${session.id}` as const;
-  const month = monthOf(session.at);
-  const unsyncedIds = [...new Set([...(shelf.get(key)?.unsyncedIds ?? []), ...changedIds])];
+  const unsyncedIds = [...new Set([...(storage.get(key)?.unsyncedIds ?? []), ...changedIds])];
 
-  if (session.endedAt !== null) markStale(shelf, month);
-  addToMonth(shelf, month, key);
-  if (changedIds.length > 0) addToOutbox(shelf, key);
-  shelf.set(key, { row: session, unsyncedIds, refusal: null });
+  function write(): void {
+    addToMonth(storage, monthOf(session.at), key);
+    addToOutbox(storage, key);
+    storage.set(key, { row: session, unsyncedIds, refusal: null });
+  }
+
+  if (session.endedAt === null) write();
+  else writeAndReplay(storage, session, write);
 }
 
-export function eraseSession(shelf: UserShelf, id: string, unsyncedIds = [id]): void {
-  const session = readSession(shelf, id);
-  if (session) markStale(shelf, monthOf(session.at));
-  if (unsyncedIds.length > 0) addToOutbox(shelf, `session/${id}`);
-  shelf.set(`session/${id}`, { row: null, unsyncedIds, refusal: null });
+/** What this phone has changed in the session stays unsynced. */
+export function saveDownloadedSession(storage: UserStorage, session: Session): void {
+  const key = `session/${session.id}` as const;
+  const unsyncedIds = storage.get(key)?.unsyncedIds ?? [];
+  invalidateMonth(storage, monthOf(session.at));
+  addToMonth(storage, monthOf(session.at), key);
+  storage.set(key, { row: session, unsyncedIds, refusal: null });
 }
 
-export function writeChoice(shelf: UserShelf, choice: Choice, unsyncedIds = [choice.id]): void {
+function invalidateMonthOfSession(storage: UserStorage, id: string): void {
+  const session = readSession(storage, id);
+  if (session && session.endedAt !== null) invalidateMonth(storage, monthOf(session.at));
+}
+
+export function saveDeletion(storage: UserStorage, id: string): void {
+  invalidateMonthOfSession(storage, id);
+  addToOutbox(storage, `session/${id}`);
+  storage.set(`session/${id}`, { row: null, unsyncedIds: [id], refusal: null });
+}
+
+export function saveDownloadedDeletion(storage: UserStorage, id: string): void {
+  invalidateMonthOfSession(storage, id);
+  storage.set(`session/${id}`, { row: null, unsyncedIds: [], refusal: null });
+}
+
+export function saveChoice(storage: UserStorage, choice: Choice): void {
   const key = `choice/${choice.id}` as const;
-  markStale(shelf, monthOf(choice.at));
-  addToMonth(shelf, monthOf(choice.at), key);
-  if (unsyncedIds.length > 0) addToOutbox(shelf, key);
-  shelf.set(key, { row: choice, unsyncedIds, refusal: null });
+  writeAndReplay(storage, choice, () => {
+    addToMonth(storage, monthOf(choice.at), key);
+    addToOutbox(storage, key);
+    storage.set(key, { row: choice, unsyncedIds: [choice.id], refusal: null });
+  });
 }
 
-export function readDay(shelf: UserShelf, date: LocalDate): ReadinessDay {
-  return shelf.get(`day/${date}`)?.row ?? blankDay(date);
+export function saveDownloadedChoice(storage: UserStorage, choice: Choice): void {
+  const key = `choice/${choice.id}` as const;
+  invalidateMonth(storage, monthOf(choice.at));
+  addToMonth(storage, monthOf(choice.at), key);
+  storage.set(key, { row: choice, unsyncedIds: [], refusal: null });
 }
 
-export function writeDay(shelf: UserShelf, day: ReadinessDay, unsyncedIds = [day.date]): void {
-  if (unsyncedIds.length > 0) addToOutbox(shelf, `day/${day.date}`);
-  shelf.set(`day/${day.date}`, { row: day, unsyncedIds, refusal: null });
+export function saveEditedDay(storage: UserStorage, day: ReadinessDay): void {
+  addToOutbox(storage, `day/${day.date}`);
+  storage.set(`day/${day.date}`, { row: day, unsyncedIds: [day.date], refusal: null });
+}
+
+export function saveDownloadedDay(storage: UserStorage, day: ReadinessDay): void {
+  storage.set(`day/${day.date}`, { row: day, unsyncedIds: [], refusal: null });
 }

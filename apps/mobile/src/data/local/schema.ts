@@ -1,29 +1,27 @@
-import type { ChatMessage, Entitlement, Writing } from '@rung/contract';
+import type { ChatMessage, CoachText } from '@rung/contract';
 import type {
-  Adaptation,
-  ByLift,
-  CardioLog,
+  Checkpoint,
   Choice,
-  Coach,
-  Instant,
-  LiftId,
+  CoachState,
   LocalDate,
-  Modality,
   Month,
   ReadinessDay,
-  Recording,
   Report,
   Session,
 } from '@rung/domain';
-import type { Monitor } from '@/ports/heartRate';
-import type { Shelf } from './shelf';
+import type { ErrorReport } from '@/ports/errors';
+import type { Account, Preferences, Subscription } from '@/types/account';
+import type { LiveCardio } from '@/types/cardio';
+import type { AcceptedAdaptation, SessionProgress } from '@/types/session';
+import type { TypedStorage } from './typedStorage';
 
-/** Raise this, and add a migration, whenever a released shape below changes. */
-export const FORMAT_VERSION = 1;
+// A change to a released shape here needs a migration. See migrations.ts.
 
-export type Account = { id: string; email: string; isEmailConfirmed: boolean };
-
-export type DeviceShelf = Shelf<{ formatVersion: number; account: Account }>;
+export type DeviceStorage = TypedStorage<{
+  formatVersion: number;
+  account: Account;
+  errors: ErrorReport[];
+}>;
 
 /** A row and its "not synced yet" mark are one value, so that no crash can separate them. */
 type Synced<Row> = {
@@ -33,59 +31,6 @@ type Synced<Row> = {
   /** Why the server turned the last upload down. */
   refusal: string | null;
 };
-
-export type Timer = {
-  kind: 'rest' | 'hold' | 'round';
-  liftId: LiftId;
-  startsAt: Instant;
-  endsAt: Instant;
-};
-
-export type Tracking = 'camera' | 'manual' | 'video' | 'cardio';
-
-export type Feedback = { praise: string; cue: string };
-
-/** How the session in progress is going, beyond what it has logged. */
-export type Activity = {
-  sessionId: string;
-  /** Typed in for an earlier day, so no timer runs. */
-  isBackdated: boolean;
-  isWarmedUp: boolean;
-  pickedLiftId: LiftId | null;
-  addedLiftIds: LiftId[];
-  skippedLiftIds: LiftId[];
-  /** Barbell lifts whose first weight has been asked for. */
-  weighedLiftIds: LiftId[];
-  /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
-  complexRounds: ByLift<number>;
-  timer: Timer | null;
-  /** What the camera made of the last set, if it counted that one. */
-  feedback: Feedback | null;
-};
-
-/** Where a cardio log goes: into the session in progress, or into one of its own. */
-export type CardioPlace =
-  { kind: 'alone' } | { kind: 'in_session'; replaces: CardioLog['replaces'] };
-
-export type LiveCardio = {
-  modality: Modality;
-  place: CardioPlace;
-  startedAt: Instant;
-  recording: Recording;
-};
-
-/** What belongs to this phone, and so is not synced. */
-export type Preferences = {
-  hasSounds: boolean;
-  readsHealth: boolean;
-  monitor: Monitor | null;
-  tracking: ByLift<Tracking>;
-};
-
-/** As the API last stated it. */
-export type Subscription = { entitlement: Entitlement; freeReadsLeft: number };
-
-export type AcceptedAdaptation = { date: LocalDate; adaptation: Adaptation };
 
 export type SyncPoint = { epoch: string | null; cursor: number; isRestoring: boolean };
 
@@ -106,13 +51,12 @@ export type UserSchema = {
   [key: `entries/${Month}`]: EntryKey[];
   outbox: RowKey[];
 
-  // The replay of the history: each month's reports, and the coach at that month's end.
+  // The replay of the history, which can be rebuilt too: month by month, and what it all comes to.
   [key: `reports/${Month}`]: Report[];
-  [key: `coach/${Month}`]: Coach;
-  /** Months whose replay is out of date. */
-  staleMonths: Month[];
+  [key: `checkpoint/${Month}`]: Checkpoint;
+  coachState: { rulesVersion: number; coach: CoachState };
 
-  activity: Activity;
+  activity: SessionProgress;
   liveCardio: LiveCardio;
   preferences: Preferences;
   syncPoint: SyncPoint;
@@ -120,8 +64,14 @@ export type UserSchema = {
   accepted: AcceptedAdaptation;
 
   // What the coach has written, kept to be read offline. A read is under its session or its kind.
-  [key: `read/${string}`]: { date: LocalDate; writing: Writing };
+  [key: `read/${string}`]: { date: LocalDate; writing: CoachText };
   chat: ChatMessage[];
 };
 
-export type UserShelf = Shelf<UserSchema>;
+export type UserStorage = TypedStorage<UserSchema>;
+
+export const DEVICE_PREFIX = 'device/';
+
+export function userPrefix(userId: string): string {
+  return `user/${userId}/`;
+}

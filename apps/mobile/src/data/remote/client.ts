@@ -1,30 +1,46 @@
-import { errorSchema, hasBody, pathOf, Refusal, type Route } from '@rung/contract';
-import axios, { type CreateAxiosDefaults } from 'axios';
-import type { Api } from '@/ports/api';
+import { ApiError, errorSchema, hasBody, pathOf, type Route } from '@rung/contract';
+import axios, { isAxiosError, type CreateAxiosDefaults } from 'axios';
+import { NetworkError, type Api } from '@/ports/api';
 
 const TIMEOUT_MS = 15_000;
 
 export function readReply<Reply>(
   route: Route<unknown, unknown, Reply>,
   status: number,
-  body: unknown,
+  text: string,
 ): Reply {
+  // A body that is not the API's came from something in between, such as a hotel's sign-in page.
+  let body: unknown;
+  try {
+    body = JSON.parse(text);
+  } catch (error) {
+    throw new NetworkError(error);
+  }
   if (status < 300) return route.reply.parse(body);
-  // Any other body came from something in between, such as a proxy or a hotel's sign-in page.
-  const { message, field } = errorSchema.parse(body);
-  throw new Refusal(status, message, field);
+
+  const { data, error } = errorSchema.safeParse(body);
+  throw data ? new ApiError(status, data.message, data.field) : new NetworkError(error);
 }
 
 export function createApiClient(config: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>): Api {
-  const http = axios.create({ ...config, timeout: TIMEOUT_MS, validateStatus: null });
+  const http = axios.create({
+    ...config,
+    timeout: TIMEOUT_MS,
+    responseType: 'text',
+    validateStatus: null,
+  });
 
   return async (route, input, token) => {
-    const { status, data } = await http.request<unknown>({
-      method: route.method,
-      url: pathOf(route, input),
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
-      ...(hasBody(route) ? { data: input } : { params: input }),
-    });
+    const { status, data } = await http
+      .request<string>({
+        method: route.method,
+        url: pathOf(route, input),
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        ...(hasBody(route) ? { data: input } : { params: input }),
+      })
+      .catch((error: unknown) => {
+        throw isAxiosError(error) ? new NetworkError(error) : error;
+      });
     return readReply(route, status, data);
   };
 }

@@ -54,7 +54,7 @@ describe('Bluetooth', () => {
   const listener = { onPacket: jest.fn(), onLost: jest.fn() };
 
   it('is left alone until it is first needed', () => {
-    createMonitors();
+    createMonitors(jest.fn());
 
     expect(BleManager).not.toHaveBeenCalled();
   });
@@ -66,12 +66,12 @@ describe('Bluetooth', () => {
   ])('that settles on %s is %s', async (state, expected) => {
     bluetoothGoingThrough('Unknown', state);
 
-    expect(await createMonitors().prepare()).toBe(expected);
+    expect(await createMonitors(jest.fn()).prepare()).toBe(expected);
   });
 
   it('hands on each packet as bytes, and skips an empty one', async () => {
     const device = bluetoothGoingThrough();
-    await createMonitors().connect('strap', listener);
+    await createMonitors(jest.fn()).connect('strap', listener);
 
     device.notify(null, { value: null });
     device.notify(null, { value: 'AEg=' });
@@ -81,7 +81,7 @@ describe('Bluetooth', () => {
 
   it('reports a lost monitor once, though the library reports it twice', async () => {
     const device = bluetoothGoingThrough();
-    await createMonitors().connect('strap', listener);
+    await createMonitors(jest.fn()).connect('strap', listener);
 
     device.notify({ errorCode: 201 }, null);
     device.onDisconnected.mock.calls[0][0](null, device);
@@ -93,7 +93,9 @@ describe('Bluetooth', () => {
     const device = bluetoothGoingThrough();
     device.discoverAllServicesAndCharacteristics.mockRejectedValue(new Error('Discovery failed'));
 
-    await expect(createMonitors().connect('strap', listener)).rejects.toThrow('Discovery failed');
+    await expect(createMonitors(jest.fn()).connect('strap', listener)).rejects.toThrow(
+      'Discovery failed',
+    );
 
     expect(device.cancelConnection).toHaveBeenCalled();
   });

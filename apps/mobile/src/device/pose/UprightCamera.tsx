@@ -1,10 +1,14 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { Camera, CommonResolutions, useFrameOutput, type Frame } from 'react-native-vision-camera';
-import type { Stop } from '@/ports/phone';
+import type { Unsubscribe } from '@/ports/phone';
 import type { Facing } from '@/ports/pose';
 
-type Props = { facing: Facing; onFrame: ((frame: Frame) => void) | undefined; onError: () => void };
+type Props = {
+  facing: Facing;
+  onFrame: ((frame: Frame) => void) | undefined;
+  onError: (error: unknown) => void;
+};
 
 /**
  * Android mirrors the front camera's preview and never its frames. iOS has one setting for both,
@@ -13,7 +17,7 @@ type Props = { facing: Facing; onFrame: ((frame: Frame) => void) | undefined; on
 const MIRROR_MODE = Platform.OS === 'ios' ? 'off' : 'auto';
 const FLIPPED = { transform: [{ scaleX: -1 }] };
 
-function onAppStateChange(listener: () => void): Stop {
+function onAppStateChange(listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

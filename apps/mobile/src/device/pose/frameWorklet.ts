@@ -62,7 +62,7 @@ function findPose(
 export function createFrameWorklet(
   engine: Engine,
   onPose: PoseViewProps['onPose'],
-  onFailed: () => void,
+  onFailed: (error: unknown) => void,
 ): (frame: Frame) => void {
   const memory = createSynchronizable(NO_TRACK);
 
@@ -74,8 +74,9 @@ export function createFrameWorklet(
       const { track, keypoints } = findPose(engine, memory.getBlocking(), pixels, t);
       memory.setBlocking(track);
       scheduleOnRN(onPose, { t, keypoints }, { width: frame.width, height: frame.height });
-    } catch {
-      scheduleOnRN(onFailed);
+    } catch (error) {
+      // Only plain values can leave the camera's thread.
+      scheduleOnRN(onFailed, String(error));
     } finally {
       frame.dispose();
     }

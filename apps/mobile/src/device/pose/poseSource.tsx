@@ -6,9 +6,16 @@ import { loadEngine, type Engine } from './engine';
 import { createFrameWorklet } from './frameWorklet';
 import { UprightCamera } from './UprightCamera';
 
+type Failure = { error: unknown } | null;
+
+/** Every frame after a failure fails too, and it is the first error that says why. */
+function keepFirst(failure: Failure, error: unknown): Failure {
+  return failure ?? { error };
+}
+
 function PoseView({ facing, onPose, onFailed }: PoseViewProps): ReactElement | null {
   const [engine, setEngine] = useState<Engine>();
-  const [hasFailed, fail] = useReducer(() => true, false);
+  const [failure, fail] = useReducer(keepFirst, null);
 
   useEffect(() => {
     loadEngine().then(setEngine, fail);
@@ -16,8 +23,8 @@ function PoseView({ facing, onPose, onFailed }: PoseViewProps): ReactElement | n
 
   const reportFailure = useEffectEvent(onFailed);
   useEffect(() => {
-    if (hasFailed) reportFailure();
-  }, [hasFailed]);
+    if (failure) reportFailure(failure.error);
+  }, [failure]);
 
   // A new worklet forgets the lifter, so a new `onPose` must not make one.
   const reportPose = useLatestCallback(onPose);
@@ -26,7 +33,7 @@ function PoseView({ facing, onPose, onFailed }: PoseViewProps): ReactElement | n
     [engine, reportPose],
   );
 
-  return hasFailed ? null : <UprightCamera facing={facing} onFrame={onFrame} onError={fail} />;
+  return failure ? null : <UprightCamera facing={facing} onFrame={onFrame} onError={fail} />;
 }
 
 export const poseSource: PoseSource = {

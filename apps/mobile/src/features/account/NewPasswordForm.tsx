@@ -1,45 +1,44 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { routes } from '@rung/contract';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { setPassword } from '@/application/account/manage';
 import { notify } from '@/application/notices';
 import { RequestBanner } from '@/components/RequestBanner';
-import { useRequest } from '@/hooks/useRequest';
-import { useUser } from '@/hooks/useUser';
+import { SubmitButton } from '@/components/SubmitButton';
+import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { PasswordField } from './PasswordField';
-import { SubmitButton } from '@/components/SubmitButton';
 
 type NewPasswordFormProps = { onDone?: () => void };
 
 export function NewPasswordForm({ onDone }: NewPasswordFormProps): ReactNode {
-  const user = useUser();
-  const request = useRequest();
+  const context = useUserContext();
+  const save = useMutation({
+    mutationFn: (password: string) => setPassword(context, password),
+    onSuccess() {
+      notify(context, t('account.passwordSet'));
+      onDone?.();
+    },
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(routes.setPassword.input),
     defaultValues: { password: '' },
   });
-
-  async function save(password: string): Promise<void> {
-    await setPassword(user, password);
-    notify(user, t('account.passwordSet'));
-    onDone?.();
-  }
-  const submit = (): void =>
-    void handleSubmit(({ password }) => request.send(() => save(password)))();
+  const submit = (): void => void handleSubmit(({ password }) => save.mutate(password))();
 
   return (
     <>
-      <RequestBanner problem={request.problem} />
+      <RequestBanner error={save.error} fields={['password']} />
       <PasswordField
         control={control}
         name="password"
         isNew
-        problem={request.problem}
+        requestError={save.error}
         onSubmit={submit}
       />
-      <SubmitButton label={t('account.setPassword')} request={request} onPress={submit} />
+      <SubmitButton label={t('account.setPassword')} isBusy={save.isPending} onPress={submit} />
     </>
   );
 }

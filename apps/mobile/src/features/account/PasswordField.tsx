@@ -2,12 +2,11 @@ import { IconButton } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Field, type BoundTo } from '@/components/forms/Field';
-import type { Problem } from '@/hooks/useRequest';
 import { t } from '@/i18n';
 
 type PasswordFieldProps<Values extends FieldValues, Parsed> = BoundTo<Values, Parsed> & {
   isNew: boolean;
-  problem: Problem | null;
+  requestError: Error | null;
   onSubmit: () => void;
 };
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { signOut } from '@/application/account/manage';
-import { waitingToSync } from '@/application/sync/unsynced';
+import { readPendingChanges } from '@/application/sync/unsynced';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useUser } from '@/hooks/useUser';
+import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 type SignOutSheetProps = { onClose: () => void };
 
 export function SignOutSheet({ onClose }: SignOutSheetProps): ReactNode {
-  const { sessions } = waitingToSync(useUser().shelf);
+  const { sessions } = readPendingChanges(useUserContext().storage);
   const text =
     sessions === 0 ? t('account.signOutText') : t('account.signOutUnsynced', { count: sessions });
   return (

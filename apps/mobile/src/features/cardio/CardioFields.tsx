@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field } from '@/components/forms/Field';
-import { useProfile } from '@/hooks/useUser';
+import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { cardioSchema, type CardioForm } from './useCardioForm';
 

@@ -15,7 +15,7 @@ import {
 } from '@rung/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useProfile } from '@/hooks/useUser';
+import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 export type CardioFacts = Pick<CardioLog, 'modality' | 'durationS' | 'distanceM' | 'effort'>;

@@ -1,17 +1,17 @@
-import type { Writing } from '@rung/contract';
+import type { CoachText } from '@rung/contract';
 import { Button, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useGate } from '@/features/paywall/useGate';
-import { useStack } from '@/hooks/useStack';
-import { useToday } from '@/hooks/useUser';
+import { useOpenPaidScreen } from '@/features/paywall/useSubscription';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 
 /** What the coach wrote, with a chip for each session that it cites. */
-export function CoachText({ text, citations, leadsToAdapting }: Writing): ReactNode {
-  const stack = useStack();
-  const openPaid = useGate();
+export function CoachTextView({ text, citations, leadsToAdapting }: CoachText): ReactNode {
+  const navigation = useStackNavigation();
+  const openPaid = useOpenPaidScreen();
   const today = useToday();
   return (
     <>
@@ -28,7 +28,7 @@ export function CoachText({ text, citations, leadsToAdapting }: Writing): ReactN
               label={formatDay(date, today)}
               icon="calendar"
               variant="chip"
-              onPress={() => stack.push('PastSession', { sessionId })}
+              onPress={() => navigation.push('PastSession', { sessionId })}
             />
           ))}
         </View>

@@ -1,36 +1,31 @@
-import { Refusal } from '@rung/contract';
 import { Card, Icon, Text } from '@rung/ui';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { fetchRead, keptRead, type WantedRead } from '@/application/coachTexts';
-import { Fetched } from '@/components/Fetched';
+import { cachedRead, fetchRead, type WantedRead } from '@/application/coachTexts';
+import { hasStatus } from '@/application/errors';
+import { QueryStatus } from '@/components/QueryStatus';
 import { Upsell } from '@/features/paywall/Upsell';
-import { useIsSubscriber } from '@/features/paywall/useGate';
-import { useAppState } from '@/hooks/useApp';
-import { useTraining, useUser } from '@/hooks/useUser';
-import { CoachText } from './CoachText';
+import { useIsSubscriber } from '@/features/paywall/useSubscription';
+import { useCoachState, useToday, useTraining, useUserContext } from '@/hooks/useUserContext';
+import { CoachTextView } from './CoachText';
 
 type ReadCardProps = WantedRead & { title: string; aside?: string };
 
 export function ReadCard({ title, aside, ...wanted }: ReadCardProps): ReactNode {
-  const user = useUser();
-  const isOnline = useAppState(state => state.isOnline);
+  const context = useUserContext();
   const isSubscriber = useIsSubscriber();
-  const facts = useTraining(({ today, coach, readiness }) =>
-    [today, coach.lastEntryAt, readiness.score].join(),
-  );
-  const {
-    data: writing,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['read', wanted, facts, isSubscriber],
-    queryFn: () => fetchRead(user, wanted),
-    initialData: () => keptRead(user, wanted),
-    enabled: isOnline,
+  const today = useToday();
+  const { lastEntryAt } = useCoachState();
+  const score = useTraining(({ readiness }) => readiness.score);
+  const read = useQuery({
+    // The text is written from these, so a change in any of them fetches it again.
+    queryKey: ['read', wanted, { today, lastEntryAt, score, isSubscriber }],
+    queryFn: () => fetchRead(context, wanted),
+    initialData: () => cachedRead(context, wanted),
   });
-  if (!writing && error instanceof Refusal && error.status === 402) return <Upsell title={title} />;
+
+  if (!read.data && hasStatus(read.error, 402)) return <Upsell title={title} />;
 
   return (
     <Card>
@@ -45,11 +40,7 @@ export function ReadCard({ title, aside, ...wanted }: ReadCardProps): ReactNode 
           </Text>
         )}
       </View>
-      {writing ? (
-        <CoachText {...writing} />
-      ) : (
-        <Fetched query={{ data: writing, error, refetch }}>{() => null}</Fetched>
-      )}
+      {read.data ? <CoachTextView {...read.data} /> : <QueryStatus query={read} />}
     </Card>
   );
 }

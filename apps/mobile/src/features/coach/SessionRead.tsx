@@ -1,8 +1,8 @@
 import { List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { keptRead } from '@/application/coachTexts';
-import { useIsSubscriber } from '@/features/paywall/useGate';
-import { useTraining, useUser } from '@/hooks/useUser';
+import { cachedRead } from '@/application/coachTexts';
+import { useIsSubscriber } from '@/features/paywall/useSubscription';
+import { useTraining, useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { ReadCard } from './ReadCard';
 
@@ -13,11 +13,11 @@ type SessionReadProps = {
 };
 
 export function SessionRead({ sessionId, isAutomatic }: SessionReadProps): ReactNode {
-  const user = useUser();
+  const context = useUserContext();
   const isSubscriber = useIsSubscriber();
   const freeReadsLeft = useTraining(({ subscription }) => subscription.freeReadsLeft);
   const [isWanted, setIsWanted] = useState(
-    () => isAutomatic || keptRead(user, { kind: 'session', sessionId }) !== undefined,
+    () => isAutomatic || cachedRead(context, { kind: 'session', sessionId }) !== undefined,
   );
   const title = t('coach.sessionRead');
   const samples = isSubscriber ? undefined : t('coach.samplesLeft', { count: freeReadsLeft });

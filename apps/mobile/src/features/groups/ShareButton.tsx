@@ -1,36 +1,67 @@
 import { routes, type Group } from '@rung/contract';
 import { List, Row, Text, Toggle } from '@rung/ui';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Fetched } from '@/components/Fetched';
-import { RequestBanner } from '@/components/RequestBanner';
+import { callApi } from '@/application/callApi';
+import { describeError } from '@/application/errors';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryStatus } from '@/components/QueryStatus';
 import { Sheet } from '@/components/Sheet';
-import { useApiChange, useApiQuery } from '@/hooks/useApiQuery';
+import { API_QUERIES, useApiQuery } from '@/hooks/useApi';
+import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+
+type ShareRowProps = { group: Group; sessionId: string; isShared: boolean };
+
+function ShareRow({ group: { id, name }, sessionId, isShared }: ShareRowProps): ReactNode {
+  const context = useUserContext();
+  const queryClient = useQueryClient();
+  const share = useMutation({
+    // Quick taps on one switch reach the server in the order in which they were made.
+    scope: { id: `share ${id} ${sessionId}` },
+    async mutationFn(isOn: boolean) {
+      // The session may not have reached the server yet.
+      await context.runSync();
+      await callApi(context, isOn ? routes.shareSession : routes.unshareSession, { id, sessionId });
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: API_QUERIES }),
+  });
+
+  return (
+    <Row
+      title={name}
+      detail={share.error ? describeError(share.error) : undefined}
+      trailing={
+        <Toggle
+          label={name}
+          isOn={share.isPending ? share.variables : isShared}
+          onChange={share.mutate}
+        />
+      }
+    />
+  );
+}
 
 type ShareProps = { sessionId: string };
 
-function GroupToggles({ sessionId, groups }: ShareProps & { groups: Group[] }): ReactNode {
-  const sharedIds = useApiQuery(routes.listShares, { sessionId }).data?.groupIds ?? [];
-  const { request, change } = useApiChange();
-  if (groups.length === 0) return <Text>{t('groups.share.none')}</Text>;
+function MyGroups({ sessionId }: ShareProps): ReactNode {
+  const groups = useApiQuery(routes.listGroups, {});
+  const shares = useApiQuery(routes.listShares, { sessionId });
+
+  if (!groups.isSuccess) return <QueryStatus query={groups} />;
+  if (!shares.isSuccess) return <QueryStatus query={shares} />;
+  if (groups.data.groups.length === 0) return <Text>{t('groups.share.none')}</Text>;
 
   return (
     <>
-      {request.problem && <RequestBanner problem={request.problem} />}
+      <OfflineBanner />
       <List>
-        {groups.map(({ id, name }) => (
-          <Row
-            key={id}
-            title={name}
-            trailing={
-              <Toggle
-                label={name}
-                isOn={sharedIds.includes(id)}
-                onChange={isOn =>
-                  change(isOn ? routes.shareSession : routes.unshareSession, { id, sessionId })
-                }
-              />
-            }
+        {groups.data.groups.map(group => (
+          <ShareRow
+            key={group.id}
+            group={group}
+            sessionId={sessionId}
+            isShared={shares.data.groupIds.includes(group.id)}
           />
         ))}
       </List>
@@ -38,17 +69,10 @@ function GroupToggles({ sessionId, groups }: ShareProps & { groups: Group[] }): 
   );
 }
 
-function MyGroups({ sessionId }: ShareProps): ReactNode {
-  return (
-    <Fetched query={useApiQuery(routes.listGroups, {})}>
-      {({ groups }) => <GroupToggles sessionId={sessionId} groups={groups} />}
-    </Fetched>
-  );
-}
-
 export function ShareButton({ sessionId }: ShareProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const title = t('groups.share.title');
+
   return (
     <>
       <List>

@@ -1,13 +1,13 @@
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useStack } from '@/hooks/useStack';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 
 type UpsellProps = { title: string };
 
 /** Stands where a subscriber would get something. */
 export function Upsell({ title }: UpsellProps): ReactNode {
-  const stack = useStack();
+  const navigation = useStackNavigation();
   return (
     <List>
       <Row
@@ -15,7 +15,7 @@ export function Upsell({ title }: UpsellProps): ReactNode {
         iconTone="accent"
         title={title}
         detail={t('paywall.partOf')}
-        onPress={() => stack.navigate('Paywall')}
+        onPress={() => navigation.navigate('Paywall')}
       />
     </List>
   );

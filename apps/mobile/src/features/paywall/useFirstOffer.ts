@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { choose } from '@/application/choices';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useStack } from '@/hooks/useStack';
-import { useTraining } from '@/hooks/useUser';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useTraining } from '@/hooks/useUserContext';
 
 /** Opens the paywall once for each account, on coming back to the tabs after a first session. */
 export function useFirstOffer(): void {
-  const stack = useStack();
-  const attempt = useAttempt();
+  const navigation = useStackNavigation();
+  const run = useRunAction();
   const isFocused = useIsFocused();
   const isDue = useTraining(
     ({ coach, subscription, open }) =>
@@ -20,9 +20,9 @@ export function useFirstOffer(): void {
 
   useEffect(() => {
     if (!isDue || !isFocused) return;
-    attempt(user => {
-      choose(user, { kind: 'see_paywall' });
-      stack.navigate('Paywall');
+    run(context => {
+      choose(context, { kind: 'see_paywall' });
+      navigation.navigate('Paywall');
     });
-  }, [isDue, isFocused, attempt, stack]);
+  }, [isDue, isFocused, run, navigation]);
 }

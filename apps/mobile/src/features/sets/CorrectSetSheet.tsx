@@ -5,7 +5,7 @@ import { withEntry } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
 import { t } from '@/i18n';
 import { nameSet } from '@/i18n/describe';
-import { dotted } from '@/i18n/format';
+import { joinWithDots } from '@/i18n/format';
 import { SetForm } from './SetForm';
 
 type CorrectSetSheetProps = {
@@ -16,7 +16,7 @@ type CorrectSetSheetProps = {
 
 export function CorrectSetSheet({ set, onChange, onClose }: CorrectSetSheetProps): ReactNode {
   return (
-    <Sheet title={dotted(LIFTS[set.exerciseId].name, nameSet(set))} onClose={onClose}>
+    <Sheet title={joinWithDots(LIFTS[set.exerciseId].name, nameSet(set))} onClose={onClose}>
       <SetForm
         liftId={set.liftId}
         initial={{ amount: amountOf(set), loadKg: set.loadKg, effort: set.effort }}

@@ -16,7 +16,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { BoundTo } from '@/components/forms/Field';
 import { StepperField, type StepFrom } from '@/components/forms/StepperField';
 import { typedWeight, type TypedNumber } from '@/components/forms/typedNumbers';
-import { useProfile } from '@/hooks/useUser';
+import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 /** The step beyond the lightest or the heaviest bell owned. */

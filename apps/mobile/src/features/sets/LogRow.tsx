@@ -2,24 +2,24 @@ import { LIFTS, type CardioLog, type LogChanges, type SetLog } from '@rung/domai
 import { Icon, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
-import { MODALITY_ICONS } from '@/components/cardio/modalityIcons';
 import { CorrectCardioSheet } from '@/features/cardio/CorrectCardioSheet';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useProfile } from '@/hooks/useUser';
+import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeCardio, describeSet, nameSet } from '@/i18n/describe';
-import { dotted } from '@/i18n/format';
+import { joinWithDots } from '@/i18n/format';
 import { CorrectSetSheet } from './CorrectSetSheet';
 
 type LogRowProps = {
   log: SetLog | CardioLog;
-  onCorrect: (user: UserContext, changes: LogChanges) => void;
+  onCorrect: (context: UserContext, changes: LogChanges) => void;
 };
 
 /** Something logged. A tap opens it to be corrected or removed. */
 export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
   const { unit } = useProfile();
-  const attempt = useAttempt();
+  const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
 
   const row = {
@@ -29,8 +29,8 @@ export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
   const sheet = {
     onClose: () => setIsOpen(false),
     onChange: (changes: LogChanges) =>
-      attempt(user => {
-        onCorrect(user, changes);
+      run(context => {
+        onCorrect(context, changes);
         setIsOpen(false);
       }),
   };
@@ -55,7 +55,7 @@ export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
         {...row}
         icon="circle-check"
         iconTone="positive"
-        title={dotted(nameSet(log), movement)}
+        title={joinWithDots(nameSet(log), movement)}
         detail={describeSet(log, unit)}
       />
       {isOpen && <CorrectSetSheet {...sheet} set={log} />}

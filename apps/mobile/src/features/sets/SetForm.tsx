@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { SetEntry } from '@/application/session/sets';
 import { StepperField, stepsOf } from '@/components/forms/StepperField';
 import { typedWhole } from '@/components/forms/typedNumbers';
-import { useProfile } from '@/hooks/useUser';
+import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { EffortPicker } from './EffortPicker';
 import { LoadField, typedLoad } from './LoadField';

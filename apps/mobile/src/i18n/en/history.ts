@@ -13,7 +13,8 @@ export const history = {
   },
   thisWeek: 'This week',
   readiness: 'Readiness {{score}}',
-  refused: 'This session is safe on this phone, but could not sync: {{refusal}}',
+  refused:
+    'This session is safe on this phone, but the server would not take it. The error reports in Profile say why.',
   title: 'History',
   empty: {
     title: 'No sessions yet',

@@ -16,13 +16,13 @@ export const paywall = {
     form: 'Form scores on filmed sets, and camera feedback while you rest',
     target: 'A weekly conditioning target',
   },
-  setbacks: {
+  errors: {
     cancelled: 'You cancelled, so nothing was charged.',
     pending:
       'The store is waiting for your payment to be approved. Rung Coach turns on when it is.',
     refused:
       'The store did not complete the purchase. Check your payment method there, and try again.',
-    purchased: 'The store says that this subscription has ended.',
+    ended: 'The store says that this subscription has ended.',
     nothingToRestore: 'This store account has no subscription to restore.',
   },
   partOf: 'Part of Rung Coach',

@@ -48,7 +48,7 @@ export const profile = {
     changes_one: '{{count}} change is waiting to sync',
     changes_other: '{{count}} changes are waiting to sync',
     done: 'Everything is synced',
-    refused: 'The server refused it: {{refusal}}',
+    refused: 'The server would not take it. It is safe on this phone.',
   },
   bells: {
     another: 'Another weight',
@@ -67,6 +67,11 @@ export const profile = {
     csv: { title: 'Export as CSV', detail: 'Every set and cardio log, for a spreadsheet' },
     json: { title: 'Export as JSON', detail: 'Your whole history, with targets and readiness' },
     busy: 'Putting your file together',
+  },
+  errorReports: {
+    title: 'Share error reports',
+    detail: 'What went wrong lately, with nothing about you or your training',
+    none: 'Nothing has gone wrong on this phone.',
   },
   frequency: {
     title: 'Switch to {{days}} days a week?',

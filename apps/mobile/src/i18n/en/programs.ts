@@ -32,7 +32,7 @@ export const programs = {
   start: 'Start this program',
   restart: 'Start again from week 1',
   barbell: 'You need a barbell, plates and a rack. Loads include the bar, and go up to {{most}}.',
-  noPair: 'You have no matching pair, so one-bell lifts stand in.',
+  noPair: 'You have no matching pair, so you get one-bell variants.',
   daysAWeek: 'Days a week',
   week: 'Week {{week}}',
   retestOf: '{{title}}, retest',

@@ -171,9 +171,9 @@ describe('the offer', () => {
 
 describe('an easier variant that passes the same test', () => {
   it('brings back the program’s lift at half its start reps', () => {
-    const standIn = { liftId: 'two-hand-press', programLiftId: 'press', loadKg: 16 };
+    const variant = { liftId: 'two-hand-press', programLiftId: 'press', loadKg: 16 };
 
-    expect(earnedWith({ bellsKg: [16] }, standIn)[0]).toMatchObject({
+    expect(earnedWith({ bellsKg: [16] }, variant)[0]).toMatchObject({
       kind: 'harder_lift',
       harderId: 'press',
       start: { loadKg: 16, reps: 3 },
@@ -181,7 +181,7 @@ describe('an easier variant that passes the same test', () => {
   });
 
   it('leads back one variant at a time', () => {
-    const standIn = {
+    const variant = {
       liftId: 'incline-push-up',
       programLiftId: 'press',
       loadKg: 0,
@@ -189,7 +189,7 @@ describe('an easier variant that passes the same test', () => {
       ranges: ranges([6, 10]),
     };
 
-    expect(earnedWith({ bellsKg: [24] }, standIn)).toMatchObject([{ harderId: 'two-hand-press' }]);
+    expect(earnedWith({ bellsKg: [24] }, variant)).toMatchObject([{ harderId: 'two-hand-press' }]);
   });
 
   it('does not offer a two-bell lift to someone without a pair', () => {

@@ -14,7 +14,7 @@ import {
 } from '@test/support/builders';
 
 const WEEK_7_DAY_2 = 19;
-const standInFor = (liftId, coach) =>
+const variantFor = (liftId, coach) =>
   nextTargets(coach).find(target => target.programLiftId === liftId).liftId;
 const withBells = (coach, bellsKg) =>
   after(coach, aChoice('change_profile', { changes: { bellsKg } }));
@@ -48,14 +48,14 @@ describe('the starting bell', () => {
     [16, 'two-hand-press'],
     [24, 'incline-push-up'],
   ])('of %d kg alone makes a beginner’s press the %s', (kg, liftId) => {
-    expect(standInFor('press', skipTo(enrolled({ bellsKg: [kg] }), WEEK_7_DAY_2))).toBe(liftId);
+    expect(variantFor('press', skipTo(enrolled({ bellsKg: [kg] }), WEEK_7_DAY_2))).toBe(liftId);
   });
 
   it.each([
     [24, 'goblet-squat'],
     [28, 'bodyweight-squat'],
   ])('of %d kg alone makes a beginner’s goblet squat the %s', (kg, liftId) => {
-    expect(standInFor('goblet-squat', enrolled({ bellsKg: [kg] }))).toBe(liftId);
+    expect(variantFor('goblet-squat', enrolled({ bellsKg: [kg] }))).toBe(liftId);
   });
 
   it('is the total of a pair for a two-bell lift', () => {
@@ -69,7 +69,7 @@ describe('the starting bell', () => {
 
   it('gives way to the one-bell variant when there is no pair', () => {
     expect(
-      standInFor(
+      variantFor(
         'double-press',
         enrolled({ level: 'intermediate', bellsKg: [12, 16] }, 'matched-pair-3'),
       ),
@@ -117,7 +117,7 @@ describe('changing the bells owned', () => {
   });
 
   it('turns to the easier variant when the lightest is far too heavy', () => {
-    expect(standInFor('goblet-squat', withBells(squatting16(), [32]))).toBe('bodyweight-squat');
+    expect(variantFor('goblet-squat', withBells(squatting16(), [32]))).toBe('bodyweight-squat');
   });
 
   it('brings back a lift that was too hard, once there is a lighter bell for it', () => {

@@ -1,4 +1,4 @@
-import { Refusal } from '@rung/contract';
+import { ApiError } from '@rung/contract';
 import { rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { FIRST_VIDEO } from './clipInput.ts';
@@ -10,8 +10,8 @@ const CODECS = ['h264', 'hevc', 'vp9', 'av1', 'mpeg4'];
 const SIDE = { min: 120, max: 4096 };
 const MIN_DURATION_MS = 1000;
 
-const refuse = (message: string): Refusal => new Refusal(422, message);
-const notVideo = (): Refusal =>
+const refuse = (message: string): ApiError => new ApiError(422, message);
+const notVideo = (): ApiError =>
   refuse('That file is not a video we can read. Choose an MP4 or MOV clip.');
 
 function checkPicture({ codec, width, height }: ClipFacts): void {

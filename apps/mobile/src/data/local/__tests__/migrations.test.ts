@@ -1,0 +1,53 @@
+import { createMemoryStorage } from '@test/fakes/storage';
+import format1 from '@test/fixtures/format-1/phone.json';
+import { runUntilKilled } from '@test/support/killing';
+import { migrateStorage, NewerFormatError } from '../migrations';
+import { DEVICE_PREFIX } from '../schema';
+import { createTypedStorage } from '../typedStorage';
+
+const phoneInFormat1 = () => createMemoryStorage(Object.entries(format1));
+const contentsOf = store =>
+  Object.fromEntries(store.getAllKeys().map(key => [key, store.getString(key)]));
+const migrate = store => migrateStorage(store, createTypedStorage(store, DEVICE_PREFIX, jest.fn()));
+
+it('records the format that it has reached', () => {
+  const store = phoneInFormat1();
+
+  migrate(store);
+
+  expect(store.getString('device/formatVersion')).toBe('2');
+});
+
+it('drops the replay that format 1 stored', () => {
+  const store = phoneInFormat1();
+
+  migrate(store);
+
+  expect(store.getAllKeys().filter(key => /coach\/|staleMonths/.test(key))).toEqual([]);
+});
+
+it('ends the same at whichever write the app is killed', () => {
+  const uninterrupted = phoneInFormat1();
+  migrate(uninterrupted);
+
+  for (let writes = 0, isDone = false; !isDone; writes += 1) {
+    const store = phoneInFormat1();
+    isDone = runUntilKilled(store, writes, () => migrate(store));
+    migrate(store);
+
+    expect(contentsOf(store)).toEqual(contentsOf(uninterrupted));
+  }
+});
+
+it('writes nothing to storage that is up to date', () => {
+  const store = phoneInFormat1();
+  migrate(store);
+
+  expect(runUntilKilled(store, 0, () => migrate(store))).toBe(true);
+});
+
+it('refuses storage from a later release', () => {
+  const store = createMemoryStorage([['device/formatVersion', '99']]);
+
+  expect(() => migrate(store)).toThrow(NewerFormatError);
+});

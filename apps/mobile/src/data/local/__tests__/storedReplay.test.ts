@@ -1,0 +1,161 @@
+import { live } from '@dev/samples/histories';
+import {
+  INITIAL_COACH_STATE,
+  isChoice,
+  isSession,
+  replay,
+  RULES_VERSION,
+  withLogs,
+} from '@rung/domain';
+import { createMemoryStorage } from '@test/fakes/storage';
+import { anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { storedEntries } from '@test/support/headlessApp';
+import { runUntilKilled } from '@test/support/killing';
+import { openHistory } from '../history';
+import { monthsOf } from '../indexes';
+import {
+  saveChoice,
+  saveDeletion,
+  saveDownloadedChoice,
+  saveDownloadedSession,
+  saveEditedSession,
+} from '../rows';
+import { updateReplay } from '../storedReplay';
+import { createTypedStorage } from '../typedStorage';
+
+const { entries } = live({
+  seed: 'storage',
+  answers: aProfile(),
+  from: '2026-10-05',
+  until: '2027-01-15',
+});
+const sessions = entries.filter(isSession);
+
+function openStorage(store = createMemoryStorage()) {
+  return {
+    store,
+    storage: createTypedStorage(store, 'ada/', error => {
+      throw error;
+    }),
+  };
+}
+
+function storedHistory(history = entries) {
+  const { store, storage } = openStorage();
+  history.filter(isChoice).forEach(choice => saveDownloadedChoice(storage, choice));
+  history.filter(isSession).forEach(session => saveDownloadedSession(storage, session));
+  updateReplay(storage);
+  return { store, storage };
+}
+
+const replayIn = storage => ({
+  coach: updateReplay(storage),
+  reports: openHistory(storage).reportsSince(null),
+});
+
+function keysReadBy(store, work) {
+  const read = jest.spyOn(store, 'getString');
+  work();
+  return [...new Set(read.mock.calls.flat())];
+}
+
+const monthsReplayedBy = (store, work) =>
+  keysReadBy(store, work)
+    .filter(key => key.includes('entries/'))
+    .map(key => key.slice(-7));
+
+it('gives what one replay of everything gives', () => {
+  expect(replayIn(storedHistory().storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
+});
+
+it('gives the same when the entries are added one by one', () => {
+  const { storage } = storedHistory([]);
+
+  for (const entry of entries) {
+    if (isChoice(entry)) saveChoice(storage, entry);
+    else saveEditedSession(storage, entry, [entry.id]);
+  }
+
+  expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
+});
+
+it('reads one value when nothing has changed', () => {
+  const { store, storage } = storedHistory();
+
+  expect(keysReadBy(store, () => updateReplay(storage))).toEqual(['ada/coachState']);
+});
+
+it('reads no other session when one is finished', () => {
+  const { store, storage } = storedHistory();
+  const session = aSessionOf(aTarget(), {}, { at: Date.UTC(2027, 0, 20) });
+  storage.set('outbox', []);
+
+  const keys = keysReadBy(store, () => {
+    saveEditedSession(storage, session, [session.id]);
+    updateReplay(storage);
+  });
+
+  expect(keys.filter(key => key.includes('session/'))).toEqual([`ada/session/${session.id}`]);
+});
+
+it.each(sessions.filter((_session, index) => index % 4 === 0))(
+  'forgets the deleted session of $date',
+  session => {
+    const { storage } = storedHistory();
+
+    saveDeletion(storage, session.id);
+
+    expect(replayIn(storage)).toEqual(
+      replay(
+        INITIAL_COACH_STATE,
+        entries.filter(entry => entry !== session),
+      ),
+    );
+  },
+);
+
+it('does not replay up to today when a correction makes an all-time best', () => {
+  const { store, storage } = storedHistory();
+  const [first] = sessions;
+  saveDownloadedSession(
+    storage,
+    withLogs(first, { sets: [{ ...first.sets[0], id: anId(), round: 9, loadKg: 100 }] }),
+  );
+
+  expect(monthsReplayedBy(store, () => updateReplay(storage))).not.toContain('2027-01');
+});
+
+it('replays one month when the corrected lift was never trained again', () => {
+  const snatches = aSessionOf(aTarget({ liftId: 'snatch' }), {}, { at: Date.UTC(2026, 9, 20) });
+  const { store, storage } = storedHistory([...entries, snatches]);
+  saveDeletion(storage, snatches.id);
+
+  expect(monthsReplayedBy(store, () => updateReplay(storage))).toEqual(['2026-10']);
+});
+
+it('is rebuilt whole when it was stored under other rules', () => {
+  const { storage } = storedHistory();
+  const outdated = { rulesVersion: RULES_VERSION - 1 };
+  storage.set('coachState', { ...outdated, coach: INITIAL_COACH_STATE });
+  for (const month of monthsOf(storage)) {
+    storage.set(`checkpoint/${month}`, { ...storage.get(`checkpoint/${month}`), ...outdated });
+    storage.set(`reports/${month}`, []);
+  }
+
+  expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
+});
+
+it('agrees with the stored sessions at whichever write of a correction the app is killed', () => {
+  const [first] = sessions;
+  const removedId = first.sets[0].id;
+
+  for (let writes = 0, isDone = false; !isDone; writes += 1) {
+    const { store, storage } = storedHistory();
+    isDone = runUntilKilled(store, writes, () => {
+      saveEditedSession(storage, withLogs(first, { removedLogIds: [removedId] }), [removedId]);
+      updateReplay(storage);
+    });
+
+    expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, storedEntries(storage)));
+  }
+});

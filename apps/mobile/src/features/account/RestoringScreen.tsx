@@ -1,0 +1,36 @@
+import { Button, EmptyState, Meter, Screen } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { signOut } from '@/application/account/manage';
+import { requestSync } from '@/application/refresh';
+import { RequestBanner } from '@/components/RequestBanner';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useSync } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+
+export function RestoringScreen(): ReactNode {
+  const run = useRunAction();
+  const share = useSync(state => state.restoredShare);
+  const error = useSync(state => state.error);
+  const hasFailed = useSync(({ status }) => status === 'failed');
+  return (
+    <Screen
+      footer={
+        <>
+          {hasFailed && <Button label={t('common.tryAgain')} onPress={() => run(requestSync)} />}
+          <Button label={t('account.signOut')} variant="link" onPress={() => run(signOut)} />
+        </>
+      }
+    >
+      <View className="grow justify-center gap-4">
+        <EmptyState
+          icon="cloud-download"
+          title={t('account.restoring.title')}
+          text={t('account.restoring.share', { percent: Math.floor(share * 100) })}
+        />
+        <Meter share={share} />
+        <RequestBanner error={error} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,200 @@
+import { seedAccount } from '@dev/samples/seed';
+import { routes } from '@rung/contract';
+import { TOKEN_KEY } from '@test/fakes/storage';
+import {
+  control,
+  EMAIL,
+  finishEarly,
+  happen,
+  launch,
+  launchIntoSession,
+  launchSignedOut,
+  logRounds,
+  PASSWORD,
+  pressBack,
+  tap,
+  trainedOn,
+  type,
+  wait,
+} from '@test/support/app';
+import { screen } from '@testing-library/react-native';
+import { NetworkError } from '@/ports/api';
+
+async function enter(email, password, button) {
+  await type('Email', email);
+  await type('Password', password);
+  await tap(button);
+}
+
+async function withAccountElsewhere() {
+  const phone = await launchSignedOut();
+  await seedAccount(phone.server, EMAIL, { entries: trainedOn(['2027-01-01']), days: [] });
+  await tap('Sign in');
+  return phone;
+}
+
+async function withUnsyncedSession() {
+  const phone = await launchIntoSession();
+  await happen(() => phone.network.turn(false));
+  await logRounds(2);
+  await finishEarly();
+  await tap('Done');
+  return phone;
+}
+
+describe('signing in', () => {
+  it('shows what is wrong beside each field, and keeps what was typed', async () => {
+    await launchSignedOut();
+    await tap('Create an account');
+
+    await enter('ada@example', 'short', 'Create account');
+
+    expect(screen.getByText('Enter an email address, like name@example.com.')).toBeOnTheScreen();
+    expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('ada@example');
+  });
+
+  it('says when the password is wrong', async () => {
+    await withAccountElsewhere();
+
+    await enter(EMAIL, 'not the password', 'Sign in');
+
+    expect(screen.getByText('That email and password do not match.')).toBeOnTheScreen();
+  });
+
+  it('is blocked by a banner while offline', async () => {
+    const phone = await withAccountElsewhere();
+
+    await happen(() => phone.network.turn(false));
+
+    expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+    expect(control('Sign in')).toBeDisabled();
+  });
+
+  it('on a new phone gives the same next session', async () => {
+    await withAccountElsewhere();
+
+    await enter(' Ada@Example.com ', PASSWORD, 'Sign in');
+    await wait(0);
+
+    expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
+    expect(control(/^Goblet squat/)).toHaveTextContent(/2 × 6 · 12 kg/);
+  });
+
+  it('by code asks for a new password when that first proves the email', async () => {
+    const phone = await withAccountElsewhere();
+    await type('Email', EMAIL);
+    await tap('Email me a code instead');
+
+    await type('Code', phone.codes.get(EMAIL));
+    await tap('Continue');
+
+    expect(screen.getByText('Choose a new password')).toBeOnTheScreen();
+  });
+
+  it('does not outlive a reinstall, although the keychain does', async () => {
+    const phone = await launch();
+    const { storage } = phone.services;
+    screen.unmount();
+    storage
+      .getAllKeys()
+      .filter(key => key !== TOKEN_KEY)
+      .forEach(storage.remove);
+
+    await phone.open();
+
+    expect(await phone.services.tokenStore.read()).toBeNull();
+  });
+});
+
+describe('onboarding', () => {
+  async function reachBells() {
+    await launchSignedOut();
+    await tap('Create an account');
+    await enter(EMAIL, PASSWORD, 'Create account');
+    await tap(/^Intermediate/, 'Continue', /^Power/, 'Continue', 'Monday', 'Thursday', 'Continue');
+  }
+
+  it('goes back a page with the back button, and keeps the answer', async () => {
+    await reachBells();
+
+    await pressBack();
+
+    expect(control('Thursday')).toBeChecked();
+  });
+
+  it('takes no more than five days', async () => {
+    await reachBells();
+
+    await tap('Back', 'Tuesday', 'Wednesday', 'Friday', 'Saturday');
+
+    expect(screen.getByText('Pick 2 to 5 days.')).toBeOnTheScreen();
+    expect(control('Continue')).toBeDisabled();
+  });
+
+  it('plans with an odd bell typed in pounds with a decimal comma', async () => {
+    await reachBells();
+    await tap('lb', 'Another weight');
+    await type('Weight in lb', '27,5');
+
+    await tap('Add this bell', 'Continue', 'Continue');
+
+    expect(control(/^One-arm swing/)).toHaveTextContent(/3 × 5 each side · 27.5 lb/);
+  });
+});
+
+describe('unsynced work', () => {
+  it('shows in Profile', async () => {
+    await withUnsyncedSession();
+
+    await tap('Profile');
+
+    expect(screen.getByText('1 session is waiting to sync')).toBeOnTheScreen();
+  });
+
+  it('is kept when the server ends the sign-in, and sent after the next one', async () => {
+    const phone = await withUnsyncedSession();
+    await phone.askServer(routes.setPassword, { password: 'a newer password' });
+    await happen(() => phone.network.turn(true));
+    expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+
+    await enter(EMAIL, 'a newer password', 'Sign in');
+    await wait(0);
+
+    expect((await phone.askServer(routes.downloadChanges)).sessions).toHaveLength(1);
+  });
+
+  it('is hidden from the next account on the phone', async () => {
+    const phone = await withUnsyncedSession();
+    await tap('Profile', 'Sign out', 'Sign out');
+    await happen(() => phone.network.turn(true));
+
+    await tap('Create an account');
+    await enter('bo@example.com', PASSWORD, 'Create account');
+
+    const token = await phone.services.tokenStore.read();
+    expect(screen.getByText('How well do you know kettlebells?')).toBeOnTheScreen();
+    expect((await phone.server(routes.downloadChanges, {}, token)).sessions).toEqual([]);
+  });
+
+  it('is sent again by itself after a failure', async () => {
+    const phone = await withUnsyncedSession();
+    const outage = jest
+      .spyOn(phone.services, 'api')
+      .mockRejectedValue(new NetworkError('Timed out'));
+    await happen(() => phone.network.turn(true));
+    outage.mockRestore();
+
+    await wait(5);
+
+    expect((await phone.askServer(routes.downloadChanges)).sessions).toHaveLength(1);
+  });
+});
+
+it('clears the phone when the account is deleted', async () => {
+  const phone = await launch(trainedOn(['2027-01-01']));
+
+  await tap('Profile', 'Delete account', 'Delete everything');
+
+  expect(phone.services.storage.getAllKeys()).toEqual(['device/formatVersion']);
+});

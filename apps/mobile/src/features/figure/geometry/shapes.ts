@@ -1,0 +1,66 @@
+import { at, distance, headingOf, tilted, travel, type Vector } from './point';
+import { RADIUS } from './proportions';
+
+// Solid shapes all run clockwise, so that those which share a path merge where they overlap.
+
+function svg({ x, y }: Vector): string {
+  'worklet';
+  return `${Math.round(x * 100) / 100} ${Math.round(-y * 100) / 100}`;
+}
+
+function arcTo(point: Vector, radius: number): string {
+  'worklet';
+  return `A${radius} ${radius} 0 0 1 ${svg(point)}`;
+}
+
+export function disc(centre: Vector, radius: number): string {
+  'worklet';
+  const quarters = [270, 180, 90, 0].map(heading => arcTo(travel(centre, heading, radius), radius));
+  return `M${svg(travel(centre, 0, radius))}${quarters.join('')}Z`;
+}
+
+/** Two discs and all that lies between them. */
+export function taper(from: Vector, fromRadius: number, to: Vector, toRadius: number): string {
+  'worklet';
+  const length = distance(from, to);
+  if (length <= Math.abs(fromRadius - toRadius)) return disc(from, fromRadius) + disc(to, toRadius);
+
+  const heading = headingOf(from, to);
+  const spread = (Math.acos((fromRadius - toRadius) / length) * 180) / Math.PI;
+  return [
+    `M${svg(travel(to, heading + spread, toRadius))}`,
+    arcTo(travel(to, heading, toRadius), toRadius),
+    arcTo(travel(to, heading - spread, toRadius), toRadius),
+    `L${svg(travel(from, heading - spread, fromRadius))}`,
+    arcTo(travel(from, heading + 180, fromRadius), fromRadius),
+    arcTo(travel(from, heading + spread, fromRadius), fromRadius),
+    'Z',
+  ].join('');
+}
+
+/** A patch that covers the opening in a bell's handle. */
+export function handleOpening(handle: Vector, heading: number): string {
+  'worklet';
+  return taper(
+    tilted(handle, at(-4.5, -4), -heading),
+    3.6,
+    tilted(handle, at(4.5, -4), -heading),
+    3.6,
+  );
+}
+
+export function kettlebell(handle: Vector, heading: number): string {
+  'worklet';
+  const on = (x: number, y: number): string => svg(tilted(handle, at(x, y), -heading));
+  const ball = `A${RADIUS.bell} ${RADIUS.bell} 0 0 1 `;
+  const outline = [
+    `M${on(-9, -10)}L${on(-10.4, -3.6)}Q${on(-11.4, 2.6)} ${on(-5, 2.6)}`,
+    `L${on(5, 2.6)}Q${on(11.4, 2.6)} ${on(10.4, -3.6)}L${on(9, -10)}`,
+    `${ball}${on(6, -28.4)}L${on(-6, -28.4)}${ball}${on(-9, -10)}Z`,
+  ];
+  const opening = [
+    `M${on(-5, -7)}Q${on(0, -5.2)} ${on(5, -7)}L${on(5.8, -3.4)}Q${on(6, -2)} ${on(4.4, -2)}`,
+    `L${on(-4.4, -2)}Q${on(-6, -2)} ${on(-5.8, -3.4)}Z`,
+  ];
+  return outline.join('') + opening.join('');
+}

@@ -1,0 +1,63 @@
+import { routes, type GroupMember } from '@rung/contract';
+import { Intro, List, Row, Screen, Section } from '@rung/ui';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Header } from '@/components/Header';
+import { QueryStatus } from '@/components/QueryStatus';
+import { useApiQuery } from '@/hooks/useApi';
+import { t } from '@/i18n';
+import { joinWithDots } from '@/i18n/format';
+import type { ScreenProps } from '@/routes';
+import { GroupActions } from './GroupActions';
+import { MemberSheet } from './MemberSheet';
+
+export function GroupSettingsScreen({
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'GroupSettings'>): ReactNode {
+  const group = useApiQuery(routes.getGroup, { id });
+  const members = useApiQuery(routes.listMembers, { id }).data?.members;
+  const [picked, setPicked] = useState<GroupMember | null>(null);
+
+  return (
+    <Screen hasOwnScroll header={<Header />}>
+      <FlashList
+        data={members}
+        keyExtractor={({ memberId }) => memberId}
+        ListHeaderComponent={
+          <View className="gap-3 px-gutter pt-3 pb-2">
+            <QueryStatus query={group} />
+            {group.data && (
+              <>
+                <Intro title={group.data.name} />
+                <GroupActions group={group.data} />
+                <Section title={t('groups.members', { count: group.data.memberCount })} />
+              </>
+            )}
+          </View>
+        }
+        renderItem={({ item: member }) => (
+          <View className="px-gutter pb-2">
+            <List>
+              <Row
+                icon="user"
+                title={member.displayName}
+                value={joinWithDots(
+                  member.isMe && t('groups.you'),
+                  member.isOwner && t('groups.owner'),
+                  member.isBlocked && t('groups.blocked'),
+                )}
+                onPress={member.isMe ? undefined : () => setPicked(member)}
+              />
+            </List>
+          </View>
+        )}
+      />
+      {picked && group.data && (
+        <MemberSheet group={group.data} member={picked} onClose={() => setPicked(null)} />
+      )}
+    </Screen>
+  );
+}

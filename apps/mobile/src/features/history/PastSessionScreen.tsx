@@ -1,0 +1,55 @@
+import { Button, Intro, Screen } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { correctSession, deleteSession, type Consequences } from '@/application/corrections';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Header } from '@/components/Header';
+import { useTraining } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/routes';
+import { ConsequencesSheet } from './ConsequencesSheet';
+import { SessionRecord } from './SessionRecord';
+
+export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSession'>): ReactNode {
+  const { sessionId } = route.params;
+  const past = useTraining(({ history }) => history).pastSession(sessionId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [consequences, setConsequences] = useState<Consequences | null>(null);
+
+  function acknowledge(): void {
+    setConsequences(null);
+    if (!past) navigation.goBack();
+  }
+
+  return (
+    <Screen header={<Header />}>
+      {past ? (
+        <>
+          <SessionRecord
+            {...past}
+            onCorrect={(context, changes) =>
+              setConsequences(correctSession(context, sessionId, changes))
+            }
+          />
+          <Button
+            label={t('history.delete.open')}
+            variant="dangerLink"
+            onPress={() => setIsDeleting(true)}
+          />
+        </>
+      ) : (
+        <Intro title={t('history.gone')} />
+      )}
+      {isDeleting && (
+        <ConfirmSheet
+          isDestructive
+          title={t('history.delete.title')}
+          text={t('history.delete.text')}
+          confirmLabel={t('history.delete.confirm')}
+          onConfirm={context => setConsequences(deleteSession(context, sessionId))}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      {consequences && <ConsequencesSheet consequences={consequences} onClose={acknowledge} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { explainLift, groupBy, isDecided, LIFTS, type LogChanges } from '@rung/domain';
+import { Banner, Intro, List, Row } from '@rung/ui';
+import { Fragment, type ReactNode } from 'react';
+import type { UserContext } from '@/application/context';
+import { ZoneCard } from '@/features/cardio/ZoneCard';
+import { SessionRead } from '@/features/coach/SessionRead';
+import { ShareButton } from '@/features/groups/ShareButton';
+import { Direction } from '@/features/lifts/Direction';
+import { LogRow } from '@/features/sets/LogRow';
+import { ReportStats } from '@/features/summary/ReportStats';
+import { RetestCards } from '@/features/summary/RetestCards';
+import { usePendingChanges } from '@/hooks/usePendingChanges';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useProfile, useToday } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { nameReport } from '@/i18n/describe';
+import { formatDay, joinWithDots } from '@/i18n/format';
+import type { PastSession } from '@/types/history';
+
+type SessionRecordProps = PastSession & {
+  onCorrect: (context: UserContext, changes: LogChanges) => void;
+};
+
+export function SessionRecord({ session, report, onCorrect }: SessionRecordProps): ReactNode {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const profile = useProfile();
+  const isRejected = usePendingChanges().rejectedIds.includes(session.id);
+  const readiness =
+    report.readiness !== null && t('history.readiness', { score: report.readiness });
+
+  return (
+    <>
+      <Intro
+        title={nameReport(report)}
+        text={joinWithDots(formatDay(report.date, today), readiness)}
+      />
+      {isRejected && <Banner message={t('history.refused')} />}
+      <ReportStats report={report} />
+      <SessionRead sessionId={session.id} isAutomatic={false} />
+      <ShareButton sessionId={session.id} />
+      {report.retest && <RetestCards rows={report.retest} />}
+      {[...groupBy(session.sets, set => set.liftId)].map(([liftId, sets]) => {
+        const decided = report.lifts.filter(isDecided).find(lift => lift.liftId === liftId);
+        return (
+          <List key={liftId}>
+            <Row
+              isHighlighted
+              title={LIFTS[liftId].name}
+              detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
+              trailing={decided && <Direction of={decided.outcome.decision} />}
+              onPress={() => navigation.navigate('LiftGuide', { liftId })}
+            />
+            {sets.map(set => (
+              <LogRow key={set.id} log={set} onCorrect={onCorrect} />
+            ))}
+          </List>
+        );
+      })}
+      {session.cardio.map(log => (
+        <Fragment key={log.id}>
+          <List>
+            <LogRow log={log} onCorrect={onCorrect} />
+          </List>
+          <ZoneCard {...log} />
+        </Fragment>
+      ))}
+    </>
+  );
+}

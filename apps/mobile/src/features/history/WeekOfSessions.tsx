@@ -1,0 +1,46 @@
+import { addDays, formatVolume, isDecided, mondayOf, sum } from '@rung/domain';
+import { List, Row, Section } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { HistoryWeek } from '@/application/progress/historyByWeek';
+import { Direction } from '@/features/lifts/Direction';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useProfile, useToday } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { nameReport } from '@/i18n/describe';
+import { formatDate, formatDay, formatDuration, joinWithDots } from '@/i18n/format';
+
+export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const { unit } = useProfile();
+  const title =
+    monday === mondayOf(today)
+      ? t('history.thisWeek')
+      : `${formatDate(monday, monday)} – ${formatDate(addDays(monday, 6), today)}`;
+  const volumeKg = sum(reports.map(report => report.volumeKg));
+
+  return (
+    <View className="px-gutter pb-3">
+      <Section title={title} aside={volumeKg > 0 ? formatVolume(volumeKg, unit) : undefined}>
+        <List>
+          {reports.map(report => (
+            <Row
+              key={report.sessionId}
+              title={nameReport(report)}
+              detail={joinWithDots(
+                formatDay(report.date, today),
+                report.volumeKg > 0 && formatVolume(report.volumeKg, unit),
+                report.durationS > 0 && formatDuration(report.durationS),
+              )}
+              trailing={
+                report.lifts.some(isDecided) ? <Direction of={report.decision} /> : undefined
+              }
+              onPress={() => navigation.navigate('PastSession', { sessionId: report.sessionId })}
+            />
+          ))}
+        </List>
+      </Section>
+    </View>
+  );
+}

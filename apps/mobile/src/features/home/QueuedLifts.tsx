@@ -1,0 +1,51 @@
+import { EASY_CARDIO_MINUTES, type ProgramDay, type Target } from '@rung/domain';
+import { Button, Section, Text } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { skipQueuedDay } from '@/application/choices';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { TargetList } from '@/features/lifts/TargetList';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useProfile, useTraining } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { nameDay } from '@/i18n/describe';
+
+type QueuedLiftsProps = { day: ProgramDay; targets: Target[]; isToday: boolean };
+
+export function QueuedLifts({ day, targets, isToday }: QueuedLiftsProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { unit } = useProfile();
+  const isTraining = useTraining(({ open }) => open !== null);
+  const [isSkipping, setIsSkipping] = useState(false);
+
+  return (
+    <Section title={isToday ? t('home.todaysLifts') : t('home.nextLifts')}>
+      <TargetList
+        targets={targets}
+        unit={unit}
+        onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
+      />
+      {day.isLighter && (
+        <Text variant="small" tone="quiet">
+          {t('home.lighter')}
+        </Text>
+      )}
+      {day.isEasy && (
+        <Text variant="small" tone="quiet">
+          {t('home.easyDay', { minutes: EASY_CARDIO_MINUTES })}
+        </Text>
+      )}
+      {!isTraining && (
+        <Button label={t('home.skip.open')} variant="link" onPress={() => setIsSkipping(true)} />
+      )}
+      {isSkipping && (
+        <ConfirmSheet
+          title={t('home.skip.title', { day: nameDay(day) })}
+          text={day.isRetest ? t('home.skip.retest') : t('home.skip.text')}
+          confirmLabel={t('home.skip.confirm')}
+          onConfirm={skipQueuedDay}
+          onClose={() => setIsSkipping(false)}
+        />
+      )}
+    </Section>
+  );
+}

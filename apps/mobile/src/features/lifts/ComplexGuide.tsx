@@ -1,0 +1,35 @@
+import { COMPLEXES, EXERCISES, type ComplexId } from '@rung/domain';
+import { Card, List, Row, Text } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { t } from '@/i18n';
+
+type ComplexGuideProps = { complexId: ComplexId };
+
+export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { movements, sides, roundS } = COMPLEXES[complexId];
+  return (
+    <>
+      <Card isHero>
+        <Text variant="label" tone="accent">
+          {t('guide.complex')}
+        </Text>
+        <Text>{t('guide.complexText', { seconds: roundS })}</Text>
+        {sides === 2 && <Text>{t('guide.complexSides')}</Text>}
+      </Card>
+      <List>
+        {movements.map(liftId => (
+          <Row
+            key={liftId}
+            leading={<LiftThumbnail liftId={liftId} />}
+            title={EXERCISES[liftId].name}
+            detail={EXERCISES[liftId].cues[0]}
+            onPress={() => navigation.push('LiftGuide', { liftId })}
+          />
+        ))}
+      </List>
+    </>
+  );
+}

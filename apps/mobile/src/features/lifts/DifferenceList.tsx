@@ -1,0 +1,42 @@
+import { LIFTS, type Differences, type LiftDifference, type Unit } from '@rung/domain';
+import { List, Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { useProfile } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { describeDose } from '@/i18n/describe';
+
+function describeDifference({ liftId, before, after }: LiftDifference, unit: Unit): string {
+  if (!after) return t('history.changes.gone');
+  const now = describeDose(liftId, after, unit);
+  if (!before) return t('history.changes.new', { now });
+  const was = describeDose(liftId, before, unit);
+  return now === was
+    ? t('history.changes.rest', { now: after.restS, was: before.restS })
+    : t('history.changes.dose', { now, was });
+}
+
+type DifferenceListProps = { differences: Differences };
+
+export function DifferenceList({
+  differences: { lifts, nextDay },
+}: DifferenceListProps): ReactNode {
+  const { unit } = useProfile();
+  return (
+    <List>
+      {nextDay && (
+        <Row
+          title={t('history.changes.nextSession')}
+          detail={t('history.changes.nowDay', { week: nextDay.week, day: nextDay.day })}
+        />
+      )}
+      {lifts.map(lift => (
+        <Row
+          key={lift.liftId}
+          title={LIFTS[lift.liftId].name}
+          detail={describeDifference(lift, unit)}
+        />
+      ))}
+      {!nextDay && lifts.length === 0 && <Row icon="equal" title={t('history.changes.none')} />}
+    </List>
+  );
+}

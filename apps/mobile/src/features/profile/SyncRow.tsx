@@ -1,0 +1,35 @@
+import { Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { requestSync } from '@/application/refresh';
+import type { PendingChanges } from '@/application/sync/unsynced';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePendingChanges } from '@/hooks/usePendingChanges';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useSync } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+
+function nameWaiting({ sessions, others }: PendingChanges): string {
+  if (sessions > 0) return t('profile.sync.sessions', { count: sessions });
+  if (others > 0) return t('profile.sync.changes', { count: others });
+  return t('profile.sync.done');
+}
+
+export function SyncRow(): ReactNode {
+  const run = useRunAction();
+  const isOnline = useIsOnline();
+  const status = useSync(state => state.status);
+  const waiting = usePendingChanges();
+
+  return (
+    <Row
+      icon={isOnline ? 'refresh-cw' : 'wifi-off'}
+      title={nameWaiting(waiting)}
+      detail={
+        waiting.rejectedIds.length > 0
+          ? t('profile.sync.refused')
+          : t(`profile.sync.states.${isOnline ? status : 'offline'}`)
+      }
+      onPress={() => run(requestSync)}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { formatCount, fromKg, mean, roundTo, type WeekTotals } from '@rung/domain';
+import { Bars, Text } from '@rung/ui';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useProfile } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { axisDates, ChartCard } from './ChartCard';
+
+type WeeksProps = { weeks: WeekTotals[] };
+
+type WeeklyCardProps = PropsWithChildren<
+  WeeksProps & {
+    name: string;
+    emptySentence: string;
+    measure: (week: WeekTotals) => number;
+    format: (value: number) => string;
+  }
+>;
+
+function shortNumber(value: number): string {
+  return value >= 1000 ? `${roundTo(value / 1000, 1)}k` : String(roundTo(value, 1));
+}
+
+function WeeklyCard({
+  weeks,
+  name,
+  emptySentence,
+  measure,
+  format,
+  children,
+}: WeeklyCardProps): ReactNode {
+  const values = weeks.map(measure);
+  const firstTrained = values.findIndex(value => value > 0);
+  if (firstTrained === -1) {
+    return (
+      <ChartCard name={name} headline="—" sentence={emptySentence}>
+        {children}
+      </ChartCard>
+    );
+  }
+
+  // Weeks before the user began, and this unfinished one, would drag the average down.
+  const usual = mean(values.slice(firstTrained, -1));
+  const sentence =
+    usual === null
+      ? t('progress.firstWeek')
+      : t('progress.weeklySentence', { usual: format(usual), best: format(Math.max(...values)) });
+
+  return (
+    <ChartCard name={name} headline={format(values.at(-1) ?? 0)} sentence={sentence}>
+      <Bars
+        bars={weeks.map(week => ({ key: week.monday, value: measure(week) }))}
+        formatKey={axisDates(weeks.map(({ monday }) => monday))}
+        formatValue={shortNumber}
+      />
+      {children}
+    </ChartCard>
+  );
+}
+
+export function VolumeCard({ weeks }: WeeksProps): ReactNode {
+  const { unit } = useProfile();
+  return (
+    <WeeklyCard
+      weeks={weeks}
+      name={t('progress.volume')}
+      emptySentence={t('progress.noVolume')}
+      measure={({ volumeKg }) => fromKg(volumeKg, unit)}
+      format={value => `${formatCount(value)} ${unit}`}
+    />
+  );
+}
+
+export function ConditioningCard({ weeks }: WeeksProps): ReactNode {
+  return (
+    <WeeklyCard
+      weeks={weeks}
+      name={t('progress.conditioning')}
+      emptySentence={t('progress.noConditioning')}
+      measure={({ conditioningLoad }) => conditioningLoad}
+      format={formatCount}
+    >
+      <Text variant="caption" tone="quiet">
+        {t('progress.loadMeaning')}
+      </Text>
+    </WeeklyCard>
+  );
+}

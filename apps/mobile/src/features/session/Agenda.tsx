@@ -1,0 +1,88 @@
+import { LIFTS, type Unit } from '@rung/domain';
+import { Button, List, Row, Section, type IconName } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { isToDo, type AgendaLift } from '@/application/session/agenda';
+import { discardSession } from '@/application/session/finish';
+import { pickLift } from '@/application/session/lifts';
+import { changeLogs } from '@/application/session/open';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { LogRow } from '@/features/sets/LogRow';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useProfile } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { describeDose } from '@/i18n/describe';
+import type { OpenSession } from '@/types/session';
+
+function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: string } {
+  const logged = t('session.setCount', { count: lift.sets.length });
+  if (lift.target && isToDo(lift)) {
+    return { icon: 'circle', detail: describeDose(lift.liftId, lift.target, unit) };
+  }
+  if (lift.openSlots.length > 0) return { icon: 'skip-forward', detail: t('session.skipped') };
+  return { icon: lift.sets.length > 0 ? 'circle-check' : 'circle', detail: logged };
+}
+
+type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
+
+/** The rest of the session: lifts to turn to, cardio, and the ways to add to it or drop it. */
+export function Agenda({ open: { session }, lifts }: AgendaProps): ReactNode {
+  const navigation = useStackNavigation();
+  const run = useRunAction();
+  const { unit } = useProfile();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  return (
+    <Section title={t('session.agenda')}>
+      <List>
+        {lifts.map(lift => (
+          <Row
+            key={lift.liftId}
+            {...statusOf(lift, unit)}
+            iconTone="quiet"
+            title={LIFTS[lift.liftId].name}
+            onPress={() => run(context => pickLift(context, lift.liftId))}
+          />
+        ))}
+        {session.cardio.map(log => (
+          <LogRow key={log.id} log={log} onCorrect={changeLogs} />
+        ))}
+        <Row
+          icon="plus"
+          tone="accent"
+          title={t('session.addLift')}
+          onPress={() => navigation.navigate('LiftPicker')}
+        />
+        <Row
+          icon="plus"
+          tone="accent"
+          title={t('session.addCardio')}
+          onPress={() =>
+            navigation.navigate('Cardio', { place: { kind: 'in_session', replaces: null } })
+          }
+        />
+      </List>
+      <Button
+        label={t('session.discard.open')}
+        variant="dangerLink"
+        onPress={() => setIsDiscarding(true)}
+      />
+      {isDiscarding && (
+        <ConfirmSheet
+          isDestructive
+          title={t('session.discard.title')}
+          text={t('session.discard.text', {
+            sets: t('session.setCount', { count: session.sets.length }),
+          })}
+          confirmLabel={t('session.discard.confirm')}
+          cancelLabel={t('session.keepTraining')}
+          onConfirm={context => {
+            discardSession(context);
+            navigation.goBack();
+          }}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { LIFTS, type Session } from '@rung/domain';
+import { List, Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { isPartway, type AgendaLift } from '@/application/session/agenda';
+import { easierOption, replaceTarget, skipLift } from '@/application/session/lifts';
+import { Sheet } from '@/components/Sheet';
+import { useRunAction, type Action } from '@/hooks/useRunAction';
+import { useCoachState } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { describeDose } from '@/i18n/describe';
+
+type ChangeLiftSheetProps = { session: Session; lift: AgendaLift; onClose: () => void };
+
+export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps): ReactNode {
+  const { liftId, target } = lift;
+  const run = useRunAction();
+  const coach = useCoachState();
+  const easier = target && easierOption(coach, session, target);
+
+  function change(operation: Action): void {
+    onClose();
+    run(operation);
+  }
+
+  return (
+    <Sheet title={LIFTS[liftId].name} onClose={onClose}>
+      <List>
+        {easier && (
+          <Row
+            icon="feather"
+            title={t('session.change.easier', { lift: LIFTS[easier.liftId].name })}
+            detail={describeDose(easier.liftId, easier, coach.profile.unit)}
+            onPress={() => change(context => replaceTarget(context, liftId, easier))}
+          />
+        )}
+        <Row
+          icon="skip-forward"
+          title={t('session.change.skip')}
+          detail={isPartway(lift) ? t('session.change.skipPartway') : t('session.change.skipWhole')}
+          onPress={() => change(context => skipLift(context, liftId))}
+        />
+      </List>
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { COMPLEXES, fromKg, LIFTS, LIMITS, type BestSet, type ComplexId } from '@rung/domain';
+import { Text } from '@rung/ui';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { confirmComplex, type ComplexEntry } from '@/application/session/complexes';
+import { StepperField, stepsOf } from '@/components/forms/StepperField';
+import { typedWhole } from '@/components/forms/typedNumbers';
+import { Sheet } from '@/components/Sheet';
+import { EffortPicker } from '@/features/sets/EffortPicker';
+import { LoadField, typedLoad } from '@/features/sets/LoadField';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useProfile } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+
+const TYPED_ROUNDS = { min: 1, max: 100 };
+
+function Line({ name, children }: PropsWithChildren<{ name: string }>): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="emphasis" className="flex-1" aria-hidden>
+        {name}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+type ConfirmComplexSheetProps = {
+  complexId: ComplexId;
+  /** Null for an earlier day, whose rounds are typed in. */
+  timedRounds: number | null;
+  initial: BestSet;
+  targetEffort: number | undefined;
+  onClose: () => void;
+};
+
+export function ConfirmComplexSheet({
+  complexId,
+  timedRounds,
+  initial,
+  targetEffort,
+  onClose,
+}: ConfirmComplexSheetProps): ReactNode {
+  const run = useRunAction();
+  const profile = useProfile();
+  const { movements } = COMPLEXES[complexId];
+  const { control, handleSubmit } = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(
+      z.object({
+        rounds: typedWhole(TYPED_ROUNDS),
+        reps: z.array(typedWhole(LIMITS.reps)),
+        loadKg: typedLoad(complexId, initial.loadKg, profile),
+      }),
+    ),
+    defaultValues: {
+      rounds: String(timedRounds ?? 1),
+      reps: movements.map(() => String(initial.amount)),
+      loadKg: String(fromKg(initial.loadKg, profile.unit)),
+    },
+  });
+
+  const confirm = (entry: ComplexEntry): void =>
+    run(context => {
+      confirmComplex(context, complexId, entry);
+      onClose();
+      return context.services.cues.confirm();
+    });
+
+  return (
+    <Sheet title={t('session.complex.repsInRound')} onClose={onClose}>
+      {movements.map((movement, index) => (
+        <Line key={movement} name={LIFTS[movement].name}>
+          <StepperField
+            control={control}
+            name={`reps.${index}`}
+            label={LIFTS[movement].name}
+            unit={t('sets.units.reps')}
+            stepFrom={stepsOf(1, LIMITS.reps)}
+          />
+        </Line>
+      ))}
+      {timedRounds === null && (
+        <Line name={t('lift.stages.rounds')}>
+          <StepperField
+            control={control}
+            name="rounds"
+            label={t('lift.stages.rounds')}
+            unit={t('session.stats.rounds')}
+            stepFrom={stepsOf(1, TYPED_ROUNDS)}
+          />
+        </Line>
+      )}
+      <Line name={t('sets.load')}>
+        <LoadField control={control} name="loadKg" liftId={complexId} />
+      </Line>
+      <EffortPicker
+        liftId={complexId}
+        target={targetEffort}
+        onPick={effort => void handleSubmit(numbers => confirm({ ...numbers, effort }))()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { formatLoad, LIFTS } from '@rung/domain';
+import { Button, Card, Stats, Text } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { LoadBell } from '@/features/lifts/LoadBell';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useCoachState } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { describePerformance } from '@/i18n/describe';
+import { joinWithDots } from '@/i18n/format';
+import { ChangeLiftSheet } from './ChangeLiftSheet';
+import type { LiftStageProps } from './stages/liftStage';
+
+type LiftCardProps = Pick<LiftStageProps, 'open' | 'agenda' | 'lift'> & { loadKg: number };
+
+export function LiftCard({ open, agenda, lift, loadKg }: LiftCardProps): ReactNode {
+  const { liftId, target } = lift;
+  const { name, measure, sides } = LIFTS[liftId];
+  const navigation = useStackNavigation();
+  const {
+    records,
+    profile: { unit },
+  } = useCoachState();
+  const [isChanging, setIsChanging] = useState(false);
+  const last = records[liftId]?.recent.at(-1);
+  const place = target
+    ? t('session.place', { number: agenda.indexOf(lift) + 1, total: open.session.targets.length })
+    : t('session.offPlan');
+
+  return (
+    <Card isHero>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="small" tone="quiet">
+            {joinWithDots(
+              place,
+              loadKg > 0 && formatLoad(liftId, loadKg, unit),
+              sides === 2 && t('session.eachSide'),
+            )}
+          </Text>
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+        </View>
+        <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={60} />
+      </View>
+      {target && (
+        <Stats
+          stats={[
+            { value: target.reps, label: t(`sets.units.${measure}`) },
+            { value: target.rounds, label: t('session.stats.rounds') },
+            {
+              value: t('common.seconds', { seconds: target.restS }),
+              label: t('session.stats.rest'),
+            },
+            { value: target.effort, label: t('session.stats.effort') },
+          ]}
+        />
+      )}
+      <Text variant="small" tone="quiet">
+        {last
+          ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
+          : t('session.firstTime')}
+      </Text>
+      <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
+        <Button
+          label={t('session.guide')}
+          variant="link"
+          onPress={() => navigation.navigate('LiftGuide', { liftId })}
+        />
+        <Button
+          label={t('session.change.open')}
+          variant="link"
+          onPress={() => setIsChanging(true)}
+        />
+      </View>
+      {isChanging && (
+        <ChangeLiftSheet session={open.session} lift={lift} onClose={() => setIsChanging(false)} />
+      )}
+    </Card>
+  );
+}

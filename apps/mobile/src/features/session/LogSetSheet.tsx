@@ -1,0 +1,85 @@
+import { LIFTS, SIDES, type BestSet, type ExerciseId, type Side, type Slot } from '@rung/domain';
+import { List, Row, Segments } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { logSets, type SetEntry, type SetOrigin } from '@/application/session/sets';
+import { Sheet } from '@/components/Sheet';
+import { SetForm } from '@/features/sets/SetForm';
+import { useRunAction } from '@/hooks/useRunAction';
+import { t } from '@/i18n';
+import { joinWithDots } from '@/i18n/format';
+
+export type SetToLog = {
+  exerciseId: ExerciseId;
+  /** One set, or the left and the right of a round. */
+  slots: Slot[];
+  initial: BestSet;
+  targetEffort: number | undefined;
+};
+
+export type CameraTrouble = 'refused' | 'failed';
+
+type LogSetSheetProps = SetToLog & {
+  origin?: SetOrigin;
+  /** Why the user is entering a set that they meant a camera to count. */
+  cameraTrouble?: CameraTrouble;
+  onLogged?: () => void;
+  onClose: () => void;
+};
+
+export function LogSetSheet({
+  exerciseId,
+  slots,
+  initial,
+  targetEffort,
+  origin,
+  cameraTrouble,
+  onLogged,
+  onClose,
+}: LogSetSheetProps): ReactNode {
+  const run = useRunAction();
+  const [sides, setSides] = useState<Side | 'both'>('both');
+  const onlySide = slots.length === 1 ? slots[0]?.side : null;
+
+  const log = (entry: SetEntry): void =>
+    run(context => {
+      logSets(
+        context,
+        exerciseId,
+        slots.filter(({ side }) => sides === 'both' || side === sides),
+        entry,
+        origin,
+      );
+      onLogged?.();
+      return context.services.cues.confirm();
+    });
+
+  return (
+    <Sheet
+      title={joinWithDots(LIFTS[exerciseId].name, onlySide && t(`sets.sides.${onlySide}`))}
+      onClose={onClose}
+    >
+      {cameraTrouble && (
+        <List>
+          <Row
+            icon="camera-off"
+            iconTone="caution"
+            title={t('common.openSettings')}
+            detail={t(`camera.trouble.${cameraTrouble}`)}
+            onPress={() => run(() => Linking.openSettings())}
+          />
+        </List>
+      )}
+      {slots.length > 1 && (
+        <Segments
+          label={t('sets.side')}
+          values={['both', ...SIDES]}
+          selected={sides}
+          labelOf={side => t(`sets.sides.${side}`)}
+          onSelect={setSides}
+        />
+      )}
+      <SetForm liftId={exerciseId} initial={initial} targetEffort={targetEffort} onSubmit={log} />
+    </Sheet>
+  );
+}

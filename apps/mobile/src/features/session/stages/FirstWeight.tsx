@@ -1,0 +1,35 @@
+import { formatWeight, fromKg, LIFTS, LIMITS, type Target } from '@rung/domain';
+import { Intro, Screen } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { setFirstBarbellLoad } from '@/application/session/lifts';
+import { NumberForm } from '@/components/forms/NumberForm';
+import { typedWeight } from '@/components/forms/typedNumbers';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useProfile } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { Agenda } from '../Agenda';
+import { SessionHeader } from '../SessionHeader';
+import type { LiftStageProps } from './liftStage';
+
+type FirstWeightProps = LiftStageProps & { target: Target };
+
+export function FirstWeight({ open, agenda, lift, target }: FirstWeightProps): ReactNode {
+  const run = useRunAction();
+  const { unit } = useProfile();
+  return (
+    <Screen header={<SessionHeader open={open} />}>
+      <Intro
+        title={LIFTS[target.liftId].name}
+        text={t('session.firstWeight.text', { bar: formatWeight(target.loadKg, unit) })}
+      />
+      <NumberForm
+        label={t('session.firstWeight.label', { unit })}
+        initial={fromKg(target.loadKg, unit)}
+        schema={typedWeight(LIMITS.bellKg, unit, [target.loadKg])}
+        submitLabel={t('session.firstWeight.use')}
+        onSubmit={loadKg => run(context => setFirstBarbellLoad(context, target, loadKg))}
+      />
+      <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Entitlement } from '@rung/contract';
+import type { ByLift } from '@rung/domain';
+import type { Monitor } from '@/ports/heartRate';
+import type { Tracking } from './session';
+
+export type Account = { id: string; email: string; isEmailConfirmed: boolean };
+
+/** What belongs to this phone, and so is not synced. */
+export type Preferences = {
+  hasSounds: boolean;
+  readsHealth: boolean;
+  monitor: Monitor | null;
+  tracking: ByLift<Tracking>;
+};
+
+/** As the API last stated it. */
+export type Subscription = { entitlement: Entitlement; freeReadsLeft: number };

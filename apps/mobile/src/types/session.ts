@@ -1,0 +1,34 @@
+import type { Adaptation, ByLift, Instant, LiftId, LocalDate, Session } from '@rung/domain';
+
+export type Timer = {
+  kind: 'rest' | 'hold' | 'round';
+  liftId: LiftId;
+  startsAt: Instant;
+  endsAt: Instant;
+};
+
+export type Tracking = 'camera' | 'manual' | 'video' | 'cardio';
+
+export type Feedback = { praise: string; cue: string };
+
+/** How the session in progress is going, beyond what it has logged. */
+export type SessionProgress = {
+  sessionId: string;
+  /** Typed in for an earlier day, so no timer runs. */
+  isBackdated: boolean;
+  isWarmedUp: boolean;
+  pickedLiftId: LiftId | null;
+  addedLiftIds: LiftId[];
+  skippedLiftIds: LiftId[];
+  /** Barbell lifts whose first weight has been asked for. */
+  weighedLiftIds: LiftId[];
+  /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
+  complexRounds: ByLift<number>;
+  timer: Timer | null;
+  /** What the camera made of the last set, if it counted that one. */
+  feedback: Feedback | null;
+};
+
+export type OpenSession = { session: Session; progress: SessionProgress };
+
+export type AcceptedAdaptation = { date: LocalDate; adaptation: Adaptation };

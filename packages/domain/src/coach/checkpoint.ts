@@ -1,0 +1,89 @@
+import { dequal } from 'dequal/lite';
+import { omit, pick } from '../catalogue/byLift.ts';
+import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { isSession, type Entry } from '../history/entry.ts';
+import { mergeRecords } from '../progress/liftRecord.ts';
+import { replay } from './replay.ts';
+import type { Report } from './report.ts';
+import type { CoachState, ReplayState } from './state.ts';
+
+// The replay is stored by the month, so that a correction replays only the months that it affects.
+// The phone and the server each walk their months in order: a month whose checkpoint is missing or
+// not current is replayed, and `applyCheckpoint` then takes the coach to the next.
+
+/** Raise this with any change to what a replay gives. Every stored replay is then rebuilt. */
+export const RULES_VERSION = 1;
+
+/** What one month of history did to the coach. It leaves out the lifts that the month did not touch. */
+export type Checkpoint = {
+  rulesVersion: number;
+  liftIds: LiftId[];
+  before: ReplayState;
+  /** Its records are those of this month alone. */
+  after: CoachState;
+};
+
+export type MonthReplay = { checkpoint: Checkpoint; reports: Report[] };
+
+function liftsTouchedBy(entry: Entry): readonly LiftId[] {
+  if (isSession(entry)) return entry.sets.map(set => set.liftId);
+  if ('liftId' in entry) return [entry.liftId];
+  return entry.kind === 'ease_back' || entry.kind === 'change_profile' ? LIFT_IDS : [];
+}
+
+function limitedTo({ records: _, ...state }: CoachState, liftIds: LiftId[]): ReplayState {
+  return {
+    ...state,
+    positions: pick(state.positions, liftIds),
+    lastAttempts: pick(state.lastAttempts, liftIds),
+  };
+}
+
+/** Whether replaying the month from this coach would give what the checkpoint holds already. */
+export function isCheckpointCurrent(checkpoint: Checkpoint, coach: CoachState): boolean {
+  return (
+    checkpoint.rulesVersion === RULES_VERSION &&
+    dequal(checkpoint.before, limitedTo(coach, checkpoint.liftIds))
+  );
+}
+
+/** Replays entries that come after all the others of their month. `coach` stands just before them. */
+export function extendMonth(
+  checkpoint: Checkpoint,
+  coach: CoachState,
+  entries: Entry[],
+): MonthReplay {
+  const touched = [...new Set(entries.flatMap(liftsTouchedBy))];
+  const newLiftIds = touched.filter(liftId => !checkpoint.liftIds.includes(liftId));
+  const liftIds = [...checkpoint.liftIds, ...newLiftIds];
+
+  const before = {
+    ...checkpoint.before,
+    positions: { ...checkpoint.before.positions, ...pick(coach.positions, newLiftIds) },
+    lastAttempts: { ...checkpoint.before.lastAttempts, ...pick(coach.lastAttempts, newLiftIds) },
+  };
+  const start = { ...limitedTo(coach, liftIds), records: checkpoint.after.records };
+  const { coach: after, reports } = replay(start, entries);
+  return { checkpoint: { rulesVersion: RULES_VERSION, liftIds, before, after }, reports };
+}
+
+export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
+  const before = limitedTo(coach, []);
+  const empty = {
+    rulesVersion: RULES_VERSION,
+    liftIds: [],
+    before,
+    after: { ...before, records: {} },
+  };
+  return extendMonth(empty, coach, entries);
+}
+
+/** The coach at the end of a month, from the coach at its start. */
+export function applyCheckpoint(coach: CoachState, { liftIds, after }: Checkpoint): CoachState {
+  return {
+    ...after,
+    positions: { ...omit(coach.positions, liftIds), ...after.positions },
+    lastAttempts: { ...coach.lastAttempts, ...after.lastAttempts },
+    records: mergeRecords(coach.records, after.records),
+  };
+}
