@@ -43,7 +43,9 @@ export function keepInSync(context: UserContext): Unsubscribe {
     }
   });
   const stopWatching = context.services.watchOnline(isOnline => {
-    if (isOnline) requestSync(context);
+    if (!isOnline) return;
+    retryMs = FIRST_RETRY_MS;
+    requestSync(context);
   });
 
   return () => {
