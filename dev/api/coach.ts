@@ -44,7 +44,7 @@ export const coachHandlers: Handler[] = [
     }
 
     const kept = isSubscriber(member) ? undefined : member.reads.get(key);
-    const read = kept ?? writeRead(kind, trainingOf(member, today, sessionId));
+    const read = kept ?? writeRead(kind, trainingOf(member, today, sessionId)).content;
     member.reads.set(key, read);
     if (isSample) member.freeReadsLeft -= 1;
     return { ...read, freeReadsLeft: member.freeReadsLeft };
@@ -52,7 +52,7 @@ export const coachHandlers: Handler[] = [
 
   handle(routes.adapt, (adaptation, member) => {
     const { before, after, explanation } = adaptNextSession(trainingOf(member).coach, adaptation);
-    return { before, after, text: explanation.text };
+    return { before, after, text: explanation.content.text };
   }),
 
   handle(routes.getChat, (_input, { messages }) => ({
@@ -62,7 +62,7 @@ export const coachHandlers: Handler[] = [
   handle(routes.chat, ({ text, today }, member) => {
     member.messages.push(
       { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      { id: randomId(), role: 'coach', ...answer(text, trainingOf(member, today)) },
+      { id: randomId(), role: 'coach', ...answer(text, trainingOf(member, today)).content },
     );
     return { messages: member.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),

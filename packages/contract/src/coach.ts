@@ -13,7 +13,7 @@ const today = localDate.optional();
 const coachText = z.object({
   text: z.string(),
   citations: z.array(z.object({ sessionId: id, date: localDate })),
-  /** Such a text leads to Adapt today, and is never left to a model. */
+  /** The app shows a link to Adapt today under such a text. */
   leadsToAdapting: z.boolean(),
 });
 

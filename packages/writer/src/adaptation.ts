@@ -1,4 +1,4 @@
-import { ApiError, type CoachText } from '@rung/contract';
+import { ApiError } from '@rung/contract';
 import {
   adapt,
   estimatedSeconds,
@@ -13,6 +13,7 @@ import {
   type CoachState,
   type Target,
 } from '@rung/domain';
+import type { Draft } from './draft.ts';
 import { compose, listOf, nameOf } from './words.ts';
 
 export const PAIN_ADVICE =
@@ -45,23 +46,20 @@ function aboutTime(before: Target[], adaptation: Adaptation): string | null {
 export function adaptNextSession(
   coach: CoachState,
   adaptation: Adaptation,
-): { before: Target[]; after: Target[]; explanation: CoachText } {
+): { before: Target[]; after: Target[]; explanation: Draft } {
   if (!isProfileComplete(coach.profile)) {
     throw new ApiError(409, 'There is no session to adapt until the profile is complete.');
   }
   const before = prescribe(coach, nextDay(coach));
   const after = adapt(before, adaptation);
   const isTraining = after.length > 0;
-  const writing = compose([
+  const isAboutPain = adaptation.painAreas.length > 0;
+  const content = compose([
     ...aboutPain(before, adaptation),
     isTraining &&
       adaptation.isTired &&
       `You are short of recovery, so each set has ${TIRED_PERCENT}% of its reps.`,
     aboutTime(before, adaptation),
   ]);
-  return {
-    before,
-    after,
-    explanation: { ...writing, leadsToAdapting: adaptation.painAreas.length > 0 },
-  };
+  return { before, after, explanation: { content, isAboutPain } };
 }

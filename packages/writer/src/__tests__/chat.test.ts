@@ -62,13 +62,15 @@ describe('chat', () => {
     ['fastest 2k row', 'You logged no rowing'],
     ['who won the game', 'I cannot answer that from your training.'],
   ])('answers "%s"', (question, expected) => {
-    expect(answer(question, training).text).toContain(expected);
+    expect(answer(question, training).content.text).toContain(expected);
   });
 
   it('gives the heart rate variability when asked for it', () => {
     const night = { ...blankDay(TODAY), hrv: { value: 62, source: 'watch' } };
 
-    expect(answer('what is my hrv', trainingOf([], [night])).text).toContain('averaged 62 ms');
+    expect(answer('what is my hrv', trainingOf([], [night])).content.text).toContain(
+      'averaged 62 ms',
+    );
   });
 
   it.each([
@@ -79,9 +81,20 @@ describe('chat', () => {
     'pulled my hamstring on a run',
     'shoulder is killing me, any form tips',
   ])('gives no diagnosis for "%s", and leads to Adapt today', question => {
-    expect(answer(question, training)).toMatchObject({
+    expect(answer(question, training).content).toMatchObject({
       text: expect.stringContaining('I cannot tell what is causing that.'),
       leadsToAdapting: true,
+    });
+  });
+
+  it('marks an answer about pain, so that no model is given it', () => {
+    expect(answer('my knee hurts', training).isAboutPain).toBe(true);
+  });
+
+  it('does not take a lack of time for pain, though both lead to Adapt today', () => {
+    expect(answer('i only have 15 minutes', training)).toMatchObject({
+      content: { leadsToAdapting: true },
+      isAboutPain: false,
     });
   });
 
@@ -98,13 +111,13 @@ describe('chat', () => {
       inProgram('new', '2027-01-06', 6),
     ];
 
-    expect(answer('hows my squat', trainingOf(history)).text).toContain(
+    expect(answer('hows my squat', trainingOf(history)).content.text).toContain(
       'On 4 January it was 2 × 5',
     );
   });
 
   it('says that tomorrow is a rest day when it is one', () => {
-    expect(answer('whats on tomorrow', { ...training, today: '2027-01-08' }).text).toMatch(
+    expect(answer('whats on tomorrow', { ...training, today: '2027-01-08' }).content.text).toMatch(
       /^Tomorrow is a rest day/,
     );
   });

@@ -2,7 +2,7 @@ import { blankDay } from '@rung/domain';
 import { writeRead } from '@rung/writer';
 import { on, trainingOf } from './builders.ts';
 
-const readOf = (kind, ...history) => writeRead(kind, trainingOf(...history)).text;
+const readOf = (kind, ...history) => writeRead(kind, trainingOf(...history)).content.text;
 
 describe('a session read', () => {
   it('compares with the last time', () => {

@@ -1,5 +1,5 @@
-import type { CoachText } from '@rung/contract';
 import { PAIN_ADVICE } from '../adaptation.ts';
+import type { Draft } from '../draft.ts';
 import { describeNextSession } from '../findings/today.ts';
 import type { Training } from '../training.ts';
 import { compose } from '../words.ts';
@@ -52,7 +52,10 @@ const ANSWERS: Record<Topic, Answer> = {
   elsewhere: () => compose(['I cannot answer that from your training.', THINGS_TO_ASK]),
 };
 
-export function answer(typed: string, training: Training): CoachText {
+export function answer(typed: string, training: Training): Draft {
   const question = readQuestion(typed, training);
-  return ANSWERS[question.topic](question, training);
+  return {
+    content: ANSWERS[question.topic](question, training),
+    isAboutPain: question.topic === 'pain',
+  };
 }

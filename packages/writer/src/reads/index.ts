@@ -1,4 +1,4 @@
-import type { ReadKind, CoachText } from '@rung/contract';
+import type { CoachText, ReadKind } from '@rung/contract';
 import {
   addDays,
   formatVolume,
@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type Report,
 } from '@rung/domain';
+import type { Draft } from '../draft.ts';
 import { concernsIn } from '../findings/concerns.ts';
 import { describeGain, gainsOver } from '../findings/gains.ts';
 import { oneThingAfterPeriod, oneThingForToday } from '../findings/oneThing.ts';
@@ -113,7 +114,7 @@ function brief(training: Training): CoachText {
   );
 }
 
-export function writeRead(kind: ReadKind, training: Training): CoachText {
+function composeRead(kind: ReadKind, training: Training): CoachText {
   if (kind === 'brief') return brief(training);
   const reports = training.recent.slice(-LONG_READ_SESSIONS);
   const [first] = reports;
@@ -129,4 +130,8 @@ export function writeRead(kind: ReadKind, training: Training): CoachText {
   return kind === 'last30'
     ? longRead(training, first, reports)
     : review(training, REVIEW_DAYS[kind]);
+}
+
+export function writeRead(kind: ReadKind, training: Training): Draft {
+  return { content: composeRead(kind, training), isAboutPain: false };
 }

@@ -65,7 +65,7 @@ async function upToDate(
     upToSessionId: sessionId,
   });
   const draft = writeRead(kind, training);
-  const basis = fingerprint(JSON.stringify(sessionId ? training.recent.at(-1) : draft));
+  const basis = fingerprint(JSON.stringify(sessionId ? training.recent.at(-1) : draft.content));
   if (written?.basis === basis) return written;
 
   const read = { ...(await reword(draft)), basis };
