@@ -90,10 +90,13 @@ export function createSimulation(seed: string, growth: number): Simulation {
 
     const day = nextDay(coach);
     const targets = prescribe(coach, day);
-    const session = emptySession(date, estimatedSeconds(targets));
-    const sets = targets
-      .flatMap(perform)
-      .map((set, index) => ({ ...set, id: newId(), loggedAt: session.startedAt + index * 1000 }));
+    const durationS = estimatedSeconds(targets);
+    const session = emptySession(date, durationS);
+    const sets = targets.flatMap(perform).map((set, index, { length }) => ({
+      ...set,
+      id: newId(),
+      loggedAt: session.startedAt + Math.round((durationS * 1000 * index) / length),
+    }));
     add({ ...session, plan: nextPlan(coach), readiness, targets, sets }).forEach(takeOffers);
   }
 

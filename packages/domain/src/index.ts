@@ -34,6 +34,7 @@ export * from './coach/report.ts';
 export * from './coach/state.ts';
 export * from './coach/wording.ts';
 export * from './history/choice.ts';
+export * from './history/duration.ts';
 export * from './history/entry.ts';
 export * from './history/logs.ts';
 export * from './history/session.ts';

@@ -3,6 +3,7 @@ import { conditioningLoadOf, effortOfCardio } from '../cardio/conditioning.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
+import { durationOf } from '../history/duration.ts';
 import { targetOf, type CardioLog, type Session, type SessionPlan } from '../history/session.ts';
 import { isWorkingSet, volumeOf, type WorkingSet } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
@@ -91,20 +92,18 @@ function retestRows(
 }
 
 export function reportSession(coach: ReplayState, session: Session): Report {
-  const { sets, cardio, startedAt, endedAt } = session;
+  const { sets, cardio, startedAt } = session;
   const workingSets = sets.filter(isWorkingSet);
   const lifts = [...groupBy(workingSets, set => set.liftId)].map(([liftId, liftSets]) =>
     reportLift(coach, session, liftId, liftSets),
   );
   const cardioEfforts = cardio.map(effortOfCardio).filter(effort => effort !== null);
-  const elapsedS = Math.round(((endedAt ?? startedAt) - startedAt) / 1000);
 
   return {
     sessionId: session.id,
     date: session.date,
     startedAt,
-    // Cardio that is typed in afterwards takes longer than the typing did.
-    durationS: Math.max(elapsedS, sum(cardio.map(log => log.durationS))),
+    durationS: durationOf(session),
     plan: session.plan,
     readiness: session.readiness,
     setCount: sets.length,

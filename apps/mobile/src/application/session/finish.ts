@@ -1,12 +1,9 @@
-import { isEmptySession, logsOf, type Instant } from '@rung/domain';
+import { isEmptySession, logsOf, LONGEST_GAP_MS, type Instant } from '@rung/domain';
 import { saveDeletion, saveEditedSession } from '@/data/local/rows';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
 import { requireOpen } from './open';
-
-/** After this long with nothing logged, the user has forgotten to finish and is not training. */
-const IDLE_MS = 30 * 60_000;
 
 function close(context: UserContext): void {
   context.storage.remove('activity');
@@ -37,7 +34,7 @@ export function discardIfStale(context: UserContext): void {
   const { open, today } = context.training.getState();
   if (!open || open.progress.isBackdated) return;
   const { date, startedAt } = open.session;
-  if (date < today && context.services.clock.now() - startedAt > IDLE_MS) {
+  if (date < today && context.services.clock.now() - startedAt > LONGEST_GAP_MS) {
     discardIfUntouched(context);
   }
 }
@@ -45,7 +42,7 @@ export function discardIfStale(context: UserContext): void {
 function endOf({ session, progress }: OpenSession, now: Instant): Instant {
   if (progress.isBackdated) return session.startedAt;
   const lastLogAt = Math.max(...logsOf(session).map(({ loggedAt }) => loggedAt));
-  return Math.max(session.startedAt, now - lastLogAt > IDLE_MS ? lastLogAt : now);
+  return Math.max(session.startedAt, now - lastLogAt > LONGEST_GAP_MS ? lastLogAt : now);
 }
 
 /** Returns the id of the completed session, or null if nothing was logged and it was discarded. */
