@@ -1,9 +1,9 @@
 import { TRACES } from '@test/fakes/traces';
 import {
-  control,
-  happen,
+  getControl,
   launchAsSubscriber,
   launchIntoSession,
+  simulate,
   tap,
   wait,
 } from '@test/support/app';
@@ -16,7 +16,7 @@ const SQUATS = 5;
 async function squatOnCamera(phone) {
   await tap('Camera', 'Start the countdown now');
   await wait(5);
-  await happen(() => phone.camera.show(TRACES.squat));
+  await simulate(() => phone.camera.show(TRACES.squat));
 }
 
 it('acceptance 2: with the camera denied, a squat set falls back to manual entry with a settings link', async () => {
@@ -35,14 +35,14 @@ describe('the camera', () => {
 
     await tap('Deadlift', 'Tracking');
 
-    expect(screen.getAllByRole('radio')).toEqual([control('Manual'), control('Cardio')]);
+    expect(screen.getAllByRole('radio')).toEqual([getControl('Manual'), getControl('Cardio')]);
   });
 
   it('counts down by itself once the whole body is in view', async () => {
     const { camera } = await launchIntoSession();
     await tap('Camera');
 
-    await happen(() => camera.show(TRACES.squat));
+    await simulate(() => camera.show(TRACES.squat));
     await wait(2);
 
     expect(screen.getByText('Get ready')).toBeOnTheScreen();
@@ -68,7 +68,7 @@ describe('the camera', () => {
     const phone = await launchIntoSession();
     await squatOnCamera(phone);
 
-    await happen(phone.camera.fail);
+    await simulate(phone.camera.fail);
 
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue(String(SQUATS));
   });
@@ -122,9 +122,9 @@ describe('a video set', () => {
   it('needs connection', async () => {
     const { network } = await openVideo();
 
-    await happen(() => network.turn(false));
+    await simulate(() => network.turn(false));
 
     expect(screen.getByText(/needs connection/)).toBeOnTheScreen();
-    expect(control('Pick a clip')).toBeDisabled();
+    expect(getControl('Pick a clip')).toBeDisabled();
   });
 });

@@ -1,4 +1,4 @@
-import { happen, launch, launchSignedOut, tap, wait } from '@test/support/app';
+import { launch, launchSignedOut, simulate, tap, wait } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -33,7 +33,7 @@ it('zooms slowly into each photo otherwise', async () => {
 it('holds the photos still in low power mode', async () => {
   const phone = await launch();
 
-  await happen(() => phone.lowPower.turn(true));
+  await simulate(() => phone.lowPower.turn(true));
   await wait(2);
 
   expect(zoomOf(0)).toBe(1);

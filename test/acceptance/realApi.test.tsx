@@ -3,13 +3,13 @@ import { routes } from '@rung/contract';
 import { connectToRealApi } from '@test/support/apiProcess';
 import {
   finishEarly,
-  happen,
   launch,
   logRound,
   newPhone,
   onboarded,
+  setSwitch,
+  simulate,
   tap,
-  turn,
   type,
 } from '@test/support/app';
 import { aSessionOf, aTarget } from '@test/support/builders';
@@ -23,7 +23,7 @@ const realApi = connectToRealApi();
 it('acceptance 7: a set and a run logged offline outlive a restart, and sync once online', async () => {
   const phone = await launch(onboarded(), newPhone(realApi.api));
   await realApi.settle();
-  await happen(() => phone.network.turn(false));
+  await simulate(() => phone.network.turn(false));
 
   await tap('Start session', 'I’m warm');
   await logRound({ reps: 4, effort: 8 });
@@ -36,12 +36,12 @@ it('acceptance 7: a set and a run logged offline outlive a restart, and sync onc
   await tap('Progress', 'History');
   expect(screen.getByText('Today · 48 kg')).toBeOnTheScreen();
   expect(screen.getByText('Today · 25 min')).toBeOnTheScreen();
-  expect((await phone.askServer(routes.downloadChanges)).sessions).toEqual([]);
+  expect((await phone.callServer(routes.downloadChanges)).sessions).toEqual([]);
 
-  await happen(() => phone.network.turn(true));
+  await simulate(() => phone.network.turn(true));
   await realApi.settle();
 
-  expect((await phone.askServer(routes.downloadChanges)).sessions).toMatchObject([
+  expect((await phone.callServer(routes.downloadChanges)).sessions).toMatchObject([
     { sets: [{ exerciseId: 'goblet-squat', method: 'manual', reps: 4, loadKg: 12, effort: 8 }] },
     { cardio: [{ modality: 'run', durationS: 1500 }] },
   ]);
@@ -62,11 +62,11 @@ it('acceptance 11: two members share sessions, and the leaderboard orders them b
     'cy@example.com',
   );
   await realApi.settle();
-  await phone.askServer(routes.joinGroup, { code: joinCode, displayName: 'Cy' });
+  await phone.callServer(routes.joinGroup, { code: joinCode, displayName: 'Cy' });
 
   await tap('Progress', 'History', 'Free session', 'Share with a group');
   await realApi.settle();
-  await turn('Garage crew', true);
+  await setSwitch('Garage crew', true);
   await realApi.settle();
   await tap('Close', 'Back', 'Back', 'Groups');
   await realApi.settle();

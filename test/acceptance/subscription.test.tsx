@@ -1,17 +1,17 @@
 import {
-  control,
   finishEarly,
-  happen,
+  getControl,
   justOnboarded,
   launch,
   launchAsSubscriber,
   launchIntoSession,
   logRounds,
-  putAway,
+  simulate,
   tap,
   trainedOn,
   type,
   wait,
+  waitInBackground,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
@@ -34,7 +34,7 @@ it('acceptance 6: the trial is offered by itself once, after the first session',
   expect(paywall()).toBeNull();
 
   await tap('Done');
-  expect(control(TRIAL)).toBeOnTheScreen();
+  expect(getControl(TRIAL)).toBeOnTheScreen();
 
   await tap('Close');
   await trainAgain();
@@ -77,7 +77,7 @@ describe('the paywall', () => {
 
     await tap('Coach chat');
 
-    expect(control('Subscribe')).toBeOnTheScreen();
+    expect(getControl('Subscribe')).toBeOnTheScreen();
   });
 
   it('leads on to the feature that was tapped', async () => {
@@ -114,7 +114,7 @@ describe('a subscriber', () => {
   it('keeps the subscription and the brief when nothing can be reached', async () => {
     const phone = await launchAsSubscriber();
     phone.billing.outcome = 'times-out';
-    await happen(() => phone.network.turn(false));
+    await simulate(() => phone.network.turn(false));
 
     await phone.restart();
     await wait(3);
@@ -128,7 +128,7 @@ describe('a subscriber', () => {
     await logRounds(2, { effort: 9 });
     await finishEarly();
     await tap('Done');
-    await putAway(48 * 3600);
+    await waitInBackground(48 * 3600);
 
     await tap(/^Readiness$/, 'Enter last night’s sleep');
     await type('Hours asleep', '5');
@@ -137,7 +137,7 @@ describe('a subscriber', () => {
     expect(
       screen.getByText('Your readiness is 30, so today is 70% of the reps.'),
     ).toBeOnTheScreen();
-    expect(control('Goblet squat')).toHaveTextContent(/2 × 4/);
+    expect(getControl('Goblet squat')).toHaveTextContent(/2 × 4/);
   });
 
   it('gets a rest day when pain rules out every lift', async () => {
@@ -155,16 +155,16 @@ describe('a subscriber', () => {
 
     await tap('Send', 'Fri 1 Jan');
 
-    expect(control('Delete session')).toBeOnTheScreen();
+    expect(getControl('Delete session')).toBeOnTheScreen();
   });
 
   it('is told that chat needs connection, and nothing is queued', async () => {
     const phone = await launchAsSubscriber();
-    await happen(() => phone.network.turn(false));
+    await simulate(() => phone.network.turn(false));
     await tap('Coach chat', 'How is my squat going?');
     expect(screen.getByText(/needs connection/)).toBeOnTheScreen();
 
-    await happen(() => phone.network.turn(true));
+    await simulate(() => phone.network.turn(true));
 
     expect(screen.getByText('Ask your coach')).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ import { BackHandler } from 'react-native';
 import { App } from '@/App';
 import { signIn } from '@/application/account/signIn';
 import { createAppContext, startApp } from '@/application/openApp';
-import { aChoice, after, aProfile, nextSession } from './builders';
+import { aChoice, aProfile, nextSession, stateAfter } from './builders';
 
 export const EMAIL = 'ada@example.com';
 export const PASSWORD = TEST_PASSWORD;
@@ -22,24 +22,24 @@ export function wait(seconds) {
 }
 
 /** Lets time pass with the app suspended, so that no timer runs until it is back. */
-export function putAway(seconds) {
+export function waitInBackground(seconds) {
   jest.setSystemTime(Date.now() + seconds * 1000);
   return wait(0.2);
 }
 
-/** Something that the phone or a sensor does. */
-export async function happen(event) {
+/** Has the phone or a sensor do something, and lets the app respond. */
+export async function simulate(event) {
   await act(async () => void event());
   await wait(0);
 }
 
-export function control(name) {
+export function getControl(name) {
   return screen.getAllByRole(/^(button|radio|checkbox|tab)$/, { name })[0];
 }
 
 export async function tap(...names) {
   for (const name of names) {
-    fireEvent.press(control(name));
+    fireEvent.press(getControl(name));
     await wait(0);
   }
 }
@@ -49,7 +49,7 @@ export async function type(label, text) {
   await wait(0);
 }
 
-export async function turn(label, isOn) {
+export async function setSwitch(label, isOn) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await wait(0);
 }
@@ -58,7 +58,7 @@ const backHandlers = new Set();
 
 /** Android's back button, which goes to the latest listener first. */
 export function pressBack() {
-  return happen(() => [...backHandlers].reverse().some(handler => handler()));
+  return simulate(() => [...backHandlers].reverse().some(handler => handler()));
 }
 
 async function open(phone) {
@@ -114,7 +114,7 @@ export function trainedOn(dates, entries = onboarded()) {
   return dates.reduce(
     (history, date) => [
       ...history,
-      nextSession(after(INITIAL_COACH_STATE, ...history), {}, { date }),
+      nextSession(stateAfter(INITIAL_COACH_STATE, ...history), {}, { date }),
     ],
     entries,
   );
@@ -124,7 +124,7 @@ export function skippedTo(dayIndex, entries = onboarded()) {
   return [
     ...entries,
     aChoice('skip_day', {
-      enrollmentId: after(INITIAL_COACH_STATE, ...entries).enrollment.id,
+      enrollmentId: stateAfter(INITIAL_COACH_STATE, ...entries).enrollment.id,
       dayIndex: dayIndex - 1,
     }),
   ];
@@ -137,12 +137,12 @@ export async function launch(entries = onboarded(), phone = newPhone(), email = 
   await startApp(context);
   await signIn(context, { email, password: PASSWORD });
   await phone.open();
-  return { ...phone, askServer: (route, input = {}) => phone.server(route, input, token) };
+  return { ...phone, callServer: (route, input = {}) => phone.server(route, input, token) };
 }
 
 export async function launchAsSubscriber(entries?) {
   const phone = await launch(entries);
-  await phone.billing.purchase('rung.coach.month', (await phone.askServer(routes.getMe)).id);
+  await phone.billing.purchase('rung.coach.month', (await phone.callServer(routes.getMe)).id);
   await phone.restart();
   return phone;
 }

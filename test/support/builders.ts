@@ -1,9 +1,9 @@
 import {
   getProgram,
+  INITIAL_COACH_STATE,
   isComplex,
   LIFTS,
   movementsOf,
-  INITIAL_COACH_STATE,
   nextDay,
   NO_ZONE_TIME,
   prescribe,
@@ -23,7 +23,7 @@ export function anId() {
 }
 
 /** Entries take their place in the history in the order in which a test builds them. */
-function stamp() {
+function nextIdAndTime() {
   return { id: anId(), at: MONDAY - 86_400_000 + serial };
 }
 
@@ -106,7 +106,7 @@ export function aCardioLog(changes = {}) {
 }
 
 export function aSession(changes = {}) {
-  const { id, at } = stamp();
+  const { id, at } = nextIdAndTime();
   return {
     id,
     at,
@@ -129,23 +129,23 @@ export function aSessionOf(target, how = {}, changes = {}) {
 }
 
 export function aChoice(kind, details) {
-  return { ...stamp(), kind, ...details };
+  return { ...nextIdAndTime(), kind, ...details };
 }
 
-export function after(coach, ...entries) {
+export function stateAfter(coach, ...entries) {
   return replay(coach, entries).coach;
 }
 
-export function aCoach(profile = {}) {
-  return after(INITIAL_COACH_STATE, aChoice('change_profile', { changes: aProfile(profile) }));
+export function aCoachState(profile = {}) {
+  return stateAfter(INITIAL_COACH_STATE, aChoice('change_profile', { changes: aProfile(profile) }));
 }
 
 export function enrolled(profile = {}, programId = 'first-bell-3') {
-  return startProgram(aCoach(profile), programId);
+  return startProgram(aCoachState(profile), programId);
 }
 
 export function startProgram(coach, programId) {
-  return after(
+  return stateAfter(
     coach,
     aChoice('start_program', { programId: getProgram(programId).id, continuesAtWeek: null }),
   );
@@ -176,7 +176,7 @@ export function nextSession(coach, how = {}, changes = {}) {
 }
 
 export function skipTo(coach, dayIndex) {
-  return after(
+  return stateAfter(
     coach,
     aChoice('skip_day', { enrollmentId: coach.enrollment.id, dayIndex: dayIndex - 1 }),
   );

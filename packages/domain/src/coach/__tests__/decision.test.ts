@@ -1,17 +1,17 @@
 import {
   aCardioLog,
-  aCoach,
-  after,
+  aCoachState,
   aSession,
   aSessionOf,
   aTarget,
   ranges,
   reportOf,
   setsFor,
+  stateAfter,
 } from '@test/support/builders';
 
 const tens = rounds => aTarget({ rounds, reps: 10, loadKg: 16, ranges: ranges([8, 12], [3, 5]) });
-const outcomeOf = (...sessions) => reportOf(aCoach(), ...sessions).lifts[0].outcome;
+const outcomeOf = (...sessions) => reportOf(aCoachState(), ...sessions).lifts[0].outcome;
 
 describe('backing off', () => {
   it('follows total reps under 80% of the target', () => {
@@ -150,13 +150,13 @@ describe('what enters a decision', () => {
   });
 
   it('keeps the position of a lift with no logged set', () => {
-    const coach = after(aCoach(), aSessionOf(tens(3)));
+    const coach = stateAfter(aCoachState(), aSessionOf(tens(3)));
 
-    expect(after(coach, aSession({ targets: [tens(3)] })).positions).toEqual(coach.positions);
+    expect(stateAfter(coach, aSession({ targets: [tens(3)] })).positions).toEqual(coach.positions);
   });
 
   it('moves no position for a lift done off the plan', () => {
-    expect(after(aCoach(), aSession({ sets: setsFor(tens(3)) })).positions).toEqual({});
+    expect(stateAfter(aCoachState(), aSession({ sets: setsFor(tens(3)) })).positions).toEqual({});
   });
 });
 
@@ -178,11 +178,13 @@ describe('a complex', () => {
   });
 
   it('moves its own position and not those of its movements', () => {
-    expect(Object.keys(after(aCoach(), aSessionOf(staircase)).positions)).toEqual(['staircase']);
+    expect(Object.keys(stateAfter(aCoachState(), aSessionOf(staircase)).positions)).toEqual([
+      'staircase',
+    ]);
   });
 
   it('of three movements, both sides, at 4 × 3 with 16 kg is 24 sets and 1,152 kg', () => {
-    expect(reportOf(aCoach(), aSessionOf(staircase))).toMatchObject({
+    expect(reportOf(aCoachState(), aSessionOf(staircase))).toMatchObject({
       setCount: 24,
       volumeKg: 1152,
     });

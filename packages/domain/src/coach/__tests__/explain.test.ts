@@ -1,7 +1,7 @@
 import { explainSession } from '@rung/domain';
 import {
   aCardioLog,
-  aCoach,
+  aCoachState,
   aProfile,
   aSession,
   aSessionOf,
@@ -10,7 +10,7 @@ import {
   setsFor,
 } from '@test/support/builders';
 
-const reasonFor = (...sessions) => explainSession(reportOf(aCoach(), ...sessions), aProfile());
+const reasonFor = (...sessions) => explainSession(reportOf(aCoachState(), ...sessions), aProfile());
 
 function sessionWith(...lifts) {
   return aSession({
@@ -29,13 +29,13 @@ describe('the session’s decision', () => {
     ['add', 'one lift adds and the other holds', [{ effort: 9 }, {}]],
     ['hold', 'every lift holds', [{ effort: 9 }, { effort: 9 }]],
   ])('is %s when %s', (decision, _, [first, second]) => {
-    expect(reportOf(aCoach(), sessionWith([squat, first], [deadlift, second])).decision).toBe(
+    expect(reportOf(aCoachState(), sessionWith([squat, first], [deadlift, second])).decision).toBe(
       decision,
     );
   });
 
   it('is hold for cardio alone', () => {
-    expect(reportOf(aCoach(), aSession({ cardio: [aCardioLog()] })).decision).toBe('hold');
+    expect(reportOf(aCoachState(), aSession({ cardio: [aCardioLog()] })).decision).toBe('hold');
   });
 });
 

@@ -1,13 +1,13 @@
 import { choiceToTake, offersAfter, replay } from '@rung/domain';
 import {
-  aCoach,
-  after,
+  aCoachState,
   aSessionOf,
   aTarget,
   enrolled,
   nextSession,
   nextTarget,
   ranges,
+  stateAfter,
 } from '@test/support/builders';
 import { countTo } from '../../lists.ts';
 
@@ -21,63 +21,69 @@ function offersFrom(start, ...sessions) {
 }
 
 function earnedWith(profile, target) {
-  return offersFrom(aCoach(profile), atTop(target), atTop(target));
+  return offersFrom(aCoachState(profile), atTop(target), atTop(target));
 }
 
 describe('earning it', () => {
   it('takes two sessions in a row at the top, at effort 7', () => {
-    expect(offersFrom(aCoach(), atTop(), atTop())).toMatchObject([
+    expect(offersFrom(aCoachState(), atTop(), atTop())).toMatchObject([
       { kind: 'heavier_bell', start: { loadKg: 16 } },
     ]);
   });
 
   it('takes more than one such session', () => {
-    expect(offersFrom(aCoach(), atTop())).toEqual([]);
+    expect(offersFrom(aCoachState(), atTop())).toEqual([]);
   });
 
   it('never happens at effort 8', () => {
-    expect(offersFrom(aCoach(), atTop({}, { effort: 8 }), atTop({}, { effort: 8 }))).toEqual([]);
+    expect(offersFrom(aCoachState(), atTop({}, { effort: 8 }), atTop({}, { effort: 8 }))).toEqual(
+      [],
+    );
   });
 
   it('starts over after a full session that does not qualify', () => {
-    expect(offersFrom(aCoach(), atTop(), atTop({}, { effort: 8 }), atTop())).toEqual([]);
+    expect(offersFrom(aCoachState(), atTop(), atTop({}, { effort: 8 }), atTop())).toEqual([]);
   });
 
   it('starts over at another load', () => {
     expect(
-      offersFrom(aCoach({ bellsKg: [8, 12, 16] }), atTop({ loadKg: 8 }), atTop({ loadKg: 12 })),
+      offersFrom(
+        aCoachState({ bellsKg: [8, 12, 16] }),
+        atTop({ loadKg: 8 }),
+        atTop({ loadKg: 12 }),
+      ),
     ).toEqual([]);
   });
 
   it('is not set back by a lighter week', () => {
     const lighter = { rounds: 3, reducedFrom: { reps: 8, rounds: 4 } };
 
-    expect(offersFrom(aCoach(), atTop(), atTop(lighter), atTop())).toHaveLength(1);
+    expect(offersFrom(aCoachState(), atTop(), atTop(lighter), atTop())).toHaveLength(1);
   });
 
   it('starts over after a back-off, even in a lighter week', () => {
     const lighter = { rounds: 3, reducedFrom: { reps: 8, rounds: 4 } };
 
-    expect(offersFrom(aCoach(), atTop(), atTop(lighter, { effort: 10 }), atTop())).toEqual([]);
+    expect(offersFrom(aCoachState(), atTop(), atTop(lighter, { effort: 10 }), atTop())).toEqual([]);
   });
 
   it('does not count a round done with a lighter bell', () => {
     const lastRoundLighter = atTop({}, { loadKg: [12, 12, 12, 8] });
 
-    expect(offersFrom(aCoach(), lastRoundLighter, atTop())).toEqual([]);
+    expect(offersFrom(aCoachState(), lastRoundLighter, atTop())).toEqual([]);
   });
 
   it('counts top reps for top rounds even when less was prescribed', () => {
     const eager = () => atTop({ reps: 5, rounds: 2 }, { reps: [8, 8, 8, 8] });
 
-    expect(offersFrom(aCoach(), eager(), eager())).toHaveLength(1);
+    expect(offersFrom(aCoachState(), eager(), eager())).toHaveLength(1);
   });
 
   it('takes seven sessions at the least for someone who follows the plan', () => {
     const streaks = [];
     let coach = enrolled();
     while (streaks.length < 7) {
-      coach = after(coach, nextSession(coach));
+      coach = stateAfter(coach, nextSession(coach));
       streaks.push(coach.positions['goblet-squat'].streak);
     }
 
@@ -91,24 +97,28 @@ describe('earning it', () => {
 
 describe('the offer', () => {
   it('changes nothing until it is taken', () => {
-    expect(nextTarget(after(enrolled(), atTop(), atTop()), 'goblet-squat').loadKg).toBe(12);
+    expect(nextTarget(stateAfter(enrolled(), atTop(), atTop()), 'goblet-squat').loadKg).toBe(12);
   });
 
   it('returns after each further qualifying session', () => {
-    expect(offersFrom(aCoach(), atTop(), atTop(), atTop())).toHaveLength(1);
+    expect(offersFrom(aCoachState(), atTop(), atTop(), atTop())).toHaveLength(1);
   });
 
   it('still stands when the extra reps given meanwhile feel hard', () => {
-    expect(offersFrom(aCoach(), atTop(), atTop(), atTop({ reps: 12 }, { effort: 9 }))).toHaveLength(
-      1,
-    );
+    expect(
+      offersFrom(aCoachState(), atTop(), atTop(), atTop({ reps: 12 }, { effort: 9 })),
+    ).toHaveLength(1);
   });
 
   it('once taken, restarts the ladder with the new bell', () => {
-    const coach = after(enrolled(), atTop(), atTop());
+    const coach = stateAfter(enrolled(), atTop(), atTop());
     const [offer] = earnedWith({});
 
-    const moved = after(coach, { ...choiceToTake(offer), id: 'move', at: coach.lastEntryAt + 1 });
+    const moved = stateAfter(coach, {
+      ...choiceToTake(offer),
+      id: 'move',
+      at: coach.lastEntryAt + 1,
+    });
 
     expect(nextTarget(moved, 'goblet-squat')).toMatchObject({
       loadKg: 16,
@@ -202,5 +212,5 @@ describe('an easier variant that passes the same test', () => {
 it('stops counting qualifying sessions once the bell is earned', () => {
   const sessions = countTo(5).map(() => aSessionOf(aTarget({ reps: 8, rounds: 4 })));
 
-  expect(after(aCoach(), ...sessions).positions['goblet-squat'].streak).toBe(2);
+  expect(stateAfter(aCoachState(), ...sessions).positions['goblet-squat'].streak).toBe(2);
 });

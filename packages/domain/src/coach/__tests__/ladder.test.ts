@@ -1,7 +1,6 @@
 import { ladderStages } from '@rung/domain';
 import {
-  aCoach,
-  after,
+  aCoachState,
   aSessionOf,
   aTarget,
   enrolled,
@@ -10,10 +9,11 @@ import {
   ranges,
   reportOf,
   skipTo,
+  stateAfter,
 } from '@test/support/builders';
 
 const outcomeOf = (target, how, profile) =>
-  reportOf(aCoach(profile), aSessionOf(aTarget(target), how)).lifts[0].outcome;
+  reportOf(aCoachState(profile), aSessionOf(aTarget(target), how)).lifts[0].outcome;
 const endOfLadder = { reps: 8, rounds: 4, restS: 30 };
 const plank = { liftId: 'plank', loadKg: 0, reps: 30, ranges: ranges([20, 45], [2, 3], [60, 30]) };
 
@@ -63,9 +63,9 @@ describe('an add', () => {
   it('gives one more rep at the end of the ladder while an earned bell is not taken', () => {
     const top = aTarget(endOfLadder);
 
-    expect(after(aCoach(), aSessionOf(top), aSessionOf(top)).positions['goblet-squat'].reps).toBe(
-      9,
-    );
+    expect(
+      stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top)).positions['goblet-squat'].reps,
+    ).toBe(9);
   });
 
   it('stops at twice the top reps', () => {
@@ -106,7 +106,7 @@ describe('a back-off', () => {
   });
 
   it('prescribes the easier variant when there is no lighter bell', () => {
-    const coach = after(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }));
+    const coach = stateAfter(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }));
 
     expect(nextTarget(coach, 'bodyweight-squat')).toMatchObject({
       programLiftId: 'goblet-squat',
@@ -117,7 +117,11 @@ describe('a back-off', () => {
   });
 
   it('prescribes a lift that was too hard again once the user has done it well', () => {
-    const coach = after(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }), aSessionOf(aTarget()));
+    const coach = stateAfter(
+      enrolled(),
+      aSessionOf(aTarget(), { reps: [2, 1] }),
+      aSessionOf(aTarget()),
+    );
 
     expect(nextTarget(coach, 'goblet-squat').reps).toBe(6);
   });
@@ -145,17 +149,17 @@ describe('a reduced session', () => {
   it('steps from the full position', () => {
     const coach = skipTo(enrolled(), 15);
 
-    expect(after(coach, nextSession(coach)).positions['goblet-squat']).toMatchObject({
+    expect(stateAfter(coach, nextSession(coach)).positions['goblet-squat']).toMatchObject({
       reps: 6,
       rounds: 2,
     });
   });
 
   it('gains at most one round before the user has done the full number', () => {
-    const coach = after(aCoach(), aSessionOf(aTarget({ reps: 8, rounds: 2 })));
+    const coach = stateAfter(aCoachState(), aSessionOf(aTarget({ reps: 8, rounds: 2 })));
     const lighter = aTarget({ reps: 8, rounds: 2, reducedFrom: { reps: 8, rounds: 3 } });
 
-    expect(after(coach, aSessionOf(lighter)).positions['goblet-squat'].rounds).toBe(3);
+    expect(stateAfter(coach, aSessionOf(lighter)).positions['goblet-squat'].rounds).toBe(3);
   });
 
   it('of 4 × 7 at readiness 33 holds at 4 × 10', () => {
@@ -166,7 +170,7 @@ describe('a reduced session', () => {
       ranges: ranges([8, 12]),
     });
 
-    const { outcome } = reportOf(aCoach(), aSessionOf(target, {}, { readiness: 33 })).lifts[0];
+    const { outcome } = reportOf(aCoachState(), aSessionOf(target, {}, { readiness: 33 })).lifts[0];
 
     expect(outcome).toMatchObject({ decision: 'hold', next: { reps: 10, rounds: 4 } });
   });

@@ -1,8 +1,7 @@
 import { estimatedSeconds } from '@rung/domain';
 import {
   aChoice,
-  aCoach,
-  after,
+  aCoachState,
   aSessionOf,
   aTarget,
   enrolled,
@@ -11,13 +10,14 @@ import {
   ranges,
   skipTo,
   startProgram,
+  stateAfter,
 } from '@test/support/builders';
 
 const WEEK_7_DAY_2 = 19;
 const variantFor = (liftId, coach) =>
   nextTargets(coach).find(target => target.programLiftId === liftId).liftId;
 const withBells = (coach, bellsKg) =>
-  after(coach, aChoice('change_profile', { changes: { bellsKg } }));
+  stateAfter(coach, aChoice('change_profile', { changes: { bellsKg } }));
 const holding = target => aSessionOf(aTarget(target), { effort: 9 });
 
 describe('the starting bell', () => {
@@ -93,7 +93,7 @@ it('prescribes an easier variant only once in a day', () => {
 
 describe('changing the bells owned', () => {
   const squatting16 = () =>
-    after(enrolled({ bellsKg: [12, 16, 20] }), holding({ loadKg: 16, reps: 7 }));
+    stateAfter(enrolled({ bellsKg: [12, 16, 20] }), holding({ loadKg: 16, reps: 7 }));
 
   it('leaves a lift alone if its bell stays', () => {
     expect(nextTarget(withBells(squatting16(), [16]), 'goblet-squat')).toMatchObject({
@@ -121,7 +121,7 @@ describe('changing the bells owned', () => {
   });
 
   it('brings back a lift that was too hard, once there is a lighter bell for it', () => {
-    const coach = after(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }));
+    const coach = stateAfter(enrolled(), aSessionOf(aTarget(), { reps: [2, 1] }));
 
     expect(nextTarget(withBells(coach, [8, 12, 16]), 'goblet-squat')).toMatchObject({
       loadKg: 8,
@@ -133,7 +133,7 @@ describe('changing the bells owned', () => {
 describe('a position carried into a new program', () => {
   const entering = (programId, bellsKg, target) =>
     nextTarget(
-      startProgram(after(aCoach({ bellsKg }), holding(target)), programId),
+      startProgram(stateAfter(aCoachState({ bellsKg }), holding(target)), programId),
       'goblet-squat',
     );
 

@@ -2,8 +2,7 @@ import { adviseToday, easeBackOffer, todayIn } from '@rung/domain';
 import {
   aCardioLog,
   aChoice,
-  aCoach,
-  after,
+  aCoachState,
   aSession,
   aSessionOf,
   aTarget,
@@ -11,10 +10,11 @@ import {
   nextSession,
   nextTarget,
   skipTo,
+  stateAfter,
 } from '@test/support/builders';
 
 const [MON, TUE, WED, THU] = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07'];
-const trainedOn = (date, coach = enrolled()) => after(coach, nextSession(coach, {}, { date }));
+const trainedOn = (date, coach = enrolled()) => stateAfter(coach, nextSession(coach, {}, { date }));
 
 describe('today, for someone who trains on Monday, Wednesday and Friday', () => {
   it('is a program day on any weekday until the first session is done', () => {
@@ -51,11 +51,13 @@ describe('the queue', () => {
     const start = enrolled();
     const onDayFive = skipTo(start, 4);
 
-    expect(after(onDayFive, nextSession(start)).enrollment.nextDayIndex).toBe(4);
+    expect(stateAfter(onDayFive, nextSession(start)).enrollment.nextDayIndex).toBe(4);
   });
 
   it('is left alone by cardio', () => {
-    expect(todayIn(after(enrolled(), aSession({ cardio: [aCardioLog()] })), MON)).toMatchObject({
+    expect(
+      todayIn(stateAfter(enrolled(), aSession({ cardio: [aCardioLog()] })), MON),
+    ).toMatchObject({
       kind: 'program_day',
       day: { index: 0 },
     });
@@ -79,7 +81,7 @@ describe('the queue', () => {
   });
 
   it('goes on from day 1 of the same week at another number of days', () => {
-    const coach = after(
+    const coach = stateAfter(
       skipTo(enrolled(), 7),
       aChoice('start_program', { programId: 'first-bell-4', continuesAtWeek: 3 }),
     );
@@ -90,9 +92,9 @@ describe('the queue', () => {
 
 describe('easing back in', () => {
   const liftedOnMonday = (target = { loadKg: 16, reps: 8, rounds: 3 }) =>
-    after(enrolled(), aSessionOf(aTarget(target), { effort: 9 }));
+    stateAfter(enrolled(), aSessionOf(aTarget(target), { effort: 9 }));
   const eased = (coach, goLighter) =>
-    after(coach, aChoice('ease_back', { date: '2027-03-01', goLighter }));
+    stateAfter(coach, aChoice('ease_back', { date: '2027-03-01', goLighter }));
 
   it.each([
     ['2027-01-17', null],
@@ -153,10 +155,10 @@ describe('asking what to train today', () => {
   });
 
   it('offers a one-off day when there is no program', () => {
-    expect(ask(aCoach(), MON)).toBe('one_off');
+    expect(ask(aCoachState(), MON)).toBe('one_off');
   });
 });
 
 it('moves positions after a one-off day', () => {
-  expect(nextTarget(trainedOn(MON, aCoach()), 'goblet-squat').reps).toBe(6);
+  expect(nextTarget(trainedOn(MON, aCoachState()), 'goblet-squat').reps).toBe(6);
 });

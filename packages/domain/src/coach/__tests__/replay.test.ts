@@ -1,7 +1,6 @@
 import { nextEntryAt } from '@rung/domain';
 import {
-  aCoach,
-  after,
+  aCoachState,
   aSession,
   aSessionOf,
   aTarget,
@@ -11,12 +10,13 @@ import {
   ranges,
   reportOf,
   setsFor,
+  stateAfter,
 } from '@test/support/builders';
 
 function twoSessions() {
   const coach = enrolled();
   const first = nextSession(coach);
-  return { coach, first, second: nextSession(after(coach, first)) };
+  return { coach, first, second: nextSession(stateAfter(coach, first)) };
 }
 
 it('turns a back-off into an add when a mistyped set is corrected', () => {
@@ -25,7 +25,7 @@ it('turns a back-off into an add when a mistyped set is corrected', () => {
   });
   const corrected = { ...mistyped, sets: mistyped.sets.map(set => ({ ...set, reps: 10 })) };
 
-  expect([mistyped, corrected].map(session => reportOf(aCoach(), session).decision)).toEqual([
+  expect([mistyped, corrected].map(session => reportOf(aCoachState(), session).decision)).toEqual([
     'back_off',
     'add',
   ]);
@@ -34,19 +34,19 @@ it('turns a back-off into an add when a mistyped set is corrected', () => {
 it('puts a day back when the latest session is deleted', () => {
   const { coach, first } = twoSessions();
 
-  expect(after(coach, first).enrollment.nextDayIndex).toBe(1);
+  expect(stateAfter(coach, first).enrollment.nextDayIndex).toBe(1);
 });
 
 it('counts a day as skipped when an older session is deleted', () => {
   const { coach, second } = twoSessions();
 
-  expect(after(coach, second).enrollment.nextDayIndex).toBe(2);
+  expect(stateAfter(coach, second).enrollment.nextDayIndex).toBe(2);
 });
 
 describe('the same day completed on two phones', () => {
   const merged = () => {
     const coach = enrolled();
-    return after(coach, nextSession(coach), nextSession(coach));
+    return stateAfter(coach, nextSession(coach), nextSession(coach));
   };
 
   it('moves the queue once', () => {
@@ -61,7 +61,7 @@ describe('the same day completed on two phones', () => {
 it('leaves an unfinished session out', () => {
   const coach = enrolled();
 
-  expect(after(coach, nextSession(coach, {}, { endedAt: null })).positions).toEqual({});
+  expect(stateAfter(coach, nextSession(coach, {}, { endedAt: null })).positions).toEqual({});
 });
 
 it('puts a new entry last even when the clock has been set back', () => {
@@ -74,18 +74,22 @@ describe('volume', () => {
   it('of a 3 × 5 press with 16 kg is 480 kg over 6 sets', () => {
     const session = aSessionOf(aTarget({ liftId: 'press', rounds: 3, loadKg: 16 }));
 
-    expect(reportOf(aCoach(), session)).toMatchObject({ volumeKg: 480, setCount: 6, reps: 30 });
+    expect(reportOf(aCoachState(), session)).toMatchObject({
+      volumeKg: 480,
+      setCount: 6,
+      reps: 30,
+    });
   });
 
   it('leaves out holds and carries', () => {
     expect(
-      reportOf(aCoach(), aSessionOf(aTarget({ liftId: 'suitcase-carry', reps: 30 }))).volumeKg,
+      reportOf(aCoachState(), aSessionOf(aTarget({ liftId: 'suitcase-carry', reps: 30 }))).volumeKg,
     ).toBe(0);
   });
 
   it('includes warm-up sets', () => {
     expect(
-      reportOf(aCoach(), aSession({ sets: setsFor(aTarget(), { reps: [5], effort: null }) }))
+      reportOf(aCoachState(), aSession({ sets: setsFor(aTarget(), { reps: [5], effort: null }) }))
         .volumeKg,
     ).toBe(60);
   });

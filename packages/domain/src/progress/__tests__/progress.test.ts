@@ -13,8 +13,7 @@ import {
 import {
   aCardioLog,
   aChoice,
-  aCoach,
-  after,
+  aCoachState,
   aProfile,
   aSession,
   aSessionOf,
@@ -24,11 +23,12 @@ import {
   nextTargets,
   reportOf,
   skipTo,
+  stateAfter,
 } from '@test/support/builders';
 
-const reportsOf = (...sessions) => replay(aCoach(), sessions).reports;
+const reportsOf = (...sessions) => replay(aCoachState(), sessions).reports;
 const squats = (reps, target) => aSessionOf(aTarget({ reps, ...target }));
-const recordAfter = (...sessions) => after(aCoach(), ...sessions).records['goblet-squat'];
+const recordAfter = (...sessions) => stateAfter(aCoachState(), ...sessions).records['goblet-squat'];
 const twelveFor32 = { loadKg: 12, amounts: [8, 8, 8, 8], restS: 60 };
 
 describe('against 12 kg for 32 reps with 60 s rest', () => {
@@ -46,7 +46,7 @@ describe('against 12 kg for 32 reps with 60 s rest', () => {
 describe('the retest', () => {
   const afterFirstDay = () => {
     const coach = enrolled();
-    return after(coach, nextSession(coach));
+    return stateAfter(coach, nextSession(coach));
   };
   const retestOf = coach => reportOf(coach, nextSession(coach)).retest;
 
@@ -74,7 +74,7 @@ describe('the retest', () => {
   });
 
   it('keeps its before through a change in the number of days', () => {
-    const coach = after(
+    const coach = stateAfter(
       afterFirstDay(),
       aChoice('start_program', { programId: 'first-bell-2', continuesAtWeek: 1 }),
     );

@@ -1,5 +1,12 @@
 import { blankDay, readinessBand, readinessOf, withHealthSamples } from '@rung/domain';
-import { aCardioLog, aCoach, after, aSession, aSessionOf, aTarget } from '@test/support/builders';
+import {
+  aCardioLog,
+  aCoachState,
+  aSession,
+  aSessionOf,
+  aTarget,
+  stateAfter,
+} from '@test/support/builders';
 
 const reading = (value, source = 'watch') => ({ value, source });
 const day = (signals, date = '2027-01-20') => ({ ...blankDay(date), ...signals });
@@ -89,7 +96,7 @@ describe('the last effort', () => {
   it('is the mean over each rated set and cardio log', () => {
     const session = aSessionOf(aTarget(), { effort: 6 }, { cardio: [aCardioLog({ effort: 9 })] });
 
-    expect(after(aCoach(), session).lastRated.effort).toBe(7);
+    expect(stateAfter(aCoachState(), session).lastRated.effort).toBe(7);
   });
 
   it('is 9 for an unrated 10 minutes in zone 4 and 10 in zone 5', () => {
@@ -97,12 +104,12 @@ describe('the last effort', () => {
       cardio: [aCardioLog({ durationS: 1200, zoneS: [0, 0, 0, 600, 600] })],
     });
 
-    expect(after(aCoach(), session).lastRated.effort).toBe(9);
+    expect(stateAfter(aCoachState(), session).lastRated.effort).toBe(9);
   });
 
   it('comes from the latest session that has ratings', () => {
-    const coach = after(
-      aCoach(),
+    const coach = stateAfter(
+      aCoachState(),
       aSessionOf(aTarget(), { effort: 9 }),
       aSession({ cardio: [aCardioLog()] }),
     );

@@ -2,16 +2,16 @@ import { seedAccount } from '@dev/samples/seed';
 import { routes } from '@rung/contract';
 import { TOKEN_KEY } from '@test/fakes/storage';
 import {
-  control,
   EMAIL,
   finishEarly,
-  happen,
+  getControl,
   launch,
   launchIntoSession,
   launchSignedOut,
   logRounds,
   PASSWORD,
   pressBack,
+  simulate,
   tap,
   trainedOn,
   type,
@@ -35,7 +35,7 @@ async function withAccountElsewhere() {
 
 async function withUnsyncedSession() {
   const phone = await launchIntoSession();
-  await happen(() => phone.network.turn(false));
+  await simulate(() => phone.network.turn(false));
   await logRounds(2);
   await finishEarly();
   await tap('Done');
@@ -65,10 +65,10 @@ describe('signing in', () => {
   it('is blocked by a banner while offline', async () => {
     const phone = await withAccountElsewhere();
 
-    await happen(() => phone.network.turn(false));
+    await simulate(() => phone.network.turn(false));
 
     expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
-    expect(control('Sign in')).toBeDisabled();
+    expect(getControl('Sign in')).toBeDisabled();
   });
 
   it('on a new phone gives the same next session', async () => {
@@ -78,7 +78,7 @@ describe('signing in', () => {
     await wait(0);
 
     expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
-    expect(control(/^Goblet squat/)).toHaveTextContent(/2 × 6 · 12 kg/);
+    expect(getControl(/^Goblet squat/)).toHaveTextContent(/2 × 6 · 12 kg/);
   });
 
   it('by code asks for a new password when that first proves the email', async () => {
@@ -120,7 +120,7 @@ describe('onboarding', () => {
 
     await pressBack();
 
-    expect(control('Thursday')).toBeChecked();
+    expect(getControl('Thursday')).toBeChecked();
   });
 
   it('takes no more than five days', async () => {
@@ -129,7 +129,7 @@ describe('onboarding', () => {
     await tap('Back', 'Tuesday', 'Wednesday', 'Friday', 'Saturday');
 
     expect(screen.getByText('Pick 2 to 5 days.')).toBeOnTheScreen();
-    expect(control('Continue')).toBeDisabled();
+    expect(getControl('Continue')).toBeDisabled();
   });
 
   it('plans with an odd bell typed in pounds with a decimal comma', async () => {
@@ -139,7 +139,7 @@ describe('onboarding', () => {
 
     await tap('Add this bell', 'Continue', 'Continue');
 
-    expect(control(/^One-arm swing/)).toHaveTextContent(/3 × 5 each side · 27.5 lb/);
+    expect(getControl(/^One-arm swing/)).toHaveTextContent(/3 × 5 each side · 27.5 lb/);
   });
 });
 
@@ -154,20 +154,20 @@ describe('unsynced work', () => {
 
   it('is kept when the server ends the sign-in, and sent after the next one', async () => {
     const phone = await withUnsyncedSession();
-    await phone.askServer(routes.setPassword, { password: 'a newer password' });
-    await happen(() => phone.network.turn(true));
+    await phone.callServer(routes.setPassword, { password: 'a newer password' });
+    await simulate(() => phone.network.turn(true));
     expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 
     await enter(EMAIL, 'a newer password', 'Sign in');
     await wait(0);
 
-    expect((await phone.askServer(routes.downloadChanges)).sessions).toHaveLength(1);
+    expect((await phone.callServer(routes.downloadChanges)).sessions).toHaveLength(1);
   });
 
   it('is hidden from the next account on the phone', async () => {
     const phone = await withUnsyncedSession();
     await tap('Profile', 'Sign out', 'Sign out');
-    await happen(() => phone.network.turn(true));
+    await simulate(() => phone.network.turn(true));
 
     await tap('Create an account');
     await enter('bo@example.com', PASSWORD, 'Create account');
@@ -182,12 +182,12 @@ describe('unsynced work', () => {
     const outage = jest
       .spyOn(phone.services, 'api')
       .mockRejectedValue(new NetworkError('Timed out'));
-    await happen(() => phone.network.turn(true));
+    await simulate(() => phone.network.turn(true));
     outage.mockRestore();
 
     await wait(5);
 
-    expect((await phone.askServer(routes.downloadChanges)).sessions).toHaveLength(1);
+    expect((await phone.callServer(routes.downloadChanges)).sessions).toHaveLength(1);
   });
 });
 

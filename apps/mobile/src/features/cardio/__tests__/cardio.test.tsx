@@ -1,4 +1,4 @@
-import { control, happen, launch, putAway, tap, type, wait } from '@test/support/app';
+import { getControl, launch, simulate, tap, type, wait, waitInBackground } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
 async function openCardio() {
@@ -21,7 +21,7 @@ async function goLiveWithStrap() {
 
 async function beatFor(seconds, strap, bpm) {
   for (let second = 0; second < seconds; second += 4) {
-    await happen(() => strap.beat(bpm));
+    await simulate(() => strap.beat(bpm));
     await wait(4);
   }
 }
@@ -80,19 +80,19 @@ describe('the cardio clock', () => {
     const phone = await openCardio();
     await tap('Start the clock');
 
-    await putAway(600);
+    await waitInBackground(600);
     await phone.restart();
 
-    expect(control('Back to your cardio')).toHaveTextContent(/10:00/);
+    expect(getControl('Back to your cardio')).toHaveTextContent(/10:00/);
   });
 
   it('stands still while paused', async () => {
     await openCardio();
     await tap('Start the clock');
-    await putAway(60);
+    await waitInBackground(60);
 
     await tap('Pause');
-    await putAway(600);
+    await waitInBackground(600);
 
     expect(screen.getByText('1:00')).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('a heart rate monitor', () => {
   it('shows the heart rate and its zone', async () => {
     const { strap } = await goLiveWithStrap();
 
-    await happen(() => strap.beat(138));
+    await simulate(() => strap.beat(138));
 
     expect(screen.getByText('138')).toBeOnTheScreen();
     expect(screen.getByText('bpm · Zone 3, steady')).toBeOnTheScreen();
@@ -119,12 +119,12 @@ describe('a heart rate monitor', () => {
   });
 
   it.each([
-    ['loses skin contact', strap => happen(strap.loseContact), /No skin contact/],
+    ['loses skin contact', strap => simulate(strap.loseContact), /No skin contact/],
     ['falls silent', () => wait(6), /sends no reading/],
-    ['goes out of range', strap => happen(strap.leaveRange), /Connecting/],
+    ['goes out of range', strap => simulate(strap.leaveRange), /Connecting/],
   ])('that %s shows no reading, and says why', async (_, trouble, message) => {
     const { strap } = await goLiveWithStrap();
-    await happen(() => strap.beat(138));
+    await simulate(() => strap.beat(138));
 
     await trouble(strap);
 
@@ -134,12 +134,12 @@ describe('a heart rate monitor', () => {
 
   it('reconnects by itself when it is back in range', async () => {
     const { strap } = await goLiveWithStrap();
-    await happen(strap.leaveRange);
+    await simulate(strap.leaveRange);
     await wait(4);
 
     strap.isInRange = true;
     await wait(4);
-    await happen(() => strap.beat(120));
+    await simulate(() => strap.beat(120));
 
     expect(screen.getByText('120')).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
 import { routes } from '@rung/contract';
-import { control, happen, launch, PASSWORD, tap, type } from '@test/support/app';
+import { getControl, launch, PASSWORD, simulate, tap, type } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 /** Ada is on the phone, looking at the group that she owns and Bo has joined. */
 async function openOwnGroup() {
   const phone = await launch();
-  const { joinCode } = await phone.askServer(routes.createGroup, {
+  const { joinCode } = await phone.callServer(routes.createGroup, {
     name: 'Garage crew',
     displayName: 'Ada',
   });
@@ -21,7 +21,7 @@ async function openOwnGroup() {
 
 it('says that groups need connection', async () => {
   const { network } = await launch();
-  await happen(() => network.turn(false));
+  await simulate(() => network.turn(false));
 
   await tap('Groups');
 
@@ -73,7 +73,7 @@ it('marks a member as blocked', async () => {
 
   await tap('Members and settings', 'Bo', 'Block');
 
-  expect(control('Bo')).toHaveTextContent(/Blocked/);
+  expect(getControl('Bo')).toHaveTextContent(/Blocked/);
 });
 
 it('goes back to an empty list after leaving the only group', async () => {

@@ -1,22 +1,22 @@
 import {
-  control,
   finishEarly,
+  getControl,
   launch,
   launchIntoSession,
   logRounds,
   onboarded,
-  putAway,
+  setSwitch,
   skippedTo,
   tap,
   trainedOn,
-  turn,
   type,
+  waitInBackground,
 } from '@test/support/app';
 import { aSessionOf, aTarget, MONDAY } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
 const HOUR = 3_600_000;
-const squatOnHome = () => control(/^Goblet squat$/);
+const squatOnHome = () => getControl(/^Goblet squat$/);
 
 describe('Home', () => {
   it('names the next session once today’s is done', async () => {
@@ -29,7 +29,7 @@ describe('Home', () => {
   it('turns to a rest day when the date changes', async () => {
     await launch(trainedOn(['2027-01-04']));
 
-    await putAway(24 * 3600);
+    await waitInBackground(24 * 3600);
 
     expect(screen.getByText('Rest day')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('readiness', () => {
   it('shows a dash with no data', async () => {
     await launch();
 
-    expect(control(/Readiness/)).toHaveTextContent(/^—/);
+    expect(getControl(/Readiness/)).toHaveTextContent(/^—/);
   });
 
   it('comes from the health store once that is allowed', async () => {
@@ -113,7 +113,7 @@ describe('readiness', () => {
     };
     await tap(/Readiness/);
 
-    await turn('Apple Health', true);
+    await setSwitch('Apple Health', true);
 
     expect(screen.getByText('58')).toBeOnTheScreen();
     expect(screen.getByText('66 ms against your usual 60')).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('readiness', () => {
     health.answer = 'refused';
     await tap(/Readiness/);
 
-    await turn('Apple Health', true);
+    await setSwitch('Apple Health', true);
 
     expect(screen.getByText(/Nothing was allowed/)).toBeOnTheScreen();
   });
@@ -161,6 +161,6 @@ describe('an earned bell', () => {
 
     await tap('Add a bell', 'Save');
 
-    expect(control('Move to 16 kg')).toBeOnTheScreen();
+    expect(getControl('Move to 16 kg')).toBeOnTheScreen();
   });
 });

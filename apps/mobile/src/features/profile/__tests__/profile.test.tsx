@@ -1,4 +1,4 @@
-import { control, happen, launch, onboarded, skippedTo, tap, wait } from '@test/support/app';
+import { getControl, launch, onboarded, simulate, skippedTo, tap, wait } from '@test/support/app';
 import { aSessionOf, aTarget } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
@@ -24,7 +24,7 @@ it('offers a new program for a new goal', async () => {
 
   await tap('Profile', 'Goal', /^Power/);
 
-  expect(control('Start Finding the Snap')).toBeOnTheScreen();
+  expect(getControl('Start Finding the Snap')).toBeOnTheScreen();
 });
 
 it('shows loads in pounds', async () => {
@@ -32,7 +32,7 @@ it('shows loads in pounds', async () => {
 
   await tap('Profile', 'lb', 'Home');
 
-  expect(control(/^Goblet squat$/)).toHaveTextContent(/26.5 lb/);
+  expect(getControl(/^Goblet squat$/)).toHaveTextContent(/26.5 lb/);
 });
 
 it('exports a row for each set', async () => {
@@ -82,11 +82,11 @@ it('goes back to Profile without asking once the bells are saved', async () => {
 
 it('counts a change made offline as waiting, until it is synced', async () => {
   const phone = await launch();
-  await happen(() => phone.network.turn(false));
+  await simulate(() => phone.network.turn(false));
   await tap('Profile', 'lb');
   expect(screen.getByText(/^1 change/)).toBeOnTheScreen();
 
-  await happen(() => phone.network.turn(true));
+  await simulate(() => phone.network.turn(true));
 
   expect(screen.queryByText(/^1 change/)).toBeNull();
 });

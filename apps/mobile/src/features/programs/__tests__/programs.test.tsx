@@ -1,4 +1,4 @@
-import { control, launch, tap } from '@test/support/app';
+import { getControl, launch, tap } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
 it('counts the programs that pass the filters', async () => {
@@ -33,5 +33,5 @@ it('asks for new weekdays when the program has more days', async () => {
 
   await tap('Programs', 'More Breath', '4 days', 'Start this program');
 
-  expect(control('Start More Breath')).toBeDisabled();
+  expect(getControl('Start More Breath')).toBeDisabled();
 });

@@ -1,15 +1,15 @@
 import {
-  control,
   finishEarly,
+  getControl,
   launchIntoSession,
   logRound,
   logRounds,
   onboarded,
   pressBack,
-  putAway,
   tap,
   trainedOn,
   type,
+  waitInBackground,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
@@ -102,7 +102,7 @@ describe('logging a set', () => {
 
     await pressBack();
 
-    expect(control('Done as planned')).toBeOnTheScreen();
+    expect(getControl('Done as planned')).toBeOnTheScreen();
   });
 });
 
@@ -130,7 +130,7 @@ describe('changing the session', () => {
 
     await tap(/^Goblet squat/, 'Add a set', /^Effort 8/);
 
-    expect(control('Round 3')).toHaveTextContent(/effort 8/);
+    expect(getControl('Round 3')).toHaveTextContent(/effort 8/);
   });
 
   it('takes a set out of the target when cardio is done in its place', async () => {
@@ -152,7 +152,7 @@ describe('changing the session', () => {
     await phone.restart();
     await tap('Back to your session');
 
-    expect(control('Log cardio for this set')).toBeOnTheScreen();
+    expect(getControl('Log cardio for this set')).toBeOnTheScreen();
   });
 
   it('asks for a barbell lift’s first weight', async () => {
@@ -181,7 +181,7 @@ describe('ending the session', () => {
 
     await tap('Finish');
 
-    expect(control('Start session')).toBeOnTheScreen();
+    expect(getControl('Start session')).toBeOnTheScreen();
   });
 
   it('by discarding it first names what will be lost', async () => {
@@ -195,10 +195,10 @@ describe('ending the session', () => {
 
   it('the next morning does not count the night as training', async () => {
     await launchIntoSession();
-    await putAway(180);
+    await waitInBackground(180);
     await logRounds(2);
 
-    await putAway(20 * 3600);
+    await waitInBackground(20 * 3600);
     await finishEarly();
 
     expect(screen.getByLabelText('3 min')).toBeOnTheScreen();

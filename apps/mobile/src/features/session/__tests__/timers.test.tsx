@@ -1,12 +1,12 @@
 import {
-  control,
   finishEarly,
+  getControl,
   launchIntoSession,
   onboarded,
-  putAway,
+  setSwitch,
   tap,
-  turn,
   wait,
+  waitInBackground,
 } from '@test/support/app';
 import { MONDAY } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
@@ -29,7 +29,7 @@ describe('a rest', () => {
   it('is still right after the app was killed', async () => {
     const phone = await launchIntoRest();
 
-    await putAway(30);
+    await waitInBackground(30);
     await phone.restart();
     await tap('Resume session');
 
@@ -47,7 +47,7 @@ describe('a rest', () => {
   it('ends with only the haptic when sounds are off', async () => {
     const phone = await launchIntoRest();
     await tap('Leave it running', 'Profile');
-    await turn('Sounds', false);
+    await setSwitch('Sounds', false);
 
     await wait(90);
 
@@ -78,7 +78,7 @@ describe('a carry', () => {
     await launchIntoSession();
     await tap(/^Suitcase carry/, 'Time 20 s');
 
-    await putAway(25);
+    await waitInBackground(25);
     await tap('Effort 7: Still crisp');
 
     expect(screen.getByText('20 s · 12 kg · effort 7')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('a carry', () => {
     await launchIntoSession();
     await tap(/^Suitcase carry/, 'Time 20 s');
 
-    await putAway(5 + 12);
+    await waitInBackground(5 + 12);
     await tap('Stop', /^Effort 9/);
 
     expect(screen.getByText('12 s · 12 kg · effort 9')).toBeOnTheScreen();
@@ -104,22 +104,22 @@ describe('a complex', () => {
   it('cannot have a round logged while its timer runs', async () => {
     await startFirstRound();
 
-    await putAway(40);
+    await waitInBackground(40);
 
-    expect(control('Log round 1')).toBeDisabled();
+    expect(getControl('Log round 1')).toBeDisabled();
   });
 
   it('can have a round logged once its timer has ended', async () => {
     await startFirstRound();
 
-    await putAway(50);
+    await waitInBackground(50);
 
-    expect(control('Log round 1')).toBeEnabled();
+    expect(getControl('Log round 1')).toBeEnabled();
   });
 
   it('logs a set for each movement when the reps are confirmed', async () => {
     await startFirstRound();
-    await putAway(30);
+    await waitInBackground(30);
     await tap('Stop the round', 'Log round 1', 'Skip rest');
 
     await tap('Confirm reps', 'Goblet squat down', /^Effort 7/);
