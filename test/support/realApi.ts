@@ -7,9 +7,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createThrowAwayDatabase, query } from './database';
 
-/** The real API on a throw-away database, with a real mail server on loopback. */
-export async function startRealApi(stores = { apple: fakeStore }) {
+/**
+ * The real API on a throw-away database, with a real mail server on loopback.
+ * `dump` is SQL that fills the database before the API first sees it.
+ */
+export async function startRealApi({ stores = { apple: fakeStore }, dump = undefined } = {}) {
   const database = await createThrowAwayDatabase();
+  if (dump) await query(database.url, dump);
   const codes = new Map();
   const mail = await catchMail((email, code) => codes.set(email, code));
   const env = {

@@ -16,7 +16,7 @@ const store = createAppleStore({
 });
 
 describe('an App Store purchase', () => {
-  const api = useApi(() => startRealApi({ apple: store }));
+  const api = useApi(() => startRealApi({ stores: { apple: store } }));
 
   async function aBuyer() {
     const user = await api.signUp();

@@ -27,17 +27,16 @@ const googlePlay = express()
 
 describe('a Google Play purchase', () => {
   const google = useServer(googlePlay);
-  const api = useApi(() =>
-    startRealApi({
-      google: createGoogleStore({
-        email: 'api@rung.test',
-        privateKey,
-        tokenUrl: `${google.url}/token`,
-        apiUrl: google.url,
-        packageName: 'app.rung.mobile',
-      }),
-    }),
-  );
+  const api = useApi(() => {
+    const client = createGoogleStore({
+      email: 'api@rung.test',
+      privateKey,
+      tokenUrl: `${google.url}/token`,
+      apiUrl: google.url,
+      packageName: 'app.rung.mobile',
+    });
+    return startRealApi({ stores: { google: client } });
+  });
 
   async function aBuyer() {
     const user = await api.signUp();
