@@ -30,10 +30,16 @@ export function Timeline({ points, formatDate }: TimelineProps): ReactNode {
     mark: isMarked ? value : null,
   }));
 
+  // The library keeps its old axis labels if it draws twice within a frame of a change. So each
+  // range of values gets a chart of its own.
+  const values = points.flatMap(({ value }) => value ?? []);
+  const range = `${Math.min(...values)} to ${Math.max(...values)}`;
+
   return (
     <ChartFrame>
       {canvas => (
         <LineChart
+          key={range}
           {...canvas}
           data={data}
           xKey="date"
