@@ -59,6 +59,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**', 'packages/ui/**'],
+    ignores: ['packages/ui/src/controls/Touchable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable, which guards against double taps.' },
+      ],
+    },
+  },
+  {
     files: ['**/*.cjs'],
     languageOptions: {
       sourceType: 'commonjs',

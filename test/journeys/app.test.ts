@@ -35,6 +35,19 @@ describe('in Chromium, at the size of a phone', () => {
     expect(driver.errors).toEqual([]);
   });
 
+  it('a double tap on Save stays on the summary, and one on Done stays on Home', async () => {
+    const { control, tap, type, see, signIn } = await openPhone(preview);
+    await signIn(LOGINS.midway);
+    await tap(/^Cardio/);
+    await type('Minutes', '20');
+
+    await control('Save').dblclick({ delay: 80 });
+    await see('Share with a group');
+    await control('Done').dblclick({ delay: 80 });
+
+    expect(await control('Home').getAttribute('aria-selected')).toBe('true');
+  });
+
   it('two users go from creating a group to its leaderboard', async () => {
     const [ada, bo] = [await openPhone(preview), await openPhone(preview)];
     await ada.signIn(LOGINS.earning);

@@ -1,6 +1,6 @@
 import '../global.css';
 
-import { useFontsReady } from '@rung/ui';
+import { DoubleTapGuard, useFontsReady } from '@rung/ui';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,8 +22,10 @@ export function App({ services }: AppProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContextProvider value={context}>
           <StatusBar style="auto" />
-          <Root />
-          <NoticeBar />
+          <DoubleTapGuard>
+            <Root />
+            <NoticeBar />
+          </DoubleTapGuard>
         </AppContextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -13,6 +13,7 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
   return (
     <View className="flex-row items-center rounded-full bg-sunken p-1">
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('common.dayBefore')}
         onPress={() => onChange(addDays(date, -1))}
@@ -21,6 +22,7 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
         {formatDay(date, today)}
       </Text>
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label={t('common.dayAfter')}
         isDisabled={date >= today}

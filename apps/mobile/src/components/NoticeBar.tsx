@@ -1,6 +1,5 @@
-import { Banner, OnDark } from '@rung/ui';
+import { Banner, OnDark, Touchable } from '@rung/ui';
 import { useEffect, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissNotice } from '@/application/notices';
 import { useAppContext, useAppState } from '@/hooks/useAppContext';
@@ -24,7 +23,7 @@ export function NoticeBar(): ReactNode {
   if (!notice) return null;
   return (
     <OnDark>
-      <Pressable
+      <Touchable
         role="button"
         onPress={() => dismissNotice(app)}
         className="absolute inset-x-gutter rounded-control border border-outline"
@@ -35,7 +34,7 @@ export function NoticeBar(): ReactNode {
         ) : (
           <Banner message={notice.message} tone="accent" icon="circle-check" />
         )}
-      </Pressable>
+      </Touchable>
     </OnDark>
   );
 }

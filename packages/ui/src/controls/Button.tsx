@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { useColor, type Tone } from '../theme/colors';
+import { Touchable } from './Touchable';
 
 const button = tv({
   base: 'flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70',
@@ -36,6 +37,7 @@ type ButtonProps = {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  isRepeatable?: boolean;
   className?: string;
 };
 
@@ -46,17 +48,19 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isRepeatable,
   className,
 }: ButtonProps): ReactNode {
   const tone = TONES[variant];
   const spinnerColor = useColor(tone);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={button({ variant, isDisabled, className })}
     >
       {isBusy ? (
@@ -72,6 +76,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

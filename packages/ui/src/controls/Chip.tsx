@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Touchable } from './Touchable';
 
 type ChipProps = {
   label: string;
@@ -13,16 +13,16 @@ type ChipProps = {
 export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): ReactNode {
   const tone = isSelected ? 'on-accent' : 'strong';
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1 rounded-full px-4 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-card'}`}
     >
       <Text variant="label" tone={tone}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} tone={tone} size={16} />}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../content/Icon';
+import { Touchable } from './Touchable';
 
-type IconButtonProps = { icon: IconName; label: string; onPress: () => void; isDisabled?: boolean };
+type IconButtonProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  isRepeatable?: boolean;
+};
 
-export function IconButton({ icon, label, onPress, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled,
+  isRepeatable,
+}: IconButtonProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       hitSlop={4}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`size-12 items-center justify-center rounded-full bg-card active:opacity-70 ${isDisabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} />
-    </Pressable>
+    </Touchable>
   );
 }

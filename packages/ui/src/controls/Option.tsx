@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { useIsInSheet } from '../layout/sheetContext';
+import { Touchable } from './Touchable';
 
 const frame = tv({
   base: 'min-h-14 rounded-card border-2 active:opacity-70',
@@ -35,15 +36,15 @@ export function OptionFrame({
 }: OptionFrameProps): ReactNode {
   const unselected = useIsInSheet() ? 'inSheet' : 'onPage';
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={frame({ look: isSelected ? 'selected' : unselected, className })}
     >
       {children}
-    </Pressable>
+    </Touchable>
   );
 }
 

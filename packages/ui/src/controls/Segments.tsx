@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../content/Text';
+import { Touchable } from './Touchable';
 
 type SegmentsProps<Value> = {
   label: string;
@@ -24,7 +25,7 @@ export function Segments<Value extends string | number>({
       className="flex-row flex-wrap rounded-hero bg-sunken p-1"
     >
       {values.map(value => (
-        <Pressable
+        <Touchable
           key={value}
           role="radio"
           aria-checked={value === selected}
@@ -35,7 +36,7 @@ export function Segments<Value extends string | number>({
           <Text variant="label" tone={value === selected ? 'accent' : 'quiet'}>
             {labelOf(value)}
           </Text>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

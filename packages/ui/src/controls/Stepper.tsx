@@ -30,7 +30,7 @@ export function Stepper({
       <View
         className={`flex-row items-center rounded-hero border bg-page p-1 ${error ? 'border-danger' : 'border-transparent'}`}
       >
-        <IconButton icon="minus" label={labels.less} onPress={() => onStep(-1)} />
+        <IconButton isRepeatable icon="minus" label={labels.less} onPress={() => onStep(-1)} />
         <View className="flex-1">
           <Input
             aria-label={labels.value}
@@ -50,7 +50,7 @@ export function Stepper({
             {unit}
           </Text>
         </View>
-        <IconButton icon="plus" label={labels.more} onPress={() => onStep(1)} />
+        <IconButton isRepeatable icon="plus" label={labels.more} onPress={() => onStep(1)} />
       </View>
       <FieldError message={error} />
     </View>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
 import { OnDark } from '../theme/OnDark';
 
 type CardProps = PropsWithChildren<{
@@ -14,8 +15,8 @@ export function Card({ isHero, onPress, children }: CardProps): ReactNode {
 
   if (!onPress) return <View className={look}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${look} active:opacity-70`}>
+    <Touchable role="button" onPress={onPress} className={`${look} active:opacity-70`}>
       {content}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
 import type { Tone } from '../theme/colors';
 import { useIsInSheet } from './sheetContext';
 
@@ -78,8 +79,8 @@ export function Row({
     );
   }
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${look} active:bg-wash`}>
+    <Touchable role="button" onPress={onPress} className={`${look} active:bg-wash`}>
       {content}
-    </Pressable>
+    </Touchable>
   );
 }

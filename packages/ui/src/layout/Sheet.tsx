@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useResolveClassNames } from 'uniwind';
 import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
 import { CountSheetContext, InSheetContext } from './sheetContext';
 
 export type SheetProps = PropsWithChildren<{
@@ -32,7 +33,7 @@ function Panel({ title, text, closeLabel, onClose, children }: SheetProps): Reac
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onClose}
     >
-      <Pressable
+      <Touchable
         role="button"
         aria-label={closeLabel}
         onPress={pressOutside}

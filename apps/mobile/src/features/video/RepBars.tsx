@@ -1,7 +1,7 @@
 import type { AnalysedRep } from '@rung/domain';
-import { Text } from '@rung/ui';
+import { Text, Touchable } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { t } from '@/i18n';
 
 const TALLEST = 64;
@@ -17,7 +17,7 @@ export function RepBars({ reps, selected, onSelect }: RepBarsProps): ReactNode {
   return (
     <ScrollView horizontal contentContainerClassName="grow gap-1">
       {reps.map(secondsOf).map((seconds, index) => (
-        <Pressable
+        <Touchable
           key={index}
           role="radio"
           aria-checked={index === selected}
@@ -32,7 +32,7 @@ export function RepBars({ reps, selected, onSelect }: RepBarsProps): ReactNode {
           <Text variant="tag" tone={index === selected ? 'accent' : 'quiet'}>
             {seconds.toFixed(1)}
           </Text>
-        </Pressable>
+        </Touchable>
       ))}
     </ScrollView>
   );

@@ -42,6 +42,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button
+            isRepeatable
             label={t('session.extend', { seconds: REST_EXTENSION_S })}
             variant="secondary"
             className="min-w-2/5 grow"
