@@ -1,11 +1,11 @@
-import { control, launch, launchIntoSession, tap, wait } from '@test/support/app';
+import { getControl, launch, launchIntoSession, tap, wait } from '@test/support/app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const THUMB = { pageX: 200, pageY: 780 };
 
 /** A tap at one spot. As on a phone, the views around a control may take the touch before it does. */
 async function tapAt(spot, name) {
-  const target = control(name);
+  const target = getControl(name);
   for (let view = target.parent; view; view = view.parent) {
     if (view.props.onStartShouldSetResponderCapture?.({ nativeEvent: spot })) return;
   }
