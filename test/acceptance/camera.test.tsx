@@ -5,13 +5,14 @@ import {
   launchIntoSession,
   simulate,
   tap,
+  trainedOn,
   wait,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-/** The recorded set of squats has this many reps. */
-const SQUATS = 5;
+/** The recorded set has 5 squats. This raises the target to 7, so that neither passes for the other. */
+const twoSessionsIn = () => trainedOn(['2026-12-30', '2027-01-01']);
 
 async function squatOnCamera(phone) {
   await tap('Camera', 'Start the countdown now');
@@ -38,6 +39,15 @@ describe('the camera', () => {
     expect(screen.getAllByRole('radio')).toEqual([getControl('Manual'), getControl('Cardio')]);
   });
 
+  it('does not count down while nobody is in view', async () => {
+    await launchIntoSession();
+    await tap('Camera');
+
+    await wait(2);
+
+    expect(screen.getByText('Prop the phone up')).toBeOnTheScreen();
+  });
+
   it('counts down by itself once the whole body is in view', async () => {
     const { camera } = await launchIntoSession();
     await tap('Camera');
@@ -49,28 +59,28 @@ describe('the camera', () => {
   });
 
   it('speaks the count', async () => {
-    const phone = await launchIntoSession();
+    const phone = await launchIntoSession(twoSessionsIn());
 
     await squatOnCamera(phone);
 
-    expect(phone.output.cues).toEqual(['Get ready', 'Go', expect.stringMatching(`^${SQUATS}`)]);
+    expect(phone.output.cues).toEqual(['Get ready', 'Go', '5']);
   });
 
   it('saves a count that the user has corrected', async () => {
-    await squatOnCamera(await launchIntoSession());
+    await squatOnCamera(await launchIntoSession(twoSessionsIn()));
 
     await tap('Stop', 'Reps up', /^Effort 7/);
 
-    expect(screen.getByText(`${SQUATS + 1} reps · 12 kg · effort 7`)).toBeOnTheScreen();
+    expect(screen.getByText('6 reps · 12 kg · effort 7')).toBeOnTheScreen();
   });
 
   it('keeps the count so far when it fails', async () => {
-    const phone = await launchIntoSession();
+    const phone = await launchIntoSession(twoSessionsIn());
     await squatOnCamera(phone);
 
     await simulate(phone.camera.fail);
 
-    expect(screen.getByLabelText('Reps')).toHaveDisplayValue(String(SQUATS));
+    expect(screen.getByLabelText('Reps')).toHaveDisplayValue('5');
   });
 
   it('gives a subscriber feedback during the rest', async () => {
@@ -86,7 +96,7 @@ describe('the camera', () => {
 
 describe('a video set', () => {
   async function openVideo() {
-    const phone = await launchIntoSession();
+    const phone = await launchIntoSession(twoSessionsIn());
     await tap('Tracking', 'Video');
     return phone;
   }
@@ -98,10 +108,20 @@ describe('a video set', () => {
     await wait(0);
     await tap('Save as a set', /^Effort 8/);
 
-    expect(screen.getByText(`${SQUATS} reps · 12 kg · effort 8`)).toBeOnTheScreen();
+    expect(screen.getByText('5 reps · 12 kg · effort 8')).toBeOnTheScreen();
   });
 
-  it('that is too long is refused before it is sent', async () => {
+  it('that is too long is not sent', async () => {
+    const { clips } = await openVideo();
+    const upload = jest.spyOn(clips, 'upload');
+    clips.clip.durationMs = 121_000;
+
+    await tap('Pick a clip');
+
+    expect(upload).not.toHaveBeenCalled();
+  });
+
+  it('that is too long is refused with the limits', async () => {
     const { clips } = await openVideo();
     clips.clip.durationMs = 121_000;
 

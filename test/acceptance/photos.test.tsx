@@ -59,7 +59,7 @@ it('plays Welcome’s montage muted, looping and mixed with the user’s music',
   });
 });
 
-it('shows a still in place of the montage under reduce motion', async () => {
+it('plays no montage under reduce motion', async () => {
   setReduceMotion(true);
 
   await launchSignedOut();

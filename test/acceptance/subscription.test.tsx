@@ -1,3 +1,4 @@
+import { routes } from '@rung/contract';
 import {
   finishEarly,
   getControl,
@@ -28,6 +29,14 @@ async function trainAgain() {
   await finishSquats();
 }
 
+/** Ends on the Summary that takes the last one. */
+async function exhaustFreeReads() {
+  await launchIntoSession();
+  await finishSquats();
+  await tap('Done');
+  await trainAgain();
+}
+
 it('acceptance 6: the trial is offered by itself once, after the first session', async () => {
   await launchIntoSession(justOnboarded());
   await finishSquats();
@@ -43,10 +52,7 @@ it('acceptance 6: the trial is offered by itself once, after the first session',
 });
 
 it('acceptance 8: Coach chat opens the paywall for a free user with no reads left', async () => {
-  await launchIntoSession();
-  await finishSquats();
-  await tap('Done');
-  await trainAgain();
+  await exhaustFreeReads();
   expect(screen.getByText('0 free reads left')).toBeOnTheScreen();
 
   await tap('Done', 'Coach chat');
@@ -62,6 +68,33 @@ it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 min
   await tap('Use this session');
 
   expect(screen.getByText('5 lifts · about 19 min')).toBeOnTheScreen();
+});
+
+describe('a free user’s Summary', () => {
+  it('has the coach’s read while the free reads last', async () => {
+    await launchIntoSession();
+
+    await finishSquats();
+
+    expect(screen.getByText(/^That was 120 kg at effort 7/)).toBeOnTheScreen();
+  });
+
+  it('says how many free reads are left', async () => {
+    await launchIntoSession();
+
+    await finishSquats();
+
+    expect(screen.getByText('1 free read left')).toBeOnTheScreen();
+  });
+
+  it('offers the subscription in place of the read once they are used up', async () => {
+    await exhaustFreeReads();
+    await tap('Done');
+
+    await trainAgain();
+
+    expect(getControl(/^The coach’s read/)).toHaveTextContent(/Part of Rung Coach/);
+  });
 });
 
 describe('the paywall', () => {
@@ -111,33 +144,49 @@ describe('the paywall', () => {
 });
 
 describe('a subscriber', () => {
-  it('keeps the subscription and the brief when nothing can be reached', async () => {
-    const phone = await launchAsSubscriber();
-    phone.billing.outcome = 'times-out';
-    await simulate(() => phone.network.turn(false));
+  describe('who can reach neither the store nor the server', () => {
+    beforeEach(async () => {
+      const phone = await launchAsSubscriber();
+      phone.billing.outcome = 'times-out';
+      await simulate(() => phone.network.turn(false));
+      await phone.restart();
+      await wait(3);
+    });
 
-    await phone.restart();
-    await wait(3);
+    it('keeps the subscription', async () => {
+      await tap('Coach chat');
 
-    expect(screen.getByText(/It opens with the goblet squat at 2 × 5/)).toBeOnTheScreen();
+      expect(screen.getByText('Ask your coach')).toBeOnTheScreen();
+    });
+
+    it('keeps the daily brief', () => {
+      expect(screen.getByText(/It opens with the goblet squat at 2 × 5/)).toBeOnTheScreen();
+    });
   });
 
-  it('gets a 70% day when run down, with the reason', async () => {
-    await launchAsSubscriber();
-    await tap('Start session', 'I’m warm');
-    await logRounds(2, { effort: 9 });
-    await finishEarly();
-    await tap('Done');
-    await waitInBackground(48 * 3600);
+  describe('who is run down', () => {
+    beforeEach(async () => {
+      await launchAsSubscriber();
+      await tap('Start session', 'I’m warm');
+      await logRounds(2, { effort: 9 });
+      await finishEarly();
+      await tap('Done');
+      await waitInBackground(48 * 3600);
 
-    await tap(/^Readiness$/, 'Enter last night’s sleep');
-    await type('Hours asleep', '5');
-    await tap('Save', 'Back');
+      await tap(/^Readiness$/, 'Enter last night’s sleep');
+      await type('Hours asleep', '5');
+      await tap('Save', 'Back');
+    });
 
-    expect(
-      screen.getByText('Your readiness is 30, so today is 70% of the reps.'),
-    ).toBeOnTheScreen();
-    expect(getControl('Goblet squat')).toHaveTextContent(/2 × 4/);
+    it('gets 70% of the reps', () => {
+      expect(getControl('Goblet squat')).toHaveTextContent(/2 × 4/);
+    });
+
+    it('is told why the day is lighter', () => {
+      expect(
+        screen.getByText('Your readiness is 30, so today is 70% of the reps.'),
+      ).toBeOnTheScreen();
+    });
   });
 
   it('gets a rest day when pain rules out every lift', async () => {
@@ -145,7 +194,9 @@ describe('a subscriber', () => {
 
     await tap('Adapt today', 'Pain', 'Lower back, trunk', 'Rebuild the session', 'Rest today');
 
-    expect(screen.queryByText('Start session')).toBeNull();
+    expect(
+      screen.getByText('Your session waits for the next day that you train.'),
+    ).toBeOnTheScreen();
   });
 
   it('opens a cited session from an answer', async () => {
@@ -158,15 +209,25 @@ describe('a subscriber', () => {
     expect(getControl('Delete session')).toBeOnTheScreen();
   });
 
-  it('is told that chat needs connection, and nothing is queued', async () => {
+  async function askOffline() {
     const phone = await launchAsSubscriber();
     await simulate(() => phone.network.turn(false));
     await tap('Coach chat', 'How is my squat going?');
+    return phone;
+  }
+
+  it('is told that chat needs connection', async () => {
+    await askOffline();
+
     expect(screen.getByText(/needs connection/)).toBeOnTheScreen();
+  });
+
+  it('does not have a question that was asked offline sent later', async () => {
+    const phone = await askOffline();
 
     await simulate(() => phone.network.turn(true));
 
-    expect(screen.getByText('Ask your coach')).toBeOnTheScreen();
+    expect(await phone.callServer(routes.getChat)).toEqual({ messages: [] });
   });
 
   it('reads the last 30 sessions from Reviews', async () => {

@@ -49,7 +49,8 @@ describe('in Chromium, at the size of a phone', () => {
   });
 
   it('two users go from creating a group to its leaderboard', async () => {
-    const [ada, bo] = [await openPhone(preview), await openPhone(preview)];
+    const ada = await openPhone(preview);
+    const bo = await openPhone(preview);
     await ada.signIn(LOGINS.earning);
     await ada.tap('Groups', 'Create a group');
     await ada.type('Group name', 'Iron club');
@@ -72,6 +73,7 @@ describe('in Chromium, at the size of a phone', () => {
 
     await ada.page.getByLabel(/^Rank 1: Veteran, [1-9]/).waitFor();
     await ada.page.getByLabel(/^Rank 2: You, [1-9]/).waitFor();
-    expect([...ada.errors, ...bo.errors]).toEqual([]);
+    expect(ada.errors).toEqual([]);
+    expect(bo.errors).toEqual([]);
   });
 });

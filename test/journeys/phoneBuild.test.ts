@@ -21,24 +21,35 @@ describe('the production bundle', () => {
     return JSON.parse(readFileSync(join(bundles, map), 'utf8')).sources;
   }
 
-  for (const platform of ['ios', 'android']) {
-    it(`for ${platform} holds the device services, and nothing from dev/ or test/`, () => {
-      const own = sourcesOf(platform).filter(path => !path.includes('node_modules'));
+  const ownSourcesOf = platform =>
+    sourcesOf(platform).filter(path => !path.includes('node_modules'));
 
-      expect(own).toContainEqual(expect.stringContaining('src/device/services.ts'));
-      expect(own.filter(path => /(^|\/)(dev|test|__tests__)\//.test(path))).toEqual([]);
+  for (const platform of ['ios', 'android']) {
+    it(`for ${platform} holds the device services`, () => {
+      expect(ownSourcesOf(platform)).toContainEqual(
+        expect.stringContaining('src/device/services.ts'),
+      );
     });
 
-    it(`for ${platform} holds three fonts and only the icons that are used`, () => {
-      const sources = sourcesOf(platform);
-      const usedIcons = readFileSync('packages/ui/src/content/icons.ts', 'utf8').match(
-        /^import /gm,
+    it(`for ${platform} holds nothing from dev/ or test/`, () => {
+      const strays = ownSourcesOf(platform).filter(path =>
+        /(^|\/)(dev|test|__tests__)\//.test(path),
       );
 
-      expect(sources.filter(path => path.endsWith('.ttf'))).toHaveLength(3);
-      expect(sources.filter(path => /lucide-react-native.*\/icons\//.test(path))).toHaveLength(
-        usedIcons.length,
+      expect(strays).toEqual([]);
+    });
+
+    it(`for ${platform} holds three fonts`, () => {
+      expect(sourcesOf(platform).filter(path => path.endsWith('.ttf'))).toHaveLength(3);
+    });
+
+    it(`for ${platform} holds only the icons that are used`, () => {
+      const used = readFileSync('packages/ui/src/content/icons.ts', 'utf8').match(/^import /gm);
+      const bundled = sourcesOf(platform).filter(path =>
+        /lucide-react-native.*\/icons\//.test(path),
       );
+
+      expect(bundled).toHaveLength(used.length);
     });
   }
 });
@@ -63,13 +74,13 @@ describe('the generated native configuration', () => {
   });
 
   it('asks Android only for what the app uses', () => {
-    const asked = android.manifest.manifest['uses-permission'].filter(
-      ({ $ }) => $['tools:node'] !== 'remove',
-    );
+    // The manifest's parser keeps an element's attributes under `$`.
+    const asked = android.manifest.manifest['uses-permission']
+      .map(element => element.$)
+      .filter(attributes => attributes['tools:node'] !== 'remove')
+      .map(attributes => attributes['android:name'].replace('android.permission.', ''));
 
-    expect(
-      asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort(),
-    ).toEqual([
+    expect(asked.sort()).toEqual([
       'BLUETOOTH',
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',

@@ -111,13 +111,11 @@ export function justOnboarded(profile = {}, programId = 'first-bell-3') {
 
 /** The same history, with the next session done as planned on each of these dates. */
 export function trainedOn(dates, entries = onboarded()) {
-  return dates.reduce(
-    (history, date) => [
-      ...history,
-      nextSession(stateAfter(INITIAL_COACH_STATE, ...history), {}, { date }),
-    ],
-    entries,
-  );
+  const history = [...entries];
+  for (const date of dates) {
+    history.push(nextSession(stateAfter(INITIAL_COACH_STATE, ...history), {}, { date }));
+  }
+  return history;
 }
 
 export function skippedTo(dayIndex, entries = onboarded()) {
@@ -150,6 +148,12 @@ export async function launchAsSubscriber(entries?) {
 export async function launchIntoSession(entries?) {
   const phone = await launch(entries);
   await tap('Start session', 'Skip the warm-up');
+  return phone;
+}
+
+export async function launchIntoRest() {
+  const phone = await launchIntoSession();
+  await tap('Done as planned', /^Effort 7/);
   return phone;
 }
 

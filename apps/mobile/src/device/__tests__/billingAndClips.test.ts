@@ -12,17 +12,22 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 
 describe('billing', () => {
-  it('reads the store’s periods, and leaves out a plan that Rung does not sell', async () => {
+  it('reads the store’s periods', async () => {
     mockStore.getOffers = async () => [
       { id: 'year', price: '59,99 €', period: 'P1Y', trial: 'P1W' },
       { id: 'month', price: '7,99 €', period: 'P1M', trial: null },
-      { id: 'quarter', price: '19,99 €', period: 'P3M' },
     ];
 
     expect(await createBilling().getOffers()).toEqual([
       { id: 'year', price: '59,99 €', period: 'year', trialDays: 7 },
       { id: 'month', price: '7,99 €', period: 'month', trialDays: null },
     ]);
+  });
+
+  it('leaves out a plan that Rung does not sell', async () => {
+    mockStore.getOffers = async () => [{ id: 'quarter', price: '19,99 €', period: 'P3M' }];
+
+    expect(await createBilling().getOffers()).toEqual([]);
   });
 
   it('gives one receipt for a purchase that is both owned and unfinished', async () => {

@@ -30,7 +30,7 @@ afterEach(() => {
 });
 
 describe('Bluetooth', () => {
-  function bluetoothGoingThrough(...states) {
+  function fakeBluetooth({ states = [] } = {}) {
     const subscription = { remove: jest.fn() };
     const device = {
       cancelConnection: jest.fn(async () => device),
@@ -64,23 +64,31 @@ describe('Bluetooth', () => {
     ['PoweredOff', 'off'],
     ['Unauthorized', 'refused'],
   ])('that settles on %s is %s', async (state, expected) => {
-    bluetoothGoingThrough('Unknown', state);
+    fakeBluetooth({ states: ['Unknown', state] });
 
     expect(await createMonitors(jest.fn()).prepare()).toBe(expected);
   });
 
-  it('hands on each packet as bytes, and skips an empty one', async () => {
-    const device = bluetoothGoingThrough();
+  it('skips an empty packet', async () => {
+    const device = fakeBluetooth();
     await createMonitors(jest.fn()).connect('strap', listener);
 
     device.notify(null, { value: null });
+
+    expect(listener.onPacket).not.toHaveBeenCalled();
+  });
+
+  it('hands on a packet as bytes', async () => {
+    const device = fakeBluetooth();
+    await createMonitors(jest.fn()).connect('strap', listener);
+
     device.notify(null, { value: 'AEg=' });
 
     expect(listener.onPacket.mock.calls).toEqual([[Uint8Array.of(0x00, 0x48)]]);
   });
 
   it('reports a lost monitor once, though the library reports it twice', async () => {
-    const device = bluetoothGoingThrough();
+    const device = fakeBluetooth();
     await createMonitors(jest.fn()).connect('strap', listener);
 
     device.notify({ errorCode: 201 }, null);
@@ -90,7 +98,7 @@ describe('Bluetooth', () => {
   });
 
   it('lets go of a monitor whose services cannot be read', async () => {
-    const device = bluetoothGoingThrough();
+    const device = fakeBluetooth();
     device.discoverAllServicesAndCharacteristics.mockRejectedValue(new Error('Discovery failed'));
 
     await expect(createMonitors(jest.fn()).connect('strap', listener)).rejects.toThrow(

@@ -117,7 +117,7 @@ describe('Health Connect', () => {
     expect((await healthConnect.read(PERIOD)).asleep).toEqual([{ start: 0, end: 8 }]);
   });
 
-  it('reads every page, and stops at an empty token', async () => {
+  it('reads page after page until the token is empty', async () => {
     const time = new Date(5).toISOString();
     storeWith('RestingHeartRate', [{ time, beatsPerMinute: 57 }], [{ time, beatsPerMinute: 58 }]);
 

@@ -25,9 +25,14 @@ async function open(facing = 'back') {
   await act(async () => null);
 }
 
+function changeListener(listener) {
+  screen.rerender(<poseSource.View facing="back" onPose={listener} onFailed={onFailed} />);
+}
+
 function isPreviewMirrored() {
   const byCamera = phone.camera.device === 'front' && phone.camera.mirrorMode === 'auto';
   const byStyle = StyleSheet.flatten(screen.root.props.style).transform?.[0].scaleX === -1;
+  // Two flips cancel out.
   return byCamera !== byStyle;
 }
 
@@ -38,19 +43,19 @@ beforeEach(() => {
 });
 
 describe('access', () => {
-  test.each([true, false])('is the answer to the question: %s', async answer => {
+  it.each([true, false])('is the answer to the question: %s', async answer => {
     phone.grantsCamera = answer;
     expect(await poseSource.requestAccess()).toBe(answer);
   });
 
-  test('is not asked for again once it is given', async () => {
+  it('is not asked for again once it is given', async () => {
     Object.assign(phone, { permission: 'authorized', grantsCamera: false });
     expect(await poseSource.requestAccess()).toBe(true);
   });
 });
 
 describe('poses', () => {
-  test.each(['front', 'back'])(
+  it.each(['front', 'back'])(
     'lie on the upright, unmirrored picture of the %s camera',
     async facing => {
       await open(facing);
@@ -59,46 +64,60 @@ describe('poses', () => {
     },
   );
 
-  test('come with the size of the frame that the camera chose', async () => {
+  it('come with the size of the frame that the camera chose', async () => {
     phone.frameSize = { width: 720, height: 1280 };
     await open();
     show(LIFTER, 0);
     expect(onPose.mock.lastCall[1]).toEqual({ width: 720, height: 1280 });
   });
 
-  test('are timed in milliseconds', async () => {
+  it('are timed in milliseconds', async () => {
     await open();
     show(LIFTER, 81_250);
     expect(lastPose().t).toBeCloseTo(81_250);
   });
 
-  test('have no keypoints with nobody in view', async () => {
+  it('have no keypoints with nobody in view', async () => {
     await open();
     show(null, 0);
     expect(lastPose().keypoints).toEqual([]);
   });
 
-  test('follow the lifter from frame to frame without the detector', async () => {
+  it('follow the lifter from frame to frame', async () => {
     await open();
     show(LIFTER, 0);
     show({ x: 0.35, y: 0.7 }, 50);
     expect(lastPose().keypoints).toEqual(jointsAt({ x: 0.35, y: 0.7 }));
+  });
+
+  it('go to the latest listener', async () => {
+    const newListener = jest.fn();
+    await open();
+    changeListener(newListener);
+    show(LIFTER, 0);
+    expect(newListener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the search for the lifter is not repeated', () => {
+  it('when the lifter moves', async () => {
+    await open();
+    show(LIFTER, 0);
+    show({ x: 0.35, y: 0.7 }, 50);
     expect(phone.detectorRuns).toBe(1);
   });
 
-  test('go to a new listener without a new search for the lifter', async () => {
-    const newListener = jest.fn();
+  it('for a new listener', async () => {
     await open();
     show(LIFTER, 0);
-    screen.rerender(<poseSource.View facing="back" onPose={newListener} onFailed={onFailed} />);
+    changeListener(jest.fn());
     show(LIFTER, 50);
-    expect(newListener).toHaveBeenCalledTimes(1);
     expect(phone.detectorRuns).toBe(1);
   });
 });
 
 describe('the camera', () => {
-  test.each([
+  it.each([
     ['front', true],
     ['back', false],
   ])('facing %s has a mirrored preview: %s', async (facing, isMirrored) => {
@@ -106,14 +125,21 @@ describe('the camera', () => {
     expect(isPreviewMirrored()).toBe(isMirrored);
   });
 
-  test('rests while the app is in the background', async () => {
+  it('closes after a failure', async () => {
+    await open();
+    phone.canRunModel = false;
+    show(LIFTER, 0);
+    expect(screen.queryByTestId('camera')).toBeNull();
+  });
+
+  it('rests while the app is in the background', async () => {
     await open();
     AppState.currentState = 'background';
     act(() => AppState.addEventListener.mock.lastCall[1]('background'));
     expect(phone.camera.isActive).toBe(false);
   });
 
-  test.each([
+  it.each([
     ['runs', true],
     ['throws', false],
   ])('gets every frame back when the model %s', async (_, canRunModel) => {
@@ -124,35 +150,32 @@ describe('the camera', () => {
   });
 });
 
-describe('a failure is reported once, and closes the camera', () => {
-  function expectFailure() {
-    expect(onFailed).toHaveBeenCalledTimes(1);
-    expect(screen.queryByTestId('camera')).toBeNull();
-  }
+describe('a failure is handed on once, with its cause,', () => {
+  const causes = () => onFailed.mock.calls.map(([error]) => String(error));
 
-  test('on a phone without Vulkan', async () => {
+  it('on a phone without Vulkan', async () => {
     phone.hasVulkan = false;
     await open();
-    expectFailure();
+    expect(causes()).toEqual(['Error: No Vulkan device.']);
   });
 
-  test('when a model does not load', async () => {
+  it('when a model does not load', async () => {
     phone.canLoadModel = false;
     await open();
-    expectFailure();
+    expect(causes()).toEqual(['Error: Failed to load the model.']);
   });
 
-  test('when a model throws on frame after frame', async () => {
+  it('when the worklet throws on frame after frame', async () => {
     await open();
     phone.canRunModel = false;
     show(LIFTER, 0);
     show(LIFTER, 50);
-    expectFailure();
+    expect(causes()).toEqual(['Error: Failed to run the model.']);
   });
 
-  test('when the camera breaks', async () => {
+  it('when the camera breaks', async () => {
     await open();
     act(() => phone.camera.onError(new Error('The camera is disabled.')));
-    expectFailure();
+    expect(causes()).toEqual(['Error: The camera is disabled.']);
   });
 });

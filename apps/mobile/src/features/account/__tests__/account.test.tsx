@@ -20,7 +20,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { NetworkError } from '@/ports/api';
 
-async function enter(email, password, button) {
+async function submitCredentials(email, password, button) {
   await type('Email', email);
   await type('Password', password);
   await tap(button);
@@ -43,21 +43,29 @@ async function withUnsyncedSession() {
 }
 
 describe('signing in', () => {
-  it('shows what is wrong beside each field, and keeps what was typed', async () => {
+  it('shows what is wrong beside each field', async () => {
     await launchSignedOut();
     await tap('Create an account');
 
-    await enter('ada@example', 'short', 'Create account');
+    await submitCredentials('ada@example', 'short', 'Create account');
 
     expect(screen.getByText('Enter an email address, like name@example.com.')).toBeOnTheScreen();
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('keeps what was typed when it is refused', async () => {
+    await launchSignedOut();
+    await tap('Create an account');
+
+    await submitCredentials('ada@example', 'short', 'Create account');
+
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('ada@example');
   });
 
   it('says when the password is wrong', async () => {
     await withAccountElsewhere();
 
-    await enter(EMAIL, 'not the password', 'Sign in');
+    await submitCredentials(EMAIL, 'not the password', 'Sign in');
 
     expect(screen.getByText('That email and password do not match.')).toBeOnTheScreen();
   });
@@ -74,7 +82,7 @@ describe('signing in', () => {
   it('on a new phone gives the same next session', async () => {
     await withAccountElsewhere();
 
-    await enter(' Ada@Example.com ', PASSWORD, 'Sign in');
+    await submitCredentials(' Ada@Example.com ', PASSWORD, 'Sign in');
     await wait(0);
 
     expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
@@ -111,11 +119,11 @@ describe('onboarding', () => {
   async function reachBells() {
     await launchSignedOut();
     await tap('Create an account');
-    await enter(EMAIL, PASSWORD, 'Create account');
+    await submitCredentials(EMAIL, PASSWORD, 'Create account');
     await tap(/^Intermediate/, 'Continue', /^Power/, 'Continue', 'Monday', 'Thursday', 'Continue');
   }
 
-  it('goes back a page with the back button, and keeps the answer', async () => {
+  it('goes back to the last answer with the back button', async () => {
     await reachBells();
 
     await pressBack();
@@ -158,22 +166,33 @@ describe('unsynced work', () => {
     await simulate(() => phone.network.turn(true));
     expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 
-    await enter(EMAIL, 'a newer password', 'Sign in');
+    await submitCredentials(EMAIL, 'a newer password', 'Sign in');
     await wait(0);
 
     expect((await phone.callServer(routes.downloadChanges)).sessions).toHaveLength(1);
   });
 
-  it('is hidden from the next account on the phone', async () => {
-    const phone = await withUnsyncedSession();
+  async function switchToNewAccount(phone) {
     await tap('Profile', 'Sign out', 'Sign out');
     await simulate(() => phone.network.turn(true));
-
     await tap('Create an account');
-    await enter('bo@example.com', PASSWORD, 'Create account');
+    await submitCredentials('bo@example.com', PASSWORD, 'Create account');
+  }
+
+  it('is hidden from the next account on the phone, which starts afresh', async () => {
+    const phone = await withUnsyncedSession();
+
+    await switchToNewAccount(phone);
+
+    expect(screen.getByText('How well do you know kettlebells?')).toBeOnTheScreen();
+  });
+
+  it('is not sent to the next account on the phone', async () => {
+    const phone = await withUnsyncedSession();
+
+    await switchToNewAccount(phone);
 
     const token = await phone.services.tokenStore.read();
-    expect(screen.getByText('How well do you know kettlebells?')).toBeOnTheScreen();
     expect((await phone.server(routes.downloadChanges, {}, token)).sessions).toEqual([]);
   });
 
@@ -184,6 +203,7 @@ describe('unsynced work', () => {
       .mockRejectedValue(new NetworkError('Timed out'));
     await simulate(() => phone.network.turn(true));
     outage.mockRestore();
+    expect((await phone.callServer(routes.downloadChanges)).sessions).toEqual([]);
 
     await wait(5);
 

@@ -108,21 +108,27 @@ describe('a heart rate monitor', () => {
     expect(screen.getByText('bpm · Zone 3, steady')).toBeOnTheScreen();
   });
 
-  it('gives the summary its zones and conditioning load', async () => {
-    const { strap } = await goLiveWithStrap();
-    await beatFor(60, strap, 155);
+  describe('worn for a minute at 155 bpm', () => {
+    beforeEach(async () => {
+      const { strap } = await goLiveWithStrap();
+      await beatFor(60, strap, 155);
+      await tap('Finish', 'Save');
+    });
 
-    await tap('Finish', 'Save');
+    it('gives the summary its average heart rate', () => {
+      expect(screen.getByText('Average 155 bpm')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Average 155 bpm')).toBeOnTheScreen();
-    expect(screen.getByLabelText('4 conditioning load')).toBeOnTheScreen();
+    it('gives the summary the conditioning load of zone 4', () => {
+      expect(screen.getByLabelText('4 conditioning load')).toBeOnTheScreen();
+    });
   });
 
   it.each([
     ['loses skin contact', strap => simulate(strap.loseContact), /No skin contact/],
     ['falls silent', () => wait(6), /sends no reading/],
     ['goes out of range', strap => simulate(strap.leaveRange), /Connecting/],
-  ])('that %s shows no reading, and says why', async (_, trouble, message) => {
+  ])('that %s says so in place of its last reading', async (_, trouble, message) => {
     const { strap } = await goLiveWithStrap();
     await simulate(() => strap.beat(138));
 

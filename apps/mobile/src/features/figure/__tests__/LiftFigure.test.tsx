@@ -46,5 +46,7 @@ it('stops the figure while another screen covers it', async () => {
 it('tells a screen reader which lift the figure shows', async () => {
   await openGobletSquat({ isMotionReduced: false });
 
-  expect(screen.getByRole('img', { name: 'Goblet squat, shown by a moving figure' })).toBeTruthy();
+  expect(
+    screen.getByRole('img', { name: 'Goblet squat, shown by a moving figure' }),
+  ).toBeOnTheScreen();
 });

@@ -19,10 +19,10 @@ function framesOf(id) {
   });
 }
 
-const lowest = (frames, read) =>
-  frames.reduce((best, next) => (read(next) < read(best) ? next : best));
-const exercisesWhere = isSo => Object.keys(MOVEMENTS).filter(isSo);
-const exercisesThatEver = isSo => exercisesWhere(id => framesOf(id).some(isSo));
+const minBy = (frames, measure) =>
+  frames.reduce((best, next) => (measure(next) < measure(best) ? next : best));
+const exercisesWhere = predicate => Object.keys(MOVEMENTS).filter(predicate);
+const exercisesThatEver = predicate => exercisesWhere(id => framesOf(id).some(predicate));
 
 describe('every exercise', () => {
   it('has a place for every part at every moment', () => {
@@ -85,10 +85,13 @@ describe('every exercise', () => {
 describe.each(['two-hand-swing', 'one-arm-swing', 'clean', 'snatch'])(
   'the backswing of the %s',
   id => {
-    const { pose, nearLeg, nearArm } = lowest(framesOf(id), ({ ball }) => ball.x);
+    const { pose, nearLeg, nearArm } = minBy(framesOf(id), ({ ball }) => ball.x);
 
-    it('is a hinge over upright shins', () => {
+    it('is a deep hinge', () => {
       expect(pose.lean).toBeGreaterThan(55);
+    });
+
+    it('keeps the shins upright', () => {
       expect(Math.abs(headingOf(nearLeg.middle, nearLeg.end))).toBeLessThan(10);
     });
 
@@ -98,20 +101,25 @@ describe.each(['two-hand-swing', 'one-arm-swing', 'clean', 'snatch'])(
   },
 );
 
-it.each(['press', 'push-press', 'jerk', 'thruster', 'snatch', 'get-up'])(
-  'the %s ends with the bell above the head on an upright arm',
+describe.each(['press', 'push-press', 'jerk', 'thruster', 'snatch', 'get-up'])(
+  'the top of the %s',
   id => {
-    const { ball, head, nearArm } = lowest(framesOf(id), frame => -frame.nearArm.end.y);
+    const { ball, head, nearArm } = minBy(framesOf(id), frame => -frame.nearArm.end.y);
 
-    expect(ball.y).toBeGreaterThan(head.y + RADIUS.head);
-    expect(nearArm.end.y - nearArm.root.y).toBeCloseTo(ARM.upper + ARM.lower, 0);
+    it('has the bell above the head', () => {
+      expect(ball.y).toBeGreaterThan(head.y + RADIUS.head);
+    });
+
+    it('has the arm straight up', () => {
+      expect(nearArm.end.y - nearArm.root.y).toBeCloseTo(ARM.upper + ARM.lower, 0);
+    });
   },
 );
 
 it.each(['bodyweight-squat', 'goblet-squat', 'barbell-front-squat'])(
   'the %s takes the hips below the knees',
   id => {
-    const { hip, nearLeg } = lowest(framesOf(id), frame => frame.hip.y);
+    const { hip, nearLeg } = minBy(framesOf(id), frame => frame.hip.y);
 
     expect(hip.y).toBeLessThan(nearLeg.middle.y);
   },

@@ -5,16 +5,22 @@ import { screen } from '@testing-library/react-native';
 
 const openSession = () => tap('Progress', 'History', /Free session|First Bell/);
 
-it('says what correcting a set changed', async () => {
-  await launch([...onboarded(), aSessionOf(aTarget(), { reps: [5, 1] })]);
-  await openSession();
-  await tap('Round 2');
+describe('correcting a set from 1 rep to 5', () => {
+  beforeEach(async () => {
+    await launch([...onboarded(), aSessionOf(aTarget(), { reps: [5, 1] })]);
+    await openSession();
+    await tap('Round 2');
+    await type('Reps', '5');
+    await tap('Save');
+  });
 
-  await type('Reps', '5');
-  await tap('Save');
+  it('says how the decision changed', () => {
+    expect(screen.getByText(/changed from Back off to Add/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/changed from Back off to Add/)).toBeOnTheScreen();
-  expect(screen.getByText('Now 2 × 6 · 12 kg, was 2 × 4 · 12 kg')).toBeOnTheScreen();
+  it('says how the next target changed', () => {
+    expect(screen.getByText('Now 2 × 6 · 12 kg, was 2 × 4 · 12 kg')).toBeOnTheScreen();
+  });
 });
 
 it('puts the day back when the latest session is deleted', async () => {

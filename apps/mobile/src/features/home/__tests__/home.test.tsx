@@ -34,12 +34,18 @@ describe('Home', () => {
     expect(screen.getByText('Rest day')).toBeOnTheScreen();
   });
 
-  it('advises easy cardio on the day after lifting, and opens it in one tap', async () => {
+  it('advises easy cardio on the day after lifting', async () => {
     await launch(trainedOn(['2027-01-03'], onboarded({ weekdays: [3, 5, 7] })));
 
     await tap('Ask what to train today');
+
     expect(screen.getByText(/You lifted yesterday/)).toBeOnTheScreen();
-    await tap('Start cardio');
+  });
+
+  it('opens the cardio that it advises with its minutes filled in', async () => {
+    await launch(trainedOn(['2027-01-03'], onboarded({ weekdays: [3, 5, 7] })));
+
+    await tap('Ask what to train today', 'Start cardio');
 
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('20');
   });
@@ -69,27 +75,41 @@ describe('Home', () => {
     expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
   });
 
-  it('opens a lift’s guide, with the user’s own recent sets', async () => {
-    await launch(trainedOn(['2027-01-01']));
+  it('opens a lift’s guide', async () => {
+    await launch();
 
     await tap(/^Goblet squat$/);
 
     expect(screen.getByText(/Knees falling inward/)).toBeOnTheScreen();
-    expect(screen.getByText('5, 5 reps')).toBeOnTheScreen();
   });
 
-  it('gives 100 swings from yesterday a home, and leaves the queue alone', async () => {
+  it('shows the user’s own recent sets in a lift’s guide', async () => {
+    await launch(trainedOn(['2027-01-01']));
+
+    await tap(/^Goblet squat$/);
+
+    expect(screen.getByText('5, 5 reps')).toBeOnTheScreen();
+  });
+});
+
+describe('100 swings from yesterday, off the plan', () => {
+  beforeEach(async () => {
     await launch();
     await tap('Train off the plan', 'The day before');
     await type('Find a lift', 'two hand Swings');
     await tap('Two-hand swing', 'Log a set');
     await type('Reps', '100');
-
     await tap(/^Effort 8/, 'Finish', 'Done');
+  });
 
-    expect(screen.getByText('First Bell, day 1')).toBeOnTheScreen();
+  it('are in History under yesterday', async () => {
     await tap('Progress', 'History');
+
     expect(screen.getByText('Yesterday · 1,200 kg')).toBeOnTheScreen();
+  });
+
+  it('leave the program’s next session where it was', () => {
+    expect(screen.getByText('First Bell, day 1')).toBeOnTheScreen();
   });
 });
 
@@ -100,7 +120,7 @@ describe('readiness', () => {
     expect(getControl(/Readiness/)).toHaveTextContent(/^—/);
   });
 
-  it('comes from the health store once that is allowed', async () => {
+  async function allowHealthStore() {
     const { health } = await launch();
     const readings = (yesterday, today) => [
       { at: MONDAY - 25 * HOUR, value: yesterday, source: 'watch' },
@@ -112,10 +132,18 @@ describe('readiness', () => {
       restingHeartRate: readings(60, 57),
     };
     await tap(/Readiness/);
-
     await setSwitch('Apple Health', true);
+  }
+
+  it('comes from the health store once that is allowed', async () => {
+    await allowHealthStore();
 
     expect(screen.getByText('58')).toBeOnTheScreen();
+  });
+
+  it('shows a reading beside the user’s usual one', async () => {
+    await allowHealthStore();
+
     expect(screen.getByText('66 ms against your usual 60')).toBeOnTheScreen();
   });
 

@@ -80,13 +80,25 @@ it('goes back to Profile without asking once the bells are saved', async () => {
   expect(screen.getByText('12, 16, 20 kg')).toBeOnTheScreen();
 });
 
-it('counts a change made offline as waiting, until it is synced', async () => {
-  const phone = await launch();
-  await simulate(() => phone.network.turn(false));
-  await tap('Profile', 'lb');
-  expect(screen.getByText(/^1 change/)).toBeOnTheScreen();
+describe('a change made offline', () => {
+  async function changeUnitOffline() {
+    const phone = await launch();
+    await simulate(() => phone.network.turn(false));
+    await tap('Profile', 'lb');
+    return phone;
+  }
 
-  await simulate(() => phone.network.turn(true));
+  it('is counted as waiting', async () => {
+    await changeUnitOffline();
 
-  expect(screen.queryByText(/^1 change/)).toBeNull();
+    expect(screen.getByText('1 change is waiting to sync')).toBeOnTheScreen();
+  });
+
+  it('is synced on reconnecting', async () => {
+    const phone = await changeUnitOffline();
+
+    await simulate(() => phone.network.turn(true));
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
 });

@@ -18,17 +18,24 @@ it('offers a way out of a filter that nothing passes', async () => {
   expect(screen.getByText('3 programs')).toBeOnTheScreen();
 });
 
+it('warns that starting a program ends the active one', async () => {
+  await launch();
+
+  await tap('Programs', 'More Breath', 'Start this program');
+
+  expect(screen.getByText(/This ends First Bell in week 1/)).toBeOnTheScreen();
+});
+
 it('replaces the active program after a confirmation', async () => {
   await launch();
   await tap('Programs', 'More Breath', 'Start this program');
-  expect(screen.getByText(/This ends First Bell in week 1/)).toBeOnTheScreen();
 
   await tap('Start More Breath');
 
   expect(screen.getByText('Conditioning · Week 1 · Move and breathe')).toBeOnTheScreen();
 });
 
-it('asks for new weekdays when the program has more days', async () => {
+it('starts a program with more days only once the weekdays are picked', async () => {
   await launch();
 
   await tap('Programs', 'More Breath', '4 days', 'Start this program');

@@ -15,6 +15,13 @@ it('claims no trend from one session', async () => {
   await tap('Progress');
 
   expect(screen.getByText('Too early')).toBeOnTheScreen();
+});
+
+it('estimates a best single rep from one session', async () => {
+  await launch(trainedOn(['2027-01-04']));
+
+  await tap('Progress');
+
   expect(screen.getByText('Your estimated best single rep was 14 kg on 4 Jan.')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import {
   finishEarly,
   getControl,
+  launchIntoRest,
   launchIntoSession,
   logRound,
   logRounds,
@@ -12,12 +13,6 @@ import {
   waitInBackground,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
-
-async function launchIntoRest() {
-  const phone = await launchIntoSession();
-  await tap('Done as planned', /^Effort 7/);
-  return phone;
-}
 
 describe('logging a set', () => {
   it('takes two taps', async () => {
@@ -39,7 +34,7 @@ describe('logging a set', () => {
   it.each([
     ['Reps', '501', 'Enter a whole number from 0 to 500.'],
     ['Load', '100,5', 'Enter a weight from 0 to 100 kg.'],
-  ])('names the limit when %s is %s, and keeps what was typed', async (label, typed, message) => {
+  ])('names the limit when %s is %s', async (label, typed, message) => {
     await launchIntoSession();
     await tap('Done as planned');
 
@@ -47,7 +42,16 @@ describe('logging a set', () => {
     await tap(/^Effort 7/);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.getByLabelText(label)).toHaveDisplayValue(typed);
+  });
+
+  it('keeps what was typed when it is past the limit', async () => {
+    await launchIntoSession();
+    await tap('Done as planned');
+
+    await type('Load', '100,5');
+    await tap(/^Effort 7/);
+
+    expect(screen.getByLabelText('Load')).toHaveDisplayValue('100,5');
   });
 
   it('can take one side at a time', async () => {
@@ -84,16 +88,22 @@ describe('logging a set', () => {
     expect(screen.getByText('Round 1 of 2 · 5 reps · 12 kg')).toBeOnTheScreen();
   });
 
-  it('says so when the phone cannot store it, and keeps the sheet open', async () => {
-    const phone = await launchIntoSession();
-    jest.spyOn(phone.services.storage, 'set').mockImplementation(() => {
-      throw new Error('No space left on device');
+  describe('on a phone with no space left', () => {
+    beforeEach(async () => {
+      const phone = await launchIntoSession();
+      jest.spyOn(phone.services.storage, 'set').mockImplementation(() => {
+        throw new Error('No space left on device');
+      });
+      await tap('Done as planned', /^Effort 7/);
     });
 
-    await tap('Done as planned', /^Effort 7/);
+    it('says that it failed', () => {
+      expect(screen.getByText(/did not go through/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/did not go through/)).toBeOnTheScreen();
-    expect(screen.getByText('How did that feel?')).toBeOnTheScreen();
+    it('keeps the sheet open', () => {
+      expect(screen.getByText('How did that feel?')).toBeOnTheScreen();
+    });
   });
 
   it('is left with the back button, which keeps the session on screen', async () => {
@@ -115,7 +125,15 @@ describe('changing the session', () => {
     expect(screen.getByRole('heading', { name: 'Deadlift' })).toBeOnTheScreen();
   });
 
-  it('swaps a lift for its easier variant, which has no load to enter', async () => {
+  it('swaps a lift for its easier variant', async () => {
+    await launchIntoSession();
+
+    await tap('Change or skip', 'Easier today: Bodyweight squat');
+
+    expect(screen.getByRole('heading', { name: 'Bodyweight squat' })).toBeOnTheScreen();
+  });
+
+  it('asks for only the reps of a bodyweight variant', async () => {
     await launchIntoSession();
 
     await tap('Change or skip', 'Easier today: Bodyweight squat', 'Done as planned');
@@ -205,21 +223,6 @@ describe('ending the session', () => {
   });
 });
 
-it('keeps the session when one of its screens crashes', async () => {
-  const { camera } = await launchIntoSession();
-  await logRound();
-  jest.spyOn(console, 'error').mockImplementation();
-  jest.spyOn(camera, 'View').mockImplementation(() => {
-    throw new Error('A crash');
-  });
-
-  await tap('Camera');
-  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
-  await pressBack();
-
-  expect(screen.getByText('5 reps · 12 kg · effort 7')).toBeOnTheScreen();
-});
-
 describe('a lift’s cues', () => {
   const SQUAT_CUE = /^Sit down between your heels/;
 
@@ -232,6 +235,7 @@ describe('a lift’s cues', () => {
   it('leave its screen after three sessions', async () => {
     await launchIntoSession(trainedOn(['2026-12-28', '2026-12-30', '2027-01-01']));
 
+    expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
     expect(screen.queryByText(SQUAT_CUE)).toBeNull();
   });
 

@@ -1,6 +1,7 @@
 import {
   finishEarly,
   getControl,
+  launchIntoRest,
   launchIntoSession,
   onboarded,
   setSwitch,
@@ -10,12 +11,6 @@ import {
 } from '@test/support/app';
 import { MONDAY } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
-
-async function launchIntoRest() {
-  const phone = await launchIntoSession();
-  await tap('Done as planned', /^Effort 7/);
-  return phone;
-}
 
 describe('a rest', () => {
   it('can be extended', async () => {
@@ -74,11 +69,13 @@ describe('a rest', () => {
 });
 
 describe('a carry', () => {
+  const GET_READY_SECONDS = 5;
+
   it('is logged in full when its countdown ends', async () => {
     await launchIntoSession();
     await tap(/^Suitcase carry/, 'Time 20 s');
 
-    await waitInBackground(25);
+    await waitInBackground(GET_READY_SECONDS + 20);
     await tap('Effort 7: Still crisp');
 
     expect(screen.getByText('20 s · 12 kg · effort 7')).toBeOnTheScreen();
@@ -88,7 +85,7 @@ describe('a carry', () => {
     await launchIntoSession();
     await tap(/^Suitcase carry/, 'Time 20 s');
 
-    await waitInBackground(5 + 12);
+    await waitInBackground(GET_READY_SECONDS + 12);
     await tap('Stop', /^Effort 9/);
 
     expect(screen.getByText('12 s · 12 kg · effort 9')).toBeOnTheScreen();
@@ -117,15 +114,27 @@ describe('a complex', () => {
     expect(getControl('Log round 1')).toBeEnabled();
   });
 
-  it('logs a set for each movement when the reps are confirmed', async () => {
+  async function logFirstRound() {
     await startFirstRound();
     await waitInBackground(30);
     await tap('Stop the round', 'Log round 1', 'Skip rest');
+  }
+
+  it('logs a set for each movement when the reps are confirmed', async () => {
+    await logFirstRound();
+
+    await tap('Confirm reps', /^Effort 7/);
+    await finishEarly();
+
+    expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
+  });
+
+  it('can have one movement confirmed with a rep fewer', async () => {
+    await logFirstRound();
 
     await tap('Confirm reps', 'Goblet squat down', /^Effort 7/);
     await finishEarly();
 
-    expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
     expect(screen.getByLabelText('96 kg lifted')).toBeOnTheScreen();
   });
 });
