@@ -134,7 +134,7 @@ describe('a video set', () => {
     const { clips } = await openVideo();
     const upload = jest.spyOn(clips, 'upload').mockReturnValue(new Promise(() => undefined));
 
-    await tap('Pick a clip', 'Cancel');
+    await tap('Pick a clip', 'Cancel', 'Leave');
 
     expect(upload.mock.calls[0][0].signal.aborted).toBe(true);
   });

@@ -32,6 +32,7 @@ export * from './layout/Screen';
 export * from './layout/Section';
 export * from './layout/Sheet';
 export * from './layout/SheetHost';
+export { useHasOpenSheet } from './layout/sheetContext';
 export * from './theme/OnDark';
 export { useColor, type Hue, type Tone } from './theme/colors';
 export { useFontsReady } from './theme/fonts';

@@ -1,21 +1,25 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { t } from '@/i18n';
-import { ConfirmSheet } from './ConfirmSheet';
+import { LeaveSheet, type UnsavedWork } from './LeaveSheet';
 
 /** Goes back without the question. So do `replace` and `popTo`. */
-export const BACK_AFTER_SAVING = { type: 'GO_BACK', payload: { hasSaved: true } };
+export const BACK_WITHOUT_ASKING = { type: 'GO_BACK', payload: { skipsQuestion: true } };
 
 /** The back button and the swipe. */
 function abandons({ type, payload = {} }: NavigationAction): boolean {
-  return ['GO_BACK', 'POP'].includes(type) && !('hasSaved' in payload);
+  return ['GO_BACK', 'POP'].includes(type) && !('skipsQuestion' in payload);
 }
 
-type LeaveGuardProps = { hasChanges: boolean };
+type LeaveGuardProps = {
+  hasChanges: boolean;
+  work?: UnsavedWork;
+  /** For a step of a screen, which goes back to the step before and not out of the screen. */
+  onLeave?: () => void;
+};
 
-/** Asks before going back throws away what was entered. */
-export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
+/** Asks before going back throws away what a screen has not saved. */
+export function LeaveGuard({ hasChanges, work, onLeave }: LeaveGuardProps): ReactNode {
   const navigation = useStackNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
@@ -26,14 +30,10 @@ export function LeaveGuard({ hasChanges }: LeaveGuardProps): ReactNode {
 
   if (!heldBack) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('forms.leave.title')}
-      text={t('forms.leave.text')}
-      confirmLabel={t('forms.leave.confirm')}
-      cancelLabel={t('forms.leave.cancel')}
-      onConfirm={() => navigation.dispatch(heldBack)}
-      onClose={() => setHeldBack(null)}
+    <LeaveSheet
+      work={work}
+      onLeave={onLeave ?? (() => navigation.dispatch(heldBack))}
+      onStay={() => setHeldBack(null)}
     />
   );
 }

@@ -1,29 +1,41 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useResolveClassNames } from 'uniwind';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
-import { CountSheetContext, InSheetContext } from './sheetContext';
+import { InSheetContext, OpenSheetsContext, SetOpenSheetsContext } from './sheetContext';
 
 export type SheetProps = PropsWithChildren<{
   title: string;
   text?: string;
   closeLabel: string;
+  /** Turn this off when `onClose` may leave the sheet open, since a swipe cannot be taken back. */
+  canSwipeAway?: boolean;
   onClose: () => void;
 }>;
 
 const FADE_MS = 140;
 
-function Panel({ title, text, closeLabel, onClose, children }: SheetProps): ReactNode {
+type PanelProps = SheetProps & { isCovered: boolean };
+
+function Panel({
+  title,
+  text,
+  closeLabel,
+  canSwipeAway = true,
+  isCovered,
+  onClose,
+  children,
+}: PanelProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const backgroundStyle = useResolveClassNames('rounded-hero rounded-b-none bg-card');
   const handleStyle = useResolveClassNames('w-10 bg-outline');
 
-  // A tap outside a form is meant for the keyboard, and must not throw away what was typed.
+  // While the keyboard is up, a tap outside is meant for it.
   const pressOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
@@ -31,6 +43,7 @@ function Panel({ title, text, closeLabel, onClose, children }: SheetProps): Reac
       entering={FadeIn.duration(FADE_MS)}
       exiting={FadeOut.duration(FADE_MS)}
       style={StyleSheet.absoluteFill}
+      aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
     >
       <Touchable
@@ -41,7 +54,7 @@ function Panel({ title, text, closeLabel, onClose, children }: SheetProps): Reac
       />
       <BottomSheet
         accessible={false}
-        enablePanDownToClose
+        enablePanDownToClose={canSwipeAway}
         keyboardBlurBehavior="restore"
         topInset={top + 12}
         backgroundStyle={backgroundStyle}
@@ -63,31 +76,35 @@ function Panel({ title, text, closeLabel, onClose, children }: SheetProps): Reac
 }
 
 /**
- * A bottom sheet, open for as long as it is mounted.
+ * A bottom sheet, open for as long as it is mounted. One that opens later lies on top.
  *
  * Its children are drawn under the `SheetHost`, one render late. So they see only the contexts
  * above the host, and the state of a text input belongs in a component inside the sheet.
  */
 export function Sheet({ onClose, ...panel }: SheetProps): ReactNode {
-  const count = use(CountSheetContext);
+  const id = useId();
+  const openIds = use(OpenSheetsContext);
+  const setOpenIds = use(SetOpenSheetsContext);
+  const isCovered = openIds.slice(0, -1).includes(id);
 
   useEffect(() => {
     Keyboard.dismiss();
-    count?.(1);
-    return () => count?.(-1);
-  }, [count]);
+    setOpenIds?.(ids => [...ids, id]);
+    return () => setOpenIds?.(ids => ids.filter(other => other !== id));
+  }, [id, setOpenIds]);
 
   useEffect(() => {
+    if (isCovered) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isCovered, onClose]);
 
   return (
     <Portal>
-      <Panel {...panel} onClose={onClose} />
+      <Panel {...panel} isCovered={isCovered} onClose={onClose} />
     </Portal>
   );
 }

@@ -1,10 +1,16 @@
-import { createContext, use } from 'react';
+import { createContext, use, type Dispatch, type SetStateAction } from 'react';
 
 export const InSheetContext = createContext(false);
 
-/** Lets a sheet tell its host that it has opened (1) or closed (-1). */
-export const CountSheetContext = createContext<((change: 1 | -1) => void) | null>(null);
+/** The ids of the open sheets, from the bottom one to the top one. */
+export const OpenSheetsContext = createContext<string[]>([]);
+
+export const SetOpenSheetsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
 export function useIsInSheet(): boolean {
   return use(InSheetContext);
+}
+
+export function useHasOpenSheet(): boolean {
+  return use(OpenSheetsContext).length > 0;
 }

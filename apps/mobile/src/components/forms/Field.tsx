@@ -2,6 +2,7 @@ import { TextField, type TextFieldProps } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { describeError, fieldOf } from '@/application/errors';
+import { useReportEdit } from './useReportEdit';
 
 export type BoundTo<Values extends FieldValues, Parsed> = {
   control: Control<Values, unknown, Parsed>;
@@ -21,6 +22,7 @@ export function Field<Values extends FieldValues, Parsed>({
   ...textField
 }: FieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  useReportEdit(fieldState.isDirty);
   const error =
     fieldState.error?.message ??
     (fieldOf(requestError) === name ? describeError(requestError) : undefined);

@@ -5,6 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import type { BoundTo } from './Field';
+import { useReportEdit } from './useReportEdit';
 
 export type StepFrom = (value: number, direction: 1 | -1) => number;
 
@@ -28,6 +29,7 @@ export function StepperField<Values extends FieldValues, Parsed>({
   stepFrom,
 }: StepperFieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  useReportEdit(fieldState.isDirty);
   return (
     <View className="min-w-40 flex-1">
       <Stepper

@@ -2,6 +2,7 @@ import { feedbackOnSet } from '@rung/domain';
 import { Button, Text } from '@rung/ui';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { BACK_WITHOUT_ASKING, LeaveGuard } from '@/components/LeaveGuard';
 import { LogSetSheet } from '@/features/session/LogSetSheet';
 import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -25,7 +26,8 @@ export function CameraScreen({
   const [facing, setFacing] = useState<Facing>('front');
   const phase = useStore(store, state => state.phase);
   const isOver = phase === 'stopped' || phase === 'failed';
-  const goBack = (): void => navigation.goBack();
+  const hasCount = useStore(store, state => state.count > 0);
+  const leave = (): void => navigation.dispatch(BACK_WITHOUT_ASKING);
 
   function fail(error: unknown): void {
     reportError(error);
@@ -36,6 +38,13 @@ export function CameraScreen({
     const interval = setInterval(tick, 1000);
     return () => clearInterval(interval);
   }, [tick]);
+
+  // A camera that has failed cannot go on counting, so closing the sheet leaves the screen.
+  const afterFailure = {
+    cameraTrouble: 'failed',
+    work: hasCount ? 'count' : undefined,
+    onClose: leave,
+  } as const;
 
   return (
     <CameraStage
@@ -77,11 +86,11 @@ export function CameraScreen({
           {...set}
           initial={{ ...set.initial, amount: reps().length }}
           origin={{ method: 'camera', video: null, feedback: feedbackOnSet(movement, reps()) }}
-          cameraTrouble={phase === 'failed' ? 'failed' : undefined}
-          onLogged={goBack}
-          onClose={phase === 'failed' ? goBack : () => setPhase('counting')}
+          {...(phase === 'failed' ? afterFailure : { onClose: () => setPhase('counting') })}
+          onLogged={leave}
         />
       )}
+      <LeaveGuard hasChanges={hasCount} work="count" />
     </CameraStage>
   );
 }

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { askQuestion, cachedChat, fetchChat } from '@/application/coachTexts';
 import { describeError, fieldOf } from '@/application/errors';
 import { Header } from '@/components/Header';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { RequestBanner } from '@/components/RequestBanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUserContext } from '@/hooks/useUserContext';
@@ -84,6 +85,7 @@ export function ChatScreen(): ReactNode {
           }}
         />
       )}
+      <LeaveGuard hasChanges={draft.trim() !== '' && !isPending} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
 import { changeProfile } from '@/application/choices';
 import { Header } from '@/components/Header';
-import { BACK_AFTER_SAVING, LeaveGuard } from '@/components/LeaveGuard';
+import { BACK_WITHOUT_ASKING, LeaveGuard } from '@/components/LeaveGuard';
 import { DifferenceList } from '@/features/lifts/DifferenceList';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -27,7 +27,7 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
   const save = (): void =>
     run(context => {
       changeProfile(context, { bellsKg });
-      navigation.dispatch(BACK_AFTER_SAVING);
+      navigation.dispatch(BACK_WITHOUT_ASKING);
     });
 
   return (

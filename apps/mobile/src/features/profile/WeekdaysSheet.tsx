@@ -1,5 +1,6 @@
 import { isWithin, LIMITS, type Weekday } from '@rung/domain';
 import { Button, FieldError } from '@rung/ui';
+import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { t } from '@/i18n';
@@ -15,7 +16,7 @@ export function WeekdaysSheet({ initial, onSave, onClose }: WeekdaysSheetProps):
   const [weekdays, setWeekdays] = useState(initial);
   const isValid = isWithin(weekdays.length, LIMITS.weekdays);
   return (
-    <Sheet title={t('profile.weekdays')} onClose={onClose}>
+    <Sheet title={t('profile.weekdays')} hasChanges={!dequal(weekdays, initial)} onClose={onClose}>
       <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
       {!isValid && <FieldError message={t('profile.badWeekdays', LIMITS.weekdays)} />}
       <Button label={t('common.save')} isDisabled={!isValid} onPress={() => onSave(weekdays)} />

@@ -27,7 +27,13 @@ export function PulseSheet({ onClose }: PulseSheetProps): ReactNode {
     });
 
   return (
-    <Sheet title={t('readiness.pulse.title')} text={t('readiness.pulse.text')} onClose={onClose}>
+    <Sheet
+      title={t('readiness.pulse.title')}
+      text={t('readiness.pulse.text')}
+      hasChanges={secondsLeft < PULSE_SECONDS}
+      work="time"
+      onClose={onClose}
+    >
       <Ring share={1 - secondsLeft / PULSE_SECONDS}>
         <Text variant="timer" tabular>
           {restingBpm ?? (connection.status === 'live' ? connection.bpm : '—')}

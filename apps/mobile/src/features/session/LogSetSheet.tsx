@@ -3,6 +3,7 @@ import { List, Row, Segments } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { logSets, type SetEntry, type SetOrigin } from '@/application/session/sets';
+import type { UnsavedWork } from '@/components/LeaveSheet';
 import { Sheet } from '@/components/Sheet';
 import { SetForm } from '@/features/sets/SetForm';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -23,6 +24,8 @@ type LogSetSheetProps = SetToLog & {
   origin?: SetOrigin;
   /** Why the user is entering a set that they meant a camera to count. */
   cameraTrouble?: CameraTrouble;
+  /** What the set was filled in from, if closing the sheet loses that. */
+  work?: UnsavedWork;
   onLogged?: () => void;
   onClose: () => void;
 };
@@ -34,6 +37,7 @@ export function LogSetSheet({
   targetEffort,
   origin,
   cameraTrouble,
+  work,
   onLogged,
   onClose,
 }: LogSetSheetProps): ReactNode {
@@ -57,6 +61,8 @@ export function LogSetSheet({
   return (
     <Sheet
       title={joinWithDots(LIFTS[exerciseId].name, onlySide && t(`sets.sides.${onlySide}`))}
+      hasChanges={work !== undefined}
+      work={work}
       onClose={onClose}
     >
       {cameraTrouble && (

@@ -4,7 +4,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { agendaOf, currentLift } from '@/application/session/agenda';
 import { Header } from '@/components/Header';
-import { useClock } from '@/hooks/useClock';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
 import { AllDone } from './stages/AllDone';
@@ -13,11 +12,12 @@ import { ExerciseStage } from './stages/ExerciseStage';
 import { FirstWeight } from './stages/FirstWeight';
 import { Rest } from './stages/Rest';
 import { WarmUp } from './stages/WarmUp';
+import { useIsTimerRunning } from './useIsTimerRunning';
 
 function Stage(open: OpenSession): ReactNode {
   const { positions } = useCoachState();
   const { timer, isWarmedUp, weighedLiftIds } = open.progress;
-  const isTimerRunning = useClock(now => timer !== null && now < timer.endsAt);
+  const isTimerRunning = useIsTimerRunning(timer);
   const agenda = agendaOf(open);
   const lift = currentLift(agenda, open);
 

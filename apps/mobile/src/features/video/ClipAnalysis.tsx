@@ -9,6 +9,7 @@ import { Header } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import type { SetToLog } from '@/features/session/LogSetSheet';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { Clip } from '@/ports/clips';
@@ -21,6 +22,7 @@ type ClipAnalysisProps = { clip: Clip; set: SetToLog; onDrop: () => void };
 /** Uploads a clip and waits for its result. Leaving cancels the upload. */
 export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNode {
   const context = useUserContext();
+  const navigation = useStackNavigation();
   const [sentShare, setSentShare] = useState(0);
   const [cancellation] = useState(() => new AbortController());
   const upload = useMutation({
@@ -46,7 +48,7 @@ export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNod
   });
   const analysis = result.data ?? { status: 'working', share: id ? 0 : sentShare };
   if (id && analysis.status === 'done') {
-    return <RepResults videoId={id} clip={clip} set={set} reps={analysis.reps} onBack={onDrop} />;
+    return <RepResults videoId={id} clip={clip} set={set} reps={analysis.reps} />;
   }
 
   const error = upload.error ?? result.error;
@@ -54,15 +56,19 @@ export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNod
   const failure = analysis.status === 'failed' ? analysis.message : error && describeError(error);
   return (
     <Screen
-      header={<Header onBack={onDrop} />}
+      header={<Header />}
       footer={
         <>
           {error && <Button label={t('common.tryAgain')} onPress={retry} />}
-          <Button
-            label={failure ? t('video.another') : t('common.cancel')}
-            variant="secondary"
-            onPress={onDrop}
-          />
+          {failure ? (
+            <Button label={t('video.another')} variant="secondary" onPress={onDrop} />
+          ) : (
+            <Button
+              label={t('common.cancel')}
+              variant="secondary"
+              onPress={() => navigation.goBack()}
+            />
+          )}
         </>
       }
     >

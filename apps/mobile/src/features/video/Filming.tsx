@@ -1,6 +1,7 @@
 import { formatClock, type Instant } from '@rung/domain';
 import { Button, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { CameraStage } from '@/features/camera/CameraStage';
 import { useClock } from '@/hooks/useClock';
 import { useUserContext } from '@/hooks/useUserContext';
@@ -20,11 +21,12 @@ function Elapsed({ since }: ElapsedProps): ReactNode {
 
 type FilmingProps = {
   title: string;
-  onDone: (clip: Clip | null) => void;
+  onClip: (clip: Clip) => void;
   onFailed: (error: unknown) => void;
+  onCancel: () => void;
 };
 
-export function Filming({ title, onDone, onFailed }: FilmingProps): ReactNode {
+export function Filming({ title, onClip, onFailed, onCancel }: FilmingProps): ReactNode {
   const { clips, clock } = useUserContext().services;
   const [facing, setFacing] = useState<Facing>('front');
   const [since, setSince] = useState<Instant | null>(null);
@@ -35,12 +37,12 @@ export function Filming({ title, onDone, onFailed }: FilmingProps): ReactNode {
       title={title}
       facing={facing}
       onTurn={isRecording ? undefined : setFacing}
-      onBack={() => onDone(null)}
+      onBack={isRecording ? undefined : onCancel}
       camera={
         <clips.Recorder
           facing={facing}
           isRecording={isRecording}
-          onClip={onDone}
+          onClip={onClip}
           onFailed={onFailed}
         />
       }
@@ -53,6 +55,7 @@ export function Filming({ title, onDone, onFailed }: FilmingProps): ReactNode {
       }
     >
       {isRecording && <Elapsed since={since} />}
+      <LeaveGuard hasChanges={isRecording} work="clip" onLeave={onCancel} />
     </CameraStage>
   );
 }

@@ -2,6 +2,7 @@ import { EXERCISES, mean, roundTo, type AnalysedRep } from '@rung/domain';
 import { Button, Card, Intro, Screen, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Header } from '@/components/Header';
+import { BACK_WITHOUT_ASKING } from '@/components/LeaveGuard';
 import { Upsell } from '@/features/paywall/Upsell';
 import { LogSetSheet, type SetToLog } from '@/features/session/LogSetSheet';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -16,10 +17,9 @@ type RepResultsProps = {
   clip: Clip;
   set: SetToLog;
   reps: AnalysedRep[];
-  onBack: () => void;
 };
 
-export function RepResults({ videoId, clip, set, reps, onBack }: RepResultsProps): ReactNode {
+export function RepResults({ videoId, clip, set, reps }: RepResultsProps): ReactNode {
   const navigation = useStackNavigation();
   const [index, setIndex] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
@@ -29,7 +29,7 @@ export function RepResults({ videoId, clip, set, reps, onBack }: RepResultsProps
 
   return (
     <Screen
-      header={<Header onBack={onBack} />}
+      header={<Header />}
       footer={<Button label={t('video.save')} icon="check" onPress={() => setIsSaving(true)} />}
     >
       <Intro title={EXERCISES[set.exerciseId].name} />
@@ -74,7 +74,7 @@ export function RepResults({ videoId, clip, set, reps, onBack }: RepResultsProps
             video: { id: videoId, formScores: meanScore === null ? null : scores },
             feedback: null,
           }}
-          onLogged={() => navigation.goBack()}
+          onLogged={() => navigation.dispatch(BACK_WITHOUT_ASKING)}
           onClose={() => setIsSaving(false)}
         />
       )}

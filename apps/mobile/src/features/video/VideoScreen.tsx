@@ -1,11 +1,13 @@
 import { MAX_CLIP } from '@rung/contract';
 import { Button, Card, Intro, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import type { UserContext } from '@/application/context';
 import { Header } from '@/components/Header';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useNextSet } from '@/features/camera/useNextSet';
 import { LiftFigure } from '@/features/figure/LiftFigure';
-import { LogSetSheet } from '@/features/session/LogSetSheet';
+import { LogSetSheet, type CameraTrouble } from '@/features/session/LogSetSheet';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -15,27 +17,50 @@ import type { ScreenProps } from '@/routes';
 import { ClipAnalysis } from './ClipAnalysis';
 import { Filming } from './Filming';
 
+type Step =
+  | { kind: 'choosing'; cameraTrouble?: CameraTrouble }
+  | { kind: 'filming' }
+  | { kind: 'analysing'; clip: Clip };
+
 export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactNode {
   const run = useRunAction();
   const { reportError } = useAppContext().services;
   const isOnline = useIsOnline();
   const { set, title } = useNextSet(route.params.exerciseId);
-  const [camera, setCamera] = useState<'off' | 'on' | 'refused' | 'failed'>('off');
-  const [clip, setClip] = useState<Clip | null>(null);
+  const [step, setStep] = useState<Step>({ kind: 'choosing' });
+  const startOver = (): void => setStep({ kind: 'choosing' });
 
-  function take(taken: Clip | null): void {
-    setCamera('off');
-    setClip(taken);
+  async function pick({ services }: UserContext): Promise<void> {
+    const clip = await services.clips.pick();
+    if (clip) setStep({ kind: 'analysing', clip });
+  }
+
+  async function film({ services }: UserContext): Promise<void> {
+    const isAllowed = await services.pose.requestAccess();
+    setStep(isAllowed ? { kind: 'filming' } : { kind: 'choosing', cameraTrouble: 'refused' });
+  }
+
+  /** The camera also hands over a recording that the user has left, which must not be uploaded. */
+  function analyseFilmed(clip: Clip): void {
+    setStep(current => (current.kind === 'filming' ? { kind: 'analysing', clip } : current));
   }
 
   function fail(error: unknown): void {
     reportError(error);
-    setCamera('failed');
+    setStep({ kind: 'choosing', cameraTrouble: 'failed' });
   }
 
-  if (clip) return <ClipAnalysis clip={clip} set={set} onDrop={() => take(null)} />;
-  if (camera === 'on') {
-    return <Filming title={title} onDone={take} onFailed={fail} />;
+  if (step.kind === 'analysing') {
+    return (
+      <>
+        <ClipAnalysis clip={step.clip} set={set} onDrop={startOver} />
+        <LeaveGuard hasChanges work="clip" onLeave={startOver} />
+      </>
+    );
+  }
+
+  if (step.kind === 'filming') {
+    return <Filming title={title} onClip={analyseFilmed} onFailed={fail} onCancel={startOver} />;
   }
   return (
     <Screen
@@ -52,17 +77,13 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
             label={t('video.pick')}
             variant="secondary"
             isDisabled={!isOnline}
-            onPress={() => run(async ({ services }) => take(await services.clips.pick()))}
+            onPress={() => run(pick)}
           />
           <Button
             label={t('video.record')}
             icon="video"
             isDisabled={!isOnline}
-            onPress={() =>
-              run(async ({ services }) =>
-                setCamera((await services.pose.requestAccess()) ? 'on' : 'refused'),
-              )
-            }
+            onPress={() => run(film)}
           />
         </>
       }
@@ -72,12 +93,12 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
       <Card>
         <LiftFigure exerciseId={set.exerciseId} />
       </Card>
-      {camera !== 'off' && (
+      {step.cameraTrouble && (
         <LogSetSheet
           {...set}
-          cameraTrouble={camera}
+          cameraTrouble={step.cameraTrouble}
           onLogged={() => navigation.goBack()}
-          onClose={() => setCamera('off')}
+          onClose={startOver}
         />
       )}
     </Screen>

@@ -56,6 +56,7 @@ export function ExerciseStage({
             {...sheet}
             slots={slots}
             initial={{ ...work, amount: heldS }}
+            work="time"
             onClose={() => run(clearTimer)}
           />
         )}
