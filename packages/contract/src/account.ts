@@ -1,7 +1,9 @@
-import { GOALS, LEVELS, LIMITS, UNITS, WEEKDAYS } from '@rung/domain';
+import { GOALS, LEVELS, LIMITS, spellCount, UNITS, WEEKDAYS } from '@rung/domain';
 import { z } from 'zod';
 import { id, numberWithin, wholeWithin } from './values.ts';
 
+export const PASSWORD_LENGTH = { min: 8, max: 128 };
+export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
 
@@ -17,18 +19,21 @@ export const emailSchema = z
 export const passwordSchema = z
   .string()
   .min(1, 'Enter your password.')
-  .max(128, 'A password has at most 128 characters.');
+  .max(PASSWORD_LENGTH.max, `A password has at most ${PASSWORD_LENGTH.max} characters.`);
 
 export const newPasswordSchema = z
   .string()
-  .min(8, 'Use at least 8 characters.')
-  .max(128, 'Use at most 128 characters.')
+  .min(PASSWORD_LENGTH.min, `Use at least ${PASSWORD_LENGTH.min} characters.`)
+  .max(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters.`)
   .refine(password => !/\p{Cc}/u.test(password), 'Leave out control characters.');
 
 export const codeSchema = z
   .string()
   .overwrite(code => code.replace(/\s/g, ''))
-  .regex(/^\d{6}$/, 'Enter the six digits from the email.');
+  .regex(
+    new RegExp(`^\\d{${CODE_DIGITS}}$`),
+    `Enter the ${spellCount(CODE_DIGITS)} digits from the email.`,
+  );
 
 export const profileSchema = z.object({
   level: z.enum(LEVELS),

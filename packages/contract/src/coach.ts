@@ -5,6 +5,8 @@ import { id, localDate, nothing, plainText } from './values.ts';
 
 export const FREE_READS = 2;
 export const READ_KINDS = ['session', 'weekly', 'monthly', 'last30', 'brief'] as const;
+/** How many sessions a `last30` read covers. */
+export const LONG_READ_SESSIONS = 30;
 export const CHAT_MESSAGES_SHOWN = 200;
 
 /** The user's own date. Left out, it is the date in UTC. */

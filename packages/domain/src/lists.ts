@@ -25,3 +25,15 @@ export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
     items.slice((number - 1) * size, number * size),
   );
 }
+
+/** The first of the items that measure most. */
+export function maxBy<Item>(
+  items: readonly Item[],
+  measure: (item: Item) => number,
+): Item | undefined {
+  let best: Item | undefined;
+  for (const item of items) {
+    if (best === undefined || measure(item) > measure(best)) best = item;
+  }
+  return best;
+}

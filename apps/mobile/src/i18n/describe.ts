@@ -3,6 +3,7 @@ import {
   dayOfPlan,
   estimatedSeconds,
   formatAmount,
+  formatAmounts,
   formatClock,
   formatDistance,
   formatEffort,
@@ -11,7 +12,6 @@ import {
   formatScheme,
   LIFTS,
   paceOf,
-  sum,
   type BestSet,
   type CardioLog,
   type Dose,
@@ -25,7 +25,7 @@ import {
   type Unit,
 } from '@rung/domain';
 import { t } from '@/i18n';
-import { joinWithDots, formatDuration } from './format';
+import { formatDuration, joinWithDots } from './format';
 
 /** "3 × 8 each side · 16 kg" */
 export function describeDose(liftId: LiftId, dose: Dose, unit: Unit): string {
@@ -68,16 +68,10 @@ export function nameSet(set: SetLog): string {
 }
 
 /** "4 × 8 · 12 kg · effort 7", or with uneven sets, their total. */
-export function describePerformance(
-  liftId: LiftId,
-  { amounts, rounds, best, loadKg, effort }: Performance,
-  unit: Unit,
-): string {
-  const isEven = amounts.every(amount => amount === best.amount);
+export function describePerformance(liftId: LiftId, performance: Performance, unit: Unit): string {
+  const { loadKg, effort } = performance;
   return joinWithDots(
-    isEven
-      ? formatScheme(liftId, { rounds, reps: best.amount })
-      : t('lift.inAll', { amount: formatAmount(liftId, sum(amounts)) }),
+    formatAmounts(liftId, performance),
     loadKg > 0 && formatLoad(liftId, loadKg, unit),
     describeEffort(effort),
   );

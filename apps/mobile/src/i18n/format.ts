@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@rung/domain';
+import { addDays, formatDayAndMonth, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
 import { t } from '@/i18n';
 
@@ -12,7 +12,7 @@ export function formatDuration(seconds: number): string {
 
 /** "4 Jan", with the year when it is not this one. */
 export function formatDate(date: LocalDate, today: LocalDate): string {
-  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
+  return formatDayAndMonth(date, today, 'short');
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Mon 4 Jan". */

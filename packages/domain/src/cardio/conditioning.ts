@@ -39,7 +39,7 @@ export function conditioningLoadOf({ sets, cardio }: Pick<Session, 'sets' | 'car
   return Math.round(sum(lifting) + sum(cardio.map(loadOfCardio)));
 }
 
-const WEEKLY_TARGET = { weeks: 4, growth: 1.05, least: 60, readinessToGrow: 46 };
+export const WEEKLY_TARGET = { weeks: 4, growth: 1.05, least: 60, readinessToGrow: 46 };
 
 /** `fullWeekLoads` runs from the oldest week to last week. */
 export function weeklyConditioningTarget(

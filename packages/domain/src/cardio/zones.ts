@@ -3,6 +3,7 @@ import { sum } from '../numbers.ts';
 const DEFAULT_MAX_HEART_RATE = 190;
 const ZONE_START_PERCENTS = [50, 60, 70, 80, 90];
 
+export const ZONE_COUNT = ZONE_START_PERCENTS.length;
 export const NO_ZONE_TIME: number[] = [0, 0, 0, 0, 0];
 
 export function maxHeartRateAtAge(age: number): number {

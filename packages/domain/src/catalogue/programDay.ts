@@ -63,8 +63,11 @@ export function dayCountOf({ family, daysPerWeek }: Program): number {
   return family.weeks * daysPerWeek;
 }
 
+export const LIGHTER_WEEKS = { minProgramWeeks: 12, every: 6 };
+
 export function isLighterWeek({ weeks }: Family, week: number): boolean {
-  return weeks >= 12 && week % 6 === 0 && week !== weeks;
+  const { minProgramWeeks, every } = LIGHTER_WEEKS;
+  return weeks >= minProgramWeeks && week % every === 0 && week !== weeks;
 }
 
 export function focusOf(family: Family, week: number): string {

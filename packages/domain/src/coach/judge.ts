@@ -42,7 +42,7 @@ type Result = { round: number; done: number; set: WorkingSet | undefined };
 
 export const READINESS_TO_ADD = 40;
 export const EFFORT_TO_QUALIFY = 7;
-const EFFORT_TO_ADD = 8;
+export const EFFORT_TO_ADD = 8;
 const MAXIMAL_EFFORT = 9.5;
 const SHORT_PERCENT = 80;
 

@@ -1,12 +1,22 @@
+import dayjs from 'dayjs';
+import type { LocalDate } from '../calendar.ts';
 import { distanceUnitOf, METRES_IN, type Pace } from '../cardio/pace.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
 import type { Dose, Modality } from '../history/session.ts';
-import { roundTo } from '../numbers.ts';
+import { roundTo, sum } from '../numbers.ts';
+import type { Performance } from '../progress/performance.ts';
 import { formatWeight, fromKg, type Unit } from '../units.ts';
 
 export function plural(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
+
+/** "three", and digits from 10. */
+export function spellCount(count: number): string {
+  return COUNT_WORDS[count - 1] ?? String(count);
 }
 
 export function capitalize(text: string): string {
@@ -36,6 +46,14 @@ export function formatScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
   return `${rounds} × ${reps}${isTimed(liftId) ? ' s' : ''}`;
 }
 
+/** "3 × 8", or with uneven sets, "22 reps in all". */
+export function formatAmounts(liftId: LiftId, { amounts, best, rounds }: Performance): string {
+  const isEven = amounts.every(amount => amount === best.amount);
+  return isEven
+    ? formatScheme(liftId, { rounds, reps: best.amount })
+    : `${formatAmount(liftId, sum(amounts))} in all`;
+}
+
 /** "3 rounds of 8" or "2 rounds of 30 s". */
 export function spellScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
   return `${plural(rounds, 'round')} of ${reps}${isTimed(liftId) ? ' s' : ''}`;
@@ -53,6 +71,18 @@ export function formatCount(value: number): string {
 
 export function formatVolume(kg: number, unit: Unit): string {
   return `${formatCount(fromKg(kg, unit))} ${unit}`;
+}
+
+const DAY_AND_MONTH = { short: 'D MMM', long: 'D MMMM' };
+
+/** "4 Jan" or "4 January", with the year when it is not this one. */
+export function formatDayAndMonth(
+  date: LocalDate,
+  today: LocalDate,
+  style: 'short' | 'long',
+): string {
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return dayjs(date).format(isThisYear ? DAY_AND_MONTH[style] : `${DAY_AND_MONTH[style]} YYYY`);
 }
 
 /** "4:05", or "1:04:05" from an hour. */

@@ -19,7 +19,7 @@ export type LiftRecord = {
 
 const RECENT_SESSIONS = 3;
 const SESSIONS_IN_TREND = 5;
-const SESSIONS_FOR_VERDICT = 3;
+export const SESSIONS_FOR_VERDICT = 3;
 
 function mergeRecord(earlier: LiftRecord, later: LiftRecord): LiftRecord {
   return {

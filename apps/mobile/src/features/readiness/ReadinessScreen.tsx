@@ -1,6 +1,7 @@
 import { isWithin, LIMITS, NEUTRAL_SCORE, roundTo } from '@rung/domain';
 import { Button, Card, List, Row, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { PULSE_SECONDS } from '@/application/cardio/pulse';
 import { saveSleep } from '@/application/readiness';
 import { NumberForm } from '@/components/forms/NumberForm';
 import { typedNumber } from '@/components/forms/typedNumbers';
@@ -50,7 +51,7 @@ export function ReadinessScreen(): ReactNode {
           <Row
             icon="timer"
             title={t('readiness.pulse.title')}
-            detail={t('readiness.pulse.detail')}
+            detail={t('readiness.pulse.detail', { seconds: PULSE_SECONDS })}
             onPress={() => setSheet(hasMonitor ? 'pulse' : 'monitor')}
           />
         </List>

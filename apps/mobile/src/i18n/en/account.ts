@@ -1,3 +1,6 @@
+import { CODE_DIGITS, PASSWORD_LENGTH } from '@rung/contract';
+import { spellCount } from '@rung/domain';
+
 export const account = {
   signUp: {
     title: 'Create an account',
@@ -20,13 +23,13 @@ export const account = {
   signOutTitle: 'Sign out?',
   signOut: 'Sign out',
   codeResent: 'A new code is on its way.',
-  codeSent: 'We sent six digits to {{email}}. They work for {{minutes}} minutes.',
+  codeSent: `We sent ${spellCount(CODE_DIGITS)} digits to {{email}}. They work for {{minutes}} minutes.`,
   code: 'Code',
   resend: 'Send a new code',
   passwordSet: 'Your new password is set.',
   setPassword: 'Set password',
   password: 'Password',
-  passwordHint: 'At least 8 characters.',
+  passwordHint: `At least ${PASSWORD_LENGTH.min} characters.`,
   hidePassword: 'Hide password',
   showPassword: 'Show password',
   confirmEmailText:

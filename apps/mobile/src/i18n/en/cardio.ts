@@ -1,3 +1,7 @@
+import { LIMITS, plural } from '@rung/domain';
+
+const { cardioSeconds, effort } = LIMITS;
+
 export const cardio = {
   modalities: {
     run: 'Run',
@@ -20,7 +24,7 @@ export const cardio = {
   average: 'Average {{bpm}} bpm',
   zone: 'Zone {{zone}}',
   remove: 'Remove this cardio',
-  badDuration: 'Enter a time from 1 second to 10 hours.',
+  badDuration: `Enter a time from ${plural(cardioSeconds.min, 'second')} to ${plural(cardioSeconds.max / 3600, 'hour')}.`,
   badDistance: 'Enter a number above 0 and up to {{max}}, or leave it empty.',
   efforts: {
     easy: 'Easy, you could chat',
@@ -32,7 +36,7 @@ export const cardio = {
   seconds: 'Seconds',
   distance: 'Distance in {{unit}} (optional)',
   effort: 'Effort (optional)',
-  effortScale: '1 is very easy and 10 is all out.',
+  effortScale: `${effort.min} is very easy and ${effort.max} is all out.`,
   backTo: 'Back to your cardio',
   discard: {
     title: 'Discard this cardio?',

@@ -1,3 +1,5 @@
+import { LONG_READ_SESSIONS } from '@rung/contract';
+
 export const coach = {
   chat: {
     openers: {
@@ -43,12 +45,12 @@ export const coach = {
   samplesLeft_one: '{{count}} free read left',
   samplesLeft_other: '{{count}} free reads left',
   reviews: {
-    read30: 'Read last 30 sessions',
+    read30: `Read last ${LONG_READ_SESSIONS} sessions`,
     title: 'Reviews',
-    last30: 'Your last 30 sessions',
+    last30: `Your last ${LONG_READ_SESSIONS} sessions`,
     weekly: 'Your week',
     monthly: 'Your month',
-    detail: 'Your week, your month, your last 30',
+    detail: `Your week, your month, your last ${LONG_READ_SESSIONS}`,
   },
   brief: 'Your daily brief',
 } as const;

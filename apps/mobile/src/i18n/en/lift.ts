@@ -36,7 +36,6 @@ export const lift = {
   effort: 'effort {{effort}}',
   round: 'Round {{round}}',
   warmUp: 'Warm-up',
-  inAll: '{{amount}} in all',
   count_one: '{{count}} lift',
   count_other: '{{count}} lifts',
   about: 'about {{time}}',

@@ -1,3 +1,5 @@
+import { LIMITS } from '@rung/domain';
+
 export const onboarding = {
   level: {
     title: 'How well do you know kettlebells?',
@@ -9,7 +11,7 @@ export const onboarding = {
   },
   weekdays: {
     title: 'Which days can you train?',
-    text: 'Pick 2 to 5. If you miss one, that session waits for you.',
+    text: `Pick ${LIMITS.weekdays.min} to ${LIMITS.weekdays.max}. If you miss one, that session waits for you.`,
   },
   bells: {
     title: 'Which bells do you own?',

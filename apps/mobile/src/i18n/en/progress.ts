@@ -1,3 +1,5 @@
+import { spellCount, WEEKLY_TARGET, ZONE_COUNT } from '@rung/domain';
+
 export const progress = {
   times_one: 'Once',
   times_other: '{{count}} times',
@@ -15,8 +17,7 @@ export const progress = {
   noVolume: 'Volume is reps times load. You lifted no load in this period.',
   conditioning: 'Conditioning load this week',
   noConditioning: 'You did no cardio, swings or complexes in this period.',
-  loadMeaning:
-    'Load is minutes of cardio, swings and complexes, times how hard they were from 1 to 5.',
+  loadMeaning: `Load is minutes of cardio, swings and complexes, times how hard they were from 1 to ${ZONE_COUNT}.`,
   notTrained: 'You did not train it in this period.',
   estimate: 'Your estimated best single rep',
   bestSet: 'Your best set',
@@ -39,7 +40,7 @@ export const progress = {
   target: {
     title: 'Weekly conditioning target',
     share: '{{load}} of {{target}}',
-    met: 'You have reached it. It follows the load that you carried in the last four weeks.',
-    left: 'About {{minutes}} minutes of easy cardio would reach it. It follows the load that you carried in the last four weeks.',
+    met: `You have reached it. It follows the load that you carried in the last ${spellCount(WEEKLY_TARGET.weeks)} weeks.`,
+    left: `About {{minutes}} minutes of easy cardio would reach it. It follows the load that you carried in the last ${spellCount(WEEKLY_TARGET.weeks)} weeks.`,
   },
 } as const;

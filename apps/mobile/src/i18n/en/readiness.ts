@@ -41,7 +41,7 @@ export const readiness = {
     left: '{{seconds}} s left',
     result: 'bpm at rest',
     title: 'Take a seated reading',
-    detail: 'One minute with a heart rate monitor',
+    detail: '{{seconds}} seconds with a heart rate monitor',
   },
   enterSleep: 'Enter last night’s sleep',
   signals: 'What went into it',
