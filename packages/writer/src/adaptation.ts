@@ -34,13 +34,17 @@ function aboutPain(before: Target[], { painAreas }: Adaptation): string[] {
   return [`To spare where it hurts, today goes without the ${listOf(removed)}.`, PAIN_ADVICE];
 }
 
+function roundsIn(targets: Target[]): number {
+  return sum(targets.map(({ rounds }) => rounds));
+}
+
 function aboutTime(before: Target[], adaptation: Adaptation): string | null {
   const { minutes } = adaptation;
   const untimed = adapt(before, { ...adaptation, minutes: null });
   if (minutes === null || untimed.length === 0) return null;
   if (estimatedSeconds(untimed) <= minutes * 60) return `It fits in ${minutes} minutes as it is.`;
-  const roundsIn = (targets: Target[]): number => sum(targets.map(({ rounds }) => rounds));
-  return `To fit ${minutes} minutes, it has ${plural(roundsIn(untimed) - roundsIn(adapt(before, adaptation)), 'round')} fewer. Your rests stay the same.`;
+  const roundsCut = roundsIn(untimed) - roundsIn(adapt(before, adaptation));
+  return `To fit ${minutes} minutes, it has ${plural(roundsCut, 'round')} fewer. Your rests stay the same.`;
 }
 
 export function adaptNextSession(

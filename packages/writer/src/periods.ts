@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@rung/domain';
+import { addDays, daysBetween, type LocalDate } from '@rung/domain';
 
 /** `name` ends a sentence: "last week", "in March". */
 export type Period = { from: LocalDate; to: LocalDate; name: string };
@@ -16,4 +16,8 @@ export function lastDays(days: number, today: LocalDate): Period {
 
 export function allTime(today: LocalDate): Period {
   return { from: '1970-01-01', to: today, name: 'since you began' };
+}
+
+export function weeksIn({ from, to }: Omit<Period, 'name'>): number {
+  return (daysBetween(from, to) + 1) / 7;
 }

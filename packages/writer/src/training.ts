@@ -1,6 +1,9 @@
 import {
-  isSession,
   INITIAL_COACH_STATE,
+  isSession,
+  LIFT_IDS,
+  nextDay,
+  prescribe,
   replay,
   totalsOf,
   type CoachState,
@@ -11,6 +14,7 @@ import {
   type ReadinessDay,
   type Report,
   type SessionTotals,
+  type Target,
 } from '@rung/domain';
 
 export const RECENT_SESSIONS = 60;
@@ -36,17 +40,36 @@ export function sessionsOfLift(reports: Report[], liftId: LiftId): LiftInSession
   );
 }
 
+export function reportsWithLift(reports: Report[], liftId: LiftId): Report[] {
+  return sessionsOfLift(reports, liftId).map(({ report }) => report);
+}
+
+export function hasSets({ setCount }: SessionTotals): boolean {
+  return setCount > 0;
+}
+
 /** The most recently trained come first. */
 export function liftsIn(reports: Report[]): LiftId[] {
-  return [
-    ...new Set([...reports].reverse().flatMap(({ lifts }) => lifts.map(({ liftId }) => liftId))),
-  ];
+  const newestFirst = [...reports].reverse();
+  const liftIds = newestFirst.flatMap(({ lifts }) => lifts.map(({ liftId }) => liftId));
+  return [...new Set(liftIds)];
+}
+
+/** The most recently trained come first. */
+export function liftsEverTrained({ recent, coach }: Training): LiftId[] {
+  const withRecords = LIFT_IDS.filter(liftId => coach.records[liftId]);
+  return [...new Set([...liftsIn(recent), ...withRecords])];
 }
 
 const SESSIONS_IN_ROTATION = 6;
 
 export function liftsTrainedNow({ recent }: Training): LiftId[] {
   return liftsIn(recent.slice(-SESSIONS_IN_ROTATION));
+}
+
+/** The targets of the program's next session, and none without a program. */
+export function plannedTargets({ coach }: Training): Target[] {
+  return coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
 }
 
 /** For a history that is all in memory. */

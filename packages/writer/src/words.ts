@@ -1,16 +1,17 @@
 import type { CoachText } from '@rung/contract';
 import {
-  formatDistance,
-  formatPace,
   formatAmount,
+  formatAmounts,
+  formatDayAndMonth,
+  formatDistance,
   formatLoad,
+  formatPace,
   formatScheme,
   isComplex,
   LIFTS,
   paceOf,
   plural,
   roundTo,
-  sum,
   type BestSet,
   type Dose,
   type LiftId,
@@ -19,7 +20,6 @@ import {
   type SessionTotals,
   type Unit,
 } from '@rung/domain';
-import dayjs from 'dayjs';
 
 type Citation = CoachText['citations'][number];
 
@@ -28,20 +28,23 @@ export type Remark = { text: string; cites?: Citation[] };
 
 type Part = Remark | string | null | undefined | false;
 
-const MOST_CITATIONS = 4;
+const MAX_CITATIONS = 4;
+
+function toRemarks(parts: Part[]): Remark[] {
+  return parts.flatMap(part => {
+    if (!part) return [];
+    return typeof part === 'string' ? [{ text: part }] : [part];
+  });
+}
 
 /** Each argument is a paragraph. Parts that have nothing to say are left out. */
 export function compose(...paragraphs: Part[][]): CoachText {
-  const remarks = paragraphs
-    .map(parts =>
-      parts.flatMap<Remark>(part => (typeof part === 'string' ? { text: part } : part || [])),
-    )
-    .filter(parts => parts.length > 0);
+  const remarks = paragraphs.map(toRemarks).filter(parts => parts.length > 0);
   const cited = remarks.flat().flatMap(({ cites = [] }) => cites);
   const citations = new Map(cited.map(({ sessionId, date }) => [sessionId, { sessionId, date }]));
   return {
     text: remarks.map(parts => parts.map(({ text }) => text).join(' ')).join('\n\n'),
-    citations: [...citations.values()].slice(0, MOST_CITATIONS),
+    citations: [...citations.values()].slice(0, MAX_CITATIONS),
     leadsToAdapting: false,
   };
 }
@@ -58,14 +61,14 @@ export function listOf(items: string[]): string {
   return lists.format(items);
 }
 
-export function formatDuration(seconds: number): string {
+/** "25 minutes" or "2.5 hours". */
+export function spellDuration(seconds: number): string {
   const minutes = Math.round(seconds / 60);
   return minutes < 120 ? plural(minutes, 'minute') : `${roundTo(minutes / 60, 1)} hours`;
 }
 
-/** "4 January", with the year when it is not this one. */
-export function formatDate(date: LocalDate, today: LocalDate): string {
-  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
+export function formatLongDate(date: LocalDate, today: LocalDate): string {
+  return formatDayAndMonth(date, today, 'long');
 }
 
 function withLoad(liftId: LiftId, work: string, loadKg: number, unit: Unit): string {
@@ -81,25 +84,13 @@ export function formatSet(liftId: LiftId, { amount, loadKg }: BestSet, unit: Uni
   return withLoad(liftId, formatAmount(liftId, amount), loadKg, unit);
 }
 
-export function formatPerformance(
-  liftId: LiftId,
-  { amounts, best, rounds, loadKg }: Performance,
-  unit: Unit,
-): string {
-  const isEven = amounts.every(amount => amount === best.amount);
-  return withLoad(
-    liftId,
-    isEven
-      ? formatScheme(liftId, { rounds, reps: best.amount })
-      : `${formatAmount(liftId, sum(amounts))} in all`,
-    loadKg,
-    unit,
-  );
+export function formatPerformance(liftId: LiftId, performance: Performance, unit: Unit): string {
+  return withLoad(liftId, formatAmounts(liftId, performance), performance.loadKg, unit);
 }
 
 /** "30 minutes for 5 km, at 6:00 per km" */
 export function formatCardio(log: SessionTotals['cardio'][number], unit: Unit): string {
   const pace = paceOf(log, unit);
-  if (!pace || !log.distanceM) return formatDuration(log.durationS);
-  return `${formatDuration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
+  if (!pace || !log.distanceM) return spellDuration(log.durationS);
+  return `${spellDuration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
 }

@@ -1,7 +1,7 @@
 import { blankDay } from '@rung/domain';
 import { answer } from '@rung/writer';
 import { aCardioLog, aSession, aSessionOf, aTarget } from '@test/support/builders';
-import { readQuestion } from '../chat/question.ts';
+import { parseQuestion } from '../chat/question.ts';
 import { on, TODAY, trainingOf } from './builders.ts';
 import UNSEEN_QUESTIONS from './unseenQuestions.json';
 
@@ -124,7 +124,7 @@ describe('chat', () => {
 
   it('finds the topic of most questions that are not among its examples', () => {
     const missed = Object.entries(UNSEEN_QUESTIONS).flatMap(([topic, questions]) =>
-      questions.filter(question => readQuestion(question, training).topic !== topic),
+      questions.filter(question => parseQuestion(question, training).topic !== topic),
     );
 
     expect(missed.length).toBeLessThanOrEqual(12);

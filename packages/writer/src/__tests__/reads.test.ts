@@ -19,11 +19,15 @@ describe('a session read', () => {
     expect(readOf('session', stuck)).toContain('has not moved up in 3 sessions');
   });
 
-  it('notices a weaker side, and ends on what to do about it', () => {
-    expect(
-      readOf('session', [on('2027-01-06', { liftId: 'press' }, { reps: [4, 5, 4, 5] })]),
-    ).toMatch(
-      /8 reps on the left and 10 reps on the right.\s+One thing to do: start the press on your left/,
+  const weakOnLeft = [on('2027-01-06', { liftId: 'press' }, { reps: [4, 5, 4, 5] })];
+
+  it('notices a weaker side', () => {
+    expect(readOf('session', weakOnLeft)).toContain('8 reps on the left and 10 reps on the right.');
+  });
+
+  it('advises starting on the weaker side', () => {
+    expect(readOf('session', weakOnLeft)).toContain(
+      'One thing to do: start the press on your left',
     );
   });
 });

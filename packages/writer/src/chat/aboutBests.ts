@@ -1,38 +1,36 @@
 import type { CoachText } from '@rung/contract';
-import { formatAmount, LIFT_IDS, type LiftId } from '@rung/domain';
+import { formatAmount, maxBy, type LiftId } from '@rung/domain';
 import { within } from '../periods.ts';
-import { liftsIn, type Training } from '../training.ts';
-import { compose, formatDate, nameOf, formatSet } from '../words.ts';
-import { neverLogged } from './aboutLifts.ts';
-import type { Answer } from './question.ts';
+import { liftsEverTrained, type Training } from '../training.ts';
+import { compose, formatLongDate, formatSet, nameOf } from '../words.ts';
+import { neverLogged } from './neverLogged.ts';
+import type { Answerer } from './question.ts';
 
-const MOST_BESTS = 4;
+const MAX_BESTS = 4;
 
 function mostInASession(liftId: LiftId, { totals, today }: Training): CoachText {
-  const [most] = totals
-    .map(session => ({ session, amount: session.amounts[liftId] ?? 0 }))
-    .sort((a, b) => b.amount - a.amount);
-  if (!most?.amount) return neverLogged(liftId);
+  const most = maxBy(totals, ({ amounts }) => amounts[liftId] ?? 0);
+  const amount = most?.amounts[liftId];
+  if (!amount) return neverLogged(liftId);
 
   return compose([
     {
-      text: `Your most in one session is ${formatAmount(liftId, most.amount)} of the ${nameOf(liftId)}, on ${formatDate(most.session.date, today)}.`,
-      cites: [most.session],
+      text: `Your most in one session is ${formatAmount(liftId, amount)} of the ${nameOf(liftId)}, on ${formatLongDate(most.date, today)}.`,
+      cites: [most],
     },
   ]);
 }
 
-export const best: Answer = ({ liftIds, period, text }, training) => {
-  const { coach, recent, totals, today } = training;
+export const answerBest: Answerer = ({ liftIds, period, text }, training) => {
+  const { coach, totals, today } = training;
   const [likeliest] = liftIds;
-  if (likeliest && /\b(session|workout|day)\b/.test(text)) {
-    return mostInASession(likeliest, training);
-  }
+  const isAboutWholeSession = /\b(session|workout|day)\b/.test(text);
+  if (likeliest && isAboutWholeSession) return mostInASession(likeliest, training);
 
-  const asked = likeliest ? liftIds : [...new Set([...liftsIn(recent), ...LIFT_IDS])];
+  const asked = likeliest ? liftIds : liftsEverTrained(training);
   const bests = asked.flatMap(liftId => {
     const record = coach.records[liftId];
-    return record ? { liftId, ...record.best } : [];
+    return record ? [{ liftId, ...record.best }] : [];
   });
   if (bests.length === 0) return neverLogged(likeliest);
 
@@ -40,8 +38,8 @@ export const best: Answer = ({ liftIds, period, text }, training) => {
   const shown = ofPeriod.length > 0 ? ofPeriod : bests;
   return compose([
     period && ofPeriod.length === 0 && `You set no new best ${period.name}.`,
-    ...shown.slice(0, MOST_BESTS).map(record => ({
-      text: `Your best ${nameOf(record.liftId)} set is ${formatSet(record.liftId, record, coach.profile.unit)}, on ${formatDate(record.date, today)}.`,
+    ...shown.slice(0, MAX_BESTS).map(record => ({
+      text: `Your best ${nameOf(record.liftId)} set is ${formatSet(record.liftId, record, coach.profile.unit)}, on ${formatLongDate(record.date, today)}.`,
       cites: totals
         .filter(({ date, amounts }) => date === record.date && amounts[record.liftId])
         .slice(-1),

@@ -1,21 +1,21 @@
 import { addDays, mondayOf, plural } from '@rung/domain';
 import { daysShortOfPlan, describeConsistency } from '../findings/sums.ts';
 import { lastDays } from '../periods.ts';
+import { hasSets } from '../training.ts';
 import { compose } from '../words.ts';
-import { totals } from './aboutSessions.ts';
-import type { Answer } from './question.ts';
+import { answerTotals } from './aboutSessions.ts';
+import type { Answerer } from './question.ts';
 
-const USUAL_DAYS = 28;
+const DEFAULT_DAYS = 28;
 
-export const consistency: Answer = (question, training) =>
-  question.liftIds.length > 0
-    ? totals(question, training)
-    : compose([
-        describeConsistency(training, question.period ?? lastDays(USUAL_DAYS, training.today)),
-      ]);
+export const answerConsistency: Answerer = (question, training) => {
+  if (question.liftIds.length > 0) return answerTotals(question, training);
+  const period = question.period ?? lastDays(DEFAULT_DAYS, training.today);
+  return compose([describeConsistency(training, period)]);
+};
 
-export const missed: Answer = ({ period: asked }, training) => {
-  const period = asked ?? lastDays(USUAL_DAYS, training.today);
+export const answerMissed: Answerer = ({ period: asked }, training) => {
+  const period = asked ?? lastDays(DEFAULT_DAYS, training.today);
   const shortfall = daysShortOfPlan(training, period);
   return compose([
     describeConsistency(training, period),
@@ -26,8 +26,8 @@ export const missed: Answer = ({ period: asked }, training) => {
 };
 
 /** Counts weeks, because the plan itself has days off. */
-export const streak: Answer = (_question, training) => {
-  const lifted = training.totals.filter(({ setCount }) => setCount > 0);
+export const answerStreak: Answerer = (_question, training) => {
+  const lifted = training.totals.filter(hasSets);
   const mondays = new Set(lifted.map(({ date }) => mondayOf(date)));
   const thisMonday = mondayOf(training.today);
   // A week that is still going breaks nothing.
@@ -39,6 +39,6 @@ export const streak: Answer = (_question, training) => {
     weeks === 0
       ? 'A session this week starts a new streak.'
       : `You have lifted ${plural(weeks, 'week')} in a row.`,
-    describeConsistency(training, lastDays(USUAL_DAYS, training.today)),
+    describeConsistency(training, lastDays(DEFAULT_DAYS, training.today)),
   ]);
 };

@@ -5,63 +5,76 @@ import {
   focusOf,
   isLighterWeek,
   isTrainingDay,
+  LIGHTER_WEEKS,
   nextDay,
   plural,
-  prescribe,
   queuedDay,
+  spellCount,
+  type CoachState,
+  type LiftId,
+  type Target,
+  type Unit,
 } from '@rung/domain';
 import { describeNextSession } from '../findings/today.ts';
+import { plannedTargets } from '../training.ts';
 import { compose, formatDose, listOf, nameOf } from '../words.ts';
-import type { Answer } from './question.ts';
+import type { Answerer } from './question.ts';
 
-export const next: Answer = ({ liftIds, text }, training) => {
-  const { coach } = training;
-  const { unit } = coach.profile;
-  const targets = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
-  const [asked] = liftIds.flatMap(liftId => {
-    const target = targets.find(planned => planned.liftId === liftId) ?? coach.positions[liftId];
-    return target
-      ? `Your next ${nameOf(liftId)} is ${formatDose(liftId, target, unit)}, with ${target.restS} s of rest.`
-      : [];
-  });
+function describeNextTarget(liftId: LiftId, targets: Target[], coach: CoachState): string | null {
+  const target = targets.find(planned => planned.liftId === liftId) ?? coach.positions[liftId];
+  if (!target) return null;
+  return `Your next ${nameOf(liftId)} is ${formatDose(liftId, target, coach.profile.unit)}, with ${target.restS} s of rest.`;
+}
+
+function describeTargets(targets: Target[], unit: Unit): string | null {
   const lifts = targets.map(
     target =>
       `the ${nameOf(target.liftId)} (${formatDose(target.liftId, target, unit)}, ${target.restS} s rest)`,
   );
+  return lifts.length > 0 ? `It has ${listOf(lifts)}.` : null;
+}
+
+export const answerNextSession: Answerer = ({ liftIds, text }, training) => {
+  const { coach } = training;
+  const targets = plannedTargets(training);
+  const aboutLift = liftIds.map(liftId => describeNextTarget(liftId, targets, coach)).find(Boolean);
   const isFreeTomorrow =
     /\b(tomorrow|tmrw?)\b/.test(text) && !isTrainingDay(coach.profile, addDays(training.today, 1));
   return compose([
     isFreeTomorrow && 'Tomorrow is a rest day.',
-    asked,
+    aboutLift,
     describeNextSession(training),
-    !asked && lifts.length > 0 && `It has ${listOf(lifts)}.`,
+    !aboutLift && describeTargets(targets, coach.profile.unit),
   ]);
 };
 
-export const lighter: Answer = (_question, { coach }) => {
-  const {
-    program: { family },
-    week,
-  } = nextDay(coach);
+const LIGHTER_WEEK_RULE = `In a program of ${LIGHTER_WEEKS.minProgramWeeks} weeks or more, one week in ${spellCount(LIGHTER_WEEKS.every)} has one round fewer in each lift, so that you recover before you need to.`;
+
+export const answerLighterWeek: Answerer = (_question, { coach }) => {
+  if (!coach.enrollment) return compose([LIGHTER_WEEK_RULE]);
+
+  const { program, week } = nextDay(coach);
+  const { family } = program;
   const coming = countTo(family.weeks).find(each => each >= week && isLighterWeek(family, each));
   return compose([
-    'In a program of 12 weeks or more, every sixth week has one round fewer in each lift, so that you recover before you need to.',
-    coach.enrollment &&
-      (coming
-        ? `You are in week ${week}, and week ${coming} is such a week.`
-        : `You are in week ${week}, and ${family.title} has no lighter week to come.`),
+    LIGHTER_WEEK_RULE,
+    coming
+      ? `You are in week ${week}, and week ${coming} is such a week.`
+      : `You are in week ${week}, and ${family.title} has no lighter week to come.`,
   ]);
 };
 
-export const program: Answer = ({ text }, training) => {
+export const answerProgram: Answerer = ({ text }, training) => {
   const { enrollment } = training.coach;
   if (!enrollment) return compose([describeNextSession(training)]);
   const queued = queuedDay(enrollment);
   const { family } = queued.program;
   const { title, weeks } = family;
-  const askedWeek = Number(/\bweek ([1-9]\d?)\b/.exec(text)?.[1] ?? queued.week + 1);
+  const sessionsLeft = dayCountOf(queued.program) - queued.index;
+  const namedWeek = /\bweek ([1-9]\d?)\b/.exec(text);
+  const askedWeek = namedWeek ? Number(namedWeek[1]) : queued.week + 1;
   return compose([
-    `You are in week ${queued.week} of ${weeks} of ${title}, with ${plural(dayCountOf(queued.program) - queued.index, 'session')} to go before the retest, which repeats your first session to show what has changed.`,
+    `You are in week ${queued.week} of ${weeks} of ${title}, with ${plural(sessionsLeft, 'session')} to go before the retest, which repeats your first session to show what has changed.`,
     askedWeek <= weeks && `The focus of week ${askedWeek} is “${focusOf(family, askedWeek)}”.`,
   ]);
 };

@@ -1,10 +1,10 @@
-import { addDays, mean, roundTo } from '@rung/domain';
-import { sleepLink } from '../findings/concerns.ts';
+import { addDays, mean, roundTo, spellCount, type ReadinessDay } from '@rung/domain';
+import { sleepConcernIn } from '../findings/concerns.ts';
 import { describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
 import type { Training } from '../training.ts';
 import { compose } from '../words.ts';
-import type { Answer } from './question.ts';
+import type { Answerer } from './question.ts';
 
 const SIGNALS = [
   {
@@ -27,36 +27,42 @@ const SIGNALS = [
   },
 ] as const;
 
-const DAYS_TO_COMPARE = 28;
+const DEFAULT_DAYS = 7;
+const WEEKS_TO_COMPARE = 4;
+
+/** What the user says of themselves may be news to the score. */
+const DOUBT_WORDS =
+  /\b(should|only|barely|bad\w*|terribl\w+|awful|feel\w*|tired|exhausted|wrecked|knackered|drained)\b/;
 
 function describeSignal(
   { key, name, format }: (typeof SIGNALS)[number],
   period: Period,
   { days }: Training,
 ): string {
-  const meanIn = (some: Period): number | null =>
-    mean(within(days, some).flatMap(each => each[key]?.value ?? []));
-  const now = meanIn(period);
+  const meanOf = (readings: ReadinessDay[]): number | null =>
+    mean(readings.flatMap(day => day[key]?.value ?? []));
+  const now = meanOf(within(days, period));
   if (now === null) return `There is no reading of your ${name} ${period.name}.`;
 
-  const before = meanIn(lastDays(DAYS_TO_COMPARE, addDays(period.from, -1)));
-  const against = before === null ? '' : `, against ${format(before)} in the four weeks before`;
+  const weeksBefore = lastDays(7 * WEEKS_TO_COMPARE, addDays(period.from, -1));
+  const before = meanOf(within(days, weeksBefore));
+  const against =
+    before === null
+      ? ''
+      : `, against ${format(before)} in the ${spellCount(WEEKS_TO_COMPARE)} weeks before`;
   return `Your ${name} averaged ${format(now)} ${period.name}${against}.`;
 }
 
-export const readiness: Answer = ({ period: asked, text }, training) => {
-  const period = asked && asked.from < asked.to ? asked : lastDays(7, training.today);
+export const answerReadiness: Answerer = ({ period: asked, text }, training) => {
+  // A single day has no average.
+  const period = asked && asked.from < asked.to ? asked : lastDays(DEFAULT_DAYS, training.today);
   const signals = SIGNALS.filter(({ words }) => words.test(text));
-  // What the user says of themselves may be news to the score.
-  const isInDoubt =
-    /\b(should|only|barely|bad\w*|terribl\w+|awful|feel\w*|tired|exhausted|wrecked|knackered|drained)\b/.test(
-      text,
-    );
-  const writing = compose([
+  const isInDoubt = DOUBT_WORDS.test(text);
+  const reply = compose([
     ...signals.map(signal => describeSignal(signal, period, training)),
     describeReadiness(training),
-    sleepLink(training),
+    sleepConcernIn(training),
     isInDoubt && 'If you feel worse than that, Adapt today makes the session lighter.',
   ]);
-  return { ...writing, leadsToAdapting: isInDoubt };
+  return { ...reply, leadsToAdapting: isInDoubt };
 };

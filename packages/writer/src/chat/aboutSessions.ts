@@ -1,35 +1,73 @@
-import { formatCount, formatEffort, LIFTS, mean, plural, sum } from '@rung/domain';
+import type { CoachText } from '@rung/contract';
+import {
+  EFFORT_TO_ADD,
+  EFFORT_TO_QUALIFY,
+  formatCount,
+  formatEffort,
+  LIFTS,
+  mean,
+  plural,
+  sum,
+  type LocalDate,
+  type Report,
+} from '@rung/domain';
 import { describeTotals } from '../findings/sums.ts';
-import { allTime, lastDays, within } from '../periods.ts';
-import { compose, formatDate, listOf, nameOf, formatCardio, formatPerformance } from '../words.ts';
-import { progress } from './aboutLifts.ts';
+import { allTime, lastDays, within, type Period } from '../periods.ts';
+import type { Training } from '../training.ts';
+import {
+  compose,
+  formatCardio,
+  formatLongDate,
+  formatPerformance,
+  listOf,
+  nameOf,
+  type Remark,
+} from '../words.ts';
+import { answerProgress } from './aboutProgress.ts';
 import { periodIn } from './periodNames.ts';
-import type { Answer } from './question.ts';
+import type { Answerer } from './question.ts';
 
-export const totals: Answer = ({ liftIds, period: asked, text }, training) => {
+const COMPARING_WORDS = /\b(?:to|with|vs|versus|against|than|and|or)\b/;
+const DEFAULT_EFFORT_DAYS = 14;
+
+/** The second period of "this month against last month", or of "this month against last". */
+function comparedPeriodIn(text: string, today: LocalDate): Period | null {
+  const [, secondPart] = text.split(COMPARING_WORDS);
+  if (!secondPart) return null;
+  const unit = /week|month|year/.exec(text)?.[0];
+  return periodIn(
+    unit && secondPart.endsWith('last') ? `${secondPart} ${unit}` : secondPart,
+    today,
+  );
+}
+
+function totalsOfAllLifts(
+  period: Period,
+  text: string,
+  { coach, totals, today }: Training,
+): CoachText {
+  const other = comparedPeriodIn(text, today);
+  const periods = other && other.from !== period.from ? [period, other] : [period];
+  return compose(
+    periods.map(each => describeTotals(within(totals, each), each, coach.profile.unit)),
+  );
+}
+
+export const answerTotals: Answerer = ({ liftIds, period: asked, text }, training) => {
   const period = asked ?? allTime(training.today);
-  const sessions = within(training.totals, period);
   const [likeliest] = liftIds;
-  if (!likeliest) {
-    // "This month against last month" names a second period.
-    const [, rest = ''] = text.split(/\b(?:to|with|vs|versus|against|than|and|or)\b/);
-    const [span = ''] = /week|month|year/.exec(text) ?? [];
-    const other = periodIn(rest.replace(/last$/, `last ${span}`), training.today);
-    const periods = other && other.from !== period.from ? [period, other] : [period];
-    return compose(
-      periods.map(each =>
-        describeTotals(within(training.totals, each), each, training.coach.profile.unit),
-      ),
-    );
-  }
+  if (!likeliest) return totalsOfAllLifts(period, text, training);
 
-  const parts = liftIds.flatMap(liftId => {
-    const total = sum(sessions.map(({ amounts }) => amounts[liftId] ?? 0));
-    return total > 0
-      ? [`${formatCount(total)} ${LIFTS[liftId].measure} of the ${nameOf(liftId)}`]
-      : [];
-  });
+  const sessions = within(training.totals, period);
+  const parts = liftIds
+    .map(liftId => ({ liftId, total: sum(sessions.map(({ amounts }) => amounts[liftId] ?? 0)) }))
+    .filter(({ total }) => total > 0)
+    .map(
+      ({ liftId, total }) =>
+        `${formatCount(total)} ${LIFTS[liftId].measure} of the ${nameOf(liftId)}`,
+    );
   if (parts.length === 0) return compose([`You logged no ${nameOf(likeliest)} ${period.name}.`]);
+
   const withLift = sessions.filter(({ amounts }) => liftIds.some(liftId => amounts[liftId]));
   return compose([
     {
@@ -39,32 +77,39 @@ export const totals: Answer = ({ liftIds, period: asked, text }, training) => {
   ]);
 };
 
-export const last: Answer = (question, training) => {
-  const { liftIds, period } = question;
-  if (liftIds.length > 0) return (period ? totals : progress)(question, training);
-  const { recent, coach, today } = training;
-  const report = (period ? within(recent, period) : recent).at(-1);
-  if (!report) return compose([`You logged no session ${period?.name ?? 'yet'}.`]);
-
-  const done = [
+function describeSession(report: Report, { coach, today }: Training): Remark {
+  const { unit } = coach.profile;
+  const parts = [
     ...report.lifts.map(
       ({ liftId, performance }) =>
-        `the ${nameOf(liftId)} (${formatPerformance(liftId, performance, coach.profile.unit)})`,
+        `the ${nameOf(liftId)} (${formatPerformance(liftId, performance, unit)})`,
     ),
-    ...report.cardio.map(log => `cardio (${formatCardio(log, coach.profile.unit)})`),
+    ...report.cardio.map(log => `cardio (${formatCardio(log, unit)})`),
   ];
+  const what = parts.length > 0 ? listOf(parts) : 'only warm-up sets';
+  const howLong = plural(Math.round(report.durationS / 60), 'minute');
   const howHard =
     report.effort === null ? '' : `, at an average effort of ${formatEffort(report.effort)}`;
-  return compose([
-    {
-      text: `On ${formatDate(report.date, today)} you did ${listOf(done) || 'only warm-up sets'}. It took ${plural(Math.round(report.durationS / 60), 'minute')}${howHard}.`,
-      cites: [report],
-    },
-  ]);
+  return {
+    text: `On ${formatLongDate(report.date, today)} you did ${what}. It took ${howLong}${howHard}.`,
+    cites: [report],
+  };
+}
+
+export const answerLastSession: Answerer = (question, training) => {
+  const { liftIds, period } = question;
+  if (liftIds.length > 0) {
+    return period ? answerTotals(question, training) : answerProgress(question, training);
+  }
+
+  const reports = period ? within(training.recent, period) : training.recent;
+  const latest = reports.at(-1);
+  if (!latest) return compose([`You logged no session ${period?.name ?? 'yet'}.`]);
+  return compose([describeSession(latest, training)]);
 };
 
-export const effort: Answer = ({ period: asked }, { recent, today }) => {
-  const period = asked ?? lastDays(14, today);
+export const answerEffort: Answerer = ({ period: asked }, { recent, today }) => {
+  const period = asked ?? lastDays(DEFAULT_EFFORT_DAYS, today);
   const sessions = within(recent, period);
   const average = mean(sessions.flatMap(report => report.effort ?? []));
   return compose(
@@ -76,7 +121,7 @@ export const effort: Answer = ({ period: asked }, { recent, today }) => {
     ],
     [
       'Effort, or RPE, says how hard a set was. At 10 you had nothing left, at 9 one rep, at 8 two and at 7 three.',
-      'A lift moves up when you finish it at 8 or less, and earns a heavier bell at 7 or less.',
+      `A lift moves up when you finish it at ${EFFORT_TO_ADD} or less, and earns a heavier bell at ${EFFORT_TO_QUALIFY} or less.`,
     ],
   );
 };

@@ -1,6 +1,6 @@
 import { countTo, isComplex, LIFT_IDS, LIFTS, type LiftId } from '@rung/domain';
 import { liftsIn, type Training } from '../training.ts';
-import { plain, stemsOf } from './spelling.ts';
+import { normalize, stemsOf } from './spelling.ts';
 
 const NICKNAMES: [RegExp, string][] = [
   [/\b(tgu|getup)s?\b/g, 'get up'],
@@ -13,7 +13,7 @@ const NICKNAMES: [RegExp, string][] = [
 
 /** How many words of a lift's name stand together in the text, counted from the name's end. */
 function wordsSaid(liftId: LiftId, said: string): number {
-  const stems = stemsOf(plain(LIFTS[liftId].name));
+  const stems = stemsOf(normalize(LIFTS[liftId].name));
   const words =
     countTo(stems.length).findLast(count => said.includes(` ${stems.slice(-count).join(' ')} `)) ??
     0;

@@ -1,108 +1,148 @@
-import { addDays, mondayOf, weekdayOf, type LocalDate } from '@rung/domain';
+import { addDays, mondayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
 import { lastDays, type Period } from '../periods.ts';
 
-const MONTHS = [
-  'jan(uary)?',
-  'feb(ruary)?',
-  'mar(ch)?',
-  'apr(il)?',
-  '(?<=(in|since|of) )may',
-  'jun(e)?',
-  'jul(y)?',
-  'aug(ust)?',
-  'sep(t|tember)?',
-  'oct(ober)?',
-  'nov(ember)?',
-  'dec(ember)?',
+const MONTH_NAMES = [
+  /\bjan(uary)?\b/,
+  /\bfeb(ruary)?\b/,
+  /\bmar(ch)?\b/,
+  /\bapr(il)?\b/,
+  // By itself, "may" is more likely the verb.
+  /(in|since|of) may\b/,
+  /\bjune?\b/,
+  /\bjuly?\b/,
+  /\baug(ust)?\b/,
+  /\bsep(t|tember)?\b/,
+  /\boct(ober)?\b/,
+  /\bnov(ember)?\b/,
+  /\bdec(ember)?\b/,
 ];
-const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
-const NUMBERS = [
-  'one',
-  'two',
-  'three',
-  'four',
-  'five',
-  'six',
-  'seven',
-  'eight',
-  'nine',
-  'ten',
-  'eleven',
-  'twelve',
+
+const WEEKDAY_NAMES = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
 ];
+
+const COUNTS = new Map([
+  ['one', 1],
+  ['two', 2],
+  ['three', 3],
+  ['few', 3],
+  ['four', 4],
+  ['five', 5],
+  ['six', 6],
+  ['seven', 7],
+  ['eight', 8],
+  ['nine', 9],
+  ['ten', 10],
+  ['eleven', 11],
+  ['twelve', 12],
+]);
+
 const DAYS_IN: Record<string, number> = { day: 1, week: 7, fortnight: 14, month: 30, year: 365 };
 
-type Reader = (text: string, today: LocalDate) => Period | null;
+/** "the last week", "past 3 months" */
+const PAST_UNITS = /\b(?:the last|past) (?:(\d{1,3}|[a-z]+) )?(day|week|fortnight|month|year)/;
+/** "last 3 weeks". It needs the count, because a bare "last week" is the calendar's. */
+const LAST_UNITS = /\blast (\d{1,3}|[a-z]+) (day|week|fortnight|month|year)s\b/;
 
-function whole(start: dayjs.Dayjs, unit: 'month' | 'year', name: string): Period {
+/** A word that is no count, as in "the last whole week", counts as one. */
+function parseCount(word: string): number {
+  const number = Number(word);
+  return number > 0 ? number : (COUNTS.get(word) ?? 1);
+}
+
+/** A number of days that ends today. */
+function rollingPeriodIn(text: string, today: LocalDate): Period | null {
+  const [, count = '1', unit = ''] = PAST_UNITS.exec(text) ?? LAST_UNITS.exec(text) ?? [];
+  const days = DAYS_IN[unit];
+  return days ? lastDays(parseCount(count) * days, today) : null;
+}
+
+/** The whole month or year that holds `day`. */
+function periodAround(day: dayjs.Dayjs, unit: 'month' | 'year', name: string): Period {
   return {
-    from: start.startOf(unit).format('YYYY-MM-DD'),
-    to: start.endOf(unit).format('YYYY-MM-DD'),
+    from: day.startOf(unit).format('YYYY-MM-DD'),
+    to: day.endOf(unit).format('YYYY-MM-DD'),
     name,
   };
 }
 
-/** "last week", "this month" */
-const calendarPeriod: Reader = (text, today) => {
-  const [name, which, unit] =
-    /\b(this|last|previous) (week|month|year)/.exec(
-      text.replace(/\b(the|my) (?=week\b|month\b)/, 'this '),
-    ) ?? [];
-  if (!name) return null;
-  const back = which === 'this' ? 0 : 1;
+/** "last week", "this month". "My week" and "the month" mean this one. */
+function calendarPeriodIn(text: string, today: LocalDate): Period | null {
+  const spelledOut = text.replace(/\b(?:the|my) (week|month)\b/, 'this $1');
+  const match = /\b(this|last|previous) (week|month|year)/.exec(spelledOut);
+  if (!match) return null;
+
+  const [name, which, unit] = match;
+  const unitsAgo = which === 'this' ? 0 : 1;
   if (unit === 'month' || unit === 'year') {
-    return whole(dayjs(today).subtract(back, unit), unit, name);
+    return periodAround(dayjs(today).subtract(unitsAgo, unit), unit, name);
   }
-  const from = addDays(mondayOf(today), -7 * back);
-  return { from, to: addDays(from, 6), name };
-};
+  const monday = addDays(mondayOf(today), -7 * unitsAgo);
+  return { from: monday, to: addDays(monday, 6), name };
+}
 
-/** "last 3 weeks", "the past month" */
-const rollingPeriod: Reader = (text, today) => {
-  const [, number = '', unit = ''] =
-    /\b(?:the last|past|last(?= \w+ \w+s\b)) (?:(\d{1,3}|[a-z]+) )?(day|week|fortnight|month|year)/.exec(
-      text,
-    ) ?? [];
-  const length = DAYS_IN[unit];
-  if (!length) return null;
-  const times = Number(number) || NUMBERS.indexOf(number) + 1 || (number === 'few' ? 3 : 1);
-  return lastDays(times * length, today);
-};
+function oneDay(date: LocalDate, name: string): Period {
+  return { from: date, to: date, name };
+}
 
-/** "today", "yesterday", "on Monday" */
-const oneDay: Reader = (text, today) => {
-  const weekday = WEEKDAYS.findIndex(name => new RegExp(`${name}\\b`).test(text)) + 1;
-  const back = (days: number, name: string): Period => ({
-    from: addDays(today, -days),
-    to: addDays(today, -days),
-    name,
-  });
-  if (text.includes('yesterday')) return back(1, 'yesterday');
-  if (text.includes('today')) return back(0, 'today');
-  const daysAgo = (weekdayOf(today) - weekday + 7) % 7;
-  return weekday === 0 ? null : back(daysAgo, dayjs(addDays(today, -daysAgo)).format('[on] dddd'));
-};
+/** "today", "yesterday", or "on Monday" for the latest Monday. */
+function dayIn(text: string, today: LocalDate): Period | null {
+  if (text.includes('yesterday')) return oneDay(addDays(today, -1), 'yesterday');
+  if (text.includes('today')) return oneDay(today, 'today');
 
-/** "in March", "march 2026", "in 2026" */
-const namedPeriod: Reader = (text, today) => {
-  const month = MONTHS.findIndex(name => new RegExp(`\\b${name}\\b`).test(text));
-  const year = /\b20\d\d\b/.exec(text)?.[0];
-  if (month === -1) return year ? whole(dayjs(`${year}-01-01`), 'year', `in ${year}`) : null;
-  const inYear = dayjs(`${year ?? today.slice(0, 4)}-01-01`).month(month);
-  const start = !year && inYear.isAfter(today) ? inYear.subtract(1, 'year') : inYear;
-  return whole(start, 'month', start.format('[in] MMMM YYYY'));
-};
+  const index = WEEKDAY_NAMES.findIndex(name => new RegExp(`${name}\\b`).test(text));
+  if (index === -1) return null;
+  const thisWeek = addDays(mondayOf(today), index);
+  const date = thisWeek > today ? addDays(thisWeek, -7) : thisWeek;
+  return oneDay(date, `on ${dayjs(date).format('dddd')}`);
+}
 
-/** The stretch of time that a question names, if it names one. */
+function januaryOfYearIn(text: string): dayjs.Dayjs | null {
+  const match = /\b20\d\d\b/.exec(text);
+  return match && dayjs(`${match[0]}-01-01`);
+}
+
+function latestMonth(index: number, today: LocalDate): dayjs.Dayjs {
+  const thisYear = dayjs(today).startOf('year').month(index);
+  return thisYear.isAfter(today) ? thisYear.subtract(1, 'year') : thisYear;
+}
+
+/** "March 2026", or "in March" for the latest March. */
+function monthIn(text: string, today: LocalDate): Period | null {
+  const index = MONTH_NAMES.findIndex(name => name.test(text));
+  if (index === -1) return null;
+  const january = januaryOfYearIn(text);
+  const month = january ? january.month(index) : latestMonth(index, today);
+  return periodAround(month, 'month', `in ${month.format('MMMM YYYY')}`);
+}
+
+/** "in 2026" */
+function yearIn(text: string): Period | null {
+  const january = januaryOfYearIn(text);
+  return january && periodAround(january, 'year', `in ${january.year()}`);
+}
+
+/** The stretch of time that a question names, if it names one. It never runs past today. */
 export function periodIn(question: string, today: LocalDate): Period | null {
   const text = question.toLowerCase();
-  const [period] = [rollingPeriod, calendarPeriod, oneDay, namedPeriod].flatMap(
-    read => read(text, today) ?? [],
-  );
+  const period =
+    rollingPeriodIn(text, today) ??
+    calendarPeriodIn(text, today) ??
+    dayIn(text, today) ??
+    monthIn(text, today) ??
+    yearIn(text);
   if (!period) return null;
+
   if (/\bsince\b/.test(text)) {
-    return { from: period.from, to: today, name: `since ${period.name.replace(/^(in|on) /, '')}` };
+    const start = period.name.replace(/^(in|on) /, '');
+    return { from: period.from, to: today, name: `since ${start}` };
   }
-  return { ...period, to: period.to < today ? period.to : today };
+  return period.to > today ? { ...period, to: today } : period;
 }

@@ -4,7 +4,7 @@ import type { Period } from '../periods.ts';
 import type { Training } from '../training.ts';
 import { liftsNamed } from './liftNames.ts';
 import { periodIn } from './periodNames.ts';
-import { plain, respell } from './spelling.ts';
+import { fixTypos, normalize } from './spelling.ts';
 import { sportIn } from './sportNames.ts';
 import { topicOf, type Topic } from './topics.ts';
 
@@ -14,16 +14,17 @@ export type Question = {
   liftIds: LiftId[];
   period: Period | null;
   sport: Modality | null;
+  /** Normalized, and with its typos fixed. */
   text: string;
 };
 
-export type Answer = (question: Question, training: Training) => CoachText;
+export type Answerer = (question: Question, training: Training) => CoachText;
 
-export function readQuestion(typed: string, training: Training): Question {
+export function parseQuestion(typed: string, training: Training): Question {
   // Days "in a row" are about neither the lift nor the sport.
-  const text = respell(plain(typed)).replace(' in a row', ' streak');
+  const text = fixTypos(normalize(typed)).replace(' in a row', ' streak');
   const liftIds = liftsNamed(text, training);
-  const period = periodIn(respell(typed.toLowerCase()), training.today);
+  const period = periodIn(fixTypos(typed.toLowerCase()), training.today);
   const sport = sportIn(text);
 
   return { topic: topicOf(text), liftIds, period, sport, text };

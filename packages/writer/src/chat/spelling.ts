@@ -1,7 +1,7 @@
 import distanceBetween from 'damerau-levenshtein';
 import { stemmer } from 'stemmer';
 
-/** Words worth rescuing from a slip, none of which is one slip away from an everyday word. */
+/** The words whose typos are fixed. None of them is one typo away from an everyday word. */
 const KEY_WORDS = [
   'squat',
   'squats',
@@ -25,15 +25,18 @@ const KEY_WORDS = [
   'workout',
 ];
 
-export function respell(text: string): string {
-  return text.replace(/[a-z]{4,12}/g, word =>
-    KEY_WORDS.some(known => known.startsWith(word) || word.startsWith(known))
-      ? word
-      : (KEY_WORDS.find(known => distanceBetween(word, known).steps === 1) ?? word),
-  );
+function fixTypo(word: string): string {
+  const isFormOfKeyWord = KEY_WORDS.some(known => known.startsWith(word) || word.startsWith(known));
+  if (isFormOfKeyWord) return word;
+  return KEY_WORDS.find(known => distanceBetween(word, known).steps === 1) ?? word;
 }
 
-export function plain(text: string): string {
+export function fixTypos(text: string): string {
+  return text.replace(/[a-z]{4,12}/g, fixTypo);
+}
+
+/** Lower-case words and numbers with one space between them. "Didn't" becomes "didnt". */
+export function normalize(text: string): string {
   return text
     .toLowerCase()
     .replace(/['’]/g, '')

@@ -1,12 +1,16 @@
 import { EXERCISE_IDS } from '@rung/domain';
 import MiniSearch from 'minisearch';
 import EXAMPLES from './examples.json';
-import { plain, stemsOf } from './spelling.ts';
+import { normalize, stemsOf } from './spelling.ts';
 import { CARDIO_WORDS } from './sportNames.ts';
 
 // A question takes the topic whose examples it is most like. To teach chat a wording, add an example.
 
 export type Topic = keyof typeof EXAMPLES;
+
+function isTopic(name: unknown): name is Topic {
+  return typeof name === 'string' && Object.hasOwn(EXAMPLES, name);
+}
 
 /** Missing pain would be worse than any other mistake, so these words settle the topic alone. */
 const PAIN_WORDS = new RegExp(
@@ -20,7 +24,7 @@ const PAIN_WORDS = new RegExp(
 );
 
 /** These count for more than the other words of a topic's examples. */
-const TELLING_WORDS: Record<string, string> = {
+const KEYWORDS: Partial<Record<Topic, string>> = {
   balance: 'imbalance uneven',
   bell: 'heavier bigger outgrow',
   best: 'best record pr prs pb pbs heaviest',
@@ -35,37 +39,37 @@ const TELLING_WORDS: Record<string, string> = {
   technique: 'form technique cues tips',
   totals: 'total altogether volume',
   why: 'why whyd reason',
-} satisfies Partial<Record<Topic, string>>;
+};
 
+/** The last word of each exercise's name, but for the "up" of get-up and push-up. */
 const MOVEMENT_STEMS = new Set(
-  EXERCISE_IDS.flatMap(id => stemsOf(plain(id)).slice(-1)).filter(stem => stem !== 'up'),
+  EXERCISE_IDS.flatMap(id => stemsOf(normalize(id)).slice(-1)).filter(stem => stem !== 'up'),
 );
 
 /** Words and pairs of words. Every lift reads alike here, as does every sport and every number. */
 function termsOf(question: string): string[] {
-  const words = stemsOf(plain(question.replace(CARDIO_WORDS, 'cardio').replace(/\d+/g, ' 0 '))).map(
-    stem => (MOVEMENT_STEMS.has(stem) ? 'movement' : stem),
+  const generic = question.replace(CARDIO_WORDS, 'cardio').replace(/\d+/g, ' 0 ');
+  const words = stemsOf(normalize(generic)).map(stem =>
+    MOVEMENT_STEMS.has(stem) ? 'movement' : stem,
   );
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
   return [...new Set([...words, ...pairs])];
 }
 
 const topics = new MiniSearch({
-  fields: ['questions', 'tellingWords'],
+  fields: ['questions', 'keywords'],
   tokenize: questions => questions.split('\n').flatMap(termsOf),
   // By default a topic would earn a floor for each word that it has at all, however common.
-  searchOptions: { boost: { tellingWords: 4 }, bm25: { k: 1.2, b: 0.75, d: 0 } },
+  searchOptions: { boost: { keywords: 4 }, bm25: { k: 1.2, b: 0.75, d: 0 } },
 });
 topics.addAll(
-  Object.entries(EXAMPLES).map(([id, questions]) => ({
-    id,
-    questions: questions.join('\n'),
-    tellingWords: TELLING_WORDS[id],
-  })),
+  Object.keys(EXAMPLES)
+    .filter(isTopic)
+    .map(id => ({ id, questions: EXAMPLES[id].join('\n'), keywords: KEYWORDS[id] })),
 );
 
 export function topicOf(question: string): Topic {
   if (PAIN_WORDS.test(question)) return 'pain';
-  const [likeliest] = topics.search(question);
-  return likeliest ? (likeliest.id as Topic) : 'elsewhere';
+  const likeliest: unknown = topics.search(question)[0]?.id;
+  return isTopic(likeliest) ? likeliest : 'elsewhere';
 }

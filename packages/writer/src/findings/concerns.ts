@@ -16,8 +16,10 @@ import { nameOf, type Remark } from '../words.ts';
 /** Something worth changing, and what to do about it. */
 export type Concern = Remark & { advice: string };
 
-const SESSIONS_TO_STALL = 3;
-const UNEVEN_SHARE = 0.9;
+export const SESSIONS_TO_STALL = 3;
+/** The sides are uneven when the weaker falls short of the stronger by more than this. */
+export const UNEVEN_PERCENT = 10;
+const SESSIONS_TO_COMPARE_SIDES = 3;
 const ENOUGH_SLEEP_HOURS = 7;
 const NIGHTS_TO_COMPARE = 3;
 const NOTABLE_EFFORT = 0.4;
@@ -37,10 +39,9 @@ export function adviceFor(liftId: LiftId, cause: Cause): string {
 }
 
 export function stallOf(reports: Report[], liftId: LiftId): Concern | null {
-  const outings = sessionsOfLift(reports, liftId).filter(({ outcome }) => outcome !== null);
-  const stuck = outings.slice(
-    outings.findLastIndex(({ outcome }) => outcome?.decision === 'add') + 1,
-  );
+  const sessions = sessionsOfLift(reports, liftId).filter(({ outcome }) => outcome !== null);
+  const lastAdd = sessions.findLastIndex(({ outcome }) => outcome?.decision === 'add');
+  const stuck = sessions.slice(lastAdd + 1);
   const cause = stuck.at(-1)?.outcome?.cause;
   if (stuck.length < SESSIONS_TO_STALL || !cause) return null;
   const effort = formatEffort(mean(stuck.map(({ performance }) => performance.effort)) ?? 0);
@@ -53,33 +54,35 @@ export function stallOf(reports: Report[], liftId: LiftId): Concern | null {
 
 export function imbalanceOf(reports: Report[], liftId: LiftId): Concern | null {
   if (LIFTS[liftId].sides === 1) return null;
-  const outings = sessionsOfLift(reports, liftId).slice(-3);
-  const left = sum(outings.map(({ performance }) => performance.onLeft));
-  const right = sum(outings.flatMap(({ performance }) => performance.amounts)) - left;
-  if (Math.min(left, right) >= Math.max(left, right) * UNEVEN_SHARE) return null;
+  const sessions = sessionsOfLift(reports, liftId).slice(-SESSIONS_TO_COMPARE_SIDES);
+  const left = sum(sessions.map(({ performance }) => performance.onLeft));
+  const right = sum(sessions.flatMap(({ performance }) => performance.amounts)) - left;
+  const allowedGap = (Math.max(left, right) * UNEVEN_PERCENT) / 100;
+  if (Math.abs(left - right) <= allowedGap) return null;
   return {
     text: `Lately your ${nameOf(liftId)} has had ${formatAmount(liftId, left)} on the left and ${formatAmount(liftId, right)} on the right.`,
-    cites: outings.slice(-1).map(({ report }) => report),
+    cites: sessions.slice(-1).map(({ report }) => report),
     advice: `start the ${nameOf(liftId)} on your ${left < right ? 'left' : 'right'}, and do no more on the other side than you did there.`,
   };
 }
 
-export function sleepLink({ recent, days }: Training): Concern | null {
+export function sleepConcernIn({ recent, days }: Training): Concern | null {
   const hoursBefore = new Map(days.map(({ date, sleep }) => [date, sleep?.value]));
-  const effortsAfter = (fits: (hours: number) => boolean): number[] =>
-    recent.flatMap(({ date, effort, lifts }) => {
-      const hours = hoursBefore.get(date);
-      const isSuchNight = hours !== undefined && fits(hours);
-      return isSuchNight && effort !== null && lifts.length > 0 ? [effort] : [];
-    });
-  const tired = effortsAfter(hours => hours < ENOUGH_SLEEP_HOURS);
-  const rested = effortsAfter(hours => hours >= ENOUGH_SLEEP_HOURS);
-  const [hard, easy] = [mean(tired) ?? 0, mean(rested) ?? 0];
-  if (Math.min(tired.length, rested.length) < NIGHTS_TO_COMPARE || hard - easy < NOTABLE_EFFORT) {
-    return null;
+  const tired: number[] = [];
+  const rested: number[] = [];
+  for (const { date, effort, lifts } of recent) {
+    const hours = hoursBefore.get(date);
+    if (hours === undefined || effort === null || lifts.length === 0) continue;
+    if (hours < ENOUGH_SLEEP_HOURS) tired.push(effort);
+    else rested.push(effort);
   }
+  if (tired.length < NIGHTS_TO_COMPARE || rested.length < NIGHTS_TO_COMPARE) return null;
+
+  const tiredEffort = mean(tired) ?? 0;
+  const restedEffort = mean(rested) ?? 0;
+  if (tiredEffort - restedEffort < NOTABLE_EFFORT) return null;
   return {
-    text: `Your ${tired.length} sessions after less than ${ENOUGH_SLEEP_HOURS} hours of sleep averaged effort ${formatEffort(hard)}, against ${formatEffort(easy)} after longer nights.`,
+    text: `Your ${tired.length} sessions after less than ${ENOUGH_SLEEP_HOURS} hours of sleep averaged effort ${formatEffort(tiredEffort)}, against ${formatEffort(restedEffort)} after longer nights.`,
     advice: `get ${ENOUGH_SLEEP_HOURS} hours of sleep or more before your next session.`,
   };
 }
@@ -88,9 +91,10 @@ export function sleepLink({ recent, days }: Training): Concern | null {
 export function concernsIn(training: Training): Concern[] {
   const { recent } = training;
   const lifts = liftsTrainedNow(training);
-  const firstOf = (find: typeof stallOf): Concern | undefined =>
-    lifts.flatMap(liftId => find(recent, liftId) ?? [])[0];
-  return [firstOf(imbalanceOf), firstOf(stallOf), sleepLink(training)].flatMap(
-    concern => concern ?? [],
-  );
+  const concerns = [
+    lifts.map(liftId => imbalanceOf(recent, liftId)).find(Boolean),
+    lifts.map(liftId => stallOf(recent, liftId)).find(Boolean),
+    sleepConcernIn(training),
+  ];
+  return concerns.filter(concern => concern !== null && concern !== undefined);
 }

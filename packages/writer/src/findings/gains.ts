@@ -20,38 +20,44 @@ import {
   type LiftInSession,
   type Training,
 } from '../training.ts';
-import { nameOf, formatPerformance, type Remark } from '../words.ts';
+import { formatPerformance, nameOf, type Remark } from '../words.ts';
 
 export type Gain = { liftId: LiftId; first: LiftInSession; last: LiftInSession };
 
-/** A heavier bell outweighs any number of extra reps. */
-function sizeOf({ first: { performance: before }, last: { performance: after } }: Gain): number {
-  return after.loadKg > before.loadKg
-    ? 100 + after.loadKg - before.loadKg
-    : sum(after.amounts) / Math.max(1, sum(before.amounts));
+const GAINS_NAMED = 2;
+
+/** Added to a gain in load, so that it outranks any number of extra reps. */
+const HEAVIER_BELL_BONUS = 100;
+
+function sizeOf({ first, last }: Gain): number {
+  const extraKg = last.performance.loadKg - first.performance.loadKg;
+  if (extraKg > 0) return HEAVIER_BELL_BONUS + extraKg;
+  return sum(last.performance.amounts) / Math.max(1, sum(first.performance.amounts));
+}
+
+function gainOf(reports: Report[], liftId: LiftId): Gain | null {
+  const fullSessions = sessionsOfLift(reports, liftId).filter(
+    ({ outcome }) => outcome && !outcome.isReduced,
+  );
+  const [first] = fullSessions;
+  const last = fullSessions.at(-1);
+  if (!first || !last) return null;
+  return compare(first.performance, last.performance) === 'improving'
+    ? { liftId, first, last }
+    : null;
 }
 
 /** The lifts that ended these sessions better than they began them, the biggest gain first. */
 export function gainsOver(reports: Report[]): Gain[] {
   return liftsIn(reports)
-    .flatMap(liftId => {
-      const outings = sessionsOfLift(reports, liftId).filter(
-        ({ outcome }) => outcome?.isReduced === false,
-      );
-      const [first] = outings;
-      const last = outings.at(-1);
-      return first && last && compare(first.performance, last.performance) === 'improving'
-        ? [{ liftId, first, last }]
-        : [];
-    })
+    .map(liftId => gainOf(reports, liftId))
+    .filter(gain => gain !== null)
     .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
-export function describeGain({ liftId, first, last }: Gain, unit: Unit): Remark {
-  const [before, after] = [
-    formatPerformance(liftId, first.performance, unit),
-    formatPerformance(liftId, last.performance, unit),
-  ];
+function describeGain({ liftId, first, last }: Gain, unit: Unit): Remark {
+  const before = formatPerformance(liftId, first.performance, unit);
+  const after = formatPerformance(liftId, last.performance, unit);
   const text =
     before === after
       ? `Your ${nameOf(liftId)} held ${after} while the rest fell from ${first.performance.restS} to ${last.performance.restS} s.`
@@ -59,20 +65,25 @@ export function describeGain({ liftId, first, last }: Gain, unit: Unit): Remark 
   return { text, cites: [first.report, last.report] };
 }
 
-export type BellAhead = { liftId: LiftId; position: Position; load: string; sessionsLeft: number };
+export function describeBiggestGains(gains: Gain[], unit: Unit): Remark[] {
+  return gains.slice(0, GAINS_NAMED).map(gain => describeGain(gain, unit));
+}
 
-export function bellAhead(
+/** The heavier bell that a lift is working toward. With no sessions left, it is earned. */
+export type NextBell = { liftId: LiftId; position: Position; load: string; sessionsLeft: number };
+
+export function nextBellOf(
   { coach: { positions, profile } }: Training,
   liftId: LiftId,
-): BellAhead | null {
+): NextBell | null {
   const position = positions[liftId];
-  const loadKg = position && loadToEarn(liftId, position.loadKg, profile);
-  if (!position || !loadKg) return null;
-  const stepsToTop = sum(
-    ladderStages(liftId, position).map(({ kind, steps, climbed }) =>
-      kind === 'rest' ? 0 : steps - climbed,
-    ),
-  );
+  if (!position) return null;
+  const loadKg = loadToEarn(liftId, position.loadKg, profile);
+  if (!loadKg) return null;
+
+  // Shorter rests play no part in earning a bell.
+  const stages = ladderStages(liftId, position).filter(({ kind }) => kind !== 'rest');
+  const stepsToTop = sum(stages.map(({ steps, climbed }) => steps - climbed));
   const sessionsLeft = hasEarnedBell(position)
     ? 0
     : stepsToTop + SESSIONS_TO_EARN_BELL - position.streak;
@@ -80,13 +91,14 @@ export function bellAhead(
 }
 
 /** The lifts being trained now, the nearest to a heavier bell first. */
-export function bellsAhead(training: Training): BellAhead[] {
+export function nextBells(training: Training): NextBell[] {
   return liftsTrainedNow(training)
-    .flatMap(liftId => bellAhead(training, liftId) ?? [])
+    .map(liftId => nextBellOf(training, liftId))
+    .filter(bell => bell !== null)
     .sort((a, b) => a.sessionsLeft - b.sessionsLeft);
 }
 
-export function describeBellAhead({ liftId, load, sessionsLeft }: BellAhead): string {
+export function describeNextBell({ liftId, load, sessionsLeft }: NextBell): string {
   return sessionsLeft === 0
     ? `Your ${nameOf(liftId)} has earned ${load}.`
     : `Your ${nameOf(liftId)} is ${plural(sessionsLeft, 'good session')} from ${load}, if the top of its ladder feels like effort ${EFFORT_TO_QUALIFY} or less.`;

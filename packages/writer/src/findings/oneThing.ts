@@ -1,20 +1,20 @@
 import {
-  daysBetween,
   easeBackOffer,
   EFFORT_TO_QUALIFY,
   EXERCISES,
   heavierLoad,
   isDecided,
+  maxBy,
   movementsOf,
   plural,
   type LiftId,
   type Target,
 } from '@rung/domain';
-import type { Period } from '../periods.ts';
+import { weeksIn, type Period } from '../periods.ts';
 import { sessionsOfLift, type Training } from '../training.ts';
 import { formatDose, nameOf } from '../words.ts';
 import { adviceFor, concernsIn, stallOf } from './concerns.ts';
-import { bellsAhead, describeBellAhead, type BellAhead } from './gains.ts';
+import { describeNextBell, nextBells, type NextBell } from './gains.ts';
 import { daysShortOfPlan } from './sums.ts';
 
 // A text ends on the most useful thing to do. Each kind looks as far ahead as it looks back, so
@@ -22,18 +22,18 @@ import { daysShortOfPlan } from './sums.ts';
 
 const NEAR_BELL_SESSIONS = 2;
 
-function oneThing(
-  advice = 'start your next planned session, so that your ladders begin to move.',
-): string {
+const FIRST_ADVICE = 'start your next planned session, so that your ladders begin to move.';
+
+export function oneThing(advice: string): string {
   return `One thing to do: ${advice}`;
 }
 
-function ownsNextBell({ coach }: Training, { liftId, position }: BellAhead): boolean {
+function ownsNextBell({ coach }: Training, { liftId, position }: NextBell): boolean {
   return heavierLoad(liftId, position.loadKg, coach.profile) !== null;
 }
 
 function bellToTake(training: Training): string | undefined {
-  const earned = bellsAhead(training).find(
+  const earned = nextBells(training).find(
     bell => bell.sessionsLeft === 0 && ownsNextBell(training, bell),
   );
   return (
@@ -43,7 +43,7 @@ function bellToTake(training: Training): string | undefined {
 }
 
 function bellToBuy(training: Training): string | undefined {
-  const earned = bellsAhead(training).find(
+  const earned = nextBells(training).find(
     bell => bell.sessionsLeft === 0 && !ownsNextBell(training, bell),
   );
   return (
@@ -53,7 +53,7 @@ function bellToBuy(training: Training): string | undefined {
 }
 
 function bellToEarn(training: Training, targets: Target[]): string | undefined {
-  const near = bellsAhead(training)
+  const near = nextBells(training)
     .filter(
       bell => ownsNextBell(training, bell) && targets.some(({ liftId }) => liftId === bell.liftId),
     )
@@ -69,16 +69,17 @@ function firstCueOf(liftId: LiftId): string {
 }
 
 export function oneThingAfterSession(training: Training): string {
-  const lifts =
-    training.recent.findLast(report => report.lifts.some(isDecided))?.lifts.filter(isDecided) ?? [];
-  const [hardest] = [...lifts].sort((a, b) => b.performance.effort - a.performance.effort);
-  if (!hardest) return oneThing();
+  const latest = training.recent.findLast(report => report.lifts.some(isDecided));
+  const lifts = latest ? latest.lifts.filter(isDecided) : [];
+  const hardest = maxBy(lifts, ({ performance }) => performance.effort);
+  if (!hardest) return oneThing(FIRST_ADVICE);
 
-  const troubled = lifts.find(({ outcome }) => outcome.decision === 'back_off');
+  const backedOff = lifts.find(({ outcome }) => outcome.decision === 'back_off');
+  if (backedOff) return oneThing(adviceFor(backedOff.liftId, backedOff.outcome.cause));
+
   const { liftId, outcome } = hardest;
   return oneThing(
-    (troubled && adviceFor(troubled.liftId, troubled.outcome.cause)) ??
-      concernsIn(training)[0]?.advice ??
+    concernsIn(training)[0]?.advice ??
       bellToTake(training) ??
       `give the ${nameOf(liftId)} your attention at ${formatDose(liftId, outcome.next, training.coach.profile.unit)}. ${firstCueOf(liftId)}`,
   );
@@ -89,30 +90,35 @@ export function oneThingForToday(training: Training, targets: Target[]): string 
   if (away) return oneThing(`ease back in, since you last lifted ${away.daysAway} days ago.`);
 
   const { recent } = training;
-  const [leastKnown] = targets
-    .map(({ liftId }) => liftId)
-    .sort((a, b) => sessionsOfLift(recent, a).length - sessionsOfLift(recent, b).length);
+  const liftIds = targets.map(({ liftId }) => liftId);
+  const stall = liftIds.map(liftId => stallOf(recent, liftId)).find(Boolean);
+  if (stall) return oneThing(stall.advice);
+
+  const timesDone = (liftId: LiftId): number => sessionsOfLift(recent, liftId).length;
+  const [leastPractised] = liftIds.sort((a, b) => timesDone(a) - timesDone(b));
+  if (!leastPractised) return oneThing(FIRST_ADVICE);
   return oneThing(
-    targets.flatMap(({ liftId }) => stallOf(recent, liftId)?.advice ?? [])[0] ??
-      bellToEarn(training, targets) ??
-      (leastKnown && `take care over the ${nameOf(leastKnown)}. ${firstCueOf(leastKnown)}`),
+    bellToEarn(training, targets) ??
+      `take care over the ${nameOf(leastPractised)}. ${firstCueOf(leastPractised)}`,
   );
 }
 
 export function oneThingAfterPeriod(training: Training, period: Period): string {
   const daysAWeek = training.coach.profile.weekdays.length;
   const shortfall = daysShortOfPlan(training, period);
-  const isOftenShort = shortfall * 7 > daysBetween(period.from, period.to);
-  if (isOftenShort) {
+  const missedADayAWeek = shortfall >= weeksIn(period);
+  if (missedADayAWeek) {
     return oneThing(
       `get all ${daysAWeek} days in next week, even if one is a short session. You were ${plural(shortfall, 'day')} short.`,
     );
   }
 
-  const next = bellsAhead(training).find(({ sessionsLeft }) => sessionsLeft > 0);
+  const next = nextBells(training).find(({ sessionsLeft }) => sessionsLeft > 0);
+  const reward = next ? ` ${describeNextBell(next)}` : '';
+  // A session read takes the first concern, so a review takes the last.
   return oneThing(
     concernsIn(training).at(-1)?.advice ??
       bellToBuy(training) ??
-      `keep to your ${daysAWeek} days a week.${next ? ` ${describeBellAhead(next)}` : ''}`,
+      `keep to your ${daysAWeek} days a week.${reward}`,
   );
 }

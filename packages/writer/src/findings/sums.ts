@@ -1,6 +1,5 @@
 import {
   datesFrom,
-  daysBetween,
   formatCount,
   formatDistance,
   formatVolume,
@@ -13,9 +12,9 @@ import {
   type SessionTotals,
   type Unit,
 } from '@rung/domain';
-import { within, type Period } from '../periods.ts';
-import type { Training } from '../training.ts';
-import { formatDuration, listOf, type Remark } from '../words.ts';
+import { weeksIn, within, type Period } from '../periods.ts';
+import { hasSets, type Training } from '../training.ts';
+import { listOf, spellDuration, type Remark } from '../words.ts';
 
 const SPORTS: Record<Modality, string> = {
   run: 'running',
@@ -33,13 +32,24 @@ export function volumeIn(sessions: Pick<SessionTotals, 'volumeKg'>[]): number {
 
 export function describeTotals(sessions: SessionTotals[], { name }: Period, unit: Unit): Remark {
   if (sessions.length === 0) return { text: `You logged no session ${name}.` };
-  const total = (key: 'reps' | 'setCount' | 'durationS'): number =>
-    sum(sessions.map(session => session[key]));
-  const lifted = `${formatCount(total('reps'))} reps in ${formatCount(total('setCount'))} sets, for ${formatVolume(volumeIn(sessions), unit)} lifted`;
+  const reps = sum(sessions.map(session => session.reps));
+  const sets = sum(sessions.map(session => session.setCount));
+  const seconds = sum(sessions.map(session => session.durationS));
+  const lifting =
+    sets > 0
+      ? `: ${formatCount(reps)} reps in ${formatCount(sets)} sets, for ${formatVolume(volumeIn(sessions), unit)} lifted`
+      : '';
   return {
-    text: `You did ${plural(sessions.length, 'session')} ${name}, ${formatDuration(total('durationS'))} in all${total('setCount') > 0 ? `: ${lifted}` : ''}.`,
+    text: `You did ${plural(sessions.length, 'session')} ${name}, ${spellDuration(seconds)} in all${lifting}.`,
     cites: sessions.slice(-1),
   };
+}
+
+function describeSport(modality: Modality, logs: SessionTotals['cardio'], unit: Unit): string {
+  const seconds = sum(logs.map(log => log.durationS));
+  const metres = sum(logs.map(log => log.distanceM ?? 0));
+  const distance = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
+  return `${spellDuration(seconds)} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${distance})`;
 }
 
 export function describeCardio(
@@ -50,13 +60,9 @@ export function describeCardio(
 ): Remark {
   const isAsked = ({ modality }: { modality: Modality }): boolean =>
     only === null || modality === only;
-  const sports = [
-    ...groupBy(sessions.flatMap(({ cardio }) => cardio).filter(isAsked), log => log.modality),
-  ].map(([modality, logs]) => {
-    const metres = sum(logs.map(log => log.distanceM ?? 0));
-    const covered = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
-    return `${formatDuration(sum(logs.map(log => log.durationS)))} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${covered})`;
-  });
+  const asked = sessions.flatMap(({ cardio }) => cardio).filter(isAsked);
+  const bySport = groupBy(asked, log => log.modality);
+  const sports = [...bySport].map(([modality, logs]) => describeSport(modality, logs, unit));
   if (sports.length === 0) {
     return { text: `You logged no ${only ? SPORTS[only] : 'cardio'} ${name}.` };
   }
@@ -70,25 +76,27 @@ export function describeCardio(
 export function daysShortOfPlan({ totals, coach, today }: Training, period: Period): number {
   const lifted = new Set(
     within(totals, period)
-      .filter(({ setCount }) => setCount > 0)
+      .filter(hasSets)
       .map(({ date }) => date),
   );
   const began = totals[0]?.date ?? today;
-  const planned = datesFrom(began > period.from ? began : period.from, period.to).filter(
+  const from = began > period.from ? began : period.from;
+  const planned = datesFrom(from, period.to).filter(
     date => isTrainingDay(coach.profile, date) && (date < today || lifted.has(date)),
   );
   return Math.max(0, planned.length - lifted.size);
 }
 
 export function describeConsistency({ totals, coach }: Training, period: Period): Remark {
-  const lifted = within(totals, period).filter(({ setCount }) => setCount > 0);
+  const lifted = within(totals, period).filter(hasSets);
   const [first] = lifted;
   if (!first) return { text: `You did not lift ${period.name}.` };
 
   // Someone who began inside the period is not blamed for the weeks before.
   const from = totals.some(({ date }) => date < period.from) ? period.from : first.date;
   const days = new Set(lifted.map(({ date }) => date)).size;
-  const perWeek = roundTo(days / Math.max(1, (daysBetween(from, period.to) + 1) / 7), 1);
+  const weeks = Math.max(1, weeksIn({ from, to: period.to }));
+  const perWeek = roundTo(days / weeks, 1);
   return {
     text: `You lifted on ${plural(days, 'day')} ${period.name}, which is ${perWeek} a week against the ${coach.profile.weekdays.length} you planned.`,
     cites: lifted.slice(-1),

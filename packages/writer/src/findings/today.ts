@@ -7,15 +7,16 @@ import {
   readinessBand,
   readinessOf,
   roundTo,
+  TIRED_PERCENT,
   todayIn,
   type ReadinessBand,
 } from '@rung/domain';
 import dayjs from 'dayjs';
 import type { Training } from '../training.ts';
-import { formatDuration, listOf } from '../words.ts';
+import { listOf, spellDuration } from '../words.ts';
 
 const MEANINGS: Record<ReadinessBand, string> = {
-  run_down: 'You are run down, so a session today is cut to 70%.',
+  run_down: `You are run down, so a session today is cut to ${TIRED_PERCENT}%.`,
   low: 'That is low, so no target goes up today.',
   tired: 'That is a little tired, and still enough to train as planned.',
   normal: 'That is normal for you.',
@@ -40,7 +41,8 @@ export function describeReadiness({ today, days, coach }: Training): string {
     restingHeartRate && `a resting heart rate of ${Math.round(restingHeartRate.value)}`,
     lastEffort && lastEffort.points < 0 && 'a very hard last session',
   ].filter(reason => typeof reason === 'string');
-  return `Your readiness is ${score}${reasons.length > 0 ? `, from ${listOf(reasons)}` : ''}. ${MEANINGS[readinessBand(score)]}`;
+  const because = reasons.length > 0 ? `, from ${listOf(reasons)}` : '';
+  return `Your readiness is ${score}${because}. ${MEANINGS[readinessBand(score)]}`;
 }
 
 export function describeNextSession({ coach, today }: Training): string {
@@ -51,10 +53,11 @@ export function describeNextSession({ coach, today }: Training): string {
   const name = isRetest
     ? `the ${program.family.title} retest`
     : `${program.family.title}, week ${week}, day ${day}`;
-  const session = `${name}, about ${formatDuration(estimatedSeconds(prescribe(coach, nextDay(coach))))}`;
+  const session = `${name}, about ${spellDuration(estimatedSeconds(prescribe(coach, nextDay(coach))))}`;
   if (state.kind === 'program_day') return `Today is ${session}.`;
 
   const when =
     state.nextDate === addDays(today, 1) ? 'Tomorrow' : dayjs(state.nextDate).format('dddd');
-  return `${state.kind === 'done' ? 'Today’s session is done' : 'Today is a rest day'}. ${when} is ${session}.`;
+  const aboutToday = state.kind === 'done' ? 'Today’s session is done.' : 'Today is a rest day.';
+  return `${aboutToday} ${when} is ${session}.`;
 }

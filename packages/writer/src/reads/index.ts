@@ -1,32 +1,31 @@
-import type { CoachText, ReadKind } from '@rung/contract';
+import { LONG_READ_SESSIONS, type CoachText, type ReadKind } from '@rung/contract';
 import {
   addDays,
   formatVolume,
   isDecided,
-  nextDay,
   plural,
-  prescribe,
   type LocalDate,
   type Report,
 } from '@rung/domain';
 import type { Draft } from '../draft.ts';
 import { concernsIn } from '../findings/concerns.ts';
-import { describeGain, gainsOver } from '../findings/gains.ts';
+import { describeBiggestGains, gainsOver } from '../findings/gains.ts';
 import { oneThingAfterPeriod, oneThingForToday } from '../findings/oneThing.ts';
 import { describeCardio, describeConsistency, describeTotals, volumeIn } from '../findings/sums.ts';
 import { describeNextSession, describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
-import type { Training } from '../training.ts';
-import { compose, formatDate, formatDose, listOf, nameOf, type Remark } from '../words.ts';
-import { readSession } from './session.ts';
+import { plannedTargets, type Training } from '../training.ts';
+import { compose, formatDose, formatLongDate, listOf, nameOf, type Remark } from '../words.ts';
+import { writeSessionRead } from './session.ts';
 
 const REVIEW_DAYS = { weekly: 7, monthly: 30 };
-const LONG_READ_SESSIONS = 30;
 const NOTABLE_PERCENT = 5;
+const DECISION_VERBS = { add: 'moved up', hold: 'held', back_off: 'backed off' };
 
 /** The dates whose totals a read needs: its own period, and the one before to compare with. */
 export function periodOfRead(kind: ReadKind, today: LocalDate): Period {
-  return lastDays(kind === 'weekly' || kind === 'monthly' ? 2 * REVIEW_DAYS[kind] : 1, today);
+  if (kind === 'weekly' || kind === 'monthly') return lastDays(2 * REVIEW_DAYS[kind], today);
+  return lastDays(1, today);
 }
 
 function describeLifts(reports: Report[], { coach }: Training): (Remark | string)[] {
@@ -34,17 +33,16 @@ function describeLifts(reports: Report[], { coach }: Training): (Remark | string
     lifts.filter(isDecided).map(({ outcome }) => outcome.decision),
   );
   if (decisions.length === 0) return [];
-  const tallies = Object.entries({ add: 'moved up', hold: 'held', back_off: 'backed off' }).flatMap(
-    ([wanted, verb]) => {
-      const times = decisions.filter(decision => decision === wanted).length;
-      return times === 0 ? [] : `${verb} ${times === 1 ? 'once' : `${times} times`}`;
-    },
-  );
+  const tallies = Object.entries(DECISION_VERBS)
+    .map(([kind, verb]) => ({
+      verb,
+      times: decisions.filter(decision => decision === kind).length,
+    }))
+    .filter(({ times }) => times > 0)
+    .map(({ verb, times }) => (times === 1 ? `${verb} once` : `${verb} ${times} times`));
   return [
     `Your lifts ${listOf(tallies)}.`,
-    ...gainsOver(reports)
-      .slice(0, 2)
-      .map(gain => describeGain(gain, coach.profile.unit)),
+    ...describeBiggestGains(gainsOver(reports), coach.profile.unit),
   ];
 }
 
@@ -55,15 +53,9 @@ function describeChange(now: number, before: number, days: number): string | nul
   return `That is ${Math.abs(percent)}% ${percent > 0 ? 'more' : 'less'} volume than in the ${days} days before.`;
 }
 
-function review(training: Training, days: number): CoachText {
-  const {
-    today,
-    totals,
-    recent,
-    coach: {
-      profile: { unit },
-    },
-  } = training;
+function writeReview(training: Training, days: number): CoachText {
+  const { today, totals, recent } = training;
+  const { unit } = training.coach.profile;
   const period = lastDays(days, today);
   const sessions = within(totals, period);
   const before = within(totals, lastDays(days, addDays(today, -days)));
@@ -75,7 +67,8 @@ function review(training: Training, days: number): CoachText {
     [
       describeTotals(sessions, period, unit),
       describeChange(volumeIn(sessions), volumeIn(before), days),
-      days > 7 && describeConsistency(training, { ...period, name: 'in that time' }),
+      days > REVIEW_DAYS.weekly &&
+        describeConsistency(training, { ...period, name: 'in that time' }),
       sessions.some(({ cardio }) => cardio.length > 0) &&
         describeCardio(sessions, { ...period, name: 'as well' }, unit),
     ],
@@ -85,11 +78,11 @@ function review(training: Training, days: number): CoachText {
   );
 }
 
-function longRead(training: Training, first: Report, reports: Report[]): CoachText {
+function writeLongRead(training: Training, first: Report, reports: Report[]): CoachText {
   return compose(
     [
       {
-        text: `Since ${formatDate(first.date, training.today)} you have done ${plural(reports.length, 'session')} and lifted ${formatVolume(volumeIn(reports), training.coach.profile.unit)}.`,
+        text: `Since ${formatLongDate(first.date, training.today)} you have done ${plural(reports.length, 'session')} and lifted ${formatVolume(volumeIn(reports), training.coach.profile.unit)}.`,
         cites: [first],
       },
       ...describeLifts(reports, training),
@@ -99,9 +92,9 @@ function longRead(training: Training, first: Report, reports: Report[]): CoachTe
   );
 }
 
-function brief(training: Training): CoachText {
+function writeBrief(training: Training): CoachText {
   const { coach } = training;
-  const targets = coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
+  const targets = plannedTargets(training);
   const [opener] = targets;
   return compose(
     [
@@ -115,7 +108,7 @@ function brief(training: Training): CoachText {
 }
 
 function composeRead(kind: ReadKind, training: Training): CoachText {
-  if (kind === 'brief') return brief(training);
+  if (kind === 'brief') return writeBrief(training);
   const reports = training.recent.slice(-LONG_READ_SESSIONS);
   const [first] = reports;
   const last = reports.at(-1);
@@ -126,10 +119,9 @@ function composeRead(kind: ReadKind, training: Training): CoachText {
     ]);
   }
 
-  if (kind === 'session') return readSession(training, last);
-  return kind === 'last30'
-    ? longRead(training, first, reports)
-    : review(training, REVIEW_DAYS[kind]);
+  if (kind === 'session') return writeSessionRead(training, last);
+  if (kind === 'last30') return writeLongRead(training, first, reports);
+  return writeReview(training, REVIEW_DAYS[kind]);
 }
 
 export function writeRead(kind: ReadKind, training: Training): Draft {

@@ -4,50 +4,79 @@ import {
   formatEffort,
   formatVolume,
   isBetterSet,
-  isDecided,
+  maxBy,
   type LiftReport,
+  type Performance,
   type Report,
+  type Unit,
 } from '@rung/domain';
 import { concernsIn } from '../findings/concerns.ts';
 import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { sessionsOfLift, type Training } from '../training.ts';
 import {
   compose,
-  formatDate,
-  formatDuration,
+  formatLongDate,
+  formatPerformance,
   listOf,
   nameOf,
-  formatPerformance,
+  spellDuration,
   type Remark,
 } from '../words.ts';
 
-function overview(report: Report, earlier: Report[], { coach, today }: Training): Remark {
-  if (report.lifts.length === 0) {
-    const last = earlier.findLast(({ cardio, lifts }) => cardio.length > 0 && lifts.length === 0);
-    const against = last
-      ? `, against ${last.conditioningLoad} on ${formatDate(last.date, today)}`
-      : '';
-    return {
-      text: `That was ${formatDuration(report.durationS)} for a conditioning load of ${report.conditioningLoad}${against}.`,
-      cites: last && [last],
-    };
-  }
-  const { unit } = coach.profile;
-  const describe = ({ volumeKg, reps, effort }: Report): string =>
-    `${volumeKg > 0 ? formatVolume(volumeKg, unit) : `${reps} reps`} at effort ${formatEffort(effort ?? 0)}`;
-  const liftsOf = ({ lifts }: Report): string =>
+const NOTABLY_LESS_EFFORT = 0.5;
+
+function isCardioOnly({ cardio, lifts }: Report): boolean {
+  return cardio.length > 0 && lifts.length === 0;
+}
+
+function summarizeCardio(report: Report, earlier: Report[], { today }: Training): Remark {
+  const summary = `That was ${spellDuration(report.durationS)} for a conditioning load of ${report.conditioningLoad}`;
+  const last = earlier.findLast(isCardioOnly);
+  if (!last) return { text: `${summary}.` };
+  return {
+    text: `${summary}, against ${last.conditioningLoad} on ${formatLongDate(last.date, today)}.`,
+    cites: [last],
+  };
+}
+
+function hasSameLifts(a: Report, b: Report): boolean {
+  const keyOf = ({ lifts }: Report): string =>
     lifts
       .map(({ liftId }) => liftId)
       .sort()
       .join();
-  const twin = earlier.findLast(other => liftsOf(other) === liftsOf(report));
-  const against = twin
-    ? `, against ${describe(twin)} for the same lifts on ${formatDate(twin.date, today)}`
-    : '';
-  return { text: `That was ${describe(report)}${against}.`, cites: twin && [twin] };
+  return keyOf(a) === keyOf(b);
 }
 
-function againstLastTime(
+function formatWorkload({ volumeKg, reps, effort }: Report, unit: Unit): string {
+  const amount = volumeKg > 0 ? formatVolume(volumeKg, unit) : `${reps} reps`;
+  return `${amount} at effort ${formatEffort(effort ?? 0)}`;
+}
+
+function summarizeLifting(report: Report, earlier: Report[], { coach, today }: Training): Remark {
+  const { unit } = coach.profile;
+  const summary = `That was ${formatWorkload(report, unit)}`;
+  const last = earlier.findLast(other => hasSameLifts(other, report));
+  if (!last) return { text: `${summary}.` };
+  return {
+    text: `${summary}, against ${formatWorkload(last, unit)} for the same lifts on ${formatLongDate(last.date, today)}.`,
+    cites: [last],
+  };
+}
+
+function meaningOfChange(before: Performance, now: Performance): string | null {
+  const verdict = compare(before, now);
+  const effortSaved = before.effort - now.effort;
+  if (verdict === 'improving' && effortSaved >= 0) {
+    return 'More work for no more effort is what getting stronger looks like.';
+  }
+  if (verdict === 'steady' && effortSaved >= NOTABLY_LESS_EFFORT) {
+    return 'The same work is getting easier.';
+  }
+  return null;
+}
+
+function compareWithLastTime(
   { liftId, performance }: LiftReport,
   earlier: Report[],
   { coach }: Training,
@@ -57,25 +86,24 @@ function againstLastTime(
   const last = sessionsOfLift(earlier, liftId).at(-1);
   if (!last) return { text: `The ${nameOf(liftId)} starts from ${now}.` };
 
-  const extraEffort = performance.effort - last.performance.effort;
-  const meaning = {
-    improving:
-      extraEffort <= 0 ? ' More work for no more effort is what getting stronger looks like.' : '',
-    steady: extraEffort <= -0.5 ? ' The same work is getting easier.' : '',
-    eased_back: '',
-  }[compare(last.performance, performance)];
-  return {
-    text: `The ${nameOf(liftId)} was ${now}, after ${formatPerformance(liftId, last.performance, unit)} at ${formatEffort(last.performance.effort)}.${meaning}`,
-    cites: [last.report],
-  };
+  const before = `${formatPerformance(liftId, last.performance, unit)} at ${formatEffort(last.performance.effort)}`;
+  const comparison = `The ${nameOf(liftId)} was ${now}, after ${before}.`;
+  const meaning = meaningOfChange(last.performance, performance);
+  return { text: meaning ? `${comparison} ${meaning}` : comparison, cites: [last.report] };
 }
 
-function newBests({ lifts, date }: Report, earlier: Report[], { coach }: Training): string | null {
+function describeNewBests(
+  { lifts, date }: Report,
+  earlier: Report[],
+  { coach }: Training,
+): string | null {
   const bettered = lifts.filter(({ liftId, performance }) => {
     const before = sessionsOfLift(earlier, liftId);
     const beatsRecent =
       before.length > 0 &&
-      before.every(outing => isBetterSet(performance.best, outing.performance.best));
+      before.every(earlierSession =>
+        isBetterSet(performance.best, earlierSession.performance.best),
+      );
     return beatsRecent && coach.records[liftId]?.best.date === date;
   });
   return bettered.length === 0
@@ -84,20 +112,21 @@ function newBests({ lifts, date }: Report, earlier: Report[], { coach }: Trainin
 }
 
 /** The lift that went worst, or if all went well, the one that cost most. */
-function mostTelling({ lifts }: Report): LiftReport | undefined {
-  const [hardest] = [...lifts].sort((a, b) => b.performance.effort - a.performance.effort);
-  return lifts.filter(isDecided).find(({ outcome }) => outcome.decision === 'back_off') ?? hardest;
+function liftToDiscuss({ lifts }: Report): LiftReport | undefined {
+  const backedOff = lifts.find(({ outcome }) => outcome?.decision === 'back_off');
+  return backedOff ?? maxBy(lifts, ({ performance }) => performance.effort);
 }
 
 /** Reads the last of the recent sessions. */
-export function readSession(training: Training, report: Report): CoachText {
+export function writeSessionRead(training: Training, report: Report): CoachText {
   const earlier = training.recent.slice(0, -1);
-  const lift = mostTelling(report);
+  const lift = liftToDiscuss(report);
+  const summarize = report.lifts.length > 0 ? summarizeLifting : summarizeCardio;
   return compose(
     [
-      overview(report, earlier, training),
-      lift && againstLastTime(lift, earlier, training),
-      newBests(report, earlier, training),
+      summarize(report, earlier, training),
+      lift && compareWithLastTime(lift, earlier, training),
+      describeNewBests(report, earlier, training),
     ],
     concernsIn(training).slice(0, 2),
     [oneThingAfterSession(training)],

@@ -1,0 +1,26 @@
+import { EXERCISES, LIFTS, movementsOf } from '@rung/domain';
+import { compose, listOf, nameOf } from '../words.ts';
+import type { Answerer } from './question.ts';
+
+const BREATHING =
+  'Breathe in and brace before the hard part of a rep, and breathe out as you pass it. In a hold or a carry, keep taking short breaths.';
+
+export const answerTechnique: Answerer = ({ liftIds: [liftId], text }) => {
+  if (/\bbreath/.test(text)) return compose([BREATHING]);
+  if (!liftId) {
+    return compose(['Name a lift and I will give you its set-up, cues and common fault.']);
+  }
+
+  const lift = LIFTS[liftId];
+  if (lift.pattern === 'complex') {
+    const movements = movementsOf(liftId);
+    return compose(
+      [`${lift.name} is the ${listOf(movements.map(nameOf))}, without putting the bell down.`],
+      movements.map(id => EXERCISES[id].cues[0]),
+    );
+  }
+  return compose(
+    [`${lift.name}: ${lift.setUp}`, ...lift.cues],
+    [`The common fault: ${lift.fault}`],
+  );
+};
