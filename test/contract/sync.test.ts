@@ -1,4 +1,4 @@
-import { blankDay, chunksOf, datesFrom } from '@rung/domain';
+import { blankDay, chunksOf, datesFrom, EXERCISE_IDS } from '@rung/domain';
 import { aCardioLog, aChoice, anId, aSessionOf, aTarget } from '@test/support/builders';
 import { describeContract } from '@test/support/http';
 import { expect } from 'expect';
@@ -35,6 +35,15 @@ describeContract('sync', api => {
     const { user, session } = await userWithSession();
 
     expect((await user.changes()).sessions).toEqual([session]);
+  });
+
+  it('takes a set of every exercise in the catalogue', async () => {
+    const user = await api.signUp();
+    const sets = EXERCISE_IDS.flatMap(liftId => aSessionOf(aTarget({ liftId })).sets);
+
+    const reply = await user.upload(aFullSession({ sets }));
+
+    expect(reply.body.results).toEqual([{ refusal: null }]);
   });
 
   it('stores a session once, however often it is sent', async () => {

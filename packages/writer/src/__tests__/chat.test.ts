@@ -59,6 +59,8 @@ describe('chat', () => {
     ],
     ['when do i breathe out on the press', 'breathe out as you pass it'],
     ['how long was my last ride', 'You logged no cycling'],
+    ['how far did i cycle this month', 'You logged no cycling'],
+    ['how do i do the long cycle', 'One clean and one jerk make a rep.'],
     ['fastest 2k row', 'You logged no rowing'],
     ['who won the game', 'I cannot answer that from your training.'],
   ])('answers "%s"', (question, expected) => {

@@ -8,6 +8,7 @@ const NICKNAMES: [RegExp, string][] = [
   [/\b(dl|dead lift)s?\b/g, 'deadlift'],
   [/\brdls?\b/g, 'barbell romanian deadlift'],
   [/\bohp\b/g, 'press'],
+  [/^((can|could) you |please )?pull up (?=my|the|last)/, 'show '],
   [/\bgoblets?\b(?! squat)/g, 'goblet squat'],
 ];
 
@@ -18,7 +19,7 @@ function wordsSaid(liftId: LiftId, said: string): number {
     countTo(stems.length).findLast(count => said.includes(` ${stems.slice(-count).join(' ')} `)) ??
     0;
   // The last word names the movement, unless it is as common as "up", "pull" or "line".
-  const needsTwoWords = stems.length > 1 && (/-(up|pull)$/.test(liftId) || isComplex(liftId));
+  const needsTwoWords = stems.length > 1 && (/-(up|pull|cycle)$/.test(liftId) || isComplex(liftId));
   return needsTwoWords && words < 2 ? 0 : words;
 }
 

@@ -48,7 +48,10 @@ const MOVEMENT_STEMS = new Set(
 
 /** Words and pairs of words. Every lift reads alike here, as does every sport and every number. */
 function termsOf(question: string): string[] {
-  const generic = question.replace(CARDIO_WORDS, 'cardio').replace(/\d+/g, ' 0 ');
+  const generic = question
+    .replace(/long cycle/g, 'jerk')
+    .replace(CARDIO_WORDS, 'cardio')
+    .replace(/\d+/g, ' 0 ');
   const words = stemsOf(normalize(generic)).map(stem =>
     MOVEMENT_STEMS.has(stem) ? 'movement' : stem,
   );

@@ -1,6 +1,7 @@
 import type { BodyArea, Exercise } from '../lift.ts';
 
-const areas: BodyArea[] = ['shoulder', 'elbow', 'wrist', 'upper-back', 'lower-back'];
+const upperBody: BodyArea[] = ['shoulder', 'elbow', 'wrist', 'upper-back'];
+const areas: BodyArea[] = [...upperBody, 'lower-back'];
 
 export const PULLS = {
   'prone-y-raise': {
@@ -76,5 +77,37 @@ export const PULLS = {
       'Lower it without letting your back round.',
     ],
     fault: 'Jerking the bar up with the hips. Use a weight that lets your trunk stay still.',
+  },
+  'negative-pull-up': {
+    name: 'Negative pull-up',
+    pattern: 'pull',
+    sides: 1,
+    measure: 'reps',
+    range: { start: 2, top: 5 },
+    loadClass: 'bodyweight',
+    areas: upperBody,
+    easier: 'prone-y-raise',
+    setUp:
+      'Check that the bar takes your weight. Hold it, and hop from a steady step until your chin is over it.',
+    cues: ['Take four seconds to lower to straight arms.', 'Use the step to get back up.'],
+    fault: 'Falling through the last part. End the set when you can no longer go slowly.',
+  },
+  'pull-up': {
+    name: 'Pull-up',
+    pattern: 'pull',
+    sides: 1,
+    measure: 'reps',
+    range: { start: 3, top: 6 },
+    loadClass: 'bodyweight',
+    areas: upperBody,
+    easier: 'negative-pull-up',
+    setUp:
+      'Check that the bar takes your weight. Hang from it with your hands just outside your shoulders.',
+    cues: [
+      'Pull your elbows down to your ribs.',
+      'Bring your chin over the bar.',
+      'Lower all the way to straight arms.',
+    ],
+    fault: 'Kicking to get up. Keep your legs together and still, and stop a rep sooner.',
   },
 } satisfies Record<string, Exercise>;

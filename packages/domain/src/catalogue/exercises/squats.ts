@@ -80,6 +80,24 @@ export const SQUATS_AND_LUNGES = {
     ],
     fault: 'Landing on stiff legs. Bend your hips and knees to take the landing.',
   },
+  'single-leg-squat': {
+    name: 'Single-leg squat',
+    pattern: 'squat',
+    sides: 2,
+    measure: 'reps',
+    range: { start: 3, top: 6 },
+    loadClass: 'bodyweight',
+    areas: ['hip', 'knee', 'ankle'],
+    easier: 'bodyweight-squat',
+    setUp:
+      'Put a firm chair against a wall. Stand on one leg in front of it, with the other held out ahead.',
+    cues: [
+      'Reach forward and sit back slowly.',
+      'Keep your knee over your toes.',
+      'Touch the seat, then stand on the same leg.',
+    ],
+    fault: 'Dropping onto the seat. Raise it with a firm cushion until you can land softly.',
+  },
   'double-front-squat': {
     name: 'Double front squat',
     pattern: 'squat',
@@ -125,6 +143,21 @@ export const SQUATS_AND_LUNGES = {
       'Push through the front foot to stand.',
     ],
     fault: 'Stepping onto a tightrope. Keep your feet hip-width apart throughout.',
+  },
+  'split-squat': {
+    name: 'Split squat',
+    pattern: 'lunge',
+    sides: 2,
+    measure: 'reps',
+    range: { start: 5, top: 8 },
+    loadClass: 'medium',
+    areas: ['elbow', 'wrist', 'upper-back', 'lower-back', 'hip', 'knee', 'ankle'],
+    easier: 'bodyweight-lunge',
+    setUp:
+      'Hold the bell at your chest and take a long step back. Your feet stay there for the whole set.',
+    cues: ['Lower the back knee straight down.', 'Push through the whole front foot.'],
+    fault:
+      'Drifting forward until the front heel lifts. Take a longer stance, and go straight down.',
   },
   'reverse-lunge': {
     name: 'Reverse lunge',

@@ -142,3 +142,9 @@ it.each(['deadlift', 'barbell-romanian-deadlift', 'dead-stop-swing'])(
     expect(Math.min(...spans)).toBeGreaterThan(ARM.upper + ARM.lower - 0.1);
   },
 );
+
+it.each(['pull-up', 'negative-pull-up'])('the %s takes the chin over the bar', id => {
+  const { chin, nearArm } = minBy(framesOf(id), frame => -frame.hip.y);
+
+  expect(chin.y - RADIUS.chin).toBeGreaterThan(nearArm.end.y);
+});

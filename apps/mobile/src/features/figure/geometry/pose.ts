@@ -56,6 +56,9 @@ export type Load = 'none' | 'bell' | 'horns' | 'pair' | 'barbell';
 
 export type Box = { left: number; right: number; top: number };
 
+/** It stands on the floor unless it has a bottom. */
+export type Block = Box & { bottom?: number };
+
 /** A pose, and the time taken to reach it from the one before. */
 export type Keyframe = { pose: FullPose; seconds: number };
 
@@ -65,6 +68,6 @@ export type Movement = {
   keyframes: Keyframe[];
   /** The poses that teach the lift without motion, ending in the one that it is known by. */
   stills: FullPose[];
-  /** A wall or a worktop. */
-  furniture?: Box;
+  /** Such as a wall, a chair or a pull-up bar. */
+  furniture?: Block[];
 };

@@ -1,6 +1,6 @@
 import { at } from '../geometry/point';
 import type { FigurePose } from '../geometry/pose';
-import { sequence, type TimedPose } from './compose';
+import { mapPoses, sequence, type TimedPose } from './compose';
 import { doubled, overhead, pressing, racked } from './holds';
 import { bothArms, reach, STAND, straight } from './positions';
 
@@ -75,10 +75,6 @@ function inOtherHand(pose: FigurePose): FigurePose {
   return { ...pose, nearArm: pose.farArm, farArm: pose.nearArm, isInFarHand: true };
 }
 
-function each(steps: TimedPose[], change: (pose: FigurePose) => FigurePose): TimedPose[] {
-  return steps.map(([pose, seconds]) => [change(pose), seconds]);
-}
-
 const SWING: TimedPose[] = [
   [ARMS_ON_BODY, 0.3],
   [FLOAT, 0.48],
@@ -134,7 +130,7 @@ export const BALLISTICS = {
   ]),
   'hand-to-hand-swing': sequence(
     'bell',
-    [...SWING_TO_HANDOVER, ...each(SWING_TO_HANDOVER, inOtherHand)],
+    [...SWING_TO_HANDOVER, ...mapPoses(SWING_TO_HANDOVER, inOtherHand)],
     [ONE_ARM_BACKSWING, FLOAT, inOtherHand(ONE_ARM_BACKSWING)],
   ),
   clean: sequence('bell', cleanAnd(), [ONE_ARM_BACKSWING, ZIP, RACK]),
@@ -158,6 +154,10 @@ export const BALLISTICS = {
     PUNCH,
     LOCKOUT,
   ]),
-  'double-swing': sequence('pair', each(SWING, doubled), [BACKSWING, FLOAT].map(doubled)),
-  'double-clean': sequence('pair', each(cleanAnd(), doubled), [BACKSWING, ZIP, RACK].map(doubled)),
+  'double-swing': sequence('pair', mapPoses(SWING, doubled), [BACKSWING, FLOAT].map(doubled)),
+  'double-clean': sequence(
+    'pair',
+    mapPoses(cleanAnd(), doubled),
+    [BACKSWING, ZIP, RACK].map(doubled),
+  ),
 };

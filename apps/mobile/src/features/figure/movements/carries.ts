@@ -1,8 +1,8 @@
 import { at } from '../geometry/point';
-import type { Limb, Movement, FigurePose } from '../geometry/pose';
+import type { FigurePose, Limb, Load, Movement } from '../geometry/pose';
 import { ANKLE_HEIGHT, LEG } from '../geometry/proportions';
 import { sequence } from './compose';
-import { OVERHEAD_FROM_FRONT, RACK_FROM_FRONT } from './holds';
+import { mirrored, OVERHEAD_FROM_FRONT, RACK_FROM_FRONT } from './holds';
 import { STAND_FACING, straight } from './positions';
 
 const HALF_STANCE = 10;
@@ -17,7 +17,7 @@ function legFromFront(x: number, lift: number): Limb {
 
 const SUITCASE: FigurePose = { ...STAND_FACING, nearArm: straight(15) };
 
-function march(hold: FigurePose): Movement {
+function march(load: Load, hold: FigurePose): Movement {
   const stand = {
     ...hold,
     nearLeg: legFromFront(HALF_STANCE, 0),
@@ -34,7 +34,7 @@ function march(hold: FigurePose): Movement {
     farLeg: legFromFront(-HALF_STANCE, KNEE_LIFT),
   };
   return sequence(
-    'bell',
+    load,
     [
       [nearUp, 0.5],
       [stand, 0.5],
@@ -46,7 +46,8 @@ function march(hold: FigurePose): Movement {
 }
 
 export const CARRIES = {
-  'suitcase-carry': march(SUITCASE),
-  'rack-carry': march(RACK_FROM_FRONT),
-  'overhead-carry': march(OVERHEAD_FROM_FRONT),
+  'suitcase-carry': march('bell', SUITCASE),
+  'farmer-carry': march('pair', mirrored(SUITCASE)),
+  'rack-carry': march('bell', RACK_FROM_FRONT),
+  'overhead-carry': march('bell', OVERHEAD_FROM_FRONT),
 };

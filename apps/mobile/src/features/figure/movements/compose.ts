@@ -34,3 +34,10 @@ export function rep(load: Load, path: FigurePose[], tempo: Partial<Tempo> = {}):
 export function withStills(movement: Movement, stills: FigurePose[]): Movement {
   return { ...movement, stills: stills.map(fillIn) };
 }
+
+export function mapPoses(
+  steps: TimedPose[],
+  change: (pose: FigurePose) => FigurePose,
+): TimedPose[] {
+  return steps.map(([pose, seconds]) => [change(pose), seconds]);
+}

@@ -15,7 +15,12 @@ import {
 
 const BRIDGE: FigurePose = { ...ON_BACK, hip: at(-4.2, 32), lean: -113.5, nod: 26 };
 
-const WALL = { left: -46, right: -37.5, top: 180 };
+const ONE_LEG_BRIDGE: FigurePose[] = [
+  { ...ON_BACK, farLeg: { ...straight(138), pitch: -110 } },
+  { ...BRIDGE, farLeg: { ...straight(115), pitch: -90 } },
+];
+
+const WALL = [{ left: -46, right: -37.5, top: 180 }];
 
 const HOLDING_BELL: FigurePose = { ...STAND, ...bothArms(reach(19, 84)), isBellBehind: true };
 const BELL_AT_KNEES: FigurePose = {
@@ -60,6 +65,7 @@ const BAR_BELOW_KNEES: FigurePose = {
 
 export const HINGES = {
   'glute-bridge': rep('none', [ON_BACK, BRIDGE], { out: 1, hold: 1 }),
+  'single-leg-bridge': rep('none', ONE_LEG_BRIDGE, { out: 1, hold: 1 }),
   'hip-hinge': { ...rep('none', [STAND, HALF_HINGE, HINGE].map(handsOnChest)), furniture: WALL },
   deadlift: rep('bell', [HOLDING_BELL, BELL_AT_KNEES, BELL_ON_FLOOR], { hold: 0.6, back: 1.1 }),
   'single-leg-deadlift': rep('bell', [ON_ONE_LEG, TIPPED_ON_ONE_LEG], { out: 1.8, back: 1.5 }),

@@ -2,8 +2,9 @@ import { at } from '../geometry/point';
 import type { FigurePose } from '../geometry/pose';
 import { RADIUS, TOE } from '../geometry/proportions';
 import { cleanAnd, ONE_ARM_BACKSWING } from './ballistics';
-import { rep, sequence, withStills, type TimedPose } from './compose';
+import { mapPoses, rep, sequence, withStills, type TimedPose } from './compose';
 import {
+  doubled,
   goblet,
   mirrored,
   overhead,
@@ -36,6 +37,12 @@ const INCLINE_PUSH_UP = [
   plank(43, 35, { ...ON_WORKTOP, upperScale: 0.85 }),
 ];
 const PUSH_UP = [plank(19.7, 80, ON_FLOOR), plank(2, 80, { ...ON_FLOOR, upperScale: 0.85 })];
+
+const NEAR_THE_FEET = reach(91, RADIUS.fist);
+const PIKE_PUSH_UP = [
+  { ...plank(66, 60, NEAR_THE_FEET), lean: 146 },
+  { ...plank(44, 85, { ...NEAR_THE_FEET, upperScale: 0.8 }), lean: 142, nod: -8 },
+];
 
 const FLOOR_PRESS: FigurePose[] = [
   { ...ON_BACK, nearArm: { upper: 74, lower: 180, upperScale: 0.85 }, bell: -36 },
@@ -74,6 +81,23 @@ const LOWER_AND_CATCH: TimedPose[] = [
   [RACK, 0.35],
 ];
 
+const JERK: TimedPose[] = [
+  ...DIP_AND_DRIVE,
+  [DRIVE, 0.16],
+  [DROP_UNDER, 0.24],
+  [DROP_UNDER, 0.25],
+  [LOCKOUT, 0.6],
+  ...LOWER_AND_CATCH,
+];
+const CLEAN_AND_PRESS = cleanAnd(
+  [HALFWAY, 0.6],
+  [LOCKOUT, 0.6],
+  [LOCKOUT, 0.6],
+  [HALFWAY, 0.6],
+  [RACK, 0.6],
+  [RACK, 0.3],
+);
+
 const RACK_HALF_SQUAT = withFreeArmOut(racked(HALF_SQUAT));
 const RACK_SQUAT = withFreeArmOut(racked(SQUAT));
 
@@ -91,8 +115,9 @@ const BARBELL_PRESS: FigurePose[] = [
 ];
 
 export const PUSHES = {
-  'incline-push-up': { ...rep('none', INCLINE_PUSH_UP, { back: 1 }), furniture: WORKTOP },
+  'incline-push-up': { ...rep('none', INCLINE_PUSH_UP, { back: 1 }), furniture: [WORKTOP] },
   'push-up': rep('none', PUSH_UP, { back: 1 }),
+  'pike-push-up': rep('none', PIKE_PUSH_UP, { out: 1.6, back: 1 }),
   'floor-press': rep('bell', FLOOR_PRESS, { out: 1 }),
   'two-hand-press': withStills(rep('horns', TWO_HAND_PRESS, { back: 1.8 }), TWO_HAND_PRESS),
   press: withStills(rep('bell', PRESS, { hold: 0.6 }), PRESS),
@@ -101,30 +126,9 @@ export const PUSHES = {
     [...DIP_AND_DRIVE, [HALFWAY, 0.18], [LOCKOUT, 0.4], ...LOWER_AND_CATCH],
     [RACK, DIP, LOCKOUT],
   ),
-  jerk: sequence(
-    'bell',
-    [
-      ...DIP_AND_DRIVE,
-      [DRIVE, 0.16],
-      [DROP_UNDER, 0.24],
-      [DROP_UNDER, 0.25],
-      [LOCKOUT, 0.6],
-      ...LOWER_AND_CATCH,
-    ],
-    [RACK, DIP, DROP_UNDER, LOCKOUT],
-  ),
-  'clean-and-press': sequence(
-    'bell',
-    cleanAnd(
-      [HALFWAY, 0.6],
-      [LOCKOUT, 0.6],
-      [LOCKOUT, 0.6],
-      [HALFWAY, 0.6],
-      [RACK, 0.6],
-      [RACK, 0.3],
-    ),
-    [ONE_ARM_BACKSWING, RACK, LOCKOUT],
-  ),
+  jerk: sequence('bell', JERK, [RACK, DIP, DROP_UNDER, LOCKOUT]),
+  'clean-and-press': sequence('bell', CLEAN_AND_PRESS, [ONE_ARM_BACKSWING, RACK, LOCKOUT]),
+  'long-cycle': sequence('bell', cleanAnd(...JERK), [ONE_ARM_BACKSWING, RACK, DROP_UNDER, LOCKOUT]),
   'bottom-up-press': rep('bell', BOTTOM_UP_PRESS, { out: 2, hold: 0.6, back: 2 }),
   thruster: sequence(
     'bell',
@@ -143,5 +147,10 @@ export const PUSHES = {
     [RACK_SQUAT, RACK, LOCKOUT],
   ),
   'double-press': rep('pair', PRESS.map(mirrored), { hold: 0.6 }),
+  'double-clean-and-press': sequence(
+    'pair',
+    mapPoses(CLEAN_AND_PRESS, doubled),
+    [ONE_ARM_BACKSWING, RACK, LOCKOUT].map(doubled),
+  ),
   'barbell-press': withStills(rep('barbell', BARBELL_PRESS, { hold: 0.6 }), BARBELL_PRESS),
 };

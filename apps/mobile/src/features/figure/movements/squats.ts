@@ -45,6 +45,35 @@ const IN_THE_AIR: FigurePose = {
 };
 const LANDED: FigurePose = { ...HALF_SQUAT, lean: 32, ...bothArms({ upper: 44, lower: 80 }) };
 
+const CHAIR = [
+  { left: -58, right: -53, top: 88 },
+  { left: -58, right: -16, top: 43, bottom: 38 },
+  { left: -21, right: -16, top: 43 },
+];
+
+function onOneLeg(hip: Vector, lean: number, freeLeg: number): FigurePose {
+  return {
+    ...STAND,
+    hip,
+    lean,
+    nod: -lean / 2,
+    ...bothArms(straight(84)),
+    farLeg: { ...straight(freeLeg), pitch: 15 - freeLeg },
+  };
+}
+
+const SINGLE_LEG_SQUAT = [
+  onOneLeg(STAND.hip, 0, 24),
+  onOneLeg(at(-17, 77), 24, 48),
+  onOneLeg(at(-29, 54), 40, 70),
+];
+
+const SPLIT_STANCE = goblet({ ...STAND, hip: at(-32, 81), lean: 4, nearLeg: onToes(-80, 52) });
+const SPLIT_SQUAT = [
+  SPLIT_STANCE,
+  { ...SPLIT_STANCE, hip: at(-31, 53), lean: 7, nearLeg: onToes(-80, 76) },
+];
+
 const LUNGE: FigurePose[] = [
   STAND,
   { ...STAND, hip: at(-5, 87), lean: 10, nearLeg: { ...reach(-46, 29), pitch: 34 } },
@@ -100,9 +129,11 @@ export const SQUATS_AND_LUNGES = {
     ],
     [LOADED_TO_JUMP, IN_THE_AIR, LANDED],
   ),
+  'single-leg-squat': { ...rep('none', SINGLE_LEG_SQUAT, { out: 2 }), furniture: CHAIR },
   'double-front-squat': squatHolding('pair', body => doubled(racked(body))),
   'barbell-front-squat': squatHolding('barbell', barOnShoulders),
   'bodyweight-lunge': rep('none', LUNGE.map(handsOnChest), LUNGE_TEMPO),
+  'split-squat': rep('horns', SPLIT_SQUAT, SQUAT_TEMPO),
   'reverse-lunge': rep(
     'bell',
     LUNGE.map(body => ({ ...body, nearArm: straight(0) })),
