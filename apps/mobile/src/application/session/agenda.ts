@@ -1,6 +1,8 @@
 import {
+  isComplex,
   isInSlot,
   isWorkingSet,
+  LIFTS,
   prescribedSlots,
   sidesOf,
   targetOf,
@@ -10,6 +12,7 @@ import {
   type Target,
 } from '@rung/domain';
 import type { OpenSession } from '@/types/session';
+import { unconfirmedComplexes, workTimer } from './unlogged';
 
 /** One lift of the session in progress. */
 export type AgendaLift = {
@@ -21,15 +24,22 @@ export type AgendaLift = {
   openSlots: Slot[];
   /** The sets of the round that comes next, which is an extra one once the target is met. */
   nextSlots: Slot[];
+  /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
+  timedRounds: number;
   isSkipped: boolean;
 };
+
+/** A round of a complex is timed whole, so any one of its sets shows that it was done. */
+function isDone(slot: Slot, sets: SetLog[]): boolean {
+  return sets.some(set => (isComplex(set.liftId) ? set.round === slot.round : isInSlot(set, slot)));
+}
 
 function extraSlots(liftId: LiftId, target: Target | null, sets: SetLog[]): Slot[] {
   const plannedRounds = target?.rounds ?? 0;
   const round = Math.max(plannedRounds + 1, ...sets.map(set => set.round));
   const slotsOf = (number: number): Slot[] =>
     sidesOf(liftId).map(side => ({ round: number, side }));
-  const unfinished = slotsOf(round).filter(slot => !sets.some(set => isInSlot(set, slot)));
+  const unfinished = slotsOf(round).filter(slot => !isDone(slot, sets));
   return unfinished.length > 0 ? unfinished : slotsOf(round + 1);
 }
 
@@ -38,7 +48,7 @@ export function agendaLift({ session, progress }: OpenSession, liftId: LiftId): 
   const sets = session.sets.filter(set => set.liftId === liftId);
   const working = sets.filter(isWorkingSet);
   const prescribed = target ? prescribedSlots(target, working, session.cardio) : [];
-  const openSlots = prescribed.filter(slot => !working.some(set => isInSlot(set, slot)));
+  const openSlots = prescribed.filter(slot => !isDone(slot, working));
   const nextSlots =
     openSlots.length > 0
       ? openSlots.filter(({ round }) => round === openSlots[0]?.round)
@@ -49,6 +59,7 @@ export function agendaLift({ session, progress }: OpenSession, liftId: LiftId): 
     sets,
     openSlots,
     nextSlots,
+    timedRounds: progress.complexRounds[liftId] ?? 0,
     isSkipped: progress.skippedLiftIds.includes(liftId),
   };
 }
@@ -60,6 +71,7 @@ export function agendaOf(open: OpenSession): AgendaLift[] {
     ...planned,
     ...open.progress.addedLiftIds,
     ...sets.map(({ liftId }) => liftId),
+    ...unconfirmedComplexes(open),
   ]);
   return [...liftIds].map(liftId => agendaLift(open, liftId));
 }
@@ -73,9 +85,26 @@ export function isPartway({ openSlots, sets }: AgendaLift): boolean {
   return openSlots.length > 0 && sets.some(isWorkingSet);
 }
 
-/** The lift that the user picked, or else the first with sets left. Null when all are done. */
-export function currentLift(agenda: AgendaLift[], { progress }: OpenSession): AgendaLift | null {
+/** A complex's reps are due after its last round, and before the user turns to anything else. */
+export function awaitsReps(
+  { liftId, target, openSlots, timedRounds }: AgendaLift,
+  { progress }: OpenSession,
+): boolean {
+  if (timedRounds === 0) return false;
+  const isTargetMet = target !== null && timedRounds * LIFTS[liftId].sides >= openSlots.length;
+  return isTargetMet || progress.pickedLiftId !== liftId;
+}
+
+/**
+ * A lift with work that is not logged yet, or else the one that the user picked, or else the first
+ * with sets left. Null when all are done.
+ */
+export function currentLift(agenda: AgendaLift[], open: OpenSession): AgendaLift | null {
   return (
-    agenda.find(({ liftId }) => liftId === progress.pickedLiftId) ?? agenda.find(isToDo) ?? null
+    agenda.find(({ liftId }) => liftId === workTimer(open)?.liftId) ??
+    agenda.find(lift => awaitsReps(lift, open)) ??
+    agenda.find(({ liftId }) => liftId === open.progress.pickedLiftId) ??
+    agenda.find(isToDo) ??
+    null
   );
 }

@@ -1,10 +1,24 @@
-import { COMPLEXES, countTo, sidesOf, type ComplexId, type SetLog } from '@rung/domain';
+import {
+  COMPLEXES,
+  isInSlot,
+  isWorkingSet,
+  movementsOf,
+  sidesOf,
+  type ComplexId,
+  type Instant,
+  type LiftId,
+  type Session,
+  type SetLog,
+  type Slot,
+} from '@rung/domain';
 import type { UserContext } from '../context';
-import { agendaLift } from './agenda';
-import { updateProgress, changeLogs, nextLogAt, requireOpen } from './open';
-import { restAfterRound } from './timers';
+import { agendaLift, awaitsReps } from './agenda';
+import { changeLogs, nextLogAt, requireOpen, updateProgress } from './open';
+import { freeRounds } from './rounds';
+import type { SetEntry } from './sets';
+import { restAfterRound, startCountdown } from './timers';
 
-function setRounds(context: UserContext, complexId: ComplexId, rounds: number): void {
+function setTimedRounds(context: UserContext, complexId: LiftId, rounds: number): void {
   const { complexRounds } = requireOpen(context).progress;
   updateProgress(context, {
     complexRounds: { ...complexRounds, [complexId]: rounds },
@@ -12,21 +26,61 @@ function setRounds(context: UserContext, complexId: ComplexId, rounds: number): 
   });
 }
 
-/** The rounds of a complex whose reps are confirmed already. */
-export function confirmedRounds(sets: SetLog[]): number {
-  return Math.max(0, ...sets.map(set => set.round));
+export function startRound(context: UserContext, complexId: ComplexId): void {
+  startCountdown(context, 'round', complexId, COMPLEXES[complexId].roundS);
 }
 
-/** Counts the round whose timer has ended or been stopped. */
-export function logRound(context: UserContext, complexId: ComplexId): void {
-  const open = requireOpen(context);
-  const { timer, complexRounds } = open.progress;
+/** Counts the round whose timer has ended or been stopped, if there is one. */
+export function logRound(context: UserContext): void {
+  const { timer, complexRounds } = requireOpen(context).progress;
   if (timer?.kind !== 'round' || timer.endsAt > context.services.clock.now()) return;
 
-  const rounds = (complexRounds[complexId] ?? 0) + 1;
-  setRounds(context, complexId, rounds);
-  const { target, sets } = agendaLift(open, complexId);
-  if (confirmedRounds(sets) + rounds !== target?.rounds) restAfterRound(context, complexId);
+  const { liftId } = timer;
+  setTimedRounds(context, liftId, (complexRounds[liftId] ?? 0) + 1);
+  const open = requireOpen(context);
+  if (!awaitsReps(agendaLift(open, liftId), open)) restAfterRound(context, liftId);
+}
+
+export function dropTimedRounds(context: UserContext, complexId: ComplexId): void {
+  setTimedRounds(context, complexId, 0);
+}
+
+/** Where one set of a complex belongs. */
+export type MovementSlot = Slot & Pick<SetLog, 'liftId' | 'exerciseId'>;
+
+function movementSlots(complexId: ComplexId, rounds: number[]): MovementSlot[] {
+  return rounds.flatMap(round =>
+    sidesOf(complexId).flatMap(side =>
+      movementsOf(complexId).map(exerciseId => ({ liftId: complexId, exerciseId, round, side })),
+    ),
+  );
+}
+
+export function newMovementSet(
+  id: string,
+  loggedAt: Instant,
+  slot: MovementSlot,
+  { amount, loadKg, effort }: SetEntry,
+): SetLog {
+  return {
+    id,
+    ...slot,
+    method: 'complex',
+    video: null,
+    reps: amount,
+    seconds: null,
+    loadKg,
+    effort,
+    loggedAt,
+  };
+}
+
+/** The movements that a round which was done has no working set for, since the user removed it. */
+export function missingMovements(session: Session, complexId: ComplexId): MovementSlot[] {
+  const sets = session.sets.filter(set => set.liftId === complexId && isWorkingSet(set));
+  return movementSlots(complexId, [...new Set(sets.map(set => set.round))]).filter(
+    slot => !sets.some(set => set.exerciseId === slot.exerciseId && isInSlot(set, slot)),
+  );
 }
 
 export type ComplexEntry = {
@@ -43,29 +97,25 @@ export function confirmComplex(
   complexId: ComplexId,
   { rounds, reps, loadKg, effort }: ComplexEntry,
 ): void {
-  const earlierRounds = confirmedRounds(agendaLift(requireOpen(context), complexId).sets);
+  const open = requireOpen(context);
+  const roundNumbers = freeRounds(
+    open.session,
+    complexId,
+    agendaLift(open, complexId).sets,
+    rounds,
+  );
   const loggedAt = nextLogAt(context);
-  const sets = countTo(rounds)
-    .flatMap(round => sidesOf(complexId).map(side => ({ round: earlierRounds + round, side })))
-    .flatMap(slot =>
-      COMPLEXES[complexId].movements.map((exerciseId, index) => ({
-        ...slot,
-        exerciseId,
-        reps: reps[index] ?? 0,
-      })),
-    )
-    .map((set, index): SetLog => ({
-      ...set,
-      id: context.services.newId(),
-      liftId: complexId,
-      method: 'complex',
-      video: null,
-      seconds: null,
+  const sets = movementSlots(complexId, roundNumbers).map((slot, index) => {
+    const amount = reps[movementsOf(complexId).indexOf(slot.exerciseId)] ?? 0;
+    return newMovementSet(context.services.newId(), loggedAt + index, slot, {
+      amount,
       loadKg,
       effort,
-      loggedAt: loggedAt + index,
-    }));
+    });
+  });
+
   changeLogs(context, { sets });
-  setRounds(context, complexId, 0);
-  restAfterRound(context, complexId);
+  setTimedRounds(context, complexId, 0);
+  // A user who has turned to another lift goes straight there.
+  if (open.progress.pickedLiftId === complexId) restAfterRound(context, complexId);
 }

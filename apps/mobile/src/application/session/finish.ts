@@ -1,9 +1,19 @@
-import { isEmptySession, logsOf, LONGEST_GAP_MS, type Instant } from '@rung/domain';
+import {
+  isEmptySession,
+  localDateOf,
+  logsOf,
+  LONGEST_GAP_MS,
+  type Instant,
+  type Session,
+} from '@rung/domain';
 import { saveDeletion, saveEditedSession } from '@/data/local/rows';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
-import { requireOpen } from './open';
+import { logRound } from './complexes';
+import { requireOpen, updateProgress } from './open';
+import { stopCountdown } from './timers';
+import { hasUnloggedWork } from './unlogged';
 
 function close(context: UserContext): void {
   context.storage.remove('activity');
@@ -16,12 +26,8 @@ export function discardSession(context: UserContext): void {
   close(context);
 }
 
-function hasUnconfirmedRounds({ progress }: OpenSession): boolean {
-  return Object.values(progress.complexRounds).some(rounds => rounds > 0);
-}
-
 export function isUntouched(open: OpenSession): boolean {
-  return isEmptySession(open.session) && !hasUnconfirmedRounds(open);
+  return isEmptySession(open.session) && !hasUnloggedWork(open);
 }
 
 export function discardIfUntouched(context: UserContext): void {
@@ -29,25 +35,45 @@ export function discardIfUntouched(context: UserContext): void {
   if (open && isUntouched(open)) discardSession(context);
 }
 
-/** A session opened on an earlier day and never begun would put today's sets on that day. */
+function lastActiveAt(session: Session): Instant {
+  return Math.max(session.startedAt, ...logsOf(session).map(({ loggedAt }) => loggedAt));
+}
+
+/** Left since an earlier day, on which it would put today's sets. One that runs past midnight is not. */
+export function isStale({ session, progress }: OpenSession, now: Instant): boolean {
+  const isJustBackdated = progress.isBackdated && isEmptySession(session);
+  return (
+    !isJustBackdated &&
+    now - lastActiveAt(session) > LONGEST_GAP_MS &&
+    session.date < localDateOf(now)
+  );
+}
+
 export function discardIfStale(context: UserContext): void {
-  const { open, today } = context.training.getState();
-  if (!open || open.progress.isBackdated) return;
-  const { date, startedAt } = open.session;
-  if (date < today && context.services.clock.now() - startedAt > LONGEST_GAP_MS) {
-    discardIfUntouched(context);
-  }
+  const { open } = context.training.getState();
+  if (open && isStale(open, context.services.clock.now())) discardIfUntouched(context);
 }
 
 function endOf({ session, progress }: OpenSession, now: Instant): Instant {
   if (progress.isBackdated) return session.startedAt;
-  const lastLogAt = Math.max(...logsOf(session).map(({ loggedAt }) => loggedAt));
-  return Math.max(session.startedAt, now - lastLogAt > LONGEST_GAP_MS ? lastLogAt : now);
+  const lastAt = lastActiveAt(session);
+  return now - lastAt > LONGEST_GAP_MS ? lastAt : Math.max(session.startedAt, now);
+}
+
+/** Comes before a finish: ends what is being timed, so that the session asks for its reps and effort. */
+export function stopUnloggedWork(context: UserContext): void {
+  if (!hasUnloggedWork(requireOpen(context))) return;
+  updateProgress(context, { pickedLiftId: null });
+  stopCountdown(context);
+  logRound(context);
 }
 
 /** Returns the id of the completed session, or null if nothing was logged and it was discarded. */
 export function finishSession(context: UserContext): string | null {
   const open = requireOpen(context);
+  if (hasUnloggedWork(open)) {
+    throw new Error('What was timed must be logged or dropped before a finish.');
+  }
   const { session } = open;
   if (isEmptySession(session)) {
     discardSession(context);

@@ -1,7 +1,8 @@
 import { offPlanDose, type LiftId } from '@rung/domain';
 import type { UserContext } from '../context';
 import { agendaLift, agendaOf, isToDo } from './agenda';
-import { updateProgress, requireOpen } from './open';
+import { requireOpen, updateProgress } from './open';
+import { workTimer } from './unlogged';
 
 /** Time to get from the phone into position. */
 const LEAD_IN_MS = 5000;
@@ -47,6 +48,8 @@ export function extendRest(context: UserContext): void {
 /** After a round: moves on if the lift is complete, and rests unless that was the last of all. */
 export function restAfterRound(context: UserContext, liftId: LiftId): void {
   const open = requireOpen(context);
+  // Cardio for one lift can be saved while another is being timed.
+  if (workTimer(open)) return;
   const { target, openSlots } = agendaLift(open, liftId);
   const staysOnLift = target === null || openSlots.length > 0;
   const rests = !open.progress.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));

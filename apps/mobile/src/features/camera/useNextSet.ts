@@ -13,12 +13,13 @@ export function useNextSet(exerciseId: ExerciseId): { set: SetToLog; title: stri
   const context = useUserContext();
   const [next] = useState(() => {
     const { coach } = context.training.getState();
-    const lift = agendaLift(requireOpen(context), exerciseId);
+    const open = requireOpen(context);
+    const lift = agendaLift(open, exerciseId);
     const slots = lift.nextSlots.slice(0, 1);
     const side = slots[0]?.side;
     const initial = nextWork(coach, lift);
     return {
-      set: { exerciseId, slots, initial, targetEffort: lift.target?.effort },
+      set: { session: open.session, exerciseId, slots, initial, targetEffort: lift.target?.effort },
       title: joinWithDots(
         EXERCISES[exerciseId].name,
         side && t(`sets.sides.${side}`),

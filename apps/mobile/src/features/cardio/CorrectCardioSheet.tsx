@@ -1,27 +1,28 @@
-import type { CardioLog, LogChanges } from '@rung/domain';
-import { Button } from '@rung/ui';
+import type { CardioLog, LogChanges, Session } from '@rung/domain';
 import type { ReactNode } from 'react';
-import { t } from '@/i18n';
+import { RemoveLogButton } from '@/features/sets/RemoveLogButton';
 import { CardioSheet } from './CardioSheet';
 
 type CorrectCardioSheetProps = {
+  session: Session;
   log: CardioLog;
   onChange: (changes: LogChanges) => void;
   onClose: () => void;
 };
 
-export function CorrectCardioSheet({ log, onChange, onClose }: CorrectCardioSheetProps): ReactNode {
+export function CorrectCardioSheet({
+  session,
+  log,
+  onChange,
+  onClose,
+}: CorrectCardioSheetProps): ReactNode {
   return (
     <CardioSheet
       initial={log}
       onSave={facts => onChange({ cardio: [{ ...log, ...facts }] })}
       onClose={onClose}
     >
-      <Button
-        label={t('cardio.remove')}
-        variant="dangerLink"
-        onPress={() => onChange({ removedLogIds: [log.id] })}
-      />
+      <RemoveLogButton session={session} log={log} onChange={onChange} />
     </CardioSheet>
   );
 }

@@ -1,12 +1,12 @@
-import { explainLift, groupBy, isDecided, LIFTS, type LogChanges } from '@rung/domain';
+import { explainLift, isDecided, LIFTS } from '@rung/domain';
 import { Banner, Intro, List, Row } from '@rung/ui';
 import { Fragment, type ReactNode } from 'react';
-import type { UserContext } from '@/application/context';
 import { ZoneCard } from '@/features/cardio/ZoneCard';
 import { SessionRead } from '@/features/coach/SessionRead';
 import { ShareButton } from '@/features/groups/ShareButton';
 import { Direction } from '@/features/lifts/Direction';
-import { LogRow } from '@/features/sets/LogRow';
+import { LogRow, type Correction } from '@/features/sets/LogRow';
+import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
 import { RetestCards } from '@/features/summary/RetestCards';
 import { usePendingChanges } from '@/hooks/usePendingChanges';
@@ -18,7 +18,7 @@ import { formatDay, joinWithDots } from '@/i18n/format';
 import type { PastSession } from '@/types/history';
 
 type SessionRecordProps = PastSession & {
-  onCorrect: (context: UserContext, changes: LogChanges) => void;
+  onCorrect: Correction;
 };
 
 export function SessionRecord({ session, report, onCorrect }: SessionRecordProps): ReactNode {
@@ -40,27 +40,30 @@ export function SessionRecord({ session, report, onCorrect }: SessionRecordProps
       <SessionRead sessionId={session.id} isAutomatic={false} />
       <ShareButton sessionId={session.id} />
       {report.retest && <RetestCards rows={report.retest} />}
-      {[...groupBy(session.sets, set => set.liftId)].map(([liftId, sets]) => {
+      {[...new Set(session.sets.map(set => set.liftId))].map(liftId => {
         const decided = report.lifts.filter(isDecided).find(lift => lift.liftId === liftId);
         return (
-          <List key={liftId}>
-            <Row
-              isHighlighted
-              title={LIFTS[liftId].name}
-              detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
-              trailing={decided && <Direction of={decided.outcome.decision} />}
-              onPress={() => navigation.navigate('LiftGuide', { liftId })}
-            />
-            {sets.map(set => (
-              <LogRow key={set.id} log={set} onCorrect={onCorrect} />
-            ))}
-          </List>
+          <SetList
+            key={liftId}
+            session={session}
+            liftId={liftId}
+            onCorrect={onCorrect}
+            header={
+              <Row
+                isHighlighted
+                title={LIFTS[liftId].name}
+                detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
+                trailing={decided && <Direction of={decided.outcome.decision} />}
+                onPress={() => navigation.navigate('LiftGuide', { liftId })}
+              />
+            }
+          />
         );
       })}
       {session.cardio.map(log => (
         <Fragment key={log.id}>
           <List>
-            <LogRow log={log} onCorrect={onCorrect} />
+            <LogRow session={session} log={log} onCorrect={onCorrect} />
           </List>
           <ZoneCard {...log} />
         </Fragment>

@@ -1,4 +1,4 @@
-import { LIFTS, type Unit } from '@rung/domain';
+import { LIFTS, sum, type Unit } from '@rung/domain';
 import { Button, List, Row, Section, type IconName } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { isToDo, type AgendaLift } from '@/application/session/agenda';
@@ -23,10 +23,23 @@ function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: strin
   return { icon: lift.sets.length > 0 ? 'circle-check' : 'circle', detail: logged };
 }
 
+/** "2 sets, 1 timed round, 1 cardio log" */
+function countLogs({ session: { sets, cardio }, progress }: OpenSession): string {
+  const rounds = sum(Object.values(progress.complexRounds));
+  return [
+    t('session.setCount', { count: sets.length }),
+    rounds > 0 && t('session.discard.rounds', { count: rounds }),
+    cardio.length > 0 && t('session.discard.cardio', { count: cardio.length }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
 
 /** The rest of the session: lifts to turn to, cardio, and the ways to add to it or drop it. */
-export function Agenda({ open: { session }, lifts }: AgendaProps): ReactNode {
+export function Agenda({ open, lifts }: AgendaProps): ReactNode {
+  const { session } = open;
   const navigation = useStackNavigation();
   const run = useRunAction();
   const { unit } = useProfile();
@@ -45,7 +58,7 @@ export function Agenda({ open: { session }, lifts }: AgendaProps): ReactNode {
           />
         ))}
         {session.cardio.map(log => (
-          <LogRow key={log.id} log={log} onCorrect={changeLogs} />
+          <LogRow key={log.id} session={session} log={log} onCorrect={changeLogs} />
         ))}
         <Row
           icon="plus"
@@ -72,7 +85,7 @@ export function Agenda({ open: { session }, lifts }: AgendaProps): ReactNode {
           isDestructive
           title={t('session.discard.title')}
           text={t('session.discard.text', {
-            sets: t('session.setCount', { count: session.sets.length }),
+            logs: countLogs(open),
           })}
           confirmLabel={t('session.discard.confirm')}
           cancelLabel={t('session.keepTraining')}

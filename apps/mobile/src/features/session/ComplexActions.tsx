@@ -1,8 +1,10 @@
-import { COMPLEXES, type ComplexId } from '@rung/domain';
+import type { ComplexId } from '@rung/domain';
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { confirmedRounds, logRound } from '@/application/session/complexes';
-import { clearTimer, startCountdown, stopCountdown } from '@/application/session/timers';
+import { logRound, startRound } from '@/application/session/complexes';
+import { pickLift } from '@/application/session/lifts';
+import { nextRound } from '@/application/session/rounds';
+import { clearTimer, stopCountdown } from '@/application/session/timers';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
 import type { LiftStageProps } from './stages/liftStage';
@@ -17,18 +19,10 @@ export function ComplexActions({
   onConfirm,
 }: ComplexActionsProps): ReactNode {
   const run = useRunAction();
-  const { timer, complexRounds, isBackdated } = open.progress;
-  const unconfirmed = complexRounds[complexId] ?? 0;
-  const round = confirmedRounds(lift.sets) + unconfirmed + 1;
-
-  if (isBackdated) return <Button label={t('session.complex.logRounds')} onPress={onConfirm} />;
+  const { timer, isBackdated } = open.progress;
+  const round = nextRound(open.session, lift);
 
   if (timer?.kind === 'round') {
-    const log = (): void =>
-      run(context => {
-        logRound(context, complexId);
-        if (round === lift.target?.rounds) onConfirm();
-      });
     return (
       <>
         {isTimerRunning ? (
@@ -49,30 +43,32 @@ export function ComplexActions({
           label={t('session.complex.log', { round })}
           icon="check"
           isDisabled={isTimerRunning}
-          onPress={log}
+          onPress={() => run(logRound)}
         />
       </>
     );
   }
 
-  const isTargetMet = lift.target !== null && round > lift.target.rounds;
+  const isDone = lift.target !== null && lift.openSlots.length === 0;
+  const variant = isDone ? 'secondary' : 'primary';
   return (
     <>
-      {unconfirmed > 0 && (
+      {lift.timedRounds > 0 && (
+        <Button label={t('session.complex.confirm')} variant="secondary" onPress={onConfirm} />
+      )}
+      {isBackdated ? (
+        <Button label={t('session.complex.logRounds')} variant={variant} onPress={onConfirm} />
+      ) : (
         <Button
-          label={t('session.complex.confirm')}
-          variant={isTargetMet ? 'primary' : 'secondary'}
-          onPress={onConfirm}
+          label={t('session.complex.start', { round })}
+          icon="play"
+          variant={variant}
+          onPress={() => run(context => startRound(context, complexId))}
         />
       )}
-      <Button
-        label={t('session.complex.start', { round })}
-        icon="play"
-        variant={isTargetMet ? 'secondary' : 'primary'}
-        onPress={() =>
-          run(context => startCountdown(context, 'round', complexId, COMPLEXES[complexId].roundS))
-        }
-      />
+      {isDone && (
+        <Button label={t('session.goOn')} onPress={() => run(context => pickLift(context, null))} />
+      )}
     </>
   );
 }

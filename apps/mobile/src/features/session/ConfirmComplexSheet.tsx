@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { COMPLEXES, fromKg, LIFTS, LIMITS, type BestSet, type ComplexId } from '@rung/domain';
+import { COMPLEXES, fromKg, LIFTS, LIMITS, type ComplexId } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,9 +11,12 @@ import { typedWhole } from '@/components/forms/typedNumbers';
 import { Sheet } from '@/components/Sheet';
 import { EffortPicker } from '@/features/sets/EffortPicker';
 import { LoadField, typedLoad } from '@/features/sets/LoadField';
+import { useBellCheck } from '@/features/sets/useBellCheck';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useProfile } from '@/hooks/useUserContext';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { joinWithDots } from '@/i18n/format';
+import { nextWork, type LiftStageProps } from './stages/liftStage';
 
 const TYPED_ROUNDS = { min: 1, max: 100 };
 
@@ -28,25 +31,24 @@ function Line({ name, children }: PropsWithChildren<{ name: string }>): ReactNod
   );
 }
 
-type ConfirmComplexSheetProps = {
+type ConfirmComplexSheetProps = Pick<LiftStageProps, 'open' | 'lift'> & {
   complexId: ComplexId;
-  /** Null for an earlier day, whose rounds are typed in. */
-  timedRounds: number | null;
-  initial: BestSet;
-  targetEffort: number | undefined;
   onClose: () => void;
 };
 
 export function ConfirmComplexSheet({
+  open,
+  lift,
   complexId,
-  timedRounds,
-  initial,
-  targetEffort,
   onClose,
 }: ConfirmComplexSheetProps): ReactNode {
   const run = useRunAction();
-  const profile = useProfile();
+  const coach = useCoachState();
+  const { profile } = coach;
+  const initial = nextWork(coach, lift);
   const { movements } = COMPLEXES[complexId];
+  // The rounds of an earlier day are typed in, and not timed.
+  const { isBackdated } = open.progress;
   const { control, handleSubmit } = useForm({
     mode: 'onChange',
     resolver: zodResolver(
@@ -57,7 +59,7 @@ export function ConfirmComplexSheet({
       }),
     ),
     defaultValues: {
-      rounds: String(timedRounds ?? 1),
+      rounds: String(isBackdated ? 1 : lift.timedRounds),
       reps: movements.map(() => String(initial.amount)),
       loadKg: String(fromKg(initial.loadKg, profile.unit)),
     },
@@ -69,9 +71,17 @@ export function ConfirmComplexSheet({
       onClose();
       return context.services.cues.confirm();
     });
+  const bellCheck = useBellCheck(open.session, complexId, confirm);
 
   return (
-    <Sheet title={t('session.complex.repsInRound')} onClose={onClose}>
+    <Sheet
+      title={joinWithDots(
+        LIFTS[complexId].name,
+        !isBackdated && t('session.complex.roundCount', { count: lift.timedRounds }),
+      )}
+      text={t('session.complex.repsInRound')}
+      onClose={onClose}
+    >
       {movements.map((movement, index) => (
         <Line key={movement} name={LIFTS[movement].name}>
           <StepperField
@@ -83,7 +93,7 @@ export function ConfirmComplexSheet({
           />
         </Line>
       ))}
-      {timedRounds === null && (
+      {isBackdated && (
         <Line name={t('lift.stages.rounds')}>
           <StepperField
             control={control}
@@ -99,9 +109,10 @@ export function ConfirmComplexSheet({
       </Line>
       <EffortPicker
         liftId={complexId}
-        target={targetEffort}
-        onPick={effort => void handleSubmit(numbers => confirm({ ...numbers, effort }))()}
+        target={lift.target?.effort}
+        onPick={effort => void handleSubmit(numbers => bellCheck.submit({ ...numbers, effort }))()}
       />
+      {bellCheck.sheet}
     </Sheet>
   );
 }

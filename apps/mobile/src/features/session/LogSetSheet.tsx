@@ -1,4 +1,12 @@
-import { LIFTS, SIDES, type BestSet, type ExerciseId, type Side, type Slot } from '@rung/domain';
+import {
+  LIFTS,
+  SIDES,
+  type BestSet,
+  type ExerciseId,
+  type Session,
+  type Side,
+  type Slot,
+} from '@rung/domain';
 import { List, Row, Segments } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -11,6 +19,7 @@ import { t } from '@/i18n';
 import { joinWithDots } from '@/i18n/format';
 
 export type SetToLog = {
+  session: Session;
   exerciseId: ExerciseId;
   /** One set, or the left and the right of a round. */
   slots: Slot[];
@@ -31,6 +40,7 @@ type LogSetSheetProps = SetToLog & {
 };
 
 export function LogSetSheet({
+  session,
   exerciseId,
   slots,
   initial,
@@ -85,7 +95,13 @@ export function LogSetSheet({
           onSelect={setSides}
         />
       )}
-      <SetForm liftId={exerciseId} initial={initial} targetEffort={targetEffort} onSubmit={log} />
+      <SetForm
+        session={session}
+        liftId={exerciseId}
+        initial={initial}
+        targetEffort={targetEffort}
+        onSubmit={log}
+      />
     </Sheet>
   );
 }

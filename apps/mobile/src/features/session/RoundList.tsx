@@ -1,26 +1,24 @@
-import { groupBy, type BestSet } from '@rung/domain';
-import { List, Row } from '@rung/ui';
+import { groupBy, type BestSet, type Session } from '@rung/domain';
+import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import type { AgendaLift } from '@/application/session/agenda';
 import { changeLogs } from '@/application/session/open';
-import { LogRow } from '@/features/sets/LogRow';
+import { SetList } from '@/features/sets/SetList';
 import { useProfile } from '@/hooks/useUserContext';
 import { describeWork, nameSlot } from '@/i18n/describe';
 
-type RoundListProps = { lift: AgendaLift; work: BestSet };
+type RoundListProps = { session: Session; lift: AgendaLift; work: BestSet };
 
 /** The sets logged for a lift, and then the rounds still to do. */
 export function RoundList({
-  lift: { liftId, target, sets, openSlots, nextSlots },
+  session,
+  lift: { liftId, target, openSlots, nextSlots },
   work,
 }: RoundListProps): ReactNode {
   const { unit } = useProfile();
   const rounds = [...groupBy(target ? openSlots : nextSlots, slot => slot.round)];
   return (
-    <List>
-      {sets.map(set => (
-        <LogRow key={set.id} log={set} onCorrect={changeLogs} />
-      ))}
+    <SetList session={session} liftId={liftId} onCorrect={changeLogs}>
       {rounds.map(([round, [first, second]], index) => (
         <Row
           key={round}
@@ -31,6 +29,6 @@ export function RoundList({
           value={describeWork(liftId, work, unit)}
         />
       ))}
-    </List>
+    </SetList>
   );
 }

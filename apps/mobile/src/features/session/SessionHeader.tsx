@@ -1,6 +1,7 @@
 import { formatClock, getProgram } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { clockSeconds } from '@/application/session/clock';
 import { Header } from '@/components/Header';
 import { useClock } from '@/hooks/useClock';
 import { useToday } from '@/hooks/useUserContext';
@@ -9,9 +10,12 @@ import { formatDay, joinWithDots } from '@/i18n/format';
 import type { OpenSession } from '@/types/session';
 import { FinishButton } from './FinishButton';
 
-function Title({ session: { plan, startedAt, date } }: OpenSession): ReactNode {
+type SessionHeaderProps = { open: OpenSession; onPressFinish?: () => void };
+
+function Title({ open }: SessionHeaderProps): ReactNode {
+  const { plan, date } = open.session;
   const today = useToday();
-  const seconds = useClock(now => Math.max(0, Math.floor((now - startedAt) / 1000)));
+  const seconds = useClock(now => clockSeconds(open, now));
   return (
     <Text
       variant="emphasis"
@@ -28,12 +32,10 @@ function Title({ session: { plan, startedAt, date } }: OpenSession): ReactNode {
   );
 }
 
-type SessionHeaderProps = { open: OpenSession };
-
-export function SessionHeader({ open }: SessionHeaderProps): ReactNode {
+export function SessionHeader({ open, onPressFinish }: SessionHeaderProps): ReactNode {
   return (
-    <Header minimizes action={<FinishButton open={open} variant="link" />}>
-      <Title {...open} />
+    <Header minimizes action={<FinishButton variant="link" onPress={onPressFinish} />}>
+      <Title open={open} />
     </Header>
   );
 }

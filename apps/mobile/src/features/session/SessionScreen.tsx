@@ -2,12 +2,15 @@ import { isComplex, LIFTS } from '@rung/domain';
 import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { agendaOf, currentLift } from '@/application/session/agenda';
+import { agendaOf, awaitsReps, currentLift } from '@/application/session/agenda';
+import { workTimer } from '@/application/session/unlogged';
 import { Header } from '@/components/Header';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
+import { FinishFlow } from './FinishFlow';
 import { AllDone } from './stages/AllDone';
 import { ComplexStage } from './stages/ComplexStage';
+import { ConfirmRounds } from './stages/ConfirmRounds';
 import { ExerciseStage } from './stages/ExerciseStage';
 import { FirstWeight } from './stages/FirstWeight';
 import { Rest } from './stages/Rest';
@@ -32,13 +35,21 @@ function Stage(open: OpenSession): ReactNode {
     LIFTS[liftId].loadClass === 'barbell' && !positions[liftId] && !weighedLiftIds.includes(liftId);
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
-  if (isComplex(liftId)) return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
-  return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
+  if (!isComplex(liftId)) return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
+  if (awaitsReps(lift, open) && !workTimer(open)) {
+    return <ConfirmRounds key={liftId} open={open} lift={lift} complexId={liftId} />;
+  }
+  return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
 }
 
 export function SessionScreen(): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const open = useTraining(state => state.open);
   // There is none while the screen slides away after a finish or a discard.
-  return open ? <Stage {...open} /> : <Screen header={<Header minimizes />} />;
+  if (!open) return <Screen header={<Header minimizes />} />;
+  return (
+    <FinishFlow open={open}>
+      <Stage {...open} />
+    </FinishFlow>
+  );
 }

@@ -1,32 +1,34 @@
-import { amountOf, LIFTS, type LogChanges, type SetLog } from '@rung/domain';
-import { Button } from '@rung/ui';
+import { amountOf, LIFTS, type LogChanges, type Session, type SetLog } from '@rung/domain';
 import type { ReactNode } from 'react';
-import { withEntry } from '@/application/session/sets';
+import { correctedSet } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
-import { t } from '@/i18n';
 import { nameSet } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
+import { RemoveLogButton } from './RemoveLogButton';
 import { SetForm } from './SetForm';
 
 type CorrectSetSheetProps = {
+  session: Session;
   set: SetLog;
   onChange: (changes: LogChanges) => void;
   onClose: () => void;
 };
 
-export function CorrectSetSheet({ set, onChange, onClose }: CorrectSetSheetProps): ReactNode {
+export function CorrectSetSheet({
+  session,
+  set,
+  onChange,
+  onClose,
+}: CorrectSetSheetProps): ReactNode {
   return (
     <Sheet title={joinWithDots(LIFTS[set.exerciseId].name, nameSet(set))} onClose={onClose}>
       <SetForm
+        session={session}
         liftId={set.liftId}
         initial={{ amount: amountOf(set), loadKg: set.loadKg, effort: set.effort }}
-        onSubmit={entry => onChange({ sets: [withEntry(set, entry)] })}
+        onSubmit={entry => onChange({ sets: [correctedSet(session, set, entry)] })}
       />
-      <Button
-        label={t('sets.remove')}
-        variant="dangerLink"
-        onPress={() => onChange({ removedLogIds: [set.id] })}
-      />
+      <RemoveLogButton session={session} log={set} onChange={onChange} />
     </Sheet>
   );
 }

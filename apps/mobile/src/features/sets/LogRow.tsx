@@ -1,4 +1,4 @@
-import { LIFTS, type CardioLog, type LogChanges, type SetLog } from '@rung/domain';
+import { LIFTS, type CardioLog, type LogChanges, type Session, type SetLog } from '@rung/domain';
 import { Icon, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
@@ -11,13 +11,12 @@ import { describeCardio, describeSet, nameSet } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
 import { CorrectSetSheet } from './CorrectSetSheet';
 
-type LogRowProps = {
-  log: SetLog | CardioLog;
-  onCorrect: (context: UserContext, changes: LogChanges) => void;
-};
+export type Correction = (context: UserContext, changes: LogChanges) => void;
+
+type LogRowProps = { session: Session; log: SetLog | CardioLog; onCorrect: Correction };
 
 /** Something logged. A tap opens it to be corrected or removed. */
-export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
+export function LogRow({ session, log, onCorrect }: LogRowProps): ReactNode {
   const { unit } = useProfile();
   const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,6 +26,7 @@ export function LogRow({ log, onCorrect }: LogRowProps): ReactNode {
     onPress: () => setIsOpen(true),
   };
   const sheet = {
+    session,
     onClose: () => setIsOpen(false),
     onChange: (changes: LogChanges) =>
       run(context => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fromKg, LIFTS, LIMITS, repStepOf, type LiftId } from '@rung/domain';
+import { fromKg, LIFTS, LIMITS, repStepOf, type LiftId, type Session } from '@rung/domain';
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,8 +12,10 @@ import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { EffortPicker } from './EffortPicker';
 import { LoadField, typedLoad } from './LoadField';
+import { useBellCheck } from './useBellCheck';
 
 type SetFormProps = {
+  session: Session;
   liftId: LiftId;
   /** Has an effort only when a logged set is being corrected. */
   initial: Omit<SetEntry, 'effort'> & Partial<SetEntry>;
@@ -22,7 +24,13 @@ type SetFormProps = {
 };
 
 /** Reps and load come filled in, and picking an effort submits. */
-export function SetForm({ liftId, initial, targetEffort, onSubmit }: SetFormProps): ReactNode {
+export function SetForm({
+  session,
+  liftId,
+  initial,
+  targetEffort,
+  onSubmit,
+}: SetFormProps): ReactNode {
   const profile = useProfile();
   const { measure } = LIFTS[liftId];
   const limit = measure === 'seconds' ? LIMITS.holdSeconds : LIMITS.reps;
@@ -38,8 +46,9 @@ export function SetForm({ liftId, initial, targetEffort, onSubmit }: SetFormProp
       loadKg: String(fromKg(initial.loadKg, profile.unit)),
     },
   });
+  const bellCheck = useBellCheck(session, liftId, onSubmit);
   const submit = (effort: number | null): void =>
-    void handleSubmit(numbers => onSubmit({ ...numbers, effort }))();
+    void handleSubmit(numbers => bellCheck.submit({ ...numbers, effort }))();
 
   return (
     <>
@@ -60,6 +69,7 @@ export function SetForm({ liftId, initial, targetEffort, onSubmit }: SetFormProp
       {loggedEffort !== null && (
         <Button label={t('sets.asWarmUp')} variant="link" onPress={() => submit(null)} />
       )}
+      {bellCheck.sheet}
     </>
   );
 }

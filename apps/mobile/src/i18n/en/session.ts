@@ -29,8 +29,7 @@ export const session = {
     },
   },
   finish: {
-    unconfirmed:
-      '{{lifts}}: the reps of your rounds are not confirmed, so those rounds will be lost.',
+    ready: 'Finish to see what changes next time.',
     partway: '{{lifts}}: the missing sets will count as 0 reps.',
     untouched: 'Not started, so their targets stay the same: {{lifts}}.',
     empty: 'Nothing was logged, so the session was not kept.',
@@ -38,6 +37,12 @@ export const session = {
     long: 'Finish session',
     title: 'Finish early?',
     confirm: 'Finish now',
+  },
+  stale: {
+    title: 'This session is from {{date}}',
+    text: 'Whatever you add to it is dated {{date}}. Finish it there, and today’s sets get a session of their own.',
+    confirm: 'Finish it on {{date}}',
+    cancel: 'Add sets from {{date}}',
   },
   tracking: {
     manual: {
@@ -68,6 +73,19 @@ export const session = {
   backTo: 'Back to your session',
   complex: {
     repsInRound: 'Reps in each round',
+    roundCount_one: '{{count}} round',
+    roundCount_other: '{{count}} rounds',
+    timed_one: 'You have timed {{count}} round. Confirm its reps to go on.',
+    timed_other: 'You have timed {{count}} rounds. Confirm their reps to go on.',
+    dropTimed: {
+      open_one: 'Discard this round',
+      open_other: 'Discard these rounds',
+      title_one: 'Discard this round?',
+      title_other: 'Discard these {{count}} rounds?',
+      text_one: 'It will not count toward this session.',
+      text_other: 'They will not count toward this session.',
+      confirm: 'Discard',
+    },
     logRounds: 'Log rounds',
     stop: 'Stop the round',
     drop: 'Don’t count it',
@@ -91,7 +109,11 @@ export const session = {
   discard: {
     open: 'Discard session',
     title: 'Discard this session?',
-    text: 'Everything logged in it will be lost ({{sets}}). Your targets stay as they are.',
+    text: 'Everything logged in it will be lost ({{logs}}). Your targets stay as they are.',
+    rounds_one: '{{count}} timed round',
+    rounds_other: '{{count}} timed rounds',
+    cardio_one: '{{count}} cardio log',
+    cardio_other: '{{count}} cardio logs',
     confirm: 'Discard it',
   },
   place: 'Lift {{number}} of {{total}}',

@@ -83,7 +83,7 @@ describe('logging a set', () => {
   it('can be undone', async () => {
     await launchIntoRest();
 
-    await tap('Round 1', 'Remove this set');
+    await tap('Round 1', 'Remove this set', 'Remove it');
 
     expect(screen.getByText('Round 1 of 2 · 5 reps · 12 kg')).toBeOnTheScreen();
   });
@@ -217,7 +217,8 @@ describe('ending the session', () => {
     await logRounds(2);
 
     await waitInBackground(20 * 3600);
-    await finishEarly();
+
+    await tap('Finish it on 4 Jan');
 
     expect(screen.getByLabelText('3 min')).toBeOnTheScreen();
   });

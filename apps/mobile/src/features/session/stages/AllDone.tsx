@@ -8,10 +8,7 @@ import type { LiftStageProps } from './liftStage';
 
 export function AllDone({ open, agenda }: Pick<LiftStageProps, 'open' | 'agenda'>): ReactNode {
   return (
-    <Screen
-      header={<SessionHeader open={open} />}
-      footer={<FinishButton open={open} variant="primary" />}
-    >
+    <Screen header={<SessionHeader open={open} />} footer={<FinishButton variant="primary" />}>
       <Card isHero>
         <Text role="heading" variant="title">
           {t('session.allDone.title')}

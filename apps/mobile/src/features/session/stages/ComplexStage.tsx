@@ -2,7 +2,7 @@ import { COMPLEXES, formatAmount, LIFTS, type ComplexId } from '@rung/domain';
 import { List, Row, Screen, Section, StepNumber, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { changeLogs } from '@/application/session/open';
-import { LogRow } from '@/features/sets/LogRow';
+import { SetList } from '@/features/sets/SetList';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -22,7 +22,7 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
   const work = nextWork(useCoachState(), lift);
   const [isConfirming, setIsConfirming] = useState(false);
   const { movements, sides } = COMPLEXES[complexId];
-  const { timer, complexRounds, isBackdated } = open.progress;
+  const { timer } = open.progress;
   const round = timer?.kind === 'round' ? timer : null;
 
   return (
@@ -59,19 +59,14 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
         </List>
       </Section>
       {!round && lift.sets.length > 0 && (
-        <List>
-          {lift.sets.map(set => (
-            <LogRow key={set.id} log={set} onCorrect={changeLogs} />
-          ))}
-        </List>
+        <SetList session={open.session} liftId={complexId} onCorrect={changeLogs} />
       )}
       {!round && <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />}
       {isConfirming && (
         <ConfirmComplexSheet
           complexId={complexId}
-          timedRounds={isBackdated ? null : (complexRounds[complexId] ?? 0)}
-          initial={work}
-          targetEffort={lift.target?.effort}
+          open={open}
+          lift={lift}
           onClose={() => setIsConfirming(false)}
         />
       )}

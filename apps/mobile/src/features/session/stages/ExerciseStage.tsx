@@ -34,7 +34,7 @@ export function ExerciseStage({
   const [logging, setLogging] = useState<{ cameraTrouble?: CameraTrouble } | null>(null);
   const { timer } = open.progress;
   const header = <SessionHeader open={open} />;
-  const sheet = { exerciseId, targetEffort: lift.target?.effort };
+  const sheet = { session: open.session, exerciseId, targetEffort: lift.target?.effort };
 
   if (timer?.kind === 'hold') {
     // A hold is timed one side at a time.
@@ -79,7 +79,7 @@ export function ExerciseStage({
       }
     >
       <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
-      <RoundList lift={lift} work={work} />
+      <RoundList session={open.session} lift={lift} work={work} />
       {isLearning && <LiftReminder exerciseId={exerciseId} />}
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
       {logging && (

@@ -62,7 +62,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
         <Section title={t('session.justLogged')} aside={LIFTS[timer.liftId].name}>
           <List>
             {lastRound.map(set => (
-              <LogRow key={set.id} log={set} onCorrect={changeLogs} />
+              <LogRow key={set.id} session={open.session} log={set} onCorrect={changeLogs} />
             ))}
           </List>
         </Section>

@@ -1,5 +1,6 @@
 import { amountOf, isWorkingSet, offPlanDose, type BestSet, type CoachState } from '@rung/domain';
 import type { AgendaLift } from '@/application/session/agenda';
+import { nextRound } from '@/application/session/rounds';
 import { t } from '@/i18n';
 import type { OpenSession } from '@/types/session';
 
@@ -17,12 +18,10 @@ export function nextWork(coach: CoachState, { liftId, target, sets }: AgendaLift
   return { amount: last && !target ? amountOf(last) : reps, loadKg: last?.loadKg ?? loadKg };
 }
 
-/** "Round 2 of 4". The timed rounds of a complex count before their reps are confirmed. */
-export function nameNextRound(
-  { progress }: OpenSession,
-  { liftId, target, nextSlots }: AgendaLift,
-): string {
-  const round = (nextSlots[0]?.round ?? 1) + (progress.complexRounds[liftId] ?? 0);
+/** "Round 2 of 4" */
+export function nameNextRound({ session }: OpenSession, lift: AgendaLift): string {
+  const { target } = lift;
+  const round = nextRound(session, lift);
   return target && round <= target.rounds
     ? t('session.roundOf', { round, rounds: target.rounds })
     : t('lift.round', { round });

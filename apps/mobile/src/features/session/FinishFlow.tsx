@@ -1,0 +1,102 @@
+import { LIFTS } from '@rung/domain';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { UserContext } from '@/application/context';
+import { notify } from '@/application/notices';
+import { agendaOf, isPartway, isToDo, type AgendaLift } from '@/application/session/agenda';
+import { finishSession, isUntouched, stopUnloggedWork } from '@/application/session/finish';
+import { requireOpen } from '@/application/session/open';
+import { hasUnloggedWork } from '@/application/session/unlogged';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useRunAction, type Action } from '@/hooks/useRunAction';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { t } from '@/i18n';
+import type { OpenSession } from '@/types/session';
+import { BeginFinishContext } from './FinishButton';
+import { StaleSessionSheet } from './StaleSessionSheet';
+
+/** What the user should know before finishing now. Empty when there is nothing. */
+function warningsFor(open: OpenSession): string[] {
+  if (isUntouched(open)) return [];
+  const agenda = agendaOf(open);
+  const warn = (kind: 'partway' | 'untouched', lifts: AgendaLift[]): string[] =>
+    lifts.length === 0
+      ? []
+      : [
+          t(`session.finish.${kind}`, {
+            lifts: lifts.map(({ liftId }) => LIFTS[liftId].name).join(', '),
+          }),
+        ];
+  return [
+    ...warn('partway', agenda.filter(isPartway)),
+    ...warn(
+      'untouched',
+      agenda.filter(lift => isToDo(lift) && !isPartway(lift)),
+    ),
+  ];
+}
+
+type FinishFlowProps = PropsWithChildren<{ open: OpenSession }>;
+
+/**
+ * Finishing: first whatever was timed is logged, and then the user hears what is left undone.
+ * It stands above the stages, because logging changes the stage.
+ */
+export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
+  const navigation = useStackNavigation();
+  const run = useRunAction();
+  const [isFinishing, setIsFinishing] = useState(false);
+  const isAllLogged = !hasUnloggedWork(open);
+
+  // Someone who starts another round has changed their mind.
+  if (isFinishing && open.progress.timer?.kind === 'round') setIsFinishing(false);
+
+  function finish(context: UserContext): void {
+    const sessionId = finishSession(context);
+    if (sessionId) return navigation.replace('Summary', { sessionId });
+    notify(context, t('session.finish.empty'));
+    navigation.goBack();
+  }
+
+  function begin(context: UserContext): void {
+    stopUnloggedWork(context);
+    const stopped = requireOpen(context);
+    if (hasUnloggedWork(stopped) || warningsFor(stopped).length > 0) setIsFinishing(true);
+    else finish(context);
+  }
+
+  return (
+    <BeginFinishContext value={() => run(begin)}>
+      {children}
+      {isFinishing && isAllLogged && (
+        <FinishSheet
+          warnings={warningsFor(open)}
+          onFinish={finish}
+          onClose={() => setIsFinishing(false)}
+        />
+      )}
+      <StaleSessionSheet
+        open={open}
+        warnings={isAllLogged ? warningsFor(open) : []}
+        onFinish={isAllLogged ? finish : begin}
+      />
+    </BeginFinishContext>
+  );
+}
+
+type FinishSheetProps = { warnings: string[]; onFinish: Action; onClose: () => void };
+
+function FinishSheet({ warnings, onFinish, onClose }: FinishSheetProps): ReactNode {
+  const words =
+    warnings.length > 0
+      ? { title: t('session.finish.title'), text: warnings.join('\n\n') }
+      : { title: t('session.allDone.title'), text: t('session.finish.ready') };
+  return (
+    <ConfirmSheet
+      {...words}
+      confirmLabel={t('session.finish.confirm')}
+      cancelLabel={t('session.keepTraining')}
+      onConfirm={onFinish}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { LIFTS, type ComplexId } from '@rung/domain';
+import { Button, Card, Screen, Text } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { dropTimedRounds, startRound } from '@/application/session/complexes';
+import { nextRound } from '@/application/session/rounds';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useRunAction } from '@/hooks/useRunAction';
+import { t } from '@/i18n';
+import { ConfirmComplexSheet } from '../ConfirmComplexSheet';
+import { SessionHeader } from '../SessionHeader';
+import type { LiftStageProps } from './liftStage';
+
+type ConfirmRoundsProps = Pick<LiftStageProps, 'open' | 'lift'> & { complexId: ComplexId };
+
+/** Stands between a complex's timed rounds and the rest of the session, until they are logged. */
+export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): ReactNode {
+  const run = useRunAction();
+  const [sheet, setSheet] = useState<'confirm' | 'drop' | null>('confirm');
+  const askForReps = (): void => setSheet('confirm');
+  const close = (): void => setSheet(null);
+  const rounds = { count: lift.timedRounds };
+
+  return (
+    <Screen
+      header={<SessionHeader open={open} onPressFinish={askForReps} />}
+      footer={
+        <>
+          <Button
+            label={t('session.complex.start', { round: nextRound(open.session, lift) })}
+            icon="play"
+            variant="secondary"
+            onPress={() => run(context => startRound(context, complexId))}
+          />
+          <Button label={t('session.complex.confirm')} icon="check" onPress={askForReps} />
+        </>
+      }
+    >
+      <Card isHero>
+        <Text role="heading" variant="title">
+          {LIFTS[complexId].name}
+        </Text>
+        <Text tone="quiet">{t('session.complex.timed', rounds)}</Text>
+      </Card>
+      <Button
+        label={t('session.complex.dropTimed.open', rounds)}
+        variant="dangerLink"
+        onPress={() => setSheet('drop')}
+      />
+      {sheet === 'confirm' && (
+        <ConfirmComplexSheet open={open} lift={lift} complexId={complexId} onClose={close} />
+      )}
+      {sheet === 'drop' && (
+        <ConfirmSheet
+          isDestructive
+          title={t('session.complex.dropTimed.title', rounds)}
+          text={t('session.complex.dropTimed.text', rounds)}
+          confirmLabel={t('session.complex.dropTimed.confirm')}
+          onConfirm={context => dropTimedRounds(context, complexId)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
