@@ -67,6 +67,10 @@ describe('conditioning load', () => {
 
 describe('the weekly conditioning target', () => {
   it('is 5% over the mean of the last four weeks', () => {
+    expect(weeklyConditioningTarget([180, 200, 220, 200], 46)).toBe(210);
+  });
+
+  it('takes no account of the weeks before those', () => {
     expect(weeklyConditioningTarget([900, 180, 200, 220, 200], 46)).toBe(210);
   });
 
@@ -97,11 +101,13 @@ describe('pace', () => {
 });
 
 describe('a live recording', () => {
-  const withReadings = (readings, from = startRecording(0)) =>
-    readings.reduce(
-      (recording, [second, bpm]) => recordHeartRate(recording, bpm, second * 1000, 180),
-      from,
-    );
+  function withReadings(bpmBySecond, start = startRecording(0)) {
+    let recording = start;
+    for (const [second, bpm] of Object.entries(bpmBySecond)) {
+      recording = recordHeartRate(recording, bpm, Number(second) * 1000, 180);
+    }
+    return recording;
+  }
 
   it('leaves paused time off the clock', () => {
     const resumed = resumeRecording(pauseRecording(startRecording(0), 60_000), 300_000);
@@ -110,50 +116,31 @@ describe('a live recording', () => {
   });
 
   it('gives each reading’s time to its zone', () => {
-    expect(
-      recordingTotals(
-        withReadings([
-          [0, 110],
-          [2, 130],
-          [5, 170],
-        ]),
-        6000,
-      ).zoneS,
-    ).toEqual([0, 2, 3, 0, 1]);
+    const recording = withReadings({ 0: 110, 2: 130, 5: 170 });
+
+    expect(recordingTotals(recording, 6000).zoneS).toEqual([0, 2, 3, 0, 1]);
   });
 
   it('gives no zone to time more than 5 s after the last reading', () => {
-    expect(
-      recordingTotals(
-        withReadings([
-          [0, 130],
-          [60, 130],
-        ]),
-        120_000,
-      ).zoneS,
-    ).toEqual([0, 0, 10, 0, 0]);
+    const recording = withReadings({ 0: 130, 60: 130 });
+
+    expect(recordingTotals(recording, 120_000).zoneS).toEqual([0, 0, 10, 0, 0]);
   });
 
   it('gives no zone to time under half the maximum', () => {
-    expect(recordingTotals(withReadings([[0, 80]]), 4000).zoneS).toEqual([0, 0, 0, 0, 0]);
+    expect(recordingTotals(withReadings({ 0: 80 }), 4000).zoneS).toEqual([0, 0, 0, 0, 0]);
   });
 
   it('ignores readings while paused', () => {
     const paused = pauseRecording(startRecording(0), 1000);
 
-    expect(recordingTotals(withReadings([[2, 150]], paused), 5000).averageHeartRate).toBeNull();
+    expect(recordingTotals(withReadings({ 2: 150 }, paused), 5000).averageHeartRate).toBeNull();
   });
 
   it('weighs the average by how long each reading held', () => {
-    expect(
-      recordingTotals(
-        withReadings([
-          [0, 100],
-          [3, 140],
-        ]),
-        4000,
-      ).averageHeartRate,
-    ).toBe(110);
+    const recording = withReadings({ 0: 100, 3: 140 });
+
+    expect(recordingTotals(recording, 4000).averageHeartRate).toBe(110);
   });
 
   it('stops at ten hours when it was left running', () => {

@@ -50,11 +50,10 @@ describe('the score', () => {
     expect(readinessOf(day({ sleep: reading(hours) }), [], effort).score).toBe(score);
   });
 
-  it('gives no signal more than its points', () => {
-    expect(
-      readinessOf(day({ hrv: reading(200) }), [day({ hrv: reading(40) }, '2027-01-19')], null)
-        .score,
-    ).toBe(70);
+  it('gains at most 20 points from variability', () => {
+    const yesterday = day({ hrv: reading(40) }, '2027-01-19');
+
+    expect(readinessOf(day({ hrv: reading(200) }), [yesterday], null).score).toBe(70);
   });
 
   it.each([
@@ -132,13 +131,11 @@ describe('health data', () => {
     expect(imported({ asleep }).sleep.value).toBe(8);
   });
 
-  it('leaves out the night before last and yesterday’s nap', () => {
-    const asleep = [
-      { start: at(18, 23), end: at(19, 7) },
-      { start: at(19, 14), end: at(19, 15) },
-    ];
-
-    expect(imported({ asleep }).sleep).toBeNull();
+  it.each([
+    ['the night before last', { start: at(18, 23), end: at(19, 7) }],
+    ['yesterday’s nap', { start: at(19, 14), end: at(19, 15) }],
+  ])('leaves out %s', (_, interval) => {
+    expect(imported({ asleep: [interval] }).sleep).toBeNull();
   });
 
   it('does not overwrite sleep that the user typed', () => {
@@ -151,14 +148,25 @@ describe('health data', () => {
     expect(imported({}, { hrv: reading(60) }).hrv).toEqual(reading(60));
   });
 
-  it('takes the day’s mean from the source that measured last', () => {
+  it('takes the mean of the day’s readings', () => {
     const hrv = [
       { at: at(20, 6), ...reading(70) },
-      { at: at(20, 4), ...reading(20, 'ring') },
       { at: at(20, 2), ...reading(50) },
-      { at: at(19, 22), ...reading(99) },
     ];
 
     expect(imported({ hrv }).hrv).toEqual(reading(60));
+  });
+
+  it('takes only the source that measured last', () => {
+    const hrv = [
+      { at: at(20, 6), ...reading(70, 'watch') },
+      { at: at(20, 4), ...reading(20, 'ring') },
+    ];
+
+    expect(imported({ hrv }).hrv).toEqual(reading(70, 'watch'));
+  });
+
+  it('leaves out yesterday’s readings', () => {
+    expect(imported({ hrv: [{ at: at(19, 22), ...reading(99) }] }).hrv).toBeNull();
   });
 });
