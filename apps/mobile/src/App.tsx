@@ -15,7 +15,7 @@ type AppProps = { services: Services };
 
 export function App({ services }: AppProps): ReactNode {
   const [context] = useState(() => createAppContext(services));
-  if (!useFontsReady()) return null;
+  if (!useFontsReady(services.reportError)) return null;
 
   return (
     <GestureHandlerRootView>
