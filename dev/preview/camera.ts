@@ -8,22 +8,23 @@ import { readReply } from '@/data/remote/client';
 const FRAME_MS = 66;
 
 /** Has the preview's camera watch a recorded set of squats over and over, and film a mannequin's. */
-export function aimCamera({ camera, clips }: FakePhone, apiUrl: string): void {
+export function feedSampleVideo({ camera, clips }: FakePhone, apiUrl: string): void {
   const { frames } = TRACES.squat;
-  let shown = 0;
+  let frameIndex = 0;
   setInterval(() => {
-    shown = (shown + 1) % frames.length;
-    camera.show(TRACES.squat, [{ t: Date.now(), keypoints: frames[shown]?.keypoints ?? [] }]);
+    frameIndex = (frameIndex + 1) % frames.length;
+    camera.show(TRACES.squat, [{ t: Date.now(), keypoints: frames[frameIndex]?.keypoints ?? [] }]);
   }, FRAME_MS);
 
   clips.clip = { uri: Asset.fromModule(threeSquats).uri };
   clips.upload = async ({ clip, set, token, signal }) => {
+    const video = await fetch(clip.uri);
     const response = await fetch(
       `${apiUrl}${routes.uploadVideo.path}?${new URLSearchParams(set).toString()}`,
       {
         method: 'POST',
         headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'video/mp4' },
-        body: await (await fetch(clip.uri)).blob(),
+        body: await video.blob(),
         signal,
       },
     );

@@ -7,9 +7,9 @@ import { watchOnline } from '@/device/network';
 import { registerApp } from '@/registerApp';
 import { createFakeBilling, STORE_OUTCOMES } from '../billing/fakeBilling';
 import { openBrowserStorage } from './browserStorage';
-import { aimCamera } from './camera';
+import { feedSampleVideo } from './camera';
 import { downloadFile } from './downloadFile';
-import { wearSensors } from './sensors';
+import { feedSampleReadings } from './sensors';
 
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT ?? location.port;
 const apiUrl = `http://${location.hostname}:${apiPort}`;
@@ -19,8 +19,8 @@ void openBrowserStorage().then(storage => {
   const billing = createFakeBilling();
   billing.outcome = STORE_OUTCOMES.find(outcome => outcome === storeOutcome) ?? 'approves';
   const phone = createFakePhone({ api: createApiClient({ baseURL: apiUrl }), billing, storage });
-  aimCamera(phone, apiUrl);
-  wearSensors(phone);
+  feedSampleVideo(phone, apiUrl);
+  feedSampleReadings(phone);
   registerApp({
     ...phone.services,
     siteUrl: apiUrl,

@@ -20,7 +20,7 @@ import { createSimulation, type Simulation } from './simulation';
 
 export type SampleHistory = { entries: Entry[]; days: ReadinessDay[] };
 
-export type Life = {
+export type Scenario = {
   seed: string;
   answers: Partial<Profile>;
   from: LocalDate;
@@ -32,7 +32,8 @@ export type Life = {
 
 const GROWTH = 0.018;
 
-function nightBefore(date: LocalDate, random: () => number): ReadinessDay {
+function randomReadings(date: LocalDate, random: () => number): ReadinessDay {
+  // From -1 to 1, and most often near 0.
   const rested = random() + random() - 1;
   return {
     ...blankDay(date),
@@ -42,13 +43,14 @@ function nightBefore(date: LocalDate, random: () => number): ReadinessDay {
   };
 }
 
-function goForCardio({ random, doCardio }: Simulation, date: LocalDate): void {
+function logRandomCardio({ random, doCardio }: Simulation, date: LocalDate): void {
   const durationS = Math.round(1200 + random() * 1200);
   const isRun = random() < 0.7;
+  const metresPerSecond = isRun ? 2.7 + random() * 0.3 : 3.7;
   doCardio(date, {
     modality: isRun ? 'run' : 'row',
     durationS,
-    distanceM: Math.round((durationS * (isRun ? 2.7 + random() * 0.3 : 3.7)) / 10) * 10,
+    distanceM: Math.round((durationS * metresPerSecond) / 10) * 10,
     effort: 5,
     zoneS: [0.1, 0.45, 0.35, 0.1, 0].map(share => Math.floor(durationS * share)),
     averageHeartRate: 132,
@@ -66,14 +68,14 @@ function startNextProgram({ coach, reports, choose }: Simulation, date: LocalDat
 }
 
 /** Someone who trains on each of their days and follows the coach from program to program. */
-export function live({
+export function simulateHistory({
   seed,
   answers,
   from,
   until,
   sessions = Infinity,
   hasCardio,
-}: Life): SampleHistory {
+}: Scenario): SampleHistory {
   const simulation = createSimulation(seed, GROWTH);
   const days: ReadinessDay[] = [];
   const cardioDay = WEEKDAYS.findLast(weekday => !answers.weekdays?.includes(weekday));
@@ -83,19 +85,19 @@ export function live({
   for (const date of datesFrom(from, until)) {
     if (!simulation.coach().enrollment) startNextProgram(simulation, date);
 
-    const night = nightBefore(date, simulation.random);
+    const readings = randomReadings(date, simulation.random);
     const { score } = readinessOf(
-      night,
+      readings,
       days.slice(-BASELINE_DAYS),
       simulation.coach().lastRated?.effort ?? null,
     );
-    days.push({ ...night, score });
+    days.push({ ...readings, score });
 
     if (trained < sessions && todayIn(simulation.coach(), date).kind === 'program_day') {
       simulation.train(date, score);
       trained += 1;
     } else if (hasCardio && weekdayOf(date) === cardioDay) {
-      goForCardio(simulation, date);
+      logRandomCardio(simulation, date);
     }
   }
   simulation.choose(until, { kind: 'see_paywall' });

@@ -1,5 +1,5 @@
-import { addDays, WEEKDAYS, weekdayOf, type LocalDate, type Weekday } from '@rung/domain';
-import { live, type Life, type SampleHistory } from './histories';
+import { addDays, weekdayOf, WEEKDAYS, type LocalDate, type Weekday } from '@rung/domain';
+import { simulateHistory, type SampleHistory, type Scenario } from './histories';
 
 export const TEST_PASSWORD = 'kettlebell';
 
@@ -10,39 +10,39 @@ export type Login = {
   /** Their name in the sample group, if they are in it. */
   displayName?: string;
   /** Null for an account that has not answered the opening questions. */
-  life: (Pick<Life, 'answers' | 'sessions' | 'hasCardio'> & { weeksAgo: number }) | null;
+  scenario: (Pick<Scenario, 'answers' | 'sessions' | 'hasCardio'> & { weeksAgo: number }) | null;
 };
 
 export const LOGINS = {
-  new: { email: 'new@rung.test', about: 'has just signed up', life: null },
+  new: { email: 'new@rung.test', about: 'has just signed up', scenario: null },
   earning: {
     email: 'earning@rung.test',
     about: 'is one good session from a heavier bell',
     displayName: 'Earning',
-    life: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
+    scenario: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
   },
   midway: {
     email: 'midway@rung.test',
     about: 'is in week 8 of 12',
     displayName: 'Midway',
-    life: { weeksAgo: 7, answers: { bellsKg: [12, 16] }, hasCardio: true },
+    scenario: { weeksAgo: 7, answers: { bellsKg: [12, 16] }, hasCardio: true },
   },
   lastDay: {
     email: 'last-day@rung.test',
     about: 'is on the last day of a program',
-    life: { weeksAgo: 12, sessions: 35, answers: { bellsKg: [12, 16, 20] } },
+    scenario: { weeksAgo: 12, sessions: 35, answers: { bellsKg: [12, 16, 20] } },
   },
   returning: {
     email: 'returning@rung.test',
     about: 'is back after seven weeks off',
-    life: { weeksAgo: 11, sessions: 12, answers: { goal: 'density', bellsKg: [12, 16] } },
+    scenario: { weeksAgo: 11, sessions: 12, answers: { goal: 'density', bellsKg: [12, 16] } },
   },
   veteran: {
     email: 'veteran@rung.test',
     about: 'has two years of history, and subscribes',
     isSubscriber: true,
     displayName: 'Veteran',
-    life: {
+    scenario: {
       weeksAgo: 104,
       hasCardio: true,
       answers: { level: 'intermediate', bellsKg: [12, 16, 20, 24, 28, 32] },
@@ -56,13 +56,13 @@ function weekdaysAround(today: LocalDate): Weekday[] {
   return WEEKDAYS.filter(weekday => chosen.includes(weekday));
 }
 
-export function historyOf({ email, life }: Login, today: LocalDate): SampleHistory {
-  if (!life) return { entries: [], days: [] };
-  return live({
-    ...life,
+export function historyOf({ email, scenario }: Login, today: LocalDate): SampleHistory {
+  if (!scenario) return { entries: [], days: [] };
+  return simulateHistory({
+    ...scenario,
     seed: email,
-    answers: { weekdays: weekdaysAround(today), ...life.answers },
-    from: addDays(today, -7 * life.weeksAgo),
+    answers: { weekdays: weekdaysAround(today), ...scenario.answers },
+    from: addDays(today, -7 * scenario.weeksAgo),
     until: addDays(today, -1),
   });
 }

@@ -64,7 +64,8 @@ export async function seedLogins(api: Api, today: LocalDate): Promise<void> {
       if (login.displayName) sharers.push({ displayName: login.displayName, token, history });
     }
   } catch (error) {
-    if (error instanceof ApiError && error.field === 'email') return;
+    const isEmailTaken = error instanceof ApiError && error.field === 'email';
+    if (isEmailTaken) return;
     throw error;
   }
   await seedGroup(api, sharers);

@@ -9,6 +9,8 @@ export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light' };
 /** A sheet covers the middle of the backdrop that closes it. */
 const NEAR_THE_CORNER = { position: { x: 16, y: 8 } };
 
+const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'tab', 'switch'] as const;
+
 export type Words = string | RegExp;
 
 /** Uses the app in a browser the way a person would: by the words on the screen. */
@@ -25,7 +27,7 @@ export type Driver = {
 };
 
 export async function openPhone(
-  { browser, url, morning, codes }: Preview,
+  { browser, url, startTime, codes }: Preview,
   { width, height, colorScheme }: Device = PHONE,
 ): Promise<Driver> {
   const context = await browser.newContext({
@@ -38,13 +40,12 @@ export async function openPhone(
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.message));
   page.setDefaultTimeout(15_000);
-  await page.clock.install({ time: morning });
+  await page.clock.install({ time: startTime });
   await page.goto(url);
 
   const control = (name: Words): Locator =>
-    (['button', 'radio', 'checkbox', 'tab', 'switch'] as const)
-      .map(role => page.getByRole(role, { name, exact: true }))
-      .reduce((either, other) => either.or(other))
+    CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true }))
+      .reduce((anyRole, nextRole) => anyRole.or(nextRole))
       .first();
 
   const driver: Driver = {

@@ -13,7 +13,7 @@ export type Preview = {
   url: string;
   browser: Browser;
   /** Each phone's clock starts here, so that no run crosses midnight. */
-  morning: Instant;
+  startTime: Instant;
   /** The latest one-time code for each email. */
   codes: Map<string, string>;
   close: () => Promise<void>;
@@ -48,7 +48,7 @@ export async function startPreview(browserFlags: string[] = []): Promise<Preview
   return {
     url: `http://127.0.0.1:${port}`,
     browser,
-    morning: instantAt(today, 9),
+    startTime: instantAt(today, 9),
     codes,
     async close() {
       await browser.close();

@@ -32,7 +32,7 @@ const LARGE_TEXT = `
   [role=tablist] { --text-12: 12px }`;
 const SETTLE_MS = 400;
 
-async function photograph(output: string, colorScheme: Device['colorScheme']): Promise<void> {
+async function runTours(output: string, colorScheme: Device['colorScheme']): Promise<void> {
   const preview = await startPreview();
   for (const [name, tour] of Object.entries(TOURS)) {
     if (values.tour && !values.tour.includes(name)) continue;
@@ -64,4 +64,4 @@ async function photograph(output: string, colorScheme: Device['colorScheme']): P
 buildPreview();
 
 await mkdir(folder, { recursive: true });
-await Promise.all([photograph(folder, 'light'), photograph(folder, 'dark')]);
+await Promise.all([runTours(folder, 'light'), runTours(folder, 'dark')]);

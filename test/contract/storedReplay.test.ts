@@ -1,4 +1,4 @@
-import { live } from '@dev/samples/histories';
+import { simulateHistory } from '@dev/samples/histories';
 import { INITIAL_COACH_STATE, isChoice, replay } from '@rung/domain';
 import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
 import { callRoute, useApi } from '@test/support/http';
@@ -75,7 +75,7 @@ describe('the stored replay', () => {
   });
 
   it('gives the phone’s reports in whatever order a history arrives', async () => {
-    const { entries } = live({
+    const { entries } = simulateHistory({
       seed: 'order',
       answers: aProfile(),
       from: '2026-10-20',

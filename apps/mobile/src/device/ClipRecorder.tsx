@@ -10,8 +10,8 @@ const OPTIONS = { maxDuration: MAX_CLIP.seconds - 1, codec: 'avc1' } as const;
 export function ClipRecorder({ facing, isRecording, onClip, onFailed }: RecorderProps): ReactNode {
   const view = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
-  const fail = useEffectEvent(onFailed);
-  const deliver = useEffectEvent((clip?: Clip) => {
+  const handleError = useEffectEvent(onFailed);
+  const handleClip = useEffectEvent((clip?: Clip) => {
     if (clip) onClip(clip);
     else onFailed(new Error('The camera gave no clip.'));
   });
@@ -20,8 +20,8 @@ export function ClipRecorder({ facing, isRecording, onClip, onFailed }: Recorder
     const camera = view.current;
     if (!camera || !isReady || !isRecording) return;
     camera.recordAsync(OPTIONS).then(
-      clip => deliver(clip),
-      error => fail(error),
+      clip => handleClip(clip),
+      error => handleError(error),
     );
     return () => camera.stopRecording();
   }, [isReady, isRecording]);

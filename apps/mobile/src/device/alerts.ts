@@ -18,18 +18,19 @@ async function openChannel(hasSound: boolean): Promise<string> {
 
 // No notification handler is set, so nothing shows while the app is in front and gives its own cue.
 export function createAlerts(): Alerts {
-  let wanted: Alert | null = null;
+  let latestAlert: Alert | null = null;
   // Android reports "denied" before it has ever asked, so ask once a launch whatever it reports.
   // Both systems show nothing once the user has given a final answer.
   let permissionRequest: Promise<unknown> | undefined;
   return {
     async schedule(alert) {
-      wanted = alert;
+      latestAlert = alert;
       const channelId = await openChannel(alert.hasSound);
-      await (permissionRequest ??= Notifications.requestPermissionsAsync());
+      permissionRequest ??= Notifications.requestPermissionsAsync();
+      await permissionRequest;
       const { granted } = await Notifications.getPermissionsAsync();
       // The rest may have been skipped or extended while the permission dialog was up.
-      if (!granted || wanted !== alert) return;
+      if (!granted || latestAlert !== alert) return;
       await Notifications.scheduleNotificationAsync({
         identifier: IDENTIFIER,
         content: { title: alert.title, sound: alert.hasSound },
@@ -41,7 +42,7 @@ export function createAlerts(): Alerts {
       });
     },
     async cancel() {
-      wanted = null;
+      latestAlert = null;
       await Notifications.cancelScheduledNotificationAsync(IDENTIFIER);
       await Notifications.dismissNotificationAsync(IDENTIFIER);
     },

@@ -29,11 +29,12 @@ const MANAGE_URLS = {
   google: 'https://play.google.com/store/account/subscriptions',
 };
 
-function toOffers({ id, price, period: length, trial }: NativeOffer): SubscriptionOffer[] {
+/** Null for a plan of a length that Rung does not sell. */
+function toOffer({ id, price, period: length, trial }: NativeOffer): SubscriptionOffer | null {
   const period = PERIODS[length];
-  return period
-    ? [{ id, price, period, trialDays: trial ? Math.round(dayjs.duration(trial).asDays()) : null }]
-    : [];
+  if (!period) return null;
+  const trialDays = trial ? Math.round(dayjs.duration(trial).asDays()) : null;
+  return { id, price, period, trialDays };
 }
 
 export function createBilling(): Billing {
@@ -44,7 +45,10 @@ export function createBilling(): Billing {
 
   return {
     manageUrl: MANAGE_URLS[store],
-    getOffers: async () => (await native.getOffers(PRODUCT_IDS)).flatMap(toOffers),
+    async getOffers() {
+      const offers = await native.getOffers(PRODUCT_IDS);
+      return offers.map(toOffer).filter(offer => offer !== null);
+    },
     async purchase(offerId, accountId) {
       const outcome = await native.purchase(offerId, accountId);
       return outcome.status === 'purchased'

@@ -20,7 +20,7 @@ const SETTLED_STATES: Partial<Record<State, BluetoothState>> = {
 const ANDROID_12 = 31;
 
 /** iOS asks by itself when the manager is created. */
-async function isPermitted(): Promise<boolean> {
+async function requestPermissions(): Promise<boolean> {
   if (Platform.OS !== 'android') return true;
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
     PermissionsAndroid.PERMISSIONS;
@@ -41,7 +41,7 @@ function settledState(manager: BleManager): Promise<BluetoothState> {
   });
 }
 
-function listen(
+function subscribeToHeartRate(
   device: Device,
   { onPacket, onLost }: MonitorListener,
   reportError: ReportError,
@@ -56,7 +56,7 @@ function listen(
     device.cancelConnection().catch(reportError);
   }
 
-  function lose(error: Error | null): void {
+  function handleLoss(error: Error | null): void {
     // Closing ends the subscriptions with an "operation cancelled", which is no fault.
     if (!isOpen) return;
     if (error) reportError(error);
@@ -65,12 +65,12 @@ function listen(
   }
 
   const subscriptions = [
-    device.onDisconnected(lose),
+    device.onDisconnected(handleLoss),
     device.monitorCharacteristicForService(
       HEART_RATE_SERVICE,
       MEASUREMENT,
       (error, characteristic) => {
-        if (error) lose(error);
+        if (error) handleLoss(error);
         else if (characteristic?.value) onPacket(toByteArray(characteristic.value));
       },
     ),
@@ -80,26 +80,36 @@ function listen(
 
 export function createMonitors(reportError: ReportError): HeartRateMonitors {
   // Creating the manager brings up the iOS permission dialog, so that waits for the first use.
-  let created: BleManager | undefined;
-  const manager = (): BleManager => (created ??= new BleManager());
+  let manager: BleManager | undefined;
+  function getManager(): BleManager {
+    manager ??= new BleManager();
+    return manager;
+  }
 
   return {
-    prepare: async () => ((await isPermitted()) ? settledState(manager()) : 'refused'),
+    async prepare() {
+      const isGranted = await requestPermissions();
+      return isGranted ? settledState(getManager()) : 'refused';
+    },
 
     scan(onFound, onFailed) {
-      manager()
+      getManager()
         .startDeviceScan([HEART_RATE_SERVICE], null, (error, device) => {
           if (error) onFailed(error);
           else if (device) onFound({ id: device.id, name: device.localName ?? device.name });
         })
         .catch(onFailed);
-      return () => void manager().stopDeviceScan().catch(reportError);
+      return () => void getManager().stopDeviceScan().catch(reportError);
     },
 
     async connect(monitorId, listener) {
-      const device = await manager().connectToDevice(monitorId, { timeout: CONNECT_TIMEOUT_MS });
+      const device = await getManager().connectToDevice(monitorId, { timeout: CONNECT_TIMEOUT_MS });
       try {
-        return listen(await device.discoverAllServicesAndCharacteristics(), listener, reportError);
+        return subscribeToHeartRate(
+          await device.discoverAllServicesAndCharacteristics(),
+          listener,
+          reportError,
+        );
       } catch (error) {
         // Left connected, every later attempt would fail with "already connected".
         await device.cancelConnection().catch(reportError);

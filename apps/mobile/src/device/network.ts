@@ -7,8 +7,8 @@ export function watchOnline(
   reportError: ReportError,
 ): Unsubscribe {
   // An unknown state counts as online, so that a request is at least tried.
-  const report = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-  const subscription = addNetworkStateListener(report);
-  getNetworkStateAsync().then(report, reportError);
+  const notify = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
+  const subscription = addNetworkStateListener(notify);
+  getNetworkStateAsync().then(notify, reportError);
   return () => subscription.remove();
 }

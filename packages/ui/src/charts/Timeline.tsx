@@ -12,21 +12,27 @@ export type TimelinePoint = {
 
 type TimelineProps = { points: TimelinePoint[]; formatDate: (date: Date) => string };
 
-const MOST_DOTS = 30;
+const MAX_DOTS = 30;
+
+function hasValue(point: TimelinePoint | undefined): boolean {
+  return point !== undefined && point.value !== null;
+}
+
+/** A line shows a long series well enough, and cheaply, except where a point has no neighbour. */
+function needsDot(points: TimelinePoint[], index: number): boolean {
+  if (points.length <= MAX_DOTS) return true;
+  return !hasValue(points[index - 1]) && !hasValue(points[index + 1]);
+}
 
 /** A line over real time, so that points far apart in time are far apart on the page. */
 export function Timeline({ points, formatDate }: TimelineProps): ReactNode {
   const color = useColor('accent');
   const markColor = useColor('strong');
   const card = useColor('card');
-  // A line shows a long series well enough, and cheaply, except where a point has no neighbour.
-  const isGap = (index: number): boolean => (points[index]?.value ?? null) === null;
-  const hasDot = (index: number): boolean =>
-    points.length <= MOST_DOTS || (isGap(index - 1) && isGap(index + 1));
   const data = points.map(({ date, value, isMarked }, index) => ({
     date,
     value,
-    dot: hasDot(index) ? value : null,
+    dot: needsDot(points, index) ? value : null,
     mark: isMarked ? value : null,
   }));
 

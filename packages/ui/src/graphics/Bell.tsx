@@ -12,27 +12,28 @@ type BellProps = {
   height: number;
 };
 
-const HUE_BY_KG: [number, Hue][] = [
-  [8, 'pink'],
-  [12, 'blue'],
-  [16, 'yellow'],
-  [20, 'purple'],
-  [24, 'green'],
-  [28, 'orange'],
-  [32, 'red'],
+const COMPETITION_BELLS: { kg: number; hue: Hue }[] = [
+  { kg: 8, hue: 'pink' },
+  { kg: 12, hue: 'blue' },
+  { kg: 16, hue: 'yellow' },
+  { kg: 20, hue: 'purple' },
+  { kg: 24, hue: 'green' },
+  { kg: 28, hue: 'orange' },
+  { kg: 32, hue: 'red' },
 ];
 
 function nearestHue(kg: number): Hue {
-  const [, hue] = HUE_BY_KG.reduce((best, next) =>
-    Math.abs(next[0] - kg) < Math.abs(best[0] - kg) ? next : best,
+  const nearest = COMPETITION_BELLS.reduce((best, bell) =>
+    Math.abs(bell.kg - kg) < Math.abs(best.kg - kg) ? bell : best,
   );
-  return hue;
+  return nearest.hue;
 }
 
 /** A load, drawn as a kettlebell with its competition colour. Words beside it say the same. */
 export function Bell({ kg, label, height }: BellProps): ReactNode {
   const iron = useColor('strong');
   const width = height * 0.8;
+  // A long label, such as "26.5", shrinks to fit the ball.
   const fontSize = height * Math.min(0.32, 0.86 / label.length);
   return (
     <View aria-hidden style={{ width, height }}>

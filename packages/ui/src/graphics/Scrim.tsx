@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useColor } from '../theme/colors';
 
-type ShadeProps = { from: number; to: number };
+type GradientProps = { from: number; to: number };
 
-function Shade({ from, to }: ShadeProps): ReactNode {
+function Gradient({ from, to }: GradientProps): ReactNode {
   const id = useId();
   const color = useColor('page');
   return (
@@ -23,17 +23,17 @@ function Shade({ from, to }: ShadeProps): ReactNode {
   );
 }
 
-const LEAST_BEHIND_TEXT = 0.65;
+const MIN_OPACITY_BEHIND_TEXT = 0.65;
 
 /** Fades a photo into the page, so that its children can be read whatever the photo shows. */
 export function Scrim({ children }: PropsWithChildren): ReactNode {
   return (
     <View>
       <View className="h-24">
-        <Shade from={0} to={LEAST_BEHIND_TEXT} />
+        <Gradient from={0} to={MIN_OPACITY_BEHIND_TEXT} />
       </View>
       <View>
-        <Shade from={LEAST_BEHIND_TEXT} to={1} />
+        <Gradient from={MIN_OPACITY_BEHIND_TEXT} to={1} />
         {children}
       </View>
     </View>

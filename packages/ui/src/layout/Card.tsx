@@ -10,12 +10,12 @@ type CardProps = PropsWithChildren<{
 }>;
 
 export function Card({ isHero, onPress, children }: CardProps): ReactNode {
-  const look = isHero ? 'gap-3 rounded-hero bg-hero p-5' : 'gap-3 rounded-card bg-card p-4';
+  const className = isHero ? 'gap-3 rounded-hero bg-hero p-5' : 'gap-3 rounded-card bg-card p-4';
   const content = isHero ? <OnDark>{children}</OnDark> : children;
 
-  if (!onPress) return <View className={look}>{content}</View>;
+  if (!onPress) return <View className={className}>{content}</View>;
   return (
-    <Touchable role="button" onPress={onPress} className={`${look} active:opacity-70`}>
+    <Touchable role="button" onPress={onPress} className={`${className} active:opacity-70`}>
       {content}
     </Touchable>
   );

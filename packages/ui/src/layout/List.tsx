@@ -8,9 +8,11 @@ import { useIsInSheet } from './sheetContext';
 
 /** A card of rows with a line between them. */
 export function List({ children }: PropsWithChildren): ReactNode {
+  // This drops the rows that are `false` or null, so that they get no line.
+  const rows = Children.toArray(children);
   return (
     <View className={`overflow-hidden rounded-card ${useIsInSheet() ? 'bg-page' : 'bg-card'}`}>
-      {Children.map(Children.toArray(children), (row, index) => (
+      {Children.map(rows, (row, index) => (
         <>
           {index > 0 && <View className="mx-4 h-px bg-wash" />}
           {row}
@@ -46,7 +48,7 @@ export function Row({
   isHighlighted,
   onPress,
 }: RowProps): ReactNode {
-  const look = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
+  const className = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
   const content = (
     <>
       {icon ? <Icon name={icon} tone={iconTone} /> : leading}
@@ -73,13 +75,13 @@ export function Row({
 
   if (!onPress) {
     return (
-      <View accessible={!trailing} className={look}>
+      <View accessible={!trailing} className={className}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable role="button" onPress={onPress} className={`${look} active:bg-wash`}>
+    <Touchable role="button" onPress={onPress} className={`${className} active:bg-wash`}>
       {content}
     </Touchable>
   );

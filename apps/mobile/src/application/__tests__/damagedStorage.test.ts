@@ -1,6 +1,6 @@
 import { connectInProcess } from '@dev/api/inProcess';
 import { createStandIn } from '@dev/api/standIn';
-import { live } from '@dev/samples/histories';
+import { simulateHistory } from '@dev/samples/histories';
 import { TEST_PASSWORD } from '@dev/samples/logins';
 import { seedAccount } from '@dev/samples/seed';
 import { isSession } from '@rung/domain';
@@ -9,7 +9,7 @@ import { startHeadlessApp, storedEntries } from '@test/support/headlessApp';
 import { userPrefix } from '@/data/local/schema';
 import { signIn } from '../account/signIn';
 
-const { entries } = live({
+const { entries } = simulateHistory({
   seed: 'damage',
   answers: aProfile(),
   from: '2026-11-02',

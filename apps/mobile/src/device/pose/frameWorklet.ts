@@ -64,15 +64,15 @@ export function createFrameWorklet(
   onPose: PoseViewProps['onPose'],
   onFailed: (error: unknown) => void,
 ): (frame: Frame) => void {
-  const memory = createSynchronizable(NO_TRACK);
+  const lastTrack = createSynchronizable(NO_TRACK);
 
   return frame => {
     'worklet';
     try {
       const t = frame.timestamp * MS_PER_TICK;
       const pixels = readPixels(engine, frame);
-      const { track, keypoints } = findPose(engine, memory.getBlocking(), pixels, t);
-      memory.setBlocking(track);
+      const { track, keypoints } = findPose(engine, lastTrack.getBlocking(), pixels, t);
+      lastTrack.setBlocking(track);
       scheduleOnRN(onPose, { t, keypoints }, { width: frame.width, height: frame.height });
     } catch (error) {
       // Only plain values can leave the camera's thread.

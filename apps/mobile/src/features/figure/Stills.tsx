@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { draw, LAYERS } from './geometry/drawing';
-import { sheetOf } from './geometry/framing';
+import { layOutStills } from './geometry/framing';
 import type { FullPose, Load, Movement } from './geometry/pose';
 import { Room } from './Room';
 import { usePaints } from './usePaints';
@@ -19,7 +19,7 @@ function Still({ pose, load }: StillProps): ReactNode {
 type StillsProps = { movement: Movement; poses: FullPose[] };
 
 export function Stills({ movement, poses }: StillsProps): ReactNode {
-  const { panels, width, height } = sheetOf(poses, movement);
+  const { panels, width, height } = layOutStills(poses, movement);
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
       {panels.map(({ pose, box, x, y }, index) => (

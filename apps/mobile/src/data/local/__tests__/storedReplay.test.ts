@@ -1,4 +1,4 @@
-import { live } from '@dev/samples/histories';
+import { simulateHistory } from '@dev/samples/histories';
 import {
   INITIAL_COACH_STATE,
   isChoice,
@@ -23,7 +23,7 @@ import {
 import { updateReplay } from '../storedReplay';
 import { createTypedStorage } from '../typedStorage';
 
-const { entries } = live({
+const { entries } = simulateHistory({
   seed: 'storage',
   answers: aProfile(),
   from: '2026-10-05',

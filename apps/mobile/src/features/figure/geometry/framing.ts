@@ -7,17 +7,17 @@ import { durationOf, poseAt } from './timeline';
 
 type Disc = Vector & { radius: number };
 
-/** A still, and how far it is moved right and down to its place on the sheet. */
+/** A still, and how far it is moved right and down to its place in the picture. */
 type Panel = { pose: FullPose; box: Box; x: number; y: number };
 
-type Sheet = { panels: Panel[]; width: number; height: number };
+type StillsLayout = { panels: Panel[]; width: number; height: number };
 
 /** Room under the floor for its line. */
 export const FLOOR_DEPTH = 3;
 
 const MARGIN = 8;
 const PANEL_GAP = 10;
-const MOST_IN_A_ROW = 4;
+const MAX_STILLS_IN_A_ROW = 4;
 const SAMPLES = 60;
 
 function loadDiscs(skeleton: Skeleton, pose: FullPose, load: Load): Disc[] {
@@ -71,7 +71,7 @@ export function stageOf(movement: Movement): Box {
   return boxAround(poses, movement);
 }
 
-function rowOf(poses: FullPose[], movement: Movement): Sheet {
+function layOutRow(poses: FullPose[], movement: Movement): StillsLayout {
   const { top } = boxAround(poses, movement);
   const panels: Panel[] = [];
   let edge = 0;
@@ -84,14 +84,14 @@ function rowOf(poses: FullPose[], movement: Movement): Sheet {
 }
 
 /** Poses side by side at one scale, on two rows when one would make them too small. */
-export function sheetOf(poses: FullPose[], movement: Movement): Sheet {
-  if (poses.length <= MOST_IN_A_ROW) return rowOf(poses, movement);
+export function layOutStills(poses: FullPose[], movement: Movement): StillsLayout {
+  if (poses.length <= MAX_STILLS_IN_A_ROW) return layOutRow(poses, movement);
 
   const half = Math.floor(poses.length / 2);
-  const first = rowOf(poses.slice(0, half), movement);
-  const second = rowOf(poses.slice(half), movement);
+  const first = layOutRow(poses.slice(0, half), movement);
+  const second = layOutRow(poses.slice(half), movement);
   const width = Math.max(first.width, second.width);
-  const centred = (row: Sheet, drop: number): Panel[] =>
+  const centred = (row: StillsLayout, drop: number): Panel[] =>
     row.panels.map(panel => ({
       ...panel,
       x: panel.x + (width - row.width) / 2,

@@ -3,20 +3,20 @@ import { RADIUS } from './proportions';
 
 // Solid shapes all run clockwise, so that those which share a path merge where they overlap.
 
-function svg({ x, y }: Vector): string {
+function coordinates({ x, y }: Vector): string {
   'worklet';
   return `${Math.round(x * 100) / 100} ${Math.round(-y * 100) / 100}`;
 }
 
 function arcTo(point: Vector, radius: number): string {
   'worklet';
-  return `A${radius} ${radius} 0 0 1 ${svg(point)}`;
+  return `A${radius} ${radius} 0 0 1 ${coordinates(point)}`;
 }
 
 export function disc(centre: Vector, radius: number): string {
   'worklet';
   const quarters = [270, 180, 90, 0].map(heading => arcTo(travel(centre, heading, radius), radius));
-  return `M${svg(travel(centre, 0, radius))}${quarters.join('')}Z`;
+  return `M${coordinates(travel(centre, 0, radius))}${quarters.join('')}Z`;
 }
 
 /** Two discs and all that lies between them. */
@@ -28,10 +28,10 @@ export function taper(from: Vector, fromRadius: number, to: Vector, toRadius: nu
   const heading = headingOf(from, to);
   const spread = (Math.acos((fromRadius - toRadius) / length) * 180) / Math.PI;
   return [
-    `M${svg(travel(to, heading + spread, toRadius))}`,
+    `M${coordinates(travel(to, heading + spread, toRadius))}`,
     arcTo(travel(to, heading, toRadius), toRadius),
     arcTo(travel(to, heading - spread, toRadius), toRadius),
-    `L${svg(travel(from, heading - spread, fromRadius))}`,
+    `L${coordinates(travel(from, heading - spread, fromRadius))}`,
     arcTo(travel(from, heading + 180, fromRadius), fromRadius),
     arcTo(travel(from, heading + spread, fromRadius), fromRadius),
     'Z',
@@ -51,16 +51,16 @@ export function handleOpening(handle: Vector, heading: number): string {
 
 export function kettlebell(handle: Vector, heading: number): string {
   'worklet';
-  const on = (x: number, y: number): string => svg(tilted(handle, at(x, y), -heading));
+  const point = (x: number, y: number): string => coordinates(tilted(handle, at(x, y), -heading));
   const ball = `A${RADIUS.bell} ${RADIUS.bell} 0 0 1 `;
   const outline = [
-    `M${on(-9, -10)}L${on(-10.4, -3.6)}Q${on(-11.4, 2.6)} ${on(-5, 2.6)}`,
-    `L${on(5, 2.6)}Q${on(11.4, 2.6)} ${on(10.4, -3.6)}L${on(9, -10)}`,
-    `${ball}${on(6, -28.4)}L${on(-6, -28.4)}${ball}${on(-9, -10)}Z`,
+    `M${point(-9, -10)}L${point(-10.4, -3.6)}Q${point(-11.4, 2.6)} ${point(-5, 2.6)}`,
+    `L${point(5, 2.6)}Q${point(11.4, 2.6)} ${point(10.4, -3.6)}L${point(9, -10)}`,
+    `${ball}${point(6, -28.4)}L${point(-6, -28.4)}${ball}${point(-9, -10)}Z`,
   ];
   const opening = [
-    `M${on(-5, -7)}Q${on(0, -5.2)} ${on(5, -7)}L${on(5.8, -3.4)}Q${on(6, -2)} ${on(4.4, -2)}`,
-    `L${on(-4.4, -2)}Q${on(-6, -2)} ${on(-5.8, -3.4)}Z`,
+    `M${point(-5, -7)}Q${point(0, -5.2)} ${point(5, -7)}L${point(5.8, -3.4)}Q${point(6, -2)} ${point(4.4, -2)}`,
+    `L${point(-4.4, -2)}Q${point(-6, -2)} ${point(-5.8, -3.4)}Z`,
   ];
   return outline.join('') + opening.join('');
 }

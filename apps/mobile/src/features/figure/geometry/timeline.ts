@@ -34,12 +34,17 @@ function momentAt(keyframes: Keyframe[], seconds: number): Moment {
   };
 }
 
+/** The speed at a keyframe: none where the motion turns back, or else the harmonic mean. */
 function speedThrough(arriving: number, leaving: number): number {
   'worklet';
-  return arriving * leaving > 0 ? (2 * arriving * leaving) / (arriving + leaving) : 0;
+  const isSameDirection = arriving * leaving > 0;
+  return isSameDirection ? (2 * arriving * leaving) / (arriving + leaving) : 0;
 }
 
-/** A monotone cubic: it flows through a pose on the way, eases into a turn and never overshoots. */
+/**
+ * Monotone cubic Hermite interpolation: it flows through a pose on the way, eases into a turn and
+ * never overshoots.
+ */
 function blend(moment: Moment, read: (pose: FullPose) => number): number {
   'worklet';
   const { before, from, to, after, share } = moment;
@@ -48,9 +53,9 @@ function blend(moment: Moment, read: (pose: FullPose) => number): number {
   const speed = (end - start) / to.seconds;
   const startSpeed = speedThrough((start - read(before.pose)) / from.seconds, speed);
   const endSpeed = speedThrough(speed, (read(after.pose) - end) / after.seconds);
-  const eased = (end - start) * share * share * (3 - 2 * share);
-  const carried = share * (1 - share) * (startSpeed * (1 - share) - endSpeed * share);
-  return start + eased + carried * to.seconds;
+  const smoothstep = share * share * (3 - 2 * share);
+  const momentum = share * (1 - share) * (startSpeed * (1 - share) - endSpeed * share);
+  return start + (end - start) * smoothstep + momentum * to.seconds;
 }
 
 function blendPlace(

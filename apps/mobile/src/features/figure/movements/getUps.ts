@@ -1,5 +1,5 @@
 import { at } from '../geometry/point';
-import type { Limb, Load, Movement, FigurePose } from '../geometry/pose';
+import type { FigurePose, Limb, Load, Movement } from '../geometry/pose';
 import { RADIUS } from '../geometry/proportions';
 import { sequence, type TimedPose } from './compose';
 import { flatFoot, ON_BACK, onToes, reach, straight } from './positions';
@@ -83,7 +83,8 @@ const PAUSE_S = 0.45;
 /** Moves to a pose by way of any others, and pauses there. */
 function settleAt(pose: FigurePose, ...onTheWay: FigurePose[]): TimedPose[] {
   const seconds = onTheWay.length > 0 ? MOVE_S / 2 : MOVE_S;
-  return [...[...onTheWay, pose].map((next): TimedPose => [next, seconds]), [pose, PAUSE_S]];
+  const passing = onTheWay.map((next): TimedPose => [next, seconds]);
+  return [...passing, [pose, seconds], [pose, PAUSE_S]];
 }
 
 const SIT_UP = [...settleAt(ON_ELBOW), ...settleAt(ON_HAND)];

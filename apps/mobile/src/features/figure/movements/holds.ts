@@ -4,8 +4,8 @@ import { bothArms, STAND_FACING, straight } from './positions';
 
 /** Fist at the collarbone, elbow on the ribs, and the bell outside the forearm. */
 export function racked(body: FigurePose): FigurePose {
-  const tip = (body.lean ?? 0) * 0.6;
-  return { ...body, nearArm: { upper: 20 - tip, lower: 170 - tip }, bell: -36 - tip };
+  const tilt = (body.lean ?? 0) * 0.6;
+  return { ...body, nearArm: { upper: 20 - tilt, lower: 170 - tilt }, bell: -36 - tilt };
 }
 
 /** Halfway up, with the elbow out to the side under an upright forearm. */
@@ -34,8 +34,8 @@ export const OVERHEAD_FROM_FRONT: FigurePose = {
 };
 
 export function goblet(body: FigurePose): FigurePose {
-  const tip = (body.lean ?? 0) * 0.2;
-  return { ...body, ...bothArms({ upper: 10 - tip, lower: 148 }), bell: 4 };
+  const tilt = (body.lean ?? 0) * 0.2;
+  return { ...body, ...bothArms({ upper: 10 - tilt, lower: 148 }), bell: 4 };
 }
 
 /** Both arms do as the near one does, with the chest turned a little so that both show. */
