@@ -1,102 +1,95 @@
 import {
-  CODE_MINUTES,
-  CODE_TRIES,
   apiErrors,
+  newLoginCode,
   routes,
+  shouldClearPassword,
   type SignedIn,
   type User,
 } from '@rung/contract';
 import { profileFrom } from '@rung/domain';
 import { v4 as randomId } from 'uuid';
-import { handle, handlePublic, type Call, type Handler } from './handler';
-import { addMember, type Member, type Store } from './store';
+import { addUser, rowsOf, type MemoryDatabase, type StoredUser } from './database';
+import { handle, handlePublic, type Handler } from './handler';
+import { leaveGroup, membershipsOf } from './membership';
+import { randomBelow } from './randomBelow';
 
-export function toUser({ id, email, isEmailConfirmed, choices }: Member): User {
-  return {
-    id,
-    email,
-    isEmailConfirmed,
-    profile: profileFrom([...choices.values()].map(({ row }) => row)),
-  };
+export function toUser({ id, email, isEmailConfirmed, choices }: StoredUser): User {
+  return { id, email, isEmailConfirmed, profile: profileFrom(rowsOf(choices)) };
 }
 
-function signIn({ tokens }: Store, member: Member, wasPasswordCleared = false): SignedIn {
+function signIn(db: MemoryDatabase, user: StoredUser, wasPasswordCleared = false): SignedIn {
   const token = randomId();
-  tokens.set(token, member);
-  return { token, user: toUser(member), wasPasswordCleared };
+  db.usersByToken.set(token, user);
+  return { token, user: toUser(user), wasPasswordCleared };
 }
 
-function endOtherTokens({ store, token }: Call, member: Member): void {
-  for (const [other, owner] of store.tokens) {
-    if (owner === member && other !== token) store.tokens.delete(other);
+function revokeAllTokens({ usersByToken }: MemoryDatabase, user: StoredUser): void {
+  for (const [token, owner] of usersByToken) {
+    if (owner === user) usersByToken.delete(token);
   }
 }
 
-function useUpCode({ codes }: Store, email: string, code: string): void {
-  const sent = codes.get(email);
+function redeemCode({ codesByEmail }: MemoryDatabase, email: string, code: string): void {
+  const sent = codesByEmail.get(email);
   if (!sent || sent.triesLeft === 0 || sent.expiresAt < Date.now()) throw apiErrors.wrongCode();
   sent.triesLeft -= 1;
   if (sent.code !== code) throw apiErrors.wrongCode();
-  codes.delete(email);
+  codesByEmail.delete(email);
 }
 
 export const accountHandlers: Handler[] = [
-  handlePublic(routes.signUp, ({ email, password }, { store }) => {
-    if (store.members.has(email)) throw apiErrors.emailTaken();
-    return signIn(store, addMember(store, email, password));
+  handlePublic(routes.signUp, ({ email, password }, { db }) => {
+    if (db.usersByEmail.has(email)) throw apiErrors.emailTaken();
+    return signIn(db, addUser(db, email, password));
   }),
 
-  handlePublic(routes.logIn, ({ email, password }, { store }) => {
-    const member = store.members.get(email);
-    if (member?.password !== password) throw apiErrors.wrongPassword();
-    return signIn(store, member);
+  handlePublic(routes.logIn, ({ email, password }, { db }) => {
+    const user = db.usersByEmail.get(email);
+    if (user?.password !== password) throw apiErrors.wrongPassword();
+    return signIn(db, user);
   }),
 
-  handlePublic(routes.requestCode, ({ email }, { store }) => {
-    const code = String(Math.floor(Math.random() * 1_000_000)).padStart(6, '0');
-    store.codes.set(email, {
-      code,
-      expiresAt: Date.now() + CODE_MINUTES * 60_000,
-      triesLeft: CODE_TRIES,
+  handlePublic(routes.requestCode, ({ email }, { db, sendCode }) => {
+    const loginCode = newLoginCode(randomBelow, Date.now());
+    db.codesByEmail.set(email, loginCode);
+    sendCode(email, loginCode.code);
+    return {};
+  }),
+
+  handlePublic(routes.verifyCode, ({ email, code }, { db, caller }) => {
+    redeemCode(db, email, code);
+    const user = db.usersByEmail.get(email) ?? addUser(db, email, null);
+    const clearsPassword = shouldClearPassword({
+      hasPassword: user.password !== null,
+      isEmailConfirmed: user.isEmailConfirmed,
+      isSignedIn: caller?.user === user,
     });
-    store.sendCode(email, code);
-    return {};
-  }),
-
-  handlePublic(routes.verifyCode, ({ email, code }, call) => {
-    const { store, token } = call;
-    useUpCode(store, email, code);
-    const member = store.members.get(email) ?? addMember(store, email, null);
-    const isTakenBack =
-      !member.isEmailConfirmed && member.password !== null && store.tokens.get(token) !== member;
-    if (isTakenBack) {
-      member.password = null;
-      endOtherTokens(call, member);
+    if (clearsPassword) {
+      user.password = null;
+      revokeAllTokens(db, user);
     }
-    member.isEmailConfirmed = true;
-    return signIn(store, member, isTakenBack);
+    user.isEmailConfirmed = true;
+    return signIn(db, user, clearsPassword);
   }),
 
-  handle(routes.logOut, (_input, _member, { store, token }) => {
-    store.tokens.delete(token);
+  handle(routes.logOut, (_input, { db, token }) => {
+    db.usersByToken.delete(token);
     return {};
   }),
 
-  handle(routes.getMe, (_input, member) => toUser(member)),
+  handle(routes.getMe, (_input, { user }) => toUser(user)),
 
-  handle(routes.setPassword, ({ password }, member, call) => {
-    member.password = password;
-    endOtherTokens(call, member);
+  handle(routes.setPassword, ({ password }, { db, user, token }) => {
+    user.password = password;
+    revokeAllTokens(db, user);
+    db.usersByToken.set(token, user);
     return {};
   }),
 
-  handle(routes.deleteMe, (_input, member, call) => {
-    endOtherTokens(call, member);
-    call.store.tokens.delete(call.token);
-    call.store.members.delete(member.email);
-    for (const group of call.store.groups) {
-      group.seats = group.seats.filter(seat => seat.member !== member);
-    }
+  handle(routes.deleteMe, (_input, { db, user }) => {
+    for (const { group } of membershipsOf(db, user)) leaveGroup(db, group, user);
+    revokeAllTokens(db, user);
+    db.usersByEmail.delete(user.email);
     return {};
   }),
 ];

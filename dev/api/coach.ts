@@ -1,69 +1,54 @@
-import { CHAT_MESSAGES_SHOWN, entitlementFrom, ApiError, apiErrors, routes } from '@rung/contract';
+import { accessToRead, apiErrors, CHAT_MESSAGES_SHOWN, routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
 import { adaptNextSession, answer, trainingFrom, writeRead, type Training } from '@rung/writer';
 import { v4 as randomId } from 'uuid';
-import { fakeStore } from '../billing/fakeStore';
+import { isSubscriber, rowsOf, type StoredUser } from './database';
 import { handle, type Handler } from './handler';
-import { isSubscriber, type Member, type Revised } from './store';
-
-function rowsOf<Row>(table: Map<string, Revised<Row | null>>): Row[] {
-  return [...table.values()].flatMap(({ row }) => (row === null ? [] : [row]));
-}
 
 function trainingOf(
-  { sessions, choices, days }: Member,
+  { sessions, choices, days }: StoredUser,
   today = utcDateOf(Date.now()),
   upToSessionId?: string,
 ): Training {
-  return trainingFrom(
-    [...rowsOf(sessions), ...rowsOf(choices)],
-    rowsOf(days),
-    today,
-    upToSessionId,
-  );
+  const entries = [...rowsOf(sessions), ...rowsOf(choices)];
+  return trainingFrom(entries, rowsOf(days), today, upToSessionId);
 }
 
 export const coachHandlers: Handler[] = [
-  handle(routes.getEntitlement, (_input, { purchases }) => entitlementFrom(purchases, Date.now())),
-
-  handle(routes.addPurchase, async ({ proof }, member) => {
-    const purchase = await fakeStore.verify(proof);
-    if (purchase.accountId !== member.id) {
-      throw new ApiError(409, 'This subscription belongs to another Rung account.');
-    }
-    member.purchases = [purchase];
-    return entitlementFrom(member.purchases, Date.now());
-  }),
-
-  handle(routes.read, ({ kind, sessionId, today }, member) => {
-    const key = sessionId ?? kind;
-    const isSample = !isSubscriber(member) && !member.reads.has(key);
-    if (isSample && (kind !== 'session' || member.freeReadsLeft === 0)) throw apiErrors.unpaid();
-    if (sessionId && !member.sessions.get(sessionId)?.row?.endedAt) {
+  handle(routes.read, ({ kind, sessionId, today }, { user }) => {
+    const key = JSON.stringify({ kind, sessionId });
+    const stored = user.reads.get(key);
+    const access = accessToRead(kind, {
+      isSubscriber: isSubscriber(user),
+      hasStoredRead: stored !== undefined,
+      freeReadsLeft: user.freeReadsLeft,
+    });
+    if (access === 'unpaid') throw apiErrors.unpaid();
+    if (access === 'stored_only' && stored) return { ...stored, freeReadsLeft: user.freeReadsLeft };
+    if (sessionId && !user.sessions.get(sessionId)?.row.endedAt) {
       throw apiErrors.notFound('session');
     }
 
-    const kept = isSubscriber(member) ? undefined : member.reads.get(key);
-    const read = kept ?? writeRead(kind, trainingOf(member, today, sessionId)).content;
-    member.reads.set(key, read);
-    if (isSample) member.freeReadsLeft -= 1;
-    return { ...read, freeReadsLeft: member.freeReadsLeft };
+    const { content } = writeRead(kind, trainingOf(user, today, sessionId));
+    user.reads.set(key, content);
+    if (access === 'costs_free_read') user.freeReadsLeft -= 1;
+    return { ...content, freeReadsLeft: user.freeReadsLeft };
   }),
 
-  handle(routes.adapt, (adaptation, member) => {
-    const { before, after, explanation } = adaptNextSession(trainingOf(member).coach, adaptation);
+  handle(routes.adapt, (adaptation, { user }) => {
+    const { before, after, explanation } = adaptNextSession(trainingOf(user).coach, adaptation);
     return { before, after, text: explanation.content.text };
   }),
 
-  handle(routes.getChat, (_input, { messages }) => ({
-    messages: messages.slice(-CHAT_MESSAGES_SHOWN),
+  handle(routes.getChat, (_input, { user }) => ({
+    messages: user.messages.slice(-CHAT_MESSAGES_SHOWN),
   })),
 
-  handle(routes.chat, ({ text, today }, member) => {
-    member.messages.push(
+  handle(routes.chat, ({ text, today }, { user }) => {
+    user.messages.push(
       { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      { id: randomId(), role: 'coach', ...answer(text, trainingOf(member, today)).content },
+      { id: randomId(), role: 'coach', ...answer(text, trainingOf(user, today)).content },
     );
-    return { messages: member.messages.slice(-CHAT_MESSAGES_SHOWN) };
+    return { messages: user.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),
 ];

@@ -1,194 +1,99 @@
-import {
-  FEED_PAGE_SIZE,
-  LEADERS_SHOWN,
-  newJoinCode,
-  apiErrors,
-  routes,
-  type FeedItem,
-  type Group,
-  type Route,
-} from '@rung/contract';
-import { isoWeekOf, mondayOf, roundTo, sharedViewOf, sum, utcDateOf } from '@rung/domain';
+import { apiErrors, newJoinCode, routes, type Group } from '@rung/contract';
 import { v4 as randomId } from 'uuid';
+import type { StoredUser } from './database';
 import { handle, type Handler } from './handler';
-import type { StoredGroup, Member, Seat, Store } from './store';
+import {
+  handleInGroup,
+  joinGroup,
+  leaveGroup,
+  membershipsOf,
+  toMember,
+  type Membership,
+} from './membership';
+import { randomBelow } from './randomBelow';
 
-const newCode = (): string => newJoinCode(limit => Math.floor(Math.random() * limit));
-
-/** Seats are in the order of joining, so the first is always the owner's. */
-function toGroup({ id, name, joinCode, seats }: StoredGroup, seat: Seat): Group {
+function toGroup({ group, me }: Membership): Group {
   return {
-    id,
-    name,
-    joinCode,
-    isOwner: seat === seats[0],
-    memberCount: seats.length,
-    displayName: seat.displayName,
+    id: group.id,
+    name: group.name,
+    joinCode: group.joinCode,
+    isOwner: group.owner === me.user,
+    memberCount: group.members.length,
+    displayName: me.displayName,
   };
 }
 
-function takeSeat(group: StoredGroup, member: Member, displayName: string): Group {
-  const seat = group.seats.find(taken => taken.member === member) ?? {
-    memberId: randomId(),
-    member,
-    displayName,
-    shares: new Map<string, number>(),
-  };
-  seat.displayName = displayName;
-  if (!group.seats.includes(seat)) group.seats.push(seat);
-  return toGroup(group, seat);
+function requireOwner({ group, me }: Membership): void {
+  if (group.owner !== me.user) throw apiErrors.notOwner();
 }
 
-function seatsOf({ groups }: Store, member: Member): { group: StoredGroup; seat: Seat }[] {
-  return groups.flatMap(group =>
-    group.seats.filter(seat => seat.member === member).map(seat => ({ group, seat })),
-  );
-}
-
-function inGroup<Parsed extends { id: string }, Reply>(
-  route: Route<unknown, Parsed, Reply>,
-  answer: (input: Parsed, group: StoredGroup, mine: Seat, store: Store) => NoInfer<Reply>,
-): Handler {
-  return handle(route, (input, member, { store }) => {
-    const found = seatsOf(store, member).find(({ group }) => group.id === input.id);
-    if (!found) throw apiErrors.notFound('group');
-    return answer(input, found.group, found.seat, store);
-  });
-}
-
-function requireOwner({ seats }: StoredGroup, mine: Seat): void {
-  if (mine !== seats[0]) throw apiErrors.notOwner();
-}
-
-function otherSeat({ seats }: StoredGroup, mine: Seat, memberId: string): Seat {
-  const seat = seats.find(other => other.memberId === memberId);
-  if (!seat) throw apiErrors.notFound('member');
-  if (seat === mine) throw apiErrors.notYourself();
-  return seat;
-}
-
-function nameplate(seat: Seat, mine: Seat): Pick<FeedItem, 'memberId' | 'displayName' | 'isMe'> {
-  return { memberId: seat.memberId, displayName: seat.displayName, isMe: seat === mine };
-}
-
-function visibleSeats({ seats }: StoredGroup, { member: me }: Seat): Seat[] {
-  return seats.filter(({ member }) => !me.blocked.has(member) && !member.blocked.has(me));
-}
-
-function sharedBy(seat: Seat, mine: Seat): FeedItem[] {
-  return [...seat.shares].flatMap(([sessionId, shareId]) => {
-    const session = seat.member.sessions.get(sessionId)?.row;
-    return session
-      ? [{ ...nameplate(seat, mine), shareId, date: session.date, ...sharedViewOf(session) }]
-      : [];
-  });
+function requireOtherUser({ group, me }: Membership, memberId: string): StoredUser {
+  const member = group.members.find(other => other.memberId === memberId);
+  if (!member) throw apiErrors.notFound('member');
+  if (member === me) throw apiErrors.notYourself();
+  return member.user;
 }
 
 export const groupHandlers: Handler[] = [
-  handle(routes.listGroups, (_input, member, { store }) => ({
-    groups: seatsOf(store, member).map(({ group, seat }) => toGroup(group, seat)),
+  handle(routes.listGroups, (_input, { db, user }) => ({
+    groups: membershipsOf(db, user).map(toGroup),
   })),
 
-  handle(routes.createGroup, ({ name, displayName }, member, { store }) => {
-    const group = { id: randomId(), name, joinCode: newCode(), seats: [] };
-    store.groups.push(group);
-    return takeSeat(group, member, displayName);
+  handle(routes.createGroup, ({ name, displayName }, { db, user }) => {
+    const joinCode = newJoinCode(randomBelow);
+    const group = { id: randomId(), name, joinCode, owner: user, members: [] };
+    db.groups.add(group);
+    return toGroup(joinGroup(group, user, displayName));
   }),
 
-  handle(routes.joinGroup, ({ code, displayName }, member, { store }) => {
-    const group = store.groups.find(({ joinCode, seats }) => joinCode === code && seats.length > 0);
+  handle(routes.joinGroup, ({ code, displayName }, { db, user }) => {
+    const group = [...db.groups].find(({ joinCode }) => joinCode === code);
     if (!group) throw apiErrors.unknownJoinCode();
-    return takeSeat(group, member, displayName);
+    return toGroup(joinGroup(group, user, displayName));
   }),
 
-  handle(routes.listShares, ({ sessionId }, member, { store }) => ({
-    groupIds: seatsOf(store, member)
-      .filter(({ seat }) => seat.shares.has(sessionId))
-      .map(({ group }) => group.id),
-  })),
+  handleInGroup(routes.getGroup, (_input, membership) => toGroup(membership)),
 
-  inGroup(routes.getGroup, (_input, group, mine) => toGroup(group, mine)),
-
-  inGroup(routes.renameGroup, ({ name }, group, mine) => {
-    requireOwner(group, mine);
-    group.name = name;
+  handleInGroup(routes.renameGroup, ({ name }, membership) => {
+    requireOwner(membership);
+    membership.group.name = name;
     return {};
   }),
 
-  inGroup(routes.deleteGroup, (_input, group, mine) => {
-    requireOwner(group, mine);
-    group.seats = [];
+  handleInGroup(routes.deleteGroup, (_input, membership, db) => {
+    requireOwner(membership);
+    db.groups.delete(membership.group);
     return {};
   }),
 
-  inGroup(routes.leaveGroup, (_input, group, mine) => {
-    group.seats = group.seats.filter(seat => seat !== mine);
+  handleInGroup(routes.leaveGroup, (_input, { group, me }, db) => {
+    leaveGroup(db, group, me.user);
     return {};
   }),
 
-  inGroup(routes.listMembers, (_input, { seats }, mine) => ({
-    members: seats.map((seat, index) => ({
-      ...nameplate(seat, mine),
-      isOwner: index === 0,
-      isBlocked: mine.member.blocked.has(seat.member),
+  handleInGroup(routes.listMembers, (_input, { group, me }) => ({
+    members: group.members.map(member => ({
+      ...toMember(member, me),
+      isOwner: member.user === group.owner,
+      isBlocked: me.user.blocked.has(member.user),
     })),
   })),
 
-  inGroup(routes.removeMember, ({ memberId }, group, mine) => {
-    requireOwner(group, mine);
-    const removed = otherSeat(group, mine, memberId);
-    group.seats = group.seats.filter(seat => seat !== removed);
-    group.joinCode = newCode();
+  handleInGroup(routes.removeMember, ({ memberId }, membership, db) => {
+    requireOwner(membership);
+    leaveGroup(db, membership.group, requireOtherUser(membership, memberId));
+    membership.group.joinCode = newJoinCode(randomBelow);
     return {};
   }),
 
-  inGroup(routes.blockMember, ({ memberId, isBlocked }, group, mine) => {
-    const { member } = otherSeat(group, mine, memberId);
-    if (isBlocked) mine.member.blocked.add(member);
-    else mine.member.blocked.delete(member);
+  handleInGroup(routes.blockMember, ({ memberId, isBlocked }, membership) => {
+    const other = requireOtherUser(membership, memberId);
+    const { blocked } = membership.me.user;
+    if (isBlocked) blocked.add(other);
+    else blocked.delete(other);
     return {};
   }),
 
   // There is no operator here to read a report.
-  inGroup(routes.reportName, () => ({})),
-
-  inGroup(routes.shareSession, ({ sessionId }, _group, { member, shares }, store) => {
-    if (!member.sessions.get(sessionId)?.row?.endedAt) throw apiErrors.notFound('session');
-    store.lastShareId += 1;
-    if (!shares.has(sessionId)) shares.set(sessionId, store.lastShareId);
-    return {};
-  }),
-
-  inGroup(routes.unshareSession, ({ sessionId }, _group, { shares }) => {
-    shares.delete(sessionId);
-    return {};
-  }),
-
-  inGroup(routes.getFeed, ({ before = Infinity }, group, mine) => ({
-    items: visibleSeats(group, mine)
-      .flatMap(seat => sharedBy(seat, mine))
-      .filter(({ shareId }) => shareId < before)
-      .sort((a, b) => b.shareId - a.shareId)
-      .slice(0, FEED_PAGE_SIZE),
-  })),
-
-  inGroup(routes.getLeaderboard, ({ today = utcDateOf(Date.now()) }, group, mine) => {
-    const rows = visibleSeats(group, mine).map(seat => {
-      const thisWeek = sharedBy(seat, mine).filter(
-        ({ date }) => mondayOf(date) === mondayOf(today),
-      );
-      return {
-        ...nameplate(seat, mine),
-        volumeKg: roundTo(sum(thisWeek.map(({ volumeKg }) => volumeKg)), 2),
-      };
-    });
-    const standings = rows
-      .map(row => ({
-        ...row,
-        rank: 1 + rows.filter(other => other.volumeKg > row.volumeKg).length,
-      }))
-      .sort((a, b) => a.rank - b.rank)
-      .filter(({ isMe }, index) => isMe || index < LEADERS_SHOWN);
-    return { week: isoWeekOf(today), standings };
-  }),
+  handleInGroup(routes.reportName, () => ({})),
 ];

@@ -1,33 +1,43 @@
-import { admit, parseInput, apiErrors, type Route } from '@rung/contract';
-import { isSubscriber, type Member, type Store } from './store';
+import { apiErrors, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
+import { isSubscriber, type MemoryDatabase, type StoredUser } from './database';
 
-export type Call = { store: Store; token: string; pathParameters: object };
+export type SendCode = (email: string, code: string) => void;
 
-export type Handler = { route: Route; answer: (input: unknown, call: Call) => unknown };
+type RequestContext = {
+  db: MemoryDatabase;
+  sendCode: SendCode;
+  /** Null when the request has no token that is still good. */
+  caller: { user: StoredUser; token: string } | null;
+  pathParameters: object;
+};
+
+type SignedInContext = { db: MemoryDatabase; user: StoredUser; token: string };
+
+export type Handler = {
+  route: Route;
+  answer: (input: unknown, context: RequestContext) => unknown;
+};
 
 export function handlePublic<Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
-  answer: (input: Parsed, call: Call) => NoInfer<Reply | Promise<Reply>>,
+  answer: (input: Parsed, context: RequestContext) => NoInfer<Reply | Promise<Reply>>,
 ): Handler {
   return {
     route,
-    answer: (input, call) => answer(parseInput(route, input, call.pathParameters), call),
+    answer: (input, context) => answer(parseInput(route, input, context.pathParameters), context),
   };
 }
 
 export function handle<Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
-  answer: (input: Parsed, member: Member, call: Call) => NoInfer<Reply | Promise<Reply>>,
+  answer: (input: Parsed, context: SignedInContext) => NoInfer<Reply | Promise<Reply>>,
 ): Handler {
   return {
     route,
-    answer(input, call) {
-      const member = call.store.tokens.get(call.token);
-      if (!member) throw apiErrors.signedOut();
-      const parsed = admit(route, isSubscriber(member), () =>
-        parseInput(route, input, call.pathParameters),
-      );
-      return answer(parsed, member, call);
+    answer(input, { db, caller, pathParameters }) {
+      if (!caller) throw apiErrors.signedOut();
+      const parse = isSubscriber(caller.user) ? parseInput : parseInputOfFreeUser;
+      return answer(parse(route, input, pathParameters), { db, ...caller });
     },
   };
 }

@@ -1,135 +1,124 @@
 import {
-  answerBatch,
-  idsInUpload,
+  apiErrors,
   ITEM_ERRORS,
   listPrograms,
-  ApiError,
-  REVISIONS_PER_PAGE,
+  mergeUploads,
+  nextCursor,
   routes,
+  saveBatch,
+  saveSetsAsEdits,
+  type ItemErrors,
   type SessionUpload,
-  type SetUpload,
+  type StoredSessions,
 } from '@rung/contract';
-import { logsOf, withLogs, type Choice } from '@rung/domain';
+import { logsOf, type Choice } from '@rung/domain';
 import { v4 as randomId } from 'uuid';
 import { toUser } from './accounts';
+import {
+  rowsOf,
+  saveRow,
+  type HistoryTable,
+  type MemoryDatabase,
+  type StoredUser,
+} from './database';
 import { handle, type Handler } from './handler';
-import { revise, type Member, type Revised, type Store } from './store';
 
-function idsOf({ sessions, choices }: Member): string[] {
-  const logs = [...sessions.values()].flatMap(({ row }) => (row ? logsOf(row) : []));
-  return [...sessions.keys(), ...choices.keys(), ...logs.map(({ id }) => id)];
-}
-
-function isTaken({ members }: Store, member: Member, ids: string[]): boolean {
-  const wanted = new Set(ids);
-  return [...members.values()].some(
-    other => other !== member && idsOf(other).some(id => wanted.has(id)),
-  );
-}
-
-/** Saves one item, or says why not. */
-type Save<Item> = (item: Item, member: Member, store: Store) => string | null;
-
-const saveChoice: Save<Choice> = (choice, member, store) => {
-  if (isTaken(store, member, [choice.id])) return ITEM_ERRORS.idTaken;
-  if (!member.choices.has(choice.id)) revise(member, member.choices, choice.id, choice);
-  return null;
-};
-
-const saveSession: Save<SessionUpload> = (upload, member, store) => {
-  if (isTaken(store, member, idsInUpload(upload))) return ITEM_ERRORS.idTaken;
-
-  const stored = member.sessions.get(upload.id)?.row;
-  if (upload.isDeleted || stored === null) {
-    revise(member, member.sessions, upload.id, null);
-    return null;
+function saveChoices(db: MemoryDatabase, user: StoredUser, choices: Choice[]): ItemErrors<Choice> {
+  const others = [...db.usersByEmail.values()].filter(other => other !== user);
+  const errors: ItemErrors<Choice> = new Map();
+  for (const choice of choices) {
+    if (others.some(other => other.choices.has(choice.id))) errors.set(choice, ITEM_ERRORS.idTaken);
+    else if (!user.choices.has(choice.id)) saveRow(user, user.choices, choice.id, choice);
   }
-  const { sets, cardio, removedLogIds, ...sentHeader } = upload;
-  removedLogIds.forEach(id => member.removedLogIds.add(id));
-  const header = stored && stored.endedAt !== null ? stored : sentHeader;
-  const before = { ...header, sets: stored?.sets ?? [], cardio: stored?.cardio ?? [] };
-  revise(
-    member,
-    member.sessions,
-    upload.id,
-    withLogs(before, { sets, cardio, removedLogIds: [...member.removedLogIds] }),
-  );
-  return null;
-};
-
-const saveSet: Save<SetUpload> = ({ sessionId, ...set }, member, store) => {
-  const stored = member.sessions.get(sessionId)?.row;
-  if (!stored) return ITEM_ERRORS.unknownSession;
-  return saveSession({ ...stored, sets: [set], cardio: [], removedLogIds: [] }, member, store);
-};
-
-function saveEach<Item>(
-  save: Save<Item>,
-  member: Member,
-  store: Store,
-): (items: Item[]) => Map<Item, string> {
-  return items => {
-    const refused = new Map<Item, string>();
-    for (const item of items) {
-      const refusal = save(item, member, store);
-      if (refusal) refused.set(item, refusal);
-    }
-    return refused;
-  };
+  return errors;
 }
 
-function saveOwnChoice(choice: Choice, member: Member, store: Store): void {
-  const refusal = saveChoice(choice, member, store);
-  if (refusal) throw new ApiError(409, refusal, 'id');
+function saveChoice(db: MemoryDatabase, user: StoredUser, choice: Choice): void {
+  if (saveChoices(db, user, [choice]).has(choice)) throw apiErrors.idTaken();
+}
+
+function ownersIn(db: MemoryDatabase): StoredSessions['owners'] {
+  const owners: StoredSessions['owners'] = new Map();
+  for (const user of db.usersByEmail.values()) {
+    for (const session of rowsOf(user.sessions)) {
+      const owner = { userId: user.id, sessionId: session.id };
+      for (const { id } of [session, ...logsOf(session)]) owners.set(id, owner);
+    }
+  }
+  return owners;
+}
+
+function saveSessions(
+  db: MemoryDatabase,
+  user: StoredUser,
+  uploads: SessionUpload[],
+): ItemErrors<SessionUpload> {
+  const stored = {
+    userId: user.id,
+    sessions: new Map(rowsOf(user.sessions).map(session => [session.id, session])),
+    deletedSessionIds: new Set(user.deletedSessionIds.keys()),
+    removedLogIds: user.removedLogIds,
+    owners: ownersIn(db),
+  };
+  const { sessions, deletedSessionIds, removedLogIds, errors } = mergeUploads(stored, uploads);
+
+  for (const session of sessions) saveRow(user, user.sessions, session.id, session);
+  for (const id of removedLogIds) user.removedLogIds.add(id);
+  for (const id of deletedSessionIds) {
+    user.sessions.delete(id);
+    saveRow(user, user.deletedSessionIds, id, id);
+  }
+  return errors;
 }
 
 export const historyHandlers: Handler[] = [
   handle(routes.listPrograms, listPrograms),
 
-  handle(routes.updateMe, ({ id = randomId(), at = Date.now(), ...changes }, member, { store }) => {
-    saveOwnChoice({ kind: 'change_profile', id, at, changes }, member, store);
-    return toUser(member);
+  handle(routes.updateMe, ({ id = randomId(), at = Date.now(), ...changes }, { db, user }) => {
+    saveChoice(db, user, { kind: 'change_profile', id, at, changes });
+    return toUser(user);
   }),
 
-  handle(routes.enroll, (enrollment, member, { store }) => {
-    saveOwnChoice({ kind: 'start_program', ...enrollment }, member, store);
+  handle(routes.enroll, (enrollment, { db, user }) => {
+    saveChoice(db, user, { kind: 'start_program', ...enrollment });
     return {};
   }),
 
-  handle(routes.uploadChoices, ({ choices }, member, { store }) =>
-    answerBatch<Choice>(choices, saveEach(saveChoice, member, store)),
-  ),
-  handle(routes.uploadSessions, ({ sessions }, member, { store }) =>
-    answerBatch(sessions, saveEach(saveSession, member, store)),
-  ),
-  handle(routes.uploadSets, ({ sets }, member, { store }) =>
-    answerBatch(sets, saveEach(saveSet, member, store)),
+  handle(routes.uploadChoices, ({ choices }, { db, user }) =>
+    saveBatch<Choice>(choices, valid => saveChoices(db, user, valid)),
   ),
 
-  handle(routes.uploadReadiness, ({ days }, member) =>
-    answerBatch(days, valid => {
-      valid.forEach(day => revise(member, member.days, day.date, day));
+  handle(routes.uploadSessions, ({ sessions }, { db, user }) =>
+    saveBatch(sessions, valid => saveSessions(db, user, valid)),
+  ),
+
+  handle(routes.uploadSets, ({ sets }, { db, user }) =>
+    saveBatch(sets, valid =>
+      saveSetsAsEdits(valid, rowsOf(user.sessions), edits => saveSessions(db, user, edits)),
+    ),
+  ),
+
+  handle(routes.uploadReadiness, ({ days }, { user }) =>
+    saveBatch(days, valid => {
+      for (const day of valid) saveRow(user, user.days, day.date, day);
       return new Map();
     }),
   ),
 
-  handle(
-    routes.downloadChanges,
-    ({ after }, { epoch, revision: latest, sessions, choices, days }) => {
-      const cursor = Math.min(after + REVISIONS_PER_PAGE, latest);
-      const pageOf = <Row>(table: Map<string, Revised<Row>>): [string, Row][] =>
-        [...table]
-          .filter(([, { revision }]) => revision > after && revision <= cursor)
-          .map(([key, { row }]) => [key, row]);
-      return {
-        epoch,
-        cursor,
-        latest,
-        sessions: pageOf(sessions).flatMap(([, row]) => (row && row.endedAt !== null ? [row] : [])),
-        deletedSessionIds: pageOf(sessions).flatMap(([id, row]) => (row ? [] : [id])),
-        choices: pageOf(choices).map(([, row]) => row),
-        days: pageOf(days).map(([, row]) => row),
-      };
-    },
-  ),
+  handle(routes.downloadChanges, ({ after }, { user }) => {
+    const cursor = nextCursor(after, user.revision);
+    const pageOf = <Row>(table: HistoryTable<Row>): Row[] =>
+      [...table.values()]
+        .filter(({ revision }) => revision > after && revision <= cursor)
+        .map(({ row }) => row);
+    return {
+      epoch: user.epoch,
+      cursor,
+      latest: user.revision,
+      sessions: pageOf(user.sessions).filter(({ endedAt }) => endedAt !== null),
+      deletedSessionIds: pageOf(user.deletedSessionIds),
+      choices: pageOf(user.choices),
+      days: pageOf(user.days),
+    };
+  }),
 ];

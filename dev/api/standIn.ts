@@ -1,11 +1,13 @@
-import { ApiError } from '@rung/contract';
+import { ApiError, apiErrors } from '@rung/contract';
 import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
+import { billingHandlers } from './billing';
 import { coachHandlers } from './coach';
+import { createMemoryDatabase } from './database';
 import { groupHandlers } from './groups';
-import type { Handler } from './handler';
+import type { Handler, SendCode } from './handler';
 import { historyHandlers } from './history';
-import type { Store } from './store';
+import { shareHandlers } from './shares';
 import { videoHandlers } from './videos';
 
 type Request = { method: string; path: string; authorization: string | undefined; input: unknown };
@@ -16,8 +18,10 @@ const HANDLERS = [
   ...accountHandlers,
   ...historyHandlers,
   ...videoHandlers,
+  ...billingHandlers,
   ...coachHandlers,
   ...groupHandlers,
+  ...shareHandlers,
 ];
 
 function findHandler(method: string, path: string): { handler: Handler; pathParameters: object } {
@@ -25,31 +29,21 @@ function findHandler(method: string, path: string): { handler: Handler; pathPara
     const matched = handler.route.method === method && match(handler.route.path)(path);
     if (matched) return { handler, pathParameters: matched.params };
   }
-  throw new ApiError(404, 'There is no such route.');
+  throw apiErrors.notFound('route');
 }
 
 /** The API in memory. The contract tests hold it to the same answers as the real one. */
-export function createStandIn(sendCode: Store['sendCode']): StandIn {
-  const store: Store = {
-    members: new Map(),
-    tokens: new Map(),
-    codes: new Map(),
-    groups: [],
-    lastShareId: 0,
-    sendCode,
-  };
+export function createStandIn(sendCode: SendCode): StandIn {
+  const db = createMemoryDatabase();
 
-  return async ({ method, path, authorization = '', input }) => {
+  return async ({ method, path, authorization, input }) => {
+    const token = authorization?.replace('Bearer ', '');
+    const user = token ? db.usersByToken.get(token) : undefined;
+    const caller = token && user ? { user, token } : null;
     try {
       const { handler, pathParameters } = findHandler(method, path);
-      return {
-        status: 200,
-        body: await handler.answer(input, {
-          store,
-          pathParameters,
-          token: authorization.replace('Bearer ', ''),
-        }),
-      };
+      const body = await handler.answer(input, { db, sendCode, caller, pathParameters });
+      return { status: 200, body };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       return { status: error.status, body: { message: error.message, field: error.field } };

@@ -3,21 +3,21 @@ import { analysisOf, EXERCISES, withoutForm } from '@rung/domain';
 import { TRACES } from '@test/fakes/traces';
 import { v4 as randomId } from 'uuid';
 import { handle, type Handler } from './handler';
-import { isSubscriber } from './store';
+import { isSubscriber } from './database';
 
 /** The stand-in looks at no clip. It answers with a recorded set of the same movement. */
 export const videoHandlers: Handler[] = [
-  handle(routes.uploadVideo, ({ exerciseId }, member) => {
+  handle(routes.uploadVideo, ({ exerciseId }, { user }) => {
     const id = randomId();
-    member.videos.set(id, exerciseId);
+    user.videos.set(id, exerciseId);
     return { id };
   }),
 
-  handle(routes.getAnalysis, ({ id }, member) => {
-    const exerciseId = member.videos.get(id);
+  handle(routes.getAnalysis, ({ id }, { user }) => {
+    const exerciseId = user.videos.get(id);
     const movement = exerciseId && EXERCISES[exerciseId].counter;
     if (!exerciseId || !movement) throw apiErrors.notFound('video');
     const analysis = analysisOf(exerciseId, TRACES[movement]);
-    return isSubscriber(member) ? analysis : withoutForm(analysis);
+    return isSubscriber(user) ? analysis : withoutForm(analysis);
   }),
 ];

@@ -1,7 +1,7 @@
 import { aProfile } from '@test/support/builders';
 import { anEmail, clientOf, describeContract, PASSWORD } from '@test/support/http';
 import { expect } from 'expect';
-import { it } from 'node:test';
+import { before, describe, it } from 'node:test';
 
 describeContract('accounts', api => {
   const logIn = (email, password = PASSWORD) =>
@@ -47,21 +47,23 @@ describeContract('accounts', api => {
     });
   });
 
-  it('answers a wrong password and an unknown email alike', async () => {
-    const { email } = await api.signUp();
-    const wrongPassword = await logIn(email, 'not the password');
+  for (const [who, emailOf] of [
+    ['has an account', async () => (await api.signUp()).email],
+    ['has no account', anEmail],
+  ]) {
+    it(`does not let a wrong password show that an email ${who}`, async () => {
+      expect(await logIn(await emailOf(), 'not the password')).toEqual({
+        status: 401,
+        body: { field: 'password', message: 'That email and password do not match.' },
+      });
+    });
 
-    expect(wrongPassword.status).toBe(401);
-    expect(await logIn(anEmail())).toEqual(wrongPassword);
-  });
+    it(`does not let a code request show that an email ${who}`, async () => {
+      const reply = await api.stranger().post('/auth/code/request', { email: await emailOf() });
 
-  it('answers a code request alike whether or not there is an account', async () => {
-    const request = email => api.stranger().post('/auth/code/request', { email });
-
-    expect([await request((await api.signUp()).email), await request(anEmail())]).toEqual(
-      Array(2).fill({ status: 200, body: {} }),
-    );
-  });
+      expect(reply).toEqual({ status: 200, body: {} });
+    });
+  }
 
   it('refuses to mail a list of addresses', async () => {
     expect(
@@ -70,14 +72,22 @@ describeContract('accounts', api => {
     ).toBe(400);
   });
 
-  it('signs a new user up by a code, typed with spaces', async () => {
+  it('signs a new user up by a code', async () => {
     const email = anEmail();
-    const code = await api.codeFor(email);
 
-    expect((await verify(email, ` ${code.slice(0, 3)} ${code.slice(3)} `)).body).toMatchObject({
+    const { body } = await verify(email, await api.codeFor(email));
+
+    expect(body).toMatchObject({
       user: { email, isEmailConfirmed: true },
       wasPasswordCleared: false,
     });
+  });
+
+  it('takes a code that is typed with spaces', async () => {
+    const email = anEmail();
+    const code = await api.codeFor(email);
+
+    expect((await verify(email, ` ${code.slice(0, 3)} ${code.slice(3)} `)).status).toBe(200);
   });
 
   it('takes a code once, even from two requests at the same moment', async () => {
@@ -102,14 +112,25 @@ describeContract('accounts', api => {
     });
   }
 
-  it('locks out someone who signed up with another person’s email, once that is proved', async () => {
-    const squatter = await api.signUp();
+  describe('when its owner proves an email that someone else signed up with', () => {
+    let squatter;
+    let proof;
+    before(async () => {
+      squatter = await api.signUp();
+      proof = await verify(squatter.email, await api.codeFor(squatter.email));
+    });
 
-    const proof = await verify(squatter.email, await api.codeFor(squatter.email));
+    it('signs that person out', async () => {
+      expect((await squatter.get('/me')).status).toBe(401);
+    });
 
-    expect(proof.body.wasPasswordCleared).toBe(true);
-    expect((await squatter.get('/me')).status).toBe(401);
-    expect((await logIn(squatter.email)).status).toBe(401);
+    it('ends that person’s password', async () => {
+      expect((await logIn(squatter.email)).status).toBe(401);
+    });
+
+    it('tells the owner that a password was ended', () => {
+      expect(proof.body.wasPasswordCleared).toBe(true);
+    });
   });
 
   it('keeps the password when the proof comes from the signed-in phone', async () => {
@@ -129,26 +150,30 @@ describeContract('accounts', api => {
     expect((await logIn(ada.email)).status).toBe(200);
   });
 
-  it('replaces the old password with a new one', async () => {
-    const ada = await api.signUp();
+  describe('after a change of password', () => {
+    let ada;
+    let otherPhone;
+    before(async () => {
+      ada = await api.signUp();
+      otherPhone = clientOf(api.url, (await logIn(ada.email)).body.token);
+      await ada.put('/me/password', { password: 'another long one' });
+    });
 
-    await ada.put('/me/password', { password: 'another long one' });
+    it('takes the new one', async () => {
+      expect((await logIn(ada.email, 'another long one')).status).toBe(200);
+    });
 
-    expect([
-      (await logIn(ada.email)).status,
-      (await logIn(ada.email, 'another long one')).status,
-    ]).toEqual([401, 200]);
-  });
+    it('refuses the old one', async () => {
+      expect((await logIn(ada.email)).status).toBe(401);
+    });
 
-  it('signs the other phones out when the password changes', async () => {
-    const ada = await api.signUp();
-    const otherPhone = clientOf(api.url, (await logIn(ada.email)).body.token);
+    it('keeps the phone that changed it signed in', async () => {
+      expect((await ada.get('/me')).status).toBe(200);
+    });
 
-    await ada.put('/me/password', { password: 'another long one' });
-
-    expect([(await ada.get('/me')).status, (await otherPhone.get('/me')).status]).toEqual([
-      200, 401,
-    ]);
+    it('signs the other phones out', async () => {
+      expect((await otherPhone.get('/me')).status).toBe(401);
+    });
   });
 
   it('ends a token at sign-out', async () => {
@@ -175,11 +200,19 @@ describeContract('accounts', api => {
     expect((await ada.put('/me', { ...aProfile(), at: 1000 })).body.profile.goal).toBe('power');
   });
 
-  it('forgets a deleted account', async () => {
+  it('ends the token of a deleted account', async () => {
     const ada = await api.signUp();
 
     await ada.delete('/me');
 
-    expect([(await ada.get('/me')).status, (await logIn(ada.email)).status]).toEqual([401, 401]);
+    expect((await ada.get('/me')).status).toBe(401);
+  });
+
+  it('lets nobody sign in to a deleted account', async () => {
+    const ada = await api.signUp();
+
+    await ada.delete('/me');
+
+    expect((await logIn(ada.email)).status).toBe(401);
   });
 });

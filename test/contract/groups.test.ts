@@ -25,7 +25,7 @@ describeContract('groups', api => {
     async function share(user, reps, changes?) {
       const session = aSessionOf(aTarget({ loadKg: 10 }), { reps: [reps] }, changes);
       await user.upload(session);
-      await user.put(`${path}/sessions/${session.id}`);
+      expect((await user.put(`${path}/sessions/${session.id}`)).status).toBe(200);
       return session;
     }
     async function board(today = '2027-01-04', viewer = ada) {
@@ -48,23 +48,18 @@ describeContract('groups', api => {
     };
   }
 
-  const statusesFor = async (user, { id, members }) =>
-    new Set(
-      await Promise.all(
-        GROUP_ROUTES.map(
-          async route =>
-            (
-              await callRoute(user, route, {
-                id,
-                memberId: members[0].memberId,
-                sessionId: anId(),
-                name: 'Mine',
-                isBlocked: true,
-              })
-            ).status,
-        ),
-      ),
-    );
+  /** The statuses that the routes of one group give a user. */
+  async function statusesFor(user, { id, members }) {
+    const input = {
+      id,
+      memberId: members[0].memberId,
+      sessionId: anId(),
+      name: 'Mine',
+      isBlocked: true,
+    };
+    const replies = await Promise.all(GROUP_ROUTES.map(route => callRoute(user, route, input)));
+    return new Set(replies.map(({ status }) => status));
+  }
 
   it('takes a code in any letter case and with spaces', async () => {
     const { id, joinCode } = await groupOf();
@@ -75,7 +70,15 @@ describeContract('groups', api => {
     ).toBe(id);
   });
 
-  it('ranks by volume, and equal volumes share a rank', async () => {
+  it('ranks by volume', async () => {
+    const { ada, bo, share, board } = await groupOf('Bo');
+
+    await Promise.all([share(ada, 5), share(bo, 8)]);
+
+    expect(await board()).toEqual(['1 Bo 80', '2 Ada 50']);
+  });
+
+  it('gives equal volumes the same rank', async () => {
     const { ada, bo, cy, share, board } = await groupOf('Bo', 'Cy');
 
     await Promise.all([share(ada, 5), share(bo, 8), share(cy, 8)]);
@@ -97,21 +100,27 @@ describeContract('groups', api => {
     ]);
   });
 
-  it('puts Sunday night in Honolulu and Monday morning in Auckland in their own weeks, across New Year', async () => {
-    const { ada, share, board } = await groupOf();
-    const startingAt = (date, time) => ({
-      date,
-      startedAt: Date.parse(`${date}T${time}`),
-      endedAt: Date.parse(`${date}T${time}`),
+  for (const [when, date, time, dayInWeek] of [
+    ['Sunday night in Honolulu', '2027-01-03', '23:50-10:00', '2026-12-28'],
+    ['Monday morning in Auckland', '2027-01-04', '06:00+13:00', '2027-01-10'],
+  ]) {
+    it(`counts ${when} in the week of its own date`, async () => {
+      const { ada, share, board } = await groupOf();
+      const at = Date.parse(`${date}T${time}`);
+
+      await share(ada, 1, { date, at, startedAt: at, endedAt: at });
+
+      expect(await board(dayInWeek)).toEqual(['1 Ada 10']);
     });
+  }
 
-    await share(ada, 1, startingAt('2027-01-03', '23:50-10:00'));
-    await share(ada, 2, startingAt('2027-01-04', '06:00+13:00'));
+  it('leaves the weeks before and after off the leaderboard', async () => {
+    const { ada, share, board } = await groupOf();
 
-    expect([await board('2026-12-28'), await board('2027-01-10')]).toEqual([
-      ['1 Ada 10'],
-      ['1 Ada 20'],
-    ]);
+    await share(ada, 1, { date: '2027-01-03' });
+    await share(ada, 2, { date: '2027-01-11' });
+
+    expect(await board('2027-01-04')).toEqual(['1 Ada 0']);
   });
 
   it('counts a session once, however often it is shared', async () => {
@@ -201,17 +210,30 @@ describeContract('groups', api => {
     expect((await bo.post('/groups/join', { code: joinCode, displayName: 'Bo' })).status).toBe(404);
   });
 
-  it('lets only the owner rename, remove and delete', async () => {
-    const { cy, path, boPath } = await groupOf('Bo', 'Cy');
+  for (const [action, attempt] of [
+    ['rename it', ({ cy, path }) => cy.put(path, { name: 'Mine' })],
+    ['remove a member', ({ cy, boPath }) => cy.delete(boPath)],
+    ['delete it', ({ cy, path }) => cy.delete(path)],
+  ]) {
+    it(`lets only the owner ${action}`, async () => {
+      expect((await attempt(await groupOf('Bo', 'Cy'))).status).toBe(403);
+    });
+  }
 
-    const replies = [
-      await cy.put(path, { name: 'Mine' }),
-      await cy.delete(boPath),
-      await cy.delete(path),
-    ];
+  for (const [how, pathOut] of [
+    ['it is deleted', path => path],
+    ['its last member has left', path => `${path}/membership`],
+  ]) {
+    it(`cannot be joined once ${how}`, async () => {
+      const { ada, path, joinCode } = await groupOf();
 
-    expect(replies.map(({ status }) => status)).toEqual([403, 403, 403]);
-  });
+      await ada.delete(pathOut(path));
+
+      expect((await ada.post('/groups/join', { code: joinCode, displayName: 'Ada' })).status).toBe(
+        404,
+      );
+    });
+  }
 
   for (const [how, pathOut] of [
     ['leaves', path => `${path}/membership`],
@@ -226,12 +248,20 @@ describeContract('groups', api => {
     });
   }
 
-  it('hides two members from each other after a block', async () => {
+  it('hides a blocked member from the one who blocked them', async () => {
+    const { ada, boPath, board } = await groupOf('Bo');
+
+    await ada.put(`${boPath}/block`, { isBlocked: true });
+
+    expect(await board()).toEqual(['1 Ada 0']);
+  });
+
+  it('hides a member from the one whom they blocked', async () => {
     const { ada, bo, boPath, board } = await groupOf('Bo');
 
     await ada.put(`${boPath}/block`, { isBlocked: true });
 
-    expect([await board(), await board('2027-01-04', bo)]).toEqual([['1 Ada 0'], ['1 Bo 0']]);
+    expect(await board('2027-01-04', bo)).toEqual(['1 Bo 0']);
   });
 
   for (const name of ['💪'.repeat(40), 'فريق الجرس', "<b>x</b>'; drop table groups"]) {

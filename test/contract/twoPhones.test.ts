@@ -65,20 +65,23 @@ describeContract('two phones on a bad network, one with a wrong clock', api => {
       });
 
       it('each phone has the history that the server has', () => {
-        for (const phone of phones)
+        for (const phone of phones) {
           expect(storedEntries(phone.context().storage)).toEqual(onServer);
+        }
       });
 
       it('each phone coaches from that history', () => {
         const { coach } = replay(INITIAL_COACH_STATE, onServer);
 
-        for (const phone of phones)
+        for (const phone of phones) {
           expect(phone.context().training.getState().coach).toEqual(coach);
+        }
       });
 
       it('no session is left to send', () => {
-        for (const phone of phones)
+        for (const phone of phones) {
           expect(readPendingChanges(phone.context().storage).sessions).toBe(0);
+        }
       });
     });
   }

@@ -28,10 +28,39 @@ export async function createThrowAwayDatabase(): Promise<{
   const name = `rung_test_${randomUUID().replaceAll('-', '')}`;
   await query(serverUrl, `create database ${name} template template0 encoding 'UTF8'`).catch(
     (cause: unknown) => {
-      throw new Error(`No database could be made (${String(cause)}). ${ADVICE}`);
+      throw new Error(`No database could be made (${String(cause)}). ${ADVICE}`, { cause });
     },
   );
   const url = new URL(serverUrl);
   url.pathname = name;
   return { url: url.href, drop: () => query(serverUrl, `drop database ${name}`) };
+}
+
+type HeldLock = {
+  /** Resolves once this many other connections are waiting for a lock. */
+  untilWaiting: (count: number) => Promise<void>;
+  release: () => Promise<void>;
+};
+
+/** Runs a query that locks something, in a transaction that stays open. */
+export async function holdLock(url: string, text: string, values: unknown[]): Promise<HeldLock> {
+  const client = new pg.Client({ connectionString: url });
+  await client.connect();
+  await client.query('begin');
+  await client.query(text, values);
+
+  return {
+    async untilWaiting(count) {
+      for (let tries = 0; tries < 1000; tries += 1) {
+        const waiting = await query(
+          url,
+          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+        );
+        if (waiting.length >= count) return;
+      }
+      await client.end();
+      throw new Error(`Fewer than ${count} connections came to wait for the lock.`);
+    },
+    release: () => client.end(),
+  };
 }

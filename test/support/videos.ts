@@ -16,9 +16,9 @@ export function uploadClip(
 }
 
 /** Polls as the app does, until the analysis has ended. */
-export async function analysisOf(user, id, triesLeft = 600) {
+export async function waitForAnalysis(user, id, triesLeft = 600) {
   const { body } = await user.get(`/videos/${id}/analysis`);
   if (body.status !== 'working' || triesLeft === 0) return body;
   await setTimeout(200);
-  return analysisOf(user, id, triesLeft - 1);
+  return waitForAnalysis(user, id, triesLeft - 1);
 }

@@ -1,52 +1,51 @@
-import helmet from '@fastify/helmet';
-import { MAX_BODY_BYTES, openApiDocument, ApiError } from '@rung/contract';
+import { isEntitled, openApiDocument } from '@rung/contract';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Database } from './database/connect.ts';
+import type { Dependencies } from './dependencies.ts';
+import { serveAccountDeletion } from './features/accountDeletion/routes.ts';
 import { serveAccount } from './features/accounts/accountRoutes.ts';
 import { serveSignIn } from './features/accounts/signInRoutes.ts';
-import { createAuthenticator } from './features/accounts/tokens.ts';
+import { findBearerToken, renewToken } from './features/accounts/tokens.ts';
+import { readEntitlement } from './features/billing/entitlements.ts';
 import { serveBilling } from './features/billing/routes.ts';
+import { serveCatalogue } from './features/catalogue/routes.ts';
 import { serveCoach } from './features/coach/routes.ts';
 import { serveFeeds } from './features/groups/feedRoutes.ts';
 import { serveGroups } from './features/groups/groupRoutes.ts';
 import { serveMembers } from './features/groups/memberRoutes.ts';
 import { serveShares } from './features/groups/shareRoutes.ts';
-import { serveHistory } from './features/history/routes.ts';
 import { servePages } from './features/pages/routes.ts';
+import { serveSync } from './features/sync/routes.ts';
 import { serveVideos } from './features/videos/routes.ts';
-import { answerError } from './http/errors.ts';
-import { createRouter } from './http/router.ts';
-import type { Services } from './services.ts';
+import { createRouter, type Caller } from './http/router.ts';
 
 const FEATURES = [
+  serveCatalogue,
   serveSignIn,
   serveAccount,
-  serveHistory,
-  serveVideos,
   serveBilling,
+  serveVideos,
   serveCoach,
   serveGroups,
   serveMembers,
   serveShares,
   serveFeeds,
+  serveSync,
+  serveAccountDeletion,
   servePages,
 ];
 
-export function buildApp(services: Services): FastifyInstance {
-  const { db, settings } = services;
-  const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
-    bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 10 * 60_000,
-    trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
-  });
+async function authenticate(db: Database, { headers }: FastifyRequest): Promise<Caller | null> {
+  const token = await findBearerToken(db, headers.authorization);
+  if (!token) return null;
+  await renewToken(db, token);
+  const entitlement = await readEntitlement(db, token.userId);
+  return { userId: token.userId, tokenHash: token.hash, isSubscriber: isEntitled(entitlement) };
+}
 
-  app.register(helmet);
-  app.setErrorHandler(answerError);
-  app.setNotFoundHandler(() => {
-    throw new ApiError(404, 'There is no such route.');
-  });
-
+export function serveApi(app: FastifyInstance, dependencies: Dependencies): void {
+  const { db } = dependencies;
   app.get('/health', async () => {
     await db.execute(sql`select 1`);
     return { status: 'ok' };
@@ -54,7 +53,6 @@ export function buildApp(services: Services): FastifyInstance {
   const openApi = openApiDocument();
   app.get('/openapi.json', () => openApi);
 
-  const router = createRouter(app, createAuthenticator(db));
-  FEATURES.forEach(serve => serve(router, services));
-  return app;
+  const router = createRouter(app, request => authenticate(db, request));
+  FEATURES.forEach(serve => serve(router, dependencies));
 }

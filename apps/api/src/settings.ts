@@ -69,5 +69,5 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   const { success, data, error } = environment.safeParse(given);
   if (success) return data;
   const [issue] = error.issues;
-  throw new SettingError(`${String(issue?.path[0])} ${issue?.message}.`);
+  throw new SettingError(`${String(issue?.path[0])} ${issue?.message}.`, { cause: error });
 }

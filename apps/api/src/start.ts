@@ -1,28 +1,33 @@
 import type { FastifyInstance } from 'fastify';
-import { buildApp } from './app.ts';
+import { serveApi } from './app.ts';
 import { connect } from './database/connect.ts';
+import { inTransaction } from './database/inTransaction.ts';
 import { migrate } from './database/migrate.ts';
 import { createMailer } from './features/accounts/mailer.ts';
-import { storesFrom } from './features/billing/stores.ts';
+import { createStoreClients } from './features/billing/storeClients.ts';
+import { saveCatalogue } from './features/catalogue/saveCatalogue.ts';
+import { createServer } from './http/server.ts';
 import { SettingError, type Settings } from './settings.ts';
 
 /** Builds the API on a migrated database. Closing it closes the database's connections too. */
 export async function createApi(
   settings: Settings,
-  stores = storesFrom(settings),
+  stores = createStoreClients(settings),
 ): Promise<FastifyInstance> {
-  const db = await connect(settings.DATABASE_URL);
+  const app = createServer(settings);
+  const db = await connect(settings.DATABASE_URL, app.log);
+  app.addHook('onClose', () => db.$client.end());
   await migrate(db);
-  const app = buildApp({ db, settings, stores, mailer: createMailer(settings) });
-  return app.addHook('onClose', () => db.$client.end());
+  await inTransaction(db, saveCatalogue);
+  serveApi(app, { db, settings, stores, mailer: createMailer(settings) });
+  return app;
 }
 
 /** Returns the address. */
 export function listen(app: FastifyInstance, { PORT, HOST }: Settings): Promise<string> {
-  return app.listen({ port: PORT, host: HOST }).catch((error: NodeJS.ErrnoException) => {
-    const setting = error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST';
-    throw error.syscall
-      ? new SettingError(`${setting} cannot be listened on: ${error.message}.`)
-      : error;
+  return app.listen({ port: PORT, host: HOST }).catch((cause: NodeJS.ErrnoException) => {
+    if (!cause.syscall) throw cause;
+    const setting = cause.code === 'EADDRINUSE' || cause.code === 'EACCES' ? 'PORT' : 'HOST';
+    throw new SettingError(`${setting} cannot be listened on: ${cause.message}.`, { cause });
   });
 }

@@ -5,7 +5,6 @@ import { id, numberWithin, wholeWithin } from './values.ts';
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-export const CODE_TRIES = 5;
 
 // These messages are shown beside the fields of the sign-in forms.
 

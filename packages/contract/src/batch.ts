@@ -4,7 +4,12 @@ import { describeIssue, ApiError } from './errors.ts';
 export const BATCH_SIZE = 50;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
-export type Checked<Item> = { item: Item; refusal: null } | { item: null; refusal: string };
+type ParsedItem<Item> = { isValid: true; item: Item } | { isValid: false; error: string };
+
+/** The items that were not saved, with the reason for each. */
+export type ItemErrors<Item> = Map<Item, string>;
+
+export type SaveItems<Item> = (items: Item[]) => ItemErrors<Item> | Promise<ItemErrors<Item>>;
 
 /**
  * A list whose items are checked one by one, so that a bad item never blocks the rest.
@@ -13,22 +18,22 @@ export type Checked<Item> = { item: Item; refusal: null } | { item: null; refusa
 export function batchOf<Item, Input>(
   schema: z.ZodType<Item, Input>,
   keysOf: (item: Item) => string[],
-): z.ZodType<Checked<Item>[], Input[]> {
-  function checkEach(inputs: unknown[]): Checked<Item>[] {
+): z.ZodType<ParsedItem<Item>[], Input[]> {
+  function parseEach(inputs: unknown[]): ParsedItem<Item>[] {
     const seen = new Set<string>();
     return inputs.map(input => {
       const { success, data, error } = schema.safeParse(input);
-      if (!success) return { item: null, refusal: describeIssue(error) };
+      if (!success) return { isValid: false, error: describeIssue(error) };
       for (const key of keysOf(data)) {
-        if (seen.has(key)) return { item: null, refusal: `${key} appears twice in this batch.` };
+        if (seen.has(key)) return { isValid: false, error: `${key} appears twice in this batch.` };
         seen.add(key);
       }
-      return { item: data, refusal: null };
+      return { isValid: true, item: data };
     });
   }
 
   const documented = z.any().meta(z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' }));
-  return z.array(documented).max(BATCH_SIZE).transform(checkEach);
+  return z.array(documented).max(BATCH_SIZE).transform(parseEach);
 }
 
 /** One result for each item, in the order sent. A null `refusal` means that it was saved. */
@@ -38,22 +43,14 @@ export const batchReply = z.object({
 
 export type BatchReply = z.output<typeof batchReply>;
 
-export const ITEM_ERRORS = {
-  idTaken: 'This id is already in use.',
-  unknownSession: 'There is no such session.',
-  sessionFull: 'This session holds as many logs as one can.',
-};
-
 /** Saves the valid items and answers for all. A batch of which nothing was saved is an error. */
-export async function answerBatch<Item>(
-  batch: Checked<Item>[],
-  save: (items: Item[]) => Map<Item, string> | Promise<Map<Item, string>>,
+export async function saveBatch<Item>(
+  batch: ParsedItem<Item>[],
+  save: SaveItems<Item>,
 ): Promise<BatchReply> {
-  const refused = await save(
-    batch.flatMap(checked => (checked.refusal === null ? [checked.item] : [])),
-  );
-  const results = batch.map(checked => ({
-    refusal: checked.refusal === null ? (refused.get(checked.item) ?? null) : checked.refusal,
+  const errors = await save(batch.filter(parsed => parsed.isValid).map(({ item }) => item));
+  const results = batch.map(parsed => ({
+    refusal: parsed.isValid ? (errors.get(parsed.item) ?? null) : parsed.error,
   }));
   const [first] = results;
   if (first?.refusal && results.every(({ refusal }) => refusal)) {

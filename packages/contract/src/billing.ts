@@ -1,7 +1,7 @@
 import type { Instant } from '@rung/domain';
 import { z } from 'zod';
 import type { Route } from './route.ts';
-import { instant, nothing, plainText } from './values.ts';
+import { instant, emptyObject, plainText } from './values.ts';
 
 export const STORES = ['apple', 'google'] as const;
 
@@ -57,7 +57,7 @@ export const billingRoutes = {
     summary: 'Read the state of the subscription',
     method: 'GET',
     path: '/entitlement',
-    input: nothing,
+    input: emptyObject,
     reply: entitlement,
   },
   addPurchase: {
@@ -73,7 +73,7 @@ export const billingRoutes = {
     path: '/stores/apple',
     access: 'public',
     input: z.object({ signedPayload: signed }),
-    reply: nothing,
+    reply: emptyObject,
   },
   hearFromGoogle: {
     summary: 'Take a Google Play notification, pushed by Pub/Sub',
@@ -81,6 +81,6 @@ export const billingRoutes = {
     path: '/stores/google',
     access: 'public',
     input: z.object({ message: z.object({ data: signed }) }),
-    reply: nothing,
+    reply: emptyObject,
   },
 } as const satisfies Record<string, Route>;

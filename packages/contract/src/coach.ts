@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { adaptation, target } from './history.ts';
 import type { Route } from './route.ts';
-import { id, localDate, nothing, plainText } from './values.ts';
+import { id, localDate, emptyObject, plainText } from './values.ts';
 
 export const FREE_READS = 2;
 export const READ_KINDS = ['session', 'weekly', 'monthly', 'last30', 'brief'] as const;
@@ -38,7 +38,7 @@ export const coachRoutes = {
     summary: 'A written read, review or brief',
     method: 'POST',
     path: '/ai/read',
-    access: 'sampled',
+    access: 'paid_with_free_sample',
     input: readRequest,
     reply: coachText.extend({ freeReadsLeft: z.int() }),
   },
@@ -63,7 +63,7 @@ export const coachRoutes = {
     method: 'GET',
     path: '/ai/chat',
     access: 'paid',
-    input: nothing,
+    input: emptyObject,
     reply: z.object({ messages: z.array(chatMessage) }),
   },
 } as const satisfies Record<string, Route>;

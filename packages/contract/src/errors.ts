@@ -12,25 +12,37 @@ export class ApiError extends Error {
   readonly status: number;
   readonly field: string | undefined;
 
-  constructor(status: number, message: string, field?: string) {
-    super(message);
+  /** A `cause` is for the server's log, and is never sent. */
+  constructor(status: number, message: string, options: { field?: string; cause?: unknown } = {}) {
+    super(message, options);
     this.status = status;
-    this.field = field;
+    this.field = options.field;
   }
 }
+
+/** Why one item of a batch was not saved. */
+export const ITEM_ERRORS = {
+  idTaken: 'This id is already in use.',
+  unknownSession: 'There is no such session.',
+  sessionFull: 'This session holds as many logs as one can.',
+};
 
 export const apiErrors = {
   signedOut: (): ApiError => new ApiError(401, 'Sign in to continue.'),
   wrongPassword: (): ApiError =>
-    new ApiError(401, 'That email and password do not match.', 'password'),
-  unpaid: (): ApiError => new ApiError(402, 'This needs a subscription.'),
+    new ApiError(401, 'That email and password do not match.', { field: 'password' }),
+  unpaid: (cause?: unknown): ApiError => new ApiError(402, 'This needs a subscription.', { cause }),
   notFound: (what: string): ApiError => new ApiError(404, `There is no such ${what}.`),
   notOwner: (): ApiError => new ApiError(403, 'Only the owner of the group can do that.'),
   notYourself: (): ApiError => new ApiError(400, 'You cannot do that to yourself.'),
-  unknownJoinCode: (): ApiError => new ApiError(404, 'No group has that code.', 'code'),
-  wrongCode: (): ApiError => new ApiError(401, 'That code is wrong or has expired.', 'code'),
+  unknownJoinCode: (): ApiError => new ApiError(404, 'No group has that code.', { field: 'code' }),
+  wrongCode: (): ApiError =>
+    new ApiError(401, 'That code is wrong or has expired.', { field: 'code' }),
   emailTaken: (): ApiError =>
-    new ApiError(409, 'This email already has an account. Sign in instead.', 'email'),
+    new ApiError(409, 'This email already has an account. Sign in instead.', { field: 'email' }),
+  idTaken: (): ApiError => new ApiError(409, ITEM_ERRORS.idTaken, { field: 'id' }),
+  subscriptionTaken: (): ApiError =>
+    new ApiError(409, 'This subscription belongs to another Rung account.'),
 };
 
 /** The first problem, with the path to it: "sets.0.reps: Too big: …". */

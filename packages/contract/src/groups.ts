@@ -1,18 +1,8 @@
 import { z } from 'zod';
 import type { Route } from './route.ts';
-import { id, liftId, localDate, nothing, plainText } from './values.ts';
+import { id, liftId, localDate, emptyObject, plainText } from './values.ts';
 
-/** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
-const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
-
-export function newJoinCode(randomBelow: (limit: number) => number): string {
-  return Array.from(
-    { length: 6 },
-    () => JOIN_CODE_ALPHABET[randomBelow(JOIN_CODE_ALPHABET.length)],
-  ).join('');
-}
 export const FEED_PAGE_SIZE = 20;
-export const LEADERS_SHOWN = 20;
 
 const name = plainText(40);
 const joinCode = z
@@ -51,13 +41,14 @@ const standing = member.extend({ rank: z.int(), volumeKg: z.number() });
 export type Group = z.output<typeof group>;
 export type GroupMember = z.output<typeof listedMember>;
 export type FeedItem = z.output<typeof feedItem>;
+export type Standing = z.output<typeof standing>;
 
 export const groupRoutes = {
   listGroups: {
     summary: 'List my groups',
     method: 'GET',
     path: '/groups',
-    input: nothing,
+    input: emptyObject,
     reply: z.object({ groups: z.array(group) }),
   },
   createGroup: {
@@ -86,21 +77,21 @@ export const groupRoutes = {
     method: 'PUT',
     path: '/groups/:id',
     input: inGroup.extend({ name }),
-    reply: nothing,
+    reply: emptyObject,
   },
   deleteGroup: {
     summary: 'Delete a group that I own',
     method: 'DELETE',
     path: '/groups/:id',
     input: inGroup,
-    reply: nothing,
+    reply: emptyObject,
   },
   leaveGroup: {
     summary: 'Leave a group, with my shared sessions',
     method: 'DELETE',
     path: '/groups/:id/membership',
     input: inGroup,
-    reply: nothing,
+    reply: emptyObject,
   },
   listMembers: {
     summary: 'List the members, longest-standing first',
@@ -114,35 +105,35 @@ export const groupRoutes = {
     method: 'DELETE',
     path: '/groups/:id/members/:memberId',
     input: ofMember,
-    reply: nothing,
+    reply: emptyObject,
   },
   blockMember: {
     summary: 'Hide a member and me from each other in every group, or stop',
     method: 'PUT',
     path: '/groups/:id/members/:memberId/block',
     input: ofMember.extend({ isBlocked: z.boolean() }),
-    reply: nothing,
+    reply: emptyObject,
   },
   reportName: {
     summary: 'Report a member’s name, or with no member the group’s',
     method: 'POST',
     path: '/groups/:id/reports',
     input: inGroup.extend({ memberId: id.optional() }),
-    reply: nothing,
+    reply: emptyObject,
   },
   shareSession: {
     summary: 'Share a completed session',
     method: 'PUT',
     path: '/groups/:id/sessions/:sessionId',
     input: ofSession,
-    reply: nothing,
+    reply: emptyObject,
   },
   unshareSession: {
     summary: 'Take a shared session back',
     method: 'DELETE',
     path: '/groups/:id/sessions/:sessionId',
     input: ofSession,
-    reply: nothing,
+    reply: emptyObject,
   },
   listShares: {
     summary: 'List the groups that a session is shared with',

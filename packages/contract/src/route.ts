@@ -8,10 +8,10 @@ export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
   /** A part such as `:id` is filled from the input's field of that name. */
   path: string;
   /**
-   * Left out, the route needs a bearer token. A `paid` one needs a subscription too, and a
-   * `sampled` one is paid except for what its handler gives away.
+   * Left out, the route needs a bearer token. A `paid` one needs a subscription too. With a free
+   * sample, its handler decides what a free user gets.
    */
-  access?: 'public' | 'paid' | 'sampled';
+  access?: 'public' | 'paid' | 'paid_with_free_sample';
   /** The body is a file, so the input travels in the query. */
   takesFile?: true;
   /** The body, or for GET and DELETE the query. */
@@ -39,21 +39,6 @@ export function pathOf({ path }: Route, input: unknown): string {
   );
 }
 
-/** Someone without a subscription hears that they need one, whatever they sent. */
-export function admit<Parsed>(
-  { access }: Route,
-  isSubscriber: boolean,
-  parse: () => Parsed,
-): Parsed {
-  if (isSubscriber || access === undefined) return parse();
-  if (access === 'paid') throw apiErrors.unpaid();
-  try {
-    return parse();
-  } catch {
-    throw apiErrors.unpaid();
-  }
-}
-
 export function parseInput<Parsed>(
   route: Route<unknown, Parsed>,
   sent: unknown = {},
@@ -67,6 +52,20 @@ export function parseInput<Parsed>(
   }
 
   const { success, data, error } = route.input.safeParse(Object.assign({}, sent, pathParameters));
-  if (!success) throw new ApiError(400, describeIssue(error), error.issues[0]?.path[0]?.toString());
-  return data;
+  if (success) return data;
+  throw new ApiError(400, describeIssue(error), { field: error.issues[0]?.path[0]?.toString() });
+}
+
+/** On a route that is sold, a free user hears that it needs a subscription, whatever they sent. */
+export function parseInputOfFreeUser<Parsed>(
+  route: Route<unknown, Parsed>,
+  sent: unknown,
+  pathParameters: unknown,
+): Parsed {
+  if (route.access === 'paid') throw apiErrors.unpaid();
+  try {
+    return parseInput(route, sent, pathParameters);
+  } catch (error) {
+    throw route.access === 'paid_with_free_sample' ? apiErrors.unpaid(error) : error;
+  }
 }

@@ -16,7 +16,7 @@ import { enrollment, readinessDay, trainingChoice } from './history.ts';
 import { programList } from './programs.ts';
 import type { Route } from './route.ts';
 import { changesPage, idsInUpload, sessionUpload, setUpload } from './sync.ts';
-import { id, instant, nothing } from './values.ts';
+import { id, instant, emptyObject } from './values.ts';
 import { videoRoutes } from './videos.ts';
 
 export const routes = {
@@ -42,7 +42,7 @@ export const routes = {
     path: '/auth/code/request',
     access: 'public',
     input: z.object({ email: emailSchema }),
-    reply: nothing,
+    reply: emptyObject,
   },
   verifyCode: {
     summary: 'Sign in or sign up with a one-time code',
@@ -56,14 +56,14 @@ export const routes = {
     summary: 'End the token that is sent',
     method: 'DELETE',
     path: '/auth/token',
-    input: nothing,
-    reply: nothing,
+    input: emptyObject,
+    reply: emptyObject,
   },
   getMe: {
     summary: 'Read the account and its profile',
     method: 'GET',
     path: '/me',
-    input: nothing,
+    input: emptyObject,
     reply: userSchema,
   },
   updateMe: {
@@ -78,20 +78,20 @@ export const routes = {
     method: 'PUT',
     path: '/me/password',
     input: z.object({ password: newPasswordSchema }),
-    reply: nothing,
+    reply: emptyObject,
   },
   deleteMe: {
     summary: 'Delete the account and everything in it',
     method: 'DELETE',
     path: '/me',
-    input: nothing,
-    reply: nothing,
+    input: emptyObject,
+    reply: emptyObject,
   },
   listPrograms: {
     summary: 'List the programs',
     method: 'GET',
     path: '/programs',
-    input: nothing,
+    input: emptyObject,
     reply: programList,
   },
   enroll: {
@@ -99,7 +99,7 @@ export const routes = {
     method: 'POST',
     path: '/enrollments',
     input: enrollment,
-    reply: nothing,
+    reply: emptyObject,
   },
   uploadChoices: {
     summary: 'Save skipped days, changes of bell or lift, and easing back',

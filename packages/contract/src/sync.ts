@@ -3,9 +3,6 @@ import { z } from 'zod';
 import { choice, readinessDay, session, setLog } from './history.ts';
 import { id, listUpTo } from './values.ts';
 
-/** A download covers this many revisions, so it holds at most this many rows. */
-export const REVISIONS_PER_PAGE = 400;
-
 /** A session with only the logs that changed. Logs that it leaves out stay as they are. */
 const sessionEdit = session
   .extend({

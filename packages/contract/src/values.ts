@@ -42,7 +42,7 @@ export const ranges = z.object({
   restS: z.object({ start: restS, floor: restS }),
 });
 
-export const nothing = z.object({});
+export const emptyObject = z.object({});
 
 /** One line of text that any database and screen can take. An emoji counts as one character. */
 export function plainText(maxLength: number): z.ZodString {

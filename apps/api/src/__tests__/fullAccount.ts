@@ -1,6 +1,6 @@
 import { blankDay } from '@rung/domain';
 import { aCardioLog, aChoice, anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
-import { analysisOf, uploadClip } from '@test/support/videos';
+import { waitForAnalysis, uploadClip } from '@test/support/videos';
 
 async function aGroupWith(api, user, session) {
   const friend = await api.signUp();
@@ -33,7 +33,7 @@ export async function aFullAccount(api) {
   await user.post('/ai/read', { kind: 'session', sessionId: session.id });
   await user.post('/ai/chat', { text: 'hello' });
   const videoId = (await uploadClip(user, session.id)).body.id;
-  await analysisOf(user, videoId);
+  await waitForAnalysis(user, videoId);
   return {
     user,
     profileChange,

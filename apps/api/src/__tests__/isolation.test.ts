@@ -2,6 +2,7 @@ import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
 import { anId, aSession } from '@test/support/builders';
 import { callRoute, useApi } from '@test/support/http';
+import { uploadClip } from '@test/support/videos';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
 import { aFullAccount, rowsByTable } from './fullAccount.ts';
@@ -28,12 +29,20 @@ const INTRUSIONS = {
   chat: () => ({ text: 'what did I do last session' }),
   addPurchase: ({ user }) => fakeReceipt(user.id, { days: -1 }),
   getAnalysis: ({ videoId }) => ({ id: videoId }),
+  joinGroup: ({ groupId }) => ({ id: groupId, code: '000000', displayName: 'Eve' }),
 };
 
 /** Any other route gets the ids of Ada's group, her place in it and her session. */
-function intrusion(name, ada) {
+function intrude(client, name, ada) {
+  if (name === 'uploadVideo') return uploadClip(client, ada.session.id);
   const ids = { id: ada.groupId, memberId: ada.memberId, sessionId: ada.session.id };
-  return INTRUSIONS[name]?.(ada) ?? { ...ids, name: 'Mine', displayName: 'Eve', isBlocked: true };
+  const input = INTRUSIONS[name]?.(ada) ?? {
+    ...ids,
+    name: 'Mine',
+    displayName: 'Eve',
+    isBlocked: true,
+  };
+  return callRoute(client, routes[name], input);
 }
 
 describe('one user’s data', () => {
@@ -45,40 +54,50 @@ describe('one user’s data', () => {
     adasRows = Object.values(await rowsByTable(api)).flat();
   });
 
-  for (const [name, route] of Object.entries(routes).filter(
-    ([, { access }]) => access !== 'public',
-  )) {
+  for (const name of Object.keys(routes).filter(key => routes[key].access !== 'public')) {
     it(`is closed to ${name} without a token`, async () => {
-      expect((await callRoute(api.stranger(), route, intrusion(name, ada))).status).toBe(401);
+      expect((await intrude(api.stranger(), name, ada)).status).toBe(401);
     });
 
-    it(`is neither read nor changed by ${name} with another user’s token`, async () => {
-      const reply = await callRoute(await api.subscriber(), route, intrusion(name, ada));
+    describe(`when another user calls ${name}`, () => {
+      let reply;
+      before(async () => {
+        reply = await intrude(await api.subscriber(), name, ada);
+        // A request that is malformed or crashes would prove nothing.
+        expect([400, 500]).not.toContain(reply.status);
+      });
 
-      const idsInReply = JSON.stringify(reply.body).match(/[\da-f-]{36}/g) ?? [];
-      expect(reply.status).toBeLessThan(500);
-      expect(idsInReply.filter(id => adasRows.join().includes(id))).toEqual([]);
-      expect(Object.values(await rowsByTable(api)).flat()).toEqual(
-        expect.arrayContaining(adasRows),
-      );
+      it('is not read', () => {
+        const idsInReply = JSON.stringify(reply.body).match(/[\da-f-]{36}/g) ?? [];
+
+        expect(idsInReply.filter(id => adasRows.join().includes(id))).toEqual([]);
+      });
+
+      it('is not changed', async () => {
+        const rows = Object.values(await rowsByTable(api)).flat();
+
+        expect(rows).toEqual(expect.arrayContaining(adasRows));
+      });
     });
   }
 });
 
-describe('deleting an account', () => {
+describe('an account that has used every feature', () => {
   const api = useApi();
+  let account;
+  before(async () => {
+    account = await aFullAccount(api);
+    account.rows = await rowsByTable(api);
+  });
 
-  it('empties every table that it had filled', async () => {
-    const tablesWhere = async test =>
-      Object.entries(await rowsByTable(api)).flatMap(([table, rows]) =>
-        test(rows) ? [table] : [],
-      );
-    const { user, friend } = await aFullAccount(api);
-    expect(await tablesWhere(rows => rows.length === 0)).toEqual([]);
+  it('has rows in every table, so that these tests miss none', () => {
+    expect(Object.entries(account.rows).filter(([, rows]) => rows.length === 0)).toEqual([]);
+  });
 
-    await user.delete('/me');
-    await friend.delete('/me');
+  it('leaves no row behind when it is deleted', async () => {
+    await account.user.delete('/me');
+    await account.friend.delete('/me');
 
-    expect(await tablesWhere(rows => rows.length > 0)).toEqual([]);
+    expect(Object.values(await rowsByTable(api)).flat()).toEqual([]);
   });
 });

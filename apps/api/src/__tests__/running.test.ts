@@ -6,7 +6,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect, createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import { readSettings } from '../settings.ts';
 
 function runApi(env) {
@@ -59,17 +59,20 @@ describe('a wrong setting', () => {
   }
 });
 
+describe('a missing setting', () => {
+  it('is named in one line', async () => {
+    expect(await text(runApi({}).stderr)).toBe('DATABASE_URL is not set.\n');
+  });
+
+  it('ends the API with a failure', async () => {
+    const [exitCode] = await once(runApi({}), 'exit');
+
+    expect(exitCode).toBe(1);
+  });
+});
+
 describe('the API', () => {
   const api = useApi();
-
-  it('stops with one line when a setting is missing', async () => {
-    const child = runApi({});
-
-    expect(await Promise.all([text(child.stderr), once(child, 'exit')])).toEqual([
-      'DATABASE_URL is not set.\n',
-      [1, null],
-    ]);
-  });
 
   it('names DATABASE_URL when there is no such database', async () => {
     await expect(
@@ -109,44 +112,61 @@ describe('the API', () => {
     );
   });
 
-  it('finishes a request that is under way when it is told to stop', async () => {
-    const port = await getPort({ host: '127.0.0.1' });
-    const child = runApi({ ...api.env, PORT: String(port), LOG_LEVEL: 'info' });
-    await once(child.stdout, 'data');
-    const headers = {
-      'content-type': 'application/json',
-      expect: '100-continue',
-      connection: 'close',
-    };
-    const signUp = request({
-      host: '127.0.0.1',
-      port,
-      method: 'POST',
-      path: '/auth/signup',
-      headers,
+  describe('that is told to stop', () => {
+    let response;
+    let exitCode;
+    before(async () => {
+      const port = await getPort({ host: '127.0.0.1' });
+      const child = runApi({ ...api.env, PORT: String(port), LOG_LEVEL: 'info' });
+      await once(child.stdout, 'data');
+      const headers = {
+        'content-type': 'application/json',
+        expect: '100-continue',
+        connection: 'close',
+      };
+      const signUp = request({
+        host: '127.0.0.1',
+        port,
+        method: 'POST',
+        path: '/auth/signup',
+        headers,
+      });
+      await once(signUp, 'continue');
+
+      child.kill('SIGTERM');
+      signUp.end(JSON.stringify({ email: anEmail(), password: PASSWORD }));
+      [[response], [exitCode]] = await Promise.all([once(signUp, 'response'), once(child, 'exit')]);
+      response.resume();
     });
-    await once(signUp, 'continue');
 
-    child.kill('SIGTERM');
-    signUp.end(JSON.stringify({ email: anEmail(), password: PASSWORD }));
-    const [[response], [exitCode]] = await Promise.all([
-      once(signUp, 'response'),
-      once(child, 'exit'),
-    ]);
+    it('finishes a request that is under way', () => {
+      expect(response.statusCode).toBe(200);
+    });
 
-    expect([response.resume().statusCode, exitCode]).toEqual([200, 0]);
+    it('exits cleanly', () => {
+      expect(exitCode).toBe(0);
+    });
   });
 
-  it('is unhealthy while the database is down, and recovers by itself', async () => {
+  async function withDatabaseDown() {
     const database = await relayTo(api.env.DATABASE_URL);
-    const client = clientOf(
-      await api.startInstance({ DATABASE_URL: database.url, LOG_LEVEL: 'silent' }),
-    );
-
+    const url = await api.startInstance({ DATABASE_URL: database.url, LOG_LEVEL: 'silent' });
     database.stop();
-    const whileDown = await client.get('/health');
+    return { database, client: clientOf(url) };
+  }
+
+  it('is unhealthy while the database is down', async () => {
+    const { client } = await withDatabaseDown();
+
+    expect((await client.get('/health')).status).toBe(503);
+  });
+
+  it('recovers by itself when the database is back', async () => {
+    const { database, client } = await withDatabaseDown();
+    await client.get('/health');
+
     await database.start();
 
-    expect([whileDown.status, (await client.get('/health')).status]).toEqual([503, 200]);
+    expect((await client.get('/health')).status).toBe(200);
   });
 });

@@ -1,17 +1,15 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import type { PoolClient } from 'pg';
-import { DRIZZLE_OPTIONS, type Database, type Queries } from './connect.ts';
+import { DRIZZLE_OPTIONS, type Database, type Transaction } from './connect.ts';
 
-const byConnection = new WeakMap<PoolClient, Queries>();
-
-/** Like `db.transaction`, which hands out a new object each time and so has `prepared` build anew. */
+/** Like `db.transaction`, which never gives its connection back to the pool when `begin` fails. */
 export async function inTransaction<Result>(
   db: Database,
-  work: (transaction: Queries) => Promise<Result>,
+  work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const connection = await db.$client.connect();
-  const queries = byConnection.get(connection) ?? drizzle(connection, DRIZZLE_OPTIONS);
-  byConnection.set(connection, queries);
-
-  return queries.transaction(() => work(queries)).finally(() => connection.release());
+  try {
+    return await drizzle(connection, DRIZZLE_OPTIONS).transaction(work);
+  } finally {
+    connection.release();
+  }
 }

@@ -1,10 +1,10 @@
-import { admit, hasBody, parseInput, apiErrors, type Route } from '@rung/contract';
+import { apiErrors, hasBody, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean; address: string };
+export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean };
 
 /** Null when the request has no token that is still good. */
-export type Authenticate = (request: FastifyRequest) => Promise<Caller | null>;
+type Authenticate = (request: FastifyRequest) => Promise<Caller | null>;
 
 type Serve<Context extends unknown[]> = <Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
@@ -19,11 +19,8 @@ export type Router = {
   signedIn: Serve<[Caller, FastifyRequest]>;
 };
 
-function inputOf<Parsed>(
-  route: Route<unknown, Parsed>,
-  { body, query, params }: FastifyRequest,
-): Parsed {
-  return parseInput(route, hasBody(route) ? body : query, params);
+function sentTo(route: Route, { body, query }: FastifyRequest): unknown {
+  return hasBody(route) ? body : query;
 }
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
@@ -36,7 +33,9 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
       app.route({
         method: route.method,
         url: route.path,
-        handler: request => handle(inputOf(route, request), request),
+        handler(request) {
+          return handle(parseInput(route, sentTo(route, request), request.params), request);
+        },
       });
     },
     signedIn(route, handle) {
@@ -51,8 +50,8 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         },
         handler(request) {
           const caller = request.getDecorator<Caller>('caller');
-          const input = admit(route, caller.isSubscriber, () => inputOf(route, request));
-          return handle(input, caller, request);
+          const parse = caller.isSubscriber ? parseInput : parseInputOfFreeUser;
+          return handle(parse(route, sentTo(route, request), request.params), caller, request);
         },
       });
     },

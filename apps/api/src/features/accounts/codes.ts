@@ -1,18 +1,14 @@
-import { CODE_MINUTES, CODE_TRIES } from '@rung/contract';
+import { newLoginCode } from '@rung/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
-import type { Queries } from '../../database/connect.ts';
-import { hashSecret, isSecretOf } from './secrets.ts';
+import type { Queryable } from '../../database/connect.ts';
+import { hashSecret, verifySecret } from './secrets.ts';
 import { loginCodes } from './tables.ts';
 
 /** Takes the place of any earlier code for the address. */
-export async function issueCode(db: Queries, email: string): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    hash: await hashSecret(code),
-    expiresAt: Date.now() + CODE_MINUTES * 60_000,
-    triesLeft: CODE_TRIES,
-  };
+export async function issueCode(db: Queryable, email: string): Promise<string> {
+  const { code, expiresAt, triesLeft } = newLoginCode(randomInt, Date.now());
+  const fresh = { hash: await hashSecret(code), expiresAt, triesLeft };
   await db.delete(loginCodes).where(lt(loginCodes.expiresAt, Date.now()));
   await db
     .insert(loginCodes)
@@ -21,8 +17,8 @@ export async function issueCode(db: Queries, email: string): Promise<string> {
   return code;
 }
 
-/** A try is spent before the code is compared, so that guesses sent all at once are counted too. */
-export async function redeemCode(db: Queries, email: string, code: string): Promise<boolean> {
+/** A try is used up before the code is compared, so that guesses sent all at once are counted too. */
+export async function redeemCode(db: Queryable, email: string, code: string): Promise<boolean> {
   const [sent] = await db
     .update(loginCodes)
     .set({ triesLeft: sql`${loginCodes.triesLeft} - 1` })
@@ -34,7 +30,8 @@ export async function redeemCode(db: Queries, email: string, code: string): Prom
       ),
     )
     .returning();
-  if (!(await isSecretOf(sent?.hash, code)) || !sent) return false;
+  const isRight = await verifySecret(sent?.hash, code);
+  if (!sent || !isRight) return false;
 
   const used = await db
     .delete(loginCodes)

@@ -1,5 +1,4 @@
 import * as argon2 from '@node-rs/argon2';
-import { hash, randomBytes } from 'node:crypto';
 
 /** OWASP's first recommendation for Argon2id, which is the library's default variant. */
 const STRENGTH = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -10,19 +9,11 @@ export function hashSecret(secret: string): Promise<string> {
 }
 
 /** Takes as long with no hash as with a wrong one, so that timing tells nobody who has an account. */
-export async function isSecretOf(
+export async function verifySecret(
   storedHash: string | null | undefined,
   secret: string,
 ): Promise<boolean> {
   if (storedHash) return argon2.verify(storedHash, secret.normalize('NFKC'));
   await hashSecret(secret);
   return false;
-}
-
-export function newToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-export function fingerprint(text: string): string {
-  return hash('sha256', text, 'base64url');
 }

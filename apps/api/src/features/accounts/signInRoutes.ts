@@ -1,51 +1,54 @@
-import { ApiError, apiErrors, routes, type SignedIn } from '@rung/contract';
+import { ApiError, apiErrors, routes, shouldClearPassword, type SignedIn } from '@rung/contract';
 import { eq } from 'drizzle-orm';
-import type { Queries } from '../../database/connect.ts';
+import type { Queryable, Transaction } from '../../database/connect.ts';
+import { inTransaction } from '../../database/inTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Caller, Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
+import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { issueCode, redeemCode } from './codes.ts';
-import { createLimiter } from './limits.ts';
-import { hashSecret, isSecretOf } from './secrets.ts';
+import { hashSecret, verifySecret } from './secrets.ts';
 import { users } from './tables.ts';
-import { endTokensOf, issueToken } from './tokens.ts';
-import { callersRow, lockUser, toUser, type UserRow } from './users.ts';
+import { issueToken, revokeAllTokens } from './tokens.ts';
+import { lockUser, toUser, type UserRow } from './users.ts';
 
-async function signIn(db: Queries, user: UserRow, wasPasswordCleared = false): Promise<SignedIn> {
+async function signIn(db: Queryable, user: UserRow, wasPasswordCleared = false): Promise<SignedIn> {
   return { token: await issueToken(db, user.id), user: toUser(user), wasPasswordCleared };
 }
 
-/**
- * Anyone can sign up with any address. So the first proof of an address ends the password and the
- * tokens from before it, unless it comes from a phone that is signed in to that account.
- */
-async function proveEmail(
-  transaction: Queries,
+/** Creates the account, if the address has none yet. */
+async function confirmEmailAndSignIn(
+  transaction: Transaction,
   email: string,
   caller: Caller | null,
 ): Promise<SignedIn> {
-  const user = callersRow(
-    await transaction
-      .insert(users)
-      .values({ email })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
-      .returning(),
-  );
-  const isOwnPhone = caller?.userId === user.id;
-  const isTakenBack = !user.isEmailConfirmed && user.passwordHash !== null && !isOwnPhone;
+  await transaction.insert(users).values({ email }).onConflictDoNothing();
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.email, email))
+    .for('no key update');
+  if (!user) throw apiErrors.signedOut();
 
-  const changes = { isEmailConfirmed: true, passwordHash: isTakenBack ? null : user.passwordHash };
-  await transaction.update(users).set(changes).where(eq(users.id, user.id));
-  if (isTakenBack) await endTokensOf(transaction, user.id);
-  return signIn(transaction, { ...user, ...changes }, isTakenBack);
+  const clearsPassword = shouldClearPassword({
+    hasPassword: user.passwordHash !== null,
+    isEmailConfirmed: user.isEmailConfirmed,
+    isSignedIn: caller?.userId === user.id,
+  });
+  if (clearsPassword) {
+    await transaction.update(users).set({ passwordHash: null }).where(eq(users.id, user.id));
+    await revokeAllTokens(transaction, user.id);
+  }
+  await transaction.update(users).set({ isEmailConfirmed: true }).where(eq(users.id, user.id));
+  return signIn(transaction, { ...user, isEmailConfirmed: true }, clearsPassword);
 }
 
-export function serveSignIn(router: Router, { db, mailer }: Services): void {
-  const byAddress = createLimiter(db, 'address', { attempts: 100, minutes: 15 });
-  const passwordTries = createLimiter(db, 'password', { attempts: 10, minutes: 15 });
-  const codeRequests = createLimiter(db, 'code', { attempts: 5, minutes: 60 });
+export function serveSignIn(router: Router, { db, mailer }: Dependencies): void {
+  const byAddress = createRateLimiter(db, 'address', { attempts: 100, minutes: 15 });
+  const passwordTries = createRateLimiter(db, 'password', { attempts: 10, minutes: 15 });
+  const codeRequests = createRateLimiter(db, 'code', { attempts: 5, minutes: 60 });
 
   router.public(routes.signUp, async ({ email, password }, { ip }) => {
-    await byAddress.spend(ip);
+    await byAddress.consume(ip);
     const [user] = await db
       .insert(users)
       .values({ email, passwordHash: await hashSecret(password) })
@@ -56,15 +59,14 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
   });
 
   router.public(routes.logIn, async ({ email, password }, { ip }) => {
-    await byAddress.spend(ip);
-    await passwordTries.spend(email);
+    await byAddress.consume(ip);
+    await passwordTries.consume(email);
     const [found] = await db.select().from(users).where(eq(users.email, email));
-    if (!(await isSecretOf(found?.passwordHash, password)) || !found) {
-      throw apiErrors.wrongPassword();
-    }
-    await passwordTries.forgive(email);
+    const isRight = await verifySecret(found?.passwordHash, password);
+    if (!found || !isRight) throw apiErrors.wrongPassword();
+    await passwordTries.reset(email);
 
-    return db.transaction(async transaction => {
+    return inTransaction(db, async transaction => {
       // The password may have been ended while it was being checked.
       const user = await lockUser(transaction, found.id);
       if (user.passwordHash !== found.passwordHash) throw apiErrors.wrongPassword();
@@ -72,25 +74,25 @@ export function serveSignIn(router: Router, { db, mailer }: Services): void {
     });
   });
 
-  router.public(routes.requestCode, async ({ email }, { ip, log }) => {
+  router.public(routes.requestCode, async ({ email }, { ip }) => {
     if (!mailer) throw new ApiError(503, 'Codes by email are unavailable. Use a password.');
-    await byAddress.spend(ip);
-    await codeRequests.spend(email);
-    await mailer.sendCode(email, await issueCode(db, email)).catch((error: unknown) => {
-      log.error(error);
+    await byAddress.consume(ip);
+    await codeRequests.consume(email);
+    await mailer.sendCode(email, await issueCode(db, email)).catch((cause: unknown) => {
       throw new ApiError(
         503,
         'The code could not be sent. Check the address, or try again shortly.',
+        { cause },
       );
     });
     return {};
   });
 
   router.public(routes.verifyCode, async ({ email, code }, request) => {
-    await byAddress.spend(request.ip);
+    await byAddress.consume(request.ip);
     if (!(await redeemCode(db, email, code))) throw apiErrors.wrongCode();
-    await passwordTries.forgive(email);
+    await passwordTries.reset(email);
     const caller = await router.authenticate(request);
-    return db.transaction(transaction => proveEmail(transaction, email, caller));
+    return inTransaction(db, transaction => confirmEmailAndSignIn(transaction, email, caller));
   });
 }

@@ -2,7 +2,6 @@ import { FREE_READS } from '@rung/contract';
 import { UNITS, type Weekday } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   check,
   doublePrecision,
@@ -70,10 +69,3 @@ export const loginCodes = pgTable(
   },
   table => [index('login_codes_expiry').on(table.expiresAt)],
 );
-
-/** In the shape that rate-limiter-flexible expects. */
-export const rateLimits = pgTable('rate_limits', {
-  key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: 'number' }),
-});

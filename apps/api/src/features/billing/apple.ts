@@ -7,7 +7,8 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import { PRODUCT_IDS } from '@rung/contract';
-import { storeIsDown, unverified, type Purchase, type Store } from './purchase.ts';
+import type { Instant } from '@rung/domain';
+import { purchaseErrors, type Purchase, type StoreClient } from './purchase.ts';
 
 type AppleSettings = {
   rootCertificates: Buffer[];
@@ -17,10 +18,11 @@ type AppleSettings = {
 };
 
 /** The library vouches for the signature alone, and accepts any product, expired or refunded. */
-function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt = 0): Purchase {
-  const { originalTransactionId, productId = '', purchaseDate, expiresDate } = transaction;
-  if (!PRODUCT_IDS.includes(productId) || !originalTransactionId || !purchaseDate || !expiresDate) {
-    throw unverified();
+function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt?: Instant): Purchase {
+  const { originalTransactionId, productId, purchaseDate, expiresDate } = transaction;
+  const isOurProduct = PRODUCT_IDS.some(id => id === productId);
+  if (!isOurProduct || !originalTransactionId || !purchaseDate || !expiresDate) {
+    throw purchaseErrors.unverified();
   }
   return {
     store: 'apple',
@@ -28,42 +30,48 @@ function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt = 0):
     accountId: transaction.appAccountToken?.toLowerCase(),
     isTrial: transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL,
     isRefunded: transaction.revocationDate !== undefined,
-    expiresAt: Math.max(expiresDate, graceEndsAt),
+    expiresAt: Math.max(expiresDate, graceEndsAt ?? expiresDate),
     paidAt: purchaseDate,
   };
 }
 
-export function createAppleStore({
+export function createAppleClient({
   rootCertificates,
   bundleId,
   appId,
   checksRevocation,
-}: AppleSettings): Store {
+}: AppleSettings): StoreClient {
   // App Review buys in Sandbox. The library's other two environments skip the signature.
   const verifiers = [Environment.PRODUCTION, Environment.SANDBOX].map(
     environment =>
       new SignedDataVerifier(rootCertificates, checksRevocation, environment, bundleId, appId),
   );
 
-  async function withEither<Result>(
+  async function inEitherEnvironment<Result>(
     verify: (verifier: SignedDataVerifier) => Promise<Result>,
   ): Promise<Result> {
+    const failures = [];
     for (const verifier of verifiers) {
       try {
         return await verify(verifier);
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
-        if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throw storeIsDown();
+        if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
+          throw purchaseErrors.storeUnreachable(error);
+        }
+        failures.push(error);
       }
     }
-    throw unverified();
+    throw purchaseErrors.unverified(new AggregateError(failures, 'No environment accepts it.'));
   }
 
   return {
     verify: proof =>
-      withEither(async verifier => toPurchase(await verifier.verifyAndDecodeTransaction(proof))),
+      inEitherEnvironment(async verifier =>
+        toPurchase(await verifier.verifyAndDecodeTransaction(proof)),
+      ),
     readNotification: payload =>
-      withEither(async verifier => {
+      inEitherEnvironment(async verifier => {
         const { signedTransactionInfo, signedRenewalInfo } =
           (await verifier.verifyAndDecodeNotification(payload)).data ?? {};
         if (!signedTransactionInfo) return null;

@@ -2,7 +2,7 @@ import { PRODUCT_IDS } from '@rung/contract';
 import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
-import { storeIsDown, unverified, type Purchase, type Store } from './purchase.ts';
+import { purchaseErrors, type Purchase, type StoreClient } from './purchase.ts';
 
 type GoogleSettings = {
   email: string;
@@ -33,14 +33,16 @@ const subscription = z.object({
   ),
 });
 
-function ask(url: string, init: RequestInit): Promise<Response> {
-  return fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(() =>
-    Promise.reject(storeIsDown()),
+function fetchFromGoogle(url: string, init: RequestInit): Promise<Response> {
+  return fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(
+    (error: unknown) => {
+      throw purchaseErrors.storeUnreachable(error);
+    },
   );
 }
 
 // Google's own library looks for a cloud metadata server, so this signs with the key directly.
-async function accessToken({ email, privateKey, tokenUrl }: GoogleSettings): Promise<string> {
+async function fetchAccessToken({ email, privateKey, tokenUrl }: GoogleSettings): Promise<string> {
   const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/androidpublisher' })
     .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
     .setIssuer(email)
@@ -48,7 +50,7 @@ async function accessToken({ email, privateKey, tokenUrl }: GoogleSettings): Pro
     .setIssuedAt()
     .setExpirationTime('1h')
     .sign(privateKey);
-  const response = await ask(tokenUrl, {
+  const response = await fetchFromGoogle(tokenUrl, {
     method: 'POST',
     body: new URLSearchParams({
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
@@ -61,22 +63,24 @@ async function accessToken({ email, privateKey, tokenUrl }: GoogleSettings): Pro
   return z.object({ access_token: z.string() }).parse(await response.json()).access_token;
 }
 
-export function createGoogleStore(settings: GoogleSettings): Store {
+export function createGoogleClient(settings: GoogleSettings): StoreClient {
   async function verify(purchaseToken: string): Promise<Purchase> {
-    if (!/^\w[\w.-]{0,1999}$/.test(purchaseToken)) throw unverified();
+    if (!/^\w[\w.-]{0,1999}$/.test(purchaseToken)) throw purchaseErrors.unverified();
     const url = `${settings.apiUrl}/androidpublisher/v3/applications/${settings.packageName}/purchases/subscriptionsv2/tokens/${purchaseToken}`;
-    const response = await ask(url, {
-      headers: { authorization: `Bearer ${await accessToken(settings)}` },
+    const response = await fetchFromGoogle(url, {
+      headers: { authorization: `Bearer ${await fetchAccessToken(settings)}` },
     });
     if (!response.ok) {
-      throw UNKNOWN_TOKEN_STATUSES.includes(response.status) ? unverified() : storeIsDown();
+      const cause = new Error(`Google answered with status ${response.status}.`);
+      if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) throw purchaseErrors.unverified(cause);
+      throw purchaseErrors.storeUnreachable(cause);
     }
 
     const { subscriptionState, lineItems, linkedPurchaseToken, externalAccountIdentifiers } =
       subscription.parse(await response.json());
     const item = lineItems.find(({ productId }) => PRODUCT_IDS.includes(productId));
     // A payment that is still pending has no expiry, and grants nothing.
-    if (!item?.expiryTime) throw unverified();
+    if (!item?.expiryTime) throw purchaseErrors.unverified();
     const now = Date.now();
     return {
       store: 'google',

@@ -17,7 +17,8 @@ export type Purchase = {
   paidAt: Instant;
 };
 
-export type Store = {
+/** The way to ask the App Store or Google Play about a purchase. */
+export type StoreClient = {
   verify: (proof: string) => Promise<Purchase>;
   /** Null for a notification that is about no subscription of ours. */
   readNotification: (
@@ -26,9 +27,15 @@ export type Store = {
   ) => Promise<Purchase | null>;
 };
 
-export type Stores = Partial<Record<Receipt['store'], Store>>;
+export type StoreClients = Partial<Record<Receipt['store'], StoreClient>>;
 
-export const unverified = (): ApiError =>
-  new ApiError(422, 'The store does not recognise this purchase.', 'proof');
-export const storeIsDown = (): ApiError =>
-  new ApiError(503, 'The store could not be reached. Your purchase is safe, so try again shortly.');
+export const purchaseErrors = {
+  unverified: (cause?: unknown): ApiError =>
+    new ApiError(422, 'The store does not recognise this purchase.', { field: 'proof', cause }),
+  storeUnreachable: (cause: unknown): ApiError =>
+    new ApiError(
+      503,
+      'The store could not be reached. Your purchase is safe, so try again shortly.',
+      { cause },
+    ),
+};

@@ -1,106 +1,54 @@
-import { entitlementFrom, ApiError, routes, type Entitlement, type Receipt } from '@rung/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Queries } from '../../database/connect.ts';
-import { prepared } from '../../database/prepared.ts';
+import { ApiError, apiErrors, routes, type Receipt } from '@rung/contract';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
-import { createLimiter } from '../accounts/limits.ts';
-import { users } from '../accounts/tables.ts';
-import type { Purchase, Store } from './purchase.ts';
-import { entitlements, refundedPayments } from './tables.ts';
+import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
+import {
+  findOwnerId,
+  isKnownSubscription,
+  readEntitlement,
+  savePurchase,
+  saveRefund,
+} from './entitlements.ts';
+import type { StoreClient } from './purchase.ts';
 
-function isSubscription(store: Receipt['store'], subscriptionId: string): SQL | undefined {
-  return and(eq(entitlements.store, store), eq(entitlements.subscriptionId, subscriptionId));
-}
+export function serveBilling(router: Router, { db, stores }: Dependencies): void {
+  const verifications = createRateLimiter(db, 'purchase', { attempts: 120, minutes: 60 });
 
-/** The account that holds the purchase, or else the one that bought it, if that still exists. */
-async function ownerOf(
-  db: Queries,
-  { store, subscriptionId, accountId }: Purchase,
-): Promise<string | undefined> {
-  const [held] = await db.select().from(entitlements).where(isSubscription(store, subscriptionId));
-  const buyerId = z.uuid().safeParse(accountId).data;
-  const buyerExists = buyerId !== undefined && (await db.$count(users, eq(users.id, buyerId))) > 0;
-  return held?.userId ?? (buyerExists ? buyerId : undefined);
-}
-
-/** Remembers a refund, and says whether this payment has ever had one. */
-async function noteRefund(
-  db: Queries,
-  { subscriptionId, paidAt, isRefunded }: Purchase,
-): Promise<boolean> {
-  const id = `${subscriptionId}/${paidAt}`;
-  if (isRefunded) await db.insert(refundedPayments).values({ id }).onConflictDoNothing();
-  return (await db.$count(refundedPayments, eq(refundedPayments.id, id))) > 0;
-}
-
-async function record(db: Queries, userId: string, purchase: Purchase): Promise<void> {
-  const { store, subscriptionId, replacesId, isTrial, paidAt } = purchase;
-  const wasRefunded = await noteRefund(db, purchase);
-  // Apple's receipts do not mention a grace period, so only a refund may shorten a period.
-  const isNews = sql`excluded.paid_at > ${entitlements.paidAt} or (excluded.paid_at = ${entitlements.paidAt}
-    and (${wasRefunded} or excluded.expires_at > ${entitlements.expiresAt}))`;
-
-  const state = { isTrial, paidAt, expiresAt: wasRefunded ? paidAt : purchase.expiresAt };
-  await db
-    .insert(entitlements)
-    .values({ store, subscriptionId, userId, ...state })
-    .onConflictDoUpdate({
-      target: [entitlements.store, entitlements.subscriptionId],
-      set: state,
-      setWhere: isNews,
-    });
-  if (replacesId) {
-    await db
-      .update(entitlements)
-      .set({ expiresAt: paidAt })
-      .where(isSubscription(store, replacesId));
-  }
-}
-
-const selectEntitlements = prepared('select_entitlements', db =>
-  db
-    .select()
-    .from(entitlements)
-    .where(eq(entitlements.userId, sql.placeholder('userId'))),
-);
-
-async function entitlementOf(db: Queries, userId: string): Promise<Entitlement> {
-  return entitlementFrom(await selectEntitlements(db).execute({ userId }), Date.now());
-}
-
-export function serveBilling(router: Router, { db, stores }: Services): void {
-  const verifications = createLimiter(db, 'purchase', { attempts: 120, minutes: 60 });
-
-  function storeNamed(name: Receipt['store']): Store {
-    const store = stores[name];
-    if (!store) throw new ApiError(409, 'Subscriptions are not on sale through this store.');
-    return store;
+  function clientFor(store: Receipt['store']): StoreClient {
+    const client = stores[store];
+    if (!client) throw new ApiError(409, 'Subscriptions are not on sale through this store.');
+    return client;
   }
 
-  async function hearFrom(name: Receipt['store'], payload: string): Promise<Record<string, never>> {
-    const isKnown = async (id: string): Promise<boolean> =>
-      (await db.$count(entitlements, isSubscription(name, id))) > 0;
-    const purchase = await storeNamed(name).readNotification(payload, isKnown);
-    const ownerId = purchase && (await ownerOf(db, purchase));
-    if (purchase && ownerId) await record(db, ownerId, purchase);
-    else if (purchase) await noteRefund(db, purchase);
-    return {};
+  async function handleNotification(store: Receipt['store'], payload: string): Promise<void> {
+    const purchase = await clientFor(store).readNotification(payload, subscriptionId =>
+      isKnownSubscription(db, store, subscriptionId),
+    );
+    if (!purchase) return;
+    if (purchase.isRefunded) await saveRefund(db, purchase);
+    const ownerId = await findOwnerId(db, purchase);
+    if (ownerId) await savePurchase(db, ownerId, purchase);
   }
 
-  router.signedIn(routes.getEntitlement, (_input, { userId }) => entitlementOf(db, userId));
+  router.signedIn(routes.getEntitlement, (_input, { userId }) => readEntitlement(db, userId));
 
   router.signedIn(routes.addPurchase, async ({ store, proof }, { userId }) => {
-    await verifications.spend(userId);
-    const purchase = await storeNamed(store).verify(proof);
-    if (((await ownerOf(db, purchase)) ?? userId) !== userId) {
-      throw new ApiError(409, 'This subscription belongs to another Rung account.');
-    }
-    await record(db, userId, purchase);
-    return entitlementOf(db, userId);
+    await verifications.consume(userId);
+    const purchase = await clientFor(store).verify(proof);
+    const ownerId = await findOwnerId(db, purchase);
+    if (ownerId && ownerId !== userId) throw apiErrors.subscriptionTaken();
+    if (purchase.isRefunded) await saveRefund(db, purchase);
+    await savePurchase(db, userId, purchase);
+    return readEntitlement(db, userId);
   });
 
-  router.public(routes.hearFromApple, ({ signedPayload }) => hearFrom('apple', signedPayload));
-  router.public(routes.hearFromGoogle, ({ message }) => hearFrom('google', message.data));
+  router.public(routes.hearFromApple, async ({ signedPayload }) => {
+    await handleNotification('apple', signedPayload);
+    return {};
+  });
+
+  router.public(routes.hearFromGoogle, async ({ message }) => {
+    await handleNotification('google', message.data);
+    return {};
+  });
 }

@@ -1,5 +1,6 @@
 import type { CoachText } from '@rung/contract';
 import type { Draft } from '@rung/writer';
+import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import type { Settings } from '../../settings.ts';
 
@@ -28,7 +29,10 @@ function numbersIn(text: string): string[] {
   return text.replace(/(?<=\d),(?=\d{3})/g, '').match(/\d+(\.\d+)?/g) ?? [];
 }
 
-function faithfulTo(draft: CoachText, { text, sessionIds }: z.output<typeof reply>): CoachText {
+function checkAgainstDraft(
+  draft: CoachText,
+  { text, sessionIds }: z.output<typeof reply>,
+): CoachText {
   const citations = draft.citations.filter(({ sessionId }) => sessionIds.includes(sessionId));
   if (citations.length < new Set(sessionIds).size) {
     throw new Error('The model cited a session that it was not given.');
@@ -43,7 +47,7 @@ function faithfulTo(draft: CoachText, { text, sessionIds }: z.output<typeof repl
 
 export function createReword(
   { MODEL_URL, MODEL_NAME, MODEL_KEY, MODEL_TIMEOUT_MS }: Settings,
-  onFailure: (message: string) => void,
+  log: FastifyBaseLogger,
 ): Reword {
   async function ask(url: string, draft: CoachText, question?: string): Promise<CoachText> {
     const response = await fetch(`${url.replace(/(\/v1)?\/?$/, '')}/v1/chat/completions`, {
@@ -71,13 +75,13 @@ export function createReword(
     });
     if (!response.ok) throw new Error(`The model server answered ${response.status}.`);
     const [{ message }] = completion.parse(await response.json()).choices;
-    return faithfulTo(draft, reply.parse(JSON.parse(message.content)));
+    return checkAgainstDraft(draft, reply.parse(JSON.parse(message.content)));
   }
 
   return async ({ content, isAboutPain }, question) => {
     if (!MODEL_URL || isAboutPain) return content;
     return ask(MODEL_URL, content, question).catch((error: unknown) => {
-      onFailure(String(error));
+      log.warn(error, 'The built-in text was sent in place of the model’s.');
       return content;
     });
   };

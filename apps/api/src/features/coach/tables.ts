@@ -1,12 +1,5 @@
 import { READ_KINDS, type CoachText } from '@rung/contract';
-import {
-  DECISIONS,
-  type CoachState,
-  type LiftId,
-  type Ranges,
-  type Report,
-  type SessionTotals,
-} from '@rung/domain';
+import type { Checkpoint, CoachState, LiftId, Month, Report, SessionTotals } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -19,7 +12,6 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
-  smallint,
   text,
   unique,
   uuid,
@@ -28,38 +20,35 @@ import { instant } from '../../database/columns.ts';
 import { userReference } from '../accounts/tables.ts';
 import { inOwnSession } from '../history/tables.ts';
 
-export const decision = pgEnum('decision', DECISIONS);
 export const readKind = pgEnum('read_kind', READ_KINDS);
 export const chatRole = pgEnum('chat_role', ['user', 'coach']);
 
-// The replay of a user's history, as of `revision`. It is brought up to date when the coach writes.
+// The stored replay. It is all rebuilt from the history when RULES_VERSION rises, so the shapes of
+// its JSON can change without a migration.
+
+/** The coach as it entered a month. */
+export type MonthStart = { month: Month; coach: CoachState };
 
 export const coachStates = pgTable('coach_states', {
   userId: userReference().primaryKey(),
+  rulesVersion: integer().notNull(),
+  /** The user's revision that was replayed. */
   revision: integer().notNull(),
-  state: json().$type<Omit<CoachState, 'positions'>>().notNull(),
+  state: json().$type<CoachState>().notNull(),
+  /** A new session is replayed from here, so that it costs the same after ten years. */
+  latestMonthStart: json().$type<MonthStart>().notNull(),
 });
 
-/** The coach at the end of each month, from which a correction is replayed. */
 export const coachMonths = pgTable(
   'coach_months',
-  { userId: userReference(), month: text().notNull(), coach: json().$type<CoachState>().notNull() },
-  table => [primaryKey({ columns: [table.userId, table.month] })],
-);
-
-export const loadProgress = pgTable(
-  'load_progress',
   {
     userId: userReference(),
-    liftId: text().$type<LiftId>().notNull(),
-    loadKg: doublePrecision().notNull(),
-    reps: smallint().notNull(),
-    rounds: smallint().notNull(),
-    restS: smallint().notNull(),
-    streak: integer().notNull(),
-    ranges: json().$type<Ranges>().notNull(),
+    month: text().notNull(),
+    /** The revision at which the month had last changed when it was replayed. */
+    revision: integer().notNull(),
+    checkpoint: json().$type<Checkpoint>().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.liftId] })],
+  table => [primaryKey({ columns: [table.userId, table.month] })],
 );
 
 export const sessionReports = pgTable(
@@ -69,10 +58,11 @@ export const sessionReports = pgTable(
     userId: uuid().notNull(),
     at: instant().notNull(),
     date: date().notNull(),
-    decision: decision().notNull(),
-    decisionReason: text().notNull(),
     report: json().$type<Report>().notNull(),
     totals: json().$type<SessionTotals>().notNull(),
+    // Copies from the report, for the operator's own queries. The API never reads them.
+    decision: text(),
+    decisionReason: text().notNull(),
   },
   table => [
     inOwnSession('session_reports_session', table),
@@ -80,7 +70,21 @@ export const sessionReports = pgTable(
   ],
 );
 
-const writingColumns = () => ({
+/** A copy from the coach's state, for the operator's own queries. The API never reads it. */
+export const loadProgress = pgTable(
+  'load_progress',
+  {
+    userId: userReference(),
+    liftId: text().$type<LiftId>().notNull(),
+    loadKg: doublePrecision().notNull(),
+    streak: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.liftId] })],
+);
+
+// What the coach has written.
+
+const coachTextColumns = () => ({
   userId: userReference(),
   text: text().notNull(),
   citations: json().$type<CoachText['citations']>().notNull(),
@@ -93,12 +97,12 @@ const writingColumns = () => ({
 export const aiReads = pgTable(
   'ai_reads',
   {
-    ...writingColumns(),
+    ...coachTextColumns(),
     kind: readKind().notNull(),
     /** Null for every kind but a session read, of which only the latest is kept. */
     sessionId: uuid(),
-    /** Stands for the facts that it was written from, to tell when they have changed. */
-    basis: text().notNull(),
+    /** Of the facts that it was written from, to tell when they have changed. */
+    factsHash: text('basis').notNull(),
   },
   table => [
     unique('ai_reads_one_each').on(table.userId, table.kind, table.sessionId).nullsNotDistinct(),
@@ -109,7 +113,7 @@ export const aiReads = pgTable(
 export const chatMessages = pgTable(
   'chat_messages',
   {
-    ...writingColumns(),
+    ...coachTextColumns(),
     id: uuid().primaryKey().defaultRandom(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     role: chatRole().notNull(),

@@ -1,43 +1,58 @@
 import { apiErrors } from '@rung/contract';
-import { addDays, type LocalDate } from '@rung/domain';
+import { addDays, type CoachState, type LocalDate } from '@rung/domain';
 import { RECENT_DAYS, RECENT_SESSIONS, type Training } from '@rung/writer';
-import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
-import type { Queries } from '../../database/connect.ts';
-import { readDaysBetween } from '../history/days.ts';
-import { currentCoach } from './currentCoach.ts';
+import { and, between, desc, eq, gte, lt, lte, or, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../database/connect.ts';
+import { readDays } from '../history/days.ts';
+import { readinessDays } from '../history/tables.ts';
 import { sessionReports } from './tables.ts';
 
-type Wanted = { today: LocalDate; totalsFrom?: LocalDate; upToSessionId?: string };
+type TrainingQuery = {
+  /** From `updateReplay`, which also brings the reports up to date. */
+  coach: CoachState;
+  today: LocalDate;
+  /** Left out, the totals go back to the first session. */
+  totalsFrom?: LocalDate;
+  /** Left out, the reports run to the latest session. */
+  upToSessionId?: string;
+};
 
-function notAfter(sessionId: string): SQL {
-  return sql`(${sessionReports.at}, ${sessionReports.sessionId}) <= (select at, id from sessions where id = ${sessionId})`;
+async function upToSession(db: Queryable, userId: string, id: string): Promise<SQL | undefined> {
+  const { at, sessionId } = sessionReports;
+  const [last] = await db
+    .select({ at })
+    .from(sessionReports)
+    .where(and(eq(sessionReports.userId, userId), eq(sessionId, id)));
+  if (!last) throw apiErrors.notFound('session');
+  // The history is in order of time, and then of id.
+  return and(lte(at, last.at), or(lt(at, last.at), lte(sessionId, id)));
 }
 
 export async function readTraining(
-  db: Queries,
+  db: Queryable,
   userId: string,
-  { today, totalsFrom, upToSessionId }: Wanted,
+  { coach, today, totalsFrom, upToSessionId }: TrainingQuery,
 ): Promise<Training> {
-  const coach = await currentCoach(db, userId);
   const isOwn = eq(sessionReports.userId, userId);
 
-  const [latest, totals, days] = await Promise.all([
-    db
-      .select({ report: sessionReports.report })
-      .from(sessionReports)
-      .where(and(isOwn, upToSessionId ? notAfter(upToSessionId) : undefined))
-      .orderBy(desc(sessionReports.at), desc(sessionReports.sessionId))
-      .limit(RECENT_SESSIONS),
-    db
-      .select({ totals: sessionReports.totals })
-      .from(sessionReports)
-      .where(and(isOwn, totalsFrom ? gte(sessionReports.date, totalsFrom) : undefined))
-      .orderBy(sessionReports.at),
-    readDaysBetween(db, userId, addDays(today, -RECENT_DAYS), today),
-  ]);
-  if (upToSessionId && latest[0]?.report.sessionId !== upToSessionId) {
-    throw apiErrors.notFound('session');
-  }
+  const latest = await db
+    .select({ report: sessionReports.report })
+    .from(sessionReports)
+    .where(and(isOwn, upToSessionId ? await upToSession(db, userId, upToSessionId) : undefined))
+    .orderBy(desc(sessionReports.at), desc(sessionReports.sessionId))
+    .limit(RECENT_SESSIONS);
+  const totals = await db
+    .select({ totals: sessionReports.totals })
+    .from(sessionReports)
+    .where(and(isOwn, totalsFrom ? gte(sessionReports.date, totalsFrom) : undefined))
+    .orderBy(sessionReports.at);
+  const days = await readDays(
+    db,
+    and(
+      eq(readinessDays.userId, userId),
+      between(readinessDays.date, addDays(today, -RECENT_DAYS), today),
+    ),
+  );
 
   return {
     today,

@@ -1,11 +1,18 @@
 import { apiErrors, routes } from '@rung/contract';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { inTransaction } from '../../database/inTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
-import { changeGroup, requireGroup, requireMember, unusedJoinCode } from './membership.ts';
+import {
+  lockGroup,
+  lockOwnedGroup,
+  requireGroup,
+  requireMember,
+  unusedJoinCode,
+} from './membership.ts';
 import { blocks, groupMembers, groups, nameReports } from './tables.ts';
 
-export function serveMembers(router: Router, { db }: Services): void {
+export function serveMembers(router: Router, { db }: Dependencies): void {
   router.signedIn(routes.listMembers, async ({ id }, { userId }) => {
     await requireGroup(db, userId, id);
     const members = await db
@@ -25,20 +32,22 @@ export function serveMembers(router: Router, { db }: Services): void {
   });
 
   router.signedIn(routes.removeMember, ({ id, memberId }, { userId }) =>
-    changeGroup(db, { userId, groupId: id, role: 'owner' }, async transaction => {
-      if ((await requireMember(transaction, id, memberId)).userId === userId) {
-        throw apiErrors.notYourself();
-      }
+    inTransaction(db, async transaction => {
+      await lockOwnedGroup(transaction, userId, id);
+      const member = await requireMember(transaction, id, memberId);
+      if (member.userId === userId) throw apiErrors.notYourself();
       await transaction.delete(groupMembers).where(eq(groupMembers.id, memberId));
       await transaction
         .update(groups)
         .set({ joinCode: await unusedJoinCode(transaction) })
         .where(eq(groups.id, id));
+      return {};
     }),
   );
 
   router.signedIn(routes.blockMember, ({ id, memberId, isBlocked }, { userId }) =>
-    changeGroup(db, { userId, groupId: id, role: 'member' }, async transaction => {
+    inTransaction(db, async transaction => {
+      await lockGroup(transaction, userId, id);
       const { userId: blockedId } = await requireMember(transaction, id, memberId);
       if (blockedId === userId) throw apiErrors.notYourself();
       if (isBlocked) {
@@ -48,11 +57,13 @@ export function serveMembers(router: Router, { db }: Services): void {
           .delete(blocks)
           .where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)));
       }
+      return {};
     }),
   );
 
   router.signedIn(routes.reportName, ({ id, memberId }, { userId }) =>
-    changeGroup(db, { userId, groupId: id, role: 'member' }, async (transaction, group) => {
+    inTransaction(db, async transaction => {
+      const group = await lockGroup(transaction, userId, id);
       const member = memberId ? await requireMember(transaction, id, memberId) : null;
       const reported = member
         ? { reportedId: member.userId, name: member.displayName }
@@ -62,6 +73,7 @@ export function serveMembers(router: Router, { db }: Services): void {
         .values({ reporterId: userId, groupId: id, ...reported })
         .onConflictDoNothing();
       router.app.log.warn({ groupId: id }, 'A name was reported.');
+      return {};
     }),
   );
 }

@@ -1,42 +1,41 @@
-import { newJoinCode, apiErrors, type Group } from '@rung/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { ApiError, apiErrors, newJoinCode, type Group } from '@rung/contract';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
-import type { Queries } from '../../database/connect.ts';
-import { prepared } from '../../database/prepared.ts';
+import type { Queryable, Transaction } from '../../database/connect.ts';
 import { groupMembers, groups } from './tables.ts';
+
+const MOST_GROUPS = 50;
+const MOST_MEMBERS = 1000;
 
 type GroupRow = typeof groups.$inferSelect;
 type MemberRow = typeof groupMembers.$inferSelect;
 
-const selectGroups = prepared('select_groups', db =>
-  db
+/** The user's groups, in the order in which they joined them. */
+export function readGroups(db: Queryable, userId: string, where?: SQL): Promise<Group[]> {
+  return db
     .select({
       id: groups.id,
       name: groups.name,
       joinCode: groups.joinCode,
-      isOwner: sql<boolean>`${groups.ownerId} = ${sql.placeholder('userId')}`,
-      memberCount: sql<number>`(select count(*)::int from group_members everyone where everyone.group_id = ${groups.id})`,
+      isOwner: sql<boolean>`${groups.ownerId} = ${userId}`,
+      memberCount: db.$count(groupMembers, eq(groupMembers.groupId, groups.id)),
       displayName: groupMembers.displayName,
     })
     .from(groupMembers)
     .innerJoin(groups, eq(groups.id, groupMembers.groupId))
-    .where(eq(groupMembers.userId, sql.placeholder('userId')))
-    .orderBy(groupMembers.joinOrder),
-);
-
-export function groupsOf(db: Queries, userId: string): Promise<Group[]> {
-  return selectGroups(db).execute({ userId });
+    .where(and(eq(groupMembers.userId, userId), where))
+    .orderBy(groupMembers.joinOrder);
 }
 
 /** To anyone outside it, a group does not exist. */
-export async function requireGroup(db: Queries, userId: string, groupId: string): Promise<Group> {
-  const group = (await groupsOf(db, userId)).find(({ id }) => id === groupId);
+export async function requireGroup(db: Queryable, userId: string, groupId: string): Promise<Group> {
+  const [group] = await readGroups(db, userId, eq(groups.id, groupId));
   if (!group) throw apiErrors.notFound('group');
   return group;
 }
 
 export async function requireMember(
-  db: Queries,
+  db: Queryable,
   groupId: string,
   memberId: string,
 ): Promise<MemberRow> {
@@ -48,51 +47,82 @@ export async function requireMember(
   return member;
 }
 
-/** Makes a change with the group locked, so that joins, removals and handovers never cross. */
-export function changeGroup(
-  db: Queries,
-  { userId, groupId, role }: { userId: string; groupId: string; role: 'member' | 'owner' },
-  change: (transaction: Queries, group: GroupRow) => Promise<unknown>,
-): Promise<Record<string, never>> {
-  return db.transaction(async transaction => {
-    const [group] = await transaction
-      .select()
-      .from(groups)
-      .where(eq(groups.id, groupId))
-      .for('update');
-    const { isOwner } = await requireGroup(transaction, userId, groupId);
-    if (!group || (role === 'owner' && !isOwner)) throw apiErrors.notOwner();
-    await change(transaction, group);
-    return {};
-  });
+/** Holds one of the user's groups until the commit, so that joins, removals and handovers never cross. */
+export async function lockGroup(
+  transaction: Transaction,
+  userId: string,
+  groupId: string,
+): Promise<GroupRow> {
+  const [group] = await transaction
+    .select()
+    .from(groups)
+    .where(eq(groups.id, groupId))
+    .for('update');
+  if (!group) throw apiErrors.notFound('group');
+  await requireGroup(transaction, userId, groupId);
+  return group;
 }
 
-export async function unusedJoinCode(db: Queries): Promise<string> {
+export async function lockOwnedGroup(
+  transaction: Transaction,
+  userId: string,
+  groupId: string,
+): Promise<void> {
+  const { ownerId } = await lockGroup(transaction, userId, groupId);
+  if (ownerId !== userId) throw apiErrors.notOwner();
+}
+
+export async function unusedJoinCode(db: Queryable): Promise<string> {
   const code = newJoinCode(randomInt);
   return (await db.$count(groups, eq(groups.joinCode, code))) === 0 ? code : unusedJoinCode(db);
 }
 
+/** Joining again changes only the member's name. */
+export async function joinGroup(
+  transaction: Transaction,
+  member: typeof groupMembers.$inferInsert,
+): Promise<void> {
+  const { groupId, userId, displayName } = member;
+  const groupCount = await transaction.$count(groupMembers, eq(groupMembers.userId, userId));
+  if (groupCount >= MOST_GROUPS) {
+    throw new ApiError(409, `You can be in at most ${MOST_GROUPS} groups.`);
+  }
+  const memberCount = await transaction.$count(groupMembers, eq(groupMembers.groupId, groupId));
+  if (memberCount >= MOST_MEMBERS) {
+    throw new ApiError(409, `This group is full, at ${MOST_MEMBERS} members.`);
+  }
+  await transaction
+    .insert(groupMembers)
+    .values(member)
+    .onConflictDoUpdate({
+      target: [groupMembers.groupId, groupMembers.userId],
+      set: { displayName },
+    });
+}
+
 /** An owner hands over to the longest-standing member. The last one out ends the group. */
-export function leaveGroup(
-  db: Queries,
+export async function leaveGroup(
+  transaction: Transaction,
   userId: string,
   groupId: string,
-): Promise<Record<string, never>> {
-  return changeGroup(db, { userId, groupId, role: 'member' }, async (transaction, { ownerId }) => {
-    const inGroup = eq(groupMembers.groupId, groupId);
-    await transaction.delete(groupMembers).where(and(inGroup, eq(groupMembers.userId, userId)));
-    if (ownerId !== userId) return;
+): Promise<void> {
+  const { ownerId } = await lockGroup(transaction, userId, groupId);
+  const inGroup = eq(groupMembers.groupId, groupId);
+  await transaction.delete(groupMembers).where(and(inGroup, eq(groupMembers.userId, userId)));
+  if (ownerId !== userId) return;
 
-    const [heir] = await transaction
-      .select()
-      .from(groupMembers)
-      .where(inGroup)
-      .orderBy(groupMembers.joinOrder)
-      .limit(1);
-    if (heir) {
-      await transaction.update(groups).set({ ownerId: heir.userId }).where(eq(groups.id, groupId));
-    } else {
-      await transaction.delete(groups).where(eq(groups.id, groupId));
-    }
-  });
+  const [nextOwner] = await transaction
+    .select()
+    .from(groupMembers)
+    .where(inGroup)
+    .orderBy(groupMembers.joinOrder)
+    .limit(1);
+  if (nextOwner) {
+    await transaction
+      .update(groups)
+      .set({ ownerId: nextOwner.userId })
+      .where(eq(groups.id, groupId));
+  } else {
+    await transaction.delete(groups).where(eq(groups.id, groupId));
+  }
 }

@@ -1,34 +1,38 @@
 import { apiErrors, routes } from '@rung/contract';
 import { sharedViewOf } from '@rung/domain';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { inTransaction } from '../../database/inTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
 import { lockUser } from '../accounts/users.ts';
-import { readSessions } from '../history/readSessions.ts';
+import { readCompletedSessions } from '../history/readSessions.ts';
 import { sessions } from '../history/tables.ts';
-import { changeGroup } from './membership.ts';
+import { lockGroup } from './membership.ts';
 import { sharedSessions } from './tables.ts';
 
-export function serveShares(router: Router, { db }: Services): void {
+export function serveShares(router: Router, { db }: Dependencies): void {
   router.signedIn(routes.shareSession, ({ id, sessionId }, { userId }) =>
-    changeGroup(db, { userId, groupId: id, role: 'member' }, async transaction => {
+    inTransaction(db, async transaction => {
+      await lockGroup(transaction, userId, id);
       // Keeps a correction from slipping in between the reading and the copy.
       await lockUser(transaction, userId);
-      const [session] = await readSessions(
+      const [session] = await readCompletedSessions(
         transaction,
-        and(eq(sessions.id, sessionId), eq(sessions.userId, userId), isNotNull(sessions.endedAt)),
+        and(eq(sessions.id, sessionId), eq(sessions.userId, userId)),
       );
       if (!session) throw apiErrors.notFound('session');
       await transaction
         .insert(sharedSessions)
         .values({ groupId: id, userId, sessionId, date: session.date, ...sharedViewOf(session) })
         .onConflictDoNothing();
+      return {};
     }),
   );
 
   router.signedIn(routes.unshareSession, ({ id, sessionId }, { userId }) =>
-    changeGroup(db, { userId, groupId: id, role: 'member' }, transaction =>
-      transaction
+    inTransaction(db, async transaction => {
+      await lockGroup(transaction, userId, id);
+      await transaction
         .delete(sharedSessions)
         .where(
           and(
@@ -36,8 +40,9 @@ export function serveShares(router: Router, { db }: Services): void {
             eq(sharedSessions.sessionId, sessionId),
             eq(sharedSessions.userId, userId),
           ),
-        ),
-    ),
+        );
+      return {};
+    }),
   );
 
   router.signedIn(routes.listShares, async ({ sessionId }, { userId }) => {

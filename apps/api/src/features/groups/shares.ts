@@ -1,20 +1,15 @@
-import { sharedViewOf } from '@rung/domain';
-import { eq, inArray } from 'drizzle-orm';
-import type { Queries } from '../../database/connect.ts';
-import { isAmong } from '../../database/isAmong.ts';
-import { readSessions } from '../history/readSessions.ts';
-import { sessions } from '../history/tables.ts';
+import { sharedViewOf, type Session } from '@rung/domain';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../database/connect.ts';
 import { sharedSessions } from './tables.ts';
 
-/** Brings the shared copies of these sessions up to date after a correction. */
-export async function refreshShares(db: Queries, sessionIds: string[]): Promise<void> {
-  if (sessionIds.length === 0) return;
-  const sharedIds = db
-    .select({ id: sharedSessions.sessionId })
-    .from(sharedSessions)
-    .where(isAmong(sharedSessions.sessionId, sessionIds));
-  for (const session of await readSessions(db, inArray(sessions.id, sharedIds))) {
-    await db
+/** Brings the copies that groups see up to date after a correction. */
+export async function updateSharedCopies(
+  transaction: Transaction,
+  sessions: Session[],
+): Promise<void> {
+  for (const session of sessions) {
+    await transaction
       .update(sharedSessions)
       .set(sharedViewOf(session))
       .where(eq(sharedSessions.sessionId, session.id));

@@ -1,34 +1,57 @@
-import type { Instant, Month } from '@rung/domain';
-import { sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Queries } from '../../database/connect.ts';
-import type { Span } from './revisions.ts';
+import type { Entry, Month } from '@rung/domain';
+import { and, eq, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
+import type { Queryable } from '../../database/connect.ts';
+import { readChoices } from './readChoices.ts';
+import { readCompletedSessions } from './readSessions.ts';
+import { choices, deletedSessions, enrollments, sessions } from './tables.ts';
 
-/** One user's history from an instant to the end of its month. */
-export type RestOfMonth = { userId: string; month: Month; from: Instant };
+/** A month of a user's history, and the revision at which it last changed. */
+export type MonthRevision = { month: Month; revision: number };
 
-/** For a prepared query that is run with a `RestOfMonth`. */
-export function inMonth({ userId, at }: { userId: PgColumn; at: PgColumn }): SQL {
-  return sql`${userId} = ${sql.placeholder('userId')}
-    and ${at} >= to_timestamp(${sql.placeholder('from')}::numeric / 1000)
-    and ${at} < ((${sql.placeholder('month')} || '-01')::timestamp + interval '1 month') at time zone 'UTC'`;
+/** Oldest first. A deletion changes its month too, even if it leaves the month empty. */
+export function readMonths(db: Queryable, userId: string): Promise<MonthRevision[]> {
+  const changes = unionAll(
+    db
+      .select({ at: deletedSessions.at, revision: deletedSessions.revision })
+      .from(deletedSessions)
+      .where(and(eq(deletedSessions.userId, userId), isNotNull(deletedSessions.at))),
+    db
+      .select({ at: sessions.at, revision: sessions.revision })
+      .from(sessions)
+      .where(and(eq(sessions.userId, userId), isNotNull(sessions.endedAt))),
+    db
+      .select({ at: enrollments.at, revision: enrollments.revision })
+      .from(enrollments)
+      .where(eq(enrollments.userId, userId)),
+    db
+      .select({ at: choices.at, revision: choices.revision })
+      .from(choices)
+      .where(eq(choices.userId, userId)),
+  ).as('changes');
+  const month = sql<Month>`to_char(${changes.at} at time zone 'UTC', 'YYYY-MM')`;
+
+  return db
+    .select({ month, revision: sql<number>`max(${changes.revision})` })
+    .from(changes)
+    .groupBy(month)
+    .orderBy(month);
 }
 
-/** Each month in which entries were added, corrected or deleted, and where the first of them stands. */
-export async function readChangedMonths(
-  db: Queries,
-  { userId, after, upTo }: Span,
-): Promise<Map<Month, Instant>> {
-  const { rows } = await db.execute<{ month: Month; first: Instant }>(sql`
-    select to_char(at at time zone 'UTC', 'YYYY-MM') as month,
-      (extract(epoch from min(at)) * 1000)::float8 as first
-    from (
-      select user_id, revision, at from sessions where ended_at is not null
-      union all select user_id, revision, at from deleted_sessions where at is not null
-      union all select user_id, revision, at from enrollments
-      union all select user_id, revision, at from choices
-    ) as entries
-    where user_id = ${userId} and revision > ${after} and revision <= ${upTo}
-    group by month`);
-  return new Map(rows.map(({ month, first }) => [month, first]));
+export function inMonth(
+  table: { userId: PgColumn; at: PgColumn },
+  userId: string,
+  month: Month,
+): SQL | undefined {
+  const start = new Date(month);
+  const end = Date.UTC(start.getUTCFullYear(), start.getUTCMonth() + 1);
+  return and(eq(table.userId, userId), gte(table.at, start.getTime()), lt(table.at, end));
+}
+
+/** The month's completed sessions and its choices. */
+export async function readEntries(db: Queryable, userId: string, month: Month): Promise<Entry[]> {
+  return [
+    ...(await readCompletedSessions(db, inMonth(sessions, userId, month))),
+    ...(await readChoices(db, table => inMonth(table, userId, month))),
+  ];
 }

@@ -1,48 +1,40 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database, Queries } from '../../database/connect.ts';
+import type { Database, Transaction } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
-import { prepared } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
-import { callersRow } from '../accounts/users.ts';
+import { lockUser } from '../accounts/users.ts';
 
-export type Writer = {
-  transaction: Queries;
+export type HistoryTransaction = {
+  transaction: Transaction;
   userId: string;
-  /** A fresh revision for each of the rows that were announced. */
+  /** Each row that is written takes a revision of its own. */
   nextRevision: () => number;
 };
 
-const takeRevisions = prepared('take_revisions', db =>
-  db
-    .update(users)
-    .set({ revision: sql`${users.revision} + ${sql.placeholder('rowCount')}` })
-    .where(eq(users.id, sql.placeholder('userId')))
-    .returning({ last: users.revision }),
-);
-
 /**
- * Runs a write to a user's history. Taking the revisions locks the user's row until the commit, so
- * revisions become visible in order and a download can never pass one that is still to appear.
+ * Runs a write to a user's history. Their row stays locked until the commit, so revisions become
+ * visible in order and a download can never pass one that is still to appear.
  */
-export function writeHistory<Result>(
+export function inHistoryTransaction<Result>(
   db: Database,
   userId: string,
-  rowCount: number,
-  write: (writer: Writer) => Promise<Result>,
+  write: (history: HistoryTransaction) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(db, async transaction => {
-    const { last } = callersRow(await takeRevisions(transaction).execute({ userId, rowCount }));
-    let revision = last - rowCount;
-    return write({ transaction, userId, nextRevision: () => (revision += 1) });
+    let { revision } = await lockUser(transaction, userId);
+    const result = await write({ transaction, userId, nextRevision: () => (revision += 1) });
+    await transaction.update(users).set({ revision }).where(eq(users.id, userId));
+    return result;
   });
 }
 
-/** The rows of one user that were written after one revision, up to another. */
-export type Span = { userId: string; after: number; upTo: number };
+/** The rows of one user that were written after one revision, up to and including another. */
+type RevisionRange = { userId: string; after: number; upTo: number };
 
-/** For a prepared query that is run with a `Span`. */
-export function inSpan({ userId, revision }: { userId: PgColumn; revision: PgColumn }): SQL {
-  return sql`${userId} = ${sql.placeholder('userId')}
-    and ${revision} > ${sql.placeholder('after')} and ${revision} <= ${sql.placeholder('upTo')}`;
+export function inRevisionRange(
+  table: { userId: PgColumn; revision: PgColumn },
+  { userId, after, upTo }: RevisionRange,
+): SQL | undefined {
+  return and(eq(table.userId, userId), gt(table.revision, after), lte(table.revision, upTo));
 }

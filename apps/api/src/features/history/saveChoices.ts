@@ -1,18 +1,25 @@
-import { ITEM_ERRORS } from '@rung/contract';
-import { INITIAL_COACH_STATE, replay, type Choice } from '@rung/domain';
+import { ITEM_ERRORS, type ItemErrors } from '@rung/contract';
+import { profileFrom, type Choice } from '@rung/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { readChoices } from './readChoices.ts';
-import type { Writer } from './revisions.ts';
+import type { HistoryTransaction } from './revisions.ts';
 import { choices, enrollments } from './tables.ts';
 
-/** A choice never changes, so a repeat is left as it is. Returns why it was refused, if it was. */
-export async function saveChoice(
-  { transaction, userId, nextRevision }: Writer,
+async function isIdTaken(
+  { transaction, userId }: HistoryTransaction,
+  { id, kind }: Choice,
+): Promise<boolean> {
+  const table = kind === 'start_program' ? enrollments : choices;
+  return (await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0;
+}
+
+/** A choice never changes, so a repeat is left as it is. */
+async function insertChoice(
+  { transaction, userId, nextRevision }: HistoryTransaction,
   { id, at, ...details }: Choice,
-): Promise<string | null> {
+): Promise<void> {
   const entry = { id, at, userId, revision: nextRevision() };
-  const table = details.kind === 'start_program' ? enrollments : choices;
   if (details.kind === 'start_program') {
     await transaction
       .insert(enrollments)
@@ -24,25 +31,22 @@ export async function saveChoice(
       .values({ ...entry, details })
       .onConflictDoNothing();
   }
-  if ((await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0) {
-    return ITEM_ERRORS.idTaken;
-  }
-
-  if (details.kind === 'change_profile') {
-    const { profile } = replay(
-      INITIAL_COACH_STATE,
-      await readChoices(transaction, { userId, after: 0, upTo: entry.revision }),
-    ).coach;
-    await transaction.update(users).set(profile).where(eq(users.id, userId));
-  }
-  return null;
 }
 
-export async function saveChoices(writer: Writer, sent: Choice[]): Promise<Map<Choice, string>> {
-  const refused = new Map<Choice, string>();
+async function updateProfile({ transaction, userId }: HistoryTransaction): Promise<void> {
+  const profile = profileFrom(await readChoices(transaction, table => eq(table.userId, userId)));
+  if (profile) await transaction.update(users).set(profile).where(eq(users.id, userId));
+}
+
+export async function saveChoices(
+  history: HistoryTransaction,
+  sent: Choice[],
+): Promise<ItemErrors<Choice>> {
+  const errors: ItemErrors<Choice> = new Map();
   for (const choice of sent) {
-    const refusal = await saveChoice(writer, choice);
-    if (refusal) refused.set(choice, refusal);
+    if (await isIdTaken(history, choice)) errors.set(choice, ITEM_ERRORS.idTaken);
+    else await insertChoice(history, choice);
   }
-  return refused;
+  if (sent.some(({ kind }) => kind === 'change_profile')) await updateProfile(history);
+  return errors;
 }

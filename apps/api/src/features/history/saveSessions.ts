@@ -1,153 +1,122 @@
-import { idsInUpload, ITEM_ERRORS, type SessionEdit, type SessionUpload } from '@rung/contract';
-import { groupBy, LIMITS } from '@rung/domain';
+import { idsInUpload, mergeUploads, type ItemErrors, type SessionUpload } from '@rung/contract';
+import { chunksOf, logsOf, type Session } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
+import { insertAll, ROWS_PER_INSERT } from '../../database/insertAll.ts';
 import { isAmong } from '../../database/isAmong.ts';
-import { upserter } from '../../database/upserter.ts';
-import { refreshShares } from '../groups/shares.ts';
-import { videos } from '../videos/tables.ts';
-import { findKnownIds, type Known } from './knownIds.ts';
-import type { Writer } from './revisions.ts';
+import { readStoredSessions } from './readStoredSessions.ts';
+import type { HistoryTransaction } from './revisions.ts';
 import { cardioLogs, deletedSessions, removedLogs, sessions, setLogs } from './tables.ts';
 
-const upsertRemovedLogs = upserter(removedLogs, { key: [removedLogs.userId, removedLogs.id] });
-const upsertDeletedSessions = upserter(deletedSessions, {
-  key: [deletedSessions.userId, deletedSessions.id],
-});
-const upsertSessions = upserter(sessions, { key: [sessions.id], owner: sessions.userId });
-const upsertSetLogs = upserter(setLogs, { key: [setLogs.id], owner: setLogs.userId });
-const upsertCardioLogs = upserter(cardioLogs, { key: [cardioLogs.id], owner: cardioLogs.userId });
+type SavedSessions = {
+  /** Those that were stored before, as they now stand. */
+  changedSessions: Session[];
+  deletedSessionIds: string[];
+  errors: ItemErrors<SessionUpload>;
+};
 
-function isTaken(upload: SessionUpload, userId: string, known: Map<string, Known>): boolean {
-  return idsInUpload(upload).some(id => {
-    const holder = known.get(id);
-    return (
-      holder &&
-      holder.kind !== 'tombstone' &&
-      (holder.userId !== userId || holder.sessionId !== upload.id)
-    );
-  });
+function toRow(session: Session, userId: string, revision: number): typeof sessions.$inferSelect {
+  const { plan, sets: _sets, cardio: _cardio, ...details } = session;
+  const planColumns = plan ?? { programId: null, dayIndex: null, enrollmentId: null };
+  return { ...details, ...planColumns, userId, revision };
 }
 
-function isOverfull({ sets, cardio, removedLogIds }: SessionEdit, stored: Known[]): boolean {
-  const countOf = (kind: Known['kind'], sent: { id: string }[]): number => {
-    const ids = new Set([...stored.filter(log => log.kind === kind), ...sent].map(({ id }) => id));
-    removedLogIds.forEach(id => ids.delete(id));
-    return ids.size;
-  };
-  return (
-    countOf('set', sets) > LIMITS.setsInSession.max ||
-    countOf('cardio', cardio) > LIMITS.cardioInSession.max
-  );
+async function insertSessions(
+  { transaction, userId, nextRevision }: HistoryTransaction,
+  added: Session[],
+): Promise<void> {
+  const rows = added.map(session => toRow(session, userId, nextRevision()));
+  await insertAll(transaction, sessions, rows);
 }
 
-async function removeLogs({ transaction, userId }: Writer, ids: string[]): Promise<void> {
+async function updateSessions(
+  { transaction, userId, nextRevision }: HistoryTransaction,
+  changed: Session[],
+): Promise<void> {
+  for (const session of changed) {
+    await transaction
+      .update(sessions)
+      .set(toRow(session, userId, nextRevision()))
+      .where(eq(sessions.id, session.id));
+  }
+}
+
+async function deleteLogs(
+  { transaction, userId }: HistoryTransaction,
+  ids: string[],
+): Promise<void> {
   if (ids.length === 0) return;
-  await upsertRemovedLogs(
-    transaction,
-    [...new Set(ids)].map(id => ({ userId, id })),
-  );
   for (const table of [setLogs, cardioLogs]) {
     await transaction.delete(table).where(and(eq(table.userId, userId), isAmong(table.id, ids)));
   }
 }
 
+/** Inserts those of the sessions' logs that have one of the ids. */
+async function insertLogs(
+  { transaction, userId }: HistoryTransaction,
+  merged: Session[],
+  ids: Set<string>,
+): Promise<void> {
+  const setRows = merged.flatMap(({ id: sessionId, sets }) =>
+    sets.filter(({ id }) => ids.has(id)).map(set => ({ sessionId, userId, ...set })),
+  );
+  await insertAll(transaction, setLogs, setRows);
+
+  const cardioRows = merged.flatMap(({ id: sessionId, cardio }) =>
+    cardio.filter(({ id }) => ids.has(id)).map(log => ({ sessionId, userId, ...log })),
+  );
+  await insertAll(transaction, cardioLogs, cardioRows);
+}
+
+async function removeLogsForGood(history: HistoryTransaction, ids: string[]): Promise<void> {
+  await deleteLogs(history, ids);
+  const tombstones = ids.map(id => ({ userId: history.userId, id }));
+  for (const rows of chunksOf(tombstones, ROWS_PER_INSERT)) {
+    await history.transaction.insert(removedLogs).values(rows).onConflictDoNothing();
+  }
+}
+
 async function deleteSessions(
-  { transaction, userId, nextRevision }: Writer,
+  { transaction, userId, nextRevision }: HistoryTransaction,
   ids: string[],
 ): Promise<void> {
-  if (ids.length === 0) return;
-  await transaction
-    .delete(videos)
-    .where(and(eq(videos.userId, userId), isAmong(videos.sessionId, ids)));
-  const deleted = await transaction
-    .delete(sessions)
-    .where(and(eq(sessions.userId, userId), isAmong(sessions.id, ids)))
-    .returning({ id: sessions.id, at: sessions.at });
-  const tombstones = ids.map(id => ({
-    userId,
-    id,
-    revision: nextRevision(),
-    at: deleted.find(session => session.id === id)?.at ?? null,
-  }));
-  await upsertDeletedSessions(transaction, tombstones);
-}
-
-async function applyEdits(
-  writer: Writer,
-  edits: SessionEdit[],
-  known: Map<string, Known>,
-): Promise<void> {
-  const { transaction, userId, nextRevision } = writer;
-  const isCompleted = ({ id }: SessionEdit): boolean => known.get(id)?.kind === 'completed_session';
-  const logRows = <Log extends { id: string }>(
-    logsIn: (edit: SessionEdit) => Log[],
-  ): (Log & { sessionId: string; userId: string })[] =>
-    edits.flatMap(edit =>
-      logsIn(edit)
-        .filter(({ id }) => known.get(id)?.kind !== 'tombstone')
-        .map(log => ({ sessionId: edit.id, userId, ...log })),
-    );
-
-  // Once a session is completed, only its logs can change.
-  for (const { id } of edits.filter(isCompleted)) {
-    await transaction.update(sessions).set({ revision: nextRevision() }).where(eq(sessions.id, id));
+  for (const id of ids) {
+    const [deleted] = await transaction
+      .delete(sessions)
+      .where(and(eq(sessions.userId, userId), eq(sessions.id, id)))
+      .returning({ at: sessions.at });
+    await transaction
+      .insert(deletedSessions)
+      .values({ userId, id, revision: nextRevision(), at: deleted?.at });
   }
-  const headers = edits
-    .filter(edit => !isCompleted(edit))
-    .map(({ plan, sets: _sets, cardio: _cardio, ...header }) => ({
-      ...header,
-      ...(plan ?? { programId: null, dayIndex: null, enrollmentId: null }),
-      userId,
-      revision: nextRevision(),
-    }));
-  await upsertSessions(transaction, headers);
-  await upsertSetLogs(
-    transaction,
-    logRows(({ sets }) => sets),
-  );
-  await upsertCardioLogs(
-    transaction,
-    logRows(({ cardio }) => cardio),
-  );
-  await removeLogs(
-    writer,
-    edits.flatMap(({ removedLogIds }) => removedLogIds),
-  );
-  await refreshShares(
-    transaction,
-    edits.filter(isCompleted).map(({ id }) => id),
-  );
 }
 
-/** Returns the uploads that were refused, with the reason for each. */
 export async function saveSessions(
-  writer: Writer,
+  history: HistoryTransaction,
   uploads: SessionUpload[],
-): Promise<Map<SessionUpload, string>> {
-  const found = await findKnownIds(writer, uploads);
-  const known = new Map(found.map(row => [row.id, row]));
-  const bySession = groupBy(found, row => row.sessionId);
+): Promise<SavedSessions> {
+  const stored = await readStoredSessions(history.transaction, history.userId, uploads);
+  const {
+    sessions: merged,
+    deletedSessionIds,
+    removedLogIds,
+    errors,
+  } = mergeUploads(stored, uploads);
 
-  const refused = new Map<SessionUpload, string>();
-  for (const upload of uploads) {
-    if (isTaken(upload, writer.userId, known)) {
-      refused.set(upload, ITEM_ERRORS.idTaken);
-    } else if (!upload.isDeleted && isOverfull(upload, bySession.get(upload.id) ?? [])) {
-      refused.set(upload, ITEM_ERRORS.sessionFull);
-    }
-  }
+  const addedSessions = merged.filter(({ id }) => !stored.sessions.has(id));
+  const changedSessions = merged.filter(({ id }) => stored.sessions.has(id));
+  await insertSessions(history, addedSessions);
+  await updateSessions(history, changedSessions);
 
-  const accepted = uploads.filter(
-    upload => !refused.has(upload) && known.get(upload.id)?.kind !== 'tombstone',
-  );
-  await applyEdits(
-    writer,
-    accepted.flatMap(upload => (upload.isDeleted ? [] : [upload])),
-    known,
-  );
-  await deleteSessions(
-    writer,
-    accepted.flatMap(upload => (upload.isDeleted ? [upload.id] : [])),
-  );
-  return refused;
+  // Only the logs that were sent are written. Each takes the place of its stored version.
+  const sentIds = new Set(uploads.flatMap(idsInUpload));
+  const replacedIds = changedSessions
+    .flatMap(logsOf)
+    .map(({ id }) => id)
+    .filter(id => sentIds.has(id));
+  await deleteLogs(history, replacedIds);
+  await insertLogs(history, merged, sentIds);
+
+  await removeLogsForGood(history, removedLogIds);
+  await deleteSessions(history, deletedSessionIds);
+  return { changedSessions, deletedSessionIds, errors };
 }

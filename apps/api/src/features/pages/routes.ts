@@ -1,10 +1,10 @@
 import type { Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import { renderPages } from './pages.ts';
 
 export function servePages(
   { app }: Router,
-  { settings: { OPERATOR_NAME, OPERATOR_EMAIL } }: Services,
+  { settings: { OPERATOR_NAME, OPERATOR_EMAIL } }: Dependencies,
 ): void {
   const operator = {
     name: OPERATOR_NAME ?? 'the publisher named on its store page',

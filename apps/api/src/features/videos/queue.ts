@@ -1,21 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 import PgBoss from 'pg-boss';
-import type { Services } from '../../services.ts';
-import { analyseVideo, setAnalysis } from './analyse.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { analyseVideo, saveAnalysis } from './analyse.ts';
 
 const QUEUE = 'analyse-video';
-const GIVEN_UP = 'analyse-video-given-up';
+const DEAD_LETTER_QUEUE = 'analyse-video-given-up';
 
 /** A job whose worker was killed counts as failed after this long, and is then tried again. */
-const POLICY = { expireInSeconds: 300, retryLimit: 2, deadLetter: GIVEN_UP };
+const POLICY = { expireInSeconds: 300, retryLimit: 2, deadLetter: DEAD_LETTER_QUEUE };
 
 type Job = { videoId: string };
 
 /** Works through the queue for as long as the app runs. Returns the way to add to it. */
 export function startQueue(
   app: FastifyInstance,
-  { db, settings }: Services,
+  dependencies: Dependencies,
 ): (videoId: string) => Promise<unknown> {
+  const { db } = dependencies;
   const boss = new PgBoss({
     db: { executeSql: (text, values) => db.$client.query(text, values) },
     schedule: false,
@@ -28,18 +29,24 @@ export function startQueue(
     pollingIntervalSeconds: number,
     handle: (videoId: string) => Promise<void>,
   ): Promise<string> {
-    return boss.work<Job>(queue, { pollingIntervalSeconds }, jobs =>
-      Promise.all(jobs.map(({ data }) => handle(data.videoId))),
-    );
+    return boss.work<Job>(queue, { pollingIntervalSeconds }, async jobs => {
+      try {
+        for (const { data } of jobs) await handle(data.videoId);
+      } catch (error) {
+        // pg-boss tries a failed job again, but tells nobody.
+        app.log.error(error, `A job of ${queue} failed.`);
+        throw error;
+      }
+    });
   }
 
   app.addHook('onReady', async () => {
     await boss.start();
-    await boss.createQueue(GIVEN_UP);
+    await boss.createQueue(DEAD_LETTER_QUEUE);
     await boss.createQueue(QUEUE);
-    await work(QUEUE, 0.5, id => analyseVideo(db, settings.VIDEO_FOLDER, id));
-    await work(GIVEN_UP, 2, id =>
-      setAnalysis(db, id, {
+    await work(QUEUE, 0.5, id => analyseVideo(dependencies, app.log, id));
+    await work(DEAD_LETTER_QUEUE, 2, id =>
+      saveAnalysis(db, id, {
         status: 'failed',
         message: 'This clip could not be read. Try filming it again.',
       }),

@@ -5,15 +5,16 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { dirname } from 'node:path';
-import type { Queries } from '../../database/connect.ts';
+import type { Database } from '../../database/connect.ts';
+import { inTransaction } from '../../database/inTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import type { Services } from '../../services.ts';
-import { createLimiter } from '../accounts/limits.ts';
+import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { lockUser } from '../accounts/users.ts';
 import { deletedSessions } from '../history/tables.ts';
 import { cleanClip } from './clips/cleanClip.ts';
-import { clipPath } from './files.ts';
 import { startQueue } from './queue.ts';
+import { clipPath } from './storage.ts';
 import { videos } from './tables.ts';
 
 const MAX_BYTES = MAX_CLIP.megabytes * 2 ** 20;
@@ -32,8 +33,11 @@ async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
 }
 
 /** An upload is slow, and its session or its account may have been deleted meanwhile. */
-function addVideo(db: Queries, video: Omit<typeof videos.$inferInsert, 'analysis'>): Promise<void> {
-  return db.transaction(async transaction => {
+function addVideo(
+  db: Database,
+  video: Omit<typeof videos.$inferInsert, 'analysis'>,
+): Promise<void> {
+  return inTransaction(db, async transaction => {
     await lockUser(transaction, video.userId);
     const isDeleted = and(
       eq(deletedSessions.userId, video.userId),
@@ -48,10 +52,10 @@ function addVideo(db: Queries, video: Omit<typeof videos.$inferInsert, 'analysis
   });
 }
 
-export function serveVideos(router: Router, services: Services): void {
-  const { db, settings } = services;
-  const enqueue = startQueue(router.app, services);
-  const uploads = createLimiter(db, 'video', { attempts: 100, minutes: 60 });
+export function serveVideos(router: Router, dependencies: Dependencies): void {
+  const { db, settings } = dependencies;
+  const enqueue = startQueue(router.app, dependencies);
+  const uploads = createRateLimiter(db, 'video', { attempts: 100, minutes: 60 });
   // Leaves the body unread, for the route to stream to the disk.
   router.app.addContentTypeParser(/^(video\/|application\/octet-stream)/, (_request, _body, done) =>
     done(null),
@@ -61,7 +65,7 @@ export function serveVideos(router: Router, services: Services): void {
     if (body !== undefined) {
       throw new ApiError(415, 'Send the clip itself as the body, with a video content type.');
     }
-    await uploads.spend(userId);
+    await uploads.consume(userId);
     const video = { ...set, userId, id: randomUUID() };
     const path = clipPath(settings.VIDEO_FOLDER, video);
     const uploadPath = `${path}.upload`;

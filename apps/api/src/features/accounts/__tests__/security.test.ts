@@ -6,7 +6,7 @@ const times = (count, action) => Promise.all(Array.from({ length: count }, actio
 
 describe('account security', () => {
   const api = useApi();
-  const lastUsed = (userId, days) =>
+  const ageTokens = (userId, days) =>
     api.query(
       'update tokens set last_used_at = last_used_at - make_interval(days => $2) where user_id = $1',
       [userId, days],
@@ -24,31 +24,37 @@ describe('account security', () => {
     );
   });
 
-  it('stores neither a token nor a code as it was sent', async () => {
-    const { email, token } = await api.signUp();
+  it('does not store a token as it was sent', async () => {
+    const { id, token } = await api.signUp();
+
+    const [{ hash }] = await api.query('select hash from tokens where user_id = $1', [id]);
+
+    expect(hash).not.toContain(token);
+  });
+
+  it('does not store a code as it was sent', async () => {
+    const email = anEmail();
     const code = await api.codeFor(email);
 
-    const stored = JSON.stringify(
-      await api.query('select hash from tokens union all select hash from login_codes'),
-    );
+    const [{ hash }] = await api.query('select hash from login_codes where email = $1', [email]);
 
-    expect([stored.includes(token), stored.includes(code)]).toEqual([false, false]);
+    expect(hash).not.toContain(code);
   });
 
   it('ends a token that has not been used for 90 days', async () => {
     const ada = await api.signUp();
 
-    await lastUsed(ada.id, 91);
+    await ageTokens(ada.id, 91);
 
     expect((await ada.get('/me')).status).toBe(401);
   });
 
   it('keeps a token alive for as long as it is used', async () => {
     const ada = await api.signUp();
-    await lastUsed(ada.id, 60);
+    await ageTokens(ada.id, 60);
     await ada.get('/me');
 
-    await lastUsed(ada.id, 60);
+    await ageTokens(ada.id, 60);
 
     expect((await ada.get('/me')).status).toBe(200);
   });
@@ -65,19 +71,27 @@ describe('account security', () => {
     expect((await api.stranger().post('/auth/code/verify', { email, code })).status).toBe(401);
   });
 
-  it('stops guesses at one account’s password, across addresses and instances', async () => {
+  async function anAccountGuessedAt() {
     const { email } = await api.signUp();
     await times(10, () => api.stranger().post('/auth/login', { email, password: 'a guess' }));
+    return { email, password: PASSWORD };
+  }
 
-    const reply = await clientOf(await api.startInstance()).post('/auth/login', {
-      email,
-      password: PASSWORD,
-    });
+  it('stops guesses at one account’s password, from however many addresses', async () => {
+    const credentials = await anAccountGuessedAt();
 
-    expect(reply).toEqual({
+    expect(await api.stranger().post('/auth/login', credentials)).toEqual({
       status: 429,
       body: { message: 'Too many attempts. Try again in 15 minutes.' },
     });
+  });
+
+  it('counts guesses across instances', async () => {
+    const credentials = await anAccountGuessedAt();
+
+    const otherInstance = clientOf(await api.startInstance());
+
+    expect((await otherInstance.post('/auth/login', credentials)).status).toBe(429);
   });
 
   it('stops one address that tries many accounts', async () => {

@@ -2,13 +2,13 @@ import { useApi } from '@test/support/http';
 import { startRealApi } from '@test/support/realApi';
 import { expect } from 'expect';
 import { describe, it } from 'node:test';
-import { createAppleStore } from '../apple.ts';
+import { createAppleClient } from '../apple.ts';
 import { createAppleSigner } from './appleSigner.ts';
 
 const DAY_MS = 86_400_000;
 const APP = { bundleId: 'app.rung.mobile', appAppleId: 1234, environment: 'Production' };
 const apple = createAppleSigner();
-const store = createAppleStore({
+const store = createAppleClient({
   rootCertificates: [apple.root],
   bundleId: APP.bundleId,
   appId: APP.appAppleId,

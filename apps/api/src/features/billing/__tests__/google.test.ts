@@ -5,7 +5,7 @@ import express from 'express';
 import { jwtVerify } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { createGoogleStore } from '../google.ts';
+import { createGoogleClient } from '../google.ts';
 
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 const subscriptions = new Map();
@@ -28,7 +28,7 @@ const googlePlay = express()
 describe('a Google Play purchase', () => {
   const google = useServer(googlePlay);
   const api = useApi(() => {
-    const client = createGoogleStore({
+    const client = createGoogleClient({
       email: 'api@rung.test',
       privateKey,
       tokenUrl: `${google.url}/token`,
@@ -82,7 +82,7 @@ describe('a Google Play purchase', () => {
     expect((await (await aBuyer()).send()).status).toBe(422);
   });
 
-  it('can be sent again when Google is down', async () => {
+  it('is not blamed when Google is down', async () => {
     const { token, send } = await aBuyer();
     subscriptions.set(token, 503);
 

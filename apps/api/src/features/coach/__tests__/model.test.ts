@@ -27,11 +27,10 @@ describe('a model server', () => {
   );
 
   function rewordWith(behave, { isAboutPain = false, question = undefined } = {}) {
-    model.behave = behave;
-    return createReword({ MODEL_URL: server.url, MODEL_TIMEOUT_MS: 2000 }, () => undefined)(
-      { content: draft, isAboutPain },
-      question,
-    );
+    Object.assign(model, { behave, asked: null, warnings: [] });
+    const log = { warn: error => model.warnings.push(error.message) };
+    const reword = createReword({ MODEL_URL: server.url, MODEL_TIMEOUT_MS: 2000 }, log);
+    return reword({ content: draft, isAboutPain }, question);
   }
 
   it('gets to word the text when it keeps to the facts', async () => {
@@ -49,9 +48,15 @@ describe('a model server', () => {
   });
 
   it('is not asked about pain', async () => {
-    const diagnoses = says({ text: 'It is a torn tendon.', sessionIds: [] });
+    await rewordWith(says({ text: 'It is a torn tendon.', sessionIds: [] }), { isAboutPain: true });
 
-    expect(await rewordWith(diagnoses, { isAboutPain: true })).toBe(draft);
+    expect(model.asked).toBeNull();
+  });
+
+  it('has its faults logged', async () => {
+    await rewordWith(says({ text: 'You lifted 1,300 kg.', sessionIds: [] }));
+
+    expect(model.warnings).toEqual(['The model made up a number.']);
   });
 
   for (const [fault, behave] of [

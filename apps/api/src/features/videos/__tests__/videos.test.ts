@@ -1,6 +1,6 @@
 import { anId } from '@test/support/builders';
 import { useApi } from '@test/support/http';
-import { analysisOf, uploadClip } from '@test/support/videos';
+import { waitForAnalysis, uploadClip } from '@test/support/videos';
 import { expect } from 'expect';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
@@ -14,18 +14,18 @@ describe('a filmed set', () => {
       path => path.startsWith(id) && path.includes('.mp4'),
     );
 
-  it('gives a subscriber the timing and the form of each rep', async () => {
+  it('gives a subscriber a form score for each rep', async () => {
     const user = await api.subscriber();
 
-    const { reps } = await analysisOf(user, (await uploadClip(user)).body.id);
+    const { reps } = await waitForAnalysis(user, (await uploadClip(user)).body.id);
 
     expect(reps.map(({ form }) => typeof form.score)).toEqual(['number', 'number', 'number']);
   });
 
-  it('gives a free user the timing alone', async () => {
+  it('gives a free user no form scores', async () => {
     const user = await api.signUp();
 
-    const { reps } = await analysisOf(user, (await uploadClip(user)).body.id);
+    const { reps } = await waitForAnalysis(user, (await uploadClip(user)).body.id);
 
     expect(reps.map(({ form }) => form)).toEqual([null, null, null]);
   });
@@ -33,7 +33,7 @@ describe('a filmed set', () => {
   it('is analysed after all when its worker was killed', async () => {
     const user = await api.signUp();
     const { id } = (await uploadClip(user)).body;
-    await analysisOf(user, id);
+    await waitForAnalysis(user, id);
 
     // What a killed worker leaves behind: half a result, and a job that stays active.
     await api.query(
@@ -46,15 +46,30 @@ describe('a filmed set', () => {
       [id],
     );
 
-    expect((await analysisOf(user, id)).reps).toHaveLength(3);
+    expect((await waitForAnalysis(user, id)).reps).toHaveLength(3);
   });
 
-  it('that is no video is refused, and leaves no file', async () => {
+  it('that is no video is refused', async () => {
+    expect((await uploadClip(await api.signUp(), anId(), 'Dear diary')).status).toBe(422);
+  });
+
+  it('that is refused leaves no file', async () => {
     const user = await api.signUp();
 
-    const reply = await uploadClip(user, anId(), 'Dear diary');
+    await uploadClip(user, anId(), 'Dear diary');
 
-    expect([reply.status, filesOf(user)]).toEqual([422, []]);
+    expect(filesOf(user)).toEqual([]);
+  });
+
+  it('has no analysis once its session is deleted', async () => {
+    const user = await api.signUp();
+    const sessionId = anId();
+    const { id } = (await uploadClip(user, sessionId)).body;
+    await waitForAnalysis(user, id);
+
+    await user.upload({ id: sessionId, isDeleted: true });
+
+    expect((await user.get(`/videos/${id}/analysis`)).status).toBe(404);
   });
 
   it('that is too large is refused before any of it is read', async () => {
@@ -83,7 +98,7 @@ describe('a filmed set', () => {
     it(`goes with its ${owner}`, async () => {
       const user = await api.signUp();
       const sessionId = anId();
-      await analysisOf(user, (await uploadClip(user, sessionId)).body.id);
+      await waitForAnalysis(user, (await uploadClip(user, sessionId)).body.id);
       expect(filesOf(user)).toHaveLength(1);
 
       await remove(user, sessionId);

@@ -1,7 +1,7 @@
 import type { Picture } from '@rung/domain';
 import { z } from 'zod';
 import { FIRST_VIDEO } from './clipInput.ts';
-import { runOnClip } from './runOnClip.ts';
+import { notVideoError, runOnClip } from './runOnClip.ts';
 
 const videoStream = z.object({
   codec_name: z.string().default('unknown'),
@@ -12,14 +12,13 @@ const videoStream = z.object({
 
 const report = z.object({
   streams: z.array(videoStream),
-  format: z.object({ duration: z.coerce.number().default(0) }),
+  format: z.object({ duration: z.coerce.number().optional() }),
 });
 
-/** The size is that of the upright picture. The duration is 0 where the file states none. */
-export type ClipFacts = Picture & { codec: string; durationMs: number };
+/** The size is that of the upright picture. The duration is null where the file states none. */
+export type ClipFacts = Picture & { codec: string; durationMs: number | null };
 
-/** Null for a file that holds no video. */
-export async function probeClip(path: string): Promise<ClipFacts | null> {
+export async function probeClip(path: string): Promise<ClipFacts> {
   const json = await runOnClip('ffprobe', path, [
     '-select_streams',
     FIRST_VIDEO,
@@ -28,10 +27,9 @@ export async function probeClip(path: string): Promise<ClipFacts | null> {
     '-of',
     'json',
   ]);
-  if (json === null) return null;
   const { streams, format } = report.parse(JSON.parse(json));
   const [video] = streams;
-  if (!video) return null;
+  if (!video) throw notVideoError();
 
   const isSideways = video.side_data_list.some(
     ({ rotation = 0 }) => Math.abs(rotation) % 180 === 90,
@@ -40,6 +38,6 @@ export async function probeClip(path: string): Promise<ClipFacts | null> {
     width: isSideways ? video.height : video.width,
     height: isSideways ? video.width : video.height,
     codec: video.codec_name,
-    durationMs: Math.round(format.duration * 1000),
+    durationMs: format.duration === undefined ? null : Math.round(format.duration * 1000),
   };
 }

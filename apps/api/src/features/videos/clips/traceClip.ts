@@ -27,9 +27,11 @@ function scaledForModel({ width, height }: Picture): Picture {
 }
 
 /** The models run in a process of their own at low priority, so that requests come first. */
-export async function traceClip(path: string, onProgress: (share: number) => void): Promise<Trace> {
+export async function traceClip(
+  path: string,
+  onProgress: (share: number) => unknown,
+): Promise<Trace> {
   const clip = await probeClip(path);
-  if (!clip) throw new Error(`${path} holds no video.`);
   const { width, height } = scaledForModel(clip);
 
   const tracer = execaNode(TRACER, [path, String(width), String(height)], {
@@ -43,8 +45,10 @@ export async function traceClip(path: string, onProgress: (share: number) => voi
   for await (const message of tracer.getEachMessage()) {
     const frame = tracedFrame.parse(message);
     frames.push(frame);
-    if (frame.t < clip.durationMs) onProgress(frame.t / clip.durationMs);
+    if (clip.durationMs !== null && frame.t < clip.durationMs) {
+      await onProgress(frame.t / clip.durationMs);
+    }
   }
-  onProgress(1);
+  await onProgress(1);
   return { width, height, frames };
 }

@@ -2,9 +2,9 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { SettingError, type Settings } from '../../settings.ts';
-import { createAppleStore } from './apple.ts';
-import { createGoogleStore } from './google.ts';
-import type { Stores } from './purchase.ts';
+import { createAppleClient } from './apple.ts';
+import { createGoogleClient } from './google.ts';
+import type { StoreClients } from './purchase.ts';
 
 const serviceAccount = z.object({
   client_email: z.string(),
@@ -19,29 +19,30 @@ function readAs<Value>(
 ): Value {
   try {
     return parse(readFileSync(path));
-  } catch {
+  } catch (cause) {
     throw new SettingError(
       `${setting} names a file that is missing or of the wrong kind: ${path}.`,
+      { cause },
     );
   }
 }
 
 /** A store with no settings is left out, and nothing can be bought through it. */
-export function storesFrom({
+export function createStoreClients({
   APP_ID,
   APPLE_APP_ID,
   APPLE_ROOT_CERTIFICATE,
   GOOGLE_SERVICE_ACCOUNT,
   GOOGLE_API_URL,
-}: Settings): Stores {
-  const stores: Stores = {};
+}: Settings): StoreClients {
+  const stores: StoreClients = {};
   if (APPLE_APP_ID && APPLE_ROOT_CERTIFICATE) {
     const root = readAs(
       'APPLE_ROOT_CERTIFICATE',
       APPLE_ROOT_CERTIFICATE,
       bytes => new X509Certificate(bytes).raw,
     );
-    stores.apple = createAppleStore({
+    stores.apple = createAppleClient({
       rootCertificates: [root],
       bundleId: APP_ID,
       appId: APPLE_APP_ID,
@@ -59,7 +60,7 @@ export function storesFrom({
         tokenUrl: token_uri,
       };
     });
-    stores.google = createGoogleStore({ ...account, apiUrl: GOOGLE_API_URL, packageName: APP_ID });
+    stores.google = createGoogleClient({ ...account, apiUrl: GOOGLE_API_URL, packageName: APP_ID });
   }
   return stores;
 }

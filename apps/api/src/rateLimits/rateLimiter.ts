@@ -2,22 +2,22 @@ import { ApiError } from '@rung/contract';
 import { plural } from '@rung/domain';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from '../../database/connect.ts';
-import { fingerprint } from './secrets.ts';
+import type { Database } from '../database/connect.ts';
+import { sha256 } from '../sha256.ts';
 import { rateLimits } from './tables.ts';
 
-export type Limiter = {
+type RateLimiter = {
   /** Counts one attempt, and refuses it if it is one too many. */
-  spend: (who: string) => Promise<void>;
-  forgive: (who: string) => Promise<unknown>;
+  consume: (key: string) => Promise<void>;
+  reset: (key: string) => Promise<unknown>;
 };
 
 /** Counted in the database, so that the limit holds across instances. Keys are stored hashed. */
-export function createLimiter(
+export function createRateLimiter(
   db: Database,
   name: string,
   { attempts, minutes }: { attempts: number; minutes: number },
-): Limiter {
+): RateLimiter {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
@@ -29,15 +29,14 @@ export function createLimiter(
   });
 
   return {
-    async spend(who) {
-      await limiter.consume(fingerprint(who)).catch((outcome: unknown) => {
-        if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        throw new ApiError(
-          429,
-          `Too many attempts. Try again in ${plural(Math.ceil(outcome.msBeforeNext / 60_000), 'minute')}.`,
-        );
+    async consume(key) {
+      await limiter.consume(sha256(key)).catch((error: unknown) => {
+        // The library rejects with its result when the limit is passed.
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const wait = plural(Math.ceil(error.msBeforeNext / 60_000), 'minute');
+        throw new ApiError(429, `Too many attempts. Try again in ${wait}.`);
       });
     },
-    forgive: who => limiter.delete(fingerprint(who)),
+    reset: key => limiter.delete(sha256(key)),
   };
 }

@@ -1,12 +1,12 @@
 import type { Database } from './database/connect.ts';
 import type { Mailer } from './features/accounts/mailer.ts';
-import type { Stores } from './features/billing/purchase.ts';
+import type { StoreClients } from './features/billing/purchase.ts';
 import type { Settings } from './settings.ts';
 
-export type Services = {
+export type Dependencies = {
   settings: Settings;
   db: Database;
   /** Null when no mail server is set. */
   mailer: Mailer | null;
-  stores: Stores;
+  stores: StoreClients;
 };

@@ -1,0 +1,17 @@
+import { chunksOf } from '@rung/domain';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Transaction } from './connect.ts';
+
+/** PostgreSQL takes at most 65,535 values in one statement. */
+export const ROWS_PER_INSERT = 1000;
+
+/** Inserts any number of rows, even none. */
+export async function insertAll<Table extends PgTable>(
+  transaction: Transaction,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) {
+    await transaction.insert(table).values(chunk);
+  }
+}

@@ -1,0 +1,39 @@
+import { routes, saveBatch } from '@rung/contract';
+import type { Choice } from '@rung/domain';
+import { randomUUID } from 'node:crypto';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../http/router.ts';
+import { getUser, toUser } from '../accounts/users.ts';
+import { readChanges } from './changes.ts';
+import { uploadChoice, uploadChoices, uploadDays, uploadSessions, uploadSets } from './uploads.ts';
+
+export function serveSync(router: Router, dependencies: Dependencies): void {
+  const { db } = dependencies;
+
+  router.signedIn(routes.updateMe, async (input, { userId }) => {
+    const { id = randomUUID(), at = Date.now(), ...changes } = input;
+    await uploadChoice(db, userId, { kind: 'change_profile', id, at, changes });
+    return toUser(await getUser(db, userId));
+  });
+
+  router.signedIn(routes.enroll, async (enrollment, { userId }) => {
+    await uploadChoice(db, userId, { kind: 'start_program', ...enrollment });
+    return {};
+  });
+
+  router.signedIn(routes.uploadChoices, ({ choices }, { userId }) =>
+    saveBatch<Choice>(choices, valid => uploadChoices(db, userId, valid)),
+  );
+  router.signedIn(routes.uploadSessions, ({ sessions }, { userId }) =>
+    saveBatch(sessions, valid => uploadSessions(dependencies, userId, valid)),
+  );
+  router.signedIn(routes.uploadSets, ({ sets }, { userId }) =>
+    saveBatch(sets, valid => uploadSets(db, userId, valid)),
+  );
+  router.signedIn(routes.uploadReadiness, ({ days }, { userId }) =>
+    saveBatch(days, valid => uploadDays(db, userId, valid)),
+  );
+  router.signedIn(routes.downloadChanges, ({ after }, { userId }) =>
+    readChanges(db, userId, after),
+  );
+}

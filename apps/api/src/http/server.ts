@@ -1,0 +1,28 @@
+import helmet from '@fastify/helmet';
+import { apiErrors, MAX_BODY_BYTES } from '@rung/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings.ts';
+import { closeWithError, sendError } from './errors.ts';
+
+export function createServer({ LOG_LEVEL, PROXY_HOPS }: Settings): FastifyInstance {
+  const app = Fastify({
+    logger: { level: LOG_LEVEL },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 10 * 60_000,
+    trustProxy: (_address, hop) => hop < PROXY_HOPS,
+    // Without these three, Fastify answers some requests by itself and in its own words.
+    frameworkErrors: sendError,
+    clientErrorHandler: (error, socket) => {
+      app.log.info({ code: error.code }, error.message);
+      closeWithError(error, socket);
+    },
+    return503OnClosing: false,
+  });
+
+  app.register(helmet);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw apiErrors.notFound('route');
+  });
+  return app;
+}

@@ -1,0 +1,110 @@
+import {
+  entitlementFrom,
+  FREE_READS,
+  isEntitled,
+  type ChatMessage,
+  type CoachText,
+  type LoginCode,
+} from '@rung/contract';
+import type { Choice, ExerciseId, ReadinessDay, Session } from '@rung/domain';
+import { v4 as randomId, v5 as derivedId } from 'uuid';
+
+/** Rows by their keys, each with the revision at which it was written. */
+export type HistoryTable<Row> = Map<string, { row: Row; revision: number }>;
+
+export type StoredUser = {
+  id: string;
+  email: string;
+  password: string | null;
+  isEmailConfirmed: boolean;
+  epoch: string;
+  revision: number;
+  sessions: HistoryTable<Session>;
+  deletedSessionIds: HistoryTable<string>;
+  removedLogIds: Set<string>;
+  choices: HistoryTable<Choice>;
+  days: HistoryTable<ReadinessDay>;
+  purchases: { expiresAt: number; isTrial: boolean }[];
+  freeReadsLeft: number;
+  reads: Map<string, CoachText>;
+  messages: ChatMessage[];
+  videos: Map<string, ExerciseId>;
+  blocked: Set<StoredUser>;
+};
+
+export type StoredMember = {
+  memberId: string;
+  user: StoredUser;
+  displayName: string;
+  shareIdsBySession: Map<string, number>;
+};
+
+export type StoredGroup = {
+  id: string;
+  name: string;
+  joinCode: string;
+  owner: StoredUser;
+  /** In the order in which they joined. */
+  members: StoredMember[];
+};
+
+export type MemoryDatabase = {
+  usersByEmail: Map<string, StoredUser>;
+  usersByToken: Map<string, StoredUser>;
+  codesByEmail: Map<string, LoginCode>;
+  groups: Set<StoredGroup>;
+  lastShareId: number;
+};
+
+export function createMemoryDatabase(): MemoryDatabase {
+  return {
+    usersByEmail: new Map(),
+    usersByToken: new Map(),
+    codesByEmail: new Map(),
+    groups: new Set(),
+    lastShareId: 0,
+  };
+}
+
+/** The id comes from the email, so that a restart strands no history on a device. */
+export function addUser(db: MemoryDatabase, email: string, password: string | null): StoredUser {
+  const user: StoredUser = {
+    id: derivedId(`mailto:${email}`, derivedId.URL),
+    email,
+    password,
+    isEmailConfirmed: false,
+    epoch: randomId(),
+    revision: 0,
+    sessions: new Map(),
+    deletedSessionIds: new Map(),
+    removedLogIds: new Set(),
+    choices: new Map(),
+    days: new Map(),
+    purchases: [],
+    freeReadsLeft: FREE_READS,
+    reads: new Map(),
+    messages: [],
+    videos: new Map(),
+    blocked: new Set(),
+  };
+  db.usersByEmail.set(email, user);
+  return user;
+}
+
+export function isSubscriber({ purchases }: StoredUser): boolean {
+  return isEntitled(entitlementFrom(purchases, Date.now()));
+}
+
+export function rowsOf<Row>(table: HistoryTable<Row>): Row[] {
+  return [...table.values()].map(({ row }) => row);
+}
+
+export function saveRow<Row>(
+  user: StoredUser,
+  table: HistoryTable<Row>,
+  key: string,
+  row: Row,
+): void {
+  user.revision += 1;
+  table.set(key, { row, revision: user.revision });
+}

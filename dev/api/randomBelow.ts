@@ -1,0 +1,3 @@
+export function randomBelow(limit: number): number {
+  return Math.floor(Math.random() * limit);
+}
