@@ -1,4 +1,5 @@
 const APP = '^apps/mobile/src/';
+const API = '^apps/api/src/';
 const TESTS = '/__tests__/';
 
 /** The app's folders from the top down. Each may import only those below it. */
@@ -16,18 +17,48 @@ const LAYERS = [
   'i18n',
 ];
 
+/** The API's features, likewise. */
+const API_FEATURES = [
+  'pages',
+  'accountDeletion',
+  'sync',
+  'groups',
+  'coach',
+  'videos',
+  'history',
+  'billing',
+  'accounts',
+  'catalogue',
+];
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const importOnlyDownwards = (root, folders) =>
+  folders
+    .slice(1)
+    .map((folder, index) =>
+      forbid(
+        `${folder}-imports-only-what-is-below-it`,
+        { path: `${root}${folder}/`, pathNot: TESTS },
+        { path: `${root}(${folders.slice(0, index + 1).join('|')})/` },
+      ),
+    );
 
 module.exports = {
   forbidden: [
     forbid('no-circles', {}, { circular: true }),
     forbid('no-unresolved-imports', {}, { couldNotResolve: true }),
-    ...LAYERS.slice(1).map((layer, index) =>
-      forbid(
-        `${layer}-imports-only-what-is-below-it`,
-        { path: `${APP}${layer}/`, pathNot: TESTS },
-        { path: `${APP}(${LAYERS.slice(0, index + 1).join('|')})/` },
-      ),
+    ...importOnlyDownwards(APP, LAYERS),
+    ...importOnlyDownwards(`${API}features/`, API_FEATURES),
+    forbid(
+      'every-api-feature-has-a-place-in-the-order',
+      {},
+      { path: `${API}features/`, pathNot: `${API}features/(${API_FEATURES.join('|')})/` },
+    ),
+    forbid(
+      'api-plumbing-knows-no-feature',
+      { path: `${API}(database|http|rateLimits)/`, pathNot: TESTS },
+      { path: `${API}features/` },
     ),
     forbid(
       'only-navigation-imports-a-screen',

@@ -5,6 +5,9 @@ import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', 'test/**'];
 
+const CATCH_HANDLER = 'CallExpression[callee.property.name="catch"] > :function';
+const KEEP_THE_ERROR = 'Take the error, and report it, log it or give it as a cause.';
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -64,7 +67,22 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable, which guards against double taps.' },
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'Use Touchable, which guards against double taps.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/**', 'packages/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CatchClause[param=null]', message: KEEP_THE_ERROR },
+        { selector: `${CATCH_HANDLER}[params.length=0]`, message: KEEP_THE_ERROR },
+        { selector: `${CATCH_HANDLER}[params.0.name=/^_/]`, message: KEEP_THE_ERROR },
       ],
     },
   },
