@@ -1,4 +1,4 @@
-import { LIFT_IDS, LIFTS, type LiftId } from '@rung/domain';
+import { LIFTS, searchLifts, type LiftId } from '@rung/domain';
 import { EmptyState, Row, Screen, Text, TextField } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
@@ -12,19 +12,6 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
-
-function kindOf(liftId: LiftId): string {
-  return t(`lift.patterns.${LIFTS[liftId].pattern}`);
-}
-
-/** "Swings", "one arm" and "pushups" all find their lifts. */
-function matches(liftId: LiftId, search: string): boolean {
-  const letters = `${LIFTS[liftId].name} ${kindOf(liftId)}`.toLowerCase().replaceAll('-', '');
-  return search
-    .toLowerCase()
-    .split(/[\s-]+/)
-    .every(word => letters.includes(word.replace(/e?s$/, '')));
-}
 
 export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): ReactNode {
   const run = useRunAction();
@@ -63,7 +50,7 @@ export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): Rea
       </View>
       <View className="mx-gutter mb-3 flex-1 overflow-hidden rounded-card bg-card">
         <FlashList
-          data={LIFT_IDS.filter(liftId => matches(liftId, search))}
+          data={searchLifts(search)}
           keyExtractor={liftId => liftId}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -71,7 +58,7 @@ export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): Rea
             <Row
               leading={<LiftThumbnail liftId={item} />}
               title={LIFTS[item].name}
-              detail={kindOf(item)}
+              detail={t(`lift.patterns.${LIFTS[item].pattern}`)}
               onPress={() => pick(item)}
             />
           )}
