@@ -1,0 +1,57 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import { newLessonsOf } from '../catalogue/lessons.ts';
+import type { CoachState } from '../coach/state.ts';
+import type { Adaptation, Target } from '../history/session.ts';
+import { sum } from '../numbers.ts';
+import { drillsFor, type DrillId } from './drills.ts';
+import { rampUpTo, secondsOfRampUp, type RampUpSet } from './rampUp.ts';
+
+/** The drills come first, and then the ramp-up sets. `seconds` is for both. */
+export type WarmUpPlan = { drills: DrillId[]; rampUps: RampUpSet[]; seconds: number };
+
+const LONGEST_S = 5 * 60;
+const SHARE_OF_TIME_LIMIT = 0.15;
+/** The most of a warm-up's time that goes to its ramp-up sets. */
+const RAMP_UP_SHARE = 0.45;
+
+const DRILL_S = 40;
+const MOST_DRILLS = 5;
+/** By the third lift, the first two have done the warming up. */
+const LIFTS_TO_RAMP_UP = 2;
+
+/** The warm-up comes before any teaching, so it must not be where the user meets a lift. */
+function isFamiliar(
+  liftId: LiftId,
+  { profile, records }: Pick<CoachState, 'profile' | 'records'>,
+): boolean {
+  return profile.level === 'new' ? liftId in records : newLessonsOf(liftId, records).length === 0;
+}
+
+function secondsOf(rampUps: RampUpSet[]): number {
+  return sum(rampUps.map(secondsOfRampUp));
+}
+
+function fitInto(seconds: number, rampUps: RampUpSet[]): RampUpSet[] {
+  return secondsOf(rampUps) <= seconds ? rampUps : fitInto(seconds, rampUps.slice(0, -1));
+}
+
+export function planWarmUp(
+  targets: Target[],
+  coach: Pick<CoachState, 'profile' | 'records'>,
+  { painAreas, minutes }: Pick<Adaptation, 'painAreas' | 'minutes'>,
+): WarmUpPlan {
+  if (targets.length === 0) return { drills: [], rampUps: [], seconds: 0 };
+  const limitS =
+    minutes === null ? LONGEST_S : Math.min(LONGEST_S, minutes * 60 * SHARE_OF_TIME_LIMIT);
+
+  const wanted = targets
+    .slice(0, LIFTS_TO_RAMP_UP)
+    .filter(({ liftId }) => isFamiliar(liftId, coach))
+    .flatMap(target => rampUpTo(target, coach.profile));
+  const rampUps = fitInto(limitS * RAMP_UP_SHARE, wanted);
+
+  const drillCount = Math.min(MOST_DRILLS, Math.floor((limitS - secondsOf(rampUps)) / DRILL_S));
+  const liftIds = targets.map(({ liftId }) => liftId);
+  const drills = drillsFor(liftIds, painAreas).slice(0, drillCount);
+  return { drills, rampUps, seconds: drills.length * DRILL_S + secondsOf(rampUps) };
+}
