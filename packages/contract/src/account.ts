@@ -1,4 +1,4 @@
-import { GOALS, LEVELS, LIMITS, spellCount, UNITS, WEEKDAYS } from '@rung/domain';
+import { GOALS, LEVELS, LIMITS, spellCount, UNITS, WEEKDAYS, withAsciiDigits } from '@rung/domain';
 import { z } from 'zod';
 import { id, numberWithin, wholeWithin } from './values.ts';
 
@@ -28,7 +28,8 @@ export const newPasswordSchema = z
 
 export const codeSchema = z
   .string()
-  .overwrite(code => code.replace(/\s/g, ''))
+  .max(40, { error: 'Enter the six digits from the email.', abort: true })
+  .overwrite(code => withAsciiDigits(code).replace(/\s/g, ''))
   .regex(
     new RegExp(`^\\d{${CODE_DIGITS}}$`),
     `Enter the ${spellCount(CODE_DIGITS)} digits from the email.`,

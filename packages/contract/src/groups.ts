@@ -1,3 +1,4 @@
+import { withAsciiDigits } from '@rung/domain';
 import { z } from 'zod';
 import type { Route } from './route.ts';
 import { id, liftId, localDate, emptyObject, plainText } from './values.ts';
@@ -7,8 +8,8 @@ export const FEED_PAGE_SIZE = 20;
 const name = plainText(40);
 const joinCode = z
   .string()
-  .max(40)
-  .overwrite(code => code.replace(/[\s-]/g, '').toUpperCase())
+  .max(40, { abort: true })
+  .overwrite(code => withAsciiDigits(code).replace(/[\s-]/g, '').toUpperCase())
   .regex(/^[A-Z\d]{6}$/, 'Enter the six letters and digits of the code.');
 
 const inGroup = z.object({ id });

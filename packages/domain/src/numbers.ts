@@ -18,8 +18,24 @@ export function roundTo(value: number, decimals: number): number {
   return Math.round(value * scale) / scale;
 }
 
-/** Reads a number as people type it: "12.5", "12,5" or " 12 ". Null for anything else. */
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lists every script's digits in a row from 0 to 9, and some of those rows adjoin. */
+function digitValue(codePoint: number): number {
+  let rowStart = codePoint;
+  while (DIGIT.test(String.fromCodePoint(rowStart - 1))) rowStart -= 1;
+  return (codePoint - rowStart) % 10;
+}
+
+/** Writes the digits of any script as 0 to 9, so that "١٢" becomes "12". */
+export function withAsciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, digit => String(digitValue(digit.codePointAt(0) ?? 0)));
+}
+
+/** Reads a number as people type it: "12.5", "12,5", " 12 " or "١٢٫٥". Null for anything else. */
 export function parseDecimal(text: string): number | null {
-  const plain = text.trim().replace(',', '.');
+  const plain = withAsciiDigits(text)
+    .trim()
+    .replace(/[,٫،，．]/, '.');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }

@@ -1,5 +1,7 @@
 import { formatWeight, fromKg, isWithin, LIMITS, parseDecimal, toKg } from '@rung/domain';
 import fc from 'fast-check';
+import { countTo } from '../lists.ts';
+import { typedToKg } from '../units.ts';
 
 describe('pounds', () => {
   it('stores 35 lb as 15.88 kg', () => {
@@ -27,7 +29,35 @@ describe('pounds', () => {
   });
 });
 
+describe('a typed weight', () => {
+  it('of 35.3 lb is the 16 kg bell', () => {
+    expect(typedToKg(35.3, 'lb', [])).toBe(16);
+  });
+
+  it('of 35 lb is a bell of its own', () => {
+    expect(typedToKg(35, 'lb', [16])).toBe(15.88);
+  });
+
+  it('is the known weight that reads the same', () => {
+    expect(typedToKg(22, 'lb', [9.98])).toBe(9.98);
+  });
+
+  it('is shown as it was typed, to a tenth of a pound', () => {
+    const pounds = countTo(2200).map(tenths => tenths / 10);
+
+    expect(pounds.map(typed => fromKg(typedToKg(typed, 'lb', []), 'lb'))).toEqual(pounds);
+  });
+});
+
 describe('a typed number', () => {
+  it.each(['١٢', '۱۲', '१२', '๑๒', '１２', '𝟙𝟚'])('reads "%s" as 12', text => {
+    expect(parseDecimal(text)).toBe(12);
+  });
+
+  it('reads "٩٠٫٥", with the Arabic decimal separator, as 90.5', () => {
+    expect(parseDecimal('٩٠٫٥')).toBe(90.5);
+  });
+
   it.each(['12.5', '12,5', ' 12,5 ', '12.50', '012.5'])('reads "%s" as 12.5', text => {
     expect(parseDecimal(text)).toBe(12.5);
   });

@@ -1,4 +1,4 @@
-import { fromKg, isWithin, parseDecimal, toKg, type Limit, type Unit } from '@rung/domain';
+import { fromKg, isWithin, parseDecimal, typedToKg, type Limit, type Unit } from '@rung/domain';
 import { z } from 'zod';
 import { t } from '@/i18n';
 
@@ -16,17 +16,14 @@ export function typedWhole(limit: Limit): TypedNumber {
   );
 }
 
-/**
- * A weight in the user's unit, as kilograms. One that reads the same as a known weight is that
- * weight, so that 16 kg shown as 35.3 lb does not come back as 16.01 kg.
- */
+/** A weight in the user's unit, as kilograms. */
 export function typedWeight(limitKg: Limit, unit: Unit, knownKg: number[]): TypedNumber {
   const limit = {
     min: Math.ceil(fromKg(limitKg.min, unit)),
     max: Math.floor(fromKg(limitKg.max, unit)),
   };
   const message = t('forms.weight', { ...limit, unit });
-  return typedNumber(message, value => isWithin(value, limit)).transform(
-    weight => knownKg.find(kg => fromKg(kg, unit) === weight) ?? toKg(weight, unit),
+  return typedNumber(message, value => isWithin(value, limit)).transform(weight =>
+    typedToKg(weight, unit, knownKg),
   );
 }

@@ -22,10 +22,17 @@ export function BellPicker({ bellsKg, unit, onChange }: BellPickerProps): ReactN
   const [sheet, setSheet] = useState<'weight' | 'pairs' | null>(null);
   const close = (): void => setSheet(null);
 
-  const shownKg = distinct([...USUAL_BELLS[unit].map(weight => toKg(weight, unit)), ...bellsKg]);
+  // A bell that is unticked keeps its tile, so that it can be ticked again.
+  const [earlierKg, setEarlierKg] = useState<number[]>([]);
+  const shownKg = distinct([
+    ...USUAL_BELLS[unit].map(weight => toKg(weight, unit)),
+    ...bellsKg,
+    ...earlierKg,
+  ]);
   const pairsKg = distinct(bellsKg.filter((kg, index) => bellsKg.indexOf(kg) !== index));
 
   function own(kg: number, count: 0 | 1 | 2): void {
+    if (count === 0) setEarlierKg([...earlierKg, kg]);
     onChange(
       [...bellsKg.filter(other => other !== kg), ...Array<number>(count).fill(kg)].sort(
         (a, b) => a - b,

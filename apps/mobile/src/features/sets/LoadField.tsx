@@ -1,5 +1,6 @@
 import {
   clamp,
+  formatLoad,
   fromKg,
   heavierLoad,
   LIFTS,
@@ -23,7 +24,14 @@ import { t } from '@/i18n';
 const PLAIN_STEP: Record<Unit, number> = { kg: 2, lb: 5 };
 
 export function typedLoad(liftId: LiftId, initialKg: number, profile: Profile): TypedNumber {
-  return typedWeight(LIMITS.loadKg, profile.unit, [initialKg, ...ownedLoads(liftId, profile)]);
+  const { unit } = profile;
+  const knownKg = [...ownedLoads(liftId, profile), initialKg];
+  // A pair of 35.3 lb bells weighs 70.5 lb, and someone who doubles the one types 70.6.
+  return typedWeight(LIMITS.loadKg, unit, knownKg).transform(
+    typedKg =>
+      knownKg.find(kg => formatLoad(liftId, kg, unit) === formatLoad(liftId, typedKg, unit)) ??
+      typedKg,
+  );
 }
 
 type LoadFieldProps<Values extends FieldValues, Parsed> = BoundTo<Values, Parsed> & {
