@@ -1,7 +1,13 @@
 import { EXTRA_TOURS } from './extras';
+import { QUESTION_TOURS } from './questions';
 import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
 import { TROUBLE_TOURS } from './troubles';
 
 /** Between them, these visit every screen and the main sheets. */
-export const TOURS: Record<string, Tour> = { ...TRAINING_TOURS, ...EXTRA_TOURS, ...TROUBLE_TOURS };
+export const TOURS: Record<string, Tour> = {
+  ...TRAINING_TOURS,
+  ...EXTRA_TOURS,
+  ...QUESTION_TOURS,
+  ...TROUBLE_TOURS,
+};

@@ -155,14 +155,14 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('readiness-sleep');
     await tap('Close', /^Take a seated reading/);
     await shoot('monitor');
-    await tap(/^Chest strap/, /^Take a seated reading/);
+    await tap(/^Chest strap/);
     await page.clock.runFor(15_000);
     await shoot('readiness-pulse');
     await tap('Cancel', 'Back', /^Cardio/);
     await type('Minutes', '27');
     await type('Distance in km (optional)', '5,2');
     await shoot('cardio');
-    await tap('Row', 'Start the clock');
+    await tap('Row', 'Start the clock', 'Leave');
     await page.clock.runFor(100_000);
     await shoot('cardio-live');
     await tap('Finish');

@@ -2,11 +2,14 @@ import {
   differencesBetween,
   isEmptySession,
   withLogs,
+  type CardioLog,
   type Decision,
   type Differences,
+  type LocalDate,
   type LogChanges,
 } from '@rung/domain';
-import { saveDeletion, readSession, saveEditedSession } from '@/data/local/rows';
+import { readSession, saveDeletion, saveEditedSession } from '@/data/local/rows';
+import { saveCardioSession } from './cardio/log';
 import type { UserContext } from './context';
 import { refreshAndSync } from './refresh';
 import { discardIfUntouched } from './session/finish';
@@ -44,16 +47,33 @@ export function deleteSession(context: UserContext, sessionId: string): Conseque
 }
 
 /** Removing a session's last log deletes the session. */
+function saveCorrection({ storage }: UserContext, sessionId: string, changes: LogChanges): void {
+  const stored = readSession(storage, sessionId);
+  const session = stored && withLogs(stored, changes);
+  if (session && !isEmptySession(session)) saveEditedSession(storage, session, idsIn(changes));
+  else saveDeletion(storage, sessionId);
+}
+
 export function correctSession(
   context: UserContext,
   sessionId: string,
   changes: LogChanges,
 ): Consequences {
-  return withConsequences(context, sessionId, () => {
-    const stored = readSession(context.storage, sessionId);
-    const session = stored && withLogs(stored, changes);
-    if (session && !isEmptySession(session))
-      saveEditedSession(context.storage, session, idsIn(changes));
-    else saveDeletion(context.storage, sessionId);
-  });
+  return withConsequences(context, sessionId, () => saveCorrection(context, sessionId, changes));
+}
+
+/**
+ * Gives a cardio log another date. The server never changes a completed session's own date, so the
+ * log moves into a new session, which is not shared with any group.
+ */
+export function moveCardio(
+  context: UserContext,
+  sessionId: string,
+  log: CardioLog,
+  date: LocalDate,
+): { newSessionId: string; consequences: Consequences } {
+  // The copy comes first, so that a kill between the two writes loses nothing.
+  const newSessionId = saveCardioSession(context, date, log);
+  const consequences = correctSession(context, sessionId, { removedLogIds: [log.id] });
+  return { newSessionId, consequences };
 }

@@ -1,8 +1,8 @@
 import { LIFTS } from '../catalogue/lifts.ts';
-import { SECONDS_PER_SET } from '../history/sets.ts';
 import type { CardioLog, Session, SetLog } from '../history/session.ts';
+import { SECONDS_PER_SET } from '../history/sets.ts';
 import { mean, sum } from '../numbers.ts';
-import { zoneWeightedSeconds } from './zones.ts';
+import { zoneSecondsOf, zoneWeightedSeconds } from './zones.ts';
 
 const UNRATED_ZONE = 2;
 
@@ -11,11 +11,10 @@ function loadFromEffort(seconds: number, effort: number | null): number {
   return (seconds / 60) * (effort === null ? UNRATED_ZONE : Math.ceil(effort / 2));
 }
 
-/** The Edwards sum, if the zones cover at least half of the time. */
-export function loadOfCardio({ durationS, zoneS, effort }: CardioLog): number {
-  return sum(zoneS) >= durationS / 2
-    ? zoneWeightedSeconds(zoneS) / 60
-    : loadFromEffort(durationS, effort);
+/** The Edwards sum for the time in zones. The rest of the time counts by effort. */
+export function loadOfCardio(log: CardioLog): number {
+  const zoneS = zoneSecondsOf(log);
+  return zoneWeightedSeconds(zoneS) / 60 + loadFromEffort(log.durationS - sum(zoneS), log.effort);
 }
 
 /** An unrated log takes twice its mean zone. */

@@ -2,7 +2,7 @@ import type { Instant } from '../calendar.ts';
 import type { CardioLog } from '../history/session.ts';
 import { LIMITS } from '../limits.ts';
 import { clamp } from '../numbers.ts';
-import { NO_ZONE_TIME, zoneOf } from './zones.ts';
+import { NO_ZONE_TIME, zoneOf, zoneSecondsOf } from './zones.ts';
 
 /** How long a heart rate reading is taken to hold when no other follows it. */
 export const READING_LASTS_MS = 5000;
@@ -83,9 +83,14 @@ export function recordingTotals(
 ): Pick<CardioLog, 'durationS' | 'zoneS' | 'averageHeartRate'> {
   const { bankedMs, zoneMs, measuredMs, bpmMs } = pauseRecording(recording, now);
   const { min, max } = LIMITS.cardioSeconds;
+  const clocked = {
+    durationS: Math.round(bankedMs / 1000),
+    zoneS: zoneMs.map(ms => Math.round(ms / 1000)),
+  };
+  const durationS = clamp(clocked.durationS, min, max);
   return {
-    durationS: clamp(Math.round(bankedMs / 1000), min, max),
-    zoneS: zoneMs.map(ms => Math.min(Math.round(ms / 1000), max)),
+    durationS,
+    zoneS: zoneSecondsOf(clocked, durationS),
     averageHeartRate: measuredMs === 0 ? null : Math.round(bpmMs / measuredMs),
   };
 }

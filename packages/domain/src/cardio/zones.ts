@@ -1,3 +1,4 @@
+import type { CardioLog } from '../history/session.ts';
 import { sum } from '../numbers.ts';
 
 const DEFAULT_MAX_HEART_RATE = 190;
@@ -25,4 +26,17 @@ export function zoneOf(bpm: number, maxHeartRate: number | null): number {
 /** The seconds in each zone times the zone's number. */
 export function zoneWeightedSeconds(zoneS: number[]): number {
   return sum(zoneS.map((seconds, index) => seconds * (index + 1)));
+}
+
+/**
+ * A log's seconds in each zone, once it lasts `newDurationS`. They shrink with the log and never
+ * grow. Older releases stored more time in zones than in all, so read them only through this.
+ */
+export function zoneSecondsOf(
+  { zoneS, durationS }: Pick<CardioLog, 'zoneS' | 'durationS'>,
+  newDurationS = durationS,
+): number[] {
+  const recordedS = Math.max(durationS, sum(zoneS));
+  if (newDurationS >= recordedS) return zoneS;
+  return zoneS.map(seconds => Math.floor((seconds * newDurationS) / recordedS));
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsInSheet } from '../layout/sheetContext';
 import { Touchable } from './Touchable';
 
 type ChipProps = {
@@ -12,12 +13,13 @@ type ChipProps = {
 
 export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): ReactNode {
   const tone = isSelected ? 'on-accent' : 'strong';
+  const unselected = useIsInSheet() ? 'bg-page' : 'bg-card';
   return (
     <Touchable
       role="button"
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1 rounded-full px-4 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-card'}`}
+      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1 rounded-full px-4 active:opacity-70 ${isSelected ? 'bg-accent' : unselected}`}
     >
       <Text variant="label" tone={tone}>
         {label}

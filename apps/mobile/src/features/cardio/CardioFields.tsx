@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field } from '@/components/forms/Field';
-import { useReportEdit } from '@/components/forms/useReportEdit';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { cardioSchema, type CardioForm } from './useCardioForm';
@@ -24,11 +23,7 @@ export function CardioFields({ form: { control } }: CardioFieldsProps): ReactNod
   const modality = useWatch({ control, name: 'modality' });
   const facts = cardioSchema(unit).safeParse(useWatch({ control })).data;
   const pace = facts && paceOf(facts, unit);
-  const {
-    field: { value: rating, onChange: rate },
-    fieldState,
-  } = useController({ control, name: 'effort' });
-  useReportEdit(fieldState.isDirty);
+  const { value: rating, onChange: rate } = useController({ control, name: 'effort' }).field;
 
   return (
     <>

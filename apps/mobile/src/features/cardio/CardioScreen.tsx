@@ -1,19 +1,20 @@
-import { MODALITIES, NO_ZONE_TIME } from '@rung/domain';
-import { Button, Chip, Intro, Screen, Section } from '@rung/ui';
+import { useFormState } from 'react-hook-form';
+import { NO_ZONE_TIME } from '@rung/domain';
+import { Button, Intro, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { startLiveCardio } from '@/application/cardio/live';
-import { logCardio } from '@/application/cardio/log';
+import { logCardio, type CardioFacts } from '@/application/cardio/log';
 import { DayStepper } from '@/components/DayStepper';
 import { Header } from '@/components/Header';
 import { LeaveGuard } from '@/components/LeaveGuard';
+import { LeaveSheet } from '@/components/LeaveSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { CardioFields } from './CardioFields';
-import { useCardioForm, type CardioFacts } from './useCardioForm';
+import { SportPicker } from './SportPicker';
+import { useCardioForm } from './useCardioForm';
 
 export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): ReactNode {
   const { place, minutes } = route.params;
@@ -23,11 +24,10 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
   );
   const [date, setDate] = useState(useToday());
   const form = useCardioForm({ durationS: minutes && minutes * 60 });
-  const { value: modality, onChange: setModality } = useController({
-    control: form.control,
-    name: 'modality',
-  }).field;
-  const { dirtyFields } = form.formState;
+  const { dirtyFields: edited } = useFormState({ control: form.control });
+  // The sport is left out: it is one tap, and the clock takes it along.
+  const hasChanges = Boolean(edited.minutes || edited.seconds || edited.distance || edited.effort);
+  const [isAskingToGoLive, setIsAskingToGoLive] = useState(false);
 
   const save = (facts: CardioFacts): void =>
     run(context => {
@@ -42,7 +42,7 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
 
   const goLive = (): void =>
     run(context => {
-      startLiveCardio(context, modality, place);
+      startLiveCardio(context, form.getValues('modality'), place);
       navigation.replace('LiveCardio');
     });
 
@@ -52,23 +52,22 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
       footer={<Button label={t('common.save')} onPress={() => void form.handleSubmit(save)()} />}
     >
       <Intro title={t('home.cardio')} />
-      <View className="flex-row flex-wrap gap-2">
-        {MODALITIES.map(option => (
-          <Chip
-            key={option}
-            label={t(`cardio.modalities.${option}`)}
-            isSelected={option === modality}
-            onPress={() => setModality(option)}
-          />
-        ))}
-      </View>
+      <SportPicker form={form} />
       {!isBackdated && (
-        <Button label={t('cardio.goLive')} icon="play" variant="secondary" onPress={goLive} />
+        <Button
+          label={t('cardio.goLive')}
+          icon="play"
+          variant="secondary"
+          onPress={hasChanges ? () => setIsAskingToGoLive(true) : goLive}
+        />
       )}
       <Section title={t('cardio.logIt')} />
       {place.kind === 'alone' && <DayStepper date={date} onChange={setDate} />}
       <CardioFields form={form} />
-      <LeaveGuard hasChanges={Boolean(dirtyFields.minutes ?? dirtyFields.distance)} />
+      <LeaveGuard hasChanges={hasChanges} />
+      {isAskingToGoLive && (
+        <LeaveSheet onLeave={goLive} onStay={() => setIsAskingToGoLive(false)} />
+      )}
     </Screen>
   );
 }

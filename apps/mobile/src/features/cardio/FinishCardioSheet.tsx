@@ -2,13 +2,13 @@ import { formatClock, recordingTotals } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { dropLiveCardio, finishLiveCardio } from '@/application/cardio/live';
+import { withFacts, type CardioFacts } from '@/application/cardio/log';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useTraining, useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { CardioSheet } from './CardioSheet';
-import type { CardioFacts } from './useCardioForm';
 
 type FinishCardioSheetProps = { onClose: () => void };
 
@@ -23,7 +23,7 @@ export function FinishCardioSheet({ onClose }: FinishCardioSheetProps): ReactNod
   const totals = recordingTotals(live.recording, clock.now());
   const save = (facts: CardioFacts): void =>
     run(context => {
-      const sessionId = finishLiveCardio(context, live, { ...totals, ...facts });
+      const sessionId = finishLiveCardio(context, live, withFacts(totals, facts));
       if (sessionId) navigation.replace('Summary', { sessionId });
       else navigation.popTo('Session');
     });

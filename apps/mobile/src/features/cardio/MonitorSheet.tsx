@@ -9,13 +9,17 @@ import { t } from '@/i18n';
 import type { Monitor } from '@/ports/heartRate';
 import { useMonitorScan } from './useMonitorScan';
 
-type MonitorSheetProps = { onClose: () => void };
+type MonitorSheetProps = {
+  /** Takes the place of `onClose` once a monitor is paired. */
+  onPaired?: () => void;
+  onClose: () => void;
+};
 
 export function nameMonitor({ name }: Monitor): string {
   return name ?? t('monitor.unnamed');
 }
 
-export function MonitorSheet({ onClose }: MonitorSheetProps): ReactNode {
+export function MonitorSheet({ onClose, onPaired = onClose }: MonitorSheetProps): ReactNode {
   const run = useRunAction();
   const paired = useTraining(({ preferences }) => preferences.monitor);
   const { state, found, restart } = useMonitorScan();
@@ -24,7 +28,8 @@ export function MonitorSheet({ onClose }: MonitorSheetProps): ReactNode {
   const remember = (monitor: Monitor | null): void =>
     run(context => {
       changePreferences(context, { monitor });
-      onClose();
+      if (monitor) onPaired();
+      else onClose();
     });
 
   return (

@@ -1,4 +1,4 @@
-import type { CardioLog } from '@rung/domain';
+import { zoneSecondsOf, type CardioLog } from '@rung/domain';
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,8 +8,9 @@ import { ZoneBars } from './ZoneBars';
 /** Draws nothing for cardio done without a monitor. */
 export function ZoneCard({
   zoneS,
+  durationS,
   averageHeartRate,
-}: Pick<CardioLog, 'zoneS' | 'averageHeartRate'>): ReactNode {
+}: Pick<CardioLog, 'zoneS' | 'durationS' | 'averageHeartRate'>): ReactNode {
   if (averageHeartRate === null) return null;
   return (
     <Card>
@@ -19,7 +20,7 @@ export function ZoneCard({
           {t('cardio.average', { bpm: averageHeartRate })}
         </Text>
       </View>
-      <ZoneBars zoneS={zoneS} />
+      <ZoneBars zoneS={zoneSecondsOf({ zoneS, durationS })} />
     </Card>
   );
 }

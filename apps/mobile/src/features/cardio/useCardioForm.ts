@@ -8,17 +8,17 @@ import {
   MODALITIES,
   parseDecimal,
   roundTo,
-  type CardioLog,
+  withAsciiDigits,
   type DistanceUnit,
   type Modality,
   type Unit,
 } from '@rung/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import type { CardioFacts } from '@/application/cardio/log';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
-export type CardioFacts = Pick<CardioLog, 'modality' | 'durationS' | 'distanceM' | 'effort'>;
 type Typed = {
   modality: Modality;
   minutes: string;
@@ -35,10 +35,22 @@ function readAmount(text: string): number {
 }
 
 function readMetres(text: string, unit: DistanceUnit): number | null {
-  if (text.trim() === '') return null;
+  const plain = withAsciiDigits(text).trim();
+  if (plain === '') return null;
   // Nobody rows "2,000" to mean two metres.
-  const hasThousands = unit === 'm' && /^\d{1,3}([., ]\d{3})+$/.test(text.trim());
-  return Math.round(readAmount(hasThousands ? text.replace(/\D/g, '') : text) * METRES_IN[unit]);
+  const hasThousands = unit === 'm' && /^\d{1,3}([.,٬ ]\d{3})+$/.test(plain);
+  return Math.round(readAmount(hasThousands ? plain.replace(/\D/g, '') : plain) * METRES_IN[unit]);
+}
+
+function writeMetres(metres: number, unit: DistanceUnit): string {
+  return String(roundTo(metres / METRES_IN[unit], 3));
+}
+
+/** The same distance in another unit. Text that is no distance in the first stays as it was typed. */
+export function convertTypedDistance(text: string, from: DistanceUnit, to: DistanceUnit): string {
+  const metres = readMetres(text, from);
+  const isDistance = metres !== null && isWithin(metres, LIMITS.distanceM);
+  return isDistance && from !== to ? writeMetres(metres, to) : text;
 }
 
 export function cardioSchema(unit: Unit): z.ZodType<CardioFacts, Typed> {
@@ -80,9 +92,7 @@ export function useCardioForm({
       modality,
       minutes: durationS ? String(Math.floor(durationS / 60)) : '',
       seconds: durationS ? String(durationS % 60) : '',
-      distance: distanceM
-        ? String(roundTo(distanceM / METRES_IN[distanceUnitOf(modality, unit)], 3))
-        : '',
+      distance: distanceM ? writeMetres(distanceM, distanceUnitOf(modality, unit)) : '',
       effort,
     },
   });

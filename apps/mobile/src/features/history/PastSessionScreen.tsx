@@ -1,6 +1,13 @@
+import type { CardioLog, LocalDate } from '@rung/domain';
 import { Button, Intro, Screen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { correctSession, deleteSession, type Consequences } from '@/application/corrections';
+import type { UserContext } from '@/application/context';
+import {
+  correctSession,
+  deleteSession,
+  moveCardio,
+  type Consequences,
+} from '@/application/corrections';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Header } from '@/components/Header';
 import { useTraining } from '@/hooks/useUserContext';
@@ -15,6 +22,13 @@ export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSessio
   const [isDeleting, setIsDeleting] = useState(false);
   const [consequences, setConsequences] = useState<Consequences | null>(null);
 
+  function move(context: UserContext, log: CardioLog, date: LocalDate): void {
+    const moved = moveCardio(context, sessionId, log, date);
+    // To the user, a session that held only this cardio is still the same one on its new date.
+    if (moved.consequences.isDeleted) navigation.setParams({ sessionId: moved.newSessionId });
+    setConsequences({ ...moved.consequences, isDeleted: false });
+  }
+
   function acknowledge(): void {
     setConsequences(null);
     if (!past) navigation.goBack();
@@ -26,6 +40,7 @@ export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSessio
         <>
           <SessionRecord
             {...past}
+            onMove={move}
             onCorrect={(context, changes) =>
               setConsequences(correctSession(context, sessionId, changes))
             }

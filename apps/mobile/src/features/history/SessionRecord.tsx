@@ -5,7 +5,7 @@ import { ZoneCard } from '@/features/cardio/ZoneCard';
 import { SessionRead } from '@/features/coach/SessionRead';
 import { ShareButton } from '@/features/groups/ShareButton';
 import { Direction } from '@/features/lifts/Direction';
-import { LogRow, type Correction } from '@/features/sets/LogRow';
+import { LogRow, type CardioMove, type Correction } from '@/features/sets/LogRow';
 import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
 import { RetestCards } from '@/features/summary/RetestCards';
@@ -19,9 +19,15 @@ import type { PastSession } from '@/types/history';
 
 type SessionRecordProps = PastSession & {
   onCorrect: Correction;
+  onMove: CardioMove;
 };
 
-export function SessionRecord({ session, report, onCorrect }: SessionRecordProps): ReactNode {
+export function SessionRecord({
+  session,
+  report,
+  onCorrect,
+  onMove,
+}: SessionRecordProps): ReactNode {
   const navigation = useStackNavigation();
   const today = useToday();
   const profile = useProfile();
@@ -63,7 +69,7 @@ export function SessionRecord({ session, report, onCorrect }: SessionRecordProps
       {session.cardio.map(log => (
         <Fragment key={log.id}>
           <List>
-            <LogRow session={session} log={log} onCorrect={onCorrect} />
+            <LogRow session={session} log={log} onMove={onMove} onCorrect={onCorrect} />
           </List>
           <ZoneCard {...log} />
         </Fragment>

@@ -1,4 +1,14 @@
-import { addDays, formatVolume, isDecided, mondayOf, sum } from '@rung/domain';
+import {
+  addDays,
+  cardioTotals,
+  formatDistance,
+  formatVolume,
+  isDecided,
+  mondayOf,
+  sum,
+  type Report,
+  type Unit,
+} from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +19,13 @@ import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
 import { formatDate, formatDay, formatDuration, joinWithDots } from '@/i18n/format';
+
+/** One for each sport that has any. */
+function distancesIn(report: Report, unit: Unit): string[] {
+  return cardioTotals([report])
+    .filter(({ distanceM }) => distanceM > 0)
+    .map(({ modality, distanceM }) => formatDistance(modality, distanceM, unit));
+}
 
 export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
   const navigation = useStackNavigation();
@@ -31,6 +48,7 @@ export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
               detail={joinWithDots(
                 formatDay(report.date, today),
                 report.volumeKg > 0 && formatVolume(report.volumeKg, unit),
+                ...distancesIn(report, unit),
                 report.durationS > 0 && formatDuration(report.durationS),
               )}
               trailing={

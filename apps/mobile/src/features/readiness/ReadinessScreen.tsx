@@ -70,7 +70,7 @@ export function ReadinessScreen(): ReactNode {
         </Sheet>
       )}
       {sheet === 'pulse' && <PulseSheet onClose={close} />}
-      {sheet === 'monitor' && <MonitorSheet onClose={close} />}
+      {sheet === 'monitor' && <MonitorSheet onPaired={() => setSheet('pulse')} onClose={close} />}
     </Screen>
   );
 }

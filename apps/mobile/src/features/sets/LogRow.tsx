@@ -1,10 +1,17 @@
-import { LIFTS, type CardioLog, type LogChanges, type Session, type SetLog } from '@rung/domain';
+import {
+  LIFTS,
+  type CardioLog,
+  type LocalDate,
+  type LogChanges,
+  type Session,
+  type SetLog,
+} from '@rung/domain';
 import { Icon, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { CorrectCardioSheet } from '@/features/cardio/CorrectCardioSheet';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
-import { useRunAction } from '@/hooks/useRunAction';
+import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeCardio, describeSet, nameSet } from '@/i18n/describe';
@@ -13,10 +20,18 @@ import { CorrectSetSheet } from './CorrectSetSheet';
 
 export type Correction = (context: UserContext, changes: LogChanges) => void;
 
-type LogRowProps = { session: Session; log: SetLog | CardioLog; onCorrect: Correction };
+export type CardioMove = (context: UserContext, log: CardioLog, date: LocalDate) => void;
+
+type LogRowProps = {
+  session: Session;
+  log: SetLog | CardioLog;
+  onCorrect: Correction;
+  /** Lets cardio be given another date. */
+  onMove?: CardioMove;
+};
 
 /** Something logged. A tap opens it to be corrected or removed. */
-export function LogRow({ session, log, onCorrect }: LogRowProps): ReactNode {
+export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactNode {
   const { unit } = useProfile();
   const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
@@ -25,14 +40,15 @@ export function LogRow({ session, log, onCorrect }: LogRowProps): ReactNode {
     trailing: <Icon name="pencil" tone="quiet" size={16} />,
     onPress: () => setIsOpen(true),
   };
+  const runAndClose = (action: Action): void =>
+    run(context => {
+      action(context);
+      setIsOpen(false);
+    });
   const sheet = {
     session,
     onClose: () => setIsOpen(false),
-    onChange: (changes: LogChanges) =>
-      run(context => {
-        onCorrect(context, changes);
-        setIsOpen(false);
-      }),
+    onChange: (changes: LogChanges) => runAndClose(context => onCorrect(context, changes)),
   };
 
   if ('modality' in log) {
@@ -44,7 +60,15 @@ export function LogRow({ session, log, onCorrect }: LogRowProps): ReactNode {
           title={t(`cardio.modalities.${log.modality}`)}
           detail={describeCardio(log, unit)}
         />
-        {isOpen && <CorrectCardioSheet {...sheet} log={log} />}
+        {isOpen && (
+          <CorrectCardioSheet
+            {...sheet}
+            log={log}
+            onMove={
+              onMove && ((moved, date) => runAndClose(context => onMove(context, moved, date)))
+            }
+          />
+        )}
       </>
     );
   }

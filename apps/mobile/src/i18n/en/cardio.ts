@@ -23,7 +23,8 @@ export const cardio = {
   timeInZones: 'Time in zones',
   average: 'Average {{bpm}} bpm',
   zone: 'Zone {{zone}}',
-  remove: 'Remove this cardio',
+  moved:
+    'On another day this cardio becomes a new session. If you shared it with a group, it leaves that group until you share it again.',
   badDuration: `Enter a time from ${plural(cardioSeconds.min, 'second')} to ${plural(cardioSeconds.max / 3600, 'hour')}.`,
   badDistance: 'Enter a number above 0 and up to {{max}}, or leave it empty.',
   efforts: {

@@ -1,0 +1,54 @@
+import { LOGINS } from '@dev/samples/logins';
+import { DAY_MS } from '@rung/domain';
+import { scrollTo, type Tour } from './tour';
+
+/** What Rung asks before something is lost, or logged wrong. */
+export const QUESTION_TOURS: Record<string, Tour> = {
+  async mistypedSet({ page, tap, type, signIn, shoot }) {
+    await signIn(LOGINS.midway);
+    await tap('Start session', 'I’m warm', 'Done as planned');
+    await type('Load', '21');
+    await tap('Close');
+    await shoot('leave-a-sheet');
+    await tap('Keep editing', /^Effort 7/);
+    await shoot('unknown-bell');
+    await tap('Only this time', /^Round 1/, 'Remove this set');
+    await shoot('remove-a-set');
+    await tap('Cancel', 'Close', 'Leave it running');
+    await page.clock.fastForward(2 * DAY_MS);
+    await tap(/^Back to your session/);
+    await shoot('session-of-an-earlier-day');
+  },
+
+  async timedRounds(driver) {
+    const { page, tap, signIn, shoot } = driver;
+    await signIn(LOGINS.returning);
+    await tap('Ease back in', 'Start session', 'I’m warm', /^Doorstep/, 'Start round 1');
+    await page.clock.fastForward(60_000);
+    await tap('Finish');
+    await shoot('complex-before-finish');
+    await tap('Close');
+    await shoot('complex-unconfirmed');
+    await tap('Start round 2');
+    await page.clock.fastForward(60_000);
+    await tap('Log round 2', 'Skip rest', 'Start round 3');
+    await page.clock.fastForward(60_000);
+    await tap('Log round 3', /^Effort 7/, 'Skip rest', /^Doorstep/);
+    await tap(/^Round 2 · Deadlift/, 'Remove this set', 'Remove it');
+    await scrollTo(driver, 'Without putting the bell down');
+    await shoot('complex-done');
+  },
+
+  async correctedCardio({ tap, type, signIn, shoot }) {
+    await signIn(LOGINS.returning);
+    await tap(/^Cardio/);
+    await type('Minutes', '27');
+    await type('Distance in km (optional)', '5');
+    await tap('Save', 'Done', 'Progress', 'History');
+    await shoot('history-with-cardio');
+    await tap(/^Run Today/, /^Run 27:00/, 'Row', 'The day before');
+    await shoot('cardio-correct');
+    await tap('Save', 'Done', /^Row 27:00/, 'Remove this cardio');
+    await shoot('cardio-remove');
+  },
+};
