@@ -3,7 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { draw, type Layer } from '@/features/figure/geometry/drawing';
-import { stageOf } from '@/features/figure/geometry/framing';
+import { boundsOf } from '@/features/figure/geometry/framing';
 import {
   at,
   between,
@@ -40,7 +40,7 @@ const [exerciseId, facing, width, height, feetX, feetY, folder] = z
   .parse(process.argv.slice(2));
 
 const movement = MOVEMENTS[exerciseId];
-const scale = (feetY * SHARE_OF_WALL) / stageOf(movement).top;
+const scale = (feetY * SHARE_OF_WALL) / boundsOf(movement).top;
 
 function calfOf({ middle: knee, end: ankle }: Joints): string {
   const belly = travel(between(knee, ankle, 0.33), headingOf(knee, ankle) - 90, 1.6);

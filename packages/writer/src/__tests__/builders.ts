@@ -7,6 +7,7 @@ const START = [
   aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null }),
 ];
 
-export const on = (date, target, how = {}) => aSessionOf(aTarget(target), how, { date });
+/** A session of the goblet squat at 2 × 5 as planned, but for what `target` and `how` change. */
+export const sessionOn = (date, target, how = {}) => aSessionOf(aTarget(target), how, { date });
 export const trainingOf = (sessions, days = []) =>
   trainingFrom([...START, ...sessions], days, TODAY);

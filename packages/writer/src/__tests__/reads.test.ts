@@ -1,25 +1,27 @@
 import { blankDay } from '@rung/domain';
 import { writeRead } from '@rung/writer';
-import { on, trainingOf } from './builders.ts';
+import { sessionOn, trainingOf } from './builders.ts';
 
 const readOf = (kind, ...history) => writeRead(kind, trainingOf(...history)).content.text;
 
 describe('a session read', () => {
   it('compares with the last time', () => {
-    expect(readOf('session', [on('2027-01-04', {}), on('2027-01-06', { reps: 6 })])).toContain(
+    expect(
+      readOf('session', [sessionOn('2027-01-04', {}), sessionOn('2027-01-06', { reps: 6 })]),
+    ).toContain(
       'That was 144 kg at effort 7, against 120 kg at effort 7 for the same lifts on 4 January.',
     );
   });
 
   it('notices a stall', () => {
     const stuck = ['2027-01-02', '2027-01-04', '2027-01-06'].map(date =>
-      on(date, {}, { effort: 9 }),
+      sessionOn(date, {}, { effort: 9 }),
     );
 
     expect(readOf('session', stuck)).toContain('has not moved up in 3 sessions');
   });
 
-  const weakOnLeft = [on('2027-01-06', { liftId: 'press' }, { reps: [4, 5, 4, 5] })];
+  const weakOnLeft = [sessionOn('2027-01-06', { liftId: 'press' }, { reps: [4, 5, 4, 5] })];
 
   it('notices a weaker side', () => {
     expect(readOf('session', weakOnLeft)).toContain('8 reps on the left and 10 reps on the right.');
@@ -34,14 +36,14 @@ describe('a session read', () => {
 
 describe('a review', () => {
   it('compares the week with the one before', () => {
-    expect(readOf('weekly', [on('2026-12-30', {}), on('2027-01-06', { reps: 6 })])).toContain(
-      '20% more volume',
-    );
+    expect(
+      readOf('weekly', [sessionOn('2026-12-30', {}), sessionOn('2027-01-06', { reps: 6 })]),
+    ).toContain('20% more volume');
   });
 
   it('notices that short nights make sessions harder', () => {
     const dates = [1, 2, 3, 4, 5, 6].map(day => `2027-01-0${day}`);
-    const sessions = dates.map((date, index) => on(date, {}, { effort: index % 2 ? 8 : 6 }));
+    const sessions = dates.map((date, index) => sessionOn(date, {}, { effort: index % 2 ? 8 : 6 }));
     const days = dates.map((date, index) => ({
       ...blankDay(date),
       sleep: { value: index % 2 ? 5.5 : 8, source: 'typed' },
@@ -62,17 +64,19 @@ describe('a review', () => {
 
 describe('the one thing to do', () => {
   it('is, after a week with missed days, to get every day in', () => {
-    expect(readOf('weekly', [on('2026-12-28', {}), on('2027-01-06', {})])).toContain(
+    expect(readOf('weekly', [sessionOn('2026-12-28', {}), sessionOn('2027-01-06', {})])).toContain(
       'get all 3 days in next week, even if one is a short session. You were 2 days short.',
     );
   });
 
   it('blames nobody for the days before their first session', () => {
-    expect(readOf('weekly', [on('2027-01-06', {})])).toContain('keep to your 3 days a week.');
+    expect(readOf('weekly', [sessionOn('2027-01-06', {})])).toContain(
+      'keep to your 3 days a week.',
+    );
   });
 
   it('is, in the brief, about the least practised of today’s lifts', () => {
-    expect(readOf('brief', [on('2027-01-06', {})])).toContain(
+    expect(readOf('brief', [sessionOn('2027-01-06', {})])).toContain(
       'One thing to do: take care over the deadlift.',
     );
   });

@@ -1,5 +1,5 @@
-import { countTo, isComplex, LIFT_IDS, LIFTS, type LiftId } from '@rung/domain';
-import { liftsIn, type Training } from '../training.ts';
+import { isComplex, LIFT_IDS, LIFTS, type LiftId } from '@rung/domain';
+import { liftsEverTrained, type Training } from '../training.ts';
 import { normalize, stemsOf } from './spelling.ts';
 
 const NICKNAMES: [RegExp, string][] = [
@@ -12,28 +12,40 @@ const NICKNAMES: [RegExp, string][] = [
   [/\bgoblets?\b(?! squat)/g, 'goblet squat'],
 ];
 
-/** How many words of a lift's name stand together in the text, counted from the name's end. */
-function wordsSaid(liftId: LiftId, said: string): number {
-  const stems = stemsOf(normalize(LIFTS[liftId].name));
-  const words =
-    countTo(stems.length).findLast(count => said.includes(` ${stems.slice(-count).join(' ')} `)) ??
-    0;
-  // The last word names the movement, unless it is as common as "up", "pull" or "line".
-  const needsTwoWords = stems.length > 1 && (/-(up|pull|cycle)$/.test(liftId) || isComplex(liftId));
-  return needsTwoWords && words < 2 ? 0 : words;
+function expandNicknames(text: string): string {
+  return NICKNAMES.reduce((result, [nickname, name]) => result.replace(nickname, name), text);
 }
 
-/** "Squat" means every squat, with those that the user trains first. "Rack squat" means one. */
-export function liftsNamed(text: string, { recent, coach }: Training): LiftId[] {
-  const spelledOut = NICKNAMES.reduce(
-    (result, [nickname, name]) => result.replace(nickname, name),
-    text,
-  );
-  const said = ` ${stemsOf(spelledOut).join(' ')} `;
-  const mostWords = Math.max(1, ...LIFT_IDS.map(liftId => wordsSaid(liftId, said)));
-  const named = LIFT_IDS.filter(liftId => wordsSaid(liftId, said) === mostWords).sort(
-    (a, b) => a.length - b.length,
-  );
-  const trained = [...liftsIn(recent), ...LIFT_IDS.filter(liftId => coach.records[liftId])];
-  return [...new Set([...trained.filter(liftId => named.includes(liftId)), ...named])];
+/** The last word names the movement, unless it is as common as "up", "pull" or "line". */
+function endsInCommonWord(liftId: LiftId): boolean {
+  return /-(up|pull|cycle)$/.test(liftId) || isComplex(liftId);
+}
+
+function includesPhrase(words: string[], phrase: string[]): boolean {
+  return ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);
+}
+
+/** How many words of a lift's name stand together in the question, counted from the name's end. */
+function matchLength(liftId: LiftId, questionStems: string[]): number {
+  const nameStems = stemsOf(normalize(LIFTS[liftId].name));
+  const shortest = nameStems.length > 1 && endsInCommonWord(liftId) ? 2 : 1;
+  for (let length = nameStems.length; length >= shortest; length -= 1) {
+    if (includesPhrase(questionStems, nameStems.slice(-length))) return length;
+  }
+  return 0;
+}
+
+/**
+ * "Rack squat" means one lift, and "squat" means every squat: first those that the user trains, and
+ * then the rest, with the plainest names first.
+ */
+export function liftsNamed(text: string, training: Training): LiftId[] {
+  const stems = stemsOf(expandNicknames(text));
+  const longest = Math.max(...LIFT_IDS.map(liftId => matchLength(liftId, stems)));
+  if (longest === 0) return [];
+
+  const named = LIFT_IDS.filter(liftId => matchLength(liftId, stems) === longest);
+  const trained = liftsEverTrained(training).filter(liftId => named.includes(liftId));
+  const untrained = named.filter(liftId => !trained.includes(liftId));
+  return [...trained, ...untrained.sort((a, b) => a.length - b.length)];
 }

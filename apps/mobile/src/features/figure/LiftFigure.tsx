@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCanAnimate } from '@/hooks/useCanAnimate';
 import { t } from '@/i18n';
-import { stageOf } from './geometry/framing';
+import { boundsOf } from './geometry/framing';
 import { MOVEMENTS } from './movements';
 import { MovingFigure } from './MovingFigure';
 import { Stills } from './Stills';
@@ -18,15 +18,15 @@ type LiftFigureProps = { exerciseId: ExerciseId };
 export function LiftFigure({ exerciseId }: LiftFigureProps): ReactNode {
   const canAnimate = useCanAnimate();
   const movement = MOVEMENTS[exerciseId];
-  const stage = stageOf(movement);
-  const height = clamp(stage.top * POINTS_PER_CM, MIN_HEIGHT, MAX_HEIGHT);
+  const bounds = boundsOf(movement);
+  const height = clamp(bounds.top * POINTS_PER_CM, MIN_HEIGHT, MAX_HEIGHT);
   const label = t(canAnimate ? 'figure.moving' : 'figure.stills', {
     lift: EXERCISES[exerciseId].name,
   });
   return (
     <View accessible role="img" aria-label={label} style={{ height }}>
       {canAnimate ? (
-        <MovingFigure movement={movement} stage={stage} />
+        <MovingFigure movement={movement} bounds={bounds} />
       ) : (
         <Stills movement={movement} poses={movement.stills} />
       )}

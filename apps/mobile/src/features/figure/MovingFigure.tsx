@@ -30,9 +30,9 @@ function MovingLayer({ drawing, layer, paint }: MovingLayerProps): ReactNode {
   return <AnimatedPath testID={`moving-${layer}`} animatedProps={path} {...paint} />;
 }
 
-type MovingFigureProps = { movement: Movement; stage: Box };
+type MovingFigureProps = { movement: Movement; bounds: Box };
 
-export function MovingFigure({ movement, stage }: MovingFigureProps): ReactNode {
+export function MovingFigure({ movement, bounds }: MovingFigureProps): ReactNode {
   const { keyframes, load, furniture } = movement;
   const isFocused = useIsFocused();
   const paints = usePaints();
@@ -54,14 +54,14 @@ export function MovingFigure({ movement, stage }: MovingFigureProps): ReactNode 
     return () => cancelAnimation(seconds);
   }, [isFocused, keyframes, seconds]);
 
-  const { left, right, top } = stage;
+  const { left, right, top } = bounds;
   return (
     <Svg
       width="100%"
       height="100%"
       viewBox={`${left} ${-top} ${right - left} ${top + FLOOR_DEPTH}`}
     >
-      <Room floor={stage} furniture={furniture} />
+      <Room floor={bounds} furniture={furniture} />
       {LAYERS.map(layer => (
         <MovingLayer key={layer} drawing={drawing} layer={layer} paint={paints[layer]} />
       ))}

@@ -1,6 +1,6 @@
 import { EXERCISES } from '@rung/domain';
 import { handleOf } from '../geometry/drawing';
-import { extremitiesOf, stageOf } from '../geometry/framing';
+import { boundsOf, extremitiesOf } from '../geometry/framing';
 import { distance, headingOf, travel } from '../geometry/point';
 import { ARM, BELL_DROP, LEG, RADIUS } from '../geometry/proportions';
 import { skeletonOf } from '../geometry/skeleton';
@@ -43,7 +43,7 @@ describe('every exercise', () => {
 
   it('stays inside its picture', () => {
     const overflowing = exercisesWhere(id => {
-      const { left, right, top } = stageOf(MOVEMENTS[id]);
+      const { left, right, top } = boundsOf(MOVEMENTS[id]);
       return framesOf(id)
         .flatMap(({ pose, load }) => extremitiesOf(pose, load))
         .some(({ x, y, radius }) => x - radius < left || x + radius > right || y + radius > top);

@@ -64,7 +64,7 @@ function boxAround(poses: FullPose[], { load, furniture }: Movement): Box {
 }
 
 /** The room that the whole movement takes. */
-export function stageOf(movement: Movement): Box {
+export function boundsOf(movement: Movement): Box {
   const { keyframes } = movement;
   const interval = durationOf(keyframes) / SAMPLES;
   const poses = Array.from({ length: SAMPLES }, (_, index) => poseAt(keyframes, index * interval));

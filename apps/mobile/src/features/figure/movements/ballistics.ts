@@ -45,7 +45,7 @@ export const ONE_ARM_BACKSWING: FigurePose = { ...BACKSWING, farArm: straight(-1
 const ONE_ARM_ON_BODY: FigurePose = { ...ARMS_ON_BODY, farArm: straight(-30) };
 const ONE_ARM_FLOAT: FigurePose = { ...FLOAT, farArm: { upper: 40, lower: 62 } };
 
-const ZIP: FigurePose = {
+const BELL_AT_WAIST: FigurePose = {
   ...SWINGING,
   nearArm: { upper: -8, lower: 76, lowerScale: 0.85 },
   bell: 16,
@@ -97,11 +97,11 @@ function fromTheHips(...flight: TimedPose[]): TimedPose[] {
 /** A clean, with whatever is done from the rack before the bell drops. */
 export function cleanAnd(...fromRack: TimedPose[]): TimedPose[] {
   return fromTheHips(
-    [ZIP, 0.2],
+    [BELL_AT_WAIST, 0.2],
     [RACK, 0.28],
     [RACK, 0.8],
     ...fromRack,
-    [ZIP, 0.32],
+    [BELL_AT_WAIST, 0.32],
     [ONE_ARM_ON_BODY, 0.2],
   );
 }
@@ -133,7 +133,7 @@ export const BALLISTICS = {
     [...SWING_TO_HANDOVER, ...mapPoses(SWING_TO_HANDOVER, inOtherHand)],
     [ONE_ARM_BACKSWING, FLOAT, inOtherHand(ONE_ARM_BACKSWING)],
   ),
-  clean: sequence('bell', cleanAnd(), [ONE_ARM_BACKSWING, ZIP, RACK]),
+  clean: sequence('bell', cleanAnd(), [ONE_ARM_BACKSWING, BELL_AT_WAIST, RACK]),
   'high-pull': sequence(
     'bell',
     fromTheHips(
@@ -146,7 +146,7 @@ export const BALLISTICS = {
   ),
   'half-snatch': sequence(
     'bell',
-    snatchAnd([pressing(STAND), 0.4], [RACK, 0.4], [RACK, 0.4], [ZIP, 0.32]),
+    snatchAnd([pressing(STAND), 0.4], [RACK, 0.4], [RACK, 0.4], [BELL_AT_WAIST, 0.32]),
     [ONE_ARM_BACKSWING, PUNCH, LOCKOUT, RACK],
   ),
   snatch: sequence('bell', snatchAnd([PUNCH, 0.34], [CLOSE_PULL, 0.2]), [
@@ -158,6 +158,6 @@ export const BALLISTICS = {
   'double-clean': sequence(
     'pair',
     mapPoses(cleanAnd(), doubled),
-    [BACKSWING, ZIP, RACK].map(doubled),
+    [BACKSWING, BELL_AT_WAIST, RACK].map(doubled),
   ),
 };
