@@ -1,6 +1,15 @@
 import { LOGINS } from '@dev/samples/logins';
 import { DAY_MS } from '@rung/domain';
+import type { Page } from 'playwright-core';
 import { scrollTo, type Tour } from './tour';
+
+async function swipeSheetDown(page: Page): Promise<void> {
+  await page.getByLabel('Bottom sheet handle').hover();
+  await page.mouse.down();
+  await page.mouse.move(160, (page.viewportSize()?.height ?? 0) - 1, { steps: 10 });
+  await page.mouse.up();
+  await page.getByText('Leave without saving?').waitFor();
+}
 
 /** What Rung asks before something is lost, or logged wrong. */
 export const QUESTION_TOURS: Record<string, Tour> = {
@@ -8,7 +17,7 @@ export const QUESTION_TOURS: Record<string, Tour> = {
     await signIn(LOGINS.midway);
     await tap('Start session', 'I’m warm', 'Done as planned');
     await type('Load', '21');
-    await tap('Close');
+    await swipeSheetDown(page);
     await shoot('leave-a-sheet');
     await tap('Keep editing', /^Effort 7/);
     await shoot('unknown-bell');
@@ -48,7 +57,9 @@ export const QUESTION_TOURS: Record<string, Tour> = {
     await shoot('history-with-cardio');
     await tap(/^Run Today/, /^Run 27:00/, 'Row', 'The day before');
     await shoot('cardio-correct');
-    await tap('Save', 'Done', /^Row 27:00/, 'Remove this cardio');
+    await tap('Save');
+    await shoot('cardio-move');
+    await tap('Move it', 'Done', /^Row 27:00/, 'Remove this cardio');
     await shoot('cardio-remove');
   },
 };

@@ -10,7 +10,7 @@ type GuardedSheetProps = Pick<SheetProps, 'title' | 'text' | 'onClose' | 'childr
   work?: UnsavedWork;
 };
 
-/** A sheet that asks before a tap outside, or the back button, throws away what is in it. */
+/** A sheet that asks before a tap outside, a swipe or the back button throws away what is in it. */
 export function Sheet({
   hasChanges = false,
   work,
@@ -30,7 +30,7 @@ export function Sheet({
       <BareSheet
         {...words}
         closeLabel={t('common.close')}
-        canSwipeAway={!isUnsaved}
+        asksFirst={isUnsaved}
         onClose={isUnsaved ? () => setIsAsking(true) : onClose}
       >
         <CountEditsContext value={countEdits}>{children}</CountEditsContext>

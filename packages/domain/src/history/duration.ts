@@ -9,8 +9,8 @@ import { targetOf, type CardioLog, type Session, type SetLog } from './session.t
 /** After this long with nothing logged, the user has stopped training, and is not resting. */
 export const LONGEST_GAP_MS = 30 * 60_000;
 
-/** The warm-up, and the first set after it. */
-const WARM_UP_MS = 5 * 60_000;
+/** The longest warm-up, with time to set up for the first set and do it. */
+const WARM_UP_MS = 8 * 60_000;
 
 /** One round of a complex, with its rest. */
 export function roundSeconds(session: Session, complexId: ComplexId): number {

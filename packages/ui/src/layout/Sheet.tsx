@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,8 +13,8 @@ export type SheetProps = PropsWithChildren<{
   title: string;
   text?: string;
   closeLabel: string;
-  /** Turn this off when `onClose` may leave the sheet open, since a swipe cannot be taken back. */
-  canSwipeAway?: boolean;
+  /** Says that `onClose` only asks a question, so the sheet rises again after a swipe. */
+  asksFirst?: boolean;
   onClose: () => void;
 }>;
 
@@ -26,17 +26,23 @@ function Panel({
   title,
   text,
   closeLabel,
-  canSwipeAway = true,
+  asksFirst,
   isCovered,
   onClose,
   children,
 }: PanelProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
   const backgroundStyle = useResolveClassNames('rounded-hero rounded-b-none bg-card');
   const handleStyle = useResolveClassNames('w-10 bg-outline');
 
   // While the keyboard is up, a tap outside is meant for it.
   const pressOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
+  function swipeAway(): void {
+    if (asksFirst) sheet.current?.expand();
+    onClose();
+  }
 
   return (
     <Animated.View
@@ -53,13 +59,14 @@ function Panel({
         className="flex-1 bg-scrim"
       />
       <BottomSheet
+        ref={sheet}
         accessible={false}
-        enablePanDownToClose={canSwipeAway}
+        enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={top + 12}
         backgroundStyle={backgroundStyle}
         handleIndicatorStyle={handleStyle}
-        onClose={onClose}
+        onClose={swipeAway}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-gutter" style={{ paddingBottom: bottom + 12 }}>

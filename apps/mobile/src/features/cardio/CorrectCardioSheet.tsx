@@ -1,10 +1,12 @@
 import type { CardioLog, LocalDate, LogChanges, Session } from '@rung/domain';
-import { Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { withFacts, type CardioFacts } from '@/application/cardio/log';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { DayStepper } from '@/components/DayStepper';
 import { RemoveLogButton } from '@/features/sets/RemoveLogButton';
+import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { formatDate } from '@/i18n/format';
 import { CardioSheet } from './CardioSheet';
 
 type CorrectCardioSheetProps = {
@@ -23,35 +25,35 @@ export function CorrectCardioSheet({
   onMove,
   onClose,
 }: CorrectCardioSheetProps): ReactNode {
+  const today = useToday();
   const [date, setDate] = useState(session.date);
+  const [logToMove, setLogToMove] = useState<CardioLog | null>(null);
   const isMoved = date !== session.date;
 
   function save(facts: CardioFacts): void {
     const corrected = withFacts(log, facts);
-    if (isMoved) onMove?.(corrected, date);
+    if (isMoved) setLogToMove(corrected);
     else onChange({ cardio: [corrected] });
   }
-
-  const dateField = onMove && (
-    <>
-      <DayStepper date={date} onChange={setDate} />
-      {isMoved && (
-        <Text variant="small" tone="caution" aria-live="polite">
-          {t('cardio.moved')}
-        </Text>
-      )}
-    </>
-  );
 
   return (
     <CardioSheet
       initial={log}
-      dateField={dateField}
+      dateField={onMove && <DayStepper date={date} onChange={setDate} />}
       hasChanges={isMoved}
       onSave={save}
       onClose={onClose}
     >
       <RemoveLogButton session={session} log={log} onChange={onChange} />
+      {logToMove && (
+        <ConfirmSheet
+          title={t('cardio.move.title', { date: formatDate(date, today) })}
+          text={t('cardio.move.text')}
+          confirmLabel={t('cardio.move.confirm')}
+          onConfirm={() => onMove?.(logToMove, date)}
+          onClose={() => setLogToMove(null)}
+        />
+      )}
     </CardioSheet>
   );
 }

@@ -23,8 +23,11 @@ export const cardio = {
   timeInZones: 'Time in zones',
   average: 'Average {{bpm}} bpm',
   zone: 'Zone {{zone}}',
-  moved:
-    'On another day this cardio becomes a new session. If you shared it with a group, it leaves that group until you share it again.',
+  move: {
+    title: 'Move it to {{date}}?',
+    text: 'It becomes a new session on that day. If you shared it, it leaves your groups until you share it again.',
+    confirm: 'Move it',
+  },
   badDuration: `Enter a time from ${plural(cardioSeconds.min, 'second')} to ${plural(cardioSeconds.max / 3600, 'hour')}.`,
   badDistance: 'Enter a number above 0 and up to {{max}}, or leave it empty.',
   efforts: {

@@ -17,8 +17,8 @@ describe('a session’s minutes', () => {
     expect(minutesOf(20, { sets: setsAt(4, 10, 19) })).toBe(20);
   });
 
-  it('begin five minutes before the first set of one opened in the morning and done at night', () => {
-    expect(minutesOf(611, { sets: setsAt(600, 610) })).toBe(16);
+  it('begin eight minutes before the first set of one opened in the morning and done at night', () => {
+    expect(minutesOf(611, { sets: setsAt(600, 610) })).toBe(19);
   });
 
   it('include a gap of 30 minutes', () => {
@@ -59,7 +59,7 @@ describe('the clock of a session with nothing logged', () => {
   const session = aSession({ startedAt: MONDAY, endedAt: null });
 
   it('stops at the end of a warm-up', () => {
-    expect(trainedSeconds(session, atMinute(600))).toBe(300);
+    expect(trainedSeconds(session, atMinute(600))).toBe(480);
   });
 
   it('runs on through rounds that are not confirmed yet', () => {

@@ -51,9 +51,9 @@ describe('timed rounds whose reps are not confirmed', () => {
   it('keep the session’s clock running past the warm-up', async () => {
     const { open, now, wait } = await timeRounds(2);
 
-    wait(300);
+    wait(500);
 
-    expect(clockSeconds(open(), now())).toBe(400);
+    expect(clockSeconds(open(), now())).toBe(600);
   });
 });
 

@@ -48,7 +48,7 @@ describe('a run given another date', () => {
   it('stays on screen with that date', async () => {
     await correctTheRun();
 
-    await tap('The day before', 'Save', 'Done');
+    await tap('The day before', 'Save', 'Move it', 'Done');
 
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('a run given another date', () => {
   it('is on the server once, on that date', async () => {
     const phone = await correctTheRun();
 
-    await tap('The day before', 'Save', 'Done');
+    await tap('The day before', 'Save', 'Move it', 'Done');
 
     const { sessions } = await phone.callServer(routes.downloadChanges, { after: 0 });
     expect(sessions).toMatchObject([{ date: '2027-01-03', cardio: [{ distanceM: 5000 }] }]);

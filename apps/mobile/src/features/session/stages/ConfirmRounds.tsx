@@ -1,20 +1,24 @@
 import { LIFTS, type ComplexId } from '@rung/domain';
-import { Button, Card, Screen, Text } from '@rung/ui';
+import { Button, Card, List, Row, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { dropTimedRounds, startRound } from '@/application/session/complexes';
-import { nextRound } from '@/application/session/rounds';
+import { freeRounds, nextRound } from '@/application/session/rounds';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useRunAction } from '@/hooks/useRunAction';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { describeWork } from '@/i18n/describe';
 import { ConfirmComplexSheet } from '../ConfirmComplexSheet';
 import { SessionHeader } from '../SessionHeader';
-import type { LiftStageProps } from './liftStage';
+import { nextWork, type LiftStageProps } from './liftStage';
 
 type ConfirmRoundsProps = Pick<LiftStageProps, 'open' | 'lift'> & { complexId: ComplexId };
 
 /** Stands between a complex's timed rounds and the rest of the session, until they are logged. */
 export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): ReactNode {
   const run = useRunAction();
+  const coach = useCoachState();
+  const work = describeWork(complexId, nextWork(coach, lift), coach.profile.unit);
   const [sheet, setSheet] = useState<'confirm' | 'drop' | null>('confirm');
   const askForReps = (): void => setSheet('confirm');
   const close = (): void => setSheet(null);
@@ -41,6 +45,17 @@ export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): Re
         </Text>
         <Text tone="quiet">{t('session.complex.timed', rounds)}</Text>
       </Card>
+      <List>
+        {freeRounds(open.session, complexId, lift.sets, lift.timedRounds).map(round => (
+          <Row
+            key={round}
+            icon="timer"
+            title={t('lift.round', { round })}
+            value={work}
+            onPress={askForReps}
+          />
+        ))}
+      </List>
       <Button
         label={t('session.complex.dropTimed.open', rounds)}
         variant="dangerLink"
