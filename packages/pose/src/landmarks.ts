@@ -15,9 +15,11 @@ const RIM = 34;
 
 const HEATMAP = { cells: 64, reach: 3, minPeak: 0.5 };
 const MIN_PRESENCE = 0.5;
+/** The model is all but certain of a body that it has right. */
+const SURE_PRESENCE = 0.99;
 
 /** `body` is where to look in the next frame. */
-export type Pose = { keypoints: Keypoint[]; body: Square };
+export type Pose = { keypoints: Keypoint[]; body: Square; isSure: boolean };
 
 type Shares = [across: number, down: number];
 
@@ -65,5 +67,9 @@ export function decodePose(outputs: Outputs, given: Square, picture: Picture): P
     const score = sigmoid(valueAt(landmarks, landmark * LANDMARK.length + LANDMARK.visibility));
     return [x / picture.width, y / picture.height, score];
   });
-  return { keypoints, body: squareAroundBody(locate(HIPS), locate(RIM)) };
+  return {
+    keypoints,
+    body: squareAroundBody(locate(HIPS), locate(RIM)),
+    isSure: valueAt(presence, 0) >= SURE_PRESENCE,
+  };
 }

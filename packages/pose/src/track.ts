@@ -1,4 +1,5 @@
 import type { Picture } from '@rung/domain';
+import type { Pose } from './landmarks.ts';
 import { gapBetween, moveTowards, type Square } from './square.ts';
 
 /** What is remembered of the lifter from one frame to the next. Times are in milliseconds. */
@@ -7,7 +8,8 @@ export type Track = {
   body: Square | null;
   /** Where the lifter has been lately. A lifter keeps to one spot, and passers-by do not. */
   spot: Square | null;
-  isLost: boolean;
+  /** How the landmark model fared in the last frame. */
+  sight: 'sure' | 'unsure' | 'lost';
   seenAt: number;
   searchedAt: number;
   isSearchZoomed: boolean;
@@ -18,14 +20,14 @@ export type Track = {
 export const NO_TRACK: Track = {
   body: null,
   spot: null,
-  isLost: true,
+  sight: 'lost',
   seenAt: -Infinity,
   searchedAt: -Infinity,
   isSearchZoomed: false,
   upstagedAt: null,
 };
 
-const SEARCH_EVERY_MS = { onSpot: 1000, offSpot: 150 };
+const SEARCH_EVERY_MS = { settled: 1000, inDoubt: 150 };
 
 /** Longer than someone takes to walk through the picture. */
 const PATIENCE_MS = 3000;
@@ -35,6 +37,9 @@ const SPOT_GAP = 0.3;
 
 const UPSTAGING_RATIO = 1.5;
 
+/** In radians. The two models differ by less over the tilt of one trunk. */
+const TILT_GAP = 0.5;
+
 /** People film themselves large and in the middle. */
 function prominence(body: Square, picture: Picture): number {
   'worklet';
@@ -42,9 +47,18 @@ function prominence(body: Square, picture: Picture): number {
   return body.side * (1 - 1.5 * offCentre);
 }
 
-function isOnSpot({ body, spot, isLost }: Track): boolean {
+function isOnSpot({ body, spot, sight }: Track): boolean {
   'worklet';
-  return !isLost && body !== null && spot !== null && gapBetween(body, spot) < SPOT_GAP;
+  return sight !== 'lost' && body !== null && spot !== null && gapBetween(body, spot) < SPOT_GAP;
+}
+
+/**
+ * The landmark model looks for a head where it last saw one. When the lifter's rises out of the
+ * picture, it can take that of someone behind and stay bent over.
+ */
+function hasStoodUp(person: Square, followed: Square): boolean {
+  'worklet';
+  return Math.abs(followed.tilt) - Math.abs(person.tilt) > TILT_GAP;
 }
 
 function personAt(place: Square, people: Square[]): Square | undefined {
@@ -62,7 +76,8 @@ function startFollowing(track: Track, body: Square, t: number): Track {
 /** Where the detector should look in this frame, or null when it need not run. */
 export function areaToSearch(track: Track, { width, height }: Picture, t: number): Square | null {
   'worklet';
-  if (t - track.searchedAt < SEARCH_EVERY_MS[isOnSpot(track) ? 'onSpot' : 'offSpot']) return null;
+  const isSettled = track.sight === 'sure' && isOnSpot(track);
+  if (t - track.searchedAt < SEARCH_EVERY_MS[isSettled ? 'settled' : 'inDoubt']) return null;
   const side = track.isSearchZoomed ? Math.min(width, height) : Math.max(width, height);
   return { x: width / 2, y: height / 2, side, tilt: 0 };
 }
@@ -85,23 +100,26 @@ export function chooseLifter(before: Track, people: Square[], picture: Picture, 
     return startFollowing(track, foremost, t);
   }
 
+  const found = personAt(spot, people) ?? personAt(body, people) ?? body;
   // Off the spot, the landmark model may have left with someone who walked past the lifter.
-  const found = isOnSpot(track) ? body : (personAt(spot, people) ?? personAt(body, people));
-  return { ...track, upstagedAt, body: found ?? body };
+  const hasStrayed = !isOnSpot(track) || (track.sight === 'unsure' && hasStoodUp(found, body));
+  return { ...track, upstagedAt, body: hasStrayed ? found : body };
 }
 
-/** Takes the body that the landmark model found in this frame, if it found one. */
-export function followLifter(track: Track, body: Square | undefined, t: number): Track {
+/** Takes what the landmark model found in this frame. */
+export function followLifter(track: Track, pose: Pose | null, t: number): Track {
   'worklet';
   const unseenMs = t - track.seenAt;
-  if (body) {
-    const drift = track.isLost ? 0 : Math.min(unseenMs / PATIENCE_MS, 1);
+  const wasLost = track.sight === 'lost';
+  if (pose) {
+    const { body, isSure } = pose;
+    const drift = wasLost ? 0 : Math.min(unseenMs / PATIENCE_MS, 1);
     const spot = moveTowards(track.spot ?? body, body, drift);
-    return { ...track, body, spot, isLost: false, seenAt: t };
+    return { ...track, body, spot, sight: isSure ? 'sure' : 'unsure', seenAt: t };
   }
   if (!track.spot || unseenMs >= PATIENCE_MS) {
-    return { ...track, body: null, spot: null, isLost: true };
+    return { ...track, body: null, spot: null, sight: 'lost' };
   }
   // One blurred frame is enough to lose someone, so the same square gets a second try.
-  return { ...track, body: track.isLost ? track.spot : track.body, isLost: true };
+  return { ...track, body: wasLost ? track.spot : track.body, sight: 'lost' };
 }

@@ -16,7 +16,7 @@ function followedAfter(ms, peopleAt) {
     if (areaToSearch(track, PICTURE, t)) track = chooseLifter(track, people, PICTURE, t);
     if (!track.body) continue;
     followed = people.find(someone => gapBetween(someone, track.body) < 0.15);
-    track = followLifter(track, followed, t);
+    track = followLifter(track, followed ? { body: followed, isSure: true } : null, t);
   }
   return followed;
 }
@@ -70,6 +70,31 @@ describe('the track', () => {
   test('walks with the lifter to the bell, through a lost frame', () => {
     const peopleAt = t => (t === 2500 ? [] : [person(t * 0.1, 300)]);
     expect(followedAfter(3200, peopleAt)).toEqual(LIFTER);
+  });
+});
+
+describe('a pose that is bent over', () => {
+  const BENT_OVER = { ...LIFTER, tilt: 1.1 };
+  const following = pose => followLifter(chooseLifter(NO_TRACK, [LIFTER], PICTURE, 0), pose, 0);
+
+  test('is checked sooner when the model is unsure of it', () => {
+    const track = following({ body: BENT_OVER, isSure: false });
+    expect(areaToSearch(track, PICTURE, 200)).not.toBeNull();
+  });
+
+  test('returns from the head of someone behind to a lifter who has stood up', () => {
+    const track = following({ body: BENT_OVER, isSure: false });
+    expect(chooseLifter(track, [LIFTER], PICTURE, 200).body).toBe(LIFTER);
+  });
+
+  test('stays when the model is sure of it', () => {
+    const track = following({ body: BENT_OVER, isSure: true });
+    expect(chooseLifter(track, [LIFTER], PICTURE, 1000).body).toBe(BENT_OVER);
+  });
+
+  test('stays when the detector has the lifter upside down', () => {
+    const track = following({ body: BENT_OVER, isSure: false });
+    expect(chooseLifter(track, [{ ...LIFTER, tilt: -2 }], PICTURE, 200).body).toBe(BENT_OVER);
   });
 });
 

@@ -55,7 +55,7 @@ function findPose(
   if (!body) return { track, keypoints: [] };
 
   const pose = decodePose(run(landmarker, landmarkInput(pixels, body)), body, pixels);
-  return { track: followLifter(track, pose?.body, t), keypoints: pose?.keypoints ?? [] };
+  return { track: followLifter(track, pose, t), keypoints: pose?.keypoints ?? [] };
 }
 
 /** The worklet runs on the camera's thread, and only keypoints leave it. It takes upright frames. */

@@ -28,7 +28,7 @@ export function createPoseFinder({ detector, landmarker }: Models): PoseFinder {
     if (!body) return [];
 
     const pose = decodePose(await landmarker(landmarkInput(pixels, body)), body, pixels);
-    track = followLifter(track, pose?.body, t);
+    track = followLifter(track, pose, t);
     return pose?.keypoints ?? [];
   };
 }
