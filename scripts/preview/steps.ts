@@ -2,7 +2,9 @@ import type { Driver } from './driver';
 
 /** Logs every remaining set at effort 7, and finishes the session. */
 export async function trainAsPlanned({ page, tap }: Driver): Promise<void> {
-  const next = page.getByRole('button', { name: /^(Done as planned|Skip rest|Finish session)$/ });
+  const next = page.getByRole('button', {
+    name: /^(Done as planned|Skip rest|Skip the lesson|Finish session)$/,
+  });
   let label;
   while (label !== 'Finish session') {
     label = await next.innerText();

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CountedMovement, DaysPerWeek, ExerciseId, LiftId } from '@rung/domain';
+import type { CountedMovement, DaysPerWeek, ExerciseId, LessonId, LiftId } from '@rung/domain';
 import type { CardioPlace } from '@/types/cardio';
 
 export type TabRoutes = {
@@ -28,6 +28,7 @@ export type Routes = {
   Video: { exerciseId: ExerciseId };
   Summary: { sessionId: string };
   LiftGuide: { liftId: LiftId };
+  Lesson: { lessonId: LessonId };
   LiftPicker: undefined;
   Cardio: { place: CardioPlace; minutes?: number };
   LiveCardio: undefined;

@@ -1,5 +1,6 @@
 import { EXTRA_TOURS } from './extras';
 import { QUESTION_TOURS } from './questions';
+import { TEACHING_TOURS } from './teaching';
 import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
 import { TROUBLE_TOURS } from './troubles';
@@ -7,6 +8,7 @@ import { TROUBLE_TOURS } from './troubles';
 /** Between them, these visit every screen and the main sheets. */
 export const TOURS: Record<string, Tour> = {
   ...TRAINING_TOURS,
+  ...TEACHING_TOURS,
   ...EXTRA_TOURS,
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,

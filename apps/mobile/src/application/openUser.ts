@@ -21,6 +21,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   readsHealth: false,
   monitor: null,
   tracking: {},
+  seenLessonIds: [],
 };
 
 function readOpenSession(storage: UserStorage): OpenSession | null {
@@ -36,7 +37,7 @@ function createUserContext(appContext: AppContext, userId: string): UserContext 
     ...readCoaching(storage, coach, localDateOf(appContext.services.clock.now())),
     open: readOpenSession(storage),
     liveCardio: storage.get('liveCardio'),
-    preferences: storage.get('preferences') ?? DEFAULT_PREFERENCES,
+    preferences: { ...DEFAULT_PREFERENCES, ...storage.get('preferences') },
     subscription: storage.get('subscription') ?? {
       entitlement: NO_ENTITLEMENT,
       freeReadsLeft: FREE_READS,

@@ -20,6 +20,7 @@ import {
   type ProgramDay,
   type Report,
   type SetLog,
+  type Side,
   type Slot,
   type Target,
   type Unit,
@@ -57,14 +58,17 @@ export function describeSet(set: SetLog, unit: Unit): string {
   );
 }
 
-/** "Round 2, left" */
-export function nameSlot({ round, side }: Slot): string {
-  const name = t('lift.round', { round });
+function withSide(name: string, side: Side | null): string {
   return side ? `${name}, ${t(`lift.sides.${side}`)}` : name;
 }
 
+/** "Round 2, left" */
+export function nameSlot({ round, side }: Slot): string {
+  return withSide(t('lift.round', { round }), side);
+}
+
 export function nameSet(set: SetLog): string {
-  return set.effort === null ? t('lift.warmUp') : nameSlot(set);
+  return set.effort === null ? withSide(t('lift.warmUp'), set.side) : nameSlot(set);
 }
 
 /** "4 × 8 · 12 kg · effort 7", or with uneven sets, their total. */

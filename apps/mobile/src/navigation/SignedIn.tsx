@@ -13,6 +13,7 @@ import { GroupScreen } from '@/features/groups/GroupScreen';
 import { GroupSettingsScreen } from '@/features/groups/GroupSettingsScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { PastSessionScreen } from '@/features/history/PastSessionScreen';
+import { LessonScreen } from '@/features/lessons/LessonScreen';
 import { LiftGuideScreen } from '@/features/lifts/LiftGuideScreen';
 import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
@@ -74,6 +75,7 @@ function Screens(): ReactNode {
         </>
       )}
       <Stack.Screen name="LiftGuide" component={LiftGuideScreen} navigationKey={stage} />
+      <Stack.Screen name="Lesson" component={LessonScreen} navigationKey={stage} />
     </Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import type { Entitlement } from '@rung/contract';
-import type { ByLift } from '@rung/domain';
+import type { ByLift, LessonId } from '@rung/domain';
 import type { Monitor } from '@/ports/heartRate';
 import type { Tracking } from './session';
 
@@ -11,6 +11,8 @@ export type Preferences = {
   readsHealth: boolean;
   monitor: Monitor | null;
   tracking: ByLift<Tracking>;
+  /** Lessons that the user went through, or skipped. */
+  seenLessonIds: LessonId[];
 };
 
 /** As the API last stated it. */

@@ -15,7 +15,7 @@ const SHARE_OF_TIME_LIMIT = 0.15;
 const RAMP_UP_SHARE = 0.45;
 
 const DRILL_S = 40;
-const MOST_DRILLS = 5;
+const MOST_DRILLS = 4;
 /** By the third lift, the first two have done the warming up. */
 const LIFTS_TO_RAMP_UP = 2;
 

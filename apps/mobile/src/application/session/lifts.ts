@@ -32,10 +32,6 @@ export function skipLift(context: UserContext, liftId: LiftId): void {
   });
 }
 
-export function endWarmUp(context: UserContext): void {
-  updateProgress(context, { isWarmedUp: true });
-}
-
 /** Null if the lift has no easier variant, or the session has that one already. */
 export function easierOption(coach: CoachState, session: Session, target: Target): Target | null {
   const easier = session.plan && easierTarget(coach, dayOfPlan(session.plan), target);

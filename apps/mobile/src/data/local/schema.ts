@@ -58,7 +58,8 @@ export type UserSchema = {
 
   activity: SessionProgress;
   liveCardio: LiveCardio;
-  preferences: Preferences;
+  /** It lacks any that were added after it was saved, and those take their defaults. */
+  preferences: Partial<Preferences>;
   syncPoint: SyncPoint;
   subscription: Subscription;
   accepted: AcceptedAdaptation;

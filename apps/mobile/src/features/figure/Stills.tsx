@@ -1,3 +1,4 @@
+import type { Tone } from '@rung/ui';
 import type { ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { draw, LAYERS } from './geometry/drawing';
@@ -6,10 +7,10 @@ import type { FullPose, Load, Movement } from './geometry/pose';
 import { Room } from './Room';
 import { usePaints } from './usePaints';
 
-type StillProps = { pose: FullPose; load: Load };
+type StillProps = { pose: FullPose; load: Load; loadTone?: Tone };
 
-function Still({ pose, load }: StillProps): ReactNode {
-  const paints = usePaints();
+export function Still({ pose, load, loadTone }: StillProps): ReactNode {
+  const paints = usePaints(loadTone);
   const drawing = draw(pose, load);
   return LAYERS.map(
     layer => drawing[layer] && <Path key={layer} d={drawing[layer]} {...paints[layer]} />,

@@ -1,19 +1,33 @@
-import { EXERCISES, type ExerciseId } from '@rung/domain';
-import { Card, Icon, StepNumber, Text } from '@rung/ui';
+import { EXERCISES, lessonsOf, type ExerciseId } from '@rung/domain';
+import { Card, Icon, List, Row, StepNumber, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LiftFigure } from '@/features/figure/LiftFigure';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 
 type ExerciseGuideProps = { exerciseId: ExerciseId };
 
 export function ExerciseGuide({ exerciseId }: ExerciseGuideProps): ReactNode {
+  const navigation = useStackNavigation();
+  const [lessonId] = lessonsOf(exerciseId);
   const { setUp, cues, fault } = EXERCISES[exerciseId];
   return (
     <>
       <Card>
         <LiftFigure exerciseId={exerciseId} />
       </Card>
+      {lessonId && (
+        <List>
+          <Row
+            icon="footprints"
+            iconTone="accent"
+            title={t(`lessons.titles.${lessonId}`)}
+            detail={t('lessons.detail')}
+            onPress={() => navigation.navigate('Lesson', { lessonId })}
+          />
+        </List>
+      )}
       <Card isHero>
         <Text variant="label" tone="accent">
           {t('guide.setUp')}

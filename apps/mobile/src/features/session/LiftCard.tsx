@@ -1,4 +1,4 @@
-import { formatLoad, LIFTS } from '@rung/domain';
+import { formatLoad, isWorkingSet, LIFTS } from '@rung/domain';
 import { Button, Card, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,6 +23,7 @@ export function LiftCard({ open, agenda, lift, loadKg }: LiftCardProps): ReactNo
   } = useCoachState();
   const [isChanging, setIsChanging] = useState(false);
   const last = records[liftId]?.recent.at(-1);
+  const isFirstSetEver = Object.keys(records).length === 0 && !open.session.sets.some(isWorkingSet);
   const place = target
     ? t('session.place', { number: agenda.indexOf(lift) + 1, total: open.session.targets.length })
     : t('session.offPlan');
@@ -57,11 +58,15 @@ export function LiftCard({ open, agenda, lift, loadKg }: LiftCardProps): ReactNo
           ]}
         />
       )}
-      <Text variant="small" tone="quiet">
-        {last
-          ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
-          : t('session.firstTime')}
-      </Text>
+      {isFirstSetEver ? (
+        <Text>{t('session.whatEffortIs')}</Text>
+      ) : (
+        <Text variant="small" tone="quiet">
+          {last
+            ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
+            : t('session.firstTime')}
+        </Text>
+      )}
       <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
         <Button
           label={t('session.guide')}

@@ -3,6 +3,7 @@ import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { agendaOf, awaitsReps, currentLift } from '@/application/session/agenda';
+import { dueLesson } from '@/application/session/lessons';
 import { workTimer } from '@/application/session/unlogged';
 import { Header } from '@/components/Header';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
@@ -13,6 +14,7 @@ import { ComplexStage } from './stages/ComplexStage';
 import { ConfirmRounds } from './stages/ConfirmRounds';
 import { ExerciseStage } from './stages/ExerciseStage';
 import { FirstWeight } from './stages/FirstWeight';
+import { LessonStage } from './stages/LessonStage';
 import { Rest } from './stages/Rest';
 import { WarmUp } from './stages/WarmUp';
 import { useIsTimerRunning } from './useIsTimerRunning';
@@ -21,6 +23,7 @@ function Stage(open: OpenSession): ReactNode {
   const { positions } = useCoachState();
   const { timer, isWarmedUp, weighedLiftIds } = open.progress;
   const isTimerRunning = useIsTimerRunning(timer);
+  const lessonId = useTraining(dueLesson);
   const agenda = agendaOf(open);
   const lift = currentLift(agenda, open);
 
@@ -29,6 +32,8 @@ function Stage(open: OpenSession): ReactNode {
   if (timer?.kind === 'rest' && isTimerRunning) {
     return <Rest open={open} timer={timer} next={lift} />;
   }
+
+  if (lessonId) return <LessonStage key={lessonId} open={open} lessonId={lessonId} />;
 
   const { liftId, target } = lift;
   const isUnweighed =

@@ -10,6 +10,7 @@ import { groups } from './groups';
 import { guide } from './guide';
 import { history } from './history';
 import { home } from './home';
+import { lessons } from './lessons';
 import { lift } from './lift';
 import { monitor } from './monitor';
 import { onboarding } from './onboarding';
@@ -22,6 +23,7 @@ import { session } from './session';
 import { sets } from './sets';
 import { summary } from './summary';
 import { video } from './video';
+import { warmUp } from './warmUp';
 
 export const en = {
   account,
@@ -36,6 +38,7 @@ export const en = {
   guide,
   history,
   home,
+  lessons,
   lift,
   monitor,
   onboarding,
@@ -48,4 +51,5 @@ export const en = {
   sets,
   summary,
   video,
+  warmUp,
 };

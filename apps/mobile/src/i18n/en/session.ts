@@ -6,28 +6,6 @@ export const session = {
     hold: '{{lift}}: time is up',
     round: '{{lift}}: the round is over',
   },
-  drills: {
-    march: {
-      name: 'March on the spot',
-      amount: '60 s',
-      cue: 'Lift your knees and swing your arms.',
-    },
-    arms: {
-      name: 'Arm circles',
-      amount: '10 each way',
-      cue: 'Start small and let them grow.',
-    },
-    hinge: {
-      name: 'Hip hinge',
-      amount: '10 reps',
-      cue: 'Push your hips back with a long spine, then stand tall.',
-    },
-    squat: {
-      name: 'Slow squat',
-      amount: '8 reps',
-      cue: 'Sink a little deeper each time.',
-    },
-  },
   finish: {
     ready: 'Finish to see what changes next time.',
     partway: '{{lifts}}: the missing sets will count as 0 reps.',
@@ -126,6 +104,8 @@ export const session = {
   },
   lastTime: 'Last time {{what}}',
   firstTime: 'Your first time with this lift',
+  whatEffortIs:
+    'Effort is how hard a set feels, out of 10. At 7, you could do about three more reps.',
   guide: 'How to do it',
   change: {
     open: 'Change or skip',
@@ -146,12 +126,6 @@ export const session = {
   rest: 'Rest',
   upNext: 'Up next',
   justLogged: 'Just logged',
-  warmUp: {
-    skip: 'Skip the warm-up',
-    done: 'I’m warm',
-    title: 'Warm up',
-    text: 'About three minutes, without the bell. Move slowly and breathe easily.',
-  },
   allDone: {
     title: 'Nothing left to do',
     text: 'Finish to see what changes next time, or open a lift to correct it or add a set.',

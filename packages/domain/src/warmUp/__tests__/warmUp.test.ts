@@ -18,7 +18,6 @@ describe('the drills', () => {
       'hip-hinge',
       'overhead-reach',
       'arm-circles',
-      'glute-bridge',
     ]);
   });
 
@@ -28,7 +27,6 @@ describe('the drills', () => {
       'hip-hinge',
       'arm-circles',
       'bodyweight-squat',
-      'glute-bridge',
     ]);
   });
 

@@ -67,10 +67,14 @@ function drawArmGap({ root, middle, end }: Joints): string {
 /** The two flanks coincide from the side, and part as the body turns to the viewer. */
 function drawFlank({ hip, collar }: Skeleton, pose: FullPose, side: number): string {
   'worklet';
-  const { lean, chestTurn, hipTurn, hipTilt } = pose;
+  const { lean, slouch, chestTurn, hipTurn, hipTilt } = pose;
   // Side on, the chest sits ahead of the spine, so that the back is flat.
   const chest = tilted(collar, at(side * 5.5 * chestTurn + 1.4 * (1 - chestTurn), -7), lean);
-  const waist = tilted(between(hip, collar, 0.36), at(side * 3.5 * chestTurn, 0), lean);
+  const waist = tilted(
+    between(hip, collar, 0.36),
+    at(side * 3.5 * chestTurn - slouch, slouch / 2),
+    lean,
+  );
   const pelvis = tilted(hip, at(side * 6.2 * hipTurn, 0), hipTilt);
   return (
     taper(chest, RADIUS.chest, waist, RADIUS.waist) +

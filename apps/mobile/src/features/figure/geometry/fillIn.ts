@@ -3,7 +3,7 @@ import type { FigurePose, FullLimb, FullPose, Limb } from './pose';
 import { ARM, LEG, type Bones } from './proportions';
 import { jointsOf, rootsOf } from './skeleton';
 
-const UPRIGHT = { lean: 0, nod: 0, spineScale: 1, chestTurn: 0, hipTurn: 0, hipTilt: 0 };
+const UPRIGHT = { lean: 0, slouch: 0, nod: 0, spineScale: 1, chestTurn: 0, hipTurn: 0, hipTilt: 0 };
 const HANGING = { upper: 0, lower: 0, upperScale: 1, lowerScale: 1, footScale: 1, pitch: 0 };
 
 /** The figure faces right, so its elbows fold to the left and its knees to the right. */

@@ -51,7 +51,7 @@ export function extremitiesOf(pose: FullPose, load: Load): Disc[] {
   ];
 }
 
-function boxAround(poses: FullPose[], { load, furniture }: Movement): Box {
+export function boxAround(poses: FullPose[], { load, furniture }: Movement): Box {
   const boxes = poses
     .flatMap(pose => extremitiesOf(pose, load))
     .map(({ x, y, radius }) => ({ left: x - radius, right: x + radius, top: y + radius }))

@@ -24,6 +24,8 @@ export type Trunk = {
   hip: Vector;
   /** Degrees from upright: 90 is face down and -90 is on the back. */
   lean: number;
+  /** How far the back is rounded, or below 0 arched. Only a fault has any. */
+  slouch: number;
   /** Degrees that the head tips forward of the spine. */
   nod: number;
   spineScale: number;

@@ -95,6 +95,7 @@ export function poseAt(keyframes: Keyframe[], seconds: number): FullPose {
       blend(moment, pose => pose.hip.y),
     ),
     lean: blend(moment, pose => pose.lean),
+    slouch: blend(moment, pose => pose.slouch),
     nod: blend(moment, pose => pose.nod),
     spineScale: blend(moment, pose => pose.spineScale),
     chestTurn: blend(moment, pose => pose.chestTurn),

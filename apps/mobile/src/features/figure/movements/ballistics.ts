@@ -6,7 +6,7 @@ import { bothArms, reach, STAND, straight } from './positions';
 
 const SWINGING: FigurePose = { ...STAND, isBellBehind: true };
 
-const PARKED: FigurePose = {
+export const PARKED: FigurePose = {
   ...SWINGING,
   hip: at(-31, 62),
   lean: 68,
@@ -22,7 +22,7 @@ const HIKE: FigurePose = {
   ...bothArms(straight(-8)),
   bell: -8,
 };
-const BACKSWING: FigurePose = {
+export const BACKSWING: FigurePose = {
   ...SWINGING,
   hip: at(-27, 80),
   lean: 61,
@@ -30,7 +30,7 @@ const BACKSWING: FigurePose = {
   ...bothArms(straight(-47)),
   bell: -74,
 };
-const ARMS_ON_BODY: FigurePose = {
+export const ARMS_ON_BODY: FigurePose = {
   ...SWINGING,
   hip: at(-5, 90),
   lean: 16,
@@ -38,14 +38,19 @@ const ARMS_ON_BODY: FigurePose = {
   ...bothArms(straight(4)),
   bell: 4,
 };
-const FLOAT: FigurePose = { ...SWINGING, hip: at(1, 92), ...bothArms(straight(80)), bell: 86 };
+export const FLOAT: FigurePose = {
+  ...SWINGING,
+  hip: at(1, 92),
+  ...bothArms(straight(80)),
+  bell: 86,
+};
 
 /** The free arm swings along, wide of the one that holds the bell. */
 export const ONE_ARM_BACKSWING: FigurePose = { ...BACKSWING, farArm: straight(-100) };
 const ONE_ARM_ON_BODY: FigurePose = { ...ARMS_ON_BODY, farArm: straight(-30) };
-const ONE_ARM_FLOAT: FigurePose = { ...FLOAT, farArm: { upper: 40, lower: 62 } };
+export const ONE_ARM_FLOAT: FigurePose = { ...FLOAT, farArm: { upper: 40, lower: 62 } };
 
-const BELL_AT_WAIST: FigurePose = {
+export const BELL_AT_WAIST: FigurePose = {
   ...SWINGING,
   nearArm: { upper: -8, lower: 76, lowerScale: 0.85 },
   bell: 16,
@@ -56,13 +61,13 @@ const ELBOW_BACK: FigurePose = {
   farArm: { upper: 12, lower: 34 },
   bell: 90,
 };
-const CLOSE_PULL: FigurePose = {
+export const CLOSE_PULL: FigurePose = {
   ...SWINGING,
   lean: -2,
   nearArm: { upper: 42, lower: 92, upperScale: 0.7 },
   bell: 52,
 };
-const PUNCH: FigurePose = {
+export const PUNCH: FigurePose = {
   ...SWINGING,
   nearArm: { upper: 108, lower: 160, upperScale: 0.7 },
   bell: 88,

@@ -1,9 +1,9 @@
-import type { FigurePose } from '../geometry/pose';
+import type { DrillId } from '@rung/domain';
+import { MOVEMENTS } from '.';
+import type { FigurePose, Movement } from '../geometry/pose';
 import { rep } from './compose';
-import { HINGES } from './hinges';
-import { mirrored } from './holds';
+import { mirrored, OVERHEAD_FROM_FRONT, PRESSING_FROM_FRONT } from './holds';
 import { STAND, STAND_FACING, straight } from './positions';
-import { SQUATS_AND_LUNGES } from './squats';
 
 const KNEE_UP: FigurePose = {
   ...STAND,
@@ -14,10 +14,13 @@ const KNEE_UP: FigurePose = {
 
 const ARMS_OUT = mirrored({ ...STAND_FACING, nearArm: straight(104) });
 
-/** The warm-up, in its order. */
-export const DRILLS = [
-  { name: 'march', movement: rep('none', [STAND, KNEE_UP]) },
-  { name: 'arms', movement: rep('none', [STAND_FACING, ARMS_OUT]) },
-  { name: 'hinge', movement: HINGES['hip-hinge'] },
-  { name: 'squat', movement: SQUATS_AND_LUNGES['bodyweight-squat'] },
-] as const;
+export const DRILL_MOVEMENTS: Record<DrillId, Movement> = {
+  march: rep('none', [STAND, KNEE_UP]),
+  'arm-circles': rep('none', [STAND_FACING, ARMS_OUT]),
+  'overhead-reach': rep('none', [PRESSING_FROM_FRONT, OVERHEAD_FROM_FRONT].map(mirrored)),
+  'hip-hinge': MOVEMENTS['hip-hinge'],
+  'glute-bridge': MOVEMENTS['glute-bridge'],
+  'bodyweight-squat': MOVEMENTS['bodyweight-squat'],
+  'bodyweight-lunge': MOVEMENTS['bodyweight-lunge'],
+  'dead-bug': MOVEMENTS['dead-bug'],
+};

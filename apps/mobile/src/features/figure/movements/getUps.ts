@@ -8,7 +8,7 @@ const HAND_ON_FLOOR = reach(-33, RADIUS.fist);
 const BACK_FOOT = onToes(-36, 75);
 const FREE_ARM: Limb = straight(-24);
 
-const LYING: FigurePose = {
+export const LYING: FigurePose = {
   ...ON_BACK,
   nearArm: straight(180),
   farArm: { ...HAND_ON_FLOOR, upperScale: 0.25, lowerScale: 0.52 },
@@ -16,21 +16,21 @@ const LYING: FigurePose = {
   farLeg: { ...reach(85.4, 6), pitch: -75 },
   bell: -36,
 };
-const ON_ELBOW: FigurePose = {
+export const ON_ELBOW: FigurePose = {
   ...LYING,
   lean: -53,
   nod: -6,
   chestTurn: 0.7,
   farArm: { ...HAND_ON_FLOOR, upperScale: 0.96, lowerScale: 0.52 },
 };
-const ON_HAND: FigurePose = {
+export const ON_HAND: FigurePose = {
   ...LYING,
   lean: -22,
   nod: -24,
   chestTurn: 0.5,
   farArm: { ...HAND_ON_FLOOR, upperScale: 0.92, lowerScale: 0.77 },
 };
-const HIPS_RISING: FigurePose = {
+export const HIPS_RISING: FigurePose = {
   ...LYING,
   hip: at(3, 31),
   lean: -43,
@@ -38,7 +38,7 @@ const HIPS_RISING: FigurePose = {
   chestTurn: 0.68,
   farArm: { ...HAND_ON_FLOOR, upperScale: 0.96, lowerScale: 0.9 },
 };
-const HIPS_UP: FigurePose = {
+export const HIPS_UP: FigurePose = {
   ...LYING,
   hip: at(12.5, 51),
   lean: -60,
@@ -59,7 +59,7 @@ const KNEE_DOWN: FigurePose = {
   lean: -58,
   farLeg: { ...reach(-15, 14), pitch: 75, lowerScale: 0.48, footScale: 0.55 },
 };
-const KNEELING: FigurePose = {
+export const KNEELING: FigurePose = {
   ...LYING,
   hip: at(6, 49.4),
   lean: 0,

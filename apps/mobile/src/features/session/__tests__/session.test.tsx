@@ -8,7 +8,6 @@ import {
   onboarded,
   pressBack,
   tap,
-  trainedOn,
   type,
   waitInBackground,
 } from '@test/support/app';
@@ -221,31 +220,5 @@ describe('ending the session', () => {
     await tap('Finish it on 4 Jan');
 
     expect(screen.getByLabelText('3 min')).toBeOnTheScreen();
-  });
-});
-
-describe('a lift’s cues', () => {
-  const SQUAT_CUE = /^Sit down between your heels/;
-
-  it('are on its screen while the lift is new', async () => {
-    await launchIntoSession();
-
-    expect(screen.getByText(SQUAT_CUE)).toBeOnTheScreen();
-  });
-
-  it('leave its screen after three sessions', async () => {
-    await launchIntoSession(trainedOn(['2026-12-28', '2026-12-30', '2027-01-01']));
-
-    expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
-    expect(screen.queryByText(SQUAT_CUE)).toBeNull();
-  });
-
-  it('are shown during the rest before it', async () => {
-    await launchIntoSession();
-    await logRound();
-
-    await tap('Done as planned', /^Effort 7/);
-
-    expect(screen.getByText(/^Send your hips back/)).toBeOnTheScreen();
   });
 });

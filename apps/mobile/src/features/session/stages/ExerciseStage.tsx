@@ -51,6 +51,7 @@ export function ExerciseStage({
           {LIFTS[exerciseId].name}
         </Text>
         <Countdown timer={timer} caption={slots.map(nameSlot).join()} />
+        <LiftReminder exerciseId={exerciseId} hasFigure={false} />
         {!isTimerRunning && (
           <LogSetSheet
             {...sheet}
@@ -79,8 +80,8 @@ export function ExerciseStage({
       }
     >
       <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
+      <LiftReminder exerciseId={exerciseId} hasFigure={isLearning} />
       <RoundList session={open.session} lift={lift} work={work} />
-      {isLearning && <LiftReminder exerciseId={exerciseId} />}
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
       {logging && (
         <LogSetSheet

@@ -1,4 +1,4 @@
-import { isComplex, LIFTS } from '@rung/domain';
+import { isComplex, isWorkingSet, LIFTS } from '@rung/domain';
 import { Button, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
 
   const rested = isComplex(timer.liftId)
     ? []
-    : open.session.sets.filter(set => set.liftId === timer.liftId);
+    : open.session.sets.filter(set => set.liftId === timer.liftId && isWorkingSet(set));
   const lastRound = rested.filter(({ round }) => round === rested.at(-1)?.round);
 
   return (
@@ -77,7 +77,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
           />
         </List>
       </Section>
-      {!isComplex(liftId) && <LiftReminder exerciseId={liftId} />}
+      {!isComplex(liftId) && <LiftReminder exerciseId={liftId} hasFigure />}
     </Screen>
   );
 }

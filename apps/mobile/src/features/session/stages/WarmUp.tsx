@@ -1,40 +1,62 @@
-import { Button, Intro, List, Row, Screen } from '@rung/ui';
+import { NO_ADAPTATION, planWarmUp } from '@rung/domain';
+import { Button, Intro, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { endWarmUp } from '@/application/session/lifts';
+import { endWarmUp } from '@/application/session/warmUp';
 import { Thumbnail } from '@/features/figure/LiftThumbnail';
-import { DRILLS } from '@/features/figure/movements/drills';
+import { DRILL_MOVEMENTS } from '@/features/figure/movements/drills';
 import { useRunAction } from '@/hooks/useRunAction';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
 import type { OpenSession } from '@/types/session';
+import { RampUpOption } from '../RampUpOption';
 import { SessionHeader } from '../SessionHeader';
 
 type WarmUpProps = { open: OpenSession };
 
 export function WarmUp({ open }: WarmUpProps): ReactNode {
   const run = useRunAction();
+  const { session } = open;
+  const adaptation = session.adaptation ?? NO_ADAPTATION;
+  const { drills, rampUps, seconds } = planWarmUp(session.targets, useCoachState(), adaptation);
+  const advice = adaptation.painAreas.length > 0 ? 'sore' : 'usual';
   const goOn = (): void => run(endWarmUp);
   return (
     <Screen
       header={<SessionHeader open={open} />}
       footer={
         <>
-          <Button label={t('session.warmUp.skip')} variant="link" onPress={goOn} />
-          <Button label={t('session.warmUp.done')} icon="check" onPress={goOn} />
+          <Button label={t('warmUp.skip')} variant="link" onPress={goOn} />
+          <Button label={t('warmUp.done')} icon="check" onPress={goOn} />
         </>
       }
     >
-      <Intro title={t('session.warmUp.title')} text={t('session.warmUp.text')} />
+      <Intro
+        title={t('warmUp.title')}
+        text={t(`warmUp.advice.${advice}`, { time: formatDuration(seconds) })}
+      />
       <List>
-        {DRILLS.map(({ name: drill, movement }) => (
+        {drills.map(drillId => (
           <Row
-            key={drill}
-            leading={<Thumbnail movement={movement} />}
-            title={t(`session.drills.${drill}.name`)}
-            value={t(`session.drills.${drill}.amount`)}
-            detail={t(`session.drills.${drill}.cue`)}
+            key={drillId}
+            leading={<Thumbnail movement={DRILL_MOVEMENTS[drillId]} />}
+            title={t(`warmUp.drills.${drillId}.name`)}
+            value={t(`warmUp.drills.${drillId}.amount`)}
+            detail={t(`warmUp.drills.${drillId}.cue`)}
           />
         ))}
       </List>
+      {rampUps.length > 0 && (
+        <Section title={t('warmUp.rampUp')} aside={t('warmUp.tick')}>
+          {rampUps.map(rampUp => (
+            <RampUpOption
+              key={`${rampUp.liftId} ${rampUp.loadKg}`}
+              session={session}
+              rampUp={rampUp}
+            />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }
