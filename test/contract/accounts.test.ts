@@ -193,6 +193,15 @@ describeContract('accounts', api => {
     expect((await ada.get('/me')).body.profile).toEqual(aProfile({ goal: 'power' }));
   });
 
+  it('keeps the unit of distance when an app that has none sends the rest of the profile', async () => {
+    const ada = await api.signUp();
+    await ada.put('/me', { distanceUnit: 'mi', at: 1000 });
+
+    await ada.put('/me', aProfile({ distanceUnit: undefined }));
+
+    expect((await ada.get('/me')).body.profile.distanceUnit).toBe('mi');
+  });
+
   it('lets the later change to the profile win, whichever arrives last', async () => {
     const ada = await api.signUp();
     await ada.put('/me', { goal: 'power', at: 2000 });

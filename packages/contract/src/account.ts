@@ -1,4 +1,13 @@
-import { GOALS, LEVELS, LIMITS, spellCount, UNITS, WEEKDAYS, withAsciiDigits } from '@rung/domain';
+import {
+  GOALS,
+  LEVELS,
+  LIMITS,
+  ROAD_UNITS,
+  spellCount,
+  UNITS,
+  WEEKDAYS,
+  withAsciiDigits,
+} from '@rung/domain';
 import { z } from 'zod';
 import { id, numberWithin, wholeWithin } from './values.ts';
 
@@ -45,6 +54,7 @@ export const profileSchema = z.object({
     .refine(days => new Set(days).size === days.length, 'Must not name a day twice'),
   bellsKg: z.array(numberWithin(LIMITS.bellKg)).min(LIMITS.bells.min).max(LIMITS.bells.max),
   unit: z.enum(UNITS),
+  distanceUnit: z.enum(ROAD_UNITS).nullable(),
   maxHeartRate: wholeWithin(LIMITS.maxHeartRate).nullable(),
 });
 

@@ -1,5 +1,5 @@
 import type { Weekday } from './calendar.ts';
-import type { Unit } from './units.ts';
+import type { RoadUnit, Unit } from './units.ts';
 
 export const LEVELS = ['new', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
@@ -21,6 +21,8 @@ export type Profile = {
   /** A weight listed twice is a pair. */
   bellsKg: number[];
   unit: Unit;
+  /** Null until the user picks one. Read it with `roadUnitOf`. */
+  distanceUnit: RoadUnit | null;
   maxHeartRate: number | null;
 };
 
@@ -31,9 +33,15 @@ export const BLANK_PROFILE: Profile = {
   weekdays: [],
   bellsKg: [],
   unit: 'kg',
+  distanceUnit: null,
   maxHeartRate: null,
 };
 
 export function isProfileComplete({ weekdays, bellsKg }: Profile): boolean {
   return weekdays.length > 0 && bellsKg.length > 0;
+}
+
+/** Until they say otherwise, people who lift in pounds run and ride in miles. */
+export function roadUnitOf({ distanceUnit, unit }: Profile): RoadUnit {
+  return distanceUnit ?? (unit === 'kg' ? 'km' : 'mi');
 }

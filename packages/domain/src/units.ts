@@ -3,6 +3,10 @@ import { roundTo } from './numbers.ts';
 export const UNITS = ['kg', 'lb'] as const;
 export type Unit = (typeof UNITS)[number];
 
+/** What runs and rides are measured in. */
+export const ROAD_UNITS = ['km', 'mi'] as const;
+export type RoadUnit = (typeof ROAD_UNITS)[number];
+
 const KG_PER_UNIT: Record<Unit, number> = { kg: 1, lb: 0.45359237 };
 
 export function toKg(weight: number, unit: Unit): number {

@@ -17,6 +17,7 @@ import {
   type LiftId,
   type LocalDate,
   type Performance,
+  type RoadUnit,
   type SessionTotals,
   type Unit,
 } from '@rung/domain';
@@ -89,8 +90,8 @@ export function formatPerformance(liftId: LiftId, performance: Performance, unit
 }
 
 /** "30 minutes for 5 km, at 6:00 per km" */
-export function formatCardio(log: SessionTotals['cardio'][number], unit: Unit): string {
-  const pace = paceOf(log, unit);
+export function formatCardio(log: SessionTotals['cardio'][number], road: RoadUnit): string {
+  const pace = paceOf(log, road);
   if (!pace || !log.distanceM) return spellDuration(log.durationS);
-  return `${spellDuration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, unit)}, at ${formatPace(pace)}`;
+  return `${spellDuration(log.durationS)} for ${formatDistance(log.modality, log.distanceM, road)}, at ${formatPace(pace)}`;
 }

@@ -19,6 +19,7 @@ import {
   type Performance,
   type ProgramDay,
   type Report,
+  type RoadUnit,
   type SetLog,
   type Side,
   type Slot,
@@ -102,11 +103,11 @@ export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): s
     : t('session.free');
 }
 
-export function describeCardio(log: CardioLog, unit: Unit): string {
-  const pace = paceOf(log, unit);
+export function describeCardio(log: CardioLog, road: RoadUnit): string {
+  const pace = paceOf(log, road);
   return joinWithDots(
     formatClock(log.durationS),
-    log.distanceM !== null && formatDistance(log.modality, log.distanceM, unit),
+    log.distanceM !== null && formatDistance(log.modality, log.distanceM, road),
     pace && formatPace(pace),
     describeEffort(log.effort),
   );

@@ -1,28 +1,24 @@
 import type { CardioLog, Modality } from '../history/session.ts';
-import type { Unit } from '../units.ts';
+import type { RoadUnit } from '../units.ts';
 
 export const METRES_IN = { m: 1, km: 1000, mi: 1609.344 } as const;
 export type DistanceUnit = keyof typeof METRES_IN;
 
 export type Pace =
-  | { kind: 'time'; seconds: number; per: 'km' | 'mi' | '500 m' | '100 m' }
+  | { kind: 'time'; seconds: number; per: RoadUnit | '500 m' | '100 m' }
   | { kind: 'speed'; value: number; unit: 'km/h' | 'mph' };
 
-/** People who lift in pounds run and ride in miles. Machines and pools count metres everywhere. */
-export function distanceUnitOf(modality: Modality, unit: Unit): DistanceUnit {
-  if (modality === 'run' || modality === 'bike' || modality === 'other') {
-    return unit === 'kg' ? 'km' : 'mi';
-  }
-  return 'm';
+/** Machines and pools count metres everywhere. */
+export function distanceUnitOf(modality: Modality, road: RoadUnit): DistanceUnit {
+  return modality === 'run' || modality === 'bike' || modality === 'other' ? road : 'm';
 }
 
 /** The pace in the sport's usual terms. Null without a distance. */
 export function paceOf(
   { modality, durationS, distanceM }: Pick<CardioLog, 'modality' | 'durationS' | 'distanceM'>,
-  unit: Unit,
+  road: RoadUnit,
 ): Pace | null {
   if (!distanceM) return null;
-  const road = unit === 'kg' ? 'km' : 'mi';
   const secondsFor = (metres: number): number => (durationS * metres) / distanceM;
   switch (modality) {
     case 'run':
@@ -38,7 +34,7 @@ export function paceOf(
       return {
         kind: 'speed',
         value: 3600 / secondsFor(METRES_IN[road]),
-        unit: unit === 'kg' ? 'km/h' : 'mph',
+        unit: road === 'km' ? 'km/h' : 'mph',
       };
   }
 }

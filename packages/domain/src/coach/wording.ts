@@ -6,7 +6,7 @@ import { LIFTS } from '../catalogue/lifts.ts';
 import type { Dose, Modality } from '../history/session.ts';
 import { roundTo, sum } from '../numbers.ts';
 import type { Performance } from '../progress/performance.ts';
-import { formatWeight, fromKg, type Unit } from '../units.ts';
+import { formatWeight, fromKg, type RoadUnit, type Unit } from '../units.ts';
 
 export function plural(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -93,8 +93,8 @@ export function formatClock(seconds: number): string {
   return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
 }
 
-export function formatDistance(modality: Modality, metres: number, unit: Unit): string {
-  const name = distanceUnitOf(modality, unit);
+export function formatDistance(modality: Modality, metres: number, road: RoadUnit): string {
+  const name = distanceUnitOf(modality, road);
   return `${name === 'm' ? formatCount(metres) : roundTo(metres / METRES_IN[name], 2)} ${name}`;
 }
 

@@ -1,4 +1,4 @@
-import { maxBy, type Modality, type SessionTotals } from '@rung/domain';
+import { maxBy, roadUnitOf, type Modality, type SessionTotals } from '@rung/domain';
 import { describeCardio } from '../findings/sums.ts';
 import { allTime, lastDays, within } from '../periods.ts';
 import { compose, formatCardio, formatLongDate, type Remark } from '../words.ts';
@@ -34,7 +34,7 @@ export const answerCardio: Answerer = (
   { period: asked, sport, text },
   { totals, coach, today },
 ) => {
-  const { unit } = coach.profile;
+  const road = roadUnitOf(coach.profile);
   const record = RECORDS.find(({ words }) => words.test(text));
   const wantsTrend = TREND_WORDS.test(text);
   const wantsAllTime = record !== undefined || wantsTrend || ALL_TIME_WORDS.test(text);
@@ -48,13 +48,13 @@ export const answerCardio: Answerer = (
 
   const describe = (name: string, log: Log | undefined): Remark | undefined =>
     log && {
-      text: `The ${name} was ${formatCardio(log, unit)}, on ${formatLongDate(log.date, today)}.`,
+      text: `The ${name} was ${formatCardio(log, road)}, on ${formatLongDate(log.date, today)}.`,
       cites: [log],
     };
   return compose(
     [ADVICE_WORDS.test(text) && HOW_HARD],
     [
-      describeCardio(sessions, period, unit, sport),
+      describeCardio(sessions, period, road, sport),
       wantsTrend && first !== latest && describe('first', first),
       record ? describe(record.name, best) : describe('latest', latest),
     ],

@@ -7,6 +7,7 @@ import {
   LIFTS,
   mean,
   plural,
+  roadUnitOf,
   sum,
   type LocalDate,
   type Report,
@@ -84,7 +85,7 @@ function describeSession(report: Report, { coach, today }: Training): Remark {
       ({ liftId, performance }) =>
         `the ${nameOf(liftId)} (${formatPerformance(liftId, performance, unit)})`,
     ),
-    ...report.cardio.map(log => `cardio (${formatCardio(log, unit)})`),
+    ...report.cardio.map(log => `cardio (${formatCardio(log, roadUnitOf(coach.profile))})`),
   ];
   const what = parts.length > 0 ? listOf(parts) : 'only warm-up sets';
   const howLong = plural(Math.round(report.durationS / 60), 'minute');

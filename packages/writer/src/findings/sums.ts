@@ -9,6 +9,7 @@ import {
   roundTo,
   sum,
   type Modality,
+  type RoadUnit,
   type SessionTotals,
   type Unit,
 } from '@rung/domain';
@@ -45,24 +46,24 @@ export function describeTotals(sessions: SessionTotals[], { name }: Period, unit
   };
 }
 
-function describeSport(modality: Modality, logs: SessionTotals['cardio'], unit: Unit): string {
+function describeSport(modality: Modality, logs: SessionTotals['cardio'], road: RoadUnit): string {
   const seconds = sum(logs.map(log => log.durationS));
   const metres = sum(logs.map(log => log.distanceM ?? 0));
-  const distance = metres > 0 ? `, ${formatDistance(modality, metres, unit)}` : '';
+  const distance = metres > 0 ? `, ${formatDistance(modality, metres, road)}` : '';
   return `${spellDuration(seconds)} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${distance})`;
 }
 
 export function describeCardio(
   sessions: SessionTotals[],
   { name }: Period,
-  unit: Unit,
+  road: RoadUnit,
   only: Modality | null = null,
 ): Remark {
   const isAsked = ({ modality }: { modality: Modality }): boolean =>
     only === null || modality === only;
   const asked = sessions.flatMap(({ cardio }) => cardio).filter(isAsked);
   const bySport = groupBy(asked, log => log.modality);
-  const sports = [...bySport].map(([modality, logs]) => describeSport(modality, logs, unit));
+  const sports = [...bySport].map(([modality, logs]) => describeSport(modality, logs, road));
   if (sports.length === 0) {
     return { text: `You logged no ${only ? SPORTS[only] : 'cardio'} ${name}.` };
   }

@@ -4,6 +4,7 @@ import {
   formatVolume,
   isDecided,
   plural,
+  roadUnitOf,
   type LocalDate,
   type Report,
 } from '@rung/domain';
@@ -70,7 +71,11 @@ function writeReview(training: Training, days: number): CoachText {
       days > REVIEW_DAYS.weekly &&
         describeConsistency(training, { ...period, name: 'in that time' }),
       sessions.some(({ cardio }) => cardio.length > 0) &&
-        describeCardio(sessions, { ...period, name: 'as well' }, unit),
+        describeCardio(
+          sessions,
+          { ...period, name: 'as well' },
+          roadUnitOf(training.coach.profile),
+        ),
     ],
     describeLifts(within(recent, period), training),
     concernsIn(training),

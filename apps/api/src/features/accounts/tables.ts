@@ -1,5 +1,5 @@
 import { FREE_READS } from '@rung/contract';
-import { UNITS, type Weekday } from '@rung/domain';
+import { ROAD_UNITS, UNITS, type Weekday } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -17,6 +17,7 @@ import { instant } from '../../database/columns.ts';
 import { goal, level } from '../catalogue/tables.ts';
 
 export const unit = pgEnum('unit', UNITS);
+export const roadUnit = pgEnum('road_unit', ROAD_UNITS);
 
 export const users = pgTable(
   'users',
@@ -37,6 +38,7 @@ export const users = pgTable(
     weekdays: smallint().array().$type<Weekday[]>().notNull().default([]),
     bellsKg: doublePrecision().array().notNull().default([]),
     unit: unit().notNull().default('kg'),
+    distanceUnit: roadUnit(),
     maxHeartRate: smallint(),
 
     /** Rises by one for each row written. Downloads page on it. */

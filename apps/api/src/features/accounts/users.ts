@@ -7,8 +7,9 @@ import { users } from './tables.ts';
 export type UserRow = typeof users.$inferSelect;
 
 export function toUser(row: UserRow): User {
-  const { id, email, isEmailConfirmed, level, goal, weekdays, bellsKg, unit, maxHeartRate } = row;
-  const profile = { level, goal, weekdays, bellsKg, unit, maxHeartRate };
+  const { id, email, isEmailConfirmed } = row;
+  const { level, goal, weekdays, bellsKg, unit, distanceUnit, maxHeartRate } = row;
+  const profile = { level, goal, weekdays, bellsKg, unit, distanceUnit, maxHeartRate };
   return { id, email, isEmailConfirmed, profile: isProfileComplete(profile) ? profile : null };
 }
 

@@ -1,4 +1,4 @@
-import { distanceUnitOf, formatPace, paceOf } from '@rung/domain';
+import { distanceUnitOf, formatPace, paceOf, roadUnitOf } from '@rung/domain';
 import { OptionFrame, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -19,10 +19,10 @@ function wordsFor(effort: number): string {
 }
 
 export function CardioFields({ form: { control } }: CardioFieldsProps): ReactNode {
-  const { unit } = useProfile();
+  const road = roadUnitOf(useProfile());
   const modality = useWatch({ control, name: 'modality' });
-  const facts = cardioSchema(unit).safeParse(useWatch({ control })).data;
-  const pace = facts && paceOf(facts, unit);
+  const facts = cardioSchema(road).safeParse(useWatch({ control })).data;
+  const pace = facts && paceOf(facts, road);
   const { value: rating, onChange: rate } = useController({ control, name: 'effort' }).field;
 
   return (
@@ -46,7 +46,7 @@ export function CardioFields({ form: { control } }: CardioFieldsProps): ReactNod
       <Field
         control={control}
         name="distance"
-        label={t('cardio.distance', { unit: distanceUnitOf(modality, unit) })}
+        label={t('cardio.distance', { unit: distanceUnitOf(modality, road) })}
         keyboardType="decimal-pad"
         hint={pace ? formatPace(pace) : undefined}
       />

@@ -1,4 +1,4 @@
-import { distanceUnitOf, MODALITIES, type Modality } from '@rung/domain';
+import { distanceUnitOf, MODALITIES, roadUnitOf, type Modality } from '@rung/domain';
 import { Chip } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -10,7 +10,7 @@ import { convertTypedDistance, type CardioForm } from './useCardioForm';
 type SportPickerProps = { form: CardioForm };
 
 export function SportPicker({ form: { control } }: SportPickerProps): ReactNode {
-  const { unit } = useProfile();
+  const road = roadUnitOf(useProfile());
   const { value: modality, onChange: setModality } = useController({
     control,
     name: 'modality',
@@ -23,7 +23,7 @@ export function SportPicker({ form: { control } }: SportPickerProps): ReactNode 
   function pick(picked: Modality): void {
     setModality(picked);
     setDistance(
-      convertTypedDistance(distance, distanceUnitOf(modality, unit), distanceUnitOf(picked, unit)),
+      convertTypedDistance(distance, distanceUnitOf(modality, road), distanceUnitOf(picked, road)),
     );
   }
 

@@ -7,11 +7,12 @@ import {
   METRES_IN,
   MODALITIES,
   parseDecimal,
+  roadUnitOf,
   roundTo,
   withAsciiDigits,
   type DistanceUnit,
   type Modality,
-  type Unit,
+  type RoadUnit,
 } from '@rung/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -53,7 +54,7 @@ export function convertTypedDistance(text: string, from: DistanceUnit, to: Dista
   return isDistance && from !== to ? writeMetres(metres, to) : text;
 }
 
-export function cardioSchema(unit: Unit): z.ZodType<CardioFacts, Typed> {
+export function cardioSchema(road: RoadUnit): z.ZodType<CardioFacts, Typed> {
   return z
     .object({
       modality: z.enum(MODALITIES),
@@ -63,7 +64,7 @@ export function cardioSchema(unit: Unit): z.ZodType<CardioFacts, Typed> {
       effort: z.number().nullable(),
     })
     .transform(({ modality, minutes, seconds, distance, effort }, context) => {
-      const distanceUnit = distanceUnitOf(modality, unit);
+      const distanceUnit = distanceUnitOf(modality, road);
       const durationS = Math.round(readAmount(minutes) * 60 + readAmount(seconds));
       const distanceM = readMetres(distance, distanceUnit);
 
@@ -85,14 +86,14 @@ export function useCardioForm({
   distanceM,
   effort = null,
 }: Partial<CardioFacts>): CardioForm {
-  const { unit } = useProfile();
+  const road = roadUnitOf(useProfile());
   return useForm({
-    resolver: zodResolver(cardioSchema(unit)),
+    resolver: zodResolver(cardioSchema(road)),
     defaultValues: {
       modality,
       minutes: durationS ? String(Math.floor(durationS / 60)) : '',
       seconds: durationS ? String(durationS % 60) : '',
-      distance: distanceM ? writeMetres(distanceM, distanceUnitOf(modality, unit)) : '',
+      distance: distanceM ? writeMetres(distanceM, distanceUnitOf(modality, road)) : '',
       effort,
     },
   });

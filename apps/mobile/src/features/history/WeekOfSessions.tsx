@@ -5,9 +5,10 @@ import {
   formatVolume,
   isDecided,
   mondayOf,
+  roadUnitOf,
   sum,
   type Report,
-  type Unit,
+  type RoadUnit,
 } from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
@@ -21,16 +22,16 @@ import { nameReport } from '@/i18n/describe';
 import { formatDate, formatDay, formatDuration, joinWithDots } from '@/i18n/format';
 
 /** One for each sport that has any. */
-function distancesIn(report: Report, unit: Unit): string[] {
+function distancesIn(report: Report, road: RoadUnit): string[] {
   return cardioTotals([report])
     .filter(({ distanceM }) => distanceM > 0)
-    .map(({ modality, distanceM }) => formatDistance(modality, distanceM, unit));
+    .map(({ modality, distanceM }) => formatDistance(modality, distanceM, road));
 }
 
 export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
   const navigation = useStackNavigation();
   const today = useToday();
-  const { unit } = useProfile();
+  const profile = useProfile();
   const title =
     monday === mondayOf(today)
       ? t('history.thisWeek')
@@ -39,7 +40,10 @@ export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
 
   return (
     <View className="px-gutter pb-3">
-      <Section title={title} aside={volumeKg > 0 ? formatVolume(volumeKg, unit) : undefined}>
+      <Section
+        title={title}
+        aside={volumeKg > 0 ? formatVolume(volumeKg, profile.unit) : undefined}
+      >
         <List>
           {reports.map(report => (
             <Row
@@ -47,8 +51,8 @@ export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
               title={nameReport(report)}
               detail={joinWithDots(
                 formatDay(report.date, today),
-                report.volumeKg > 0 && formatVolume(report.volumeKg, unit),
-                ...distancesIn(report, unit),
+                report.volumeKg > 0 && formatVolume(report.volumeKg, profile.unit),
+                ...distancesIn(report, roadUnitOf(profile)),
                 report.durationS > 0 && formatDuration(report.durationS),
               )}
               trailing={

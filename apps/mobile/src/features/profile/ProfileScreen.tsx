@@ -1,8 +1,7 @@
-import { UNITS } from '@rung/domain';
-import { Intro, List, Row, Screen, Section, Segments, Toggle } from '@rung/ui';
+import { ROAD_UNITS, roadUnitOf, UNITS } from '@rung/domain';
+import { Intro, List, Row, Screen, Section, Toggle } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
-import { changeProfile } from '@/application/choices';
 import { changePreferences } from '@/application/preferences';
 import { PageLinks } from '@/components/PageLinks';
 import { MonitorRow } from '@/features/cardio/MonitorRow';
@@ -15,12 +14,13 @@ import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PlanSection } from './PlanSection';
 import { SubscriptionList } from './SubscriptionList';
+import { UnitRow } from './UnitRow';
 import { ZonesRow } from './ZonesRow';
 
 export function ProfileScreen(): ReactNode {
   const run = useRunAction();
   const account = useAppState(({ auth }) => (auth.status === 'signed_in' ? auth.account : null));
-  const { unit } = useProfile();
+  const profile = useProfile();
   const hasSounds = useTraining(({ preferences }) => preferences.hasSounds);
   const sounds = t('profile.sounds');
 
@@ -38,18 +38,19 @@ export function ProfileScreen(): ReactNode {
       </Section>
       <Section title={t('profile.preferences')}>
         <List>
-          <Row
+          <UnitRow
             icon="weight"
             title={t('profile.unit')}
-            trailing={
-              <Segments
-                label={t('profile.unit')}
-                values={UNITS}
-                selected={unit}
-                labelOf={String}
-                onSelect={chosen => run(context => changeProfile(context, { unit: chosen }))}
-              />
-            }
+            units={UNITS}
+            selected={profile.unit}
+            changeFor={unit => ({ unit })}
+          />
+          <UnitRow
+            icon="footprints"
+            title={t('profile.distanceUnit')}
+            units={ROAD_UNITS}
+            selected={roadUnitOf(profile)}
+            changeFor={distanceUnit => ({ distanceUnit })}
           />
           <Row
             icon="volume-2"

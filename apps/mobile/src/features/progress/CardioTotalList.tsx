@@ -1,4 +1,4 @@
-import { formatDistance, type CardioTotals } from '@rung/domain';
+import { formatDistance, roadUnitOf, type CardioTotals } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
@@ -10,7 +10,7 @@ import { RecordList } from './RecordList';
 type CardioTotalListProps = { totals: CardioTotals[] };
 
 export function CardioTotalList({ totals }: CardioTotalListProps): ReactNode {
-  const { unit } = useProfile();
+  const road = roadUnitOf(useProfile());
   const rows = totals.map(({ modality, count, durationS, distanceM }) => (
     <Row
       key={modality}
@@ -20,7 +20,7 @@ export function CardioTotalList({ totals }: CardioTotalListProps): ReactNode {
       detail={joinWithDots(
         t('progress.times', { count }),
         formatDuration(durationS),
-        distanceM > 0 && formatDistance(modality, distanceM, unit),
+        distanceM > 0 && formatDistance(modality, distanceM, road),
       )}
     />
   ));

@@ -1,5 +1,6 @@
 import {
   LIFTS,
+  roadUnitOf,
   type CardioLog,
   type LocalDate,
   type LogChanges,
@@ -32,7 +33,7 @@ type LogRowProps = {
 
 /** Something logged. A tap opens it to be corrected or removed. */
 export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactNode {
-  const { unit } = useProfile();
+  const profile = useProfile();
   const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -58,7 +59,7 @@ export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactN
           {...row}
           icon={MODALITY_ICONS[log.modality]}
           title={t(`cardio.modalities.${log.modality}`)}
-          detail={describeCardio(log, unit)}
+          detail={describeCardio(log, roadUnitOf(profile))}
         />
         {isOpen && (
           <CorrectCardioSheet
@@ -80,7 +81,7 @@ export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactN
         icon="circle-check"
         iconTone="positive"
         title={joinWithDots(nameSet(log), movement)}
-        detail={describeSet(log, unit)}
+        detail={describeSet(log, profile.unit)}
       />
       {isOpen && <CorrectSetSheet {...sheet} set={log} />}
     </>

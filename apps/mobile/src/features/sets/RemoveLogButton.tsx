@@ -1,4 +1,11 @@
-import { logsOf, type CardioLog, type LogChanges, type Session, type SetLog } from '@rung/domain';
+import {
+  logsOf,
+  roadUnitOf,
+  type CardioLog,
+  type LogChanges,
+  type Session,
+  type SetLog,
+} from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -14,7 +21,7 @@ type RemoveLogButtonProps = {
 
 /** Asks first, and says so when the log is all that a completed session holds. */
 export function RemoveLogButton({ session, log, onChange }: RemoveLogButtonProps): ReactNode {
-  const { unit } = useProfile();
+  const profile = useProfile();
   const [isAsking, setIsAsking] = useState(false);
   const isCardio = 'modality' in log;
   const kind = isCardio ? 'cardio' : 'set';
@@ -28,7 +35,7 @@ export function RemoveLogButton({ session, log, onChange }: RemoveLogButtonProps
       }
     : {
         title: t(`sets.remove.${kind}.title`),
-        text: isCardio ? describeCardio(log, unit) : describeSet(log, unit),
+        text: isCardio ? describeCardio(log, roadUnitOf(profile)) : describeSet(log, profile.unit),
         confirmLabel: t('sets.remove.confirm'),
       };
 

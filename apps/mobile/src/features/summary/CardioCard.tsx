@@ -1,4 +1,4 @@
-import type { CardioLog } from '@rung/domain';
+import { roadUnitOf, type CardioLog } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
@@ -10,7 +10,7 @@ import { describeCardio } from '@/i18n/describe';
 type CardioCardProps = { log: CardioLog };
 
 export function CardioCard({ log }: CardioCardProps): ReactNode {
-  const { unit } = useProfile();
+  const road = roadUnitOf(useProfile());
   return (
     <>
       <List>
@@ -18,7 +18,7 @@ export function CardioCard({ log }: CardioCardProps): ReactNode {
           icon={MODALITY_ICONS[log.modality]}
           iconTone="accent"
           title={t(`cardio.modalities.${log.modality}`)}
-          detail={describeCardio(log, unit)}
+          detail={describeCardio(log, road)}
         />
       </List>
       <ZoneCard {...log} />

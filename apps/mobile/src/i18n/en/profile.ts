@@ -92,5 +92,6 @@ export const profile = {
     'Allow notifications, and alarms and reminders, to hear a rest end on time with the phone locked',
   alerts: 'Allow notifications to hear a rest end with the phone locked',
   badWeekdays: 'Pick {{min}} to {{max}} days.',
-  unit: 'Unit',
+  unit: 'Weight',
+  distanceUnit: 'Distance',
 } as const;

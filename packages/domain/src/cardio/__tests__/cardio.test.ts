@@ -12,8 +12,9 @@ import {
   zoneOf,
   zoneStarts,
 } from '@rung/domain';
-import { aCardioLog, aSessionOf, aTarget } from '@test/support/builders';
+import { aCardioLog, aProfile, aSessionOf, aTarget } from '@test/support/builders';
 import { sum } from '../../numbers.ts';
+import { roadUnitOf } from '../../profile.ts';
 import { zoneSecondsOf } from '../zones.ts';
 
 describe('zones', () => {
@@ -113,20 +114,33 @@ describe('the weekly conditioning target', () => {
   });
 });
 
+describe('runs and rides are measured', () => {
+  it.each([
+    ['km', 'kg'],
+    ['mi', 'lb'],
+  ])('in %s for someone who lifts in %s and has not chosen', (road, unit) => {
+    expect(roadUnitOf(aProfile({ unit }))).toBe(road);
+  });
+
+  it('in km for someone who chose that and lifts in pounds', () => {
+    expect(roadUnitOf(aProfile({ unit: 'lb', distanceUnit: 'km' }))).toBe('km');
+  });
+});
+
 describe('pace', () => {
   it.each([
-    ['run', 'kg', 5000, 1500, { seconds: 300, per: 'km' }],
-    ['run', 'lb', 5000, 1500, { seconds: 483, per: 'mi' }],
-    ['row', 'kg', 2000, 480, { seconds: 120, per: '500 m' }],
-    ['ski', 'lb', 1000, 250, { seconds: 125, per: '500 m' }],
-    ['swim', 'kg', 1000, 1200, { seconds: 120, per: '100 m' }],
-    ['bike', 'kg', 15_000, 1800, { value: 30, unit: 'km/h' }],
-  ])('of a %s for someone who lifts in %s', (modality, unit, distanceM, durationS, pace) => {
+    ['run', 'km', 5000, 1500, { seconds: 300, per: 'km' }],
+    ['run', 'mi', 5000, 1500, { seconds: 483, per: 'mi' }],
+    ['row', 'km', 2000, 480, { seconds: 120, per: '500 m' }],
+    ['ski', 'mi', 1000, 250, { seconds: 125, per: '500 m' }],
+    ['swim', 'km', 1000, 1200, { seconds: 120, per: '100 m' }],
+    ['bike', 'km', 15_000, 1800, { value: 30, unit: 'km/h' }],
+  ])('of a %s for someone who runs in %s', (modality, unit, distanceM, durationS, pace) => {
     expect(paceOf({ modality, distanceM, durationS }, unit)).toMatchObject(pace);
   });
 
   it('is absent without a distance', () => {
-    expect(paceOf(aCardioLog(), 'kg')).toBeNull();
+    expect(paceOf(aCardioLog(), 'km')).toBeNull();
   });
 });
 

@@ -72,3 +72,11 @@ it('asks before starting the clock throws away a typed time', async () => {
 
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('30');
 });
+
+it('lists a run in miles once Profile says so', async () => {
+  await openHistory();
+
+  await tap('Back', 'Profile', 'mi', 'Progress', 'History');
+
+  expect(getControl('Run')).toHaveTextContent(/3.11 mi/);
+});
