@@ -8,7 +8,8 @@ import {
   type Target,
 } from '@rung/domain';
 import type { UserContext } from '../context';
-import { updateProgress, changeTargets, requireOpen } from './open';
+import { changeTargets, requireOpen, updateProgress } from './open';
+import { workTimer } from './unlogged';
 
 /** Turns to a lift, which joins the session if it is not in it. Null turns to the next to do. */
 export function pickLift(context: UserContext, liftId: LiftId | null): void {
@@ -19,7 +20,7 @@ export function pickLift(context: UserContext, liftId: LiftId | null): void {
     pickedLiftId: liftId,
     addedLiftIds: isNew ? [...progress.addedLiftIds, liftId] : progress.addedLiftIds,
     skippedLiftIds: progress.skippedLiftIds.filter(skipped => skipped !== liftId),
-    timer: null,
+    timer: workTimer({ session, progress }),
   });
 }
 

@@ -1,12 +1,13 @@
 import type { ComplexId } from '@rung/domain';
 import { Button } from '@rung/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { logRound, startRound } from '@/application/session/complexes';
 import { pickLift } from '@/application/session/lifts';
 import { nextRound } from '@/application/session/rounds';
 import { clearTimer, stopCountdown } from '@/application/session/timers';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
+import { DiscardRoundsSheet } from './DiscardRoundsSheet';
 import type { LiftStageProps } from './stages/liftStage';
 
 type ComplexActionsProps = LiftStageProps & { complexId: ComplexId; onConfirm: () => void };
@@ -19,6 +20,7 @@ export function ComplexActions({
   onConfirm,
 }: ComplexActionsProps): ReactNode {
   const run = useRunAction();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { timer, isBackdated } = open.progress;
   const round = nextRound(open.session, lift);
 
@@ -36,7 +38,7 @@ export function ComplexActions({
           <Button
             label={t('session.complex.drop')}
             variant="secondary"
-            onPress={() => run(clearTimer)}
+            onPress={() => setIsDiscarding(true)}
           />
         )}
         <Button
@@ -45,6 +47,13 @@ export function ComplexActions({
           isDisabled={isTimerRunning}
           onPress={() => run(logRound)}
         />
+        {isDiscarding && (
+          <DiscardRoundsSheet
+            count={1}
+            onConfirm={clearTimer}
+            onClose={() => setIsDiscarding(false)}
+          />
+        )}
       </>
     );
   }

@@ -80,3 +80,12 @@ it('puts a new round in the place of one that was removed', async () => {
 
   expect(open().session.sets.map(set => set.round)).toEqual([2, 2, 2, 1, 1, 1]);
 });
+
+it('keeps the round that is being timed when a lift is added from Home', async () => {
+  const { context, currentLiftId } = await timeRounds(0);
+  startRound(context, 'doorstep');
+
+  pickLift(context, 'push-up');
+
+  expect(currentLiftId()).toBe('doorstep');
+});

@@ -46,3 +46,11 @@ it('goes on from a complex that is finished', async () => {
 
   expect(screen.queryByRole('heading', { name: 'Doorstep' })).toBeNull();
 });
+
+it('asks before a round that has ended is not counted', async () => {
+  await endFirstRound();
+
+  await tap('Don’t count it', 'Cancel');
+
+  expect(getControl('Log round 1')).toBeEnabled();
+});

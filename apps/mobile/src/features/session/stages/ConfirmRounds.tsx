@@ -3,12 +3,12 @@ import { Button, Card, List, Row, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { dropTimedRounds, startRound } from '@/application/session/complexes';
 import { freeRounds, nextRound } from '@/application/session/rounds';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
 import { ConfirmComplexSheet } from '../ConfirmComplexSheet';
+import { DiscardRoundsSheet } from '../DiscardRoundsSheet';
 import { SessionHeader } from '../SessionHeader';
 import { nextWork, type LiftStageProps } from './liftStage';
 
@@ -65,11 +65,8 @@ export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): Re
         <ConfirmComplexSheet open={open} lift={lift} complexId={complexId} onClose={close} />
       )}
       {sheet === 'drop' && (
-        <ConfirmSheet
-          isDestructive
-          title={t('session.complex.dropTimed.title', rounds)}
-          text={t('session.complex.dropTimed.text', rounds)}
-          confirmLabel={t('session.complex.dropTimed.confirm')}
+        <DiscardRoundsSheet
+          count={lift.timedRounds}
           onConfirm={context => dropTimedRounds(context, complexId)}
           onClose={close}
         />
