@@ -31,27 +31,30 @@ async function saveDaysOf(transaction: Transaction, program: Program): Promise<v
     });
 }
 
-/** Copies the catalogue from the code into the tables that users' rows refer to. */
+/**
+ * Copies the catalogue from the code into the tables that users' rows refer to.
+ * No update sets an id, since that would lock its row against the syncs of other instances.
+ */
 export async function saveCatalogue(transaction: Transaction): Promise<void> {
   for (const [id, { name, pattern, counter }] of Object.entries(EXERCISES)) {
-    const row = { id, name, pattern, cameraCountable: counter !== undefined };
+    const details = { name, pattern, cameraCountable: counter !== undefined };
     await transaction
       .insert(exercises)
-      .values(row)
-      .onConflictDoUpdate({ target: exercises.id, set: row });
+      .values({ id, ...details })
+      .onConflictDoUpdate({ target: exercises.id, set: details });
   }
   for (const [id, { name, movements, roundS }] of Object.entries(COMPLEXES)) {
-    const row = { id, name, movements, roundS };
+    const details = { name, movements, roundS };
     await transaction
       .insert(complexes)
-      .values(row)
-      .onConflictDoUpdate({ target: complexes.id, set: row });
+      .values({ id, ...details })
+      .onConflictDoUpdate({ target: complexes.id, set: details });
   }
-  for (const row of listPrograms().programs) {
+  for (const { id, ...details } of listPrograms().programs) {
     await transaction
       .insert(programs)
-      .values(row)
-      .onConflictDoUpdate({ target: programs.id, set: row });
+      .values({ id, ...details })
+      .onConflictDoUpdate({ target: programs.id, set: details });
   }
   for (const program of PROGRAMS) await saveDaysOf(transaction, program);
 }
