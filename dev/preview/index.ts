@@ -7,6 +7,7 @@ import { watchOnline } from '@/device/network';
 import { registerApp } from '@/registerApp';
 import { createFakeBilling, STORE_OUTCOMES } from '../billing/fakeBilling';
 import { openBrowserStorage } from './browserStorage';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { feedSampleVideo } from './camera';
 import { downloadFile } from './downloadFile';
 import { feedSampleReadings } from './sensors';
@@ -26,5 +27,6 @@ void openBrowserStorage().then(storage => {
     siteUrl: apiUrl,
     watchOnline: listener => watchOnline(listener, phone.services.reportError),
     shareFile: downloadFile,
+    reminders: { ...phone.reminders, TimePicker: BrowserTimePicker },
   });
 });

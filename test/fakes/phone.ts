@@ -9,6 +9,7 @@ import type { Services } from '@/ports/services';
 import type { KeyValueStore } from '@/ports/storage';
 import { createFakeCamera, createFakeClips, type FakeCamera, type FakeClips } from './camera';
 import { createFakeHealth, type FakeHealth } from './health';
+import { createFakeReminders, type FakeReminders } from './reminders';
 import { createFakeTokenStore, createMemoryStorage } from './storage';
 import { createFakeStrap, type FakeStrap } from './strap';
 
@@ -40,6 +41,7 @@ export type FakePhone = {
   strap: FakeStrap;
   camera: FakeCamera;
   clips: FakeClips;
+  reminders: FakeReminders;
 
   output: { cues: string[]; alert: Alert | null; sharedFiles: TextFile[] };
 };
@@ -57,6 +59,7 @@ export function createFakePhone({
   const strap = createFakeStrap();
   const camera = createFakeCamera();
   const clips = createFakeClips(api);
+  const reminders = createFakeReminders();
   const output: FakePhone['output'] = { cues: [], alert: null, sharedFiles: [] };
 
   const cue = (name: string): Promise<void> => Promise.resolve(void output.cues.push(name));
@@ -84,11 +87,12 @@ export function createFakePhone({
       say: cue,
     },
     alerts: { schedule: setAlert, cancel: () => setAlert(null) },
+    reminders,
     health,
     monitors: strap,
     pose: camera,
     clips,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
   };
-  return { services, network, lowPower, health, strap, camera, clips, output };
+  return { services, network, lowPower, health, strap, camera, clips, reminders, output };
 }

@@ -53,6 +53,7 @@ export * from './progress/shared.ts';
 export * from './progress/totals.ts';
 export * from './readiness/score.ts';
 export * from './readiness/signals.ts';
+export * from './reminders.ts';
 export * from './reps/analysis.ts';
 export * from './reps/counter.ts';
 export * from './reps/form/feedback.ts';

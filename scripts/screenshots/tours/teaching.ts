@@ -42,4 +42,12 @@ export const TEACHING_TOURS: Record<string, Tour> = {
     await tap('Rebuild the session', 'Use this session', 'Start session');
     await shoot('warm-up-sore');
   },
+
+  async reminders(driver) {
+    const { tap, signIn, shoot } = driver;
+    await signIn(LOGINS.midway);
+    await tap('Profile', 'Reminders');
+    await scrollTo(driver, 'Reminders');
+    await shoot('profile-reminders');
+  },
 };

@@ -40,7 +40,9 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('progress-empty');
     await tap('Start session');
     await shoot('session-warm-up');
-    await tap('I’m warm', 'Done as planned');
+    await tap('I’m warm');
+    await shoot('session-first-set');
+    await tap('Done as planned');
     await shoot('session-effort');
     await type('Reps', '501');
     await shoot('session-effort-error');

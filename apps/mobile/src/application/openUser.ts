@@ -18,6 +18,8 @@ import { oneAtATime } from './sync/oneAtATime';
 
 const DEFAULT_PREFERENCES: Preferences = {
   hasSounds: true,
+  hasReminders: false,
+  reminderTime: { hour: 18, minute: 0 },
   readsHealth: false,
   monitor: null,
   tracking: {},

@@ -15,6 +15,7 @@ import { healthConnect } from './healthConnect';
 import { watchOnline } from './network';
 import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
+import { createReminders } from './reminders';
 import { shareFile } from './shareFile';
 import { tokenStore } from './tokenStore';
 import { reportUncaughtErrors } from './uncaughtErrors';
@@ -39,6 +40,7 @@ export function createDeviceServices(apiUrl: string): Services {
     watchLowPower: listener => watchLowPower(listener, reportError),
     cues: createCues(),
     alerts: createAlerts(),
+    reminders: createReminders(),
     health: Platform.OS === 'ios' ? appleHealth : healthConnect,
     monitors: createMonitors(reportError),
     pose: poseSource,

@@ -1,14 +1,13 @@
-import { localDateOf } from '@rung/domain';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
 import { importHealth } from '@/application/readiness';
 import { refreshAndSync } from '@/application/refresh';
 import { discardIfStale } from '@/application/session/finish';
 import { refreshEntitlement } from '@/application/subscription';
 import { keepInSync } from '@/application/sync/keepInSync';
 import { useKeepMonitorConnected } from '@/features/cardio/useKeepMonitorConnected';
+import { useReminders } from '@/features/reminders/useReminders';
 import { useTimerCues } from '@/features/session/useTimerCues';
-import { useClock } from '@/hooks/useClock';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useUserContext } from '@/hooks/useUserContext';
 
@@ -16,22 +15,17 @@ import { useUserContext } from '@/hooks/useUserContext';
 export function BackgroundWork(): null {
   const context = useUserContext();
   const run = useRunAction();
-  const today = useClock(localDateOf);
-
-  useEffect(() => {
-    const catchUp = (): void =>
+  const catchUp = useCallback(
+    () =>
       run(context => {
         refreshAndSync(context);
         discardIfStale(context);
         return Promise.all([importHealth(context), refreshEntitlement(context)]);
-      });
-    catchUp();
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'active' && catchUp(),
-    );
-    return () => subscription.remove();
-  }, [run, today]);
+      }),
+    [run],
+  );
+
+  useOnForeground(catchUp);
 
   useEffect(() => keepInSync(context), [context]);
   useEffect(
@@ -39,6 +33,7 @@ export function BackgroundWork(): null {
     [context, run],
   );
   useTimerCues();
+  useReminders();
   useKeepMonitorConnected();
   return null;
 }

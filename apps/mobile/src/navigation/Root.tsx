@@ -14,6 +14,11 @@ export function Root(): ReactNode {
 
   useEffect(() => void startApp(context), [context]);
 
+  useEffect(() => {
+    const { reminders, reportError } = context.services;
+    if (auth.status === 'signed_out') reminders.replaceAll([]).catch(reportError);
+  }, [auth.status, context]);
+
   return (
     <ErrorBoundary>
       {auth.status === 'failed' && (

@@ -7,6 +7,7 @@ import type { HealthSource } from './health';
 import type { HeartRateMonitors } from './heartRate';
 import type { Clock, FileSharing, Watch } from './phone';
 import type { PoseSource } from './pose';
+import type { Reminders } from './reminders';
 import type { KeyValueStore, TokenStore } from './storage';
 
 /** Everything outside the app's own code. An entry point chooses what stands behind each. */
@@ -23,6 +24,7 @@ export type Services = ErrorLog & {
   watchLowPower: Watch<boolean>;
   cues: Cues;
   alerts: Alerts;
+  reminders: Reminders;
   health: HealthSource;
   monitors: HeartRateMonitors;
   pose: PoseSource;

@@ -1,5 +1,5 @@
 import type { Entitlement } from '@rung/contract';
-import type { ByLift, LessonId } from '@rung/domain';
+import type { ByLift, LessonId, TimeOfDay } from '@rung/domain';
 import type { Monitor } from '@/ports/heartRate';
 import type { Tracking } from './session';
 
@@ -8,6 +8,8 @@ export type Account = { id: string; email: string; isEmailConfirmed: boolean };
 /** What belongs to this phone, and so is not synced. */
 export type Preferences = {
   hasSounds: boolean;
+  hasReminders: boolean;
+  reminderTime: TimeOfDay;
   readsHealth: boolean;
   monitor: Monitor | null;
   tracking: ByLift<Tracking>;

@@ -6,6 +6,7 @@ import { changePreferences } from '@/application/preferences';
 import { PageLinks } from '@/components/PageLinks';
 import { MonitorRow } from '@/features/cardio/MonitorRow';
 import { HealthRow } from '@/features/readiness/HealthRow';
+import { ReminderList } from '@/features/reminders/ReminderList';
 import { useAppState } from '@/hooks/useAppContext';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile, useTraining } from '@/hooks/useUserContext';
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactNode {
       <Intro title={t('app.tabs.Profile')} text={account?.email} />
       <SubscriptionList />
       <PlanSection />
+      <ReminderList />
       <Section title={t('profile.recovery')}>
         <List>
           <HealthRow />

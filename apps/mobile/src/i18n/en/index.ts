@@ -19,6 +19,7 @@ import { profile } from './profile';
 import { programs } from './programs';
 import { progress } from './progress';
 import { readiness } from './readiness';
+import { reminders } from './reminders';
 import { session } from './session';
 import { sets } from './sets';
 import { summary } from './summary';
@@ -47,6 +48,7 @@ export const en = {
   programs,
   progress,
   readiness,
+  reminders,
   session,
   sets,
   summary,
