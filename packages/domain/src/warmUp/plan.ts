@@ -4,7 +4,7 @@ import type { CoachState } from '../coach/state.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { sum } from '../numbers.ts';
 import { drillsFor, type DrillId } from './drills.ts';
-import { rampUpTo, secondsOfRampUp, type RampUpSet } from './rampUp.ts';
+import { isHeavy, rampUpTo, secondsOfRampUp, type RampUpSet } from './rampUp.ts';
 
 /** The drills come first, and then the ramp-up sets. `seconds` is for both. */
 export type WarmUpPlan = { drills: DrillId[]; rampUps: RampUpSet[]; seconds: number };
@@ -16,7 +16,7 @@ const RAMP_UP_SHARE = 0.45;
 
 const DRILL_S = 40;
 const MOST_DRILLS = 4;
-/** By the third lift, the first two have done the warming up. */
+/** By the third heavy lift, the first two have done the warming up. */
 const LIFTS_TO_RAMP_UP = 2;
 
 /** The warm-up comes before any teaching, so it must not be where the user meets a lift. */
@@ -45,8 +45,8 @@ export function planWarmUp(
     minutes === null ? LONGEST_S : Math.min(LONGEST_S, minutes * 60 * SHARE_OF_TIME_LIMIT);
 
   const wanted = targets
+    .filter(target => isHeavy(target) && isFamiliar(target.liftId, coach))
     .slice(0, LIFTS_TO_RAMP_UP)
-    .filter(({ liftId }) => isFamiliar(liftId, coach))
     .flatMap(target => rampUpTo(target, coach.profile));
   const rampUps = fitInto(limitS * RAMP_UP_SHARE, wanted);
 

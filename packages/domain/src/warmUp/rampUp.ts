@@ -26,7 +26,7 @@ const SECONDS_PER_REP = 3;
 const SECONDS_PER_GET_UP = 25;
 const PAUSE_S = 20;
 
-function isHeavy({ liftId, loadKg }: Target): boolean {
+export function isHeavy({ liftId, loadKg }: Target): boolean {
   const { loadClass, measure } = LIFTS[liftId];
   if (loadClass === 'bodyweight' || measure === 'seconds') return false;
   // A 35 lb bell is sold as the 16 kg one, and weighs a little less.
@@ -43,9 +43,8 @@ function lighterLoads({ liftId, loadKg }: Target, profile: Profile): number[] {
   return [...new Set(nearest)];
 }
 
-/** The sets that lead up to a heavy lift, lightest first. Any other lift has none. */
+/** The sets that lead up to a heavy lift, lightest first. */
 export function rampUpTo(target: Target, profile: Profile): RampUpSet[] {
-  if (!isHeavy(target)) return [];
   const { liftId } = target;
   const loads = lighterLoads(target, profile);
   if (loads.length === 0) {

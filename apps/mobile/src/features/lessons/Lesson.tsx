@@ -57,6 +57,7 @@ export function Lesson({ lessonId, header, isSkippable, onEnd }: LessonProps): R
       <Text role="heading" variant="title">
         {stepId ? t(`lessons.steps.${stepId}.title`) : t('lessons.together')}
       </Text>
+      <Text>{stepId ? t(`lessons.steps.${stepId}.text`) : t(`lessons.summaries.${lessonId}`)}</Text>
       <Card>
         {stepId ? (
           <RightAndFault stepId={stepId} movement={MOVEMENTS[exerciseId]} />
@@ -64,7 +65,6 @@ export function Lesson({ lessonId, header, isSkippable, onEnd }: LessonProps): R
           <LiftFigure exerciseId={exerciseId} />
         )}
       </Card>
-      <Text>{stepId ? t(`lessons.steps.${stepId}.text`) : t(`lessons.lastWords.${lessonId}`)}</Text>
     </Screen>
   );
 }

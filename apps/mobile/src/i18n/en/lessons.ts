@@ -14,7 +14,7 @@ export const lessons = {
   next: 'Next',
   end: 'Got it',
   together: 'Put it together',
-  lastWords: {
+  summaries: {
     swing:
       'Park the bell where it started, with your back still long. You should feel swings in your glutes and behind your thighs. If your lower back complains, stop.',
     clean:

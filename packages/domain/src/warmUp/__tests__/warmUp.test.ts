@@ -80,10 +80,17 @@ describe('ramp-up sets', () => {
   it.each([
     ['a light lift', [{ loadKg: 12 }]],
     ['a carry', [{ liftId: 'suitcase-carry', loadKg: 32, reps: 30 }]],
-    ['the third lift', [...light('halo', 'deadlift'), heavyPress]],
     ['a lift that is still to be taught', [{ liftId: 'snatch', loadKg: 24 }]],
   ])('are left out before %s', (_, targets) => {
     expect(warmUpFor(targets).rampUps).toEqual([]);
+  });
+
+  it('lead up to the first two heavy lifts only', () => {
+    const targets = [...light('halo'), heavySquat, heavyPress, { liftId: 'deadlift', loadKg: 32 }];
+
+    const { rampUps } = warmUpFor(targets, { bellsKg: [32] });
+
+    expect(rampUps.map(({ liftId }) => liftId)).toEqual(['goblet-squat', 'press']);
   });
 
   it('are left out the first time that a beginner does a lift', () => {
