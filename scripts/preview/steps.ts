@@ -3,12 +3,12 @@ import type { Driver } from './driver';
 /** Logs every remaining set at effort 7, and finishes the session. */
 export async function trainAsPlanned({ page, tap }: Driver): Promise<void> {
   const next = page.getByRole('button', {
-    name: /^(Done as planned|Skip rest|Skip the lesson|Finish session)$/,
+    name: /^(Log this set|Skip rest|Skip the lesson|Finish session)$/,
   });
   let label;
   while (label !== 'Finish session') {
     label = await next.innerText();
     await next.click();
-    if (label === 'Done as planned') await tap(/^Effort 7/);
+    if (label === 'Log this set') await tap(/^Effort 7/);
   }
 }

@@ -153,13 +153,13 @@ export async function launchIntoSession(entries?) {
 
 export async function launchIntoRest() {
   const phone = await launchIntoSession();
-  await tap('Done as planned', /^Effort 7/);
+  await tap('Log this set', /^Effort 7/);
   return phone;
 }
 
 /** Logs the next round, and skips the rest that follows it. */
 export async function logRound({ effort = 7, reps = undefined } = {}) {
-  await tap('Done as planned');
+  await tap('Log this set');
   if (reps !== undefined) await type('Reps', String(reps));
   await tap(new RegExp(`^Effort ${effort}:`));
   if (screen.queryByText('Skip rest')) await tap('Skip rest');

@@ -15,7 +15,7 @@ async function swipeSheetDown(page: Page): Promise<void> {
 export const QUESTION_TOURS: Record<string, Tour> = {
   async mistypedSet({ page, tap, type, signIn, shoot }) {
     await signIn(LOGINS.midway);
-    await tap('Start session', 'I’m warm', 'Done as planned');
+    await tap('Start session', 'I’m warm', 'Log this set');
     await type('Load', '21');
     await swipeSheetDown(page);
     await shoot('leave-a-sheet');

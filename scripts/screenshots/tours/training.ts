@@ -42,7 +42,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('session-warm-up');
     await tap('I’m warm');
     await shoot('session-first-set');
-    await tap('Done as planned');
+    await tap('Log this set');
     await shoot('session-effort');
     await type('Reps', '501');
     await shoot('session-effort-error');

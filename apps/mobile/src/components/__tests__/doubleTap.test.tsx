@@ -23,7 +23,7 @@ describe('a second tap', () => {
   it('does nothing to the control that the first one brought under the finger', async () => {
     await endWarmUp();
 
-    await tapAt({ pageX: 206, pageY: 771 }, 'Done as planned');
+    await tapAt({ pageX: 206, pageY: 771 }, 'Log this set');
 
     expect(screen.queryByText('How did that feel?')).toBeNull();
   });
@@ -40,14 +40,14 @@ describe('a second tap', () => {
     await endWarmUp();
     await wait(0.4);
 
-    await tapAt(THUMB, 'Done as planned');
+    await tapAt(THUMB, 'Log this set');
 
     expect(screen.getByText('How did that feel?')).toBeOnTheScreen();
   });
 
   it('counts at once on a stepper', async () => {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
 
     await tapAt(THUMB, 'Reps up');
     await tapAt(THUMB, 'Reps up');

@@ -68,7 +68,7 @@ export function ExerciseActions({
     );
   }
 
-  const manualLabel = target ? t('session.asPlanned') : t('session.logSet');
+  const manualLabel = target ? t('session.logPlannedSet') : t('session.logSet');
   return (
     <>
       <View className="flex-row flex-wrap gap-2">

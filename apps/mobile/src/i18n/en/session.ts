@@ -75,7 +75,7 @@ export const session = {
   },
   extraSet: 'Add a set',
   goOn: 'Go on',
-  asPlanned: 'Done as planned',
+  logPlannedSet: 'Log this set',
   logSet: 'Log a set',
   time: 'Time {{amount}}',
   keepTraining: 'Keep training',

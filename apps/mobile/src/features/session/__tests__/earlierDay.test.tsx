@@ -22,6 +22,6 @@ describe('a session left on an earlier day', () => {
 
     await tap('Add sets from 4 Jan');
 
-    expect(getControl('Done as planned')).toBeOnTheScreen();
+    expect(getControl('Log this set')).toBeOnTheScreen();
   });
 });

@@ -39,7 +39,7 @@ describe('a lift’s cues', () => {
     await launchIntoSession();
     await logRound();
 
-    await tap('Done as planned', /^Effort 7/);
+    await tap('Log this set', /^Effort 7/);
 
     expect(screen.getByText(/^Send your hips back/)).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /^Deadlift/ })).toBeOnTheScreen();

@@ -17,7 +17,7 @@ describe('logging a set', () => {
   it('takes two taps', async () => {
     await launchIntoSession();
 
-    await tap('Done as planned', 'Effort 8: Two reps left');
+    await tap('Log this set', 'Effort 8: Two reps left');
 
     expect(screen.getByText('5 reps · 12 kg · effort 8')).toBeOnTheScreen();
   });
@@ -25,7 +25,7 @@ describe('logging a set', () => {
   it('steps the load from one owned bell to the next', async () => {
     await launchIntoSession();
 
-    await tap('Done as planned', 'Reps up', 'Load up', /^Effort 7/);
+    await tap('Log this set', 'Reps up', 'Load up', /^Effort 7/);
 
     expect(screen.getByText('6 reps · 16 kg · effort 7')).toBeOnTheScreen();
   });
@@ -35,7 +35,7 @@ describe('logging a set', () => {
     ['Load', '100,5', 'Enter a weight from 0 to 100 kg.'],
   ])('names the limit when %s is %s', async (label, typed, message) => {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
 
     await type(label, typed);
     await tap(/^Effort 7/);
@@ -45,7 +45,7 @@ describe('logging a set', () => {
 
   it('keeps what was typed when it is past the limit', async () => {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
 
     await type('Load', '100,5');
     await tap(/^Effort 7/);
@@ -56,7 +56,7 @@ describe('logging a set', () => {
   it('can take one side at a time', async () => {
     await launchIntoSession();
 
-    await tap(/^One-arm row/, 'Done as planned', 'Left', /^Effort 7/);
+    await tap(/^One-arm row/, 'Log this set', 'Left', /^Effort 7/);
 
     expect(screen.getByText('Round 1, right')).toBeOnTheScreen();
     expect(screen.getAllByText('6 reps · 12 kg · effort 7')).toHaveLength(1);
@@ -65,7 +65,7 @@ describe('logging a set', () => {
   it('as a warm-up leaves the round still to do', async () => {
     await launchIntoSession();
 
-    await tap('Done as planned', 'It was a warm-up');
+    await tap('Log this set', 'It was a warm-up');
 
     expect(screen.getByText('Warm-up')).toBeOnTheScreen();
     expect(screen.getByText('Round 1')).toBeOnTheScreen();
@@ -93,7 +93,7 @@ describe('logging a set', () => {
       jest.spyOn(phone.services.storage, 'set').mockImplementation(() => {
         throw new Error('No space left on device');
       });
-      await tap('Done as planned', /^Effort 7/);
+      await tap('Log this set', /^Effort 7/);
     });
 
     it('says that it failed', () => {
@@ -107,11 +107,11 @@ describe('logging a set', () => {
 
   it('is left with the back button, which keeps the session on screen', async () => {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
 
     await pressBack();
 
-    expect(getControl('Done as planned')).toBeOnTheScreen();
+    expect(getControl('Log this set')).toBeOnTheScreen();
   });
 });
 
@@ -135,7 +135,7 @@ describe('changing the session', () => {
   it('asks for only the reps of a bodyweight variant', async () => {
     await launchIntoSession();
 
-    await tap('Change or skip', 'Easier today: Bodyweight squat', 'Done as planned');
+    await tap('Change or skip', 'Easier today: Bodyweight squat', 'Log this set');
 
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('8');
     expect(screen.queryByLabelText('Load')).toBeNull();

@@ -14,7 +14,7 @@ import { screen } from '@testing-library/react-native';
 describe('a sheet with something typed in it', () => {
   async function typeReps() {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
     await type('Reps', '9');
   }
 
@@ -40,7 +40,7 @@ describe('a sheet with something typed in it', () => {
 
     await tap('Close', 'Leave');
 
-    expect(getControl('Done as planned')).toBeOnTheScreen();
+    expect(getControl('Log this set')).toBeOnTheScreen();
   });
 });
 
@@ -57,7 +57,7 @@ it('asks before a tap outside the sheet throws away a timed carry', async () => 
 describe('a rest that ends behind a correction', () => {
   async function correctPastTheRest() {
     await launchIntoSession();
-    await tap('Done as planned', /^Effort 7/, 'Round 1');
+    await tap('Log this set', /^Effort 7/, 'Round 1');
     await type('Reps', '4');
     await waitInBackground(90);
   }
@@ -73,7 +73,7 @@ describe('a rest that ends behind a correction', () => {
 
     await tap('Save');
 
-    expect(getControl('Done as planned')).toBeOnTheScreen();
+    expect(getControl('Log this set')).toBeOnTheScreen();
   });
 });
 

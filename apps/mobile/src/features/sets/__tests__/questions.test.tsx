@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 describe('a bell that the user does not own', () => {
   async function logWith21() {
     await launchIntoSession();
-    await tap('Done as planned');
+    await tap('Log this set');
     await type('Load', '21');
     await tap(/^Effort 7/);
   }
