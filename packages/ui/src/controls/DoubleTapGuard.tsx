@@ -56,7 +56,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
       {cover && (
         <View
           collapsable={false}
-          className="absolute"
+          className="absolute select-none"
           style={{
             left: cover.x - RADIUS,
             top: cover.y - RADIUS,
