@@ -15,7 +15,7 @@ function trainingOf(
 }
 
 export const coachHandlers: Handler[] = [
-  handle(routes.read, ({ kind, sessionId, today }, { user }) => {
+  handle(routes.read, ({ kind, sessionId, today, onPhone }, { user }) => {
     const key = JSON.stringify({ kind, sessionId });
     const stored = user.reads.get(key);
     const access = accessToRead(kind, {
@@ -29,14 +29,18 @@ export const coachHandlers: Handler[] = [
       throw apiErrors.notFound('session');
     }
 
-    const { content } = writeRead(kind, trainingOf(user, today, sessionId));
+    const { content } = writeRead(kind, { ...trainingOf(user, today, sessionId), onPhone });
     user.reads.set(key, content);
     if (access === 'costs_free_read') user.freeReadsLeft -= 1;
     return { ...content, freeReadsLeft: user.freeReadsLeft };
   }),
 
-  handle(routes.adapt, (adaptation, { user }) => {
-    const { before, after, explanation } = adaptNextSession(trainingOf(user).coach, adaptation);
+  handle(routes.adapt, ({ today = utcDateOf(Date.now()), ...adaptation }, { user }) => {
+    const { before, after, explanation } = adaptNextSession(
+      trainingOf(user).coach,
+      adaptation,
+      today,
+    );
     return { before, after, text: explanation.content.text };
   }),
 
@@ -44,10 +48,14 @@ export const coachHandlers: Handler[] = [
     messages: user.messages.slice(-CHAT_MESSAGES_SHOWN),
   })),
 
-  handle(routes.chat, ({ text, today }, { user }) => {
+  handle(routes.chat, ({ text, today, onPhone }, { user }) => {
     user.messages.push(
       { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      { id: randomId(), role: 'coach', ...answer(text, trainingOf(user, today)).content },
+      {
+        id: randomId(),
+        role: 'coach',
+        ...answer(text, { ...trainingOf(user, today), onPhone }).content,
+      },
     );
     return { messages: user.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),

@@ -5,10 +5,11 @@ import {
   blankDay,
   datesFrom,
   getProgram,
+  isTrainingDay,
   matchProgram,
+  previousEffortOn,
   readinessOf,
   roundTo,
-  todayIn,
   weekdayOf,
   WEEKDAYS,
   type Entry,
@@ -76,7 +77,7 @@ export function simulateHistory({
   sessions = Infinity,
   hasCardio,
 }: Scenario): SampleHistory {
-  const simulation = createSimulation(seed, GROWTH);
+  const simulation = createSimulation(seed, { level: answers.level ?? 'new', growth: GROWTH });
   const days: ReadinessDay[] = [];
   const cardioDay = WEEKDAYS.findLast(weekday => !answers.weekdays?.includes(weekday));
   let trained = 0;
@@ -89,12 +90,13 @@ export function simulateHistory({
     const { score } = readinessOf(
       readings,
       days.slice(-BASELINE_DAYS),
-      simulation.coach().lastRated?.effort ?? null,
+      previousEffortOn(simulation.coach(), date),
     );
     days.push({ ...readings, score });
 
-    if (trained < sessions && todayIn(simulation.coach(), date).kind === 'program_day') {
+    if (trained < sessions && isTrainingDay(simulation.coach().profile, date)) {
       simulation.train(date, score);
+      simulation.takeOffers(date);
       trained += 1;
     } else if (hasCardio && weekdayOf(date) === cardioDay) {
       logRandomCardio(simulation, date);

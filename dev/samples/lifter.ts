@@ -1,49 +1,85 @@
 import {
+  bellKgOf,
   clamp,
   countTo,
   isComplex,
+  LIFTS,
   movementsOf,
   repsAndSeconds,
   repStepOf,
   sidesOf,
-  type LiftId,
+  type Level,
+  type Lift,
   type SetLog,
   type Target,
 } from '@rung/domain';
 
 type PerformedSet = Omit<SetLog, 'id' | 'loggedAt'>;
 
-/** Does a target as well as it can, and gets stronger for it. */
-export type Lifter = (target: Target) => PerformedSet[];
+export type Body = {
+  level: Level;
+  /** The share of strength that a pattern's first session adds. Later ones add less. */
+  growth: number;
+  /** How far each pattern's strength may lie from what is usual at the level, as a share. */
+  unevenness?: number;
+  /** What the lifter answers in turn for the sets that they complete, however those felt. */
+  ratings?: number[];
+};
+
+/** Does a target as well as it can, and gets stronger for it. On a bad day `form` is under 1. */
+export type Lifter = (target: Target, form?: number) => PerformedSet[];
+
+/** The heaviest single rep of a lift of the medium class. */
+const USUAL_STRENGTH_KG: Record<Level, number> = { new: 20, intermediate: 31, advanced: 41 };
+
+const LEVERAGE: Record<Lift['loadClass'], number> = {
+  lightest: 0.7,
+  light: 0.8,
+  medium: 1,
+  heavy: 1.35,
+  barbell: 2.2,
+  bodyweight: 1,
+};
 
 /** Part of every lift is moving the body, so a bell a third heavier is not a third harder. */
 const BODY_SHARE_KG = 8;
+const BODYWEIGHT_LIFT_KG = 9;
 const REPS_LOST_EACH_ROUND = 0.3;
-const SPARE_REPS_AT_FIRST = 2;
 
-/**
- * A simulated lifter, whose reps follow Epley's formula.
- * `growth` is the share of strength that their first session adds; later ones add less.
- */
-export function createLifter(growth: number, random: () => number): Lifter {
-  const abilities = new Map<LiftId, { strength: number; sessions: number }>();
+/** A simulated lifter, with a strength of their own in each pattern. Their reps follow Epley's formula. */
+export function createLifter(
+  { level, growth, unevenness = 0, ratings }: Body,
+  random: () => number,
+): Lifter {
+  const abilities = new Map<Lift['pattern'], { strengthKg: number; sessions: number }>();
 
-  return ({ liftId, loadKg, reps, rounds, ranges }) => {
-    const step = repStepOf(liftId);
-    const movedKg = loadKg + BODY_SHARE_KG;
-    const { strength, sessions } = abilities.get(liftId) ?? {
-      strength: movedKg * (1 + (ranges.reps.top / step + SPARE_REPS_AT_FIRST) / 30),
+  function freshReps({ liftId, loadKg }: Target, form: number): number {
+    const { pattern, loadClass } = LIFTS[liftId];
+    const { strengthKg, sessions } = abilities.get(pattern) ?? {
+      strengthKg: USUAL_STRENGTH_KG[level] * (1 + unevenness * (2 * random() - 1)),
       sessions: 0,
     };
-    abilities.set(liftId, {
-      strength: strength * (1 + growth / (1 + sessions / 20)),
+    abilities.set(pattern, {
+      strengthKg: strengthKg * (1 + growth / (1 + sessions / 20)),
       sessions: sessions + 1,
     });
 
-    const freshReps = 30 * (strength / movedKg - 1) + (random() - 0.5) * 2;
+    const bestKg = strengthKg * LEVERAGE[loadClass] * form + BODY_SHARE_KG;
+    const movedKg =
+      (loadClass === 'bodyweight' ? BODYWEIGHT_LIFT_KG : bellKgOf(liftId, loadKg)) + BODY_SHARE_KG;
+    return 30 * (bestKg / movedKg - 1) + (random() - 0.5) * 2;
+  }
+
+  return (target, form = 1) => {
+    const { liftId, loadKg, reps, rounds } = target;
+    const step = repStepOf(liftId);
+    const fresh = freshReps(target, form);
+
     return countTo(rounds).flatMap(round => {
-      const possible = Math.max(0, freshReps - (round - 1) * REPS_LOST_EACH_ROUND);
+      const possible = Math.max(0, fresh - (round - 1) * REPS_LOST_EACH_ROUND);
       const done = Math.min(reps / step, Math.floor(possible));
+      const felt = clamp(Math.round(10 - (possible - done)), 4, 10);
+      const rating = done * step === reps ? ratings?.[round % ratings.length] : undefined;
       return sidesOf(liftId).flatMap(side =>
         movementsOf(liftId).map((exerciseId): PerformedSet => ({
           liftId,
@@ -54,7 +90,7 @@ export function createLifter(growth: number, random: () => number): Lifter {
           video: null,
           ...repsAndSeconds(liftId, done * step),
           loadKg,
-          effort: clamp(Math.round(10 - (possible - done)), 5, 10),
+          effort: rating ?? felt,
         })),
       );
     });

@@ -27,6 +27,7 @@ export type Routes = {
   Camera: { exerciseId: ExerciseId; movement: CountedMovement };
   Video: { exerciseId: ExerciseId };
   Summary: { sessionId: string };
+  Offers: undefined;
   LiftGuide: { liftId: LiftId };
   Lesson: { lessonId: LessonId };
   LiftPicker: undefined;

@@ -1,7 +1,8 @@
+import { NO_ADAPTATION } from '@rung/domain';
 import { z } from 'zod';
-import { adaptation, target } from './history.ts';
+import { adaptation, MOST_TARGETS, target } from './history.ts';
 import type { Route } from './route.ts';
-import { id, localDate, emptyObject, plainText } from './values.ts';
+import { emptyObject, id, listUpTo, localDate, plainText } from './values.ts';
 
 export const FREE_READS = 2;
 export const READ_KINDS = ['session', 'weekly', 'monthly', 'last30', 'brief'] as const;
@@ -11,6 +12,14 @@ export const CHAT_MESSAGES_SHOWN = 200;
 
 /** The user's own date. Left out, it is the date in UTC. */
 const today = localDate.optional();
+
+/** What only the phone knows of today, so that the coach describes the session that Home shows. */
+const onPhone = z
+  .object({
+    accepted: adaptation.nullable(),
+    openTargets: listUpTo(MOST_TARGETS, target).nullable(),
+  })
+  .default({ accepted: NO_ADAPTATION, openTargets: null });
 
 const coachText = z.object({
   text: z.string(),
@@ -22,7 +31,7 @@ const coachText = z.object({
 const chatMessage = coachText.extend({ id, role: z.enum(['user', 'coach']) });
 
 const readRequest = z
-  .object({ kind: z.enum(READ_KINDS), sessionId: id.optional(), today })
+  .object({ kind: z.enum(READ_KINDS), sessionId: id.optional(), today, onPhone })
   .refine(({ kind, sessionId }) => (kind === 'session') === (sessionId !== undefined), {
     path: ['sessionId'],
     error: 'Give it for a session read, and no other',
@@ -47,7 +56,7 @@ export const coachRoutes = {
     method: 'POST',
     path: '/ai/adapt',
     access: 'paid',
-    input: adaptation,
+    input: adaptation.extend({ today }),
     reply: z.object({ before: z.array(target), after: z.array(target), text: z.string() }),
   },
   chat: {
@@ -55,7 +64,7 @@ export const coachRoutes = {
     method: 'POST',
     path: '/ai/chat',
     access: 'paid',
-    input: z.object({ text: plainText(500), today }),
+    input: z.object({ text: plainText(500), today, onPhone }),
     reply: z.object({ messages: z.array(chatMessage) }),
   },
   getChat: {

@@ -40,6 +40,8 @@ import {
   wholeWithin,
 } from './values.ts';
 
+export const MOST_TARGETS = 100;
+
 export const adaptation = z.object({
   painAreas: listUpTo(BODY_AREAS.length, z.enum(BODY_AREAS)).default([]),
   isTired: z.boolean().default(false),
@@ -117,7 +119,7 @@ export const session = entry.extend({
   readiness: score.nullable(),
   plan: plan.nullable(),
   adaptation: adaptation.nullable().default(null),
-  targets: listUpTo(20, target),
+  targets: listUpTo(MOST_TARGETS, target),
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
 }) satisfies z.ZodType<Session>;
@@ -132,7 +134,14 @@ export const trainingChoice = z.discriminatedUnion('kind', [
   entry.extend({ kind: z.literal('skip_day'), enrollmentId: id, dayIndex }),
   entry.extend({ kind: z.literal('see_paywall') }),
   entry.extend({ kind: z.literal('move_bell'), liftId, loadKg }),
-  entry.extend({ kind: z.literal('take_up_lift'), liftId, loadKg, ranges }),
+  entry.extend({
+    kind: z.literal('take_up_lift'),
+    liftId,
+    loadKg,
+    ranges,
+    earnedWith: liftId.optional(),
+  }),
+  entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
 ]);
 

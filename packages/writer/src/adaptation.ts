@@ -4,13 +4,13 @@ import {
   estimatedSeconds,
   isProfileComplete,
   loadsAnyOf,
-  nextDay,
+  planToday,
   plural,
-  prescribe,
   sum,
   TIRED_PERCENT,
   type Adaptation,
   type CoachState,
+  type LocalDate,
   type Target,
 } from '@rung/domain';
 import type { Draft } from './draft.ts';
@@ -50,11 +50,17 @@ function aboutTime(before: Target[], adaptation: Adaptation): string | null {
 export function adaptNextSession(
   coach: CoachState,
   adaptation: Adaptation,
+  today: LocalDate,
 ): { before: Target[]; after: Target[]; explanation: Draft } {
   if (!isProfileComplete(coach.profile)) {
     throw new ApiError(409, 'There is no session to adapt until the profile is complete.');
   }
-  const before = prescribe(coach, nextDay(coach));
+  const before = planToday(coach, {
+    date: today,
+    readiness: null,
+    accepted: null,
+    openTargets: null,
+  }).targets;
   const after = adapt(before, adaptation);
   const isTraining = after.length > 0;
   const isAboutPain = adaptation.painAreas.length > 0;

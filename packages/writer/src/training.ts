@@ -1,9 +1,12 @@
 import {
+  blankDay,
   INITIAL_COACH_STATE,
   isSession,
   LIFT_IDS,
-  nextDay,
-  prescribe,
+  NO_ADAPTATION,
+  planToday,
+  previousEffortOn,
+  readinessOf,
   replay,
   totalsOf,
   type CoachState,
@@ -11,10 +14,13 @@ import {
   type LiftId,
   type LiftReport,
   type LocalDate,
+  type Readiness,
   type ReadinessDay,
   type Report,
   type SessionTotals,
+  type Situation,
   type Target,
+  type Today,
 } from '@rung/domain';
 
 export const RECENT_SESSIONS = 60;
@@ -24,6 +30,7 @@ export const RECENT_DAYS = 120;
 export type Training = {
   today: LocalDate;
   coach: CoachState;
+  onPhone: Pick<Situation, 'accepted' | 'openTargets'>;
   /** The latest sessions, or for a session read, those that lead up to it. */
   recent: Report[];
   /** Every session of the period that is asked about, and maybe more. */
@@ -67,9 +74,19 @@ export function liftsTrainedNow({ recent }: Training): LiftId[] {
   return liftsIn(recent.slice(-SESSIONS_IN_ROTATION));
 }
 
+export function readinessToday({ today, days, coach }: Training): Readiness {
+  const signals = days.find(({ date }) => date === today) ?? blankDay(today);
+  return readinessOf(signals, days, previousEffortOn(coach, today));
+}
+
+export function todaysPlan(training: Training): Today {
+  const { coach, today, onPhone } = training;
+  return planToday(coach, { ...onPhone, date: today, readiness: readinessToday(training).score });
+}
+
 /** The targets of the program's next session, and none without a program. */
-export function plannedTargets({ coach }: Training): Target[] {
-  return coach.enrollment ? prescribe(coach, nextDay(coach)) : [];
+export function plannedTargets(training: Training): Target[] {
+  return training.coach.enrollment ? todaysPlan(training).targets : [];
 }
 
 /** For a history that is all in memory. */
@@ -88,5 +105,13 @@ export function trainingFrom(
   const end = upToSessionId
     ? reports.findIndex(({ sessionId }) => sessionId === upToSessionId) + 1
     : reports.length;
-  return { today, coach, recent: reports.slice(0, end).slice(-RECENT_SESSIONS), totals, days };
+  const onPhone = { accepted: NO_ADAPTATION, openTargets: null };
+  return {
+    today,
+    coach,
+    onPhone,
+    recent: reports.slice(0, end).slice(-RECENT_SESSIONS),
+    totals,
+    days,
+  };
 }

@@ -84,7 +84,7 @@ describe('a database as the first release left it', () => {
   });
 
   it('prescribes each lift with the same bell', async () => {
-    const targets = (await lifter.post('/ai/adapt')).body.before;
+    const targets = (await lifter.post('/ai/adapt', { today: '2027-01-01' })).body.before;
 
     expect(Object.fromEntries(targets.map(({ liftId, loadKg }) => [liftId, loadKg]))).toMatchObject(
       {

@@ -10,21 +10,24 @@ import { saveChoice } from '@/data/local/rows';
 import type { UserContext } from './context';
 import { refreshAndSync } from './refresh';
 import { discardIfUntouched } from './session/finish';
+import { represcribeOpenSession } from './session/represcribe';
 
 export function choose(context: UserContext, details: ChoiceDetails): void {
   const { services, storage, training } = context;
-  // A session that was only looked at would otherwise keep the targets from before this choice.
-  discardIfUntouched(context);
+
   const at = nextEntryAt(training.getState().coach, services.clock.now());
   saveChoice(storage, { ...details, id: services.newId(), at });
   refreshAndSync(context);
+  represcribeOpenSession(context);
 }
 
 export function changeProfile(context: UserContext, changes: Partial<Profile>): void {
   choose(context, { kind: 'change_profile', changes });
 }
 
+/** A session of the old program that has nothing in it is closed. */
 export function startProgram(context: UserContext, { id }: Program): void {
+  discardIfUntouched(context);
   choose(context, { kind: 'start_program', programId: id, continuesAtWeek: null });
 }
 

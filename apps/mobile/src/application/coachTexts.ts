@@ -1,9 +1,16 @@
 import { routes, type ChatMessage, type CoachText, type ReadKind } from '@rung/contract';
-import { withReadiness, type Adaptation, type Target } from '@rung/domain';
+import {
+  withReadiness,
+  type Adaptation,
+  type LocalDate,
+  type Situation,
+  type Target,
+} from '@rung/domain';
 import { callApi } from './callApi';
 import type { UserContext } from './context';
 import { hasStatus } from './errors';
 import { refreshEntitlement, saveSubscription } from './subscription';
+import { situationOf } from './today';
 
 /** The coach writes from what the server holds, so everything is synced first. */
 async function askCoach<Reply>(context: UserContext, ask: () => Promise<Reply>): Promise<Reply> {
@@ -14,6 +21,14 @@ async function askCoach<Reply>(context: UserContext, ask: () => Promise<Reply>):
     if (hasStatus(error, 402)) await refreshEntitlement(context);
     throw error;
   }
+}
+
+function aboutToday({ training }: UserContext): {
+  today: LocalDate;
+  onPhone: Pick<Situation, 'accepted' | 'openTargets'>;
+} {
+  const { date, accepted, openTargets } = situationOf(training.getState());
+  return { today: date, onPhone: { accepted, openTargets } };
 }
 
 export type WantedRead = { kind: ReadKind; sessionId?: string };
@@ -30,7 +45,7 @@ export function cachedRead(
 export async function fetchRead(context: UserContext, wanted: WantedRead): Promise<CoachText> {
   const { today } = context.training.getState();
   const { freeReadsLeft, ...writing } = await askCoach(context, () =>
-    callApi(context, routes.read, { ...wanted, today }),
+    callApi(context, routes.read, { ...wanted, ...aboutToday(context) }),
   );
   context.storage.set(`read/${wanted.sessionId ?? wanted.kind}`, { date: today, writing });
   saveSubscription(context, { freeReadsLeft });
@@ -48,9 +63,8 @@ export async function fetchChat(context: UserContext): Promise<ChatMessage[]> {
 }
 
 export async function askQuestion(context: UserContext, text: string): Promise<ChatMessage[]> {
-  const { today } = context.training.getState();
   const { messages } = await askCoach(context, () =>
-    callApi(context, routes.chat, { text, today }),
+    callApi(context, routes.chat, { text, ...aboutToday(context) }),
   );
   context.storage.set('chat', messages);
   return messages;
@@ -62,6 +76,7 @@ export async function rebuildSession(
   context: UserContext,
   adaptation: Adaptation,
 ): Promise<Rebuilt> {
-  const asked = withReadiness(adaptation, context.training.getState().readiness.score);
+  const { today, readiness } = context.training.getState();
+  const asked = { ...withReadiness(adaptation, readiness.score), today };
   return { adaptation, ...(await askCoach(context, () => callApi(context, routes.adapt, asked))) };
 }

@@ -12,8 +12,8 @@ import { readSession, saveDeletion, saveEditedSession } from '@/data/local/rows'
 import { saveCardioSession } from './cardio/log';
 import type { UserContext } from './context';
 import { refreshAndSync } from './refresh';
-import { discardIfUntouched } from './session/finish';
 import { idsIn } from './session/open';
+import { represcribeOpenSession } from './session/represcribe';
 
 /** What replaying the coaching after a correction changed. */
 export type Consequences = Differences & {
@@ -26,12 +26,12 @@ function withConsequences(
   sessionId: string,
   change: () => void,
 ): Consequences {
-  discardIfUntouched(context);
   const was = context.training.getState();
   const before = was.history.pastSession(sessionId)?.report.decision;
 
   change();
   refreshAndSync(context);
+  represcribeOpenSession(context);
 
   const is = context.training.getState();
   const after = is.history.pastSession(sessionId)?.report.decision;

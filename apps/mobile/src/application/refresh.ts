@@ -2,6 +2,7 @@ import {
   addDays,
   BASELINE_DAYS,
   localDateOf,
+  previousEffortOn,
   readinessOf,
   type CoachState,
   type LocalDate,
@@ -21,7 +22,7 @@ export function readCoaching(storage: UserStorage, coach: CoachState, today: Loc
   const readiness = readinessOf(
     readDay(storage, today),
     earlierDays,
-    coach.lastRated?.effort ?? null,
+    previousEffortOn(coach, today),
   );
   return { today, coach, history, readiness };
 }

@@ -16,6 +16,7 @@ import { PastSessionScreen } from '@/features/history/PastSessionScreen';
 import { LessonScreen } from '@/features/lessons/LessonScreen';
 import { LiftGuideScreen } from '@/features/lifts/LiftGuideScreen';
 import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
+import { OffersScreen } from '@/features/offers/OffersScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import { BellsScreen } from '@/features/profile/BellsScreen';
@@ -56,6 +57,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Session" component={SessionScreen} options={FROM_BELOW} />
           <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="Offers" component={OffersScreen} />
           <Stack.Screen name="LiftPicker" component={LiftPickerScreen} />
           <Stack.Screen name="Cardio" component={CardioScreen} />
           <Stack.Screen name="LiveCardio" component={LiveCardioScreen} options={FROM_BELOW} />

@@ -40,3 +40,10 @@ export function variantsOf(liftId: LiftId): LiftId[] {
 export function repStepOf(liftId: LiftId): number {
   return LIFTS[liftId].measure === 'seconds' ? 5 : 1;
 }
+
+const SLOW_PATTERNS: Lift['pattern'][] = ['hinge', 'squat', 'lunge', 'push', 'pull'];
+
+/** A lift that ends when strength runs out, and not when speed or form does. */
+export function isSlowLift(liftId: LiftId): boolean {
+  return SLOW_PATTERNS.includes(LIFTS[liftId].pattern);
+}

@@ -81,15 +81,17 @@ export function rangesIn({ family, daysPerWeek }: Program, liftId: LiftId): Rang
   const isSupport = WEEK_ORDER[daysPerWeek].some(kind =>
     SUPPORT_LIFTS[family.level][kind].some(id => id === liftId),
   );
-  return isSupport || isMainLift(family, liftId) ? rangesOf(family, liftId) : null;
+  return isSupport || mainLiftsOf(family).includes(liftId) ? rangesOf(family, liftId) : null;
 }
 
-function isMainLift(family: Family, liftId: LiftId): boolean {
-  return family.mainLifts.some(({ lift, later }) => lift === liftId || later?.lift === liftId);
+export function mainLiftsOf({ mainLifts }: Family): LiftId[] {
+  return mainLifts.flatMap(({ lift, later }) => (later ? [lift, later.lift] : [lift]));
 }
 
 function rangesOf(family: Family, liftId: LiftId): Ranges {
-  return isMainLift(family, liftId) ? mainRanges(family, liftId) : supportRanges(family, liftId);
+  return mainLiftsOf(family).includes(liftId)
+    ? mainRanges(family, liftId)
+    : supportRanges(family, liftId);
 }
 
 function isEasyDay(kind: DayKind): boolean {

@@ -3,7 +3,7 @@ import type { BodyArea } from '../catalogue/lift.ts';
 import { EXERCISES, movementsOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
-import { estimatedSeconds } from './prescribe.ts';
+import { estimatedSeconds, reduceTarget } from './prescribe.ts';
 
 export const NO_ADAPTATION: Adaptation = { painAreas: [], isTired: false, minutes: null };
 
@@ -24,25 +24,22 @@ export function loadsAnyOf(liftId: LiftId, areas: BodyArea[]): boolean {
   return movementsOf(liftId).some(id => EXERCISES[id].areas.some(area => areas.includes(area)));
 }
 
-function reduce(target: Target, changes: Partial<Target>): Target {
-  const { reps, rounds } = target.reducedFrom ?? target;
-  return { ...target, ...changes, reducedFrom: { reps, rounds } };
-}
-
 function withFewerReps(target: Target): Target {
   const step = repStepOf(target.liftId);
   const reps = Math.max(1, Math.round((target.reps * TIRED_PERCENT) / (100 * step))) * step;
-  return reduce(target, { reps });
+  return reduceTarget(target, { reps });
 }
 
 /** Takes a round from the lift with most, the later on a tie. When all have one, the last goes. */
-function fitInto(targets: Target[], minutes: number): Target[] {
+function trimToMinutes(targets: Target[], minutes: number): Target[] {
   if (estimatedSeconds(targets) <= minutes * 60) return targets;
   const most = Math.max(...targets.map(({ rounds }) => rounds));
-  if (most === 1) return fitInto(targets.slice(0, -1), minutes);
+  if (most === 1) return trimToMinutes(targets.slice(0, -1), minutes);
   const trimmed = targets.findLast(({ rounds }) => rounds === most);
-  return fitInto(
-    targets.map(target => (target === trimmed ? reduce(target, { rounds: most - 1 }) : target)),
+  return trimToMinutes(
+    targets.map(target =>
+      target === trimmed ? reduceTarget(target, { rounds: most - 1 }) : target,
+    ),
     minutes,
   );
 }
@@ -50,5 +47,16 @@ function fitInto(targets: Target[], minutes: number): Target[] {
 export function adapt(targets: Target[], { painAreas, isTired, minutes }: Adaptation): Target[] {
   const painless = targets.filter(({ liftId }) => !loadsAnyOf(liftId, painAreas));
   const rested = isTired ? painless.map(withFewerReps) : painless;
-  return minutes === null ? rested : fitInto(rested, minutes);
+  return minutes === null ? rested : trimToMinutes(rested, minutes);
+}
+
+/** The part of an adaptation that changes these targets, so that nothing claims a trim that never was. */
+export function effectivePart(adaptation: Adaptation, targets: Target[]): Adaptation {
+  const { painAreas, isTired, minutes } = adaptation;
+  const untrimmedS = estimatedSeconds(adapt(targets, { ...adaptation, minutes: null }));
+  return {
+    painAreas: painAreas.filter(area => targets.some(({ liftId }) => loadsAnyOf(liftId, [area]))),
+    isTired,
+    minutes: minutes !== null && untrimmedS > minutes * 60 ? minutes : null,
+  };
 }

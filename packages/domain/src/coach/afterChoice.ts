@@ -1,111 +1,97 @@
-import type { ByLift } from '../catalogue/byLift.ts';
-import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { omit } from '../catalogue/byLift.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import type { Choice } from '../history/choice.ts';
-import type { Profile } from '../profile.ts';
-import { isTooHeavyToStart, lighterLoad, ownedLoads } from './loads.ts';
-import { cautiousStart, changeBell, startPosition, type Position } from './position.ts';
-import { passDay } from './queue.ts';
+import { hasEarnedBell, hasEarnedHarderLift, newLiftState, type LiftState } from './liftState.ts';
+import { heavierLoad, usesBell } from './loads.ts';
+import { cautiousStart, changeBell } from './position.ts';
+import { passDay, queuedDay } from './queue.ts';
 import type { ReplayState } from './state.ts';
 
-/** Returning null from `move` forgets the position, so that the lift starts as if it were new. */
-function movePositions(
-  coach: ReplayState,
-  move: (liftId: LiftId, position: Position) => Position | null,
-): ByLift<Position> {
-  const positions: ByLift<Position> = {};
-  for (const liftId of LIFT_IDS) {
-    const position = coach.positions[liftId];
-    const moved = position && move(liftId, position);
-    if (moved) positions[liftId] = moved;
-  }
-  return positions;
-}
-
-function withoutBell(liftId: LiftId, position: Position, profile: Profile): Position | null {
-  const lighterKg = lighterLoad(liftId, position.loadKg, profile);
-  if (lighterKg !== null) return changeBell(liftId, position, lighterKg);
-  const [lightestKg] = ownedLoads(liftId, profile);
-  if (lightestKg === undefined || isTooHeavyToStart(liftId, lightestKg, profile.level)) return null;
-  return changeBell(liftId, position, lightestKg);
-}
-
-function changeProfile(coach: ReplayState, changes: Partial<Profile>): ReplayState {
-  const profile = { ...coach.profile, ...changes };
-  // A lift is replaced for want of a lighter bell, so getting one brings it back.
-  const returning = coach.replacedLifts.filter(
-    liftId => lighterLoad(liftId, coach.positions[liftId]?.loadKg ?? 0, profile) !== null,
-  );
-  const positions = movePositions(coach, (liftId, position) => {
-    const owns = (someone: Profile): boolean =>
-      ownedLoads(liftId, someone).includes(position.loadKg);
-    const mustMove = (owns(coach.profile) && !owns(profile)) || returning.includes(liftId);
-    return mustMove ? withoutBell(liftId, position, profile) : position;
-  });
-  const replacedLifts = coach.replacedLifts.filter(liftId => !returning.includes(liftId));
-  return { ...coach, profile, positions, replacedLifts };
-}
+type ChoiceOf<Kind extends Choice['kind']> = Choice & { kind: Kind };
 
 function startProgram(
-  coach: ReplayState,
-  { id, programId, continuesAtWeek }: Choice & { kind: 'start_program' },
+  state: ReplayState,
+  { id, programId, continuesAtWeek }: ChoiceOf<'start_program'>,
 ): ReplayState {
-  const continued = continuesAtWeek === null ? null : coach.enrollment;
-  const enrollment = {
-    id,
-    programId,
-    nextDayIndex: ((continuesAtWeek ?? 1) - 1) * getProgram(programId).daysPerWeek,
-    lastSessionDate: continued?.lastSessionDate ?? null,
-    firstPerformances: continued?.firstPerformances ?? {},
-  };
-  return { ...coach, enrollment };
+  const { enrollment } = state;
+  if (continuesAtWeek === null || enrollment === null) {
+    return {
+      ...state,
+      enrollment: { id, programId, nextDayIndex: 0, lastSessionDate: null, firstPerformances: {} },
+    };
+  }
+
+  const program = getProgram(programId);
+  const nextDayIndex = queuedDay(enrollment).isRetest
+    ? dayCountOf(program)
+    : (continuesAtWeek - 1) * program.daysPerWeek;
+  return { ...state, enrollment: { ...enrollment, id, programId, nextDayIndex } };
 }
 
-function easeBack(
-  coach: ReplayState,
-  { date, goLighter }: Choice & { kind: 'ease_back' },
-): ReplayState {
-  const positions = movePositions(coach, (liftId, { loadKg, reps, ranges }) => {
-    const lighterKg = goLighter ? lighterLoad(liftId, loadKg, coach.profile) : null;
-    if (lighterKg !== null) return startPosition(lighterKg, ranges);
-    // Someone below the start of the ladder must not come back to more than they left.
-    return { ...startPosition(loadKg, ranges), reps: Math.min(reps, ranges.reps.start) };
-  });
-  return { ...coach, positions, easedBackDate: date };
+function changeLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplayState {
+  const before = state.lifts[liftId];
+  const undo = before?.undo ?? { to: before ?? null };
+  return { ...state, lifts: { ...state.lifts, [liftId]: { ...lift, undo } } };
 }
 
-function withPosition(coach: ReplayState, liftId: LiftId, position: Position): ReplayState {
+/** A correction can take away what had earned the bell, and the move then never happened. */
+function moveBell(state: ReplayState, { liftId, loadKg, at }: ChoiceOf<'move_bell'>): ReplayState {
+  const lift = state.lifts[liftId];
+  if (!lift || !hasEarnedBell(lift)) return state;
+  // A corrected load can also leave it earning a lighter bell than the one that was taken.
+  if (usesBell(liftId) && heavierLoad(liftId, lift.position.loadKg, state.profile) !== loadKg)
+    return state;
+  return changeLift(state, liftId, newLiftState(changeBell(liftId, lift.position, loadKg), at));
+}
+
+function takeUpLift(
+  state: ReplayState,
+  { liftId, loadKg, ranges, earnedWith, at }: ChoiceOf<'take_up_lift'>,
+): ReplayState {
+  const before = state.lifts[liftId];
+  if (earnedWith) {
+    const variant = state.lifts[earnedWith];
+    if (!variant || !hasEarnedHarderLift(variant, before)) return state;
+  }
+  const lift = newLiftState(cautiousStart(liftId, loadKg, ranges), at);
+  return changeLift(state, liftId, { ...lift, isRetried: before?.isTooHeavy ?? false });
+}
+
+function undoLiftChange(state: ReplayState, liftId: LiftId): ReplayState {
+  const undo = state.lifts[liftId]?.undo;
+  if (!undo) return state;
   return {
-    ...coach,
-    positions: { ...coach.positions, [liftId]: position },
-    replacedLifts: coach.replacedLifts.filter(replaced => replaced !== liftId),
+    ...state,
+    lifts: undo.to ? { ...state.lifts, [liftId]: undo.to } : omit(state.lifts, [liftId]),
   };
 }
 
-export function afterChoice(coach: ReplayState, choice: Choice): ReplayState {
+function easeBack(state: ReplayState, { date, at, goLighter }: ChoiceOf<'ease_back'>): ReplayState {
+  const lighterAt = goLighter ? at : (state.easeBack?.lighterAt ?? null);
+  return { ...state, easeBack: { date, at, lighterAt } };
+}
+
+export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
   switch (choice.kind) {
     case 'change_profile':
-      return changeProfile(coach, choice.changes);
+      return { ...state, profile: { ...state.profile, ...choice.changes } };
     case 'start_program':
-      return startProgram(coach, choice);
+      return startProgram(state, choice);
     case 'skip_day':
-      return coach.enrollment?.id === choice.enrollmentId
-        ? passDay(coach, coach.enrollment, choice.dayIndex)
-        : coach;
-    case 'move_bell': {
-      const position = coach.positions[choice.liftId];
-      if (!position) return coach;
-      return withPosition(coach, choice.liftId, changeBell(choice.liftId, position, choice.loadKg));
-    }
+      return state.enrollment?.id === choice.enrollmentId
+        ? passDay(state, state.enrollment, choice.dayIndex)
+        : state;
+    case 'move_bell':
+      return moveBell(state, choice);
     case 'take_up_lift':
-      return withPosition(
-        coach,
-        choice.liftId,
-        cautiousStart(choice.liftId, choice.loadKg, choice.ranges),
-      );
+      return takeUpLift(state, choice);
+    case 'undo_lift_change':
+      return undoLiftChange(state, choice.liftId);
     case 'see_paywall':
-      return { ...coach, hasSeenPaywall: true };
+      return { ...state, hasSeenPaywall: true };
     case 'ease_back':
-      return easeBack(coach, choice);
+      return easeBack(state, choice);
   }
 }

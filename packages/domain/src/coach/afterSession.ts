@@ -1,46 +1,48 @@
+import type { Instant } from '../calendar.ts';
+import type { ByLift } from '../catalogue/byLift.ts';
+import { liftStateAfter } from './decide.ts';
+import type { LiftState } from './liftState.ts';
 import { passDay } from './queue.ts';
 import type { Report } from './report.ts';
 import type { ReplayState } from './state.ts';
 
-function moveLifts(
-  coach: ReplayState,
-  { lifts }: Report,
-): Pick<ReplayState, 'positions' | 'lastAttempts' | 'replacedLifts'> {
-  const positions = { ...coach.positions };
-  const lastAttempts = { ...coach.lastAttempts };
-  const replaced = new Set(coach.replacedLifts);
-
-  for (const { liftId, performance, outcome } of lifts) {
-    const isFull = outcome?.isReduced === false;
-    const fullRounds = isFull ? performance.rounds : (lastAttempts[liftId]?.fullRounds ?? null);
-    lastAttempts[liftId] = { effort: performance.effort, fullRounds };
-    if (!outcome) continue;
-    positions[liftId] = outcome.next;
-    if (outcome.change === 'easier_variant') replaced.add(liftId);
-    else replaced.delete(liftId);
+function moveLifts(state: ReplayState, { lifts }: Report, at: Instant): ByLift<LiftState> {
+  const moved = { ...state.lifts };
+  for (const { liftId, outcome } of lifts) {
+    if (outcome) moved[liftId] = liftStateAfter(outcome, state.lifts[liftId], at);
   }
-  return { positions, lastAttempts, replacedLifts: [...replaced] };
+  return moved;
 }
 
-function moveQueue(coach: ReplayState, { plan, date, lifts }: Report): ReplayState {
-  const { enrollment } = coach;
-  if (!enrollment || plan?.enrollmentId !== enrollment.id) return coach;
+function moveQueue(state: ReplayState, { plan, date, lifts }: Report): ReplayState {
+  const { enrollment } = state;
+  if (!enrollment || plan?.enrollmentId !== enrollment.id) return state;
 
   const firstPerformances = { ...enrollment.firstPerformances };
   for (const { liftId, performance, outcome } of lifts) {
     if (outcome) firstPerformances[liftId] ??= performance;
   }
-  return passDay(coach, { ...enrollment, lastSessionDate: date, firstPerformances }, plan.dayIndex);
+  return passDay(state, { ...enrollment, lastSessionDate: date, firstPerformances }, plan.dayIndex);
 }
 
-export function afterSession(coach: ReplayState, report: Report): ReplayState {
-  const { date, reps, volumeKg, effort, lifts } = report;
+function lastRatedAfter(
+  { lastRated }: ReplayState,
+  { date, reps, volumeKg, effort }: Report,
+): ReplayState['lastRated'] {
+  if (effort === null) return lastRated;
+
+  if (lastRated && lastRated.date === date && lastRated.effort > effort) return lastRated;
+  return { date, reps, volumeKg, effort };
+}
+
+export function afterSession(state: ReplayState, report: Report, at: Instant): ReplayState {
+  const { date, lifts } = report;
   const trained = {
-    ...coach,
-    ...moveLifts(coach, report),
-    lastRated: effort === null ? coach.lastRated : { date, reps, volumeKg, effort },
+    ...state,
+    lifts: moveLifts(state, report, at),
+    lastRated: lastRatedAfter(state, report),
     lastSessionDate: date,
-    lastLiftingDate: lifts.length > 0 ? date : coach.lastLiftingDate,
+    lastLiftingDate: lifts.length > 0 ? date : state.lastLiftingDate,
   };
   return moveQueue(trained, report);
 }

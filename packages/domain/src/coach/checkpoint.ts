@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { omit, pick } from '../catalogue/byLift.ts';
-import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import type { LiftId } from '../catalogue/ids.ts';
 import { isSession, type Entry } from '../history/entry.ts';
 import { mergeRecords } from '../progress/liftRecord.ts';
 import { replay } from './replay.ts';
@@ -12,7 +12,7 @@ import type { CoachState, ReplayState } from './state.ts';
 // not current is replayed, and `applyCheckpoint` then takes the coach to the next.
 
 /** Raise this with any change to what a replay gives. Every stored replay is then rebuilt. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
 /** What one month of history did to the coach. It leaves out the lifts that the month did not touch. */
 export type Checkpoint = {
@@ -25,18 +25,14 @@ export type Checkpoint = {
 
 export type MonthReplay = { checkpoint: Checkpoint; reports: Report[] };
 
-function liftsTouchedBy(entry: Entry): readonly LiftId[] {
+function liftsTouchedBy(entry: Entry): LiftId[] {
   if (isSession(entry)) return entry.sets.map(set => set.liftId);
-  if ('liftId' in entry) return [entry.liftId];
-  return entry.kind === 'ease_back' || entry.kind === 'change_profile' ? LIFT_IDS : [];
+  if (entry.kind === 'take_up_lift' && entry.earnedWith) return [entry.liftId, entry.earnedWith];
+  return 'liftId' in entry ? [entry.liftId] : [];
 }
 
 function limitedTo({ records: _, ...state }: CoachState, liftIds: LiftId[]): ReplayState {
-  return {
-    ...state,
-    positions: pick(state.positions, liftIds),
-    lastAttempts: pick(state.lastAttempts, liftIds),
-  };
+  return { ...state, lifts: pick(state.lifts, liftIds) };
 }
 
 /** Whether replaying the month from this coach would give what the checkpoint holds already. */
@@ -59,8 +55,7 @@ export function extendMonth(
 
   const before = {
     ...checkpoint.before,
-    positions: { ...checkpoint.before.positions, ...pick(coach.positions, newLiftIds) },
-    lastAttempts: { ...checkpoint.before.lastAttempts, ...pick(coach.lastAttempts, newLiftIds) },
+    lifts: { ...checkpoint.before.lifts, ...pick(coach.lifts, newLiftIds) },
   };
   const start = { ...limitedTo(coach, liftIds), records: checkpoint.after.records };
   const { coach: after, reports } = replay(start, entries);
@@ -82,8 +77,7 @@ export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
 export function applyCheckpoint(coach: CoachState, { liftIds, after }: Checkpoint): CoachState {
   return {
     ...after,
-    positions: { ...omit(coach.positions, liftIds), ...after.positions },
-    lastAttempts: { ...coach.lastAttempts, ...after.lastAttempts },
+    lifts: { ...omit(coach.lifts, liftIds), ...after.lifts },
     records: mergeRecords(coach.records, after.records),
   };
 }

@@ -1,7 +1,8 @@
-import type { ByLift } from '../catalogue/byLift.ts';
+import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { Dose } from '../history/session.ts';
+import { positionOf } from './currentPosition.ts';
 import { prescribe } from './prescribe.ts';
 import { nextDay } from './queue.ts';
 import type { CoachState } from './state.ts';
@@ -11,15 +12,16 @@ export type LiftDifference = { liftId: LiftId; before: Dose | null; after: Dose 
 
 export type Differences = {
   lifts: LiftDifference[];
+  /** Lifts whose move to a heavier bell or a harder lift is no longer earned. */
+  takenBack: { liftId: LiftId; loadKg: number }[];
   /** Set when the queue has moved. */
   nextDay: ProgramDay | null;
 };
 
 function dosesOf(coach: CoachState): ByLift<Dose> {
   const doses: ByLift<Dose> = {};
-  for (const liftId of LIFT_IDS) {
-    if (!coach.replacedLifts.includes(liftId)) doses[liftId] = coach.positions[liftId];
-  }
+  for (const [liftId] of entriesOf(coach.lifts))
+    doses[liftId] = positionOf(coach, liftId) ?? undefined;
   // A lift that has never been trained has no position, but it does have a prescription.
   for (const target of prescribe(coach, nextDay(coach))) doses[target.liftId] = target;
   return doses;
@@ -45,6 +47,9 @@ export function differencesBetween(before: CoachState, after: CoachState): Diffe
       before: was[liftId] ?? null,
       after: is[liftId] ?? null,
     })).filter(lift => !isSameDose(lift.before, lift.after)),
+    takenBack: entriesOf(before.lifts)
+      .filter(([liftId, { undo }]) => undo && !after.lifts[liftId]?.undo)
+      .map(([liftId, { position }]) => ({ liftId, loadKg: position.loadKg })),
     nextDay: hasQueueMoved ? nextDay(after) : null,
   };
 }

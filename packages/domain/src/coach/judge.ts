@@ -1,5 +1,6 @@
-import type { CardioLog, Target } from '../history/session.ts';
-import { amountOf, isInSlot, prescribedSlots, sidesOf, type WorkingSet } from '../history/sets.ts';
+import type { Target } from '../history/session.ts';
+import { amountOf, sidesOf, type Slot, type WorkingSet } from '../history/sets.ts';
+import { LIMITS } from '../limits.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 
@@ -13,8 +14,10 @@ const DECISION_BY_CAUSE = {
   maximal_rounds: 'back_off',
   failed_sets: 'back_off',
   maximal_sessions: 'back_off',
+  stopped_early_again: 'back_off',
+  stopped_early: 'hold',
   missed_reps: 'hold',
-  mixed_loads: 'hold',
+  lighter_load: 'hold',
   high_effort: 'hold',
   low_readiness: 'hold',
   all_done: 'add',
@@ -22,96 +25,116 @@ const DECISION_BY_CAUSE = {
 
 export type Cause = keyof typeof DECISION_BY_CAUSE;
 
-export type Judgement = { decision: Decision; cause: Cause; done: number; asked: number };
+/** `done`, `asked` and the mean `effort` are those of the prescribed sets. */
+export type Judgement = {
+  decision: Decision;
+  cause: Cause;
+  done: number;
+  asked: number;
+  effort: number;
+};
 
 /** One exercise in one session: all that a decision rests on. */
 export type Attempt = {
   target: Target;
+  slots: Slot[];
+  /** What was logged in those slots. Extra sets decide nothing. */
   sets: WorkingSet[];
-  cardio: CardioLog[];
-  workingLoadKg: number;
-  effort: number;
-  previousEffort: number | null;
-  /** The rounds done in the lift's last session that was not reduced. */
-  previousFullRounds: number | null;
+  /** The load that the sets are held to. */
+  loadKg: number;
+  previous: { wasMaximal: boolean; wasShort: boolean } | undefined;
   readiness: number | null;
 };
-
-/** A prescribed set beside what was logged for it. One that was not logged has done 0. */
-type Result = { round: number; done: number; set: WorkingSet | undefined };
 
 export const READINESS_TO_ADD = 40;
 export const EFFORT_TO_QUALIFY = 7;
 export const EFFORT_TO_ADD = 8;
 const MAXIMAL_EFFORT = 9.5;
-const SHORT_PERCENT = 80;
+export const SHORT_PERCENT = 80;
 
-function isShort(done: number, asked: number): boolean {
+export function isShort(done: number, asked: number): boolean {
   return done * 100 < asked * SHORT_PERCENT;
 }
 
-function twoRoundsInARow<Row extends { round: number }>(
-  rows: Row[],
-  holds: (round: Row[]) => boolean,
-): boolean {
-  const rounds = groupBy(rows, row => row.round);
-  for (const [number, round] of rounds) {
-    const following = rounds.get(number + 1);
-    if (following && holds(round) && holds(following)) return true;
-  }
-  return false;
+export function isMaximal(effort: number): boolean {
+  return effort >= MAXIMAL_EFFORT;
 }
 
-function causeToBackOff(
-  { target, sets, effort, previousEffort }: Attempt,
-  results: Result[],
-): Cause | null {
-  const isShortRound = (round: Result[]): boolean =>
-    isShort(sum(round.map(({ done }) => done)), round.length * target.reps);
-  const isMaximal = (value: number | null): boolean => value !== null && value >= MAXIMAL_EFFORT;
-  const failed = results.filter(
-    ({ done, set }) => set?.effort === 10 && isShort(done, target.reps),
+function meanEffort(sets: WorkingSet[]): number {
+  return mean(sets.map(set => set.effort)) ?? 0;
+}
+
+type Round = { done: number; asked: number; effort: number };
+
+function roundsOf({ target, slots, sets }: Attempt): Round[] {
+  return [...groupBy(slots, slot => slot.round)].map(([round, ofRound]) => {
+    const logged = sets.filter(set => set.round === round);
+    return {
+      done: sum(logged.map(amountOf)),
+      asked: ofRound.length * target.reps,
+      effort: meanEffort(logged),
+    };
+  });
+}
+
+function twoInARow(flags: boolean[]): boolean {
+  return flags.some((flag, index) => flag && flags[index + 1]);
+}
+
+/** Every set that was tried went well, and the rest were never tried. */
+function hasStoppedEarly({ target, slots, sets }: Attempt): boolean {
+  return (
+    sets.length < slots.length &&
+    sets.every(set => amountOf(set) >= target.reps && set.effort <= EFFORT_TO_ADD)
+  );
+}
+
+function causeToBackOff(attempt: Attempt): Cause | null {
+  const { target, sets, previous } = attempt;
+  const rounds = roundsOf(attempt);
+  const failed = sets.filter(
+    set => set.effort === LIMITS.effort.max && isShort(amountOf(set), target.reps),
   );
 
-  if (twoRoundsInARow(results, isShortRound)) return 'short_rounds';
-  if (twoRoundsInARow(sets, round => isMaximal(mean(round.map(set => set.effort))))) {
-    return 'maximal_rounds';
-  }
+  if (twoInARow(rounds.map(({ done, asked }) => isShort(done, asked)))) return 'short_rounds';
+  if (twoInARow(rounds.map(({ effort }) => isMaximal(effort)))) return 'maximal_rounds';
   if (failed.length >= 2) return 'failed_sets';
-  if (isMaximal(effort) && isMaximal(previousEffort)) return 'maximal_sessions';
+  if (previous?.wasMaximal && isMaximal(meanEffort(sets))) return 'maximal_sessions';
   return null;
 }
 
-function causeToHold(
-  { target, workingLoadKg, effort, readiness }: Attempt,
-  results: Result[],
-): Cause | null {
-  if (results.some(({ done }) => done < target.reps)) return 'missed_reps';
-  if (results.some(({ set }) => set && set.loadKg < workingLoadKg)) return 'mixed_loads';
-  if (effort > EFFORT_TO_ADD) return 'high_effort';
+function causeToHold({ target, slots, sets, loadKg, readiness }: Attempt): Cause | null {
+  if (sets.length < slots.length || sets.some(set => amountOf(set) < target.reps))
+    return 'missed_reps';
+  if (sets.some(set => set.loadKg < loadKg)) return 'lighter_load';
+  if (meanEffort(sets) > EFFORT_TO_ADD) return 'high_effort';
   if (readiness !== null && readiness < READINESS_TO_ADD) return 'low_readiness';
   return null;
 }
 
-export function judge(attempt: Attempt): Judgement {
-  const { target, sets, cardio } = attempt;
-  const results = prescribedSlots(target, sets, cardio).map(slot => {
-    const set = sets.findLast(candidate => isInSlot(candidate, slot));
-    return { round: slot.round, done: set ? amountOf(set) : 0, set };
-  });
-  const done = sum(sets.map(amountOf));
-  const asked = results.length * target.reps;
-  const cause = isShort(done, asked)
-    ? 'short_total'
-    : (causeToBackOff(attempt, results) ?? causeToHold(attempt, results) ?? 'all_done');
-  return { decision: DECISION_BY_CAUSE[cause], cause, done, asked };
+function causeOf(attempt: Attempt, isShortInAll: boolean): Cause {
+  if (hasStoppedEarly(attempt)) {
+    return isShortInAll && attempt.previous?.wasShort ? 'stopped_early_again' : 'stopped_early';
+  }
+  if (isShortInAll) return 'short_total';
+  return causeToBackOff(attempt) ?? causeToHold(attempt) ?? 'all_done';
 }
 
-/** Whether the attempt counts toward a heavier bell, whatever was prescribed or decided. */
-export function qualifies({ target, sets, workingLoadKg, effort }: Attempt): boolean {
-  if (effort > EFFORT_TO_QUALIFY) return false;
+export function judge(attempt: Attempt): Judgement {
+  const { target, slots, sets } = attempt;
+  const done = sum(sets.map(amountOf));
+  const asked = slots.length * target.reps;
+  const cause = causeOf(attempt, isShort(done, asked));
+  return { decision: DECISION_BY_CAUSE[cause], cause, done, asked, effort: meanEffort(sets) };
+}
+
+/** Whether the attempt counts toward a heavier bell. Extra sets that felt easy enough can help. */
+export function qualifies({ target, sets, loadKg }: Attempt, extraSets: WorkingSet[]): boolean {
+  if (meanEffort(sets) > EFFORT_TO_QUALIFY) return false;
+
   const { reps, rounds } = target.ranges;
-  const topSets = sets.filter(set => amountOf(set) >= reps.top && set.loadKg >= workingLoadKg);
+  const counted = [...sets, ...extraSets.filter(set => set.effort <= EFFORT_TO_QUALIFY)];
+  const topSets = counted.filter(set => amountOf(set) >= reps.top && set.loadKg >= loadKg);
   return sidesOf(target.liftId).every(
     side => topSets.filter(set => set.side === side).length >= rounds.top,
   );

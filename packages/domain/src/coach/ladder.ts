@@ -1,20 +1,20 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS, repStepOf } from '../catalogue/lifts.ts';
-import { clamp } from '../numbers.ts';
 import type { Profile } from '../profile.ts';
-import { heavierLoad, lighterLoad } from './loads.ts';
-import { changeBell, hasEarnedBell, repFloor, type Position } from './position.ts';
+import { lighterLoad } from './loads.ts';
+import { repFloor, type Position } from './position.ts';
 
 type Change =
   | 'more_reps'
   | 'more_rounds'
   | 'less_rest'
-  | 'round_waits'
+  | 'fewer_rounds'
   | 'none'
   | 'fewer_reps'
   | 'lighter_load'
   | 'easier_variant';
 
+/** For a lighter load or an easier variant, `next` is the place that failed, and `prescribe` finds the new one. */
 export type LadderStep = { change: Change; next: Position };
 
 const REST_STEP_S = 15;
@@ -29,8 +29,7 @@ function stopsAtTop(liftId: LiftId): boolean {
 export function stepUp(
   liftId: LiftId,
   position: Position,
-  lowestSet: number,
-  profile: Profile,
+  { lowestSet, isEarningBell }: { lowestSet: number; isEarningBell: boolean },
 ): LadderStep {
   const { reps, rounds, restS, ranges } = position;
   const step = repStepOf(liftId);
@@ -49,8 +48,6 @@ export function stepUp(
     return { change: 'less_rest', next: { ...position, restS: restS - REST_STEP_S } };
   }
 
-  const isEarningBell =
-    !hasEarnedBell(position) && heavierLoad(liftId, position.loadKg, profile) !== null;
   if (isEarningBell || stopsAtTop(liftId) || reps >= 2 * ranges.reps.top) {
     return { change: 'none', next: position };
   }
@@ -76,13 +73,12 @@ export function stepDown(
     };
   }
 
-  const lighterKg = lighterLoad(liftId, position.loadKg, profile);
-  if (lighterKg !== null) {
-    return { change: 'lighter_load', next: changeBell(liftId, position, lighterKg) };
-  }
+  if (lighterLoad(liftId, position.loadKg, profile) !== null)
+    return { change: 'lighter_load', next: position };
   if (LIFTS[liftId].easier) return { change: 'easier_variant', next: position };
-  if (isAtFloor) return { change: 'none', next: position };
-  return { change: 'fewer_reps', next: { ...position, reps: floor } };
+  if (!isAtFloor) return { change: 'fewer_reps', next: { ...position, reps: floor } };
+  if (position.rounds === 1) return { change: 'none', next: position };
+  return { change: 'fewer_rounds', next: { ...position, rounds: position.rounds - 1 } };
 }
 
 export type LadderStage = {
@@ -91,28 +87,24 @@ export type LadderStage = {
   climbed: number;
 };
 
-export function ladderStages(liftId: LiftId, position: Position): LadderStage[] {
-  const { reps, rounds, restS } = position.ranges;
-  const stage = (
-    kind: LadderStage['kind'],
-    span: number,
-    gained: number,
-    step: number,
-  ): LadderStage => ({
-    kind,
-    steps: span / step,
-    climbed: clamp(gained, 0, span) / step,
-  });
-  // After a back-off or a much heavier bell, the climb begins below the program's start.
-  const lowestReps = Math.min(reps.start, position.reps);
+export function ladderStages(
+  liftId: LiftId,
+  { reps, rounds, restS, ranges }: Position,
+): LadderStage[] {
+  // After a back-off or another program, the climb begins below this program's start.
+  function stage(kind: LadderStage['kind'], span: number, toGo: number, step: number): LadderStage {
+    const steps = Math.ceil(Math.max(span, toGo) / step);
+    return { kind, steps, climbed: steps - Math.ceil(Math.max(0, toGo) / step) };
+  }
+
   return [
     stage(
       LIFTS[liftId].measure,
-      reps.top - lowestReps,
-      position.reps - lowestReps,
+      ranges.reps.top - ranges.reps.start,
+      ranges.reps.top - reps,
       repStepOf(liftId),
     ),
-    stage('rounds', rounds.top - rounds.start, position.rounds - rounds.start, 1),
-    stage('rest', restS.start - restS.floor, restS.start - position.restS, REST_STEP_S),
+    stage('rounds', ranges.rounds.top - ranges.rounds.start, ranges.rounds.top - rounds, 1),
+    stage('rest', ranges.restS.start - ranges.restS.floor, restS - ranges.restS.floor, REST_STEP_S),
   ];
 }

@@ -1,7 +1,8 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { BellClass } from '../catalogue/lift.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import { LIMITS } from '../limits.ts';
+import type { Target } from '../history/session.ts';
+import { isWithin, LIMITS } from '../limits.ts';
 import type { Level, Profile } from '../profile.ts';
 import { fromKg, toKg, type Unit } from '../units.ts';
 
@@ -15,13 +16,25 @@ const GUIDE_KG: Record<BellClass, Record<Level, number>> = {
 /** A 53 lb bell is sold as the 24 kg one, and weighs a little more. */
 const POUND_BELL_SLACK_KG = 0.25;
 
-/** These are held in both hands and below the shoulders, so a beginner is safe with a big bell. */
-const FORGIVING_LIFTS: LiftId[] = ['goblet-squat', 'two-hand-row', 'doorstep'];
+/** These stay low, and can be put down at any moment, so a beginner is safe with a big bell. */
+const FORGIVING_LIFTS: LiftId[] = [
+  'deadlift',
+  'dead-stop-swing',
+  'goblet-squat',
+  'two-hand-row',
+  'suitcase-carry',
+  'doorstep',
+];
 const FORGIVING_LIMIT_KG = 24;
 
 const EMPTY_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
 const LEG_PLATE_STEP: Record<Unit, number> = { kg: 5, lb: 10 };
 const ARM_PLATE_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
+
+const SMALLEST_PLATE_PAIR: Record<Unit, number> = { kg: 2.5, lb: 5 };
+
+/** A barbell load further than this from the prescription is more likely a slip of the thumb. */
+const BARBELL_SHARE_FOLLOWED = { min: 0.5, max: 1.25 };
 
 export function bellCountOf(liftId: LiftId): number {
   return LIFTS[liftId].needsPair ? 2 : 1;
@@ -46,7 +59,8 @@ export function ownedLoads(liftId: LiftId, { bellsKg }: Profile): number[] {
 function plateChange(liftId: LiftId, loadKg: number, direction: 1 | -1, unit: Unit): number | null {
   const { pattern } = LIFTS[liftId];
   const step = pattern === 'squat' || pattern === 'hinge' ? LEG_PLATE_STEP : ARM_PLATE_STEP;
-  const weight = fromKg(loadKg, unit) + direction * step[unit];
+  const plates = SMALLEST_PLATE_PAIR[unit];
+  const weight = Math.round((fromKg(loadKg, unit) + direction * step[unit]) / plates) * plates;
   const isPossible =
     direction === 1 ? toKg(weight, unit) <= LIMITS.loadKg.max : weight >= EMPTY_BAR[unit];
   return isPossible ? toKg(weight, unit) : null;
@@ -62,8 +76,24 @@ export function lighterLoad(liftId: LiftId, loadKg: number, profile: Profile): n
   return ownedLoads(liftId, profile).findLast(kg => kg < loadKg) ?? null;
 }
 
+/** Whether a load that the user chose for themselves can become the lift's own. */
+export function canFollowLoad(
+  { liftId, loadKg }: Target,
+  usedKg: number,
+  profile: Profile,
+): boolean {
+  if (LIFTS[liftId].loadClass === 'barbell')
+    return isWithin(usedKg / loadKg, BARBELL_SHARE_FOLLOWED);
+  return ownedLoads(liftId, profile).includes(usedKg);
+}
+
+/** The weight of one bell of a load. */
+export function bellKgOf(liftId: LiftId, loadKg: number): number {
+  return loadKg / bellCountOf(liftId);
+}
+
 function isAtMost(liftId: LiftId, loadKg: number, bellKg: number): boolean {
-  return loadKg / bellCountOf(liftId) <= bellKg + POUND_BELL_SLACK_KG;
+  return bellKgOf(liftId, loadKg) <= bellKg + POUND_BELL_SLACK_KG;
 }
 
 /** Null when the user has nothing to do the lift with, such as no pair. */
@@ -79,7 +109,7 @@ export function startingLoad(liftId: LiftId, profile: Profile): number | null {
 export function isTooHeavyToStart(liftId: LiftId, loadKg: number, level: Level): boolean {
   const { loadClass } = LIFTS[liftId];
   if (loadClass === 'bodyweight' || loadClass === 'barbell') return false;
-  const isForgiving = loadClass === 'heavy' || FORGIVING_LIFTS.includes(liftId);
+  const isForgiving = FORGIVING_LIFTS.includes(liftId);
   const limitKg = Math.max(1.5 * GUIDE_KG[loadClass][level], isForgiving ? FORGIVING_LIMIT_KG : 0);
   return !isAtMost(liftId, loadKg, limitKg);
 }

@@ -40,8 +40,10 @@ export function programForNewDays({ enrollment, profile }: CoachState): Program 
   return active && active.daysPerWeek !== days ? programOf(active.family.id, days) : null;
 }
 
-/** The program for the user's goal and level, if they are not on it already. */
+/** The program for the user's goal and level, unless the one they are on is for those already. */
 export function programForNewAnswers({ enrollment, profile }: CoachState): Program | null {
-  const program = matchProgram(profile);
-  return program.id === enrollment?.programId ? null : program;
+  const family = enrollment && getProgram(enrollment.programId).family;
+  return family?.goal === profile.goal && family.level === profile.level
+    ? null
+    : matchProgram(profile);
 }

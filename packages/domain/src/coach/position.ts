@@ -1,28 +1,12 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import { repStepOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
-import type { Dose } from '../history/session.ts';
-import { clamp } from '../numbers.ts';
-import type { Profile } from '../profile.ts';
-import { lighterLoad } from './loads.ts';
+import type { Dose, Target } from '../history/session.ts';
 
-/** Where the user stands on one lift's ladder. */
-export type Position = Dose & {
-  ranges: Ranges;
-  /**
-   * Qualifying sessions in a row at this load, up to the number that earns a bell. If it went on
-   * counting, a correction would change every later month, and each would have to be replayed.
-   */
-  streak: number;
-};
-
-export const SESSIONS_TO_EARN_BELL = 2;
+/** A place on one lift's ladder. */
+export type Position = Dose & { ranges: Ranges };
 
 const STEEP_RISE = 1.25;
-
-export function hasEarnedBell({ streak }: Position): boolean {
-  return streak >= SESSIONS_TO_EARN_BELL;
-}
 
 /** Half the start reps, rounded up to a whole step. */
 export function repFloor(liftId: LiftId, ranges: Ranges): number {
@@ -32,7 +16,7 @@ export function repFloor(liftId: LiftId, ranges: Ranges): number {
 
 export function startPosition(loadKg: number, ranges: Ranges): Position {
   const { reps, rounds, restS } = ranges;
-  return { loadKg, reps: reps.start, rounds: rounds.start, restS: restS.start, ranges, streak: 0 };
+  return { loadKg, reps: reps.start, rounds: rounds.start, restS: restS.start, ranges };
 }
 
 /** The start for a much heavier bell or a harder lift. */
@@ -46,24 +30,35 @@ export function changeBell(liftId: LiftId, position: Position, loadKg: number): 
     : startPosition(loadKg, position.ranges);
 }
 
-/** Moves a position onto a program's ladder. On the ladder it came from, it stays as it is. */
-export function carryOver(
-  liftId: LiftId,
-  position: Position,
-  ranges: Ranges,
-  profile: Profile,
-): Position {
-  const old = position.ranges;
-  const fitted = {
+/** What a target would have been, had its session not been reduced. */
+export function fullPositionOf({
+  loadKg,
+  reps,
+  rounds,
+  restS,
+  ranges,
+  reducedFrom,
+}: Target): Position {
+  return { loadKg, reps, rounds, restS, ranges, ...reducedFrom };
+}
+
+export function isAtTop({ reps, rounds, ranges }: Position): boolean {
+  return reps >= ranges.reps.top && rounds >= ranges.rounds.top;
+}
+
+/** Positive if `a` is the harder. Load counts first, then reps, then rounds, then less rest. */
+export function compareDoses(a: Dose, b: Dose): number {
+  return a.loadKg - b.loadKg || a.reps - b.reps || a.rounds - b.rounds || b.restS - a.restS;
+}
+
+/** Moves a position onto another ladder, and never makes it harder. */
+export function fitInto(position: Position, ranges: Ranges): Position {
+  const keepsExtraReps = position.ranges.reps.top === ranges.reps.top;
+  return {
     ...position,
     ranges,
-    rounds: clamp(position.rounds, ranges.rounds.start, ranges.rounds.top),
-    restS: clamp(position.restS, ranges.restS.floor, ranges.restS.start),
+    reps: keepsExtraReps ? position.reps : Math.min(position.reps, ranges.reps.top),
+    rounds: Math.min(position.rounds, ranges.rounds.top),
+    restS: Math.max(position.restS, ranges.restS.floor),
   };
-  if (old.reps.start === ranges.reps.start && old.reps.top === ranges.reps.top) return fitted;
-
-  const wouldRaiseReps = position.reps < ranges.reps.start && ranges.reps.start > old.reps.start;
-  const lighterKg = lighterLoad(liftId, position.loadKg, profile);
-  if (wouldRaiseReps && lighterKg !== null) return startPosition(lighterKg, ranges);
-  return { ...fitted, reps: Math.min(position.reps, ranges.reps.top), streak: 0 };
 }

@@ -2,13 +2,9 @@ import { addDays, datesFrom, weekdayOf, type LocalDate } from '../calendar.ts';
 import { dayCountOf, programDay, type ProgramDay } from '../catalogue/programDay.ts';
 import { getProgram, matchProgram } from '../catalogue/programs.ts';
 import type { SessionPlan } from '../history/session.ts';
+import { countTo } from '../lists.ts';
 import type { Profile } from '../profile.ts';
 import type { CoachState, Enrollment, ReplayState } from './state.ts';
-
-export type Today =
-  | { kind: 'no_program' }
-  | { kind: 'program_day'; day: ProgramDay }
-  | { kind: 'rest_day' | 'done'; day: ProgramDay; nextDate: LocalDate };
 
 export function queuedDay({ programId, nextDayIndex }: Enrollment): ProgramDay {
   return programDay(getProgram(programId), nextDayIndex);
@@ -17,6 +13,16 @@ export function queuedDay({ programId, nextDayIndex }: Enrollment): ProgramDay {
 /** The queued day, or with no program, the first day of the one that matches the user. */
 export function nextDay({ enrollment, profile }: CoachState): ProgramDay {
   return enrollment ? queuedDay(enrollment) : programDay(matchProgram(profile), 0);
+}
+
+/** One week of days from the queued one on, or as many as are left. */
+export function upcomingDays({ enrollment }: CoachState): ProgramDay[] {
+  if (!enrollment) return [];
+  const program = getProgram(enrollment.programId);
+  return countTo(program.daysPerWeek)
+    .map(number => enrollment.nextDayIndex + number - 1)
+    .filter(nextDayIndex => nextDayIndex <= dayCountOf(program))
+    .map(nextDayIndex => queuedDay({ ...enrollment, nextDayIndex }));
 }
 
 export function nextPlan(coach: CoachState): SessionPlan {
@@ -32,22 +38,11 @@ export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {
   return weekdays.some(weekday => weekday === weekdayOf(date));
 }
 
-function nextTrainingDate(profile: Profile, today: LocalDate): LocalDate {
+export function nextTrainingDate(profile: Profile, today: LocalDate): LocalDate {
   const tomorrow = addDays(today, 1);
   return (
     datesFrom(tomorrow, addDays(today, 7)).find(date => isTrainingDay(profile, date)) ?? tomorrow
   );
-}
-
-export function todayIn({ enrollment, profile }: CoachState, today: LocalDate): Today {
-  if (!enrollment) return { kind: 'no_program' };
-  const day = queuedDay(enrollment);
-  const nextDate = nextTrainingDate(profile, today);
-  if (enrollment.lastSessionDate === today) return { kind: 'done', day, nextDate };
-  if (enrollment.lastSessionDate === null || isTrainingDay(profile, today)) {
-    return { kind: 'program_day', day };
-  }
-  return { kind: 'rest_day', day, nextDate };
 }
 
 /** Moves the queue past a day, and past any before it. Passing the retest ends the enrollment. */

@@ -1,5 +1,5 @@
 import type { ByLift } from '../catalogue/byLift.ts';
-import type { Choice } from '../history/choice.ts';
+import type { Choice, ChoiceDetails } from '../history/choice.ts';
 import { inHistoryOrder, isChoice, type Entry } from '../history/entry.ts';
 import { isEmptySession } from '../history/session.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
@@ -13,9 +13,7 @@ export type Replay = { coach: CoachState; reports: Report[] };
 
 function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
   const records: ByLift<LiftRecord> = {};
-  for (const { liftId, performance, outcome } of lifts) {
-    records[liftId] = recordOf(performance, outcome?.isReduced === false);
-  }
+  for (const lift of lifts) records[lift.liftId] = recordOf(lift.performance, lift.outcome);
   return records;
 }
 
@@ -23,20 +21,27 @@ function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
 export function replay(start: CoachState, entries: Entry[]): Replay {
   let state: ReplayState = start;
   const reports: Report[] = [];
-  const ordered = [...entries].sort(inHistoryOrder);
+  const ordered = entries
+    .filter(entry => isChoice(entry) || entry.endedAt !== null)
+    .sort(inHistoryOrder);
 
   for (const entry of ordered) {
     if (isChoice(entry)) {
       state = afterChoice(state, entry);
-    } else if (entry.endedAt !== null && !isEmptySession(entry)) {
+    } else if (!isEmptySession(entry)) {
       const report = reportSession(state, entry);
-      state = afterSession(state, report);
+      state = afterSession(state, report, entry.at);
       reports.push(report);
     }
   }
   const records = reports.map(recordsIn).reduce(mergeRecords, start.records);
   const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
   return { coach: { ...state, lastEntryAt, records }, reports };
+}
+
+/** The coach as it would be if the user made this choice now. */
+export function withChoice(coach: CoachState, details: ChoiceDetails): CoachState {
+  return replay(coach, [{ ...details, id: 'preview', at: coach.lastEntryAt + 1 }]).coach;
 }
 
 /** The profile that these choices add up to. Null until the opening questions are answered. */

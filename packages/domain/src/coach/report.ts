@@ -4,11 +4,18 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import { durationOf } from '../history/duration.ts';
-import { targetOf, type CardioLog, type Session, type SessionPlan } from '../history/session.ts';
+import {
+  targetOf,
+  type CardioLog,
+  type Session,
+  type SessionPlan,
+  type Target,
+} from '../history/session.ts';
 import { isWorkingSet, volumeOf, type WorkingSet } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 import { compare, performanceOf, type Performance } from '../progress/performance.ts';
+import { isFromBeforeBreak } from './currentPosition.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
 import type { ReplayState } from './state.ts';
@@ -16,14 +23,21 @@ import type { ReplayState } from './state.ts';
 export type LiftReport = {
   liftId: LiftId;
   performance: Performance;
-  /** Null for a lift done off the plan. */
+  /** Null for a lift that was not judged, such as one done off the plan. */
   outcome: Outcome | null;
 };
 
-export type RetestRow = { liftId: LiftId; before: Performance | null; after: Performance };
+/** `after` is null for a lift of the retest that was not done. */
+export type RetestRow = { liftId: LiftId; before: Performance | null; after: Performance | null };
+
+export type DecidedLift = LiftReport & { outcome: Outcome };
+
+export function isDecided(lift: LiftReport): lift is DecidedLift {
+  return lift.outcome !== null;
+}
 
 export function hasImproved({ before, after }: RetestRow): boolean {
-  return before !== null && compare(before, after) === 'improving';
+  return before !== null && after !== null && compare(before, after) === 'improving';
 }
 
 /** What a completed session came to. */
@@ -56,18 +70,14 @@ function reportLift(
   const performance = performanceOf(sets, session.date, target?.restS ?? null);
   if (!target) return { liftId, performance, outcome: null };
 
-  const previous = coach.lastAttempts[liftId];
-  const attempt = {
-    target,
-    sets,
-    cardio: session.cardio,
-    workingLoadKg: performance.loadKg,
-    effort: performance.effort,
-    previousEffort: previous?.effort ?? null,
-    previousFullRounds: previous?.fullRounds ?? null,
-    readiness: session.readiness,
+  // A break ends every run of sessions in a row.
+  const stored = coach.lifts[liftId];
+  const before = stored && isFromBeforeBreak(coach, stored) ? undefined : stored;
+  return {
+    liftId,
+    performance,
+    outcome: decide({ session, target, sets, before, profile: coach.profile }),
   };
-  return { liftId, performance, outcome: decide(attempt, coach.positions[liftId], coach.profile) };
 }
 
 function sessionDecision(lifts: LiftReport[]): Decision {
@@ -77,18 +87,22 @@ function sessionDecision(lifts: LiftReport[]): Decision {
 
 function retestRows(
   { enrollment }: ReplayState,
-  plan: SessionPlan | null,
+  { plan, targets }: Session,
   lifts: LiftReport[],
 ): RetestRow[] | null {
   if (!plan || plan.dayIndex < dayCountOf(getProgram(plan.programId))) return null;
   const firsts = enrollment?.id === plan.enrollmentId ? enrollment.firstPerformances : {};
-  return lifts
-    .filter(({ outcome }) => outcome !== null)
-    .map(({ liftId, performance }) => ({
-      liftId,
-      before: firsts[liftId] ?? null,
-      after: performance,
-    }));
+  const rowOf = ({ liftId }: Target): RetestRow => ({
+    liftId,
+    before: firsts[liftId] ?? null,
+    after: lifts.find(lift => lift.liftId === liftId)?.performance ?? null,
+  });
+
+  // A lift and the variant that it was swapped for make one row.
+  return [...groupBy(targets, target => target.programLiftId).values()].flatMap(alternatives => {
+    const rows = alternatives.map(rowOf);
+    return rows.find(({ after }) => after !== null) ?? rows.slice(0, 1);
+  });
 }
 
 export function reportSession(coach: ReplayState, session: Session): Report {
@@ -114,6 +128,6 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     decision: sessionDecision(lifts),
     lifts,
     cardio,
-    retest: retestRows(coach, session.plan, lifts),
+    retest: retestRows(coach, session, lifts),
   };
 }

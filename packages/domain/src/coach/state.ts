@@ -1,10 +1,10 @@
-import type { Instant, LocalDate } from '../calendar.ts';
+import { daysBetween, type Instant, type LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
-import type { LiftId } from '../catalogue/ids.ts';
 import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
-import type { Position } from './position.ts';
+import { BASELINE_DAYS } from '../readiness/score.ts';
+import type { LiftState } from './liftState.ts';
 
 export type Enrollment = {
   id: string;
@@ -18,11 +18,8 @@ export type Enrollment = {
 
 type RatedSession = { date: LocalDate; reps: number; volumeKg: number; effort: number };
 
-type LastAttempt = {
-  effort: number;
-  /** The rounds done in the last session that was not reduced. */
-  fullRounds: number | null;
-};
+/** When the user last eased back in after a break, and when they last did so with lighter bells. */
+type EaseBack = { date: LocalDate; at: Instant; lighterAt: Instant | null };
 
 /**
  * All that one entry of the history passes on to the next. Nothing here may remember for ever, as
@@ -33,14 +30,12 @@ export type ReplayState = {
   enrollment: Enrollment | null;
   /** The program last taken through to its retest. */
   completedProgramId: string | null;
-  positions: ByLift<Position>;
-  /** Lifts that proved too hard, and have been replaced by easier variants. */
-  replacedLifts: LiftId[];
-  lastAttempts: ByLift<LastAttempt>;
+  lifts: ByLift<LiftState>;
+  /** The hardest session of the latest day that had a rated one. */
   lastRated: RatedSession | null;
   lastSessionDate: LocalDate | null;
   lastLiftingDate: LocalDate | null;
-  easedBackDate: LocalDate | null;
+  easeBack: EaseBack | null;
   /** It opens by itself once for each account, after the first session. */
   hasSeenPaywall: boolean;
   lastEntryAt: Instant;
@@ -53,14 +48,12 @@ export const INITIAL_COACH_STATE: CoachState = {
   profile: BLANK_PROFILE,
   enrollment: null,
   completedProgramId: null,
-  positions: {},
-  replacedLifts: [],
-  lastAttempts: {},
+  lifts: {},
   records: {},
   lastRated: null,
   lastSessionDate: null,
   lastLiftingDate: null,
-  easedBackDate: null,
+  easeBack: null,
   hasSeenPaywall: false,
   lastEntryAt: 0,
 };
@@ -68,4 +61,9 @@ export const INITIAL_COACH_STATE: CoachState = {
 /** Where a new entry goes in the history: after all the others, even if the clock says otherwise. */
 export function nextEntryAt({ lastEntryAt }: CoachState, now: Instant): Instant {
   return Math.max(now, lastEntryAt + 1);
+}
+
+/** The effort that counts toward today's readiness. One from long ago says nothing about today. */
+export function previousEffortOn({ lastRated }: CoachState, today: LocalDate): number | null {
+  return lastRated && daysBetween(lastRated.date, today) <= BASELINE_DAYS ? lastRated.effort : null;
 }

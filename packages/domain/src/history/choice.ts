@@ -13,7 +13,15 @@ export type ChoiceDetails =
     }
   | { kind: 'skip_day'; enrollmentId: string; dayIndex: number }
   | { kind: 'move_bell'; liftId: LiftId; loadKg: number }
-  | { kind: 'take_up_lift'; liftId: LiftId; loadKg: number; ranges: Ranges }
+  | {
+      kind: 'take_up_lift';
+      liftId: LiftId;
+      loadKg: number;
+      ranges: Ranges;
+      /** The easier variant whose sessions earned it. The first release did not record this. */
+      earnedWith?: LiftId;
+    }
+  | { kind: 'undo_lift_change'; liftId: LiftId }
   | { kind: 'see_paywall' }
   | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
 

@@ -1,5 +1,7 @@
 import type { LocalDate } from '../calendar.ts';
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
+import type { Outcome } from '../coach/decide.ts';
+import type { Dose } from '../history/session.ts';
 import {
   compare,
   isBetterSet,
@@ -15,6 +17,8 @@ export type LiftRecord = {
   /** The latest sessions that were on the plan and not reduced, oldest first. */
   recentFull: Performance[];
   best: BestSet & { date: LocalDate };
+  /** By load in kg: the latest target with it that did not end in a back-off. */
+  heldAt: Record<number, Dose>;
 };
 
 const RECENT_SESSIONS = 3;
@@ -26,6 +30,7 @@ function mergeRecord(earlier: LiftRecord, later: LiftRecord): LiftRecord {
     recent: earlier.recent.concat(later.recent).slice(-RECENT_SESSIONS),
     recentFull: earlier.recentFull.concat(later.recentFull).slice(-SESSIONS_IN_TREND),
     best: isBetterSet(later.best, earlier.best) ? later.best : earlier.best,
+    heldAt: { ...earlier.heldAt, ...later.heldAt },
   };
 }
 
@@ -43,11 +48,15 @@ export function mergeRecords(
 }
 
 /** The record of a single session. */
-export function recordOf(performance: Performance, isFull: boolean): LiftRecord {
+export function recordOf(performance: Performance, outcome: Outcome | null): LiftRecord {
+  const isFull = outcome !== null && !outcome.isReduced;
+  const isHeld =
+    isFull && outcome.decision !== 'back_off' && performance.loadKg >= outcome.prescribed.loadKg;
   return {
     recent: [performance],
     recentFull: isFull ? [performance] : [],
     best: { ...performance.best, date: performance.date },
+    heldAt: isHeld ? { [outcome.prescribed.loadKg]: outcome.prescribed } : {},
   };
 }
 
@@ -57,4 +66,14 @@ export function trendVerdict({ recentFull }: LiftRecord): Verdict | 'too_early' 
   return first && latest && recentFull.length >= SESSIONS_FOR_VERDICT
     ? compare(first, latest)
     : 'too_early';
+}
+
+/** Whether the lift's latest session beat every one before it. A first session beats nothing. */
+export function isNewBest(record: LiftRecord | undefined, { best, date }: Performance): boolean {
+  const earlier = record?.recent.slice(0, -1) ?? [];
+  return (
+    record?.best.date === date &&
+    earlier.length > 0 &&
+    earlier.every(other => isBetterSet(best, other.best))
+  );
 }

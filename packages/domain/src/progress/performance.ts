@@ -23,9 +23,9 @@ export type Performance = {
 
 export type Verdict = 'improving' | 'steady' | 'eased_back';
 
-/** Epley's estimate of the heaviest single rep. */
+/** Epley's estimate of the heaviest single rep. A single rep needs no estimate. */
 export function estimatedMaxKg({ amount, loadKg }: BestSet): number {
-  return amount === 0 ? 0 : loadKg * (1 + amount / 30);
+  return amount <= 1 ? loadKg * amount : loadKg * (1 + amount / 30);
 }
 
 export function isBetterSet(set: BestSet, than: BestSet): boolean {
@@ -38,9 +38,10 @@ export function performanceOf(
   date: LocalDate,
   restS: number | null,
 ): Performance {
+  const completed = sets.filter(set => amountOf(set) > 0);
   return {
     date,
-    loadKg: workingLoadOf(sets),
+    loadKg: workingLoadOf(completed.length > 0 ? completed : sets),
     amounts: sets.map(amountOf),
     onLeft: sum(sets.filter(set => set.side === 'left').map(amountOf)),
     rounds: new Set(sets.map(set => set.round)).size,
@@ -55,6 +56,8 @@ export function performanceOf(
 
 /** A heavier working load is better, then more total reps, then less rest. */
 export function compare(before: Performance, after: Performance): Verdict {
+  if (sum(after.amounts) === 0) return sum(before.amounts) === 0 ? 'steady' : 'eased_back';
+
   const restSaved = before.restS === null || after.restS === null ? 0 : before.restS - after.restS;
   const gain =
     after.loadKg - before.loadKg || sum(after.amounts) - sum(before.amounts) || restSaved;

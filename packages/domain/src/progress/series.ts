@@ -1,12 +1,9 @@
 import { datesFrom, mondayOf, type LocalDate } from '../calendar.ts';
-import type { ExerciseId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
 import type { Report } from '../coach/report.ts';
 import type { Modality } from '../history/session.ts';
 import { groupBy } from '../lists.ts';
 import { roundTo, sum } from '../numbers.ts';
 import type { ReadinessDay } from '../readiness/signals.ts';
-import { estimatedMaxKg } from './performance.ts';
 
 // Every function here takes its reports oldest first.
 
@@ -28,24 +25,6 @@ export function weeklyTotals(reports: Report[], from: LocalDate, to: LocalDate):
       volumeKg: roundTo(sum(week.map(report => report.volumeKg)), 2),
       conditioningLoad: sum(week.map(report => report.conditioningLoad)),
     };
-  });
-}
-
-export type TrendPoint = { date: LocalDate; value: number; loadKg: number };
-
-/** Whether a lift's trend is an estimated maximum in kg. Otherwise it is the best set's amount. */
-export function hasEstimatedTrend(exerciseId: ExerciseId): boolean {
-  const { loadClass, measure } = LIFTS[exerciseId];
-  return loadClass !== 'bodyweight' && measure === 'reps';
-}
-
-export function liftTrend(reports: Report[], exerciseId: ExerciseId): TrendPoint[] {
-  const isEstimated = hasEstimatedTrend(exerciseId);
-  return reports.flatMap(({ date, lifts }) => {
-    const performance = lifts.find(({ liftId }) => liftId === exerciseId)?.performance;
-    if (!performance || performance.best.amount === 0) return [];
-    const { best, loadKg } = performance;
-    return [{ date, loadKg, value: isEstimated ? roundTo(estimatedMaxKg(best), 1) : best.amount }];
   });
 }
 

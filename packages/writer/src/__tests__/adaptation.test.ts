@@ -3,7 +3,7 @@ import { adaptNextSession } from '@rung/writer';
 import { enrolled } from '@test/support/builders';
 
 const explanationFor = changes =>
-  adaptNextSession(enrolled(), { ...NO_ADAPTATION, ...changes }).explanation;
+  adaptNextSession(enrolled(), { ...NO_ADAPTATION, ...changes }, '2027-01-04').explanation;
 
 it('marks a session rebuilt for pain, so that no model is given it', () => {
   expect(explanationFor({ painAreas: ['knee'] }).isAboutPain).toBe(true);

@@ -25,7 +25,7 @@ describe('chat', () => {
       'whats the most ive ever squatted',
       'Your best goblet squat set is 7 reps with 12 kg, on 4 January.',
     ],
-    ['why’d you drop my reps', 'Press: 12 of 20 reps, so next time is 2 rounds of 4.'],
+    ['why’d you drop my reps', 'Press: 12 of 20 reps, so the target became 2 rounds of 4.'],
     ['why did the press not go up', 'Press: 12 of 20 reps'],
     ['when can i squat a heavier bell', 'Your goblet squat is 4 good sessions from 16 kg'],
     ['am i close to the 16 on squats', 'Your goblet squat is 4 good sessions from 16 kg'],

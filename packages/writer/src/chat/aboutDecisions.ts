@@ -68,8 +68,8 @@ export const answerNextBell: Answerer = ({ liftIds: [liftId] }, training) => {
   const { profile } = training.coach;
   const whatComesNext =
     nearest.sessionsLeft === 0
-      ? 'Summary offers it after each session of that lift, once that bell is in your profile.'
-      : `It stands at ${formatDose(nearest.liftId, nearest.position, profile.unit)}. ${explainNextBell(nearest.liftId, nearest.position, profile)}`;
+      ? 'The offer waits on Home until you take it.'
+      : `It stands at ${formatDose(nearest.liftId, nearest.position, profile.unit)}. ${explainNextBell(training.coach, nearest.liftId, nearest.position)}`;
   return compose([
     {
       text: describeNextBell(nearest),

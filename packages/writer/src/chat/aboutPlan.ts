@@ -8,6 +8,7 @@ import {
   LIGHTER_WEEKS,
   nextDay,
   plural,
+  positionOf,
   queuedDay,
   spellCount,
   type CoachState,
@@ -21,7 +22,7 @@ import { compose, formatDose, listOf, nameOf } from '../words.ts';
 import type { Answerer } from './question.ts';
 
 function describeNextTarget(liftId: LiftId, targets: Target[], coach: CoachState): string | null {
-  const target = targets.find(planned => planned.liftId === liftId) ?? coach.positions[liftId];
+  const target = targets.find(planned => planned.liftId === liftId) ?? positionOf(coach, liftId);
   if (!target) return null;
   return `Your next ${nameOf(liftId)} is ${formatDose(liftId, target, coach.profile.unit)}, with ${target.restS} s of rest.`;
 }

@@ -3,6 +3,7 @@ import {
   compare,
   formatEffort,
   LIFTS,
+  positionOf,
   SESSIONS_FOR_VERDICT,
   spellCount,
   trendVerdict,
@@ -64,7 +65,7 @@ function progressOfLift(
   if (!record || !latest) return neverLogged(liftId);
 
   const { unit } = coach.profile;
-  const position = coach.positions[liftId];
+  const position = positionOf(coach, liftId);
   const sessions = period
     ? sessionsOfLift(within(recent, period), liftId)
     : inLatestProgram(sessionsOfLift(recent, liftId));

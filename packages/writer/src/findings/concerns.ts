@@ -29,7 +29,7 @@ export function adviceFor(liftId: LiftId, cause: Cause): string {
   if (cause === 'low_readiness') {
     return 'get a full night of sleep before the next session, since only your readiness held you back.';
   }
-  if (cause === 'mixed_loads') {
+  if (cause === 'lighter_load') {
     return `keep one bell for every set of the ${name}, even if that is the lighter one.`;
   }
   if (cause === 'high_effort') {

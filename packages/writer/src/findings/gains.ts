@@ -2,11 +2,12 @@ import {
   compare,
   EFFORT_TO_QUALIFY,
   formatLoad,
-  hasEarnedBell,
   ladderStages,
   loadToEarn,
   plural,
+  positionOf,
   SESSIONS_TO_EARN_BELL,
+  streakOf,
   sum,
   type LiftId,
   type Position,
@@ -72,11 +73,9 @@ export function describeBiggestGains(gains: Gain[], unit: Unit): Remark[] {
 /** The heavier bell that a lift is working toward. With no sessions left, it is earned. */
 export type NextBell = { liftId: LiftId; position: Position; load: string; sessionsLeft: number };
 
-export function nextBellOf(
-  { coach: { positions, profile } }: Training,
-  liftId: LiftId,
-): NextBell | null {
-  const position = positions[liftId];
+export function nextBellOf({ coach }: Training, liftId: LiftId): NextBell | null {
+  const { profile } = coach;
+  const position = positionOf(coach, liftId);
   if (!position) return null;
   const loadKg = loadToEarn(liftId, position.loadKg, profile);
   if (!loadKg) return null;
@@ -84,9 +83,8 @@ export function nextBellOf(
   // Shorter rests play no part in earning a bell.
   const stages = ladderStages(liftId, position).filter(({ kind }) => kind !== 'rest');
   const stepsToTop = sum(stages.map(({ steps, climbed }) => steps - climbed));
-  const sessionsLeft = hasEarnedBell(position)
-    ? 0
-    : stepsToTop + SESSIONS_TO_EARN_BELL - position.streak;
+  const sessionsAtTop = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, position.loadKg);
+  const sessionsLeft = sessionsAtTop === 0 ? 0 : stepsToTop + sessionsAtTop;
   return { liftId, position, load: formatLoad(liftId, loadKg, profile.unit), sessionsLeft };
 }
 

@@ -1,5 +1,4 @@
 import {
-  easeBackOffer,
   EFFORT_TO_QUALIFY,
   EXERCISES,
   heavierLoad,
@@ -11,8 +10,8 @@ import {
   type Target,
 } from '@rung/domain';
 import { weeksIn, type Period } from '../periods.ts';
-import { sessionsOfLift, type Training } from '../training.ts';
-import { formatDose, nameOf } from '../words.ts';
+import { sessionsOfLift, todaysPlan, type Training } from '../training.ts';
+import { nameOf } from '../words.ts';
 import { adviceFor, concernsIn, stallOf } from './concerns.ts';
 import { describeNextBell, nextBells, type NextBell } from './gains.ts';
 import { daysShortOfPlan } from './sums.ts';
@@ -38,7 +37,7 @@ function bellToTake(training: Training): string | undefined {
   );
   return (
     earned &&
-    `take ${earned.load} for the ${nameOf(earned.liftId)} when it is offered. You have earned it.`
+    `take ${earned.load} for the ${nameOf(earned.liftId)} from the offers on Home. You have earned it.`
   );
 }
 
@@ -77,16 +76,16 @@ export function oneThingAfterSession(training: Training): string {
   const backedOff = lifts.find(({ outcome }) => outcome.decision === 'back_off');
   if (backedOff) return oneThing(adviceFor(backedOff.liftId, backedOff.outcome.cause));
 
-  const { liftId, outcome } = hardest;
+  const { liftId } = hardest;
   return oneThing(
     concernsIn(training)[0]?.advice ??
       bellToTake(training) ??
-      `give the ${nameOf(liftId)} your attention at ${formatDose(liftId, outcome.next, training.coach.profile.unit)}. ${firstCueOf(liftId)}`,
+      `give the ${nameOf(liftId)} your attention next time. ${firstCueOf(liftId)}`,
   );
 }
 
 export function oneThingForToday(training: Training, targets: Target[]): string {
-  const away = easeBackOffer(training.coach, training.today);
+  const away = todaysPlan(training).afterBreak;
   if (away) return oneThing(`ease back in, since you last lifted ${away.daysAway} days ago.`);
 
   const { recent } = training;

@@ -1,18 +1,13 @@
 import {
   addDays,
-  blankDay,
   estimatedSeconds,
-  nextDay,
-  prescribe,
   readinessBand,
-  readinessOf,
   roundTo,
   TIRED_PERCENT,
-  todayIn,
   type ReadinessBand,
 } from '@rung/domain';
 import dayjs from 'dayjs';
-import type { Training } from '../training.ts';
+import { readinessToday, todaysPlan, type Training } from '../training.ts';
 import { listOf, spellDuration } from '../words.ts';
 
 const MEANINGS: Record<ReadinessBand, string> = {
@@ -23,13 +18,8 @@ const MEANINGS: Record<ReadinessBand, string> = {
   fresh: 'You are fresh.',
 };
 
-export function describeReadiness({ today, days, coach }: Training): string {
-  const signals = days.find(({ date }) => date === today) ?? blankDay(today);
-  const { score, sleep, hrv, restingHeartRate, lastEffort } = readinessOf(
-    signals,
-    days,
-    coach.lastRated?.effort ?? null,
-  );
+export function describeReadiness(training: Training): string {
+  const { score, sleep, hrv, restingHeartRate, lastEffort } = readinessToday(training);
   if (score === null) {
     return 'There is no readiness score yet today. Enter last night’s sleep to get one.';
   }
@@ -45,19 +35,29 @@ export function describeReadiness({ today, days, coach }: Training): string {
   return `Your readiness is ${score}${because}. ${MEANINGS[readinessBand(score)]}`;
 }
 
-export function describeNextSession({ coach, today }: Training): string {
-  const state = todayIn(coach, today);
-  if (state.kind === 'no_program') return 'You have no program running, so pick one in Programs.';
+export function describeNextSession(training: Training): string {
+  const { coach, today } = training;
+  const {
+    advice,
+    dueDate,
+    targets,
+    afterBreak,
+    day: { program, week, day, isRetest },
+  } = todaysPlan(training);
+  if (advice === 'resume') return 'You have a session open, so finish that first.';
+  if (!coach.enrollment) return 'You have no program running, so pick one in Programs.';
+  if (advice === 'nothing_left')
+    return 'Every lift of your next session loads where it hurts, so today is a rest day.';
 
-  const { program, week, day, isRetest } = state.day;
   const name = isRetest
     ? `the ${program.family.title} retest`
     : `${program.family.title}, week ${week}, day ${day}`;
-  const session = `${name}, about ${spellDuration(estimatedSeconds(prescribe(coach, nextDay(coach))))}`;
-  if (state.kind === 'program_day') return `Today is ${session}.`;
+  const session = `${name}, about ${spellDuration(estimatedSeconds(targets))}`;
+  if (afterBreak) return `Today is ${session}, made easier after your break.`;
+  if (advice === 'run_down') return `Rest today if you can. Next is ${session}.`;
+  if (dueDate === today) return `Today is ${session}.`;
 
-  const when =
-    state.nextDate === addDays(today, 1) ? 'Tomorrow' : dayjs(state.nextDate).format('dddd');
-  const aboutToday = state.kind === 'done' ? 'Today’s session is done.' : 'Today is a rest day.';
+  const when = dueDate === addDays(today, 1) ? 'Tomorrow' : dayjs(dueDate).format('dddd');
+  const aboutToday = advice === 'done' ? 'Today’s session is done.' : 'Today is a rest day.';
   return `${aboutToday} ${when} is ${session}.`;
 }

@@ -1,10 +1,12 @@
 import { LONG_READ_SESSIONS, type CoachText, type ReadKind } from '@rung/contract';
 import {
   addDays,
+  directionOf,
   formatVolume,
   isDecided,
   plural,
   roadUnitOf,
+  type Direction,
   type LocalDate,
   type Report,
 } from '@rung/domain';
@@ -21,7 +23,13 @@ import { writeSessionRead } from './session.ts';
 
 const REVIEW_DAYS = { weekly: 7, monthly: 30 };
 const NOTABLE_PERCENT = 5;
-const DECISION_VERBS = { add: 'moved up', hold: 'held', back_off: 'backed off' };
+const DECISION_VERBS: Record<Direction, string> = {
+  moved_up: 'moved up',
+  at_top: 'stayed at the top of a ladder',
+  on_plan: 'met a lighter target',
+  hold: 'held',
+  back_off: 'backed off',
+};
 
 /** The dates whose totals a read needs: its own period, and the one before to compare with. */
 export function periodOfRead(kind: ReadKind, today: LocalDate): Period {
@@ -31,7 +39,7 @@ export function periodOfRead(kind: ReadKind, today: LocalDate): Period {
 
 function describeLifts(reports: Report[], { coach }: Training): (Remark | string)[] {
   const decisions = reports.flatMap(({ lifts }) =>
-    lifts.filter(isDecided).map(({ outcome }) => outcome.decision),
+    lifts.filter(isDecided).map(({ outcome }) => directionOf(outcome)),
   );
   if (decisions.length === 0) return [];
   const tallies = Object.entries(DECISION_VERBS)

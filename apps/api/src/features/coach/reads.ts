@@ -72,6 +72,7 @@ export async function updateRead(
   const training = await readTraining(db, userId, {
     coach: await updateReplay(db, userId),
     today,
+    onPhone: request.onPhone,
     totalsFrom: periodOfRead(kind, today).from,
     upToSessionId: sessionId,
   });

@@ -34,23 +34,29 @@ export function serveCoach(router: Router, { db, settings }: Dependencies): void
     return { text, citations, leadsToAdapting, freeReadsLeft };
   });
 
-  router.signedIn(routes.adapt, async (adaptation, { userId }) => {
-    const coach = await updateReplay(db, userId);
-    const { before, after, explanation } = adaptNextSession(coach, adaptation);
-    return { before, after, text: (await reword(explanation)).text };
-  });
+  router.signedIn(
+    routes.adapt,
+    async ({ today = utcDateOf(Date.now()), ...adaptation }, { userId }) => {
+      const coach = await updateReplay(db, userId);
+      const { before, after, explanation } = adaptNextSession(coach, adaptation, today);
+      return { before, after, text: (await reword(explanation)).text };
+    },
+  );
 
   router.signedIn(routes.getChat, (_input, { userId }) => readThread(db, userId));
 
-  router.signedIn(routes.chat, async ({ text, today = utcDateOf(Date.now()) }, { userId }) => {
-    await questions.consume(userId);
-    const coach = await updateReplay(db, userId);
-    const training = await readTraining(db, userId, { coach, today });
-    const reply = await reword(answer(text, training), text);
-    await db.insert(chatMessages).values([
-      { userId, role: 'user', text, citations: [], leadsToAdapting: false },
-      { userId, role: 'coach', ...reply },
-    ]);
-    return readThread(db, userId);
-  });
+  router.signedIn(
+    routes.chat,
+    async ({ text, onPhone, today = utcDateOf(Date.now()) }, { userId }) => {
+      await questions.consume(userId);
+      const coach = await updateReplay(db, userId);
+      const training = await readTraining(db, userId, { coach, today, onPhone });
+      const reply = await reword(answer(text, training), text);
+      await db.insert(chatMessages).values([
+        { userId, role: 'user', text, citations: [], leadsToAdapting: false },
+        { userId, role: 'coach', ...reply },
+      ]);
+      return readThread(db, userId);
+    },
+  );
 }

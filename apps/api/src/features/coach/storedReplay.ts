@@ -35,10 +35,10 @@ export async function saveCoachState(transaction: Transaction, row: CoachStateRo
     .onConflictDoUpdate({ target: coachStates.userId, set: row });
 
   const { userId, state } = row;
-  const loads = entriesOf(state.positions).map(([liftId, { loadKg, streak }]) => ({
+  const loads = entriesOf(state.lifts).map(([liftId, { position, streak }]) => ({
     userId,
     liftId,
-    loadKg,
+    loadKg: position.loadKg,
     streak,
   }));
   await transaction.delete(loadProgress).where(eq(loadProgress.userId, userId));

@@ -11,6 +11,7 @@ type TrainingQuery = {
   /** From `updateReplay`, which also brings the reports up to date. */
   coach: CoachState;
   today: LocalDate;
+  onPhone: Training['onPhone'];
   /** Left out, the totals go back to the first session. */
   totalsFrom?: LocalDate;
   /** Left out, the reports run to the latest session. */
@@ -31,7 +32,7 @@ async function upToSession(db: Queryable, userId: string, id: string): Promise<S
 export async function readTraining(
   db: Queryable,
   userId: string,
-  { coach, today, totalsFrom, upToSessionId }: TrainingQuery,
+  { coach, today, onPhone, totalsFrom, upToSessionId }: TrainingQuery,
 ): Promise<Training> {
   const isOwn = eq(sessionReports.userId, userId);
 
@@ -57,6 +58,7 @@ export async function readTraining(
   return {
     today,
     coach,
+    onPhone,
     days,
     recent: latest.map(row => row.report).reverse(),
     totals: totals.map(row => row.totals),

@@ -2,7 +2,7 @@ import { nextDay } from '@rung/domain';
 import { createMemoryStorage } from '@test/fakes/storage';
 import exported from '@test/fixtures/format-1/phone-export.json';
 import stored from '@test/fixtures/format-1/phone.json';
-import { MONDAY } from '@test/support/builders';
+import { MONDAY, nextTargets } from '@test/support/builders';
 import { startHeadlessApp } from '@test/support/headlessApp';
 import { NetworkError } from '@/ports/api';
 import { exportHistory } from '../account/exportHistory';
@@ -38,11 +38,11 @@ describe('a phone as the first release left it', () => {
   it('has each lift at the same bell', async () => {
     const { coach } = (await openPhone()).state();
 
-    expect(coach.positions).toMatchObject({
-      'goblet-squat': { loadKg: 16 },
-      'two-hand-press': { loadKg: 8 },
-      doorstep: { loadKg: 12 },
-    });
+    expect(nextTargets(coach).slice(0, 3)).toMatchObject([
+      { liftId: 'goblet-squat', loadKg: 16 },
+      { liftId: 'two-hand-press', loadKg: 8 },
+      { liftId: 'doorstep', loadKg: 12 },
+    ]);
   });
 
   it('is where it was in the session in progress', async () => {

@@ -2,16 +2,12 @@ import {
   bellCountOf,
   isWithin,
   LIMITS,
-  nextEntryAt,
   ownedLoads,
   usesBell,
   type LiftId,
   type Profile,
   type Session,
 } from '@rung/domain';
-import { saveChoice } from '@/data/local/rows';
-import type { UserContext } from '../context';
-import { refreshAndSync } from '../refresh';
 
 /** A load that the user's bells do not make, and that they have not logged in this session yet. */
 export function isUnknownBell(
@@ -36,12 +32,4 @@ export function bellsWith({ bellsKg }: Profile, liftId: LiftId, loadKg: number):
   const bells = [...bellsKg.filter(kg => kg !== bellKg), ...Array<number>(count).fill(bellKg)];
   const isAllowed = isWithin(bellKg, LIMITS.bellKg) && isWithin(bells.length, LIMITS.bells);
   return isAllowed ? bells.sort((a, b) => a - b) : null;
-}
-
-/** Dates the change just before the session, so that the coach judges that with the new bell. */
-export function saveBellsBefore(context: UserContext, session: Session, bellsKg: number[]): void {
-  const { services, storage, training } = context;
-  const at = nextEntryAt(training.getState().coach, session.at - 1000);
-  saveChoice(storage, { kind: 'change_profile', changes: { bellsKg }, id: services.newId(), at });
-  refreshAndSync(context);
 }

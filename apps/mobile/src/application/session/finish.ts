@@ -3,6 +3,7 @@ import {
   localDateOf,
   logsOf,
   LONGEST_GAP_MS,
+  nextEntryAt,
   type Instant,
   type Session,
 } from '@rung/domain';
@@ -79,9 +80,13 @@ export function finishSession(context: UserContext): string | null {
     discardSession(context);
     return null;
   }
+  // It goes after any choice made while it was open, such as adding the bell that it used.
+  const at = open.progress.isBackdated
+    ? session.at
+    : nextEntryAt(context.training.getState().coach, session.at);
   saveEditedSession(
     context.storage,
-    { ...session, endedAt: endOf(open, context.services.clock.now()) },
+    { ...session, at, endedAt: endOf(open, context.services.clock.now()) },
     [session.id],
   );
   close(context);

@@ -1,14 +1,6 @@
-import {
-  dayOfPlan,
-  easierTarget,
-  targetOf,
-  type CoachState,
-  type LiftId,
-  type Session,
-  type Target,
-} from '@rung/domain';
+import { targetOf, type LiftId, type Target } from '@rung/domain';
 import type { UserContext } from '../context';
-import { changeTargets, requireOpen, updateProgress } from './open';
+import { changePrescription, requireOpen, updateProgress } from './open';
 import { workTimer } from './unlogged';
 
 /** Turns to a lift, which joins the session if it is not in it. Null turns to the next to do. */
@@ -33,23 +25,11 @@ export function skipLift(context: UserContext, liftId: LiftId): void {
   });
 }
 
-/** Null if the lift has no easier variant, or the session has that one already. */
-export function easierOption(coach: CoachState, session: Session, target: Target): Target | null {
-  const easier = session.plan && easierTarget(coach, dayOfPlan(session.plan), target);
-  return easier && !targetOf(session, easier.liftId) ? easier : null;
-}
-
-export function replaceTarget(context: UserContext, liftId: LiftId, replacement: Target): void {
-  const { targets } = requireOpen(context).session;
-  changeTargets(
-    context,
-    targets.map(target => (target.liftId === liftId ? replacement : target)),
-  );
-  pickLift(context, replacement.liftId);
-}
-
 export function setFirstBarbellLoad(context: UserContext, target: Target, loadKg: number): void {
-  replaceTarget(context, target.liftId, { ...target, loadKg });
+  const { targets } = requireOpen(context).session;
+  changePrescription(context, {
+    targets: targets.map(other => (other.liftId === target.liftId ? { ...other, loadKg } : other)),
+  });
   updateProgress(context, {
     weighedLiftIds: [...requireOpen(context).progress.weighedLiftIds, target.liftId],
   });

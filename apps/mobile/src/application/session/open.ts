@@ -1,4 +1,4 @@
-import { logsOf, withLogs, type Instant, type LogChanges, type Target } from '@rung/domain';
+import { logsOf, withLogs, type Instant, type LogChanges, type Session } from '@rung/domain';
 import { saveEditedSession } from '@/data/local/rows';
 import type { OpenSession, SessionProgress } from '@/types/session';
 import type { UserContext } from '../context';
@@ -27,9 +27,12 @@ export function changeLogs(context: UserContext, changes: LogChanges): void {
   context.training.setState({ open: { ...open, session } });
 }
 
-export function changeTargets(context: UserContext, targets: Target[]): void {
+export function changePrescription(
+  context: UserContext,
+  changes: Partial<Pick<Session, 'targets' | 'adaptation'>>,
+): void {
   const open = requireOpen(context);
-  const session = { ...open.session, targets };
+  const session = { ...open.session, ...changes };
   saveEditedSession(context.storage, session, [session.id]);
   context.training.setState({ open: { ...open, session } });
 }

@@ -1,19 +1,22 @@
 import {
   adapt,
+  easeBackChoice,
   instantAt,
   isAdapted,
-  nextDay,
   nextEntryAt,
   nextPlan,
+  planToday,
   prescribe,
   type LiftId,
   type LocalDate,
   type Session,
+  type Today,
 } from '@rung/domain';
 import { saveEditedSession } from '@/data/local/rows';
 import type { SessionProgress } from '@/types/session';
-import { todaysAdaptation } from '../adaptation';
+import { choose } from '../choices';
 import type { UserContext } from '../context';
+import { situationOf } from '../today';
 
 /** A session typed in for an earlier day has no time of its own. */
 const BACKDATED_HOUR = 12;
@@ -62,18 +65,33 @@ function begin(
   training.setState({ open: { session, progress } });
 }
 
-/** Starts the queued day, or with no program a one-off day. */
-export function startPlannedSession(context: UserContext): void {
-  const state = context.training.getState();
-  const { coach, today } = state;
-  const adaptation = todaysAdaptation(state);
+function startQueuedDay(
+  context: UserContext,
+  { targets, adaptation }: Pick<Today, 'targets' | 'adaptation'>,
+): void {
+  const { coach, today } = context.training.getState();
   const session = {
     ...newSession(context, today),
     plan: nextPlan(coach),
     adaptation: isAdapted(adaptation) ? adaptation : null,
-    targets: adapt(prescribe(coach, nextDay(coach)), adaptation),
+    targets,
   };
   begin(context, session, {});
+}
+
+/** Starts what the coach plans for today: the queued day, or with no program a one-off day. */
+export function startPlannedSession(context: UserContext): void {
+  const state = context.training.getState();
+  const plan = planToday(state.coach, situationOf(state));
+  if (plan.afterBreak) choose(context, easeBackChoice(state.today, plan.afterBreak));
+  startQueuedDay(context, plan);
+}
+
+/** For someone who is back from a break, and would rather go on where they left off. */
+export function startWithoutEasingBack(context: UserContext): void {
+  const state = context.training.getState();
+  const { day, adaptation } = planToday(state.coach, situationOf(state));
+  startQueuedDay(context, { targets: adapt(prescribe(state.coach, day), adaptation), adaptation });
 }
 
 export function startFreeSession(context: UserContext, liftId: LiftId, date: LocalDate): void {

@@ -39,7 +39,10 @@ function keysIn(storage: UserStorage, month: Month): EntryKey[] {
 }
 
 export function entriesIn(storage: UserStorage, month: Month): Entry[] {
-  return keysIn(storage, month).flatMap<Entry>(key => storage.get(key)?.row ?? []);
+  // A session can be finished in a later month than the one that it was first listed under.
+  return keysIn(storage, month)
+    .flatMap<Entry>(key => storage.get(key)?.row ?? [])
+    .filter(entry => monthOf(entry.at) === month);
 }
 
 export function addToMonth(storage: UserStorage, month: Month, key: EntryKey): void {

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cachedRead, fetchRead, type WantedRead } from '@/application/coachTexts';
 import { hasStatus } from '@/application/errors';
+import { situationOf } from '@/application/today';
 import { QueryStatus } from '@/components/QueryStatus';
 import { Upsell } from '@/features/paywall/Upsell';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
-import { useCoachState, useToday, useTraining, useUserContext } from '@/hooks/useUserContext';
+import { useCoachState, useTraining, useUserContext } from '@/hooks/useUserContext';
 import { CoachTextView } from './CoachText';
 
 type ReadCardProps = WantedRead & { title: string; aside?: string };
@@ -15,12 +16,12 @@ type ReadCardProps = WantedRead & { title: string; aside?: string };
 export function ReadCard({ title, aside, ...wanted }: ReadCardProps): ReactNode {
   const context = useUserContext();
   const isSubscriber = useIsSubscriber();
-  const today = useToday();
+  const situation = situationOf(useTraining(state => state));
   const { lastEntryAt } = useCoachState();
-  const score = useTraining(({ readiness }) => readiness.score);
+
   const read = useQuery({
     // The text is written from these, so a change in any of them fetches it again.
-    queryKey: ['read', wanted, { today, lastEntryAt, score, isSubscriber }],
+    queryKey: ['read', wanted, { situation, lastEntryAt, isSubscriber }],
     queryFn: () => fetchRead(context, wanted),
     initialData: () => cachedRead(context, wanted),
   });

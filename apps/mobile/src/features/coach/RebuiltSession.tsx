@@ -1,8 +1,8 @@
 import { estimatedSeconds, formatScheme, LIFTS } from '@rung/domain';
 import { Button, Card, Intro, List, Row, Screen, Stats } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { acceptAdaptation } from '@/application/adaptation';
 import type { Rebuilt } from '@/application/coachTexts';
+import { acceptAdaptation } from '@/application/today';
 import { Header } from '@/components/Header';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';

@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { ZoneCard } from '@/features/cardio/ZoneCard';
 import { SessionRead } from '@/features/coach/SessionRead';
 import { ShareButton } from '@/features/groups/ShareButton';
-import { Direction } from '@/features/lifts/Direction';
+import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { LogRow, type CardioMove, type Correction } from '@/features/sets/LogRow';
 import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
@@ -59,7 +59,7 @@ export function SessionRecord({
                 isHighlighted
                 title={LIFTS[liftId].name}
                 detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
-                trailing={decided && <Direction of={decided.outcome.decision} />}
+                trailing={decided && <DirectionLabel of={decided.outcome.decision} />}
                 onPress={() => navigation.navigate('LiftGuide', { liftId })}
               />
             }

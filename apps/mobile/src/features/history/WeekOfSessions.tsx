@@ -14,7 +14,7 @@ import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { HistoryWeek } from '@/application/progress/historyByWeek';
-import { Direction } from '@/features/lifts/Direction';
+import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -56,7 +56,7 @@ export function WeekOfSessions({ monday, reports }: HistoryWeek): ReactNode {
                 report.durationS > 0 && formatDuration(report.durationS),
               )}
               trailing={
-                report.lifts.some(isDecided) ? <Direction of={report.decision} /> : undefined
+                report.lifts.some(isDecided) ? <DirectionLabel of={report.decision} /> : undefined
               }
               onPress={() => navigation.navigate('PastSession', { sessionId: report.sessionId })}
             />

@@ -2,7 +2,7 @@ import { isAdapted, NO_ADAPTATION, TIRED_PERCENT, type Adaptation } from '@rung/
 import { Button, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { acceptAdaptation } from '@/application/adaptation';
+import { acceptAdaptation, acceptedToday } from '@/application/today';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -11,9 +11,7 @@ import { t } from '@/i18n';
 export function AdaptedNote({ isTired, painAreas, minutes }: Adaptation): ReactNode {
   const run = useRunAction();
   const score = useTraining(({ readiness }) => readiness.score ?? 0);
-  const chosen = useTraining(({ accepted, today }) =>
-    accepted?.date === today ? accepted.adaptation : NO_ADAPTATION,
-  );
+  const chosen = useTraining(acceptedToday);
   const tiredness = chosen.isTired
     ? t('home.adapted.sleep', { percent: TIRED_PERCENT })
     : t('home.adapted.readiness', { score, percent: TIRED_PERCENT });

@@ -1,34 +1,48 @@
-import { adviseToday, EASY_CARDIO_MINUTES, nextDay, prescribe } from '@rung/domain';
-import { Button } from '@rung/ui';
+import {
+  ACTIONS_FOR_ADVICE,
+  daysBetween,
+  EASY_CARDIO_MINUTES,
+  isTrainingDay,
+  type Today,
+  type TodayAction,
+} from '@rung/domain';
+import { Button, Tag } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
-import { useStartTraining } from '@/features/session/useStartTraining';
-import { useTraining } from '@/hooks/useUserContext';
+import { useCoachState, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize, nameDay } from '@/i18n/describe';
+import { useTodayAction } from './useTodayAction';
 
-type AdviceSheetProps = { onClose: () => void };
+function useWhatWasWeighed(): string[] {
+  const { profile, lastLiftingDate } = useCoachState();
+  const today = useToday();
+  const score = useTraining(({ readiness }) => readiness.score);
 
-export function AdviceSheet({ onClose }: AdviceSheetProps): ReactNode {
-  const start = useStartTraining();
-  const { coach, today, readiness, open } = useTraining(state => state);
-  const advice = adviseToday(coach, {
-    today,
-    readiness: readiness.score,
-    hasUnfinishedSession: open !== null,
-  });
-  const day = nextDay(coach);
-  const facts = {
-    day: nameDay(day),
-    size: describeSize(prescribe(coach, day)),
-    score: readiness.score ?? '—',
-    minutes: EASY_CARDIO_MINUTES,
-  };
+  return [
+    isTrainingDay(profile, today) ? t('home.weighed.trainingDay') : t('home.weighed.otherDay'),
+    lastLiftingDate
+      ? t('home.weighed.lastLifted', { count: daysBetween(lastLiftingDate, today) })
+      : t('home.weighed.neverLifted'),
+    score === null ? t('home.weighed.noScore') : t('history.readiness', { score }),
+  ];
+}
 
-  function follow(): void {
+type AdviceSheetProps = { plan: Today; onClose: () => void };
+
+export function AdviceSheet({
+  plan: { advice, day, targets },
+  onClose,
+}: AdviceSheetProps): ReactNode {
+  const act = useTodayAction();
+  const weighed = useWhatWasWeighed();
+  const { main, alternative } = ACTIONS_FOR_ADVICE[advice];
+  const facts = { day: nameDay(day), size: describeSize(targets), minutes: EASY_CARDIO_MINUTES };
+
+  function follow(action: TodayAction): void {
     onClose();
-    if (advice === 'easy_cardio') start.cardio(EASY_CARDIO_MINUTES);
-    else if (advice !== 'rest_done' && advice !== 'rest_tired') start.session();
+    act(action);
   }
 
   return (
@@ -37,7 +51,17 @@ export function AdviceSheet({ onClose }: AdviceSheetProps): ReactNode {
       text={t(`home.advice.${advice}.reason`, facts)}
       onClose={onClose}
     >
-      <Button label={t(`home.advice.${advice}.action`)} onPress={follow} />
+      <View className="flex-row flex-wrap gap-1.5 pb-1">
+        {weighed.map(fact => (
+          <Tag key={fact} label={fact} />
+        ))}
+      </View>
+      <Button label={t(`home.actions.${main}.main`)} onPress={() => follow(main)} />
+      <Button
+        label={t(`home.actions.${alternative}.alternative`)}
+        variant="secondary"
+        onPress={() => follow(alternative)}
+      />
     </Sheet>
   );
 }

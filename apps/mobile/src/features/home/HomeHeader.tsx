@@ -1,8 +1,8 @@
-import { getProgram, type Today } from '@rung/domain';
+import { getProgram, type CoachState, type LocalDate, type Today } from '@rung/domain';
 import { OnDark, Scrim, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useCoachState } from '@/hooks/useUserContext';
+import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameDay } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
@@ -10,25 +10,34 @@ import { Photos } from './Photos';
 
 const SHARE_OF_SCREEN = 0.39;
 
-function linesFor(today: Today, completedProgramId: string | null): [string, string] {
-  if (today.kind === 'no_program') {
+function titleOf({ advice, day, dueDate }: Today, today: LocalDate): string {
+  if (advice === 'done') return t('home.titles.done');
+  return dueDate === today && advice !== 'nothing_left' ? nameDay(day) : t('home.titles.rest_day');
+}
+
+function linesFor(
+  plan: Today,
+  { enrollment, completedProgramId }: CoachState,
+  today: LocalDate,
+): [string, string] {
+  if (!enrollment) {
     const title = completedProgramId
       ? t('home.completed', { title: getProgram(completedProgramId).family.title })
       : t('home.noProgram');
     return [title, t('home.chooseNext')];
   }
-  const { program, week, focus } = today.day;
+  const { program, week, focus } = plan.day;
   return [
-    today.kind === 'program_day' ? nameDay(today.day) : t(`home.titles.${today.kind}`),
+    titleOf(plan, today),
     joinWithDots(t(`profile.goals.${program.family.goal}`), t('programs.week', { week }), focus),
   ];
 }
 
-type HomeHeaderProps = { today: Today };
+type HomeHeaderProps = { plan: Today };
 
-export function HomeHeader({ today }: HomeHeaderProps): ReactNode {
+export function HomeHeader({ plan }: HomeHeaderProps): ReactNode {
   const { height } = useWindowDimensions();
-  const [title, secondLine] = linesFor(today, useCoachState().completedProgramId);
+  const [title, secondLine] = linesFor(plan, useCoachState(), useToday());
   return (
     <OnDark>
       <View

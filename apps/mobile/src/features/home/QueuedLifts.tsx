@@ -1,17 +1,20 @@
-import { EASY_CARDIO_MINUTES, type ProgramDay, type Target } from '@rung/domain';
+import { EASY_CARDIO_MINUTES, type Today } from '@rung/domain';
 import { Button, Section, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { skipQueuedDay } from '@/application/choices';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { TargetList } from '@/features/lifts/TargetList';
+import { LighterBellNote } from '@/features/offers/LighterBellNote';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useProfile, useTraining } from '@/hooks/useUserContext';
+import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameDay } from '@/i18n/describe';
 
-type QueuedLiftsProps = { day: ProgramDay; targets: Target[]; isToday: boolean };
+type QueuedLiftsProps = { plan: Today };
 
-export function QueuedLifts({ day, targets, isToday }: QueuedLiftsProps): ReactNode {
+export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProps): ReactNode {
+  const isToday = dueDate === useToday();
+  const coach = useCoachState();
   const navigation = useStackNavigation();
   const { unit } = useProfile();
   const isTraining = useTraining(({ open }) => open !== null);
@@ -24,6 +27,7 @@ export function QueuedLifts({ day, targets, isToday }: QueuedLiftsProps): ReactN
         unit={unit}
         onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
       />
+      {day.week === 1 && <LighterBellNote coach={coach} />}
       {day.isLighter && (
         <Text variant="small" tone="quiet">
           {t('home.lighter')}

@@ -1,16 +1,17 @@
-import { isAdapted, LIFTS, type Adaptation, type Target, type Today } from '@rung/domain';
+import { isAdapted, LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { useStartTraining } from '@/features/session/useStartTraining';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useProfile, useToday, useTraining } from '@/hooks/useUserContext';
+import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize, nameDay } from '@/i18n/describe';
 import { formatDay, joinWithDots } from '@/i18n/format';
 import { AdaptedNote } from './AdaptedNote';
 import { AdviceSheet } from './AdviceSheet';
+import { useTodayAction } from './useTodayAction';
 
 type LeadProps = { title: string; text: string; firstLift?: Target };
 
@@ -31,10 +32,33 @@ function Lead({ title, text, firstLift }: LeadProps): ReactNode {
   );
 }
 
-type TodayCardProps = { today: Today; targets: Target[]; adaptation: Adaptation };
+type TodayCardProps = { plan: Today };
 
-function Plan({ today, targets }: TodayCardProps): ReactNode {
+function EaseBack({ daysAway, goLighter }: BreakFromTraining): ReactNode {
+  const act = useTodayAction();
+  return (
+    <>
+      <Lead
+        title={t('home.easeBack.title')}
+        text={
+          goLighter
+            ? t('home.easeBack.lighter', { daysAway })
+            : t('home.easeBack.restart', { daysAway })
+        }
+      />
+      <Button label={t('home.easeBack.accept')} icon="play" onPress={() => act('session')} />
+      <Button
+        label={t('home.actions.full_session.alternative')}
+        variant="secondary"
+        onPress={() => act('full_session')}
+      />
+    </>
+  );
+}
+
+function Plan({ plan: { day, dueDate, targets, afterBreak } }: TodayCardProps): ReactNode {
   const navigation = useStackNavigation();
+  const { enrollment } = useCoachState();
   const start = useStartTraining();
   const date = useToday();
   const loggedSets = useTraining(({ open }) => open?.session.sets.length);
@@ -47,7 +71,7 @@ function Plan({ today, targets }: TodayCardProps): ReactNode {
       </>
     );
   }
-  if (today.kind === 'no_program') {
+  if (!enrollment) {
     return (
       <>
         <Lead title={t('home.pickProgram')} text={t('home.carriesOver')} />
@@ -61,8 +85,10 @@ function Plan({ today, targets }: TodayCardProps): ReactNode {
   if (targets.length === 0) {
     return <Lead title={t('coach.adapt.rest')} text={t('home.adapted.waits')} />;
   }
-  if (today.kind === 'program_day') {
-    const { isRetest } = today.day;
+  if (afterBreak) return <EaseBack {...afterBreak} />;
+
+  if (dueDate === date) {
+    const { isRetest } = day;
     const text = isRetest
       ? t('home.retestText')
       : targets.map(({ liftId }) => LIFTS[liftId].name).join(', ');
@@ -81,27 +107,27 @@ function Plan({ today, targets }: TodayCardProps): ReactNode {
     <>
       <Lead
         firstLift={targets[0]}
-        title={t('home.next', { day: nameDay(today.day) })}
-        text={joinWithDots(formatDay(today.nextDate, date), describeSize(targets))}
+        title={t('home.next', { day: nameDay(day) })}
+        text={joinWithDots(formatDay(dueDate, date), describeSize(targets))}
       />
       <Button label={t('home.startEarly')} variant="secondary" onPress={start.session} />
     </>
   );
 }
 
-export function TodayCard(props: TodayCardProps): ReactNode {
+export function TodayCard({ plan }: TodayCardProps): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Card>
-      {isAdapted(props.adaptation) && <AdaptedNote {...props.adaptation} />}
-      <Plan {...props} />
+      {isAdapted(plan.adaptation) && <AdaptedNote {...plan.adaptation} />}
+      <Plan plan={plan} />
       <Button
         label={t('home.ask')}
         variant="link"
         className="-my-2"
         onPress={() => setIsAsking(true)}
       />
-      {isAsking && <AdviceSheet onClose={() => setIsAsking(false)} />}
+      {isAsking && <AdviceSheet plan={plan} onClose={() => setIsAsking(false)} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { LIFTS, type Differences, type LiftDifference, type Unit } from '@rung/domain';
+import { formatLoad, LIFTS, type Differences, type LiftDifference, type Unit } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUserContext';
@@ -18,11 +18,20 @@ function describeDifference({ liftId, before, after }: LiftDifference, unit: Uni
 type DifferenceListProps = { differences: Differences };
 
 export function DifferenceList({
-  differences: { lifts, nextDay },
+  differences: { lifts, nextDay, takenBack },
 }: DifferenceListProps): ReactNode {
   const { unit } = useProfile();
   return (
     <List>
+      {takenBack.map(({ liftId, loadKg }) => (
+        <Row
+          key={liftId}
+          icon="info"
+          iconTone="caution"
+          title={LIFTS[liftId].name}
+          detail={t('history.changes.takenBack', { load: formatLoad(liftId, loadKg, unit) })}
+        />
+      ))}
       {nextDay && (
         <Row
           title={t('history.changes.nextSession')}

@@ -8,7 +8,7 @@ import {
 } from '@rung/domain';
 import { Ladder, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useProfile } from '@/hooks/useUserContext';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { LoadBell } from './LoadBell';
 
@@ -16,7 +16,8 @@ type LiftLadderProps = { liftId: LiftId; position: Position };
 
 /** How far a lift has climbed, and what is left to earn the next bell. */
 export function LiftLadder({ liftId, position }: LiftLadderProps): ReactNode {
-  const profile = useProfile();
+  const coach = useCoachState();
+  const { profile } = coach;
   const stages = ladderStages(liftId, position).map(stage => ({
     ...stage,
     name: t(`lift.stages.${stage.kind}`),
@@ -36,7 +37,7 @@ export function LiftLadder({ liftId, position }: LiftLadderProps): ReactNode {
         prize={<LoadBell liftId={liftId} loadKg={prizeKg} unit={profile.unit} height={36} />}
       />
       <Text variant="caption" tone="quiet">
-        {explainNextBell(liftId, position, profile)}
+        {explainNextBell(coach, liftId, position)}
       </Text>
     </>
   );

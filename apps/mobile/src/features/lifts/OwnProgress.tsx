@@ -1,6 +1,17 @@
-import { isComplex, LIFTS, type LiftId } from '@rung/domain';
+import {
+  changedLifts,
+  fullPositionOf,
+  isComplex,
+  LIFTS,
+  openOffers,
+  positionOf,
+  upcomingTargets,
+  type LiftId,
+} from '@rung/domain';
 import { Card, List, Row, Section, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { ChangedLifts } from '@/features/offers/ChangedLifts';
+import { OfferList } from '@/features/offers/OfferList';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeNext, describePerformance } from '@/i18n/describe';
@@ -11,18 +22,21 @@ type OwnProgressProps = { liftId: LiftId };
 
 export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
   const today = useToday();
+  const coach = useCoachState();
   const {
-    positions,
     records,
     profile: { unit },
-  } = useCoachState();
-  const position = positions[liftId];
+  } = coach;
+  const planned = upcomingTargets(coach).find(target => target.liftId === liftId);
+  const position = planned ? fullPositionOf(planned) : positionOf(coach, liftId);
   const recent = [...(records[liftId]?.recent ?? [])].reverse();
   const measure = t(`sets.units.${LIFTS[liftId].measure}`);
 
   return (
     <>
       <Section title={t('guide.ladder')}>
+        <OfferList offers={openOffers(coach, [liftId])} />
+        <ChangedLifts liftIds={changedLifts(coach).filter(changed => changed === liftId)} />
         <Card>
           {position ? (
             <>

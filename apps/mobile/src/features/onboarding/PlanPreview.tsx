@@ -2,6 +2,7 @@ import { INITIAL_COACH_STATE, nextDay, prescribe, type Profile } from '@rung/dom
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { TargetList } from '@/features/lifts/TargetList';
+import { LighterBellNote } from '@/features/offers/LighterBellNote';
 import { GOAL_ICONS } from '@/features/profile/GoalOptions';
 import { describeWeekdays } from '@/features/profile/WeekdayPicker';
 import { FamilyCard } from '@/features/programs/FamilyCard';
@@ -55,6 +56,7 @@ export function PlanPreview({ profile }: PlanPreviewProps): ReactNode {
           unit={unit}
           onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
         />
+        <LighterBellNote coach={coach} />
       </Section>
     </>
   );

@@ -64,12 +64,18 @@ export function PlanSection(): ReactNode {
       )}
       {sheet === 'goal' && (
         <Sheet title={t('profile.goal')} onClose={close}>
-          <GoalOptions goal={goal} onChange={chosen => change({ goal: chosen })} />
+          <GoalOptions
+            goal={goal}
+            onChange={chosen => (chosen === goal ? close() : change({ goal: chosen }))}
+          />
         </Sheet>
       )}
       {sheet === 'level' && (
         <Sheet title={t('profile.level')} text={t('profile.levelEffect')} onClose={close}>
-          <LevelOptions level={level} onChange={chosen => change({ level: chosen })} />
+          <LevelOptions
+            level={level}
+            onChange={chosen => (chosen === level ? close() : change({ level: chosen }))}
+          />
         </Sheet>
       )}
       {sheet === 'frequencyOffer' && <FrequencyOffer onClose={close} />}

@@ -23,7 +23,8 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>): Re
   const { enrollment, profile } = useCoachState();
   const [isStarting, setIsStarting] = useState(false);
 
-  const currentWeek = enrollment?.programId === program.id ? queuedDay(enrollment).week : null;
+  const active = enrollment && queuedDay(enrollment);
+  const currentWeek = active?.program.family === family ? active.week : null;
   const lacksPair =
     family.needsPair && family.mainLifts.some(({ lift }) => ownedLoads(lift, profile).length === 0);
   const start = (): void => setIsStarting(true);
@@ -32,8 +33,15 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>): Re
     <Screen
       header={<Header />}
       footer={
-        currentWeek === null ? (
-          <Button label={t('programs.start')} onPress={start} />
+        active?.program !== program ? (
+          <Button
+            label={
+              currentWeek === null
+                ? t('programs.start')
+                : t('programs.switchDays', { days: daysPerWeek })
+            }
+            onPress={start}
+          />
         ) : (
           <Button label={t('programs.restart')} variant="secondary" onPress={start} />
         )

@@ -1,4 +1,10 @@
-import { findFamilies, matchProgram, queuedDay, type ProgramFilter } from '@rung/domain';
+import {
+  findFamilies,
+  matchProgram,
+  queuedDay,
+  type Family,
+  type ProgramFilter,
+} from '@rung/domain';
 import { Button, EmptyState, Intro, Screen, Text } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +25,14 @@ export function ProgramsScreen(): ReactNode {
   const families = findFamilies(filter).sort(
     (a, b) => Number(b === activeFamily) - Number(a === activeFamily),
   );
-  const daysPerWeek = filter.daysPerWeek ?? matchProgram(profile).daysPerWeek;
+  function open(family: Family): void {
+    const { daysPerWeek } =
+      active && family === activeFamily ? active.program : matchProgram(profile);
+    navigation.navigate('Program', {
+      familyId: family.id,
+      daysPerWeek: filter.daysPerWeek ?? daysPerWeek,
+    });
+  }
   const status = active
     ? t('programs.weekOf', { week: active.week, weeks: active.program.family.weeks })
     : undefined;
@@ -46,7 +59,7 @@ export function ProgramsScreen(): ReactNode {
               daysPerWeek={filter.daysPerWeek}
               isHero={family === activeFamily}
               status={family === activeFamily ? status : undefined}
-              onPress={() => navigation.navigate('Program', { familyId: family.id, daysPerWeek })}
+              onPress={() => open(family)}
             />
           </View>
         )}

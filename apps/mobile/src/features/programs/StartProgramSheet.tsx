@@ -1,12 +1,13 @@
 import { queuedDay, type Program } from '@rung/domain';
 import { Button, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { changeProfile, startProgram } from '@/application/choices';
+import { changeProfile, continueAs, startProgram } from '@/application/choices';
+import { isUntouched } from '@/application/session/finish';
 import { Sheet } from '@/components/Sheet';
 import { WeekdayPicker } from '@/features/profile/WeekdayPicker';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useCoachState } from '@/hooks/useUserContext';
+import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 type StartProgramSheetProps = { program: Program; onClose: () => void };
@@ -23,10 +24,14 @@ export function StartProgramSheet({ program, onClose }: StartProgramSheetProps):
   const needsNewDays = profile.weekdays.length !== daysPerWeek;
   const active = enrollment && queuedDay(enrollment);
 
+  const open = useTraining(state => state.open);
+  const changesDaysOnly = active?.program.family === program.family && active.program !== program;
+
   const start = (): void =>
     run(context => {
       if (needsNewDays) changeProfile(context, { weekdays });
-      startProgram(context, program);
+      if (changesDaysOnly) continueAs(context, program);
+      else startProgram(context, program);
       onClose();
       navigation.popTo('Tabs', { screen: 'Home' });
     });
@@ -35,19 +40,32 @@ export function StartProgramSheet({ program, onClose }: StartProgramSheetProps):
     ? t('programs.replaces', { title: active.program.family.title, week: active.week })
     : t('home.carriesOver');
 
+  const words = changesDaysOnly
+    ? {
+        title: t('profile.frequency.title', { days: daysPerWeek }),
+        text: t('programs.keepsWeek', { week: active.week }),
+        action: t('profile.frequency.confirm', { days: daysPerWeek }),
+      }
+    : {
+        title: t('programs.confirmTitle', { title }),
+        text,
+        action: t('programs.confirm', { title }),
+      };
+
   return (
-    <Sheet title={t('programs.confirmTitle', { title })} text={text} onClose={onClose}>
+    <Sheet title={words.title} text={words.text} onClose={onClose}>
+      {open && !changesDaysOnly && (
+        <Text variant="label" tone="caution">
+          {isUntouched(open) ? t('programs.emptySession') : t('programs.openSession')}
+        </Text>
+      )}
       {needsNewDays && (
         <>
           <Text variant="emphasis">{t('programs.pickDays', { days: daysPerWeek })}</Text>
           <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
         </>
       )}
-      <Button
-        label={t('programs.confirm', { title })}
-        isDisabled={weekdays.length !== daysPerWeek}
-        onPress={start}
-      />
+      <Button label={words.action} isDisabled={weekdays.length !== daysPerWeek} onPress={start} />
       <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </Sheet>
   );

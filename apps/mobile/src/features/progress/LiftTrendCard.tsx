@@ -1,33 +1,31 @@
 import {
+  estimatedMaxKg,
   EXERCISE_IDS,
-  formatAmount,
-  formatLoad,
   formatWeight,
-  fromKg,
-  hasEstimatedTrend,
   LIFTS,
   liftTrend,
-  trendVerdict,
+  roundTo,
   type ExerciseId,
+  type LiftId,
+  type LiftTrend,
   type LocalDate,
   type Report,
   type TrendPoint,
   type Unit,
 } from '@rung/domain';
-import { Button, Option, Text, Timeline } from '@rung/ui';
+import { Button, Option } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { describeWork } from '@/i18n/describe';
 import { formatDate } from '@/i18n/format';
-import { axisDates, ChartCard } from './ChartCard';
-import { toTimeline } from './timeline';
-
-const LONGEST_GAP_DAYS = 21;
+import { ChartCard } from './ChartCard';
+import { LiftCharts } from './LiftCharts';
 
 function sentenceFor(
-  exerciseId: ExerciseId,
-  points: TrendPoint[],
+  liftId: LiftId,
+  { measure, points }: LiftTrend,
   unit: Unit,
   today: LocalDate,
 ): string {
@@ -35,12 +33,13 @@ function sentenceFor(
   const last = points.at(-1);
   if (!first || !last) return t('progress.notTrained');
 
-  const isEstimated = hasEstimatedTrend(exerciseId);
-  const what = isEstimated ? t('progress.estimate') : t('progress.bestSet');
-  const format = ({ value }: TrendPoint): string =>
-    isEstimated ? formatWeight(value, unit) : formatAmount(exerciseId, value);
+  const isEstimated = measure === 'estimate';
+  const format = (point: TrendPoint): string =>
+    isEstimated
+      ? formatWeight(roundTo(estimatedMaxKg(point), 1), unit)
+      : describeWork(liftId, point, unit);
   const facts = {
-    what,
+    what: isEstimated ? t('progress.estimate') : t('progress.bestSet'),
     first: format(first),
     last: format(last),
     date: formatDate(first.date, today),
@@ -59,22 +58,11 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
   const [pickedId, setPickedId] = useState<ExerciseId | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
-  const lifts = EXERCISE_IDS.flatMap(id => {
-    const record = records[id];
-    return record ? [{ id, verdict: t(`lift.directions.${trendVerdict(record)}`) }] : [];
-  });
+  const trainedIds = EXERCISE_IDS.filter(id => id in records);
   const latestId = reports.findLast(report => report.lifts.length > 0)?.lifts[0]?.liftId;
-  const lift = lifts.find(({ id }) => id === (pickedId ?? latestId)) ?? lifts[0];
-  if (!lift) return null;
-
-  const points = liftTrend(reports, lift.id);
-  const readings = points.map(({ date, value, loadKg }, index) => ({
-    date,
-    loadKg,
-    value: hasEstimatedTrend(lift.id) ? fromKg(value, unit) : value,
-    isMarked: index > 0 && loadKg !== points[index - 1]?.loadKg,
-  }));
-  const lastChange = readings.findLast(({ isMarked }) => isMarked);
+  const liftId = trainedIds.find(id => id === (pickedId ?? latestId)) ?? trainedIds[0];
+  if (!liftId) return null;
+  const trend = liftTrend(reports, liftId);
 
   function pick(id: ExerciseId): void {
     setPickedId(id);
@@ -83,9 +71,9 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
 
   return (
     <ChartCard
-      name={LIFTS[lift.id].name}
-      headline={lift.verdict}
-      sentence={sentenceFor(lift.id, points, unit, today)}
+      name={LIFTS[liftId].name}
+      headline={t(`lift.directions.${trend.verdict}`)}
+      sentence={sentenceFor(liftId, trend, unit, today)}
       action={
         <Button
           label={t('progress.otherLift')}
@@ -95,28 +83,15 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
         />
       }
     >
-      {points.length > 0 && (
-        <Timeline
-          points={toTimeline(readings, LONGEST_GAP_DAYS)}
-          formatDate={axisDates(points.map(({ date }) => date))}
-        />
-      )}
-      {lastChange && (
-        <Text variant="caption" tone="quiet">
-          {t('progress.loadChanges', {
-            load: formatLoad(lift.id, lastChange.loadKg, unit),
-            date: formatDate(lastChange.date, today),
-          })}
-        </Text>
-      )}
+      {trend.points.length > 0 && <LiftCharts liftId={liftId} trend={trend} />}
       {isPicking && (
         <Sheet title={t('progress.whichLift')} onClose={() => setIsPicking(false)}>
-          {lifts.map(({ id, verdict }) => (
+          {trainedIds.map(id => (
             <Option
               key={id}
               title={LIFTS[id].name}
-              detail={verdict}
-              isSelected={id === lift.id}
+              detail={t(`lift.directions.${liftTrend(reports, id).verdict}`)}
+              isSelected={id === liftId}
               onPress={() => pick(id)}
             />
           ))}

@@ -31,13 +31,14 @@ export function SignalList({
   readiness: { sleep, hrv, restingHeartRate, lastEffort },
 }: SignalListProps): ReactNode {
   const { lastRated, profile } = useCoachState();
-  const lastSession = lastRated
-    ? t('readiness.lastSessionDetail', {
-        reps: lastRated.reps,
-        volume: formatVolume(lastRated.volumeKg, profile.unit),
-        effort: formatEffort(lastRated.effort),
-      })
-    : t('readiness.noSession');
+  const lastSession =
+    lastRated && lastEffort
+      ? t('readiness.lastSessionDetail', {
+          reps: lastRated.reps,
+          volume: formatVolume(lastRated.volumeKg, profile.unit),
+          effort: formatEffort(lastRated.effort),
+        })
+      : t('readiness.noSession');
 
   return (
     <List>

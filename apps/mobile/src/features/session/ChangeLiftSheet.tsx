@@ -2,7 +2,8 @@ import { LIFTS, type Session } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { isPartway, type AgendaLift } from '@/application/session/agenda';
-import { easierOption, replaceTarget, skipLift } from '@/application/session/lifts';
+import { skipLift } from '@/application/session/lifts';
+import { easierOption, swapLift, swappedOptions } from '@/application/session/swaps';
 import { Sheet } from '@/components/Sheet';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -30,9 +31,19 @@ export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps
             icon="feather"
             title={t('session.change.easier', { lift: LIFTS[easier.liftId].name })}
             detail={describeDose(easier.liftId, easier, coach.profile.unit)}
-            onPress={() => change(context => replaceTarget(context, liftId, easier))}
+            onPress={() => change(context => swapLift(context, liftId, easier))}
           />
         )}
+        {target &&
+          swappedOptions(session, target).map(other => (
+            <Row
+              key={other.liftId}
+              icon="refresh-cw"
+              title={t('session.change.back', { lift: LIFTS[other.liftId].name })}
+              detail={describeDose(other.liftId, other, coach.profile.unit)}
+              onPress={() => change(context => swapLift(context, liftId, other))}
+            />
+          ))}
         <Row
           icon="skip-forward"
           title={t('session.change.skip')}

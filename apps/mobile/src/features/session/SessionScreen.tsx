@@ -20,7 +20,7 @@ import { WarmUp } from './stages/WarmUp';
 import { useIsTimerRunning } from './useIsTimerRunning';
 
 function Stage(open: OpenSession): ReactNode {
-  const { positions } = useCoachState();
+  const { lifts } = useCoachState();
   const { timer, isWarmedUp, weighedLiftIds } = open.progress;
   const isTimerRunning = useIsTimerRunning(timer);
   const lessonId = useTraining(dueLesson);
@@ -37,7 +37,7 @@ function Stage(open: OpenSession): ReactNode {
 
   const { liftId, target } = lift;
   const isUnweighed =
-    LIFTS[liftId].loadClass === 'barbell' && !positions[liftId] && !weighedLiftIds.includes(liftId);
+    LIFTS[liftId].loadClass === 'barbell' && !lifts[liftId] && !weighedLiftIds.includes(liftId);
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
   if (!isComplex(liftId)) return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;

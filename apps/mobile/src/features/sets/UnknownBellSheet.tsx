@@ -1,14 +1,14 @@
-import { formatLoad, type LiftId, type Session } from '@rung/domain';
+import { formatLoad, type LiftId } from '@rung/domain';
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { bellsWith, saveBellsBefore } from '@/application/session/bells';
+import { changeProfile } from '@/application/choices';
+import { bellsWith } from '@/application/session/bells';
 import { Sheet } from '@/components/Sheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 type UnknownBellSheetProps = {
-  session: Session;
   liftId: LiftId;
   loadKg: number;
   onAccept: () => void;
@@ -16,7 +16,6 @@ type UnknownBellSheetProps = {
 };
 
 export function UnknownBellSheet({
-  session,
   liftId,
   loadKg,
   onAccept,
@@ -32,7 +31,7 @@ export function UnknownBellSheet({
 
   const add = (bells: number[]): void =>
     run(context => {
-      saveBellsBefore(context, session, bells);
+      changeProfile(context, { bellsKg: bells });
       onAccept();
     });
 

@@ -31,7 +31,6 @@ export function useBellCheck<Entry extends { loadKg: number }>(
     },
     sheet: waiting && (
       <UnknownBellSheet
-        session={session}
         liftId={liftId}
         loadKg={waiting.loadKg}
         onAccept={() => accept(waiting)}

@@ -1,51 +1,80 @@
 import {
-  explainEvidence,
-  explainLift,
+  capitalize,
+  evidenceFor,
+  explainWayBack,
+  followingTarget,
+  fullPositionOf,
   isDecided,
+  isNewBest,
   LIFTS,
+  type CoachState,
+  type DecidedLift,
   type LiftReport,
   type Report,
 } from '@rung/domain';
-import { Card, Text } from '@rung/ui';
+import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Direction } from '@/features/lifts/Direction';
-import { LiftLadder } from '@/features/lifts/LiftLadder';
+import { Pressable, View } from 'react-native';
+import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeNext, describePerformance } from '@/i18n/describe';
+import { describeDose, describeNext, describePerformance, describeWork } from '@/i18n/describe';
+
+function describeNextTarget(coach: CoachState, lift: DecidedLift): string | null {
+  const { unit } = coach.profile;
+  const target = followingTarget(coach, lift);
+  if (!target) return null;
+  const position = fullPositionOf(target);
+  if (target.liftId === lift.liftId) return describeNext(lift.liftId, position, unit);
+
+  const instead = t('summary.insteadOf', {
+    lift: LIFTS[target.liftId].name,
+    dose: describeDose(target.liftId, position, unit),
+  });
+  return [instead, explainWayBack(coach, target)].filter(Boolean).join('. ');
+}
 
 type LiftResultProps = { lift: LiftReport; report: Report };
 
 export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
   const { liftId, outcome, performance } = lift;
   const navigation = useStackNavigation();
-  const { profile, positions, replacedLifts } = useCoachState();
-  const position = outcome && !replacedLifts.includes(liftId) ? positions[liftId] : undefined;
-  const explain = position ? explainEvidence : explainLift;
+  const coach = useCoachState();
+  const { unit } = coach.profile;
 
   return (
-    <Card onPress={() => navigation.navigate('LiftGuide', { liftId })}>
-      <View className="gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="lead">{LIFTS[liftId].name}</Text>
-          {outcome ? (
-            <Direction of={outcome.decision} />
-          ) : (
-            <Text variant="label" tone="quiet">
-              {t('session.offPlan')}
-            </Text>
-          )}
-        </View>
-        <Text variant="small" tone="quiet">
-          {isDecided(lift)
-            ? explain(lift, report, profile)
-            : describePerformance(liftId, performance, profile.unit)}
-        </Text>
-        {position && <Text variant="label">{describeNext(liftId, position, profile.unit)}</Text>}
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('LiftGuide', { liftId })}
+      className="gap-0.5 px-4 py-3 active:bg-wash"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="emphasis">{LIFTS[liftId].name}</Text>
+        {outcome ? (
+          <DirectionLabel of={outcome.decision} />
+        ) : (
+          <Text variant="label" tone="quiet">
+            {t('session.offPlan')}
+          </Text>
+        )}
       </View>
-      {position && <LiftLadder liftId={liftId} position={position} />}
-    </Card>
+      {!outcome && (
+        <Text variant="small" tone="quiet">
+          {describePerformance(liftId, performance, unit)}
+        </Text>
+      )}
+      {isDecided(lift) && lift.outcome.decision !== 'add' && (
+        <Text variant="small" tone="quiet">
+          {capitalize(evidenceFor(lift, report))}
+        </Text>
+      )}
+      {isDecided(lift) && <Text variant="small">{describeNextTarget(coach, lift)}</Text>}
+      {isNewBest(coach.records[liftId], performance) && (
+        <Text variant="label" tone="accent">
+          {t('summary.newBest', { set: describeWork(liftId, performance.best, unit) })}
+        </Text>
+      )}
+    </Pressable>
   );
 }

@@ -1,23 +1,31 @@
-import { explainSession, isDecided } from '@rung/domain';
+import {
+  changedLifts,
+  directionOf,
+  explainWhatIsNext,
+  leadingLift,
+  openOffers,
+} from '@rung/domain';
 import { Button, Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SessionRead } from '@/features/coach/SessionRead';
 import { ShareButton } from '@/features/groups/ShareButton';
-import { Direction } from '@/features/lifts/Direction';
-import { useProfile, useTraining } from '@/hooks/useUserContext';
+import { DirectionLabel } from '@/features/lifts/DirectionLabel';
+import { ChangedLifts } from '@/features/offers/ChangedLifts';
+import { OfferList } from '@/features/offers/OfferList';
+import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
 import type { ScreenProps } from '@/routes';
 import { CardioCard } from './CardioCard';
-import { LiftResult } from './LiftResult';
+import { LeadingLadder } from './LeadingLadder';
+import { LiftResults } from './LiftResults';
 import { NextProgram } from './NextProgram';
-import { Offers } from './Offers';
 import { ReportStats } from './ReportStats';
 import { RetestCards } from './RetestCards';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
-  const profile = useProfile();
+  const coach = useCoachState();
   const report = useTraining(({ history }) => history).pastSession(route.params.sessionId)?.report;
   const footer = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
   if (!report) {
@@ -28,30 +36,34 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
     );
   }
 
-  const isJudged = report.lifts.some(isDecided);
-  const title = isJudged
-    ? t(`summary.titles.${report.retest ? 'retest' : report.decision}`)
+  const leading = leadingLift(report);
+  const offers = openOffers(
+    coach,
+    report.lifts.map(({ liftId }) => liftId),
+  );
+  const title = leading
+    ? t(`summary.titles.${report.retest ? 'retest' : directionOf(leading.outcome)}`)
     : t('summary.logged', { what: nameReport(report) });
 
   return (
     <Screen footer={footer}>
       <View className="gap-1 pt-3">
-        {isJudged && <Direction of={report.decision} />}
-        <Intro title={title} text={explainSession(report, profile)} />
+        {leading && <DirectionLabel of={report.decision} />}
+        <Intro title={title} text={explainWhatIsNext(coach, report)} />
       </View>
       <ReportStats report={report} />
       {report.retest && <RetestCards rows={report.retest} />}
       {report.retest && report.plan && (
         <NextProgram programId={report.plan.programId} retest={report.retest} />
       )}
-      <Offers report={report} />
-      {report.lifts.map(lift => (
-        <LiftResult key={lift.liftId} lift={lift} report={report} />
-      ))}
+      <OfferList offers={offers} />
+      <ChangedLifts liftIds={leading ? changedLifts(coach) : []} />
+      {leading && !report.retest && offers.length === 0 && <LeadingLadder lift={leading} />}
+      <LiftResults report={report} />
       {report.cardio.map(log => (
         <CardioCard key={log.id} log={log} />
       ))}
-      <SessionRead sessionId={report.sessionId} isAutomatic={isJudged} />
+      <SessionRead sessionId={report.sessionId} isAutomatic={leading !== null} />
       <ShareButton sessionId={report.sessionId} />
     </Screen>
   );

@@ -4,6 +4,7 @@ export const history = {
     new: 'Now {{now}}',
     rest: 'Rest is now {{now}} s, was {{was}} s',
     dose: 'Now {{now}}, was {{was}}',
+    takenBack: 'The move to {{load}} is no longer earned, so it is taken back.',
     nextSession: 'Your next session',
     nowDay: 'Now week {{week}}, day {{day}}',
     none: 'Your next targets stay the same',

@@ -12,41 +12,67 @@ export const home = {
     resume: {
       title: 'Finish what you started',
       reason: 'You have a session open, and its sets are saved.',
-      action: 'Resume session',
     },
-    rest_done: {
+    done: {
       title: 'Rest',
-      reason: 'You have trained today. You get stronger in the time between sessions.',
-      action: 'I’ll rest',
+      reason: 'You have lifted today. You get stronger in the time between sessions.',
     },
-    program_day: {
-      title: '{{day}}',
-      reason: 'It is next in your program, and today is a day for it. {{size}}.',
-      action: 'Start it',
+    nothing_left: {
+      title: 'Rest',
+      reason: 'Every lift of your next session loads where it hurts. The session will wait.',
     },
-    rest_tired: {
+    ease_back: {
+      title: 'Ease back in',
+      reason:
+        'After a break it is safer to start lower and climb again. {{day}} is made easier for that. {{size}}.',
+    },
+    run_down: {
       title: 'Rest',
       reason:
-        'Your readiness is {{score}} and today is not one of your days. Recover, and your session will wait.',
-      action: 'I’ll rest',
+        'You are run down, and your session will wait. If you do train, no target goes up. {{day}} is next. {{size}}.',
     },
-    train_early: {
-      title: '{{day}}',
-      reason:
-        'Today is not one of your days, but you did not lift yesterday, so you can do your next session early. {{size}}.',
-      action: 'Start it',
+    adapted: {
+      title: '{{day}}, adapted',
+      reason: 'It is your next session, with the changes that you accepted. {{size}}.',
     },
-    one_off: {
+    no_program: {
       title: '{{day}}',
       reason:
         'You have no program running, so here is one session that fits your goal. It moves your ladders as usual. {{size}}.',
-      action: 'Start it',
     },
-    easy_cardio: {
+    training_day: {
+      title: '{{day}}',
+      reason: 'It is next in your program, and today is a day for it. {{size}}.',
+    },
+    first_session: {
+      title: '{{day}}',
+      reason: 'Today is not one of your days, but a new program can begin on any. {{size}}.',
+    },
+    recovery_day: {
       title: '{{minutes}} minutes of easy cardio',
       reason: 'You lifted yesterday. Easy movement, slow enough to chat, helps you recover.',
-      action: 'Start cardio',
     },
+    rest_day: {
+      title: 'Rest',
+      reason:
+        'Today is not one of your days. You did not lift yesterday, so you could do {{day}} early. {{size}}.',
+    },
+  },
+  actions: {
+    resume: { main: 'Resume session', alternative: 'Resume session' },
+    session: { main: 'Start it', alternative: 'Train anyway' },
+    full_session: { main: 'Start it', alternative: 'Go on where I left off' },
+    cardio: { main: 'Start cardio', alternative: 'Do easy cardio instead' },
+    rest: { main: 'I’ll rest', alternative: 'Rest instead' },
+  },
+  weighed: {
+    trainingDay: 'One of your days',
+    otherDay: 'Not one of your days',
+    lastLifted_zero: 'Lifted today',
+    lastLifted_one: 'Lifted yesterday',
+    lastLifted_other: 'Lifted {{count}} days ago',
+    neverLifted: 'No lifting yet',
+    noScore: 'No readiness score',
   },
   cardio: 'Cardio',
   cardioDetail: 'Log it, or time it live',
@@ -82,9 +108,9 @@ export const home = {
   easeBack: {
     title: 'Welcome back',
     lighter:
-      'You last lifted {{daysAway}} days ago. You can restart each ladder one bell lighter, or go on where you left off.',
+      'You last lifted {{daysAway}} days ago. Today restarts each ladder, with a lighter bell where you have one.',
     restart:
-      'You last lifted {{daysAway}} days ago. You can restart each ladder with the same bells, or go on where you left off.',
+      'You last lifted {{daysAway}} days ago. Today restarts each ladder with the same bells.',
     accept: 'Ease back in',
   },
   adapted: {

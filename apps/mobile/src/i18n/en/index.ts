@@ -13,6 +13,7 @@ import { home } from './home';
 import { lessons } from './lessons';
 import { lift } from './lift';
 import { monitor } from './monitor';
+import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { profile } from './profile';
@@ -42,6 +43,7 @@ export const en = {
   lessons,
   lift,
   monitor,
+  offers,
   onboarding,
   paywall,
   profile,

@@ -9,6 +9,11 @@ export const programs = {
   needsPair: 'A pair of bells',
   replaces:
     'This ends {{title}} in week {{week}}. Your history stays, and your place on each ladder carries over.',
+  emptySession: 'The session that you opened has no set yet, and will be closed.',
+  openSession:
+    'Your unfinished session stays open, and counts for your ladders when you finish it.',
+  switchDays: 'Go on at {{days}} days a week',
+  keepsWeek: 'You stay in week {{week}}, with the same targets.',
   confirmTitle: 'Start {{title}}?',
   pickDays: 'Pick your {{days}} days',
   confirm: 'Start {{title}}',

@@ -21,6 +21,7 @@ export const progress = {
   notTrained: 'You did not train it in this period.',
   estimate: 'Your estimated best single rep',
   bestSet: 'Your best set',
+  load: 'Load in {{unit}}',
   onePoint: '{{what}} was {{first}} on {{date}}.',
   trend: '{{what}} went from {{first}} to {{last}} since {{date}}.',
   otherLift: 'Other lift',

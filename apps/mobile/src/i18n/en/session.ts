@@ -111,6 +111,7 @@ export const session = {
     open: 'Change or skip',
     easier: 'Easier today: {{lift}}',
     skip: 'Skip this lift',
+    back: 'Back to: {{lift}}',
     skipPartway: 'Its missing sets will count as 0 reps',
     skipWhole: 'Its target stays the same for next time',
   },

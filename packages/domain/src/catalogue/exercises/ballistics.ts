@@ -30,7 +30,7 @@ export const BALLISTICS = {
     range: { start: 10, top: 15 },
     loadClass: 'heavy',
     areas,
-    easier: 'deadlift',
+    easier: 'dead-stop-swing',
     counter: 'swing',
     setUp:
       'Clear the space ahead of you. Put the bell a foot’s length in front, hinge, and pull it back between your thighs.',

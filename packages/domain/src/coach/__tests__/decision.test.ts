@@ -25,8 +25,8 @@ describe('backing off', () => {
     expect(outcomeOf(aSessionOf(tens(3), { reps: [8, 8, 8], effort: 8 })).decision).toBe('hold');
   });
 
-  it('counts sets that were never logged as no reps', () => {
-    expect(outcomeOf(aSessionOf(tens(3), { reps: [10, 10] }))).toMatchObject({
+  it('counts sets that were given up after a hard one as no reps', () => {
+    expect(outcomeOf(aSessionOf(tens(3), { reps: [10, 10], effort: [8, 9] }))).toMatchObject({
       decision: 'back_off',
       done: 20,
       asked: 30,
@@ -123,12 +123,64 @@ describe('the working load', () => {
     });
   });
 
+  it('is not a heavier bell that failed', () => {
+    const session = aSessionOf(aTarget({ reps: 7 }), { reps: [4, 4], loadKg: 16, effort: 10 });
+
+    expect(outcomeOf(session).next).toMatchObject({ loadKg: 12, rounds: 2, reps: 6 });
+  });
+
+  it('is not a heavier bell that only held', () => {
+    expect(outcomeOf(aSessionOf(aTarget(), { loadKg: 16, effort: 9 })).next.loadKg).toBe(12);
+  });
+
+  it('is a heavier bell that was an add', () => {
+    expect(outcomeOf(aSessionOf(aTarget(), { loadKg: 16 })).next.loadKg).toBe(16);
+  });
+
+  it.each([[[12, 21]], [[21, 21]], [[12, 0]], [[0, 0]]])(
+    'is not a bell that the user does not own, as in %j',
+    loadKg => {
+      expect(outcomeOf(aSessionOf(aTarget(), { loadKg })).next.loadKg).toBe(12);
+    },
+  );
+
+  it('is not a barbell of 90 kg typed for 40', () => {
+    expect(
+      outcomeOf(aSessionOf(aTarget({ liftId: 'barbell-press', loadKg: 40 }), { loadKg: 90 })).next
+        .loadKg,
+    ).toBe(40);
+  });
+
   it('is the lighter one on a tie', () => {
     expect(outcomeOf(aSessionOf(tens(4), { loadKg: [16, 16, 12, 12] })).next.loadKg).toBe(12);
   });
 });
 
+describe('running out of time', () => {
+  const oneRoundOfThree = () => aSessionOf(tens(3), { reps: [10] });
+
+  it('holds the lift', () => {
+    expect(outcomeOf(oneRoundOfThree()).decision).toBe('hold');
+  });
+
+  it('backs it off the second time in a row', () => {
+    expect(outcomeOf(oneRoundOfThree(), oneRoundOfThree()).decision).toBe('back_off');
+  });
+});
+
 describe('what enters a decision', () => {
+  it.each([
+    [
+      'three singles with 24 kg',
+      { reps: [5, 5, 1, 1, 1], loadKg: [12, 12, 24, 24, 24], effort: [7, 7, 10, 10, 10] },
+    ],
+    ['two more sets with 8 kg', { reps: [5, 5, 5, 5], loadKg: [12, 12, 8, 8] }],
+  ])('leaves out %s after the prescribed sets', (_name, how) => {
+    const { outcome } = reportOf(aCoachState({ bellsKg: [8, 12, 24] }), aSessionOf(aTarget(), how))
+      .lifts[0];
+
+    expect(outcome.next).toMatchObject({ loadKg: 12, rounds: 2, reps: 6 });
+  });
   it('asks for 30 reps in a 3 × 5 press, left and right', () => {
     expect(outcomeOf(aSessionOf(aTarget({ liftId: 'press', rounds: 3 }))).asked).toBe(30);
   });
@@ -152,11 +204,11 @@ describe('what enters a decision', () => {
   it('keeps the position of a lift with no logged set', () => {
     const coach = stateAfter(aCoachState(), aSessionOf(tens(3)));
 
-    expect(stateAfter(coach, aSession({ targets: [tens(3)] })).positions).toEqual(coach.positions);
+    expect(stateAfter(coach, aSession({ targets: [tens(3)] })).lifts).toEqual(coach.lifts);
   });
 
   it('moves no position for a lift done off the plan', () => {
-    expect(stateAfter(aCoachState(), aSession({ sets: setsFor(tens(3)) })).positions).toEqual({});
+    expect(stateAfter(aCoachState(), aSession({ sets: setsFor(tens(3)) })).lifts).toEqual({});
   });
 });
 
@@ -178,7 +230,7 @@ describe('a complex', () => {
   });
 
   it('moves its own position and not those of its movements', () => {
-    expect(Object.keys(stateAfter(aCoachState(), aSessionOf(staircase)).positions)).toEqual([
+    expect(Object.keys(stateAfter(aCoachState(), aSessionOf(staircase)).lifts)).toEqual([
       'staircase',
     ]);
   });

@@ -1,16 +1,27 @@
 import { explainSession } from '@rung/domain';
 import {
   aCardioLog,
+  aChoice,
   aCoachState,
   aProfile,
   aSession,
   aSessionOf,
   aTarget,
+  enrolled,
   reportOf,
   setsFor,
+  skipTo,
 } from '@test/support/builders';
+import { directionOf } from '../explain.ts';
+import { explainWhatIsNext } from '../explainNext.ts';
+import { replay } from '../replay.ts';
 
-const reasonFor = (...sessions) => explainSession(reportOf(aCoachState(), ...sessions), aProfile());
+function reasonFrom(start, ...entries) {
+  const { coach, reports } = replay(start, entries);
+  return explainWhatIsNext(coach, reports.at(-1));
+}
+
+const reasonFor = (...entries) => reasonFrom(aCoachState(), ...entries);
 
 function sessionWith(...lifts) {
   return aSession({
@@ -22,6 +33,8 @@ function sessionWith(...lifts) {
 const [squat, deadlift, row] = ['goblet-squat', 'deadlift', 'two-hand-row'].map(liftId =>
   aTarget({ liftId }),
 );
+
+const topStep = aTarget({ reps: 8, rounds: 4, restS: 30 });
 
 describe('the session’s decision', () => {
   it.each([
@@ -49,9 +62,9 @@ describe('the reason', () => {
     );
   });
 
-  it('counts the lifts that held when the session adds', () => {
+  it('does not count a lift that held as moving up', () => {
     expect(reasonFor(sessionWith([squat], [deadlift, { effort: 9 }]))).toBe(
-      'Goblet squat: all 10 reps at effort 7, so next time is 2 rounds of 6. One other lift holds.',
+      'Goblet squat: all 10 reps at effort 7, so next time is 2 rounds of 6.',
     );
   });
 
@@ -87,21 +100,54 @@ describe('the reason', () => {
 
   it('names effort 7 from the top of the ladder onward', () => {
     expect(reasonFor(aSessionOf(aTarget({ reps: 8, rounds: 4 }), { effort: 8 }))).toBe(
-      'Goblet squat: all 32 reps at effort 8, so your rest drops to 75 s. Two sessions in a row of 4 × 8 at effort 7 or less earn 16 kg.',
+      'Goblet squat: all 32 reps at effort 8, so next time is 4 rounds of 8 on 75 s of rest. Twice in a row at effort 7 earns 16 kg.',
     );
   });
 
-  it('warns that a lighter week comes next', () => {
-    const plan = { programId: 'first-bell-3', dayIndex: 14, enrollmentId: null };
-
-    expect(reasonFor(aSessionOf(squat, {}, { plan }))).toContain(
-      'The lighter week takes one round off',
+  it('gives the smaller target when a lighter week comes next', () => {
+    expect(reasonFrom(skipTo(enrolled(), 15), aSessionOf(squat))).toContain(
+      'so your target is 2 rounds of 6. Next time is a lighter session, with 1 round of 6.',
     );
   });
 
-  it('says when one more session earns the bell', () => {
-    expect(reasonFor(aSessionOf(aTarget({ reps: 8, rounds: 4 })))).toContain(
-      'One more session of 4 × 8 at effort 7 or less earns 16 kg.',
+  it('says where the lifter is when no step is left', () => {
+    expect(reasonFor(aSessionOf(topStep))).toBe(
+      'Goblet squat: all 32 reps at effort 7. Top of the ladder. Once more at effort 7 earns 16 kg.',
+    );
+  });
+
+  it('follows a bell that is taken afterwards', () => {
+    const entries = [
+      aSessionOf(topStep),
+      aSessionOf(topStep),
+      aChoice('move_bell', { liftId: 'goblet-squat', loadKg: 16 }),
+    ];
+
+    expect(reasonFor(...entries)).toContain('next time is 2 rounds of 3 with 16 kg');
+  });
+
+  it('names the easier variant and the way back', () => {
+    expect(reasonFrom(enrolled(), aSessionOf(squat, { reps: [2, 1] }))).toBe(
+      'Goblet squat: 3 of 10 reps, so next time is the bodyweight squat, 2 rounds of 8. Two good sessions of it bring the goblet squat back.',
+    );
+  });
+});
+
+it('gives a past session a reason that later changes cannot make untrue', () => {
+  expect(explainSession(reportOf(aCoachState(), aSessionOf(squat)), aProfile())).toBe(
+    'Goblet squat: all 10 reps at effort 7, so the target became 2 rounds of 6.',
+  );
+});
+
+describe('an add', () => {
+  it.each([
+    ['that raises the target', squat, {}, 'moved_up'],
+    ['with no step left', topStep, {}, 'at_top'],
+    ['in a reduced session', aTarget({ reducedFrom: { reps: 7, rounds: 2 } }), {}, 'on_plan'],
+    ['with a lighter bell', aTarget({ loadKg: 16 }), { loadKg: 12 }, 'on_plan'],
+  ])('%s is told as such', (_name, target, how, direction) => {
+    expect(directionOf(reportOf(aCoachState(), aSessionOf(target, how)).lifts[0].outcome)).toBe(
+      direction,
     );
   });
 });

@@ -4,16 +4,18 @@ import {
   aSessionOf,
   aTarget,
   enrolled,
-  nextSession,
   nextTarget,
   ranges,
   reportOf,
   skipTo,
   stateAfter,
 } from '@test/support/builders';
+import { positionOf } from '../currentPosition.ts';
 
 const outcomeOf = (target, how, profile) =>
   reportOf(aCoachState(profile), aSessionOf(aTarget(target), how)).lifts[0].outcome;
+const squatAfter = (...sessions) => nextTarget(stateAfter(enrolled(), ...sessions), 'goblet-squat');
+
 const endOfLadder = { reps: 8, rounds: 4, restS: 30 };
 const plank = { liftId: 'plank', loadKg: 0, reps: 30, ranges: ranges([20, 45], [2, 3], [60, 30]) };
 
@@ -64,7 +66,8 @@ describe('an add', () => {
     const top = aTarget(endOfLadder);
 
     expect(
-      stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top)).positions['goblet-squat'].reps,
+      stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top)).lifts['goblet-squat'].position
+        .reps,
     ).toBe(9);
   });
 
@@ -94,7 +97,9 @@ describe('a back-off', () => {
   });
 
   it('goes one bell lighter from half the start reps', () => {
-    expect(outcomeOf({ loadKg: 16, reps: 3, rounds: 3 }, { effort: 10 }).next).toMatchObject({
+    expect(
+      squatAfter(aSessionOf(aTarget({ loadKg: 16, reps: 3, rounds: 3 }), { effort: 10 })),
+    ).toMatchObject({
       loadKg: 12,
       reps: 5,
       rounds: 2,
@@ -102,7 +107,20 @@ describe('a back-off', () => {
   });
 
   it('goes one bell lighter when the sets averaged under half their target', () => {
-    expect(outcomeOf({ loadKg: 16 }, { reps: [2, 1] }).next.loadKg).toBe(12);
+    expect(squatAfter(aSessionOf(aTarget({ loadKg: 16 }), { reps: [2, 1] })).loadKg).toBe(12);
+  });
+
+  it('returns to the place last held with the lighter bell', () => {
+    const held = aSessionOf(aTarget({ reps: 8, rounds: 4 }));
+    const failed = aSessionOf(aTarget({ loadKg: 16 }), { reps: [2, 1] });
+
+    expect(squatAfter(held, failed)).toMatchObject({ loadKg: 12, rounds: 4, reps: 8 });
+  });
+
+  it('takes a round when nothing else can be made easier', () => {
+    const squat = { liftId: 'bodyweight-squat', loadKg: 0, reps: 4, ranges: ranges([8, 12]) };
+
+    expect(outcomeOf(squat, { reps: [2, 1] }).next.rounds).toBe(1);
   });
 
   it('prescribes the easier variant when there is no lighter bell', () => {
@@ -133,9 +151,12 @@ describe('a back-off', () => {
   });
 
   it('takes 5 kg off a barbell squat that was far too heavy', () => {
-    expect(
-      outcomeOf({ liftId: 'barbell-front-squat', loadKg: 60 }, { reps: [2, 1] }).next.loadKg,
-    ).toBe(55);
+    const coach = stateAfter(
+      aCoachState(),
+      aSessionOf(aTarget({ liftId: 'barbell-front-squat', loadKg: 60 }), { reps: [2, 1] }),
+    );
+
+    expect(positionOf(coach, 'barbell-front-squat').loadKg).toBe(55);
   });
 });
 
@@ -146,20 +167,11 @@ describe('a reduced session', () => {
     expect(nextTarget(coach, 'goblet-squat')).toMatchObject({ reps: 5, rounds: 1 });
   });
 
-  it('steps from the full position', () => {
-    const coach = skipTo(enrolled(), 15);
-
-    expect(stateAfter(coach, nextSession(coach)).positions['goblet-squat']).toMatchObject({
-      reps: 6,
-      rounds: 2,
+  it('that is an add returns to the full target, and not past it', () => {
+    expect(outcomeOf({ reps: 4, reducedFrom: { reps: 6, rounds: 2 } })).toMatchObject({
+      decision: 'add',
+      next: { reps: 6, rounds: 2 },
     });
-  });
-
-  it('gains at most one round before the user has done the full number', () => {
-    const coach = stateAfter(aCoachState(), aSessionOf(aTarget({ reps: 8, rounds: 2 })));
-    const lighter = aTarget({ reps: 8, rounds: 2, reducedFrom: { reps: 8, rounds: 3 } });
-
-    expect(stateAfter(coach, aSessionOf(lighter)).positions['goblet-squat'].rounds).toBe(3);
   });
 
   it('of 4 × 7 at readiness 33 holds at 4 × 10', () => {

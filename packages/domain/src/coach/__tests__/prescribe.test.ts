@@ -137,7 +137,7 @@ describe('a position carried into a new program', () => {
       'goblet-squat',
     );
 
-  it('is clamped to the new ranges', () => {
+  it('comes down into the new ranges, and keeps its longer rest', () => {
     const twelves = {
       loadKg: 16,
       reps: 12,
@@ -150,7 +150,7 @@ describe('a position carried into a new program', () => {
       loadKg: 16,
       reps: 8,
       rounds: 4,
-      restS: 90,
+      restS: 120,
     });
   });
 

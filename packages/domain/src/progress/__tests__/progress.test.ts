@@ -25,6 +25,9 @@ import {
   skipTo,
   stateAfter,
 } from '@test/support/builders';
+import { hasImproved } from '../../coach/report.ts';
+import { countTo } from '../../lists.ts';
+import { estimatedMaxKg } from '../performance.ts';
 
 const reportsOf = (...sessions) => replay(aCoachState(), sessions).reports;
 const squats = (reps, target) => aSessionOf(aTarget({ reps, ...target }));
@@ -49,6 +52,33 @@ describe('the retest', () => {
     return stateAfter(coach, nextSession(coach));
   };
   const retestOf = coach => reportOf(coach, nextSession(coach)).retest;
+
+  const withOnlyTheSquat = () => {
+    const coach = skipTo(afterFirstDay(), 36);
+    const session = nextSession(coach);
+    return reportOf(coach, {
+      ...session,
+      sets: session.sets.filter(set => set.liftId === 'goblet-squat'),
+    }).retest;
+  };
+
+  it('lists the lifts that were not done', () => {
+    expect(withOnlyTheSquat().filter(row => row.after === null)).toHaveLength(4);
+  });
+
+  it('does not call one lift of five most of them', () => {
+    expect(adviseNextProgram(aProfile(), getProgram('first-bell-3'), withOnlyTheSquat()).why).toBe(
+      'repeat',
+    );
+  });
+
+  it('does not call no reps with a heavier bell improving', () => {
+    const coach = skipTo(afterFirstDay(), 36);
+
+    expect(
+      reportOf(coach, nextSession(coach, { reps: 0, loadKg: 16 })).retest.filter(hasImproved),
+    ).toEqual([]);
+  });
 
   it('is the first day’s lifts at today’s positions', () => {
     expect(
@@ -140,32 +170,44 @@ it('keeps a personal best through weaker sessions', () => {
 });
 
 describe('a lift’s trend', () => {
-  it('plots 19.2 for 16 kg × 6', () => {
-    expect(liftTrend(reportsOf(squats(6, { loadKg: 16 })), 'goblet-squat')).toEqual([
-      { date: '2027-01-04', value: 19.2, loadKg: 16 },
+  const trendOf = (liftId, ...sessions) => liftTrend(reportsOf(...sessions), liftId);
+
+  it.each([
+    ['goblet-squat', 'estimate'],
+    ['two-hand-swing', 'load_and_amount'],
+    ['suitcase-carry', 'load_and_amount'],
+    ['push-up', 'amount'],
+  ])('of the %s is measured by %s', (liftId, measure) => {
+    expect(trendOf(liftId).measure).toBe(measure);
+  });
+
+  it('plots each session’s best set', () => {
+    expect(trendOf('goblet-squat', aSessionOf(aTarget(), { reps: [5, 7] })).points).toEqual([
+      { date: '2027-01-04', amount: 7, loadKg: 12 },
     ]);
   });
 
+  it('is judged on the same sessions that it plots', () => {
+    const sessions = [squats(6, { loadKg: 16 }), ...countTo(6).map(() => squats(6))];
+
+    expect(trendOf('goblet-squat', ...sessions).verdict).toBe('eased_back');
+  });
+
   it.each([
-    ['push-up', 0],
-    ['suitcase-carry', 16],
-  ])('plots the best set of the %s', (liftId, loadKg) => {
-    const session = aSessionOf(aTarget({ liftId, loadKg }), { reps: [20, 25] });
-
-    expect(liftTrend(reportsOf(session), liftId)).toMatchObject([{ value: 25 }]);
+    ['sets of no reps', () => aSessionOf(aTarget(), { reps: [0, 0] })],
+    ['sets inside a complex', () => aSessionOf(aTarget({ liftId: 'doorstep' }))],
+    ['a reduced session', () => aSessionOf(aTarget({ reducedFrom: { reps: 8, rounds: 2 } }))],
+  ])('does not plot %s', (_name, build) => {
+    expect(trendOf('goblet-squat', build()).points).toEqual([]);
   });
+});
 
-  it('leaves out sets of no reps', () => {
-    expect(liftTrend(reportsOf(aSessionOf(aTarget(), { reps: [0, 0] })), 'goblet-squat')).toEqual(
-      [],
-    );
-  });
-
-  it('leaves out sets inside a complex', () => {
-    expect(
-      liftTrend(reportsOf(aSessionOf(aTarget({ liftId: 'doorstep' }))), 'goblet-squat'),
-    ).toEqual([]);
-  });
+it.each([
+  [6, 19.2],
+  [1, 16],
+  [0, 0],
+])('estimates the best single from %d reps with 16 kg as %d kg', (amount, kg) => {
+  expect(estimatedMaxKg({ amount, loadKg: 16 })).toBe(kg);
 });
 
 it('totals each week, a week off included', () => {

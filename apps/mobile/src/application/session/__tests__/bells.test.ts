@@ -1,6 +1,8 @@
+import { positionOf } from '@rung/domain';
 import { aProfile, aSession, aSessionOf, aTarget } from '@test/support/builders';
+import { changeProfile } from '../../choices';
 import { agendaLift } from '../agenda';
-import { bellsWith, isUnknownBell, saveBellsBefore } from '../bells';
+import { bellsWith, isUnknownBell } from '../bells';
 import { finishSession } from '../finish';
 import { logSets } from '../sets';
 import { openSession } from './openSession';
@@ -43,10 +45,10 @@ describe('adding a logged bell', () => {
     const { context, open } = await openSession();
     const { openSlots } = agendaLift(open(), 'goblet-squat');
 
-    saveBellsBefore(context, open().session, [12, 14, 16]);
+    changeProfile(context, { bellsKg: [12, 14, 16] });
     logSets(context, 'goblet-squat', openSlots, { amount: 5, loadKg: 14, effort: 7 });
     finishSession(context);
 
-    expect(context.training.getState().coach.positions['goblet-squat'].loadKg).toBe(14);
+    expect(positionOf(context.training.getState().coach, 'goblet-squat').loadKg).toBe(14);
   });
 });

@@ -16,7 +16,7 @@ import { aSessionOf, aTarget, MONDAY } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
 const HOUR = 3_600_000;
-const squatOnHome = () => getControl(/^Goblet squat$/);
+const squatOnHome = () => screen.getAllByRole('button', { name: /^Goblet squat$/ }).at(-1);
 
 describe('Home', () => {
   it('names the next session once today’s is done', async () => {
@@ -58,11 +58,8 @@ describe('Home', () => {
     expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
   });
 
-  it('eases back in after a long break, if the user says so', async () => {
+  it('eases back in after a long break', async () => {
     await launch(trainedOn(['2026-12-01', '2026-12-03']));
-    expect(squatOnHome()).toHaveTextContent(/2 × 7/);
-
-    await tap('Ease back in');
 
     expect(squatOnHome()).toHaveTextContent(/2 × 5/);
   });
@@ -162,7 +159,7 @@ describe('an earned bell', () => {
   async function earnWith(bellsKg) {
     await launchIntoSession([
       ...onboarded({ bellsKg }),
-      aSessionOf(aTarget({ reps: 8, rounds: 4 })),
+      aSessionOf(aTarget({ reps: 8, rounds: 4 }), {}, { date: '2027-01-01' }),
     ]);
     await logRounds(4);
     await finishEarly();
@@ -176,10 +173,10 @@ describe('an earned bell', () => {
     expect(squatOnHome()).toHaveTextContent(/2 × 3 · 16 kg/);
   });
 
-  it('is not used after "Stay"', async () => {
+  it('is not used until it is taken', async () => {
     await earnWith([12, 16]);
 
-    await tap('Stay', 'Done');
+    await tap('Done');
 
     expect(squatOnHome()).toHaveTextContent(/4 × 8 · 12 kg/);
   });

@@ -17,10 +17,10 @@ const LOOKS = {
   eased_back: DOWN,
 };
 
-type DirectionProps = { of: Decision | Verdict };
+type DirectionLabelProps = { of: Decision | Verdict };
 
 /** A decision or a verdict, as an arrow and a word. */
-export function Direction({ of }: DirectionProps): ReactNode {
+export function DirectionLabel({ of }: DirectionLabelProps): ReactNode {
   const { icon, tone } = LOOKS[of];
   return (
     <View className="flex-row items-center gap-1">

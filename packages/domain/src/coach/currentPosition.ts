@@ -1,0 +1,124 @@
+import type { Instant } from '../calendar.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import type { Ranges } from '../catalogue/ranges.ts';
+import type { Profile } from '../profile.ts';
+import type { LiftState } from './liftState.ts';
+import { isTooHeavyToStart, lighterLoad, ownedLoads, startingLoad, usesBell } from './loads.ts';
+import { changeBell, fitInto, startPosition, type Position } from './position.ts';
+import type { CoachState, ReplayState } from './state.ts';
+
+/**
+ * The heaviest bell that a lift may have while it takes another's place. It holds until the lift
+ * has been trained or changed after `since`, so that a variant can go on to earn bells of its own.
+ */
+export type LoadLimit = { bellKg: number; since: Instant };
+
+export const NO_LOAD_LIMIT: LoadLimit = { bellKg: Infinity, since: 0 };
+
+/** Where the lift last stood with this load, or else the start of its ladder. */
+export function placeLastHeld(
+  { records }: CoachState,
+  liftId: LiftId,
+  loadKg: number,
+  ranges: Ranges,
+): Position {
+  const held = records[liftId]?.heldAt[loadKg];
+  if (!held) return startPosition(loadKg, ranges);
+  return fitInto({ ...held, ranges, reps: Math.min(held.reps, ranges.reps.top) }, ranges);
+}
+
+function withoutBellsOver(profile: Profile, bellKg: number): Profile {
+  return { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) };
+}
+
+function firstPosition(profile: Profile, liftId: LiftId, ranges: Ranges): Position | null {
+  const loadKg = startingLoad(liftId, profile);
+  if (loadKg === null || isTooHeavyToStart(liftId, loadKg, profile.level)) return null;
+  return startPosition(loadKg, ranges);
+}
+
+/** Leaves a load that proved too heavy, or that the user no longer has. */
+function withUsableLoad(
+  coach: CoachState,
+  liftId: LiftId,
+  { position, isTooHeavy }: LiftState,
+): Position | null {
+  const { profile } = coach;
+  const isOwned = !usesBell(liftId) || ownedLoads(liftId, profile).includes(position.loadKg);
+  if (isOwned && !isTooHeavy) return position;
+
+  const lighterKg = lighterLoad(liftId, position.loadKg, profile);
+  if (lighterKg !== null) return placeLastHeld(coach, liftId, lighterKg, position.ranges);
+
+  const [lightestKg] = ownedLoads(liftId, profile);
+  if (
+    isTooHeavy ||
+    lightestKg === undefined ||
+    isTooHeavyToStart(liftId, lightestKg, profile.level)
+  )
+    return null;
+  return changeBell(liftId, position, lightestKg);
+}
+
+/** Whether the user has eased back in after a break since the lift was last trained. */
+export function isFromBeforeBreak({ easeBack }: ReplayState, { at }: LiftState): boolean {
+  return easeBack !== null && easeBack.at > at;
+}
+
+function easedBack(
+  { easeBack, profile }: CoachState,
+  liftId: LiftId,
+  { at }: LiftState,
+  position: Position,
+): Position {
+  const { loadKg, reps, rounds, restS, ranges } = position;
+  const goesLighter = (easeBack?.lighterAt ?? 0) > at;
+  const lighterKg = goesLighter ? lighterLoad(liftId, loadKg, profile) : null;
+  if (lighterKg !== null) return startPosition(lighterKg, ranges);
+
+  // Someone below the start of the ladder must not come back to more than they left.
+  return {
+    loadKg,
+    ranges,
+    reps: Math.min(reps, ranges.reps.start),
+    rounds: Math.min(rounds, ranges.rounds.start),
+    restS: Math.max(restS, ranges.restS.start),
+  };
+}
+
+/** A program that asks for more reps than the lift is used to takes a lighter bell for them. */
+function carryOver(profile: Profile, liftId: LiftId, position: Position, ranges: Ranges): Position {
+  const needsMoreReps = ranges.reps.start > Math.max(position.reps, position.ranges.reps.start);
+  const lighterKg = needsMoreReps ? lighterLoad(liftId, position.loadKg, profile) : null;
+  return lighterKg === null ? fitInto(position, ranges) : startPosition(lighterKg, ranges);
+}
+
+/** Where a lift stands today on this ladder. Null when no load that the user has suits it. */
+export function positionOn(
+  coach: CoachState,
+  liftId: LiftId,
+  ranges: Ranges,
+  limit = NO_LOAD_LIMIT,
+): Position | null {
+  const lift = coach.lifts[liftId];
+  const isLimited = !lift || lift.at <= limit.since;
+  const profile = isLimited ? withoutBellsOver(coach.profile, limit.bellKg) : coach.profile;
+  if (!lift) return firstPosition(profile, liftId, ranges);
+
+  const usable = withUsableLoad({ ...coach, profile }, liftId, lift);
+  if (!usable) return null;
+  const rested = isFromBeforeBreak(coach, lift) ? easedBack(coach, liftId, lift, usable) : usable;
+  return carryOver(profile, liftId, rested, ranges);
+}
+
+/** Where a lift stands on the ladder that it was last trained on. Null for a new or a replaced lift. */
+export function positionOf(coach: CoachState, liftId: LiftId): Position | null {
+  const lift = coach.lifts[liftId];
+  return lift ? positionOn(coach, liftId, lift.position.ranges) : null;
+}
+
+/** Qualifying sessions in a row with the load that the lift now has. */
+export function streakOf(coach: CoachState, liftId: LiftId, loadKg: number): number {
+  const lift = coach.lifts[liftId];
+  return lift?.position.loadKg === loadKg && !isFromBeforeBreak(coach, lift) ? lift.streak : 0;
+}

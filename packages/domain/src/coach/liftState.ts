@@ -1,0 +1,54 @@
+import type { Instant } from '../calendar.ts';
+import type { Position } from './position.ts';
+
+/** What the coach remembers of one lift from one session to the next. */
+export type LiftState = {
+  /** As the last session or choice left it. `positionOf` allows for breaks and bells since then. */
+  position: Position;
+  /** Where that session or choice stands in the history. */
+  at: Instant;
+  /** The load proved too much, so a lighter one or an easier variant comes next. */
+  isTooHeavy: boolean;
+  /** The lift was taken up again after that, and has had no good session since. */
+  isRetried: boolean;
+  /** Qualifying sessions in a row at this load, up to the number that earns a bell. */
+  streak: number;
+  /** The latest adds since any back-off, as many as it takes to bring a harder lift back. */
+  goodSessionsAt: Instant[];
+  wasMaximal: boolean;
+  wasShort: boolean;
+  /** Set from when the user changes the lift until they next train it. */
+  undo: { to: LiftState | null } | null;
+};
+
+export const SESSIONS_TO_EARN_BELL = 2;
+export const SESSIONS_TO_RETURN = 2;
+
+export function newLiftState(position: Position, at: Instant): LiftState {
+  return {
+    position,
+    at,
+    isTooHeavy: false,
+    isRetried: false,
+    streak: 0,
+    goodSessionsAt: [],
+    wasMaximal: false,
+    wasShort: false,
+    undo: null,
+  };
+}
+
+export function hasEarnedBell({ streak }: LiftState): boolean {
+  return streak >= SESSIONS_TO_EARN_BELL;
+}
+
+/** After one bad day the way back is short. Otherwise it takes the top of the variant's ladder. */
+export function hasShortWayBack(harder: LiftState | undefined): boolean {
+  return harder !== undefined && harder.isTooHeavy && !harder.isRetried;
+}
+
+export function hasEarnedHarderLift(variant: LiftState, harder: LiftState | undefined): boolean {
+  const goodSessionsSince = variant.goodSessionsAt.filter(at => at > (harder?.at ?? 0));
+  if (hasShortWayBack(harder)) return goodSessionsSince.length >= SESSIONS_TO_RETURN;
+  return goodSessionsSince.length > 0 && hasEarnedBell(variant);
+}

@@ -1,0 +1,53 @@
+import type { LocalDate } from '../calendar.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import { isSlowLift, LIFTS } from '../catalogue/lifts.ts';
+import type { Report } from '../coach/report.ts';
+import { roundTo } from '../numbers.ts';
+import { estimatedMaxKg, type BestSet, type Verdict } from './performance.ts';
+
+/** Only a slow lift has an estimated best single. Other loaded lifts show their load and their reps. */
+export type TrendMeasure = 'estimate' | 'load_and_amount' | 'amount';
+
+/** A session's best set. */
+export type TrendPoint = BestSet & { date: LocalDate };
+
+export type LiftTrend = {
+  measure: TrendMeasure;
+  points: TrendPoint[];
+  /** From the first point to the last. */
+  verdict: Verdict | 'too_early';
+};
+
+const POINTS_FOR_VERDICT = 3;
+
+function measureOf(liftId: LiftId): TrendMeasure {
+  if (LIFTS[liftId].loadClass === 'bodyweight') return 'amount';
+  return isSlowLift(liftId) ? 'estimate' : 'load_and_amount';
+}
+
+function gainBetween(first: BestSet, last: BestSet, measure: TrendMeasure): number {
+  if (measure === 'estimate')
+    return roundTo(estimatedMaxKg(last), 1) - roundTo(estimatedMaxKg(first), 1);
+  return last.loadKg - first.loadKg || last.amount - first.amount;
+}
+
+function verdictOn(points: TrendPoint[], measure: TrendMeasure): LiftTrend['verdict'] {
+  const [first] = points;
+  const last = points.at(-1);
+  if (!first || !last || points.length < POINTS_FOR_VERDICT) return 'too_early';
+
+  const gain = gainBetween(first, last, measure);
+  if (gain === 0) return 'steady';
+  return gain > 0 ? 'improving' : 'eased_back';
+}
+
+/** Leaves out reduced sessions, and those with no completed rep. `reports` run oldest first. */
+export function liftTrend(reports: Report[], liftId: LiftId): LiftTrend {
+  const points = reports.flatMap(({ date, lifts }) => {
+    const lift = lifts.find(trained => trained.liftId === liftId);
+    if (!lift || lift.outcome?.isReduced || lift.performance.best.amount === 0) return [];
+    return [{ ...lift.performance.best, date }];
+  });
+  const measure = measureOf(liftId);
+  return { measure, points, verdict: verdictOn(points, measure) };
+}

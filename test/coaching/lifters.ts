@@ -1,0 +1,93 @@
+import { createSimulation } from '@dev/samples/simulation';
+import { addDays, nextTrainingDate, planToday, PROGRAMS } from '@rung/domain';
+import { aProfile } from '@test/support/builders';
+import fc from 'fast-check';
+
+const lifters = fc.record({
+  seed: fc.uuid(),
+  // Fading, stalling, improving and improving fast.
+  growth: fc.constantFrom(-0.01, 0, 0.012, 0.04),
+  ratings: fc.constantFrom(undefined, undefined, undefined, [5], [7], [8], [8, 9]),
+  bellsKg: fc.constantFrom(
+    [8],
+    [12],
+    [16],
+    [24],
+    [40],
+    [12, 16],
+    [16, 24],
+    [16, 24, 24, 32],
+    [8, 12, 16, 16, 20, 24, 32],
+    [11.34, 15.88, 24.04],
+  ),
+  unit: fc.constantFrom('kg', 'lb'),
+  breakChance: fc.constantFrom(0, 0.02),
+  mishapChance: fc.constantFrom(0, 0.15),
+  offerChance: fc.constantFrom(0, 0.3, 1),
+});
+
+/** Takes a lifter through a whole program. Each step is one session, with the coach on either side of it. */
+function walk(
+  program,
+  { seed, growth, ratings, breakChance, mishapChance, offerChance, ...answers },
+) {
+  const { level, goal } = program.family;
+  const profile = aProfile({
+    ...answers,
+    level,
+    goal,
+    weekdays: [1, 3, 5, 6, 7].slice(0, program.daysPerWeek),
+  });
+  const simulation = createSimulation(
+    seed,
+    { level, growth, ratings, unevenness: 0.35 },
+    mishapChance,
+  );
+  const steps = [];
+
+  let date = '2027-01-04';
+  simulation.choose(date, { kind: 'change_profile', changes: profile });
+  simulation.choose(date, { kind: 'start_program', programId: program.id, continuesAtWeek: null });
+  while (simulation.coach().enrollment) {
+    const before = simulation.coach();
+    const { day, targets, afterBreak } = planToday(before, {
+      date,
+      readiness: null,
+      accepted: null,
+      openTargets: null,
+    });
+    simulation.train(date);
+    const session = simulation.entries.at(-1);
+    const after = simulation.coach();
+    const taken = simulation.random() < offerChance ? simulation.takeOffers(date) : [];
+    const report = simulation.reports.at(-1);
+    if (report?.sessionId === session.id)
+      steps.push({ day, targets, afterBreak, before, session, report, after, taken });
+
+    const daysAway = simulation.random() < breakChance ? Math.floor(simulation.random() * 60) : 0;
+    date = nextTrainingDate(profile, addDays(date, daysAway));
+  }
+  return { program, profile, seed, steps, simulation };
+}
+
+/** Three seeded lifters for every program. */
+export const walks = PROGRAMS.flatMap((program, seed) =>
+  fc.sample(lifters, { seed, numRuns: 3, unbiased: true }).map(lifter => walk(program, lifter)),
+);
+
+/** The first few cases, over all the walks, that `find` gives for a step. */
+export function casesOf(find) {
+  return walks
+    .flatMap(walk =>
+      walk.steps.flatMap((step, index) =>
+        find(step, walk, index).map(found => ({
+          program: walk.program.id,
+          bellsKg: walk.profile.bellsKg,
+          index,
+          found,
+        })),
+      ),
+    )
+    .slice(0, 2)
+    .map(found => JSON.stringify(found));
+}
