@@ -2,7 +2,7 @@ import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
 import { anId, aSession } from '@test/support/builders';
 import { callRoute, useApi } from '@test/support/http';
-import { uploadClip } from '@test/support/videos';
+import { uploadClip, waitForAnalysis } from '@test/support/videos';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
 import { aFullAccount, rowsByTable } from './fullAccount.ts';
@@ -32,9 +32,15 @@ const INTRUSIONS = {
   joinGroup: ({ groupId }) => ({ id: groupId, code: '000000', displayName: 'Eve' }),
 };
 
+async function uploadAndAnalyse(client, sessionId) {
+  const reply = await uploadClip(client, sessionId);
+  if (reply.status === 200) await waitForAnalysis(client, reply.body.id);
+  return reply;
+}
+
 /** Any other route gets the ids of Ada's group, her place in it and her session. */
 function intrude(client, name, ada) {
-  if (name === 'uploadVideo') return uploadClip(client, ada.session.id);
+  if (name === 'uploadVideo') return uploadAndAnalyse(client, ada.session.id);
   const ids = { id: ada.groupId, memberId: ada.memberId, sessionId: ada.session.id };
   const input = INTRUSIONS[name]?.(ada) ?? {
     ...ids,

@@ -4,11 +4,16 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings.ts';
 import { closeWithError, sendError } from './errors.ts';
 
+/** How long requests and the analysis of a clip get to finish when the API is told to stop. */
+export const SHUTDOWN_MS = 30_000;
+
 export function createServer({ LOG_LEVEL, PROXY_HOPS }: Settings): FastifyInstance {
   const app = Fastify({
     logger: { level: LOG_LEVEL },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 10 * 60_000,
+    // Despite its name, this limits closing too.
+    pluginTimeout: SHUTDOWN_MS,
     trustProxy: (_address, hop) => hop < PROXY_HOPS,
     // Without these three, Fastify answers some requests by itself and in its own words.
     frameworkErrors: sendError,
