@@ -12,7 +12,14 @@ export function BrowserTimePicker({ label, time, onChange }: TimePickerProps): R
       onChange={({ target: { valueAsDate: picked } }) => {
         if (picked) onChange({ hour: picked.getUTCHours(), minute: picked.getUTCMinutes() });
       }}
-      style={{ height: 48, border: 0, background: 'none', font: '600 16px sans-serif', color }}
+      style={{
+        colorScheme: 'light dark',
+        height: 48,
+        border: 0,
+        background: 'none',
+        font: '600 16px sans-serif',
+        color,
+      }}
     />
   );
 }

@@ -47,12 +47,14 @@ const INDEX = LIFT_IDS.map(liftId => {
 export function searchLifts(search: string): LiftId[] {
   const words = wordsOf(search.replace(/kettle\s+b/gi, 'kettleb'));
   const letters = words.filter(word => !KETTLEBELL.includes(word)).join('');
+  const beginsWithSearch = (name: string[]): boolean => name.join('').startsWith(words.join(''));
   const hasEveryWord = (name: string[]): boolean => words.every(word => isInName(word, name));
 
   const bestFirst = [
     ...INDEX.filter(({ names }) => names.some(name => name.join('') === letters)),
+    ...INDEX.filter(({ ownName }) => beginsWithSearch(ownName)),
     ...INDEX.filter(({ ownName }) => hasEveryWord(ownName)),
-    ...INDEX.filter(({ names }) => names.some(name => name.join('').startsWith(words.join('')))),
+    ...INDEX.filter(({ names }) => names.some(beginsWithSearch)),
     ...INDEX.filter(({ names, tags }) => names.some(name => hasEveryWord([...name, ...tags]))),
   ];
   return [...new Set(bestFirst.map(({ liftId }) => liftId))];

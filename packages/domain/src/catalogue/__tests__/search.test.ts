@@ -20,6 +20,7 @@ it.each([
   ['Farmer’s carries', 'farmer-carry'],
   ['pistol', 'single-leg-squat'],
   ['pushups', 'push-up'],
+  ['pull', 'pull-up'],
   ['dead lift', 'deadlift'],
   ['squat goblet', 'goblet-squat'],
 ])('finds "%s" first as %s', (search, liftId) => {
