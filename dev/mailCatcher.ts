@@ -15,7 +15,7 @@ export async function catchMail(
     disabledCommands: ['STARTTLS'],
     onData(stream, { envelope }, done) {
       text(stream).then(message => {
-        const code = /Your code is (\d{6})/.exec(message)?.[1];
+        const code = /Your code is (\d+)/.exec(message)?.[1];
         if (code) envelope.rcptTo.forEach(({ address }) => onCode(address, code));
         done();
       }, done);

@@ -35,14 +35,13 @@ export const newPasswordSchema = z
   .max(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters.`)
   .refine(password => !/\p{Cc}/u.test(password), 'Leave out control characters.');
 
+const NOT_A_CODE = `Enter the ${spellCount(CODE_DIGITS)} digits from the email.`;
+
 export const codeSchema = z
   .string()
-  .max(40, { error: 'Enter the six digits from the email.', abort: true })
+  .max(40, { error: NOT_A_CODE, abort: true })
   .overwrite(code => withAsciiDigits(code).replace(/\s/g, ''))
-  .regex(
-    new RegExp(`^\\d{${CODE_DIGITS}}$`),
-    `Enter the ${spellCount(CODE_DIGITS)} digits from the email.`,
-  );
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), NOT_A_CODE);
 
 export const profileSchema = z.object({
   level: z.enum(LEVELS),

@@ -1,5 +1,5 @@
 import type { Instant } from '@rung/domain';
-import { CODE_MINUTES } from '../account.ts';
+import { CODE_DIGITS, CODE_MINUTES } from '../account.ts';
 
 const CODE_TRIES = 5;
 
@@ -7,7 +7,7 @@ export type LoginCode = { code: string; expiresAt: Instant; triesLeft: number };
 
 export function newLoginCode(randomBelow: (limit: number) => number, now: Instant): LoginCode {
   return {
-    code: String(randomBelow(1_000_000)).padStart(6, '0'),
+    code: String(randomBelow(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0'),
     expiresAt: now + CODE_MINUTES * 60_000,
     triesLeft: CODE_TRIES,
   };
