@@ -1,8 +1,10 @@
 import { renderPages } from '@rung/api/src/features/pages/pages.ts';
-import { MAX_BODY_BYTES } from '@rung/contract';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import type { StandIn } from './standIn';
+
+/** Above every route's own limit, so that it is the stand-in that refuses, in the API's words. */
+const PARSER_LIMIT = '64mb';
 
 export function serveOverHttp(standIn: StandIn): Express {
   const app = express();
@@ -10,7 +12,7 @@ export function serveOverHttp(standIn: StandIn): Express {
     app.get(path, (_request, response) => response.send(html));
   }
   return app
-    .use(cors(), express.json({ limit: MAX_BODY_BYTES }))
+    .use(cors(), express.json({ limit: PARSER_LIMIT }))
     .use(async ({ method, path, headers, body, query }, response) => {
       const answer = await standIn({
         method,

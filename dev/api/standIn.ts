@@ -1,4 +1,4 @@
-import { ApiError, apiErrors } from '@rung/contract';
+import { ApiError, apiErrors, bodyLimitOf, bodyTooLargeError, type Route } from '@rung/contract';
 import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
 import { billingHandlers } from './billing';
@@ -32,6 +32,11 @@ function findHandler(method: string, path: string): { handler: Handler; pathPara
   throw apiErrors.notFound('route');
 }
 
+function checkBodySize(route: Route, input: unknown = {}): void {
+  const limit = bodyLimitOf(route);
+  if (Buffer.byteLength(JSON.stringify(input)) > limit) throw bodyTooLargeError(limit);
+}
+
 /** The API in memory. The contract tests hold it to the same answers as the real one. */
 export function createStandIn(sendCode: SendCode): StandIn {
   const db = createMemoryDatabase();
@@ -42,6 +47,7 @@ export function createStandIn(sendCode: SendCode): StandIn {
     const caller = token && user ? { user, token } : null;
     try {
       const { handler, pathParameters } = findHandler(method, path);
+      checkBodySize(handler.route, input);
       const body = await handler.answer(input, { db, sendCode, caller, pathParameters });
       return { status: 200, body };
     } catch (error) {

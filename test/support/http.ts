@@ -2,7 +2,7 @@ import { serveOverHttp } from '@dev/api/overHttp';
 import { createStandIn } from '@dev/api/standIn';
 import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { hasBody, pathOf } from '@rung/contract';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, describe } from 'node:test';
 import { startRealApi } from './realApi';
@@ -13,10 +13,13 @@ export function anEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** A plain HTTP client. Each has an address of its own, so that tests share no rate limit. */
-export function clientOf(url, token?) {
-  const address = randomUUID();
+/** In a /64 of its own, from the range that is kept for examples. */
+export function anAddress() {
+  return `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}::1`;
+}
 
+/** A plain HTTP client. Each has an address of its own, so that tests share no rate limit. */
+export function clientOf(url, token?, address = anAddress()) {
   async function sendRaw(method, path, body, contentType = 'application/json') {
     const headers = {
       'x-forwarded-for': address,
@@ -57,7 +60,7 @@ async function startStandIn() {
 /** Runs an API for the tests of the enclosing `describe`. */
 export function useApi(start = startRealApi) {
   const api = {
-    stranger: () => clientOf(api.url),
+    stranger: (address?) => clientOf(api.url, undefined, address),
     async signUp(email = anEmail()) {
       const { token, user } = (
         await api.stranger().post('/auth/signup', { email, password: PASSWORD })

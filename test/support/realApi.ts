@@ -21,7 +21,6 @@ export async function startRealApi({ stores = { apple: fakeStore }, dump = undef
     DATABASE_URL: database.url,
     HOST: '127.0.0.1',
     PORT: '0',
-    PROXY_HOPS: '1',
     LOG_LEVEL: 'error',
     VIDEO_FOLDER: await mkdtemp(join(tmpdir(), 'rung-videos-')),
   };

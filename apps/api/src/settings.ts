@@ -18,7 +18,7 @@ const environment = z
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database'),
     PORT: wholeNumber.pipe(z.number().max(65535, 'must be 65535 or less')).default(3000),
     HOST: z.string().default('0.0.0.0'),
-    PROXY_HOPS: wholeNumber.default(0),
+    PROXY_HOPS: wholeNumber.optional(),
     LOG_LEVEL: z
       .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
       .default('info'),

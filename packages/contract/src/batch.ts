@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { describeIssue, ApiError } from './errors.ts';
 
 export const BATCH_SIZE = 50;
-export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
 type ParsedItem<Item> = { isValid: true; item: Item } | { isValid: false; error: string };
 

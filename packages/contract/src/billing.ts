@@ -1,7 +1,8 @@
 import type { Instant } from '@rung/domain';
 import { z } from 'zod';
+import { BODY_LIMITS } from './bodyLimits.ts';
 import type { Route } from './route.ts';
-import { instant, emptyObject, plainText } from './values.ts';
+import { emptyObject, instant, plainText } from './values.ts';
 
 export const STORES = ['apple', 'google'] as const;
 
@@ -64,6 +65,7 @@ export const billingRoutes = {
     summary: 'Verify a purchase with its store, and grant it',
     method: 'POST',
     path: '/purchases',
+    bodyLimit: BODY_LIMITS.storePayload,
     input: receipt,
     reply: entitlement,
   },
@@ -72,6 +74,7 @@ export const billingRoutes = {
     method: 'POST',
     path: '/stores/apple',
     access: 'public',
+    bodyLimit: BODY_LIMITS.storePayload,
     input: z.object({ signedPayload: signed }),
     reply: emptyObject,
   },
@@ -80,6 +83,7 @@ export const billingRoutes = {
     method: 'POST',
     path: '/stores/google',
     access: 'public',
+    bodyLimit: BODY_LIMITS.storePayload,
     input: z.object({ message: z.object({ data: signed }) }),
     reply: emptyObject,
   },

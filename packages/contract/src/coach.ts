@@ -1,5 +1,6 @@
 import { NO_ADAPTATION } from '@rung/domain';
 import { z } from 'zod';
+import { BODY_LIMITS } from './bodyLimits.ts';
 import { adaptation, MOST_TARGETS, target } from './history.ts';
 import type { Route } from './route.ts';
 import { emptyObject, id, listUpTo, localDate, plainText } from './values.ts';
@@ -48,6 +49,7 @@ export const coachRoutes = {
     method: 'POST',
     path: '/ai/read',
     access: 'paid_with_free_sample',
+    bodyLimit: BODY_LIMITS.coachRequest,
     input: readRequest,
     reply: coachText.extend({ freeReadsLeft: z.int() }),
   },
@@ -64,6 +66,7 @@ export const coachRoutes = {
     method: 'POST',
     path: '/ai/chat',
     access: 'paid',
+    bodyLimit: BODY_LIMITS.coachRequest,
     input: z.object({ text: plainText(500), today, onPhone }),
     reply: z.object({ messages: z.array(chatMessage) }),
   },

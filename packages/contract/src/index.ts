@@ -1,6 +1,7 @@
 export * from './account.ts';
 export * from './batch.ts';
 export * from './billing.ts';
+export * from './bodyLimits.ts';
 export * from './coach.ts';
 export * from './errors.ts';
 export * from './groups.ts';

@@ -10,13 +10,14 @@ import {
 } from './account.ts';
 import { batchOf, batchReply } from './batch.ts';
 import { billingRoutes } from './billing.ts';
+import { BODY_LIMITS } from './bodyLimits.ts';
 import { coachRoutes } from './coach.ts';
 import { groupRoutes } from './groups.ts';
 import { enrollment, readinessDay, trainingChoice } from './history.ts';
 import { programList } from './programs.ts';
 import type { Route } from './route.ts';
 import { changesPage, idsInUpload, sessionUpload, setUpload } from './sync.ts';
-import { id, instant, emptyObject } from './values.ts';
+import { emptyObject, id, instant } from './values.ts';
 import { videoRoutes } from './videos.ts';
 
 export const routes = {
@@ -105,6 +106,7 @@ export const routes = {
     summary: 'Save skipped days, changes of bell or lift, and easing back',
     method: 'POST',
     path: '/choices',
+    bodyLimit: BODY_LIMITS.batch,
     input: z.object({ choices: batchOf(trainingChoice, choice => [choice.id]) }),
     reply: batchReply,
   },
@@ -112,6 +114,7 @@ export const routes = {
     summary: 'Save, edit or delete sessions',
     method: 'POST',
     path: '/sessions',
+    bodyLimit: BODY_LIMITS.batchOfSessions,
     input: z.object({ sessions: batchOf(sessionUpload, idsInUpload) }),
     reply: batchReply,
   },
@@ -119,6 +122,7 @@ export const routes = {
     summary: 'Add or correct sets in sessions already saved',
     method: 'POST',
     path: '/sets',
+    bodyLimit: BODY_LIMITS.batch,
     input: z.object({ sets: batchOf(setUpload, set => [set.id]) }),
     reply: batchReply,
   },
@@ -126,6 +130,7 @@ export const routes = {
     summary: 'Save days of readiness',
     method: 'POST',
     path: '/readiness',
+    bodyLimit: BODY_LIMITS.batch,
     input: z.object({ days: batchOf(readinessDay, day => [day.date]) }),
     reply: batchReply,
   },

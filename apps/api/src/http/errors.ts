@@ -1,4 +1,4 @@
-import { MAX_BODY_BYTES, ApiError } from '@rung/contract';
+import { ApiError, bodyTooLargeError } from '@rung/contract';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
@@ -13,7 +13,6 @@ const UNREADABLE = 'The request could not be read.';
 
 /** Our words for what Fastify and Node find wrong with a request, by the error's code. */
 const MESSAGES: Record<string, string> = {
-  FST_ERR_CTP_BODY_TOO_LARGE: `The body is larger than ${MAX_BODY_BYTES / 2 ** 20} MB.`,
   FST_ERR_CTP_EMPTY_JSON_BODY: 'The body must be a JSON object.',
   FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON.',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'The body must be JSON, or a video for a clip.',
@@ -34,8 +33,11 @@ function isOutage(error: unknown): boolean {
   return hasOutageCode || OUTAGE_MESSAGE.test(error.message);
 }
 
-function toApiError(error: FastifyError): ApiError {
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return bodyTooLargeError(request.routeOptions.bodyLimit);
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(error.statusCode, MESSAGES[error.code] ?? UNREADABLE, { cause: error });
   }
@@ -49,7 +51,7 @@ function toApiError(error: FastifyError): ApiError {
 
 /** The user gets our words, and the log gets the cause. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, message, field, cause } = toApiError(error);
+  const { status, message, field, cause } = toApiError(error, request);
   const level = status >= 500 ? 'error' : 'info';
   if (cause !== undefined) request.log[level]({ err: cause }, message);
   reply.status(status).send({ message, field });

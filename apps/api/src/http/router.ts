@@ -1,5 +1,18 @@
-import { apiErrors, hasBody, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
+import {
+  apiErrors,
+  bodyLimitOf,
+  hasBody,
+  parseInput,
+  parseInputOfFreeUser,
+  type Route,
+} from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { createConcurrencyLimiter } from '../rateLimits/concurrencyLimiter.ts';
+import type { RateLimiter } from '../rateLimits/rateLimiter.ts';
+import { networkOf } from './network.ts';
+
+/** Well under the pool's ten connections, so that no caller can hold them all. */
+const REQUESTS_AT_ONCE = 4;
 
 export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean };
 
@@ -16,6 +29,8 @@ export type Router = {
   app: FastifyInstance;
   authenticate: Authenticate;
   public: Serve<[FastifyRequest]>;
+  /** Counts each request against its network before its body is read, so a bad one counts too. */
+  publicLimitedBy: (limiter: RateLimiter) => Serve<[FastifyRequest]>;
   signedIn: Serve<[Caller, FastifyRequest]>;
 };
 
@@ -25,23 +40,38 @@ function sentTo(route: Route, { body, query }: FastifyRequest): unknown {
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
+  const requests = createConcurrencyLimiter(REQUESTS_AT_ONCE);
+  // An upload can hang for minutes on a bad connection, and must not hold up its user's sync.
+  const uploads = createConcurrencyLimiter(REQUESTS_AT_ONCE);
+
+  function servePublic(limiter?: RateLimiter): Serve<[FastifyRequest]> {
+    return (route, handle) => {
+      app.route({
+        method: route.method,
+        url: route.path,
+        bodyLimit: bodyLimitOf(route),
+        async onRequest(request) {
+          await limiter?.consume(networkOf(request));
+        },
+        handler: request =>
+          requests(networkOf(request), () =>
+            handle(parseInput(route, sentTo(route, request), request.params), request),
+          ),
+      });
+    };
+  }
 
   return {
     app,
     authenticate,
-    public(route, handle) {
-      app.route({
-        method: route.method,
-        url: route.path,
-        handler(request) {
-          return handle(parseInput(route, sentTo(route, request), request.params), request);
-        },
-      });
-    },
+    public: servePublic(),
+    publicLimitedBy: servePublic,
     signedIn(route, handle) {
+      const inTurn = route.takesFile ? uploads : requests;
       app.route({
         method: route.method,
         url: route.path,
+        bodyLimit: bodyLimitOf(route),
         // Before the body is read, so that a stranger cannot make the server parse one.
         async onRequest(request) {
           const caller = await authenticate(request);
@@ -51,7 +81,9 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         handler(request) {
           const caller = request.getDecorator<Caller>('caller');
           const parse = caller.isSubscriber ? parseInput : parseInputOfFreeUser;
-          return handle(parse(route, sentTo(route, request), request.params), caller, request);
+          return inTurn(caller.userId, () =>
+            handle(parse(route, sentTo(route, request), request.params), caller, request),
+          );
         },
       });
     },

@@ -6,7 +6,7 @@ import type { Database } from '../database/connect.ts';
 import { sha256 } from '../sha256.ts';
 import { rateLimits } from './tables.ts';
 
-type RateLimiter = {
+export type RateLimiter = {
   /** Counts one attempt, and refuses it if it is one too many. */
   consume: (key: string) => Promise<void>;
   reset: (key: string) => Promise<unknown>;

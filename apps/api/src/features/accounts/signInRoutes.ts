@@ -43,12 +43,13 @@ async function confirmEmailAndSignIn(
 }
 
 export function serveSignIn(router: Router, { db, mailer }: Dependencies): void {
-  const byAddress = createRateLimiter(db, 'address', { attempts: 100, minutes: 15 });
+  const serve = router.publicLimitedBy(
+    createRateLimiter(db, 'address', { attempts: 100, minutes: 15 }),
+  );
   const passwordTries = createRateLimiter(db, 'password', { attempts: 10, minutes: 15 });
   const codeRequests = createRateLimiter(db, 'code', { attempts: 5, minutes: 60 });
 
-  router.public(routes.signUp, async ({ email, password }, { ip }) => {
-    await byAddress.consume(ip);
+  serve(routes.signUp, async ({ email, password }) => {
     const [user] = await db
       .insert(users)
       .values({ email, passwordHash: await hashSecret(password) })
@@ -58,8 +59,7 @@ export function serveSignIn(router: Router, { db, mailer }: Dependencies): void 
     return signIn(db, user);
   });
 
-  router.public(routes.logIn, async ({ email, password }, { ip }) => {
-    await byAddress.consume(ip);
+  serve(routes.logIn, async ({ email, password }) => {
     await passwordTries.consume(email);
     const [found] = await db.select().from(users).where(eq(users.email, email));
     const isRight = await verifySecret(found?.passwordHash, password);
@@ -74,9 +74,8 @@ export function serveSignIn(router: Router, { db, mailer }: Dependencies): void 
     });
   });
 
-  router.public(routes.requestCode, async ({ email }, { ip }) => {
+  serve(routes.requestCode, async ({ email }) => {
     if (!mailer) throw new ApiError(503, 'Codes by email are unavailable. Use a password.');
-    await byAddress.consume(ip);
     await codeRequests.consume(email);
     await mailer.sendCode(email, await issueCode(db, email)).catch((cause: unknown) => {
       throw new ApiError(
@@ -88,8 +87,7 @@ export function serveSignIn(router: Router, { db, mailer }: Dependencies): void 
     return {};
   });
 
-  router.public(routes.verifyCode, async ({ email, code }, request) => {
-    await byAddress.consume(request.ip);
+  serve(routes.verifyCode, async ({ email, code }, request) => {
     if (!(await redeemCode(db, email, code))) throw apiErrors.wrongCode();
     await passwordTries.reset(email);
     const caller = await router.authenticate(request);
