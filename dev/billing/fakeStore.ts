@@ -15,7 +15,7 @@ export const fakeStore: StoreClient = {
       subscriptionId: accountId,
       accountId,
       isTrial,
-      isRefunded: false,
+
       expiresAt,
       paidAt: now,
     });

@@ -29,7 +29,7 @@ function toPurchase(transaction: JWSTransactionDecodedPayload, graceEndsAt?: Ins
     subscriptionId: originalTransactionId,
     accountId: transaction.appAccountToken?.toLowerCase(),
     isTrial: transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL,
-    isRefunded: transaction.revocationDate !== undefined,
+    refund: transaction.revocationDate === undefined ? undefined : 'granted',
     expiresAt: Math.max(expiresDate, graceEndsAt ?? expiresDate),
     paidAt: purchaseDate,
   };
@@ -72,16 +72,18 @@ export function createAppleClient({
       ),
     readNotification: payload =>
       inEitherEnvironment(async verifier => {
-        const { signedTransactionInfo, signedRenewalInfo } =
-          (await verifier.verifyAndDecodeNotification(payload)).data ?? {};
+        const { notificationType, data } = await verifier.verifyAndDecodeNotification(payload);
+        const { signedTransactionInfo, signedRenewalInfo } = data ?? {};
         if (!signedTransactionInfo) return null;
         const renewal = signedRenewalInfo
           ? await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo)
           : {};
-        return toPurchase(
+        const purchase = toPurchase(
           await verifier.verifyAndDecodeTransaction(signedTransactionInfo),
           renewal.gracePeriodExpiresDate,
         );
+        const isReversal = notificationType === 'REFUND_REVERSED';
+        return isReversal ? { ...purchase, refund: 'reversed' } : purchase;
       }),
   };
 }

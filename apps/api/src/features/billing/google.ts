@@ -13,14 +13,16 @@ type GoogleSettings = {
 };
 
 const TIMEOUT_MS = 6000;
-const STATES_WITH_ACCESS = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map(
-  state => `SUBSCRIPTION_STATE_${state}`,
-);
+const STATES_WITH_ACCESS = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'];
+const STATES_NEVER_PAID = ['PENDING', 'PENDING_PURCHASE_CANCELED'];
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
-const subscription = z.object({
-  subscriptionState: z.string(),
+const subscriptionSchema = z.object({
+  subscriptionState: z.string().overwrite(state => state.replace('SUBSCRIPTION_STATE_', '')),
+  acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
+  /** A plan that lapsed and is bought again in the Play Store itself names no account, only this. */
+  outOfAppPurchaseContext: z.object({ expiredPurchaseToken: z.string().optional() }).optional(),
   externalAccountIdentifiers: z
     .object({ obfuscatedExternalAccountId: z.string().optional() })
     .optional(),
@@ -32,6 +34,10 @@ const subscription = z.object({
     }),
   ),
 });
+
+function failureOf({ status }: Response): Error {
+  return purchaseErrors.storeUnreachable(new Error(`Google answered with status ${status}.`));
+}
 
 function fetchFromGoogle(url: string, init: RequestInit): Promise<Response> {
   return fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(
@@ -63,46 +69,59 @@ async function fetchAccessToken({ email, privateKey, tokenUrl }: GoogleSettings)
   return z.object({ access_token: z.string() }).parse(await response.json()).access_token;
 }
 
-export function createGoogleClient(settings: GoogleSettings): StoreClient {
-  async function verify(purchaseToken: string): Promise<Purchase> {
-    if (!/^\w[\w.-]{0,1999}$/.test(purchaseToken)) throw purchaseErrors.unverified();
-    const url = `${settings.apiUrl}/androidpublisher/v3/applications/${settings.packageName}/purchases/subscriptionsv2/tokens/${purchaseToken}`;
-    const response = await fetchFromGoogle(url, {
-      headers: { authorization: `Bearer ${await fetchAccessToken(settings)}` },
-    });
-    if (!response.ok) {
-      const cause = new Error(`Google answered with status ${response.status}.`);
-      if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) throw purchaseErrors.unverified(cause);
-      throw purchaseErrors.storeUnreachable(cause);
-    }
+/** Null when Google knows of no plan of ours that was paid for with this token. */
+async function findPurchase(settings: GoogleSettings, token: string): Promise<Purchase | null> {
+  if (!/^\w[\w.-]{0,1999}$/.test(token)) return null;
+  const purchasesUrl = `${settings.apiUrl}/androidpublisher/v3/applications/${settings.packageName}/purchases`;
+  const headers = { authorization: `Bearer ${await fetchAccessToken(settings)}` };
+  const response = await fetchFromGoogle(`${purchasesUrl}/subscriptionsv2/tokens/${token}`, {
+    headers,
+  });
+  if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) return null;
+  if (!response.ok) throw failureOf(response);
 
-    const { subscriptionState, lineItems, linkedPurchaseToken, externalAccountIdentifiers } =
-      subscription.parse(await response.json());
-    const item = lineItems.find(({ productId }) => PRODUCT_IDS.includes(productId));
-    // A payment that is still pending has no expiry, and grants nothing.
-    if (!item?.expiryTime) throw purchaseErrors.unverified();
-    const now = Date.now();
-    return {
-      store: 'google',
-      subscriptionId: purchaseToken,
-      replacesId: linkedPurchaseToken,
-      accountId: externalAccountIdentifiers?.obfuscatedExternalAccountId,
-      isTrial: item.offerPhase?.freeTrial !== undefined,
-      // Google always gives the present state, in which a refund has already ended access.
-      isRefunded: false,
-      expiresAt: STATES_WITH_ACCESS.includes(subscriptionState) ? Date.parse(item.expiryTime) : now,
-      paidAt: now,
-    };
-  }
+  const subscription = subscriptionSchema.parse(await response.json());
+  const item = subscription.lineItems.find(({ productId }) => PRODUCT_IDS.includes(productId));
+  if (!item?.expiryTime || STATES_NEVER_PAID.includes(subscription.subscriptionState)) return null;
 
+  const acknowledge = async (): Promise<void> => {
+    const url = `${purchasesUrl}/subscriptions/${item.productId}/tokens/${token}:acknowledge`;
+    const reply = await fetchFromGoogle(url, { method: 'POST', headers });
+    if (!reply.ok) throw failureOf(reply);
+  };
+  const hasAccess = STATES_WITH_ACCESS.includes(subscription.subscriptionState);
+  const isUnacknowledged = subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+  // Google always gives the present state, in which a refund has already ended access.
+  const now = Date.now();
   return {
-    verify,
-    // A notification is not signed, so it is only a hint to ask Google about a known purchase.
-    async readNotification(payload, isKnown) {
-      const purchaseToken = /"purchaseToken"\s*:\s*"([\w.-]+)"/.exec(
+    store: 'google',
+    subscriptionId: token,
+    replacesId:
+      subscription.linkedPurchaseToken ??
+      subscription.outOfAppPurchaseContext?.expiredPurchaseToken,
+    accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+    isTrial: item.offerPhase?.freeTrial !== undefined,
+    expiresAt: hasAccess ? Date.parse(item.expiryTime) : now,
+    paidAt: now,
+    acknowledge: hasAccess && isUnacknowledged ? acknowledge : undefined,
+  };
+}
+
+export function createGoogleClient(settings: GoogleSettings): StoreClient {
+  return {
+    async verify(token) {
+      const purchase = await findPurchase(settings, token);
+      if (!purchase) throw purchaseErrors.unverified();
+      return purchase;
+    },
+    // A notification is not signed, so it is only a hint to ask Google about a purchase.
+    async readNotification(payload, beforeLookup) {
+      const token = /"purchaseToken"\s*:\s*"([\w.-]+)"/.exec(
         Buffer.from(payload, 'base64').toString(),
       )?.[1];
-      return purchaseToken && (await isKnown(purchaseToken)) ? verify(purchaseToken) : null;
+      if (!token) return null;
+      await beforeLookup(token);
+      return findPurchase(settings, token);
     },
   };
 }

@@ -11,19 +11,25 @@ export type Purchase = {
   /** The account that was signed in when it was bought. */
   accountId?: string;
   isTrial: boolean;
-  isRefunded: boolean;
+  /** Apple can take a refund back, and the time that was paid for then returns. */
+  refund?: 'granted' | 'reversed';
   expiresAt: Instant;
   /** Orders statements that arrive late or twice. Google's are always of the present moment. */
   paidAt: Instant;
+  /** Set while Google waits to hear that it was granted. After three days, it refunds. */
+  acknowledge?: () => Promise<void>;
 };
 
 /** The way to ask the App Store or Google Play about a purchase. */
 export type StoreClient = {
   verify: (proof: string) => Promise<Purchase>;
-  /** Null for a notification that is about no subscription of ours. */
+  /**
+   * Null for a notification that is about no paid subscription of ours. One that is not signed
+   * has the store asked about it, unless `beforeLookup` rejects.
+   */
   readNotification: (
     payload: string,
-    isKnown: (subscriptionId: string) => Promise<boolean>,
+    beforeLookup: (subscriptionId: string) => Promise<void>,
   ) => Promise<Purchase | null>;
 };
 

@@ -1,5 +1,5 @@
 import { STORES } from '@rung/contract';
-import { boolean, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';
 import { userReference } from '../accounts/tables.ts';
 
@@ -10,14 +10,15 @@ export const entitlements = pgTable(
   'entitlements',
   {
     store: store().notNull(),
-    subscriptionId: text().notNull(),
+    /** Null once another account has bought it again. The row stays, as a plan that has ended. */
+    subscriptionId: text(),
     userId: userReference(),
     isTrial: boolean().notNull(),
     expiresAt: instant().notNull(),
     paidAt: instant().notNull(),
   },
   table => [
-    primaryKey({ columns: [table.store, table.subscriptionId] }),
+    unique('entitlements_subscription').on(table.store, table.subscriptionId),
     index('entitlements_user').on(table.userId),
   ],
 );

@@ -86,6 +86,78 @@ describe('an App Store purchase', () => {
     expect((await send(transaction(), await api.signUp())).status).toBe(409);
   });
 
+  describe('that lapsed, and is bought again from a second account', () => {
+    async function aLapsedPlan() {
+      const first = await aBuyer();
+      const lapsed = {
+        purchaseDate: Date.now() - 40 * DAY_MS,
+        expiresDate: Date.now() - 10 * DAY_MS,
+      };
+      await first.send(first.transaction(lapsed));
+      const second = await api.signUp();
+      const statuses = async () => ({
+        first: await first.status(),
+        second: (await second.get('/entitlement')).body.status,
+      });
+      return { ...first, second, lapsed, again: { appAccountToken: second.id }, statuses };
+    }
+    const MOVED = { first: 'expired', second: 'active' };
+
+    it('goes to the second when its phone sends the receipt', async () => {
+      const { send, transaction, second, again, statuses } = await aLapsedPlan();
+
+      await send(transaction(again), second);
+
+      expect(await statuses()).toEqual(MOVED);
+    });
+
+    it('goes to the second when Apple gives notice first', async () => {
+      const { notify, again, statuses } = await aLapsedPlan();
+
+      await notify('SUBSCRIBED', again);
+
+      expect(await statuses()).toEqual(MOVED);
+    });
+
+    it('stays with the second when the first sends its old receipt', async () => {
+      const { send, transaction, second, lapsed, again, statuses } = await aLapsedPlan();
+      await send(transaction(again), second);
+
+      await send(transaction(lapsed));
+
+      expect(await statuses()).toEqual(MOVED);
+    });
+
+    it('goes to the second even if its time was once given to the first', async () => {
+      const { send, transaction, second, again, statuses } = await aLapsedPlan();
+      await send(transaction());
+
+      await send(transaction(again), second);
+
+      expect(await statuses()).toEqual(MOVED);
+    });
+  });
+
+  it('that a new account restored keeps renewing there, though it names the deleted one', async () => {
+    const { user, send, transaction, notify } = await aBuyer();
+    const newAccount = await api.signUp();
+    await user.delete('/me');
+    await send(transaction({ expiresDate: Date.now() - 1 }), newAccount);
+
+    await notify('DID_RENEW', { purchaseDate: Date.now() });
+
+    expect((await newAccount.get('/entitlement')).body.status).toBe('active');
+  });
+
+  it('comes back when Apple reverses its refund', async () => {
+    const { notify, status } = await aBuyer();
+    await notify('REFUND', { revocationDate: Date.now() });
+
+    await notify('REFUND_REVERSED', {});
+
+    expect(await status()).toBe('active');
+  });
+
   it('is extended by a renewal', async () => {
     const { send, transaction, notify, status } = await aBuyer();
     await send(transaction({ expiresDate: Date.now() - 1 }));
