@@ -4,7 +4,7 @@ import type { StoredUser } from './database';
 import { handle, type Handler } from './handler';
 import {
   handleInGroup,
-  joinGroup,
+  saveMember,
   leaveGroup,
   membershipsOf,
   toMember,
@@ -39,17 +39,26 @@ export const groupHandlers: Handler[] = [
     groups: membershipsOf(db, user).map(toGroup),
   })),
 
-  handle(routes.createGroup, ({ name, displayName }, { db, user }) => {
-    const joinCode = newJoinCode(randomBelow);
-    const group = { id: randomId(), name, joinCode, owner: user, members: [] };
+  handle(routes.createGroup, ({ id = randomId(), name, displayName }, { db, user }) => {
+    const earlier = [...db.groups].find(other => other.id === id);
+    const group = earlier ?? {
+      id,
+      name,
+      joinCode: newJoinCode(randomBelow),
+      owner: user,
+      members: [],
+    };
+    if (group.owner !== user) throw apiErrors.idTaken();
+    const membership = saveMember(db, group, user, displayName);
+    group.name = name;
     db.groups.add(group);
-    return toGroup(joinGroup(group, user, displayName));
+    return toGroup(membership);
   }),
 
   handle(routes.joinGroup, ({ code, displayName }, { db, user }) => {
     const group = [...db.groups].find(({ joinCode }) => joinCode === code);
     if (!group) throw apiErrors.unknownJoinCode();
-    return toGroup(joinGroup(group, user, displayName));
+    return toGroup(saveMember(db, group, user, displayName));
   }),
 
   handleInGroup(routes.getGroup, (_input, membership) => toGroup(membership)),
@@ -63,6 +72,11 @@ export const groupHandlers: Handler[] = [
   handleInGroup(routes.deleteGroup, (_input, membership, db) => {
     requireOwner(membership);
     db.groups.delete(membership.group);
+    return {};
+  }),
+
+  handleInGroup(routes.renameMe, ({ displayName }, { group, me }, db) => {
+    saveMember(db, group, me.user, displayName);
     return {};
   }),
 

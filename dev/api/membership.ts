@@ -1,4 +1,10 @@
-import { apiErrors, type GroupMember, type Route } from '@rung/contract';
+import {
+  apiErrors,
+  requireRoomToJoin,
+  requireUnusedName,
+  type GroupMember,
+  type Route,
+} from '@rung/contract';
 import { v4 as randomId } from 'uuid';
 import type { MemoryDatabase, StoredGroup, StoredMember, StoredUser } from './database';
 import { handle, type Handler } from './handler';
@@ -12,11 +18,25 @@ export function membershipsOf(db: MemoryDatabase, user: StoredUser): Membership[
   );
 }
 
-export function joinGroup(group: StoredGroup, user: StoredUser, displayName: string): Membership {
+/** Adds a member to a group, or changes the name of one who is in it. */
+export function saveMember(
+  db: MemoryDatabase,
+  group: StoredGroup,
+  user: StoredUser,
+  displayName: string,
+): Membership {
+  requireUnusedName(
+    displayName,
+    group.members.filter(member => member.user !== user),
+  );
   let me = group.members.find(member => member.user === user);
   if (me) {
     me.displayName = displayName;
   } else {
+    requireRoomToJoin({
+      groupsOfUser: membershipsOf(db, user).length,
+      membersOfGroup: group.members.length,
+    });
     me = { memberId: randomId(), user, displayName, shareIdsBySession: new Map() };
     group.members.push(me);
   }

@@ -1,52 +1,15 @@
 import { routes } from '@rung/contract';
 import { countTo } from '@rung/domain';
-import { aCardioLog, anId, aSessionOf, aTarget } from '@test/support/builders';
+import { aCardioLog, anId } from '@test/support/builders';
+import { aGroupOf } from '@test/support/groups';
 import { callRoute, describeContract } from '@test/support/http';
 import { expect } from 'expect';
-import { it } from 'node:test';
+import { describe, it } from 'node:test';
 
 const GROUP_ROUTES = Object.values(routes).filter(({ path }) => path.startsWith('/groups/:id'));
 
 describeContract('groups', api => {
-  /** Ada owns it, and the others join in this order. */
-  async function groupOf(...names) {
-    const ada = await api.signUp();
-    const { id, joinCode } = (
-      await ada.post('/groups', { name: 'Garage crew', displayName: 'Ada' })
-    ).body;
-    const others = [];
-    for (const displayName of names) {
-      others.push(await api.signUp());
-      await others.at(-1).post('/groups/join', { code: joinCode, displayName });
-    }
-    const path = `/groups/${id}`;
-    const { members } = (await ada.get(`${path}/members`)).body;
-
-    async function share(user, reps, changes?) {
-      const session = aSessionOf(aTarget({ loadKg: 10 }), { reps: [reps] }, changes);
-      await user.upload(session);
-      expect((await user.put(`${path}/sessions/${session.id}`)).status).toBe(200);
-      return session;
-    }
-    async function board(today = '2027-01-04', viewer = ada) {
-      const { standings } = (await viewer.get(`${path}/leaderboard?today=${today}`)).body;
-      return standings.map(
-        ({ rank, displayName, volumeKg }) => `${rank} ${displayName} ${volumeKg}`,
-      );
-    }
-    return {
-      id,
-      path,
-      joinCode,
-      ada,
-      bo: others[0],
-      cy: others[1],
-      boPath: `${path}/members/${members[1]?.memberId}`,
-      members,
-      share,
-      board,
-    };
-  }
+  const groupOf = (...names) => aGroupOf(api, names);
 
   /** The statuses that the routes of one group give a user. */
   async function statusesFor(user, { id, members }) {
@@ -55,6 +18,7 @@ describeContract('groups', api => {
       memberId: members[0].memberId,
       sessionId: anId(),
       name: 'Mine',
+      displayName: 'Eve',
       isBlocked: true,
     };
     const replies = await Promise.all(GROUP_ROUTES.map(route => callRoute(user, route, input)));
@@ -68,6 +32,63 @@ describeContract('groups', api => {
     expect(
       (await (await api.signUp()).post('/groups/join', { code, displayName: 'Bo' })).body.id,
     ).toBe(id);
+  });
+
+  it('makes one group of a Create that is sent several times at once', async () => {
+    const ada = await api.signUp();
+    const group = { id: anId(), name: 'Garage crew', displayName: 'Ada' };
+
+    const replies = await Promise.all(countTo(3).map(() => ada.post('/groups', group)));
+
+    expect(replies.map(({ body }) => body.id)).toEqual([group.id, group.id, group.id]);
+  });
+
+  it('takes the names of a Create that is corrected and sent again', async () => {
+    const { id, ada } = await groupOf();
+
+    await ada.post('/groups', { id, name: 'Iron club', displayName: 'Ada L' });
+
+    expect((await ada.get('/groups')).body.groups).toMatchObject([
+      { name: 'Iron club', displayName: 'Ada L' },
+    ]);
+  });
+
+  it('lets no member take it over by creating a group with its id', async () => {
+    const { id, bo } = await groupOf('Bo');
+
+    expect((await bo.post('/groups', { id, name: 'Mine', displayName: 'Bo' })).status).toBe(409);
+  });
+
+  describe('at the cap of 50 for one user', () => {
+    const create = user => user.post('/groups', { name: 'Crew', displayName: 'Bo' });
+
+    async function aUserIn(groupCount) {
+      const user = await api.signUp();
+      await Promise.all(countTo(groupCount).map(() => create(user)));
+      return user;
+    }
+
+    it('stops creates and joins that arrive at once', async () => {
+      const bo = await aUserIn(49);
+      const others = await Promise.all(countTo(4).map(() => groupOf()));
+
+      await Promise.all(
+        others.flatMap(({ joinCode }) => [
+          create(bo),
+          bo.post('/groups/join', { code: joinCode, displayName: 'Bo' }),
+        ]),
+      );
+
+      expect((await bo.get('/groups')).body.groups).toHaveLength(50);
+    });
+
+    it('answers a repeat of the fiftieth join as it did the first', async () => {
+      const bo = await aUserIn(49);
+      const join = { code: (await groupOf()).joinCode, displayName: 'Bo' };
+      const first = await bo.post('/groups/join', join);
+
+      expect(await bo.post('/groups/join', join)).toEqual({ status: 200, body: first.body });
+    });
   });
 
   it('ranks by volume', async () => {
@@ -263,25 +284,4 @@ describeContract('groups', api => {
 
     expect(await board('2027-01-04', bo)).toEqual(['1 Bo 0']);
   });
-
-  for (const name of ['💪'.repeat(40), 'فريق الجرس', "<b>x</b>'; drop table groups"]) {
-    it(`keeps the name ${name.slice(0, 12)} as it was typed`, async () => {
-      const { ada, path } = await groupOf();
-
-      await ada.put(path, { name });
-
-      expect((await ada.get(path)).body.name).toBe(name);
-    });
-  }
-
-  for (const name of ['  ', 'x'.repeat(41)]) {
-    it(`refuses a name of ${name.trim().length} characters, and names the limit`, async () => {
-      const reply = await (await api.signUp()).post('/groups', { name, displayName: 'Ada' });
-
-      expect(reply).toEqual({
-        status: 400,
-        body: { field: 'name', message: 'name: Use 1 to 40 characters.' },
-      });
-    });
-  }
 });

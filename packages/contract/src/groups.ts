@@ -5,7 +5,24 @@ import { id, liftId, localDate, emptyObject, plainText } from './values.ts';
 
 export const FEED_PAGE_SIZE = 20;
 
-const name = plainText(40);
+/** Spaces, characters of no width, and the blank braille cell. */
+const INVISIBLE = /[\s\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+/** These would let a name be drawn backwards. Names copied from a contact often carry them. */
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** Is the same for names that differ only in letter case, letter style or what cannot be seen. */
+export function visibleFormOf(text: string): string {
+  return text.replace(INVISIBLE, '').normalize('NFKC').toLowerCase();
+}
+
+const name = plainText(40)
+  .overwrite(text => text.replace(DIRECTION_OVERRIDES, '').trim())
+  .refine(text => visibleFormOf(text) !== '', 'Use a character that can be seen.');
+const displayName = name.refine(
+  text => visibleFormOf(text) !== 'you',
+  'Each member sees themselves as “You”. Pick another name.',
+);
 const joinCode = z
   .string()
   .max(40, { abort: true })
@@ -53,17 +70,17 @@ export const groupRoutes = {
     reply: z.object({ groups: z.array(group) }),
   },
   createGroup: {
-    summary: 'Create a group',
+    summary: 'Create a group. Sent again with the same `id`, it makes no second one',
     method: 'POST',
     path: '/groups',
-    input: z.object({ name, displayName: name }),
+    input: z.object({ id: id.optional(), name, displayName }),
     reply: group,
   },
   joinGroup: {
     summary: 'Join a group by its code',
     method: 'POST',
     path: '/groups/join',
-    input: z.object({ code: joinCode, displayName: name }),
+    input: z.object({ code: joinCode, displayName }),
     reply: group,
   },
   getGroup: {
@@ -85,6 +102,13 @@ export const groupRoutes = {
     method: 'DELETE',
     path: '/groups/:id',
     input: inGroup,
+    reply: emptyObject,
+  },
+  renameMe: {
+    summary: 'Change my name in a group',
+    method: 'PUT',
+    path: '/groups/:id/membership',
+    input: inGroup.extend({ displayName }),
     reply: emptyObject,
   },
   leaveGroup: {

@@ -1,9 +1,31 @@
-import type { Standing } from '../groups.ts';
+import { ApiError } from '../errors.ts';
+import { visibleFormOf, type Standing } from '../groups.ts';
 
 /** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
 const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
 
 const LEADERS_SHOWN = 20;
+const MOST_GROUPS = 50;
+const MOST_MEMBERS = 1000;
+
+/** Refuses a new member who is in too many groups already, or for whom this one has no room. */
+export function requireRoomToJoin(counts: { groupsOfUser: number; membersOfGroup: number }): void {
+  if (counts.groupsOfUser >= MOST_GROUPS) {
+    throw new ApiError(409, `You can be in at most ${MOST_GROUPS} groups.`);
+  }
+  if (counts.membersOfGroup >= MOST_MEMBERS) {
+    throw new ApiError(409, `This group is full, at ${MOST_MEMBERS} members.`);
+  }
+}
+
+export function requireUnusedName(name: string, otherMembers: { displayName: string }[]): void {
+  const wanted = visibleFormOf(name);
+  if (otherMembers.some(({ displayName }) => visibleFormOf(displayName) === wanted)) {
+    throw new ApiError(409, 'Someone in this group has that name. Add an initial.', {
+      field: 'displayName',
+    });
+  }
+}
 
 export function newJoinCode(randomBelow: (limit: number) => number): string {
   return Array.from(

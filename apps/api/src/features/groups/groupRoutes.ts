@@ -6,11 +6,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import {
-  joinGroup,
   leaveGroup,
+  lockGroup,
   lockOwnedGroup,
   readGroups,
   requireGroup,
+  saveMember,
   unusedJoinCode,
 } from './membership.ts';
 import { groups } from './tables.ts';
@@ -25,13 +26,20 @@ export function serveGroups(router: Router, { db }: Dependencies): void {
 
   router.signedIn(routes.getGroup, ({ id }, { userId }) => requireGroup(db, userId, id));
 
-  router.signedIn(routes.createGroup, ({ name, displayName }, { userId }) =>
+  router.signedIn(routes.createGroup, ({ id = randomUUID(), name, displayName }, { userId }) =>
     inTransaction(db, async transaction => {
-      const groupId = randomUUID();
-      const joinCode = await unusedJoinCode(transaction);
-      await transaction.insert(groups).values({ id: groupId, name, ownerId: userId, joinCode });
-      await joinGroup(transaction, { groupId, userId, displayName });
-      return requireGroup(transaction, userId, groupId);
+      const [group] = await transaction
+        .insert(groups)
+        .values({ id, name, ownerId: userId, joinCode: await unusedJoinCode(transaction) })
+        .onConflictDoUpdate({
+          target: groups.id,
+          set: { name },
+          setWhere: eq(groups.ownerId, userId),
+        })
+        .returning();
+      if (!group) throw apiErrors.idTaken();
+      await saveMember(transaction, { groupId: id, userId, displayName });
+      return requireGroup(transaction, userId, id);
     }),
   );
 
@@ -45,10 +53,18 @@ export function serveGroups(router: Router, { db }: Dependencies): void {
         .where(eq(groups.joinCode, code))
         .for('update');
       if (!group) throw apiErrors.unknownJoinCode();
-      await joinGroup(transaction, { groupId: group.id, userId, displayName });
+      await saveMember(transaction, { groupId: group.id, userId, displayName });
       return requireGroup(transaction, userId, group.id);
     });
   });
+
+  router.signedIn(routes.renameMe, ({ id, displayName }, { userId }) =>
+    inTransaction(db, async transaction => {
+      await lockGroup(transaction, userId, id);
+      await saveMember(transaction, { groupId: id, userId, displayName });
+      return {};
+    }),
+  );
 
   router.signedIn(routes.leaveGroup, async ({ id }, { userId }) => {
     await inTransaction(db, transaction => leaveGroup(transaction, userId, id));

@@ -1,11 +1,15 @@
-import { ApiError, apiErrors, newJoinCode, type Group } from '@rung/contract';
+import {
+  apiErrors,
+  newJoinCode,
+  requireRoomToJoin,
+  requireUnusedName,
+  type Group,
+} from '@rung/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Queryable, Transaction } from '../../database/connect.ts';
+import { lockUser } from '../accounts/users.ts';
 import { groupMembers, groups } from './tables.ts';
-
-const MOST_GROUPS = 50;
-const MOST_MEMBERS = 1000;
 
 type GroupRow = typeof groups.$inferSelect;
 type MemberRow = typeof groupMembers.$inferSelect;
@@ -77,20 +81,26 @@ export async function unusedJoinCode(db: Queryable): Promise<string> {
   return (await db.$count(groups, eq(groups.joinCode, code))) === 0 ? code : unusedJoinCode(db);
 }
 
-/** Joining again changes only the member's name. */
-export async function joinGroup(
+/** Adds a member to a group that the transaction holds, or changes the name of one who is in it. */
+export async function saveMember(
   transaction: Transaction,
   member: typeof groupMembers.$inferInsert,
 ): Promise<void> {
   const { groupId, userId, displayName } = member;
-  const groupCount = await transaction.$count(groupMembers, eq(groupMembers.userId, userId));
-  if (groupCount >= MOST_GROUPS) {
-    throw new ApiError(409, `You can be in at most ${MOST_GROUPS} groups.`);
+  const members = await transaction
+    .select({ userId: groupMembers.userId, displayName: groupMembers.displayName })
+    .from(groupMembers)
+    .where(eq(groupMembers.groupId, groupId));
+  if (!members.some(other => other.userId === userId)) {
+    // Parallel joins would otherwise each count the groups without the others'.
+    await lockUser(transaction, userId);
+    const groupsOfUser = await transaction.$count(groupMembers, eq(groupMembers.userId, userId));
+    requireRoomToJoin({ groupsOfUser, membersOfGroup: members.length });
   }
-  const memberCount = await transaction.$count(groupMembers, eq(groupMembers.groupId, groupId));
-  if (memberCount >= MOST_MEMBERS) {
-    throw new ApiError(409, `This group is full, at ${MOST_MEMBERS} members.`);
-  }
+  requireUnusedName(
+    displayName,
+    members.filter(other => other.userId !== userId),
+  );
   await transaction
     .insert(groupMembers)
     .values(member)
