@@ -8,6 +8,12 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+/** Any other failure would only happen again. */
+export function isTemporary(error: unknown): boolean {
+  if (error instanceof ApiError) return error.status === 429 || error.status >= 500;
+  return error instanceof NetworkError;
+}
+
 /** What the user reads. The API words its errors for users, and every other message is technical. */
 export function describeError(error: unknown): string {
   if (error instanceof NetworkError) return t('app.unreachable');

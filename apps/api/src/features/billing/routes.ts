@@ -1,5 +1,6 @@
 import { ApiError, apiErrors, routes, type Receipt } from '@rung/contract';
 import type { Dependencies } from '../../dependencies.ts';
+import { networkOf } from '../../http/network.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import {
@@ -27,11 +28,11 @@ export function serveBilling(router: Router, { db, stores }: Dependencies): void
   async function handleNotification(
     store: Receipt['store'],
     payload: string,
-    ip: string,
+    network: string,
   ): Promise<void> {
     const purchase = await clientFor(store).readNotification(payload, async subscriptionId => {
       const isKnown = await isKnownSubscription(db, store, subscriptionId);
-      await lookups.consume(isKnown ? subscriptionId : ip);
+      await lookups.consume(isKnown ? subscriptionId : network);
     });
     if (!purchase) return;
     await saveRefund(db, purchase);
@@ -57,13 +58,13 @@ export function serveBilling(router: Router, { db, stores }: Dependencies): void
     return readEntitlement(db, userId);
   });
 
-  router.public(routes.hearFromApple, async ({ signedPayload }, { ip }) => {
-    await handleNotification('apple', signedPayload, ip);
+  router.public(routes.hearFromApple, async ({ signedPayload }, request) => {
+    await handleNotification('apple', signedPayload, networkOf(request));
     return {};
   });
 
-  router.public(routes.hearFromGoogle, async ({ message }, { ip }) => {
-    await handleNotification('google', message.data, ip);
+  router.public(routes.hearFromGoogle, async ({ message }, request) => {
+    await handleNotification('google', message.data, networkOf(request));
     return {};
   });
 }

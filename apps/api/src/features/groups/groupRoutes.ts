@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { inTransaction } from '../../database/inTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { networkOf } from '../../http/network.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import {
@@ -43,9 +44,9 @@ export function serveGroups(router: Router, { db }: Dependencies): void {
     }),
   );
 
-  router.signedIn(routes.joinGroup, async ({ code, displayName }, { userId }, { ip }) => {
+  router.signedIn(routes.joinGroup, async ({ code, displayName }, { userId }, request) => {
     await guessesByUser.consume(userId);
-    await guessesByAddress.consume(ip);
+    await guessesByAddress.consume(networkOf(request));
     return inTransaction(db, async transaction => {
       const [group] = await transaction
         .select()

@@ -1,7 +1,6 @@
-import { ApiError } from '@rung/contract';
-import { NetworkError } from '@/ports/api';
 import type { Unsubscribe } from '@/ports/phone';
 import type { UserContext } from '../context';
+import { isTemporary } from '../errors';
 import { requestSync } from '../refresh';
 import { download } from './download';
 import { upload } from './upload';
@@ -21,12 +20,6 @@ export async function syncOnce(context: UserContext): Promise<void> {
     sync.setState({ status: 'failed', error });
     throw error;
   }
-}
-
-/** Any other failure would only happen again, so it waits for the next change or the next start. */
-function isTemporary(error: unknown): boolean {
-  if (error instanceof ApiError) return error.status === 429 || error.status >= 500;
-  return error instanceof NetworkError;
 }
 
 /** Syncs whenever the phone comes online, and tries again after a temporary failure. */
