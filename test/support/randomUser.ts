@@ -76,9 +76,11 @@ export function createRandomUser(random) {
     finish,
     keptSetIds: () => [...keptSets.keys()],
     act(context) {
-      if (random() < 0.5) logASet(context);
-      else
+      if (random() < 0.5) {
+        logASet(context);
+      } else {
         pickFrom([finish, logARun, changeBells, enterSleep, changeThePast, changeThePast])(context);
+      }
     },
   };
 }

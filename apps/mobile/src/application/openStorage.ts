@@ -48,6 +48,7 @@ export function openUserStorage(
 /** Has a phone that never held this user's history download it before showing any screen. */
 export function markForRestore({ storage: store, reportError }: Services, userId: string): void {
   const storage = createTypedStorage<UserSchema>(store, userPrefix(userId), reportError);
-  if (!storage.get('syncPoint'))
+  if (!storage.get('syncPoint')) {
     storage.set('syncPoint', { epoch: null, cursor: 0, isRestoring: true });
+  }
 }

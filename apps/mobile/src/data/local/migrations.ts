@@ -20,8 +20,9 @@ export class NewerFormatError extends Error {}
 
 export function migrateStorage(store: KeyValueStore, deviceStorage: DeviceStorage): void {
   const storedVersion = deviceStorage.get('formatVersion') ?? 1;
-  if (storedVersion > FORMAT_VERSION)
+  if (storedVersion > FORMAT_VERSION) {
     throw new NewerFormatError('The storage is in a newer format.');
+  }
 
   for (let version = storedVersion + 1; version <= FORMAT_VERSION; version += 1) {
     const migration = MIGRATIONS[version];
