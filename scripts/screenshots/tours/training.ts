@@ -112,7 +112,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await signIn(LOGINS.returning);
     await tap('Home');
     await shoot('home-after-a-break');
-    await tap('Ease back in', 'Start session', 'I’m warm', /^Doorstep/);
+    await tap('Ease back in', 'I’m warm', /^Doorstep/);
     await shoot('complex');
     await tap('Start round 1');
     await page.clock.fastForward(20_000);

@@ -12,7 +12,7 @@ import {
   type Target,
 } from '@rung/domain';
 import type { OpenSession } from '@/types/session';
-import { unconfirmedComplexes, workTimer } from './unlogged';
+import { liftsWithUnloggedWork, workTimer } from './unlogged';
 
 /** One lift of the session in progress. */
 export type AgendaLift = {
@@ -71,7 +71,7 @@ export function agendaOf(open: OpenSession): AgendaLift[] {
     ...planned,
     ...open.progress.addedLiftIds,
     ...sets.map(({ liftId }) => liftId),
-    ...unconfirmedComplexes(open),
+    ...liftsWithUnloggedWork(open),
   ]);
   return [...liftIds].map(liftId => agendaLift(open, liftId));
 }
@@ -80,7 +80,7 @@ export function isToDo({ openSlots, isSkipped }: AgendaLift): boolean {
   return openSlots.length > 0 && !isSkipped;
 }
 
-/** Begun but not completed, so that its missing sets would count as no reps. */
+/** Begun but not completed, so that its target cannot go up. */
 export function isPartway({ openSlots, sets }: AgendaLift): boolean {
   return openSlots.length > 0 && sets.some(isWorkingSet);
 }

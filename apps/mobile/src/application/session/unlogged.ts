@@ -1,6 +1,6 @@
 // Work that has been timed, and becomes sets only once the user has rated it.
 
-import { entriesOf, isComplex, type ComplexId } from '@rung/domain';
+import { entriesOf, isComplex, type ComplexId, type LiftId } from '@rung/domain';
 import type { OpenSession, Timer } from '@/types/session';
 
 /** The timer of a hold or a round, whether it is running or has ended. */
@@ -16,6 +16,12 @@ export function unconfirmedComplexes({ progress }: OpenSession): ComplexId[] {
     .filter(isComplex);
 }
 
+export function liftsWithUnloggedWork(open: OpenSession): LiftId[] {
+  const timer = workTimer(open);
+  const complexIds = unconfirmedComplexes(open);
+  return timer ? [timer.liftId, ...complexIds] : complexIds;
+}
+
 export function hasUnloggedWork(open: OpenSession): boolean {
-  return workTimer(open) !== null || unconfirmedComplexes(open).length > 0;
+  return liftsWithUnloggedWork(open).length > 0;
 }

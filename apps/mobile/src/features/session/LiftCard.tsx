@@ -11,9 +11,9 @@ import { joinWithDots } from '@/i18n/format';
 import { ChangeLiftSheet } from './ChangeLiftSheet';
 import type { LiftStageProps } from './stages/liftStage';
 
-type LiftCardProps = Pick<LiftStageProps, 'open' | 'agenda' | 'lift'> & { loadKg: number };
+type LiftCardProps = Pick<LiftStageProps, 'open' | 'lift'> & { loadKg: number };
 
-export function LiftCard({ open, agenda, lift, loadKg }: LiftCardProps): ReactNode {
+export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
   const { liftId, target } = lift;
   const { name, measure, sides } = LIFTS[liftId];
   const navigation = useStackNavigation();
@@ -24,8 +24,10 @@ export function LiftCard({ open, agenda, lift, loadKg }: LiftCardProps): ReactNo
   const [isChanging, setIsChanging] = useState(false);
   const last = records[liftId]?.recent.at(-1);
   const isFirstSetEver = Object.keys(records).length === 0 && !open.session.sets.some(isWorkingSet);
+  // A lift shares its place with the variant that it was swapped for.
+  const places = [...new Set(open.session.targets.map(({ programLiftId }) => programLiftId))];
   const place = target
-    ? t('session.place', { number: agenda.indexOf(lift) + 1, total: open.session.targets.length })
+    ? t('session.place', { number: places.indexOf(target.programLiftId) + 1, total: places.length })
     : t('session.offPlan');
 
   return (

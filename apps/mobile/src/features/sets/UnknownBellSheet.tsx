@@ -31,8 +31,9 @@ export function UnknownBellSheet({
 
   const add = (bells: number[]): void =>
     run(context => {
-      changeProfile(context, { bellsKg: bells });
+      // The set goes first, since a new bell changes every lift that has not been begun.
       onAccept();
+      changeProfile(context, { bellsKg: bells });
     });
 
   return (

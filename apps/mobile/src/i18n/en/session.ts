@@ -8,7 +8,7 @@ export const session = {
   },
   finish: {
     ready: 'Finish to see what changes next time.',
-    partway: '{{lifts}}: the missing sets will count as 0 reps.',
+    partway: '{{lifts}}: with sets missing, the target holds or comes down.',
     untouched: 'Not started, so their targets stay the same: {{lifts}}.',
     empty: 'Nothing was logged, so the session was not kept.',
     short: 'Finish',
@@ -112,7 +112,7 @@ export const session = {
     easier: 'Easier today: {{lift}}',
     skip: 'Skip this lift',
     back: 'Back to: {{lift}}',
-    skipPartway: 'Its missing sets will count as 0 reps',
+    skipPartway: 'With sets missing, its target holds or comes down',
     skipWhole: 'Its target stays the same for next time',
   },
   firstWeight: {

@@ -1,4 +1,5 @@
 import { discardIfStale, isStale } from '../finish';
+import { changePrescription } from '../open';
 import { logSets } from '../sets';
 import { startCountdown } from '../timers';
 import { openSession } from './openSession';
@@ -50,4 +51,13 @@ describe('an unfinished session', () => {
 
     expect(context.training.getState().open).not.toBeNull();
   });
+});
+
+it('still asks for a timed carry that has been taken out of the plan', async () => {
+  const { context, currentLiftId } = await openSession();
+  startCountdown(context, 'hold', 'suitcase-carry', 20);
+
+  changePrescription(context, { targets: [] });
+
+  expect(currentLiftId()).toBe('suitcase-carry');
 });

@@ -141,6 +141,14 @@ describe('changing the session', () => {
     expect(screen.queryByLabelText('Load')).toBeNull();
   });
 
+  it('counts an easier variant in the place of the lift that it replaces', async () => {
+    await launchIntoSession();
+
+    await tap('Change or skip', /^Easier today/);
+
+    expect(screen.getByText(/^Lift 1 of 5/)).toBeOnTheScreen();
+  });
+
   it('adds an extra set to a lift that is done', async () => {
     await launchIntoSession();
     await logRounds(2);
@@ -183,13 +191,13 @@ describe('changing the session', () => {
 });
 
 describe('ending the session', () => {
-  it('partway through a lift warns that its missing sets count as 0', async () => {
+  it('partway through a lift warns that its target cannot go up', async () => {
     await launchIntoRest();
 
     await tap('Finish');
 
     expect(
-      screen.getByText(/Goblet squat: the missing sets will count as 0 reps/),
+      screen.getByText(/Goblet squat: with sets missing, the target holds or comes down/),
     ).toBeOnTheScreen();
   });
 

@@ -40,7 +40,7 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
           <Countdown timer={round} caption={LIFTS[complexId].name} />
         </>
       ) : (
-        <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
+        <LiftCard open={open} lift={lift} loadKg={work.loadKg} />
       )}
       <Section
         title={t('session.complex.chain')}

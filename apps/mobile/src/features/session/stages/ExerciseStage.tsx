@@ -79,7 +79,7 @@ export function ExerciseStage({
         />
       }
     >
-      <LiftCard open={open} agenda={agenda} lift={lift} loadKg={work.loadKg} />
+      <LiftCard open={open} lift={lift} loadKg={work.loadKg} />
       <LiftReminder exerciseId={exerciseId} hasFigure={isLearning} />
       <RoundList session={open.session} lift={lift} work={work} />
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
