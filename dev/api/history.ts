@@ -2,6 +2,7 @@ import {
   apiErrors,
   ITEM_ERRORS,
   listPrograms,
+  mergeDayUploads,
   mergeUploads,
   nextCursor,
   routes,
@@ -98,9 +99,10 @@ export const historyHandlers: Handler[] = [
     ),
   ),
 
-  handle(routes.uploadReadiness, ({ days }, { user }) =>
+  handle(routes.uploadReadiness, ({ days, hasEditTimes }, { user }) =>
     saveBatch(days, valid => {
-      for (const day of valid) saveRow(user, user.days, day.date, day);
+      const merged = mergeDayUploads(rowsOf(user.days), valid, { hasEditTimes, at: Date.now() });
+      for (const day of merged) saveRow(user, user.days, day.date, day);
       return new Map();
     }),
   ),

@@ -1,7 +1,6 @@
 import {
   BODY_AREAS,
   dayCountOf,
-  type Adaptation,
   EXERCISE_IDS,
   getProgram,
   LIFTS,
@@ -11,9 +10,9 @@ import {
   SET_METHODS,
   SIDES,
   sidesOf,
+  type Adaptation,
   type CardioLog,
   type Choice,
-  type ReadinessDay,
   type Session,
   type SetLog,
   type Target,
@@ -29,8 +28,6 @@ import {
   listUpTo,
   loadKg,
   localDate,
-  numberWithin,
-  plainText,
   programId,
   ranges,
   restS,
@@ -150,13 +147,3 @@ export const choice = z.discriminatedUnion('kind', [
   enrollment.extend({ kind: z.literal('start_program') }),
   ...trainingChoice.options,
 ]) satisfies z.ZodType<Choice>;
-
-const source = plainText(255);
-
-export const readinessDay = z.object({
-  date: localDate,
-  sleep: z.object({ value: numberWithin(LIMITS.sleepHours), source }).nullable(),
-  hrv: z.object({ value: numberWithin(LIMITS.hrvMs), source }).nullable(),
-  restingHeartRate: z.object({ value: numberWithin(LIMITS.heartRate), source }).nullable(),
-  score: score.nullable(),
-}) satisfies z.ZodType<ReadinessDay>;

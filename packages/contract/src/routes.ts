@@ -13,10 +13,11 @@ import { billingRoutes } from './billing.ts';
 import { BODY_LIMITS } from './bodyLimits.ts';
 import { coachRoutes } from './coach.ts';
 import { groupRoutes } from './groups.ts';
-import { enrollment, readinessDay, trainingChoice } from './history.ts';
+import { enrollment, trainingChoice } from './history.ts';
 import { programList } from './programs.ts';
+import { readinessDay } from './readiness.ts';
 import type { Route } from './route.ts';
-import { changesPage, idsInUpload, sessionUpload, setUpload } from './sync.ts';
+import { changesPage, hasEditTimes, idsInUpload, sessionUpload, setUpload } from './sync.ts';
 import { emptyObject, id, instant } from './values.ts';
 import { videoRoutes } from './videos.ts';
 
@@ -131,7 +132,7 @@ export const routes = {
     method: 'POST',
     path: '/readiness',
     bodyLimit: BODY_LIMITS.batch,
-    input: z.object({ days: batchOf(readinessDay, day => [day.date]) }),
+    input: z.object({ days: batchOf(readinessDay, day => [day.date]), hasEditTimes }),
     reply: batchReply,
   },
   downloadChanges: {

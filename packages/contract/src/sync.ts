@@ -1,6 +1,7 @@
 import { LIMITS, logsOf } from '@rung/domain';
 import { z } from 'zod';
-import { choice, readinessDay, session, setLog } from './history.ts';
+import { choice, session, setLog } from './history.ts';
+import { readinessDay } from './readiness.ts';
 import { id, listUpTo } from './values.ts';
 
 /** A session with only the logs that changed. Logs that it leaves out stay as they are. */
@@ -18,6 +19,9 @@ export const sessionUpload = z.discriminatedUnion('isDeleted', [
   sessionEdit,
   z.object({ id, isDeleted: z.literal(true) }),
 ]);
+
+/** Without edit times, whatever differs from the server's copy counts as edited on arrival. */
+export const hasEditTimes = z.boolean().default(false);
 
 export const setUpload = setLog.safeExtend({ sessionId: id });
 

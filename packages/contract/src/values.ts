@@ -1,4 +1,4 @@
-import { LIFT_IDS, LIMITS, PROGRAMS, type Limit } from '@rung/domain';
+import { LIFT_IDS, LIMITS, PROGRAMS, type EditTimes, type Limit } from '@rung/domain';
 import { z } from 'zod';
 
 export const numberWithin = ({ min, max }: Limit): z.ZodNumber => z.number().min(min).max(max);
@@ -41,6 +41,16 @@ export const ranges = z.object({
   rounds: z.object({ start: rounds, top: rounds }),
   restS: z.object({ start: restS, floor: restS }),
 });
+
+/** An object whose copies are merged field by field. It has an edit time for these fields only. */
+export function editable<Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodObject<Shape & { editedAt: z.ZodOptional<z.ZodType<EditTimes, EditTimes>> }> {
+  // Unlike an instant it has no last year, so that a wrong clock never makes a record unfit to send.
+  const editTime = z.int().min(0).optional();
+  const editTimes = Object.fromEntries(Object.keys(shape).map(field => [field, editTime]));
+  return z.object({ ...shape, editedAt: z.object(editTimes).optional() });
+}
 
 export const emptyObject = z.object({});
 

@@ -1,3 +1,4 @@
+import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
 import { QUESTION_TOURS } from './questions';
 import { TEACHING_TOURS } from './teaching';
@@ -12,4 +13,5 @@ export const TOURS: Record<string, Tour> = {
   ...EXTRA_TOURS,
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,
+  ...DATA_TOURS,
 };

@@ -2,11 +2,15 @@ import {
   addDays,
   BASELINE_DAYS,
   datesFrom,
+  instantAt,
   MONITOR_SOURCE,
-  nightEnding,
+  NO_HEALTH_SNAPSHOT,
+  sortIntoDays,
   TYPED_SOURCE,
-  withHealthSamples,
+  withHealthChanges,
+  type HealthSamples,
   type ReadinessDay,
+  type SignalName,
 } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { readDay, saveEditedDay } from '@/data/local/rows';
@@ -16,8 +20,9 @@ import { changePreferences } from './preferences';
 import { refreshAndSync } from './refresh';
 
 function changeToday(context: UserContext, changes: Partial<ReadinessDay>): void {
-  const { storage, training } = context;
-  saveEditedDay(storage, { ...readDay(storage, training.getState().today), ...changes });
+  const { services, storage, training } = context;
+  const day = { ...readDay(storage, training.getState().today), ...changes };
+  saveEditedDay(storage, day, services.clock.now());
   refreshAndSync(context);
 }
 
@@ -29,23 +34,37 @@ export function saveRestingHeartRate(context: UserContext, bpm: number): void {
   changeToday(context, { restingHeartRate: { value: bpm, source: MONITOR_SOURCE } });
 }
 
+/** Takes back what the user typed or measured today. A health store's reading then counts again. */
+export function clearReading(context: UserContext, signal: SignalName): void {
+  changeToday(context, { [signal]: null });
+}
+
+/** Apple Health answers like this when it may not be read, so it does not show that data was deleted. */
+function isSilent(samples: HealthSamples): boolean {
+  return Object.values(samples).every(list => list.length === 0);
+}
+
 export async function importHealth(context: UserContext): Promise<void> {
   const { services, storage, training } = context;
   const { today, preferences } = training.getState();
   if (!preferences.readsHealth) return;
 
   const firstDate = addDays(today, -BASELINE_DAYS);
-  const period = { start: nightEnding(firstDate).start, end: services.clock.now() };
+  // The first night began a day earlier, and perhaps in another time zone.
+  const period = { start: instantAt(addDays(firstDate, -2), 0), end: services.clock.now() };
   // A locked phone or a busy store is routine. The stored values stand until the next try.
   const samples = await services.health.read(period).catch(services.reportError);
-  if (!samples) return;
+  if (!samples || isSilent(samples)) return;
 
-  const changed = datesFrom(firstDate, today).flatMap(date => {
-    const stored = readDay(storage, date);
-    const filled = withHealthSamples(stored, samples);
-    return dequal(stored, filled) ? [] : [filled];
+  const days = datesFrom(firstDate, today).map(date => readDay(storage, date));
+  const previous = storage.get('healthSnapshot') ?? NO_HEALTH_SNAPSHOT;
+  const current = { at: period.end, days: sortIntoDays(samples, days, previous.at) };
+  const changed = days.flatMap(day => {
+    const updated = withHealthChanges(day, previous, current);
+    return dequal(updated, day) ? [] : updated;
   });
-  changed.forEach(day => saveEditedDay(storage, day));
+  for (const day of changed) saveEditedDay(storage, day, current.at);
+  storage.set('healthSnapshot', current);
   if (changed.length > 0) refreshAndSync(context);
 }
 

@@ -34,7 +34,7 @@ export function refresh({ services, storage, training }: UserContext): void {
 
   const day = readDay(storage, coaching.today);
   const { score } = coaching.readiness;
-  if (day.score !== score) saveEditedDay(storage, { ...day, score });
+  if (day.score !== score) saveEditedDay(storage, { ...day, score }, services.clock.now());
 }
 
 /** Starts a sync that nobody waits for. */

@@ -1,4 +1,15 @@
-import { groupBy, LIMITS, withLogs, type Session } from '@rung/domain';
+import {
+  blankDay,
+  editFields,
+  groupBy,
+  LIMITS,
+  mergeFields,
+  withLogs,
+  type Instant,
+  type ReadinessDay,
+  type Session,
+} from '@rung/domain';
+import { dequal } from 'dequal/lite';
 import type { ItemErrors, SaveItems } from '../batch.ts';
 import { ITEM_ERRORS } from '../errors.ts';
 import { idsInUpload, type SessionEdit, type SessionUpload, type SetUpload } from '../sync.ts';
@@ -101,4 +112,22 @@ export async function saveSetsAsEdits(
     if (error) errors.set(set, error);
   }
   return errors;
+}
+
+/** How a batch of uploads arrived. */
+export type Arrival = { hasEditTimes: boolean; at: Instant };
+
+/** The days that a server must store for a batch of uploads. A repeat gives none. */
+export function mergeDayUploads(
+  storedDays: ReadinessDay[],
+  uploads: ReadinessDay[],
+  { hasEditTimes, at }: Arrival,
+): ReadinessDay[] {
+  return uploads.flatMap(upload => {
+    const stored = storedDays.find(({ date }) => date === upload.date);
+    const merged = hasEditTimes
+      ? mergeFields(stored ?? upload, upload)
+      : editFields(stored ?? blankDay(upload.date), upload, at);
+    return dequal(merged, stored) ? [] : merged;
+  });
 }

@@ -3,7 +3,7 @@ import type { Report } from '../coach/report.ts';
 import type { Modality } from '../history/session.ts';
 import { groupBy } from '../lists.ts';
 import { roundTo, sum } from '../numbers.ts';
-import type { ReadinessDay } from '../readiness/signals.ts';
+import type { ReadinessDay } from '../readiness/day.ts';
 
 // Every function here takes its reports oldest first.
 

@@ -1,6 +1,14 @@
 import { addDays } from '../calendar.ts';
+import { maxBy } from '../lists.ts';
 import { clamp, mean, roundTo } from '../numbers.ts';
-import type { ReadinessDay } from './signals.ts';
+import {
+  isEnteredByUser,
+  readingsOf,
+  sleepHoursOf,
+  valuesFrom,
+  type ReadinessDay,
+  type Reading,
+} from './day.ts';
 
 export const BASELINE_DAYS = 14;
 export const NEUTRAL_SCORE = 50;
@@ -27,27 +35,27 @@ function heartSignal(
   today: ReadinessDay,
   earlier: ReadinessDay[],
 ): HeartSignal | null {
-  const reading = today[name];
-  if (!reading) return null;
   const since = addDays(today.date, -BASELINE_DAYS);
-  const baseline = mean(
-    earlier
-      .filter(({ date }) => date >= since && date < today.date)
-      .flatMap(({ [name]: past }) => (past?.source === reading.source ? [past.value] : [])),
-  );
+  const baselineDays = earlier.filter(({ date }) => date >= since && date < today.date);
+  const pastValuesOf = ({ source }: Reading): number[] => valuesFrom(baselineDays, name, source);
+
+  // A seated reading counts once it has a baseline. Otherwise the source with the longest one does.
+  const readings = readingsOf(today, name);
+  const reading =
+    readings.find(own => isEnteredByUser(own) && pastValuesOf(own).length > 0) ??
+    maxBy(readings, any => pastValuesOf(any).length);
+  if (!reading) return null;
+
+  const baseline = mean(pastValuesOf(reading));
   if (baseline === null) return { value: reading.value, baseline, points: 0 };
   // More variability is a good sign, and a faster resting pulse is a bad one.
   const gain = name === 'hrv' ? reading.value - baseline : baseline - reading.value;
   return { value: reading.value, baseline, points: HEART_POINTS * clamp(gain / baseline, -1, 1) };
 }
 
-function sleepSignal({ sleep }: ReadinessDay): Signal | null {
-  return (
-    sleep && {
-      value: sleep.value,
-      points: SLEEP_POINTS * clamp((sleep.value - USUAL_SLEEP_HOURS) / 2, -1, 1),
-    }
-  );
+function sleepSignal(hours: number | null): Signal | null {
+  if (hours === null) return null;
+  return { value: hours, points: SLEEP_POINTS * clamp((hours - USUAL_SLEEP_HOURS) / 2, -1, 1) };
 }
 
 function effortSignal(effort: number | null): Signal | null {
@@ -60,7 +68,7 @@ export function readinessOf(
   earlier: ReadinessDay[],
   previousEffort: number | null,
 ): Readiness {
-  const sleep = sleepSignal(today);
+  const sleep = sleepSignal(sleepHoursOf(today));
   const hrv = heartSignal('hrv', today, earlier);
   const restingHeartRate = heartSignal('restingHeartRate', today, earlier);
   const lastEffort = effortSignal(previousEffort);

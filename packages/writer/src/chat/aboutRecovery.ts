@@ -1,4 +1,16 @@
-import { addDays, mean, roundTo, spellCount, type ReadinessDay } from '@rung/domain';
+import {
+  addDays,
+  groupBy,
+  maxBy,
+  mean,
+  readingsOf,
+  roundTo,
+  sleepHoursOf,
+  spellCount,
+  valuesFrom,
+  type ReadinessDay,
+  type SignalName,
+} from '@rung/domain';
 import { sleepConcernIn } from '../findings/concerns.ts';
 import { describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
@@ -34,13 +46,23 @@ const WEEKS_TO_COMPARE = 4;
 const DOUBT_WORDS =
   /\b(should|only|barely|bad\w*|terribl\w+|awful|feel\w*|tired|exhausted|wrecked|knackered|drained)\b/;
 
+function commonestSource(days: ReadinessDay[], signal: SignalName): string | undefined {
+  const readings = days.flatMap(day => readingsOf(day, signal));
+  const bySource = [...groupBy(readings, ({ source }) => source)];
+  return maxBy(bySource, ([, ofSource]) => ofSource.length)?.[0];
+}
+
 function describeSignal(
   { key, name, format }: (typeof SIGNALS)[number],
   period: Period,
   { days }: Training,
 ): string {
-  const meanOf = (readings: ReadinessDay[]): number | null =>
-    mean(readings.flatMap(day => day[key]?.value ?? []));
+  // Hours are hours from any source. Readings of the heart compare only within one.
+  const source = commonestSource(within(days, period), key);
+  function meanOf(someDays: ReadinessDay[]): number | null {
+    if (key === 'sleep') return mean(someDays.flatMap(day => sleepHoursOf(day) ?? []));
+    return source === undefined ? null : mean(valuesFrom(someDays, key, source));
+  }
   const now = meanOf(within(days, period));
   if (now === null) return `There is no reading of your ${name} ${period.name}.`;
 

@@ -5,6 +5,7 @@ import {
   LIFTS,
   mean,
   movementsOf,
+  sleepHoursOf,
   sum,
   type Cause,
   type LiftId,
@@ -67,12 +68,12 @@ export function imbalanceOf(reports: Report[], liftId: LiftId): Concern | null {
 }
 
 export function sleepConcernIn({ recent, days }: Training): Concern | null {
-  const hoursBefore = new Map(days.map(({ date, sleep }) => [date, sleep?.value]));
+  const hoursBefore = new Map(days.map(day => [day.date, sleepHoursOf(day)]));
   const tired: number[] = [];
   const rested: number[] = [];
   for (const { date, effort, lifts } of recent) {
-    const hours = hoursBefore.get(date);
-    if (hours === undefined || effort === null || lifts.length === 0) continue;
+    const hours = hoursBefore.get(date) ?? null;
+    if (hours === null || effort === null || lifts.length === 0) continue;
     if (hours < ENOUGH_SLEEP_HOURS) tired.push(effort);
     else rested.push(effort);
   }

@@ -1,5 +1,6 @@
+import { mergeDayUploads, type Arrival } from '@rung/contract';
 import type { ReadinessDay, Reading } from '@rung/domain';
-import type { SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import type { HistoryTransaction } from './revisions.ts';
 import { readinessDays } from './tables.ts';
@@ -15,6 +16,8 @@ function toDay(row: typeof readinessDays.$inferSelect): ReadinessDay {
     hrv: toReading(row.hrvMs, row.hrvSource),
     restingHeartRate: toReading(row.rhr, row.rhrSource),
     score: row.score,
+    ...(row.health && { health: row.health }),
+    ...(row.editedAt && { editedAt: row.editedAt }),
   };
 }
 
@@ -25,12 +28,20 @@ export async function readDays(db: Queryable, where: SQL | undefined): Promise<R
 
 export async function saveDays(
   { transaction, userId, nextRevision }: HistoryTransaction,
-  days: ReadinessDay[],
+  uploads: ReadinessDay[],
+  arrival: Arrival,
 ): Promise<void> {
-  for (const { date, sleep, hrv, restingHeartRate, score } of days) {
+  const dates = uploads.map(({ date }) => date);
+  const stored = await readDays(
+    transaction,
+    and(eq(readinessDays.userId, userId), inArray(readinessDays.date, dates)),
+  );
+
+  for (const day of mergeDayUploads(stored, uploads, arrival)) {
+    const { sleep, hrv, restingHeartRate, ...details } = day;
     const row = {
+      ...details,
       userId,
-      date,
       revision: nextRevision(),
       sleepH: sleep?.value ?? null,
       sleepSource: sleep?.source ?? null,
@@ -38,7 +49,6 @@ export async function saveDays(
       hrvSource: hrv?.source ?? null,
       rhr: restingHeartRate?.value ?? null,
       rhrSource: restingHeartRate?.source ?? null,
-      score,
     };
     await transaction
       .insert(readinessDays)

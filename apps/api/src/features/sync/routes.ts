@@ -30,8 +30,8 @@ export function serveSync(router: Router, dependencies: Dependencies): void {
   router.signedIn(routes.uploadSets, ({ sets }, { userId }) =>
     saveBatch(sets, valid => uploadSets(db, userId, valid)),
   );
-  router.signedIn(routes.uploadReadiness, ({ days }, { userId }) =>
-    saveBatch(days, valid => uploadDays(db, userId, valid)),
+  router.signedIn(routes.uploadReadiness, ({ days, hasEditTimes }, { userId }) =>
+    saveBatch(days, valid => uploadDays(db, userId, valid, { hasEditTimes, at: Date.now() })),
   );
   router.signedIn(routes.downloadChanges, ({ after }, { userId }) =>
     readChanges(db, userId, after),

@@ -1,6 +1,7 @@
 import {
   apiErrors,
   saveSetsAsEdits,
+  type Arrival,
   type ItemErrors,
   type SessionUpload,
   type SetUpload,
@@ -72,8 +73,9 @@ export async function uploadDays(
   db: Database,
   userId: string,
   days: ReadinessDay[],
+  arrival: Arrival,
 ): Promise<ItemErrors<ReadinessDay>> {
-  await inHistoryTransaction(db, userId, history => saveDays(history, days));
+  await inHistoryTransaction(db, userId, history => saveDays(history, days, arrival));
   // A day is keyed by its user, so none can be refused.
   return new Map();
 }

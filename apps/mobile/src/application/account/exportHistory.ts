@@ -1,4 +1,12 @@
-import { inHistoryOrder, isChoice, isSession, type Entry } from '@rung/domain';
+import {
+  inHistoryOrder,
+  isChoice,
+  isSession,
+  readingsOf,
+  SIGNAL_NAMES,
+  type Entry,
+  type ReadinessDay,
+} from '@rung/domain';
 import { entriesIn, monthsOf } from '@/data/local/indexes';
 import type { UserStorage } from '@/data/local/schema';
 import type { UserContext } from '../context';
@@ -24,6 +32,13 @@ async function toCsv({ storage }: UserContext): Promise<string> {
   return CSV_HEADER + months.join('');
 }
 
+/** Each signal's own field gives a reading whenever the day has one, from whichever source. */
+function toExportedDay(day: ReadinessDay): ReadinessDay {
+  const exported = { ...day };
+  for (const signal of SIGNAL_NAMES) exported[signal] = readingsOf(day, signal)[0] ?? null;
+  return exported;
+}
+
 async function toJson({ storage, training }: UserContext): Promise<string> {
   const entries = (await mapMonths(storage, ofMonth => ofMonth)).flat();
   return JSON.stringify({
@@ -33,7 +48,8 @@ async function toJson({ storage, training }: UserContext): Promise<string> {
     readiness: storage
       .keysUnder('day')
       .sort()
-      .flatMap(key => storage.get(key)?.row ?? []),
+      .flatMap(key => storage.get(key)?.row ?? [])
+      .map(toExportedDay),
   });
 }
 

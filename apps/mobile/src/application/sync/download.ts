@@ -1,5 +1,5 @@
 import { routes, type ChangesPage } from '@rung/contract';
-import { logsOf, mergeDays, withLogs, type ReadinessDay, type Session } from '@rung/domain';
+import { logsOf, mergeFields, withLogs, type ReadinessDay, type Session } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { rowKeys } from '@/data/local/indexes';
 import {
@@ -8,7 +8,7 @@ import {
   saveDownloadedDay,
   saveDownloadedDeletion,
   saveDownloadedSession,
-  saveEditedDay,
+  saveUnsyncedDay,
 } from '@/data/local/rows';
 import type { SyncPoint, UserStorage } from '@/data/local/schema';
 import { callApi } from '../callApi';
@@ -35,8 +35,9 @@ function mergeSession(storage: UserStorage, remote: Session): Session | null {
 
 function receiveDay(storage: UserStorage, remote: ReadinessDay): void {
   const local = storage.get(`day/${remote.date}`);
-  if (local && local.unsyncedIds.length > 0) saveEditedDay(storage, mergeDays(remote, local.row));
-  else saveDownloadedDay(storage, remote);
+  const merged = mergeFields(remote, local?.row ?? remote);
+  if (dequal(merged, remote)) saveDownloadedDay(storage, remote);
+  else saveUnsyncedDay(storage, merged);
 }
 
 /** Says whether the page held anything new. Most only echo this phone's own uploads. */

@@ -69,7 +69,7 @@ export async function upload(context: UserContext): Promise<void> {
     api(routes.uploadSessions, { sessions: batch.map(toUpload) }),
   );
   await send(context, pendingIn(storage, 'day'), batch =>
-    api(routes.uploadReadiness, { days: batch.map(({ row }) => row) }),
+    api(routes.uploadReadiness, { days: batch.map(({ row }) => row), hasEditTimes: true }),
   );
   pruneOutbox(storage);
 }

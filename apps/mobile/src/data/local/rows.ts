@@ -1,7 +1,9 @@
 import {
   blankDay,
+  editFields,
   monthOf,
   type Choice,
+  type Instant,
   type LocalDate,
   type ReadinessDay,
   type Session,
@@ -78,7 +80,11 @@ export function saveDownloadedChoice(storage: UserStorage, choice: Choice): void
   storage.set(key, { row: choice, unsyncedIds: [], refusal: null });
 }
 
-export function saveEditedDay(storage: UserStorage, day: ReadinessDay): void {
+export function saveEditedDay(storage: UserStorage, day: ReadinessDay, now: Instant): void {
+  saveUnsyncedDay(storage, editFields(readDay(storage, day.date), day, now));
+}
+
+export function saveUnsyncedDay(storage: UserStorage, day: ReadinessDay): void {
   addToOutbox(storage, `day/${day.date}`);
   storage.set(`day/${day.date}`, { row: day, unsyncedIds: [day.date], refusal: null });
 }

@@ -3,6 +3,7 @@ import type {
   Checkpoint,
   Choice,
   CoachState,
+  HealthSnapshot,
   LocalDate,
   Month,
   ReadinessDay,
@@ -60,6 +61,8 @@ export type UserSchema = {
   liveCardio: LiveCardio;
   /** It lacks any that were added after it was saved, and those take their defaults. */
   preferences: Partial<Preferences>;
+  /** The last read of this phone's health store, against which the next shows what has changed. */
+  healthSnapshot: HealthSnapshot;
   syncPoint: SyncPoint;
   subscription: Subscription;
   accepted: AcceptedAdaptation;

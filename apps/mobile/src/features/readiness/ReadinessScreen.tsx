@@ -11,6 +11,7 @@ import { MonitorSheet } from '@/features/cardio/MonitorSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { EnteredReadings } from './EnteredReadings';
 import { HealthRow } from './HealthRow';
 import { PulseSheet } from './PulseSheet';
 import { ReadinessScore } from './ReadinessScore';
@@ -45,6 +46,7 @@ export function ReadinessScreen(): ReactNode {
       >
         <SignalList readiness={readiness} />
       </Section>
+      <EnteredReadings />
       <Section title={t('readiness.sources')}>
         <List>
           <HealthRow />

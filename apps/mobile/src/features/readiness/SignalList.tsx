@@ -1,4 +1,5 @@
 import {
+  BASELINE_DAYS,
   formatEffort,
   formatVolume,
   roundTo,
@@ -38,7 +39,7 @@ export function SignalList({
           volume: formatVolume(lastRated.volumeKg, profile.unit),
           effort: formatEffort(lastRated.effort),
         })
-      : t('readiness.noSession');
+      : t('readiness.noSession', { days: BASELINE_DAYS });
 
   return (
     <List>

@@ -25,7 +25,7 @@ export const readiness = {
   noBaseline: '{{value}} {{unit}}, with no earlier days to compare yet',
   againstUsual: '{{value}} {{unit}} against your usual {{usual}}',
   lastSessionDetail: '{{reps}} reps and {{volume}}, at effort {{effort}}',
-  noSession: 'No rated session yet',
+  noSession: 'No rated session in the last {{days}} days',
   sleep: {
     name: 'Sleep',
     hours: '{{hours}} h last night',
@@ -42,6 +42,23 @@ export const readiness = {
     result: 'bpm at rest',
     title: 'Take a seated reading',
     detail: '{{seconds}} seconds with a heart rate monitor',
+  },
+  entered: {
+    title: 'From you today',
+    sleep: {
+      name: '{{value}} h of sleep',
+      detail: 'Counts in place of a tracked night',
+      clear: 'Clear the typed sleep',
+      question: 'Clear the sleep you typed?',
+    },
+    restingHeartRate: {
+      name: '{{value}} bpm, seated',
+      detail: 'Compared only with seated readings of earlier days',
+      clear: 'Clear the seated reading',
+      question: 'Clear the seated reading?',
+    },
+    clearText: 'Today’s score is worked out again without it.',
+    clear: 'Clear',
   },
   enterSleep: 'Enter last night’s sleep',
   signals: 'What went into it',

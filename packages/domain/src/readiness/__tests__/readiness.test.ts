@@ -1,4 +1,4 @@
-import { blankDay, readinessBand, readinessOf, withHealthSamples } from '@rung/domain';
+import { blankDay, readinessBand, readinessOf } from '@rung/domain';
 import {
   aCardioLog,
   aCoachState,
@@ -10,7 +10,7 @@ import {
 
 const reading = (value, source = 'watch') => ({ value, source });
 const day = (signals, date = '2027-01-20') => ({ ...blankDay(date), ...signals });
-const at = (dayOfMonth, hour) => new Date(2027, 0, dayOfMonth, hour).getTime();
+const tracked = signals => ({ health: { sleep: [], hrv: [], restingHeartRate: [], ...signals } });
 
 describe('the score', () => {
   it('is 58 for HRV 66 against 60, resting heart rate 57 against 60 and 8 h of sleep', () => {
@@ -91,6 +91,50 @@ describe('a baseline', () => {
   });
 });
 
+describe('with several sources', () => {
+  const onWatch = bpm => tracked({ restingHeartRate: [reading(bpm)] });
+  const seated = bpm => ({ restingHeartRate: reading(bpm, 'monitor') });
+
+  it('a new ring does not displace the watch that has a baseline', () => {
+    const today = day(tracked({ hrv: [reading(30, 'ring'), reading(66)] }));
+    const yesterday = day(tracked({ hrv: [reading(60)] }), '2027-01-19');
+
+    expect(readinessOf(today, [yesterday], null).hrv).toMatchObject({ value: 66, baseline: 60 });
+  });
+
+  it('the ring is compared with the ring on a day without the watch', () => {
+    const today = day(tracked({ hrv: [reading(33, 'ring')] }));
+    const yesterday = day(tracked({ hrv: [reading(30, 'ring'), reading(60)] }), '2027-01-19');
+
+    expect(readinessOf(today, [yesterday], null).hrv).toMatchObject({ value: 33, baseline: 30 });
+  });
+
+  it('a first seated pulse of 86 leaves the 45 that the watch’s 75 against 60 gives', () => {
+    const today = day({ ...onWatch(75), ...seated(86) });
+
+    expect(readinessOf(today, [day(onWatch(60), '2027-01-19')], 7).score).toBe(45);
+  });
+
+  it('a seated pulse counts once it has a baseline', () => {
+    const today = day({ ...onWatch(75), ...seated(86) });
+    const yesterday = day({ ...onWatch(60), ...seated(80) }, '2027-01-19');
+
+    expect(readinessOf(today, [yesterday], null).restingHeartRate).toMatchObject({
+      value: 86,
+      baseline: 80,
+    });
+  });
+
+  it('typed sleep stands over a tracked night', () => {
+    const today = day({
+      ...tracked({ sleep: [reading(8, 'health')] }),
+      sleep: reading(5, 'typed'),
+    });
+
+    expect(readinessOf(today, [], null).sleep.value).toBe(5);
+  });
+});
+
 describe('the last effort', () => {
   it('is the mean over each rated set and cardio log', () => {
     const session = aSessionOf(aTarget(), { effort: 6 }, { cardio: [aCardioLog({ effort: 9 })] });
@@ -114,59 +158,5 @@ describe('the last effort', () => {
     );
 
     expect(coach.lastRated).toMatchObject({ effort: 9, reps: 10, volumeKg: 120 });
-  });
-});
-
-describe('health data', () => {
-  const imported = (samples, stored = {}) =>
-    withHealthSamples(day(stored), { asleep: [], hrv: [], restingHeartRate: [], ...samples });
-
-  it('counts overlapping records of sleep once', () => {
-    const asleep = [
-      { start: at(20, 1), end: at(20, 7) },
-      { start: at(19, 23), end: at(20, 5) },
-      { start: at(20, 2), end: at(20, 3) },
-    ];
-
-    expect(imported({ asleep }).sleep.value).toBe(8);
-  });
-
-  it.each([
-    ['the night before last', { start: at(18, 23), end: at(19, 7) }],
-    ['yesterday’s nap', { start: at(19, 14), end: at(19, 15) }],
-  ])('leaves out %s', (_, interval) => {
-    expect(imported({ asleep: [interval] }).sleep).toBeNull();
-  });
-
-  it('does not overwrite sleep that the user typed', () => {
-    const asleep = [{ start: at(19, 23), end: at(20, 7) }];
-
-    expect(imported({ asleep }, { sleep: reading(5, 'typed') }).sleep.value).toBe(5);
-  });
-
-  it('keeps a stored reading when the store gives none', () => {
-    expect(imported({}, { hrv: reading(60) }).hrv).toEqual(reading(60));
-  });
-
-  it('takes the mean of the day’s readings', () => {
-    const hrv = [
-      { at: at(20, 6), ...reading(70) },
-      { at: at(20, 2), ...reading(50) },
-    ];
-
-    expect(imported({ hrv }).hrv).toEqual(reading(60));
-  });
-
-  it('takes only the source that measured last', () => {
-    const hrv = [
-      { at: at(20, 6), ...reading(70, 'watch') },
-      { at: at(20, 4), ...reading(20, 'ring') },
-    ];
-
-    expect(imported({ hrv }).hrv).toEqual(reading(70, 'watch'));
-  });
-
-  it('leaves out yesterday’s readings', () => {
-    expect(imported({ hrv: [{ at: at(19, 22), ...reading(99) }] }).hrv).toBeNull();
   });
 });

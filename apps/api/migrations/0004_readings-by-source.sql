@@ -1,0 +1,2 @@
+ALTER TABLE "readiness_days" ADD COLUMN "health" jsonb;--> statement-breakpoint
+ALTER TABLE "readiness_days" ADD COLUMN "edited_at" jsonb;

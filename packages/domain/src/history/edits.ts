@@ -1,0 +1,54 @@
+import { dequal } from 'dequal/lite';
+import type { Instant } from '../calendar.ts';
+
+// Copies of a record are merged field by field, and the later edit wins. The result is the same
+// in whatever order the copies meet, and however often. An optional field is cleared with null,
+// because one that is left out stays as it was: the app that left it out may not know it.
+
+/** When each field was last changed, by its name. One that never was has no time. */
+export type EditTimes = Record<string, Instant | undefined>;
+
+export type Editable = { editedAt?: EditTimes };
+
+function editTimeOf({ editedAt }: Editable, field: string): Instant {
+  return editedAt?.[field] ?? 0;
+}
+
+/** Applies changes, and records the time of those that make a difference. */
+export function editFields<Row extends Editable>(
+  row: Row,
+  changes: Partial<NoInfer<Row>>,
+  now: Instant,
+): Row {
+  const values = new Map(Object.entries(row));
+  const changed = Object.entries(changes).filter(
+    ([field, value]) =>
+      field !== 'editedAt' && value !== undefined && !dequal(value, values.get(field)),
+  );
+  if (changed.length === 0) return row;
+
+  // An edit comes after all that it has seen, whatever this phone's clock says.
+  const earlierTimes = Object.keys(row).map(field => editTimeOf(row, field));
+  const at = Math.max(now, Math.max(...earlierTimes) + 1);
+  return {
+    ...row,
+    ...Object.fromEntries(changed),
+    editedAt: { ...row.editedAt, ...Object.fromEntries(changed.map(([field]) => [field, at])) },
+  };
+}
+
+/** Where neither copy of a field is the later, the server's stands. */
+export function mergeFields<Row extends Editable>(onServer: Row, onPhone: Row): Row {
+  const later = Object.entries(onPhone).filter(
+    ([field]) => editTimeOf(onPhone, field) > editTimeOf(onServer, field),
+  );
+  const merged = { ...onPhone, ...onServer };
+  if (later.length === 0) return merged;
+
+  const laterTimes = later.map(([field]) => [field, editTimeOf(onPhone, field)] as const);
+  return {
+    ...merged,
+    ...Object.fromEntries(later),
+    editedAt: { ...onServer.editedAt, ...Object.fromEntries(laterTimes) },
+  };
+}
