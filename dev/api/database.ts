@@ -5,8 +5,9 @@ import {
   type ChatMessage,
   type CoachText,
   type LoginCode,
+  type SignOutReason,
 } from '@rung/contract';
-import type { Choice, ExerciseId, ReadinessDay, Session } from '@rung/domain';
+import type { Choice, ExerciseId, Instant, ReadinessDay, Session } from '@rung/domain';
 import { v4 as randomId, v5 as derivedId } from 'uuid';
 
 /** Rows by their keys, each with the revision at which it was written. */
@@ -51,6 +52,9 @@ export type StoredGroup = {
 export type MemoryDatabase = {
   usersByEmail: Map<string, StoredUser>;
   usersByToken: Map<string, StoredUser>;
+  /** When a code was traded for each token, until it has been used to set a password. */
+  codeUsedAtByToken: Map<string, Instant>;
+  revokedTokens: Map<string, SignOutReason>;
   codesByEmail: Map<string, LoginCode>;
   groups: Set<StoredGroup>;
   lastShareId: number;
@@ -60,6 +64,8 @@ export function createMemoryDatabase(): MemoryDatabase {
   return {
     usersByEmail: new Map(),
     usersByToken: new Map(),
+    codeUsedAtByToken: new Map(),
+    revokedTokens: new Map(),
     codesByEmail: new Map(),
     groups: new Set(),
     lastShareId: 0,

@@ -1,4 +1,10 @@
-import { apiErrors, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
+import {
+  accountErrors,
+  apiErrors,
+  parseInput,
+  parseInputOfFreeUser,
+  type Route,
+} from '@rung/contract';
 import { isSubscriber, type MemoryDatabase, type StoredUser } from './database';
 
 export type SendCode = (email: string, code: string) => void;
@@ -6,8 +12,7 @@ export type SendCode = (email: string, code: string) => void;
 type RequestContext = {
   db: MemoryDatabase;
   sendCode: SendCode;
-  /** Null when the request has no token that is still good. */
-  caller: { user: StoredUser; token: string } | null;
+  token: string | undefined;
   pathParameters: object;
 };
 
@@ -17,6 +22,14 @@ export type Handler = {
   route: Route;
   answer: (input: unknown, context: RequestContext) => unknown;
 };
+
+function authenticate({ db, token }: RequestContext): SignedInContext {
+  if (!token) throw apiErrors.signedOut();
+  const user = db.usersByToken.get(token);
+  if (user) return { db, user, token };
+  const reason = db.revokedTokens.get(token);
+  throw reason ? accountErrors.revoked(reason) : apiErrors.signedOut();
+}
 
 export function handlePublic<Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
@@ -34,10 +47,10 @@ export function handle<Parsed, Reply>(
 ): Handler {
   return {
     route,
-    answer(input, { db, caller, pathParameters }) {
-      if (!caller) throw apiErrors.signedOut();
-      const parse = isSubscriber(caller.user) ? parseInput : parseInputOfFreeUser;
-      return answer(parse(route, input, pathParameters), { db, ...caller });
+    answer(input, context) {
+      const signedIn = authenticate(context);
+      const parse = isSubscriber(signedIn.user) ? parseInput : parseInputOfFreeUser;
+      return answer(parse(route, input, context.pathParameters), signedIn);
     },
   };
 }

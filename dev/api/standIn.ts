@@ -43,16 +43,15 @@ export function createStandIn(sendCode: SendCode): StandIn {
 
   return async ({ method, path, authorization, input }) => {
     const token = authorization?.replace('Bearer ', '');
-    const user = token ? db.usersByToken.get(token) : undefined;
-    const caller = token && user ? { user, token } : null;
     try {
       const { handler, pathParameters } = findHandler(method, path);
       checkBodySize(handler.route, input);
-      const body = await handler.answer(input, { db, sendCode, caller, pathParameters });
+      const body = await handler.answer(input, { db, sendCode, token, pathParameters });
       return { status: 200, body };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      return { status: error.status, body: { message: error.message, field: error.field } };
+      const { status, message, field, reason } = error;
+      return { status, body: { message, field, reason } };
     }
   };
 }

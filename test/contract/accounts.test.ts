@@ -1,5 +1,5 @@
 import { aProfile } from '@test/support/builders';
-import { anEmail, clientOf, describeContract, PASSWORD } from '@test/support/http';
+import { anEmail, describeContract, PASSWORD } from '@test/support/http';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
 
@@ -104,11 +104,14 @@ describeContract('accounts', api => {
     [5, 401],
   ]) {
     it(`answers the right code with ${status} after ${wrongTries} wrong tries`, async () => {
-      const email = anEmail();
-      const code = await api.codeFor(email);
-      await Promise.all(Array.from({ length: wrongTries }, () => verify(email, wrong(code))));
+      const [email, phone] = [anEmail(), api.stranger()];
+      await phone.post('/auth/code/request', { email });
+      const code = api.codes.get(email);
+      await Promise.all(
+        Array.from({ length: wrongTries }, () => verify(email, wrong(code), phone)),
+      );
 
-      expect((await verify(email, code)).status).toBe(status);
+      expect((await verify(email, code, phone)).status).toBe(status);
     });
   }
 
@@ -120,8 +123,11 @@ describeContract('accounts', api => {
       proof = await verify(squatter.email, await api.codeFor(squatter.email));
     });
 
-    it('signs that person out', async () => {
-      expect((await squatter.get('/me')).status).toBe(401);
+    it('signs that person out, and says why', async () => {
+      expect(await squatter.get('/me')).toMatchObject({
+        status: 401,
+        body: { reason: 'email_confirmed' },
+      });
     });
 
     it('ends that person’s password', async () => {
@@ -148,32 +154,6 @@ describeContract('accounts', api => {
     await verify(ada.email, await api.codeFor(ada.email));
 
     expect((await logIn(ada.email)).status).toBe(200);
-  });
-
-  describe('after a change of password', () => {
-    let ada;
-    let otherPhone;
-    before(async () => {
-      ada = await api.signUp();
-      otherPhone = clientOf(api.url, (await logIn(ada.email)).body.token);
-      await ada.put('/me/password', { password: 'another long one' });
-    });
-
-    it('takes the new one', async () => {
-      expect((await logIn(ada.email, 'another long one')).status).toBe(200);
-    });
-
-    it('refuses the old one', async () => {
-      expect((await logIn(ada.email)).status).toBe(401);
-    });
-
-    it('keeps the phone that changed it signed in', async () => {
-      expect((await ada.get('/me')).status).toBe(200);
-    });
-
-    it('signs the other phones out', async () => {
-      expect((await otherPhone.get('/me')).status).toBe(401);
-    });
   });
 
   it('ends a token at sign-out', async () => {

@@ -6,7 +6,7 @@ import type { Dependencies } from './dependencies.ts';
 import { serveAccountDeletion } from './features/accountDeletion/routes.ts';
 import { serveAccount } from './features/accounts/accountRoutes.ts';
 import { serveSignIn } from './features/accounts/signInRoutes.ts';
-import { findBearerToken, renewToken } from './features/accounts/tokens.ts';
+import { renewToken, requireBearerToken } from './features/accounts/tokens.ts';
 import { readEntitlement } from './features/billing/entitlements.ts';
 import { serveBilling } from './features/billing/routes.ts';
 import { serveCatalogue } from './features/catalogue/routes.ts';
@@ -36,9 +36,8 @@ const FEATURES = [
   servePages,
 ];
 
-async function authenticate(db: Database, { headers }: FastifyRequest): Promise<Caller | null> {
-  const token = await findBearerToken(db, headers.authorization);
-  if (!token) return null;
+async function authenticate(db: Database, { headers }: FastifyRequest): Promise<Caller> {
+  const token = await requireBearerToken(db, headers.authorization);
   await renewToken(db, token);
   const entitlement = await readEntitlement(db, token.userId);
   return { userId: token.userId, tokenHash: token.hash, isSubscriber: isEntitled(entitlement) };

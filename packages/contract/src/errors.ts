@@ -4,6 +4,8 @@ export const errorSchema = z.object({
   message: z.string(),
   /** The field of the request that is at fault, if one is. */
   field: z.string().optional(),
+  /** Why a token that was good is refused now. The message then says so too. */
+  reason: z.string().optional(),
 });
 
 /** A request that the API answered with an error. The server throws it and the client rethrows it. */
@@ -11,12 +13,18 @@ export class ApiError extends Error {
   override name = 'ApiError';
   readonly status: number;
   readonly field: string | undefined;
+  readonly reason: string | undefined;
 
   /** A `cause` is for the server's log, and is never sent. */
-  constructor(status: number, message: string, options: { field?: string; cause?: unknown } = {}) {
+  constructor(
+    status: number,
+    message: string,
+    options: { field?: string; reason?: string; cause?: unknown } = {},
+  ) {
     super(message, options);
     this.status = status;
     this.field = options.field;
+    this.reason = options.reason;
   }
 }
 
@@ -29,17 +37,11 @@ export const ITEM_ERRORS = {
 
 export const apiErrors = {
   signedOut: (): ApiError => new ApiError(401, 'Sign in to continue.'),
-  wrongPassword: (): ApiError =>
-    new ApiError(401, 'That email and password do not match.', { field: 'password' }),
   unpaid: (cause?: unknown): ApiError => new ApiError(402, 'This needs a subscription.', { cause }),
   notFound: (what: string): ApiError => new ApiError(404, `There is no such ${what}.`),
   notOwner: (): ApiError => new ApiError(403, 'Only the owner of the group can do that.'),
   notYourself: (): ApiError => new ApiError(400, 'You cannot do that to yourself.'),
   unknownJoinCode: (): ApiError => new ApiError(404, 'No group has that code.', { field: 'code' }),
-  wrongCode: (): ApiError =>
-    new ApiError(401, 'That code is wrong or has expired.', { field: 'code' }),
-  emailTaken: (): ApiError =>
-    new ApiError(409, 'This email already has an account. Sign in instead.', { field: 'email' }),
   idTaken: (): ApiError => new ApiError(409, ITEM_ERRORS.idTaken, { field: 'id' }),
   subscriptionTaken: (): ApiError =>
     new ApiError(409, 'This subscription belongs to another Rung account.'),

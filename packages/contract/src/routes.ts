@@ -51,7 +51,19 @@ export const routes = {
     method: 'POST',
     path: '/auth/code/verify',
     access: 'public',
-    input: z.object({ email: emailSchema, code: codeSchema }),
+    input: z.object({
+      email: emailSchema,
+      code: codeSchema,
+      password: passwordSchema
+        .optional()
+        .describe('Keeps this password, which the first code for an address would end'),
+      mayClearPassword: z
+        .boolean()
+        .default(true)
+        .describe(
+          'If false, a code that would end a password is answered with 409, and stays good',
+        ),
+    }),
     reply: signedInSchema,
   },
   logOut: {
@@ -76,11 +88,22 @@ export const routes = {
     reply: userSchema,
   },
   setPassword: {
-    summary: 'Set a new password and end every other token',
+    summary: 'Set a new password, given the current one or a fresh code, and end every other token',
     method: 'PUT',
     path: '/me/password',
-    input: z.object({ password: newPasswordSchema }),
-    reply: emptyObject,
+    input: z.object({
+      password: newPasswordSchema,
+      currentPassword: passwordSchema.optional(),
+      code: codeSchema.optional(),
+    }),
+    reply: userSchema,
+  },
+  correctEmail: {
+    summary: 'Replace an email that was never confirmed, given a code sent to the right one',
+    method: 'PUT',
+    path: '/me/email',
+    input: z.object({ email: emailSchema, code: codeSchema, currentPassword: passwordSchema }),
+    reply: userSchema,
   },
   deleteMe: {
     summary: 'Delete the account and everything in it',

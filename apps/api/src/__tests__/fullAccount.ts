@@ -1,6 +1,7 @@
 import { blankDay } from '@rung/domain';
+import { PASSWORD } from '@test/support/http';
 import { aCardioLog, aChoice, anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
-import { waitForAnalysis, uploadClip } from '@test/support/videos';
+import { uploadClip, waitForAnalysis } from '@test/support/videos';
 
 async function aGroupWith(api, user, session) {
   const friend = await api.signUp();
@@ -30,6 +31,8 @@ export async function aFullAccount(api) {
   await user.upload({ ...session, removedLogIds: [anId()] }, { id: anId(), isDeleted: true });
   await user.post('/readiness', { days: [day] });
   await api.codeFor(user.email);
+  await api.stranger().post('/auth/login', { email: user.email, password: PASSWORD });
+  await user.put('/me/password', { password: PASSWORD, currentPassword: PASSWORD });
   await user.post('/ai/read', { kind: 'session', sessionId: session.id });
   await user.post('/ai/chat', { text: 'hello' });
   const videoId = (await uploadClip(user, session.id)).body.id;

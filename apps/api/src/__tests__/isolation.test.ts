@@ -1,5 +1,6 @@
 import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
+import { PASSWORD } from '@test/support/http';
 import { anId, aSession } from '@test/support/builders';
 import { callRoute, useApi } from '@test/support/http';
 import { uploadClip, waitForAnalysis } from '@test/support/videos';
@@ -10,7 +11,8 @@ import { aFullAccount, rowsByTable } from './fullAccount.ts';
 /** The input with which another user would try to reach Ada's rows. */
 const INTRUSIONS = {
   updateMe: ({ profileChange }) => ({ ...profileChange, goal: 'power' }),
-  setPassword: () => ({ password: 'taken over at last' }),
+  setPassword: () => ({ password: 'taken over at last', currentPassword: PASSWORD }),
+  correctEmail: ({ user }) => ({ email: user.email, code: '000000', currentPassword: PASSWORD }),
   enroll: ({ enrollment }) => ({ ...enrollment, programId: 'deep-lungs-5' }),
   uploadChoices: ({ choice }) => ({ choices: [{ ...choice, loadKg: 48 }] }),
   uploadSessions: ({ session }) => ({

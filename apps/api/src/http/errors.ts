@@ -51,10 +51,10 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 
 /** The user gets our words, and the log gets the cause. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, message, field, cause } = toApiError(error, request);
+  const { status, message, field, reason, cause } = toApiError(error, request);
   const level = status >= 500 ? 'error' : 'info';
   if (cause !== undefined) request.log[level]({ err: cause }, message);
-  reply.status(status).send({ message, field });
+  reply.status(status).send({ message, field, reason });
 }
 
 /** For a request that Node gave up reading, which leaves only its socket to answer on. */

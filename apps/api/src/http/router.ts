@@ -1,11 +1,4 @@
-import {
-  apiErrors,
-  bodyLimitOf,
-  hasBody,
-  parseInput,
-  parseInputOfFreeUser,
-  type Route,
-} from '@rung/contract';
+import { bodyLimitOf, hasBody, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createConcurrencyLimiter } from '../rateLimits/concurrencyLimiter.ts';
 import type { RateLimiter } from '../rateLimits/rateLimiter.ts';
@@ -16,8 +9,8 @@ const REQUESTS_AT_ONCE = 4;
 
 export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean };
 
-/** Null when the request has no token that is still good. */
-type Authenticate = (request: FastifyRequest) => Promise<Caller | null>;
+/** Refuses a request that has no token that is still good. */
+type Authenticate = (request: FastifyRequest) => Promise<Caller>;
 
 type Serve<Context extends unknown[]> = <Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
@@ -27,7 +20,6 @@ type Serve<Context extends unknown[]> = <Parsed, Reply>(
 /** Serves the contract's routes, with each handler's input and reply typed by its route. */
 export type Router = {
   app: FastifyInstance;
-  authenticate: Authenticate;
   public: Serve<[FastifyRequest]>;
   /** Counts each request against its network before its body is read, so a bad one counts too. */
   publicLimitedBy: (limiter: RateLimiter) => Serve<[FastifyRequest]>;
@@ -63,7 +55,6 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
 
   return {
     app,
-    authenticate,
     public: servePublic(),
     publicLimitedBy: servePublic,
     signedIn(route, handle) {
@@ -74,9 +65,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         bodyLimit: bodyLimitOf(route),
         // Before the body is read, so that a stranger cannot make the server parse one.
         async onRequest(request) {
-          const caller = await authenticate(request);
-          if (!caller) throw apiErrors.signedOut();
-          request.setDecorator('caller', caller);
+          request.setDecorator('caller', await authenticate(request));
         },
         handler(request) {
           const caller = request.getDecorator<Caller>('caller');

@@ -9,8 +9,15 @@ import { rateLimits } from './tables.ts';
 export type RateLimiter = {
   /** Counts one attempt, and refuses it if it is one too many. */
   consume: (key: string) => Promise<void>;
+  /** Takes back one attempt that was counted. */
+  refund: (key: string) => Promise<unknown>;
   reset: (key: string) => Promise<unknown>;
 };
+
+function formatWait(ms: number): string {
+  const minutes = Math.ceil(ms / 60_000);
+  return minutes <= 60 ? plural(minutes, 'minute') : plural(Math.ceil(minutes / 60), 'hour');
+}
 
 /** Counted in the database, so that the limit holds across instances. Keys are stored hashed. */
 export function createRateLimiter(
@@ -33,10 +40,13 @@ export function createRateLimiter(
       await limiter.consume(sha256(key)).catch((error: unknown) => {
         // The library rejects with its result when the limit is passed.
         if (!(error instanceof RateLimiterRes)) throw error;
-        const wait = plural(Math.ceil(error.msBeforeNext / 60_000), 'minute');
-        throw new ApiError(429, `Too many attempts. Try again in ${wait}.`);
+        throw new ApiError(
+          429,
+          `Too many attempts. Try again in ${formatWait(error.msBeforeNext)}.`,
+        );
       });
     },
+    refund: key => limiter.reward(sha256(key)),
     reset: key => limiter.delete(sha256(key)),
   };
 }

@@ -1,14 +1,14 @@
-import type { SignIn } from '@/stores/app';
+import type { Expiry, SignIn } from '@/stores/app';
 import type { AppContext, UserContext } from './context';
 
 /** Forgets the sign-in. The user's training stays on the phone, under their id. */
 export async function clearSignIn(
   { services, deviceStorage, app, signedIn }: AppContext,
-  expiredEmail: string | null,
+  expiry: Expiry | null,
 ): Promise<void> {
   deviceStorage.remove('account');
   signedIn.setState(null, true);
-  app.setState({ auth: { status: 'signed_out', expiredEmail } });
+  app.setState({ auth: { status: 'signed_out', expiry } });
   await services.tokenStore.clear();
 }
 

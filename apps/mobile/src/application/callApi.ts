@@ -1,7 +1,6 @@
-import type { Route } from '@rung/contract';
+import { ApiError, type Route } from '@rung/contract';
 import { clearSignIn, requireSignedIn } from './auth';
 import type { UserContext } from './context';
-import { hasStatus } from './errors';
 
 /** Sends a request with the user's token, and signs them out if the server no longer takes it. */
 export async function withToken<Reply>(
@@ -14,8 +13,9 @@ export async function withToken<Reply>(
     requireSignedIn(context);
     return reply;
   } catch (error) {
-    if (hasStatus(error, 401) && requireSignedIn(context).token === token) {
-      await clearSignIn(context, account.email);
+    const isRefused = error instanceof ApiError && error.status === 401;
+    if (isRefused && requireSignedIn(context).token === token) {
+      await clearSignIn(context, { email: account.email, error });
     }
     throw error;
   }

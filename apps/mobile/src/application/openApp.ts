@@ -38,7 +38,7 @@ export async function startApp(context: AppContext): Promise<void> {
     const token = await readToken(context);
     const account = deviceStorage.get('account');
     if (account && token) openUser(context, { account, token, needsPassword: false });
-    else app.setState({ auth: { status: 'signed_out', expiredEmail: null } });
+    else app.setState({ auth: { status: 'signed_out', expiry: null } });
   } catch (error) {
     services.reportError(error);
     app.setState({

@@ -24,6 +24,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   monitor: null,
   tracking: {},
   seenLessonIds: [],
+  emailPutOffUntil: null,
 };
 
 function readOpenSession(storage: UserStorage): OpenSession | null {

@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { refreshEmail } from '@/application/account/credentials';
 import { importHealth } from '@/application/readiness';
 import { refreshAndSync } from '@/application/refresh';
 import { discardIfStale } from '@/application/session/finish';
@@ -20,7 +21,11 @@ export function BackgroundWork(): null {
       run(context => {
         refreshAndSync(context);
         discardIfStale(context);
-        return Promise.all([importHealth(context), refreshEntitlement(context)]);
+        return Promise.all([
+          importHealth(context),
+          refreshEntitlement(context),
+          refreshEmail(context),
+        ]);
       }),
     [run],
   );

@@ -25,7 +25,7 @@ export function Root(): ReactNode {
         <ErrorScreen kind="start" onRetry={() => void startApp(context)} />
       )}
       {auth.status === 'needs_update' && <ErrorScreen kind="update" />}
-      {auth.status === 'signed_out' && <SignedOut hasExpired={auth.expiredEmail !== null} />}
+      {auth.status === 'signed_out' && <SignedOut hasExpired={auth.expiry !== null} />}
       {auth.status === 'signed_in' && user && <SignedIn key={user.userId} context={user} />}
     </ErrorBoundary>
   );

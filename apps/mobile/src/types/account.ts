@@ -1,5 +1,5 @@
 import type { Entitlement } from '@rung/contract';
-import type { ByLift, LessonId, TimeOfDay } from '@rung/domain';
+import type { ByLift, LessonId, LocalDate, TimeOfDay } from '@rung/domain';
 import type { Monitor } from '@/ports/heartRate';
 import type { Tracking } from './session';
 
@@ -15,6 +15,8 @@ export type Preferences = {
   tracking: ByLift<Tracking>;
   /** Lessons that the user went through, or skipped. */
   seenLessonIds: LessonId[];
+  /** Until this day, Home does not ask about an unconfirmed email. */
+  emailPutOffUntil: LocalDate | null;
 };
 
 /** As the API last stated it. */

@@ -1,4 +1,4 @@
-import { FREE_READS } from '@rung/contract';
+import { FREE_READS, type SignOutReason } from '@rung/contract';
 import { ROAD_UNITS, UNITS, type Weekday } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -9,6 +9,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   smallint,
   text,
   uuid,
@@ -56,18 +57,40 @@ export const userReference = () =>
 
 export const tokens = pgTable(
   'tokens',
-  { hash: text().primaryKey(), userId: userReference(), lastUsedAt: instant().notNull() },
+  {
+    hash: text().primaryKey(),
+    userId: userReference(),
+    lastUsedAt: instant().notNull(),
+    /** When a code was traded for this token. Null once that code has been used to set a password. */
+    codeUsedAt: instant(),
+  },
   table => [index('tokens_user').on(table.userId)],
+);
+
+/** Kept only to tell each phone why it was signed out. */
+export const revokedTokens = pgTable(
+  'revoked_tokens',
+  {
+    hash: text().primaryKey(),
+    userId: userReference(),
+    reason: text().$type<SignOutReason>().notNull(),
+  },
+  table => [index('revoked_tokens_user').on(table.userId)],
 );
 
 /** By email, because the account may not exist yet. */
 export const loginCodes = pgTable(
   'login_codes',
   {
-    email: text().primaryKey(),
+    email: text().notNull(),
+    /** Of the network that asked for it. */
+    networkHash: text().notNull(),
     hash: text().notNull(),
     expiresAt: instant().notNull(),
     triesLeft: smallint().notNull(),
   },
-  table => [index('login_codes_expiry').on(table.expiresAt)],
+  table => [
+    primaryKey({ columns: [table.email, table.networkHash] }),
+    index('login_codes_expiry').on(table.expiresAt),
+  ],
 );

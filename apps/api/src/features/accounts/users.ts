@@ -30,3 +30,12 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
   if (!user) throw apiErrors.signedOut();
   return user;
 }
+
+export async function updateUser(
+  transaction: Transaction,
+  user: UserRow,
+  changes: Partial<UserRow>,
+): Promise<User> {
+  await transaction.update(users).set(changes).where(eq(users.id, user.id));
+  return toUser({ ...user, ...changes });
+}

@@ -10,17 +10,6 @@ export async function signOut(context: UserContext): Promise<void> {
   await context.services.api(routes.logOut, {}, token).catch(context.services.reportError);
 }
 
-export function stopAskingForPassword(context: UserContext): void {
-  context.app.setState({
-    auth: { ...requireSignedIn(context), status: 'signed_in', needsPassword: false },
-  });
-}
-
-export async function setPassword(context: UserContext, password: string): Promise<void> {
-  await callApi(context, routes.setPassword, { password });
-  stopAskingForPassword(context);
-}
-
 export async function deleteAccount(context: UserContext): Promise<void> {
   await callApi(context, routes.deleteMe, {});
   await clearSignIn(context, null);

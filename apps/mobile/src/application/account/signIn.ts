@@ -1,9 +1,11 @@
+import type { z } from 'zod';
 import { routes, type SignedIn } from '@rung/contract';
 import type { AppContext } from '../context';
 import { markForRestore } from '../openStorage';
 import { openUser } from '../openUser';
 
 export type Credentials = { email: string; password: string };
+export type CodeAnswer = z.output<typeof routes.verifyCode.input>;
 
 async function saveSignIn(
   context: AppContext,
@@ -30,8 +32,8 @@ export async function requestCode({ services }: AppContext, email: string): Prom
 }
 
 /** Signs in. On a phone that is signed in already, it confirms the email and keeps the password. */
-export async function verifyCode(context: AppContext, email: string, code: string): Promise<void> {
+export async function verifyCode(context: AppContext, answer: CodeAnswer): Promise<void> {
   const { auth } = context.app.getState();
   const token = auth.status === 'signed_in' ? auth.token : undefined;
-  await saveSignIn(context, await context.services.api(routes.verifyCode, { email, code }, token));
+  await saveSignIn(context, await context.services.api(routes.verifyCode, answer, token));
 }

@@ -19,7 +19,7 @@ export function readReply<Reply>(
   if (status < 300) return route.reply.parse(body);
 
   const { data, error } = errorSchema.safeParse(body);
-  throw data ? new ApiError(status, data.message, { field: data.field }) : new NetworkError(error);
+  throw data ? new ApiError(status, data.message, data) : new NetworkError(error);
 }
 
 export function createApiClient(config: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>): Api {

@@ -1,27 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CODE_MINUTES, routes } from '@rung/contract';
-import { Button, Text } from '@rung/ui';
+import { routes } from '@rung/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { requestCode, verifyCode } from '@/application/account/signIn';
-import { notify } from '@/application/notices';
-import { Field } from '@/components/forms/Field';
+import { verifyCode } from '@/application/account/signIn';
+import { hasStatus } from '@/application/errors';
 import { RequestBanner } from '@/components/RequestBanner';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useAppContext } from '@/hooks/useAppContext';
 import { t } from '@/i18n';
+import { CodeField } from './CodeField';
+import { ResendCodeButton } from './ResendCodeButton';
 
-type CodeFormProps = { email: string };
+type CodeFormProps = {
+  email: string;
+  onDone?: () => void;
+  /** The code is right, and would end the account's password. */
+  onWouldClearPassword?: (code: string) => void;
+};
 
-/** Takes the code that has just been sent to this address. */
-export function CodeForm({ email }: CodeFormProps): ReactNode {
+/** Takes the code that has been sent to this address. */
+export function CodeForm({ email, onDone, onWouldClearPassword }: CodeFormProps): ReactNode {
   const app = useAppContext();
-  const verify = useMutation({ mutationFn: (code: string) => verifyCode(app, email, code) });
-  const resend = useMutation({
-    mutationFn: () => requestCode(app, email),
-    onMutate: () => verify.reset(),
-    onSuccess: () => notify(app, t('account.codeResent')),
+  const verify = useMutation({
+    mutationFn: (code: string) => verifyCode(app, { email, code, mayClearPassword: false }),
+    onSuccess: onDone,
+    onError(error, code) {
+      if (hasStatus(error, 409)) onWouldClearPassword?.(code);
+    },
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(routes.verifyCode.input),
@@ -31,24 +37,16 @@ export function CodeForm({ email }: CodeFormProps): ReactNode {
 
   return (
     <>
-      <Text tone="quiet">{t('account.codeSent', { email, minutes: CODE_MINUTES })}</Text>
-      <RequestBanner error={verify.error ?? resend.error} fields={['code']} />
-      <Field
+      <RequestBanner error={verify.error} fields={['code']} />
+      <CodeField
         control={control}
         name="code"
+        sentTo={email}
         requestError={verify.error}
-        label={t('account.code')}
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        onSubmitEditing={submit}
+        onSubmit={submit}
       />
       <SubmitButton label={t('common.continue')} isBusy={verify.isPending} onPress={submit} />
-      <Button
-        label={t('account.resend')}
-        variant="link"
-        isDisabled={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      <ResendCodeButton email={email} />
     </>
   );
 }

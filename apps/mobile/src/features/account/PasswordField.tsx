@@ -5,12 +5,14 @@ import { Field, type BoundTo } from '@/components/forms/Field';
 import { t } from '@/i18n';
 
 type PasswordFieldProps<Values extends FieldValues, Parsed> = BoundTo<Values, Parsed> & {
+  label?: string;
   isNew: boolean;
   requestError: Error | null;
   onSubmit: () => void;
 };
 
 export function PasswordField<Values extends FieldValues, Parsed>({
+  label = t('account.password'),
   isNew,
   onSubmit,
   ...field
@@ -19,7 +21,7 @@ export function PasswordField<Values extends FieldValues, Parsed>({
   return (
     <Field
       {...field}
-      label={t('account.password')}
+      label={label}
       hint={isNew ? t('account.passwordHint') : undefined}
       secureTextEntry={!isShown}
       autoCapitalize="none"

@@ -1,23 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema, routes } from '@rung/contract';
+import { ApiError, emailSchema, routes } from '@rung/contract';
 import { Banner, Button, Intro, Screen } from '@rung/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { requestCode, signIn, signUp, type Credentials } from '@/application/account/signIn';
-import { Field } from '@/components/forms/Field';
 import { Header } from '@/components/Header';
 import { RequestBanner } from '@/components/RequestBanner';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useAppContext, useAppState } from '@/hooks/useAppContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
+import { CodeLinks } from './CodeLinks';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
 const MODES = {
   signUp: { schema: routes.signUp.input, authenticate: signUp, other: 'signIn' },
   signIn: { schema: routes.logIn.input, authenticate: signIn, other: 'signUp' },
 } as const;
+
+function explainSignOut({ reason, message }: ApiError): string {
+  return reason ? `${message} ${t('account.stillOnPhone')}` : t('account.expired');
+}
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { mode } = route.params;
@@ -31,21 +36,20 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
     onMutate: () => withPassword.reset(),
   });
   const error = withPassword.error ?? withCode.error;
-  const expiredEmail = useAppState(({ auth }) =>
-    auth.status === 'signed_out' ? auth.expiredEmail : null,
-  );
+  const expiry = useAppState(({ auth }) => (auth.status === 'signed_out' ? auth.expiry : null));
   const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    defaultValues: { email: expiry?.email ?? '', password: '' },
   });
 
   const submit = (): void => void handleSubmit(credentials => withPassword.mutate(credentials))();
 
-  async function sendCode(): Promise<void> {
-    if (!(await trigger('email'))) return;
-    const email = emailSchema.parse(getValues('email'));
-    withCode.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) });
+  async function withEmail(next: (email: string) => void): Promise<void> {
+    if (await trigger('email')) next(emailSchema.parse(getValues('email')));
   }
+  const askForCode = (email: string): void => navigation.navigate('Code', { email });
+  const sendCode = (email: string): void =>
+    withCode.mutate(email, { onSuccess: () => askForCode(email) });
 
   return (
     <Screen
@@ -69,18 +73,9 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
       }
     >
       <Intro title={t(`account.${mode}.title`)} text={t(`account.${mode}.text`)} />
-      {expiredEmail !== null && <Banner tone="accent" icon="info" message={t('account.expired')} />}
+      {expiry && <Banner tone="accent" icon="info" message={explainSignOut(expiry.error)} />}
       <RequestBanner error={error} fields={['email', 'password']} />
-      <Field
-        control={control}
-        name="email"
-        requestError={error}
-        label={t('account.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="email"
-      />
+      <EmailField control={control} name="email" requestError={error} />
       <PasswordField
         control={control}
         name="password"
@@ -88,12 +83,10 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
         requestError={error}
         onSubmit={submit}
       />
-      <Button
-        label={t('account.useCode')}
-        icon="mail"
-        variant="link"
-        isDisabled={withCode.isPending}
-        onPress={() => void sendCode()}
+      <CodeLinks
+        isSending={withCode.isPending}
+        onSend={() => void withEmail(sendCode)}
+        onHaveCode={() => void withEmail(askForCode)}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '@/components/LightStatusBar';
+import { UnconfirmedEmailNote } from '@/features/account/UnconfirmedEmailNote';
 import { ReadCard } from '@/features/coach/ReadCard';
 import { OffersRow } from '@/features/offers/OffersRow';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
           <WeekStrip />
           <TodayCard plan={plan} />
           <OffersRow />
+          <UnconfirmedEmailNote />
           {enrollment && plan.targets.length > 0 && <QueuedLifts plan={plan} />}
           <Card onPress={() => navigation.navigate('Readiness')}>
             <ReadinessScore

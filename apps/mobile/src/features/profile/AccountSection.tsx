@@ -1,11 +1,11 @@
 import { List, Row, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
+import { ConfirmEmailSheet } from '@/features/account/ConfirmEmailSheet';
 import { NewPasswordForm } from '@/features/account/NewPasswordForm';
 import { SignOutSheet } from '@/features/account/SignOutSheet';
 import { t } from '@/i18n';
 import type { Account } from '@/types/account';
-import { ConfirmEmailSheet } from './ConfirmEmailSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 type AccountSectionProps = { account: Account };
@@ -41,7 +41,7 @@ export function AccountSection({
       )}
       {sheet === 'password' && (
         <Sheet title={t('account.newPassword')} text={t('account.newPasswordText')} onClose={close}>
-          <NewPasswordForm onDone={close} />
+          <NewPasswordForm email={email} firstProof="currentPassword" onDone={close} />
         </Sheet>
       )}
       {sheet === 'signOut' && <SignOutSheet onClose={close} />}

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { changePreferences } from '@/application/preferences';
 import { PageLinks } from '@/components/PageLinks';
+import { useAccount } from '@/features/account/useAccount';
 import { MonitorRow } from '@/features/cardio/MonitorRow';
 import { HealthRow } from '@/features/readiness/HealthRow';
 import { ReminderList } from '@/features/reminders/ReminderList';
-import { useAppState } from '@/hooks/useAppContext';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -20,7 +20,7 @@ import { ZonesRow } from './ZonesRow';
 
 export function ProfileScreen(): ReactNode {
   const run = useRunAction();
-  const account = useAppState(({ auth }) => (auth.status === 'signed_in' ? auth.account : null));
+  const account = useAccount();
   const profile = useProfile();
   const hasSounds = useTraining(({ preferences }) => preferences.hasSounds);
   const sounds = t('profile.sounds');

@@ -32,9 +32,27 @@ export const account = {
   passwordHint: `At least ${PASSWORD_LENGTH.min} characters.`,
   hidePassword: 'Hide password',
   showPassword: 'Show password',
+  currentPassword: 'Current password',
+  newPasswordLabel: 'New password',
   confirmEmailText:
-    'A code sent to {{email}} shows that you can always get back into this account.',
+    'Whoever gets mail at this address can open your account. Check it for typing slips, and we will send it a code.',
   sendCode: 'Send the code',
+  haveCode: 'I already have a code',
+  changeAddress: 'Change the address',
+  correctEmail: 'Use this email',
+  emailConfirmed: '{{email}} is confirmed.',
+  unconfirmed: {
+    title: 'Is this your email?',
+    check: 'Confirm or correct',
+    putOff: 'Later',
+  },
+  keep: {
+    title: 'Keep your password?',
+    text: 'This account was made with a password, before its email was confirmed. Type that password to keep it.',
+    submit: 'Keep my password',
+    skip: 'Go on without it',
+    skipText: 'That ends the password and signs out every other phone. Your training stays.',
+  },
   delete: {
     title: 'Delete your account?',
     text: 'Every session, ladder and reading goes from our server and from this phone, for good. Export your history first if you want to keep it.',
@@ -47,11 +65,12 @@ export const account = {
   newPassword: 'Set a new password',
   newPasswordText: 'Your other phones will be signed out.',
   expired: 'You were signed out. Your training is safe on this phone, and syncs when you sign in.',
+  stillOnPhone: 'Your training is still on this phone.',
   email: 'Email',
   useCode: 'Email me a code instead',
   cleared: {
     title: 'Choose a new password',
-    text: 'This is the first time this email was confirmed. To be sure that only you have the account, we removed its earlier password and signed out every other phone.',
+    text: 'The earlier one has ended, and every other phone is signed out, so only you have the account.',
     skip: 'Keep using codes',
   },
   restoring: {

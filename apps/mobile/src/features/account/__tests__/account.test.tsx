@@ -89,17 +89,6 @@ describe('signing in', () => {
     expect(getControl(/^Goblet squat/)).toHaveTextContent(/2 × 6 · 12 kg/);
   });
 
-  it('by code asks for a new password when that first proves the email', async () => {
-    const phone = await withAccountElsewhere();
-    await type('Email', EMAIL);
-    await tap('Email me a code instead');
-
-    await type('Code', phone.codes.get(EMAIL));
-    await tap('Continue');
-
-    expect(screen.getByText('Choose a new password')).toBeOnTheScreen();
-  });
-
   it('does not outlive a reinstall, although the keychain does', async () => {
     const phone = await launch();
     const { storage } = phone.services;
@@ -162,7 +151,10 @@ describe('unsynced work', () => {
 
   it('is kept when the server ends the sign-in, and sent after the next one', async () => {
     const phone = await withUnsyncedSession();
-    await phone.callServer(routes.setPassword, { password: 'a newer password' });
+    await phone.callServer(routes.setPassword, {
+      password: 'a newer password',
+      currentPassword: PASSWORD,
+    });
     await simulate(() => phone.network.turn(true));
     expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 
