@@ -32,7 +32,8 @@ export const QUESTION_TOURS: Record<string, Tour> = {
   async timedRounds(driver) {
     const { page, tap, signIn, shoot } = driver;
     await signIn(LOGINS.returning);
-    await tap('Ease back in', 'I’m warm', /^Doorstep/, 'Start round 1');
+    // Another tour may have eased this lifter back in already.
+    await tap(/^(Ease back in|Start session)$/, 'I’m warm', /^Doorstep/, 'Start round 1');
     await page.clock.fastForward(60_000);
     await tap('Finish');
     await shoot('complex-before-finish');
