@@ -63,5 +63,10 @@ export const EXTRA_TOURS: Record<string, Tour> = {
     await shoot('group-settings');
     await tap(/^Veteran/);
     await shoot('group-member');
+    await tap('Close', /^Change your name/);
+    await driver.type('Your name in the group', 'veteran');
+    await tap('Save');
+    await driver.see('has that name');
+    await shoot('group-name-taken');
   },
 };

@@ -45,6 +45,24 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
     await shoot('profile-offline');
   },
 
+  async groupTroubles({ page, tap, see, signIn, shoot }) {
+    await page.route(/\/(leaderboard|members)\b/, route => route.abort());
+    await signIn(LOGINS.midway);
+    await tap('Groups', /members$/);
+    await see('could not be loaded');
+    await shoot('group-failed');
+    await tap('Members and settings');
+    await see('The members could not');
+    await shoot('group-members-failed');
+
+    await page.route(/\/groups\//, route =>
+      route.fulfill({ status: 404, json: { message: 'There is no such group.' } }),
+    );
+    await tap('Try again');
+    await see('no longer in this group');
+    await shoot('group-gone');
+  },
+
   async storeDown({ page, tap, see, signIn, shoot }) {
     await page.goto(`${page.url()}?store=times-out`);
     await signIn(LOGINS.returning);

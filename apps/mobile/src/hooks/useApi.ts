@@ -31,6 +31,7 @@ export function useApiMutation<Input, Reply>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => callApi(context, route, input),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: API_QUERIES }),
+    // After a failure too: the reply may be all that was lost, or the screen may be out of date.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: API_QUERIES }),
   });
 }

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { useApiMutation } from '@/hooks/useApi';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
-import { RenameForm } from './GroupForms';
+import { RenameForm, RenameMeForm } from './GroupForms';
 import { ReportRow } from './ReportRow';
 
 type GroupActionsProps = { group: Group };
@@ -17,12 +17,18 @@ export function GroupActions({ group }: GroupActionsProps): ReactNode {
     leave: useApiMutation(routes.leaveGroup),
     delete: useApiMutation(routes.deleteGroup),
   };
-  const [sheet, setSheet] = useState<'rename' | 'leave' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'renameMe' | 'rename' | 'leave' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
 
   return (
     <>
       <List>
+        <Row
+          icon="user"
+          title={t('groups.renameMe')}
+          detail={group.displayName}
+          onPress={() => setSheet('renameMe')}
+        />
         {group.isOwner ? (
           <Row icon="pencil" title={t('groups.rename')} onPress={() => setSheet('rename')} />
         ) : (
@@ -38,6 +44,11 @@ export function GroupActions({ group }: GroupActionsProps): ReactNode {
           />
         )}
       </List>
+      {sheet === 'renameMe' && (
+        <Sheet title={t('groups.renameMe')} onClose={close}>
+          <RenameMeForm group={group} onDone={close} />
+        </Sheet>
+      )}
       {sheet === 'rename' && (
         <Sheet title={t('groups.rename')} onClose={close}>
           <RenameForm group={group} onDone={close} />

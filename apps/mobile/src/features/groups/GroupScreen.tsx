@@ -5,14 +5,16 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Share, View } from 'react-native';
 import { callApi } from '@/application/callApi';
+import { hasStatus } from '@/application/errors';
 import { Header } from '@/components/Header';
 import { QueryStatus } from '@/components/QueryStatus';
 import { API_QUERIES, useApiQuery } from '@/hooks/useApi';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useUserContext } from '@/hooks/useUserContext';
+import { useToday, useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { FeedCard } from './FeedCard';
+import { GroupGone } from './GroupGone';
 import { Leaderboard } from './Leaderboard';
 
 export function GroupScreen({
@@ -26,6 +28,7 @@ export function GroupScreen({
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const group = useApiQuery(routes.getGroup, { id });
+  const leaderboard = useApiQuery(routes.getLeaderboard, { id, today: useToday() });
   const feed = useInfiniteQuery({
     queryKey: [...API_QUERIES, routes.getFeed.path, id],
     queryFn: ({ pageParam }) => callApi(context, routes.getFeed, { id, before: pageParam }),
@@ -33,6 +36,8 @@ export function GroupScreen({
     getNextPageParam: ({ items }) => items[FEED_PAGE_SIZE - 1]?.shareId,
   });
   const items = feed.data?.pages.flatMap(page => page.items);
+  const error = group.error ?? leaderboard.error ?? feed.error;
+  if (hasStatus(error, 404)) return <GroupGone />;
 
   function refresh(): void {
     setIsRefreshing(true);
@@ -46,9 +51,7 @@ export function GroupScreen({
 
   const top = (
     <View className="gap-3 px-gutter pt-3 pb-2">
-      <QueryStatus
-        query={{ error: group.error ?? feed.error, isLoading: group.isLoading, refetch: refresh }}
-      />
+      <QueryStatus query={{ error, isLoading: group.isLoading, refetch: refresh }} />
       {group.data && (
         <>
           <Intro
@@ -61,8 +64,9 @@ export function GroupScreen({
             variant="secondary"
             onPress={() => invite(group.data)}
           />
-          <Leaderboard groupId={id} />
+          <Leaderboard standings={leaderboard.data?.standings} isLoading={leaderboard.isFetching} />
           <Section title={t('groups.feed')}>
+            {!items && !feed.isFetching && <Text tone="quiet">{t('groups.noFeed')}</Text>}
             {items?.length === 0 && <Text tone="quiet">{t('groups.emptyFeed')}</Text>}
           </Section>
         </>

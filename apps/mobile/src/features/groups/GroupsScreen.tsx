@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { routes } from '@rung/contract';
 import { Button, EmptyState, Intro, List, Row, Screen } from '@rung/ui';
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import bellsInARow from '@/assets/row.jpg';
 import { QueryStatus } from '@/components/QueryStatus';
@@ -17,6 +18,10 @@ export function GroupsScreen(): ReactNode {
   const groups = query.data?.groups;
   const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
   const Form = sheet === 'create' ? CreateForm : JoinForm;
+
+  // A tab stays mounted, and others rename and delete groups in the meantime.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   function open({ id }: { id: string }): void {
     setSheet(null);
@@ -39,7 +44,8 @@ export function GroupsScreen(): ReactNode {
       }
     >
       <Intro title={t('app.tabs.Groups')} />
-      <View className="aspect-video overflow-hidden rounded-card">
+      {/* The picture takes only the room that the rest leaves. */}
+      <View className="max-h-52 min-h-20 grow overflow-hidden rounded-card">
         <Image
           source={bellsInARow}
           contentPosition={{ top: '25%' }}

@@ -1,18 +1,16 @@
-import { routes } from '@rung/contract';
+import type { Standing } from '@rung/contract';
 import { formatVolume, weekdayOf } from '@rung/domain';
 import { Meter, Section, Skeleton, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useApiQuery } from '@/hooks/useApi';
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
-type LeaderboardProps = { groupId: string };
+type LeaderboardProps = { standings: Standing[] | undefined; isLoading: boolean };
 
-export function Leaderboard({ groupId }: LeaderboardProps): ReactNode {
+export function Leaderboard({ standings, isLoading }: LeaderboardProps): ReactNode {
   const today = useToday();
   const { unit } = useProfile();
-  const standings = useApiQuery(routes.getLeaderboard, { id: groupId, today }).data?.standings;
   const mostKg = Math.max(1, standings?.[0]?.volumeKg ?? 0);
 
   return (
@@ -45,7 +43,13 @@ export function Leaderboard({ groupId }: LeaderboardProps): ReactNode {
               </View>
             </View>
           );
-        }) ?? <Skeleton label={t('common.loading')} />}
+        })}
+        {!standings && isLoading && <Skeleton label={t('common.loading')} />}
+        {!standings && !isLoading && (
+          <Text tone="quiet" className="p-3">
+            {t('groups.noLeaderboard')}
+          </Text>
+        )}
       </View>
     </Section>
   );

@@ -21,7 +21,7 @@ function ShareRow({ group: { id, name }, sessionId, isShared }: ShareRowProps): 
     scope: { id: `share ${id} ${sessionId}` },
     async mutationFn(isOn: boolean) {
       // The session may not have reached the server yet.
-      await context.runSync();
+      if (isOn) await context.runSync();
       await callApi(context, isOn ? routes.shareSession : routes.unshareSession, { id, sessionId });
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: API_QUERIES }),
