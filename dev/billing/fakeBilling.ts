@@ -1,7 +1,13 @@
 import type { Receipt } from '@rung/contract';
 import type { Billing, SubscriptionOffer } from '@/ports/billing';
 
-export const STORE_OUTCOMES = ['approves', 'cancels', 'refuses', 'times-out'] as const;
+export const STORE_OUTCOMES = [
+  'approves',
+  'approves-later',
+  'cancels',
+  'refuses',
+  'times-out',
+] as const;
 
 export type FakeBilling = Billing & { outcome: (typeof STORE_OUTCOMES)[number] };
 
@@ -14,6 +20,7 @@ const OFFERS: SubscriptionOffer[] = [
 
 const DAYS_IN = { month: 30, year: 365 };
 const TIMEOUT_MS = 3000;
+const APPROVAL_MS = 10_000;
 
 export function fakeReceipt(
   accountId: string,
@@ -27,6 +34,17 @@ export function fakeReceipt(
 
 export function createFakeBilling(): FakeBilling {
   let owned: Receipt[] = [];
+  const listeners = new Set<() => void>();
+
+  function charge({ period, trialDays }: SubscriptionOffer, accountId: string): Receipt {
+    const freeDays = owned.length > 0 ? null : trialDays;
+    const receipt = fakeReceipt(accountId, {
+      days: freeDays ?? DAYS_IN[period],
+      isTrial: freeDays !== null,
+    });
+    owned = [...owned, receipt];
+    return receipt;
+  }
 
   async function answer<Value>(value: () => Value): Promise<Value> {
     if (billing.outcome !== 'times-out') return value();
@@ -43,21 +61,25 @@ export function createFakeBilling(): FakeBilling {
     purchase: (offerId, accountId) =>
       answer(() => {
         const offer = OFFERS.find(({ id }) => id === offerId);
-        if (!offer || billing.outcome === 'refuses') throw new Error('The payment was declined.');
+        if (!offer) throw new Error('The store does not sell this plan.');
+        if (billing.outcome === 'refuses') return { status: 'refused' };
         if (billing.outcome === 'cancels') return { status: 'cancelled' };
+        if (billing.outcome === 'approves')
+          return { status: 'purchased', receipt: charge(offer, accountId) };
 
-        const trialDays = owned.length > 0 ? null : offer.trialDays;
-        const receipt = fakeReceipt(accountId, {
-          days: trialDays ?? DAYS_IN[offer.period],
-          isTrial: trialDays !== null,
-        });
-        owned = [receipt];
-        return { status: 'purchased', receipt };
+        setTimeout(() => {
+          charge(offer, accountId);
+          listeners.forEach(listener => listener());
+        }, APPROVAL_MS);
+        return { status: 'pending' };
       }),
     restore: () => answer(() => owned),
     getEntitlement: () => answer(() => owned),
     finish: () => Promise.resolve(),
-    watchPurchases: () => () => undefined,
+    watchPurchases(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
   return billing;
 }

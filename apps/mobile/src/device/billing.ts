@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import type { Billing, SubscriptionOffer } from '@/ports/billing';
+import type { Billing, SubscriptionOffer, UnpaidStatus } from '@/ports/billing';
 
 dayjs.extend(duration);
 
@@ -16,7 +16,7 @@ type StoreBilling = {
   purchase: (
     offerId: string,
     accountId: string,
-  ) => Promise<{ status: 'purchased'; proof: string } | { status: 'cancelled' | 'pending' }>;
+  ) => Promise<{ status: 'purchased'; proof: string } | { status: UnpaidStatus }>;
   getProofs: (asksStore: boolean) => Promise<string[]>;
   finish: (proof: string) => Promise<void>;
   addListener: (event: 'onPurchase', listener: () => void) => { remove: () => void };

@@ -89,8 +89,8 @@ export function SignedIn({ context }: SignedInProps): ReactNode {
     <UserContextProvider value={context}>
       <QueryProvider>
         <Screens />
+        <BackgroundWork />
       </QueryProvider>
-      <BackgroundWork />
     </UserContextProvider>
   );
 }

@@ -9,10 +9,12 @@ export type SubscriptionOffer = {
   trialDays: number | null;
 };
 
-type PurchaseOutcome =
-  { status: 'purchased'; receipt: Receipt } | { status: 'cancelled' | 'pending' };
+/** A pending purchase waits for a parent's approval, or for a slow way of paying. */
+export type UnpaidStatus = 'cancelled' | 'pending' | 'refused';
 
-/** The phone's store. Each call rejects when the store refuses or cannot be reached. */
+type PurchaseOutcome = { status: 'purchased'; receipt: Receipt } | { status: UnpaidStatus };
+
+/** The phone's store. Each call rejects when the store fails or cannot be reached. */
 export type Billing = {
   getOffers: () => Promise<SubscriptionOffer[]>;
   purchase: (offerId: string, accountId: string) => Promise<PurchaseOutcome>;

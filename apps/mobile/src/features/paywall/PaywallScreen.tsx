@@ -1,50 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Banner, Button, IconButton, Intro, Screen, Skeleton, Text } from '@rung/ui';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { notify } from '@/application/notices';
-import {
-  mayHaveTrial,
-  plansAmong,
-  restorePurchases,
-  subscribe,
-  type PurchaseResult,
-} from '@/application/subscription';
+import { restorePurchases, subscribe, type PurchaseResult } from '@/application/subscription';
 import { PageLinks } from '@/components/PageLinks';
 import { RequestBanner } from '@/components/RequestBanner';
 import { SubmitButton } from '@/components/SubmitButton';
-import { useTraining, useUserContext } from '@/hooks/useUserContext';
+import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { Benefits } from './Benefits';
 import { describeTerms, Plans } from './Plans';
+import { ENTITLEMENT_QUERY } from './useKeepEntitlementFresh';
+import { usePlans } from './usePlans';
+import { useIsSubscriber } from './useSubscription';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const context = useUserContext();
 
-  const offers = useQuery({
-    queryKey: ['offers'],
-    queryFn: context.services.billing.getOffers,
-    networkMode: 'always',
-  });
-  const plans = plansAmong(offers.data ?? [], useTraining(mayHaveTrial));
-  const [planId, setPlanId] = useState<string | null>(null);
+  const queryClient = useQueryClient();
+  const isSubscriber = useIsSubscriber();
+  const isFocused = useIsFocused();
+  const leadsTo = route.params?.leadsTo;
 
+  const { plans, isFetching, refetch } = usePlans();
+  const [planId, setPlanId] = useState<string | null>(null);
   const plan = plans.find(({ id }) => id === planId) ?? plans[0];
 
-  const transaction = useMutation({ mutationFn: (run: () => Promise<PurchaseResult>) => run() });
+  const transaction = useMutation({
+    mutationFn: (purchaseOrRestore: () => Promise<PurchaseResult>) => purchaseOrRestore(),
+    // Whatever the attempt left undone goes on in the background.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY }),
+  });
   const result = transaction.data;
 
-  function leaveIfSubscribed(outcome: PurchaseResult): void {
-    if (outcome !== 'subscribed') return;
-    notify(context, t('paywall.welcome'));
-    if (route.params) navigation.replace(route.params.leadsTo);
+  // A closed paywall is still mounted as it slides away, and would then replace the screen under it.
+  useEffect(() => {
+    if (!isSubscriber || !isFocused) return;
+    if (leadsTo) navigation.replace(leadsTo);
     else navigation.goBack();
-  }
-
-  function start(purchaseOrRestore: () => Promise<PurchaseResult>): void {
-    transaction.mutate(purchaseOrRestore, { onSuccess: leaveIfSubscribed });
-  }
+  }, [isSubscriber, isFocused, leadsTo, navigation]);
 
   return (
     <Screen
@@ -55,12 +51,13 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
             label={t('paywall.restore')}
             variant="link"
             isDisabled={transaction.isPending}
-            onPress={() => start(() => restorePurchases(context))}
+            onPress={() => transaction.mutate(() => restorePurchases(context))}
           />
         </View>
       }
       footer={
-        plan && (
+        plan &&
+        result !== 'unsent' && (
           <SubmitButton
             label={
               plan.trialDays
@@ -68,7 +65,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
                 : t('paywall.subscribe')
             }
             isBusy={transaction.isPending}
-            onPress={() => start(() => subscribe(context, plan))}
+            onPress={() => transaction.mutate(() => subscribe(context, plan))}
           />
         )
       }
@@ -76,7 +73,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
       <Intro title={t('paywall.name')} text={t('paywall.pitch')} />
       <RequestBanner error={transaction.error} />
       {result && result !== 'subscribed' && (
-        <Banner tone="caution" message={t(`paywall.errors.${result}`)} />
+        <Banner tone="caution" message={t(`paywall.results.${result}`)} />
       )}
       {plan && <Plans plans={plans} selected={plan} onSelect={({ id }) => setPlanId(id)} />}
       {plan && (
@@ -84,11 +81,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
           {describeTerms(plan)}
         </Text>
       )}
-      {!plan && offers.isFetching && <Skeleton label={t('common.loading')} />}
-      {!plan && !offers.isFetching && (
+      {!plan && isFetching && <Skeleton label={t('common.loading')} />}
+      {!plan && !isFetching && (
         <>
           <Banner message={t('paywall.storeDown')} />
-          <Button label={t('common.tryAgain')} onPress={() => void offers.refetch()} />
+          <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
         </>
       )}
       <Benefits />

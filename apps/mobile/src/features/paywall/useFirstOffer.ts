@@ -1,11 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useHasOpenSheet } from '@rung/ui';
 import { useEffect } from 'react';
 import { choose } from '@/application/choices';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useTraining } from '@/hooks/useUserContext';
+import { usePlans } from './usePlans';
 
-/** Opens the paywall once for each account, on coming back to the tabs after a first session. */
+/**
+ * Opens the paywall once for each account, on coming back to the tabs after a first session. It
+ * waits until there is something that can be bought.
+ */
 export function useFirstOffer(): void {
   const navigation = useStackNavigation();
   const run = useRunAction();
@@ -18,11 +24,15 @@ export function useFirstOffer(): void {
       !open,
   );
 
+  const { plans } = usePlans({ isWanted: isDue });
+  const canBuy = useIsOnline() && plans.length > 0;
+  const isInFront = !useHasOpenSheet() && isFocused;
+
   useEffect(() => {
-    if (!isDue || !isFocused) return;
+    if (!isDue || !canBuy || !isInFront) return;
     run(context => {
       choose(context, { kind: 'see_paywall' });
       navigation.navigate('Paywall');
     });
-  }, [isDue, isFocused, run, navigation]);
+  }, [isDue, canBuy, isInFront, run, navigation]);
 }

@@ -16,12 +16,15 @@ export const paywall = {
     form: 'Form scores on filmed sets, and camera feedback while you rest',
     target: 'A weekly conditioning target',
   },
-  errors: {
+  results: {
     cancelled: 'You cancelled, so nothing was charged.',
     pending:
       'The store is waiting for your payment to be approved. Rung Coach turns on when it is.',
     refused:
-      'The store did not complete the purchase. Check your payment method there, and try again.',
+      'The store did not complete the purchase. Check your payment method and purchase settings there.',
+    storeFailed: 'The store did not answer. Try again in a moment.',
+    unsent:
+      'Your purchase went through, but has not reached Rung yet. Rung Coach turns on by itself when it does.',
     ended: 'The store says that this subscription has ended.',
     nothingToRestore: 'This store account has no subscription to restore.',
   },
