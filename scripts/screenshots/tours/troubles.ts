@@ -63,6 +63,23 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
     await shoot('group-gone');
   },
 
+  async lateAlarms({ page, tap, signIn, shoot }) {
+    await page.goto(`${page.url()}?alarms=late`);
+    await signIn(LOGINS.earning);
+    await tap('Start session', 'Skip the warm-up', 'Log this set', /^Effort 7/);
+    await shoot('rest-late-alarms');
+  },
+
+  async unsentPurchase({ page, tap, see, signIn, shoot }) {
+    await page.route(/\/purchases$/, route => route.abort());
+    await signIn(LOGINS.returning);
+    await tap('Groups');
+    await shoot('groups-none');
+    await tap('Home', /^Coach chat/, /free trial$/);
+    await see('went through');
+    await shoot('paywall-unsent');
+  },
+
   async storeDown({ page, tap, see, signIn, shoot }) {
     await page.goto(`${page.url()}?store=times-out`);
     await signIn(LOGINS.returning);

@@ -19,6 +19,7 @@ import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
 import { OffersScreen } from '@/features/offers/OffersScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
+import { useKeepEntitlementFresh } from '@/features/paywall/useKeepEntitlementFresh';
 import { BellsScreen } from '@/features/profile/BellsScreen';
 import { ProgramScreen } from '@/features/programs/ProgramScreen';
 import { ReadinessScreen } from '@/features/readiness/ReadinessScreen';
@@ -47,6 +48,7 @@ function useStage(): 'password' | 'restoring' | 'onboarding' | 'training' {
 
 function Screens(): ReactNode {
   const stage = useStage();
+  useKeepEntitlementFresh();
   return (
     <Navigator>
       {stage === 'password' && <Stack.Screen name="NewPassword" component={NewPasswordScreen} />}
