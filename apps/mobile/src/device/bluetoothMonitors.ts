@@ -1,6 +1,14 @@
 import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleManager, State, type Device } from 'react-native-ble-plx';
+import {
+  BleError,
+  BleErrorCode,
+  BleManager,
+  ScanMode,
+  State,
+  type ConnectionOptions,
+  type Subscription,
+} from 'react-native-ble-plx';
 import type { ReportError } from '@/ports/errors';
 import type { BluetoothState, HeartRateMonitors, MonitorListener } from '@/ports/heartRate';
 import type { Unsubscribe } from '@/ports/phone';
@@ -41,41 +49,63 @@ function settledState(manager: BleManager): Promise<BluetoothState> {
   });
 }
 
-function subscribeToHeartRate(
-  device: Device,
-  { onPacket, onLost }: MonitorListener,
+/** How Android and iOS answer a request to end a connection that has ended already. */
+const ALREADY_ENDED = [BleErrorCode.DeviceNotConnected, BleErrorCode.OperationCancelled];
+
+type ConnectionRequest = {
+  monitorId: string;
+  options: ConnectionOptions;
+  listener: MonitorListener;
+};
+
+function openConnection(
+  manager: BleManager,
+  { monitorId, options, listener }: ConnectionRequest,
   reportError: ReportError,
 ): Unsubscribe {
   let isOpen = true;
+  let subscriptions: Subscription[] = [];
 
-  function close(): void {
-    if (!isOpen) return;
+  async function close(): Promise<void> {
     isOpen = false;
     subscriptions.forEach(subscription => subscription.remove());
-    // This rejects when the monitor has gone already, which is the state that is wanted.
-    device.cancelConnection().catch(reportError);
+    await manager.cancelDeviceConnection(monitorId).catch((error: unknown) => {
+      const hasEnded = error instanceof BleError && ALREADY_ENDED.includes(error.errorCode);
+      if (!hasEnded) reportError(error);
+    });
   }
 
-  function handleLoss(error: Error | null): void {
-    // Closing ends the subscriptions with an "operation cancelled", which is no fault.
+  function handleLoss(error: unknown): void {
+    // Closing ends whatever is under way with an "operation cancelled", which is no fault.
     if (!isOpen) return;
     if (error) reportError(error);
-    onLost();
-    close();
+    // In this order, or closing would end the connection that the listener makes next.
+    close().then(listener.onLost, reportError);
   }
 
-  const subscriptions = [
-    device.onDisconnected(handleLoss),
-    device.monitorCharacteristicForService(
-      HEART_RATE_SERVICE,
-      MEASUREMENT,
-      (error, characteristic) => {
-        if (error) handleLoss(error);
-        else if (characteristic?.value) onPacket(toByteArray(characteristic.value));
-      },
-    ),
-  ];
-  return close;
+  async function connect(): Promise<void> {
+    const device = await manager.connectToDevice(monitorId, options);
+    await device.discoverAllServicesAndCharacteristics();
+    if (!isOpen) return close();
+
+    subscriptions = [
+      device.onDisconnected(handleLoss),
+      device.monitorCharacteristicForService(
+        HEART_RATE_SERVICE,
+        MEASUREMENT,
+        (error, characteristic) => {
+          if (error) handleLoss(error);
+          else if (characteristic?.value) listener.onPacket(toByteArray(characteristic.value));
+        },
+      ),
+    ];
+    listener.onConnected();
+  }
+
+  connect().catch(handleLoss);
+  return () => {
+    if (isOpen) close().catch(reportError);
+  };
 }
 
 export function createMonitors(reportError: ReportError): HeartRateMonitors {
@@ -93,8 +123,10 @@ export function createMonitors(reportError: ReportError): HeartRateMonitors {
     },
 
     scan(onFound, onFailed) {
+      // Android's default scan listens for a small part of each few seconds.
+      const options = { scanMode: ScanMode.LowLatency };
       getManager()
-        .startDeviceScan([HEART_RATE_SERVICE], null, (error, device) => {
+        .startDeviceScan([HEART_RATE_SERVICE], options, (error, device) => {
           if (error) onFailed(error);
           else if (device) onFound({ id: device.id, name: device.localName ?? device.name });
         })
@@ -102,19 +134,10 @@ export function createMonitors(reportError: ReportError): HeartRateMonitors {
       return () => void getManager().stopDeviceScan().catch(reportError);
     },
 
-    async connect(monitorId, listener) {
-      const device = await getManager().connectToDevice(monitorId, { timeout: CONNECT_TIMEOUT_MS });
-      try {
-        return subscribeToHeartRate(
-          await device.discoverAllServicesAndCharacteristics(),
-          listener,
-          reportError,
-        );
-      } catch (error) {
-        // Left connected, every later attempt would fail with "already connected".
-        await device.cancelConnection().catch(reportError);
-        throw error;
-      }
+    connect(monitorId, listener, { waits }) {
+      // iOS has no `autoConnect`, and waits whenever there is no timeout.
+      const options = waits ? { autoConnect: true } : { timeout: CONNECT_TIMEOUT_MS };
+      return openConnection(getManager(), { monitorId, options, listener }, reportError);
     },
   };
 }

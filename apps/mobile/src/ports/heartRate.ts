@@ -5,8 +5,9 @@ export type Monitor = { id: string; name: string | null };
 export type BluetoothState = 'ready' | 'off' | 'refused' | 'unsupported';
 
 export type MonitorListener = {
+  onConnected: () => void;
   onPacket: (bytes: Uint8Array) => void;
-  /** The connection has ended. Nothing reconnects by itself. */
+  /** The connection has ended, or could not be made. Nothing reconnects by itself. */
   onLost: () => void;
 };
 
@@ -15,6 +16,13 @@ export type HeartRateMonitors = {
   prepare: () => Promise<BluetoothState>;
   /** May report the same monitor more than once. */
   scan: (onFound: (monitor: Monitor) => void, onFailed: (error: unknown) => void) => Unsubscribe;
-  /** Rejects when the monitor cannot be reached. */
-  connect: (monitorId: string, listener: MonitorListener) => Promise<Unsubscribe>;
+  /**
+   * With `waits`, the system watches for the monitor for as long as it takes, with the screen off
+   * too. On Android that is slower, and sure to work only for a monitor that it has met lately.
+   */
+  connect: (
+    monitorId: string,
+    listener: MonitorListener,
+    options: { waits: boolean },
+  ) => Unsubscribe;
 };

@@ -4,14 +4,17 @@ import type { Services } from '@/ports/services';
 import type { MonitorConnection } from '@/stores/heart';
 
 const RETRY_MS = 3000;
+const QUICK_RETRIES = 3;
 
 /** Keeps a monitor connected until stopped, and reports each change in the state of the connection. */
 export function connectMonitor(
-  { monitors, reportError }: Services,
+  { monitors, clock, reportError }: Services,
   monitorId: string,
   onChange: (connection: MonitorConnection) => void,
 ): Unsubscribe {
   let isStopped = false;
+  let hasConnected = false;
+  let quickFailures = 0;
   let disconnect: Unsubscribe | null = null;
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,19 +38,33 @@ export function connectMonitor(
     else if (packet?.hasContact === false) awaitPacket({ status: 'no_contact' });
   }
 
+  function onConnected(): void {
+    hasConnected = true;
+    awaitPacket({ status: 'connecting' });
+  }
+
+  /** Android runs no timers with the screen off, so only attempts that keep failing at once wait. */
+  function reconnect(attemptMs: number): void {
+    quickFailures = attemptMs < RETRY_MS ? quickFailures + 1 : 0;
+    if (quickFailures > QUICK_RETRIES) retry({ status: 'connecting' });
+    else void connect();
+  }
+
   async function connect(): Promise<void> {
     try {
       const state = await monitors.prepare();
+      if (isStopped) return;
       if (state === 'off') return retry({ status: state });
       if (state !== 'ready') return setState({ status: state });
 
       setState({ status: 'connecting' });
-      disconnect = await monitors.connect(monitorId, {
-        onPacket,
-        onLost: () => retry({ status: 'connecting' }),
-      });
-      if (isStopped) disconnect();
-      awaitPacket({ status: 'connecting' });
+      const startedAt = clock.now();
+      const onLost = (): void => reconnect(clock.now() - startedAt);
+      disconnect = monitors.connect(
+        monitorId,
+        { onConnected, onPacket, onLost },
+        { waits: hasConnected },
+      );
     } catch (error) {
       reportError(error);
       retry({ status: 'connecting' });

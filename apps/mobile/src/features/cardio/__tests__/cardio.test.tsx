@@ -143,8 +143,7 @@ describe('a heart rate monitor', () => {
     await simulate(strap.leaveRange);
     await wait(4);
 
-    strap.isInRange = true;
-    await wait(4);
+    await simulate(strap.enterRange);
     await simulate(() => strap.beat(120));
 
     expect(screen.getByText('120')).toBeOnTheScreen();
