@@ -27,6 +27,10 @@
   --text-160: 160px;
   --text-160--line-height: 1.05;
 
+  /* These have no line height, which on iOS would put typed text off centre. */
+  --text-input: 16px;
+  --text-input-large: 22px;
+
   --spacing: 4px;
   --spacing-gutter: 20px;
 

@@ -39,7 +39,7 @@ export function Stepper({
             keyboardType={keyboardType}
             returnKeyType="done"
             selectTextOnFocus
-            className="min-h-12 w-full px-0 pt-0 pb-4 text-center font-display text-22 text-strong"
+            className="min-h-12 w-full px-0 pt-0 pb-4 text-center font-display text-input-large text-strong"
           />
           <Text
             variant="caption"

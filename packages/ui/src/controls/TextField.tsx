@@ -29,7 +29,7 @@ export function TextField({
       >
         <Input
           aria-label={label}
-          className="min-h-14 min-w-0 flex-1 rounded-control px-4 font-body text-16 text-strong"
+          className="min-h-14 min-w-0 flex-1 rounded-control px-4 font-body text-input text-strong"
           {...input}
         />
         {trailing}

@@ -10,7 +10,8 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
     <SetOpenSheetsContext value={setOpenIds}>
       <OpenSheetsContext value={openIds}>
         <PortalProvider>
-          <View className="flex-1" aria-hidden={openIds.length > 0}>
+          {/* Otherwise this view exists natively only while hidden, and each sheet re-parents every screen. */}
+          <View collapsable={false} className="flex-1" aria-hidden={openIds.length > 0}>
             {children}
           </View>
         </PortalProvider>
