@@ -1,8 +1,12 @@
 import type { Picture } from '@rung/domain';
 import { pointIn, type Square } from './square.ts';
 
-/** An upright, unmirrored picture: three bytes a pixel, row by row. */
-export type Pixels = Picture & { rgb: Uint8Array };
+/** An upright, unmirrored picture, row by row, with a byte for each channel. Cameras pad the rows. */
+export type Pixels = Picture & {
+  bytes: Uint8Array;
+  bytesPerRow: number;
+  channels: 'rgb' | 'rgba' | 'bgra';
+};
 
 /** A model takes `side` by `side` pixels, with each colour running from `black` up to 1. */
 export type InputFormat = { side: number; black: number };
@@ -17,7 +21,11 @@ export function crop(
   { side, black }: InputFormat,
 ): Float32Array<ArrayBuffer> {
   'worklet';
-  const { width, height, rgb } = pixels;
+  const { width, height, bytes, bytesPerRow, channels } = pixels;
+  const bytesPerPixel = channels.length;
+  const red = channels.indexOf('r');
+  const green = channels.indexOf('g');
+  const blue = channels.indexOf('b');
   const input = new Float32Array(side * side * 3).fill(black);
   const gain = (1 - black) / 255;
   const stepX = (Math.cos(square.tilt) * square.side) / side;
@@ -28,10 +36,10 @@ export function crop(
     const rowEnd = (row + 1) * side * 3;
     for (let to = row * side * 3; to < rowEnd; to += 3, x += stepX, y += stepY) {
       if (x < 0 || x >= width || y < 0 || y >= height) continue;
-      const from = ((y | 0) * width + (x | 0)) * 3;
-      input[to] = (rgb[from] ?? 0) * gain + black;
-      input[to + 1] = (rgb[from + 1] ?? 0) * gain + black;
-      input[to + 2] = (rgb[from + 2] ?? 0) * gain + black;
+      const from = (y | 0) * bytesPerRow + (x | 0) * bytesPerPixel;
+      input[to] = (bytes[from + red] ?? 0) * gain + black;
+      input[to + 1] = (bytes[from + green] ?? 0) * gain + black;
+      input[to + 2] = (bytes[from + blue] ?? 0) * gain + black;
     }
   }
   return input;

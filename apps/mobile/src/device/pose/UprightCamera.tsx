@@ -28,8 +28,7 @@ export function UprightCamera({ facing, onFrame, onError }: Props): ReactElement
   const frames = useFrameOutput({
     // Android's preview is 4:3 whatever the frames are, and the two must show the same picture.
     targetResolution: CommonResolutions.HD_4_3,
-    pixelFormat: 'yuv',
-    // The resizer's shaders turn a sideways frame the wrong way, which leaves it upside down.
+    pixelFormat: 'rgb',
     enablePhysicalBufferRotation: true,
     onFrame,
     // Frames are meant to be dropped while the model is busy, and the default warns of each.

@@ -17,20 +17,25 @@ import type { TensorflowModel } from 'react-native-fast-tflite';
 import type { Frame } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import type { PoseViewProps } from '@/ports/pose';
-import { RESIZED, type Engine } from './engine';
+import type { Engine } from './engine';
 
 /** A frame's timestamp is in seconds on iOS and in nanoseconds on Android. */
 const MS_PER_TICK = Platform.OS === 'ios' ? 1000 : 1e-6;
 
-function readPixels({ resizer }: Engine, frame: Frame): Pixels {
+/** What each system means by an "rgb" frame. */
+const CHANNELS = Platform.OS === 'ios' ? 'bgra' : 'rgba';
+
+/** The bytes are the frame's own, and go when it is disposed of. */
+function readPixels(frame: Frame): Pixels {
   'worklet';
-  const resized = resizer.resize(frame);
-  try {
-    // A copy, because the GPU's memory is slow to read byte by byte and goes with `resized`.
-    return { ...RESIZED, rgb: new Uint8Array(resized.getPixelBuffer()).slice() };
-  } finally {
-    resized.dispose();
-  }
+  const { width, height, bytesPerRow } = frame;
+  return {
+    width,
+    height,
+    bytesPerRow,
+    bytes: new Uint8Array(frame.getPixelBuffer()),
+    channels: CHANNELS,
+  };
 }
 
 function run(model: TensorflowModel, input: Float32Array<ArrayBuffer>): Outputs {
@@ -70,7 +75,7 @@ export function createFrameWorklet(
     'worklet';
     try {
       const t = frame.timestamp * MS_PER_TICK;
-      const pixels = readPixels(engine, frame);
+      const pixels = readPixels(frame);
       const { track, keypoints } = findPose(engine, lastTrack.getBlocking(), pixels, t);
       lastTrack.setBlocking(track);
       scheduleOnRN(onPose, { t, keypoints }, { width: frame.width, height: frame.height });

@@ -43,8 +43,11 @@ export async function* readFrames(
   const closed = once(ffmpeg, 'close');
 
   let count = 0;
-  for await (const rgb of inPiecesOf(width * height * 3, ffmpeg.stdout)) {
-    yield { t: Math.round((count++ * 1000) / FRAMES_PER_SECOND), pixels: { width, height, rgb } };
+  for await (const bytes of inPiecesOf(width * height * 3, ffmpeg.stdout)) {
+    yield {
+      t: Math.round((count++ * 1000) / FRAMES_PER_SECOND),
+      pixels: { width, height, bytes, bytesPerRow: width * 3, channels: 'rgb' },
+    };
   }
   await closed;
   if (ffmpeg.exitCode !== 0) throw new Error(`FFmpeg could not decode ${path}.`);

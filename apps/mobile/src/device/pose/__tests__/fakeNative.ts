@@ -1,5 +1,5 @@
 /**
- * The camera, the resizer and the model runner, as their sources behave. The "lifter" is a red dot,
+ * The camera and the model runner, as their sources behave. The "lifter" is a red dot,
  * and the models put every joint on it, so a wrong turn, flip or layout moves the keypoints.
  */
 import { createElement } from 'react';
@@ -11,7 +11,6 @@ const DOT_RADIUS = 0.02;
 const freshPhone = () => ({
   permission: 'not-determined',
   grantsCamera: true,
-  hasVulkan: true,
   canLoadModel: true,
   canRunModel: true,
   frameSize: { width: 768, height: 1024 },
@@ -23,9 +22,20 @@ const freshPhone = () => ({
 export const phone = freshPhone();
 export const resetPhone = () => Object.assign(phone, freshPhone());
 
-function opened(members) {
-  phone.openFrames++;
-  return { ...members, dispose: () => phone.openFrames-- };
+/** As BGRA on iOS and RGBA on Android, with rows that are longer than their pixels. */
+function toPixelBuffer({ width, height, dot }, pixelFormat) {
+  if (pixelFormat !== 'rgb') throw new Error('The fake has no planar frames.');
+  const bytesPerRow = width * 4 + 64;
+  const bytes = new Uint8Array(bytesPerRow * height);
+  const red = Platform.OS === 'ios' ? 2 : 0;
+  for (let row = 0; dot && row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const x = (column + 0.5) / width - dot.x;
+      const y = (row + 0.5) / height - dot.y;
+      if (x * x + y * y <= DOT_RADIUS ** 2) bytes[row * bytesPerRow + column * 4 + red] = 255;
+    }
+  }
+  return { bytesPerRow, getPixelBuffer: () => bytes.buffer };
 }
 
 /** `dot` is in shares of the upright, unmirrored scene, or null for an empty one. */
@@ -47,7 +57,13 @@ export function film(dot, ms) {
         dot: seen && { x: seen.y, y: 1 - seen.x },
       };
   const timestamp = Platform.OS === 'ios' ? ms / 1000 : ms * 1e6;
-  toWorkletRuntime(output.onFrame)(opened({ ...buffer, timestamp }));
+  phone.openFrames++;
+  toWorkletRuntime(output.onFrame)({
+    ...buffer,
+    ...toPixelBuffer(buffer, output.pixelFormat),
+    timestamp,
+    dispose: () => phone.openFrames--,
+  });
 }
 
 export const visionCamera = {
@@ -62,31 +78,6 @@ export const visionCamera = {
       return phone.permission;
     },
     requestCameraPermission: async () => phone.grantsCamera,
-  },
-};
-
-function drawResized({ dot, orientation }, { width, height, channelOrder, dataType, pixelLayout }) {
-  const values = new (dataType === 'uint8' ? Uint8Array : Float32Array)(width * height * 3);
-  const red = channelOrder.indexOf('r');
-  for (let pixel = 0; dot && pixel < width * height; pixel++) {
-    const across = ((pixel % width) + 0.5) / width;
-    const down = (Math.floor(pixel / width) + 0.5) / height;
-    const x = orientation === 'left' ? 1 - down : across;
-    const y = orientation === 'left' ? across : down;
-    if ((x - dot.x) ** 2 + (y - dot.y) ** 2 > DOT_RADIUS ** 2) continue;
-    const index = pixelLayout === 'planar' ? red * width * height + pixel : pixel * 3 + red;
-    values[index] = dataType === 'uint8' ? 255 : 1;
-  }
-  return values.buffer;
-}
-
-export const resizer = {
-  async createResizer(options) {
-    if (!phone.hasVulkan) throw new Error('No Vulkan device.');
-    if (options.scaleMode !== 'stretch') throw new Error('The fake only stretches.');
-    return new NativeObject({
-      resize: frame => opened({ getPixelBuffer: () => drawResized(frame, options) }),
-    });
   },
 };
 
