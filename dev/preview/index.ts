@@ -14,12 +14,13 @@ import { feedSampleReadings } from './sensors';
 
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT ?? location.port;
 const apiUrl = `http://${location.hostname}:${apiPort}`;
-const storeOutcome = new URLSearchParams(location.search).get('store');
+const query = new URLSearchParams(location.search);
 
 void openBrowserStorage().then(storage => {
   const billing = createFakeBilling();
-  billing.outcome = STORE_OUTCOMES.find(outcome => outcome === storeOutcome) ?? 'approves';
+  billing.outcome = STORE_OUTCOMES.find(outcome => outcome === query.get('store')) ?? 'approves';
   const phone = createFakePhone({ api: createApiClient({ baseURL: apiUrl }), billing, storage });
+  phone.exactAlarms.turn(query.get('alarms') !== 'late');
   feedSampleVideo(phone, apiUrl);
   feedSampleReadings(phone);
   registerApp({

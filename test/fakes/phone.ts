@@ -37,6 +37,7 @@ export type FakePhone = {
   services: Services;
   network: Switch;
   lowPower: Switch;
+  exactAlarms: Switch;
   health: FakeHealth;
   strap: FakeStrap;
   camera: FakeCamera;
@@ -55,6 +56,7 @@ export function createFakePhone({
 }: PhoneSetup): FakePhone {
   const network = createSwitch(true);
   const lowPower = createSwitch(false);
+  const exactAlarms = createSwitch(true);
   const health = createFakeHealth();
   const strap = createFakeStrap();
   const camera = createFakeCamera();
@@ -86,7 +88,12 @@ export function createFakePhone({
       chime: () => cue('chime'),
       say: cue,
     },
-    alerts: { schedule: setAlert, cancel: () => setAlert(null) },
+    alerts: {
+      schedule: setAlert,
+      cancel: () => setAlert(null),
+      mayBeLate: () => Promise.resolve(!exactAlarms.isOn()),
+      requestExactTiming: () => Promise.resolve(exactAlarms.turn(true)),
+    },
     reminders,
     health,
     monitors: strap,
@@ -94,5 +101,16 @@ export function createFakePhone({
     clips,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
   };
-  return { services, network, lowPower, health, strap, camera, clips, reminders, output };
+  return {
+    services,
+    network,
+    lowPower,
+    exactAlarms,
+    health,
+    strap,
+    camera,
+    clips,
+    reminders,
+    output,
+  };
 }

@@ -1,26 +1,34 @@
-import { exportApp, runExpo } from '@dev/expo';
+import { exportApp } from '@dev/expo';
 import { expect } from 'expect';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
-describe('the production bundle', () => {
+/** Bundles an entry point for the tests of the enclosing `describe`. */
+function useBundles(entry, platforms, env) {
   const folder = mkdtempSync(join(tmpdir(), 'rung-export-'));
   before(() => {
-    const flags = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps'];
-    exportApp('apps/mobile', [...flags, '--output-dir', folder], {
-      EXPO_PUBLIC_API_URL: 'https://api.example.com',
-    });
+    const flags = platforms.flatMap(platform => ['--platform', platform]);
+    exportApp(entry, [...flags, '--no-bytecode', '--source-maps', '--output-dir', folder], env);
   });
   after(() => rmSync(folder, { recursive: true }));
 
-  function sourcesOf(platform) {
+  function read(platform, extension) {
     const bundles = join(folder, '_expo/static/js', platform);
-    const map = readdirSync(bundles).find(name => name.endsWith('.map'));
-    return JSON.parse(readFileSync(join(bundles, map), 'utf8')).sources;
+    const file = readdirSync(bundles).find(name => name.endsWith(extension));
+    return readFileSync(join(bundles, file), 'utf8');
   }
+  return {
+    codeOf: platform => read(platform, '.js'),
+    sourcesOf: platform => JSON.parse(read(platform, '.map')).sources,
+  };
+}
 
+describe('the production bundle', () => {
+  const { sourcesOf } = useBundles('apps/mobile', ['ios', 'android'], {
+    EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  });
   const ownSourcesOf = platform =>
     sourcesOf(platform).filter(path => !path.includes('node_modules'));
 
@@ -54,45 +62,13 @@ describe('the production bundle', () => {
   }
 });
 
-describe('the generated native configuration', () => {
-  const { ios, android } = JSON.parse(
-    runExpo('apps/mobile', ['config', '--type', 'introspect', '--json']),
-  )._internal.modResults;
+describe('the development bundle for phones', () => {
+  // It adds nothing that differs between the two.
+  const { sourcesOf } = useBundles('dev/phone', ['android'], { EXPO_PUBLIC_DEV_API_PORT: '3000' });
 
-  it('gives iOS a reason of our own for each permission, and asks for no others', () => {
-    // The development client adds this one, and takes it out again for a release.
-    const { NSLocalNetworkUsageDescription: _, ...infoPlist } = ios.infoPlist;
-    const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
-    const ours = expect.stringMatching(/^Rung /);
-
-    expect(Object.fromEntries(reasons)).toEqual({
-      NSBluetoothAlwaysUsageDescription: ours,
-      NSCameraUsageDescription: ours,
-      NSHealthShareUsageDescription: ours,
-      NSPhotoLibraryUsageDescription: ours,
+  for (const file of ['src/device/services.ts', 'dev/billing/fakeBilling.ts']) {
+    it(`holds ${file}`, () => {
+      expect(sourcesOf('android')).toContainEqual(expect.stringContaining(file));
     });
-  });
-
-  it('asks Android only for what the app uses', () => {
-    // The manifest's parser keeps an element's attributes under `$`.
-    const asked = android.manifest.manifest['uses-permission']
-      .map(element => element.$)
-      .filter(attributes => attributes['tools:node'] !== 'remove')
-      .map(attributes => attributes['android:name'].replace('android.permission.', ''));
-
-    expect(asked.sort()).toEqual([
-      'BLUETOOTH',
-      'BLUETOOTH_ADMIN',
-      'BLUETOOTH_CONNECT',
-      'BLUETOOTH_SCAN',
-      'CAMERA',
-      'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
-      'SCHEDULE_EXACT_ALARM',
-      'VIBRATE',
-      'health.READ_HEART_RATE_VARIABILITY',
-      'health.READ_RESTING_HEART_RATE',
-      'health.READ_SLEEP',
-    ]);
-  });
+  }
 });

@@ -8,7 +8,7 @@ import type { TimePickerProps } from '@/ports/reminders';
 /** The pickers take a whole date. On this one no clocks change, so it has every time of day. */
 const ORDINARY_DAY = '2026-01-15';
 
-export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
+export function TimePicker({ label, time, onChange, onFailed }: TimePickerProps): ReactNode {
   const value = new Date(instantOf(ORDINARY_DAY, time));
   const onValueChange = (_event: unknown, picked: Date): void =>
     onChange({ hour: picked.getHours(), minute: picked.getMinutes() });
@@ -29,7 +29,9 @@ export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNod
     <Button
       variant="chip"
       label={value.toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' })}
-      onPress={() => DateTimePickerAndroid.open({ mode: 'time', value, onValueChange })}
+      onPress={() =>
+        DateTimePickerAndroid.open({ mode: 'time', value, onValueChange, onError: onFailed })
+      }
     />
   );
 }

@@ -12,6 +12,7 @@ import { createClips } from './clips';
 import { systemClock } from './clock';
 import { createCues } from './cues';
 import { healthConnect } from './healthConnect';
+import { applyHealthPrivacyRules } from './healthPrivacy';
 import { watchOnline } from './network';
 import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
@@ -25,6 +26,7 @@ export function createDeviceServices(apiUrl: string): Services {
   const storage = createMMKV({ id: 'rung', recoveryStrategy: 'recover-on-error' });
   const { reportError, readErrorReports } = createErrorLog(storage, systemClock);
   reportUncaughtErrors(reportError);
+  applyHealthPrivacyRules(apiUrl, reportError);
 
   return {
     reportError,

@@ -16,4 +16,8 @@ export type Alert = { at: Instant; title: string; hasSound: boolean };
 export type Alerts = {
   schedule: (alert: Alert) => Promise<void>;
   cancel: () => Promise<void>;
+  /** From Android 14, an alert comes when it suits the phone, until the user allows exact alarms. */
+  mayBeLate: () => Promise<boolean>;
+  /** Opens that setting, and settles when the user is back. */
+  requestExactTiming: () => Promise<void>;
 };

@@ -7,6 +7,7 @@ export type TimePickerProps = {
   label: string;
   time: TimeOfDay;
   onChange: (time: TimeOfDay) => void;
+  onFailed: (error: unknown) => void;
 };
 
 /** Notifications on training days, which arrive whether or not the app is running. */

@@ -7,6 +7,7 @@ import { TimePicker } from '../TimePicker';
 
 const mockSystem = { granted: true, scheduled: new Map(), presented: new Set() };
 
+jest.mock('../phoneSystem', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },

@@ -9,7 +9,8 @@ import { t } from '@/i18n';
 
 export function ReminderList(): ReactNode {
   const run = useRunAction();
-  const { isAllowed, requestAccess, TimePicker } = useUserContext().services.reminders;
+  const { reminders, reportError } = useUserContext().services;
+  const { isAllowed, requestAccess, TimePicker } = reminders;
   const { hasReminders, reminderTime } = useTraining(({ preferences }) => preferences);
   const [isBlocked, setIsBlocked] = useState(false);
 
@@ -43,6 +44,7 @@ export function ReminderList(): ReactNode {
               label={t('reminders.time')}
               time={reminderTime}
               onChange={time => run(context => changePreferences(context, { reminderTime: time }))}
+              onFailed={reportError}
             />
           }
         />

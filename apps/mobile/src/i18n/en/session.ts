@@ -1,5 +1,7 @@
 export const session = {
   alerts: {
+    allowExact: 'Let rests ring on time',
+    allowExactDetail: 'With the screen off, they can ring a minute late. Allow alarms for Rung.',
     channel: 'Timers',
     silentChannel: 'Timers without sound',
     rest: 'Your rest is over',

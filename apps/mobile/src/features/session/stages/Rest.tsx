@@ -15,6 +15,7 @@ import { describeWork } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
 import type { OpenSession, Timer } from '@/types/session';
 import { Countdown } from '../Countdown';
+import { LateAlertRow } from '../LateAlertRow';
 import { LiftReminder } from '../LiftReminder';
 import { SessionHeader } from '../SessionHeader';
 import { SetFeedback } from '../SetFeedback';
@@ -34,6 +35,9 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
   const rested = isComplex(timer.liftId)
     ? []
     : open.session.sets.filter(set => set.liftId === timer.liftId && isWorkingSet(set));
+  const isFirstRest = open.session.sets
+    .filter(isWorkingSet)
+    .every(set => set.liftId === timer.liftId && set.round === 1);
   const lastRound = rested.filter(({ round }) => round === rested.at(-1)?.round);
 
   return (
@@ -57,6 +61,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
       }
     >
       <Countdown timer={timer} caption={t('session.rest')} />
+      {isFirstRest && <LateAlertRow />}
       {feedback && lastRound.at(-1)?.method === 'camera' && <SetFeedback {...feedback} />}
       {lastRound.length > 0 && (
         <Section title={t('session.justLogged')} aside={LIFTS[timer.liftId].name}>
