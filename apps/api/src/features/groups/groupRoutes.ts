@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { networkOf } from '../../http/network.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
+import { lockUser } from '../accounts/users.ts';
 import {
   leaveGroup,
   lockGroup,
@@ -29,6 +30,7 @@ export function serveGroups(router: Router, { db }: Dependencies): void {
 
   router.signedIn(routes.createGroup, ({ id = randomUUID(), name, displayName }, { userId }) =>
     inTransaction(db, async transaction => {
+      await lockUser(transaction, userId);
       const [group] = await transaction
         .insert(groups)
         .values({ id, name, ownerId: userId, joinCode: await unusedJoinCode(transaction) })
@@ -48,6 +50,7 @@ export function serveGroups(router: Router, { db }: Dependencies): void {
     await guessesByUser.consume(userId);
     await guessesByAddress.consume(networkOf(request));
     return inTransaction(db, async transaction => {
+      await lockUser(transaction, userId);
       const [group] = await transaction
         .select()
         .from(groups)

@@ -8,7 +8,6 @@ import {
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Queryable, Transaction } from '../../database/connect.ts';
-import { lockUser } from '../accounts/users.ts';
 import { groupMembers, groups } from './tables.ts';
 
 type GroupRow = typeof groups.$inferSelect;
@@ -51,7 +50,10 @@ export async function requireMember(
   return member;
 }
 
-/** Holds one of the user's groups until the commit, so that joins, removals and handovers never cross. */
+/**
+ * Holds one of the user's groups until the commit, so that joins, removals and handovers never cross.
+ * A transaction that locks the user too does that first, as deleting an account does.
+ */
 export async function lockGroup(
   transaction: Transaction,
   userId: string,
@@ -81,7 +83,10 @@ export async function unusedJoinCode(db: Queryable): Promise<string> {
   return (await db.$count(groups, eq(groups.joinCode, code))) === 0 ? code : unusedJoinCode(db);
 }
 
-/** Adds a member to a group that the transaction holds, or changes the name of one who is in it. */
+/**
+ * Adds a member, or changes the name of one who is in the group. Lock the group first, and before it
+ * a user who may be new to it, or parallel requests would pass the caps together.
+ */
 export async function saveMember(
   transaction: Transaction,
   member: typeof groupMembers.$inferInsert,
@@ -92,8 +97,6 @@ export async function saveMember(
     .from(groupMembers)
     .where(eq(groupMembers.groupId, groupId));
   if (!members.some(other => other.userId === userId)) {
-    // Parallel joins would otherwise each count the groups without the others'.
-    await lockUser(transaction, userId);
     const groupsOfUser = await transaction.$count(groupMembers, eq(groupMembers.userId, userId));
     requireRoomToJoin({ groupsOfUser, membersOfGroup: members.length });
   }

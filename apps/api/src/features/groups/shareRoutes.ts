@@ -13,9 +13,9 @@ import { sharedSessions } from './tables.ts';
 export function serveShares(router: Router, { db }: Dependencies): void {
   router.signedIn(routes.shareSession, ({ id, sessionId }, { userId }) =>
     inTransaction(db, async transaction => {
-      await lockGroup(transaction, userId, id);
       // Keeps a correction from slipping in between the reading and the copy.
       await lockUser(transaction, userId);
+      await lockGroup(transaction, userId, id);
       const [session] = await readCompletedSessions(
         transaction,
         and(eq(sessions.id, sessionId), eq(sessions.userId, userId)),
