@@ -64,8 +64,9 @@ export function createFakeBilling(): FakeBilling {
         if (!offer) throw new Error('The store does not sell this plan.');
         if (billing.outcome === 'refuses') return { status: 'refused' };
         if (billing.outcome === 'cancels') return { status: 'cancelled' };
-        if (billing.outcome === 'approves')
+        if (billing.outcome === 'approves') {
           return { status: 'purchased', receipt: charge(offer, accountId) };
+        }
 
         setTimeout(() => {
           charge(offer, accountId);

@@ -26,11 +26,21 @@ function useBundles(entry, platforms, env) {
 }
 
 describe('the production bundle', () => {
-  const { sourcesOf } = useBundles('apps/mobile', ['ios', 'android'], {
+  const { codeOf, sourcesOf } = useBundles('apps/mobile', ['ios', 'android'], {
     EXPO_PUBLIC_API_URL: 'https://api.example.com',
   });
   const ownSourcesOf = platform =>
     sourcesOf(platform).filter(path => !path.includes('node_modules'));
+
+  for (const control of ['TextField', 'Stepper']) {
+    it(`gives the input of a ${control} no line height, which iOS would draw off centre`, () => {
+      const source = readFileSync(`packages/ui/src/controls/${control}.tsx`, 'utf8');
+      const [, size] = /<Input[^]*?font-\w+ (text-[\w-]+)/.exec(source);
+      const [style] = new RegExp(`"${size}": \\[[^]*?"matches"`).exec(codeOf('ios'));
+
+      expect(style.match(/fontSize|lineHeight/g)).toEqual(['fontSize']);
+    });
+  }
 
   for (const platform of ['ios', 'android']) {
     it(`for ${platform} holds the device services`, () => {

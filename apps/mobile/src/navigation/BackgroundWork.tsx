@@ -3,9 +3,9 @@ import { refreshEmail } from '@/application/account/credentials';
 import { importHealth } from '@/application/readiness';
 import { refreshAndSync } from '@/application/refresh';
 import { discardIfStale } from '@/application/session/finish';
-import { refreshEntitlement } from '@/application/subscription';
 import { keepInSync } from '@/application/sync/keepInSync';
 import { useKeepMonitorConnected } from '@/features/cardio/useKeepMonitorConnected';
+import { useKeepEntitlementFresh } from '@/features/paywall/useKeepEntitlementFresh';
 import { useReminders } from '@/features/reminders/useReminders';
 import { useTimerCues } from '@/features/session/useTimerCues';
 import { useOnForeground } from '@/hooks/useOnForeground';
@@ -21,11 +21,7 @@ export function BackgroundWork(): null {
       run(context => {
         refreshAndSync(context);
         discardIfStale(context);
-        return Promise.all([
-          importHealth(context),
-          refreshEntitlement(context),
-          refreshEmail(context),
-        ]);
+        return Promise.all([importHealth(context), refreshEmail(context)]);
       }),
     [run],
   );
@@ -33,10 +29,7 @@ export function BackgroundWork(): null {
   useOnForeground(catchUp);
 
   useEffect(() => keepInSync(context), [context]);
-  useEffect(
-    () => context.services.billing.watchPurchases(() => run(refreshEntitlement)),
-    [context, run],
-  );
+  useKeepEntitlementFresh();
   useTimerCues();
   useReminders();
   useKeepMonitorConnected();

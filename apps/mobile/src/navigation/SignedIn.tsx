@@ -19,7 +19,6 @@ import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
 import { OffersScreen } from '@/features/offers/OffersScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
-import { useKeepEntitlementFresh } from '@/features/paywall/useKeepEntitlementFresh';
 import { BellsScreen } from '@/features/profile/BellsScreen';
 import { ProgramScreen } from '@/features/programs/ProgramScreen';
 import { ReadinessScreen } from '@/features/readiness/ReadinessScreen';
@@ -48,7 +47,6 @@ function useStage(): 'password' | 'restoring' | 'onboarding' | 'training' {
 
 function Screens(): ReactNode {
   const stage = useStage();
-  useKeepEntitlementFresh();
   return (
     <Navigator>
       {stage === 'password' && <Stack.Screen name="NewPassword" component={NewPasswordScreen} />}
