@@ -36,6 +36,16 @@ function revokeTokens(db: MemoryDatabase, tokens: string[], reason: SignOutReaso
   }
 }
 
+export function revokeOtherTokens(
+  db: MemoryDatabase,
+  user: StoredUser,
+  token: string,
+  reason: SignOutReason,
+): void {
+  const others = tokensOf(db, user).filter(other => other !== token);
+  revokeTokens(db, others, reason);
+}
+
 /** A wrong guess costs a try. */
 function tryCode({ codesByEmail }: MemoryDatabase, email: string, code: string): boolean {
   const sent = codesByEmail.get(email);
@@ -114,8 +124,7 @@ export const accountHandlers: Handler[] = [
 
     user.password = password;
     db.codeUsedAtByToken.delete(token);
-    const others = tokensOf(db, user).filter(other => other !== token);
-    revokeTokens(db, others, 'password_changed');
+    revokeOtherTokens(db, user, token, 'password_changed');
     return toUser(user);
   }),
 

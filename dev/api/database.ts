@@ -19,10 +19,11 @@ export type StoredUser = {
   password: string | null;
   isEmailConfirmed: boolean;
   epoch: string;
+  restoredEpochs: Set<string>;
   revision: number;
+  writeIds: string[];
   sessions: HistoryTable<Session>;
   deletedSessionIds: HistoryTable<string>;
-  removedLogIds: Set<string>;
   choices: HistoryTable<Choice>;
   days: HistoryTable<ReadinessDay>;
   purchases: { expiresAt: number; isTrial: boolean }[];
@@ -80,10 +81,11 @@ export function addUser(db: MemoryDatabase, email: string, password: string | nu
     password,
     isEmailConfirmed: false,
     epoch: randomId(),
+    restoredEpochs: new Set(),
     revision: 0,
+    writeIds: [],
     sessions: new Map(),
     deletedSessionIds: new Map(),
-    removedLogIds: new Set(),
     choices: new Map(),
     days: new Map(),
     purchases: [],
@@ -112,5 +114,6 @@ export function saveRow<Row>(
   row: Row,
 ): void {
   user.revision += 1;
+  user.writeIds.push(randomId());
   table.set(key, { row, revision: user.revision });
 }

@@ -5,16 +5,21 @@ import {
   mergeDayUploads,
   mergeUploads,
   nextCursor,
+  revealsRestore,
+  REVISIONS_PER_PAGE,
   routes,
   saveBatch,
   saveSetsAsEdits,
+  sizeOf,
+  type ChangesPage,
+  type ChangesQuery,
   type ItemErrors,
   type SessionUpload,
   type StoredSessions,
 } from '@rung/contract';
-import { logsOf, type Choice } from '@rung/domain';
+import { logsOf, mergeChoices, type Choice } from '@rung/domain';
 import { v4 as randomId } from 'uuid';
-import { toUser } from './accounts';
+import { revokeOtherTokens, toUser } from './accounts';
 import {
   rowsOf,
   saveRow,
@@ -28,8 +33,10 @@ function saveChoices(db: MemoryDatabase, user: StoredUser, choices: Choice[]): I
   const others = [...db.usersByEmail.values()].filter(other => other !== user);
   const errors: ItemErrors<Choice> = new Map();
   for (const choice of choices) {
+    const stored = user.choices.get(choice.id)?.row;
+    const merged = mergeChoices(stored ?? choice, choice);
     if (others.some(other => other.choices.has(choice.id))) errors.set(choice, ITEM_ERRORS.idTaken);
-    else if (!user.choices.has(choice.id)) saveRow(user, user.choices, choice.id, choice);
+    else if (merged.at !== stored?.at) saveRow(user, user.choices, choice.id, merged);
   }
   return errors;
 }
@@ -53,18 +60,21 @@ function saveSessions(
   db: MemoryDatabase,
   user: StoredUser,
   uploads: SessionUpload[],
+  hasEditTimes: boolean,
 ): ItemErrors<SessionUpload> {
   const stored = {
     userId: user.id,
     sessions: new Map(rowsOf(user.sessions).map(session => [session.id, session])),
     deletedSessionIds: new Set(user.deletedSessionIds.keys()),
-    removedLogIds: user.removedLogIds,
+    removedLogIds: new Set<string>(),
     owners: ownersIn(db),
   };
-  const { sessions, deletedSessionIds, removedLogIds, errors } = mergeUploads(stored, uploads);
+  const { sessions, deletedSessionIds, errors } = mergeUploads(stored, uploads, {
+    hasEditTimes,
+    at: Date.now(),
+  });
 
   for (const session of sessions) saveRow(user, user.sessions, session.id, session);
-  for (const id of removedLogIds) user.removedLogIds.add(id);
   for (const id of deletedSessionIds) {
     user.sessions.delete(id);
     saveRow(user, user.deletedSessionIds, id, id);
@@ -72,11 +82,37 @@ function saveSessions(
   return errors;
 }
 
+function readPage(user: StoredUser, { after, openSessionId }: ChangesQuery): ChangesPage {
+  const sizes = [...user.sessions.values()]
+    .filter(({ revision }) => revision > after && revision <= after + REVISIONS_PER_PAGE)
+    .map(({ revision, row }) => ({ revision, size: sizeOf(row) }))
+    .sort((a, b) => a.revision - b.revision);
+  const cursor = nextCursor(after, user.revision, sizes);
+  const pageOf = <Row>(table: HistoryTable<Row>): Row[] =>
+    [...table.values()]
+      .filter(({ revision }) => revision > after && revision <= cursor)
+      .map(({ row }) => row);
+  return {
+    epoch: user.epoch,
+    lastWriteId: user.writeIds.at(-1),
+    serverTime: Date.now(),
+    cursor,
+    latest: user.revision,
+    sessions: pageOf(user.sessions).filter(
+      ({ id, endedAt }) => endedAt !== null || id === openSessionId,
+    ),
+    deletedSessionIds: pageOf(user.deletedSessionIds),
+    choices: pageOf(user.choices),
+    days: pageOf(user.days),
+  };
+}
+
 export const historyHandlers: Handler[] = [
   handle(routes.listPrograms, listPrograms),
 
-  handle(routes.updateMe, ({ id = randomId(), at = Date.now(), ...changes }, { db, user }) => {
-    saveChoice(db, user, { kind: 'change_profile', id, at, changes });
+  handle(routes.updateMe, (input, { db, user }) => {
+    const { id = randomId(), at = Date.now(), previousBellsKg, ...changes } = input;
+    saveChoice(db, user, { kind: 'change_profile', id, at, changes, previousBellsKg });
     return toUser(user);
   }),
 
@@ -89,13 +125,13 @@ export const historyHandlers: Handler[] = [
     saveBatch<Choice>(choices, valid => saveChoices(db, user, valid)),
   ),
 
-  handle(routes.uploadSessions, ({ sessions }, { db, user }) =>
-    saveBatch(sessions, valid => saveSessions(db, user, valid)),
+  handle(routes.uploadSessions, ({ sessions, hasEditTimes }, { db, user }) =>
+    saveBatch(sessions, valid => saveSessions(db, user, valid, hasEditTimes)),
   ),
 
   handle(routes.uploadSets, ({ sets }, { db, user }) =>
     saveBatch(sets, valid =>
-      saveSetsAsEdits(valid, rowsOf(user.sessions), edits => saveSessions(db, user, edits)),
+      saveSetsAsEdits(valid, rowsOf(user.sessions), edits => saveSessions(db, user, edits, false)),
     ),
   ),
 
@@ -107,20 +143,17 @@ export const historyHandlers: Handler[] = [
     }),
   ),
 
-  handle(routes.downloadChanges, ({ after }, { user }) => {
-    const cursor = nextCursor(after, user.revision);
-    const pageOf = <Row>(table: HistoryTable<Row>): Row[] =>
-      [...table.values()]
-        .filter(({ revision }) => revision > after && revision <= cursor)
-        .map(({ row }) => row);
-    return {
-      epoch: user.epoch,
-      cursor,
+  handle(routes.downloadChanges, async (query, { db, user, token }) => {
+    const wasRestored = await revealsRestore(query, {
       latest: user.revision,
-      sessions: pageOf(user.sessions).filter(({ endedAt }) => endedAt !== null),
-      deletedSessionIds: pageOf(user.deletedSessionIds),
-      choices: pageOf(user.choices),
-      days: pageOf(user.days),
-    };
+      hasWrite: id => user.writeIds.includes(id),
+    });
+    const { epoch = user.epoch } = query;
+    if (wasRestored && !user.restoredEpochs.has(epoch)) {
+      user.restoredEpochs.add(epoch);
+      user.epoch = randomId();
+      revokeOtherTokens(db, user, token, 'backup_restored');
+    }
+    return readPage(user, query);
   }),
 ];

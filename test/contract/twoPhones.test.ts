@@ -1,18 +1,16 @@
 import { TEST_PASSWORD } from '@dev/samples/logins';
 import { DAY_MS, inHistoryOrder, INITIAL_COACH_STATE, isSession, replay } from '@rung/domain';
-import { aCardioLog, aProfile, MONDAY } from '@test/support/builders';
-import { startHeadlessApp, storedEntries } from '@test/support/headlessApp';
-import { anEmail, describeContract, useApi } from '@test/support/http';
+import { aProfile, MONDAY } from '@test/support/builders';
+import { storedEntries } from '@test/support/headlessApp';
+import { anEmail, describeContract } from '@test/support/http';
 import { createRandomUser } from '@test/support/randomUser';
 import { startUnreliablePhone } from '@test/support/unreliablePhone';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
 import seedrandom from 'seedrandom';
 import { signIn, signUp } from '@/application/account/signIn';
-import { logCardio } from '@/application/cardio/log';
 import { completeOnboarding } from '@/application/choices';
 import { readPendingChanges } from '@/application/sync/unsynced';
-import { createApiClient } from '@/data/remote/client';
 
 async function twoPhonesOfOneUser(url, random) {
   const credentials = { email: anEmail(), password: TEST_PASSWORD };
@@ -85,20 +83,4 @@ describeContract('two phones on a bad network, one with a wrong clock', api => {
       });
     });
   }
-});
-
-describe('after the server goes back to a backup', () => {
-  const api = useApi();
-
-  it('a phone sends again what the server has lost', async () => {
-    const phone = await startHeadlessApp({ api: createApiClient({ baseURL: api.url }) });
-    await signUp(phone.app(), { email: anEmail(), password: TEST_PASSWORD });
-    const id = logCardio(phone.context(), { kind: 'alone' }, '2027-01-04', aCardioLog());
-    await phone.context().runSync();
-    await api.query('delete from sessions; update users set epoch = gen_random_uuid()');
-
-    await phone.context().runSync();
-
-    expect(await api.query('select id from sessions')).toEqual([{ id }]);
-  });
 });

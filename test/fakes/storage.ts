@@ -1,13 +1,21 @@
 import type { KeyValueStore, TokenStore } from '@/ports/storage';
 
-export function createMemoryStorage(entries: [string, string][] = []): KeyValueStore {
+export type MemoryStorage = KeyValueStore & { isFull: boolean };
+
+/** When it is full, a write throws and a removal fails quietly, as in MMKV. */
+export function createMemoryStorage(entries: [string, string][] = []): MemoryStorage {
   const values = new Map(entries);
-  return {
+  const storage: MemoryStorage = {
+    isFull: false,
     getString: key => values.get(key),
-    set: (key, value) => void values.set(key, value),
-    remove: key => values.delete(key),
+    set(key, value) {
+      if (storage.isFull) throw new Error(`Failed to set value for key "${key}"!`);
+      values.set(key, value);
+    },
+    remove: key => !storage.isFull && values.delete(key),
     getAllKeys: () => [...values.keys()],
   };
+  return storage;
 }
 
 export const TOKEN_KEY = 'keychain/token';

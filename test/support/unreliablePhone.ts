@@ -5,7 +5,7 @@ import { NetworkError } from '@/ports/api';
 import { startHeadlessApp } from './headlessApp';
 
 /** A phone whose network is there only when a test asks for a sync, so that a seed repeats exactly. */
-export async function startUnreliablePhone(url, now, random) {
+export async function startUnreliablePhone(url, now, random?) {
   const client = createApiClient({ baseURL: url });
   const deliver = send => send();
   const loseRequest = () => Promise.reject(new NetworkError('Lost'));
@@ -27,6 +27,8 @@ export async function startUnreliablePhone(url, now, random) {
   return {
     ...phone,
     syncReliably: () => using(deliver, phone.context().runSync),
+    syncLosingTheReply: () =>
+      using(loseReply, () => Promise.allSettled([phone.context().runSync()])),
     downloadAll: () => using(deliver, () => callApi(phone.context(), routes.downloadChanges, {})),
 
     /** `meanwhile` is what the user may do while a request is under way. */

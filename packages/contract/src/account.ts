@@ -61,8 +61,8 @@ export const userSchema = z.object({
   id,
   email: z.string(),
   isEmailConfirmed: z.boolean(),
-  /** Null until the opening questions are answered. */
-  profile: profileSchema.nullable(),
+  /** Null until the opening questions are answered, and to an app that is too old to read it. */
+  profile: profileSchema.nullable().catch(null),
 });
 
 export const signedInSchema = z.object({

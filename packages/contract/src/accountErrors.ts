@@ -5,6 +5,8 @@ import { ApiError } from './errors.ts';
 const SIGN_OUT_MESSAGES = {
   email_confirmed:
     'You were signed out because a code sent to this email was used on another phone, which ended your password. If this email is yours, sign in with a code.',
+  backup_restored:
+    'You were signed out to keep your account safe, because our server went back to a backup. If you changed your password lately, use the earlier one or a code.',
   password_changed:
     'You were signed out because your password was changed on another phone. Sign in with the new one, or with a code.',
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { describeIssue, ApiError } from './errors.ts';
+import { ApiError, describeIssue } from './errors.ts';
+import { documentedAs } from './values.ts';
 
 export const BATCH_SIZE = 50;
 
@@ -31,7 +32,7 @@ export function batchOf<Item, Input>(
     });
   }
 
-  const documented = z.any().meta(z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' }));
+  const documented = z.any().meta(documentedAs(schema));
   return z.array(documented).max(BATCH_SIZE).transform(parseEach);
 }
 

@@ -21,6 +21,7 @@ import { z } from 'zod';
 import { profileSchema } from './account.ts';
 import {
   dayIndex,
+  editable,
   effort,
   id,
   instant,
@@ -28,6 +29,7 @@ import {
   listUpTo,
   loadKg,
   localDate,
+  numberWithin,
   programId,
   ranges,
   restS,
@@ -57,24 +59,23 @@ export const target = z.object({
   reducedFrom: z.object({ reps: targetReps, rounds }).nullable(),
 }) satisfies z.ZodType<Target>;
 
-export const setLog = z
-  .object({
-    id,
-    liftId,
-    exerciseId: z.enum(EXERCISE_IDS, 'Unknown exercise'),
-    round: rounds,
-    side: z.enum(SIDES).nullable(),
-    method: z.enum(SET_METHODS),
-    reps: wholeWithin(LIMITS.reps),
-    seconds: wholeWithin(LIMITS.holdSeconds).nullable(),
-    loadKg,
-    effort: effort.nullable(),
-    video: z
-      .object({ id, formScores: listUpTo(LIMITS.reps.max, score).nullable() })
-      .nullable()
-      .default(null),
-    loggedAt: instant,
-  })
+export const setLog = editable({
+  id,
+  liftId,
+  exerciseId: z.enum(EXERCISE_IDS, 'Unknown exercise'),
+  round: rounds,
+  side: z.enum(SIDES).nullable(),
+  method: z.enum(SET_METHODS),
+  reps: wholeWithin(LIMITS.reps),
+  seconds: wholeWithin(LIMITS.holdSeconds).nullable(),
+  loadKg,
+  effort: effort.nullable(),
+  video: z
+    .object({ id, formScores: listUpTo(LIMITS.reps.max, score).nullable() })
+    .nullable()
+    .default(null),
+  loggedAt: instant,
+})
   .refine(set => movementsOf(set.liftId).includes(set.exerciseId), {
     path: ['exerciseId'],
     error: 'Not a movement of this lift',
@@ -88,7 +89,7 @@ export const setLog = z
     error: 'Holds and carries have seconds, and no others',
   }) satisfies z.ZodType<SetLog>;
 
-const cardioLog = z.object({
+const cardioLog = editable({
   id,
   modality: z.enum(MODALITIES),
   durationS: wholeWithin(LIMITS.cardioSeconds),
@@ -109,7 +110,8 @@ const plan = z
 
 const entry = z.object({ id, at: instant });
 
-export const session = entry.extend({
+export const session = editable({
+  ...entry.shape,
   date: localDate,
   startedAt: instant,
   endedAt: instant.nullable(),
@@ -117,17 +119,26 @@ export const session = entry.extend({
   plan: plan.nullable(),
   adaptation: adaptation.nullable().default(null),
   targets: listUpTo(MOST_TARGETS, target),
+}).extend({
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
+  removedLogIds: listUpTo(LIMITS.setsInSession.max, id).optional(),
 }) satisfies z.ZodType<Session>;
+
+export const previousBellsKg = listUpTo(LIMITS.bells.max, numberWithin(LIMITS.bellKg)).optional();
 
 export const enrollment = entry.extend({
   programId,
   continuesAtWeek: wholeWithin({ min: 1, max: 26 }).nullable(),
 });
 
-/** The choices that have no route of their own. */
-export const trainingChoice = z.discriminatedUnion('kind', [
+export const choice = z.discriminatedUnion('kind', [
+  entry.extend({
+    kind: z.literal('change_profile'),
+    changes: profileSchema.partial(),
+    previousBellsKg,
+  }),
+  enrollment.extend({ kind: z.literal('start_program') }),
   entry.extend({ kind: z.literal('skip_day'), enrollmentId: id, dayIndex }),
   entry.extend({ kind: z.literal('see_paywall') }),
   entry.extend({ kind: z.literal('move_bell'), liftId, loadKg }),
@@ -140,10 +151,4 @@ export const trainingChoice = z.discriminatedUnion('kind', [
   }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
-]);
-
-export const choice = z.discriminatedUnion('kind', [
-  entry.extend({ kind: z.literal('change_profile'), changes: profileSchema.partial() }),
-  enrollment.extend({ kind: z.literal('start_program') }),
-  ...trainingChoice.options,
 ]) satisfies z.ZodType<Choice>;

@@ -13,11 +13,18 @@ import { billingRoutes } from './billing.ts';
 import { BODY_LIMITS } from './bodyLimits.ts';
 import { coachRoutes } from './coach.ts';
 import { groupRoutes } from './groups.ts';
-import { enrollment, trainingChoice } from './history.ts';
+import { choice, enrollment, previousBellsKg } from './history.ts';
 import { programList } from './programs.ts';
 import { readinessDay } from './readiness.ts';
 import type { Route } from './route.ts';
-import { changesPage, hasEditTimes, idsInUpload, sessionUpload, setUpload } from './sync.ts';
+import {
+  changesPage,
+  changesQuery,
+  hasEditTimes,
+  idsInUpload,
+  sessionUpload,
+  setUpload,
+} from './sync.ts';
 import { emptyObject, id, instant } from './values.ts';
 import { videoRoutes } from './videos.ts';
 
@@ -84,7 +91,7 @@ export const routes = {
     summary: 'Change parts of the profile, as of `at` or else now',
     method: 'PUT',
     path: '/me',
-    input: profileSchema.extend({ id, at: instant }).partial(),
+    input: profileSchema.extend({ id, at: instant, previousBellsKg }).partial(),
     reply: userSchema,
   },
   setPassword: {
@@ -127,11 +134,11 @@ export const routes = {
     reply: emptyObject,
   },
   uploadChoices: {
-    summary: 'Save skipped days, changes of bell or lift, and easing back',
+    summary: 'Save choices of any kind, such as a skipped day or a heavier bell',
     method: 'POST',
     path: '/choices',
     bodyLimit: BODY_LIMITS.batch,
-    input: z.object({ choices: batchOf(trainingChoice, choice => [choice.id]) }),
+    input: z.object({ choices: batchOf(choice, sent => [sent.id]) }),
     reply: batchReply,
   },
   uploadSessions: {
@@ -139,7 +146,7 @@ export const routes = {
     method: 'POST',
     path: '/sessions',
     bodyLimit: BODY_LIMITS.batchOfSessions,
-    input: z.object({ sessions: batchOf(sessionUpload, idsInUpload) }),
+    input: z.object({ sessions: batchOf(sessionUpload, idsInUpload), hasEditTimes }),
     reply: batchReply,
   },
   uploadSets: {
@@ -162,14 +169,7 @@ export const routes = {
     summary: 'Read a page of what has changed since a revision',
     method: 'GET',
     path: '/changes',
-    input: z.object({
-      after: z.coerce
-        .number<number>()
-        .int()
-        .min(0)
-        .max(2 ** 30)
-        .default(0),
-    }),
+    input: changesQuery,
     reply: changesPage,
   },
   ...videoRoutes,

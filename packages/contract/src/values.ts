@@ -52,6 +52,11 @@ export function editable<Shape extends z.ZodRawShape>(
   return z.object({ ...shape, editedAt: z.object(editTimes).optional() });
 }
 
+/** The `meta` of a value that is checked later, and that `/openapi.json` describes all the same. */
+export function documentedAs(schema: z.ZodType): z.GlobalMeta {
+  return z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' });
+}
+
 export const emptyObject = z.object({});
 
 /** One line of text that any database and screen can take. An emoji counts as one character. */

@@ -1,4 +1,5 @@
 import type { Weekday } from './calendar.ts';
+import { isWithin, LIMITS } from './limits.ts';
 import type { RoadUnit, Unit } from './units.ts';
 
 export const LEVELS = ['new', 'intermediate', 'advanced'] as const;
@@ -44,4 +45,31 @@ export function isProfileComplete({ weekdays, bellsKg }: Profile): boolean {
 /** Until they say otherwise, people who lift in pounds run and ride in miles. */
 export function roadUnitOf({ distanceUnit, unit }: Profile): RoadUnit {
   return distanceUnit ?? (unit === 'kg' ? 'km' : 'mi');
+}
+
+/** Each weight that was added, removed or paired becomes so in `ownedKg`, and any other stays. */
+export function withBellChanges(
+  ownedKg: number[],
+  beforeKg: number[],
+  afterKg: number[],
+): number[] {
+  const countIn = (bellsKg: number[], kg: number): number =>
+    bellsKg.filter(other => other === kg).length;
+  const isChanged = (kg: number): boolean => countIn(beforeKg, kg) !== countIn(afterKg, kg);
+  return [...ownedKg.filter(kg => !isChanged(kg)), ...afterKg.filter(isChanged)].sort(
+    (a, b) => a - b,
+  );
+}
+
+export function withProfileChanges(
+  profile: Profile,
+  changes: Partial<Profile>,
+  previousBellsKg?: number[],
+): Profile {
+  const changed = { ...profile, ...changes };
+  if (!changes.bellsKg || !previousBellsKg) return changed;
+
+  // Two phones can each remove one of two bells. The later list then stands as it is.
+  const bellsKg = withBellChanges(profile.bellsKg, previousBellsKg, changes.bellsKg);
+  return isWithin(bellsKg.length, LIMITS.bells) ? { ...changed, bellsKg } : changed;
 }

@@ -28,7 +28,9 @@ export async function aFullAccount(api) {
   await user.put('/me', profileChange);
   await user.post('/enrollments', enrollment);
   await user.post('/choices', { choices: [choice] });
-  await user.upload({ ...session, removedLogIds: [anId()] }, { id: anId(), isDeleted: true });
+  await user.upload(session, { id: anId(), isDeleted: true });
+  await api.query('insert into removed_logs (user_id, id) values ($1, $2)', [user.id, anId()]);
+  await user.get(`/changes?lastWriteId=${anId()}`);
   await user.post('/readiness', { days: [day] });
   await api.codeFor(user.email);
   await api.stranger().post('/auth/login', { email: user.email, password: PASSWORD });

@@ -3,7 +3,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from './connect.ts';
 
 /** PostgreSQL takes at most 65,535 values in one statement. */
-export const ROWS_PER_INSERT = 1000;
+const ROWS_PER_INSERT = 1000;
 
 /** Inserts any number of rows, even none. */
 export async function insertAll<Table extends PgTable>(

@@ -22,7 +22,12 @@ export function choose(context: UserContext, details: ChoiceDetails): void {
 }
 
 export function changeProfile(context: UserContext, changes: Partial<Profile>): void {
-  choose(context, { kind: 'change_profile', changes });
+  const { bellsKg } = context.training.getState().coach.profile;
+  choose(context, {
+    kind: 'change_profile',
+    changes,
+    ...(changes.bellsKg && { previousBellsKg: bellsKg }),
+  });
 }
 
 /** A session of the old program that has nothing in it is closed. */

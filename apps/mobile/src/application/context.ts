@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { QueuedStore } from '@/data/local/queuedStore';
 import type { DeviceStorage, UserStorage } from '@/data/local/schema';
 import type { Services } from '@/ports/services';
 import type { AppState } from '@/stores/app';
@@ -10,6 +11,8 @@ import type { TrainingState } from '@/stores/training';
 
 export type AppContext = {
   services: Services;
+  /** Under the device's storage and every user's, so that their writes keep their order. */
+  store: QueuedStore;
   deviceStorage: DeviceStorage;
   app: StoreApi<AppState>;
   /** Null while nobody is signed in. */

@@ -12,7 +12,6 @@ import { readSession, saveDeletion, saveEditedSession } from '@/data/local/rows'
 import { saveCardioSession } from './cardio/log';
 import type { UserContext } from './context';
 import { refreshAndSync } from './refresh';
-import { idsIn } from './session/open';
 import { represcribeOpenSession } from './session/represcribe';
 
 /** What replaying the coaching after a correction changed. */
@@ -47,11 +46,15 @@ export function deleteSession(context: UserContext, sessionId: string): Conseque
 }
 
 /** Removing a session's last log deletes the session. */
-function saveCorrection({ storage }: UserContext, sessionId: string, changes: LogChanges): void {
+function saveCorrection(
+  { services, storage }: UserContext,
+  sessionId: string,
+  changes: LogChanges,
+): void {
   const stored = readSession(storage, sessionId);
   const session = stored && withLogs(stored, changes);
-  if (session && !isEmptySession(session)) saveEditedSession(storage, session, idsIn(changes));
-  else saveDeletion(storage, sessionId);
+  if (!session || isEmptySession(session)) saveDeletion(storage, sessionId);
+  else saveEditedSession(storage, session, services.clock.now());
 }
 
 export function correctSession(

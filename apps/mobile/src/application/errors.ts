@@ -1,6 +1,7 @@
 import { ApiError } from '@rung/contract';
+import { StorageFullError } from '@/data/local/queuedStore';
 import { t } from '@/i18n';
-import { NetworkError } from '@/ports/api';
+import { NetworkError, UnknownReplyError } from '@/ports/api';
 import type { ErrorReport } from '@/ports/errors';
 import type { AppContext } from './context';
 
@@ -17,6 +18,8 @@ export function isTemporary(error: unknown): boolean {
 /** What the user reads. The API words its errors for users, and every other message is technical. */
 export function describeError(error: unknown): string {
   if (error instanceof NetworkError) return t('app.unreachable');
+  if (error instanceof UnknownReplyError) return t('app.needsUpdate');
+  if (error instanceof StorageFullError) return t('app.notSaved');
   if (!(error instanceof ApiError)) return t('app.failed');
   return error.field ? error.message.replace(`${error.field}: `, '') : error.message;
 }

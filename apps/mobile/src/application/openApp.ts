@@ -1,18 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 import { migrateStorage, NewerFormatError } from '@/data/local/migrations';
+import { createQueuedStore } from '@/data/local/queuedStore';
+import { DEVICE_PREFIX } from '@/data/local/schema';
+import { createTypedStorage } from '@/data/local/typedStorage';
 import { t } from '@/i18n';
 import type { Services } from '@/ports/services';
 import { createAppStore } from '@/stores/app';
 import type { AppContext, UserContext } from './context';
 import { notifyError } from './notices';
-import { openDeviceStorage } from './openStorage';
 import { openUser } from './openUser';
 
 export function createAppContext(services: Services): AppContext {
+  const app = createAppStore();
+  const store = createQueuedStore(services.storage, error => {
+    services.reportError(error);
+    notifyError({ app }, t('app.storageFull'));
+  });
   return {
     services,
-    deviceStorage: openDeviceStorage(services),
-    app: createAppStore(),
+    store,
+    deviceStorage: createTypedStorage(store, DEVICE_PREFIX, services.reportError),
+    app,
     signedIn: createStore<UserContext | null>(() => null),
   };
 }
@@ -34,7 +42,7 @@ async function readToken(context: AppContext): Promise<string | null> {
 export async function startApp(context: AppContext): Promise<void> {
   const { services, deviceStorage, app } = context;
   try {
-    migrateStorage(services.storage, deviceStorage);
+    migrateStorage(context.store, services.clock.now(), services.reportError);
     const token = await readToken(context);
     const account = deviceStorage.get('account');
     if (account && token) openUser(context, { account, token, needsPassword: false });

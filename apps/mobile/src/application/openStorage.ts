@@ -1,54 +1,42 @@
 import { repairDamage } from '@/data/local/repair';
-import {
-  DEVICE_PREFIX,
-  userPrefix,
-  type DeviceStorage,
-  type UserSchema,
-  type UserStorage,
-} from '@/data/local/schema';
-import { createTypedStorage } from '@/data/local/typedStorage';
+import { userPrefix, type UserSchema, type UserStorage } from '@/data/local/schema';
+import { createTypedStorage, type Damage } from '@/data/local/typedStorage';
 import { t } from '@/i18n';
-import type { Services } from '@/ports/services';
 import type { AppContext } from './context';
 import { notifyError } from './notices';
-
-export function openDeviceStorage({ storage, reportError }: Services): DeviceStorage {
-  return createTypedStorage(storage, DEVICE_PREFIX, reportError);
-}
 
 export function openUserStorage(
   context: AppContext,
   userId: string,
-  onRepaired: () => void,
+  onRepaired?: (key: string) => void,
 ): UserStorage {
-  const { storage: store, reportError } = context.services;
-  const storage = createTypedStorage<UserSchema>(store, userPrefix(userId), onDamage);
+  const { reportError } = context.services;
+  const storage = createTypedStorage<UserSchema>(context.store, userPrefix(userId), onDamage);
   const damagedKeys = new Set<string>();
 
   // Any read can find damage, a render's too, so the repair waits until the read is over.
-  function onDamage(error: unknown, key: string): void {
-    if (damagedKeys.has(key)) return;
-    damagedKeys.add(key);
+  function onDamage(error: unknown, damage: Damage): void {
+    if (damagedKeys.has(damage.key)) return;
+    damagedKeys.add(damage.key);
     Promise.resolve()
-      .then(() => repair(error, key))
+      .then(() => repair(error, damage))
       .catch(reportError);
   }
 
-  function repair(error: unknown, key: string): void {
+  function repair(error: unknown, damage: Damage): void {
     reportError(error);
-    repairDamage(storage, key);
-    damagedKeys.delete(key);
+    repairDamage(storage, damage);
+    damagedKeys.delete(damage.key);
     notifyError(context, t('app.damagedRecord'));
-    onRepaired();
+    onRepaired?.(damage.key);
   }
 
   return storage;
 }
 
 /** Has a phone that never held this user's history download it before showing any screen. */
-export function markForRestore({ storage: store, reportError }: Services, userId: string): void {
-  const storage = createTypedStorage<UserSchema>(store, userPrefix(userId), reportError);
-  if (!storage.get('syncPoint')) {
-    storage.set('syncPoint', { epoch: null, cursor: 0, isRestoring: true });
-  }
+export function markForRestore(context: AppContext, userId: string): void {
+  const storage = openUserStorage(context, userId);
+  if (storage.get('syncPoint')) return;
+  storage.set('syncPoint', { epoch: null, cursor: 0, isRestoring: true });
 }

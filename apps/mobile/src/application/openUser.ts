@@ -1,20 +1,19 @@
 import { FREE_READS, NO_ENTITLEMENT } from '@rung/contract';
 import { localDateOf } from '@rung/domain';
 import { createStore } from 'zustand/vanilla';
-import { readSession } from '@/data/local/rows';
-import type { UserStorage } from '@/data/local/schema';
+import { readOpenSession } from '@/data/local/rows';
 import { updateReplay } from '@/data/local/storedReplay';
 import type { SignIn } from '@/stores/app';
 import { createHeartStore } from '@/stores/heart';
 import { createSyncStore } from '@/stores/sync';
 import type { TrainingState } from '@/stores/training';
 import type { Preferences } from '@/types/account';
-import type { OpenSession } from '@/types/session';
 import type { AppContext, UserContext } from './context';
 import { openUserStorage } from './openStorage';
-import { readCoaching, refresh } from './refresh';
-import { syncOnce } from './sync/keepInSync';
+import { readCoaching, refresh, requestSync } from './refresh';
+import { recoverOpenSession } from './session/start';
 import { oneAtATime } from './sync/oneAtATime';
+import { syncOnce } from './sync/syncOnce';
 
 const DEFAULT_PREFERENCES: Preferences = {
   hasSounds: true,
@@ -27,14 +26,12 @@ const DEFAULT_PREFERENCES: Preferences = {
   emailPutOffUntil: null,
 };
 
-function readOpenSession(storage: UserStorage): OpenSession | null {
-  const progress = storage.get('activity');
-  const session = progress && readSession(storage, progress.sessionId);
-  return progress && session?.endedAt === null ? { session, progress } : null;
-}
-
 function createUserContext(appContext: AppContext, userId: string): UserContext {
-  const storage = openUserStorage(appContext, userId, () => refresh(context));
+  const storage = openUserStorage(appContext, userId, repairedKey => {
+    refresh(context);
+    if (repairedKey === 'activity') recoverOpenSession(context);
+    requestSync(context);
+  });
   const coach = updateReplay(storage);
   const training = createStore<TrainingState>(() => ({
     ...readCoaching(storage, coach, localDateOf(appContext.services.clock.now())),

@@ -13,7 +13,7 @@ import {
   type SignalName,
 } from '@rung/domain';
 import { dequal } from 'dequal/lite';
-import { readDay, saveEditedDay } from '@/data/local/rows';
+import { readDay, saveDerivedDay, saveEditedDay } from '@/data/local/rows';
 import type { HealthAccess } from '@/ports/health';
 import type { UserContext } from './context';
 import { changePreferences } from './preferences';
@@ -63,7 +63,7 @@ export async function importHealth(context: UserContext): Promise<void> {
     const updated = withHealthChanges(day, previous, current);
     return dequal(updated, day) ? [] : updated;
   });
-  for (const day of changed) saveEditedDay(storage, day, current.at);
+  for (const day of changed) saveDerivedDay(storage, day, current.at);
   storage.set('healthSnapshot', current);
   if (changed.length > 0) refreshAndSync(context);
 }

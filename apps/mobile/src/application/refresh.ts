@@ -8,7 +8,7 @@ import {
   type LocalDate,
 } from '@rung/domain';
 import { openHistory } from '@/data/local/history';
-import { readDay, saveEditedDay } from '@/data/local/rows';
+import { readDay, saveDerivedDay } from '@/data/local/rows';
 import type { UserStorage } from '@/data/local/schema';
 import { updateReplay } from '@/data/local/storedReplay';
 import type { TrainingState } from '@/stores/training';
@@ -34,7 +34,7 @@ export function refresh({ services, storage, training }: UserContext): void {
 
   const day = readDay(storage, coaching.today);
   const { score } = coaching.readiness;
-  if (day.score !== score) saveEditedDay(storage, { ...day, score }, services.clock.now());
+  if (day.score !== score) saveDerivedDay(storage, { ...day, score }, services.clock.now());
 }
 
 /** Starts a sync that nobody waits for. */

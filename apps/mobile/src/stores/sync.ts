@@ -8,6 +8,8 @@ export type SyncState = {
   isRestoring: boolean;
   /** From 0 to 1. */
   restoredShare: number;
+  /** Whether the phone holds records from a later release, which it cannot show. */
+  unknownRecords: 'unchecked' | 'none' | 'some';
 };
 
 export function createSyncStore(isRestoring: boolean): StoreApi<SyncState> {
@@ -16,5 +18,6 @@ export function createSyncStore(isRestoring: boolean): StoreApi<SyncState> {
     error: null,
     isRestoring,
     restoredShare: 0,
+    unknownRecords: 'unchecked',
   }));
 }

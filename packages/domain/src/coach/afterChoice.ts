@@ -3,6 +3,7 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import type { Choice } from '../history/choice.ts';
+import { withProfileChanges } from '../profile.ts';
 import { hasEarnedBell, hasEarnedHarderLift, newLiftState, type LiftState } from './liftState.ts';
 import { heavierLoad, usesBell } from './loads.ts';
 import { cautiousStart, changeBell } from './position.ts';
@@ -76,7 +77,10 @@ function easeBack(state: ReplayState, { date, at, goLighter }: ChoiceOf<'ease_ba
 export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
   switch (choice.kind) {
     case 'change_profile':
-      return { ...state, profile: { ...state.profile, ...choice.changes } };
+      return {
+        ...state,
+        profile: withProfileChanges(state.profile, choice.changes, choice.previousBellsKg),
+      };
     case 'start_program':
       return startProgram(state, choice);
     case 'skip_day':

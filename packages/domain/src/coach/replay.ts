@@ -1,6 +1,6 @@
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { Choice, ChoiceDetails } from '../history/choice.ts';
-import { inHistoryOrder, isChoice, type Entry } from '../history/entry.ts';
+import { inHistoryOrder, isChoice, isReplayed, type Entry } from '../history/entry.ts';
 import { isEmptySession } from '../history/session.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
 import { mergeRecords, recordOf, type LiftRecord } from '../progress/liftRecord.ts';
@@ -21,9 +21,7 @@ function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
 export function replay(start: CoachState, entries: Entry[]): Replay {
   let state: ReplayState = start;
   const reports: Report[] = [];
-  const ordered = entries
-    .filter(entry => isChoice(entry) || entry.endedAt !== null)
-    .sort(inHistoryOrder);
+  const ordered = entries.filter(isReplayed).sort(inHistoryOrder);
 
   for (const entry of ordered) {
     if (isChoice(entry)) {

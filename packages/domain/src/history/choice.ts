@@ -4,7 +4,12 @@ import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
 
 export type ChoiceDetails =
-  | { kind: 'change_profile'; changes: Partial<Profile> }
+  | {
+      kind: 'change_profile';
+      changes: Partial<Profile>;
+      /** What `changes.bellsKg` was changed from. With it, only the difference is applied. */
+      previousBellsKg?: number[];
+    }
   | {
       kind: 'start_program';
       programId: string;
@@ -27,3 +32,8 @@ export type ChoiceDetails =
 
 /** Something that the user decided. The id of a `start_program` is the id of its enrollment. */
 export type Choice = ChoiceDetails & { id: string; at: Instant };
+
+/** A choice never changes, except that one filed in the future is moved back. */
+export function mergeChoices(onServer: Choice, onPhone: Choice): Choice {
+  return { ...onServer, at: Math.min(onServer.at, onPhone.at) };
+}

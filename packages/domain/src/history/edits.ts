@@ -14,17 +14,26 @@ function editTimeOf({ editedAt }: Editable, field: string): Instant {
   return editedAt?.[field] ?? 0;
 }
 
+function changedFields(before: object, after: object): [field: string, value: unknown][] {
+  const values = new Map<string, unknown>(Object.entries(before));
+  return Object.entries(after).filter(
+    ([field, value]) =>
+      field !== 'editedAt' && value !== undefined && !dequal(value, values.get(field)),
+  );
+}
+
+/** For a form that was open while its row changed: only what the user changed in it is applied. */
+export function withFormChanges<Row extends object>(current: Row, opened: Row, saved: Row): Row {
+  return { ...current, ...Object.fromEntries(changedFields(opened, saved)) };
+}
+
 /** Applies changes, and records the time of those that make a difference. */
 export function editFields<Row extends Editable>(
   row: Row,
   changes: Partial<NoInfer<Row>>,
   now: Instant,
 ): Row {
-  const values = new Map(Object.entries(row));
-  const changed = Object.entries(changes).filter(
-    ([field, value]) =>
-      field !== 'editedAt' && value !== undefined && !dequal(value, values.get(field)),
-  );
+  const changed = changedFields(row, changes);
   if (changed.length === 0) return row;
 
   // An edit comes after all that it has seen, whatever this phone's clock says.
@@ -37,18 +46,18 @@ export function editFields<Row extends Editable>(
   };
 }
 
-/** Where neither copy of a field is the later, the server's stands. */
-export function mergeFields<Row extends Editable>(onServer: Row, onPhone: Row): Row {
-  const later = Object.entries(onPhone).filter(
-    ([field]) => editTimeOf(onPhone, field) > editTimeOf(onServer, field),
+/** Where neither copy of a field is the later, the first one's stands. */
+export function mergeFields<Row extends Editable>(first: Row, second: Row): Row {
+  const later = Object.entries(second).filter(
+    ([field]) => editTimeOf(second, field) > editTimeOf(first, field),
   );
-  const merged = { ...onPhone, ...onServer };
+  const merged = { ...second, ...first };
   if (later.length === 0) return merged;
 
-  const laterTimes = later.map(([field]) => [field, editTimeOf(onPhone, field)] as const);
+  const laterTimes = later.map(([field]) => [field, editTimeOf(second, field)] as const);
   return {
     ...merged,
     ...Object.fromEntries(later),
-    editedAt: { ...onServer.editedAt, ...Object.fromEntries(laterTimes) },
+    editedAt: { ...first.editedAt, ...Object.fromEntries(laterTimes) },
   };
 }

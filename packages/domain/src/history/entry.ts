@@ -16,3 +16,8 @@ export function isSession(entry: Entry): entry is Session {
 export function inHistoryOrder(a: Entry, b: Entry): number {
   return a.at - b.at || (a.id < b.id ? -1 : 1);
 }
+
+/** A session in progress is not. */
+export function isReplayed(entry: Entry): boolean {
+  return isChoice(entry) || entry.endedAt !== null;
+}

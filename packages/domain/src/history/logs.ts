@@ -18,11 +18,12 @@ function merge<Kind extends Log>(logs: Kind[], changed: Kind[], removedIds: Set<
 
 export function withLogs(
   session: Session,
-  { sets = [], cardio = [], removedLogIds }: LogChanges,
+  { sets = [], cardio = [], removedLogIds = [] }: LogChanges,
 ): Session {
-  const removedIds = new Set(removedLogIds);
+  const removedIds = new Set([...(session.removedLogIds ?? []), ...removedLogIds]);
   return {
     ...session,
+    ...(removedIds.size > 0 && { removedLogIds: [...removedIds].sort() }),
     sets: merge(session.sets, sets, removedIds),
     cardio: merge(session.cardio, cardio, removedIds),
   };

@@ -2,6 +2,7 @@ import type { Instant, LocalDate } from '../calendar.ts';
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import type { BodyArea } from '../catalogue/lift.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
+import type { Editable } from './edits.ts';
 
 /** How much of a lift to do. For a timed lift, `reps` is seconds. */
 export type Dose = { loadKg: number; reps: number; rounds: number; restS: number };
@@ -25,7 +26,7 @@ export type Side = (typeof SIDES)[number];
 
 export const SET_METHODS = ['camera', 'manual', 'video', 'complex'] as const;
 
-export type SetLog = {
+export type SetLog = Editable & {
   id: string;
   /** The complex that the set was part of, or else the same as `exerciseId`. */
   liftId: LiftId;
@@ -48,7 +49,7 @@ export type SetLog = {
 export const MODALITIES = ['run', 'row', 'bike', 'ski', 'swim', 'sled', 'other'] as const;
 export type Modality = (typeof MODALITIES)[number];
 
-export type CardioLog = {
+export type CardioLog = Editable & {
   id: string;
   modality: Modality;
   durationS: number;
@@ -69,7 +70,7 @@ export type SessionPlan = {
   enrollmentId: string | null;
 };
 
-export type Session = {
+export type Session = Editable & {
   id: string;
   /** Its place in the history: its start, unless the phone's clock had been set back. */
   at: Instant;
@@ -84,6 +85,8 @@ export type Session = {
   targets: Target[];
   sets: SetLog[];
   cardio: CardioLog[];
+  /** Kept so that no other copy of the session can bring those logs back. */
+  removedLogIds?: string[];
 };
 
 export function isEmptySession({ sets, cardio }: Session): boolean {

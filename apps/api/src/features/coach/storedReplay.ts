@@ -93,3 +93,10 @@ export function toReportRows(
     };
   });
 }
+
+/** For when an entry has moved, since nothing then shows that the month which it left has changed. */
+export async function discardReplay(transaction: Transaction, userId: string): Promise<void> {
+  for (const table of [coachStates, coachMonths, sessionReports]) {
+    await transaction.delete(table).where(eq(table.userId, userId));
+  }
+}

@@ -11,7 +11,7 @@ export async function updateSharedCopies(
   for (const session of sessions) {
     await transaction
       .update(sharedSessions)
-      .set(sharedViewOf(session))
+      .set({ date: session.date, ...sharedViewOf(session) })
       .where(eq(sharedSessions.sessionId, session.id));
   }
 }

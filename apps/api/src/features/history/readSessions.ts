@@ -1,18 +1,18 @@
-import { groupBy, type Session } from '@rung/domain';
+import { groupBy, type Editable, type EditTimes, type Session } from '@rung/domain';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { isAmong } from '../../database/isAmong.ts';
 import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
-type LogRow = { sessionId: string; userId: string };
+type LogRow = { sessionId: string; userId: string; editedAt: EditTimes | null };
 
-function toLog<Row extends LogRow>(row: Row): Omit<Row, keyof LogRow> {
-  const { sessionId: _sessionId, userId: _userId, ...log } = row;
-  return log;
+function toLog<Row extends LogRow>(row: Row): Omit<Row, keyof LogRow> & Editable {
+  const { sessionId: _sessionId, userId: _userId, editedAt, ...log } = row;
+  return { ...log, ...(editedAt && { editedAt }) };
 }
 
 /** Whole sessions, with their logs, in the order in which they were written. */
-async function readSessions(db: Queryable, where: SQL | undefined): Promise<Session[]> {
+export async function readSessions(db: Queryable, where: SQL | undefined): Promise<Session[]> {
   const rows = await db.select().from(sessions).where(where).orderBy(sessions.revision);
   if (rows.length === 0) return [];
 
@@ -37,10 +37,15 @@ async function readSessions(db: Queryable, where: SQL | undefined): Promise<Sess
       programId,
       dayIndex,
       enrollmentId,
+      size: _size,
+      removedLogIds,
+      editedAt,
       ...details
     } = row;
     return {
       ...details,
+      ...(removedLogIds && { removedLogIds }),
+      ...(editedAt && { editedAt }),
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },
       sets: setsBySession.get(row.id)?.map(toLog) ?? [],
       cardio: cardioBySession.get(row.id)?.map(toLog) ?? [],

@@ -1,9 +1,10 @@
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database, Transaction } from '../../database/connect.ts';
+import type { Database, Queryable, Transaction } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
 import { users } from '../accounts/tables.ts';
 import { lockUser } from '../accounts/users.ts';
+import { historyWrites } from './tables.ts';
 
 export type HistoryTransaction = {
   transaction: Transaction;
@@ -22,11 +23,30 @@ export function inHistoryTransaction<Result>(
   write: (history: HistoryTransaction) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(db, async transaction => {
-    let { revision } = await lockUser(transaction, userId);
+    const user = await lockUser(transaction, userId);
+    let { revision } = user;
     const result = await write({ transaction, userId, nextRevision: () => (revision += 1) });
-    await transaction.update(users).set({ revision }).where(eq(users.id, userId));
+    if (revision > user.revision) {
+      await transaction.update(users).set({ revision }).where(eq(users.id, userId));
+      await transaction.insert(historyWrites).values({ userId, revision });
+    }
     return result;
   });
+}
+
+export async function findLastWriteId(db: Queryable, userId: string): Promise<string | undefined> {
+  const [last] = await db
+    .select()
+    .from(historyWrites)
+    .where(eq(historyWrites.userId, userId))
+    .orderBy(desc(historyWrites.revision))
+    .limit(1);
+  return last?.id;
+}
+
+export async function hasWrite(db: Queryable, userId: string, id: string): Promise<boolean> {
+  const isTheWrite = and(eq(historyWrites.userId, userId), eq(historyWrites.id, id));
+  return (await db.$count(historyWrites, isTheWrite)) > 0;
 }
 
 /** The rows of one user that were written after one revision, up to and including another. */

@@ -1,36 +1,36 @@
 import { ITEM_ERRORS, type ItemErrors } from '@rung/contract';
 import { profileFrom, type Choice } from '@rung/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { readChoices } from './readChoices.ts';
 import type { HistoryTransaction } from './revisions.ts';
 import { choices, enrollments } from './tables.ts';
 
-async function isIdTaken(
-  { transaction, userId }: HistoryTransaction,
-  { id, kind }: Choice,
-): Promise<boolean> {
-  const table = kind === 'start_program' ? enrollments : choices;
-  return (await transaction.$count(table, and(eq(table.id, id), ne(table.userId, userId)))) > 0;
-}
-
-/** A choice never changes, so a repeat is left as it is. */
-async function insertChoice(
+async function saveChoice(
   { transaction, userId, nextRevision }: HistoryTransaction,
   { id, at, ...details }: Choice,
-): Promise<void> {
-  const entry = { id, at, userId, revision: nextRevision() };
-  if (details.kind === 'start_program') {
-    await transaction
-      .insert(enrollments)
-      .values({ ...entry, ...details })
-      .onConflictDoNothing();
-  } else {
-    await transaction
-      .insert(choices)
-      .values({ ...entry, details })
-      .onConflictDoNothing();
+): Promise<'added' | 'moved' | 'repeated' | 'id_taken'> {
+  const table = details.kind === 'start_program' ? enrollments : choices;
+  const [stored] = await transaction
+    .select({ userId: table.userId, at: table.at })
+    .from(table)
+    .where(eq(table.id, id));
+
+  if (!stored) {
+    const entry = { id, at, userId, revision: nextRevision() };
+    const insert =
+      details.kind === 'start_program'
+        ? transaction.insert(enrollments).values({ ...entry, ...details })
+        : transaction.insert(choices).values({ ...entry, details });
+    await insert.onConflictDoNothing();
+    return 'added';
   }
+  if (stored.userId !== userId) return 'id_taken';
+
+  // A choice never changes, except that one filed in the future is moved back.
+  if (at >= stored.at) return 'repeated';
+  await transaction.update(table).set({ at, revision: nextRevision() }).where(eq(table.id, id));
+  return 'moved';
 }
 
 async function updateProfile({ transaction, userId }: HistoryTransaction): Promise<void> {
@@ -41,12 +41,14 @@ async function updateProfile({ transaction, userId }: HistoryTransaction): Promi
 export async function saveChoices(
   history: HistoryTransaction,
   sent: Choice[],
-): Promise<ItemErrors<Choice>> {
+): Promise<{ hasMoved: boolean; errors: ItemErrors<Choice> }> {
   const errors: ItemErrors<Choice> = new Map();
+  let hasMoved = false;
   for (const choice of sent) {
-    if (await isIdTaken(history, choice)) errors.set(choice, ITEM_ERRORS.idTaken);
-    else await insertChoice(history, choice);
+    const outcome = await saveChoice(history, choice);
+    if (outcome === 'id_taken') errors.set(choice, ITEM_ERRORS.idTaken);
+    if (outcome === 'moved') hasMoved = true;
   }
   if (sent.some(({ kind }) => kind === 'change_profile')) await updateProfile(history);
-  return errors;
+  return { hasMoved, errors };
 }

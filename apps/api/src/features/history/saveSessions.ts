@@ -1,23 +1,32 @@
-import { idsInUpload, mergeUploads, type ItemErrors, type SessionUpload } from '@rung/contract';
-import { chunksOf, logsOf, type Session } from '@rung/domain';
+import {
+  mergeUploads,
+  sizeOf,
+  type Arrival,
+  type ItemErrors,
+  type SessionUpload,
+} from '@rung/contract';
+import { logsOf, type Session } from '@rung/domain';
+import { dequal } from 'dequal/lite';
 import { and, eq } from 'drizzle-orm';
-import { insertAll, ROWS_PER_INSERT } from '../../database/insertAll.ts';
+import { insertAll } from '../../database/insertAll.ts';
 import { isAmong } from '../../database/isAmong.ts';
 import { readStoredSessions } from './readStoredSessions.ts';
 import type { HistoryTransaction } from './revisions.ts';
-import { cardioLogs, deletedSessions, removedLogs, sessions, setLogs } from './tables.ts';
+import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
-type SavedSessions = {
+export type SavedSessions = {
   /** Those that were stored before, as they now stand. */
   changedSessions: Session[];
   deletedSessionIds: string[];
+  /** Whether a finished session has left its place in the history. */
+  hasMoved: boolean;
   errors: ItemErrors<SessionUpload>;
 };
 
-function toRow(session: Session, userId: string, revision: number): typeof sessions.$inferSelect {
+function toRow(session: Session, userId: string, revision: number): typeof sessions.$inferInsert {
   const { plan, sets: _sets, cardio: _cardio, ...details } = session;
   const planColumns = plan ?? { programId: null, dayIndex: null, enrollmentId: null };
-  return { ...details, ...planColumns, userId, revision };
+  return { ...details, ...planColumns, userId, revision, size: sizeOf(session) };
 }
 
 async function insertSessions(
@@ -50,29 +59,26 @@ async function deleteLogs(
   }
 }
 
-/** Inserts those of the sessions' logs that have one of the ids. */
+function unchangedLogIds(before: Session[], after: Session[]): Set<string> {
+  const logsBefore = new Map(before.flatMap(logsOf).map(log => [log.id, log]));
+  const unchanged = after.flatMap(logsOf).filter(log => dequal(log, logsBefore.get(log.id)));
+  return new Set(unchanged.map(({ id }) => id));
+}
+
 async function insertLogs(
   { transaction, userId }: HistoryTransaction,
   merged: Session[],
-  ids: Set<string>,
+  isChanged: (log: { id: string }) => boolean,
 ): Promise<void> {
   const setRows = merged.flatMap(({ id: sessionId, sets }) =>
-    sets.filter(({ id }) => ids.has(id)).map(set => ({ sessionId, userId, ...set })),
+    sets.filter(isChanged).map(set => ({ sessionId, userId, ...set })),
   );
   await insertAll(transaction, setLogs, setRows);
 
   const cardioRows = merged.flatMap(({ id: sessionId, cardio }) =>
-    cardio.filter(({ id }) => ids.has(id)).map(log => ({ sessionId, userId, ...log })),
+    cardio.filter(isChanged).map(log => ({ sessionId, userId, ...log })),
   );
   await insertAll(transaction, cardioLogs, cardioRows);
-}
-
-async function removeLogsForGood(history: HistoryTransaction, ids: string[]): Promise<void> {
-  await deleteLogs(history, ids);
-  const tombstones = ids.map(id => ({ userId: history.userId, id }));
-  for (const rows of chunksOf(tombstones, ROWS_PER_INSERT)) {
-    await history.transaction.insert(removedLogs).values(rows).onConflictDoNothing();
-  }
 }
 
 async function deleteSessions(
@@ -93,30 +99,30 @@ async function deleteSessions(
 export async function saveSessions(
   history: HistoryTransaction,
   uploads: SessionUpload[],
+  arrival: Arrival,
 ): Promise<SavedSessions> {
   const stored = await readStoredSessions(history.transaction, history.userId, uploads);
-  const {
-    sessions: merged,
-    deletedSessionIds,
-    removedLogIds,
-    errors,
-  } = mergeUploads(stored, uploads);
+  const { sessions: merged, deletedSessionIds, errors } = mergeUploads(stored, uploads, arrival);
 
   const addedSessions = merged.filter(({ id }) => !stored.sessions.has(id));
   const changedSessions = merged.filter(({ id }) => stored.sessions.has(id));
   await insertSessions(history, addedSessions);
   await updateSessions(history, changedSessions);
 
-  // Only the logs that were sent are written. Each takes the place of its stored version.
-  const sentIds = new Set(uploads.flatMap(idsInUpload));
-  const replacedIds = changedSessions
-    .flatMap(logsOf)
-    .map(({ id }) => id)
-    .filter(id => sentIds.has(id));
-  await deleteLogs(history, replacedIds);
-  await insertLogs(history, merged, sentIds);
+  const replaced = changedSessions.flatMap(({ id }) => stored.sessions.get(id) ?? []);
+  const unchangedIds = unchangedLogIds(replaced, changedSessions);
+  const isChanged = ({ id }: { id: string }): boolean => !unchangedIds.has(id);
+  const outdatedLogs = replaced.flatMap(logsOf).filter(isChanged);
+  await deleteLogs(
+    history,
+    outdatedLogs.map(({ id }) => id),
+  );
+  await insertLogs(history, merged, isChanged);
 
-  await removeLogsForGood(history, removedLogIds);
   await deleteSessions(history, deletedSessionIds);
-  return { changedSessions, deletedSessionIds, errors };
+  const hasMoved = changedSessions.some(({ id, at, endedAt }) => {
+    const before = stored.sessions.get(id);
+    return before && before.endedAt !== null && (at !== before.at || endedAt === null);
+  });
+  return { changedSessions, deletedSessionIds, hasMoved, errors };
 }

@@ -84,6 +84,10 @@ export const sessions = pgTable(
     enrollmentId: uuid(),
     adaptation: jsonb().$type<Adaptation>(),
     targets: jsonb().$type<Target[]>().notNull(),
+    removedLogIds: uuid().array(),
+    editedAt: jsonb().$type<EditTimes>(),
+    /** With its logs. A download is cut into pages by this before any log is read. */
+    size: integer().notNull().default(0),
   },
   table => [
     index('sessions_revision').on(table.userId, table.revision),
@@ -117,6 +121,7 @@ const logColumns = () => ({
   userId: uuid().notNull(),
   effort: smallint(),
   loggedAt: instant().notNull(),
+  editedAt: jsonb().$type<EditTimes>(),
 });
 
 export const setLogs = pgTable(
@@ -189,6 +194,17 @@ export const readinessDays = pgTable(
   ],
 );
 
+/** One for each transaction that changed a history. Revisions repeat after a restore, and ids do not. */
+export const historyWrites = pgTable(
+  'history_writes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userReference(),
+    revision: integer().notNull(),
+  },
+  table => [index('history_writes_revision').on(table.userId, table.revision)],
+);
+
 // Tombstones. They beat any edit, however late it arrives.
 
 export const deletedSessions = pgTable(
@@ -206,6 +222,7 @@ export const deletedSessions = pgTable(
   ],
 );
 
+/** From the first release. A session now lists its own removed logs, so nothing is added here. */
 export const removedLogs = pgTable(
   'removed_logs',
   { userId: userReference(), id: uuid().notNull() },

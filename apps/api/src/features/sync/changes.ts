@@ -1,32 +1,66 @@
-import { nextCursor, type ChangesPage } from '@rung/contract';
-import type { Queryable } from '../../database/connect.ts';
-import { getUser } from '../accounts/users.ts';
+import {
+  nextCursor,
+  revealsRestore,
+  REVISIONS_PER_PAGE,
+  type ChangesPage,
+  type ChangesQuery,
+} from '@rung/contract';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
+import type { Database, Queryable } from '../../database/connect.ts';
+import type { Caller } from '../../http/router.ts';
+import { getUser, type UserRow } from '../accounts/users.ts';
 import { readDays } from '../history/days.ts';
 import { readChoices } from '../history/readChoices.ts';
-import { readCompletedSessions, readDeletedSessionIds } from '../history/readSessions.ts';
-import { inRevisionRange } from '../history/revisions.ts';
+import { readDeletedSessionIds, readSessions } from '../history/readSessions.ts';
+import { findLastWriteId, hasWrite, inRevisionRange } from '../history/revisions.ts';
 import { deletedSessions, readinessDays, sessions } from '../history/tables.ts';
+import { recordRestore } from './restores.ts';
 
 /** Needs no transaction: a row written meanwhile takes a later revision, and comes in a later page. */
-export async function readChanges(
+async function readPage(
   db: Queryable,
-  userId: string,
-  after: number,
+  { id: userId, epoch, revision: latest }: UserRow,
+  { after, openSessionId }: ChangesQuery,
 ): Promise<ChangesPage> {
-  const { epoch, revision: latest } = await getUser(db, userId);
-  const cursor = nextCursor(after, latest);
-  if (cursor <= after) {
-    return { epoch, cursor, latest, sessions: [], deletedSessionIds: [], choices: [], days: [] };
+  const lastWriteId = await findLastWriteId(db, userId);
+  const state = { epoch, latest, lastWriteId, serverTime: Date.now() };
+  if (after >= latest) {
+    return { ...state, cursor: latest, sessions: [], deletedSessionIds: [], choices: [], days: [] };
   }
 
-  const range = { userId, after, upTo: cursor };
+  const widest = { userId, after, upTo: after + REVISIONS_PER_PAGE };
+  const sizes = await db
+    .select({ revision: sessions.revision, size: sessions.size })
+    .from(sessions)
+    .where(inRevisionRange(sessions, widest))
+    .orderBy(sessions.revision);
+  const range = { ...widest, upTo: nextCursor(after, latest, sizes) };
+  const isWanted = or(
+    isNotNull(sessions.endedAt),
+    openSessionId ? eq(sessions.id, openSessionId) : undefined,
+  );
   return {
-    epoch,
-    cursor,
-    latest,
-    sessions: await readCompletedSessions(db, inRevisionRange(sessions, range)),
+    ...state,
+    cursor: range.upTo,
+    sessions: await readSessions(db, and(inRevisionRange(sessions, range), isWanted)),
     deletedSessionIds: await readDeletedSessionIds(db, inRevisionRange(deletedSessions, range)),
     choices: await readChoices(db, table => inRevisionRange(table, range)),
     days: await readDays(db, inRevisionRange(readinessDays, range)),
   };
+}
+
+export async function downloadChanges(
+  db: Database,
+  caller: Caller,
+  query: ChangesQuery,
+): Promise<ChangesPage> {
+  const user = await getUser(db, caller.userId);
+  const wasRestored = await revealsRestore(query, {
+    latest: user.revision,
+    hasWrite: id => hasWrite(db, user.id, id),
+  });
+  if (!wasRestored) return readPage(db, user, query);
+
+  await recordRestore(db, caller, query.epoch);
+  return readPage(db, await getUser(db, user.id), query);
 }

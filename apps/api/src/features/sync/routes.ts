@@ -4,15 +4,15 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { getUser, toUser } from '../accounts/users.ts';
-import { readChanges } from './changes.ts';
+import { downloadChanges } from './changes.ts';
 import { uploadChoice, uploadChoices, uploadDays, uploadSessions, uploadSets } from './uploads.ts';
 
 export function serveSync(router: Router, dependencies: Dependencies): void {
   const { db } = dependencies;
 
   router.signedIn(routes.updateMe, async (input, { userId }) => {
-    const { id = randomUUID(), at = Date.now(), ...changes } = input;
-    await uploadChoice(db, userId, { kind: 'change_profile', id, at, changes });
+    const { id = randomUUID(), at = Date.now(), previousBellsKg, ...changes } = input;
+    await uploadChoice(db, userId, { kind: 'change_profile', id, at, changes, previousBellsKg });
     return toUser(await getUser(db, userId));
   });
 
@@ -24,8 +24,10 @@ export function serveSync(router: Router, dependencies: Dependencies): void {
   router.signedIn(routes.uploadChoices, ({ choices }, { userId }) =>
     saveBatch<Choice>(choices, valid => uploadChoices(db, userId, valid)),
   );
-  router.signedIn(routes.uploadSessions, ({ sessions }, { userId }) =>
-    saveBatch(sessions, valid => uploadSessions(dependencies, userId, valid)),
+  router.signedIn(routes.uploadSessions, ({ sessions, hasEditTimes }, { userId }) =>
+    saveBatch(sessions, valid =>
+      uploadSessions(dependencies, userId, valid, { hasEditTimes, at: Date.now() }),
+    ),
   );
   router.signedIn(routes.uploadSets, ({ sets }, { userId }) =>
     saveBatch(sets, valid => uploadSets(db, userId, valid)),
@@ -33,7 +35,5 @@ export function serveSync(router: Router, dependencies: Dependencies): void {
   router.signedIn(routes.uploadReadiness, ({ days, hasEditTimes }, { userId }) =>
     saveBatch(days, valid => uploadDays(db, userId, valid, { hasEditTimes, at: Date.now() })),
   );
-  router.signedIn(routes.downloadChanges, ({ after }, { userId }) =>
-    readChanges(db, userId, after),
-  );
+  router.signedIn(routes.downloadChanges, (query, caller) => downloadChanges(db, caller, query));
 }

@@ -9,12 +9,13 @@ import {
 import type { Choice, ReadinessDay } from '@rung/domain';
 import type { Database } from '../../database/connect.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { discardReplay } from '../coach/storedReplay.ts';
 import { updateSharedCopies } from '../groups/shares.ts';
 import { saveDays } from '../history/days.ts';
 import { readSessionsById } from '../history/readSessions.ts';
 import { inHistoryTransaction, type HistoryTransaction } from '../history/revisions.ts';
 import { saveChoices } from '../history/saveChoices.ts';
-import { saveSessions } from '../history/saveSessions.ts';
+import { saveSessions, type SavedSessions } from '../history/saveSessions.ts';
 import { deleteVideosOfSessions, removeClipsOfSession } from '../videos/storage.ts';
 
 export function uploadChoices(
@@ -22,7 +23,11 @@ export function uploadChoices(
   userId: string,
   choices: Choice[],
 ): Promise<ItemErrors<Choice>> {
-  return inHistoryTransaction(db, userId, history => saveChoices(history, choices));
+  return inHistoryTransaction(db, userId, async history => {
+    const { hasMoved, errors } = await saveChoices(history, choices);
+    if (hasMoved) await discardReplay(history.transaction, userId);
+    return errors;
+  });
 }
 
 /** For a choice that has a route of its own. */
@@ -31,29 +36,31 @@ export async function uploadChoice(db: Database, userId: string, choice: Choice)
   if (errors.has(choice)) throw apiErrors.idTaken();
 }
 
-/** Saves sessions, and has their shared copies and their videos follow. */
+/** Saves sessions, and has their shared copies, their videos and the stored replay follow. */
 async function saveWithDependants(
   history: HistoryTransaction,
   uploads: SessionUpload[],
-): Promise<ItemErrors<SessionUpload>> {
-  const { changedSessions, deletedSessionIds, errors } = await saveSessions(history, uploads);
-  await updateSharedCopies(history.transaction, changedSessions);
-  await deleteVideosOfSessions(history.transaction, history.userId, deletedSessionIds);
-  return errors;
+  arrival: Arrival,
+): Promise<SavedSessions> {
+  const { transaction, userId } = history;
+  const saved = await saveSessions(history, uploads, arrival);
+  await updateSharedCopies(transaction, saved.changedSessions);
+  await deleteVideosOfSessions(transaction, userId, saved.deletedSessionIds);
+  if (saved.hasMoved) await discardReplay(transaction, userId);
+  return saved;
 }
 
 export async function uploadSessions(
   { db, settings }: Dependencies,
   userId: string,
   uploads: SessionUpload[],
+  arrival: Arrival,
 ): Promise<ItemErrors<SessionUpload>> {
-  const errors = await inHistoryTransaction(db, userId, history =>
-    saveWithDependants(history, uploads),
+  const { deletedSessionIds, errors } = await inHistoryTransaction(db, userId, history =>
+    saveWithDependants(history, uploads, arrival),
   );
   // Files cannot be rolled back, so they go after the commit.
-  for (const { id, isDeleted } of uploads) {
-    if (isDeleted) await removeClipsOfSession(settings.VIDEO_FOLDER, userId, id);
-  }
+  for (const id of deletedSessionIds) await removeClipsOfSession(settings.VIDEO_FOLDER, userId, id);
   return errors;
 }
 
@@ -65,7 +72,10 @@ export function uploadSets(
   return inHistoryTransaction(db, userId, async history => {
     const sessionIds = sets.map(({ sessionId }) => sessionId);
     const stored = await readSessionsById(history.transaction, userId, sessionIds);
-    return saveSetsAsEdits(sets, stored, edits => saveWithDependants(history, edits));
+    return saveSetsAsEdits(sets, stored, async edits => {
+      const arrival = { hasEditTimes: false, at: Date.now() };
+      return (await saveWithDependants(history, edits, arrival)).errors;
+    });
   });
 }
 

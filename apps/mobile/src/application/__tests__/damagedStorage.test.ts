@@ -1,13 +1,11 @@
-import { connectInProcess } from '@dev/api/inProcess';
-import { createStandIn } from '@dev/api/standIn';
 import { simulateHistory } from '@dev/samples/histories';
-import { TEST_PASSWORD } from '@dev/samples/logins';
-import { seedAccount } from '@dev/samples/seed';
+import { routes } from '@rung/contract';
 import { isSession } from '@rung/domain';
-import { aProfile, MONDAY } from '@test/support/builders';
-import { startHeadlessApp, storedEntries } from '@test/support/headlessApp';
+import { aProfile } from '@test/support/builders';
+import { storedEntries } from '@test/support/headlessApp';
+import { aPhoneWith } from '@test/support/signedInPhone';
 import { userPrefix } from '@/data/local/schema';
-import { signIn } from '../account/signIn';
+import { agendaOf } from '../session/agenda';
 
 const { entries } = simulateHistory({
   seed: 'damage',
@@ -20,11 +18,7 @@ const CUT_SHORT = '{"cut sho';
 
 /** Starts a phone on which this value has been damaged, and reads its whole history. */
 async function phoneWithDamageAt(key) {
-  const api = connectInProcess(createStandIn(jest.fn()));
-  await seedAccount(api, 'ada@example.com', { entries, days: [] });
-  const phone = await startHeadlessApp({ api, now: () => MONDAY });
-  await signIn(phone.app(), { email: 'ada@example.com', password: TEST_PASSWORD });
-  await phone.context().runSync();
+  const phone = await aPhoneWith(entries);
   phone.network.turn(false);
 
   const prefix = userPrefix(phone.context().userId);
@@ -66,4 +60,56 @@ it('tells the user of a damaged session', async () => {
   const phone = await phoneWithDamageAt(`session/${sessions[0].id}`);
 
   expect(phone.app().app.getState().notice.message).toMatch('damaged');
+});
+
+it('fetches a damaged session again', async () => {
+  const phone = await phoneWithDamageAt(`session/${sessions[0].id}`);
+  phone.network.turn(true);
+
+  await phone.sync();
+
+  expect(phone.reports()).toHaveLength(sessions.length);
+});
+
+describe('with a session open', () => {
+  async function restartWithDamageAt(phone, key) {
+    phone.services.storage.set(userPrefix(phone.context().userId) + key, CUT_SHORT);
+    await phone.restart();
+  }
+
+  it('its sets stay in view when the record of its progress is damaged', async () => {
+    const phone = await aPhoneWith(entries);
+    phone.network.turn(false);
+    phone.logASet();
+
+    await restartWithDamageAt(phone, 'activity');
+
+    expect(agendaOf(phone.state().open)).toMatchObject([
+      { liftId: 'goblet-squat', sets: [{ reps: 5 }] },
+    ]);
+  });
+
+  it('it is fetched again when it is damaged itself', async () => {
+    const phone = await aPhoneWith(entries);
+    phone.logASet();
+    await phone.sync();
+
+    await restartWithDamageAt(phone, `session/${phone.state().open.session.id}`);
+    await phone.sync();
+
+    expect(phone.state().open.session.sets).toMatchObject([{ reps: 5 }]);
+  });
+
+  it('it is still sent when the outbox is damaged', async () => {
+    const phone = await aPhoneWith([]);
+    phone.logASet();
+    const openSessionId = phone.state().open.session.id;
+
+    await restartWithDamageAt(phone, 'outbox');
+    await phone.sync();
+
+    expect(
+      (await phone.callServer(routes.downloadChanges, { openSessionId })).sessions,
+    ).toHaveLength(1);
+  });
 });

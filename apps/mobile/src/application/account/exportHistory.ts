@@ -10,6 +10,7 @@ import {
 import { entriesIn, monthsOf } from '@/data/local/indexes';
 import type { UserStorage } from '@/data/local/schema';
 import type { UserContext } from '../context';
+import { yieldThread } from '../yieldThread';
 import { CSV_HEADER, csvLinesOf } from './csv';
 
 export type ExportFormat = 'csv' | 'json';
@@ -22,7 +23,7 @@ async function mapMonths<Result>(
   const results = [];
   for (const month of monthsOf(storage)) {
     results.push(read(entriesIn(storage, month).sort(inHistoryOrder)));
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldThread();
   }
   return results;
 }
@@ -50,6 +51,7 @@ async function toJson({ storage, training }: UserContext): Promise<string> {
       .sort()
       .flatMap(key => storage.get(key)?.row ?? [])
       .map(toExportedDay),
+    fromNewerVersion: storage.keysUnder('unknown').flatMap(key => storage.get(key)?.row ?? []),
   });
 }
 

@@ -13,9 +13,11 @@ async function saveSignIn(
 ): Promise<void> {
   const { profile, ...account } = user;
   // Without a profile, the account has no history to wait for.
-  if (profile !== null) markForRestore(context.services, account.id);
+  if (profile !== null) markForRestore(context, account.id);
+
+  // The account goes first, so that a token is never found beside the account before it.
+  context.deviceStorage.setOrThrow('account', account);
   await context.services.tokenStore.write(token);
-  context.deviceStorage.set('account', account);
   openUser(context, { account, token, needsPassword: wasPasswordCleared });
 }
 

@@ -28,11 +28,9 @@ export function saveCardioSession(
 ): string {
   const { services, storage } = context;
   const session = newSession(context, date);
-  const log = { ...entry, id: services.newId(), replaces: null, loggedAt: services.clock.now() };
-  saveEditedSession(storage, { ...session, endedAt: session.startedAt, cardio: [log] }, [
-    session.id,
-    log.id,
-  ]);
+  const now = services.clock.now();
+  const log = { ...entry, id: services.newId(), replaces: null, loggedAt: now };
+  saveEditedSession(storage, { ...session, endedAt: session.startedAt, cardio: [log] }, now);
   return session.id;
 }
 

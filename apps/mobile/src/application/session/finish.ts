@@ -84,11 +84,8 @@ export function finishSession(context: UserContext): string | null {
   const at = open.progress.isBackdated
     ? session.at
     : nextEntryAt(context.training.getState().coach, session.at);
-  saveEditedSession(
-    context.storage,
-    { ...session, at, endedAt: endOf(open, context.services.clock.now()) },
-    [session.id],
-  );
+  const now = context.services.clock.now();
+  saveEditedSession(context.storage, { ...session, at, endedAt: endOf(open, now) }, now);
   close(context);
   return session.id;
 }

@@ -16,14 +16,10 @@ export function updateProgress(context: UserContext, changes: Partial<SessionPro
   context.training.setState({ open: { ...open, progress } });
 }
 
-export function idsIn({ sets = [], cardio = [], removedLogIds = [] }: LogChanges): string[] {
-  return [...logsOf({ sets, cardio }).map(({ id }) => id), ...removedLogIds];
-}
-
 export function changeLogs(context: UserContext, changes: LogChanges): void {
   const open = requireOpen(context);
   const session = withLogs(open.session, changes);
-  saveEditedSession(context.storage, session, idsIn(changes));
+  saveEditedSession(context.storage, session, context.services.clock.now());
   context.training.setState({ open: { ...open, session } });
 }
 
@@ -33,7 +29,7 @@ export function changePrescription(
 ): void {
   const open = requireOpen(context);
   const session = { ...open.session, ...changes };
-  saveEditedSession(context.storage, session, [session.id]);
+  saveEditedSession(context.storage, session, context.services.clock.now());
   context.training.setState({ open: { ...open, session } });
 }
 

@@ -3,10 +3,12 @@ import {
   easeBackChoice,
   instantAt,
   isAdapted,
+  maxBy,
   nextEntryAt,
   nextPlan,
   planToday,
   prescribe,
+  targetOf,
   type LiftId,
   type LocalDate,
   type Session,
@@ -41,7 +43,7 @@ export function newSession({ services, training }: UserContext, date: LocalDate)
 }
 
 function begin(
-  { storage, training }: UserContext,
+  { services, storage, training }: UserContext,
   session: Session,
   changes: Partial<SessionProgress>,
 ): void {
@@ -61,7 +63,7 @@ function begin(
     ...changes,
   };
   storage.set('activity', progress);
-  saveEditedSession(storage, session, [session.id]);
+  saveEditedSession(storage, session, services.clock.now());
   training.setState({ open: { session, progress } });
 }
 
@@ -99,5 +101,26 @@ export function startFreeSession(context: UserContext, liftId: LiftId, date: Loc
     isWarmedUp: true,
     addedLiftIds: [liftId],
     pickedLiftId: liftId,
+  });
+}
+
+/** For when the record of how it was going is lost. Its sets are stored apart, and are intact. */
+export function recoverOpenSession(context: UserContext): void {
+  const { storage, training } = context;
+  const { open } = training.getState();
+  if (open) return storage.set('activity', open.progress);
+
+  const sessions = storage.keysUnder('session').flatMap(key => storage.get(key)?.row ?? []);
+  const session = maxBy(
+    sessions.filter(({ endedAt }) => endedAt === null),
+    ({ at }) => at,
+  );
+  if (!session) return;
+
+  const liftIds = new Set(session.sets.map(({ liftId }) => liftId));
+  begin(context, session, {
+    isBackdated: session.startedAt === instantAt(session.date, BACKDATED_HOUR),
+    isWarmedUp: true,
+    addedLiftIds: [...liftIds].filter(liftId => !targetOf(session, liftId)),
   });
 }

@@ -2,25 +2,9 @@ import type { Unsubscribe } from '@/ports/phone';
 import type { UserContext } from '../context';
 import { isTemporary } from '../errors';
 import { requestSync } from '../refresh';
-import { download } from './download';
-import { upload } from './upload';
 
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 5 * 60_000;
-
-/** Downloads first, so that what is sent has been merged with the other phones' changes. */
-export async function syncOnce(context: UserContext): Promise<void> {
-  const { sync } = context;
-  sync.setState({ status: 'syncing' });
-  try {
-    await download(context);
-    await upload(context);
-    sync.setState({ status: 'idle', error: null });
-  } catch (error) {
-    sync.setState({ status: 'failed', error });
-    throw error;
-  }
-}
 
 /** Syncs whenever the phone comes online, and tries again after a temporary failure. */
 export function keepInSync(context: UserContext): Unsubscribe {

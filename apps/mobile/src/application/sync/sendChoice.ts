@@ -5,7 +5,8 @@ import type { Api } from '@/ports/api';
 /** The profile and enrollments have routes of their own. */
 export function sendChoice(api: Api, choice: Choice): Promise<unknown> {
   if (choice.kind === 'change_profile') {
-    return api(routes.updateMe, { id: choice.id, at: choice.at, ...choice.changes });
+    const { kind: _, changes, ...details } = choice;
+    return api(routes.updateMe, { ...details, ...changes });
   }
   if (choice.kind === 'start_program') return api(routes.enroll, choice);
   return api(routes.uploadChoices, { choices: [choice] });

@@ -1,6 +1,7 @@
 import type { ErrorLog, ErrorReport } from '@/ports/errors';
 import type { Clock } from '@/ports/phone';
 import type { KeyValueStore } from '@/ports/storage';
+import { createQueuedStore } from './queuedStore';
 import { DEVICE_PREFIX, type DeviceStorage } from './schema';
 import { createTypedStorage } from './typedStorage';
 
@@ -45,7 +46,11 @@ export function createErrorLog(store: KeyValueStore, clock: Clock): ErrorLog {
     reports = [...reports.filter(other => other !== earlier), report].slice(-REPORTS_KEPT);
   }
 
-  const storage: DeviceStorage = createTypedStorage(store, DEVICE_PREFIX, add);
+  const storage: DeviceStorage = createTypedStorage(
+    createQueuedStore(store, add),
+    DEVICE_PREFIX,
+    add,
+  );
   reports = storage.get('errors') ?? reports;
 
   return {
@@ -53,7 +58,7 @@ export function createErrorLog(store: KeyValueStore, clock: Clock): ErrorLog {
     reportError(error) {
       add(error);
       try {
-        storage.set('errors', reports);
+        storage.setOrThrow('errors', reports);
       } catch (storageError) {
         add(storageError);
       }

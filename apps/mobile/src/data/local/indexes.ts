@@ -8,7 +8,7 @@ function entryKeys(storage: UserStorage): EntryKey[] {
 }
 
 export function rowKeys(storage: UserStorage): RowKey[] {
-  return [...entryKeys(storage), ...storage.keysUnder('day')];
+  return [...entryKeys(storage), ...storage.keysUnder('day'), ...storage.keysUnder('unknown')];
 }
 
 /** What the month indexes should hold, found the slow way. It is used while one is damaged. */
@@ -39,7 +39,7 @@ function keysIn(storage: UserStorage, month: Month): EntryKey[] {
 }
 
 export function entriesIn(storage: UserStorage, month: Month): Entry[] {
-  // A session can be finished in a later month than the one that it was first listed under.
+  // An entry that has moved to another month stays listed under this one too.
   return keysIn(storage, month)
     .flatMap<Entry>(key => storage.get(key)?.row ?? [])
     .filter(entry => monthOf(entry.at) === month);
@@ -51,24 +51,4 @@ export function addToMonth(storage: UserStorage, month: Month, key: EntryKey): v
   const keys = isNewMonth ? [] : keysIn(storage, month);
   if (!keys.includes(key)) storage.set(`entries/${month}`, [...keys, key]);
   if (isNewMonth) storage.set('months', [...months, month].sort());
-}
-
-function isUnsynced(storage: UserStorage, key: RowKey): boolean {
-  return (storage.get(key)?.unsyncedIds.length ?? 0) > 0;
-}
-
-export function outboxOf(storage: UserStorage): RowKey[] {
-  return storage.get('outbox') ?? rowKeys(storage).filter(key => isUnsynced(storage, key));
-}
-
-export function addToOutbox(storage: UserStorage, key: RowKey): void {
-  const outbox = outboxOf(storage);
-  if (!outbox.includes(key)) storage.set('outbox', [...outbox, key]);
-}
-
-export function pruneOutbox(storage: UserStorage): void {
-  storage.set(
-    'outbox',
-    outboxOf(storage).filter(key => isUnsynced(storage, key)),
-  );
 }

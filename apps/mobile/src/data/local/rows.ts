@@ -1,16 +1,21 @@
 import {
   blankDay,
   editFields,
+  editSession,
+  isReplayed,
   monthOf,
   type Choice,
+  type Entry,
   type Instant,
   type LocalDate,
   type ReadinessDay,
   type Session,
 } from '@rung/domain';
-import { addToMonth, addToOutbox } from './indexes';
-import type { UserStorage } from './schema';
+import type { OpenSession } from '@/types/session';
+import { addToMonth } from './indexes';
+import type { EntryKey, UserStorage } from './schema';
 import { invalidateMonth, writeAndReplay } from './storedReplay';
+import { addToOutbox } from './syncState';
 
 export function readSession(storage: UserStorage, id: string): Session | null {
   return storage.get(`session/${id}`)?.row ?? null;
@@ -20,75 +25,84 @@ export function readDay(storage: UserStorage, date: LocalDate): ReadinessDay {
   return storage.get(`day/${date}`)?.row ?? blankDay(date);
 }
 
-/** `changedIds` names the logs that changed, or the session itself for anything else in it. */
-export function saveEditedSession(
-  storage: UserStorage,
-  session: Session,
-  changedIds: string[],
-): void {
-  const key = `session/${session.id}` as const;
-  const unsyncedIds = [...new Set([...(storage.get(key)?.unsyncedIds ?? []), ...changedIds])];
+export function readOpenSession(storage: UserStorage): OpenSession | null {
+  const progress = storage.get('activity');
+  const session = progress && readSession(storage, progress.sessionId);
+  return progress && session?.endedAt === null ? { session, progress } : null;
+}
 
+/** Call before a stored entry is replaced. Its next version may be in another month. */
+function invalidateStoredEntry(storage: UserStorage, key: EntryKey): void {
+  const entry = storage.get(key)?.row;
+  if (entry && isReplayed(entry)) invalidateMonth(storage, monthOf(entry.at));
+}
+
+/** What differs from the stored session counts as edited now. Remove a log with `withLogs`. */
+export function saveEditedSession(storage: UserStorage, edited: Session, now: Instant): void {
+  const key = `session/${edited.id}` as const;
+  const session = editSession(readSession(storage, edited.id) ?? edited, edited, now);
   function write(): void {
     addToMonth(storage, monthOf(session.at), key);
-    addToOutbox(storage, key);
-    storage.set(key, { row: session, unsyncedIds, refusal: null });
+    addToOutbox(storage, [key]);
+    storage.setOrThrow(key, { row: session, refusal: null });
   }
 
-  if (session.endedAt === null) write();
-  else writeAndReplay(storage, session, write);
-}
-
-/** What this phone has changed in the session stays unsynced. */
-export function saveDownloadedSession(storage: UserStorage, session: Session): void {
-  const key = `session/${session.id}` as const;
-  const unsyncedIds = storage.get(key)?.unsyncedIds ?? [];
-  invalidateMonth(storage, monthOf(session.at));
-  addToMonth(storage, monthOf(session.at), key);
-  storage.set(key, { row: session, unsyncedIds, refusal: null });
-}
-
-function invalidateMonthOfSession(storage: UserStorage, id: string): void {
-  const session = readSession(storage, id);
-  if (session && session.endedAt !== null) invalidateMonth(storage, monthOf(session.at));
-}
-
-export function saveDeletion(storage: UserStorage, id: string): void {
-  invalidateMonthOfSession(storage, id);
-  addToOutbox(storage, `session/${id}`);
-  storage.set(`session/${id}`, { row: null, unsyncedIds: [id], refusal: null });
-}
-
-export function saveDownloadedDeletion(storage: UserStorage, id: string): void {
-  invalidateMonthOfSession(storage, id);
-  storage.set(`session/${id}`, { row: null, unsyncedIds: [], refusal: null });
+  if (session.endedAt === null) return write();
+  invalidateStoredEntry(storage, key);
+  writeAndReplay(storage, session, write);
 }
 
 export function saveChoice(storage: UserStorage, choice: Choice): void {
   const key = `choice/${choice.id}` as const;
+  invalidateStoredEntry(storage, key);
   writeAndReplay(storage, choice, () => {
     addToMonth(storage, monthOf(choice.at), key);
-    addToOutbox(storage, key);
-    storage.set(key, { row: choice, unsyncedIds: [choice.id], refusal: null });
+    addToOutbox(storage, [key]);
+    storage.setOrThrow(key, { row: choice, refusal: null });
   });
 }
 
+export function saveDeletion(storage: UserStorage, id: string): void {
+  invalidateStoredEntry(storage, `session/${id}`);
+  addToOutbox(storage, [`session/${id}`]);
+  storage.setOrThrow(`session/${id}`, { row: null, refusal: null });
+}
+
+export function saveEditedDay(storage: UserStorage, edited: ReadinessDay, now: Instant): void {
+  const row = editFields(readDay(storage, edited.date), edited, now);
+  addToOutbox(storage, [`day/${row.date}`]);
+  storage.setOrThrow(`day/${row.date}`, { row, refusal: null });
+}
+
+/** For a score or a health store's readings, which can be worked out again if they are lost. */
+export function saveDerivedDay(storage: UserStorage, derived: ReadinessDay, now: Instant): void {
+  const row = editFields(readDay(storage, derived.date), derived, now);
+  addToOutbox(storage, [`day/${row.date}`]);
+  storage.set(`day/${row.date}`, { row, refusal: null });
+}
+
+function prepareForEntry(storage: UserStorage, key: EntryKey, { at }: Entry): void {
+  invalidateStoredEntry(storage, key);
+  invalidateMonth(storage, monthOf(at));
+  addToMonth(storage, monthOf(at), key);
+}
+
+export function saveDownloadedSession(storage: UserStorage, session: Session): void {
+  prepareForEntry(storage, `session/${session.id}`, session);
+  storage.set(`session/${session.id}`, { row: session, refusal: null });
+}
+
 export function saveDownloadedChoice(storage: UserStorage, choice: Choice): void {
-  const key = `choice/${choice.id}` as const;
-  invalidateMonth(storage, monthOf(choice.at));
-  addToMonth(storage, monthOf(choice.at), key);
-  storage.set(key, { row: choice, unsyncedIds: [], refusal: null });
+  prepareForEntry(storage, `choice/${choice.id}`, choice);
+  storage.set(`choice/${choice.id}`, { row: choice, refusal: null });
 }
 
-export function saveEditedDay(storage: UserStorage, day: ReadinessDay, now: Instant): void {
-  saveUnsyncedDay(storage, editFields(readDay(storage, day.date), day, now));
-}
-
-export function saveUnsyncedDay(storage: UserStorage, day: ReadinessDay): void {
-  addToOutbox(storage, `day/${day.date}`);
-  storage.set(`day/${day.date}`, { row: day, unsyncedIds: [day.date], refusal: null });
+export function saveDownloadedDeletion(storage: UserStorage, id: string): void {
+  invalidateStoredEntry(storage, `session/${id}`);
+  storage.set(`session/${id}`, { row: null, refusal: null });
+  storage.remove(`unknown/session/${id}`);
 }
 
 export function saveDownloadedDay(storage: UserStorage, day: ReadinessDay): void {
-  storage.set(`day/${day.date}`, { row: day, unsyncedIds: [], refusal: null });
+  storage.set(`day/${day.date}`, { row: day, refusal: null });
 }

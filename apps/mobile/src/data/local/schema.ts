@@ -24,33 +24,41 @@ export type DeviceStorage = TypedStorage<{
   errors: ErrorReport[];
 }>;
 
-/** A row and its "not synced yet" mark are one value, so that no crash can separate them. */
-type Synced<Row> = {
+type StoredRow<Row> = {
   row: Row;
-  /** What the server has not confirmed: the row's own id, and for a session the ids of logs. */
-  unsyncedIds: string[];
-  /** Why the server turned the last upload down. */
+  /** Why the server turned this version of it down. */
   refusal: string | null;
 };
 
-export type SyncPoint = { epoch: string | null; cursor: number; isRestoring: boolean };
+/** How far the phone has downloaded, and from which copy of the history. */
+export type SyncPoint = {
+  epoch: string | null;
+  lastWriteId?: string;
+  cursor: number;
+  isRestoring: boolean;
+};
 
-export type SessionKey = `session/${string}`;
+type SessionKey = `session/${string}`;
 type ChoiceKey = `choice/${string}`;
 type DayKey = `day/${LocalDate}`;
+/** Ends in the key that the record would have, like `unknown/session/<id>`. */
+type UnknownKey = `unknown/${string}`;
 export type EntryKey = SessionKey | ChoiceKey;
-export type RowKey = EntryKey | DayKey;
+export type RowKey = EntryKey | DayKey | UnknownKey;
 
 export type UserSchema = {
   // The truth. A deleted session stays as a null row, so that its deletion can be synced.
-  [key: SessionKey]: Synced<Session | null>;
-  [key: ChoiceKey]: Synced<Choice>;
-  [key: DayKey]: Synced<ReadinessDay>;
+  [key: SessionKey]: StoredRow<Session | null>;
+  [key: ChoiceKey]: StoredRow<Choice>;
+  [key: DayKey]: StoredRow<ReadinessDay>;
+  /** From a later release, as it came. */
+  [key: UnknownKey]: StoredRow<object>;
+  /** The rows of which the server may lack something. It may name too many. */
+  outbox: RowKey[];
 
   // Indexes, which can be rebuilt from the keys above. They may name rows that do not exist.
   months: Month[];
   [key: `entries/${Month}`]: EntryKey[];
-  outbox: RowKey[];
 
   // The replay of the history, which can be rebuilt too: month by month, and what it all comes to.
   [key: `reports/${Month}`]: Report[];
@@ -78,4 +86,9 @@ export const DEVICE_PREFIX = 'device/';
 
 export function userPrefix(userId: string): string {
   return `user/${userId}/`;
+}
+
+/** The id of a session or a choice, or the date of a day. */
+export function idIn(key: RowKey): string {
+  return key.slice(key.lastIndexOf('/') + 1);
 }

@@ -1,22 +1,34 @@
-import type { KeyValueStore } from '@/ports/storage';
+import type { QueuedStore } from './queuedStore';
+
+export type Damage = { key: string; text: string };
 
 /** A part of the phone's storage, under its own prefix, that holds typed values as JSON. */
 export type TypedStorage<Schema> = {
   /** Null for a value that is missing or damaged. */
   get: <Key extends keyof Schema & string>(key: Key) => Schema[Key] | null;
+  /** While the storage is full, the value is held in memory. */
   set: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
+  /** For the user's own work, which must not seem to be saved when it is not. */
+  setOrThrow: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
   remove: (key: keyof Schema & string) => void;
   /** Moves a damaged value under `damaged/`, where nothing reads it. */
-  quarantine: (key: string) => void;
+  quarantine: (damage: Damage) => void;
   /** Takes time in proportion to all that is stored, so it is not for the training path. */
   keysUnder: <Folder extends string>(folder: Folder) => `${Folder}/${string}`[];
   clear: () => void;
 };
 
+export function isKeyUnder<Folder extends string>(
+  folder: Folder,
+  key: string,
+): key is `${Folder}/${string}` {
+  return key.startsWith(`${folder}/`);
+}
+
 export function createTypedStorage<Schema>(
-  store: KeyValueStore,
+  store: QueuedStore,
   prefix: string,
-  onDamage: (error: unknown, key: string) => void,
+  onDamage: (error: unknown, damage: Damage) => void,
 ): TypedStorage<Schema> {
   const ownKeys = (): string[] =>
     store
@@ -32,19 +44,19 @@ export function createTypedStorage<Schema>(
         // Only `set` writes here, so text that parses has the type of its key.
         return JSON.parse(text) as Schema[typeof key];
       } catch (error) {
-        onDamage(error, key);
+        onDamage(error, { key, text });
         return null;
       }
     },
     set: (key, value) => store.set(prefix + key, JSON.stringify(value)),
+    setOrThrow: (key, value) => store.setOrThrow(prefix + key, JSON.stringify(value)),
     remove: key => void store.remove(prefix + key),
-    quarantine(key) {
-      const text = store.getString(prefix + key);
-      if (text !== undefined) store.set(`${prefix}damaged/${key}`, text);
-      store.remove(prefix + key);
+    quarantine({ key, text }) {
+      store.set(`${prefix}damaged/${key}`, text);
+      // A good value may have been written since the damage was found.
+      if (store.getString(prefix + key) === text) store.remove(prefix + key);
     },
-    keysUnder: folder =>
-      ownKeys().filter((key): key is `${typeof folder}/${string}` => key.startsWith(`${folder}/`)),
+    keysUnder: folder => ownKeys().filter(key => isKeyUnder(folder, key)),
     clear: () => ownKeys().forEach(key => store.remove(prefix + key)),
   };
 }

@@ -1,6 +1,6 @@
 import { ApiError, errorSchema, hasBody, pathOf, type Route } from '@rung/contract';
 import axios, { isAxiosError, type CreateAxiosDefaults } from 'axios';
-import { NetworkError, type Api } from '@/ports/api';
+import { NetworkError, UnknownReplyError, type Api } from '@/ports/api';
 
 const TIMEOUT_MS = 15_000;
 
@@ -16,7 +16,11 @@ export function readReply<Reply>(
   } catch (error) {
     throw new NetworkError(error);
   }
-  if (status < 300) return route.reply.parse(body);
+  if (status < 300) {
+    const reply = route.reply.safeParse(body);
+    if (!reply.success) throw new UnknownReplyError(reply.error);
+    return reply.data;
+  }
 
   const { data, error } = errorSchema.safeParse(body);
   throw data ? new ApiError(status, data.message, data) : new NetworkError(error);

@@ -1,4 +1,10 @@
-import type { CardioLog, LocalDate, LogChanges, Session } from '@rung/domain';
+import {
+  withFormChanges,
+  type CardioLog,
+  type LocalDate,
+  type LogChanges,
+  type Session,
+} from '@rung/domain';
 import { useState, type ReactNode } from 'react';
 import { withFacts, type CardioFacts } from '@/application/cardio/log';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -26,12 +32,13 @@ export function CorrectCardioSheet({
   onClose,
 }: CorrectCardioSheetProps): ReactNode {
   const today = useToday();
+  const [opened] = useState(log);
   const [date, setDate] = useState(session.date);
   const [logToMove, setLogToMove] = useState<CardioLog | null>(null);
   const isMoved = date !== session.date;
 
   function save(facts: CardioFacts): void {
-    const corrected = withFacts(log, facts);
+    const corrected = withFormChanges(log, opened, withFacts(opened, facts));
     if (isMoved) setLogToMove(corrected);
     else onChange({ cardio: [corrected] });
   }

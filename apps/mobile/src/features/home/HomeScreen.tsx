@@ -16,6 +16,7 @@ import { CoachSection } from './CoachSection';
 import { HomeHeader } from './HomeHeader';
 import { QueuedLifts } from './QueuedLifts';
 import { TodayCard } from './TodayCard';
+import { UpdateNote } from './UpdateNote';
 import { useTodaysPlan } from './useTodaysPlan';
 import { WeekStrip } from './WeekStrip';
 
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
       <ScrollView>
         <HomeHeader plan={plan} />
         <View className="gap-3 px-gutter pt-3 pb-6">
+          <UpdateNote />
           <WeekStrip />
           <TodayCard plan={plan} />
           <OffersRow />

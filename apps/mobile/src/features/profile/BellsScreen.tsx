@@ -1,4 +1,4 @@
-import { differencesBetween, replay } from '@rung/domain';
+import { differencesBetween, replay, withBellChanges } from '@rung/domain';
 import { Button, FieldError, Intro, Screen, Section } from '@rung/ui';
 import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,10 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
   const initialKg = [...coach.profile.bellsKg.filter(kg => !addKg.includes(kg)), ...addKg].sort(
     (a, b) => a - b,
   );
-  const [bellsKg, setBellsKg] = useState(initialKg);
+  // Only the user's changes are kept here, so that a bell from another phone joins the list.
+  const [edit, setEdit] = useState({ beforeKg: initialKg, afterKg: initialKg });
+  const bellsKg = withBellChanges(initialKg, edit.beforeKg, edit.afterKg);
+  const setBellsKg = (afterKg: number[]): void => setEdit({ beforeKg: initialKg, afterKg });
   const preview = replay(coach, [
     { kind: 'change_profile', changes: { bellsKg }, id: 'preview', at: coach.lastEntryAt },
   ]).coach;

@@ -1,6 +1,13 @@
-import { amountOf, LIFTS, type LogChanges, type Session, type SetLog } from '@rung/domain';
-import type { ReactNode } from 'react';
-import { correctedSet } from '@/application/session/sets';
+import {
+  amountOf,
+  LIFTS,
+  withFormChanges,
+  type LogChanges,
+  type Session,
+  type SetLog,
+} from '@rung/domain';
+import { useState, type ReactNode } from 'react';
+import { correctedSet, type SetEntry } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
 import { nameSet } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
@@ -20,13 +27,17 @@ export function CorrectSetSheet({
   onChange,
   onClose,
 }: CorrectSetSheetProps): ReactNode {
+  const [opened] = useState(set);
+  const save = (entry: SetEntry): void =>
+    onChange({ sets: [withFormChanges(set, opened, correctedSet(session, opened, entry))] });
+
   return (
     <Sheet title={joinWithDots(LIFTS[set.exerciseId].name, nameSet(set))} onClose={onClose}>
       <SetForm
         session={session}
         liftId={set.liftId}
         initial={{ amount: amountOf(set), loadKg: set.loadKg, effort: set.effort }}
-        onSubmit={entry => onChange({ sets: [correctedSet(session, set, entry)] })}
+        onSubmit={save}
       />
       <RemoveLogButton session={session} log={set} onChange={onChange} />
     </Sheet>

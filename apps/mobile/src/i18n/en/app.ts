@@ -1,6 +1,14 @@
 export const app = {
   damagedRecord:
-    'One stored record was damaged and has been set aside. The rest of your training is intact.',
+    'One stored record was damaged. Rung rebuilds it, or fetches it again if it had synced.',
+  storageFull:
+    'This phone’s storage is full. Your history is safe, but free some space to log more.',
+  notSaved:
+    'That was not saved, because this phone’s storage is full. Free some space and try again.',
+  needsUpdate: 'Update Rung to see this. It uses something that this version does not know.',
+  unknownRecords:
+    'Update Rung to see all your training. Part of it comes from a newer version, and is kept safe until then.',
+  clockWasAhead: 'Some training was logged with a clock that ran ahead, and has been moved back.',
   tabs: {
     Home: 'Home',
     Programs: 'Programs',

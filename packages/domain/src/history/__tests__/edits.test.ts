@@ -1,4 +1,4 @@
-import { editFields, mergeFields } from '../edits.ts';
+import { editFields, mergeFields, withFormChanges } from '../edits.ts';
 
 const logged = { reps: 5, effort: 7 };
 
@@ -37,5 +37,14 @@ describe('merging two copies', () => {
 
   it('keeps a field that only one copy has', () => {
     expect(mergeFields(corrected, { ...logged, note: 'Grip slipped' }).note).toBe('Grip slipped');
+  });
+});
+
+it('a form that was left open saves only what was changed in it', () => {
+  const reratedMeanwhile = { reps: 5, effort: 10 };
+
+  expect(withFormChanges(reratedMeanwhile, logged, { reps: 9, effort: 7 })).toEqual({
+    reps: 9,
+    effort: 10,
   });
 });

@@ -64,6 +64,7 @@ it('syncs as soon as the phone is online again', async () => {
   await passSeconds(1);
 
   network.turn(true);
+  await passSeconds(0);
 
   expect(triedAtS).toEqual([0, 2]);
 });

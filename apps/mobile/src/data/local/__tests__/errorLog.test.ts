@@ -65,6 +65,6 @@ it('keeps reports in memory when storage is full', () => {
 
   expect(log.readErrorReports().map(report => report.summary)).toEqual([
     'Error: Offline',
-    'Error: Disk full',
+    'StorageFullError: A value could not be stored. (Error: Disk full)',
   ]);
 });

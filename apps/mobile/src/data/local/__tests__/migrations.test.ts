@@ -1,14 +1,15 @@
+import { mergeSessions } from '@rung/domain';
 import { createMemoryStorage } from '@test/fakes/storage';
 import format1 from '@test/fixtures/format-1/phone.json';
+import { aSessionOf, aTarget, MONDAY } from '@test/support/builders';
 import { runUntilKilled } from '@test/support/killing';
 import { migrateStorage, NewerFormatError } from '../migrations';
-import { DEVICE_PREFIX } from '../schema';
-import { createTypedStorage } from '../typedStorage';
+import { createQueuedStore } from '../queuedStore';
 
 const phoneInFormat1 = () => createMemoryStorage(Object.entries(format1));
 const contentsOf = store =>
   Object.fromEntries(store.getAllKeys().map(key => [key, store.getString(key)]));
-const migrate = store => migrateStorage(store, createTypedStorage(store, DEVICE_PREFIX, jest.fn()));
+const migrate = store => migrateStorage(createQueuedStore(store, jest.fn()), MONDAY, jest.fn());
 
 it('records the format that it has reached', () => {
   const store = phoneInFormat1();
@@ -24,6 +25,27 @@ it('drops the replay that format 1 stored', () => {
   migrate(store);
 
   expect(store.getAllKeys().filter(key => /coach\/|staleMonths/.test(key))).toEqual([]);
+});
+
+describe('a change that format 1 had not sent', () => {
+  const onServer = aSessionOf(aTarget());
+  const [first, second] = onServer.sets;
+
+  function repsAfterSync(sets) {
+    const key = `user/ada/session/${onServer.id}`;
+    const stored = { row: { ...onServer, sets }, unsyncedIds: [first.id], refusal: null };
+    const store = createMemoryStorage([[key, JSON.stringify(stored)]]);
+    migrate(store);
+    return mergeSessions(onServer, JSON.parse(store.getString(key)).row).sets.map(set => set.reps);
+  }
+
+  it('still corrects a set', () => {
+    expect(repsAfterSync([{ ...first, reps: 9 }, second])).toEqual([9, 5]);
+  });
+
+  it('still removes a set', () => {
+    expect(repsAfterSync([second])).toEqual([5]);
+  });
 });
 
 it('ends the same at whichever write the app is killed', () => {

@@ -8,11 +8,12 @@ import {
   withLogs,
 } from '@rung/domain';
 import { createMemoryStorage } from '@test/fakes/storage';
-import { anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { anId, aProfile, aSessionOf, aTarget, MONDAY } from '@test/support/builders';
 import { storedEntries } from '@test/support/headlessApp';
 import { runUntilKilled } from '@test/support/killing';
 import { openHistory } from '../history';
 import { monthsOf } from '../indexes';
+import { createQueuedStore } from '../queuedStore';
 import {
   saveChoice,
   saveDeletion,
@@ -34,7 +35,7 @@ const sessions = entries.filter(isSession);
 function openStorage(store = createMemoryStorage()) {
   return {
     store,
-    storage: createTypedStorage(store, 'ada/', error => {
+    storage: createTypedStorage(createQueuedStore(store, jest.fn()), 'ada/', error => {
       throw error;
     }),
   };
@@ -73,7 +74,7 @@ it('gives the same when the entries are added one by one', () => {
 
   for (const entry of entries) {
     if (isChoice(entry)) saveChoice(storage, entry);
-    else saveEditedSession(storage, entry, [entry.id]);
+    else saveEditedSession(storage, entry, MONDAY);
   }
 
   expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
@@ -88,10 +89,9 @@ it('reads one value when nothing has changed', () => {
 it('reads no other session when one is finished', () => {
   const { store, storage } = storedHistory();
   const session = aSessionOf(aTarget(), {}, { at: Date.UTC(2027, 0, 20) });
-  storage.set('outbox', []);
 
   const keys = keysReadBy(store, () => {
-    saveEditedSession(storage, session, [session.id]);
+    saveEditedSession(storage, session, MONDAY);
     updateReplay(storage);
   });
 
@@ -152,10 +152,11 @@ it('agrees with the stored sessions at whichever write of a correction the app i
   for (let writes = 0, isDone = false; !isDone; writes += 1) {
     const { store, storage } = storedHistory();
     isDone = runUntilKilled(store, writes, () => {
-      saveEditedSession(storage, withLogs(first, { removedLogIds: [removedId] }), [removedId]);
+      saveEditedSession(storage, withLogs(first, { removedLogIds: [removedId] }), MONDAY);
       updateReplay(storage);
     });
 
-    expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, storedEntries(storage)));
+    const restarted = openStorage(store).storage;
+    expect(replayIn(restarted)).toEqual(replay(INITIAL_COACH_STATE, storedEntries(restarted)));
   }
 });

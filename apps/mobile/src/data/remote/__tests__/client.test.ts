@@ -25,5 +25,7 @@ it.each([
 });
 
 it('does not blame the network for a reply of the wrong shape', async () => {
-  await expect(getEntitlementWith(replying(200, '{}'))).rejects.toMatchObject({ name: 'ZodError' });
+  await expect(getEntitlementWith(replying(200, '{}'))).rejects.toMatchObject({
+    name: 'UnknownReplyError',
+  });
 });

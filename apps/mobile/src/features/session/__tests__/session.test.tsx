@@ -97,7 +97,7 @@ describe('logging a set', () => {
     });
 
     it('says that it failed', () => {
-      expect(screen.getByText(/did not go through/)).toBeOnTheScreen();
+      expect(screen.getByText(/not saved, because this phone’s storage is full/)).toBeOnTheScreen();
     });
 
     it('keeps the sheet open', () => {

@@ -1,9 +1,12 @@
 import {
   blankDay,
   editFields,
+  editSession,
   groupBy,
+  isEmptySession,
   LIMITS,
   mergeFields,
+  mergeSessions,
   withLogs,
   type Instant,
   type ReadinessDay,
@@ -14,28 +17,24 @@ import type { ItemErrors, SaveItems } from '../batch.ts';
 import { ITEM_ERRORS } from '../errors.ts';
 import { idsInUpload, type SessionEdit, type SessionUpload, type SetUpload } from '../sync.ts';
 
-/** A download covers this many revisions, so it holds at most this many rows. */
-const REVISIONS_PER_PAGE = 400;
-
-export function nextCursor(after: number, latest: number): number {
-  return Math.min(after + REVISIONS_PER_PAGE, latest);
-}
+/** How a batch of uploads arrived. */
+export type Arrival = { hasEditTimes: boolean; at: Instant };
 
 /** What a server holds under the ids that one user's uploads name. */
 export type StoredSessions = {
   userId: string;
   sessions: Map<string, Session>;
   deletedSessionIds: Set<string>;
+  /** Removed under the first release, whose sessions did not list them. */
   removedLogIds: Set<string>;
   /** Where each id of a session or a log is in use, by any user. */
   owners: Map<string, { userId: string; sessionId: string }>;
 };
 
-/** What a server must store for a batch of uploads. */
+/** What a server must store for a batch of uploads. A repeat gives nothing. */
 type MergedUploads = {
   sessions: Session[];
   deletedSessionIds: string[];
-  removedLogIds: string[];
   errors: ItemErrors<SessionUpload>;
 };
 
@@ -46,46 +45,51 @@ function usesTakenId({ userId, owners }: StoredSessions, upload: SessionUpload):
   });
 }
 
-function hasTooManyLogs({ sets, cardio }: Session): boolean {
-  return sets.length > LIMITS.setsInSession.max || cardio.length > LIMITS.cardioInSession.max;
+function faultIn({ startedAt, endedAt, sets, cardio, removedLogIds = [] }: Session): string | null {
+  if (endedAt !== null && endedAt < startedAt) return 'A session cannot end before it starts.';
+  const isFull =
+    Math.max(sets.length, removedLogIds.length) > LIMITS.setsInSession.max ||
+    cardio.length > LIMITS.cardioInSession.max;
+  return isFull ? ITEM_ERRORS.sessionFull : null;
 }
 
-function mergeEdit(stored: StoredSessions, edit: SessionEdit): Session {
-  const { sets, cardio, removedLogIds, isDeleted: _, ...details } = edit;
-  const before = stored.sessions.get(edit.id) ?? { ...details, sets: [], cardio: [] };
-  // Once a session is completed, only its logs can change.
-  const session = before.endedAt === null ? { ...before, ...details } : before;
-  const isKept = ({ id }: { id: string }): boolean => !stored.removedLogIds.has(id);
-
-  return withLogs(session, {
-    sets: sets.filter(isKept),
-    cardio: cardio.filter(isKept),
-    removedLogIds,
-  });
+/** Two phones can each remove a different log, and between them leave none. */
+function isEmptied(session: Session): boolean {
+  return session.endedAt !== null && session.removedLogIds !== undefined && isEmptySession(session);
 }
 
-/** A deletion beats any edit, however late that arrives. Otherwise the last version of a log wins. */
-export function mergeUploads(stored: StoredSessions, uploads: SessionUpload[]): MergedUploads {
-  const merged: MergedUploads = {
-    sessions: [],
-    deletedSessionIds: [],
-    removedLogIds: [],
-    errors: new Map(),
-  };
+function mergeEdit(stored: StoredSessions, edit: SessionEdit, arrival: Arrival): Session {
+  const { isDeleted: _, removedLogIds = [], ...session } = edit;
+  const removedEarlier = idsInUpload(edit).filter(id => stored.removedLogIds.has(id));
+  const sent = withLogs(session, { removedLogIds: [...removedLogIds, ...removedEarlier] });
 
+  const before = stored.sessions.get(edit.id);
+  if (!before) return sent;
+  if (arrival.hasEditTimes || before.endedAt === null) return mergeSessions(before, sent);
+
+  // The first release sends the logs that it changed, with its own old copy of everything else.
+  const logs = { sets: sent.sets, cardio: sent.cardio, removedLogIds: sent.removedLogIds };
+  return editSession(before, { ...before, ...logs }, arrival.at);
+}
+
+/** A deletion beats any edit, however late that arrives. */
+export function mergeUploads(
+  stored: StoredSessions,
+  uploads: SessionUpload[],
+  arrival: Arrival,
+): MergedUploads {
+  const merged: MergedUploads = { sessions: [], deletedSessionIds: [], errors: new Map() };
   for (const upload of uploads.filter(({ id }) => !stored.deletedSessionIds.has(id))) {
     if (usesTakenId(stored, upload)) {
       merged.errors.set(upload, ITEM_ERRORS.idTaken);
     } else if (upload.isDeleted) {
       merged.deletedSessionIds.push(upload.id);
     } else {
-      const session = mergeEdit(stored, upload);
-      if (hasTooManyLogs(session)) {
-        merged.errors.set(upload, ITEM_ERRORS.sessionFull);
-      } else {
-        merged.sessions.push(session);
-        merged.removedLogIds.push(...upload.removedLogIds);
-      }
+      const session = mergeEdit(stored, upload, arrival);
+      const fault = faultIn(session);
+      if (fault) merged.errors.set(upload, fault);
+      else if (isEmptied(session)) merged.deletedSessionIds.push(upload.id);
+      else if (!dequal(session, stored.sessions.get(upload.id))) merged.sessions.push(session);
     }
   }
   return merged;
@@ -101,7 +105,7 @@ export async function saveSetsAsEdits(
   for (const [id, ofSession] of groupBy(sets, set => set.sessionId)) {
     const session = storedSessions.find(stored => stored.id === id);
     const logs = ofSession.map(({ sessionId: _, ...log }) => log);
-    if (session) edits.set(id, { ...session, sets: logs, cardio: [], removedLogIds: [] });
+    if (session) edits.set(id, { ...session, sets: logs, cardio: [] });
   }
   const editErrors = await saveEdits([...edits.values()]);
 
@@ -113,9 +117,6 @@ export async function saveSetsAsEdits(
   }
   return errors;
 }
-
-/** How a batch of uploads arrived. */
-export type Arrival = { hasEditTimes: boolean; at: Instant };
 
 /** The days that a server must store for a batch of uploads. A repeat gives none. */
 export function mergeDayUploads(

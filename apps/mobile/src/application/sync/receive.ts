@@ -1,0 +1,104 @@
+import { isKnownChoice, isKnownDay, isKnownSession, type ChangesPage } from '@rung/contract';
+import {
+  mergeChoices,
+  mergeFields,
+  mergeSessions,
+  type Choice,
+  type ReadinessDay,
+  type Session,
+} from '@rung/domain';
+import { dequal } from 'dequal/lite';
+import {
+  readSession,
+  saveDownloadedChoice,
+  saveDownloadedDay,
+  saveDownloadedDeletion,
+  saveDownloadedSession,
+} from '@/data/local/rows';
+import type { RowKey, UserStorage } from '@/data/local/schema';
+import { addToOutbox, outboxOf, removeFromOutbox } from '@/data/local/syncState';
+import type { UserContext } from '../context';
+
+/** How the server's copy of a row compared with the phone's. */
+export type Receipt = { key: RowKey; wasPhoneBehind: boolean; isServerBehind: boolean };
+
+function compare<Row>(key: RowKey, local: Row | undefined, remote: Row, merged: Row): Receipt {
+  return { key, wasPhoneBehind: !dequal(merged, local), isServerBehind: !dequal(merged, remote) };
+}
+
+export function receiveSession(storage: UserStorage, remote: Session): Receipt {
+  const key = `session/${remote.id}` as const;
+  const local = storage.get(key)?.row;
+  if (local === null) return { key, wasPhoneBehind: false, isServerBehind: true };
+
+  const merged = local ? mergeSessions(remote, local) : remote;
+  const receipt = compare(key, local, remote, merged);
+  if (receipt.wasPhoneBehind) saveDownloadedSession(storage, merged);
+  return receipt;
+}
+
+export function receiveChoice(storage: UserStorage, remote: Choice): Receipt {
+  const key = `choice/${remote.id}` as const;
+  const local = storage.get(key)?.row;
+  const merged = local ? mergeChoices(remote, local) : remote;
+  const receipt = compare(key, local, remote, merged);
+  if (receipt.wasPhoneBehind) saveDownloadedChoice(storage, merged);
+  return receipt;
+}
+
+export function receiveDay(storage: UserStorage, remote: ReadinessDay): Receipt {
+  const key = `day/${remote.date}` as const;
+  const local = storage.get(key)?.row;
+  const merged = local ? mergeFields(remote, local) : remote;
+  const receipt = compare(key, local, remote, merged);
+  if (receipt.wasPhoneBehind) saveDownloadedDay(storage, merged);
+  return receipt;
+}
+
+function receiveDeletion(storage: UserStorage, id: string): Receipt {
+  const wasPhoneBehind = readSession(storage, id) !== null;
+  saveDownloadedDeletion(storage, id);
+  return { key: `session/${id}`, wasPhoneBehind, isServerBehind: false };
+}
+
+/** It cannot be merged here, so a copy that is waiting to be sent is left for the server to merge. */
+function receiveUnknown({ storage, sync }: UserContext, knownKey: RowKey, remote: object): Receipt {
+  const key = `unknown/${knownKey}` as const;
+  const isServerBehind = outboxOf(storage).includes(key);
+  if (!isServerBehind) storage.set(key, { row: remote, refusal: null });
+  sync.setState({ unknownRecords: 'some' });
+  return { key, wasPhoneBehind: false, isServerBehind };
+}
+
+/** Merges a page into the phone's history, and says whether that changed. Most only echo an upload. */
+export function receivePage(context: UserContext, page: ChangesPage): boolean {
+  const { storage } = context;
+  const receipts = [
+    ...page.choices.map(row =>
+      isKnownChoice(row)
+        ? receiveChoice(storage, row)
+        : receiveUnknown(context, `choice/${row.id}`, row),
+    ),
+    ...page.sessions.map(row =>
+      isKnownSession(row)
+        ? receiveSession(storage, row)
+        : receiveUnknown(context, `session/${row.id}`, row),
+    ),
+    ...page.days.map(row =>
+      isKnownDay(row) ? receiveDay(storage, row) : receiveUnknown(context, `day/${row.date}`, row),
+    ),
+    ...page.deletedSessionIds.map(id => receiveDeletion(storage, id)),
+  ];
+
+  const keysWhere = (test: (receipt: Receipt) => boolean): RowKey[] =>
+    receipts.filter(test).map(({ key }) => key);
+  addToOutbox(
+    storage,
+    keysWhere(({ isServerBehind }) => isServerBehind),
+  );
+  removeFromOutbox(
+    storage,
+    keysWhere(({ isServerBehind }) => !isServerBehind),
+  );
+  return receipts.some(({ wasPhoneBehind }) => wasPhoneBehind);
+}
