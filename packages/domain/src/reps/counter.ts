@@ -8,7 +8,7 @@ import { SWING } from './movements/swing.ts';
 import type { Picture, PoseFrame, Trace } from './pose.ts';
 import { postureOf, type Posture } from './posture.ts';
 import type { MovementRule, Rep } from './rep.ts';
-import { createSmoother } from './smoothing.ts';
+import { createSmoother, SMOOTHING_MS } from './smoothing.ts';
 
 export type RepCounter = {
   /** Takes frames in order of time, and ignores one that comes late. */
@@ -67,5 +67,9 @@ export function createRepCounter(movement: CountedMovement, picture: Picture): R
 export function countReps(movement: CountedMovement, trace: Trace): Rep[] {
   const counter = createRepCounter(movement, trace);
   for (const frame of trace.frames) counter.push(frame);
+
+  // A clip may end just as a rep does, so its last pose is held until smoothing has caught up.
+  const last = trace.frames.at(-1);
+  if (last) counter.push({ ...last, t: last.t + SMOOTHING_MS });
   return counter.reps();
 }

@@ -27,3 +27,8 @@ export function bend(root: Point | null, joint: Point | null, tip: Point | null)
   const turn = Math.abs(upper - lower) * DEGREES_PER_RADIAN;
   return Math.min(turn, 360 - turn);
 }
+
+/** Null when either is hidden. */
+export function difference(value: number | null, other: number | null): number | null {
+  return value === null || other === null ? null : value - other;
+}

@@ -1,4 +1,4 @@
-import { bend, distance, midpoint, tilt, type Point } from './geometry.ts';
+import { bend, difference, distance, midpoint, tilt, type Point } from './geometry.ts';
 import type { Keypoint, Picture, PoseFrame } from './pose.ts';
 import { JOINTS, type JointPair } from './skeleton.ts';
 
@@ -16,6 +16,10 @@ export type Arm = {
  */
 export type Posture = {
   t: number;
+  /** Where the middle of the shoulders is in the picture. */
+  neck: Point;
+  /** In pixels. */
+  trunkLength: number;
   /** The shoulders above the hips: about 1 upright and 0 with a level back. */
   trunkHeight: number;
   /** The hips above the knees: about 0.8 standing and 0 with level thighs. */
@@ -34,6 +38,9 @@ const USABLE_SCORE = 0.2;
 // Both are a little under the usual proportions, so that they apply only to a foreshortened trunk.
 const TRUNK_PER_SHOULDER_WIDTH = 1.3;
 const TRUNK_PER_LEG_BONE = 1.15;
+
+/** A trunk that fills more of the picture's height is at the phone, and its pose is guesswork. */
+const LARGEST_TRUNK = 0.6;
 
 function pointOf(keypoint: Keypoint | undefined, { width, height }: Picture): Point | null {
   if (!keypoint) return null;
@@ -68,10 +75,12 @@ export function postureOf({ t, keypoints }: PoseFrame, picture: Picture): Postur
   const armRuler = Math.max(distance(neck, hip), shoulderSpan * TRUNK_PER_SHOULDER_WIDTH);
   const legBone = Math.max(distance(hip, knee), distance(knee, ankle));
   const bodyRuler = Math.max(armRuler, legBone * TRUNK_PER_LEG_BONE);
-  if (!neck || !hip || armRuler === 0) return null;
+  if (!neck || !hip || armRuler === 0 || armRuler > picture.height * LARGEST_TRUNK) return null;
 
   return {
     t,
+    neck,
+    trunkLength: armRuler,
     trunkHeight: (hip.y - neck.y) / bodyRuler,
     hipHeight: knee && (knee.y - hip.y) / bodyRuler,
     shoulderWidth: shoulderSpan / armRuler,
@@ -80,6 +89,11 @@ export function postureOf({ t, keypoints }: PoseFrame, picture: Picture): Postur
     left: armOf(shoulders[0] ?? neck, elbows[0], wrists[0], armRuler),
     right: armOf(shoulders[1] ?? neck, elbows[1], wrists[1], armRuler),
   };
+}
+
+/** The wrist above the elbow: about 0.45 in the rack and -0.45 hanging. */
+export function forearmHeight({ elbowHeight, wristHeight }: Arm): number | null {
+  return difference(wristHeight, elbowHeight);
 }
 
 /** Chosen anew in each frame, because models mix up left and right and lifters change hands. */
@@ -95,9 +109,15 @@ export function higherWristHeight(posture: Posture): number | null {
   return higherArm(posture, 'wristHeight').wristHeight;
 }
 
-/** How far the shoulders rose over the knees, whether from a hinge or from a squat. */
+/**
+ * How far the shoulders rose in the picture. A model places them well even when it misplaces the
+ * hips, as it does in a hinge toward the lens, or with the legs out of view.
+ */
 export function riseBetween(from: Posture, to: Posture): number {
-  const ofHips =
-    from.hipHeight === null || to.hipHeight === null ? 0 : to.hipHeight - from.hipHeight;
-  return to.trunkHeight - from.trunkHeight + ofHips;
+  return (from.neck.y - to.neck.y) / to.trunkLength;
+}
+
+/** How much taller the body got from the knees up. Unlike a rise, walking does not add to it. */
+export function straighteningBetween(from: Posture, to: Posture): number {
+  return to.trunkHeight - from.trunkHeight + (difference(to.hipHeight, from.hipHeight) ?? 0);
 }

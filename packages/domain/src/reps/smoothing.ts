@@ -2,7 +2,7 @@ import { median } from './median.ts';
 import type { Arm, Posture } from './posture.ts';
 
 /** Three frames at 10 a second, the fewest that outvote one wild frame. */
-const WINDOW_MS = 210;
+export const SMOOTHING_MS = 210;
 /** About as long as a bell or a limb takes to pass in front of a joint. */
 const HIDDEN_FOR_MS = 500;
 
@@ -13,7 +13,7 @@ function createMedianFilter(): (t: number, value: number | null) => number | nul
 
   return (t, value) => {
     if (value === null) return t - seenAt <= HIDDEN_FOR_MS ? smoothed : null;
-    samples = samples.filter(sample => t - sample.t <= WINDOW_MS);
+    samples = samples.filter(sample => t - sample.t <= SMOOTHING_MS);
     samples.push({ t, value });
     seenAt = t;
     smoothed = median(samples.map(sample => sample.value));
@@ -35,6 +35,9 @@ function createArmSmoother(): (t: number, arm: Arm) => Arm {
 
 /** Takes out jitter and wild frames, and carries a measure over a joint's short absence. */
 export function createSmoother(): (posture: Posture) => Posture {
+  const neckX = createMedianFilter();
+  const neckY = createMedianFilter();
+  const trunkLength = createMedianFilter();
   const trunkHeight = createMedianFilter();
   const hipHeight = createMedianFilter();
   const shoulderWidth = createMedianFilter();
@@ -45,6 +48,8 @@ export function createSmoother(): (posture: Posture) => Posture {
 
   return raw => ({
     t: raw.t,
+    neck: { x: neckX(raw.t, raw.neck.x) ?? raw.neck.x, y: neckY(raw.t, raw.neck.y) ?? raw.neck.y },
+    trunkLength: trunkLength(raw.t, raw.trunkLength) ?? raw.trunkLength,
     trunkHeight: trunkHeight(raw.t, raw.trunkHeight) ?? raw.trunkHeight,
     hipHeight: hipHeight(raw.t, raw.hipHeight),
     shoulderWidth: shoulderWidth(raw.t, raw.shoulderWidth) ?? raw.shoulderWidth,

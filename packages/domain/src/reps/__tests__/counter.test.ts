@@ -66,7 +66,7 @@ describe('a live counter', () => {
       squat.frames.map(frame => ({ ...frame, t: frame.t + 60_000 })),
     ).reps();
 
-    expect(first).toMatchObject({ startMs: 60_333, finishMs: 61_917 });
+    expect(first).toMatchObject({ startMs: 60_333, finishMs: 62_083 });
   });
 
   it('ignores frames that come late', () => {

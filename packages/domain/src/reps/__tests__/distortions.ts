@@ -1,4 +1,5 @@
 import seedrandom from 'seedrandom';
+import { JOINTS } from '../skeleton.ts';
 
 const mapFrames = (trace, change) => ({ ...trace, frames: trace.frames.map(change) });
 
@@ -62,3 +63,30 @@ export function withSidesMixedUp(trace, seed) {
     keypoints: random() < 0.1 ? swapSides(keypoints) : keypoints,
   }));
 }
+
+/** As BlazePose does once the legs are below the picture, it hangs them straight from the hips. */
+export const withLegsInvented = trace =>
+  mapKeypoints(trace, (keypoint, joint, keypoints) => {
+    const side = (joint + 1) % 2;
+    const [x, y] = keypoints[JOINTS.hips[side]];
+    if (joint === JOINTS.knees[side]) return [x, y + 0.11, 0.5];
+    return joint === JOINTS.ankles[side] ? [x, y + 0.22, 0.3] : keypoint;
+  });
+
+/** As BlazePose does with a forearm that is behind the trunk, it puts the wrist near the elbow. */
+export const withRightForearmGuessed = trace =>
+  mapKeypoints(trace, ([x, y, score], joint, keypoints) => {
+    if (joint !== JOINTS.wrists[1]) return [x, y, score];
+    const [elbowX, elbowY] = keypoints[JOINTS.elbows[1]];
+    return [(x + 2 * elbowX) / 3, (y + 2 * elbowY) / 3, 0.3];
+  });
+
+export const withRightArmHidden = trace =>
+  mapKeypoints(trace, ([x, y, score], joint) => {
+    const isHidden = joint === JOINTS.elbows[1] || joint === JOINTS.wrists[1];
+    return [x, y, isHidden ? 0.1 : score];
+  });
+
+/** By a share of the picture. As BlazePose does, it keeps what leaves at the top just inside. */
+export const movedDown = (trace, share) =>
+  mapKeypoints(trace, ([x, y, score]) => [x, Math.max(0.01, y + share), score]);

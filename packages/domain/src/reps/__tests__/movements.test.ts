@@ -1,4 +1,5 @@
 import { countReps } from '@rung/domain';
+import { withLegsInvented, withRightForearmGuessed } from './distortions.ts';
 import { film } from './figure';
 import {
   AT_BELL,
@@ -20,12 +21,15 @@ import {
   times,
   wholeSet,
 } from './moves';
+import { leftHanded, oneArmSwing } from './moves.ts';
 
+const FRONT_QUARTER = { turn: 30, lensHeight: 0.6 };
 const OTHER_RACK = { freeArm: 15, freeForearm: 170 };
 
 describe.each([
   ['the side', { turn: 90 }],
   ['the front', { turn: 0 }],
+  ['the front quarter', FRONT_QUARTER],
   ['the floor, close and at an angle', { turn: 315, lensHeight: 0.1, metresAway: 2.2 }],
 ])('a set filmed from %s, with its pick-up and parking', (_, view) => {
   const count = (movement, moves) => countReps(movement, film(wholeSet(moves), view)).length;
@@ -55,11 +59,7 @@ describe.each([
       ]),
     ],
     ['swings', 'swing', times(3, swing())],
-    [
-      'one-arm swings',
-      'swing',
-      times(3, swing({ freeArm: -100, freeForearm: -100 }, { freeArm: 0, freeForearm: 0 })),
-    ],
+    ['one-arm swings', 'swing', times(3, oneArmSwing())],
     [
       'dead-stop swings',
       'swing',
@@ -107,9 +107,100 @@ describe.each([
     expect(count(movement, moves)).toBe(0);
   });
 
+  it.each([
+    ['a second', 1000],
+    ['ten seconds', 10_000],
+  ])('counts no press for an overhead stretch of %s', (_, ms) => {
+    expect(
+      count('press', [
+        [1000, STAND],
+        [1500, bothArms(175)],
+        [ms, bothArms(175)],
+        [1500, STAND],
+      ]),
+    ).toBe(0);
+  });
+
+  it('counts no swing for parking the bell and putting the hands on the head', () => {
+    const handsOnHead = bothArms(130, 250);
+
+    expect(
+      count('swing', [
+        ...swing(),
+        [900, AT_BELL],
+        [1200, AT_BELL],
+        [800, handsOnHead],
+        [3000, handsOnHead],
+        [1000, STAND],
+      ]),
+    ).toBe(1);
+  });
+
   it('counts a long hold overhead once', () => {
     expect(count('press', [...clean(), [800, OVERHEAD], [10_000, OVERHEAD], [900, RACK]])).toBe(1);
   });
+});
+
+it.each([
+  ['two hands', swing],
+  ['one hand', oneArmSwing],
+])('counts swings with %s from a short hinge toward the phone', (_, rep) => {
+  const swings = times(5, rep({ trunk: 50, thigh: 32 }));
+
+  expect(countReps('swing', film(wholeSet(swings), FRONT_QUARTER))).toHaveLength(5);
+});
+
+it('counts no swing for walking up to a phone on the floor with a hand out', () => {
+  const walk = [
+    [1000, STAND],
+    [1000, { ahead: 1.2, arm: 85, forearm: 85 }],
+    [500, { ahead: 1.2 }],
+  ];
+
+  expect(countReps('swing', film(walk, { turn: 0, lensHeight: 0.1 }))).toHaveLength(0);
+});
+
+it('counts the far arm of alternating rows, whose forearm is behind the trunk', () => {
+  const pull = [
+    [700, { ...HINGED, arm: -90 }],
+    [900, HINGED],
+  ];
+  const trace = film(wholeSet([[800, HINGED], ...times(4, [...pull, ...leftHanded(pull)])]));
+
+  expect(countReps('row', withRightForearmGuessed(trace))).toHaveLength(8);
+});
+
+it('counts no row for bending the elbows in a stretch to the toes', () => {
+  const folded = { trunk: 130, thigh: 10 };
+  const trace = film([
+    [1500, folded],
+    [3000, folded],
+    [700, { ...folded, ...bothArms(-80, 0) }],
+    [900, folded],
+  ]);
+
+  expect(countReps('row', trace)).toHaveLength(0);
+});
+
+it('counts squats whose legs the pose model has invented', () => {
+  const trace = film(wholeSet([[1000, GOBLET], ...times(3, squat())]));
+
+  expect(countReps('squat', withLegsInvented(trace))).toHaveLength(3);
+});
+
+it('counts a rep that finishes in the last frame of a clip', () => {
+  const trace = film([...clean(), [500, { ...OVERHEAD, arm: 110 }], [50, OVERHEAD]]);
+
+  expect(countReps('press', trace)).toHaveLength(1);
+});
+
+it('counts presses with the free arm held out above the shoulder', () => {
+  const moves = [...clean(), ...times(3, press())].map(([ms, pose]) => [
+    ms,
+    { ...pose, freeArm: 105, freeForearm: 105 },
+  ]);
+
+  expect(countReps('press', film(moves))).toHaveLength(3);
 });
 
 it('counts double presses when the far elbow is guessed just above the shoulder', () => {

@@ -16,6 +16,13 @@ export const SUPPORTED = { ...HINGED, freeArm: -50, freeForearm: 20 };
 
 export const times = (count, moves) => Array.from({ length: count }, () => moves).flat();
 
+/** The moves are written for the right hand. */
+export const leftHanded = moves =>
+  moves.map(([ms, { arm = 0, forearm = 0, freeArm = 0, freeForearm = 0, ...body }]) => [
+    ms,
+    { ...body, arm: freeArm, forearm: freeForearm, freeArm: arm, freeForearm: forearm },
+  ]);
+
 export const squat = (bottom = {}, hold = GOBLET) => [
   [1000, { ...hold, trunk: 30, thigh: 95, shin: -30, ...bottom }],
   [800, hold],
@@ -43,6 +50,10 @@ export const swing = (bottom = {}, top = {}) => [
   [400, { trunk: 5, ...bothArms(25) }],
 ];
 
+/** The free arm rises behind in the backswing. */
+export const oneArmSwing = (bottom = {}) =>
+  swing({ freeArm: -100, freeForearm: -100, ...bottom }, { freeArm: 0, freeForearm: 0 });
+
 export const snatch = (top = {}) => [
   [500, BACKSWING],
   [300, { trunk: 5, arm: 35, forearm: 35 }],
@@ -57,6 +68,12 @@ export const clean = () => [
   [600, RACK],
 ];
 
+export const park = () => [
+  [900, AT_BELL],
+  [600, AT_BELL],
+  [1000, STAND],
+];
+
 /** Walks up to the bell, does the moves, parks it and walks off. */
 export const wholeSet = moves => [
   [50, { ahead: -1.5 }],
@@ -64,8 +81,6 @@ export const wholeSet = moves => [
   [1000, AT_BELL],
   [800, AT_BELL],
   ...moves,
-  [900, AT_BELL],
-  [600, AT_BELL],
-  [1000, STAND],
+  ...park(),
   [1500, { ahead: 1 }],
 ];

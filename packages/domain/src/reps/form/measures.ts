@@ -1,3 +1,4 @@
+import { difference } from '../geometry.ts';
 import { median } from '../median.ts';
 import { higherArm, higherWristHeight, type Arm, type Posture } from '../posture.ts';
 import type { Rep } from '../rep.ts';
@@ -10,10 +11,6 @@ const SIDE_ON_SHOULDER_WIDTH = 0.35;
 const FRONT_VIEW_DOUBT = 0.1;
 /** The set's standard is taken from its opening reps, before tiredness shows. */
 const OPENING_REPS = 3;
-
-function difference(value: number | null, other: number | null): number | null {
-  return value === null || other === null ? null : value - other;
-}
 
 function isSideOn({ shoulderWidth }: Posture): boolean {
   return shoulderWidth <= SIDE_ON_SHOULDER_WIDTH;

@@ -27,6 +27,11 @@ export function lowest(postures: readonly Posture[], measure: Measure): Posture 
   });
 }
 
+/** The one with the lowest shoulders. */
+export function deepest(postures: readonly Posture[]): Posture | null {
+  return highest(postures, ({ neck }) => neck.y);
+}
+
 /** What is hidden is neither above nor below a line. */
 export function isAbove(height: number | null, line: number): boolean {
   return height !== null && height >= line;
