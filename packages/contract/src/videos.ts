@@ -14,7 +14,11 @@ const analysedRep = z.object({
 const analysis = z.discriminatedUnion('status', [
   z.object({ status: z.literal('working'), share: z.number() }),
   z.object({ status: z.literal('failed'), message: z.string() }),
-  z.object({ status: z.literal('done'), reps: z.array(analysedRep) }),
+  z.object({
+    status: z.literal('done'),
+    reps: z.array(analysedRep),
+    warning: z.string().optional(),
+  }),
 ]) satisfies z.ZodType<Analysis>;
 
 export const videoRoutes = {

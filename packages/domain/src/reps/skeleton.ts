@@ -44,6 +44,10 @@ function isInView(keypoint: Keypoint | undefined): boolean {
   return score >= CLEARLY_SEEN && x > 0 && x < 1 && y > 0 && y < 1;
 }
 
+export function areFeetInView({ keypoints }: PoseFrame): boolean {
+  return ankles.some(joint => isInView(keypoints[joint]));
+}
+
 /** One joint of each pair is enough, because from the side the body hides the other. */
 export function isWholeBodyInView({ keypoints }: PoseFrame): boolean {
   return [[NOSE, ...ears], shoulders, hips, knees, ankles].every(part =>

@@ -145,7 +145,7 @@ it.each([
   ['two hands', swing],
   ['one hand', oneArmSwing],
 ])('counts swings with %s from a short hinge toward the phone', (_, rep) => {
-  const swings = times(5, rep({ trunk: 50, thigh: 32 }));
+  const swings = times(5, rep({ trunk: 50, thigh: 25, shin: -10 }));
 
   expect(countReps('swing', film(wholeSet(swings), FRONT_QUARTER))).toHaveLength(5);
 });

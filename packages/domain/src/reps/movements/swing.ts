@@ -7,7 +7,6 @@ import { isUpright, roseFromHinge } from './hinge.ts';
 import { between, deepest, highest, isAbove, isBelow } from './postures.ts';
 
 const RIBS = -0.45;
-const FACE = 0.3;
 
 /** What standing up from a hinge of 40 degrees gives. */
 const HIP_DRIVE = 0.25;
@@ -15,8 +14,10 @@ const HIP_DRIVE = 0.25;
 const UPSWING_MS = 800;
 /** Parking a bell keeps the lifter down for longer than this. */
 const DOWNSWING_MS = 1000;
-const AFLOAT_MS = 700;
+const AFLOAT_MS = 900;
+/** A bell has fallen once the hand is this far down from its top, and below the face. */
 const FALL = 0.2;
+const FACE = 0.3;
 
 function reachesOut(arm: Arm): boolean {
   return isAbove(arm.wristHeight, RIBS) && !isFolded(arm);
@@ -36,7 +37,8 @@ function findRep(side: Side, recent: readonly Posture[], now: Posture): Rep | nu
   const upswing = between(recent, bottom.t, top.t);
   if (upswing.every(posture => isAbove(wristOf(posture), RIBS))) return null;
 
-  // After parking the bell a hand may come up to read a watch, but it does not fall at once.
+  // Standing up from a parked bell to read a watch looks like a swing off the floor, so such
+  // a swing counts only as the bell falls.
   const wasTooBriefToPark = between(recent, bottom.t - DOWNSWING_MS, bottom.t).some(
     posture => riseBetween(posture, top) < HIP_DRIVE,
   );
