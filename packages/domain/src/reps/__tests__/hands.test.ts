@@ -1,6 +1,5 @@
-import { countReps } from '@rung/domain';
+import { countReps, handOf, repsBeforeHandChange } from '@rung/domain';
 import recordedSnatch from '@test/fixtures/traces/snatch.json';
-import { handOf, repsBeforeHandChange } from '../hands.ts';
 import { film } from './figure';
 import {
   clean,

@@ -1,5 +1,5 @@
 import recordedSwings from '@test/fixtures/traces/swing.json';
-import { createSetWatcher } from '../watcher.ts';
+import { createSetWatcher } from '@rung/domain';
 import { movedDown } from './distortions';
 import { film } from './figure';
 import {
