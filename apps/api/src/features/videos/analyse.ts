@@ -1,26 +1,57 @@
 import { analysisOf, type Analysis } from '@rung/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
+import { rm } from 'node:fs/promises';
 import type { Queryable } from '../../database/connect.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { traceClip } from './clips/traceClip.ts';
+import { IS_UNANALYSED, isOverQuota } from './quota.ts';
 import { clipPath } from './storage.ts';
 import { videos } from './tables.ts';
 
 const PROGRESS_STEPS = 20;
 
-export async function saveAnalysis(db: Queryable, id: string, analysis: Analysis): Promise<void> {
+export type VideoRow = typeof videos.$inferSelect;
+
+/** A video's session may be deleted while it waits, and a job may be run again after it is done. */
+export async function findUnanalysed(db: Queryable, id: string): Promise<VideoRow | undefined> {
+  const [video] = await db
+    .select()
+    .from(videos)
+    .where(and(eq(videos.id, id), IS_UNANALYSED));
+  return video;
+}
+
+async function saveAnalysis(db: Queryable, id: string, analysis: Analysis): Promise<void> {
   await db.update(videos).set({ analysis }).where(eq(videos.id, id));
 }
 
-export async function analyseVideo(
-  { db, settings }: Dependencies,
-  log: FastifyBaseLogger,
-  id: string,
+/** A clip over the quota is analysed like any other, and only its picture is not kept. */
+async function finishAnalysis(
+  dependencies: Dependencies,
+  video: VideoRow,
+  analysis: Analysis,
 ): Promise<void> {
-  const [video] = await db.select().from(videos).where(eq(videos.id, id));
-  // Its session may have been deleted while it waited.
-  if (!video) return;
+  const { db, settings } = dependencies;
+  if (analysis.status === 'failed' || (await isOverQuota(dependencies, video.userId))) {
+    await rm(clipPath(settings.VIDEO_FOLDER, video), { force: true });
+  }
+  await saveAnalysis(db, video.id, analysis);
+}
+
+export function giveUpAnalysis(dependencies: Dependencies, video: VideoRow): Promise<void> {
+  return finishAnalysis(dependencies, video, {
+    status: 'failed',
+    message: 'This clip could not be read. Try filming it again.',
+  });
+}
+
+export async function analyseVideo(
+  dependencies: Dependencies,
+  log: FastifyBaseLogger,
+  video: VideoRow,
+): Promise<void> {
+  const { db, settings } = dependencies;
 
   let savedShare = 0;
   async function saveProgress(exactShare: number): Promise<void> {
@@ -28,11 +59,11 @@ export async function analyseVideo(
     if (share === savedShare) return;
     savedShare = share;
     // The analysis is worth finishing even if its progress cannot be shown.
-    await saveAnalysis(db, id, { status: 'working', share }).catch((error: unknown) =>
+    await saveAnalysis(db, video.id, { status: 'working', share }).catch((error: unknown) =>
       log.warn(error, 'The progress of an analysis was not saved.'),
     );
   }
 
   const trace = await traceClip(clipPath(settings.VIDEO_FOLDER, video), saveProgress);
-  await saveAnalysis(db, id, analysisOf(video.exerciseId, trace));
+  await finishAnalysis(dependencies, video, analysisOf(video.exerciseId, trace));
 }

@@ -14,7 +14,8 @@ import { lockUser } from '../accounts/users.ts';
 import { deletedSessions } from '../history/tables.ts';
 import { cleanClip } from './clips/cleanClip.ts';
 import { startQueue } from './queue.ts';
-import { clipPath } from './storage.ts';
+import { requireRoomInQueue } from './quota.ts';
+import { clipPath, UPLOAD_SUFFIX } from './storage.ts';
 import { videos } from './tables.ts';
 
 const MAX_BYTES = MAX_CLIP.megabytes * 2 ** 20;
@@ -32,11 +33,14 @@ async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
   }
 }
 
-/** An upload is slow, and its session or its account may have been deleted meanwhile. */
+/**
+ * An upload is slow, so meanwhile its session may have been deleted or the queue filled.
+ * Returns how many of the user's clips are ahead of it.
+ */
 function addVideo(
   db: Database,
   video: Omit<typeof videos.$inferInsert, 'analysis'>,
-): Promise<void> {
+): Promise<number> {
   return inTransaction(db, async transaction => {
     await lockUser(transaction, video.userId);
     const isDeleted = and(
@@ -46,9 +50,11 @@ function addVideo(
     if ((await transaction.$count(deletedSessions, isDeleted)) > 0) {
       throw apiErrors.notFound('session');
     }
+    const ownAhead = await requireRoomInQueue(transaction, video.userId);
     await transaction
       .insert(videos)
       .values({ ...video, analysis: { status: 'working', share: 0 } });
+    return ownAhead;
   });
 }
 
@@ -66,21 +72,23 @@ export function serveVideos(router: Router, dependencies: Dependencies): void {
       throw new ApiError(415, 'Send the clip itself as the body, with a video content type.');
     }
     await uploads.consume(userId);
+    await requireRoomInQueue(db, userId);
     const video = { ...set, userId, id: randomUUID() };
     const path = clipPath(settings.VIDEO_FOLDER, video);
-    const uploadPath = `${path}.upload`;
+    const uploadPath = path + UPLOAD_SUFFIX;
     await mkdir(dirname(path), { recursive: true });
     try {
       await writeFile(uploadPath, bodyOf(raw));
-      await addVideo(db, { ...video, ...(await cleanClip(uploadPath, path, MAX_CLIP.seconds)) });
+      const { durationMs } = await cleanClip(uploadPath, path, MAX_CLIP.seconds);
+      const ownAhead = await addVideo(db, { ...video, durationMs });
+      await enqueue(video.id, ownAhead);
+      return { id: video.id };
     } catch (error) {
       await rm(path, { force: true });
       throw error;
     } finally {
       await rm(uploadPath, { force: true });
     }
-    await enqueue(video.id);
-    return { id: video.id };
   });
 
   router.signedIn(routes.getAnalysis, async ({ id }, { userId, isSubscriber }) => {

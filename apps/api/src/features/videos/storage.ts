@@ -1,14 +1,46 @@
+import type { Instant } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { z } from 'zod';
+import { dirname, join } from 'node:path';
 import type { Transaction } from '../../database/connect.ts';
 import { videos } from './tables.ts';
 
 type ClipKey = { userId: string; sessionId: string; id: string };
 
+/** Ends the name of a clip as it was sent, which still has its sound and location. */
+export const UPLOAD_SUFFIX = '.upload';
+
+type ClipFile = { path: string; sessionId: string; bytes: number; writtenAt: Instant };
+
 /** Every part of the path is a uuid that the contract has checked. */
 export function clipPath(folder: string, { userId, sessionId, id }: ClipKey): string {
   return join(folder, userId, sessionId, `${id}.mp4`);
+}
+
+/** A folder is made only for its first clip, and any file may be removed while it is listed. */
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
+
+export async function listUserIds(folder: string): Promise<string[]> {
+  const names = (await readdir(folder).catch(nullIfMissing)) ?? [];
+  return names.filter(name => z.uuid().safeParse(name).success);
+}
+
+/** Whatever is on the disk, which after a crash can be more than the database knows of. */
+export async function listClipFiles(folder: string, userId: string): Promise<ClipFile[]> {
+  const names = await readdir(join(folder, userId), { recursive: true }).catch(nullIfMissing);
+  const files: ClipFile[] = [];
+  for (const name of names ?? []) {
+    const path = join(folder, userId, name);
+    const stats = name.includes('.mp4') && (await stat(path).catch(nullIfMissing));
+    if (stats) {
+      files.push({ path, sessionId: dirname(name), bytes: stats.size, writtenAt: stats.mtimeMs });
+    }
+  }
+  return files;
 }
 
 export function removeClipsOfSession(

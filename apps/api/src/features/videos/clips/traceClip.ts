@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { probeClip } from './probeClip.ts';
 
 const TRACER = new URL('./tracerProcess.ts', import.meta.url);
-const TIMEOUT_MS = 15 * 60_000;
+export const TRACE_TIMEOUT_MS = 15 * 60_000;
 
 /** A higher number yields more, and only root may give a child a lower one than its own. */
 const PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
@@ -37,7 +37,7 @@ export async function traceClip(
   const tracer = execaNode(TRACER, [path, String(width), String(height)], {
     nodeOptions: ['--import', import.meta.resolve('tsx')],
     ipc: true,
-    timeout: TIMEOUT_MS,
+    timeout: TRACE_TIMEOUT_MS,
   });
   if (tracer.pid) setPriority(tracer.pid, PRIORITY);
 
