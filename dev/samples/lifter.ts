@@ -4,14 +4,17 @@ import {
   countTo,
   isComplex,
   LIFTS,
+  loggedRoundsOf,
   movementsOf,
   repsAndSeconds,
+  repsAskedFor,
   repStepOf,
   sidesOf,
   type Level,
   type Lift,
   type SetLog,
   type Target,
+  type Variation,
 } from '@rung/domain';
 
 type PerformedSet = Omit<SetLog, 'id' | 'loggedAt'>;
@@ -46,6 +49,9 @@ const BODY_SHARE_KG = 8;
 const BODYWEIGHT_LIFT_KG = 9;
 const REPS_LOST_EACH_ROUND = 0.3;
 
+/** How much heavier each variation makes a load feel. */
+const VARIATION_COST: Record<Variation, number> = { pause: 1.1, slow: 1.2, dead_stop: 1.2 };
+
 /** A simulated lifter, with a strength of their own in each pattern. Their reps follow Epley's formula. */
 export function createLifter(
   { level, growth, unevenness = 0, ratings }: Body,
@@ -53,7 +59,7 @@ export function createLifter(
 ): Lifter {
   const abilities = new Map<Lift['pattern'], { strengthKg: number; sessions: number }>();
 
-  function freshReps({ liftId, loadKg }: Target, form: number): number {
+  function freshReps({ liftId, loadKg, variation }: Target, form: number): number {
     const { pattern, loadClass } = LIFTS[liftId];
     const { strengthKg, sessions } = abilities.get(pattern) ?? {
       strengthKg: USUAL_STRENGTH_KG[level] * (1 + unevenness * (2 * random() - 1)),
@@ -67,31 +73,35 @@ export function createLifter(
     const bestKg = strengthKg * LEVERAGE[loadClass] * form + BODY_SHARE_KG;
     const movedKg =
       (loadClass === 'bodyweight' ? BODYWEIGHT_LIFT_KG : bellKgOf(liftId, loadKg)) + BODY_SHARE_KG;
-    return 30 * (bestKg / movedKg - 1) + (random() - 0.5) * 2;
+    const feltKg = movedKg * (variation ? VARIATION_COST[variation] : 1);
+    return 30 * (bestKg / feltKg - 1) + (random() - 0.5) * 2;
   }
 
   return (target, form = 1) => {
-    const { liftId, loadKg, reps, rounds } = target;
+    const { liftId, loadKg } = target;
     const step = repStepOf(liftId);
     const fresh = freshReps(target, form);
 
-    return countTo(rounds).flatMap(round => {
+    return countTo(loggedRoundsOf(target)).flatMap(round => {
       const possible = Math.max(0, fresh - (round - 1) * REPS_LOST_EACH_ROUND);
-      const done = Math.min(reps / step, Math.floor(possible));
-      const felt = clamp(Math.round(10 - (possible - done)), 4, 10);
-      const rating = done * step === reps ? ratings?.[round % ratings.length] : undefined;
       return sidesOf(liftId).flatMap(side =>
-        movementsOf(liftId).map((exerciseId): PerformedSet => ({
-          liftId,
-          exerciseId,
-          round,
-          side,
-          method: isComplex(liftId) ? 'complex' : 'manual',
-          video: null,
-          ...repsAndSeconds(liftId, done * step),
-          loadKg,
-          effort: rating ?? felt,
-        })),
+        movementsOf(liftId).map((exerciseId): PerformedSet => {
+          const asked = repsAskedFor(target, round, exerciseId) / step;
+          const done = Math.min(asked, Math.floor(possible));
+          const felt = clamp(Math.round(10 - (possible - done)), 4, 10);
+          const rating = done === asked ? ratings?.[round % ratings.length] : undefined;
+          return {
+            liftId,
+            exerciseId,
+            round,
+            side,
+            method: isComplex(liftId) ? 'complex' : 'manual',
+            video: null,
+            ...repsAndSeconds(liftId, done * step),
+            loadKg,
+            effort: rating ?? felt,
+          };
+        }),
       );
     });
   };

@@ -1,9 +1,9 @@
 import {
   choiceToTake,
   easeBackChoice,
-  estimatedSeconds,
   INITIAL_COACH_STATE,
   instantAt,
+  liftingSeconds,
   nextEntryAt,
   nextPlan,
   openOffers,
@@ -18,6 +18,7 @@ import {
   type Offer,
   type Report,
   type Session,
+  type Today,
 } from '@rung/domain';
 import seedrandom from 'seedrandom';
 import { v4 as uuid } from 'uuid';
@@ -31,8 +32,8 @@ export type Simulation = {
   random: () => number;
   coach: () => CoachState;
   choose: (date: LocalDate, details: ChoiceDetails) => void;
-  /** Does the session that the coach plans for that day. */
-  train: (date: LocalDate, readiness?: number | null) => void;
+  /** Does the session that the coach plans for that day, and returns that plan. */
+  train: (date: LocalDate, readiness?: number | null) => Today;
   /** Takes the first open offer of each lift, and returns those. */
   takeOffers: (date: LocalDate) => Offer[];
   doCardio: (date: LocalDate, log: Omit<CardioLog, 'id' | 'loggedAt' | 'replaces'>) => void;
@@ -92,7 +93,7 @@ export function createSimulation(seed: string, body: Body, mishapChance = 0): Si
     return taken;
   }
 
-  function train(date: LocalDate, readiness: number | null = null): void {
+  function train(date: LocalDate, readiness: number | null = null): Today {
     const today = planToday(coach, { date, readiness, accepted: null, openTargets: null });
     if (today.afterBreak) choose(date, easeBackChoice(date, today.afterBreak));
 
@@ -102,7 +103,7 @@ export function createSimulation(seed: string, body: Body, mishapChance = 0): Si
       random,
       mishapChance,
     });
-    const durationS = estimatedSeconds(targets);
+    const durationS = liftingSeconds(targets);
     const session = emptySession(date, durationS);
     const loggedAt = (index: number): Instant =>
       session.startedAt + Math.round(((index + 1) / sets.length) * durationS * 1000);
@@ -113,6 +114,7 @@ export function createSimulation(seed: string, body: Body, mishapChance = 0): Si
       targets,
       sets: sets.map((set, index) => ({ ...set, id: newId(), loggedAt: loggedAt(index) })),
     });
+    return today;
   }
 
   return {

@@ -64,10 +64,10 @@ it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 min
   await launchAsSubscriber();
 
   await tap('Adapt today', '20 minutes', 'Rebuild the session');
-  expect(screen.getByLabelText('24 min before')).toBeOnTheScreen();
+  expect(screen.getByLabelText('26 min before')).toBeOnTheScreen();
   await tap('Use this session');
 
-  expect(screen.getByText('5 lifts · about 19 min')).toBeOnTheScreen();
+  expect(screen.getByText('5 lifts · about 18 min')).toBeOnTheScreen();
 });
 
 describe('a free user’s Summary', () => {

@@ -23,7 +23,7 @@ it('acceptance 1: a new account that onboards as "new" lands on a beginner progr
   await tap(/^New/, 'Continue', /^Strength/, 'Continue', 'Tuesday', 'Friday', 'Continue');
   await tap('12 kg', 'Continue', 'Continue', 'Start my plan');
 
-  expect(screen.getByText('First Bell, day 1')).toBeOnTheScreen();
+  expect(screen.getByText('First Bell: Squat and press')).toBeOnTheScreen();
   expect(screen.getByText('Strength · Week 1 · Learn the hinge')).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ it('acceptance 5: two qualifying sessions with 12 kg bring a move to 16 kg', asy
   await finishEarly();
   expect(screen.queryByText('Move to 16 kg')).toBeNull();
 
-  await tap('Done', 'Start it now', 'I’m warm');
+  await tap('Done', 'Start it now', 'I’m warm', /^Goblet squat/);
   await logRounds(4);
   await finishEarly();
 
@@ -82,6 +82,6 @@ it('acceptance 10: the last day is followed by a retest with before and after', 
   await logRounds(2);
   await finishEarly();
 
-  expect(screen.getByLabelText('Total: 10 reps before, 14 reps now')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total: 10 reps before, 12 reps now')).toBeOnTheScreen();
   expect(screen.getByLabelText('Load: 12 kg before, 12 kg now')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { createSimulation } from '@dev/samples/simulation';
-import { addDays, nextTrainingDate, planToday, PROGRAMS } from '@rung/domain';
+import { addDays, nextTrainingDate } from '@rung/domain';
 import { aProfile } from '@test/support/builders';
 import fc from 'fast-check';
 
@@ -50,33 +50,32 @@ function walk(
   simulation.choose(date, { kind: 'start_program', programId: program.id, continuesAtWeek: null });
   while (simulation.coach().enrollment) {
     const before = simulation.coach();
-    const { day, targets, afterBreak } = planToday(before, {
-      date,
-      readiness: null,
-      accepted: null,
-      openTargets: null,
-    });
-    simulation.train(date);
+    const { day, targets, afterBreak } = simulation.train(date);
     const session = simulation.entries.at(-1);
     const after = simulation.coach();
     const taken = simulation.random() < offerChance ? simulation.takeOffers(date) : [];
     const report = simulation.reports.at(-1);
-    if (report?.sessionId === session.id)
+    if (report?.sessionId === session.id) {
       steps.push({ day, targets, afterBreak, before, session, report, after, taken });
+    }
 
     const daysAway = simulation.random() < breakChance ? Math.floor(simulation.random() * 60) : 0;
     date = nextTrainingDate(profile, addDays(date, daysAway));
   }
-  return { program, profile, seed, steps, simulation };
+  return { program, profile, mishapChance, steps, simulation };
 }
 
-/** Three seeded lifters for every program. */
-export const walks = PROGRAMS.flatMap((program, seed) =>
-  fc.sample(lifters, { seed, numRuns: 3, unbiased: true }).map(lifter => walk(program, lifter)),
-);
+/** This many seeded lifters through each of these programs. */
+export function walksThrough(programs, count) {
+  return programs.flatMap((program, index) =>
+    fc
+      .sample(lifters, { seed: index * count, numRuns: count, unbiased: true })
+      .map(lifter => walk(program, lifter)),
+  );
+}
 
 /** The first few cases, over all the walks, that `find` gives for a step. */
-export function casesOf(find) {
+export function casesOf(walks, find) {
   return walks
     .flatMap(walk =>
       walk.steps.flatMap((step, index) =>

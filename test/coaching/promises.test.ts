@@ -13,6 +13,7 @@ import {
   nameInSentence,
   ownedLoads,
   positionOf,
+  PROGRAMS,
   replay,
   repStepOf,
   spellScheme,
@@ -20,7 +21,9 @@ import {
   variantsOf,
   withChoice,
 } from '@rung/domain';
-import { casesOf, walks } from './lifters';
+import { casesOf, walksThrough } from './lifters';
+
+const walks = walksThrough(PROGRAMS, 2);
 
 const decided = ({ report }, decision) =>
   report.lifts.filter(lift => lift.outcome && (!decision || lift.outcome.decision === decision));
@@ -34,7 +37,8 @@ function nextPrescribed({ steps }, index, { liftId, outcome }) {
       outcome.change === 'easier_variant' &&
       planned.programLiftId === outcome.programLiftId &&
       variantsOf(liftId).includes(planned.liftId);
-    const target = targets.find(planned => planned.liftId === liftId) ?? targets.find(isVariant);
+    const onLadder = targets.filter(planned => !planned.skipsLadder);
+    const target = onLadder.find(planned => planned.liftId === liftId) ?? onLadder.find(isVariant);
     if (target) return { ...target, inSessions: later - index };
     if (session.sets.some(set => set.liftId === liftId)) return null;
   }
@@ -43,7 +47,7 @@ function nextPrescribed({ steps }, index, { liftId, outcome }) {
 
 /** Finds decisions of one kind whose next prescription is wrong. */
 function followUps(decision, isWrong) {
-  return casesOf((step, walk, index) =>
+  return casesOf(walks, (step, walk, index) =>
     decided(step, decision)
       .map(lift => ({ lift, next: nextPrescribed(walk, index, lift) }))
       .filter(({ lift, next }) => next && isWrong(lift, next, step)),
@@ -51,7 +55,9 @@ function followUps(decision, isWrong) {
 }
 
 const targetsWhere = isWrong =>
-  casesOf((step, walk) => step.session.targets.filter(target => isWrong(target, step, walk)));
+  casesOf(walks, (step, walk) =>
+    step.session.targets.filter(target => isWrong(target, step, walk)),
+  );
 
 it('simulated lifters meet every kind of change, so that the promises have something to bite on', () => {
   const changes = walks.flatMap(({ steps }) =>
@@ -66,6 +72,7 @@ it('simulated lifters meet every kind of change, so that the promises have somet
       'none',
       'fewer_reps',
       'fewer_rounds',
+      'no_variation',
       'lighter_load',
       'easier_variant',
     ]),
@@ -139,7 +146,7 @@ describe('safe', () => {
       targetsWhere(
         (target, { before }, { profile }) =>
           !before.records[target.liftId] &&
-          isTooHeavyToStart(target.liftId, target.loadKg, profile.level) &&
+          isTooHeavyToStart(target.liftId, target.loadKg, profile) &&
           !wasLifted(before, target),
       ),
     ).toEqual([]);
@@ -229,7 +236,7 @@ describe('true', () => {
 
   it('an offer, once taken, gives what it said', () => {
     expect(
-      casesOf(({ after, taken }) =>
+      casesOf(walks, ({ after, taken }) =>
         taken.filter(offer => {
           const position = positionOf(withChoice(after, choiceToTake(offer)), offer.to.liftId);
           return !position || compareDoses(position, offer.to) !== 0;

@@ -34,6 +34,7 @@ export function aProfile(changes = {}) {
     weekdays: [1, 3, 5],
     bellsKg: [12, 16],
     unit: 'kg',
+    knownBellsKg: {},
     distanceUnit: null,
     maxHeartRate: null,
     ...changes,

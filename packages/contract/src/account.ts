@@ -1,5 +1,6 @@
 import {
   GOALS,
+  KNOWN_LIFTS,
   LEVELS,
   LIMITS,
   ROAD_UNITS,
@@ -52,6 +53,7 @@ export const profileSchema = z.object({
     .max(LIMITS.weekdays.max)
     .refine(days => new Set(days).size === days.length, 'Must not name a day twice'),
   bellsKg: z.array(numberWithin(LIMITS.bellKg)).min(LIMITS.bells.min).max(LIMITS.bells.max),
+  knownBellsKg: z.partialRecord(z.enum(KNOWN_LIFTS), numberWithin(LIMITS.bellKg)),
   unit: z.enum(UNITS),
   distanceUnit: z.enum(ROAD_UNITS).nullable(),
   maxHeartRate: wholeWithin(LIMITS.maxHeartRate).nullable(),

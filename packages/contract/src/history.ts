@@ -10,9 +10,11 @@ import {
   SET_METHODS,
   SIDES,
   sidesOf,
+  VARIATIONS,
   type Adaptation,
   type CardioLog,
   type Choice,
+  type Position,
   type Session,
   type SetLog,
   type Target,
@@ -47,16 +49,21 @@ export const adaptation = z.object({
   minutes: wholeWithin(LIMITS.sessionMinutes).nullable().default(null),
 }) satisfies z.ZodType<Adaptation>;
 
-export const target = z.object({
-  liftId,
-  programLiftId: liftId,
+const position = z.object({
   loadKg,
   reps: targetReps,
   rounds,
   restS,
-  effort,
+  variation: z.enum(VARIATIONS).optional(),
   ranges,
+}) satisfies z.ZodType<Position>;
+
+export const target = position.extend({
+  liftId,
+  programLiftId: liftId,
+  effort,
   reducedFrom: z.object({ reps: targetReps, rounds }).nullable(),
+  skipsLadder: z.literal(true).optional(),
 }) satisfies z.ZodType<Target>;
 
 export const setLog = editable({
@@ -149,6 +156,14 @@ export const choice = z.discriminatedUnion('kind', [
     ranges,
     earnedWith: liftId.optional(),
   }),
+  entry.extend({
+    kind: z.literal('change_lift'),
+    liftId,
+    position,
+    inPlaceOf: liftId.optional(),
+    earnedWith: liftId.optional(),
+  }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
+  entry.extend({ kind: z.literal('go_without_bell'), until: localDate.nullable() }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
 ]) satisfies z.ZodType<Choice>;

@@ -1,4 +1,4 @@
-import { countTo, EQUIPMENT, focusOf, GOALS, LEVELS, PROGRAMS } from '@rung/domain';
+import { countTo, EQUIPMENT, GOALS, LEVELS, phaseOf, PROGRAMS } from '@rung/domain';
 import { z } from 'zod';
 
 export const programList = z.object({
@@ -20,7 +20,7 @@ export function listPrograms(): z.output<typeof programList> {
   return {
     programs: PROGRAMS.map(({ id, family, daysPerWeek }) => {
       const { title, level, goal, weeks, equipment } = family;
-      const weekFocus = countTo(weeks).map(week => focusOf(family, week));
+      const weekFocus = countTo(weeks).map(week => phaseOf(family, week).focus);
       return { id, title, level, goal, weeks, daysPerWeek, equipment, weekFocus };
     }),
   };

@@ -1,4 +1,4 @@
-import { LIFT_IDS, LIMITS, PROGRAMS, type EditTimes, type Limit } from '@rung/domain';
+import { LIFT_IDS, LIMITS, PROGRAMS, type EditTimes, type Format, type Limit } from '@rung/domain';
 import { z } from 'zod';
 
 export const numberWithin = ({ min, max }: Limit): z.ZodNumber => z.number().min(min).max(max);
@@ -36,10 +36,18 @@ export const targetReps = wholeWithin({ min: 1, max: LIMITS.reps.max });
 export const rounds = wholeWithin(LIMITS.rounds);
 export const restS = wholeWithin({ min: 0, max: 3600 });
 
+const format = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('on_the_minute') }),
+  z.object({ kind: z.literal('rep_ladder') }),
+  z.object({ kind: z.literal('intervals'), workS: wholeWithin(LIMITS.workSeconds) }),
+  z.object({ kind: z.literal('max_reps'), seconds: wholeWithin(LIMITS.workSeconds) }),
+]) satisfies z.ZodType<Format>;
+
 export const ranges = z.object({
   reps: z.object({ start: targetReps, top: targetReps }),
   rounds: z.object({ start: rounds, top: rounds }),
   restS: z.object({ start: restS, floor: restS }),
+  format: format.optional(),
 });
 
 /** An object whose copies are merged field by field. It has an edit time for these fields only. */

@@ -4,6 +4,7 @@ export type Limit = { min: number; max: number };
 export const LIMITS = {
   reps: { min: 0, max: 500 },
   holdSeconds: { min: 0, max: 3600 },
+  workSeconds: { min: 5, max: 3600 },
   loadKg: { min: 0, max: 100 },
   effort: { min: 1, max: 10 },
   rounds: { min: 1, max: 1000 },

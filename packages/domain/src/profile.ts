@@ -15,12 +15,18 @@ export const GOALS = [
 ] as const;
 export type Goal = (typeof GOALS)[number];
 
+export const KNOWN_LIFTS = ['press', 'squat', 'swing'] as const;
+
+/** The heaviest bell that the user has said they can do each of these well with. */
+export type KnownBells = Partial<Record<(typeof KNOWN_LIFTS)[number], number>>;
+
 export type Profile = {
   level: Level;
   goal: Goal;
   weekdays: Weekday[];
   /** A weight listed twice is a pair. */
   bellsKg: number[];
+  knownBellsKg: KnownBells;
   unit: Unit;
   /** Null until the user picks one. Read it with `roadUnitOf`. */
   distanceUnit: RoadUnit | null;
@@ -33,6 +39,7 @@ export const BLANK_PROFILE: Profile = {
   goal: 'strength',
   weekdays: [],
   bellsKg: [],
+  knownBellsKg: {},
   unit: 'kg',
   distanceUnit: null,
   maxHeartRate: null,

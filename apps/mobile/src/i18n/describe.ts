@@ -10,13 +10,14 @@ import {
   formatLoad,
   formatPace,
   formatScheme,
+  formatTiming,
   LIFTS,
   paceOf,
   type BestSet,
   type CardioLog,
-  type Dose,
   type LiftId,
   type Performance,
+  type Position,
   type ProgramDay,
   type Report,
   type RoadUnit,
@@ -29,18 +30,23 @@ import {
 import { t } from '@/i18n';
 import { formatDuration, joinWithDots } from './format';
 
-/** "3 × 8 each side · 16 kg" */
-export function describeDose(liftId: LiftId, dose: Dose, unit: Unit): string {
-  const scheme = formatScheme(liftId, dose);
+/** "3 × 8 each side · 16 kg", or "10 × 10 · on the minute · 24 kg" */
+export function describeDose(liftId: LiftId, position: Position, unit: Unit): string {
+  const scheme = formatScheme(liftId, position);
+  const isBySide = LIFTS[liftId].sides === 2 && position.ranges.format?.kind !== 'max_reps';
   return joinWithDots(
-    LIFTS[liftId].sides === 2 ? t('lift.eachSide', { what: scheme }) : scheme,
-    dose.loadKg > 0 && formatLoad(liftId, dose.loadKg, unit),
+    isBySide ? t('lift.eachSide', { what: scheme }) : scheme,
+    formatTiming(position),
+    position.loadKg > 0 && formatLoad(liftId, position.loadKg, unit),
   );
 }
 
 /** "Next: 3 × 8 · 16 kg · 60 s rest" */
-export function describeNext(liftId: LiftId, dose: Dose, unit: Unit): string {
-  return t('lift.next', { dose: describeDose(liftId, dose, unit), rest: dose.restS });
+export function describeNext(liftId: LiftId, position: Position, unit: Unit): string {
+  return joinWithDots(
+    t('lift.next', { dose: describeDose(liftId, position, unit) }),
+    formatTiming(position) === null && t('lift.rest', { rest: position.restS }),
+  );
 }
 
 /** "8 reps · 16 kg" */
@@ -90,14 +96,19 @@ export function describeSize(targets: Target[]): string {
   );
 }
 
-/** "First Bell, day 2" */
-export function nameDay({ program, day, isRetest }: ProgramDay): string {
+/** "First Bell: Squat and press" */
+export function nameDay({ program, name }: ProgramDay): string {
+  return `${program.family.title}: ${name}`;
+}
+
+/** A past day goes by its number, since a program's lifts, and so its days' names, can be revised. */
+function namePastDay({ program, week, day, isRetest }: ProgramDay): string {
   const { title } = program.family;
-  return isRetest ? t('programs.retestOf', { title }) : t('programs.dayOf', { title, day });
+  return isRetest ? t('programs.retestOf', { title }) : t('programs.dayOf', { title, week, day });
 }
 
 export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): string {
-  if (plan) return nameDay(dayOfPlan(plan));
+  if (plan) return namePastDay(dayOfPlan(plan));
   return setCount === 0 && firstCardio
     ? t(`cardio.modalities.${firstCardio.modality}`)
     : t('session.free');

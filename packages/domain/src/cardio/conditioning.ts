@@ -1,6 +1,6 @@
 import { LIFTS } from '../catalogue/lifts.ts';
+import { SECONDS_PER_SET } from '../history/rounds.ts';
 import type { CardioLog, Session, SetLog } from '../history/session.ts';
-import { SECONDS_PER_SET } from '../history/sets.ts';
 import { mean, sum } from '../numbers.ts';
 import { zoneSecondsOf, zoneWeightedSeconds } from './zones.ts';
 

@@ -73,7 +73,7 @@ const COMPLEX_IDS = [
   'switchback',
   'ridge-line',
   'high-pass',
-  'two-abreast',
+  'two-abreast', 'footbridge', 'drawbridge',
 ] as const;
 
 export const LIFT_IDS = [...EXERCISE_IDS, ...COMPLEX_IDS] as const;

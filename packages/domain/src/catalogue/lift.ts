@@ -50,6 +50,8 @@ export type Complex = LiftBasics & {
   pattern: 'complex';
   level: Level;
   movements: [ExerciseId, ...ExerciseId[]];
+  /** Each movement's reps for one rep of the target, where they differ. */
+  repsOfMovements?: number[];
   roundS: number;
 };
 

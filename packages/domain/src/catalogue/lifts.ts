@@ -43,7 +43,10 @@ export function repStepOf(liftId: LiftId): number {
 
 const SLOW_PATTERNS: Lift['pattern'][] = ['hinge', 'squat', 'lunge', 'push', 'pull'];
 
+/** Presses and squats that are thrown with the legs. */
+export const QUICK_LIFTS: LiftId[] = ['push-press', 'jerk', 'long-cycle', 'thruster', 'jump-squat'];
+
 /** A lift that ends when strength runs out, and not when speed or form does. */
 export function isSlowLift(liftId: LiftId): boolean {
-  return SLOW_PATTERNS.includes(LIFTS[liftId].pattern);
+  return SLOW_PATTERNS.includes(LIFTS[liftId].pattern) && !QUICK_LIFTS.includes(liftId);
 }

@@ -1,14 +1,20 @@
-import type { Level } from '../profile.ts';
-import type { Family } from './family.ts';
-import type { ExerciseId, LiftId } from './ids.ts';
-import { LIFTS } from './lifts.ts';
+import type { Goal } from '../profile.ts';
+import { entriesOf } from './byLift.ts';
+import { EASY_DAYS } from './easyDays.ts';
+import type { DayPlan, Family, Phase } from './family.ts';
+import type { LiftId } from './ids.ts';
 import type { DaysPerWeek, Program } from './programs.ts';
-import { GOAL_STYLES, mainRanges, supportRanges, type Ranges } from './ranges.ts';
+import { ladder, supportRanges, type Ranges } from './ranges.ts';
 
-/** A, B and C train the whole body. D (practice) and E (trunk and carry) are short and easy. */
 type DayKind = 'A' | 'B' | 'C' | 'D' | 'E';
 
-export type Item = { liftId: LiftId; ranges: Ranges; effort: number };
+export type Item = {
+  liftId: LiftId;
+  role: 'main' | 'support' | 'test';
+  ranges: Ranges;
+  effort: number;
+  isLight: boolean;
+};
 
 export type ProgramDay = {
   program: Program;
@@ -17,7 +23,8 @@ export type ProgramDay = {
   week: number;
   /** Counts from 1 within the week. */
   day: number;
-  focus: string;
+  name: string;
+  phase: Phase;
   isEasy: boolean;
   isLighter: boolean;
   isRetest: boolean;
@@ -31,32 +38,28 @@ const WEEK_ORDER: Record<DaysPerWeek, DayKind[]> = {
   5: ['A', 'D', 'B', 'E', 'C'],
 };
 
-const SUPPORT_LIFTS: Record<Level, Record<DayKind, ExerciseId[]>> = {
-  new: {
-    A: ['one-arm-row', 'suitcase-carry'],
-    B: ['one-arm-row', 'plank'],
-    C: ['one-arm-row', 'bodyweight-lunge'],
-    D: ['halo', 'hip-hinge', 'unloaded-get-up', 'dead-bug'],
-    E: ['glute-bridge', 'prone-y-raise', 'side-plank', 'suitcase-carry'],
-  },
-  intermediate: {
-    A: ['one-arm-row', 'suitcase-carry'],
-    B: ['one-arm-row', 'side-plank'],
-    C: ['one-arm-row', 'reverse-lunge'],
-    D: ['halo', 'half-get-up', 'side-lunge', 'dead-bug'],
-    E: ['windmill', 'prone-y-raise', 'plank', 'rack-carry'],
-  },
-  advanced: {
-    A: ['paused-row', 'rack-carry'],
-    B: ['paused-row', 'side-plank'],
-    C: ['paused-row', 'reverse-lunge'],
-    D: ['halo', 'get-up', 'side-lunge', 'dead-bug'],
-    E: ['windmill', 'prone-y-raise', 'plank', 'overhead-carry'],
-  },
+const MAIN_EFFORT: Record<Goal, number> = {
+  strength: 7,
+  hypertrophy: 8,
+  power: 7,
+  density: 7,
+  conditioning: 7,
+  skill: 6,
+};
+const SUPPORT_EFFORT = 7;
+const EASY_EFFORT = 6;
+const TEST_EFFORT = 9;
+
+const LIGHTER_WEEK = {
+  focus: 'Lighter week',
+  purpose:
+    'Each lift has one round fewer, so that your body catches up with the work of the last five weeks.',
 };
 
-const SUPPORT_EFFORT = 7;
-const EASY_DAY_EFFORT = 6;
+const RETEST = {
+  focus: 'Retest',
+  purpose: 'The lifts of your first day again, to see how far you have come.',
+};
 
 /** The number of days before the retest, which makes it the retest's index too. */
 export function dayCountOf({ family, daysPerWeek }: Program): number {
@@ -70,76 +73,117 @@ export function isLighterWeek({ weeks }: Family, week: number): boolean {
   return weeks >= minProgramWeeks && week % every === 0 && week !== weeks;
 }
 
-export function focusOf(family: Family, week: number): string {
-  if (isLighterWeek(family, week)) return 'Lighter week';
-  const begun = Object.entries(family.focusFromWeek).filter(([from]) => Number(from) <= week);
-  return begun.at(-1)?.[1] ?? family.focusFromWeek[1];
+function trainingPhaseOf({ phases }: Family, week: number): Phase {
+  return phases.findLast(({ fromWeek }) => fromWeek <= week) ?? phases[0];
+}
+
+export function phaseOf(family: Family, week: number): Phase {
+  return isLighterWeek(family, week)
+    ? { ...LIGHTER_WEEK, fromWeek: week }
+    : trainingPhaseOf(family, week);
+}
+
+export function mainLiftsOf({ ladders }: Family): LiftId[] {
+  return entriesOf(ladders).map(([liftId]) => liftId);
+}
+
+function isEasyDay(kind: DayKind): kind is 'D' | 'E' {
+  return kind === 'D' || kind === 'E';
+}
+
+function planOf({ days, easyDays, level }: Family, kind: DayKind): DayPlan {
+  return isEasyDay(kind) ? (easyDays ?? EASY_DAYS[level])[kind] : days[kind];
+}
+
+function rangesOf({ ladders, level }: Family, liftId: LiftId): Ranges {
+  return ladders[liftId] ?? supportRanges(level, liftId);
 }
 
 /** The one ladder that a lift has throughout a program. Null if the program does not use it. */
 export function rangesIn({ family, daysPerWeek }: Program, liftId: LiftId): Ranges | null {
-  const isSupport = WEEK_ORDER[daysPerWeek].some(kind =>
-    SUPPORT_LIFTS[family.level][kind].some(id => id === liftId),
+  const isUsed =
+    liftId in family.ladders ||
+    WEEK_ORDER[daysPerWeek].some(kind => planOf(family, kind).support.includes(liftId));
+  return isUsed ? rangesOf(family, liftId) : null;
+}
+
+function liftInWeek({ phases }: Family, week: number, liftId: LiftId): LiftId {
+  return (
+    phases.findLast(({ fromWeek, swaps }) => fromWeek <= week && swaps?.[liftId])?.swaps?.[
+      liftId
+    ] ?? liftId
   );
-  return isSupport || mainLiftsOf(family).includes(liftId) ? rangesOf(family, liftId) : null;
 }
 
-export function mainLiftsOf({ mainLifts }: Family): LiftId[] {
-  return mainLifts.flatMap(({ lift, later }) => (later ? [lift, later.lift] : [lift]));
-}
-
-function rangesOf(family: Family, liftId: LiftId): Ranges {
-  return mainLiftsOf(family).includes(liftId)
-    ? mainRanges(family, liftId)
-    : supportRanges(family, liftId);
-}
-
-function isEasyDay(kind: DayKind): boolean {
-  return kind === 'D' || kind === 'E';
+function testItems({ test }: Phase): Item[] {
+  if (!test) return [];
+  const { liftId, seconds } = test;
+  const ranges = ladder({ rounds: [1, 1], reps: [1, 1], format: { kind: 'max_reps', seconds } });
+  return [{ liftId, role: 'test', ranges, effort: TEST_EFFORT, isLight: false }];
 }
 
 function itemsOf(family: Family, week: number, kind: DayKind): Item[] {
-  const toItems = (liftIds: LiftId[], effort: number): Item[] =>
-    liftIds.map(liftId => ({ liftId, ranges: rangesOf(family, liftId), effort }));
+  const { main, light = [], support } = planOf(family, kind);
 
-  const support = SUPPORT_LIFTS[family.level][kind];
-  if (isEasyDay(kind)) return toItems(support, EASY_DAY_EFFORT);
-
-  const main = family.mainLifts.map(({ lift, later }) =>
-    later && kind !== 'A' && week >= later.fromWeek ? later.lift : lift,
-  );
-  const isRow = (liftId: LiftId): boolean => LIFTS[liftId].pattern === 'pull';
-  const neededSupport = main.some(isRow) ? support.filter(liftId => !isRow(liftId)) : support;
-  return [
-    ...toItems(main, GOAL_STYLES[family.goal].effort),
-    ...toItems(neededSupport, SUPPORT_EFFORT),
-  ];
+  const mainItems = main.map((written): Item => {
+    const liftId = kind === 'A' ? written : liftInWeek(family, week, written);
+    const isLight = light.includes(written);
+    return {
+      liftId,
+      role: 'main',
+      ranges: rangesOf(family, liftId),
+      effort: isLight ? EASY_EFFORT : MAIN_EFFORT[family.goal],
+      isLight,
+    };
+  });
+  const supportItems = support.map((liftId): Item => ({
+    liftId,
+    role: 'support',
+    ranges: rangesOf(family, liftId),
+    effort: isEasyDay(kind) ? EASY_EFFORT : SUPPORT_EFFORT,
+    // A main lift that turns up on an easy day is only practised there.
+    isLight: liftId in family.ladders,
+  }));
+  const tests = kind === 'B' ? testItems(trainingPhaseOf(family, week)) : [];
+  return [...tests, ...mainItems, ...supportItems];
 }
 
 export function programDay(program: Program, index: number): ProgramDay {
   const { family, daysPerWeek } = program;
   if (index >= dayCountOf(program)) {
+    const phase = { ...RETEST, fromWeek: family.weeks };
     return {
       ...programDay(program, 0),
       index,
       week: family.weeks,
-      focus: 'Retest',
+      name: RETEST.focus,
+      phase,
       isRetest: true,
     };
   }
+
   const week = Math.floor(index / daysPerWeek) + 1;
   const day = (index % daysPerWeek) + 1;
   const kind = WEEK_ORDER[daysPerWeek][day - 1];
   if (!kind) throw new Error(`${program.id} has no day ${index}.`);
+
   return {
     program,
     index,
     week,
     day,
-    focus: focusOf(family, week),
+    name: planOf(family, kind).name,
+    phase: phaseOf(family, week),
     isEasy: isEasyDay(kind),
     isLighter: isLighterWeek(family, week),
     isRetest: false,
     items: itemsOf(family, week, kind),
   };
+}
+
+/** A day of a lighter week as an ordinary one. */
+export function withoutLighterWeek(day: ProgramDay): ProgramDay {
+  return day.isLighter
+    ? { ...day, isLighter: false, phase: trainingPhaseOf(day.program.family, day.week) }
+    : day;
 }

@@ -23,7 +23,7 @@ export function programOf(familyId: string, daysPerWeek: number): Program {
   return getProgram(`${familyId}-${daysPerWeek}`);
 }
 
-/** The one program for these answers that needs nothing but a single bell. */
+/** The first program for these answers that needs nothing but a single bell. */
 export function matchProgram({
   level,
   goal,

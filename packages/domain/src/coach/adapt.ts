@@ -1,9 +1,10 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { BodyArea } from '../catalogue/lift.ts';
 import { EXERCISES, movementsOf, repStepOf } from '../catalogue/lifts.ts';
+import { estimatedSeconds } from '../history/rounds.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
-import { estimatedSeconds, reduceTarget } from './prescribe.ts';
+import { reduceTarget, trimTo } from './reduce.ts';
 
 export const NO_ADAPTATION: Adaptation = { painAreas: [], isTired: false, minutes: null };
 
@@ -30,24 +31,10 @@ function withFewerReps(target: Target): Target {
   return reduceTarget(target, { reps });
 }
 
-/** Takes a round from the lift with most, the later on a tie. When all have one, the last goes. */
-function trimToMinutes(targets: Target[], minutes: number): Target[] {
-  if (estimatedSeconds(targets) <= minutes * 60) return targets;
-  const most = Math.max(...targets.map(({ rounds }) => rounds));
-  if (most === 1) return trimToMinutes(targets.slice(0, -1), minutes);
-  const trimmed = targets.findLast(({ rounds }) => rounds === most);
-  return trimToMinutes(
-    targets.map(target =>
-      target === trimmed ? reduceTarget(target, { rounds: most - 1 }) : target,
-    ),
-    minutes,
-  );
-}
-
 export function adapt(targets: Target[], { painAreas, isTired, minutes }: Adaptation): Target[] {
   const painless = targets.filter(({ liftId }) => !loadsAnyOf(liftId, painAreas));
   const rested = isTired ? painless.map(withFewerReps) : painless;
-  return minutes === null ? rested : trimToMinutes(rested, minutes);
+  return minutes === null ? rested : trimTo(minutes * 60, estimatedSeconds, rested);
 }
 
 /** The part of an adaptation that changes these targets, so that nothing claims a trim that never was. */

@@ -7,8 +7,9 @@ import { withProfileChanges } from '../profile.ts';
 import { hasEarnedBell, hasEarnedHarderLift, newLiftState, type LiftState } from './liftState.ts';
 import { heavierLoad, usesBell } from './loads.ts';
 import { cautiousStart, changeBell } from './position.ts';
-import { passDay, queuedDay } from './queue.ts';
+import { markReturn, passDay, queuedDay } from './queue.ts';
 import type { ReplayState } from './state.ts';
+import { NO_WEEKLY_REPS } from './weeklyReps.ts';
 
 type ChoiceOf<Kind extends Choice['kind']> = Choice & { kind: Kind };
 
@@ -20,7 +21,15 @@ function startProgram(
   if (continuesAtWeek === null || enrollment === null) {
     return {
       ...state,
-      enrollment: { id, programId, nextDayIndex: 0, lastSessionDate: null, firstPerformances: {} },
+      enrollment: {
+        id,
+        programId,
+        nextDayIndex: 0,
+        lastSessionDate: null,
+        returnedInWeek: null,
+        weeklyReps: NO_WEEKLY_REPS,
+        firstPerformances: {},
+      },
     };
   }
 
@@ -31,10 +40,39 @@ function startProgram(
   return { ...state, enrollment: { ...enrollment, id, programId, nextDayIndex } };
 }
 
-function changeLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplayState {
+function setLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplayState {
   const before = state.lifts[liftId];
-  const undo = before?.undo ?? { to: before ?? null };
+  const undo = before?.undo ?? { ...lift.undo, to: before ?? null };
   return { ...state, lifts: { ...state.lifts, [liftId]: { ...lift, undo } } };
+}
+
+function setSwap(
+  state: ReplayState,
+  { inPlaceOf, liftId }: { inPlaceOf: LiftId; liftId: LiftId },
+): ReplayState {
+  const swaps =
+    liftId === inPlaceOf ? omit(state.swaps, [inPlaceOf]) : { ...state.swaps, [inPlaceOf]: liftId };
+  return { ...state, swaps };
+}
+
+function changeLift(
+  state: ReplayState,
+  { liftId, position, inPlaceOf, earnedWith, at }: ChoiceOf<'change_lift'>,
+): ReplayState {
+  const earner = earnedWith && state.lifts[earnedWith];
+  if (earnedWith && !earner?.hasToppedOut) return state;
+
+  // With the same bell, the next one stays earned, and the bell is past its trial.
+  const before = state.lifts[liftId];
+  const kept = before?.position.loadKg === position.loadKg && {
+    streak: before.streak,
+    trialSessionsLeft: 0,
+  };
+  const lift = { ...newLiftState(position, at), ...kept };
+  if (!inPlaceOf) return setLift(state, liftId, lift);
+
+  const undo = { to: null, swap: { inPlaceOf, liftId: state.swaps[inPlaceOf] ?? inPlaceOf } };
+  return setSwap(setLift(state, liftId, { ...lift, undo }), { inPlaceOf, liftId });
 }
 
 /** A correction can take away what had earned the bell, and the move then never happened. */
@@ -42,9 +80,13 @@ function moveBell(state: ReplayState, { liftId, loadKg, at }: ChoiceOf<'move_bel
   const lift = state.lifts[liftId];
   if (!lift || !hasEarnedBell(lift)) return state;
   // A corrected load can also leave it earning a lighter bell than the one that was taken.
-  if (usesBell(liftId) && heavierLoad(liftId, lift.position.loadKg, state.profile) !== loadKg)
+  if (usesBell(liftId) && heavierLoad(liftId, lift.position.loadKg, state.profile) !== loadKg) {
     return state;
-  return changeLift(state, liftId, newLiftState(changeBell(liftId, lift.position, loadKg), at));
+  }
+  return setLift(state, liftId, {
+    ...newLiftState(changeBell(liftId, lift.position, loadKg), at),
+    trialSessionsLeft: 0,
+  });
 }
 
 function takeUpLift(
@@ -57,21 +99,28 @@ function takeUpLift(
     if (!variant || !hasEarnedHarderLift(variant, before)) return state;
   }
   const lift = newLiftState(cautiousStart(liftId, loadKg, ranges), at);
-  return changeLift(state, liftId, { ...lift, isRetried: before?.isTooHeavy ?? false });
+  return setLift(state, liftId, {
+    ...lift,
+    trialSessionsLeft: 0,
+    isRetried: before?.isTooHeavy ?? false,
+  });
 }
 
 function undoLiftChange(state: ReplayState, liftId: LiftId): ReplayState {
   const undo = state.lifts[liftId]?.undo;
   if (!undo) return state;
-  return {
-    ...state,
-    lifts: undo.to ? { ...state.lifts, [liftId]: undo.to } : omit(state.lifts, [liftId]),
-  };
+
+  const lifts = undo.to ? { ...state.lifts, [liftId]: undo.to } : omit(state.lifts, [liftId]);
+  return undo.swap ? setSwap({ ...state, lifts }, undo.swap) : { ...state, lifts };
 }
 
 function easeBack(state: ReplayState, { date, at, goLighter }: ChoiceOf<'ease_back'>): ReplayState {
   const lighterAt = goLighter ? at : (state.easeBack?.lighterAt ?? null);
-  return { ...state, easeBack: { date, at, lighterAt } };
+  return {
+    ...state,
+    easeBack: { date, at, lighterAt },
+    enrollment: state.enrollment && markReturn(state.enrollment),
+  };
 }
 
 export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
@@ -91,6 +140,10 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return moveBell(state, choice);
     case 'take_up_lift':
       return takeUpLift(state, choice);
+    case 'change_lift':
+      return changeLift(state, choice);
+    case 'go_without_bell':
+      return { ...state, withoutBellUntil: choice.until };
     case 'undo_lift_change':
       return undoLiftChange(state, choice.liftId);
     case 'see_paywall':

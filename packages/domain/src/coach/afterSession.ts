@@ -1,10 +1,13 @@
-import type { Instant } from '../calendar.ts';
+import type { Instant, LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
-import { liftStateAfter } from './decide.ts';
+import type { Session, Target } from '../history/session.ts';
+import { liftStateAfter } from './afterLift.ts';
+import { isAfterBreak } from './breaks.ts';
 import type { LiftState } from './liftState.ts';
-import { passDay } from './queue.ts';
+import { dayOfPlan, markReturn, passDay } from './queue.ts';
 import type { Report } from './report.ts';
 import type { ReplayState } from './state.ts';
+import { addToWeeklyReps } from './weeklyReps.ts';
 
 function moveLifts(state: ReplayState, { lifts }: Report, at: Instant): ByLift<LiftState> {
   const moved = { ...state.lifts };
@@ -14,35 +17,62 @@ function moveLifts(state: ReplayState, { lifts }: Report, at: Instant): ByLift<L
   return moved;
 }
 
-function moveQueue(state: ReplayState, { plan, date, lifts }: Report): ReplayState {
+function moveQueue(
+  state: ReplayState,
+  { plan, date, lifts, cardio }: Report,
+  targets: Target[],
+): ReplayState {
   const { enrollment } = state;
-  if (!enrollment || plan?.enrollmentId !== enrollment.id) return state;
+  const isOnlyWarmUp = lifts.length === 0 && cardio.length === 0;
+  if (!enrollment || plan?.enrollmentId !== enrollment.id || isOnlyWarmUp) return state;
 
   const firstPerformances = { ...enrollment.firstPerformances };
   for (const { liftId, performance, outcome } of lifts) {
     if (outcome) firstPerformances[liftId] ??= performance;
   }
-  return passDay(state, { ...enrollment, lastSessionDate: date, firstPerformances }, plan.dayIndex);
+  const current = isAfterBreak(state, date) ? markReturn(enrollment) : enrollment;
+  const weeklyReps = addToWeeklyReps(enrollment.weeklyReps, dayOfPlan(plan).week, targets);
+  return passDay(
+    state,
+    { ...current, lastSessionDate: date, weeklyReps, firstPerformances },
+    plan.dayIndex,
+  );
 }
 
 function lastRatedAfter(
   { lastRated }: ReplayState,
   { date, reps, volumeKg, effort }: Report,
 ): ReplayState['lastRated'] {
-  if (effort === null) return lastRated;
+  if (effort === null || (lastRated && lastRated.date > date)) return lastRated;
 
   if (lastRated && lastRated.date === date && lastRated.effort > effort) return lastRated;
   return { date, reps, volumeKg, effort };
 }
 
-export function afterSession(state: ReplayState, report: Report, at: Instant): ReplayState {
+/** A session that is typed in afterwards can stand after others of a later date. */
+function laterOf(date: LocalDate | null, other: LocalDate): LocalDate {
+  return date !== null && date > other ? date : other;
+}
+
+export function afterSession(
+  state: ReplayState,
+  report: Report,
+  { at, targets }: Session,
+): ReplayState {
+  const { lastSessionDate, lastLiftingDate, lastRegularLiftingDate } = state;
   const { date, lifts } = report;
-  const trained = {
-    ...state,
+  const isRegular = lifts.some(
+    ({ outcome, performance }) => outcome !== null || performance.loadKg > 0,
+  );
+
+  return {
+    ...moveQueue(state, report, targets),
     lifts: moveLifts(state, report, at),
     lastRated: lastRatedAfter(state, report),
-    lastSessionDate: date,
-    lastLiftingDate: lifts.length > 0 ? date : state.lastLiftingDate,
+    lastSessionDate: laterOf(lastSessionDate, date),
+    lastLiftingDate: lifts.length > 0 ? laterOf(lastLiftingDate, date) : lastLiftingDate,
+    lastRegularLiftingDate: isRegular
+      ? laterOf(lastRegularLiftingDate, date)
+      : lastRegularLiftingDate,
   };
-  return moveQueue(trained, report);
 }

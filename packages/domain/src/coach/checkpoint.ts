@@ -12,7 +12,7 @@ import type { CoachState, ReplayState } from './state.ts';
 // not current is replayed, and `applyCheckpoint` then takes the coach to the next.
 
 /** Raise this with any change to what a replay gives. Every stored replay is then rebuilt. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;
 
 /** What one month of history did to the coach. It leaves out the lifts that the month did not touch. */
 export type Checkpoint = {

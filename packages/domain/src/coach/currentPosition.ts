@@ -1,10 +1,18 @@
 import type { Instant } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
+import { variantsOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
 import type { LiftState } from './liftState.ts';
-import { isTooHeavyToStart, lighterLoad, ownedLoads, startingLoad, usesBell } from './loads.ts';
-import { changeBell, fitInto, startPosition, type Position } from './position.ts';
+import {
+  bellKgOf,
+  isTooHeavyToStart,
+  lighterLoad,
+  ownedLoads,
+  startingLoad,
+  usesBell,
+} from './loads.ts';
+import { atMostStart, changeBell, fitInto, startPosition, type Position } from './position.ts';
 import type { CoachState, ReplayState } from './state.ts';
 
 /**
@@ -24,16 +32,30 @@ export function placeLastHeld(
 ): Position {
   const held = records[liftId]?.heldAt[loadKg];
   if (!held) return startPosition(loadKg, ranges);
-  return fitInto({ ...held, ranges, reps: Math.min(held.reps, ranges.reps.top) }, ranges);
+  return fitInto({ ...held, reps: Math.min(held.reps, ranges.reps.top) }, ranges);
 }
 
 function withoutBellsOver(profile: Profile, bellKg: number): Profile {
   return { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) };
 }
 
-function firstPosition(profile: Profile, liftId: LiftId, ranges: Ranges): Position | null {
+/** The bell that the lift's nearest trained variant is struggling with, if it is. */
+function strainingBellKg({ lifts }: CoachState, liftId: LiftId): number {
+  const variantId = variantsOf(liftId).find(id => usesBell(id) && lifts[id]);
+  const variant = variantId && lifts[variantId];
+  if (!variant) return Infinity;
+  const { loadKg, reps, ranges } = variant.position;
+  return variant.isTooHeavy || reps < ranges.reps.start ? bellKgOf(variantId, loadKg) : Infinity;
+}
+
+function firstPosition(coach: CoachState, liftId: LiftId, ranges: Ranges): Position | null {
+  const tooHeavyKg = strainingBellKg(coach, liftId);
+  const profile = {
+    ...coach.profile,
+    bellsKg: coach.profile.bellsKg.filter(kg => kg < tooHeavyKg),
+  };
   const loadKg = startingLoad(liftId, profile);
-  if (loadKg === null || isTooHeavyToStart(liftId, loadKg, profile.level)) return null;
+  if (loadKg === null || isTooHeavyToStart(liftId, loadKg, profile)) return null;
   return startPosition(loadKg, ranges);
 }
 
@@ -51,12 +73,9 @@ function withUsableLoad(
   if (lighterKg !== null) return placeLastHeld(coach, liftId, lighterKg, position.ranges);
 
   const [lightestKg] = ownedLoads(liftId, profile);
-  if (
-    isTooHeavy ||
-    lightestKg === undefined ||
-    isTooHeavyToStart(liftId, lightestKg, profile.level)
-  )
+  if (isTooHeavy || lightestKg === undefined || isTooHeavyToStart(liftId, lightestKg, profile)) {
     return null;
+  }
   return changeBell(liftId, position, lightestKg);
 }
 
@@ -71,19 +90,10 @@ function easedBack(
   { at }: LiftState,
   position: Position,
 ): Position {
-  const { loadKg, reps, rounds, restS, ranges } = position;
+  const { loadKg, ranges } = position;
   const goesLighter = (easeBack?.lighterAt ?? 0) > at;
   const lighterKg = goesLighter ? lighterLoad(liftId, loadKg, profile) : null;
-  if (lighterKg !== null) return startPosition(lighterKg, ranges);
-
-  // Someone below the start of the ladder must not come back to more than they left.
-  return {
-    loadKg,
-    ranges,
-    reps: Math.min(reps, ranges.reps.start),
-    rounds: Math.min(rounds, ranges.rounds.start),
-    restS: Math.max(restS, ranges.restS.start),
-  };
+  return lighterKg === null ? atMostStart(position, ranges) : startPosition(lighterKg, ranges);
 }
 
 /** A program that asks for more reps than the lift is used to takes a lighter bell for them. */
@@ -103,7 +113,7 @@ export function positionOn(
   const lift = coach.lifts[liftId];
   const isLimited = !lift || lift.at <= limit.since;
   const profile = isLimited ? withoutBellsOver(coach.profile, limit.bellKg) : coach.profile;
-  if (!lift) return firstPosition(profile, liftId, ranges);
+  if (!lift) return firstPosition({ ...coach, profile }, liftId, ranges);
 
   const usable = withUsableLoad({ ...coach, profile }, liftId, lift);
   if (!usable) return null;

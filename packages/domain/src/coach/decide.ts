@@ -1,14 +1,13 @@
-import type { Instant } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { movementsOf } from '../catalogue/lifts.ts';
-import type { Dose, Session, Target } from '../history/session.ts';
+import { loggedRoundsOf, repsAskedFor } from '../history/rounds.ts';
+import type { Session, Target } from '../history/session.ts';
 import { amountOf, prescribedSlots, workingLoadOf, type WorkingSet } from '../history/sets.ts';
 import { sum } from '../numbers.ts';
 import type { Profile } from '../profile.ts';
 import {
   DECISIONS,
-  isMaximal,
-  isShort,
+  EASY_EFFORT,
   judge,
   qualifies,
   type Attempt,
@@ -16,16 +15,18 @@ import {
   type Judgement,
 } from './judge.ts';
 import { stepDown, stepUp, type LadderStep } from './ladder.ts';
-import { SESSIONS_TO_EARN_BELL, SESSIONS_TO_RETURN, type LiftState } from './liftState.ts';
-import { canFollowLoad, heavierLoad } from './loads.ts';
-import { compareDoses, fullPositionOf } from './position.ts';
+import { hasEarnedBell, SESSIONS_TO_EARN_BELL, type LiftState } from './liftState.ts';
+import { canFollowLoad } from './loads.ts';
+import { compareDoses, fullPositionOf, type Position } from './position.ts';
 
 /** What the coach decided about one lift, why, and where that leaves it. */
 export type Outcome = Judgement &
   LadderStep & {
     programLiftId: LiftId;
     /** The target that was judged, at its full size. */
-    prescribed: Dose;
+    prescribed: Position;
+    /** Every rep was done with the prescribed load, and no set was more than easy. */
+    wasEasy: boolean;
     isReduced: boolean;
     /** Qualifying sessions in a row, with this one. */
     streak: number;
@@ -67,19 +68,17 @@ function nextStreak(
 }
 
 function takeStep(
-  { profile }: LiftToDecide,
+  { profile, before }: LiftToDecide,
   { target, sets, loadKg }: Attempt,
   decision: Decision,
-  streak: number,
 ): LadderStep {
   const { liftId } = target;
   const amounts = sets.map(amountOf);
   const full = fullPositionOf(target);
 
   if (decision === 'add' && !target.reducedFrom) {
-    const isEarningBell =
-      streak < SESSIONS_TO_EARN_BELL && heavierLoad(liftId, loadKg, profile) !== null;
-    return stepUp(liftId, { ...full, loadKg }, { lowestSet: Math.min(...amounts), isEarningBell });
+    const hasEarned = before !== undefined && hasEarnedBell(before) && before.hasToppedOut;
+    return stepUp(liftId, { ...full, loadKg }, { lowestSet: Math.min(...amounts), hasEarned });
   }
 
   // Only an add follows a load above the prescription.
@@ -87,7 +86,9 @@ function takeStep(
   if (decision !== 'back_off') return { change: 'none', next: position };
 
   const wasHeavier = workingLoadOf(sets) > target.loadKg;
-  const wasFarShort = !wasHeavier && sum(amounts) < (sets.length * target.reps) / 2;
+  const wasFarShort =
+    !wasHeavier &&
+    sum(amounts) < sum(sets.map(set => repsAskedFor(target, set.round, set.exerciseId))) / 2;
   return stepDown(liftId, position, wasFarShort, profile);
 }
 
@@ -100,9 +101,10 @@ function takeStep(
  */
 export function decide(lift: LiftToDecide): Outcome | null {
   const { session, target, before } = lift;
-  const sets = lift.sets.filter(set => set.round <= target.rounds);
-  const extraSets = lift.sets.filter(set => set.round > target.rounds);
-  if (sets.length === 0) return null;
+  const lastRound = loggedRoundsOf(target);
+  const sets = lift.sets.filter(set => set.round <= lastRound);
+  const extraSets = lift.sets.filter(set => set.round > lastRound);
+  if (sets.length === 0 || target.skipsLadder) return null;
 
   const attempt: Attempt = {
     target,
@@ -116,7 +118,7 @@ export function decide(lift: LiftToDecide): Outcome | null {
     const isOfMovement = (set: WorkingSet): boolean => set.exerciseId === exerciseId;
     const ofMovement = { ...attempt, sets: sets.filter(isOfMovement) };
     return {
-      judgement: judge(ofMovement),
+      judgement: judge(ofMovement, exerciseId),
       isQualifying: qualifies(ofMovement, extraSets.filter(isOfMovement)),
     };
   });
@@ -124,12 +126,14 @@ export function decide(lift: LiftToDecide): Outcome | null {
   const { decision, cause } = judgements.reduce(moreCautious);
   const isQualifying = movements.every(movement => movement.isQualifying);
   const streak = decision === 'back_off' ? 0 : nextStreak(lift, attempt.loadKg, isQualifying);
-  const { ranges: _, ...prescribed } = fullPositionOf(target);
 
   return {
-    ...takeStep(lift, attempt, decision, streak),
+    ...takeStep(lift, attempt, decision),
     programLiftId: target.programLiftId,
-    prescribed,
+    prescribed: fullPositionOf(target),
+    wasEasy:
+      decision === 'add' &&
+      sets.every(set => set.effort <= EASY_EFFORT && set.loadKg >= target.loadKg),
     isReduced: target.reducedFrom !== null,
     decision,
     cause,
@@ -137,29 +141,5 @@ export function decide(lift: LiftToDecide): Outcome | null {
     asked: sum(judgements.map(({ asked }) => asked)),
     effort: sum(sets.map(set => set.effort)) / sets.length,
     streak,
-  };
-}
-
-function goodSessionsAfter({ decision }: Outcome, earlier: Instant[], at: Instant): Instant[] {
-  if (decision === 'back_off') return [];
-  return decision === 'add' ? [...earlier, at].slice(-SESSIONS_TO_RETURN) : earlier;
-}
-
-export function liftStateAfter(
-  outcome: Outcome,
-  before: LiftState | undefined,
-  at: Instant,
-): LiftState {
-  const { decision, change, next, streak, done, asked, effort } = outcome;
-  return {
-    position: next,
-    at,
-    isTooHeavy: change === 'lighter_load' || change === 'easier_variant',
-    isRetried: decision !== 'add' && before?.isRetried === true,
-    streak,
-    goodSessionsAt: goodSessionsAfter(outcome, before?.goodSessionsAt ?? [], at),
-    wasMaximal: isMaximal(effort),
-    wasShort: isShort(done, asked),
-    undo: null,
   };
 }

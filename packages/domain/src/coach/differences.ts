@@ -1,14 +1,14 @@
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import type { ProgramDay } from '../catalogue/programDay.ts';
-import type { Dose } from '../history/session.ts';
 import { positionOf } from './currentPosition.ts';
+import type { Position } from './position.ts';
 import { prescribe } from './prescribe.ts';
 import { nextDay } from './queue.ts';
 import type { CoachState } from './state.ts';
 
 /** A null dose means that the lift is not being trained on that side of the change. */
-export type LiftDifference = { liftId: LiftId; before: Dose | null; after: Dose | null };
+export type LiftDifference = { liftId: LiftId; before: Position | null; after: Position | null };
 
 export type Differences = {
   lifts: LiftDifference[];
@@ -18,16 +18,17 @@ export type Differences = {
   nextDay: ProgramDay | null;
 };
 
-function dosesOf(coach: CoachState): ByLift<Dose> {
-  const doses: ByLift<Dose> = {};
-  for (const [liftId] of entriesOf(coach.lifts))
+function dosesOf(coach: CoachState): ByLift<Position> {
+  const doses: ByLift<Position> = {};
+  for (const [liftId] of entriesOf(coach.lifts)) {
     doses[liftId] = positionOf(coach, liftId) ?? undefined;
+  }
   // A lift that has never been trained has no position, but it does have a prescription.
   for (const target of prescribe(coach, nextDay(coach))) doses[target.liftId] = target;
   return doses;
 }
 
-function isSameDose(a: Dose | null, b: Dose | null): boolean {
+function isSameDose(a: Position | null, b: Position | null): boolean {
   return (
     a?.loadKg === b?.loadKg &&
     a?.reps === b?.reps &&

@@ -1,5 +1,6 @@
 import { isComplex } from '../catalogue/lifts.ts';
 import { LIMITS } from '../limits.ts';
+import type { Cause } from './judge.ts';
 import type { DecidedLift, Report } from './report.ts';
 import { formatAmount, formatEffort } from './wording.ts';
 
@@ -11,30 +12,19 @@ export function evidenceFor({ liftId, outcome }: DecidedLift, { readiness }: Rep
   const all =
     done > asked || done === 1 ? formatAmount(liftId, done) : `all ${formatAmount(liftId, done)}`;
 
-  switch (cause) {
-    case 'short_total':
-      return isComplex(liftId) ? `${share}, with a movement well short` : share;
-    case 'short_rounds':
-      return `${share}, with two rounds in a row well short`;
-    case 'maximal_rounds':
-      return 'two rounds in a row took all you had';
-    case 'failed_sets':
-      return `two sets fell well short at effort ${LIMITS.effort.max}`;
-    case 'maximal_sessions':
-      return `effort ${effort}, a second session in a row at your limit`;
-    case 'stopped_early_again':
-      return `${share}, well short for the second time in a row`;
-    case 'stopped_early':
-      return `${share} went well, and the rest was not tried`;
-    case 'missed_reps':
-      return done < asked ? share : 'not every set reached its target';
-    case 'lighter_load':
-      return `${all}, but not all with the planned load`;
-    case 'high_effort':
-      return `${all}, but at effort ${effort}`;
-    case 'low_readiness':
-      return `${all}, but your readiness was only ${readiness ?? ''}`;
-    case 'all_done':
-      return `${all} at effort ${effort}`;
-  }
+  const evidence: Record<Cause, string> = {
+    short_total: isComplex(liftId) ? `${share}, with a movement well short` : share,
+    short_rounds: `${share}, with two rounds in a row well short`,
+    maximal_rounds: 'two rounds in a row took all you had',
+    failed_sets: `two sets fell well short at effort ${LIMITS.effort.max}`,
+    maximal_sessions: `effort ${effort}, a second session in a row at your limit`,
+    stopped_early_again: `${share}, well short for the second time in a row`,
+    stopped_early: `${share} went well, and the rest was not tried`,
+    missed_reps: done < asked ? share : 'not every set reached its target',
+    lighter_load: `${all}, but not all with the planned load`,
+    high_effort: `${all}, but at effort ${effort}`,
+    low_readiness: `${all}, but your readiness was only ${readiness ?? ''}`,
+    all_done: `${all} at effort ${effort}`,
+  };
+  return evidence[cause];
 }

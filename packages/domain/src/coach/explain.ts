@@ -4,7 +4,8 @@ import type { Unit } from '../units.ts';
 import { hasTargetRisen, type Outcome } from './decide.ts';
 import { evidenceFor } from './evidence.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';
-import { capitalize, formatLoad, spellScheme } from './wording.ts';
+import { spellScheme } from './schemeWording.ts';
+import { capitalize, formatLoad } from './wording.ts';
 
 /** What a decision comes to, in the sense that a lifter would give the words. */
 export type Direction = 'moved_up' | 'at_top' | 'on_plan' | 'hold' | 'back_off';
@@ -38,6 +39,8 @@ function describeStep({ liftId, outcome }: DecidedLift, unit: Unit): string {
       return `${target} became ${dose}`;
     case 'less_rest':
       return `the rest dropped to ${next.restS} s${withLoad}`;
+    case 'no_variation':
+      return 'it went back to the plain lift';
     case 'lighter_load':
       return 'the load went down';
     case 'easier_variant':

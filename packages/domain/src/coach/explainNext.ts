@@ -1,22 +1,29 @@
 // These sentences speak of what comes next, so they read the coach as it is now and never a report alone.
 
+import { guideToVariation } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS, variantsOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 import type { Unit } from '../units.ts';
 import { streakOf } from './currentPosition.ts';
 import { hasTargetRisen } from './decide.ts';
+import { loadToEarn, wayBack } from './earnedOffers.ts';
 import { evidenceFor } from './evidence.ts';
 import { directionOf, leadingLift, NOTHING_JUDGED } from './explain.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
-import { hasShortWayBack, SESSIONS_TO_EARN_BELL, SESSIONS_TO_RETURN } from './liftState.ts';
+import {
+  hasShortWayBack,
+  SESSIONS_TO_EARN_BELL,
+  SESSIONS_TO_RETURN,
+  WEEKS_BEFORE_THIRD_TRY,
+} from './liftState.ts';
 import { nameInSentence } from './names.ts';
-import { loadToEarn, wayBack } from './offers.ts';
 import { compareDoses, fullPositionOf, isAtTop, type Position } from './position.ts';
 import { followingTarget } from './prescribe.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';
+import { formatScheme, spellScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';
-import { capitalize, formatLoad, formatScheme, spellCount, spellScheme } from './wording.ts';
+import { capitalize, formatLoad, spellCount } from './wording.ts';
 
 /** What is left to do to earn the next load. Null when there is none to earn. */
 export function explainNextBell(
@@ -44,8 +51,12 @@ export function explainWayBack(coach: CoachState, variant: Target): string | nul
   const harder = wayBack(coach, variant, variant.loadKg);
   if (!harder) return null;
   const name = nameInSentence(harder.liftId);
-  return hasShortWayBack(coach.lifts[harder.liftId])
-    ? `${capitalize(spellCount(SESSIONS_TO_RETURN))} good sessions of it bring ${name} back.`
+  const lift = coach.lifts[harder.liftId];
+  if (hasShortWayBack(lift)) {
+    return `${capitalize(spellCount(SESSIONS_TO_RETURN))} good sessions of it bring ${name} back.`;
+  }
+  return lift?.isTooHeavy
+    ? `After ${spellCount(WEEKS_BEFORE_THIRD_TRY)} weeks away from ${name}, the top of this ladder brings it back.`
     : `The top of its ladder leads on to ${name}.`;
 }
 
@@ -59,6 +70,9 @@ function describeNextTarget({ liftId, outcome }: DecidedLift, target: Target, un
     (namesLoad ? ` with ${formatLoad(target.liftId, next.loadKg, unit)}` : '');
 
   if (!isSameLift) return `${nameInSentence(target.liftId)}, ${dose}`;
+  if (next.variation !== prescribed.variation) {
+    return `${dose}, ${guideToVariation(liftId, next.variation)?.name ?? 'done the plain way'}`;
+  }
   if (compareDoses(next, prescribed) === 0) return outcome.isReduced ? dose : `${dose} again`;
   return outcome.change === 'less_rest' && !namesLoad ? `${dose} on ${next.restS} s of rest` : dose;
 }
@@ -89,7 +103,7 @@ export function explainNextTarget(coach: CoachState, lift: DecidedLift, report: 
 
   const dose = describeNextTarget(lift, target, coach.profile.unit);
   const what = target.reducedFrom
-    ? `your target is ${dose}. Next time is a lighter session, with ${spellScheme(target.liftId, target)}.`
+    ? `your target is ${dose}. Next time it goes light, with ${spellScheme(target.liftId, target)}.`
     : `next time is ${dose}.`;
   // After a swap for one day the program's lift returns, however the day went.
   const isConsequence = variantsOf(lift.liftId).includes(target.liftId);

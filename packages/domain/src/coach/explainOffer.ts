@@ -1,8 +1,10 @@
+import { guideToVariation } from '../catalogue/harder.ts';
 import { formatWeight, type Unit } from '../units.ts';
-import { EFFORT_TO_QUALIFY } from './judge.ts';
+import { EASY_EFFORT, EFFORT_TO_QUALIFY } from './judge.ts';
 import { nameInSentence } from './names.ts';
-import type { Offer } from './offers.ts';
-import { formatLoad, formatScheme } from './wording.ts';
+import type { Offer, StallRemedy } from './offer.ts';
+import { formatScheme } from './schemeWording.ts';
+import { formatLoad } from './wording.ts';
 
 export type OfferWords = { title: string; reason: string; action: string };
 
@@ -11,10 +13,39 @@ function proofOfTop({ liftId, from: { ranges } }: Offer): string {
   return `You did ${top} at effort ${EFFORT_TO_QUALIFY} or less, twice in a row.`;
 }
 
+function remedyWords({ to }: Offer, remedy: StallRemedy, load: string): Omit<OfferWords, 'title'> {
+  const scheme = formatScheme(to.liftId, to);
+  const words: Record<StallRemedy, [reason: string, action: string]> = {
+    next_step: [
+      'You do every rep and have one left, so the next step is within reach.',
+      `Try ${scheme} on ${to.restS} s`,
+    ],
+    more_rest: ['More rest makes the same work easier.', `Rest ${to.restS} s`],
+    more_rounds: [
+      'Shorter sets, and more of them, get the work done with less strain.',
+      `Do ${scheme}`,
+    ],
+    fewer_rounds: [
+      'A target that you finish moves on, and one that you cut short does not.',
+      `Do ${scheme}`,
+    ],
+    restart: ['A step down gives you a run-up at it.', `Go back to ${scheme}`],
+    lighter_bell: [`You would build up again from ${scheme} with ${load}.`, `Move to ${load}`],
+    other_lift: [
+      `A change of lift trains the same pattern afresh. You would start at ${scheme} with ${load}.`,
+      `Switch to ${nameInSentence(to.liftId)}`,
+    ],
+  };
+  const [reason, action] = words[remedy];
+  return { reason, action };
+}
+
 export function explainOffer(offer: Offer, unit: Unit): OfferWords {
   const { to } = offer;
   const load = formatLoad(to.liftId, to.loadKg, unit);
-  const start = `You would start at ${formatScheme(to.liftId, to)}`;
+  const scheme = formatScheme(to.liftId, to);
+  const start = `You would start at ${scheme}`;
+  const withLoad = to.loadKg > 0 ? ` with ${load}` : '';
 
   switch (offer.kind) {
     case 'heavier_bell': {
@@ -37,8 +68,35 @@ export function explainOffer(offer: Offer, unit: Unit): OfferWords {
     case 'harder_lift':
       return {
         title: `Ready for ${nameInSentence(to.liftId)}`,
-        reason: `Your sessions of ${nameInSentence(offer.liftId)} went well. ${start}${to.loadKg > 0 ? ` with ${load}` : ''}.`,
+        reason: `Your sessions of ${nameInSentence(offer.liftId)} went well. ${start}${withLoad}.`,
         action: 'Take it up',
+      };
+    case 'harder_variant': {
+      const guide = guideToVariation(to.liftId, to.variation);
+      return guide
+        ? {
+            title: `Do it ${guide.name}`,
+            reason: `${guide.cue} The same load becomes harder work. ${start}.`,
+            action: 'Make it harder',
+          }
+        : {
+            title: `Move on to ${nameInSentence(to.liftId)}`,
+            reason: `It is the next step up with what you have. ${start}${withLoad}.`,
+            action: 'Take it up',
+          };
+    }
+    case 'too_easy': {
+      const isNewLoad = to.loadKg !== offer.from.loadKg;
+      return {
+        title: 'This looks too easy',
+        reason: `You did every rep at effort ${EASY_EFFORT} or less. ${isNewLoad ? `${start}${withLoad}.` : 'You can skip to the top reps.'}`,
+        action: isNewLoad ? `Move to ${load}` : `Do ${scheme}`,
+      };
+    }
+    case 'stalled':
+      return {
+        title: `Stuck at ${formatScheme(offer.liftId, offer.from)}`,
+        ...remedyWords(offer, offer.remedy, load),
       };
   }
 }

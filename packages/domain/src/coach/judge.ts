@@ -1,3 +1,5 @@
+import type { ExerciseId } from '../catalogue/ids.ts';
+import { loggedRoundsOf, repsAskedFor } from '../history/rounds.ts';
 import type { Target } from '../history/session.ts';
 import { amountOf, sidesOf, type Slot, type WorkingSet } from '../history/sets.ts';
 import { LIMITS } from '../limits.ts';
@@ -46,11 +48,12 @@ export type Attempt = {
   readiness: number | null;
 };
 
-export const READINESS_TO_ADD = 40;
+const READINESS_TO_ADD = 40;
 export const EFFORT_TO_QUALIFY = 7;
 export const EFFORT_TO_ADD = 8;
+export const EASY_EFFORT = 5;
 const MAXIMAL_EFFORT = 9.5;
-export const SHORT_PERCENT = 80;
+const SHORT_PERCENT = 80;
 
 export function isShort(done: number, asked: number): boolean {
   return done * 100 < asked * SHORT_PERCENT;
@@ -66,12 +69,16 @@ function meanEffort(sets: WorkingSet[]): number {
 
 type Round = { done: number; asked: number; effort: number };
 
-function roundsOf({ target, slots, sets }: Attempt): Round[] {
+function askedOf(target: Target, { round, exerciseId }: WorkingSet): number {
+  return repsAskedFor(target, round, exerciseId);
+}
+
+function roundsOf({ target, slots, sets }: Attempt, exerciseId: ExerciseId): Round[] {
   return [...groupBy(slots, slot => slot.round)].map(([round, ofRound]) => {
     const logged = sets.filter(set => set.round === round);
     return {
       done: sum(logged.map(amountOf)),
-      asked: ofRound.length * target.reps,
+      asked: ofRound.length * repsAskedFor(target, round, exerciseId),
       effort: meanEffort(logged),
     };
   });
@@ -85,15 +92,13 @@ function twoInARow(flags: boolean[]): boolean {
 function hasStoppedEarly({ target, slots, sets }: Attempt): boolean {
   return (
     sets.length < slots.length &&
-    sets.every(set => amountOf(set) >= target.reps && set.effort <= EFFORT_TO_ADD)
+    sets.every(set => amountOf(set) >= askedOf(target, set) && set.effort <= EFFORT_TO_ADD)
   );
 }
 
-function causeToBackOff(attempt: Attempt): Cause | null {
-  const { target, sets, previous } = attempt;
-  const rounds = roundsOf(attempt);
+function causeToBackOff({ target, sets, previous }: Attempt, rounds: Round[]): Cause | null {
   const failed = sets.filter(
-    set => set.effort === LIMITS.effort.max && isShort(amountOf(set), target.reps),
+    set => set.effort === LIMITS.effort.max && isShort(amountOf(set), askedOf(target, set)),
   );
 
   if (twoInARow(rounds.map(({ done, asked }) => isShort(done, asked)))) return 'short_rounds';
@@ -104,38 +109,45 @@ function causeToBackOff(attempt: Attempt): Cause | null {
 }
 
 function causeToHold({ target, slots, sets, loadKg, readiness }: Attempt): Cause | null {
-  if (sets.length < slots.length || sets.some(set => amountOf(set) < target.reps))
+  if (sets.length < slots.length || sets.some(set => amountOf(set) < askedOf(target, set))) {
     return 'missed_reps';
+  }
   if (sets.some(set => set.loadKg < loadKg)) return 'lighter_load';
   if (meanEffort(sets) > EFFORT_TO_ADD) return 'high_effort';
   if (readiness !== null && readiness < READINESS_TO_ADD) return 'low_readiness';
   return null;
 }
 
-function causeOf(attempt: Attempt, isShortInAll: boolean): Cause {
+function causeOf(attempt: Attempt, rounds: Round[], isShortInAll: boolean): Cause {
   if (hasStoppedEarly(attempt)) {
     return isShortInAll && attempt.previous?.wasShort ? 'stopped_early_again' : 'stopped_early';
   }
   if (isShortInAll) return 'short_total';
-  return causeToBackOff(attempt) ?? causeToHold(attempt) ?? 'all_done';
+  return causeToBackOff(attempt, rounds) ?? causeToHold(attempt) ?? 'all_done';
 }
 
-export function judge(attempt: Attempt): Judgement {
-  const { target, slots, sets } = attempt;
-  const done = sum(sets.map(amountOf));
-  const asked = slots.length * target.reps;
-  const cause = causeOf(attempt, isShort(done, asked));
-  return { decision: DECISION_BY_CAUSE[cause], cause, done, asked, effort: meanEffort(sets) };
+export function judge(attempt: Attempt, exerciseId: ExerciseId): Judgement {
+  const rounds = roundsOf(attempt, exerciseId);
+  const done = sum(rounds.map(round => round.done));
+  const asked = sum(rounds.map(round => round.asked));
+  const cause = causeOf(attempt, rounds, isShort(done, asked));
+  return {
+    decision: DECISION_BY_CAUSE[cause],
+    cause,
+    done,
+    asked,
+    effort: meanEffort(attempt.sets),
+  };
 }
 
 /** Whether the attempt counts toward a heavier bell. Extra sets that felt easy enough can help. */
 export function qualifies({ target, sets, loadKg }: Attempt, extraSets: WorkingSet[]): boolean {
   if (meanEffort(sets) > EFFORT_TO_QUALIFY) return false;
 
-  const { reps, rounds } = target.ranges;
+  const top = { ...target, reps: target.ranges.reps.top, rounds: target.ranges.rounds.top };
   const counted = [...sets, ...extraSets.filter(set => set.effort <= EFFORT_TO_QUALIFY)];
-  const topSets = counted.filter(set => amountOf(set) >= reps.top && set.loadKg >= loadKg);
+  const topSets = counted.filter(set => amountOf(set) >= askedOf(top, set) && set.loadKg >= loadKg);
   return sidesOf(target.liftId).every(
-    side => topSets.filter(set => set.side === side).length >= rounds.top,
+    side => topSets.filter(set => set.side === side).length >= loggedRoundsOf(top),
   );
 }

@@ -1,5 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS, repStepOf } from '../catalogue/lifts.ts';
+import { isSlowLift, LIFTS, repStepOf } from '../catalogue/lifts.ts';
+import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
 import { lighterLoad } from './loads.ts';
 import { repFloor, type Position } from './position.ts';
@@ -11,6 +12,7 @@ type Change =
   | 'fewer_rounds'
   | 'none'
   | 'fewer_reps'
+  | 'no_variation'
   | 'lighter_load'
   | 'easier_variant';
 
@@ -20,16 +22,22 @@ export type LadderStep = { change: Change; next: Position };
 const REST_STEP_S = 15;
 const BACK_OFF_SHARE = 0.1;
 
-function stopsAtTop(liftId: LiftId): boolean {
+const EXTRA_REPS = 2;
+const MOST_STRENGTH_REPS = 10;
+
+/** A few reps past the top, but never so many that strength work turns into something else. */
+export function mostReps(liftId: LiftId, { reps: { top }, format }: Ranges): number {
   const { pattern, measure } = LIFTS[liftId];
-  return pattern === 'complex' || pattern === 'get-up' || measure === 'seconds';
+  if (format || pattern === 'complex' || pattern === 'get-up' || measure === 'seconds') return top;
+  const isStrengthWork = isSlowLift(liftId) && top <= MOST_STRENGTH_REPS;
+  return isStrengthWork ? Math.min(top + EXTRA_REPS, MOST_STRENGTH_REPS) : top + EXTRA_REPS;
 }
 
-/** One step up: reps, then rounds, then less rest, and then reps again if no bell is to be earned. */
+/** One step up: reps, then rounds, then less rest. Extra reps wait until the next bell is earned. */
 export function stepUp(
   liftId: LiftId,
   position: Position,
-  { lowestSet, isEarningBell }: { lowestSet: number; isEarningBell: boolean },
+  { lowestSet, hasEarned }: { lowestSet: number; hasEarned: boolean },
 ): LadderStep {
   const { reps, rounds, restS, ranges } = position;
   const step = repStepOf(liftId);
@@ -48,7 +56,7 @@ export function stepUp(
     return { change: 'less_rest', next: { ...position, restS: restS - REST_STEP_S } };
   }
 
-  if (isEarningBell || stopsAtTop(liftId) || reps >= 2 * ranges.reps.top) {
+  if (!hasEarned || reps >= mostReps(liftId, ranges)) {
     return { change: 'none', next: position };
   }
   return { change: 'more_reps', next: { ...position, reps: reps + step } };
@@ -73,8 +81,11 @@ export function stepDown(
     };
   }
 
-  if (lighterLoad(liftId, position.loadKg, profile) !== null)
+  const { variation, ...plain } = position;
+  if (variation) return { change: 'no_variation', next: plain };
+  if (lighterLoad(liftId, position.loadKg, profile) !== null) {
     return { change: 'lighter_load', next: position };
+  }
   if (LIFTS[liftId].easier) return { change: 'easier_variant', next: position };
   if (!isAtFloor) return { change: 'fewer_reps', next: { ...position, reps: floor } };
   if (position.rounds === 1) return { change: 'none', next: position };

@@ -1,4 +1,6 @@
-import type { Instant } from '../calendar.ts';
+import { DAY_MS, type Instant } from '../calendar.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import type { Cause } from './judge.ts';
 import type { Position } from './position.ts';
 
 /** What the coach remembers of one lift from one session to the next. */
@@ -15,14 +17,29 @@ export type LiftState = {
   streak: number;
   /** The latest adds since any back-off, as many as it takes to bring a harder lift back. */
   goodSessionsAt: Instant[];
+  /** Full sessions in a row that have left the position where it is, up to the number that is a stall. */
+  sessionsHere: number;
+  /** Why the last full session was decided as it was. Null for a position not trained yet. */
+  lastCause: Cause | null;
+  lastEffort: number;
+  /** Whether a full session at the top of the ladder has been an add, since the lift was last changed. */
+  hasToppedOut: boolean;
+  /** Sessions with a first bell in which it could still turn out too light. */
+  trialSessionsLeft: number;
+  isTooEasy: boolean;
   wasMaximal: boolean;
   wasShort: boolean;
   /** Set from when the user changes the lift until they next train it. */
-  undo: { to: LiftState | null } | null;
+  undo: { to: LiftState | null; swap?: { inPlaceOf: LiftId; liftId: LiftId } } | null;
 };
 
 export const SESSIONS_TO_EARN_BELL = 2;
 export const SESSIONS_TO_RETURN = 2;
+export const SESSIONS_TO_STALL = 3;
+const TRIAL_SESSIONS = 3;
+
+/** A lift that has proved too heavy twice running is not offered again sooner. */
+export const WEEKS_BEFORE_THIRD_TRY = 4;
 
 export function newLiftState(position: Position, at: Instant): LiftState {
   return {
@@ -32,6 +49,12 @@ export function newLiftState(position: Position, at: Instant): LiftState {
     isRetried: false,
     streak: 0,
     goodSessionsAt: [],
+    sessionsHere: 0,
+    lastCause: null,
+    lastEffort: 0,
+    hasToppedOut: false,
+    trialSessionsLeft: TRIAL_SESSIONS,
+    isTooEasy: false,
     wasMaximal: false,
     wasShort: false,
     undo: null,
@@ -50,5 +73,7 @@ export function hasShortWayBack(harder: LiftState | undefined): boolean {
 export function hasEarnedHarderLift(variant: LiftState, harder: LiftState | undefined): boolean {
   const goodSessionsSince = variant.goodSessionsAt.filter(at => at > (harder?.at ?? 0));
   if (hasShortWayBack(harder)) return goodSessionsSince.length >= SESSIONS_TO_RETURN;
-  return goodSessionsSince.length > 0 && hasEarnedBell(variant);
+  const isTooSoon =
+    harder?.isTooHeavy && variant.at - harder.at < WEEKS_BEFORE_THIRD_TRY * 7 * DAY_MS;
+  return !isTooSoon && goodSessionsSince.length > 0 && hasEarnedBell(variant);
 }

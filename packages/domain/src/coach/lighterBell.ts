@@ -17,12 +17,12 @@ export function lighterBellAdvice(coach: CoachState): LighterBellAdvice | null {
   const { profile, lifts } = coach;
   const liftIds = mainLiftsOf(nextDay(coach).program.family).filter(liftId => {
     const loadKg = startingLoad(liftId, profile);
-    return !lifts[liftId] && loadKg !== null && isTooHeavyToStart(liftId, loadKg, profile.level);
+    return !lifts[liftId] && loadKg !== null && isTooHeavyToStart(liftId, loadKg, profile);
   });
   const bellKg = USUAL_LIGHT_BELLS[profile.unit]
     .map(weight => toKg(weight, profile.unit))
     .find(kg =>
-      liftIds.every(liftId => !isTooHeavyToStart(liftId, kg * bellCountOf(liftId), profile.level)),
+      liftIds.every(liftId => !isTooHeavyToStart(liftId, kg * bellCountOf(liftId), profile)),
     );
   return liftIds.length > 0 && bellKg !== undefined ? { bellKg, liftIds } : null;
 }

@@ -82,8 +82,9 @@ export function canFollowLoad(
   usedKg: number,
   profile: Profile,
 ): boolean {
-  if (LIFTS[liftId].loadClass === 'barbell')
+  if (LIFTS[liftId].loadClass === 'barbell') {
     return isWithin(usedKg / loadKg, BARBELL_SHARE_FOLLOWED);
+  }
   return ownedLoads(liftId, profile).includes(usedKg);
 }
 
@@ -96,20 +97,49 @@ function isAtMost(liftId: LiftId, loadKg: number, bellKg: number): boolean {
   return bellKgOf(liftId, loadKg) <= bellKg + POUND_BELL_SLACK_KG;
 }
 
+/** The bell that suits a lift, going by what the user has said they can do. */
+function knownBellFor(
+  liftId: LiftId,
+  loadClass: BellClass,
+  { knownBellsKg }: Profile,
+): number | undefined {
+  const { press, squat, swing } = knownBellsKg;
+  const { pattern } = LIFTS[liftId];
+  const scaled = (kg: number | undefined, from: BellClass): number | undefined =>
+    kg && kg * Math.min(1, GUIDE_KG[loadClass].advanced / GUIDE_KG[from].advanced);
+
+  if (pattern === 'push' || loadClass === 'light' || loadClass === 'lightest') {
+    return scaled(press, 'light');
+  }
+  if (pattern === 'squat') return squat;
+  return pattern === 'hinge' || pattern === 'ballistic' ? scaled(swing, 'heavy') : undefined;
+}
+
+/** Two bells are more than twice as hard as one, so what the user knows never raises a pair. */
+function guideBell(liftId: LiftId, loadClass: BellClass, profile: Profile): number {
+  const usualKg = GUIDE_KG[loadClass][profile.level];
+  const knownKg = knownBellFor(liftId, loadClass, profile) ?? usualKg;
+  return LIFTS[liftId].needsPair ? Math.min(usualKg, knownKg) : knownKg;
+}
+
 /** Null when the user has nothing to do the lift with, such as no pair. */
 export function startingLoad(liftId: LiftId, profile: Profile): number | null {
   const { loadClass } = LIFTS[liftId];
   if (loadClass === 'bodyweight') return 0;
   if (loadClass === 'barbell') return toKg(EMPTY_BAR[profile.unit], profile.unit);
   const loads = ownedLoads(liftId, profile);
-  const guideKg = GUIDE_KG[loadClass][profile.level];
+  const guideKg = guideBell(liftId, loadClass, profile);
   return loads.findLast(kg => isAtMost(liftId, kg, guideKg)) ?? loads[0] ?? null;
 }
 
-export function isTooHeavyToStart(liftId: LiftId, loadKg: number, level: Level): boolean {
+export function isTooHeavyToStart(liftId: LiftId, loadKg: number, profile: Profile): boolean {
   const { loadClass } = LIFTS[liftId];
   if (loadClass === 'bodyweight' || loadClass === 'barbell') return false;
   const isForgiving = FORGIVING_LIFTS.includes(liftId);
-  const limitKg = Math.max(1.5 * GUIDE_KG[loadClass][level], isForgiving ? FORGIVING_LIMIT_KG : 0);
+  const limitKg = Math.max(
+    1.5 * GUIDE_KG[loadClass][profile.level],
+    guideBell(liftId, loadClass, profile),
+    isForgiving ? FORGIVING_LIMIT_KG : 0,
+  );
   return !isAtMost(liftId, loadKg, limitKg);
 }

@@ -1,3 +1,4 @@
+import { compareVariations } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { repStepOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
@@ -37,22 +38,45 @@ export function fullPositionOf({
   rounds,
   restS,
   ranges,
+  variation,
   reducedFrom,
 }: Target): Position {
-  return { loadKg, reps, rounds, restS, ranges, ...reducedFrom };
+  return { loadKg, reps, rounds, restS, ranges, ...(variation && { variation }), ...reducedFrom };
+}
+
+/** The start of the ladder, or the position itself where that is lower still. */
+export function atMostStart(position: Position, ranges: Ranges): Position {
+  return {
+    ...position,
+    ranges,
+    reps: Math.min(position.reps, ranges.reps.start),
+    rounds: Math.min(position.rounds, ranges.rounds.start),
+    restS: Math.max(position.restS, ranges.restS.start),
+  };
 }
 
 export function isAtTop({ reps, rounds, ranges }: Position): boolean {
   return reps >= ranges.reps.top && rounds >= ranges.rounds.top;
 }
 
-/** Positive if `a` is the harder. Load counts first, then reps, then rounds, then less rest. */
+/** Positive if `a` is the harder. Load counts first, then the variation, reps, then rounds, then less rest. */
 export function compareDoses(a: Dose, b: Dose): number {
-  return a.loadKg - b.loadKg || a.reps - b.reps || a.rounds - b.rounds || b.restS - a.restS;
+  return (
+    a.loadKg - b.loadKg ||
+    compareVariations(a.variation, b.variation) ||
+    a.reps - b.reps ||
+    a.rounds - b.rounds ||
+    b.restS - a.restS
+  );
 }
 
 /** Moves a position onto another ladder, and never makes it harder. */
 export function fitInto(position: Position, ranges: Ranges): Position {
+  // Three rounds of 3 are 9 reps, and three ladders to 3 are 18.
+  if (position.ranges.format?.kind !== ranges.format?.kind) {
+    return { ...atMostStart(position, ranges), restS: ranges.restS.start };
+  }
+
   const keepsExtraReps = position.ranges.reps.top === ranges.reps.top;
   return {
     ...position,

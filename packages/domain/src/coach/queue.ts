@@ -1,13 +1,24 @@
 import { addDays, datesFrom, weekdayOf, type LocalDate } from '../calendar.ts';
-import { dayCountOf, programDay, type ProgramDay } from '../catalogue/programDay.ts';
+import {
+  dayCountOf,
+  programDay,
+  withoutLighterWeek,
+  type ProgramDay,
+} from '../catalogue/programDay.ts';
 import { getProgram, matchProgram } from '../catalogue/programs.ts';
 import type { SessionPlan } from '../history/session.ts';
 import { countTo } from '../lists.ts';
 import type { Profile } from '../profile.ts';
 import type { CoachState, Enrollment, ReplayState } from './state.ts';
 
-export function queuedDay({ programId, nextDayIndex }: Enrollment): ProgramDay {
-  return programDay(getProgram(programId), nextDayIndex);
+/** A break is rest enough, so the week of coming back and the next are never lighter ones. */
+export function queuedDay({ programId, nextDayIndex, returnedInWeek }: Enrollment): ProgramDay {
+  const day = programDay(getProgram(programId), nextDayIndex);
+  return returnedInWeek !== null && day.week <= returnedInWeek + 1 ? withoutLighterWeek(day) : day;
+}
+
+export function markReturn(enrollment: Enrollment): Enrollment {
+  return { ...enrollment, returnedInWeek: queuedDay(enrollment).week };
 }
 
 /** The queued day, or with no program, the first day of the one that matches the user. */
@@ -32,6 +43,13 @@ export function nextPlan(coach: CoachState): SessionPlan {
 
 export function dayOfPlan({ programId, dayIndex }: SessionPlan): ProgramDay {
   return programDay(getProgram(programId), dayIndex);
+}
+
+/** The day of a session in progress, as this user is to do it. */
+export function dayInProgress({ enrollment }: CoachState, plan: SessionPlan): ProgramDay {
+  return enrollment?.id === plan.enrollmentId
+    ? queuedDay({ ...enrollment, nextDayIndex: plan.dayIndex })
+    : dayOfPlan(plan);
 }
 
 export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {

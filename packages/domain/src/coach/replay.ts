@@ -28,7 +28,7 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
       state = afterChoice(state, entry);
     } else if (!isEmptySession(entry)) {
       const report = reportSession(state, entry);
-      state = afterSession(state, report, entry.at);
+      state = afterSession(state, report, entry);
       reports.push(report);
     }
   }

@@ -67,7 +67,7 @@ function reportLift(
   sets: WorkingSet[],
 ): LiftReport {
   const target = targetOf(session, liftId);
-  const performance = performanceOf(sets, session.date, target?.restS ?? null);
+  const performance = performanceOf(sets, session.date, target);
   if (!target) return { liftId, performance, outcome: null };
 
   // A break ends every run of sessions in a row.

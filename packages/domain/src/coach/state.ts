@@ -1,10 +1,12 @@
 import { daysBetween, type Instant, type LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
+import type { LiftId } from '../catalogue/ids.ts';
 import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
 import { BASELINE_DAYS } from '../readiness/score.ts';
 import type { LiftState } from './liftState.ts';
+import type { WeeklyReps } from './weeklyReps.ts';
 
 export type Enrollment = {
   id: string;
@@ -12,6 +14,9 @@ export type Enrollment = {
   /** The first day neither completed nor skipped. */
   nextDayIndex: number;
   lastSessionDate: LocalDate | null;
+  /** The week in which the user last came back from a break. */
+  returnedInWeek: number | null;
+  weeklyReps: WeeklyReps;
   /** The "before" of the retest. */
   firstPerformances: ByLift<Performance>;
 };
@@ -31,10 +36,15 @@ export type ReplayState = {
   /** The program last taken through to its retest. */
   completedProgramId: string | null;
   lifts: ByLift<LiftState>;
+  /** By a program's lift, the one that the user does in its place. */
+  swaps: ByLift<LiftId>;
+  withoutBellUntil: LocalDate | null;
   /** The hardest session of the latest day that had a rated one. */
   lastRated: RatedSession | null;
   lastSessionDate: LocalDate | null;
   lastLiftingDate: LocalDate | null;
+  /** The same, but for sessions without a bell, which do not keep the user ready for one. */
+  lastRegularLiftingDate: LocalDate | null;
   easeBack: EaseBack | null;
   /** It opens by itself once for each account, after the first session. */
   hasSeenPaywall: boolean;
@@ -49,10 +59,13 @@ export const INITIAL_COACH_STATE: CoachState = {
   enrollment: null,
   completedProgramId: null,
   lifts: {},
+  swaps: {},
+  withoutBellUntil: null,
   records: {},
   lastRated: null,
   lastSessionDate: null,
   lastLiftingDate: null,
+  lastRegularLiftingDate: null,
   easeBack: null,
   hasSeenPaywall: false,
   lastEntryAt: 0,

@@ -1,17 +1,16 @@
-import { addDays, daysBetween, type LocalDate } from '../calendar.ts';
+import { addDays, type LocalDate } from '../calendar.ts';
 import type { ProgramDay } from '../catalogue/programDay.ts';
-import type { ChoiceDetails } from '../history/choice.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
 import { adapt, effectivePart, isAdapted, NO_ADAPTATION, withReadiness } from './adapt.ts';
+import { breakBefore, easeBackChoice, type BreakFromTraining } from './breaks.ts';
 import { prescribe } from './prescribe.ts';
 import { isTrainingDay, nextDay, nextTrainingDate } from './queue.ts';
 import { withChoice } from './replay.ts';
 import type { CoachState } from './state.ts';
+import { isWithoutBell, targetsWithoutBell } from './withoutBell.ts';
 
 export const EASY_CARDIO_MINUTES = 20;
-const DAYS_TO_EASE_BACK = 14;
-const DAYS_TO_GO_LIGHTER = 42;
 
 /** What the coach needs to know of today, beyond the history. */
 export type Situation = {
@@ -55,13 +54,14 @@ export const ACTIONS_FOR_ADVICE: Record<Advice, { main: TodayAction; alternative
   rest_day: { main: 'rest', alternative: 'session' },
 };
 
-export type BreakFromTraining = { daysAway: number; goLighter: boolean };
-
 export type Today = {
   advice: Advice;
   /** The day on which the next session is due, which may be today. */
   dueDate: LocalDate;
+  /** The next day of the program. */
   day: ProgramDay;
+  /** When set, the targets are a bodyweight session, and that day waits. */
+  isWithoutBell: boolean;
   /** The session in progress, or else what starting one now would give. */
   targets: Target[];
   /** Why the targets are smaller than the program's. It names only what changed them. */
@@ -69,24 +69,6 @@ export type Today = {
   /** When set, the targets ease back in, and starting them takes that offer. */
   afterBreak: BreakFromTraining | null;
 };
-
-function breakBefore(
-  { lastLiftingDate, easeBack }: CoachState,
-  date: LocalDate,
-): BreakFromTraining | null {
-  if (lastLiftingDate === null) return null;
-  const daysAway = daysBetween(lastLiftingDate, date);
-  const goLighter = daysAway >= DAYS_TO_GO_LIGHTER;
-
-  // Someone who eased back and then still stayed away may need the lighter bells after all.
-  const daysAllowedFor = easeBack ? daysBetween(lastLiftingDate, easeBack.date) : 0;
-  const threshold = goLighter ? DAYS_TO_GO_LIGHTER : DAYS_TO_EASE_BACK;
-  return daysAway >= threshold && daysAllowedFor < threshold ? { daysAway, goLighter } : null;
-}
-
-export function easeBackChoice(date: LocalDate, { goLighter }: BreakFromTraining): ChoiceDetails {
-  return { kind: 'ease_back', date, goLighter };
-}
 
 function adviceFromQueue(
   { enrollment, profile, lastLiftingDate }: CoachState,
@@ -116,11 +98,12 @@ function adviceFor(
 export function planToday(coach: CoachState, situation: Situation): Today {
   const { date, readiness, accepted, openTargets } = situation;
   const hasLifted = coach.lastLiftingDate === date;
-  const afterBreak = openTargets ? null : breakBefore(coach, date);
+  const hasNoBell = isWithoutBell(coach, hasLifted ? nextTrainingDate(coach.profile, date) : date);
+  const afterBreak = openTargets || hasNoBell ? null : breakBefore(coach, date);
   const eased = afterBreak ? withChoice(coach, easeBackChoice(date, afterBreak)) : coach;
 
   const day = nextDay(eased);
-  const planned = prescribe(eased, day);
+  const planned = hasNoBell ? targetsWithoutBell(coach) : prescribe(eased, day);
   // Once today's lifting is done, the next session belongs to another day.
   const wanted = accepted && !hasLifted ? withReadiness(accepted, readiness) : NO_ADAPTATION;
 
@@ -129,6 +112,7 @@ export function planToday(coach: CoachState, situation: Situation): Today {
   const plan = {
     dueDate: openTargets || (isDue && !hasLifted) ? date : nextTrainingDate(coach.profile, date),
     day,
+    isWithoutBell: hasNoBell,
     targets: openTargets ?? adapt(planned, wanted),
     adaptation: effectivePart(wanted, planned),
     afterBreak,

@@ -3,9 +3,8 @@ import type { LocalDate } from '../calendar.ts';
 import { distanceUnitOf, METRES_IN, type Pace } from '../cardio/pace.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import type { Dose, Modality } from '../history/session.ts';
-import { roundTo, sum } from '../numbers.ts';
-import type { Performance } from '../progress/performance.ts';
+import type { Modality } from '../history/session.ts';
+import { roundTo } from '../numbers.ts';
 import { formatWeight, fromKg, type RoadUnit, type Unit } from '../units.ts';
 
 export function plural(count: number, noun: string): string {
@@ -23,7 +22,7 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function isTimed(liftId: LiftId): boolean {
+export function isTimed(liftId: LiftId): boolean {
   return LIFTS[liftId].measure === 'seconds';
 }
 
@@ -37,26 +36,6 @@ export function formatLoad(liftId: LiftId, loadKg: number, unit: Unit): string {
   return LIFTS[liftId].needsPair
     ? `2 × ${formatWeight(loadKg / 2, unit)}`
     : formatWeight(loadKg, unit);
-}
-
-type Scheme = Pick<Dose, 'rounds' | 'reps'>;
-
-/** "3 × 8" or "2 × 30 s". */
-export function formatScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
-  return `${rounds} × ${reps}${isTimed(liftId) ? ' s' : ''}`;
-}
-
-/** "3 × 8", or with uneven sets, "22 reps in all". */
-export function formatAmounts(liftId: LiftId, { amounts, best, rounds }: Performance): string {
-  const isEven = amounts.every(amount => amount === best.amount);
-  return isEven
-    ? formatScheme(liftId, { rounds, reps: best.amount })
-    : `${formatAmount(liftId, sum(amounts))} in all`;
-}
-
-/** "3 rounds of 8" or "2 rounds of 30 s". */
-export function spellScheme(liftId: LiftId, { rounds, reps }: Scheme): string {
-  return `${plural(rounds, 'round')} of ${reps}${isTimed(liftId) ? ' s' : ''}`;
 }
 
 export function formatEffort(effort: number): string {

@@ -2,6 +2,7 @@ import type { Instant, LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
+import type { Dose } from './session.ts';
 
 export type ChoiceDetails =
   | {
@@ -26,7 +27,17 @@ export type ChoiceDetails =
       /** The easier variant whose sessions earned it. The first release did not record this. */
       earnedWith?: LiftId;
     }
+  | {
+      kind: 'change_lift';
+      liftId: LiftId;
+      position: Dose & { ranges: Ranges };
+      /** For a swap: the program's lift whose place it takes from now on. */
+      inPlaceOf?: LiftId;
+      /** Set when the change was earned at the top of this lift's ladder. */
+      earnedWith?: LiftId;
+    }
   | { kind: 'undo_lift_change'; liftId: LiftId }
+  | { kind: 'go_without_bell'; /** Null when the user has a bell again. */ until: LocalDate | null }
   | { kind: 'see_paywall' }
   | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
 

@@ -1,11 +1,18 @@
 import type { Instant, LocalDate } from '../calendar.ts';
+import type { Variation } from '../catalogue/harder.ts';
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import type { BodyArea } from '../catalogue/lift.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Editable } from './edits.ts';
 
 /** How much of a lift to do. For a timed lift, `reps` is seconds. */
-export type Dose = { loadKg: number; reps: number; rounds: number; restS: number };
+export type Dose = {
+  loadKg: number;
+  reps: number;
+  rounds: number;
+  restS: number;
+  variation?: Variation;
+};
 
 /** One lift of a session, as it was prescribed. */
 export type Target = Dose & {
@@ -16,6 +23,8 @@ export type Target = Dose & {
   ranges: Ranges;
   /** In a reduced session, what the target would have been. */
   reducedFrom: { reps: number; rounds: number } | null;
+  /** It is never judged, and moves no ladder: a timed test, say, or a lift of a day without a bell. */
+  skipsLadder?: true;
 };
 
 /** Why a session was made smaller than its program day. */

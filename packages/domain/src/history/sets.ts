@@ -2,10 +2,8 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
 import { groupBy } from '../lists.ts';
 import { roundTo, sum } from '../numbers.ts';
+import { loggedRoundsOf } from './rounds.ts';
 import { SIDES, type CardioLog, type SetLog, type Side, type Target } from './session.ts';
-
-/** How long any set is taken to last. */
-export const SECONDS_PER_SET = 45;
 
 export type WorkingSet = SetLog & { effort: number };
 
@@ -52,11 +50,9 @@ export function isInSlot(set: SetLog, { round, side }: Slot): boolean {
 }
 
 /** The sets that a target asks for, less those that cardio took the place of. */
-export function prescribedSlots(
-  { liftId, rounds }: Target,
-  sets: WorkingSet[],
-  cardio: CardioLog[],
-): Slot[] {
+export function prescribedSlots(target: Target, sets: WorkingSet[], cardio: CardioLog[]): Slot[] {
+  const { liftId } = target;
+  const rounds = loggedRoundsOf(target);
   const slots: Slot[] = [];
   for (let round = 1; round <= rounds; round += 1) {
     const isReplaced = cardio.some(

@@ -1,7 +1,8 @@
 import type { LocalDate } from '../calendar.ts';
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import type { Outcome } from '../coach/decide.ts';
-import type { Dose } from '../history/session.ts';
+import type { Position } from '../coach/position.ts';
+import { sum } from '../numbers.ts';
 import {
   compare,
   isBetterSet,
@@ -9,6 +10,8 @@ import {
   type Performance,
   type Verdict,
 } from './performance.ts';
+
+export type TimedBest = { loadKg: number; seconds: number; reps: number; date: LocalDate };
 
 /** What the coach remembers of one lift, so that no screen has to search the history for it. */
 export type LiftRecord = {
@@ -18,12 +21,31 @@ export type LiftRecord = {
   recentFull: Performance[];
   best: BestSet & { date: LocalDate };
   /** By load in kg: the latest target with it that did not end in a back-off. */
-  heldAt: Record<number, Dose>;
+  heldAt: Record<number, Position>;
+  /** The most reps in a time, one for each load and length. */
+  timedBests: TimedBest[];
 };
 
 const RECENT_SESSIONS = 3;
 const SESSIONS_IN_TREND = 5;
 export const SESSIONS_FOR_VERDICT = 3;
+
+export function timedBestOf(
+  record: LiftRecord | undefined,
+  loadKg: number,
+  seconds: number,
+): TimedBest | undefined {
+  return record?.timedBests.find(best => best.loadKg === loadKg && best.seconds === seconds);
+}
+
+function mergeTimedBests(earlier: LiftRecord, later: LiftRecord): TimedBest[] {
+  const repsIn = (record: LiftRecord, { loadKg, seconds }: TimedBest): number =>
+    timedBestOf(record, loadKg, seconds)?.reps ?? 0;
+  return [
+    ...earlier.timedBests.filter(best => best.reps >= repsIn(later, best)),
+    ...later.timedBests.filter(best => best.reps > repsIn(earlier, best)),
+  ];
+}
 
 function mergeRecord(earlier: LiftRecord, later: LiftRecord): LiftRecord {
   return {
@@ -31,6 +53,7 @@ function mergeRecord(earlier: LiftRecord, later: LiftRecord): LiftRecord {
     recentFull: earlier.recentFull.concat(later.recentFull).slice(-SESSIONS_IN_TREND),
     best: isBetterSet(later.best, earlier.best) ? later.best : earlier.best,
     heldAt: { ...earlier.heldAt, ...later.heldAt },
+    timedBests: mergeTimedBests(earlier, later),
   };
 }
 
@@ -49,6 +72,21 @@ export function mergeRecords(
 
 /** The record of a single session. */
 export function recordOf(performance: Performance, outcome: Outcome | null): LiftRecord {
+  const { date, loadKg, amounts, timeLimitS } = performance;
+  // Minutes of reps on end are not a set to compare with ordinary ones.
+  if (timeLimitS !== undefined) {
+    const timedBests = [{ loadKg, seconds: timeLimitS, reps: sum(amounts), date }].filter(
+      ({ reps }) => reps > 0,
+    );
+    return {
+      recent: [],
+      recentFull: [],
+      best: { amount: 0, loadKg, date },
+      heldAt: {},
+      timedBests,
+    };
+  }
+
   const isFull = outcome !== null && !outcome.isReduced;
   const isHeld =
     isFull && outcome.decision !== 'back_off' && performance.loadKg >= outcome.prescribed.loadKg;
@@ -57,6 +95,7 @@ export function recordOf(performance: Performance, outcome: Outcome | null): Lif
     recentFull: isFull ? [performance] : [],
     best: { ...performance.best, date: performance.date },
     heldAt: isHeld ? { [outcome.prescribed.loadKg]: outcome.prescribed } : {},
+    timedBests: [],
   };
 }
 

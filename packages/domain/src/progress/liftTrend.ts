@@ -1,12 +1,12 @@
 import type { LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { isSlowLift, LIFTS } from '../catalogue/lifts.ts';
-import type { Report } from '../coach/report.ts';
+import type { LiftReport, Report } from '../coach/report.ts';
 import { roundTo } from '../numbers.ts';
 import { estimatedMaxKg, type BestSet, type Verdict } from './performance.ts';
 
 /** Only a slow lift has an estimated best single. Other loaded lifts show their load and their reps. */
-export type TrendMeasure = 'estimate' | 'load_and_amount' | 'amount';
+type TrendMeasure = 'estimate' | 'load_and_amount' | 'amount';
 
 /** A session's best set. */
 export type TrendPoint = BestSet & { date: LocalDate };
@@ -26,8 +26,9 @@ function measureOf(liftId: LiftId): TrendMeasure {
 }
 
 function gainBetween(first: BestSet, last: BestSet, measure: TrendMeasure): number {
-  if (measure === 'estimate')
+  if (measure === 'estimate') {
     return roundTo(estimatedMaxKg(last), 1) - roundTo(estimatedMaxKg(first), 1);
+  }
   return last.loadKg - first.loadKg || last.amount - first.amount;
 }
 
@@ -41,13 +42,22 @@ function verdictOn(points: TrendPoint[], measure: TrendMeasure): LiftTrend['verd
   return gain > 0 ? 'improving' : 'eased_back';
 }
 
-/** Leaves out reduced sessions, and those with no completed rep. `reports` run oldest first. */
+function isComparable({ outcome, performance }: LiftReport): boolean {
+  return !outcome?.isReduced && performance.timeLimitS === undefined && performance.best.amount > 0;
+}
+
+/**
+ * Compares like with like: full sessions with a completed rep, done in the same variation as the
+ * latest. `reports` run oldest first.
+ */
 export function liftTrend(reports: Report[], liftId: LiftId): LiftTrend {
-  const points = reports.flatMap(({ date, lifts }) => {
-    const lift = lifts.find(trained => trained.liftId === liftId);
-    if (!lift || lift.outcome?.isReduced || lift.performance.best.amount === 0) return [];
-    return [{ ...lift.performance.best, date }];
-  });
+  const performances = reports
+    .flatMap(({ lifts }) => lifts.filter(lift => lift.liftId === liftId && isComparable(lift)))
+    .map(lift => lift.performance);
+  const variation = performances.at(-1)?.variation;
+  const points = performances
+    .filter(performance => performance.variation === variation)
+    .map(({ best, date }) => ({ ...best, date }));
   const measure = measureOf(liftId);
   return { measure, points, verdict: verdictOn(points, measure) };
 }

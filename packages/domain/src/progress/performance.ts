@@ -1,4 +1,6 @@
 import type { LocalDate } from '../calendar.ts';
+import { compareVariations, type Variation } from '../catalogue/harder.ts';
+import type { Target } from '../history/session.ts';
 import { amountOf, volumeOf, workingLoadOf, type WorkingSet } from '../history/sets.ts';
 import { sum } from '../numbers.ts';
 
@@ -19,6 +21,9 @@ export type Performance = {
   effort: number;
   /** Null for a lift done off the plan. */
   restS: number | null;
+  variation?: Variation;
+  /** Set when the sets were as many reps as possible in this time. */
+  timeLimitS?: number;
 };
 
 export type Verdict = 'improving' | 'steady' | 'eased_back';
@@ -36,8 +41,9 @@ export function isBetterSet(set: BestSet, than: BestSet): boolean {
 export function performanceOf(
   sets: WorkingSet[],
   date: LocalDate,
-  restS: number | null,
+  target: Target | null,
 ): Performance {
+  const format = target?.ranges.format;
   const completed = sets.filter(set => amountOf(set) > 0);
   return {
     date,
@@ -50,17 +56,22 @@ export function performanceOf(
       .reduce((best, set) => (isBetterSet(set, best) ? set : best)),
     volumeKg: volumeOf(sets),
     effort: sum(sets.map(set => set.effort)) / sets.length,
-    restS,
+    restS: target?.restS ?? null,
+    ...(target?.variation && { variation: target.variation }),
+    ...(format?.kind === 'max_reps' && { timeLimitS: format.seconds }),
   };
 }
 
-/** A heavier working load is better, then more total reps, then less rest. */
+/** A heavier working load is better, then a harder variation, then more total reps, then less rest. */
 export function compare(before: Performance, after: Performance): Verdict {
   if (sum(after.amounts) === 0) return sum(before.amounts) === 0 ? 'steady' : 'eased_back';
 
   const restSaved = before.restS === null || after.restS === null ? 0 : before.restS - after.restS;
   const gain =
-    after.loadKg - before.loadKg || sum(after.amounts) - sum(before.amounts) || restSaved;
+    after.loadKg - before.loadKg ||
+    compareVariations(after.variation, before.variation) ||
+    sum(after.amounts) - sum(before.amounts) ||
+    restSaved;
   if (gain === 0) return 'steady';
   return gain > 0 ? 'improving' : 'eased_back';
 }

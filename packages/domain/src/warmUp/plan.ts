@@ -1,6 +1,7 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import { newLessonsOf } from '../catalogue/lessons.ts';
 import type { CoachState } from '../coach/state.ts';
+import { LONGEST_WARM_UP_S, warmUpSeconds } from '../history/rounds.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { sum } from '../numbers.ts';
 import { drillsFor, type DrillId } from './drills.ts';
@@ -9,8 +10,6 @@ import { isHeavy, rampUpTo, secondsOfRampUp, type RampUpSet } from './rampUp.ts'
 /** The drills come first, and then the ramp-up sets. `seconds` is for both. */
 export type WarmUpPlan = { drills: DrillId[]; rampUps: RampUpSet[]; seconds: number };
 
-const LONGEST_S = 5 * 60;
-const SHARE_OF_TIME_LIMIT = 0.15;
 /** The most of a warm-up's time that goes to its ramp-up sets. */
 const RAMP_UP_SHARE = 0.45;
 
@@ -41,8 +40,7 @@ export function planWarmUp(
   { painAreas, minutes }: Pick<Adaptation, 'painAreas' | 'minutes'>,
 ): WarmUpPlan {
   if (targets.length === 0) return { drills: [], rampUps: [], seconds: 0 };
-  const limitS =
-    minutes === null ? LONGEST_S : Math.min(LONGEST_S, minutes * 60 * SHARE_OF_TIME_LIMIT);
+  const limitS = minutes === null ? LONGEST_WARM_UP_S : warmUpSeconds(targets);
 
   const wanted = targets
     .filter(target => isHeavy(target) && isFamiliar(target.liftId, coach))

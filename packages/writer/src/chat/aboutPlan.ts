@@ -2,11 +2,11 @@ import {
   addDays,
   countTo,
   dayCountOf,
-  focusOf,
   isLighterWeek,
   isTrainingDay,
   LIGHTER_WEEKS,
   nextDay,
+  phaseOf,
   plural,
   positionOf,
   queuedDay,
@@ -76,6 +76,7 @@ export const answerProgram: Answerer = ({ text }, training) => {
   const askedWeek = namedWeek ? Number(namedWeek[1]) : queued.week + 1;
   return compose([
     `You are in week ${queued.week} of ${weeks} of ${title}, with ${plural(sessionsLeft, 'session')} to go before the retest, which repeats your first session to show what has changed.`,
-    askedWeek <= weeks && `The focus of week ${askedWeek} is “${focusOf(family, askedWeek)}”.`,
+    askedWeek <= weeks &&
+      `The focus of week ${askedWeek} is “${phaseOf(family, askedWeek).focus}”.`,
   ]);
 };

@@ -46,8 +46,9 @@ export function describeNextSession(training: Training): string {
   } = todaysPlan(training);
   if (advice === 'resume') return 'You have a session open, so finish that first.';
   if (!coach.enrollment) return 'You have no program running, so pick one in Programs.';
-  if (advice === 'nothing_left')
+  if (advice === 'nothing_left') {
     return 'Every lift of your next session loads where it hurts, so today is a rest day.';
+  }
 
   const name = isRetest
     ? `the ${program.family.title} retest`

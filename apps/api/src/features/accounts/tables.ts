@@ -1,5 +1,5 @@
 import { FREE_READS, type SignOutReason } from '@rung/contract';
-import { ROAD_UNITS, UNITS, type Weekday } from '@rung/domain';
+import { ROAD_UNITS, UNITS, type KnownBells, type Weekday } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -7,6 +7,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -38,6 +39,7 @@ export const users = pgTable(
     goal: goal().notNull().default('strength'),
     weekdays: smallint().array().$type<Weekday[]>().notNull().default([]),
     bellsKg: doublePrecision().array().notNull().default([]),
+    knownBellsKg: jsonb().$type<KnownBells>().notNull().default({}),
     unit: unit().notNull().default('kg'),
     distanceUnit: roadUnit(),
     maxHeartRate: smallint(),

@@ -8,8 +8,17 @@ export type UserRow = typeof users.$inferSelect;
 
 export function toUser(row: UserRow): User {
   const { id, email, isEmailConfirmed } = row;
-  const { level, goal, weekdays, bellsKg, unit, distanceUnit, maxHeartRate } = row;
-  const profile = { level, goal, weekdays, bellsKg, unit, distanceUnit, maxHeartRate };
+  const { level, goal, weekdays, bellsKg, knownBellsKg, unit, distanceUnit, maxHeartRate } = row;
+  const profile = {
+    level,
+    goal,
+    weekdays,
+    bellsKg,
+    knownBellsKg,
+    unit,
+    distanceUnit,
+    maxHeartRate,
+  };
   return { id, email, isEmailConfirmed, profile: isProfileComplete(profile) ? profile : null };
 }
 

@@ -1,8 +1,8 @@
-import { nextDay } from '@rung/domain';
+import { nextDay, upcomingTargets } from '@rung/domain';
 import { createMemoryStorage } from '@test/fakes/storage';
 import exported from '@test/fixtures/format-1/phone-export.json';
 import stored from '@test/fixtures/format-1/phone.json';
-import { MONDAY, nextTargets } from '@test/support/builders';
+import { MONDAY } from '@test/support/builders';
 import { startHeadlessApp } from '@test/support/headlessApp';
 import { NetworkError } from '@/ports/api';
 import { exportHistory } from '../account/exportHistory';
@@ -35,14 +35,14 @@ describe('a phone as the first release left it', () => {
     });
   });
 
-  it('has each lift at the same bell', async () => {
+  it.each([
+    ['goblet-squat', 16],
+    ['two-hand-press', 8],
+    ['doorstep', 12],
+  ])('has the %s at the same %d kg', async (liftId, loadKg) => {
     const { coach } = (await openPhone()).state();
 
-    expect(nextTargets(coach).slice(0, 3)).toMatchObject([
-      { liftId: 'goblet-squat', loadKg: 16 },
-      { liftId: 'two-hand-press', loadKg: 8 },
-      { liftId: 'doorstep', loadKg: 12 },
-    ]);
+    expect(upcomingTargets(coach).find(target => target.liftId === liftId).loadKg).toBe(loadKg);
   });
 
   it('is where it was in the session in progress', async () => {

@@ -3,6 +3,7 @@ import {
   isInSlot,
   isWorkingSet,
   LIFTS,
+  loggedRoundsOf,
   prescribedSlots,
   sidesOf,
   targetOf,
@@ -35,7 +36,7 @@ function isDone(slot: Slot, sets: SetLog[]): boolean {
 }
 
 function extraSlots(liftId: LiftId, target: Target | null, sets: SetLog[]): Slot[] {
-  const plannedRounds = target?.rounds ?? 0;
+  const plannedRounds = target ? loggedRoundsOf(target) : 0;
   const round = Math.max(plannedRounds + 1, ...sets.map(set => set.round));
   const slotsOf = (number: number): Slot[] =>
     sidesOf(liftId).map(side => ({ round: number, side }));

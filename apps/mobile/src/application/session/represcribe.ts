@@ -1,6 +1,6 @@
 import {
   adapt,
-  dayOfPlan,
+  dayInProgress,
   isAdapted,
   NO_ADAPTATION,
   prescribe,
@@ -48,7 +48,7 @@ export function represcribeOpenSession(context: UserContext, newAdaptation?: Ada
 
   const wanted = newAdaptation ?? open.session.adaptation ?? NO_ADAPTATION;
   const adaptation = isAdapted(wanted) ? wanted : null;
-  const day = dayOfPlan(open.session.plan);
+  const day = dayInProgress(coach, open.session.plan);
   const fresh = adapt(prescribe(coach, day), wanted);
 
   const targets = day.items.flatMap(({ liftId }) => {

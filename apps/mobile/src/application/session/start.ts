@@ -67,14 +67,11 @@ function begin(
   training.setState({ open: { session, progress } });
 }
 
-function startQueuedDay(
-  context: UserContext,
-  { targets, adaptation }: Pick<Today, 'targets' | 'adaptation'>,
-): void {
+function startToday(context: UserContext, { targets, adaptation, isWithoutBell }: Today): void {
   const { coach, today } = context.training.getState();
   const session = {
     ...newSession(context, today),
-    plan: nextPlan(coach),
+    plan: isWithoutBell ? null : nextPlan(coach),
     adaptation: isAdapted(adaptation) ? adaptation : null,
     targets,
   };
@@ -86,14 +83,17 @@ export function startPlannedSession(context: UserContext): void {
   const state = context.training.getState();
   const plan = planToday(state.coach, situationOf(state));
   if (plan.afterBreak) choose(context, easeBackChoice(state.today, plan.afterBreak));
-  startQueuedDay(context, plan);
+  startToday(context, plan);
 }
 
 /** For someone who is back from a break, and would rather go on where they left off. */
 export function startWithoutEasingBack(context: UserContext): void {
   const state = context.training.getState();
-  const { day, adaptation } = planToday(state.coach, situationOf(state));
-  startQueuedDay(context, { targets: adapt(prescribe(state.coach, day), adaptation), adaptation });
+  const plan = planToday(state.coach, situationOf(state));
+  startToday(context, {
+    ...plan,
+    targets: adapt(prescribe(state.coach, plan.day), plan.adaptation),
+  });
 }
 
 export function startFreeSession(context: UserContext, liftId: LiftId, date: LocalDate): void {

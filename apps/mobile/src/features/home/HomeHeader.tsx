@@ -26,10 +26,14 @@ function linesFor(
       : t('home.noProgram');
     return [title, t('home.chooseNext')];
   }
-  const { program, week, focus } = plan.day;
+  const { program, week, phase } = plan.day;
   return [
     titleOf(plan, today),
-    joinWithDots(t(`profile.goals.${program.family.goal}`), t('programs.week', { week }), focus),
+    joinWithDots(
+      t(`profile.goals.${program.family.goal}`),
+      t('programs.week', { week }),
+      phase.focus,
+    ),
   ];
 }
 

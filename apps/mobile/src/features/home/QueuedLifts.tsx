@@ -1,4 +1,9 @@
-import { EASY_CARDIO_MINUTES, type Today } from '@rung/domain';
+import {
+  EASY_CARDIO_MINUTES,
+  MOST_WEEKLY_GROWTH_PERCENT,
+  shareOfRepsKept,
+  type Today,
+} from '@rung/domain';
 import { Button, Section, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { skipQueuedDay } from '@/application/choices';
@@ -31,6 +36,11 @@ export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProp
       {day.isLighter && (
         <Text variant="small" tone="quiet">
           {t('home.lighter')}
+        </Text>
+      )}
+      {shareOfRepsKept(coach, day) < 1 && (
+        <Text variant="small" tone="quiet">
+          {t('home.slowerGrowth', { percent: MOST_WEEKLY_GROWTH_PERCENT })}
         </Text>
       )}
       {day.isEasy && (

@@ -1,4 +1,4 @@
-import { LIFTS, type LiftId, type Target, type Unit } from '@rung/domain';
+import { nameWithVariation, type LiftId, type Target, type Unit } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { describeDose } from '@/i18n/describe';
@@ -13,7 +13,7 @@ export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNod
         <Row
           key={liftId}
           leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
-          title={LIFTS[liftId].name}
+          title={nameWithVariation(liftId, dose.variation)}
           detail={describeDose(liftId, dose, unit)}
           onPress={() => onOpen(liftId)}
         />

@@ -28,10 +28,11 @@ function OfferItem({ offer }: OfferItemProps): ReactNode {
   const choice = choiceToTake(offer);
 
   function take(): void {
-    if (!choice)
+    if (!choice) {
       return navigation.navigate('Bells', {
         addKg: countTo(bellCountOf(liftId)).map(() => bellKgOf(liftId, loadKg)),
       });
+    }
     run(context => {
       choose(context, choice);
       return context.services.cues.buzz();

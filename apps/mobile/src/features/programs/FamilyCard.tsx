@@ -48,8 +48,8 @@ export function FamilyCard({
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-3">
-        {family.mainLifts.map(({ lift }) => (
-          <LiftThumbnail key={lift} liftId={lift} />
+        {family.days.A.main.map(liftId => (
+          <LiftThumbnail key={liftId} liftId={liftId} />
         ))}
       </View>
       <View className="flex-row flex-wrap gap-1.5">

@@ -2,6 +2,7 @@ import {
   DAYS_PER_WEEK,
   formatWeight,
   LIMITS,
+  mainLiftsOf,
   ownedLoads,
   programOf,
   queuedDay,
@@ -26,7 +27,8 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>): Re
   const active = enrollment && queuedDay(enrollment);
   const currentWeek = active?.program.family === family ? active.week : null;
   const lacksPair =
-    family.needsPair && family.mainLifts.some(({ lift }) => ownedLoads(lift, profile).length === 0);
+    family.needsPair &&
+    mainLiftsOf(family).some(liftId => ownedLoads(liftId, profile).length === 0);
   const start = (): void => setIsStarting(true);
 
   return (

@@ -1,4 +1,12 @@
-import { countTo, focusOf, prescribe, programDay, type Family, type Program } from '@rung/domain';
+import {
+  countTo,
+  phaseOf,
+  prescribe,
+  programDay,
+  type Family,
+  type Phase,
+  type Program,
+} from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { TargetList } from '@/features/lifts/TargetList';
@@ -7,18 +15,18 @@ import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize } from '@/i18n/describe';
 
-type Phase = { first: number; last: number; focus: string };
+type WeekSpan = { first: number; last: number; phase: Phase };
 
-/** Runs of weeks that share a focus. */
-function phasesOf(family: Family): Phase[] {
-  const phases: Phase[] = [];
+/** Runs of weeks that share a focus. A lighter week splits the phase around it. */
+function spansOf(family: Family): WeekSpan[] {
+  const spans: WeekSpan[] = [];
   for (const week of countTo(family.weeks)) {
-    const focus = focusOf(family, week);
-    const current = phases.at(-1);
-    if (current?.focus === focus) current.last = week;
-    else phases.push({ first: week, last: week, focus });
+    const phase = phaseOf(family, week);
+    const current = spans.at(-1);
+    if (current?.phase.focus === phase.focus) current.last = week;
+    else spans.push({ first: week, last: week, phase });
   }
-  return phases;
+  return spans;
 }
 
 type WeeksProps = { program: Program; firstShown: number };
@@ -32,10 +40,11 @@ export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
     <>
       <Section title={t('programs.theWeeks')} aside={t('programs.thenRetest')}>
         <List>
-          {phasesOf(program.family).map(({ first, last, focus }) => (
+          {spansOf(program.family).map(({ first, last, phase }) => (
             <Row
               key={first}
-              title={focus}
+              title={phase.focus}
+              detail={week >= first && week <= last ? phase.purpose : undefined}
               value={
                 first === last
                   ? t('programs.week', { week: first })
@@ -47,15 +56,13 @@ export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
           ))}
         </List>
       </Section>
-      {countTo(program.daysPerWeek).map(day => {
-        const targets = prescribe(
-          coach,
-          programDay(program, (week - 1) * program.daysPerWeek + day - 1),
-        );
+      {countTo(program.daysPerWeek).map(number => {
+        const day = programDay(program, (week - 1) * program.daysPerWeek + number - 1);
+        const targets = prescribe(coach, day);
         return (
           <Section
-            key={day}
-            title={t('programs.weekAndDay', { week, day })}
+            key={number}
+            title={t('programs.namedDay', { day: number, name: day.name })}
             aside={describeSize(targets)}
           >
             <TargetList

@@ -12,9 +12,9 @@ import {
   type LiftReport,
   type Report,
 } from '@rung/domain';
-import { Text } from '@rung/ui';
+import { Text, Touchable } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -44,7 +44,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
   const { unit } = coach.profile;
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => navigation.navigate('LiftGuide', { liftId })}
       className="gap-0.5 px-4 py-3 active:bg-wash"
@@ -75,6 +75,6 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
           {t('summary.newBest', { set: describeWork(liftId, performance.best, unit) })}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

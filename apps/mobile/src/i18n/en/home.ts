@@ -84,6 +84,8 @@ export const home = {
   todaysLifts: 'Today’s lifts',
   nextLifts: 'Next session’s lifts',
   lighter: 'This week has one round fewer in each lift, so that you recover.',
+  slowerGrowth:
+    'Your targets have risen fast. Some lifts go light, so that your week grows by no more than {{percent}}%.',
   easyDay: 'This is a short, easy day. Add {{minutes}} minutes of easy cardio if you like.',
   skip: {
     open: 'Skip this session',

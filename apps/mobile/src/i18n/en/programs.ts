@@ -25,7 +25,7 @@ export const programs = {
   theWeeks: 'The weeks',
   thenRetest: 'A retest follows',
   weekSpan: 'Weeks {{first}}–{{last}}',
-  weekAndDay: 'Week {{week}}, day {{day}}',
+  namedDay: 'Day {{day}}: {{name}}',
   weekOf: 'Week {{week}} of {{weeks}}',
   count_one: '{{count}} program',
   count_other: '{{count}} programs',
@@ -41,5 +41,5 @@ export const programs = {
   daysAWeek: 'Days a week',
   week: 'Week {{week}}',
   retestOf: '{{title}}, retest',
-  dayOf: '{{title}}, day {{day}}',
+  dayOf: '{{title}}, week {{week}}, day {{day}}',
 } as const;

@@ -10,17 +10,6 @@ import {
   variantsOf,
 } from '@rung/domain';
 
-const OFF_PLAN = [
-  'split-squat',
-  'farmer-carry',
-  'long-cycle',
-  'double-clean-and-press',
-  'pull-up',
-  'pike-push-up',
-  'single-leg-bridge',
-  'single-leg-squat',
-];
-
 const exercises = Object.values(EXERCISES);
 const namesOf = lifts => lifts.map(({ name }) => name);
 
@@ -39,7 +28,7 @@ describe('every exercise', () => {
 
   it('is used by a program, a complex or a chain of easier variants', () => {
     const programmed = LIFT_IDS.filter(id => PROGRAMS.some(program => rangesIn(program, id)));
-    const used = new Set([...programmed, ...OFF_PLAN].flatMap(variantsOf).flatMap(movementsOf));
+    const used = new Set(programmed.flatMap(variantsOf).flatMap(movementsOf));
 
     expect(EXERCISE_IDS.filter(id => !used.has(id))).toEqual([]);
   });

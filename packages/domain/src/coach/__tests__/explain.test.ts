@@ -106,7 +106,7 @@ describe('the reason', () => {
 
   it('gives the smaller target when a lighter week comes next', () => {
     expect(reasonFrom(skipTo(enrolled(), 15), aSessionOf(squat))).toContain(
-      'so your target is 2 rounds of 6. Next time is a lighter session, with 1 round of 6.',
+      'so your target is 2 rounds of 6. Next time it goes light, with 1 round of 6.',
     );
   });
 

@@ -10,7 +10,7 @@ import {
   stateAfter,
 } from '@test/support/builders';
 import { countTo } from '../../lists.ts';
-import { openOffers } from '../offers.ts';
+import { openOffers } from '../openOffers.ts';
 
 const plan = { programId: 'first-bell-3', dayIndex: 0, enrollmentId: null };
 const atTop = (target, how) =>
@@ -79,15 +79,15 @@ describe('earning it', () => {
     expect(offersFrom(aCoachState(), eager(), eager())).toHaveLength(1);
   });
 
-  it('takes seven sessions at the least for someone who follows the plan', () => {
+  it('takes ten sessions, light days among them, for someone who follows the plan', () => {
     const streaks = [];
     let coach = enrolled();
-    while (streaks.length < 7) {
+    while (streaks.length < 10) {
       coach = stateAfter(coach, nextSession(coach));
       streaks.push(coach.lifts['goblet-squat'].streak);
     }
 
-    expect(streaks).toEqual([0, 0, 0, 0, 0, 1, 2]);
+    expect(streaks).toEqual([0, 0, 0, 0, 0, 0, 0, 1, 1, 2]);
   });
 
   it('does not apply to a bodyweight lift', () => {

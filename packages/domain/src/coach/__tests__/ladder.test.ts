@@ -58,24 +58,31 @@ describe('an add', () => {
     expect(outcomeOf(plank, { reps: [37, 38] }).next.reps).toBe(40);
   });
 
-  it('gives one more rep at the end of the ladder when there is no heavier bell', () => {
-    expect(outcomeOf(endOfLadder, { effort: 8 }, { bellsKg: [12] }).next.reps).toBe(9);
+  it('gives no extra rep at the end of the ladder before the next bell is earned', () => {
+    expect(outcomeOf(endOfLadder, { effort: 8 }, { bellsKg: [12] }).next.reps).toBe(8);
   });
 
   it('gives one more rep at the end of the ladder while an earned bell is not taken', () => {
     const top = aTarget(endOfLadder);
 
     expect(
-      stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top)).lifts['goblet-squat'].position
-        .reps,
+      stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top), aSessionOf(top)).lifts[
+        'goblet-squat'
+      ].position.reps,
     ).toBe(9);
   });
 
-  it('stops at twice the top reps', () => {
-    expect(outcomeOf({ ...endOfLadder, reps: 16 }, {}, { bellsKg: [12] })).toMatchObject({
-      decision: 'add',
-      next: { reps: 16 },
-    });
+  it('stops two reps past the top', () => {
+    const past = aTarget({ ...endOfLadder, reps: 10 });
+
+    const { lifts } = stateAfter(
+      aCoachState(),
+      aSessionOf(past),
+      aSessionOf(past),
+      aSessionOf(past),
+    );
+
+    expect(lifts['goblet-squat'].position.reps).toBe(10);
   });
 
   it.each(['doorstep', 'get-up', 'suitcase-carry'])('stops at the top for %s', liftId => {

@@ -1,4 +1,3 @@
-import { estimatedSeconds } from '@rung/domain';
 import {
   aChoice,
   aCoachState,
@@ -12,6 +11,7 @@ import {
   startProgram,
   stateAfter,
 } from '@test/support/builders';
+import { liftingSeconds } from '../../history/rounds.ts';
 
 const WEEK_7_DAY_2 = 19;
 const variantFor = (liftId, coach) =>
@@ -177,11 +177,9 @@ describe('a position carried into a new program', () => {
 });
 
 it('estimates 24 minutes for a squat, a one-sided press and a swing at 4 rounds with 60 s rest', () => {
-  const targets = ['goblet-squat', 'press', 'two-hand-swing'].map(liftId => ({
-    liftId,
-    rounds: 4,
-    restS: 60,
-  }));
+  const targets = ['goblet-squat', 'press', 'two-hand-swing'].map(liftId =>
+    aTarget({ liftId, rounds: 4, restS: 60 }),
+  );
 
-  expect(estimatedSeconds(targets)).toBe(24 * 60);
+  expect(liftingSeconds(targets)).toBe(24 * 60);
 });

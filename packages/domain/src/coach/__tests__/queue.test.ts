@@ -29,7 +29,7 @@ describe('the queue', () => {
   it('holds the retest after the last day', () => {
     const coach = trainedOn(MON, skipTo(enrolled(), 35));
 
-    expect(nextDay(coach)).toMatchObject({ isRetest: true, week: 12, focus: 'Retest' });
+    expect(nextDay(coach)).toMatchObject({ isRetest: true, week: 12, name: 'Retest' });
   });
 
   it('ends the enrollment when the retest is done', () => {

@@ -12,8 +12,8 @@ import {
   startProgram,
   stateAfter,
 } from '@test/support/builders';
+import { estimatedSeconds } from '../../history/rounds.ts';
 import { NO_ADAPTATION } from '../adapt.ts';
-import { estimatedSeconds } from '../prescribe.ts';
 import { previousEffortOn } from '../state.ts';
 import { planToday } from '../today.ts';
 

@@ -8,9 +8,9 @@ import {
   stateAfter,
 } from '@test/support/builders';
 import { lighterBellAdvice } from '../lighterBell.ts';
-import { choiceToTake, openOffers } from '../offers.ts';
-import { easierTarget } from '../prescribe.ts';
+import { choiceToTake, openOffers } from '../openOffers.ts';
 import { nextDay } from '../queue.ts';
+import { easierTarget } from '../targets.ts';
 
 const ONE_REP_ALL_OUT = { reps: 1, effort: 10 };
 

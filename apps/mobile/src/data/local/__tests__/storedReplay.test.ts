@@ -126,7 +126,11 @@ it('does not replay up to today when a correction makes an all-time best', () =>
 });
 
 it('replays one month when the corrected lift was never trained again', () => {
-  const snatches = aSessionOf(aTarget({ liftId: 'snatch' }), {}, { at: Date.UTC(2026, 9, 20) });
+  const snatches = aSessionOf(
+    aTarget({ liftId: 'snatch' }),
+    {},
+    { at: Date.UTC(2026, 9, 20), date: '2026-10-20' },
+  );
   const { store, storage } = storedHistory([...entries, snatches]);
   saveDeletion(storage, snatches.id);
 

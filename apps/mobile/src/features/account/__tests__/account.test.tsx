@@ -85,7 +85,7 @@ describe('signing in', () => {
     await submitCredentials(' Ada@Example.com ', PASSWORD, 'Sign in');
     await wait(0);
 
-    expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
+    expect(screen.getByText('First Bell: Hinge and row')).toBeOnTheScreen();
     expect(getControl(/^Goblet squat/)).toHaveTextContent(/2 × 6 · 12 kg/);
   });
 

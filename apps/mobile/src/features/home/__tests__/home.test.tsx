@@ -23,7 +23,7 @@ describe('Home', () => {
     await launch(trainedOn(['2027-01-04']));
 
     expect(screen.getByText('Done for today')).toBeOnTheScreen();
-    expect(screen.getByText('Wed 6 Jan · 5 lifts · about 22 min')).toBeOnTheScreen();
+    expect(screen.getByText('Wed 6 Jan · 5 lifts · about 26 min')).toBeOnTheScreen();
   });
 
   it('turns to a rest day when the date changes', async () => {
@@ -59,7 +59,7 @@ describe('Home', () => {
   });
 
   it('eases back in after a long break', async () => {
-    await launch(trainedOn(['2026-12-01', '2026-12-03']));
+    await launch(trainedOn(['2026-12-01']));
 
     expect(squatOnHome()).toHaveTextContent(/2 × 5/);
   });
@@ -69,7 +69,7 @@ describe('Home', () => {
 
     await tap('Skip this session', 'Skip it');
 
-    expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
+    expect(screen.getByText('First Bell: Hinge and row')).toBeOnTheScreen();
   });
 
   it('opens a lift’s guide', async () => {
@@ -106,7 +106,7 @@ describe('100 swings from yesterday, off the plan', () => {
   });
 
   it('leave the program’s next session where it was', () => {
-    expect(screen.getByText('First Bell, day 1')).toBeOnTheScreen();
+    expect(screen.getByText('First Bell: Squat and press')).toBeOnTheScreen();
   });
 });
 

@@ -15,7 +15,7 @@ it('offers the same program at the new number of days, from the same week', asyn
 
   await tap('Profile', 'Training days', 'Friday', 'Save', 'Switch to 2 days', 'Home');
 
-  expect(screen.getByText('First Bell, day 1')).toBeOnTheScreen();
+  expect(screen.getByText('First Bell: Squat and press')).toBeOnTheScreen();
   expect(screen.getByText('Strength · Week 3 · First swings')).toBeOnTheScreen();
 });
 

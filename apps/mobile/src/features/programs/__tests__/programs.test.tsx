@@ -6,7 +6,7 @@ it('counts the programs that pass the filters', async () => {
 
   await tap('Programs', 'Level', 'Advanced', 'Goal', /^Strength/);
 
-  expect(screen.getByText('2 programs')).toBeOnTheScreen();
+  expect(screen.getByText('3 programs')).toBeOnTheScreen();
 });
 
 it('offers a way out of a filter that nothing passes', async () => {
@@ -15,7 +15,7 @@ it('offers a way out of a filter that nothing passes', async () => {
 
   await tap('Show any equipment');
 
-  expect(screen.getByText('3 programs')).toBeOnTheScreen();
+  expect(screen.getByText('4 programs')).toBeOnTheScreen();
 });
 
 it('warns that starting a program ends the active one', async () => {

@@ -1,4 +1,4 @@
-import { launch, tap, trainedOn } from '@test/support/app';
+import { launch, onboarded, tap, trainedOn } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
 it('says what will appear before the first session', async () => {
@@ -26,7 +26,9 @@ it('estimates a best single rep from one session', async () => {
 });
 
 it('reads only the chosen period', async () => {
-  await launch(trainedOn(['2026-11-02', '2027-01-01', '2027-01-04']));
+  await launch(
+    trainedOn(['2026-11-02', '2027-01-01', '2027-01-04'], onboarded({}, 'first-bell-2')),
+  );
 
   await tap('Progress', '4 weeks');
 

@@ -14,7 +14,7 @@ describe('a session left on an earlier day', () => {
 
     await tap('Finish it on 4 Jan', 'Done', 'Progress', 'History');
 
-    expect(getControl('First Bell, day 1')).toHaveTextContent(/Mon 4 Jan/);
+    expect(getControl('First Bell, week 1, day 1')).toHaveTextContent(/Mon 4 Jan/);
   });
 
   it('can have sets from that day added', async () => {

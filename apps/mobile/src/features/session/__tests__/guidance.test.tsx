@@ -56,7 +56,7 @@ describe('a lift’s cues', () => {
 });
 
 describe('a ramp-up set', () => {
-  const RAMP_UP = /^Goblet squat\. .*20\skg/;
+  const RAMP_UP = /^Deadlift\. .*20\skg/;
 
   async function launchIntoHeavyWarmUp() {
     await launch(trainedOn(['2027-01-01'], onboarded({ bellsKg: [20] })));

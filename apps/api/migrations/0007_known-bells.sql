@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "known_bells_kg" jsonb DEFAULT '{}'::jsonb NOT NULL;

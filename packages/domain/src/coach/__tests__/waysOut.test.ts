@@ -1,0 +1,131 @@
+import {
+  aSessionOf,
+  aTarget,
+  enrolled,
+  nextTarget,
+  nextTargets,
+  stateAfter,
+} from '@test/support/builders';
+import { countTo } from '../../lists.ts';
+import { choiceToTake, openOffers } from '../openOffers.ts';
+import { withChoice } from '../replay.ts';
+
+const TOP = { reps: 8, rounds: 4 };
+
+/** The coach after this many sessions of one target, each done the same way. */
+function after(count, target, how = {}, coach = enrolled({ bellsKg: [12] })) {
+  return stateAfter(coach, ...countTo(count).map(() => aSessionOf(aTarget(target), how)));
+}
+
+const offersFor = (coach, liftId = 'goblet-squat') => openOffers(coach, [liftId]);
+const kindsOf = offers => offers.map(({ kind }) => kind);
+const take = (coach, offer) => withChoice(coach, choiceToTake(offer));
+
+describe('a harder variant', () => {
+  it('is offered beside the prompt to add a bell', () => {
+    expect(kindsOf(offersFor(after(2, TOP)))).toEqual(['harder_variant', 'add_bell']);
+  });
+
+  it('is offered beside an earned bell that is over 5 kg heavier', () => {
+    const coach = after(2, TOP, {}, enrolled({ bellsKg: [12, 20] }));
+
+    expect(kindsOf(offersFor(coach))).toEqual(['harder_variant', 'heavier_bell']);
+  });
+
+  it('is not offered beside one that is 4 kg heavier', () => {
+    const coach = after(2, TOP, {}, enrolled({ bellsKg: [12, 16] }));
+
+    expect(kindsOf(offersFor(coach))).toEqual(['heavier_bell']);
+  });
+
+  it('starts the ladder again with the same bell', () => {
+    const coach = after(2, TOP);
+
+    expect(nextTarget(take(coach, offersFor(coach)[0]), 'goblet-squat')).toMatchObject({
+      variation: 'pause',
+      loadKg: 12,
+      rounds: 2,
+      reps: 5,
+    });
+  });
+
+  it('is slow lowering once the pause is topped out', () => {
+    expect(offersFor(after(2, { ...TOP, variation: 'pause' }))[0].to.variation).toBe('slow');
+  });
+
+  it('is a harder lift once slow lowering is topped out', () => {
+    const coach = after(2, { ...TOP, variation: 'slow' });
+
+    expect(nextTargets(take(coach, offersFor(coach)[0]))[0]).toMatchObject({
+      liftId: 'rack-squat',
+      loadKg: 12,
+    });
+  });
+
+  it('is offered at the barbell’s limit of 100 kg', () => {
+    const start = enrolled({ level: 'advanced', bellsKg: [24] }, 'plates-and-handles-3');
+    const squat = { ...nextTarget(start, 'barbell-front-squat'), loadKg: 100, rounds: 4, reps: 5 };
+
+    expect(kindsOf(offersFor(after(2, squat, {}, start), squat.liftId))).toEqual([
+      'harder_variant',
+    ]);
+  });
+
+  it('is dropped first when the lift fails badly', () => {
+    const coach = after(1, { variation: 'pause' }, { reps: [1, 1], effort: 10 });
+
+    expect(nextTarget(coach, 'goblet-squat')).not.toHaveProperty('variation');
+  });
+});
+
+describe('a stalled lift', () => {
+  const remedyAfter = (target, how, coach) => offersFor(after(3, target, how, coach))[0];
+
+  it('has no offer after two sessions at one target', () => {
+    expect(offersFor(after(2, {}, { effort: 9 }))).toEqual([]);
+  });
+
+  it('is offered the next step when its efforts are 8 and 9', () => {
+    expect(remedyAfter({}, { effort: [8, 9] }).to).toMatchObject({ rounds: 2, reps: 6 });
+  });
+
+  it('is offered fewer reps over more rounds at effort 9', () => {
+    expect(remedyAfter({ reps: 6 }, { effort: 9 }).to).toMatchObject({ rounds: 3, reps: 4 });
+  });
+
+  it('is offered more rest when that has been cut', () => {
+    expect(remedyAfter({ ...TOP, restS: 45 }, { effort: 9 }).to.restS).toBe(75);
+  });
+
+  it('is offered a lighter bell when no smaller set is left', () => {
+    expect(remedyAfter({ reps: 1 }, { effort: 9 }, enrolled({ bellsKg: [8, 12] })).to.loadKg).toBe(
+      8,
+    );
+  });
+});
+
+describe('a lift that is too easy', () => {
+  const advanced = enrolled(
+    { level: 'advanced', bellsKg: [16, 24, 24, 32] },
+    'two-heavy-seasons-3',
+  );
+  const easyPress = coach =>
+    offersFor(
+      after(1, nextTarget(coach, 'clean-and-press'), { effort: 3 }, coach),
+      'clean-and-press',
+    )[0];
+
+  it('is offered the next bell after one session', () => {
+    expect(easyPress(advanced)).toMatchObject({ kind: 'too_easy', to: { loadKg: 24 } });
+  });
+
+  it('is offered the top reps when the next bell is too heavy to start with', () => {
+    const coach = enrolled({ level: 'advanced', bellsKg: [16, 40] }, 'two-heavy-seasons-3');
+
+    expect(easyPress(coach).to).toMatchObject({ loadKg: 16, reps: 6 });
+  });
+
+  it('waits three sessions for a beginner', () => {
+    expect(offersFor(after(2, {}, { effort: 4 }))).toEqual([]);
+  });
+});

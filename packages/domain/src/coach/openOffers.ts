@@ -1,0 +1,98 @@
+import { entriesOf } from '../catalogue/byLift.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import type { ChoiceDetails } from '../history/choice.ts';
+import { groupBy } from '../lists.ts';
+import { isFromBeforeBreak, positionOf } from './currentPosition.ts';
+import { bellOffer, harderLiftOffer } from './earnedOffers.ts';
+import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
+import type { Offer, PlannedLift } from './offer.ts';
+import { compareDoses, fullPositionOf } from './position.ts';
+import { prescribe } from './prescribe.ts';
+import { upcomingDays } from './queue.ts';
+import type { CoachState } from './state.ts';
+import { harderVariantOffer, stalledOffer, tooEasyOffer } from './waysOut.ts';
+
+function isStuckAtTop(lift: LiftState): boolean {
+  return (
+    hasEarnedBell(lift) || (lift.sessionsHere >= SESSIONS_TO_STALL && lift.lastCause === 'all_done')
+  );
+}
+
+function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): (Offer | null)[] {
+  const [first] = planned;
+  const lift = first && coach.lifts[first.target.liftId];
+  if (!first || !lift) return [];
+
+  const { target } = first;
+  const position = fullPositionOf(target);
+  const bell = bellOffer(coach, target, position);
+  const wayUp =
+    planned.map(each => harderLiftOffer(coach, each.target)).find(offer => offer !== null) ?? null;
+  const isSmallJump = bell?.kind === 'heavier_bell' && bell.betweenKg === null;
+  // What the last sessions showed says nothing of a position that a break or a new program has moved.
+  const hasMoved = isFromBeforeBreak(coach, lift) || compareDoses(position, lift.position) !== 0;
+  if (wayUp || isSmallJump || hasMoved) return [wayUp, bell];
+
+  const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, target, inUse) : null;
+  if (harder || bell?.kind === 'heavier_bell') return [harder, bell];
+  return [stalledOffer(coach, first, inUse) ?? tooEasyOffer(coach, target), bell];
+}
+
+/** The offers that are open for these lifts, or with none named, for those of the week ahead. */
+export function openOffers(coach: CoachState, liftIds?: LiftId[]): Offer[] {
+  const week = upcomingDays(coach).flatMap(day =>
+    prescribe(coach, day).map(target => ({ day, target })),
+  );
+  const byLift = groupBy(
+    week.filter(({ target }) => !target.skipsLadder),
+    ({ target }) => target.liftId,
+  );
+  const inUse = [...byLift.keys()];
+
+  return (liftIds ?? inUse)
+    .flatMap(liftId => {
+      const planned = byLift.get(liftId);
+      if (planned) return offersFor(coach, planned, inUse);
+      const position = positionOf(coach, liftId);
+      return position && bellOffer(coach, { liftId, programLiftId: liftId }, position);
+    })
+    .filter(offer => offer !== null);
+}
+
+/** Null for an offer that the user takes by getting a bell. */
+export function choiceToTake({ kind, liftId, programLiftId, to }: Offer): ChoiceDetails | null {
+  const { liftId: newLiftId, ...position } = to;
+  const change = {
+    kind: 'change_lift',
+    liftId: newLiftId,
+    position,
+    ...(newLiftId !== liftId && { inPlaceOf: programLiftId }),
+  } as const;
+
+  switch (kind) {
+    case 'heavier_bell':
+      return { kind: 'move_bell', liftId, loadKg: to.loadKg };
+    case 'harder_lift':
+      return {
+        kind: 'take_up_lift',
+        liftId: newLiftId,
+        loadKg: to.loadKg,
+        ranges: to.ranges,
+        earnedWith: liftId,
+      };
+    case 'harder_variant':
+      return { ...change, earnedWith: liftId };
+    case 'too_easy':
+    case 'stalled':
+      return change;
+    case 'add_bell':
+      return null;
+  }
+}
+
+/** The lifts that the user has changed and not trained since. Each change can still be undone. */
+export function changedLifts({ lifts }: CoachState): LiftId[] {
+  return entriesOf(lifts)
+    .filter(([, lift]) => lift.undo !== null)
+    .map(([liftId]) => liftId);
+}

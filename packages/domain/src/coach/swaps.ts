@@ -1,0 +1,55 @@
+import { NOT_FOR_BEGINNERS } from '../catalogue/harder.ts';
+import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { LIFTS } from '../catalogue/lifts.ts';
+import type { ProgramDay } from '../catalogue/programDay.ts';
+import type { ChoiceDetails } from '../history/choice.ts';
+import type { Target } from '../history/session.ts';
+import { LEVELS } from '../profile.ts';
+import { placeLastHeld } from './currentPosition.ts';
+import { changeBell, fullPositionOf, type Position } from './position.ts';
+import { nextDay } from './queue.ts';
+import type { CoachState } from './state.ts';
+import { replacementFor } from './targets.ts';
+
+/** Whether Rung would teach this lift to this user, with the equipment that their program has. */
+export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
+  const lift = LIFTS[liftId];
+  const { level } = coach.profile;
+  if (lift.loadClass === 'barbell') return nextDay(coach).program.family.equipment === 'kb_barbell';
+  if (lift.pattern === 'complex') return LEVELS.indexOf(lift.level) <= LEVELS.indexOf(level);
+  return level !== 'new' || !NOT_FOR_BEGINNERS.includes(liftId);
+}
+
+/** The other lifts of a target's pattern. None is heavier, unless the user trains it heavier already. */
+export function swapOptions(coach: CoachState, day: ProgramDay, target: Target): Target[] {
+  return LIFT_IDS.filter(
+    liftId => liftId !== target.liftId && LIFTS[liftId].pattern === LIFTS[target.liftId].pattern,
+  )
+    .filter(liftId => liftId === target.programLiftId || suitsUser(coach, liftId))
+    .flatMap(liftId => {
+      const option = replacementFor(coach, day, target, liftId, 0);
+      const isNewAndHeavier = !coach.lifts[liftId] && (option?.loadKg ?? 0) > target.loadKg;
+      return option?.liftId === liftId && !isNewAndHeavier ? [option] : [];
+    });
+}
+
+export function swapChoice(option: Target): ChoiceDetails {
+  return {
+    kind: 'change_lift',
+    liftId: option.liftId,
+    position: fullPositionOf(option),
+    inPlaceOf: option.programLiftId,
+  };
+}
+
+/** Where a lift would stand if the user gave it this load themselves. */
+export function positionWithLoad(
+  coach: CoachState,
+  liftId: LiftId,
+  position: Position,
+  loadKg: number,
+): Position {
+  return loadKg > position.loadKg
+    ? changeBell(liftId, position, loadKg)
+    : placeLastHeld(coach, liftId, loadKg, position.ranges);
+}

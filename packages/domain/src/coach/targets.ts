@@ -1,0 +1,124 @@
+import type { Instant } from '../calendar.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import { LIFTS } from '../catalogue/lifts.ts';
+import { rangesIn, type Item, type ProgramDay } from '../catalogue/programDay.ts';
+import type { Target } from '../history/session.ts';
+import { timedBestOf } from '../progress/liftRecord.ts';
+import { NO_LOAD_LIMIT, positionOn, type LoadLimit } from './currentPosition.ts';
+import { EFFORT_TO_QUALIFY } from './judge.ts';
+import { bellKgOf, startingLoad } from './loads.ts';
+import { isAtTop, startPosition } from './position.ts';
+import { lighten, reduceTarget } from './reduce.ts';
+import type { CoachState } from './state.ts';
+import { variantRanges } from './variantRanges.ts';
+
+/** For each side, until the user has a record to go by. */
+const TEST_REPS_A_MINUTE = 7;
+
+/** A variant is no heavier than the load that failed, or than the one its lift would start with. */
+function limitForVariant(
+  { lifts, profile }: CoachState,
+  liftId: LiftId,
+  limit: LoadLimit,
+): LoadLimit {
+  const lift = lifts[liftId];
+  if (lift?.isTooHeavy) {
+    return {
+      bellKg: Math.min(limit.bellKg, bellKgOf(liftId, lift.position.loadKg)),
+      since: Math.max(limit.since, lift.at),
+    };
+  }
+  const withPairs = { ...profile, bellsKg: [...profile.bellsKg, ...profile.bellsKg] };
+  const startKg = startingLoad(liftId, withPairs) ?? Infinity;
+  return { ...limit, bellKg: Math.min(limit.bellKg, bellKgOf(liftId, startKg)) };
+}
+
+/** A test uses the lift's own bell. It is left out while a variant has the lift's place. */
+function testTarget(
+  coach: CoachState,
+  day: ProgramDay,
+  { liftId, ranges, effort }: Item,
+): Target | null {
+  const loadKg = positionOn(coach, liftId, rangesIn(day.program, liftId) ?? ranges)?.loadKg;
+  if (loadKg === undefined || coach.swaps[liftId] || ranges.format?.kind !== 'max_reps') {
+    return null;
+  }
+
+  const { seconds } = ranges.format;
+  const best = timedBestOf(coach.records[liftId], loadKg, seconds);
+  const reps = Math.ceil(
+    best ? best.reps / LIFTS[liftId].sides : (TEST_REPS_A_MINUTE * seconds) / 60,
+  );
+  return {
+    ...startPosition(loadKg, ranges),
+    reps,
+    restS: seconds,
+    liftId,
+    programLiftId: liftId,
+    effort,
+    reducedFrom: null,
+    skipsLadder: true,
+  };
+}
+
+/** The lift itself, or the first easier variant that suits the user and their bells. */
+export function targetFor(
+  coach: CoachState,
+  day: ProgramDay,
+  item: Item,
+  liftId: LiftId,
+  limit: LoadLimit,
+): Target | null {
+  const ranges = variantRanges(coach, day.program, item, liftId);
+  const position = positionOn(coach, liftId, ranges, limit);
+  if (!position) {
+    const { easier } = LIFTS[liftId];
+    return easier
+      ? targetFor(coach, day, item, easier, limitForVariant(coach, liftId, limit))
+      : null;
+  }
+
+  const effort = isAtTop(position) && !item.isLight ? EFFORT_TO_QUALIFY : item.effort;
+  const target = { ...position, liftId, programLiftId: item.liftId, effort, reducedFrom: null };
+  const ofDay = item.isLight ? lighten(target) : target;
+  return day.isLighter ? reduceTarget(ofDay, { rounds: Math.max(1, ofDay.rounds - 1) }) : ofDay;
+}
+
+/** A program day at this user's loads, reps, rounds and rests. No lift comes twice in it. */
+export function targetsOfDay(coach: CoachState, day: ProgramDay): Target[] {
+  const targets = day.items
+    .map(item =>
+      item.role === 'test'
+        ? testTarget(coach, day, item)
+        : targetFor(coach, day, item, coach.swaps[item.liftId] ?? item.liftId, NO_LOAD_LIMIT),
+    )
+    .filter(target => target !== null);
+  return targets.filter(target => {
+    const ofLift = targets.filter(({ liftId }) => liftId === target.liftId);
+    return (
+      target === (ofLift.find(({ liftId, programLiftId }) => liftId === programLiftId) ?? ofLift[0])
+    );
+  });
+}
+
+/** Another lift in a target's place, no heavier than it unless that lift has been trained after `since`. */
+export function replacementFor(
+  coach: CoachState,
+  day: ProgramDay,
+  target: Target,
+  liftId: LiftId,
+  since: Instant,
+): Target | null {
+  const item = day.items.find(planned => planned.liftId === target.programLiftId);
+  if (!item || item.role === 'test') return null;
+  return targetFor(coach, day, item, liftId, {
+    bellKg: bellKgOf(target.liftId, target.loadKg),
+    since,
+  });
+}
+
+/** What a target becomes if the user asks for its easier variant today. */
+export function easierTarget(coach: CoachState, day: ProgramDay, target: Target): Target | null {
+  const { easier } = LIFTS[target.liftId];
+  return easier ? replacementFor(coach, day, target, easier, Infinity) : null;
+}
