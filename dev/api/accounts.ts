@@ -148,6 +148,7 @@ export const accountHandlers: Handler[] = [
     for (const { group } of membershipsOf(db, user)) leaveGroup(db, group, user);
     for (const token of tokensOf(db, user)) db.usersByToken.delete(token);
     db.usersByEmail.delete(user.email);
+    db.deletedEmails.add(user.email);
     return {};
   }),
 ];

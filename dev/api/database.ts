@@ -52,6 +52,7 @@ export type StoredGroup = {
 
 export type MemoryDatabase = {
   usersByEmail: Map<string, StoredUser>;
+  deletedEmails: Set<string>;
   usersByToken: Map<string, StoredUser>;
   /** When a code was traded for each token, until it has been used to set a password. */
   codeUsedAtByToken: Map<string, Instant>;
@@ -64,6 +65,7 @@ export type MemoryDatabase = {
 export function createMemoryDatabase(): MemoryDatabase {
   return {
     usersByEmail: new Map(),
+    deletedEmails: new Set(),
     usersByToken: new Map(),
     codeUsedAtByToken: new Map(),
     revokedTokens: new Map(),
@@ -73,10 +75,10 @@ export function createMemoryDatabase(): MemoryDatabase {
   };
 }
 
-/** The id comes from the email, so that a restart strands no history on a device. */
+/** An address's first account takes its id from it, so that a restart orphans no history on a device. */
 export function addUser(db: MemoryDatabase, email: string, password: string | null): StoredUser {
   const user: StoredUser = {
-    id: derivedId(`mailto:${email}`, derivedId.URL),
+    id: db.deletedEmails.has(email) ? randomId() : derivedId(`mailto:${email}`, derivedId.URL),
     email,
     password,
     isEmailConfirmed: false,

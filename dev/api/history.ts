@@ -27,7 +27,7 @@ import {
   type MemoryDatabase,
   type StoredUser,
 } from './database';
-import { handle, type Handler } from './handler';
+import { handle, handlePublic, type Handler } from './handler';
 
 function saveChoices(db: MemoryDatabase, user: StoredUser, choices: Choice[]): ItemErrors<Choice> {
   const others = [...db.usersByEmail.values()].filter(other => other !== user);
@@ -142,6 +142,10 @@ export const historyHandlers: Handler[] = [
       return new Map();
     }),
   ),
+
+  handlePublic(routes.checkAccount, ({ id }, { db }) => ({
+    exists: [...db.usersByEmail.values()].some(user => user.id === id),
+  })),
 
   handle(routes.downloadChanges, async (query, { db, user, token }) => {
     const wasRestored = await revealsRestore(query, {

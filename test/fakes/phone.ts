@@ -100,6 +100,7 @@ export function createFakePhone({
     pose: camera,
     clips,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
+    removeSharedFiles: () => void output.sharedFiles.splice(0),
   };
   return {
     services,

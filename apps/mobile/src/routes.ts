@@ -15,7 +15,8 @@ export type PaidScreen = 'Adapt' | 'Chat' | 'Reviews';
 
 export type Routes = {
   Welcome: undefined;
-  SignIn: { mode: 'signUp' | 'signIn' };
+  SignIn: { mode: 'signUp' | 'signIn'; email?: string };
+  OrphanedHistory: { email: string };
   Code: { email: string };
 
   Restoring: undefined;

@@ -119,6 +119,15 @@ export const routes = {
     input: emptyObject,
     reply: emptyObject,
   },
+  checkAccount: {
+    summary: 'Tell a phone that was signed out whether its account still exists',
+    method: 'GET',
+    path: '/accounts/:id',
+    access: 'public',
+    input: z.object({ id }),
+    reply: z.object({ exists: z.boolean() }),
+  },
+
   listPrograms: {
     summary: 'List the programs',
     method: 'GET',

@@ -6,6 +6,9 @@ export async function clearSignIn(
   { services, deviceStorage, app, signedIn }: AppContext,
   expiry: Expiry | null,
 ): Promise<void> {
+  const account = deviceStorage.get('account');
+  const signedOutBy = expiry ? 'server' : 'user';
+  if (account) deviceStorage.set(`signedOut/${account.id}`, { ...account, signedOutBy });
   deviceStorage.remove('account');
   signedIn.setState(null, true);
   app.setState({ auth: { status: 'signed_out', expiry } });

@@ -6,6 +6,7 @@ import type { AppState } from '@/stores/app';
 import type { HeartState } from '@/stores/heart';
 import type { SyncState } from '@/stores/sync';
 import type { TrainingState } from '@/stores/training';
+import type { SignedOutAccount } from '@/types/account';
 
 // Every action in this folder is a plain function that takes one of these first.
 
@@ -17,7 +18,12 @@ export type AppContext = {
   app: StoreApi<AppState>;
   /** Null while nobody is signed in. */
   signedIn: StoreApi<UserContext | null>;
+  /** Set while the user is being asked what to do with one. */
+  orphanedHistory: StoreApi<OrphanedHistory | null>;
 };
+
+/** What this phone holds of an account that the server no longer has. */
+export type OrphanedHistory = { account: SignedOutAccount; context: UserContext };
 
 export type UserContext = AppContext & {
   userId: string;

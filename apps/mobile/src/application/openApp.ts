@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { migrateStorage, NewerFormatError } from '@/data/local/migrations';
 import { createQueuedStore } from '@/data/local/queuedStore';
-import { DEVICE_PREFIX } from '@/data/local/schema';
-import { createTypedStorage } from '@/data/local/typedStorage';
+import { openDeviceStorage } from '@/data/local/schema';
 import { t } from '@/i18n';
 import type { Services } from '@/ports/services';
 import { createAppStore } from '@/stores/app';
-import type { AppContext, UserContext } from './context';
+import type { AppContext, OrphanedHistory, UserContext } from './context';
 import { notifyError } from './notices';
 import { openUser } from './openUser';
 
@@ -19,9 +18,10 @@ export function createAppContext(services: Services): AppContext {
   return {
     services,
     store,
-    deviceStorage: createTypedStorage(store, DEVICE_PREFIX, services.reportError),
+    deviceStorage: openDeviceStorage(store, services.reportError),
     app,
     signedIn: createStore<UserContext | null>(() => null),
+    orphanedHistory: createStore<OrphanedHistory | null>(() => null),
   };
 }
 

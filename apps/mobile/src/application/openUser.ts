@@ -26,7 +26,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   emailPutOffUntil: null,
 };
 
-function createUserContext(appContext: AppContext, userId: string): UserContext {
+export function createUserContext(appContext: AppContext, userId: string): UserContext {
   const storage = openUserStorage(appContext, userId, repairedKey => {
     refresh(context);
     if (repairedKey === 'activity') recoverOpenSession(context);

@@ -17,7 +17,7 @@ import { watchOnline } from './network';
 import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
 import { createReminders } from './reminders';
-import { shareFile } from './shareFile';
+import { removeSharedFiles, shareFile } from './shareFile';
 import { tokenStore } from './tokenStore';
 import { reportUncaughtErrors } from './uncaughtErrors';
 
@@ -48,5 +48,6 @@ export function createDeviceServices(apiUrl: string): Services {
     pose: poseSource,
     clips: createClips(apiUrl),
     shareFile,
+    removeSharedFiles,
   };
 }

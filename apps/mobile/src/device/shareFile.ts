@@ -9,3 +9,9 @@ export const shareFile: FileSharing = async ({ name, mimeType, text }) => {
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 };
+
+export function removeSharedFiles(): void {
+  for (const file of Paths.cache.list()) {
+    if (file.name.startsWith('rung-')) file.delete();
+  }
+}

@@ -1,11 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { lookForOrphanedHistory, mayBeShown } from '@/application/account/orphanedHistory';
 import { startApp } from '@/application/openApp';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ErrorScreen } from '@/components/ErrorScreen';
 import { useAppContext, useAppState } from '@/hooks/useAppContext';
 import { SignedIn } from './SignedIn';
 import { SignedOut } from './SignedOut';
+import { WithOrphanedHistory } from './WithOrphanedHistory';
 
 export function Root(): ReactNode {
   const context = useAppContext();
@@ -18,6 +20,20 @@ export function Root(): ReactNode {
     const { reminders, reportError } = context.services;
     if (auth.status === 'signed_out') reminders.replaceAll([]).catch(reportError);
   }, [auth.status, context]);
+
+  const orphan = useStore(context.orphanedHistory);
+  useEffect(() => {
+    if (auth.status !== 'signed_in' && auth.status !== 'signed_out') return;
+    lookForOrphanedHistory(context).catch(context.services.reportError);
+  }, [auth.status, context]);
+
+  if (orphan && mayBeShown(orphan.account, auth)) {
+    return (
+      <ErrorBoundary>
+        <WithOrphanedHistory key={auth.status} orphan={orphan} />
+      </ErrorBoundary>
+    );
+  }
 
   return (
     <ErrorBoundary>

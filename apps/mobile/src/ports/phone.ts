@@ -7,6 +7,7 @@ export type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
 export type Clock = { now: () => Instant };
 
-export type TextFile = { name: string; mimeType: string; text: string };
+/** The start of its name is how `removeSharedFiles` finds it. */
+export type TextFile = { name: `rung-${string}`; mimeType: string; text: string };
 
 export type FileSharing = (file: TextFile) => Promise<void>;

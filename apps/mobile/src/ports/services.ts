@@ -30,4 +30,6 @@ export type Services = ErrorLog & {
   pose: PoseSource;
   clips: Clips;
   shareFile: FileSharing;
+  /** Removes the copies that sharing has left in the app's own folders. */
+  removeSharedFiles: () => void;
 };

@@ -5,6 +5,9 @@ import type { Tracking } from './session';
 
 export type Account = { id: string; email: string; isEmailConfirmed: boolean };
 
+/** An account whose history is on this phone, though it is not signed in. */
+export type SignedOutAccount = Account & { signedOutBy: 'user' | 'server' };
+
 /** What belongs to this phone, and so is not synced. */
 export type Preferences = {
   hasSounds: boolean;

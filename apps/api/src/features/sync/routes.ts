@@ -1,8 +1,10 @@
 import { routes, saveBatch } from '@rung/contract';
 import type { Choice } from '@rung/domain';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { users } from '../accounts/tables.ts';
 import { getUser, toUser } from '../accounts/users.ts';
 import { downloadChanges } from './changes.ts';
 import { uploadChoice, uploadChoices, uploadDays, uploadSessions, uploadSets } from './uploads.ts';
@@ -35,5 +37,10 @@ export function serveSync(router: Router, dependencies: Dependencies): void {
   router.signedIn(routes.uploadReadiness, ({ days, hasEditTimes }, { userId }) =>
     saveBatch(days, valid => uploadDays(db, userId, valid, { hasEditTimes, at: Date.now() })),
   );
+  // An id cannot be guessed, so this tells nobody which addresses have an account.
+  router.public(routes.checkAccount, async ({ id }) => ({
+    exists: (await db.$count(users, eq(users.id, id))) > 0,
+  }));
+
   router.signedIn(routes.downloadChanges, (query, caller) => downloadChanges(db, caller, query));
 }

@@ -62,6 +62,6 @@ const FORMATS = {
 
 export async function exportHistory(context: UserContext, format: ExportFormat): Promise<void> {
   const { mimeType, write } = FORMATS[format];
-  const name = `rung-${context.training.getState().today}.${format}`;
+  const name = `rung-${context.training.getState().today}.${format}` as const;
   await context.services.shareFile({ name, mimeType, text: await write(context) });
 }

@@ -10,8 +10,14 @@ export async function signOut(context: UserContext): Promise<void> {
   await context.services.api(routes.logOut, {}, token).catch(context.services.reportError);
 }
 
+export function removeFromPhone({ services, deviceStorage, storage, userId }: UserContext): void {
+  storage.clear();
+  deviceStorage.remove(`signedOut/${userId}`);
+  services.removeSharedFiles();
+}
+
 export async function deleteAccount(context: UserContext): Promise<void> {
   await callApi(context, routes.deleteMe, {});
   await clearSignIn(context, null);
-  context.storage.clear();
+  removeFromPhone(context);
 }

@@ -18,6 +18,10 @@ async function saveSignIn(
   // The account goes first, so that a token is never found beside the account before it.
   context.deviceStorage.setOrThrow('account', account);
   await context.services.tokenStore.write(token);
+  context.deviceStorage.remove(`signedOut/${account.id}`);
+  // A backup can bring back an account that was gone.
+  const { orphanedHistory } = context;
+  if (orphanedHistory.getState()?.account.id === account.id) orphanedHistory.setState(null, true);
   openUser(context, { account, token, needsPassword: wasPasswordCleared });
 }
 

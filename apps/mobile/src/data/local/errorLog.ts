@@ -2,8 +2,7 @@ import type { ErrorLog, ErrorReport } from '@/ports/errors';
 import type { Clock } from '@/ports/phone';
 import type { KeyValueStore } from '@/ports/storage';
 import { createQueuedStore } from './queuedStore';
-import { DEVICE_PREFIX, type DeviceStorage } from './schema';
-import { createTypedStorage } from './typedStorage';
+import { openDeviceStorage } from './schema';
 
 const REPORTS_KEPT = 50;
 const STACK_LINES_KEPT = 12;
@@ -46,11 +45,7 @@ export function createErrorLog(store: KeyValueStore, clock: Clock): ErrorLog {
     reports = [...reports.filter(other => other !== earlier), report].slice(-REPORTS_KEPT);
   }
 
-  const storage: DeviceStorage = createTypedStorage(
-    createQueuedStore(store, add),
-    DEVICE_PREFIX,
-    add,
-  );
+  const storage = openDeviceStorage(createQueuedStore(store, add), add);
   reports = storage.get('errors') ?? reports;
 
   return {

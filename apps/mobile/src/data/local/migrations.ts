@@ -1,9 +1,8 @@
 import type { Instant } from '@rung/domain';
 import type { ReportError } from '@/ports/errors';
 import type { QueuedStore } from './queuedStore';
-import { DEVICE_PREFIX, type DeviceStorage } from './schema';
+import { openDeviceStorage } from './schema';
 import { migrateToFormat2 } from './toFormat2';
-import { createTypedStorage } from './typedStorage';
 
 /** Raise this, and add a migration, whenever a released shape in schema.ts changes. */
 const FORMAT_VERSION = 2;
@@ -18,7 +17,7 @@ const MIGRATIONS: Record<number, Migration> = { 2: migrateToFormat2 };
 export class NewerFormatError extends Error {}
 
 export function migrateStorage(store: QueuedStore, now: Instant, reportError: ReportError): void {
-  const deviceStorage: DeviceStorage = createTypedStorage(store, DEVICE_PREFIX, reportError);
+  const deviceStorage = openDeviceStorage(store, reportError);
   const storedVersion = deviceStorage.get('formatVersion') ?? 1;
   if (storedVersion > FORMAT_VERSION) {
     throw new NewerFormatError('The storage is in a newer format.');

@@ -11,18 +11,22 @@ import type {
   Session,
 } from '@rung/domain';
 import type { ErrorReport } from '@/ports/errors';
-import type { Account, Preferences, Subscription } from '@/types/account';
+import type { Account, Preferences, SignedOutAccount, Subscription } from '@/types/account';
 import type { LiveCardio } from '@/types/cardio';
 import type { AcceptedAdaptation, SessionProgress } from '@/types/session';
-import type { TypedStorage } from './typedStorage';
+import type { QueuedStore } from './queuedStore';
+import { createTypedStorage, type TypedStorage } from './typedStorage';
 
 // A change to a released shape here needs a migration. See migrations.ts.
 
-export type DeviceStorage = TypedStorage<{
+type DeviceSchema = {
   formatVersion: number;
   account: Account;
+  [key: `signedOut/${string}`]: SignedOutAccount;
   errors: ErrorReport[];
-}>;
+};
+
+export type DeviceStorage = TypedStorage<DeviceSchema>;
 
 type StoredRow<Row> = {
   row: Row;
@@ -82,7 +86,12 @@ export type UserSchema = {
 
 export type UserStorage = TypedStorage<UserSchema>;
 
-export const DEVICE_PREFIX = 'device/';
+export function openDeviceStorage(
+  store: QueuedStore,
+  onDamage: (error: unknown) => void,
+): DeviceStorage {
+  return createTypedStorage<DeviceSchema>(store, 'device/', onDamage);
+}
 
 export function userPrefix(userId: string): string {
   return `user/${userId}/`;

@@ -21,7 +21,7 @@ const MODES = {
 } as const;
 
 function explainSignOut({ reason, message }: ApiError): string {
-  return reason ? `${message} ${t('account.stillOnPhone')}` : t('account.expired');
+  return `${reason ? message : t('account.expired')} ${t('account.stillOnPhone')}`;
 }
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactNode {
@@ -39,7 +39,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
   const expiry = useAppState(({ auth }) => (auth.status === 'signed_out' ? auth.expiry : null));
   const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email: expiry?.email ?? '', password: '' },
+    defaultValues: { email: route.params.email ?? expiry?.email ?? '', password: '' },
   });
 
   const submit = (): void => void handleSubmit(credentials => withPassword.mutate(credentials))();

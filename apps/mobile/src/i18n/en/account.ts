@@ -64,7 +64,7 @@ export const account = {
   confirmEmail: 'Confirm your email',
   newPassword: 'Set a new password',
   newPasswordText: 'Your other phones will be signed out.',
-  expired: 'You were signed out. Your training is safe on this phone, and syncs when you sign in.',
+  expired: 'You were signed out.',
   stillOnPhone: 'Your training is still on this phone.',
   email: 'Email',
   useCode: 'Email me a code instead',
@@ -72,6 +72,27 @@ export const account = {
     title: 'Choose a new password',
     text: 'The earlier one has ended, and every other phone is signed out, so only you have the account.',
     skip: 'Keep using codes',
+  },
+  orphaned: {
+    signedOut: {
+      title: 'This account no longer exists',
+      text: '{{email}} was deleted, or was lost when our server went back to a backup. Its training is still on this phone. To go on with it, create an account with the same address.',
+    },
+    signedIn: {
+      title: 'Keep your earlier training?',
+      text: 'This phone holds training from an earlier account for {{email}}, which no longer exists. Its groups, chat and filmed clips cannot be brought back.',
+    },
+    sessions_one: 'session on this phone',
+    sessions_other: 'sessions on this phone',
+    latest: 'the latest',
+    adopt: 'Bring it into this account',
+    putOff: 'Not now',
+    remove: {
+      open: 'Remove it from this phone',
+      title: 'Remove this training?',
+      text: 'It is no longer on our server, so it goes for good. Export it first if you want to keep it.',
+      confirm: 'Remove everything',
+    },
   },
   restoring: {
     title: 'Bringing your training back',
