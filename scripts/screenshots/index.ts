@@ -15,11 +15,12 @@ const {
     height: { type: 'string', default: String(PHONE.height) },
     'large-text': { type: 'boolean' },
     tour: { type: 'string', multiple: true },
+    'no-build': { type: 'boolean' },
   },
 });
 if (!folder) {
   console.error(
-    'Usage: npm run screenshots -- <folder> [--width N] [--height N] [--large-text] [--tour NAME]',
+    'Usage: npm run screenshots -- <folder> [--width N] [--height N] [--large-text] [--tour NAME] [--no-build]',
   );
   process.exit(2);
 }
@@ -61,7 +62,7 @@ async function runTours(output: string, colorScheme: Device['colorScheme']): Pro
   await preview.close();
 }
 
-buildPreview();
+if (!values['no-build']) buildPreview();
 
 await mkdir(folder, { recursive: true });
 await Promise.all([runTours(folder, 'light'), runTours(folder, 'dark')]);
