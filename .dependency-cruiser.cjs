@@ -23,6 +23,7 @@ const API_FEATURES = [
   'accountDeletion',
   'sync',
   'groups',
+  'chat',
   'coach',
   'videos',
   'history',

@@ -1,7 +1,6 @@
-import { accessToRead, apiErrors, CHAT_MESSAGES_SHOWN, routes } from '@rung/contract';
+import { accessToRead, apiErrors, routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
-import { adaptNextSession, answer, trainingFrom, writeRead, type Training } from '@rung/writer';
-import { v4 as randomId } from 'uuid';
+import { adaptNextSession, trainingFrom, writeRead, type Training } from '@rung/writer';
 import { isSubscriber, rowsOf, type StoredUser } from './database';
 import { handle, type Handler } from './handler';
 
@@ -42,21 +41,5 @@ export const coachHandlers: Handler[] = [
       today,
     );
     return { before, after, text: explanation.content.text };
-  }),
-
-  handle(routes.getChat, (_input, { user }) => ({
-    messages: user.messages.slice(-CHAT_MESSAGES_SHOWN),
-  })),
-
-  handle(routes.chat, ({ text, today, onPhone }, { user }) => {
-    user.messages.push(
-      { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      {
-        id: randomId(),
-        role: 'coach',
-        ...answer(text, { ...trainingOf(user, today), onPhone }).content,
-      },
-    );
-    return { messages: user.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),
 ];

@@ -2,6 +2,7 @@ import { ApiError, apiErrors, bodyLimitOf, bodyTooLargeError, type Route } from 
 import { match } from 'path-to-regexp';
 import { accountHandlers } from './accounts';
 import { billingHandlers } from './billing';
+import { chatHandlers } from './chat';
 import { coachHandlers } from './coach';
 import { createMemoryDatabase } from './database';
 import { groupHandlers } from './groups';
@@ -20,6 +21,7 @@ const HANDLERS = [
   ...videoHandlers,
   ...billingHandlers,
   ...coachHandlers,
+  ...chatHandlers,
   ...groupHandlers,
   ...shareHandlers,
 ];

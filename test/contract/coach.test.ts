@@ -14,8 +14,7 @@ describeContract('the paid coach', api => {
     await user.upload(...sessions);
     const read = index =>
       user.post('/ai/read', { kind: 'session', sessionId: sessions[index].id, today });
-    const ask = async text => (await user.post('/ai/chat', { text, today })).body.messages.at(-1);
-    return { user, sessions, read, ask };
+    return { user, sessions, read };
   }
 
   for (const { method, path } of Object.values(routes).filter(route =>
@@ -109,50 +108,5 @@ describeContract('the paid coach', api => {
       status: 200,
       body: { text },
     });
-  });
-
-  it('keeps to itself that an answer is about pain', async () => {
-    const { ask } = await withSessions(await api.subscriber(), 1);
-
-    expect(await ask('my knee hurts')).not.toHaveProperty('isAboutPain');
-  });
-
-  it('cites the sessions that an answer rests on', async () => {
-    const { sessions, ask } = await withSessions(await api.subscriber(), 1);
-
-    expect(await ask('squats this week?')).toMatchObject({
-      text: 'You did 10 reps of the goblet squat this week, over 1 session.',
-      citations: [{ sessionId: sessions[0].id }],
-    });
-  });
-
-  it('answers from a session as it was corrected', async () => {
-    const { user, sessions, ask } = await withSessions(await api.subscriber(), 2);
-    await ask('hello');
-
-    await user.post('/sets', {
-      sets: [{ ...sessions[0].sets[0], sessionId: sessions[0].id, reps: 25 }],
-    });
-
-    expect((await ask('best squat')).text).toContain('25 reps');
-  });
-
-  it('forgets a session that was deleted', async () => {
-    const { user, sessions, ask } = await withSessions(await api.subscriber(), 1);
-    await ask('hello');
-
-    await user.upload({ id: sessions[0].id, isDeleted: true });
-
-    expect((await ask('best goblet squat')).text).toContain('not logged');
-  });
-
-  it('keeps the thread', async () => {
-    const { user, ask } = await withSessions(await api.subscriber(), 1);
-    await ask('hows my squat');
-
-    expect((await user.get('/ai/chat')).body.messages).toMatchObject([
-      { role: 'user', text: 'hows my squat' },
-      { role: 'coach' },
-    ]);
   });
 });

@@ -10,6 +10,7 @@ import { renewToken, requireBearerToken } from './features/accounts/tokens.ts';
 import { readEntitlement } from './features/billing/entitlements.ts';
 import { serveBilling } from './features/billing/routes.ts';
 import { serveCatalogue } from './features/catalogue/routes.ts';
+import { serveChat } from './features/chat/routes.ts';
 import { serveCoach } from './features/coach/routes.ts';
 import { serveFeeds } from './features/groups/feedRoutes.ts';
 import { serveGroups } from './features/groups/groupRoutes.ts';
@@ -27,6 +28,7 @@ const FEATURES = [
   serveBilling,
   serveVideos,
   serveCoach,
+  serveChat,
   serveGroups,
   serveMembers,
   serveShares,

@@ -3,6 +3,7 @@ export * from './accountErrors.ts';
 export * from './batch.ts';
 export * from './billing.ts';
 export * from './bodyLimits.ts';
+export * from './chat.ts';
 export * from './coach.ts';
 export * from './errors.ts';
 export * from './groups.ts';

@@ -11,6 +11,7 @@ import {
 import { batchOf, batchReply } from './batch.ts';
 import { billingRoutes } from './billing.ts';
 import { BODY_LIMITS } from './bodyLimits.ts';
+import { chatRoutes } from './chat.ts';
 import { coachRoutes } from './coach.ts';
 import { groupRoutes } from './groups.ts';
 import { choice, enrollment, previousBellsKg } from './history.ts';
@@ -184,5 +185,6 @@ export const routes = {
   ...videoRoutes,
   ...billingRoutes,
   ...coachRoutes,
+  ...chatRoutes,
   ...groupRoutes,
 } as const satisfies Record<string, Route>;

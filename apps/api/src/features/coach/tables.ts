@@ -2,7 +2,6 @@ import { READ_KINDS, type CoachText } from '@rung/contract';
 import type { Checkpoint, CoachState, LiftId, Month, Report, SessionTotals } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   date,
   doublePrecision,
@@ -21,7 +20,6 @@ import { userReference } from '../accounts/tables.ts';
 import { inOwnSession } from '../history/tables.ts';
 
 export const readKind = pgEnum('read_kind', READ_KINDS);
-export const chatRole = pgEnum('chat_role', ['user', 'coach']);
 
 // The stored replay. It is all rebuilt from the history when RULES_VERSION rises, so the shapes of
 // its JSON can change without a migration.
@@ -108,15 +106,4 @@ export const aiReads = pgTable(
     unique('ai_reads_one_each').on(table.userId, table.kind, table.sessionId).nullsNotDistinct(),
     inOwnSession('ai_reads_session', table),
   ],
-);
-
-export const chatMessages = pgTable(
-  'chat_messages',
-  {
-    ...coachTextColumns(),
-    id: uuid().primaryKey().defaultRandom(),
-    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    role: chatRole().notNull(),
-  },
-  table => [index('chat_messages_thread').on(table.userId, table.position)],
 );

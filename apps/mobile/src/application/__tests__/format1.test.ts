@@ -6,7 +6,7 @@ import { MONDAY } from '@test/support/builders';
 import { startHeadlessApp } from '@test/support/headlessApp';
 import { NetworkError } from '@/ports/api';
 import { exportHistory } from '../account/exportHistory';
-import { cachedChat } from '../coachTexts';
+import { cachedChat } from '../chat';
 import { readPendingChanges } from '../sync/unsynced';
 
 async function openPhone(changes = {}) {

@@ -24,8 +24,8 @@ export function CoachSection(): ReactNode {
         <Row
           icon="message-circle"
           iconTone="accent"
-          title={t('coach.chat.title')}
-          detail={t('coach.chat.label')}
+          title={t('chat.title')}
+          detail={t('chat.label')}
           onPress={() => openPaid('Chat')}
         />
         <Row

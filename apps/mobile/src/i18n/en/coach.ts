@@ -1,19 +1,6 @@
 import { LONG_READ_SESSIONS } from '@rung/contract';
 
 export const coach = {
-  chat: {
-    openers: {
-      progress: 'How is my squat going?',
-      bell: 'When do I get a heavier bell?',
-      totals: 'How much did I lift last month?',
-    },
-    emptyTitle: 'Ask your coach',
-    emptyText: 'Answers come from your own sessions, and point to the ones they rest on.',
-    title: 'Coach chat',
-    label: 'Ask about your training',
-    thinking: 'Reading your sessions',
-    send: 'Send',
-  },
   areas: {
     shoulder: 'Shoulder, chest',
     elbow: 'Elbow, upper arm',

@@ -2,6 +2,7 @@ import { account } from './account';
 import { app } from './app';
 import { camera } from './camera';
 import { cardio } from './cardio';
+import { chat } from './chat';
 import { coach } from './coach';
 import { common } from './common';
 import { figure } from './figure';
@@ -32,6 +33,7 @@ export const en = {
   app,
   camera,
   cardio,
+  chat,
   coach,
   common,
   figure,

@@ -2,7 +2,7 @@ import type { ChatMessage } from '@rung/contract';
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CoachTextView } from './CoachText';
+import { CoachTextView } from '@/features/coach/CoachText';
 
 export function Bubble(message: ChatMessage): ReactNode {
   if (message.role === 'user') {

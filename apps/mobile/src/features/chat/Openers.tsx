@@ -9,13 +9,9 @@ type OpenersProps = { onAsk: (question: string) => void };
 export function Openers({ onAsk }: OpenersProps): ReactNode {
   return (
     <>
-      <EmptyState
-        icon="message-circle"
-        title={t('coach.chat.emptyTitle')}
-        text={t('coach.chat.emptyText')}
-      />
+      <EmptyState icon="message-circle" title={t('chat.emptyTitle')} text={t('chat.emptyText')} />
       <List>
-        {OPENERS.map(opener => t(`coach.chat.openers.${opener}`)).map(question => (
+        {OPENERS.map(opener => t(`chat.openers.${opener}`)).map(question => (
           <Row key={question} title={question} onPress={() => onAsk(question)} />
         ))}
       </List>

@@ -2,7 +2,7 @@ import { IconButton, Screen, Text, TextField } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { askQuestion, cachedChat, fetchChat } from '@/application/coachTexts';
+import { askQuestion, cachedChat, fetchChat } from '@/application/chat';
 import { describeError, fieldOf } from '@/application/errors';
 import { Header } from '@/components/Header';
 import { LeaveGuard } from '@/components/LeaveGuard';
@@ -44,7 +44,7 @@ export function ChatScreen(): ReactNode {
       header={
         <Header>
           <Text role="heading" variant="lead" className="text-center">
-            {t('coach.chat.title')}
+            {t('chat.title')}
           </Text>
         </Header>
       }
@@ -52,8 +52,8 @@ export function ChatScreen(): ReactNode {
         <>
           <RequestBanner error={error} fields={['text']} />
           <TextField
-            label={t('coach.chat.label')}
-            hint={isPending ? t('coach.chat.thinking') : undefined}
+            label={t('chat.label')}
+            hint={isPending ? t('chat.thinking') : undefined}
             error={fieldOf(error) === 'text' ? describeError(error) : undefined}
             value={draft}
             onChangeText={setDraft}
@@ -62,7 +62,7 @@ export function ChatScreen(): ReactNode {
             trailing={
               <IconButton
                 icon="send-horizontal"
-                label={t('coach.chat.send')}
+                label={t('chat.send')}
                 isDisabled={isPending || !isOnline}
                 onPress={() => ask(draft)}
               />

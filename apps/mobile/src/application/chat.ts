@@ -1,0 +1,22 @@
+import { routes, type ChatMessage } from '@rung/contract';
+import { aboutToday, askCoach } from './askCoach';
+import { callApi } from './callApi';
+import type { UserContext } from './context';
+
+export function cachedChat({ storage }: UserContext): ChatMessage[] {
+  return storage.get('chat') ?? [];
+}
+
+export async function fetchChat(context: UserContext): Promise<ChatMessage[]> {
+  const { messages } = await callApi(context, routes.getChat, {});
+  context.storage.set('chat', messages);
+  return messages;
+}
+
+export async function askQuestion(context: UserContext, text: string): Promise<ChatMessage[]> {
+  const { messages } = await askCoach(context, () =>
+    callApi(context, routes.chat, { text, ...aboutToday(context) }),
+  );
+  context.storage.set('chat', messages);
+  return messages;
+}
