@@ -3,8 +3,11 @@ import {
   dayCountOf,
   EXERCISE_IDS,
   getProgram,
+  hasUnstorableCharacters,
+  isNoteTooLong,
   LIFTS,
   LIMITS,
+  LONGEST_NOTE,
   MODALITIES,
   movementsOf,
   SET_METHODS,
@@ -115,6 +118,14 @@ const plan = z
     error: 'The program has no such day',
   });
 
+const note = z
+  .string()
+  .refine(text => !isNoteTooLong(text), {
+    error: `A note has at most ${LONGEST_NOTE} characters`,
+    abort: true,
+  })
+  .refine(text => !hasUnstorableCharacters(text), 'Must not contain control characters');
+
 const entry = z.object({ id, at: instant });
 
 export const session = editable({
@@ -126,6 +137,7 @@ export const session = editable({
   plan: plan.nullable(),
   adaptation: adaptation.nullable().default(null),
   targets: listUpTo(MOST_TARGETS, target),
+  note: note.optional(),
 }).extend({
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
@@ -164,6 +176,7 @@ export const choice = z.discriminatedUnion('kind', [
     earnedWith: liftId.optional(),
   }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
+  entry.extend({ kind: z.literal('note_lift'), liftId, note }),
   entry.extend({ kind: z.literal('go_without_bell'), until: localDate.nullable() }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
 ]) satisfies z.ZodType<Choice>;

@@ -59,6 +59,7 @@ export * from './history/edits.ts';
 export * from './history/entry.ts';
 export * from './history/logs.ts';
 export * from './history/moveBack.ts';
+export * from './history/note.ts';
 export * from './history/rounds.ts';
 export * from './history/session.ts';
 export * from './history/sessionEdits.ts';

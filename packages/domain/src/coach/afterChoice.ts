@@ -146,6 +146,8 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return { ...state, withoutBellUntil: choice.until };
     case 'undo_lift_change':
       return undoLiftChange(state, choice.liftId);
+    case 'note_lift':
+      return state;
     case 'see_paywall':
       return { ...state, hasSeenPaywall: true };
     case 'ease_back':

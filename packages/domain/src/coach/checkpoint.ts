@@ -19,7 +19,7 @@ export type Checkpoint = {
   rulesVersion: number;
   liftIds: LiftId[];
   before: ReplayState;
-  /** Its records are those of this month alone. */
+  /** Its records and notes are those of this month alone. */
   after: CoachState;
 };
 
@@ -31,7 +31,8 @@ function liftsTouchedBy(entry: Entry): LiftId[] {
   return 'liftId' in entry ? [entry.liftId] : [];
 }
 
-function limitedTo({ records: _, ...state }: CoachState, liftIds: LiftId[]): ReplayState {
+function limitedTo(coach: CoachState, liftIds: LiftId[]): ReplayState {
+  const { records: _records, liftNotes: _liftNotes, ...state } = coach;
   return { ...state, lifts: pick(state.lifts, liftIds) };
 }
 
@@ -57,7 +58,8 @@ export function extendMonth(
     ...checkpoint.before,
     lifts: { ...checkpoint.before.lifts, ...pick(coach.lifts, newLiftIds) },
   };
-  const start = { ...limitedTo(coach, liftIds), records: checkpoint.after.records };
+  const { records, liftNotes } = checkpoint.after;
+  const start = { ...limitedTo(coach, liftIds), records, liftNotes };
   const { coach: after, reports } = replay(start, entries);
   return { checkpoint: { rulesVersion: RULES_VERSION, liftIds, before, after }, reports };
 }
@@ -68,7 +70,7 @@ export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
     rulesVersion: RULES_VERSION,
     liftIds: [],
     before,
-    after: { ...before, records: {} },
+    after: { ...before, records: {}, liftNotes: {} },
   };
   return extendMonth(empty, coach, entries);
 }
@@ -79,5 +81,6 @@ export function applyCheckpoint(coach: CoachState, { liftIds, after }: Checkpoin
     ...after,
     lifts: { ...omit(coach.lifts, liftIds), ...after.lifts },
     records: mergeRecords(coach.records, after.records),
+    liftNotes: { ...coach.liftNotes, ...after.liftNotes },
   };
 }

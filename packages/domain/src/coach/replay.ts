@@ -17,6 +17,14 @@ function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
   return records;
 }
 
+function liftNotesIn(entries: Entry[]): ByLift<string> {
+  const notes: ByLift<string> = {};
+  for (const entry of entries.filter(isChoice)) {
+    if (entry.kind === 'note_lift') notes[entry.liftId] = entry.note;
+  }
+  return notes;
+}
+
 /** Takes the coach through entries that come after all it has seen. Unfinished sessions wait. */
 export function replay(start: CoachState, entries: Entry[]): Replay {
   let state: ReplayState = start;
@@ -34,7 +42,8 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
   }
   const records = reports.map(recordsIn).reduce(mergeRecords, start.records);
   const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
-  return { coach: { ...state, lastEntryAt, records }, reports };
+  const liftNotes = { ...start.liftNotes, ...liftNotesIn(ordered) };
+  return { coach: { ...state, lastEntryAt, records, liftNotes }, reports };
 }
 
 /** The coach as it would be if the user made this choice now. */

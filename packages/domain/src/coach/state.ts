@@ -52,7 +52,7 @@ export type ReplayState = {
 };
 
 /** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
-export type CoachState = ReplayState & { records: ByLift<LiftRecord> };
+export type CoachState = ReplayState & { records: ByLift<LiftRecord>; liftNotes: ByLift<string> };
 
 export const INITIAL_COACH_STATE: CoachState = {
   profile: BLANK_PROFILE,
@@ -62,6 +62,7 @@ export const INITIAL_COACH_STATE: CoachState = {
   swaps: {},
   withoutBellUntil: null,
   records: {},
+  liftNotes: {},
   lastRated: null,
   lastSessionDate: null,
   lastLiftingDate: null,

@@ -38,6 +38,7 @@ export type ChoiceDetails =
     }
   | { kind: 'undo_lift_change'; liftId: LiftId }
   | { kind: 'go_without_bell'; /** Null when the user has a bell again. */ until: LocalDate | null }
+  | { kind: 'note_lift'; liftId: LiftId; /** Empty to remove it. */ note: string }
   | { kind: 'see_paywall' }
   | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
 

@@ -94,6 +94,8 @@ export type Session = Editable & {
   targets: Target[];
   sets: SetLog[];
   cardio: CardioLog[];
+  /** The user's own words, as `tidyNote` leaves them. One that was removed is empty. */
+  note?: string;
   /** Kept so that no other copy of the session can bring those logs back. */
   removedLogIds?: string[];
 };

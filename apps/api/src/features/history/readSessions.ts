@@ -38,12 +38,14 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
       dayIndex,
       enrollmentId,
       size: _size,
+      note,
       removedLogIds,
       editedAt,
       ...details
     } = row;
     return {
       ...details,
+      ...(note !== null && { note }),
       ...(removedLogIds && { removedLogIds }),
       ...(editedAt && { editedAt }),
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },

@@ -84,6 +84,7 @@ export const sessions = pgTable(
     enrollmentId: uuid(),
     adaptation: jsonb().$type<Adaptation>(),
     targets: jsonb().$type<Target[]>().notNull(),
+    note: text(),
     removedLogIds: uuid().array(),
     editedAt: jsonb().$type<EditTimes>(),
     /** With its logs. A download is cut into pages by this before any log is read. */
