@@ -11,8 +11,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-/** The recorded set has 5 squats. This raises the target to 7, so that neither passes for the other. */
-const twoSessionsIn = () => trainedOn(['2026-12-30', '2027-01-01']);
+/** The recorded set has 5 squats. A week in, the day opens with 7, so neither passes for the other. */
+const aWeekIn = () => trainedOn(['2026-12-28', '2026-12-30', '2027-01-01']);
 
 async function squatOnCamera(phone) {
   await tap('Camera', 'Start the countdown now');
@@ -59,7 +59,7 @@ describe('the camera', () => {
   });
 
   it('speaks the count', async () => {
-    const phone = await launchIntoSession(twoSessionsIn());
+    const phone = await launchIntoSession(aWeekIn());
 
     await squatOnCamera(phone);
 
@@ -67,7 +67,7 @@ describe('the camera', () => {
   });
 
   it('saves a count that the user has corrected', async () => {
-    await squatOnCamera(await launchIntoSession(twoSessionsIn()));
+    await squatOnCamera(await launchIntoSession(aWeekIn()));
 
     await tap('Stop', 'Reps up', /^Effort 7/);
 
@@ -75,7 +75,7 @@ describe('the camera', () => {
   });
 
   it('keeps the count so far when it fails', async () => {
-    const phone = await launchIntoSession(twoSessionsIn());
+    const phone = await launchIntoSession(aWeekIn());
     await squatOnCamera(phone);
 
     await simulate(phone.camera.fail);
@@ -96,7 +96,7 @@ describe('the camera', () => {
 
 describe('a video set', () => {
   async function openVideo() {
-    const phone = await launchIntoSession(twoSessionsIn());
+    const phone = await launchIntoSession(aWeekIn());
     await tap('Tracking', 'Video');
     return phone;
   }
