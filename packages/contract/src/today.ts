@@ -10,6 +10,7 @@ export const today = localDate.optional();
 export const onPhone = z
   .object({
     accepted: adaptation.nullable(),
+    acceptedFor: localDate.optional(),
     openTargets: listUpTo(MOST_TARGETS, target).nullable(),
   })
   .default({ accepted: NO_ADAPTATION, openTargets: null });

@@ -1,9 +1,10 @@
 import { ApiError } from '@rung/contract';
 import {
-  adapt,
-  estimatedSeconds,
+  dayToAdapt,
   isProfileComplete,
-  loadsAnyOf,
+  isSubstitute,
+  nameInSentence,
+  NO_ADAPTATION,
   planToday,
   plural,
   sum,
@@ -12,64 +13,92 @@ import {
   type CoachState,
   type LocalDate,
   type Target,
+  type Today,
 } from '@rung/domain';
 import type { Draft } from './draft.ts';
-import { compose, listOf, nameOf } from './words.ts';
+import { compose, listOf } from './words.ts';
 
 export const PAIN_ADVICE =
   'Stop at once on any sharp pain, and have pain that lasts examined by a doctor or a physiotherapist.';
 
-function aboutPain(before: Target[], { painAreas }: Adaptation): string[] {
-  if (painAreas.length === 0) return [];
-  const removed = before
-    .filter(({ liftId }) => loadsAnyOf(liftId, painAreas))
-    .map(({ liftId }) => nameOf(liftId));
-  if (removed.length === before.length) {
-    return [
-      'Every lift in this session loads where it hurts, so make today a rest day. The session will wait.',
-      PAIN_ADVICE,
-    ];
+function namesOfMissing(before: Target[], after: Target[]): string[] {
+  return before
+    .filter(({ liftId }) => !after.some(target => target.liftId === liftId))
+    .map(({ liftId }) => nameInSentence(liftId));
+}
+
+function aboutSoreLifts({ targets, trims: { soreLiftIds } }: Today): string {
+  if (soreLiftIds.length === 0) {
+    return 'No lift in this session loads where it hurts, and the warm-up will spare it too.';
   }
-  if (removed.length === 0) return ['Nothing in this session loads where it hurts.', PAIN_ADVICE];
-  return [`To spare where it hurts, today goes without the ${listOf(removed)}.`, PAIN_ADVICE];
+  if (targets.length === 0) {
+    return 'Every lift in this session loads where it hurts, so make it a rest day. The session will wait.';
+  }
+  return `To spare where it hurts, it goes without ${listOf(soreLiftIds.map(nameInSentence))}.`;
+}
+
+function aboutSubstitutes({ targets }: Today): string[] {
+  const count = targets.filter(isSubstitute).length;
+  if (count === 0) return [];
+  const safe = 'What comes in instead is no heavier, and changes none of your targets.';
+  return count === targets.length ? [safe, 'The planned session will wait for you.'] : [safe];
+}
+
+function aboutTiredness(rested: Today, tired: Today): string[] {
+  const tests = namesOfMissing(rested.targets, tired.targets);
+  const reps = tired.trims.hasFewerReps
+    ? `You are short of recovery, so the sets have about ${TIRED_PERCENT}% of their reps.`
+    : 'You are short of recovery, but these sets cannot be made shorter.';
+  return tests.length > 0 ? [reps, `The all-out test of ${listOf(tests)} is left out.`] : [reps];
 }
 
 function roundsIn(targets: Target[]): number {
   return sum(targets.map(({ rounds }) => rounds));
 }
 
-function aboutTime(before: Target[], adaptation: Adaptation): string | null {
-  const { minutes } = adaptation;
-  const untimed = adapt(before, { ...adaptation, minutes: null });
-  if (minutes === null || untimed.length === 0) return null;
-  if (estimatedSeconds(untimed) <= minutes * 60) return `It fits in ${minutes} minutes as it is.`;
-  const roundsCut = roundsIn(untimed) - roundsIn(adapt(before, adaptation));
-  return `To fit ${minutes} minutes, it has ${plural(roundsCut, 'round')} fewer. Your rests stay the same.`;
+function aboutTime(minutes: number, untimed: Today, { targets, trims }: Today): string[] {
+  if (targets.length === 0) return [`Not one round of this session fits in ${minutes} minutes.`];
+  if (!trims.isCutToTime) return [`It fits in ${minutes} minutes as it is, with the warm-up.`];
+
+  const roundsCut = roundsIn(untimed.targets) - roundsIn(targets);
+  const dropped = namesOfMissing(untimed.targets, targets);
+  return [
+    `To fit ${minutes} minutes with the warm-up, it has ${plural(roundsCut, 'round')} fewer.`,
+    dropped.length > 0
+      ? `That leaves no time for ${listOf(dropped)}.`
+      : 'Your rests stay the same.',
+  ];
 }
 
 export function adaptNextSession(
   coach: CoachState,
   adaptation: Adaptation,
-  today: LocalDate,
+  date: LocalDate,
 ): { before: Target[]; after: Target[]; explanation: Draft } {
   if (!isProfileComplete(coach.profile)) {
     throw new ApiError(409, 'There is no session to adapt until the profile is complete.');
   }
-  const before = planToday(coach, {
-    date: today,
-    readiness: null,
-    accepted: null,
-    openTargets: null,
-  }).targets;
-  const after = adapt(before, adaptation);
-  const isTraining = after.length > 0;
-  const isAboutPain = adaptation.painAreas.length > 0;
+  const acceptedFor = dayToAdapt(coach, { date });
+  const planWith = (accepted: Adaptation): Today =>
+    planToday(coach, { date, readiness: null, accepted, acceptedFor, openTargets: null });
+
+  // Each reason is added in turn, so that each sentence tells only what that reason did.
+  const painless = planWith({ ...adaptation, isTired: false, minutes: null });
+  const untimed = planWith({ ...adaptation, minutes: null });
+  const adapted = planWith(adaptation);
+
+  const { painAreas, isTired, minutes } = adaptation;
+  const isAboutPain = painAreas.length > 0;
+  const isTraining = painless.targets.length > 0;
   const content = compose([
-    ...aboutPain(before, adaptation),
-    isTraining &&
-      adaptation.isTired &&
-      `You are short of recovery, so each set has ${TIRED_PERCENT}% of its reps.`,
-    aboutTime(before, adaptation),
+    ...(isAboutPain ? [aboutSoreLifts(painless), ...aboutSubstitutes(adapted)] : []),
+    ...(isTraining && isTired ? aboutTiredness(painless, untimed) : []),
+    ...(isTraining && minutes !== null ? aboutTime(minutes, untimed, adapted) : []),
+    isAboutPain && PAIN_ADVICE,
   ]);
-  return { before, after, explanation: { content, isAboutPain } };
+  return {
+    before: planWith(NO_ADAPTATION).targets,
+    after: adapted.targets,
+    explanation: { content, isAboutPain },
+  };
 }

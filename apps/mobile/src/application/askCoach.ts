@@ -20,8 +20,8 @@ export async function askCoach<Reply>(
 
 export function aboutToday({ training }: UserContext): {
   today: LocalDate;
-  onPhone: Pick<Situation, 'accepted' | 'openTargets'>;
+  onPhone: Pick<Situation, 'accepted' | 'acceptedFor' | 'openTargets'>;
 } {
-  const { date, accepted, openTargets } = situationOf(training.getState());
-  return { today: date, onPhone: { accepted, openTargets } };
+  const { date, accepted, acceptedFor, openTargets } = situationOf(training.getState());
+  return { today: date, onPhone: { accepted, acceptedFor, openTargets } };
 }

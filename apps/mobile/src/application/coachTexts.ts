@@ -1,5 +1,5 @@
 import { routes, type CoachText, type ReadKind } from '@rung/contract';
-import { withReadiness, type Adaptation, type LocalDate, type Target } from '@rung/domain';
+
 import { aboutToday, askCoach } from './askCoach';
 import { callApi } from './callApi';
 import type { UserContext } from './context';
@@ -24,15 +24,4 @@ export async function fetchRead(context: UserContext, wanted: WantedRead): Promi
   context.storage.set(`read/${wanted.sessionId ?? wanted.kind}`, { date: today, writing });
   saveSubscription(context, { freeReadsLeft });
   return writing;
-}
-
-export type Rebuilt = { adaptation: Adaptation; before: Target[]; after: Target[]; text: string };
-
-export async function rebuildSession(
-  context: UserContext,
-  adaptation: Adaptation,
-): Promise<Rebuilt> {
-  const { today, readiness } = context.training.getState();
-  const asked = { ...withReadiness(adaptation, readiness.score), today };
-  return { adaptation, ...(await askCoach(context, () => callApi(context, routes.adapt, asked))) };
 }

@@ -18,6 +18,7 @@ import { compare, performanceOf, type Performance } from '../progress/performanc
 import { isFromBeforeBreak } from './currentPosition.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
+import { isSubstitute } from './pain.ts';
 import type { ReplayState } from './state.ts';
 
 export type LiftReport = {
@@ -99,7 +100,8 @@ function retestRows(
   });
 
   // A lift and the variant that it was swapped for make one row.
-  return [...groupBy(targets, target => target.programLiftId).values()].flatMap(alternatives => {
+  const retested = targets.filter(target => !isSubstitute(target));
+  return [...groupBy(retested, target => target.programLiftId).values()].flatMap(alternatives => {
     const rows = alternatives.map(rowOf);
     return rows.find(({ after }) => after !== null) ?? rows.slice(0, 1);
   });

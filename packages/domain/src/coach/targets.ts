@@ -110,7 +110,7 @@ export function replacementFor(
   since: Instant,
 ): Target | null {
   const item = day.items.find(planned => planned.liftId === target.programLiftId);
-  if (!item || item.role === 'test') return null;
+  if (!item || target.skipsLadder) return null;
   return targetFor(coach, day, item, liftId, {
     bellKg: bellKgOf(target.liftId, target.loadKg),
     since,

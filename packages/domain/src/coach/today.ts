@@ -2,7 +2,15 @@ import { addDays, type LocalDate } from '../calendar.ts';
 import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
-import { adapt, effectivePart, isAdapted, NO_ADAPTATION, withReadiness } from './adapt.ts';
+import {
+  adaptSession,
+  hasTrims,
+  isAdapted,
+  NO_ADAPTATION,
+  trimsOf,
+  withReadiness,
+  type Trims,
+} from './adapt.ts';
 import { breakBefore, easeBackChoice, type BreakFromTraining } from './breaks.ts';
 import { prescribe } from './prescribe.ts';
 import { isTrainingDay, nextDay, nextTrainingDate } from './queue.ts';
@@ -16,8 +24,10 @@ export const EASY_CARDIO_MINUTES = 20;
 export type Situation = {
   date: LocalDate;
   readiness: number | null;
-  /** What the user has accepted for today. Null for someone whose sessions are never rebuilt. */
+  /** What the user has accepted. Null for someone whose sessions are never rebuilt. */
   accepted: Adaptation | null;
+  /** The day that it was accepted for. Left out, that is today. */
+  acceptedFor?: LocalDate;
   /** The targets of the session in progress, if there is one. */
   openTargets: Target[] | null;
 };
@@ -64,8 +74,9 @@ export type Today = {
   isWithoutBell: boolean;
   /** The session in progress, or else what starting one now would give. */
   targets: Target[];
-  /** Why the targets are smaller than the program's. It names only what changed them. */
+  /** All that the session must allow for, in its warm-up and swaps too, even if no target changed. */
   adaptation: Adaptation;
+  trims: Trims;
   /** When set, the targets ease back in, and starting them takes that offer. */
   afterBreak: BreakFromTraining | null;
 };
@@ -80,23 +91,47 @@ function adviceFromQueue(
   return enrollment.lastSessionDate === null ? 'first_session' : 'rest_day';
 }
 
-function adviceFor(
-  coach: CoachState,
-  { date, readiness, openTargets }: Situation,
-  plan: Omit<Today, 'advice'>,
-): Advice {
+/** The day that Adapt today changes. Once today's lifting is done, it is the next training day. */
+export function dayToAdapt(
+  { profile, lastLiftingDate }: CoachState,
+  { date, acceptedFor = date }: Pick<Situation, 'date' | 'acceptedFor'>,
+): LocalDate {
+  if (acceptedFor > date) return acceptedFor;
+  return lastLiftingDate === date ? nextTrainingDate(profile, date) : date;
+}
+
+function adaptationInForce(
+  { lastLiftingDate }: CoachState,
+  { date, readiness, accepted, acceptedFor = date }: Situation,
+): Adaptation {
+  if (!accepted) return NO_ADAPTATION;
+  if (lastLiftingDate !== date) return withReadiness(accepted, readiness);
+  // The next session belongs to another day, of which today's choices and readiness say nothing.
+  return acceptedFor > date ? accepted : NO_ADAPTATION;
+}
+
+/** Taking a rebuilt session for today makes today a day to train. */
+function isRebuiltForToday(
+  { date, accepted, acceptedFor = date }: Situation,
+  trims: Trims,
+): boolean {
+  return accepted !== null && isAdapted(accepted) && acceptedFor === date && hasTrims(trims);
+}
+
+function adviceFor(coach: CoachState, situation: Situation, plan: Omit<Today, 'advice'>): Advice {
+  const { date, readiness, openTargets } = situation;
   if (openTargets) return 'resume';
   if (coach.lastLiftingDate === date) return 'done';
   if (plan.targets.length === 0) return 'nothing_left';
   if (plan.afterBreak) return 'ease_back';
   if (readiness !== null && readinessBand(readiness) === 'run_down') return 'run_down';
-  if (isAdapted(plan.adaptation)) return 'adapted';
+  if (isRebuiltForToday(situation, plan.trims)) return 'adapted';
   return adviceFromQueue(coach, date);
 }
 
 /** The one answer to "what should I train today?", for every screen and every text. */
 export function planToday(coach: CoachState, situation: Situation): Today {
-  const { date, readiness, accepted, openTargets } = situation;
+  const { date, openTargets } = situation;
   const hasLifted = coach.lastLiftingDate === date;
   const hasNoBell = isWithoutBell(coach, hasLifted ? nextTrainingDate(coach.profile, date) : date);
   const afterBreak = openTargets || hasNoBell ? null : breakBefore(coach, date);
@@ -104,17 +139,19 @@ export function planToday(coach: CoachState, situation: Situation): Today {
 
   const day = nextDay(eased);
   const planned = hasNoBell ? targetsWithoutBell(coach) : prescribe(eased, day);
-  // Once today's lifting is done, the next session belongs to another day.
-  const wanted = accepted && !hasLifted ? withReadiness(accepted, readiness) : NO_ADAPTATION;
+  const adaptation = adaptationInForce(coach, situation);
+  const targets = openTargets ?? adaptSession(eased, planned, adaptation);
+  const trims = trimsOf(eased, adaptation, planned, targets);
 
   const isDayOff = ['rest_day', 'recovery_day'].includes(adviceFromQueue(coach, date));
-  const isDue = !isDayOff || afterBreak !== null || isAdapted(accepted ?? NO_ADAPTATION);
+  const isDue = !isDayOff || afterBreak !== null || isRebuiltForToday(situation, trims);
   const plan = {
     dueDate: openTargets || (isDue && !hasLifted) ? date : nextTrainingDate(coach.profile, date),
     day,
     isWithoutBell: hasNoBell,
-    targets: openTargets ?? adapt(planned, wanted),
-    adaptation: effectivePart(wanted, planned),
+    targets,
+    adaptation,
+    trims,
     afterBreak,
   };
   return { ...plan, advice: adviceFor(coach, situation, plan) };

@@ -1,9 +1,10 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import { newLessonsOf } from '../catalogue/lessons.ts';
+import { loadsAnyOf } from '../coach/pain.ts';
 import type { CoachState } from '../coach/state.ts';
-import { LONGEST_WARM_UP_S, warmUpSeconds } from '../history/rounds.ts';
+import { liftingSeconds, LONGEST_WARM_UP_S, warmUpSeconds } from '../history/rounds.ts';
 import type { Adaptation, Target } from '../history/session.ts';
-import { sum } from '../numbers.ts';
+import { clamp, sum } from '../numbers.ts';
 import { drillsFor, type DrillId } from './drills.ts';
 import { isHeavy, rampUpTo, secondsOfRampUp, type RampUpSet } from './rampUp.ts';
 
@@ -34,15 +35,22 @@ function fitInto(seconds: number, rampUps: RampUpSet[]): RampUpSet[] {
   return secondsOf(rampUps) <= seconds ? rampUps : fitInto(seconds, rampUps.slice(0, -1));
 }
 
+/** What the lifts leave of a time limit. Trimming a session always leaves the warm-up its share. */
+function secondsAllowed(targets: Target[], minutes: number | null): number {
+  if (minutes === null) return LONGEST_WARM_UP_S;
+  return clamp(minutes * 60 - liftingSeconds(targets), warmUpSeconds(targets), LONGEST_WARM_UP_S);
+}
+
 export function planWarmUp(
   targets: Target[],
   coach: Pick<CoachState, 'profile' | 'records'>,
   { painAreas, minutes }: Pick<Adaptation, 'painAreas' | 'minutes'>,
 ): WarmUpPlan {
   if (targets.length === 0) return { drills: [], rampUps: [], seconds: 0 };
-  const limitS = minutes === null ? LONGEST_WARM_UP_S : warmUpSeconds(targets);
+  const limitS = secondsAllowed(targets, minutes);
 
   const wanted = targets
+    .filter(({ liftId }) => !loadsAnyOf(liftId, painAreas))
     .filter(target => isHeavy(target) && isFamiliar(target.liftId, coach))
     .slice(0, LIFTS_TO_RAMP_UP)
     .flatMap(target => rampUpTo(target, coach.profile));

@@ -1,5 +1,5 @@
 import {
-  adapt,
+  adaptSession,
   dayInProgress,
   isAdapted,
   NO_ADAPTATION,
@@ -49,7 +49,7 @@ export function represcribeOpenSession(context: UserContext, newAdaptation?: Ada
   const wanted = newAdaptation ?? open.session.adaptation ?? NO_ADAPTATION;
   const adaptation = isAdapted(wanted) ? wanted : null;
   const day = dayInProgress(coach, open.session.plan);
-  const fresh = adapt(prescribe(coach, day), wanted);
+  const fresh = adaptSession(coach, prescribe(coach, day), wanted);
 
   const targets = day.items.flatMap(({ liftId }) => {
     const isInPlace = (target: Target): boolean => target.programLiftId === liftId;

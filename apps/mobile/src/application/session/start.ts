@@ -1,8 +1,9 @@
 import {
-  adapt,
+  adaptSession,
   easeBackChoice,
   instantAt,
   isAdapted,
+  isSubstitute,
   maxBy,
   nextEntryAt,
   nextPlan,
@@ -71,7 +72,7 @@ function startToday(context: UserContext, { targets, adaptation, isWithoutBell }
   const { coach, today } = context.training.getState();
   const session = {
     ...newSession(context, today),
-    plan: isWithoutBell ? null : nextPlan(coach),
+    plan: isWithoutBell || targets.every(isSubstitute) ? null : nextPlan(coach),
     adaptation: isAdapted(adaptation) ? adaptation : null,
     targets,
   };
@@ -92,7 +93,7 @@ export function startWithoutEasingBack(context: UserContext): void {
   const plan = planToday(state.coach, situationOf(state));
   startToday(context, {
     ...plan,
-    targets: adapt(prescribe(state.coach, plan.day), plan.adaptation),
+    targets: adaptSession(state.coach, prescribe(state.coach, plan.day), plan.adaptation),
   });
 }
 

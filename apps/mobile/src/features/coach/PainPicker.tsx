@@ -1,5 +1,5 @@
 import { BODY_AREAS, type BodyArea } from '@rung/domain';
-import { Card, Chip, Section, useColor } from '@rung/ui';
+import { Card, Chip, Section, Text, useColor } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
@@ -60,6 +60,9 @@ export function PainPicker({ areas, onChange }: PainPickerProps): ReactNode {
           />
         ))}
       </View>
+      <Text variant="small" tone="quiet">
+        {t('coach.adapt.emergency')}
+      </Text>
     </Section>
   );
 }

@@ -1,23 +1,43 @@
-import { estimatedSeconds, formatScheme, LIFTS } from '@rung/domain';
-import { Button, Card, Intro, List, Row, Screen, Stats } from '@rung/ui';
+import { estimatedSeconds, type Adaptation } from '@rung/domain';
+import { Button, Card, Intro, Screen, Stats, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
-import type { Rebuilt } from '@/application/coachTexts';
-import { acceptAdaptation } from '@/application/today';
+import { acceptAdaptation, type Rebuilt } from '@/application/adaptation';
 import { Header } from '@/components/Header';
+import { RequestBanner } from '@/components/RequestBanner';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
+import { RebuiltLifts } from './RebuiltLifts';
+import { useLaterWeekday } from './useLaterWeekday';
 
-type RebuiltSessionProps = { rebuilt: Rebuilt; onBack: () => void };
+function wordsFor(isRestDay: boolean, weekday: string | null): { title: string; action: string } {
+  if (isRestDay) {
+    const action = weekday ? t('coach.adapt.later.rest', { weekday }) : t('coach.adapt.rest');
+    return { title: t('home.titles.rest_day'), action };
+  }
+  const title = weekday ? t('coach.adapt.later.rebuilt', { weekday }) : t('coach.adapt.rebuilt');
+  return { title, action: t('coach.adapt.accept') };
+}
+
+type RebuiltSessionProps = {
+  rebuilt: Rebuilt;
+  error: unknown;
+  isRebuilding: boolean;
+  onRebuild: (adaptation: Adaptation) => void;
+  onBack: () => void;
+};
 
 export function RebuiltSession({
   rebuilt: { adaptation, before, after, text },
+  error,
+  isRebuilding,
   onBack,
 }: RebuiltSessionProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
   const isRestDay = after.length === 0;
+  const { title, action } = wordsFor(isRestDay, useLaterWeekday());
 
   const accept = (): void =>
     run(context => {
@@ -28,14 +48,9 @@ export function RebuiltSession({
   return (
     <Screen
       header={<Header onBack={onBack} />}
-      footer={
-        <Button
-          label={isRestDay ? t('coach.adapt.rest') : t('coach.adapt.accept')}
-          onPress={accept}
-        />
-      }
+      footer={<Button label={action} isBusy={isRebuilding} onPress={accept} />}
     >
-      <Intro title={isRestDay ? t('home.titles.rest_day') : t('coach.adapt.rebuilt')} text={text} />
+      <Intro title={title} />
       <Card isHero>
         <Stats
           stats={[
@@ -46,23 +61,10 @@ export function RebuiltSession({
             },
           ]}
         />
+        <Text variant="small">{text}</Text>
       </Card>
-      <List>
-        {before.map(was => {
-          const now = after.find(({ liftId }) => liftId === was.liftId);
-          const [from, to] = [was, now].map(dose =>
-            dose ? formatScheme(was.liftId, dose) : t('coach.adapt.leftOut'),
-          );
-          return (
-            <Row
-              key={was.liftId}
-              title={LIFTS[was.liftId].name}
-              tone={now ? 'strong' : 'quiet'}
-              value={from === to ? to : `${from} → ${to}`}
-            />
-          );
-        })}
-      </List>
+      {error !== null && <RequestBanner error={error} />}
+      <RebuiltLifts before={before} after={after} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { isUntouched } from '@/application/session/finish';
+import { useLaterWeekday } from '@/features/coach/useLaterWeekday';
 import { useIsSubscriber, useOpenPaidScreen } from '@/features/paywall/useSubscription';
 import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -9,6 +10,7 @@ export function CoachSection(): ReactNode {
   const openPaid = useOpenPaidScreen();
   const isSubscriber = useIsSubscriber();
   const isUnderWay = useTraining(({ open }) => open !== null && !isUntouched(open));
+  const weekday = useLaterWeekday();
   return (
     <Section title={t('paywall.name')} aside={isSubscriber ? undefined : t('paywall.optional')}>
       <List>
@@ -16,8 +18,8 @@ export function CoachSection(): ReactNode {
           <Row
             icon="sliders-horizontal"
             iconTone="accent"
-            title={t('coach.adapt.title')}
-            detail={t('coach.adapt.detail')}
+            title={weekday ? t('coach.adapt.later.title', { weekday }) : t('coach.adapt.title')}
+            detail={weekday ? t('coach.adapt.later.detail') : t('coach.adapt.detail')}
             onPress={() => openPaid('Adapt')}
           />
         )}

@@ -1,4 +1,4 @@
-import { isAdapted, LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
+import { LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -119,7 +119,7 @@ export function TodayCard({ plan }: TodayCardProps): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Card>
-      {isAdapted(plan.adaptation) && <AdaptedNote {...plan.adaptation} />}
+      <AdaptedNote plan={plan} />
       <Plan plan={plan} />
       <Button
         label={t('home.ask')}

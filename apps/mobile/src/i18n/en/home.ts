@@ -117,10 +117,5 @@ export const home = {
   },
   adapted: {
     waits: 'Your session waits for the next day that you train.',
-    sleep: 'You slept badly, so today is {{percent}}% of the reps.',
-    readiness: 'Your readiness is {{score}}, so today is {{percent}}% of the reps.',
-    pain: 'Lifts that load where it hurts are left out.',
-    time: 'It is trimmed to fit {{minutes}} minutes.',
-    undo: 'Undo',
   },
 } as const;

@@ -1,5 +1,5 @@
 import { adapt, estimatedSeconds, NO_ADAPTATION, PROGRAMS, withReadiness } from '@rung/domain';
-import { aTarget, enrolled, nextTargets } from '@test/support/builders';
+import { aTarget, enrolled, nextTargets, ranges } from '@test/support/builders';
 import fc from 'fast-check';
 
 const fours = (...liftIds) =>
@@ -42,6 +42,26 @@ it('drops lifts from the end once each has one round', () => {
     'goblet-squat',
     'press',
   ]);
+});
+
+describe('a day that opens with a five-minute test', () => {
+  const format = { kind: 'max_reps', seconds: 300 };
+  const test = aTarget({
+    liftId: 'snatch',
+    rounds: 1,
+    restS: 300,
+    ranges: { ...ranges(), format },
+  });
+  const liftsAfter = adaptation =>
+    adapted([test, aTarget()], adaptation).map(({ liftId }) => liftId);
+
+  it('goes without the test on a tired day', () => {
+    expect(liftsAfter({ isTired: true })).toEqual(['goblet-squat']);
+  });
+
+  it('keeps its other lifts when the test and its rest do not fit the time', () => {
+    expect(liftsAfter({ minutes: 10 })).toEqual(['goblet-squat']);
+  });
 });
 
 it('fits any program’s day into any limit, and leaves something to do', () => {

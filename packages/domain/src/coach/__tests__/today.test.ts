@@ -15,7 +15,7 @@ import {
 import { estimatedSeconds } from '../../history/rounds.ts';
 import { NO_ADAPTATION } from '../adapt.ts';
 import { previousEffortOn } from '../state.ts';
-import { planToday } from '../today.ts';
+import { dayToAdapt, planToday } from '../today.ts';
 
 const [MON, TUE, WED, THU] = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07'];
 const AFTER_52_DAYS = '2027-02-25';
@@ -93,7 +93,38 @@ describe('adapting today', () => {
   });
 
   it('claims no trim when the session fits the limit as it is', () => {
-    expect(plan(enrolled(), MON, adaptedBy({ minutes: 45 })).adaptation.minutes).toBeNull();
+    expect(plan(enrolled(), MON, adaptedBy({ minutes: 45 })).trims.isCutToTime).toBe(false);
+  });
+
+  it('keeps a time limit that trims nothing, for the warm-up', () => {
+    expect(plan(enrolled(), MON, adaptedBy({ minutes: 45 })).adaptation.minutes).toBe(45);
+  });
+
+  it('claims no trim for a session that was opened before readiness fell', () => {
+    const openTargets = plan(enrolled(), MON).targets;
+
+    const { trims } = plan(enrolled(), MON, { readiness: 28, openTargets, ...adaptedBy({}) });
+
+    expect(trims.hasFewerReps).toBe(false);
+  });
+
+  it('is for Wednesday once Monday’s session is done', () => {
+    expect(dayToAdapt(trainedOn(MON), { date: MON })).toBe(WED);
+  });
+
+  it('changes the next session when it was accepted for Wednesday', () => {
+    const forWednesday = { ...adaptedBy({ minutes: 10 }), acceptedFor: WED };
+
+    expect(plan(trainedOn(MON), MON, forWednesday).trims.isCutToTime).toBe(true);
+  });
+
+  it('leaves Tuesday a day off when it was accepted for Wednesday', () => {
+    const forWednesday = { ...adaptedBy({ minutes: 10 }), acceptedFor: WED };
+
+    expect(plan(trainedOn(MON), TUE, forWednesday)).toMatchObject({
+      advice: 'recovery_day',
+      dueDate: WED,
+    });
   });
 
   it('leaves the next session alone once today’s is done', () => {

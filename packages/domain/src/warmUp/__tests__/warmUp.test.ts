@@ -114,10 +114,14 @@ describe('a warm-up', () => {
   });
 
   it('keeps the first lift’s ramp-up sets when time is short', () => {
-    expect(warmUpFor([heavyPress, heavySquat], { minutes: 20 })).toMatchObject({
+    expect(warmUpFor([heavyPress, heavySquat], { minutes: 13 })).toMatchObject({
       drills: ['march', 'overhead-reach'],
-      rampUps: [{ liftId: 'press' }],
+      rampUps: [{ liftId: 'press' }, { liftId: 'press' }],
     });
+  });
+
+  it('is not cut by a time limit that leaves room for it', () => {
+    expect(warmUpFor([heavySquat], { minutes: 45 }).seconds).toBe(224);
   });
 
   it('takes no time when there is nothing to lift', () => {
