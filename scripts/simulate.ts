@@ -4,18 +4,23 @@ import {
   estimatedSeconds,
   explainNextTarget,
   explainOffer,
+  formatEffort,
   formatLoad,
   formatScheme,
   formatTiming,
   getProgram,
+  groupBy,
   isDecided,
   localDateOf,
   mondayOf,
-  nameInSentence,
   nameWithVariation,
   nextTrainingDate,
   PROGRAMS,
+  toKg,
+  UNITS,
   type CoachState,
+  type DecidedLift,
+  type Offer,
   type Profile,
   type Report,
   type Target,
@@ -27,27 +32,35 @@ import { z } from 'zod';
 const numbers = z
   .string()
   .transform(text => text.split(',').map(Number))
-  .pipe(z.array(z.number().positive()));
+  .pipe(z.array(z.number('Expected numbers with commas between them, as in 12,16').positive()));
 
-const optionsSchema = z.object({
+const optionsSchema = z.strictObject({
   program: z.enum(
     PROGRAMS.map(({ id }) => id),
     'Expected a program and its days, as in first-bell-3',
   ),
   bells: numbers,
+  unit: z.enum(UNITS),
   growth: z.coerce.number(),
   ratings: numbers.optional(),
+  mishaps: z.coerce.number().min(0).max(0.5),
   offers: z.enum(['take', 'ignore']),
+  by: z.enum(['session', 'lift']),
   seed: z.string(),
 });
 
 const { values } = parseArgs({
+  // The schema names an unknown option more clearly than this would.
+  strict: false,
   options: {
     program: { type: 'string', default: 'first-bell-3' },
     bells: { type: 'string', default: '12,16' },
+    unit: { type: 'string', default: 'kg' },
     growth: { type: 'string', default: '0.012' },
     ratings: { type: 'string' },
+    mishaps: { type: 'string', default: '0' },
     offers: { type: 'string', default: 'take' },
+    by: { type: 'string', default: 'session' },
     seed: { type: 'string', default: 'rung' },
   },
 });
@@ -57,55 +70,104 @@ if (!parsed.success) {
   process.exit(1);
 }
 const options = parsed.data;
+const { unit } = options;
 
-function describeTarget(target: Target): string {
-  const { liftId, variation, loadKg, restS, reducedFrom } = target;
-  return [
-    nameWithVariation(liftId, variation),
-    formatScheme(liftId, target),
-    loadKg > 0 && formatLoad(liftId, loadKg, 'kg'),
-    formatTiming(target) ?? `${restS} s rest`,
-    reducedFrom && 'light',
-  ]
-    .filter(Boolean)
-    .join(', ');
+/** One session, the coach just after it, and the offers that the lifter then took. */
+type Step = Today & { report: Report; coach: CoachState; taken: Offer[] };
+
+function runProgram(): Step[] {
+  const { id: programId, family, daysPerWeek } = getProgram(options.program);
+  const { level, goal } = family;
+  const profile: Profile = {
+    ...BLANK_PROFILE,
+    level,
+    goal,
+    unit,
+    weekdays: ([1, 3, 5, 6, 2] as const).slice(0, daysPerWeek),
+    bellsKg: options.bells.map(weight => toKg(weight, unit)),
+  };
+  const { seed, growth, ratings, mishaps } = options;
+  const simulation = createSimulation(seed, { level, growth, ratings }, mishaps);
+
+  let date = mondayOf(localDateOf(Date.now()));
+  simulation.choose(date, { kind: 'change_profile', changes: profile });
+  simulation.choose(date, { kind: 'start_program', programId, continuesAtWeek: null });
+
+  const steps: Step[] = [];
+  while (simulation.coach().enrollment) {
+    const today = simulation.train(date);
+    const report = simulation.reports.at(-1);
+    const coach = simulation.coach();
+    const taken = options.offers === 'take' ? simulation.takeOffers(date) : [];
+    if (report?.date === date) steps.push({ ...today, report, coach, taken });
+    date = nextTrainingDate(profile, date);
+  }
+  return steps;
 }
 
-function printSession({ day, targets }: Today, report: Report, coach: CoachState): void {
+function decisionOn({ report }: Step, target: Target): DecidedLift | undefined {
+  return report.lifts.filter(isDecided).find(({ liftId }) => liftId === target.liftId);
+}
+
+function describeLift({ liftId, variation, loadKg }: Target): string {
+  const name = nameWithVariation(liftId, variation);
+  return loadKg > 0 ? `${name}, ${formatLoad(liftId, loadKg, unit)}` : name;
+}
+
+function printSession(step: Step): void {
+  const { day, targets, report, coach, taken } = step;
   const minutes = Math.round(estimatedSeconds(targets) / 60);
   console.log(`\nWeek ${day.week}, ${day.name} (${day.phase.focus}), ${minutes} min`);
+
   for (const target of targets) {
-    const lift = report.lifts.filter(isDecided).find(({ liftId }) => liftId === target.liftId);
+    const dose = [
+      formatScheme(target.liftId, target),
+      formatTiming(target) ?? `${target.restS} s rest`,
+      ...(target.reducedFrom ? ['light'] : []),
+    ];
+    const lift = decisionOn(step, target);
     const verdict = lift
       ? `${lift.outcome.decision}: ${explainNextTarget(coach, lift, report)}`
       : 'not judged';
-    console.log(`  ${describeTarget(target)} -> ${verdict}`);
+    console.log(`  ${describeLift(target)}, ${dose.join(', ')} -> ${verdict}`);
+  }
+  for (const offer of taken) {
+    const { title, reason, action } = explainOffer(offer, unit);
+    console.log(`  Offer for ${offer.liftId}: ${title}. ${reason} [${action}]`);
   }
 }
 
-const { id: programId, family, daysPerWeek } = getProgram(options.program);
-const profile: Profile = {
-  ...BLANK_PROFILE,
-  level: family.level,
-  goal: family.goal,
-  weekdays: ([1, 3, 5, 6, 2] as const).slice(0, daysPerWeek),
-  bellsKg: options.bells,
-};
-const { growth, ratings } = options;
-const simulation = createSimulation(options.seed, { level: family.level, growth, ratings });
+/** "3×8@7" is 3 rounds of 8 at effort 7. A hold ends in "=", and a back-off in "!". */
+function abbreviate(target: Target, { outcome }: DecidedLift): string {
+  const scheme = formatScheme(target.liftId, target).replaceAll(' ', '');
+  const mark = { add: '', hold: '=', back_off: '!' }[outcome.decision];
+  return `${scheme}@${formatEffort(outcome.effort)}${mark}`;
+}
 
-let date = mondayOf(localDateOf(Date.now()));
-simulation.choose(date, { kind: 'change_profile', changes: profile });
-simulation.choose(date, { kind: 'start_program', programId, continuesAtWeek: null });
-
-while (simulation.coach().enrollment) {
-  const today = simulation.train(date);
-  const report = simulation.reports.at(-1);
-  if (report) printSession(today, report, simulation.coach());
-
-  for (const offer of options.offers === 'take' ? simulation.takeOffers(date) : []) {
-    const { title, reason } = explainOffer(offer, 'kg');
-    console.log(`  Offer taken for ${nameInSentence(offer.liftId)}: ${title}. ${reason}`);
+/** The full sessions of one of the program's lifts, with a line for each lift and load in its place. */
+function printLift(sessions: { step: Step; target: Target }[]): void {
+  let heading = '';
+  for (const { step, target } of sessions) {
+    const lift = decisionOn(step, target);
+    if (describeLift(target) !== heading) {
+      heading = describeLift(target);
+      process.stdout.write(`\n  Week ${step.day.week}, ${heading}:`);
+    }
+    if (lift && !target.reducedFrom) process.stdout.write(` ${abbreviate(target, lift)}`);
+    for (const offer of step.taken.filter(({ liftId }) => liftId === target.liftId)) {
+      process.stdout.write(` [${explainOffer(offer, unit).action}]`);
+    }
   }
-  date = nextTrainingDate(profile, date);
+  process.stdout.write('\n');
+}
+
+const steps = runProgram();
+if (options.by === 'session') {
+  steps.forEach(printSession);
+} else {
+  const planned = steps.flatMap(step => step.targets.map(target => ({ step, target })));
+  for (const [liftId, sessions] of groupBy(planned, ({ target }) => target.programLiftId)) {
+    process.stdout.write(liftId);
+    printLift(sessions);
+  }
 }
