@@ -2,18 +2,45 @@ import { z } from 'zod';
 import { BODY_LIMITS } from './bodyLimits.ts';
 import type { Route } from './route.ts';
 import { onPhone, today } from './today.ts';
-import { emptyObject, id, localDate, plainText } from './values.ts';
+import { emptyObject, id, liftId, localDate, plainText, programId } from './values.ts';
 
 export const CHAT_MESSAGES_SHOWN = 200;
+export const LONGEST_QUESTION = 500;
+
+const PLACES = [
+  'home',
+  'offers',
+  'programs',
+  'progress',
+  'history',
+  'readiness',
+  'bells',
+  'groups',
+  'profile',
+] as const;
+
+/** A button under an answer, which opens the place where the app can do the thing. */
+const chatAction = z.discriminatedUnion('opens', [
+  z.object({ opens: z.enum(PLACES) }),
+  z.object({ opens: z.literal('lift'), liftId }),
+  z.object({ opens: z.literal('program'), programId }),
+]);
 
 const chatMessage = z.object({
   id,
   role: z.enum(['user', 'coach']),
   text: z.string(),
   citations: z.array(z.object({ sessionId: id, date: localDate })),
+  /** The button for Adapt today, which is the only one that the first release knows. */
   leadsToAdapting: z.boolean(),
+  // A thread that the first release kept on the phone has none of these.
+  actions: z.array(chatAction).optional(),
+  /** Questions to tap. */
+  suggestions: z.array(z.string()).optional(),
+  isEmergency: z.boolean().optional(),
 });
 
+export type ChatAction = z.output<typeof chatAction>;
 export type ChatMessage = z.output<typeof chatMessage>;
 
 export const chatRoutes = {
@@ -23,7 +50,7 @@ export const chatRoutes = {
     path: '/ai/chat',
     access: 'paid',
     bodyLimit: BODY_LIMITS.coachRequest,
-    input: z.object({ text: plainText(500), today, onPhone }),
+    input: z.object({ text: plainText(LONGEST_QUESTION), today, onPhone }),
     reply: z.object({ messages: z.array(chatMessage) }),
   },
   getChat: {

@@ -2,8 +2,8 @@ import { daysBetween, type LocalDate } from '../calendar.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import type { ReplayState } from './state.ts';
 
-const DAYS_TO_EASE_BACK = 14;
-const DAYS_TO_GO_LIGHTER = 42;
+export const DAYS_TO_EASE_BACK = 14;
+export const DAYS_TO_GO_LIGHTER = 42;
 
 export type BreakFromTraining = { daysAway: number; goLighter: boolean };
 

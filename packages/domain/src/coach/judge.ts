@@ -48,12 +48,12 @@ export type Attempt = {
   readiness: number | null;
 };
 
-const READINESS_TO_ADD = 40;
+export const READINESS_TO_ADD = 40;
 export const EFFORT_TO_QUALIFY = 7;
 export const EFFORT_TO_ADD = 8;
 export const EASY_EFFORT = 5;
-const MAXIMAL_EFFORT = 9.5;
-const SHORT_PERCENT = 80;
+export const MAXIMAL_EFFORT = 9.5;
+export const SHORT_PERCENT = 80;
 
 export function isShort(done: number, asked: number): boolean {
   return done * 100 < asked * SHORT_PERCENT;

@@ -19,7 +19,7 @@ type Change =
 /** For a lighter load or an easier variant, `next` is the place that failed, and `prescribe` finds the new one. */
 export type LadderStep = { change: Change; next: Position };
 
-const REST_STEP_S = 15;
+export const REST_STEP_S = 15;
 const BACK_OFF_SHARE = 0.1;
 
 const EXTRA_REPS = 2;

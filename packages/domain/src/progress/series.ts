@@ -1,8 +1,9 @@
-import { datesFrom, mondayOf, type LocalDate } from '../calendar.ts';
+import { addDays, datesFrom, mondayOf, type LocalDate } from '../calendar.ts';
+import { weeklyConditioningTarget } from '../cardio/conditioning.ts';
 import type { Report } from '../coach/report.ts';
 import type { Modality } from '../history/session.ts';
 import { groupBy } from '../lists.ts';
-import { roundTo, sum } from '../numbers.ts';
+import { mean, roundTo, sum } from '../numbers.ts';
 import type { ReadinessDay } from '../readiness/day.ts';
 
 // Every function here takes its reports oldest first.
@@ -41,6 +42,36 @@ export function readinessTrend(reports: Report[], days: ReadinessDay[]): Readine
   return [...scores]
     .map(([date, score]) => ({ date, score }))
     .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+const WEEKS_OF_CONDITIONING = 12;
+
+/** The first day that this week's conditioning target can rest on. */
+export function startOfConditioning(today: LocalDate): LocalDate {
+  return addDays(mondayOf(today), -7 * (WEEKS_OF_CONDITIONING - 1));
+}
+
+/**
+ * This week's conditioning load, and the target that the weeks before it set. It takes the reports
+ * and the days since `startOfConditioning`.
+ */
+export function conditioningOfWeek(
+  reports: Report[],
+  days: ReadinessDay[],
+  today: LocalDate,
+): { load: number; target: number } {
+  const weeks = weeklyTotals(reports, reports[0]?.date ?? today, today);
+  const lastMonday = addDays(mondayOf(today), -7);
+  const lastWeeksScores = readinessTrend(reports, days)
+    .filter(({ date }) => mondayOf(date) === lastMonday)
+    .map(({ score }) => score);
+  return {
+    load: weeks.at(-1)?.conditioningLoad ?? 0,
+    target: weeklyConditioningTarget(
+      weeks.slice(0, -1).map(week => week.conditioningLoad),
+      mean(lastWeeksScores),
+    ),
+  };
 }
 
 export type CardioTotals = {

@@ -15,7 +15,7 @@ export const NEUTRAL_SCORE = 50;
 
 const HEART_POINTS = 20;
 const SLEEP_POINTS = 10;
-const USUAL_SLEEP_HOURS = 7;
+export const USUAL_SLEEP_HOURS = 7;
 const HARD_SESSION = { effort: 9, points: -10 };
 
 export type Signal = { value: number; points: number };

@@ -1,10 +1,10 @@
 import {
   addDays,
   cardioTotals,
-  mean,
+  conditioningOfWeek,
   mondayOf,
   readinessTrend,
-  weeklyConditioningTarget,
+  startOfConditioning,
   weeklyTotals,
   type CardioTotals,
   type LocalDate,
@@ -44,24 +44,14 @@ export function progressOver(history: History, period: ChartPeriod, today: Local
   };
 }
 
-/** This week's conditioning load, and the target that the weeks before it set. */
 export function conditioningThisWeek(
   history: History,
   today: LocalDate,
 ): { load: number; target: number } {
-  const { weeks, readiness } = progressOver(history, 'twelveWeeks', today);
-  const fullWeeks = weeks.slice(
-    weeks.findIndex(({ sessions }) => sessions > 0),
-    -1,
+  const since = startOfConditioning(today);
+  return conditioningOfWeek(
+    history.reportsSince(since),
+    history.readinessDays(since, today),
+    today,
   );
-  const lastWeeksScores = readiness
-    .filter(({ date }) => mondayOf(date) === mondayWeeksBack(today, 2))
-    .map(({ score }) => score);
-  return {
-    load: weeks.at(-1)?.conditioningLoad ?? 0,
-    target: weeklyConditioningTarget(
-      fullWeeks.map(week => week.conditioningLoad),
-      mean(lastWeeksScores),
-    ),
-  };
 }
