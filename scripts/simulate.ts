@@ -11,6 +11,7 @@ import {
   getProgram,
   groupBy,
   isDecided,
+  isRoutineDay,
   localDateOf,
   mondayOf,
   nameWithVariation,
@@ -22,6 +23,7 @@ import {
   type DecidedLift,
   type Offer,
   type Profile,
+  type ProgramDay,
   type Report,
   type Target,
   type Today,
@@ -73,7 +75,7 @@ const options = parsed.data;
 const { unit } = options;
 
 /** One session, the coach just after it, and the offers that the lifter then took. */
-type Step = Today & { report: Report; coach: CoachState; taken: Offer[] };
+type Step = Today & { day: ProgramDay; report: Report; coach: CoachState; taken: Offer[] };
 
 function runProgram(): Step[] {
   const { id: programId, family, daysPerWeek } = getProgram(options.program);
@@ -99,7 +101,10 @@ function runProgram(): Step[] {
     const report = simulation.reports.at(-1);
     const coach = simulation.coach();
     const taken = options.offers === 'take' ? simulation.takeOffers(date) : [];
-    if (report?.date === date) steps.push({ ...today, report, coach, taken });
+    const { day } = today;
+    if (report?.date === date && !isRoutineDay(day)) {
+      steps.push({ ...today, day, report, coach, taken });
+    }
     date = nextTrainingDate(profile, date);
   }
   return steps;

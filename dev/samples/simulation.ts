@@ -5,8 +5,8 @@ import {
   instantAt,
   liftingSeconds,
   nextEntryAt,
-  nextPlan,
   openOffers,
+  originOf,
   planToday,
   replay,
   type CardioLog,
@@ -109,7 +109,7 @@ export function createSimulation(seed: string, body: Body, mishapChance = 0): Si
       session.startedAt + Math.round(((index + 1) / sets.length) * durationS * 1000);
     add({
       ...session,
-      plan: nextPlan(coach),
+      ...originOf(coach, today.day),
       readiness,
       targets,
       sets: sets.map((set, index) => ({ ...set, id: newId(), loggedAt: loggedAt(index) })),

@@ -6,6 +6,7 @@ import {
   movementsOf,
   nextDay,
   NO_ZONE_TIME,
+  originOf,
   prescribe,
   replay,
   repsAndSeconds,
@@ -166,11 +167,7 @@ export function nextSession(coach, how = {}, changes = {}) {
   const day = nextDay(coach);
   const targets = prescribe(coach, day);
   return aSession({
-    plan: {
-      programId: day.program.id,
-      dayIndex: day.index,
-      enrollmentId: coach.enrollment?.id ?? null,
-    },
+    ...originOf(coach, day),
     targets,
     sets: targets.flatMap(target => setsFor(target, how)),
     ...changes,

@@ -24,6 +24,7 @@ import {
 } from '@rung/domain';
 import { z } from 'zod';
 import { profileSchema } from './account.ts';
+import { routine, routineIds } from './routines.ts';
 import {
   dayIndex,
   editable,
@@ -67,6 +68,7 @@ export const target = position.extend({
   effort,
   reducedFrom: z.object({ reps: targetReps, rounds }).nullable(),
   skipsLadder: z.literal(true).optional(),
+  pairedWith: liftId.optional(),
 }) satisfies z.ZodType<Target>;
 
 export const setLog = editable({
@@ -135,6 +137,7 @@ export const session = editable({
   endedAt: instant.nullable(),
   readiness: score.nullable(),
   plan: plan.nullable(),
+  routine: routine.optional(),
   adaptation: adaptation.nullable().default(null),
   targets: listUpTo(MOST_TARGETS, target),
   note: note.optional(),
@@ -159,6 +162,10 @@ export const choice = z.discriminatedUnion('kind', [
   }),
   enrollment.extend({ kind: z.literal('start_program') }),
   entry.extend({ kind: z.literal('skip_day'), enrollmentId: id, dayIndex }),
+  entry.extend({ kind: z.literal('save_routine'), routine, previous: routine.optional() }),
+  entry.extend({ kind: z.literal('delete_routine'), routineId: id }),
+  entry.extend({ kind: z.literal('schedule_routines'), routineIds }),
+  entry.extend({ kind: z.literal('skip_routine'), routineId: id }),
   entry.extend({ kind: z.literal('see_paywall') }),
   entry.extend({ kind: z.literal('move_bell'), liftId, loadKg }),
   entry.extend({

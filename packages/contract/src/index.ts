@@ -11,6 +11,7 @@ export * from './openApi.ts';
 export * from './programs.ts';
 export * from './route.ts';
 export * from './routes.ts';
+export { routineName } from './routines.ts';
 export * from './rules/accounts.ts';
 export * from './rules/downloads.ts';
 export * from './rules/groups.ts';

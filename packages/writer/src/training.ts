@@ -1,5 +1,6 @@
 import {
   blankDay,
+  hasSchedule,
   INITIAL_COACH_STATE,
   isSession,
   LIFT_IDS,
@@ -84,9 +85,9 @@ export function todaysPlan(training: Training): Today {
   return planToday(coach, { ...onPhone, date: today, readiness: readinessToday(training).score });
 }
 
-/** The targets of the program's next session, and none without a program. */
+/** The targets of the next session, and none with nothing on the training days. */
 export function plannedTargets(training: Training): Target[] {
-  return training.coach.enrollment ? todaysPlan(training).targets : [];
+  return hasSchedule(training.coach) ? todaysPlan(training).targets : [];
 }
 
 /** For a history that is all in memory. */

@@ -2,6 +2,7 @@ import {
   matchProgram,
   nextEntryAt,
   queuedDay,
+  scheduledRoutines,
   type ChoiceDetails,
   type Profile,
   type Program,
@@ -47,8 +48,12 @@ export function continueAs(context: UserContext, { id }: Program): void {
 }
 
 export function skipQueuedDay(context: UserContext): void {
-  const { enrollment } = context.training.getState().coach;
-  if (enrollment) {
+  const { coach } = context.training.getState();
+  const { enrollment } = coach;
+  const [routine] = scheduledRoutines(coach);
+  if (routine) {
+    choose(context, { kind: 'skip_routine', routineId: routine.id });
+  } else if (enrollment) {
     choose(context, {
       kind: 'skip_day',
       enrollmentId: enrollment.id,

@@ -16,5 +16,6 @@ export function situationOf(state: TrainingState): Situation {
     accepted: isEntitled(subscription.entitlement) ? accepted.adaptation : null,
     acceptedFor: accepted.date,
     openTargets: open && open.session.targets.filter(({ liftId }) => !skipped.includes(liftId)),
+    routine: open?.session.routine,
   };
 }

@@ -11,6 +11,7 @@ import {
   formatPace,
   formatScheme,
   formatTiming,
+  isRoutineDay,
   LIFTS,
   paceOf,
   type BestSet,
@@ -25,6 +26,7 @@ import {
   type Side,
   type Slot,
   type Target,
+  type TrainingDay,
   type Unit,
 } from '@rung/domain';
 import { t } from '@/i18n';
@@ -96,9 +98,9 @@ export function describeSize(targets: Target[]): string {
   );
 }
 
-/** "First Bell: Squat and press" */
-export function nameDay({ program, name }: ProgramDay): string {
-  return `${program.family.title}: ${name}`;
+/** "First Bell: Squat and press", or a routine's own name. */
+export function nameDay(day: TrainingDay): string {
+  return isRoutineDay(day) ? day.name : `${day.program.family.title}: ${day.name}`;
 }
 
 /** A past day goes by its number, since a program's lifts, and so its days' names, can be revised. */
@@ -107,7 +109,8 @@ function namePastDay({ program, week, day, isRetest }: ProgramDay): string {
   return isRetest ? t('programs.retestOf', { title }) : t('programs.dayOf', { title, week, day });
 }
 
-export function nameReport({ plan, setCount, cardio: [firstCardio] }: Report): string {
+export function nameReport({ plan, routineName, setCount, cardio: [firstCardio] }: Report): string {
+  if (routineName !== null) return routineName;
   if (plan) return namePastDay(dayOfPlan(plan));
   return setCount === 0 && firstCardio
     ? t(`cardio.modalities.${firstCardio.modality}`)

@@ -14,6 +14,7 @@ export type Item = {
   ranges: Ranges;
   effort: number;
   isLight: boolean;
+  pairedWith?: LiftId;
 };
 
 export type ProgramDay = {
@@ -38,7 +39,7 @@ const WEEK_ORDER: Record<DaysPerWeek, DayKind[]> = {
   5: ['A', 'D', 'B', 'E', 'C'],
 };
 
-const MAIN_EFFORT: Record<Goal, number> = {
+export const MAIN_EFFORT: Record<Goal, number> = {
   strength: 7,
   hypertrophy: 8,
   power: 7,
@@ -48,7 +49,7 @@ const MAIN_EFFORT: Record<Goal, number> = {
 };
 const SUPPORT_EFFORT = 7;
 const EASY_EFFORT = 6;
-const TEST_EFFORT = 9;
+export const TEST_EFFORT = 9;
 
 const LIGHTER_WEEK = {
   focus: 'Lighter week',

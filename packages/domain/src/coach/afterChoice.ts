@@ -4,6 +4,8 @@ import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import type { Choice } from '../history/choice.ts';
 import { withProfileChanges } from '../profile.ts';
+import { stateOn, statesOf, withOtherLadders } from '../routines/ladders.ts';
+import { passRoutine } from '../routines/schedule.ts';
 import { hasEarnedBell, hasEarnedHarderLift, newLiftState, type LiftState } from './liftState.ts';
 import { heavierLoad, usesBell } from './loads.ts';
 import { cautiousStart, changeBell } from './position.ts';
@@ -21,6 +23,7 @@ function startProgram(
   if (continuesAtWeek === null || enrollment === null) {
     return {
       ...state,
+      routineQueue: [],
       enrollment: {
         id,
         programId,
@@ -40,10 +43,17 @@ function startProgram(
   return { ...state, enrollment: { ...enrollment, id, programId, nextDayIndex } };
 }
 
+function scheduleRoutines(state: ReplayState, routineQueue: string[]): ReplayState {
+  if (routineQueue.length === 0) return { ...state, routineQueue };
+  return { ...state, routineQueue, enrollment: null, completedProgramId: null };
+}
+
 function setLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplayState {
   const before = state.lifts[liftId];
   const undo = before?.undo ?? { ...lift.undo, to: before ?? null };
-  return { ...state, lifts: { ...state.lifts, [liftId]: { ...lift, undo } } };
+  const isFromRoutine = stateOn(before, lift.position.ranges)?.isFromRoutine ?? false;
+  const changed = withOtherLadders({ ...lift, undo, isFromRoutine }, statesOf(before));
+  return { ...state, lifts: { ...state.lifts, [liftId]: changed } };
 }
 
 function setSwap(
@@ -60,10 +70,10 @@ function changeLift(
   { liftId, position, inPlaceOf, earnedWith, at }: ChoiceOf<'change_lift'>,
 ): ReplayState {
   const earner = earnedWith && state.lifts[earnedWith];
-  if (earnedWith && !earner?.hasToppedOut) return state;
+  if (earnedWith && !statesOf(earner).some(({ hasToppedOut }) => hasToppedOut)) return state;
 
   // With the same bell, the next one stays earned, and the bell is past its trial.
-  const before = state.lifts[liftId];
+  const before = stateOn(state.lifts[liftId], position.ranges);
   const kept = before?.position.loadKg === position.loadKg && {
     streak: before.streak,
     trialSessionsLeft: 0,
@@ -77,12 +87,11 @@ function changeLift(
 
 /** A correction can take away what had earned the bell, and the move then never happened. */
 function moveBell(state: ReplayState, { liftId, loadKg, at }: ChoiceOf<'move_bell'>): ReplayState {
-  const lift = state.lifts[liftId];
-  if (!lift || !hasEarnedBell(lift)) return state;
   // A corrected load can also leave it earning a lighter bell than the one that was taken.
-  if (usesBell(liftId) && heavierLoad(liftId, lift.position.loadKg, state.profile) !== loadKg) {
-    return state;
-  }
+  const leadsToLoad = ({ position }: LiftState): boolean =>
+    !usesBell(liftId) || heavierLoad(liftId, position.loadKg, state.profile) === loadKg;
+  const lift = statesOf(state.lifts[liftId]).filter(hasEarnedBell).find(leadsToLoad);
+  if (!lift) return state;
   return setLift(state, liftId, {
     ...newLiftState(changeBell(liftId, lift.position, loadKg), at),
     trialSessionsLeft: 0,
@@ -95,8 +104,10 @@ function takeUpLift(
 ): ReplayState {
   const before = state.lifts[liftId];
   if (earnedWith) {
-    const variant = state.lifts[earnedWith];
-    if (!variant || !hasEarnedHarderLift(variant, before)) return state;
+    const isEarned = statesOf(state.lifts[earnedWith]).some(variant =>
+      hasEarnedHarderLift(variant, before),
+    );
+    if (!isEarned) return state;
   }
   const lift = newLiftState(cautiousStart(liftId, loadKg, ranges), at);
   return setLift(state, liftId, {
@@ -136,6 +147,10 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return state.enrollment?.id === choice.enrollmentId
         ? passDay(state, state.enrollment, choice.dayIndex)
         : state;
+    case 'schedule_routines':
+      return scheduleRoutines(state, choice.routineIds);
+    case 'skip_routine':
+      return passRoutine(state, choice.routineId);
     case 'move_bell':
       return moveBell(state, choice);
     case 'take_up_lift':
@@ -146,6 +161,8 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return { ...state, withoutBellUntil: choice.until };
     case 'undo_lift_change':
       return undoLiftChange(state, choice.liftId);
+    case 'save_routine':
+    case 'delete_routine':
     case 'note_lift':
       return state;
     case 'see_paywall':

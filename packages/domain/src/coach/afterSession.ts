@@ -1,6 +1,8 @@
-import type { Instant, LocalDate } from '../calendar.ts';
+import type { LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { Session, Target } from '../history/session.ts';
+import { stateOn, statesOf, withOtherLadders } from '../routines/ladders.ts';
+import { moveRoutines } from '../routines/schedule.ts';
 import { liftStateAfter } from './afterLift.ts';
 import { isAfterBreak } from './breaks.ts';
 import type { LiftState } from './liftState.ts';
@@ -9,10 +11,20 @@ import type { Report } from './report.ts';
 import type { ReplayState } from './state.ts';
 import { addToWeeklyReps } from './weeklyReps.ts';
 
-function moveLifts(state: ReplayState, { lifts }: Report, at: Instant): ByLift<LiftState> {
+function moveLifts(
+  state: ReplayState,
+  { lifts }: Report,
+  { at, routine }: Session,
+): ByLift<LiftState> {
+  const isFromRoutine = routine !== undefined;
   const moved = { ...state.lifts };
   for (const { liftId, outcome } of lifts) {
-    if (outcome) moved[liftId] = liftStateAfter(outcome, state.lifts[liftId], at);
+    if (!outcome) continue;
+    const before = state.lifts[liftId];
+    const after = liftStateAfter(outcome, stateOn(before, outcome.prescribed.ranges), at);
+    // One program's ladder takes over from another's.
+    const kept = statesOf(before).filter(earlier => isFromRoutine || earlier.isFromRoutine);
+    moved[liftId] = withOtherLadders({ ...after, isFromRoutine }, kept);
   }
   return moved;
 }
@@ -54,11 +66,7 @@ function laterOf(date: LocalDate | null, other: LocalDate): LocalDate {
   return date !== null && date > other ? date : other;
 }
 
-export function afterSession(
-  state: ReplayState,
-  report: Report,
-  { at, targets }: Session,
-): ReplayState {
+export function afterSession(state: ReplayState, report: Report, session: Session): ReplayState {
   const { lastSessionDate, lastLiftingDate, lastRegularLiftingDate } = state;
   const { date, lifts } = report;
   const isRegular = lifts.some(
@@ -66,8 +74,8 @@ export function afterSession(
   );
 
   return {
-    ...moveQueue(state, report, targets),
-    lifts: moveLifts(state, report, at),
+    ...moveRoutines(moveQueue(state, report, session.targets), session),
+    lifts: moveLifts(state, report, session),
     lastRated: lastRatedAfter(state, report),
     lastSessionDate: laterOf(lastSessionDate, date),
     lastLiftingDate: lifts.length > 0 ? laterOf(lastLiftingDate, date) : lastLiftingDate,

@@ -1,8 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { omit, pick } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { isSession, type Entry } from '../history/entry.ts';
+import { inHistoryOrder, isSession, type Entry } from '../history/entry.ts';
 import { mergeRecords } from '../progress/liftRecord.ts';
+import { isRoutineChange, routinesAfter, type RoutineChange } from '../routines/saved.ts';
 import { replay } from './replay.ts';
 import type { Report } from './report.ts';
 import type { CoachState, ReplayState } from './state.ts';
@@ -21,6 +22,8 @@ export type Checkpoint = {
   before: ReplayState;
   /** Its records and notes are those of this month alone. */
   after: CoachState;
+  /** Routines are large and seldom change, so a month holds these, and `after` has none. */
+  routineChanges: RoutineChange[];
 };
 
 export type MonthReplay = { checkpoint: Checkpoint; reports: Report[] };
@@ -32,7 +35,7 @@ function liftsTouchedBy(entry: Entry): LiftId[] {
 }
 
 function limitedTo(coach: CoachState, liftIds: LiftId[]): ReplayState {
-  const { records: _records, liftNotes: _liftNotes, ...state } = coach;
+  const { records: _records, liftNotes: _liftNotes, routines: _routines, ...state } = coach;
   return { ...state, lifts: pick(state.lifts, liftIds) };
 }
 
@@ -59,9 +62,17 @@ export function extendMonth(
     lifts: { ...checkpoint.before.lifts, ...pick(coach.lifts, newLiftIds) },
   };
   const { records, liftNotes } = checkpoint.after;
-  const start = { ...limitedTo(coach, liftIds), records, liftNotes };
-  const { coach: after, reports } = replay(start, entries);
-  return { checkpoint: { rulesVersion: RULES_VERSION, liftIds, before, after }, reports };
+  const start = { ...limitedTo(coach, liftIds), records, liftNotes, routines: [] };
+  const { coach: replayed, reports } = replay(start, entries);
+  const after = { ...replayed, routines: [] };
+  const routineChanges = [
+    ...checkpoint.routineChanges,
+    ...entries.filter(isRoutineChange).sort(inHistoryOrder),
+  ];
+  return {
+    checkpoint: { rulesVersion: RULES_VERSION, liftIds, before, after, routineChanges },
+    reports,
+  };
 }
 
 export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
@@ -70,17 +81,22 @@ export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
     rulesVersion: RULES_VERSION,
     liftIds: [],
     before,
-    after: { ...before, records: {}, liftNotes: {} },
+    after: { ...before, records: {}, liftNotes: {}, routines: [] },
+    routineChanges: [],
   };
   return extendMonth(empty, coach, entries);
 }
 
 /** The coach at the end of a month, from the coach at its start. */
-export function applyCheckpoint(coach: CoachState, { liftIds, after }: Checkpoint): CoachState {
+export function applyCheckpoint(
+  coach: CoachState,
+  { liftIds, after, routineChanges }: Checkpoint,
+): CoachState {
   return {
     ...after,
     lifts: { ...omit(coach.lifts, liftIds), ...after.lifts },
     records: mergeRecords(coach.records, after.records),
     liftNotes: { ...coach.liftNotes, ...after.liftNotes },
+    routines: routineChanges.reduce(routinesAfter, coach.routines),
   };
 }

@@ -3,6 +3,7 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { variantsOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
+import { stateOn } from '../routines/ladders.ts';
 import type { LiftState } from './liftState.ts';
 import {
   bellKgOf,
@@ -110,7 +111,7 @@ export function positionOn(
   ranges: Ranges,
   limit = NO_LOAD_LIMIT,
 ): Position | null {
-  const lift = coach.lifts[liftId];
+  const lift = stateOn(coach.lifts[liftId], ranges);
   const isLimited = !lift || lift.at <= limit.since;
   const profile = isLimited ? withoutBellsOver(coach.profile, limit.bellKg) : coach.profile;
   if (!lift) return firstPosition({ ...coach, profile }, liftId, ranges);
@@ -128,7 +129,7 @@ export function positionOf(coach: CoachState, liftId: LiftId): Position | null {
 }
 
 /** Qualifying sessions in a row with the load that the lift now has. */
-export function streakOf(coach: CoachState, liftId: LiftId, loadKg: number): number {
-  const lift = coach.lifts[liftId];
+export function streakOf(coach: CoachState, liftId: LiftId, { loadKg, ranges }: Position): number {
+  const lift = stateOn(coach.lifts[liftId], ranges);
   return lift?.position.loadKg === loadKg && !isFromBeforeBreak(coach, lift) ? lift.streak : 0;
 }

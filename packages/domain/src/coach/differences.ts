@@ -1,6 +1,7 @@
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
-import type { ProgramDay } from '../catalogue/programDay.ts';
+import type { TrainingDay } from '../routines/day.ts';
+import { scheduledRoutines } from '../routines/schedule.ts';
 import { positionOf } from './currentPosition.ts';
 import type { Position } from './position.ts';
 import { prescribe } from './prescribe.ts';
@@ -15,7 +16,7 @@ export type Differences = {
   /** Lifts whose move to a heavier bell or a harder lift is no longer earned. */
   takenBack: { liftId: LiftId; loadKg: number }[];
   /** Set when the queue has moved. */
-  nextDay: ProgramDay | null;
+  nextDay: TrainingDay | null;
 };
 
 function dosesOf(coach: CoachState): ByLift<Position> {
@@ -37,11 +38,15 @@ function isSameDose(a: Position | null, b: Position | null): boolean {
   );
 }
 
+function hasQueueMoved(before: CoachState, after: CoachState): boolean {
+  if (after.enrollment) return after.enrollment.nextDayIndex !== before.enrollment?.nextDayIndex;
+  const [routine] = scheduledRoutines(after);
+  return routine !== undefined && routine.id !== scheduledRoutines(before)[0]?.id;
+}
+
 /** What a correction or a choice does to the training ahead. */
 export function differencesBetween(before: CoachState, after: CoachState): Differences {
   const [was, is] = [dosesOf(before), dosesOf(after)];
-  const hasQueueMoved =
-    after.enrollment !== null && after.enrollment.nextDayIndex !== before.enrollment?.nextDayIndex;
   return {
     lifts: LIFT_IDS.map(liftId => ({
       liftId,
@@ -51,6 +56,6 @@ export function differencesBetween(before: CoachState, after: CoachState): Diffe
     takenBack: entriesOf(before.lifts)
       .filter(([liftId, { undo }]) => undo && !after.lifts[liftId]?.undo)
       .map(([liftId, { position }]) => ({ liftId, loadKg: position.loadKg })),
-    nextDay: hasQueueMoved ? nextDay(after) : null,
+    nextDay: hasQueueMoved(before, after) ? nextDay(after) : null,
   };
 }

@@ -14,7 +14,7 @@ import {
   ownedLoads,
   usesBell,
 } from './loads.ts';
-import { offerBasics, type Offer } from './offer.ts';
+import { offerBasics, type Offer, type PlannedLift } from './offer.ts';
 import { cautiousStart, changeBell, type Position } from './position.ts';
 import type { CoachState } from './state.ts';
 import { rangesInPlaceOf } from './variantRanges.ts';
@@ -45,7 +45,7 @@ export function bellOffer(
 ): Offer | null {
   const { profile } = coach;
   const loadKg = loadToEarn(liftId, from.loadKg, profile);
-  if (loadKg === null || streakOf(coach, liftId, from.loadKg) < SESSIONS_TO_EARN_BELL) return null;
+  if (loadKg === null || streakOf(coach, liftId, from) < SESSIONS_TO_EARN_BELL) return null;
 
   const offer = {
     liftId,
@@ -84,7 +84,8 @@ export function wayBack(
   return isSafe ? { liftId: harderId, loadKg: harderKg } : null;
 }
 
-export function harderLiftOffer(coach: CoachState, target: Target): Offer | null {
+export function harderLiftOffer(coach: CoachState, planned: PlannedLift): Offer | null {
+  const { target } = planned;
   const variant = coach.lifts[target.liftId];
   const harder = wayBack(coach, target, target.loadKg);
   if (!variant || !harder || isFromBeforeBreak(coach, variant)) return null;
@@ -93,7 +94,7 @@ export function harderLiftOffer(coach: CoachState, target: Target): Offer | null
   const start = cautiousStart(
     harder.liftId,
     harder.loadKg,
-    rangesInPlaceOf(coach, target, harder.liftId),
+    rangesInPlaceOf(coach, planned, harder.liftId),
   );
   return { ...offerBasics(target), kind: 'harder_lift', to: { ...start, liftId: harder.liftId } };
 }

@@ -35,7 +35,7 @@ export function explainNextBell(
   if (loadKg === null) return null;
 
   const load = formatLoad(liftId, loadKg, coach.profile.unit);
-  const sessionsLeft = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, position.loadKg);
+  const sessionsLeft = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, position);
   if (sessionsLeft === 0) return `You have earned ${load}.`;
 
   const { reps, rounds } = position.ranges;

@@ -29,6 +29,9 @@ export type LiftState = {
   isTooEasy: boolean;
   wasMaximal: boolean;
   wasShort: boolean;
+  isFromRoutine: boolean;
+  /** Where the lift stands on the other ladders that routines have lately had it on. */
+  onOtherLadders?: LiftState[];
   /** Set from when the user changes the lift until they next train it. */
   undo: { to: LiftState | null; swap?: { inPlaceOf: LiftId; liftId: LiftId } } | null;
 };
@@ -57,6 +60,7 @@ export function newLiftState(position: Position, at: Instant): LiftState {
     isTooEasy: false,
     wasMaximal: false,
     wasShort: false,
+    isFromRoutine: false,
     undo: null,
   };
 }

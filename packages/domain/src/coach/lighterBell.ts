@@ -2,7 +2,7 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { mainLiftsOf } from '../catalogue/programDay.ts';
 import { toKg, type Unit } from '../units.ts';
 import { bellCountOf, isTooHeavyToStart, startingLoad } from './loads.ts';
-import { nextDay } from './queue.ts';
+import { nextProgramDay } from './queue.ts';
 import type { CoachState } from './state.ts';
 
 const USUAL_LIGHT_BELLS: Record<Unit, number[]> = {
@@ -15,7 +15,7 @@ export type LighterBellAdvice = { bellKg: number; liftIds: LiftId[] };
 /** The main lifts of the program for which every bell owned is too heavy, and one that suits them all. */
 export function lighterBellAdvice(coach: CoachState): LighterBellAdvice | null {
   const { profile, lifts } = coach;
-  const liftIds = mainLiftsOf(nextDay(coach).program.family).filter(liftId => {
+  const liftIds = mainLiftsOf(nextProgramDay(coach).program.family).filter(liftId => {
     const loadKg = startingLoad(liftId, profile);
     return !lifts[liftId] && loadKg !== null && isTooHeavyToStart(liftId, loadKg, profile);
   });

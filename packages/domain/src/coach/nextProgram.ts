@@ -1,5 +1,6 @@
 import { getProgram, matchProgram, programOf, type Program } from '../catalogue/programs.ts';
 import { LEVELS, type Goal, type Profile } from '../profile.ts';
+import { scheduledRoutines } from '../routines/schedule.ts';
 import { hasImproved, type RetestRow } from './report.ts';
 import type { CoachState } from './state.ts';
 
@@ -40,8 +41,10 @@ export function programForNewDays({ enrollment, profile }: CoachState): Program 
   return active && active.daysPerWeek !== days ? programOf(active.family.id, days) : null;
 }
 
-/** The program for the user's goal and level, unless the one they are on is for those already. */
-export function programForNewAnswers({ enrollment, profile }: CoachState): Program | null {
+/** The program for the user's goal and level, unless they are on such a one, or on routines. */
+export function programForNewAnswers(coach: CoachState): Program | null {
+  if (scheduledRoutines(coach).length > 0) return null;
+  const { enrollment, profile } = coach;
   const family = enrollment && getProgram(enrollment.programId).family;
   return family?.goal === profile.goal && family.level === profile.level
     ? null

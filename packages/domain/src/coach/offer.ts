@@ -1,6 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { Target } from '../history/session.ts';
+import type { TrainingDay } from '../routines/day.ts';
 import { fullPositionOf, type Position } from './position.ts';
 
 export type StallRemedy =
@@ -30,7 +30,7 @@ export type Offer = {
 );
 
 /** A target, with the day that it is part of. */
-export type PlannedLift = { day: ProgramDay; target: Target };
+export type PlannedLift = { day: TrainingDay; target: Target };
 
 export function offerBasics(target: Target): Pick<Offer, 'liftId' | 'programLiftId' | 'from'> {
   return {

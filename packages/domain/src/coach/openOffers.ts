@@ -2,13 +2,14 @@ import { entriesOf } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import { groupBy } from '../lists.ts';
+import { stateOn } from '../routines/ladders.ts';
 import { isFromBeforeBreak, positionOf } from './currentPosition.ts';
 import { bellOffer, harderLiftOffer } from './earnedOffers.ts';
 import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
 import type { Offer, PlannedLift } from './offer.ts';
 import { compareDoses, fullPositionOf } from './position.ts';
 import { prescribe } from './prescribe.ts';
-import { upcomingDays } from './queue.ts';
+import { daysInUse } from './queue.ts';
 import type { CoachState } from './state.ts';
 import { harderVariantOffer, stalledOffer, tooEasyOffer } from './waysOut.ts';
 
@@ -27,20 +28,37 @@ function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): 
   const position = fullPositionOf(target);
   const bell = bellOffer(coach, target, position);
   const wayUp =
-    planned.map(each => harderLiftOffer(coach, each.target)).find(offer => offer !== null) ?? null;
+    planned.map(each => harderLiftOffer(coach, each)).find(offer => offer !== null) ?? null;
   const isSmallJump = bell?.kind === 'heavier_bell' && bell.betweenKg === null;
   // What the last sessions showed says nothing of a position that a break or a new program has moved.
   const hasMoved = isFromBeforeBreak(coach, lift) || compareDoses(position, lift.position) !== 0;
   if (wayUp || isSmallJump || hasMoved) return [wayUp, bell];
 
-  const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, target, inUse) : null;
+  const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, first, inUse) : null;
   if (harder || bell?.kind === 'heavier_bell') return [harder, bell];
   return [stalledOffer(coach, first, inUse) ?? tooEasyOffer(coach, target), bell];
 }
 
-/** The offers that are open for these lifts, or with none named, for those of the week ahead. */
+/** A lift that is on several ladders has the offers of one at a time, the latest trained first. */
+function offersOnAnyLadder(
+  coach: CoachState,
+  liftId: LiftId,
+  planned: PlannedLift[],
+  inUse: LiftId[],
+): Offer[] {
+  const lift = coach.lifts[liftId];
+  for (const state of [lift, ...(lift?.onOtherLadders ?? [])]) {
+    const onLadder = planned.filter(({ target }) => stateOn(lift, target.ranges) === state);
+    const lifts = { ...coach.lifts, [liftId]: state };
+    const offers = offersFor({ ...coach, lifts }, onLadder, inUse).filter(offer => offer !== null);
+    if (offers.length > 0) return offers;
+  }
+  return [];
+}
+
+/** The offers that are open for these lifts, or with none named, for those of the days in use. */
 export function openOffers(coach: CoachState, liftIds?: LiftId[]): Offer[] {
-  const week = upcomingDays(coach).flatMap(day =>
+  const week = daysInUse(coach).flatMap(day =>
     prescribe(coach, day).map(target => ({ day, target })),
   );
   const byLift = groupBy(
@@ -52,7 +70,7 @@ export function openOffers(coach: CoachState, liftIds?: LiftId[]): Offer[] {
   return (liftIds ?? inUse)
     .flatMap(liftId => {
       const planned = byLift.get(liftId);
-      if (planned) return offersFor(coach, planned, inUse);
+      if (planned) return offersOnAnyLadder(coach, liftId, planned, inUse);
       const position = positionOf(coach, liftId);
       return position && bellOffer(coach, { liftId, programLiftId: liftId }, position);
     })

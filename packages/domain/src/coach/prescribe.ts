@@ -1,11 +1,13 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import type { Item, ProgramDay } from '../catalogue/programDay.ts';
+import type { Item } from '../catalogue/programDay.ts';
 import type { Dose, Target } from '../history/session.ts';
+import type { TrainingDay } from '../routines/day.ts';
+import { stateOn } from '../routines/ladders.ts';
 import { NO_LOAD_LIMIT, positionOf } from './currentPosition.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { startingLoad } from './loads.ts';
-import { nextDay, upcomingDays } from './queue.ts';
+import { daysInUse, nextDay } from './queue.ts';
 import type { DecidedLift } from './report.ts';
 import type { CoachState } from './state.ts';
 import { targetFor, targetsOfDay } from './targets.ts';
@@ -13,14 +15,14 @@ import { limitGrowth } from './weeklyGrowth.ts';
 
 const OFF_PLAN_REST_S = 60;
 
-/** The session that a program day comes to for this user. */
-export function prescribe(coach: CoachState, day: ProgramDay): Target[] {
+/** The session that a program day or a routine comes to for this user. */
+export function prescribe(coach: CoachState, day: TrainingDay): Target[] {
   return limitGrowth(coach, day, targetsOfDay(coach, day));
 }
 
-/** Every target of the week ahead, the soonest first. With no program there are none. */
+/** Every target of the days in use, the soonest first. */
 export function upcomingTargets(coach: CoachState): Target[] {
-  return upcomingDays(coach)
+  return daysInUse(coach)
     .flatMap(day => prescribe(coach, day))
     .filter(target => !target.skipsLadder);
 }
@@ -42,7 +44,10 @@ export function followingTarget(
   { liftId, outcome }: DecidedLift,
 ): Target | null {
   const upcoming = upcomingTargets(coach);
-  const planned = upcoming.find(target => target.liftId === liftId);
+  const lift = coach.lifts[liftId];
+  const ofLift = upcoming.filter(target => target.liftId === liftId);
+  const trained = stateOn(lift, outcome.next.ranges);
+  const planned = ofLift.find(({ ranges }) => stateOn(lift, ranges) === trained) ?? ofLift[0];
   if (planned) return planned;
 
   const inItsPlace = upcoming.find(target => target.programLiftId === outcome.programLiftId);

@@ -6,9 +6,11 @@ import {
   type ProgramDay,
 } from '../catalogue/programDay.ts';
 import { getProgram, matchProgram } from '../catalogue/programs.ts';
-import type { SessionPlan } from '../history/session.ts';
+import type { Session, SessionPlan } from '../history/session.ts';
 import { countTo } from '../lists.ts';
 import type { Profile } from '../profile.ts';
+import { isRoutineDay, routineDay, type TrainingDay } from '../routines/day.ts';
+import { recentRoutines, scheduledRoutines } from '../routines/schedule.ts';
 import type { CoachState, Enrollment, ReplayState } from './state.ts';
 
 /** A break is rest enough, so the week of coming back and the next are never lighter ones. */
@@ -22,8 +24,18 @@ export function markReturn(enrollment: Enrollment): Enrollment {
 }
 
 /** The queued day, or with no program, the first day of the one that matches the user. */
-export function nextDay({ enrollment, profile }: CoachState): ProgramDay {
+export function nextProgramDay({ enrollment, profile }: CoachState): ProgramDay {
   return enrollment ? queuedDay(enrollment) : programDay(matchProgram(profile), 0);
+}
+
+/** Whether the training days have something on them: a program, or routines. */
+export function hasSchedule(coach: CoachState): boolean {
+  return coach.enrollment !== null || scheduledRoutines(coach).length > 0;
+}
+
+export function nextDay(coach: CoachState): TrainingDay {
+  const [routine] = scheduledRoutines(coach);
+  return routine ? routineDay(routine, coach.profile) : nextProgramDay(coach);
 }
 
 /** One week of days from the queued one on, or as many as are left. */
@@ -36,20 +48,43 @@ export function upcomingDays({ enrollment }: CoachState): ProgramDay[] {
     .map(nextDayIndex => queuedDay({ ...enrollment, nextDayIndex }));
 }
 
+/** What the user trains at present, the soonest first: their schedule, then routines done lately. */
+export function daysInUse(coach: CoachState): TrainingDay[] {
+  const routines = new Set([...scheduledRoutines(coach), ...recentRoutines(coach)]);
+  const routineDays = [...routines].map(routine => routineDay(routine, coach.profile));
+  return [...upcomingDays(coach), ...routineDays];
+}
+
+/** What a session records of the day that it follows. */
+export type SessionOrigin = Pick<Session, 'plan' | 'routine'>;
+
 export function nextPlan(coach: CoachState): SessionPlan {
-  const { program, index } = nextDay(coach);
+  const { program, index } = nextProgramDay(coach);
   return { programId: program.id, dayIndex: index, enrollmentId: coach.enrollment?.id ?? null };
+}
+
+/** For a routine, or for the program's next day. */
+export function originOf(coach: CoachState, day: TrainingDay): SessionOrigin {
+  return isRoutineDay(day) ? { plan: null, routine: day.routine } : { plan: nextPlan(coach) };
 }
 
 export function dayOfPlan({ programId, dayIndex }: SessionPlan): ProgramDay {
   return programDay(getProgram(programId), dayIndex);
 }
 
-/** The day of a session in progress, as this user is to do it. */
 export function dayInProgress({ enrollment }: CoachState, plan: SessionPlan): ProgramDay {
   return enrollment?.id === plan.enrollmentId
     ? queuedDay({ ...enrollment, nextDayIndex: plan.dayIndex })
     : dayOfPlan(plan);
+}
+
+/** The day of a session in progress, as this user is to do it. Null for one off the plan. */
+export function dayOfSession(
+  coach: CoachState,
+  { plan, routine }: SessionOrigin,
+): TrainingDay | null {
+  if (routine) return routineDay(routine, coach.profile);
+  return plan && dayInProgress(coach, plan);
 }
 
 export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {

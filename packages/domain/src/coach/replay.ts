@@ -4,6 +4,7 @@ import { inHistoryOrder, isChoice, isReplayed, type Entry } from '../history/ent
 import { isEmptySession } from '../history/session.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
 import { mergeRecords, recordOf, type LiftRecord } from '../progress/liftRecord.ts';
+import { isRoutineChange, routinesAfter } from '../routines/saved.ts';
 import { afterChoice } from './afterChoice.ts';
 import { afterSession } from './afterSession.ts';
 import { reportSession, type Report } from './report.ts';
@@ -43,7 +44,8 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
   const records = reports.map(recordsIn).reduce(mergeRecords, start.records);
   const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
   const liftNotes = { ...start.liftNotes, ...liftNotesIn(ordered) };
-  return { coach: { ...state, lastEntryAt, records, liftNotes }, reports };
+  const routines = ordered.filter(isRoutineChange).reduce(routinesAfter, start.routines);
+  return { coach: { ...state, lastEntryAt, records, liftNotes, routines }, reports };
 }
 
 /** The coach as it would be if the user made this choice now. */

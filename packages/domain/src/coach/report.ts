@@ -15,6 +15,7 @@ import { isWorkingSet, volumeOf, type WorkingSet } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 import { compare, performanceOf, type Performance } from '../progress/performance.ts';
+import { stateOn } from '../routines/ladders.ts';
 import { isFromBeforeBreak } from './currentPosition.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
@@ -48,6 +49,7 @@ export type Report = {
   startedAt: Instant;
   durationS: number;
   plan: SessionPlan | null;
+  routineName: string | null;
   readiness: number | null;
   setCount: number;
   reps: number;
@@ -72,7 +74,7 @@ function reportLift(
   if (!target) return { liftId, performance, outcome: null };
 
   // A break ends every run of sessions in a row.
-  const stored = coach.lifts[liftId];
+  const stored = stateOn(coach.lifts[liftId], target.ranges);
   const before = stored && isFromBeforeBreak(coach, stored) ? undefined : stored;
   return {
     liftId,
@@ -121,6 +123,7 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     startedAt,
     durationS: durationOf(session),
     plan: session.plan,
+    routineName: session.routine?.name ?? null,
     readiness: session.readiness,
     setCount: sets.length,
     reps: sum(sets.map(set => set.reps)),

@@ -5,6 +5,7 @@ import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
 import { BASELINE_DAYS } from '../readiness/score.ts';
+import type { Routine } from '../routines/routine.ts';
 import type { LiftState } from './liftState.ts';
 import type { WeeklyReps } from './weeklyReps.ts';
 
@@ -35,6 +36,10 @@ export type ReplayState = {
   enrollment: Enrollment | null;
   /** The program last taken through to its retest. */
   completedProgramId: string | null;
+  /** The routines that have the training days in place of a program, the next one first. */
+  routineQueue: string[];
+  /** The routines done lately, the latest first. */
+  routinesDone: { id: string; date: LocalDate }[];
   lifts: ByLift<LiftState>;
   /** By a program's lift, the one that the user does in its place. */
   swaps: ByLift<LiftId>;
@@ -52,12 +57,20 @@ export type ReplayState = {
 };
 
 /** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
-export type CoachState = ReplayState & { records: ByLift<LiftRecord>; liftNotes: ByLift<string> };
+export type CoachState = ReplayState & {
+  records: ByLift<LiftRecord>;
+  liftNotes: ByLift<string>;
+  /** Each session carries its own copy of its routine, so no decision rests on these. */
+  routines: Routine[];
+};
 
 export const INITIAL_COACH_STATE: CoachState = {
   profile: BLANK_PROFILE,
   enrollment: null,
   completedProgramId: null,
+  routines: [],
+  routineQueue: [],
+  routinesDone: [],
   lifts: {},
   swaps: {},
   withoutBellUntil: null,

@@ -1,27 +1,33 @@
 import { NOT_FOR_BEGINNERS } from '../catalogue/harder.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import type { Target } from '../history/session.ts';
 import { LEVELS } from '../profile.ts';
+import { isRoutineDay, type TrainingDay } from '../routines/day.ts';
 import { placeLastHeld } from './currentPosition.ts';
 import { changeBell, fullPositionOf, type Position } from './position.ts';
-import { nextDay } from './queue.ts';
+import { daysInUse } from './queue.ts';
 import type { CoachState } from './state.ts';
 import { replacementFor } from './targets.ts';
 
-/** Whether Rung would teach this lift to this user, with the equipment that their program has. */
+function hasBarbell(day: TrainingDay): boolean {
+  return isRoutineDay(day)
+    ? day.items.some(({ liftId }) => LIFTS[liftId].loadClass === 'barbell')
+    : day.program.family.equipment === 'kb_barbell';
+}
+
+/** Whether Rung would teach this lift to this user, with the equipment that they train with. */
 export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
   const lift = LIFTS[liftId];
   const { level } = coach.profile;
-  if (lift.loadClass === 'barbell') return nextDay(coach).program.family.equipment === 'kb_barbell';
+  if (lift.loadClass === 'barbell') return daysInUse(coach).some(hasBarbell);
   if (lift.pattern === 'complex') return LEVELS.indexOf(lift.level) <= LEVELS.indexOf(level);
   return level !== 'new' || !NOT_FOR_BEGINNERS.includes(liftId);
 }
 
 /** The other lifts of a target's pattern. None is heavier, unless the user trains it heavier already. */
-export function swapOptions(coach: CoachState, day: ProgramDay, target: Target): Target[] {
+export function swapOptions(coach: CoachState, day: TrainingDay, target: Target): Target[] {
   return LIFT_IDS.filter(
     liftId => liftId !== target.liftId && LIFTS[liftId].pattern === LIFTS[target.liftId].pattern,
   )

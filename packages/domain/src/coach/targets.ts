@@ -1,9 +1,11 @@
 import type { Instant } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { LIFTS } from '../catalogue/lifts.ts';
-import { rangesIn, type Item, type ProgramDay } from '../catalogue/programDay.ts';
+import type { Item } from '../catalogue/programDay.ts';
 import type { Target } from '../history/session.ts';
 import { timedBestOf } from '../progress/liftRecord.ts';
+import { isRoutineDay, rangesOn, type TrainingDay } from '../routines/day.ts';
+import { positionInRoutine } from '../routines/position.ts';
 import { NO_LOAD_LIMIT, positionOn, type LoadLimit } from './currentPosition.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { bellKgOf, startingLoad } from './loads.ts';
@@ -36,10 +38,10 @@ function limitForVariant(
 /** A test uses the lift's own bell. It is left out while a variant has the lift's place. */
 function testTarget(
   coach: CoachState,
-  day: ProgramDay,
+  day: TrainingDay,
   { liftId, ranges, effort }: Item,
 ): Target | null {
-  const loadKg = positionOn(coach, liftId, rangesIn(day.program, liftId) ?? ranges)?.loadKg;
+  const loadKg = positionOn(coach, liftId, rangesOn(day, liftId) ?? ranges)?.loadKg;
   if (loadKg === undefined || coach.swaps[liftId] || ranges.format?.kind !== 'max_reps') {
     return null;
   }
@@ -64,13 +66,16 @@ function testTarget(
 /** The lift itself, or the first easier variant that suits the user and their bells. */
 export function targetFor(
   coach: CoachState,
-  day: ProgramDay,
+  day: TrainingDay,
   item: Item,
   liftId: LiftId,
   limit: LoadLimit,
 ): Target | null {
-  const ranges = variantRanges(coach, day.program, item, liftId);
-  const position = positionOn(coach, liftId, ranges, limit);
+  const ranges = variantRanges(coach, day, item, liftId);
+  const position =
+    isRoutineDay(day) && liftId === item.liftId
+      ? positionInRoutine(coach, liftId, ranges, limit)
+      : positionOn(coach, liftId, ranges, limit);
   if (!position) {
     const { easier } = LIFTS[liftId];
     return easier
@@ -79,13 +84,20 @@ export function targetFor(
   }
 
   const effort = isAtTop(position) && !item.isLight ? EFFORT_TO_QUALIFY : item.effort;
-  const target = { ...position, liftId, programLiftId: item.liftId, effort, reducedFrom: null };
+  const target = {
+    ...position,
+    liftId,
+    programLiftId: item.liftId,
+    effort,
+    reducedFrom: null,
+    ...(item.pairedWith && { pairedWith: item.pairedWith }),
+  };
   const ofDay = item.isLight ? lighten(target) : target;
   return day.isLighter ? reduceTarget(ofDay, { rounds: Math.max(1, ofDay.rounds - 1) }) : ofDay;
 }
 
 /** A program day at this user's loads, reps, rounds and rests. No lift comes twice in it. */
-export function targetsOfDay(coach: CoachState, day: ProgramDay): Target[] {
+export function targetsOfDay(coach: CoachState, day: TrainingDay): Target[] {
   const targets = day.items
     .map(item =>
       item.role === 'test'
@@ -104,7 +116,7 @@ export function targetsOfDay(coach: CoachState, day: ProgramDay): Target[] {
 /** Another lift in a target's place, no heavier than it unless that lift has been trained after `since`. */
 export function replacementFor(
   coach: CoachState,
-  day: ProgramDay,
+  day: TrainingDay,
   target: Target,
   liftId: LiftId,
   since: Instant,
@@ -118,7 +130,7 @@ export function replacementFor(
 }
 
 /** What a target becomes if the user asks for its easier variant today. */
-export function easierTarget(coach: CoachState, day: ProgramDay, target: Target): Target | null {
+export function easierTarget(coach: CoachState, day: TrainingDay, target: Target): Target | null {
   const { easier } = LIFTS[target.liftId];
   return easier ? replacementFor(coach, day, target, easier, Infinity) : null;
 }

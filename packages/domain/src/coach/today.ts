@@ -1,7 +1,8 @@
 import { addDays, type LocalDate } from '../calendar.ts';
-import type { ProgramDay } from '../catalogue/programDay.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
+import { routineDay, type TrainingDay } from '../routines/day.ts';
+import type { Routine } from '../routines/routine.ts';
 import {
   adaptSession,
   hasTrims,
@@ -13,7 +14,7 @@ import {
 } from './adapt.ts';
 import { breakBefore, easeBackChoice, type BreakFromTraining } from './breaks.ts';
 import { prescribe } from './prescribe.ts';
-import { isTrainingDay, nextDay, nextTrainingDate } from './queue.ts';
+import { hasSchedule, isTrainingDay, nextDay, nextTrainingDate } from './queue.ts';
 import { withChoice } from './replay.ts';
 import type { CoachState } from './state.ts';
 import { isWithoutBell, targetsWithoutBell } from './withoutBell.ts';
@@ -30,12 +31,15 @@ export type Situation = {
   acceptedFor?: LocalDate;
   /** The targets of the session in progress, if there is one. */
   openTargets: Target[] | null;
+  /** The routine that the user is doing or about to start, whatever the queue has next. */
+  routine?: Routine;
 };
 
 /** In the order in which they are weighed. */
 export type Advice =
   | 'resume'
   | 'done'
+  | 'no_bell_suits'
   | 'nothing_left'
   | 'ease_back'
   | 'run_down'
@@ -53,6 +57,7 @@ export type TodayAction = 'resume' | 'session' | 'full_session' | 'cardio' | 're
 export const ACTIONS_FOR_ADVICE: Record<Advice, { main: TodayAction; alternative: TodayAction }> = {
   resume: { main: 'resume', alternative: 'cardio' },
   done: { main: 'rest', alternative: 'cardio' },
+  no_bell_suits: { main: 'rest', alternative: 'cardio' },
   nothing_left: { main: 'rest', alternative: 'cardio' },
   ease_back: { main: 'session', alternative: 'full_session' },
   run_down: { main: 'rest', alternative: 'session' },
@@ -68,8 +73,8 @@ export type Today = {
   advice: Advice;
   /** The day on which the next session is due, which may be today. */
   dueDate: LocalDate;
-  /** The next day of the program. */
-  day: ProgramDay;
+  /** The next day of the program, or a routine. */
+  day: TrainingDay;
   /** When set, the targets are a bodyweight session, and that day waits. */
   isWithoutBell: boolean;
   /** The session in progress, or else what starting one now would give. */
@@ -81,14 +86,12 @@ export type Today = {
   afterBreak: BreakFromTraining | null;
 };
 
-function adviceFromQueue(
-  { enrollment, profile, lastLiftingDate }: CoachState,
-  date: LocalDate,
-): Advice {
-  if (!enrollment) return 'no_program';
+function adviceFromQueue(coach: CoachState, date: LocalDate): Advice {
+  const { enrollment, profile, lastLiftingDate } = coach;
+  if (!hasSchedule(coach)) return 'no_program';
   if (isTrainingDay(profile, date)) return 'training_day';
   if (lastLiftingDate === addDays(date, -1)) return 'recovery_day';
-  return enrollment.lastSessionDate === null ? 'first_session' : 'rest_day';
+  return enrollment?.lastSessionDate === null ? 'first_session' : 'rest_day';
 }
 
 /** The day that Adapt today changes. Once today's lifting is done, it is the next training day. */
@@ -102,10 +105,10 @@ export function dayToAdapt(
 
 function adaptationInForce(
   { lastLiftingDate }: CoachState,
-  { date, readiness, accepted, acceptedFor = date }: Situation,
+  { date, readiness, accepted, acceptedFor = date, routine }: Situation,
 ): Adaptation {
   if (!accepted) return NO_ADAPTATION;
-  if (lastLiftingDate !== date) return withReadiness(accepted, readiness);
+  if (routine || lastLiftingDate !== date) return withReadiness(accepted, readiness);
   // The next session belongs to another day, of which today's choices and readiness say nothing.
   return acceptedFor > date ? accepted : NO_ADAPTATION;
 }
@@ -122,7 +125,9 @@ function adviceFor(coach: CoachState, situation: Situation, plan: Omit<Today, 'a
   const { date, readiness, openTargets } = situation;
   if (openTargets) return 'resume';
   if (coach.lastLiftingDate === date) return 'done';
-  if (plan.targets.length === 0) return 'nothing_left';
+  if (plan.targets.length === 0) {
+    return prescribe(coach, plan.day).length === 0 ? 'no_bell_suits' : 'nothing_left';
+  }
   if (plan.afterBreak) return 'ease_back';
   if (readiness !== null && readinessBand(readiness) === 'run_down') return 'run_down';
   if (isRebuiltForToday(situation, plan.trims)) return 'adapted';
@@ -131,13 +136,14 @@ function adviceFor(coach: CoachState, situation: Situation, plan: Omit<Today, 'a
 
 /** The one answer to "what should I train today?", for every screen and every text. */
 export function planToday(coach: CoachState, situation: Situation): Today {
-  const { date, openTargets } = situation;
+  const { date, openTargets, routine } = situation;
   const hasLifted = coach.lastLiftingDate === date;
-  const hasNoBell = isWithoutBell(coach, hasLifted ? nextTrainingDate(coach.profile, date) : date);
+  const hasNoBell =
+    !routine && isWithoutBell(coach, hasLifted ? nextTrainingDate(coach.profile, date) : date);
   const afterBreak = openTargets || hasNoBell ? null : breakBefore(coach, date);
   const eased = afterBreak ? withChoice(coach, easeBackChoice(date, afterBreak)) : coach;
 
-  const day = nextDay(eased);
+  const day = routine ? routineDay(routine, coach.profile) : nextDay(eased);
   const planned = hasNoBell ? targetsWithoutBell(coach) : prescribe(eased, day);
   const adaptation = adaptationInForce(coach, situation);
   const targets = openTargets ?? adaptSession(eased, planned, adaptation);

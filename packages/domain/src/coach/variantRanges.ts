@@ -1,12 +1,12 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Range } from '../catalogue/lift.ts';
 import { LIFTS, repStepOf } from '../catalogue/lifts.ts';
-import { rangesIn, type Item } from '../catalogue/programDay.ts';
-import type { Program } from '../catalogue/programs.ts';
+import type { Item } from '../catalogue/programDay.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
-import type { Target } from '../history/session.ts';
+
 import { clamp } from '../numbers.ts';
-import { nextDay } from './queue.ts';
+import { isRoutineDay, rangesOn, type TrainingDay } from '../routines/day.ts';
+import type { PlannedLift } from './offer.ts';
 import type { CoachState } from './state.ts';
 
 const LEAST_REP_STEPS = 2;
@@ -32,32 +32,35 @@ function borrowedRanges(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'
 }
 
 /**
- * A lift that takes another's place borrows its rounds and rest. But it has only one position, so
- * if it already has a ladder in this program, it keeps that one.
+ * A lift that takes another's place borrows its rounds and rest. But it has only one position in a
+ * program, so if it already has a ladder there, it keeps that one.
  */
 export function variantRanges(
   { enrollment, lifts }: CoachState,
-  program: Program,
+  day: TrainingDay,
   replaced: Pick<Item, 'liftId' | 'ranges'>,
   liftId: LiftId,
 ): Ranges {
   if (liftId === replaced.liftId) return replaced.ranges;
-  const isInUse = enrollment?.programId === program.id && liftId in enrollment.firstPerformances;
+  const own = rangesOn(day, liftId);
+  if (isRoutineDay(day)) return own ?? borrowedRanges(liftId, replaced);
+
+  const isInUse =
+    enrollment?.programId === day.program.id && liftId in enrollment.firstPerformances;
   const earlier = isInUse || lifts[liftId]?.undo ? lifts[liftId]?.position.ranges : undefined;
-  return rangesIn(program, liftId) ?? earlier ?? borrowedRanges(liftId, replaced);
+  return own ?? earlier ?? borrowedRanges(liftId, replaced);
 }
 
 /** The ladder that a lift would have in the place that this target holds. */
 export function rangesInPlaceOf(
   coach: CoachState,
-  { programLiftId, ranges }: Target,
+  { day, target: { programLiftId, ranges } }: PlannedLift,
   liftId: LiftId,
 ): Ranges {
-  const { program } = nextDay(coach);
   return variantRanges(
     coach,
-    program,
-    { liftId: programLiftId, ranges: rangesIn(program, programLiftId) ?? ranges },
+    day,
+    { liftId: programLiftId, ranges: rangesOn(day, programLiftId) ?? ranges },
     liftId,
   );
 }

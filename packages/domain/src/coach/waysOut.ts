@@ -45,7 +45,8 @@ function nextVariation(target: Target): Offer['to'] | null {
     : null;
 }
 
-function harderLift(coach: CoachState, target: Target, inUse: LiftId[]): Offer['to'] | null {
+function harderLift(coach: CoachState, planned: PlannedLift, inUse: LiftId[]): Offer['to'] | null {
+  const { target } = planned;
   const loadOf = (liftId: LiftId): number =>
     bellKgOf(target.liftId, target.loadKg) * bellCountOf(liftId);
   const isStrengthShown = (liftId: LiftId): boolean =>
@@ -60,17 +61,18 @@ function harderLift(coach: CoachState, target: Target, inUse: LiftId[]): Offer['
       (!usesBell(harderId) || ownedLoads(harderId, coach.profile).includes(loadOf(harderId))),
   );
   return liftId
-    ? { ...cautiousStart(liftId, loadOf(liftId), rangesInPlaceOf(coach, target, liftId)), liftId }
+    ? { ...cautiousStart(liftId, loadOf(liftId), rangesInPlaceOf(coach, planned, liftId)), liftId }
     : null;
 }
 
 /** More work from the same bell. `inUse` are the lifts that the week has already. */
 export function harderVariantOffer(
   coach: CoachState,
-  target: Target,
+  planned: PlannedLift,
   inUse: LiftId[],
 ): Offer | null {
-  const to = nextVariation(target) ?? harderLift(coach, target, inUse);
+  const { target } = planned;
+  const to = nextVariation(target) ?? harderLift(coach, planned, inUse);
   const isAtItsTop = coach.lifts[target.liftId]?.hasToppedOut && isAtTop(fullPositionOf(target));
   return to && isAtItsTop ? { ...offerBasics(target), kind: 'harder_variant', to } : null;
 }

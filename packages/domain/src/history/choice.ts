@@ -2,6 +2,7 @@ import type { Instant, LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
+import type { Routine } from '../routines/routine.ts';
 import type { Dose } from './session.ts';
 
 export type ChoiceDetails =
@@ -18,6 +19,19 @@ export type ChoiceDetails =
       continuesAtWeek: number | null;
     }
   | { kind: 'skip_day'; enrollmentId: string; dayIndex: number }
+  | {
+      kind: 'save_routine';
+      routine: Routine;
+      /** What an edit started from. With it, only the difference is applied. */
+      previous?: Routine;
+    }
+  | { kind: 'delete_routine'; routineId: string }
+  | {
+      kind: 'schedule_routines';
+      /** They take turns on the training days, in place of any program. */
+      routineIds: string[];
+    }
+  | { kind: 'skip_routine'; routineId: string }
   | { kind: 'move_bell'; liftId: LiftId; loadKg: number }
   | {
       kind: 'take_up_lift';

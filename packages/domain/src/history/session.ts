@@ -3,6 +3,7 @@ import type { Variation } from '../catalogue/harder.ts';
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import type { BodyArea } from '../catalogue/lift.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
+import type { Routine } from '../routines/routine.ts';
 import type { Editable } from './edits.ts';
 
 /** How much of a lift to do. For a timed lift, `reps` is seconds. */
@@ -25,6 +26,8 @@ export type Target = Dose & {
   reducedFrom: { reps: number; rounds: number } | null;
   /** It is never judged, and moves no ladder: a timed test, say, or a lift of a day without a bell. */
   skipsLadder?: true;
+  /** The `programLiftId` of the target with which it takes turns, a round at a time. */
+  pairedWith?: LiftId;
 };
 
 /** Why a session was made smaller than its program day. */
@@ -90,6 +93,8 @@ export type Session = Editable & {
   /** The score at its start. */
   readiness: number | null;
   plan: SessionPlan | null;
+  /** The routine that it follows in place of a plan, as that was then. */
+  routine?: Routine;
   adaptation: Adaptation | null;
   targets: Target[];
   sets: SetLog[];

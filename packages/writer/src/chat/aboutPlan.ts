@@ -5,11 +5,11 @@ import {
   isLighterWeek,
   isTrainingDay,
   LIGHTER_WEEKS,
-  nextDay,
   phaseOf,
   plural,
   positionOf,
   queuedDay,
+  scheduledRoutines,
   spellCount,
   type CoachState,
   type LiftId,
@@ -54,7 +54,7 @@ const LIGHTER_WEEK_RULE = `In a program of ${LIGHTER_WEEKS.minProgramWeeks} week
 export const answerLighterWeek: Answerer = (_question, { coach }) => {
   if (!coach.enrollment) return compose([LIGHTER_WEEK_RULE]);
 
-  const { program, week } = nextDay(coach);
+  const { program, week } = queuedDay(coach.enrollment);
   const { family } = program;
   const coming = countTo(family.weeks).find(each => each >= week && isLighterWeek(family, each));
   return compose([
@@ -67,7 +67,13 @@ export const answerLighterWeek: Answerer = (_question, { coach }) => {
 
 export const answerProgram: Answerer = ({ text }, training) => {
   const { enrollment } = training.coach;
-  if (!enrollment) return compose([describeNextSession(training)]);
+  if (!enrollment) {
+    const names = scheduledRoutines(training.coach).map(({ name }) => `“${name}”`);
+    return compose([
+      names.length > 0 && `Your training days have ${listOf(names)} in place of a program.`,
+      describeNextSession(training),
+    ]);
+  }
   const queued = queuedDay(enrollment);
   const { family } = queued.program;
   const { title, weeks } = family;

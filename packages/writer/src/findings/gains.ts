@@ -83,7 +83,7 @@ export function nextBellOf({ coach }: Training, liftId: LiftId): NextBell | null
   // Shorter rests play no part in earning a bell.
   const stages = ladderStages(liftId, position).filter(({ kind }) => kind !== 'rest');
   const stepsToTop = sum(stages.map(({ steps, climbed }) => steps - climbed));
-  const sessionsAtTop = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, position.loadKg);
+  const sessionsAtTop = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, position);
   const sessionsLeft = sessionsAtTop === 0 ? 0 : stepsToTop + sessionsAtTop;
   return { liftId, position, load: formatLoad(liftId, loadKg, profile.unit), sessionsLeft };
 }

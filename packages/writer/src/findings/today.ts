@@ -1,10 +1,13 @@
 import {
   addDays,
   estimatedSeconds,
+  hasSchedule,
+  isRoutineDay,
   readinessBand,
   roundTo,
   TIRED_PERCENT,
   type ReadinessBand,
+  type TrainingDay,
 } from '@rung/domain';
 import dayjs from 'dayjs';
 import { readinessToday, todaysPlan, type Training } from '../training.ts';
@@ -35,25 +38,27 @@ export function describeReadiness(training: Training): string {
   return `Your readiness is ${score}${because}. ${MEANINGS[readinessBand(score)]}`;
 }
 
+function nameOfDay(trainingDay: TrainingDay): string {
+  if (isRoutineDay(trainingDay)) return `your routine “${trainingDay.name}”`;
+  const { program, week, day, isRetest } = trainingDay;
+  return isRetest
+    ? `the ${program.family.title} retest`
+    : `${program.family.title}, week ${week}, day ${day}`;
+}
+
 export function describeNextSession(training: Training): string {
   const { coach, today } = training;
-  const {
-    advice,
-    dueDate,
-    targets,
-    afterBreak,
-    day: { program, week, day, isRetest },
-  } = todaysPlan(training);
+  const { advice, dueDate, targets, afterBreak, day } = todaysPlan(training);
   if (advice === 'resume') return 'You have a session open, so finish that first.';
-  if (!coach.enrollment) return 'You have no program running, so pick one in Programs.';
+  if (!hasSchedule(coach)) return 'You have no program running, so pick one in Programs.';
+  if (advice === 'no_bell_suits') {
+    return `None of your bells suits ${nameOfDay(day)}, so change it or add a bell.`;
+  }
   if (advice === 'nothing_left') {
     return 'Every lift of your next session loads where it hurts, so today is a rest day.';
   }
 
-  const name = isRetest
-    ? `the ${program.family.title} retest`
-    : `${program.family.title}, week ${week}, day ${day}`;
-  const session = `${name}, about ${spellDuration(estimatedSeconds(targets))}`;
+  const session = `${nameOfDay(day)}, about ${spellDuration(estimatedSeconds(targets))}`;
   if (afterBreak) return `Today is ${session}, made easier after your break.`;
   if (advice === 'run_down') return `Rest today if you can. Next is ${session}.`;
   if (dueDate === today) return `Today is ${session}.`;

@@ -37,6 +37,7 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
       programId,
       dayIndex,
       enrollmentId,
+      routine,
       size: _size,
       note,
       removedLogIds,
@@ -46,6 +47,7 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
     return {
       ...details,
       ...(note !== null && { note }),
+      ...(routine && { routine }),
       ...(removedLogIds && { removedLogIds }),
       ...(editedAt && { editedAt }),
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },

@@ -10,6 +10,7 @@ import {
   type ExerciseId,
   type HealthDay,
   type LiftId,
+  type Routine,
   type SetLog,
   type Target,
 } from '@rung/domain';
@@ -82,6 +83,7 @@ export const sessions = pgTable(
     dayIndex: smallint(),
     /** No foreign key: a session must be saved even if its enrollment has not arrived. */
     enrollmentId: uuid(),
+    routine: jsonb().$type<Routine>(),
     adaptation: jsonb().$type<Adaptation>(),
     targets: jsonb().$type<Target[]>().notNull(),
     note: text(),

@@ -1,6 +1,6 @@
 import {
   adapt,
-  dayInProgress,
+  dayOfSession,
   easierTarget,
   NO_ADAPTATION,
   reduceTarget,
@@ -16,7 +16,8 @@ import { changePrescription, requireOpen } from './open';
 
 /** Null if the lift has no easier variant that suits the session, or the session has that one already. */
 export function easierOption(coach: CoachState, session: Session, target: Target): Target | null {
-  const easier = session.plan && easierTarget(coach, dayInProgress(coach, session.plan), target);
+  const day = dayOfSession(coach, session);
+  const easier = day && easierTarget(coach, day, target);
   if (!easier || targetOf(session, easier.liftId)) return null;
 
   const adaptation = session.adaptation ?? NO_ADAPTATION;

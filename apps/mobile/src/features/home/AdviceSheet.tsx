@@ -2,6 +2,7 @@ import {
   ACTIONS_FOR_ADVICE,
   daysBetween,
   EASY_CARDIO_MINUTES,
+  isRoutineDay,
   isTrainingDay,
   type Today,
   type TodayAction,
@@ -39,6 +40,10 @@ export function AdviceSheet({
   const weighed = useWhatWasWeighed();
   const { main, alternative } = ACTIONS_FOR_ADVICE[advice];
   const facts = { day: nameDay(day), size: describeSize(targets), minutes: EASY_CARDIO_MINUTES };
+  const reason =
+    advice === 'training_day' && isRoutineDay(day)
+      ? t('home.nextRoutine', facts)
+      : t(`home.advice.${advice}.reason`, facts);
 
   function follow(action: TodayAction): void {
     onClose();
@@ -46,11 +51,7 @@ export function AdviceSheet({
   }
 
   return (
-    <Sheet
-      title={t(`home.advice.${advice}.title`, facts)}
-      text={t(`home.advice.${advice}.reason`, facts)}
-      onClose={onClose}
-    >
+    <Sheet title={t(`home.advice.${advice}.title`, facts)} text={reason} onClose={onClose}>
       <View className="flex-row flex-wrap gap-1.5 pb-1">
         {weighed.map(fact => (
           <Tag key={fact} label={fact} />

@@ -1,4 +1,12 @@
-import { getProgram, type CoachState, type LocalDate, type Today } from '@rung/domain';
+import {
+  getProgram,
+  isRoutineDay,
+  scheduledRoutines,
+  type Routine,
+  type CoachState,
+  type LocalDate,
+  type Today,
+} from '@rung/domain';
 import { OnDark, Scrim, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -15,11 +23,21 @@ function titleOf({ advice, day, dueDate }: Today, today: LocalDate): string {
   return dueDate === today && advice !== 'nothing_left' ? nameDay(day) : t('home.titles.rest_day');
 }
 
-function linesFor(
-  plan: Today,
-  { enrollment, completedProgramId }: CoachState,
-  today: LocalDate,
-): [string, string] {
+/** "Strength · Your routine · Then Swing day" */
+function describeRoutine(coach: CoachState, { id }: Routine): string {
+  const [queued, following] = scheduledRoutines(coach);
+  return joinWithDots(
+    t(`profile.goals.${coach.profile.goal}`),
+    t('home.routine'),
+    queued?.id === id && following && t('home.thenRoutine', { name: following.name }),
+  );
+}
+
+function linesFor(plan: Today, coach: CoachState, today: LocalDate): [string, string] {
+  if (isRoutineDay(plan.day)) {
+    return [titleOf(plan, today), describeRoutine(coach, plan.day.routine)];
+  }
+  const { enrollment, completedProgramId } = coach;
   if (!enrollment) {
     const title = completedProgramId
       ? t('home.completed', { title: getProgram(completedProgramId).family.title })

@@ -1,3 +1,4 @@
+import { hasSchedule } from '@rung/domain';
 import { Card, Icon, List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -24,7 +25,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const start = useStartTraining();
   const { top } = useSafeAreaInsets();
-  const { enrollment } = useCoachState();
+  const coach = useCoachState();
   const plan = useTodaysPlan();
   const score = useTraining(({ readiness }) => readiness.score);
   const isSubscriber = useIsSubscriber();
@@ -40,7 +41,7 @@ export function HomeScreen(): ReactNode {
           <TodayCard plan={plan} />
           <OffersRow />
           <UnconfirmedEmailNote />
-          {enrollment && plan.targets.length > 0 && <QueuedLifts plan={plan} />}
+          {hasSchedule(coach) && plan.targets.length > 0 && <QueuedLifts plan={plan} />}
           <Card onPress={() => navigation.navigate('Readiness')}>
             <ReadinessScore
               score={score}

@@ -1,8 +1,11 @@
 import {
   EASY_CARDIO_MINUTES,
+  isRoutineDay,
   MOST_WEEKLY_GROWTH_PERCENT,
+  scheduledRoutines,
   shareOfRepsKept,
   type Today,
+  type TrainingDay,
 } from '@rung/domain';
 import { Button, Section, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +18,11 @@ import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUse
 import { t } from '@/i18n';
 import { nameDay } from '@/i18n/describe';
 
+function describeSkip(day: TrainingDay): string {
+  if (isRoutineDay(day)) return t('home.skip.routine');
+  return day.isRetest ? t('home.skip.retest') : t('home.skip.text');
+}
+
 type QueuedLiftsProps = { plan: Today };
 
 export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProps): ReactNode {
@@ -24,6 +32,7 @@ export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProp
   const { unit } = useProfile();
   const isTraining = useTraining(({ open }) => open !== null);
   const [isSkipping, setIsSkipping] = useState(false);
+  const isOnlyRoutine = scheduledRoutines(coach).length === 1;
 
   return (
     <Section title={isToday ? t('home.todaysLifts') : t('home.nextLifts')}>
@@ -32,7 +41,7 @@ export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProp
         unit={unit}
         onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
       />
-      {day.week === 1 && <LighterBellNote coach={coach} />}
+      {!isRoutineDay(day) && day.week === 1 && <LighterBellNote coach={coach} />}
       {day.isLighter && (
         <Text variant="small" tone="quiet">
           {t('home.lighter')}
@@ -48,13 +57,13 @@ export function QueuedLifts({ plan: { day, dueDate, targets } }: QueuedLiftsProp
           {t('home.easyDay', { minutes: EASY_CARDIO_MINUTES })}
         </Text>
       )}
-      {!isTraining && (
+      {!isTraining && !isOnlyRoutine && (
         <Button label={t('home.skip.open')} variant="link" onPress={() => setIsSkipping(true)} />
       )}
       {isSkipping && (
         <ConfirmSheet
           title={t('home.skip.title', { day: nameDay(day) })}
-          text={day.isRetest ? t('home.skip.retest') : t('home.skip.text')}
+          text={describeSkip(day)}
           confirmLabel={t('home.skip.confirm')}
           onConfirm={skipQueuedDay}
           onClose={() => setIsSkipping(false)}

@@ -1,4 +1,4 @@
-import { LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
+import { hasSchedule, LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -56,9 +56,9 @@ function EaseBack({ daysAway, goLighter }: BreakFromTraining): ReactNode {
   );
 }
 
-function Plan({ plan: { day, dueDate, targets, afterBreak } }: TodayCardProps): ReactNode {
+function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCardProps): ReactNode {
   const navigation = useStackNavigation();
-  const { enrollment } = useCoachState();
+  const coach = useCoachState();
   const start = useStartTraining();
   const date = useToday();
   const loggedSets = useTraining(({ open }) => open?.session.sets.length);
@@ -71,7 +71,7 @@ function Plan({ plan: { day, dueDate, targets, afterBreak } }: TodayCardProps): 
       </>
     );
   }
-  if (!enrollment) {
+  if (!hasSchedule(coach)) {
     return (
       <>
         <Lead title={t('home.pickProgram')} text={t('home.carriesOver')} />
@@ -80,6 +80,14 @@ function Plan({ plan: { day, dueDate, targets, afterBreak } }: TodayCardProps): 
           onPress={() => navigation.navigate('Tabs', { screen: 'Programs' })}
         />
       </>
+    );
+  }
+  if (advice === 'no_bell_suits') {
+    return (
+      <Lead
+        title={t('home.advice.no_bell_suits.title', { day: nameDay(day) })}
+        text={t('home.advice.no_bell_suits.reason')}
+      />
     );
   }
   if (targets.length === 0) {

@@ -1,4 +1,11 @@
-import { formatLoad, LIFTS, type Differences, type LiftDifference, type Unit } from '@rung/domain';
+import {
+  formatLoad,
+  isRoutineDay,
+  LIFTS,
+  type Differences,
+  type LiftDifference,
+  type Unit,
+} from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUserContext';
@@ -35,7 +42,11 @@ export function DifferenceList({
       {nextDay && (
         <Row
           title={t('history.changes.nextSession')}
-          detail={t('history.changes.nowDay', { week: nextDay.week, day: nextDay.day })}
+          detail={
+            isRoutineDay(nextDay)
+              ? nextDay.name
+              : t('history.changes.nowDay', { week: nextDay.week, day: nextDay.day })
+          }
         />
       )}
       {lifts.map(lift => (

@@ -1,4 +1,4 @@
-import { INITIAL_COACH_STATE, nextDay, prescribe, type Profile } from '@rung/domain';
+import { INITIAL_COACH_STATE, nextProgramDay, prescribe, type Profile } from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { TargetList } from '@/features/lifts/TargetList';
@@ -16,7 +16,7 @@ export function PlanPreview({ profile }: PlanPreviewProps): ReactNode {
   const navigation = useStackNavigation();
   const { level, goal, weekdays, unit } = profile;
   const coach = { ...INITIAL_COACH_STATE, profile };
-  const day = nextDay(coach);
+  const day = nextProgramDay(coach);
   const targets = prescribe(coach, day);
 
   return (

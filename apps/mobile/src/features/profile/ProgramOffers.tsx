@@ -1,4 +1,4 @@
-import { nextDay, programForNewAnswers, programForNewDays } from '@rung/domain';
+import { nextProgramDay, programForNewAnswers, programForNewDays } from '@rung/domain';
 import type { ReactNode } from 'react';
 import { continueAs, startProgram } from '@/application/choices';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -15,7 +15,7 @@ export function FrequencyOffer({ onClose }: OfferProps): ReactNode {
   const facts = {
     title: program.family.title,
     days: program.daysPerWeek,
-    week: nextDay(coach).week,
+    week: nextProgramDay(coach).week,
   };
   return (
     <ConfirmSheet

@@ -1,4 +1,4 @@
-import { formatClock, getProgram } from '@rung/domain';
+import { formatClock, getProgram, type Session } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { clockSeconds } from '@/application/session/clock';
@@ -12,8 +12,13 @@ import { FinishButton } from './FinishButton';
 
 type SessionHeaderProps = { open: OpenSession; onPressFinish?: () => void };
 
+function nameSession({ plan, routine }: Session): string {
+  if (routine) return routine.name;
+  return plan ? getProgram(plan.programId).family.title : t('session.free');
+}
+
 function Title({ open }: SessionHeaderProps): ReactNode {
-  const { plan, date } = open.session;
+  const { date } = open.session;
   const today = useToday();
   const seconds = useClock(now => clockSeconds(open, now));
   return (
@@ -25,7 +30,7 @@ function Title({ open }: SessionHeaderProps): ReactNode {
       className="text-center"
     >
       {joinWithDots(
-        plan ? getProgram(plan.programId).family.title : t('session.free'),
+        nameSession(open.session),
         date === today ? formatClock(seconds) : formatDay(date, today),
       )}
     </Text>

@@ -17,6 +17,11 @@ export const home = {
       title: 'Rest',
       reason: 'You have lifted today. You get stronger in the time between sessions.',
     },
+    no_bell_suits: {
+      title: 'No bell suits {{day}}',
+      reason:
+        'None of your bells is a safe start for its lifts. Change the routine, or add a bell in Profile.',
+    },
     nothing_left: {
       title: 'Rest',
       reason: 'Every lift of your next session loads where it hurts. The session will wait.',
@@ -81,6 +86,9 @@ export const home = {
   completed: '{{title}}, complete',
   noProgram: 'No program yet',
   chooseNext: 'Choose what to climb next',
+  routine: 'Your routine',
+  nextRoutine: 'It is your next routine, and today is a day for it. {{size}}.',
+  thenRoutine: 'Then {{name}}',
   todaysLifts: 'Today’s lifts',
   nextLifts: 'Next session’s lifts',
   lighter: 'This week has one round fewer in each lift, so that you recover.',
@@ -90,6 +98,8 @@ export const home = {
   skip: {
     open: 'Skip this session',
     title: 'Skip {{day}}?',
+    routine:
+      'The routine after it comes next, and your targets stay as they are. If you only miss a day, it waits for you.',
     retest: 'This ends the program without its before and after.',
     text: 'It will not come back, and your targets stay as they are. If you only miss a day, the session waits for you.',
     confirm: 'Skip it',
