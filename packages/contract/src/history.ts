@@ -49,6 +49,7 @@ export const MOST_TARGETS = 100;
 
 export const adaptation = z.object({
   painAreas: listUpTo(BODY_AREAS.length, z.enum(BODY_AREAS)).default([]),
+  takesSubstitutes: z.boolean().optional(),
   isTired: z.boolean().default(false),
   minutes: wholeWithin(LIMITS.sessionMinutes).nullable().default(null),
 }) satisfies z.ZodType<Adaptation>;

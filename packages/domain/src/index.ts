@@ -39,6 +39,7 @@ export * from './coach/names.ts';
 export * from './coach/nextProgram.ts';
 export * from './coach/offer.ts';
 export * from './coach/openOffers.ts';
+export * from './coach/pain.ts';
 export * from './coach/position.ts';
 export * from './coach/prescribe.ts';
 export * from './coach/queue.ts';

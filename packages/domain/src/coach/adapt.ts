@@ -7,8 +7,6 @@ import { loadsAnyOf, withSubstitutes } from './pain.ts';
 import { reduceTarget, trimTo } from './reduce.ts';
 import type { CoachState } from './state.ts';
 
-export { isSubstitute, loadsAnyOf } from './pain.ts';
-
 export const NO_ADAPTATION: Adaptation = { painAreas: [], isTired: false, minutes: null };
 
 export const TIRED_PERCENT = 70;
@@ -53,7 +51,7 @@ export function adapt(targets: Target[], { painAreas, isTired, minutes }: Adapta
 export function adaptSession(
   coach: CoachState,
   planned: Target[],
-  adaptation: Adaptation & { takesSubstitutes?: boolean },
+  adaptation: Adaptation,
 ): Target[] {
   const { takesSubstitutes, painAreas } = adaptation;
   return adapt(takesSubstitutes ? withSubstitutes(coach, planned, painAreas) : planned, adaptation);

@@ -6,6 +6,7 @@ import { getProgram } from '../catalogue/programs.ts';
 import { durationOf } from '../history/duration.ts';
 import {
   targetOf,
+  type Adaptation,
   type CardioLog,
   type Session,
   type SessionPlan,
@@ -51,6 +52,7 @@ export type Report = {
   plan: SessionPlan | null;
   routineName: string | null;
   readiness: number | null;
+  adaptation: Adaptation | null;
   setCount: number;
   reps: number;
   volumeKg: number;
@@ -125,6 +127,7 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     plan: session.plan,
     routineName: session.routine?.name ?? null,
     readiness: session.readiness,
+    adaptation: session.adaptation,
     setCount: sets.length,
     reps: sum(sets.map(set => set.reps)),
     volumeKg: volumeOf(sets),

@@ -30,8 +30,14 @@ export type Target = Dose & {
   pairedWith?: LiftId;
 };
 
-/** Why a session was made smaller than its program day. */
-export type Adaptation = { painAreas: BodyArea[]; isTired: boolean; minutes: number | null };
+/** What a session has to allow for. */
+export type Adaptation = {
+  painAreas: BodyArea[];
+  /** Whether safe lifts come in for those that load a sore area. The first release had none. */
+  takesSubstitutes?: boolean;
+  isTired: boolean;
+  minutes: number | null;
+};
 
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];

@@ -22,6 +22,7 @@ export function AdaptScreen(): ReactNode {
   const weekday = useLaterWeekday();
   const earlier = useTraining(state => situationOf(state).accepted ?? NO_ADAPTATION);
   const [adaptation, setAdaptation] = useState<Adaptation>({
+    takesSubstitutes: true,
     ...earlier,
     // Nobody knows yet how they will sleep before a later day.
     isTired: earlier.isTired && !weekday,

@@ -1,5 +1,5 @@
-import { estimatedSeconds, type Adaptation } from '@rung/domain';
-import { Button, Card, Intro, Screen, Stats, Text } from '@rung/ui';
+import { estimatedSeconds, isSubstitute, type Adaptation } from '@rung/domain';
+import { Button, Card, Intro, List, Row, Screen, Stats, Text, Toggle } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { acceptAdaptation, type Rebuilt } from '@/application/adaptation';
 import { Header } from '@/components/Header';
@@ -32,12 +32,15 @@ export function RebuiltSession({
   rebuilt: { adaptation, before, after, text },
   error,
   isRebuilding,
+  onRebuild,
   onBack,
 }: RebuiltSessionProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
   const isRestDay = after.length === 0;
   const { title, action } = wordsFor(isRestDay, useLaterWeekday());
+  const { painAreas, takesSubstitutes = false } = adaptation;
+  const hasDeclined = painAreas.length > 0 && !takesSubstitutes;
 
   const accept = (): void =>
     run(context => {
@@ -63,6 +66,20 @@ export function RebuiltSession({
         />
         <Text variant="small">{text}</Text>
       </Card>
+      {(after.some(isSubstitute) || hasDeclined) && (
+        <List>
+          <Row
+            title={t('coach.adapt.substitutes')}
+            trailing={
+              <Toggle
+                label={t('coach.adapt.substitutes')}
+                isOn={takesSubstitutes}
+                onChange={isOn => onRebuild({ ...adaptation, takesSubstitutes: isOn })}
+              />
+            }
+          />
+        </List>
+      )}
       {error !== null && <RequestBanner error={error} />}
       <RebuiltLifts before={before} after={after} />
     </Screen>
