@@ -114,8 +114,8 @@ function decisionOn({ report }: Step, target: Target): DecidedLift | undefined {
   return report.lifts.filter(isDecided).find(({ liftId }) => liftId === target.liftId);
 }
 
-function describeLift({ liftId, variation, loadKg }: Target): string {
-  const name = nameWithVariation(liftId, variation);
+function describeLift({ liftId, variation, loadKg }: Target, coach: CoachState): string {
+  const name = nameWithVariation(coach, liftId, variation);
   return loadKg > 0 ? `${name}, ${formatLoad(liftId, loadKg, unit)}` : name;
 }
 
@@ -134,10 +134,10 @@ function printSession(step: Step): void {
     const verdict = lift
       ? `${lift.outcome.decision}: ${explainNextTarget(coach, lift, report)}`
       : 'not judged';
-    console.log(`  ${describeLift(target)}, ${dose.join(', ')} -> ${verdict}`);
+    console.log(`  ${describeLift(target, step.coach)}, ${dose.join(', ')} -> ${verdict}`);
   }
   for (const offer of taken) {
-    const { title, reason, action } = explainOffer(offer, unit);
+    const { title, reason, action } = explainOffer(offer, step.coach);
     console.log(`  Offer for ${offer.liftId}: ${title}. ${reason} [${action}]`);
   }
 }
@@ -154,13 +154,13 @@ function printLift(sessions: { step: Step; target: Target }[]): void {
   let heading = '';
   for (const { step, target } of sessions) {
     const lift = decisionOn(step, target);
-    if (describeLift(target) !== heading) {
-      heading = describeLift(target);
+    if (describeLift(target, step.coach) !== heading) {
+      heading = describeLift(target, step.coach);
       process.stdout.write(`\n  Week ${step.day.week}, ${heading}:`);
     }
     if (lift && !target.reducedFrom) process.stdout.write(` ${abbreviate(target, lift)}`);
     for (const offer of step.taken.filter(({ liftId }) => liftId === target.liftId)) {
-      process.stdout.write(` [${explainOffer(offer, unit).action}]`);
+      process.stdout.write(` [${explainOffer(offer, step.coach).action}]`);
     }
   }
   process.stdout.write('\n');

@@ -1,5 +1,5 @@
 import { apiErrors, routes } from '@rung/contract';
-import { analysisOf, EXERCISES, withoutForm } from '@rung/domain';
+import { analysisOf, exerciseOf, withoutForm } from '@rung/domain';
 import { TRACES } from '@test/fakes/traces';
 import { v4 as randomId } from 'uuid';
 import { handle, type Handler } from './handler';
@@ -15,7 +15,7 @@ export const videoHandlers: Handler[] = [
 
   handle(routes.getAnalysis, ({ id }, { user }) => {
     const exerciseId = user.videos.get(id);
-    const movement = exerciseId && EXERCISES[exerciseId].counter;
+    const movement = exerciseId && exerciseOf(exerciseId).counter;
     if (!exerciseId || !movement) throw apiErrors.notFound('video');
     const analysis = analysisOf(exerciseId, TRACES[movement]);
     return isSubscriber(user) ? analysis : withoutForm(analysis);

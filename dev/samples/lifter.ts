@@ -3,7 +3,7 @@ import {
   clamp,
   countTo,
   isComplex,
-  LIFTS,
+  liftOf,
   loggedRoundsOf,
   movementsOf,
   repsAndSeconds,
@@ -41,6 +41,7 @@ const LEVERAGE: Record<Lift['loadClass'], number> = {
   medium: 1,
   heavy: 1.35,
   barbell: 2.2,
+  weight: 1,
   bodyweight: 1,
 };
 
@@ -60,7 +61,7 @@ export function createLifter(
   const abilities = new Map<Lift['pattern'], { strengthKg: number; sessions: number }>();
 
   function freshReps({ liftId, loadKg, variation }: Target, form: number): number {
-    const { pattern, loadClass } = LIFTS[liftId];
+    const { pattern, loadClass } = liftOf(liftId);
     const { strengthKg, sessions } = abilities.get(pattern) ?? {
       strengthKg: USUAL_STRENGTH_KG[level] * (1 + unevenness * (2 * random() - 1)),
       sessions: 0,

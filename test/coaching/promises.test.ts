@@ -206,7 +206,8 @@ describe('true', () => {
     expect(
       saysOfNextSession(
         (reason, lift, next) =>
-          next.liftId !== lift.liftId && !reason.includes(nameInSentence(next.liftId)),
+          next.liftId !== lift.liftId &&
+          !reason.includes(nameInSentence({ ownLifts: {} }, next.liftId)),
       ),
     ).toEqual([]);
   });

@@ -2,7 +2,7 @@ import {
   getProgram,
   INITIAL_COACH_STATE,
   isComplex,
-  LIFTS,
+  liftOf,
   movementsOf,
   nextDay,
   NO_ZONE_TIME,
@@ -74,7 +74,7 @@ export function setsFor(target, { reps = target.reps, effort = 7, loadKg = targe
   const { liftId } = target;
   const sides = sidesOf(liftId);
   const pick = (value, index) => (Array.isArray(value) ? value[index] : value);
-  const count = Array.isArray(reps) ? reps.length : target.rounds * LIFTS[liftId].sides;
+  const count = Array.isArray(reps) ? reps.length : target.rounds * liftOf(liftId).sides;
 
   return Array.from({ length: count }).flatMap((_, index) =>
     movementsOf(liftId).map(exerciseId => ({

@@ -1,11 +1,10 @@
 import {
   BODY_AREAS,
   dayCountOf,
-  EXERCISE_IDS,
   getProgram,
   hasUnstorableCharacters,
   isNoteTooLong,
-  LIFTS,
+  liftOf,
   LIMITS,
   LONGEST_NOTE,
   MODALITIES,
@@ -29,6 +28,7 @@ import {
   dayIndex,
   editable,
   effort,
+  exerciseId,
   id,
   instant,
   liftId,
@@ -36,6 +36,8 @@ import {
   loadKg,
   localDate,
   numberWithin,
+  ownLiftId,
+  plainText,
   programId,
   ranges,
   restS,
@@ -75,14 +77,14 @@ export const target = position.extend({
 export const setLog = editable({
   id,
   liftId,
-  exerciseId: z.enum(EXERCISE_IDS, 'Unknown exercise'),
+  exerciseId,
   round: rounds,
   side: z.enum(SIDES).nullable(),
   method: z.enum(SET_METHODS),
   reps: wholeWithin(LIMITS.reps),
   seconds: wholeWithin(LIMITS.holdSeconds).nullable(),
   loadKg,
-  effort: effort.nullable(),
+  effort: effort.or(z.literal('unrated')).nullable(),
   video: z
     .object({ id, formScores: listUpTo(LIMITS.reps.max, score).nullable() })
     .nullable()
@@ -97,7 +99,7 @@ export const setLog = editable({
     path: ['side'],
     error: 'One-sided lifts have a side, and no others',
   })
-  .refine(set => (set.seconds !== null) === (LIFTS[set.liftId].measure === 'seconds'), {
+  .refine(set => (set.seconds !== null) === (liftOf(set.liftId).measure === 'seconds'), {
     path: ['seconds'],
     error: 'Holds and carries have seconds, and no others',
   }) satisfies z.ZodType<SetLog>;
@@ -142,6 +144,7 @@ export const session = editable({
   adaptation: adaptation.nullable().default(null),
   targets: listUpTo(MOST_TARGETS, target),
   note: note.optional(),
+  importId: id.optional(),
 }).extend({
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
@@ -154,6 +157,10 @@ export const enrollment = entry.extend({
   programId,
   continuesAtWeek: wholeWithin({ min: 1, max: 26 }).nullable(),
 });
+
+export const MAX_LIFT_NAME_LENGTH = 60;
+
+export const ownLiftName = plainText(MAX_LIFT_NAME_LENGTH);
 
 export const choice = z.discriminatedUnion('kind', [
   entry.extend({
@@ -185,6 +192,12 @@ export const choice = z.discriminatedUnion('kind', [
   }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
   entry.extend({ kind: z.literal('note_lift'), liftId, note }),
+  entry.extend({
+    kind: z.literal('save_own_lift'),
+    liftId: ownLiftId,
+    name: ownLiftName,
+    isArchived: z.boolean(),
+  }),
   entry.extend({ kind: z.literal('go_without_bell'), until: localDate.nullable() }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),
 ]) satisfies z.ZodType<Choice>;

@@ -1,4 +1,16 @@
-import { LIFT_IDS, LIMITS, PROGRAMS, type EditTimes, type Format, type Limit } from '@rung/domain';
+import {
+  EXERCISE_IDS,
+  IMPLEMENTS,
+  LIFT_IDS,
+  LIMITS,
+  MEASURES,
+  PATTERNS,
+  PROGRAMS,
+  type EditTimes,
+  type Format,
+  type Limit,
+  type OwnLiftId,
+} from '@rung/domain';
 import { z } from 'zod';
 
 export const numberWithin = ({ min, max }: Limit): z.ZodNumber => z.number().min(min).max(max);
@@ -23,7 +35,21 @@ export const instant = wholeWithin({ min: 0, max: Date.UTC(2200, 0) });
 export const localDate = z.iso
   .date()
   .refine(date => date >= '1969' && date < '2200', 'Expected a date from 1969 to 2199');
-export const liftId = z.enum(LIFT_IDS, 'Unknown lift');
+export const ownLiftId: z.ZodType<OwnLiftId, OwnLiftId> = z.templateLiteral(
+  [
+    'own:',
+    z.enum(PATTERNS),
+    z.enum([':1:', ':2:']),
+    z.enum(MEASURES),
+    ':',
+    z.enum(IMPLEMENTS),
+    ':',
+    z.uuid(),
+  ],
+  'Unknown lift',
+);
+export const liftId = z.union([z.enum(LIFT_IDS), ownLiftId], 'Unknown lift');
+export const exerciseId = z.union([z.enum(EXERCISE_IDS), ownLiftId], 'Unknown exercise');
 export const programId = z.enum(
   PROGRAMS.map(program => program.id),
   'Unknown program',

@@ -1,7 +1,11 @@
-import { EXERCISE_IDS, EXERCISES, type Analysis } from '@rung/domain';
+import { EXERCISE_IDS, EXERCISES, type Analysis, type ExerciseId } from '@rung/domain';
 import { z } from 'zod';
 import type { Route } from './route.ts';
 import { id } from './values.ts';
+
+const COUNTABLE_IDS: ExerciseId[] = EXERCISE_IDS.filter(
+  exerciseId => EXERCISES[exerciseId].counter,
+);
 
 export const MAX_CLIP = { megabytes: 400, seconds: 120 };
 
@@ -29,10 +33,7 @@ export const videoRoutes = {
     takesFile: true,
     input: z.object({
       sessionId: id,
-      exerciseId: z.enum(
-        EXERCISE_IDS.filter(exerciseId => EXERCISES[exerciseId].counter),
-        'Not an exercise that a camera can count',
-      ),
+      exerciseId: z.enum(COUNTABLE_IDS, 'Not an exercise that a camera can count'),
     }),
     reply: z.object({ id }),
   },

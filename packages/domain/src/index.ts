@@ -68,6 +68,8 @@ export * from './history/sets.ts';
 export * from './limits.ts';
 export * from './lists.ts';
 export * from './numbers.ts';
+export * from './ownLifts/kind.ts';
+export * from './ownLifts/ownLift.ts';
 export * from './profile.ts';
 export * from './progress/liftRecord.ts';
 export * from './progress/liftTrend.ts';

@@ -21,20 +21,20 @@ import { compose, listOf } from './words.ts';
 export const PAIN_ADVICE =
   'Stop at once on any sharp pain, and have pain that lasts examined by a doctor or a physiotherapist.';
 
-function namesOfMissing(before: Target[], after: Target[]): string[] {
+function namesOfMissing(coach: CoachState, before: Target[], after: Target[]): string[] {
   return before
     .filter(({ liftId }) => !after.some(target => target.liftId === liftId))
-    .map(({ liftId }) => nameInSentence(liftId));
+    .map(({ liftId }) => nameInSentence(coach, liftId));
 }
 
-function aboutSoreLifts({ targets, trims: { soreLiftIds } }: Today): string {
+function aboutSoreLifts(coach: CoachState, { targets, trims: { soreLiftIds } }: Today): string {
   if (soreLiftIds.length === 0) {
     return 'No lift in this session loads where it hurts, and the warm-up will spare it too.';
   }
   if (targets.length === 0) {
     return 'Every lift in this session loads where it hurts, so make it a rest day. The session will wait.';
   }
-  return `To spare where it hurts, it goes without ${listOf(soreLiftIds.map(nameInSentence))}.`;
+  return `To spare where it hurts, it goes without ${listOf(soreLiftIds.map(liftId => nameInSentence(coach, liftId)))}.`;
 }
 
 function aboutSubstitutes({ targets }: Today): string[] {
@@ -44,8 +44,8 @@ function aboutSubstitutes({ targets }: Today): string[] {
   return count === targets.length ? [safe, 'The planned session will wait for you.'] : [safe];
 }
 
-function aboutTiredness(rested: Today, tired: Today): string[] {
-  const tests = namesOfMissing(rested.targets, tired.targets);
+function aboutTiredness(coach: CoachState, rested: Today, tired: Today): string[] {
+  const tests = namesOfMissing(coach, rested.targets, tired.targets);
   const reps = tired.trims.hasFewerReps
     ? `You are short of recovery, so the sets have about ${TIRED_PERCENT}% of their reps.`
     : 'You are short of recovery, but these sets cannot be made shorter.';
@@ -56,12 +56,17 @@ function roundsIn(targets: Target[]): number {
   return sum(targets.map(({ rounds }) => rounds));
 }
 
-function aboutTime(minutes: number, untimed: Today, { targets, trims }: Today): string[] {
+function aboutTime(
+  coach: CoachState,
+  minutes: number,
+  untimed: Today,
+  { targets, trims }: Today,
+): string[] {
   if (targets.length === 0) return [`Not one round of this session fits in ${minutes} minutes.`];
   if (!trims.isCutToTime) return [`It fits in ${minutes} minutes as it is, with the warm-up.`];
 
   const roundsCut = roundsIn(untimed.targets) - roundsIn(targets);
-  const dropped = namesOfMissing(untimed.targets, targets);
+  const dropped = namesOfMissing(coach, untimed.targets, targets);
   return [
     `To fit ${minutes} minutes with the warm-up, it has ${plural(roundsCut, 'round')} fewer.`,
     dropped.length > 0
@@ -91,9 +96,9 @@ export function adaptNextSession(
   const isAboutPain = painAreas.length > 0;
   const isTraining = painless.targets.length > 0;
   const content = compose([
-    ...(isAboutPain ? [aboutSoreLifts(painless), ...aboutSubstitutes(adapted)] : []),
-    ...(isTraining && isTired ? aboutTiredness(painless, untimed) : []),
-    ...(isTraining && minutes !== null ? aboutTime(minutes, untimed, adapted) : []),
+    ...(isAboutPain ? [aboutSoreLifts(coach, painless), ...aboutSubstitutes(adapted)] : []),
+    ...(isTraining && isTired ? aboutTiredness(coach, painless, untimed) : []),
+    ...(isTraining && minutes !== null ? aboutTime(coach, minutes, untimed, adapted) : []),
     isAboutPain && PAIN_ADVICE,
   ]);
   return {

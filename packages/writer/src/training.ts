@@ -3,7 +3,7 @@ import {
   hasSchedule,
   INITIAL_COACH_STATE,
   isSession,
-  LIFT_IDS,
+  liftIdsIn,
   NO_ADAPTATION,
   planToday,
   previousEffortOn,
@@ -65,7 +65,7 @@ export function liftsIn(reports: Report[]): LiftId[] {
 
 /** The most recently trained come first. */
 export function liftsEverTrained({ recent, coach }: Training): LiftId[] {
-  const withRecords = LIFT_IDS.filter(liftId => coach.records[liftId]);
+  const withRecords = liftIdsIn(coach.records);
   return [...new Set([...liftsIn(recent), ...withRecords])];
 }
 

@@ -4,11 +4,10 @@ import {
   formatAmounts,
   formatDayAndMonth,
   formatDistance,
+  formatEffort,
   formatLoad,
   formatPace,
   formatScheme,
-  isComplex,
-  LIFTS,
   paceOf,
   plural,
   roundTo,
@@ -50,12 +49,6 @@ export function compose(...paragraphs: Part[][]): CoachText {
   };
 }
 
-/** A lift's name inside a sentence. A complex has a proper name, and keeps its capitals. */
-export function nameOf(liftId: LiftId): string {
-  const { name } = LIFTS[liftId];
-  return isComplex(liftId) ? name : name.charAt(0).toLowerCase() + name.slice(1);
-}
-
 const lists = new Intl.ListFormat('en-GB');
 
 export function listOf(items: string[]): string {
@@ -87,6 +80,11 @@ export function formatSet(liftId: LiftId, { amount, loadKg }: BestSet, unit: Uni
 
 export function formatPerformance(liftId: LiftId, performance: Performance, unit: Unit): string {
   return withLoad(liftId, formatAmounts(liftId, performance), performance.loadKg, unit);
+}
+
+/** " at effort 7", or nothing for sets that were not rated. */
+export function atEffort({ effort }: Performance, lead = 'at effort'): string {
+  return effort === null ? '' : ` ${lead} ${formatEffort(effort)}`;
 }
 
 /** "30 minutes for 5 km, at 6:00 per km" */

@@ -12,7 +12,7 @@ import {
   formatScheme,
   formatTiming,
   isRoutineDay,
-  LIFTS,
+  liftOf,
   paceOf,
   type BestSet,
   type CardioLog,
@@ -35,7 +35,7 @@ import { formatDuration, joinWithDots } from './format';
 /** "3 × 8 each side · 16 kg", or "10 × 10 · on the minute · 24 kg" */
 export function describeDose(liftId: LiftId, position: Position, unit: Unit): string {
   const scheme = formatScheme(liftId, position);
-  const isBySide = LIFTS[liftId].sides === 2 && position.ranges.format?.kind !== 'max_reps';
+  const isBySide = liftOf(liftId).sides === 2 && position.ranges.format?.kind !== 'max_reps';
   return joinWithDots(
     isBySide ? t('lift.eachSide', { what: scheme }) : scheme,
     formatTiming(position),
@@ -56,8 +56,8 @@ export function describeWork(liftId: LiftId, { amount, loadKg }: BestSet, unit: 
   return joinWithDots(formatAmount(liftId, amount), loadKg > 0 && formatLoad(liftId, loadKg, unit));
 }
 
-function describeEffort(effort: number | null): string | null {
-  return effort === null ? null : t('lift.effort', { effort: formatEffort(effort) });
+function describeEffort(effort: SetLog['effort']): string | null {
+  return typeof effort === 'number' ? t('lift.effort', { effort: formatEffort(effort) }) : null;
 }
 
 export function describeSet(set: SetLog, unit: Unit): string {

@@ -1,6 +1,7 @@
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import { SECONDS_PER_SET } from '../history/rounds.ts';
 import type { CardioLog, Session, SetLog } from '../history/session.ts';
+import { isRatedSet } from '../history/sets.ts';
 import { mean, sum } from '../numbers.ts';
 import { zoneSecondsOf, zoneWeightedSeconds } from './zones.ts';
 
@@ -25,7 +26,7 @@ export function effortOfCardio({ zoneS, effort }: CardioLog): number | null {
 
 /** A pass through a complex counts once, by its first movement. */
 function isConditioning({ liftId, exerciseId }: SetLog): boolean {
-  const lift = LIFTS[liftId];
+  const lift = liftOf(liftId);
   return lift.pattern === 'complex'
     ? lift.movements[0] === exerciseId
     : lift.pattern === 'ballistic';
@@ -34,7 +35,7 @@ function isConditioning({ liftId, exerciseId }: SetLog): boolean {
 export function conditioningLoadOf({ sets, cardio }: Pick<Session, 'sets' | 'cardio'>): number {
   const lifting = sets
     .filter(isConditioning)
-    .map(set => loadFromEffort(SECONDS_PER_SET, set.effort));
+    .map(set => loadFromEffort(SECONDS_PER_SET, isRatedSet(set) ? set.effort : null));
   return Math.round(sum(lifting) + sum(cardio.map(loadOfCardio)));
 }
 

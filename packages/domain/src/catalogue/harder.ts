@@ -1,7 +1,7 @@
 import type { ByLift } from './byLift.ts';
 import type { LiftId } from './ids.ts';
 import type { Lift } from './lift.ts';
-import { LIFTS, QUICK_LIFTS } from './lifts.ts';
+import { liftOf, QUICK_LIFTS } from './lifts.ts';
 
 /** Ways of doing a lift that make the same bell heavier work. */
 export const VARIATIONS = ['pause', 'slow', 'dead_stop'] as const;
@@ -78,7 +78,7 @@ const SWINGS: ByLift<VariationGuide[]> = {
 
 /** From the easiest to the hardest. */
 export function variationsOf(liftId: LiftId): VariationGuide[] {
-  const { pattern } = LIFTS[liftId];
+  const { pattern } = liftOf(liftId);
   if (pattern === 'ballistic') return SWINGS[liftId] ?? CLEAN_OR_SNATCH;
   if (pattern === 'get-up') return GET_UP;
   if (pattern === 'complex') return COMPLEX;

@@ -73,11 +73,23 @@ const COMPLEX_IDS = [
   'switchback',
   'ridge-line',
   'high-pass',
-  'two-abreast', 'footbridge', 'drawbridge',
+  'two-abreast',
+  'footbridge',
+  'drawbridge',
 ] as const;
 
 export const LIFT_IDS = [...EXERCISE_IDS, ...COMPLEX_IDS] as const;
 
-export type ExerciseId = (typeof EXERCISE_IDS)[number];
+export type CatalogueExerciseId = (typeof EXERCISE_IDS)[number];
 export type ComplexId = (typeof COMPLEX_IDS)[number];
+export type CatalogueLiftId = CatalogueExerciseId | ComplexId;
+
+/** A lift that a user made. See `ownLifts/kind.ts` for what follows the prefix. */
+export type OwnLiftId = `own:${string}`;
+
+export type ExerciseId = CatalogueExerciseId | OwnLiftId;
 export type LiftId = ExerciseId | ComplexId;
+
+export function isOwnLift(liftId: string): liftId is OwnLiftId {
+  return liftId.startsWith('own:');
+}

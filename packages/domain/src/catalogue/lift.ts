@@ -1,8 +1,22 @@
 import type { Level } from '../profile.ts';
-import type { ExerciseId, LiftId } from './ids.ts';
+import type { CatalogueLiftId, ExerciseId } from './ids.ts';
 
-type Pattern =
-  'hinge' | 'ballistic' | 'squat' | 'lunge' | 'push' | 'pull' | 'carry' | 'trunk' | 'get-up';
+/** Only a user's own lift can be `other`. */
+export const PATTERNS = [
+  'hinge',
+  'ballistic',
+  'squat',
+  'lunge',
+  'push',
+  'pull',
+  'carry',
+  'trunk',
+  'get-up',
+  'other',
+] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
+export const MEASURES = ['reps', 'seconds'] as const;
 
 export const BODY_AREAS = [
   'shoulder',
@@ -26,12 +40,13 @@ type LiftBasics = {
   name: string;
   /** The sets in one round: a one-sided lift is done left, then right. */
   sides: 1 | 2;
-  measure: 'reps' | 'seconds';
+  measure: (typeof MEASURES)[number];
   /** For one side, and in a complex for each movement. */
   range: Range;
-  loadClass: BellClass | 'bodyweight' | 'barbell';
+  /** A `weight` is a dumbbell or a machine. */
+  loadClass: BellClass | 'bodyweight' | 'barbell' | 'weight';
   needsPair?: true;
-  easier?: LiftId;
+  easier?: CatalogueLiftId;
 };
 
 export type Exercise = LiftBasics & {
@@ -57,3 +72,7 @@ export type Complex = LiftBasics & {
 
 /** Anything that a program can prescribe. */
 export type Lift = Exercise | Complex;
+
+// A user can rename their own lift, so the name is not among the facts that an id stands for.
+export type ExerciseFacts = Omit<Exercise, 'name'>;
+export type LiftFacts = ExerciseFacts | Omit<Complex, 'name'>;

@@ -1,3 +1,4 @@
+import { factsOfOwnLift } from '../ownLifts/kind.ts';
 import { COMPLEXES } from './complexes.ts';
 import { BALLISTICS } from './exercises/ballistics.ts';
 import { GET_UPS } from './exercises/getUps.ts';
@@ -6,10 +7,17 @@ import { PULLS } from './exercises/pulls.ts';
 import { PUSHES } from './exercises/pushes.ts';
 import { SQUATS_AND_LUNGES } from './exercises/squats.ts';
 import { CARRIES_AND_TRUNK } from './exercises/trunk.ts';
-import type { ComplexId, ExerciseId, LiftId } from './ids.ts';
-import type { Exercise, Lift } from './lift.ts';
+import {
+  isOwnLift,
+  type CatalogueExerciseId,
+  type CatalogueLiftId,
+  type ComplexId,
+  type ExerciseId,
+  type LiftId,
+} from './ids.ts';
+import type { Exercise, ExerciseFacts, Lift, LiftFacts } from './lift.ts';
 
-export const EXERCISES: Record<ExerciseId, Exercise> = {
+export const EXERCISES: Record<CatalogueExerciseId, Exercise> = {
   ...HINGES,
   ...BALLISTICS,
   ...SQUATS_AND_LUNGES,
@@ -19,10 +27,19 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
   ...GET_UPS,
 };
 
-export const LIFTS: Record<LiftId, Lift> = { ...EXERCISES, ...COMPLEXES };
+export const LIFTS: Record<CatalogueLiftId, Lift> = { ...EXERCISES, ...COMPLEXES };
+
+/** Of the catalogue's lifts and the user's own alike. `liftName` gives the name. */
+export function liftOf(liftId: LiftId): LiftFacts {
+  return isOwnLift(liftId) ? factsOfOwnLift(liftId) : LIFTS[liftId];
+}
+
+export function exerciseOf(exerciseId: ExerciseId): ExerciseFacts {
+  return isOwnLift(exerciseId) ? factsOfOwnLift(exerciseId) : EXERCISES[exerciseId];
+}
 
 export function isComplex(liftId: LiftId): liftId is ComplexId {
-  return LIFTS[liftId].pattern === 'complex';
+  return liftId in COMPLEXES;
 }
 
 /** The exercises that one set of the lift is made of. */
@@ -32,13 +49,13 @@ export function movementsOf(liftId: LiftId): [ExerciseId, ...ExerciseId[]] {
 
 /** The lift, then each easier variant in turn. */
 export function variantsOf(liftId: LiftId): LiftId[] {
-  const { easier } = LIFTS[liftId];
+  const { easier } = liftOf(liftId);
   return easier ? [liftId, ...variantsOf(easier)] : [liftId];
 }
 
 /** The rules read a timed lift's seconds as reps, five at a time. */
 export function repStepOf(liftId: LiftId): number {
-  return LIFTS[liftId].measure === 'seconds' ? 5 : 1;
+  return liftOf(liftId).measure === 'seconds' ? 5 : 1;
 }
 
 const SLOW_PATTERNS: Lift['pattern'][] = ['hinge', 'squat', 'lunge', 'push', 'pull'];
@@ -48,5 +65,5 @@ export const QUICK_LIFTS: LiftId[] = ['push-press', 'jerk', 'long-cycle', 'thrus
 
 /** A lift that ends when strength runs out, and not when speed or form does. */
 export function isSlowLift(liftId: LiftId): boolean {
-  return SLOW_PATTERNS.includes(LIFTS[liftId].pattern) && !QUICK_LIFTS.includes(liftId);
+  return SLOW_PATTERNS.includes(liftOf(liftId).pattern) && !QUICK_LIFTS.includes(liftId);
 }

@@ -2,7 +2,7 @@ import type { Level } from '../profile.ts';
 import type { Format } from './format.ts';
 import type { LiftId } from './ids.ts';
 import type { Range } from './lift.ts';
-import { LIFTS } from './lifts.ts';
+import { liftOf } from './lifts.ts';
 
 /** The ladder that a program sets for one lift. */
 export type Ranges = {
@@ -37,7 +37,7 @@ export function ladder({
 }
 
 export function supportRanges(level: Level, liftId: LiftId): Ranges {
-  const { pattern, range } = LIFTS[liftId];
+  const { pattern, range } = liftOf(liftId);
   const reps: FromTo = [range.start, range.top];
   if (level === 'new') return ladder({ rounds: [2, 3], reps, restS: [45, 30] });
 

@@ -20,7 +20,7 @@ export type Checkpoint = {
   rulesVersion: number;
   liftIds: LiftId[];
   before: ReplayState;
-  /** Its records and notes are those of this month alone. */
+  /** Its records, notes and own lifts are those of this month alone. */
   after: CoachState;
   /** Routines are large and seldom change, so a month holds these, and `after` has none. */
   routineChanges: RoutineChange[];
@@ -35,7 +35,14 @@ function liftsTouchedBy(entry: Entry): LiftId[] {
 }
 
 function limitedTo(coach: CoachState, liftIds: LiftId[]): ReplayState {
-  const { records: _records, liftNotes: _liftNotes, routines: _routines, ...state } = coach;
+  const {
+    records: _records,
+    liftNotes,
+    ownLifts: _liftNotes,
+    ownLifts: _ownLifts,
+    routines: _routines,
+    ...state
+  } = coach;
   return { ...state, lifts: pick(state.lifts, liftIds) };
 }
 
@@ -61,8 +68,8 @@ export function extendMonth(
     ...checkpoint.before,
     lifts: { ...checkpoint.before.lifts, ...pick(coach.lifts, newLiftIds) },
   };
-  const { records, liftNotes } = checkpoint.after;
-  const start = { ...limitedTo(coach, liftIds), records, liftNotes, routines: [] };
+  const { records, liftNotes, ownLifts } = checkpoint.after;
+  const start = { ...limitedTo(coach, liftIds), records, liftNotes, ownLifts, routines: [] };
   const { coach: replayed, reports } = replay(start, entries);
   const after = { ...replayed, routines: [] };
   const routineChanges = [
@@ -81,7 +88,7 @@ export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
     rulesVersion: RULES_VERSION,
     liftIds: [],
     before,
-    after: { ...before, records: {}, liftNotes: {}, routines: [] },
+    after: { ...before, records: {}, liftNotes: {}, ownLifts: {}, routines: [] },
     routineChanges: [],
   };
   return extendMonth(empty, coach, entries);
@@ -97,6 +104,7 @@ export function applyCheckpoint(
     lifts: { ...omit(coach.lifts, liftIds), ...after.lifts },
     records: mergeRecords(coach.records, after.records),
     liftNotes: { ...coach.liftNotes, ...after.liftNotes },
+    ownLifts: { ...coach.ownLifts, ...after.ownLifts },
     routines: routineChanges.reduce(routinesAfter, coach.routines),
   };
 }

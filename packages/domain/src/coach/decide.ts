@@ -2,7 +2,7 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { movementsOf } from '../catalogue/lifts.ts';
 import { loggedRoundsOf, repsAskedFor } from '../history/rounds.ts';
 import type { Session, Target } from '../history/session.ts';
-import { amountOf, prescribedSlots, workingLoadOf, type WorkingSet } from '../history/sets.ts';
+import { amountOf, prescribedSlots, workingLoadOf, type RatedSet } from '../history/sets.ts';
 import { sum } from '../numbers.ts';
 import type { Profile } from '../profile.ts';
 import {
@@ -36,7 +36,7 @@ export type Outcome = Judgement &
 type LiftToDecide = {
   session: Session;
   target: Target;
-  sets: WorkingSet[];
+  sets: RatedSet[];
   before: LiftState | undefined;
   profile: Profile;
 };
@@ -51,7 +51,7 @@ function moreCautious(a: Judgement, b: Judgement): Judgement {
 }
 
 /** The load of most sets, if it is one that could be prescribed. A reduced session changes no load. */
-function chosenLoad({ target, profile }: LiftToDecide, prescribedSets: WorkingSet[]): number {
+function chosenLoad({ target, profile }: LiftToDecide, prescribedSets: RatedSet[]): number {
   const usedKg = workingLoadOf(prescribedSets);
   return !target.reducedFrom && canFollowLoad(target, usedKg, profile) ? usedKg : target.loadKg;
 }
@@ -115,7 +115,7 @@ export function decide(lift: LiftToDecide): Outcome | null {
     readiness: session.readiness,
   };
   const movements = movementsOf(target.liftId).map(exerciseId => {
-    const isOfMovement = (set: WorkingSet): boolean => set.exerciseId === exerciseId;
+    const isOfMovement = (set: RatedSet): boolean => set.exerciseId === exerciseId;
     const ofMovement = { ...attempt, sets: sets.filter(isOfMovement) };
     return {
       judgement: judge(ofMovement, exerciseId),

@@ -1,5 +1,5 @@
-import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
-import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { entriesOf, liftIdsIn, type ByLift } from '../catalogue/byLift.ts';
+import type { LiftId } from '../catalogue/ids.ts';
 import type { TrainingDay } from '../routines/day.ts';
 import { scheduledRoutines } from '../routines/schedule.ts';
 import { positionOf } from './currentPosition.ts';
@@ -48,11 +48,13 @@ function hasQueueMoved(before: CoachState, after: CoachState): boolean {
 export function differencesBetween(before: CoachState, after: CoachState): Differences {
   const [was, is] = [dosesOf(before), dosesOf(after)];
   return {
-    lifts: LIFT_IDS.map(liftId => ({
-      liftId,
-      before: was[liftId] ?? null,
-      after: is[liftId] ?? null,
-    })).filter(lift => !isSameDose(lift.before, lift.after)),
+    lifts: liftIdsIn({ ...was, ...is })
+      .map(liftId => ({
+        liftId,
+        before: was[liftId] ?? null,
+        after: is[liftId] ?? null,
+      }))
+      .filter(lift => !isSameDose(lift.before, lift.after)),
     takenBack: entriesOf(before.lifts)
       .filter(([liftId, { undo }]) => undo && !after.lifts[liftId]?.undo)
       .map(([liftId, { position }]) => ({ liftId, loadKg: position.loadKg })),

@@ -1,5 +1,5 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS, variantsOf } from '../catalogue/lifts.ts';
+import { liftOf, variantsOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 import { LIMITS } from '../limits.ts';
 import type { Profile } from '../profile.ts';
@@ -70,7 +70,7 @@ export function wayBack(
   loadKg: number,
 ): Pick<Target, 'liftId' | 'loadKg'> | null {
   const harderId = variantsOf(coach.swaps[programLiftId] ?? programLiftId).find(
-    id => LIFTS[id].easier === liftId,
+    id => liftOf(id).easier === liftId,
   );
   if (!harderId) return null;
 
@@ -79,7 +79,7 @@ export function wayBack(
   if (harderKg === undefined) return null;
 
   const hasShownStrength =
-    LIFTS[liftId].pattern === LIFTS[harderId].pattern && loadKg >= bellKgOf(harderId, harderKg);
+    liftOf(liftId).pattern === liftOf(harderId).pattern && loadKg >= bellKgOf(harderId, harderKg);
   const isSafe = hasShownStrength || !isTooHeavyToStart(harderId, harderKg, coach.profile);
   return isSafe ? { liftId: harderId, loadKg: harderKg } : null;
 }

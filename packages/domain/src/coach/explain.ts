@@ -1,10 +1,11 @@
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftName } from '../ownLifts/ownLift.ts';
 import type { Profile } from '../profile.ts';
 import type { Unit } from '../units.ts';
 import { hasTargetRisen, type Outcome } from './decide.ts';
 import { evidenceFor } from './evidence.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';
 import { spellScheme } from './schemeWording.ts';
+import type { CoachState } from './state.ts';
 import { capitalize, formatLoad } from './wording.ts';
 
 /** What a decision comes to, in the sense that a lifter would give the words. */
@@ -58,8 +59,9 @@ export function explainLift(lift: DecidedLift, report: Report, { unit }: Profile
 export const NOTHING_JUDGED = 'No planned lift was trained, so your targets stay as they are.';
 
 /** The reason for a session's decision, which stays true whatever happens afterwards. */
-export function explainSession(report: Report, { unit }: Profile): string {
+export function explainSession(report: Report, coach: CoachState): string {
+  const { unit } = coach.profile;
   const lift = leadingLift(report);
   if (!lift) return NOTHING_JUDGED;
-  return `${LIFTS[lift.liftId].name}: ${evidenceFor(lift, report)}, so ${describeStep(lift, unit)}.`;
+  return `${liftName(coach, lift.liftId)}: ${evidenceFor(lift, report)}, so ${describeStep(lift, unit)}.`;
 }

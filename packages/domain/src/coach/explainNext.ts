@@ -2,9 +2,9 @@
 
 import { guideToVariation } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS, variantsOf } from '../catalogue/lifts.ts';
+import { variantsOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
-import type { Unit } from '../units.ts';
+import { liftName } from '../ownLifts/ownLift.ts';
 import { streakOf } from './currentPosition.ts';
 import { hasTargetRisen } from './decide.ts';
 import { loadToEarn, wayBack } from './earnedOffers.ts';
@@ -50,7 +50,7 @@ export function explainNextBell(
 export function explainWayBack(coach: CoachState, variant: Target): string | null {
   const harder = wayBack(coach, variant, variant.loadKg);
   if (!harder) return null;
-  const name = nameInSentence(harder.liftId);
+  const name = nameInSentence(coach, harder.liftId);
   const lift = coach.lifts[harder.liftId];
   if (hasShortWayBack(lift)) {
     return `${capitalize(spellCount(SESSIONS_TO_RETURN))} good sessions of it bring ${name} back.`;
@@ -60,7 +60,12 @@ export function explainWayBack(coach: CoachState, variant: Target): string | nul
     : `The top of its ladder leads on to ${name}.`;
 }
 
-function describeNextTarget({ liftId, outcome }: DecidedLift, target: Target, unit: Unit): string {
+function describeNextTarget(
+  { liftId, outcome }: DecidedLift,
+  target: Target,
+  coach: CoachState,
+): string {
+  const { unit } = coach.profile;
   const { prescribed } = outcome;
   const next = fullPositionOf(target);
   const isSameLift = target.liftId === liftId;
@@ -69,7 +74,7 @@ function describeNextTarget({ liftId, outcome }: DecidedLift, target: Target, un
     spellScheme(target.liftId, next) +
     (namesLoad ? ` with ${formatLoad(target.liftId, next.loadKg, unit)}` : '');
 
-  if (!isSameLift) return `${nameInSentence(target.liftId)}, ${dose}`;
+  if (!isSameLift) return `${nameInSentence(coach, target.liftId)}, ${dose}`;
   if (next.variation !== prescribed.variation) {
     return `${dose}, ${guideToVariation(liftId, next.variation)?.name ?? 'done the plain way'}`;
   }
@@ -101,7 +106,7 @@ export function explainNextTarget(coach: CoachState, lift: DecidedLift, report: 
     return sentences(`${evidence}.`, 'Top of the ladder.', nextBell);
   }
 
-  const dose = describeNextTarget(lift, target, coach.profile.unit);
+  const dose = describeNextTarget(lift, target, coach);
   const what = target.reducedFrom
     ? `your target is ${dose}. Next time it goes light, with ${spellScheme(target.liftId, target)}.`
     : `next time is ${dose}.`;
@@ -126,7 +131,7 @@ export function explainWhatIsNext(coach: CoachState, report: Report): string {
   const lift = leadingLift(report);
   if (!lift) return NOTHING_JUDGED;
   return sentences(
-    `${LIFTS[lift.liftId].name}: ${explainNextTarget(coach, lift, report)}`,
+    `${liftName(coach, lift.liftId)}: ${explainNextTarget(coach, lift, report)}`,
     countOtherMovesUp(report, lift),
   );
 }

@@ -1,9 +1,10 @@
 import { guideToVariation } from '../catalogue/harder.ts';
-import { formatWeight, type Unit } from '../units.ts';
+import { formatWeight } from '../units.ts';
 import { EASY_EFFORT, EFFORT_TO_QUALIFY } from './judge.ts';
 import { nameInSentence } from './names.ts';
 import type { Offer, StallRemedy } from './offer.ts';
 import { formatScheme } from './schemeWording.ts';
+import type { CoachState } from './state.ts';
 import { formatLoad } from './wording.ts';
 
 export type OfferWords = { title: string; reason: string; action: string };
@@ -13,7 +14,12 @@ function proofOfTop({ liftId, from: { ranges } }: Offer): string {
   return `You did ${top} at effort ${EFFORT_TO_QUALIFY} or less, twice in a row.`;
 }
 
-function remedyWords({ to }: Offer, remedy: StallRemedy, load: string): Omit<OfferWords, 'title'> {
+function remedyWords(
+  coach: CoachState,
+  { to }: Offer,
+  remedy: StallRemedy,
+  load: string,
+): Omit<OfferWords, 'title'> {
   const scheme = formatScheme(to.liftId, to);
   const words: Record<StallRemedy, [reason: string, action: string]> = {
     next_step: [
@@ -33,14 +39,15 @@ function remedyWords({ to }: Offer, remedy: StallRemedy, load: string): Omit<Off
     lighter_bell: [`You would build up again from ${scheme} with ${load}.`, `Move to ${load}`],
     other_lift: [
       `A change of lift trains the same pattern afresh. You would start at ${scheme} with ${load}.`,
-      `Switch to ${nameInSentence(to.liftId)}`,
+      `Switch to ${nameInSentence(coach, to.liftId)}`,
     ],
   };
   const [reason, action] = words[remedy];
   return { reason, action };
 }
 
-export function explainOffer(offer: Offer, unit: Unit): OfferWords {
+export function explainOffer(offer: Offer, coach: CoachState): OfferWords {
+  const { unit } = coach.profile;
   const { to } = offer;
   const load = formatLoad(to.liftId, to.loadKg, unit);
   const scheme = formatScheme(to.liftId, to);
@@ -67,8 +74,8 @@ export function explainOffer(offer: Offer, unit: Unit): OfferWords {
       };
     case 'harder_lift':
       return {
-        title: `Ready for ${nameInSentence(to.liftId)}`,
-        reason: `Your sessions of ${nameInSentence(offer.liftId)} went well. ${start}${withLoad}.`,
+        title: `Ready for ${nameInSentence(coach, to.liftId)}`,
+        reason: `Your sessions of ${nameInSentence(coach, offer.liftId)} went well. ${start}${withLoad}.`,
         action: 'Take it up',
       };
     case 'harder_variant': {
@@ -80,7 +87,7 @@ export function explainOffer(offer: Offer, unit: Unit): OfferWords {
             action: 'Make it harder',
           }
         : {
-            title: `Move on to ${nameInSentence(to.liftId)}`,
+            title: `Move on to ${nameInSentence(coach, to.liftId)}`,
             reason: `It is the next step up with what you have. ${start}${withLoad}.`,
             action: 'Take it up',
           };
@@ -96,7 +103,7 @@ export function explainOffer(offer: Offer, unit: Unit): OfferWords {
     case 'stalled':
       return {
         title: `Stuck at ${formatScheme(offer.liftId, offer.from)}`,
-        ...remedyWords(offer, offer.remedy, load),
+        ...remedyWords(coach, offer, offer.remedy, load),
       };
   }
 }

@@ -1,7 +1,7 @@
 import type { ExerciseId } from '../catalogue/ids.ts';
 import { loggedRoundsOf, repsAskedFor } from '../history/rounds.ts';
 import type { Target } from '../history/session.ts';
-import { amountOf, sidesOf, type Slot, type WorkingSet } from '../history/sets.ts';
+import { amountOf, sidesOf, type Slot, type RatedSet } from '../history/sets.ts';
 import { LIMITS } from '../limits.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
@@ -41,7 +41,7 @@ export type Attempt = {
   target: Target;
   slots: Slot[];
   /** What was logged in those slots. Extra sets decide nothing. */
-  sets: WorkingSet[];
+  sets: RatedSet[];
   /** The load that the sets are held to. */
   loadKg: number;
   previous: { wasMaximal: boolean; wasShort: boolean } | undefined;
@@ -63,13 +63,13 @@ export function isMaximal(effort: number): boolean {
   return effort >= MAXIMAL_EFFORT;
 }
 
-function meanEffort(sets: WorkingSet[]): number {
+function meanEffort(sets: RatedSet[]): number {
   return mean(sets.map(set => set.effort)) ?? 0;
 }
 
 type Round = { done: number; asked: number; effort: number };
 
-function askedOf(target: Target, { round, exerciseId }: WorkingSet): number {
+function askedOf(target: Target, { round, exerciseId }: RatedSet): number {
   return repsAskedFor(target, round, exerciseId);
 }
 
@@ -141,7 +141,7 @@ export function judge(attempt: Attempt, exerciseId: ExerciseId): Judgement {
 }
 
 /** Whether the attempt counts toward a heavier bell. Extra sets that felt easy enough can help. */
-export function qualifies({ target, sets, loadKg }: Attempt, extraSets: WorkingSet[]): boolean {
+export function qualifies({ target, sets, loadKg }: Attempt, extraSets: RatedSet[]): boolean {
   if (meanEffort(sets) > EFFORT_TO_QUALIFY) return false;
 
   const top = { ...target, reps: target.ranges.reps.top, rounds: target.ranges.rounds.top };

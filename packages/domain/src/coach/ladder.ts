@@ -1,5 +1,5 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { isSlowLift, LIFTS, repStepOf } from '../catalogue/lifts.ts';
+import { isSlowLift, liftOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
 import { lighterLoad } from './loads.ts';
@@ -27,7 +27,7 @@ const MOST_STRENGTH_REPS = 10;
 
 /** A few reps past the top, but never so many that strength work turns into something else. */
 export function mostReps(liftId: LiftId, { reps: { top }, format }: Ranges): number {
-  const { pattern, measure } = LIFTS[liftId];
+  const { pattern, measure } = liftOf(liftId);
   if (format || pattern === 'complex' || pattern === 'get-up' || measure === 'seconds') return top;
   const isStrengthWork = isSlowLift(liftId) && top <= MOST_STRENGTH_REPS;
   return isStrengthWork ? Math.min(top + EXTRA_REPS, MOST_STRENGTH_REPS) : top + EXTRA_REPS;
@@ -86,7 +86,7 @@ export function stepDown(
   if (lighterLoad(liftId, position.loadKg, profile) !== null) {
     return { change: 'lighter_load', next: position };
   }
-  if (LIFTS[liftId].easier) return { change: 'easier_variant', next: position };
+  if (liftOf(liftId).easier) return { change: 'easier_variant', next: position };
   if (!isAtFloor) return { change: 'fewer_reps', next: { ...position, reps: floor } };
   if (position.rounds === 1) return { change: 'none', next: position };
   return { change: 'fewer_rounds', next: { ...position, rounds: position.rounds - 1 } };
@@ -110,7 +110,7 @@ export function ladderStages(
 
   return [
     stage(
-      LIFTS[liftId].measure,
+      liftOf(liftId).measure,
       ranges.reps.top - ranges.reps.start,
       ranges.reps.top - reps,
       repStepOf(liftId),

@@ -1,6 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import type { BellClass } from '../catalogue/lift.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import type { BellClass, Lift } from '../catalogue/lift.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 import { isWithin, LIMITS } from '../limits.ts';
 import type { Level, Profile } from '../profile.ts';
@@ -28,6 +28,7 @@ const FORGIVING_LIFTS: LiftId[] = [
 const FORGIVING_LIMIT_KG = 24;
 
 const EMPTY_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
+const LIGHTEST_WEIGHT: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const LEG_PLATE_STEP: Record<Unit, number> = { kg: 5, lb: 10 };
 const ARM_PLATE_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
 
@@ -37,12 +38,26 @@ const SMALLEST_PLATE_PAIR: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const BARBELL_SHARE_FOLLOWED = { min: 0.5, max: 1.25 };
 
 export function bellCountOf(liftId: LiftId): number {
-  return LIFTS[liftId].needsPair ? 2 : 1;
+  return liftOf(liftId).needsPair ? 2 : 1;
+}
+
+/** A barbell, a dumbbell or a machine, whose load goes up in even steps. */
+export function usesPlates(liftId: LiftId): boolean {
+  const { loadClass } = liftOf(liftId);
+  return loadClass === 'barbell' || loadClass === 'weight';
+}
+
+function isBellClass(loadClass: Lift['loadClass']): loadClass is BellClass {
+  return loadClass in GUIDE_KG;
 }
 
 export function usesBell(liftId: LiftId): boolean {
-  const { loadClass } = LIFTS[liftId];
-  return loadClass !== 'bodyweight' && loadClass !== 'barbell';
+  return isBellClass(liftOf(liftId).loadClass);
+}
+
+/** In the given unit, for a lift that uses plates. */
+function lightestWeight(liftId: LiftId, unit: Unit): number {
+  return liftOf(liftId).loadClass === 'barbell' ? EMPTY_BAR[unit] : LIGHTEST_WEIGHT[unit];
 }
 
 /** The loads that the user's bells make for this lift, lightest first. A pair counts as its total. */
@@ -57,22 +72,24 @@ export function ownedLoads(liftId: LiftId, { bellsKg }: Profile): number[] {
 }
 
 function plateChange(liftId: LiftId, loadKg: number, direction: 1 | -1, unit: Unit): number | null {
-  const { pattern } = LIFTS[liftId];
+  const { pattern } = liftOf(liftId);
   const step = pattern === 'squat' || pattern === 'hinge' ? LEG_PLATE_STEP : ARM_PLATE_STEP;
   const plates = SMALLEST_PLATE_PAIR[unit];
   const weight = Math.round((fromKg(loadKg, unit) + direction * step[unit]) / plates) * plates;
   const isPossible =
-    direction === 1 ? toKg(weight, unit) <= LIMITS.loadKg.max : weight >= EMPTY_BAR[unit];
+    direction === 1
+      ? toKg(weight, unit) <= LIMITS.loadKg.max
+      : weight >= lightestWeight(liftId, unit);
   return isPossible ? toKg(weight, unit) : null;
 }
 
 export function heavierLoad(liftId: LiftId, loadKg: number, profile: Profile): number | null {
-  if (LIFTS[liftId].loadClass === 'barbell') return plateChange(liftId, loadKg, 1, profile.unit);
+  if (usesPlates(liftId)) return plateChange(liftId, loadKg, 1, profile.unit);
   return ownedLoads(liftId, profile).find(kg => kg > loadKg) ?? null;
 }
 
 export function lighterLoad(liftId: LiftId, loadKg: number, profile: Profile): number | null {
-  if (LIFTS[liftId].loadClass === 'barbell') return plateChange(liftId, loadKg, -1, profile.unit);
+  if (usesPlates(liftId)) return plateChange(liftId, loadKg, -1, profile.unit);
   return ownedLoads(liftId, profile).findLast(kg => kg < loadKg) ?? null;
 }
 
@@ -82,7 +99,7 @@ export function canFollowLoad(
   usedKg: number,
   profile: Profile,
 ): boolean {
-  if (LIFTS[liftId].loadClass === 'barbell') {
+  if (usesPlates(liftId)) {
     return isWithin(usedKg / loadKg, BARBELL_SHARE_FOLLOWED);
   }
   return ownedLoads(liftId, profile).includes(usedKg);
@@ -104,7 +121,7 @@ function knownBellFor(
   { knownBellsKg }: Profile,
 ): number | undefined {
   const { press, squat, swing } = knownBellsKg;
-  const { pattern } = LIFTS[liftId];
+  const { pattern } = liftOf(liftId);
   const scaled = (kg: number | undefined, from: BellClass): number | undefined =>
     kg && kg * Math.min(1, GUIDE_KG[loadClass].advanced / GUIDE_KG[from].advanced);
 
@@ -119,22 +136,22 @@ function knownBellFor(
 function guideBell(liftId: LiftId, loadClass: BellClass, profile: Profile): number {
   const usualKg = GUIDE_KG[loadClass][profile.level];
   const knownKg = knownBellFor(liftId, loadClass, profile) ?? usualKg;
-  return LIFTS[liftId].needsPair ? Math.min(usualKg, knownKg) : knownKg;
+  return liftOf(liftId).needsPair ? Math.min(usualKg, knownKg) : knownKg;
 }
 
 /** Null when the user has nothing to do the lift with, such as no pair. */
 export function startingLoad(liftId: LiftId, profile: Profile): number | null {
-  const { loadClass } = LIFTS[liftId];
+  const { loadClass } = liftOf(liftId);
   if (loadClass === 'bodyweight') return 0;
-  if (loadClass === 'barbell') return toKg(EMPTY_BAR[profile.unit], profile.unit);
+  if (!isBellClass(loadClass)) return toKg(lightestWeight(liftId, profile.unit), profile.unit);
   const loads = ownedLoads(liftId, profile);
   const guideKg = guideBell(liftId, loadClass, profile);
   return loads.findLast(kg => isAtMost(liftId, kg, guideKg)) ?? loads[0] ?? null;
 }
 
 export function isTooHeavyToStart(liftId: LiftId, loadKg: number, profile: Profile): boolean {
-  const { loadClass } = LIFTS[liftId];
-  if (loadClass === 'bodyweight' || loadClass === 'barbell') return false;
+  const { loadClass } = liftOf(liftId);
+  if (!isBellClass(loadClass)) return false;
   const isForgiving = FORGIVING_LIFTS.includes(liftId);
   const limitKg = Math.max(
     1.5 * GUIDE_KG[loadClass][profile.level],

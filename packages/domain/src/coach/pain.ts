@@ -1,6 +1,6 @@
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import type { BodyArea, Exercise } from '../catalogue/lift.ts';
-import { EXERCISES, LIFTS, movementsOf } from '../catalogue/lifts.ts';
+import { exerciseOf, liftOf, movementsOf } from '../catalogue/lifts.ts';
 import { supportRanges } from '../catalogue/ranges.ts';
 import type { Target } from '../history/session.ts';
 import { positionOn } from './currentPosition.ts';
@@ -18,6 +18,7 @@ const SUBSTITUTES: Record<Exercise['pattern'], ExerciseId[]> = {
   carry: ['side-plank', 'plank', 'dead-bug'],
   trunk: ['plank', 'dead-bug'],
   'get-up': ['side-plank', 'plank', 'dead-bug'],
+  other: [],
 };
 
 /** One gentle lift of each pattern, for a lift whose whole pattern hurts. */
@@ -33,7 +34,7 @@ const GENTLE_LIFTS: ExerciseId[] = [
 const MOST_EFFORT = 7;
 
 export function loadsAnyOf(liftId: LiftId, areas: BodyArea[]): boolean {
-  return movementsOf(liftId).some(id => EXERCISES[id].areas.some(area => areas.includes(area)));
+  return movementsOf(liftId).some(id => exerciseOf(id).areas.some(area => areas.includes(area)));
 }
 
 export function isSubstitute({ liftId, programLiftId, skipsLadder }: Target): boolean {
@@ -57,14 +58,14 @@ function substituteTarget(coach: CoachState, replaced: Target, liftId: LiftId): 
 }
 
 function similarLifts({ liftId }: Target): LiftId[] {
-  return movementsOf(liftId).flatMap(id => SUBSTITUTES[EXERCISES[id].pattern]);
+  return movementsOf(liftId).flatMap(id => SUBSTITUTES[exerciseOf(id).pattern]);
 }
 
 function liftsOfMissingPatterns(session: Target[], painAreas: BodyArea[]): LiftId[] {
   const patterns = session
     .filter(({ liftId }) => !loadsAnyOf(liftId, painAreas))
-    .map(({ liftId }) => LIFTS[liftId].pattern);
-  return GENTLE_LIFTS.filter(liftId => !patterns.includes(LIFTS[liftId].pattern));
+    .map(({ liftId }) => liftOf(liftId).pattern);
+  return GENTLE_LIFTS.filter(liftId => !patterns.includes(liftOf(liftId).pattern));
 }
 
 /** Replaces the lifts that load a sore area. One that has no safe substitute stays in the list. */

@@ -1,5 +1,5 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Dose, Target } from '../history/session.ts';
 import type { TrainingDay } from '../routines/day.ts';
@@ -33,7 +33,7 @@ export function offPlanDose(coach: CoachState, liftId: LiftId): Omit<Dose, 'roun
   const last = coach.records[liftId]?.recent.at(-1);
   return {
     loadKg: position?.loadKg ?? last?.loadKg ?? startingLoad(liftId, coach.profile) ?? 0,
-    reps: position?.reps ?? last?.best.amount ?? LIFTS[liftId].range.start,
+    reps: position?.reps ?? last?.best.amount ?? liftOf(liftId).range.start,
     restS: OFF_PLAN_REST_S,
   };
 }

@@ -2,6 +2,7 @@ import type { ByLift } from '../catalogue/byLift.ts';
 import type { Choice, ChoiceDetails } from '../history/choice.ts';
 import { inHistoryOrder, isChoice, isReplayed, type Entry } from '../history/entry.ts';
 import { isEmptySession } from '../history/session.ts';
+import { ownLiftsIn } from '../ownLifts/ownLift.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
 import { mergeRecords, recordOf, type LiftRecord } from '../progress/liftRecord.ts';
 import { isRoutineChange, routinesAfter } from '../routines/saved.ts';
@@ -45,7 +46,8 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
   const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
   const liftNotes = { ...start.liftNotes, ...liftNotesIn(ordered) };
   const routines = ordered.filter(isRoutineChange).reduce(routinesAfter, start.routines);
-  return { coach: { ...state, lastEntryAt, records, liftNotes, routines }, reports };
+  const ownLifts = { ...start.ownLifts, ...ownLiftsIn(ordered) };
+  return { coach: { ...state, lastEntryAt, records, liftNotes, ownLifts, routines }, reports };
 }
 
 /** The coach as it would be if the user made this choice now. */

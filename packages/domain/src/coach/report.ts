@@ -10,9 +10,10 @@ import {
   type CardioLog,
   type Session,
   type SessionPlan,
+  type SetLog,
   type Target,
 } from '../history/session.ts';
-import { isWorkingSet, volumeOf, type WorkingSet } from '../history/sets.ts';
+import { isRatedSet, isWorkingSet, volumeOf } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 import { compare, performanceOf, type Performance } from '../progress/performance.ts';
@@ -69,11 +70,12 @@ function reportLift(
   coach: ReplayState,
   session: Session,
   liftId: LiftId,
-  sets: WorkingSet[],
+  workingSets: SetLog[],
 ): LiftReport {
   const target = targetOf(session, liftId);
-  const performance = performanceOf(sets, session.date, target);
-  if (!target) return { liftId, performance, outcome: null };
+  const performance = performanceOf(workingSets, session.date, target);
+  const sets = workingSets.filter(isRatedSet);
+  if (!target || sets.length === 0) return { liftId, performance, outcome: null };
 
   // A break ends every run of sessions in a row.
   const stored = stateOn(coach.lifts[liftId], target.ranges);
@@ -131,7 +133,7 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     setCount: sets.length,
     reps: sum(sets.map(set => set.reps)),
     volumeKg: volumeOf(sets),
-    effort: mean([...workingSets.map(set => set.effort), ...cardioEfforts]),
+    effort: mean([...sets.filter(isRatedSet).map(set => set.effort), ...cardioEfforts]),
     conditioningLoad: conditioningLoadOf(session),
     decision: sessionDecision(lifts),
     lifts,

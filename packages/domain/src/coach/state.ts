@@ -1,6 +1,7 @@
 import { daysBetween, type Instant, type LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
+import type { OwnLifts } from '../ownLifts/ownLift.ts';
 import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
@@ -60,6 +61,7 @@ export type ReplayState = {
 export type CoachState = ReplayState & {
   records: ByLift<LiftRecord>;
   liftNotes: ByLift<string>;
+  ownLifts: OwnLifts;
   /** Each session carries its own copy of its routine, so no decision rests on these. */
   routines: Routine[];
 };
@@ -76,6 +78,7 @@ export const INITIAL_COACH_STATE: CoachState = {
   withoutBellUntil: null,
   records: {},
   liftNotes: {},
+  ownLifts: {},
   lastRated: null,
   lastSessionDate: null,
   lastLiftingDate: null,

@@ -1,6 +1,6 @@
 import { NOT_FOR_BEGINNERS } from '../catalogue/harder.ts';
 import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import type { Target } from '../history/session.ts';
 import { LEVELS } from '../profile.ts';
@@ -13,13 +13,13 @@ import { replacementFor } from './targets.ts';
 
 function hasBarbell(day: TrainingDay): boolean {
   return isRoutineDay(day)
-    ? day.items.some(({ liftId }) => LIFTS[liftId].loadClass === 'barbell')
+    ? day.items.some(({ liftId }) => liftOf(liftId).loadClass === 'barbell')
     : day.program.family.equipment === 'kb_barbell';
 }
 
 /** Whether Rung would teach this lift to this user, with the equipment that they train with. */
 export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
-  const lift = LIFTS[liftId];
+  const lift = liftOf(liftId);
   const { level } = coach.profile;
   if (lift.loadClass === 'barbell') return daysInUse(coach).some(hasBarbell);
   if (lift.pattern === 'complex') return LEVELS.indexOf(lift.level) <= LEVELS.indexOf(level);
@@ -29,7 +29,7 @@ export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
 /** The other lifts of a target's pattern. None is heavier, unless the user trains it heavier already. */
 export function swapOptions(coach: CoachState, day: TrainingDay, target: Target): Target[] {
   return LIFT_IDS.filter(
-    liftId => liftId !== target.liftId && LIFTS[liftId].pattern === LIFTS[target.liftId].pattern,
+    liftId => liftId !== target.liftId && liftOf(liftId).pattern === liftOf(target.liftId).pattern,
   )
     .filter(liftId => liftId === target.programLiftId || suitsUser(coach, liftId))
     .flatMap(liftId => {

@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Target } from '../history/session.ts';
 import { timedBestOf } from '../progress/liftRecord.ts';
@@ -49,7 +49,7 @@ function testTarget(
   const { seconds } = ranges.format;
   const best = timedBestOf(coach.records[liftId], loadKg, seconds);
   const reps = Math.ceil(
-    best ? best.reps / LIFTS[liftId].sides : (TEST_REPS_A_MINUTE * seconds) / 60,
+    best ? best.reps / liftOf(liftId).sides : (TEST_REPS_A_MINUTE * seconds) / 60,
   );
   return {
     ...startPosition(loadKg, ranges),
@@ -77,7 +77,7 @@ export function targetFor(
       ? positionInRoutine(coach, liftId, ranges, limit)
       : positionOn(coach, liftId, ranges, limit);
   if (!position) {
-    const { easier } = LIFTS[liftId];
+    const { easier } = liftOf(liftId);
     return easier
       ? targetFor(coach, day, item, easier, limitForVariant(coach, liftId, limit))
       : null;
@@ -131,6 +131,6 @@ export function replacementFor(
 
 /** What a target becomes if the user asks for its easier variant today. */
 export function easierTarget(coach: CoachState, day: TrainingDay, target: Target): Target | null {
-  const { easier } = LIFTS[target.liftId];
+  const { easier } = liftOf(target.liftId);
   return easier ? replacementFor(coach, day, target, easier, Infinity) : null;
 }

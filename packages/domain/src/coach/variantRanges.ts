@@ -1,6 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Range } from '../catalogue/lift.ts';
-import { LIFTS, repStepOf } from '../catalogue/lifts.ts';
+import { liftOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 
@@ -14,14 +14,14 @@ const LEAST_REP_STEPS = 2;
 /** A round of a one-sided lift takes longer, so it gets fewer of them. */
 function roundsFor(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): Range {
   const { rounds, format } = replaced.ranges;
-  if (LIFTS[liftId].sides <= LIFTS[replaced.liftId].sides) return rounds;
+  if (liftOf(liftId).sides <= liftOf(replaced.liftId).sides) return rounds;
   const top = Math.max(2, format ? Math.floor(rounds.top / 2) : rounds.top - 1);
   return { start: Math.min(rounds.start, top), top };
 }
 
 function borrowedRanges(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): Ranges {
   const { restS, reps, format } = replaced.ranges;
-  const { start, top } = LIFTS[liftId].range;
+  const { start, top } = liftOf(liftId).range;
   return {
     reps: { start, top: clamp(reps.top, start + LEAST_REP_STEPS * repStepOf(liftId), top) },
     rounds: roundsFor(liftId, replaced),

@@ -1,6 +1,6 @@
 import { compareVariations, HARDER_LIFTS, variationsOf } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS, repStepOf } from '../catalogue/lifts.ts';
+import { liftOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 import { placeLastHeld } from './currentPosition.ts';
 import { stepUp } from './ladder.ts';
@@ -50,7 +50,7 @@ function harderLift(coach: CoachState, planned: PlannedLift, inUse: LiftId[]): O
   const loadOf = (liftId: LiftId): number =>
     bellKgOf(target.liftId, target.loadKg) * bellCountOf(liftId);
   const isStrengthShown = (liftId: LiftId): boolean =>
-    LIFTS[liftId].pattern === LIFTS[target.liftId].pattern ||
+    liftOf(liftId).pattern === liftOf(target.liftId).pattern ||
     !isTooHeavyToStart(liftId, loadOf(liftId), coach.profile);
   const liftId = HARDER_LIFTS[target.liftId]?.find(
     harderId =>

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { LocalDate } from '../calendar.ts';
 import { distanceUnitOf, METRES_IN, type Pace } from '../cardio/pace.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import type { Modality } from '../history/session.ts';
 import { roundTo } from '../numbers.ts';
 import { formatWeight, fromKg, type RoadUnit, type Unit } from '../units.ts';
@@ -23,7 +23,7 @@ export function capitalize(text: string): string {
 }
 
 export function isTimed(liftId: LiftId): boolean {
-  return LIFTS[liftId].measure === 'seconds';
+  return liftOf(liftId).measure === 'seconds';
 }
 
 /** "8 reps" or "30 s". */
@@ -33,7 +33,7 @@ export function formatAmount(liftId: LiftId, amount: number): string {
 
 /** "16 kg", or "2 × 16 kg" for a pair. */
 export function formatLoad(liftId: LiftId, loadKg: number, unit: Unit): string {
-  return LIFTS[liftId].needsPair
+  return liftOf(liftId).needsPair
     ? `2 × ${formatWeight(loadKg / 2, unit)}`
     : formatWeight(loadKg, unit);
 }

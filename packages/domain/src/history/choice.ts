@@ -1,6 +1,7 @@
 import type { Instant, LocalDate } from '../calendar.ts';
-import type { LiftId } from '../catalogue/ids.ts';
+import type { LiftId, OwnLiftId } from '../catalogue/ids.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
+import type { OwnLift } from '../ownLifts/ownLift.ts';
 import type { Profile } from '../profile.ts';
 import type { Routine } from '../routines/routine.ts';
 import type { Dose } from './session.ts';
@@ -51,6 +52,7 @@ export type ChoiceDetails =
       earnedWith?: LiftId;
     }
   | { kind: 'undo_lift_change'; liftId: LiftId }
+  | ({ kind: 'save_own_lift'; liftId: OwnLiftId } & OwnLift)
   | { kind: 'go_without_bell'; /** Null when the user has a bell again. */ until: LocalDate | null }
   | { kind: 'note_lift'; liftId: LiftId; /** Empty to remove it. */ note: string }
   | { kind: 'see_paywall' }

@@ -2,7 +2,7 @@
 
 import { COMPLEXES } from '../catalogue/complexes.ts';
 import type { ExerciseId } from '../catalogue/ids.ts';
-import { isComplex, LIFTS, movementsOf } from '../catalogue/lifts.ts';
+import { isComplex, liftOf, movementsOf } from '../catalogue/lifts.ts';
 import { countTo } from '../lists.ts';
 import { sum } from '../numbers.ts';
 import type { Dose, Target } from './session.ts';
@@ -35,7 +35,7 @@ export function repsAskedFor(target: Scheme, round: number, exerciseId: Exercise
 }
 
 function secondsOfRound({ liftId, ranges: { format }, restS }: Scheme & Dose): number {
-  const { sides } = LIFTS[liftId];
+  const { sides } = liftOf(liftId);
   switch (format?.kind) {
     case 'on_the_minute':
       return 60 * sides;
@@ -66,7 +66,7 @@ export function estimatedSeconds(targets: (Scheme & Dose)[]): number {
 export function plannedReps(targets: Scheme[]): number {
   return sum(
     targets
-      .filter(({ liftId }) => LIFTS[liftId].measure === 'reps')
+      .filter(({ liftId }) => liftOf(liftId).measure === 'reps')
       .flatMap(target =>
         movementsOf(target.liftId).map(exerciseId => plannedRepsOf(target, exerciseId)),
       ),
@@ -76,6 +76,6 @@ export function plannedReps(targets: Scheme[]): number {
 export function plannedRepsOf(target: Scheme, exerciseId: ExerciseId): number {
   const rounds = countTo(loggedRoundsOf(target));
   return (
-    LIFTS[target.liftId].sides * sum(rounds.map(round => repsAskedFor(target, round, exerciseId)))
+    liftOf(target.liftId).sides * sum(rounds.map(round => repsAskedFor(target, round, exerciseId)))
   );
 }

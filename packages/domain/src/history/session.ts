@@ -50,15 +50,15 @@ export type SetLog = Editable & {
   liftId: LiftId;
   exerciseId: ExerciseId;
   round: number;
-  /** Null for a lift that works both sides at once. */
+  /** The side that was logged. A lift of both sides at once has none, and other apps record none. */
   side: Side | null;
   method: (typeof SET_METHODS)[number];
   /** 0 for a hold or a carry, which therefore adds no volume. */
   reps: number;
   seconds: number | null;
   loadKg: number;
-  /** RPE, from 1 to 10. Null marks a warm-up set, the only kind that is not rated. */
-  effort: number | null;
+  /** RPE, from 1 to 10. A working set that has none is `unrated`, and null marks a warm-up. */
+  effort: number | 'unrated' | null;
   /** For a filmed set. Only a subscriber's has a score for each rep. */
   video: { id: string; formScores: number[] | null } | null;
   loggedAt: Instant;
@@ -103,6 +103,8 @@ export type Session = Editable & {
   routine?: Routine;
   adaptation: Adaptation | null;
   targets: Target[];
+  /** The import that it came with. Such a session moves no ladder, and cannot be shared. */
+  importId?: string;
   sets: SetLog[];
   cardio: CardioLog[];
   /** The user's own words, as `tidyNote` leaves them. One that was removed is empty. */

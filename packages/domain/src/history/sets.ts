@@ -1,17 +1,23 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { LIFTS } from '../catalogue/lifts.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import { groupBy } from '../lists.ts';
 import { roundTo, sum } from '../numbers.ts';
 import { loggedRoundsOf } from './rounds.ts';
 import { SIDES, type CardioLog, type SetLog, type Side, type Target } from './session.ts';
 
-export type WorkingSet = SetLog & { effort: number };
+export type RatedSet = SetLog & { effort: number };
 
 /** Where in a lift a set belongs. */
 export type Slot = { round: number; side: Side | null };
 
-export function isWorkingSet(set: SetLog): set is WorkingSet {
+/** Any set but a warm-up. */
+export function isWorkingSet(set: SetLog): boolean {
   return set.effort !== null;
+}
+
+/** Only these are judged. */
+export function isRatedSet(set: SetLog): set is RatedSet {
+  return typeof set.effort === 'number';
 }
 
 /** Reps, or the seconds of a timed set. */
@@ -21,7 +27,7 @@ export function amountOf({ reps, seconds }: SetLog): number {
 
 /** How an amount is stored for this lift. */
 export function repsAndSeconds(liftId: LiftId, amount: number): Pick<SetLog, 'reps' | 'seconds'> {
-  return LIFTS[liftId].measure === 'seconds'
+  return liftOf(liftId).measure === 'seconds'
     ? { reps: 0, seconds: amount }
     : { reps: amount, seconds: null };
 }
@@ -42,7 +48,7 @@ export function workingLoadOf(sets: SetLog[]): number {
 }
 
 export function sidesOf(liftId: LiftId): readonly (Side | null)[] {
-  return LIFTS[liftId].sides === 2 ? SIDES : [null];
+  return liftOf(liftId).sides === 2 ? SIDES : [null];
 }
 
 export function isInSlot(set: SetLog, { round, side }: Slot): boolean {
@@ -50,7 +56,7 @@ export function isInSlot(set: SetLog, { round, side }: Slot): boolean {
 }
 
 /** The sets that a target asks for, less those that cardio took the place of. */
-export function prescribedSlots(target: Target, sets: WorkingSet[], cardio: CardioLog[]): Slot[] {
+export function prescribedSlots(target: Target, sets: SetLog[], cardio: CardioLog[]): Slot[] {
   const { liftId } = target;
   const rounds = loggedRoundsOf(target);
   const slots: Slot[] = [];

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { isSlowLift, LIFTS } from '../catalogue/lifts.ts';
+import { isSlowLift, liftOf } from '../catalogue/lifts.ts';
 import type { LiftReport, Report } from '../coach/report.ts';
 import { roundTo } from '../numbers.ts';
 import { estimatedMaxKg, type BestSet, type Verdict } from './performance.ts';
@@ -21,7 +21,7 @@ export type LiftTrend = {
 const POINTS_FOR_VERDICT = 3;
 
 function measureOf(liftId: LiftId): TrendMeasure {
-  if (LIFTS[liftId].loadClass === 'bodyweight') return 'amount';
+  if (liftOf(liftId).loadClass === 'bodyweight') return 'amount';
   return isSlowLift(liftId) ? 'estimate' : 'load_and_amount';
 }
 

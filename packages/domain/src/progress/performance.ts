@@ -1,8 +1,8 @@
 import type { LocalDate } from '../calendar.ts';
 import { compareVariations, type Variation } from '../catalogue/harder.ts';
-import type { Target } from '../history/session.ts';
-import { amountOf, volumeOf, workingLoadOf, type WorkingSet } from '../history/sets.ts';
-import { sum } from '../numbers.ts';
+import type { SetLog, Target } from '../history/session.ts';
+import { amountOf, isRatedSet, volumeOf, workingLoadOf } from '../history/sets.ts';
+import { mean, sum } from '../numbers.ts';
 
 export type BestSet = { amount: number; loadKg: number };
 
@@ -13,12 +13,14 @@ export type Performance = {
   loadKg: number;
   /** The reps or seconds of each set. */
   amounts: number[];
-  /** The part of the amounts done on the left, which is 0 unless the lift is one-sided. */
+  /** The parts of the amounts that were logged for one side. */
   onLeft: number;
+  onRight: number;
   rounds: number;
   best: BestSet;
   volumeKg: number;
-  effort: number;
+  /** Null when no set was rated. */
+  effort: number | null;
   /** Null for a lift done off the plan. */
   restS: number | null;
   variation?: Variation;
@@ -38,11 +40,7 @@ export function isBetterSet(set: BestSet, than: BestSet): boolean {
 }
 
 /** `sets` is never empty. */
-export function performanceOf(
-  sets: WorkingSet[],
-  date: LocalDate,
-  target: Target | null,
-): Performance {
+export function performanceOf(sets: SetLog[], date: LocalDate, target: Target | null): Performance {
   const format = target?.ranges.format;
   const completed = sets.filter(set => amountOf(set) > 0);
   return {
@@ -50,12 +48,13 @@ export function performanceOf(
     loadKg: workingLoadOf(completed.length > 0 ? completed : sets),
     amounts: sets.map(amountOf),
     onLeft: sum(sets.filter(set => set.side === 'left').map(amountOf)),
+    onRight: sum(sets.filter(set => set.side === 'right').map(amountOf)),
     rounds: new Set(sets.map(set => set.round)).size,
     best: sets
       .map(set => ({ amount: amountOf(set), loadKg: set.loadKg }))
       .reduce((best, set) => (isBetterSet(set, best) ? set : best)),
     volumeKg: volumeOf(sets),
-    effort: sum(sets.map(set => set.effort)) / sets.length,
+    effort: mean(sets.filter(isRatedSet).map(set => set.effort)),
     restS: target?.restS ?? null,
     ...(target?.variation && { variation: target.variation }),
     ...(format?.kind === 'max_reps' && { timeLimitS: format.seconds }),

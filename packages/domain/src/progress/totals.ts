@@ -2,7 +2,7 @@ import { zoneSecondsOf } from '../cardio/zones.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { Report } from '../coach/report.ts';
 import type { CardioLog, Session, SetLog } from '../history/session.ts';
-import { amountOf, isWorkingSet } from '../history/sets.ts';
+import { amountOf, isRatedSet, isWorkingSet } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 
@@ -46,7 +46,7 @@ function totalsByLoad(sets: SetLog[]): LoadTotals[] {
       sets: group.length,
       amount: sum(group.map(amountOf)),
       most: Math.max(0, ...group.filter(isWorkingSet).map(amountOf)),
-      effort: mean(group.flatMap(set => set.effort ?? [])),
+      effort: mean(group.filter(isRatedSet).map(set => set.effort)),
     };
   });
 }

@@ -1,6 +1,6 @@
 import type { ExerciseId } from '../catalogue/ids.ts';
 import type { CountedMovement } from '../catalogue/lift.ts';
-import { EXERCISES } from '../catalogue/lifts.ts';
+import { exerciseOf } from '../catalogue/lifts.ts';
 import { countReps } from './counter.ts';
 import { scoreReps } from './form/score.ts';
 import type { Trace } from './pose.ts';
@@ -45,7 +45,7 @@ function viewProblemDuring(
 }
 
 export function analysisOf(exerciseId: ExerciseId, trace: Trace): Analysis {
-  const { counter } = EXERCISES[exerciseId];
+  const { counter } = exerciseOf(exerciseId);
   if (trace.frames.every(({ keypoints }) => keypoints.length === 0)) {
     return {
       status: 'failed',

@@ -1,6 +1,6 @@
 import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import type { BodyArea, Exercise } from '../catalogue/lift.ts';
-import { EXERCISES, movementsOf } from '../catalogue/lifts.ts';
+import { exerciseOf, EXERCISES, movementsOf } from '../catalogue/lifts.ts';
 
 /** What each drill loads. None needs a bell. */
 const DRILL_AREAS = {
@@ -26,6 +26,7 @@ const DRILLS_FOR_PATTERN: Record<Exercise['pattern'], DrillId[]> = {
   carry: ['dead-bug'],
   trunk: ['dead-bug'],
   'get-up': ['overhead-reach', 'bodyweight-lunge'],
+  other: [],
 };
 
 /** Exercises that ask for something other than their pattern does. */
@@ -51,7 +52,7 @@ const DRILLS_FOR_ANY_DAY: DrillId[] = ['arm-circles', 'glute-bridge'];
 export function drillsFor(liftIds: LiftId[], painAreas: BodyArea[]): DrillId[] {
   const forLifts = liftIds
     .flatMap(movementsOf)
-    .flatMap(id => DRILLS_FOR_EXERCISE[id] ?? DRILLS_FOR_PATTERN[EXERCISES[id].pattern]);
+    .flatMap(id => DRILLS_FOR_EXERCISE[id] ?? DRILLS_FOR_PATTERN[exerciseOf(id).pattern]);
   const drills = new Set<DrillId>(['march', ...forLifts, ...DRILLS_FOR_ANY_DAY]);
   return [...drills].filter(id => !DRILL_AREAS[id].some(area => painAreas.includes(area)));
 }

@@ -1,6 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { BellClass } from '../catalogue/lift.ts';
-import { LIFTS, movementsOf } from '../catalogue/lifts.ts';
+import { liftOf, movementsOf } from '../catalogue/lifts.ts';
 import { ownedLoads, startingLoad, usesBell } from '../coach/loads.ts';
 import type { Target } from '../history/session.ts';
 import { maxBy } from '../lists.ts';
@@ -10,12 +10,13 @@ import type { Profile } from '../profile.ts';
 export type RampUpSet = { liftId: LiftId; loadKg: number; reps: number };
 
 /** The load from which a lift is too heavy to start cold. */
-const HEAVY_FROM_KG: Record<BellClass | 'barbell', number> = {
+const HEAVY_FROM_KG: Record<BellClass | 'barbell' | 'weight', number> = {
   lightest: 12,
   light: 12,
   medium: 16,
   heavy: 20,
   barbell: 25,
+  weight: 25,
 };
 
 /** A lifter with a full rack of bells would ramp up with these shares of the working load. */
@@ -27,7 +28,7 @@ const SECONDS_PER_GET_UP = 25;
 const PAUSE_S = 20;
 
 export function isHeavy({ liftId, loadKg }: Target): boolean {
-  const { loadClass, measure } = LIFTS[liftId];
+  const { loadClass, measure } = liftOf(liftId);
   if (loadClass === 'bodyweight' || measure === 'seconds') return false;
   // A 35 lb bell is sold as the 16 kg one, and weighs a little less.
   return Math.round(loadKg) >= HEAVY_FROM_KG[loadClass];
@@ -64,7 +65,7 @@ export function rampUpTo(target: Target, profile: Profile): RampUpSet[] {
 
 /** With the pause that follows it. */
 export function secondsOfRampUp({ liftId, reps }: RampUpSet): number {
-  const { pattern, sides } = LIFTS[liftId];
+  const { pattern, sides } = liftOf(liftId);
   const repS = pattern === 'get-up' ? SECONDS_PER_GET_UP : SECONDS_PER_REP;
   return reps * sides * movementsOf(liftId).length * repS + PAUSE_S;
 }

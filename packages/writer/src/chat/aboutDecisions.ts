@@ -3,13 +3,15 @@ import {
   explainNextBell,
   explainSession,
   isDecided,
-  LIFTS,
+  liftName,
+  liftOf,
+  lowerCaseName,
   type Report,
 } from '@rung/domain';
 import { describeNextBell, nextBellOf, nextBells } from '../findings/gains.ts';
 import { lastDays } from '../periods.ts';
 import { reportsWithLift } from '../training.ts';
-import { compose, formatDose, formatLongDate, nameOf, type Remark } from '../words.ts';
+import { compose, formatDose, formatLongDate, type Remark } from '../words.ts';
 import { neverLogged } from './neverLogged.ts';
 import type { Answerer } from './question.ts';
 
@@ -32,10 +34,10 @@ export const answerWhy: Answerer = ({ liftIds: [liftId], text }, { recent, coach
     .flatMap(report => report.lifts.filter(isDecided).map(lift => ({ lift, report })))
     .filter(({ lift }) => !liftId || lift.liftId === liftId);
   const latest = decisions.at(-1);
-  if (!latest) return neverLogged(liftId);
+  if (!latest) return neverLogged(coach, liftId);
 
   const reasonForLift = ({ lift, report }: typeof latest): string =>
-    `${LIFTS[lift.liftId].name}: ${explainLift(lift, report, coach.profile)}`;
+    `${liftName(coach, lift.liftId)}: ${explainLift(lift, report, coach.profile)}`;
   const withDate = (report: Report, reason: string): Remark => ({
     text: `The decision was made on ${formatLongDate(report.date, today)}. ${reason}`,
     cites: [report],
@@ -49,7 +51,7 @@ export const answerWhy: Answerer = ({ liftIds: [liftId], text }, { recent, coach
   if (match) return compose([withDate(match.report, reasonForLift(match))]);
 
   const scope = liftId ? ' for that lift' : '';
-  const reason = liftId ? reasonForLift(latest) : explainSession(latest.report, coach.profile);
+  const reason = liftId ? reasonForLift(latest) : explainSession(latest.report, coach);
   return compose([
     asked && `Your recent sessions have no ${DECISION_NAMES[asked]}${scope}.`,
     withDate(latest.report, reason),
@@ -57,13 +59,13 @@ export const answerWhy: Answerer = ({ liftIds: [liftId], text }, { recent, coach
 };
 
 export const answerNextBell: Answerer = ({ liftIds: [liftId] }, training) => {
-  if (liftId && LIFTS[liftId].loadClass === 'bodyweight') {
+  if (liftId && liftOf(liftId).loadClass === 'bodyweight') {
     return compose([
-      `The ${nameOf(liftId)} uses no bell, so it grows by reps, rounds and less rest.`,
+      `The ${lowerCaseName(training.coach, liftId)} uses no bell, so it grows by reps, rounds and less rest.`,
     ]);
   }
   const [nearest, second] = liftId ? [nextBellOf(training, liftId)] : nextBells(training);
-  if (!nearest) return neverLogged(liftId);
+  if (!nearest) return neverLogged(training.coach, liftId);
 
   const { profile } = training.coach;
   const whatComesNext =
@@ -72,10 +74,10 @@ export const answerNextBell: Answerer = ({ liftIds: [liftId] }, training) => {
       : `It stands at ${formatDose(nearest.liftId, nearest.position, profile.unit)}. ${explainNextBell(training.coach, nearest.liftId, nearest.position)}`;
   return compose([
     {
-      text: describeNextBell(nearest),
+      text: describeNextBell(training.coach, nearest),
       cites: reportsWithLift(training.recent, nearest.liftId).slice(-1),
     },
     whatComesNext,
-    second && describeNextBell(second),
+    second && describeNextBell(training.coach, second),
   ]);
 };

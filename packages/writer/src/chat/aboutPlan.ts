@@ -5,6 +5,7 @@ import {
   isLighterWeek,
   isTrainingDay,
   LIGHTER_WEEKS,
+  lowerCaseName,
   phaseOf,
   plural,
   positionOf,
@@ -14,23 +15,23 @@ import {
   type CoachState,
   type LiftId,
   type Target,
-  type Unit,
 } from '@rung/domain';
 import { describeNextSession } from '../findings/today.ts';
 import { plannedTargets } from '../training.ts';
-import { compose, formatDose, listOf, nameOf } from '../words.ts';
+import { compose, formatDose, listOf } from '../words.ts';
 import type { Answerer } from './question.ts';
 
 function describeNextTarget(liftId: LiftId, targets: Target[], coach: CoachState): string | null {
   const target = targets.find(planned => planned.liftId === liftId) ?? positionOf(coach, liftId);
   if (!target) return null;
-  return `Your next ${nameOf(liftId)} is ${formatDose(liftId, target, coach.profile.unit)}, with ${target.restS} s of rest.`;
+  return `Your next ${lowerCaseName(coach, liftId)} is ${formatDose(liftId, target, coach.profile.unit)}, with ${target.restS} s of rest.`;
 }
 
-function describeTargets(targets: Target[], unit: Unit): string | null {
+function describeTargets(targets: Target[], coach: CoachState): string | null {
+  const { unit } = coach.profile;
   const lifts = targets.map(
     target =>
-      `the ${nameOf(target.liftId)} (${formatDose(target.liftId, target, unit)}, ${target.restS} s rest)`,
+      `the ${lowerCaseName(coach, target.liftId)} (${formatDose(target.liftId, target, unit)}, ${target.restS} s rest)`,
   );
   return lifts.length > 0 ? `It has ${listOf(lifts)}.` : null;
 }
@@ -45,7 +46,7 @@ export const answerNextSession: Answerer = ({ liftIds, text }, training) => {
     isFreeTomorrow && 'Tomorrow is a rest day.',
     aboutLift,
     describeNextSession(training),
-    !aboutLift && describeTargets(targets, coach.profile.unit),
+    !aboutLift && describeTargets(targets, coach),
   ]);
 };
 

@@ -1,8 +1,8 @@
 import type { CoachText } from '@rung/contract';
 import {
   compare,
-  formatEffort,
-  LIFTS,
+  liftOf,
+  lowerCaseName,
   positionOf,
   SESSIONS_FOR_VERDICT,
   spellCount,
@@ -28,12 +28,12 @@ import {
   type Training,
 } from '../training.ts';
 import {
+  atEffort,
   compose,
   formatDose,
   formatLongDate,
   formatPerformance,
   listOf,
-  nameOf,
 } from '../words.ts';
 import { neverLogged } from './neverLogged.ts';
 import type { Answerer } from './question.ts';
@@ -62,7 +62,7 @@ function progressOfLift(
 ): CoachText {
   const record = coach.records[liftId];
   const latest = record?.recent.at(-1);
-  if (!record || !latest) return neverLogged(liftId);
+  if (!record || !latest) return neverLogged(coach, liftId);
 
   const { unit } = coach.profile;
   const position = positionOf(coach, liftId);
@@ -80,16 +80,16 @@ function progressOfLift(
     : '';
 
   return compose([
-    `Your ${nameOf(liftId)} ${VERDICTS[verdict]}${scope}.`,
+    `Your ${lowerCaseName(coach, liftId)} ${VERDICTS[verdict]}${scope}.`,
     first && {
       text: `On ${formatLongDate(first.report.date, today)} it was ${formatPerformance(liftId, first.performance, unit)}.`,
       cites: [first.report],
     },
     {
-      text: `On ${formatLongDate(latest.date, today)} you did ${formatPerformance(liftId, latest, unit)} at effort ${formatEffort(latest.effort)}.`,
+      text: `On ${formatLongDate(latest.date, today)} you did ${formatPerformance(liftId, latest, unit)}${atEffort(latest)}.`,
       cites: reportsWithLift(recent, liftId).slice(-1),
     },
-    stallOf(recent, liftId),
+    stallOf(coach, recent, liftId),
     position && `Next is ${formatDose(liftId, position, unit)}.`,
   ]);
 }
@@ -105,7 +105,7 @@ function progressOfAllLifts(period: Period | null, training: Training): CoachTex
       period && describeTotals(within(totals, period), period, unit),
       reports.length > 1 &&
         `${gains.length} of your ${liftsIn(reports).length} lifts improved ${when}.`,
-      ...describeBiggestGains(gains, unit),
+      ...describeBiggestGains(gains, coach),
     ],
     [oneThingAfterSession(training)],
   );
@@ -122,22 +122,22 @@ export const answerStall: Answerer = ({ liftIds: [liftId], period }, training) =
   return compose(concerns.length > 0 ? concerns : [noStall], [oneThingAfterSession(training)]);
 };
 
-export const answerBalance: Answerer = ({ liftIds }, { recent }) => {
+export const answerBalance: Answerer = ({ liftIds }, { coach, recent }) => {
   const trained = liftsIn(recent);
   const asked = liftIds.length > 0 ? trained.filter(id => liftIds.includes(id)) : trained;
-  const oneSided = asked.filter(id => LIFTS[id].sides === 2).slice(0, MAX_LIFTS_COMPARED);
+  const oneSided = asked.filter(id => liftOf(id).sides === 2).slice(0, MAX_LIFTS_COMPARED);
   if (oneSided.length === 0) {
     return compose([
       'You have logged nothing of that kind one side at a time, so there are no sides to compare.',
     ]);
   }
 
-  const imbalance = oneSided.map(liftId => imbalanceOf(recent, liftId)).find(Boolean);
+  const imbalance = oneSided.map(liftId => imbalanceOf(coach, recent, liftId)).find(Boolean);
   if (imbalance) return compose([imbalance], [oneThing(imbalance.advice)]);
 
   return compose([
     {
-      text: `Your left and right are within ${UNEVEN_PERCENT}% of each other in the ${listOf(oneSided.map(nameOf))}.`,
+      text: `Your left and right are within ${UNEVEN_PERCENT}% of each other in the ${listOf(oneSided.map(id => lowerCaseName(coach, id)))}.`,
       cites: recent.slice(-1),
     },
   ]);

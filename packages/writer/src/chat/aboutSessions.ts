@@ -4,7 +4,8 @@ import {
   EFFORT_TO_QUALIFY,
   formatCount,
   formatEffort,
-  LIFTS,
+  liftOf,
+  lowerCaseName,
   mean,
   plural,
   roadUnitOf,
@@ -21,7 +22,6 @@ import {
   formatLongDate,
   formatPerformance,
   listOf,
-  nameOf,
   type Remark,
 } from '../words.ts';
 import { answerProgress } from './aboutProgress.ts';
@@ -59,15 +59,17 @@ export const answerTotals: Answerer = ({ liftIds, period: asked, text }, trainin
   const [likeliest] = liftIds;
   if (!likeliest) return totalsOfAllLifts(period, text, training);
 
+  const { coach } = training;
   const sessions = within(training.totals, period);
   const parts = liftIds
     .map(liftId => ({ liftId, total: sum(sessions.map(({ amounts }) => amounts[liftId] ?? 0)) }))
     .filter(({ total }) => total > 0)
     .map(
       ({ liftId, total }) =>
-        `${formatCount(total)} ${LIFTS[liftId].measure} of the ${nameOf(liftId)}`,
+        `${formatCount(total)} ${liftOf(liftId).measure} of the ${lowerCaseName(coach, liftId)}`,
     );
-  if (parts.length === 0) return compose([`You logged no ${nameOf(likeliest)} ${period.name}.`]);
+  if (parts.length === 0)
+    return compose([`You logged no ${lowerCaseName(coach, likeliest)} ${period.name}.`]);
 
   const withLift = sessions.filter(({ amounts }) => liftIds.some(liftId => amounts[liftId]));
   return compose([
@@ -83,7 +85,7 @@ function describeSession(report: Report, { coach, today }: Training): Remark {
   const parts = [
     ...report.lifts.map(
       ({ liftId, performance }) =>
-        `the ${nameOf(liftId)} (${formatPerformance(liftId, performance, unit)})`,
+        `the ${lowerCaseName(coach, liftId)} (${formatPerformance(liftId, performance, unit)})`,
     ),
     ...report.cardio.map(log => `cardio (${formatCardio(log, roadUnitOf(coach.profile))})`),
   ];

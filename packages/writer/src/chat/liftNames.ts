@@ -1,4 +1,4 @@
-import { isComplex, LIFT_IDS, LIFTS, type LiftId } from '@rung/domain';
+import { isComplex, LIFT_IDS, LIFTS, type CatalogueLiftId, type LiftId } from '@rung/domain';
 import { liftsEverTrained, type Training } from '../training.ts';
 import { normalize, stemsOf } from './spelling.ts';
 
@@ -26,7 +26,7 @@ function includesPhrase(words: string[], phrase: string[]): boolean {
 }
 
 /** How many words of a lift's name stand together in the question, counted from the name's end. */
-function matchLength(liftId: LiftId, questionStems: string[]): number {
+function matchLength(liftId: CatalogueLiftId, questionStems: string[]): number {
   const nameStems = stemsOf(normalize(LIFTS[liftId].name));
   const shortest = nameStems.length > 1 && endsInCommonWord(liftId) ? 2 : 1;
   for (let length = nameStems.length; length >= shortest; length -= 1) {
@@ -44,7 +44,7 @@ export function liftsNamed(text: string, training: Training): LiftId[] {
   const longest = Math.max(...LIFT_IDS.map(liftId => matchLength(liftId, stems)));
   if (longest === 0) return [];
 
-  const named = LIFT_IDS.filter(liftId => matchLength(liftId, stems) === longest);
+  const named: LiftId[] = LIFT_IDS.filter(liftId => matchLength(liftId, stems) === longest);
   const trained = liftsEverTrained(training).filter(liftId => named.includes(liftId));
   const untrained = named.filter(liftId => !trained.includes(liftId));
   return [...trained, ...untrained.sort((a, b) => a.length - b.length)];

@@ -1,9 +1,11 @@
 import type { CoachText } from '@rung/contract';
-import type { LiftId } from '@rung/domain';
-import { compose, nameOf } from '../words.ts';
+import { lowerCaseName, type CoachState, type LiftId } from '@rung/domain';
+import { compose } from '../words.ts';
 
-export function neverLogged(liftId: LiftId | undefined): CoachText {
+export function neverLogged(coach: CoachState, liftId: LiftId | undefined): CoachText {
   return compose([
-    liftId ? `You have not logged the ${nameOf(liftId)} yet.` : 'You have not logged a lift yet.',
+    liftId
+      ? `You have not logged the ${lowerCaseName(coach, liftId)} yet.`
+      : 'You have not logged a lift yet.',
   ]);
 }

@@ -1,18 +1,20 @@
 import {
-  EXERCISES,
+  exerciseOf,
   formatAmount,
   formatEffort,
-  LIFTS,
+  liftOf,
+  lowerCaseName,
   mean,
   movementsOf,
   sleepHoursOf,
   sum,
   type Cause,
+  type CoachState,
   type LiftId,
   type Report,
 } from '@rung/domain';
 import { liftsTrainedNow, sessionsOfLift, type Training } from '../training.ts';
-import { nameOf, type Remark } from '../words.ts';
+import type { Remark } from '../words.ts';
 
 /** Something worth changing, and what to do about it. */
 export type Concern = Remark & { advice: string };
@@ -25,8 +27,8 @@ const ENOUGH_SLEEP_HOURS = 7;
 const NIGHTS_TO_COMPARE = 3;
 const NOTABLE_EFFORT = 0.4;
 
-export function adviceFor(liftId: LiftId, cause: Cause): string {
-  const name = nameOf(liftId);
+export function adviceFor(coach: CoachState, liftId: LiftId, cause: Cause): string {
+  const name = lowerCaseName(coach, liftId);
   if (cause === 'low_readiness') {
     return 'get a full night of sleep before the next session, since only your readiness held you back.';
   }
@@ -36,34 +38,36 @@ export function adviceFor(liftId: LiftId, cause: Cause): string {
   if (cause === 'high_effort') {
     return `take every second of your rests on the ${name}, so that the last set has two reps to spare.`;
   }
-  return `check your ${name} for its usual fault. ${EXERCISES[movementsOf(liftId)[0]].fault}`;
+  return `check your ${name} for its usual fault. ${exerciseOf(movementsOf(liftId)[0]).fault}`;
 }
 
-export function stallOf(reports: Report[], liftId: LiftId): Concern | null {
+export function stallOf(coach: CoachState, reports: Report[], liftId: LiftId): Concern | null {
   const sessions = sessionsOfLift(reports, liftId).filter(({ outcome }) => outcome !== null);
   const lastAdd = sessions.findLastIndex(({ outcome }) => outcome?.decision === 'add');
   const stuck = sessions.slice(lastAdd + 1);
   const cause = stuck.at(-1)?.outcome?.cause;
   if (stuck.length < SESSIONS_TO_STALL || !cause) return null;
-  const effort = formatEffort(mean(stuck.map(({ performance }) => performance.effort)) ?? 0);
+  const effort = formatEffort(
+    mean(stuck.flatMap(({ performance }) => performance.effort ?? [])) ?? 0,
+  );
   return {
-    text: `Your ${nameOf(liftId)} has not moved up in ${stuck.length} sessions, at an average effort of ${effort}.`,
+    text: `Your ${lowerCaseName(coach, liftId)} has not moved up in ${stuck.length} sessions, at an average effort of ${effort}.`,
     cites: stuck.slice(-2).map(({ report }) => report),
-    advice: adviceFor(liftId, cause),
+    advice: adviceFor(coach, liftId, cause),
   };
 }
 
-export function imbalanceOf(reports: Report[], liftId: LiftId): Concern | null {
-  if (LIFTS[liftId].sides === 1) return null;
+export function imbalanceOf(coach: CoachState, reports: Report[], liftId: LiftId): Concern | null {
+  if (liftOf(liftId).sides === 1) return null;
   const sessions = sessionsOfLift(reports, liftId).slice(-SESSIONS_TO_COMPARE_SIDES);
   const left = sum(sessions.map(({ performance }) => performance.onLeft));
-  const right = sum(sessions.flatMap(({ performance }) => performance.amounts)) - left;
+  const right = sum(sessions.map(({ performance }) => performance.onRight));
   const allowedGap = (Math.max(left, right) * UNEVEN_PERCENT) / 100;
   if (Math.abs(left - right) <= allowedGap) return null;
   return {
-    text: `Lately your ${nameOf(liftId)} has had ${formatAmount(liftId, left)} on the left and ${formatAmount(liftId, right)} on the right.`,
+    text: `Lately your ${lowerCaseName(coach, liftId)} has had ${formatAmount(liftId, left)} on the left and ${formatAmount(liftId, right)} on the right.`,
     cites: sessions.slice(-1).map(({ report }) => report),
-    advice: `start the ${nameOf(liftId)} on your ${left < right ? 'left' : 'right'}, and do no more on the other side than you did there.`,
+    advice: `start the ${lowerCaseName(coach, liftId)} on your ${left < right ? 'left' : 'right'}, and do no more on the other side than you did there.`,
   };
 }
 
@@ -90,11 +94,11 @@ export function sleepConcernIn({ recent, days }: Training): Concern | null {
 
 /** What stands out in the lifts being trained now, the most pressing first. */
 export function concernsIn(training: Training): Concern[] {
-  const { recent } = training;
+  const { coach, recent } = training;
   const lifts = liftsTrainedNow(training);
   const concerns = [
-    lifts.map(liftId => imbalanceOf(recent, liftId)).find(Boolean),
-    lifts.map(liftId => stallOf(recent, liftId)).find(Boolean),
+    lifts.map(liftId => imbalanceOf(coach, recent, liftId)).find(Boolean),
+    lifts.map(liftId => stallOf(coach, recent, liftId)).find(Boolean),
     sleepConcernIn(training),
   ];
   return concerns.filter(concern => concern !== null && concern !== undefined);

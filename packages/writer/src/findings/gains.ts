@@ -4,15 +4,16 @@ import {
   formatLoad,
   ladderStages,
   loadToEarn,
+  lowerCaseName,
   plural,
   positionOf,
   SESSIONS_TO_EARN_BELL,
   streakOf,
   sum,
+  type CoachState,
   type LiftId,
   type Position,
   type Report,
-  type Unit,
 } from '@rung/domain';
 import {
   liftsIn,
@@ -21,7 +22,7 @@ import {
   type LiftInSession,
   type Training,
 } from '../training.ts';
-import { formatPerformance, nameOf, type Remark } from '../words.ts';
+import { formatPerformance, type Remark } from '../words.ts';
 
 export type Gain = { liftId: LiftId; first: LiftInSession; last: LiftInSession };
 
@@ -56,18 +57,19 @@ export function gainsOver(reports: Report[]): Gain[] {
     .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
-function describeGain({ liftId, first, last }: Gain, unit: Unit): Remark {
+function describeGain({ liftId, first, last }: Gain, coach: CoachState): Remark {
+  const { unit } = coach.profile;
   const before = formatPerformance(liftId, first.performance, unit);
   const after = formatPerformance(liftId, last.performance, unit);
   const text =
     before === after
-      ? `Your ${nameOf(liftId)} held ${after} while the rest fell from ${first.performance.restS} to ${last.performance.restS} s.`
-      : `Your ${nameOf(liftId)} went from ${before} to ${after}.`;
+      ? `Your ${lowerCaseName(coach, liftId)} held ${after} while the rest fell from ${first.performance.restS} to ${last.performance.restS} s.`
+      : `Your ${lowerCaseName(coach, liftId)} went from ${before} to ${after}.`;
   return { text, cites: [first.report, last.report] };
 }
 
-export function describeBiggestGains(gains: Gain[], unit: Unit): Remark[] {
-  return gains.slice(0, GAINS_NAMED).map(gain => describeGain(gain, unit));
+export function describeBiggestGains(gains: Gain[], coach: CoachState): Remark[] {
+  return gains.slice(0, GAINS_NAMED).map(gain => describeGain(gain, coach));
 }
 
 /** The heavier bell that a lift is working toward. With no sessions left, it is earned. */
@@ -96,8 +98,11 @@ export function nextBells(training: Training): NextBell[] {
     .sort((a, b) => a.sessionsLeft - b.sessionsLeft);
 }
 
-export function describeNextBell({ liftId, load, sessionsLeft }: NextBell): string {
+export function describeNextBell(
+  coach: CoachState,
+  { liftId, load, sessionsLeft }: NextBell,
+): string {
   return sessionsLeft === 0
-    ? `Your ${nameOf(liftId)} has earned ${load}.`
-    : `Your ${nameOf(liftId)} is ${plural(sessionsLeft, 'good session')} from ${load}, if the top of its ladder feels like effort ${EFFORT_TO_QUALIFY} or less.`;
+    ? `Your ${lowerCaseName(coach, liftId)} has earned ${load}.`
+    : `Your ${lowerCaseName(coach, liftId)} is ${plural(sessionsLeft, 'good session')} from ${load}, if the top of its ladder feels like effort ${EFFORT_TO_QUALIFY} or less.`;
 }

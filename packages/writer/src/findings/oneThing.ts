@@ -1,8 +1,9 @@
 import {
   EFFORT_TO_QUALIFY,
-  EXERCISES,
+  exerciseOf,
   heavierLoad,
   isDecided,
+  lowerCaseName,
   maxBy,
   movementsOf,
   plural,
@@ -11,7 +12,6 @@ import {
 } from '@rung/domain';
 import { weeksIn, type Period } from '../periods.ts';
 import { sessionsOfLift, todaysPlan, type Training } from '../training.ts';
-import { nameOf } from '../words.ts';
 import { adviceFor, concernsIn, stallOf } from './concerns.ts';
 import { describeNextBell, nextBells, type NextBell } from './gains.ts';
 import { daysShortOfPlan } from './sums.ts';
@@ -37,7 +37,7 @@ function bellToTake(training: Training): string | undefined {
   );
   return (
     earned &&
-    `take ${earned.load} for the ${nameOf(earned.liftId)} from the offers on Home. You have earned it.`
+    `take ${earned.load} for the ${lowerCaseName(training.coach, earned.liftId)} from the offers on Home. You have earned it.`
   );
 }
 
@@ -47,7 +47,7 @@ function bellToBuy(training: Training): string | undefined {
   );
   return (
     earned &&
-    `look out for a bell of ${earned.load}, which your ${nameOf(earned.liftId)} is ready for.`
+    `look out for a bell of ${earned.load}, which your ${lowerCaseName(training.coach, earned.liftId)} is ready for.`
   );
 }
 
@@ -59,28 +59,29 @@ function bellToEarn(training: Training, targets: Target[]): string | undefined {
     .find(({ sessionsLeft }) => sessionsLeft > 0 && sessionsLeft <= NEAR_BELL_SESSIONS);
   return (
     near &&
-    `keep the ${nameOf(near.liftId)} smooth, since effort ${EFFORT_TO_QUALIFY} or less there now counts toward ${near.load}.`
+    `keep the ${lowerCaseName(training.coach, near.liftId)} smooth, since effort ${EFFORT_TO_QUALIFY} or less there now counts toward ${near.load}.`
   );
 }
 
 function firstCueOf(liftId: LiftId): string {
-  return EXERCISES[movementsOf(liftId)[0]].cues[0] ?? '';
+  return exerciseOf(movementsOf(liftId)[0]).cues[0] ?? '';
 }
 
 export function oneThingAfterSession(training: Training): string {
   const latest = training.recent.findLast(report => report.lifts.some(isDecided));
   const lifts = latest ? latest.lifts.filter(isDecided) : [];
-  const hardest = maxBy(lifts, ({ performance }) => performance.effort);
+  const hardest = maxBy(lifts, ({ performance }) => performance.effort ?? 0);
   if (!hardest) return oneThing(FIRST_ADVICE);
 
   const backedOff = lifts.find(({ outcome }) => outcome.decision === 'back_off');
-  if (backedOff) return oneThing(adviceFor(backedOff.liftId, backedOff.outcome.cause));
+  if (backedOff)
+    return oneThing(adviceFor(training.coach, backedOff.liftId, backedOff.outcome.cause));
 
   const { liftId } = hardest;
   return oneThing(
     concernsIn(training)[0]?.advice ??
       bellToTake(training) ??
-      `give the ${nameOf(liftId)} your attention next time. ${firstCueOf(liftId)}`,
+      `give the ${lowerCaseName(training.coach, liftId)} your attention next time. ${firstCueOf(liftId)}`,
   );
 }
 
@@ -90,7 +91,7 @@ export function oneThingForToday(training: Training, targets: Target[]): string 
 
   const { recent } = training;
   const liftIds = targets.map(({ liftId }) => liftId);
-  const stall = liftIds.map(liftId => stallOf(recent, liftId)).find(Boolean);
+  const stall = liftIds.map(liftId => stallOf(training.coach, recent, liftId)).find(Boolean);
   if (stall) return oneThing(stall.advice);
 
   const timesDone = (liftId: LiftId): number => sessionsOfLift(recent, liftId).length;
@@ -98,7 +99,7 @@ export function oneThingForToday(training: Training, targets: Target[]): string 
   if (!leastPractised) return oneThing(FIRST_ADVICE);
   return oneThing(
     bellToEarn(training, targets) ??
-      `take care over the ${nameOf(leastPractised)}. ${firstCueOf(leastPractised)}`,
+      `take care over the ${lowerCaseName(training.coach, leastPractised)}. ${firstCueOf(leastPractised)}`,
   );
 }
 
@@ -113,7 +114,7 @@ export function oneThingAfterPeriod(training: Training, period: Period): string 
   }
 
   const next = nextBells(training).find(({ sessionsLeft }) => sessionsLeft > 0);
-  const reward = next ? ` ${describeNextBell(next)}` : '';
+  const reward = next ? ` ${describeNextBell(training.coach, next)}` : '';
   // A session read takes the first concern, so a review takes the last.
   return oneThing(
     concernsIn(training).at(-1)?.advice ??

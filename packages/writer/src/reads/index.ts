@@ -4,6 +4,7 @@ import {
   directionOf,
   formatVolume,
   isDecided,
+  lowerCaseName,
   plural,
   roadUnitOf,
   type Direction,
@@ -18,7 +19,7 @@ import { describeCardio, describeConsistency, describeTotals, volumeIn } from '.
 import { describeNextSession, describeReadiness } from '../findings/today.ts';
 import { lastDays, within, type Period } from '../periods.ts';
 import { plannedTargets, type Training } from '../training.ts';
-import { compose, formatDose, formatLongDate, listOf, nameOf, type Remark } from '../words.ts';
+import { compose, formatDose, formatLongDate, listOf, type Remark } from '../words.ts';
 import { writeSessionRead } from './session.ts';
 
 const REVIEW_DAYS = { weekly: 7, monthly: 30 };
@@ -49,10 +50,7 @@ function describeLifts(reports: Report[], { coach }: Training): (Remark | string
     }))
     .filter(({ times }) => times > 0)
     .map(({ verb, times }) => (times === 1 ? `${verb} once` : `${verb} ${times} times`));
-  return [
-    `Your lifts ${listOf(tallies)}.`,
-    ...describeBiggestGains(gainsOver(reports), coach.profile.unit),
-  ];
+  return [`Your lifts ${listOf(tallies)}.`, ...describeBiggestGains(gainsOver(reports), coach)];
 }
 
 function describeChange(now: number, before: number, days: number): string | null {
@@ -113,7 +111,7 @@ function writeBrief(training: Training): CoachText {
     [
       describeNextSession(training),
       opener &&
-        `It opens with the ${nameOf(opener.liftId)} at ${formatDose(opener.liftId, opener, coach.profile.unit)}.`,
+        `It opens with the ${lowerCaseName(coach, opener.liftId)} at ${formatDose(opener.liftId, opener, coach.profile.unit)}.`,
       describeReadiness(training),
     ],
     [opener && oneThingForToday(training, targets)],

@@ -4,6 +4,7 @@ import {
   formatEffort,
   formatVolume,
   isBetterSet,
+  lowerCaseName,
   maxBy,
   type LiftReport,
   type Performance,
@@ -14,11 +15,11 @@ import { concernsIn } from '../findings/concerns.ts';
 import { oneThingAfterSession } from '../findings/oneThing.ts';
 import { sessionsOfLift, type Training } from '../training.ts';
 import {
+  atEffort,
   compose,
   formatLongDate,
   formatPerformance,
   listOf,
-  nameOf,
   spellDuration,
   type Remark,
 } from '../words.ts';
@@ -65,6 +66,7 @@ function summarizeLifting(report: Report, earlier: Report[], { coach, today }: T
 }
 
 function meaningOfChange(before: Performance, now: Performance): string | null {
+  if (before.effort === null || now.effort === null) return null;
   const verdict = compare(before, now);
   const effortSaved = before.effort - now.effort;
   if (verdict === 'improving' && effortSaved >= 0) {
@@ -82,12 +84,12 @@ function compareWithLastTime(
   { coach }: Training,
 ): Remark {
   const { unit } = coach.profile;
-  const now = `${formatPerformance(liftId, performance, unit)} at effort ${formatEffort(performance.effort)}`;
+  const now = `${formatPerformance(liftId, performance, unit)}${atEffort(performance)}`;
   const last = sessionsOfLift(earlier, liftId).at(-1);
-  if (!last) return { text: `The ${nameOf(liftId)} starts from ${now}.` };
+  if (!last) return { text: `The ${lowerCaseName(coach, liftId)} starts from ${now}.` };
 
-  const before = `${formatPerformance(liftId, last.performance, unit)} at ${formatEffort(last.performance.effort)}`;
-  const comparison = `The ${nameOf(liftId)} was ${now}, after ${before}.`;
+  const before = `${formatPerformance(liftId, last.performance, unit)}${atEffort(last.performance, 'at')}`;
+  const comparison = `The ${lowerCaseName(coach, liftId)} was ${now}, after ${before}.`;
   const meaning = meaningOfChange(last.performance, performance);
   return { text: meaning ? `${comparison} ${meaning}` : comparison, cites: [last.report] };
 }
@@ -108,13 +110,13 @@ function describeNewBests(
   });
   return bettered.length === 0
     ? null
-    : `You did your best set yet in the ${listOf(bettered.map(({ liftId }) => nameOf(liftId)))}.`;
+    : `You did your best set yet in the ${listOf(bettered.map(({ liftId }) => lowerCaseName(coach, liftId)))}.`;
 }
 
 /** The lift that went worst, or if all went well, the one that cost most. */
 function liftToDiscuss({ lifts }: Report): LiftReport | undefined {
   const backedOff = lifts.find(({ outcome }) => outcome?.decision === 'back_off');
-  return backedOff ?? maxBy(lifts, ({ performance }) => performance.effort);
+  return backedOff ?? maxBy(lifts, ({ performance }) => performance.effort ?? 0);
 }
 
 /** Reads the last of the recent sessions. */

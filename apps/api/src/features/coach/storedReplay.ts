@@ -89,7 +89,7 @@ export function toReportRows(
       report,
       totals: totalsOf(session, report),
       decision: report.decision,
-      decisionReason: explainSession(report, coach.profile),
+      decisionReason: explainSession(report, coach),
     };
   });
 }

@@ -71,7 +71,14 @@ async function insertLogs(
   isChanged: (log: { id: string }) => boolean,
 ): Promise<void> {
   const setRows = merged.flatMap(({ id: sessionId, sets }) =>
-    sets.filter(isChanged).map(set => ({ sessionId, userId, ...set })),
+    sets
+      .filter(isChanged)
+      .map(set => ({
+        sessionId,
+        userId,
+        ...set,
+        effort: set.effort === 'unrated' ? null : set.effort,
+      })),
   );
   await insertAll(transaction, setLogs, setRows);
 

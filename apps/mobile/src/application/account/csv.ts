@@ -1,4 +1,4 @@
-import { LIFTS, type Session } from '@rung/domain';
+import { isRatedSet, liftName, type LiftNames, type Session } from '@rung/domain';
 import Papa from 'papaparse';
 
 const COLUMNS = [
@@ -20,17 +20,17 @@ const COLUMNS = [
 
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
-function rowsOf({ id, date, sets, cardio }: Session): Row[] {
+function rowsOf({ id, date, sets, cardio }: Session, names: LiftNames): Row[] {
   const setRows = sets.map((set): Row => ({
     kind: set.effort === null ? 'warm-up' : 'set',
-    name: LIFTS[set.exerciseId].name,
-    complex: set.liftId === set.exerciseId ? null : LIFTS[set.liftId].name,
+    name: liftName(names, set.exerciseId),
+    complex: set.liftId === set.exerciseId ? null : liftName(names, set.liftId),
     round: set.round,
     side: set.side,
     reps: set.reps,
     seconds: set.seconds,
     load_kg: set.loadKg,
-    effort: set.effort,
+    effort: isRatedSet(set) ? set.effort : null,
     method: set.method,
   }));
   const cardioRows = cardio.map((log): Row => ({
@@ -47,8 +47,8 @@ function rowsOf({ id, date, sets, cardio }: Session): Row[] {
 export const CSV_HEADER = `${COLUMNS.join()}\r\n`;
 
 /** A line for each set and each cardio log. */
-export function csvLinesOf(sessions: Session[]): string {
-  const rows = sessions.flatMap(rowsOf);
+export function csvLinesOf(sessions: Session[], names: LiftNames): string {
+  const rows = sessions.flatMap(session => rowsOf(session, names));
   if (rows.length === 0) return '';
   return `${Papa.unparse(rows, { columns: [...COLUMNS], header: false, escapeFormulae: true })}\r\n`;
 }

@@ -28,8 +28,9 @@ async function mapMonths<Result>(
   return results;
 }
 
-async function toCsv({ storage }: UserContext): Promise<string> {
-  const months = await mapMonths(storage, entries => csvLinesOf(entries.filter(isSession)));
+async function toCsv({ storage, training }: UserContext): Promise<string> {
+  const { coach } = training.getState();
+  const months = await mapMonths(storage, entries => csvLinesOf(entries.filter(isSession), coach));
   return CSV_HEADER + months.join('');
 }
 

@@ -2,7 +2,7 @@ import {
   isComplex,
   isInSlot,
   isWorkingSet,
-  LIFTS,
+  liftOf,
   loggedRoundsOf,
   prescribedSlots,
   sidesOf,
@@ -92,7 +92,7 @@ export function awaitsReps(
   { progress }: OpenSession,
 ): boolean {
   if (timedRounds === 0) return false;
-  const isTargetMet = target !== null && timedRounds * LIFTS[liftId].sides >= openSlots.length;
+  const isTargetMet = target !== null && timedRounds * liftOf(liftId).sides >= openSlots.length;
   return isTargetMet || progress.pickedLiftId !== liftId;
 }
 

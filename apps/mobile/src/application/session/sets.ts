@@ -15,7 +15,7 @@ import { freeRounds } from './rounds';
 import { restAfterRound } from './timers';
 
 /** What the user says of a set. A null effort makes it a warm-up. */
-export type SetEntry = { amount: number; loadKg: number; effort: number | null };
+export type SetEntry = { amount: number; loadKg: number; effort: SetLog['effort'] };
 
 /** How a set was tracked. */
 export type SetOrigin = Pick<SetLog, 'method' | 'video'> & Pick<SessionProgress, 'feedback'>;

@@ -1,21 +1,24 @@
-import { formatScheme, LIFTS, nameInSentence, type Target } from '@rung/domain';
+import { formatScheme, nameInSentence, type Target } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
-import { useProfile } from '@/hooks/useUserContext';
+import { useLiftName } from '@/hooks/useLiftName';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
 
 type RebuiltLiftProps = { was: Target; now: Target | undefined };
 
 function RebuiltLift({ was, now }: RebuiltLiftProps): ReactNode {
-  const { unit } = useProfile();
+  const nameOf = useLiftName();
+  const coach = useCoachState();
+  const { unit } = coach.profile;
   const { liftId } = now ?? was;
-  const lift = { title: LIFTS[liftId].name, leading: <LiftThumbnail liftId={liftId} /> };
+  const lift = { title: nameOf(liftId), leading: <LiftThumbnail liftId={liftId} /> };
   if (!now) return <Row {...lift} tone="quiet" value={t('coach.adapt.leftOut')} />;
 
   if (now.liftId !== was.liftId) {
-    const detail = t('coach.adapt.inPlaceOf', { name: nameInSentence(was.liftId) });
+    const detail = t('coach.adapt.inPlaceOf', { name: nameInSentence(coach, was.liftId) });
     return <Row {...lift} value={describeDose(liftId, now, unit)} detail={detail} />;
   }
   const from = formatScheme(liftId, was);

@@ -1,4 +1,4 @@
-import { clamp, EXERCISES, type ExerciseId } from '@rung/domain';
+import { clamp, EXERCISES, type CatalogueExerciseId } from '@rung/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCanAnimate } from '@/hooks/useCanAnimate';
@@ -13,7 +13,7 @@ const POINTS_PER_CM = 1.6;
 const MIN_HEIGHT = 112;
 const MAX_HEIGHT = 224;
 
-type LiftFigureProps = { exerciseId: ExerciseId };
+type LiftFigureProps = { exerciseId: CatalogueExerciseId };
 
 export function LiftFigure({ exerciseId }: LiftFigureProps): ReactNode {
   const canAnimate = useCanAnimate();

@@ -1,9 +1,10 @@
 import type { FeedItem } from '@rung/contract';
-import { formatLoad, formatVolume, LIFTS } from '@rung/domain';
+import { formatLoad, formatVolume } from '@rung/domain';
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay, formatDuration, joinWithDots } from '@/i18n/format';
@@ -16,13 +17,14 @@ export function FeedCard({
   cardioS,
   lifts,
 }: FeedItem): ReactNode {
+  const nameOf = useLiftName();
   const today = useToday();
   const { unit } = useProfile();
   const [first] = lifts;
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
   const named = lifts.map(
     ({ liftId, loadKg }) =>
-      `${LIFTS[liftId].name}${loadKg > 0 ? ` ${formatLoad(liftId, loadKg, unit)}` : ''}`,
+      `${nameOf(liftId)}${loadKg > 0 ? ` ${formatLoad(liftId, loadKg, unit)}` : ''}`,
   );
 
   return (

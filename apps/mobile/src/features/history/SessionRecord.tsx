@@ -1,4 +1,4 @@
-import { explainLift, isDecided, LIFTS } from '@rung/domain';
+import { explainLift, isDecided } from '@rung/domain';
 import { Banner, Intro, List, Row } from '@rung/ui';
 import { Fragment, type ReactNode } from 'react';
 import { ZoneCard } from '@/features/cardio/ZoneCard';
@@ -9,6 +9,7 @@ import { LogRow, type CardioMove, type Correction } from '@/features/sets/LogRow
 import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
 import { RetestCards } from '@/features/summary/RetestCards';
+import { useLiftName } from '@/hooks/useLiftName';
 import { usePendingChanges } from '@/hooks/usePendingChanges';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useProfile, useToday } from '@/hooks/useUserContext';
@@ -28,6 +29,7 @@ export function SessionRecord({
   onCorrect,
   onMove,
 }: SessionRecordProps): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const today = useToday();
   const profile = useProfile();
@@ -57,7 +59,7 @@ export function SessionRecord({
             header={
               <Row
                 isHighlighted
-                title={LIFTS[liftId].name}
+                title={nameOf(liftId)}
                 detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
                 trailing={decided && <DirectionLabel of={decided.outcome.decision} />}
                 onPress={() => navigation.navigate('LiftGuide', { liftId })}

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { useStartTraining } from '@/features/session/useStartTraining';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -57,6 +58,7 @@ function EaseBack({ daysAway, goLighter }: BreakFromTraining): ReactNode {
 }
 
 function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCardProps): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const coach = useCoachState();
   const start = useStartTraining();
@@ -99,7 +101,7 @@ function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCard
     const { isRetest } = day;
     const text = isRetest
       ? t('home.retestText')
-      : targets.map(({ liftId }) => LIFTS[liftId].name).join(', ');
+      : targets.map(({ liftId }) => nameOf(liftId)).join(', ');
     return (
       <>
         <Lead firstLift={targets[0]} title={describeSize(targets)} text={text} />

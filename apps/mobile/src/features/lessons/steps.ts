@@ -1,4 +1,4 @@
-import type { ExerciseId, LessonId } from '@rung/domain';
+import type { CatalogueExerciseId, LessonId } from '@rung/domain';
 import { at } from '@/features/figure/geometry/point';
 import type { FigurePose } from '@/features/figure/geometry/pose';
 import {
@@ -150,7 +150,7 @@ export const STEPS = {
 export type StepId = keyof typeof STEPS;
 
 /** A lesson goes through its steps, and then shows the whole of its exercise. */
-export const LESSONS: Record<LessonId, { stepIds: StepId[]; exerciseId: ExerciseId }> = {
+export const LESSONS: Record<LessonId, { stepIds: StepId[]; exerciseId: CatalogueExerciseId }> = {
   swing: { stepIds: ['setUp', 'hike', 'snap', 'wait'], exerciseId: 'dead-stop-swing' },
   clean: { stepIds: ['oneArmHike', 'zip', 'rack', 'dropFromRack'], exerciseId: 'clean' },
   snatch: {

@@ -1,13 +1,15 @@
-import { COMPLEXES, EXERCISES, type ComplexId } from '@rung/domain';
+import { COMPLEXES, exerciseOf, type ComplexId } from '@rung/domain';
 import { Card, List, Row, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 
 type ComplexGuideProps = { complexId: ComplexId };
 
 export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const { movements, sides, roundS } = COMPLEXES[complexId];
   return (
@@ -24,8 +26,8 @@ export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
           <Row
             key={liftId}
             leading={<LiftThumbnail liftId={liftId} />}
-            title={EXERCISES[liftId].name}
-            detail={EXERCISES[liftId].cues[0]}
+            title={nameOf(liftId)}
+            detail={exerciseOf(liftId).cues[0]}
             onPress={() => navigation.push('LiftGuide', { liftId })}
           />
         ))}

@@ -8,6 +8,7 @@ import {
 } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
@@ -27,6 +28,7 @@ type DifferenceListProps = { differences: Differences };
 export function DifferenceList({
   differences: { lifts, nextDay, takenBack },
 }: DifferenceListProps): ReactNode {
+  const nameOf = useLiftName();
   const { unit } = useProfile();
   return (
     <List>
@@ -35,7 +37,7 @@ export function DifferenceList({
           key={liftId}
           icon="info"
           iconTone="caution"
-          title={LIFTS[liftId].name}
+          title={nameOf(liftId)}
           detail={t('history.changes.takenBack', { load: formatLoad(liftId, loadKg, unit) })}
         />
       ))}
@@ -52,7 +54,7 @@ export function DifferenceList({
       {lifts.map(lift => (
         <Row
           key={lift.liftId}
-          title={LIFTS[lift.liftId].name}
+          title={nameOf(lift.liftId)}
           detail={describeDifference(lift, unit)}
         />
       ))}

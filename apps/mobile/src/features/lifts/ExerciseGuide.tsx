@@ -1,4 +1,4 @@
-import { EXERCISES, lessonsOf, type ExerciseId } from '@rung/domain';
+import { exerciseOf, isOwnLift, lessonsOf, type ExerciseId } from '@rung/domain';
 import { Card, Icon, List, Row, StepNumber, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,12 +11,14 @@ type ExerciseGuideProps = { exerciseId: ExerciseId };
 export function ExerciseGuide({ exerciseId }: ExerciseGuideProps): ReactNode {
   const navigation = useStackNavigation();
   const [lessonId] = lessonsOf(exerciseId);
-  const { setUp, cues, fault } = EXERCISES[exerciseId];
+  const { setUp, cues, fault } = exerciseOf(exerciseId);
   return (
     <>
-      <Card>
-        <LiftFigure exerciseId={exerciseId} />
-      </Card>
+      {!isOwnLift(exerciseId) && (
+        <Card>
+          <LiftFigure exerciseId={exerciseId} />
+        </Card>
+      )}
       {lessonId && (
         <List>
           <Row

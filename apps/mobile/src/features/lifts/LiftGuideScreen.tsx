@@ -1,7 +1,8 @@
-import { isComplex, LIFTS } from '@rung/domain';
+import { isComplex, liftOf } from '@rung/domain';
 import { Intro, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
+import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { ComplexGuide } from './ComplexGuide';
@@ -9,8 +10,10 @@ import { ExerciseGuide } from './ExerciseGuide';
 import { OwnProgress } from './OwnProgress';
 
 export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>): ReactNode {
+  const nameOf = useLiftName();
   const { liftId } = route.params;
-  const { name, easier } = LIFTS[liftId];
+  const name = nameOf(liftId);
+  const { easier } = liftOf(liftId);
   return (
     <Screen header={<Header />}>
       <Intro title={name} />
@@ -25,7 +28,7 @@ export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>)
             <Row
               icon="feather"
               iconTone="accent"
-              title={LIFTS[easier].name}
+              title={nameOf(easier)}
               onPress={() => navigation.push('LiftGuide', { liftId: easier })}
             />
           </List>

@@ -1,4 +1,4 @@
-import { LIFTS, searchLifts, type LiftId } from '@rung/domain';
+import { liftOf, searchLifts, type LiftId } from '@rung/domain';
 import { EmptyState, Row, Screen, Text, TextField } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
@@ -8,12 +8,14 @@ import { startFreeSession } from '@/application/session/start';
 import { DayStepper } from '@/components/DayStepper';
 import { Header } from '@/components/Header';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 
 export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const isTraining = useTraining(({ open }) => open !== null);
   const [date, setDate] = useState(useToday());
@@ -57,8 +59,8 @@ export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): Rea
           renderItem={({ item }) => (
             <Row
               leading={<LiftThumbnail liftId={item} />}
-              title={LIFTS[item].name}
-              detail={t(`lift.patterns.${LIFTS[item].pattern}`)}
+              title={nameOf(item)}
+              detail={t(`lift.patterns.${liftOf(item).pattern}`)}
               onPress={() => pick(item)}
             />
           )}

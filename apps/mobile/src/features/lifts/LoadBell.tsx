@@ -1,4 +1,4 @@
-import { bellCountOf, fromKg, LIFTS, usesBell, type LiftId, type Unit } from '@rung/domain';
+import { bellCountOf, fromKg, usesBell, usesPlates, type LiftId, type Unit } from '@rung/domain';
 import { Bell, Icon } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,10 +13,7 @@ export function LoadBell({ liftId, loadKg, unit, height }: LoadBellProps): React
   }
   return (
     <View className="aspect-4/5 items-center justify-center" style={{ height }}>
-      <Icon
-        name={LIFTS[liftId].loadClass === 'barbell' ? 'dumbbell' : 'person-arms-spread'}
-        size={height * 0.7}
-      />
+      <Icon name={usesPlates(liftId) ? 'dumbbell' : 'person-arms-spread'} size={height * 0.7} />
     </View>
   );
 }

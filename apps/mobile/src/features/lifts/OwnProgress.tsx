@@ -2,7 +2,7 @@ import {
   changedLifts,
   fullPositionOf,
   isComplex,
-  LIFTS,
+  liftOf,
   openOffers,
   positionOf,
   upcomingTargets,
@@ -30,7 +30,7 @@ export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
   const planned = upcomingTargets(coach).find(target => target.liftId === liftId);
   const position = planned ? fullPositionOf(planned) : positionOf(coach, liftId);
   const recent = [...(records[liftId]?.recent ?? [])].reverse();
-  const measure = t(`sets.units.${LIFTS[liftId].measure}`);
+  const measure = t(`sets.units.${liftOf(liftId).measure}`);
 
   return (
     <>

@@ -1,19 +1,21 @@
 import { nameWithVariation, type LiftId, type Target, type Unit } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { useCoachState } from '@/hooks/useUserContext';
 import { describeDose } from '@/i18n/describe';
 import { LoadBell } from './LoadBell';
 
 type TargetListProps = { targets: Target[]; unit: Unit; onOpen: (liftId: LiftId) => void };
 
 export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNode {
+  const coach = useCoachState();
   return (
     <List>
       {targets.map(({ liftId, ...dose }) => (
         <Row
           key={liftId}
           leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
-          title={nameWithVariation(liftId, dose.variation)}
+          title={nameWithVariation(coach, liftId, dose.variation)}
           detail={describeDose(liftId, dose, unit)}
           onPress={() => onOpen(liftId)}
         />

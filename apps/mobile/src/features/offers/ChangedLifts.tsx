@@ -1,7 +1,8 @@
-import { LIFTS, positionOf, type LiftId } from '@rung/domain';
+import { positionOf, type LiftId } from '@rung/domain';
 import { Button, List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { choose } from '@/application/choices';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -11,6 +12,7 @@ type ChangedLiftsProps = { liftIds: LiftId[] };
 
 /** Lifts that the user has changed, each with the way to undo that. */
 export function ChangedLifts({ liftIds }: ChangedLiftsProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const coach = useCoachState();
   if (liftIds.length === 0) return null;
@@ -24,7 +26,7 @@ export function ChangedLifts({ liftIds }: ChangedLiftsProps): ReactNode {
             key={liftId}
             icon="circle-check"
             iconTone="positive"
-            title={LIFTS[liftId].name}
+            title={nameOf(liftId)}
             detail={
               position
                 ? t('offers.changed', { dose: describeDose(liftId, position, coach.profile.unit) })

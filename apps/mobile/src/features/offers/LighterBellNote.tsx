@@ -1,12 +1,14 @@
-import { formatWeight, LIFTS, lighterBellAdvice, type CoachState } from '@rung/domain';
+import { formatWeight, lighterBellAdvice, type CoachState } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 
 type LighterBellNoteProps = { coach: CoachState };
 
 /** Draws nothing for someone whose bells suit the whole program. */
 export function LighterBellNote({ coach }: LighterBellNoteProps): ReactNode {
+  const nameOf = useLiftName();
   const advice = lighterBellAdvice(coach);
   if (!advice) return null;
 
@@ -19,7 +21,7 @@ export function LighterBellNote({ coach }: LighterBellNoteProps): ReactNode {
           weight: formatWeight(advice.bellKg, coach.profile.unit),
         })}
         detail={t('offers.lighterBell.text', {
-          lifts: advice.liftIds.map(liftId => LIFTS[liftId].name).join(', '),
+          lifts: advice.liftIds.map(liftId => nameOf(liftId)).join(', '),
         })}
       />
     </List>

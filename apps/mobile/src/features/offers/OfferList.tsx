@@ -5,7 +5,6 @@ import {
   countTo,
   explainOffer,
   groupBy,
-  LIFTS,
   type Offer,
 } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
@@ -13,17 +12,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { choose } from '@/application/choices';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useProfile } from '@/hooks/useUserContext';
+import { useCoachState } from '@/hooks/useUserContext';
 
 type OfferItemProps = { offer: Offer };
 
 function OfferItem({ offer }: OfferItemProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
-  const { unit } = useProfile();
-  const { title, reason, action } = explainOffer(offer, unit);
+  const coach = useCoachState();
+  const { unit } = coach.profile;
+  const { title, reason, action } = explainOffer(offer, coach);
   const { liftId, loadKg } = offer.to;
   const choice = choiceToTake(offer);
 
@@ -59,6 +60,7 @@ type OfferListProps = { offers: Offer[] };
 
 /** Each lift's offers under its name. */
 export function OfferList({ offers }: OfferListProps): ReactNode {
+  const nameOf = useLiftName();
   if (offers.length === 0) return null;
 
   return (
@@ -69,7 +71,7 @@ export function OfferList({ offers }: OfferListProps): ReactNode {
           className={index === 0 ? 'gap-3' : 'mt-2 gap-3 border-t border-wash pt-4'}
         >
           <Text role="heading" variant="label" tone="accent">
-            {LIFTS[liftId].name}
+            {nameOf(liftId)}
           </Text>
           {ofLift.map(offer => (
             <OfferItem key={offer.kind} offer={offer} />

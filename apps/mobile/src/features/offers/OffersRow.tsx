@@ -1,12 +1,14 @@
-import { changedLifts, LIFTS, openOffers } from '@rung/domain';
+import { changedLifts, openOffers } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 /** Leads to the open offers, and to those taken that can still be undone. */
 export function OffersRow(): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const coach = useCoachState();
   const offered = [...new Set(openOffers(coach).map(({ liftId }) => liftId))];
@@ -20,7 +22,7 @@ export function OffersRow(): ReactNode {
         icon="trending-up"
         iconTone="accent"
         title={t(offered.length > 0 ? 'offers.open' : 'offers.taken', { count: liftIds.length })}
-        detail={liftIds.map(liftId => LIFTS[liftId].name).join(', ')}
+        detail={liftIds.map(liftId => nameOf(liftId)).join(', ')}
         onPress={() => navigation.navigate('Offers')}
       />
     </List>

@@ -2,7 +2,7 @@ import {
   estimatedMaxKg,
   formatLoad,
   fromKg,
-  LIFTS,
+  liftOf,
   type LiftId,
   type LiftTrend,
   type TrendPoint,
@@ -62,7 +62,7 @@ export function LiftCharts({ liftId, trend: { measure, points } }: LiftChartsPro
       {measure !== 'estimate' && (
         <Line
           points={points}
-          name={t(`sets.labels.${LIFTS[liftId].measure}`)}
+          name={t(`sets.labels.${liftOf(liftId).measure}`)}
           valueOf={({ amount }) => amount}
         />
       )}

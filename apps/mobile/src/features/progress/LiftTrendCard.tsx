@@ -1,8 +1,8 @@
 import {
   estimatedMaxKg,
-  EXERCISE_IDS,
   formatWeight,
-  LIFTS,
+  isComplex,
+  liftIdsIn,
   liftTrend,
   roundTo,
   type ExerciseId,
@@ -16,6 +16,7 @@ import {
 import { Button, Option } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
@@ -50,6 +51,7 @@ function sentenceFor(
 type LiftTrendCardProps = { reports: Report[] };
 
 export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
+  const nameOf = useLiftName();
   const today = useToday();
   const {
     records,
@@ -58,7 +60,7 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
   const [pickedId, setPickedId] = useState<ExerciseId | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
-  const trainedIds = EXERCISE_IDS.filter(id => id in records);
+  const trainedIds = liftIdsIn(records).filter(id => !isComplex(id));
   const latestId = reports.findLast(report => report.lifts.length > 0)?.lifts[0]?.liftId;
   const liftId = trainedIds.find(id => id === (pickedId ?? latestId)) ?? trainedIds[0];
   if (!liftId) return null;
@@ -71,7 +73,7 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
 
   return (
     <ChartCard
-      name={LIFTS[liftId].name}
+      name={nameOf(liftId)}
       headline={t(`lift.directions.${trend.verdict}`)}
       sentence={sentenceFor(liftId, trend, unit, today)}
       action={
@@ -89,7 +91,7 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
           {trainedIds.map(id => (
             <Option
               key={id}
-              title={LIFTS[id].name}
+              title={nameOf(id)}
               detail={t(`lift.directions.${liftTrend(reports, id).verdict}`)}
               isSelected={id === liftId}
               onPress={() => pick(id)}

@@ -1,7 +1,8 @@
-import { EXERCISE_IDS, LIFTS } from '@rung/domain';
+import { isComplex, liftIdsIn } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -10,20 +11,22 @@ import { formatDate, joinWithDots } from '@/i18n/format';
 import { RecordList } from './RecordList';
 
 export function PersonalBests(): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const today = useToday();
   const {
     records,
     profile: { unit },
   } = useCoachState();
-  const rows = EXERCISE_IDS.flatMap(liftId => {
+  const exerciseIds = liftIdsIn(records).filter(liftId => !isComplex(liftId));
+  const rows = exerciseIds.flatMap(liftId => {
     const best = records[liftId]?.best;
     if (!best || best.amount === 0) return [];
     return (
       <Row
         key={liftId}
         leading={<LoadBell liftId={liftId} loadKg={best.loadKg} unit={unit} height={36} />}
-        title={LIFTS[liftId].name}
+        title={nameOf(liftId)}
         detail={joinWithDots(describeWork(liftId, best, unit), formatDate(best.date, today))}
         onPress={() => navigation.navigate('LiftGuide', { liftId })}
       />

@@ -1,4 +1,4 @@
-import { LIFTS, sum, type Unit } from '@rung/domain';
+import { entriesOf, sum, type Unit } from '@rung/domain';
 import { Button, List, Row, Section, type IconName } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { isToDo, type AgendaLift } from '@/application/session/agenda';
@@ -7,6 +7,7 @@ import { pickLift } from '@/application/session/lifts';
 import { changeLogs } from '@/application/session/open';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { LogRow } from '@/features/sets/LogRow';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useProfile } from '@/hooks/useUserContext';
@@ -25,7 +26,7 @@ function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: strin
 
 /** "2 sets, 1 timed round, 1 cardio log" */
 function countLogs({ session: { sets, cardio }, progress }: OpenSession): string {
-  const rounds = sum(Object.values(progress.complexRounds));
+  const rounds = sum(entriesOf(progress.complexRounds).map(([, count]) => count));
   return [
     t('session.setCount', { count: sets.length }),
     rounds > 0 && t('session.discard.rounds', { count: rounds }),
@@ -39,6 +40,7 @@ type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
 
 /** The rest of the session: lifts to turn to, cardio, and the ways to add to it or drop it. */
 export function Agenda({ open, lifts }: AgendaProps): ReactNode {
+  const nameOf = useLiftName();
   const { session } = open;
   const navigation = useStackNavigation();
   const run = useRunAction();
@@ -53,7 +55,7 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
             key={lift.liftId}
             {...statusOf(lift, unit)}
             iconTone="quiet"
-            title={LIFTS[lift.liftId].name}
+            title={nameOf(lift.liftId)}
             onPress={() => run(context => pickLift(context, lift.liftId))}
           />
         ))}

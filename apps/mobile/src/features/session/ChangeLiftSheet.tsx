@@ -1,10 +1,11 @@
-import { LIFTS, type Session } from '@rung/domain';
+import type { Session } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { isPartway, type AgendaLift } from '@/application/session/agenda';
 import { skipLift } from '@/application/session/lifts';
 import { easierOption, swapLift, swappedOptions } from '@/application/session/swaps';
 import { Sheet } from '@/components/Sheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -13,6 +14,7 @@ import { describeDose } from '@/i18n/describe';
 type ChangeLiftSheetProps = { session: Session; lift: AgendaLift; onClose: () => void };
 
 export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps): ReactNode {
+  const nameOf = useLiftName();
   const { liftId, target } = lift;
   const run = useRunAction();
   const coach = useCoachState();
@@ -24,12 +26,12 @@ export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps
   }
 
   return (
-    <Sheet title={LIFTS[liftId].name} onClose={onClose}>
+    <Sheet title={nameOf(liftId)} onClose={onClose}>
       <List>
         {easier && (
           <Row
             icon="feather"
-            title={t('session.change.easier', { lift: LIFTS[easier.liftId].name })}
+            title={t('session.change.easier', { lift: nameOf(easier.liftId) })}
             detail={describeDose(easier.liftId, easier, coach.profile.unit)}
             onPress={() => change(context => swapLift(context, liftId, easier))}
           />
@@ -39,7 +41,7 @@ export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps
             <Row
               key={other.liftId}
               icon="refresh-cw"
-              title={t('session.change.back', { lift: LIFTS[other.liftId].name })}
+              title={t('session.change.back', { lift: nameOf(other.liftId) })}
               detail={describeDose(other.liftId, other, coach.profile.unit)}
               onPress={() => change(context => swapLift(context, liftId, other))}
             />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { COMPLEXES, fromKg, LIFTS, LIMITS, type ComplexId } from '@rung/domain';
+import { COMPLEXES, fromKg, LIMITS, type ComplexId } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,6 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { EffortPicker } from '@/features/sets/EffortPicker';
 import { LoadField, typedLoad } from '@/features/sets/LoadField';
 import { useBellCheck } from '@/features/sets/useBellCheck';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -42,6 +43,7 @@ export function ConfirmComplexSheet({
   complexId,
   onClose,
 }: ConfirmComplexSheetProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const coach = useCoachState();
   const { profile } = coach;
@@ -76,18 +78,18 @@ export function ConfirmComplexSheet({
   return (
     <Sheet
       title={joinWithDots(
-        LIFTS[complexId].name,
+        nameOf(complexId),
         !isBackdated && t('session.complex.roundCount', { count: lift.timedRounds }),
       )}
       text={t('session.complex.repsInRound')}
       onClose={onClose}
     >
       {movements.map((movement, index) => (
-        <Line key={movement} name={LIFTS[movement].name}>
+        <Line key={movement} name={nameOf(movement)}>
           <StepperField
             control={control}
             name={`reps.${index}`}
-            label={LIFTS[movement].name}
+            label={nameOf(movement)}
             unit={t('sets.units.reps')}
             stepFrom={stepsOf(1, LIMITS.reps)}
           />

@@ -1,4 +1,4 @@
-import { EXERCISES, formatAmount, type ExerciseId } from '@rung/domain';
+import { exerciseOf, formatAmount, type ExerciseId } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -32,7 +32,7 @@ export function ExerciseActions({
 }: ExerciseActionsProps): ReactNode {
   const { liftId, target } = lift;
   const [dueSlot] = lift.openSlots;
-  const { measure, counter: movement } = EXERCISES[exerciseId];
+  const { measure, counter: movement } = exerciseOf(exerciseId);
   const navigation = useStackNavigation();
   const run = useRunAction();
   const tracking = useTraining(({ preferences }) => preferences.tracking[liftId] ?? 'manual');

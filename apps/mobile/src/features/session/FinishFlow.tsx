@@ -1,4 +1,4 @@
-import { LIFTS } from '@rung/domain';
+import type { LiftId } from '@rung/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { notify } from '@/application/notices';
@@ -7,6 +7,7 @@ import { finishSession, isUntouched, stopUnloggedWork } from '@/application/sess
 import { requireOpen } from '@/application/session/open';
 import { hasUnloggedWork } from '@/application/session/unlogged';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
@@ -15,7 +16,7 @@ import { BeginFinishContext } from './FinishButton';
 import { StaleSessionSheet } from './StaleSessionSheet';
 
 /** What the user should know before finishing now. Empty when there is nothing. */
-function warningsFor(open: OpenSession): string[] {
+function warningsFor(open: OpenSession, nameOf: (liftId: LiftId) => string): string[] {
   if (isUntouched(open)) return [];
   const agenda = agendaOf(open);
   const warn = (kind: 'partway' | 'untouched', lifts: AgendaLift[]): string[] =>
@@ -23,7 +24,7 @@ function warningsFor(open: OpenSession): string[] {
       ? []
       : [
           t(`session.finish.${kind}`, {
-            lifts: lifts.map(({ liftId }) => LIFTS[liftId].name).join(', '),
+            lifts: lifts.map(({ liftId }) => nameOf(liftId)).join(', '),
           }),
         ];
   return [
@@ -44,6 +45,7 @@ type FinishFlowProps = PropsWithChildren<{ open: OpenSession }>;
 export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
+  const nameOf = useLiftName();
   const [isFinishing, setIsFinishing] = useState(false);
   const isAllLogged = !hasUnloggedWork(open);
 
@@ -60,7 +62,7 @@ export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
   function begin(context: UserContext): void {
     stopUnloggedWork(context);
     const stopped = requireOpen(context);
-    if (hasUnloggedWork(stopped) || warningsFor(stopped).length > 0) setIsFinishing(true);
+    if (hasUnloggedWork(stopped) || warningsFor(stopped, nameOf).length > 0) setIsFinishing(true);
     else finish(context);
   }
 
@@ -69,14 +71,14 @@ export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
       {children}
       {isFinishing && isAllLogged && (
         <FinishSheet
-          warnings={warningsFor(open)}
+          warnings={warningsFor(open, nameOf)}
           onFinish={finish}
           onClose={() => setIsFinishing(false)}
         />
       )}
       <StaleSessionSheet
         open={open}
-        warnings={isAllLogged ? warningsFor(open) : []}
+        warnings={isAllLogged ? warningsFor(open, nameOf) : []}
         onFinish={isAllLogged ? finish : begin}
       />
     </BeginFinishContext>

@@ -1,8 +1,9 @@
-import { formatLoad, isWorkingSet, LIFTS } from '@rung/domain';
+import { formatLoad, isWorkingSet, liftOf } from '@rung/domain';
 import { Button, Card, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -14,8 +15,10 @@ import type { LiftStageProps } from './stages/liftStage';
 type LiftCardProps = Pick<LiftStageProps, 'open' | 'lift'> & { loadKg: number };
 
 export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
+  const nameOf = useLiftName();
   const { liftId, target } = lift;
-  const { name, measure, sides } = LIFTS[liftId];
+  const name = nameOf(liftId);
+  const { measure, sides } = liftOf(liftId);
   const navigation = useStackNavigation();
   const {
     records,

@@ -1,24 +1,26 @@
-import { EXERCISES, type ExerciseId } from '@rung/domain';
+import { exerciseOf, isOwnLift, type ExerciseId } from '@rung/domain';
 import { Card, StepBar, Text, Touchable } from '@rung/ui';
 import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MOVEMENTS } from '@/features/figure/movements';
 import { Stills } from '@/features/figure/Stills';
+import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 
 const CUE_MS = 6000;
 
 /** What to think about during a lift, in the order in which it is shown. */
 function cuesOf(exerciseId: ExerciseId): string[] {
-  return EXERCISES[exerciseId].cues;
+  return exerciseOf(exerciseId).cues;
 }
 
 type LiftReminderProps = { exerciseId: ExerciseId; hasFigure: boolean };
 
 /** A lift's cues, one at a time and large enough to read from the floor. A tap takes over the turning. */
 export function LiftReminder({ exerciseId, hasFigure }: LiftReminderProps): ReactNode {
+  const nameOf = useLiftName();
   const cues = cuesOf(exerciseId);
-  const movement = MOVEMENTS[exerciseId];
+  const movement = isOwnLift(exerciseId) ? null : MOVEMENTS[exerciseId];
   const [turns, turn] = useReducer((count: number) => count + 1, 0);
   const [isAutomatic, setIsAutomatic] = useState(true);
   const shown = turns % cues.length;
@@ -61,12 +63,12 @@ export function LiftReminder({ exerciseId, hasFigure }: LiftReminderProps): Reac
           <StepBar steps={cues.length} filled={shown + 1} />
         </View>
       </Touchable>
-      {hasFigure && (
+      {hasFigure && movement && (
         // It holds still, so that a long session spares the battery.
         <View
           accessible
           role="img"
-          aria-label={t('figure.stills', { lift: EXERCISES[exerciseId].name })}
+          aria-label={t('figure.stills', { lift: nameOf(exerciseId) })}
           className="h-32"
         >
           <Stills movement={movement} poses={movement.stills} />

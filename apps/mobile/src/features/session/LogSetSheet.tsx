@@ -1,5 +1,4 @@
 import {
-  LIFTS,
   SIDES,
   type BestSet,
   type ExerciseId,
@@ -14,6 +13,7 @@ import { logSets, type SetEntry, type SetOrigin } from '@/application/session/se
 import type { UnsavedWork } from '@/components/LeaveSheet';
 import { Sheet } from '@/components/Sheet';
 import { SetForm } from '@/features/sets/SetForm';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
 import { joinWithDots } from '@/i18n/format';
@@ -51,6 +51,7 @@ export function LogSetSheet({
   onLogged,
   onClose,
 }: LogSetSheetProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const [sides, setSides] = useState<Side | 'both'>('both');
   const onlySide = slots.length === 1 ? slots[0]?.side : null;
@@ -70,7 +71,7 @@ export function LogSetSheet({
 
   return (
     <Sheet
-      title={joinWithDots(LIFTS[exerciseId].name, onlySide && t(`sets.sides.${onlySide}`))}
+      title={joinWithDots(nameOf(exerciseId), onlySide && t(`sets.sides.${onlySide}`))}
       hasChanges={work !== undefined}
       work={work}
       onClose={onClose}

@@ -1,9 +1,10 @@
-import { isComplex, LIFTS, movementsOf, type RampUpSet, type Session } from '@rung/domain';
+import { isComplex, liftOf, movementsOf, type RampUpSet, type Session } from '@rung/domain';
 import { Icon, OptionFrame, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { logRampUp, logsOfRampUp, removeRampUp } from '@/application/session/warmUp';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -14,17 +15,19 @@ type RampUpOptionProps = { session: Session; rampUp: RampUpSet };
 
 /** A ramp-up set to tick off, which logs it as a warm-up set. */
 export function RampUpOption({ session, rampUp }: RampUpOptionProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const { unit } = useProfile();
   const { liftId, loadKg, reps } = rampUp;
-  const { name, sides, loadClass } = LIFTS[liftId];
+  const name = nameOf(liftId);
+  const { sides, loadClass } = liftOf(liftId);
   const isDone = logsOfRampUp(session, rampUp).length > 0;
   const detail = joinWithDots(
     describeWork(liftId, { amount: reps, loadKg }, unit),
     sides === 2 && t('session.eachSide'),
     isComplex(liftId) &&
       movementsOf(liftId)
-        .map(id => LIFTS[id].name)
+        .map(id => nameOf(id))
         .join(', '),
     loadClass === 'barbell' && t('warmUp.addPlates'),
   );

@@ -1,4 +1,4 @@
-import { isComplex, LIFTS } from '@rung/domain';
+import { isComplex, usesPlates } from '@rung/domain';
 import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
@@ -36,8 +36,7 @@ function Stage(open: OpenSession): ReactNode {
   if (lessonId) return <LessonStage key={lessonId} open={open} lessonId={lessonId} />;
 
   const { liftId, target } = lift;
-  const isUnweighed =
-    LIFTS[liftId].loadClass === 'barbell' && !lifts[liftId] && !weighedLiftIds.includes(liftId);
+  const isUnweighed = usesPlates(liftId) && !lifts[liftId] && !weighedLiftIds.includes(liftId);
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
   if (!isComplex(liftId)) return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;

@@ -1,8 +1,9 @@
-import { EXERCISES, type ExerciseId } from '@rung/domain';
+import { exerciseOf, type ExerciseId } from '@rung/domain';
 import { Option, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { rememberTracking } from '@/application/preferences';
 import { Sheet } from '@/components/Sheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
 import type { Tracking } from '@/types/session';
@@ -27,7 +28,9 @@ export function TrackingSheet({
   onChosen,
   onClose,
 }: TrackingSheetProps): ReactNode {
-  const { name, counter } = EXERCISES[liftId];
+  const nameOf = useLiftName();
+  const name = nameOf(liftId);
+  const { counter } = exerciseOf(liftId);
   const run = useRunAction();
   const choose = (method: Tracking): void =>
     run(context => {

@@ -1,5 +1,6 @@
-import { LIFTS, type Instant } from '@rung/domain';
+import type { Instant } from '@rung/domain';
 import { useEffect } from 'react';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining, useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -9,6 +10,7 @@ const LATE_MS = 2000;
 
 /** Marks the start and the end of the session's timer, with the phone open or locked. */
 export function useTimerCues(): void {
+  const nameOf = useLiftName();
   const { clock, cues, alerts } = useUserContext().services;
   const run = useRunAction();
   const timer = useTraining(({ open }) => open?.progress.timer);
@@ -26,7 +28,7 @@ export function useTimerCues(): void {
     const timeouts = [timer.startsAt, timer.endsAt]
       .filter(dueAt => dueAt > clock.now())
       .map(dueAt => setTimeout(() => cue(dueAt), dueAt - clock.now()));
-    const title = t(`session.alerts.${timer.kind}`, { lift: LIFTS[timer.liftId].name });
+    const title = t(`session.alerts.${timer.kind}`, { lift: nameOf(timer.liftId) });
     run(() => alerts.schedule({ at: timer.endsAt, title, hasSound }));
 
     return () => {

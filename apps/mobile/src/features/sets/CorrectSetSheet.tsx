@@ -1,6 +1,5 @@
 import {
   amountOf,
-  LIFTS,
   withFormChanges,
   type LogChanges,
   type Session,
@@ -9,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { correctedSet, type SetEntry } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { nameSet } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
 import { RemoveLogButton } from './RemoveLogButton';
@@ -27,12 +27,13 @@ export function CorrectSetSheet({
   onChange,
   onClose,
 }: CorrectSetSheetProps): ReactNode {
+  const nameOf = useLiftName();
   const [opened] = useState(set);
   const save = (entry: SetEntry): void =>
     onChange({ sets: [withFormChanges(set, opened, correctedSet(session, opened, entry))] });
 
   return (
-    <Sheet title={joinWithDots(LIFTS[set.exerciseId].name, nameSet(set))} onClose={onClose}>
+    <Sheet title={joinWithDots(nameOf(set.exerciseId), nameSet(set))} onClose={onClose}>
       <SetForm
         session={session}
         liftId={set.liftId}

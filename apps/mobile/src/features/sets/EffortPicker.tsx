@@ -1,4 +1,4 @@
-import { LIFTS, type LiftId } from '@rung/domain';
+import { liftOf, type LiftId, type SetLog } from '@rung/domain';
 import { OptionFrame, Tag, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,13 +11,13 @@ type EffortPickerProps = {
   liftId: LiftId;
   target?: number;
   /** Only a set that is being corrected has one. */
-  selected?: number | null;
+  selected?: SetLog['effort'];
   onPick: (effort: number) => void;
 };
 
 /** "Reps left" means little for a swing or a hold, which end when speed or form goes. */
 function scaleOf(liftId: LiftId): 'reps' | 'speed' | 'hold' {
-  const { pattern, measure } = LIFTS[liftId];
+  const { pattern, measure } = liftOf(liftId);
   if (measure === 'seconds') return 'hold';
   return pattern === 'ballistic' || pattern === 'complex' ? 'speed' : 'reps';
 }

@@ -3,7 +3,7 @@ import {
   formatLoad,
   fromKg,
   heavierLoad,
-  LIFTS,
+  liftOf,
   lighterLoad,
   LIMITS,
   ownedLoads,
@@ -45,7 +45,7 @@ export function LoadField<Values extends FieldValues, Parsed>({
 }: LoadFieldProps<Values, Parsed>): ReactNode {
   const profile = useProfile();
   const { unit } = profile;
-  if (LIFTS[liftId].loadClass === 'bodyweight') return null;
+  if (liftOf(liftId).loadClass === 'bodyweight') return null;
 
   const stepFrom: StepFrom = (weight, direction) => {
     const kg = typedLoad(liftId, 0, profile).safeParse(String(weight)).data;
@@ -59,7 +59,7 @@ export function LoadField<Values extends FieldValues, Parsed>({
     );
   };
 
-  const unitLabel = LIFTS[liftId].needsPair ? t('sets.inAll', { unit }) : unit;
+  const unitLabel = liftOf(liftId).needsPair ? t('sets.inAll', { unit }) : unit;
   return (
     <StepperField
       {...binding}

@@ -1,5 +1,4 @@
 import {
-  LIFTS,
   roadUnitOf,
   type CardioLog,
   type LocalDate,
@@ -12,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { CorrectCardioSheet } from '@/features/cardio/CorrectCardioSheet';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -33,6 +33,7 @@ type LogRowProps = {
 
 /** Something logged. A tap opens it to be corrected or removed. */
 export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactNode {
+  const nameOf = useLiftName();
   const profile = useProfile();
   const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
@@ -73,7 +74,7 @@ export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactN
       </>
     );
   }
-  const movement = log.liftId !== log.exerciseId && LIFTS[log.exerciseId].name;
+  const movement = log.liftId !== log.exerciseId && nameOf(log.exerciseId);
   return (
     <>
       <Row

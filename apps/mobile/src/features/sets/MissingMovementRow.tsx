@@ -1,9 +1,10 @@
-import { LIFTS, type Session } from '@rung/domain';
+import type { Session } from '@rung/domain';
 import { Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { newMovementSet, type MovementSlot } from '@/application/session/complexes';
 import type { SetEntry } from '@/application/session/sets';
 import { Sheet } from '@/components/Sheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
 import { nameSlot } from '@/i18n/describe';
@@ -19,9 +20,10 @@ export function MissingMovementRow({
   slot,
   onCorrect,
 }: MissingMovementRowProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
-  const title = joinWithDots(nameSlot(slot), LIFTS[slot.exerciseId].name);
+  const title = joinWithDots(nameSlot(slot), nameOf(slot.exerciseId));
   const sameRound = session.sets.findLast(
     set => set.liftId === slot.liftId && set.round === slot.round,
   );

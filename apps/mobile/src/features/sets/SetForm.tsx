@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fromKg, LIFTS, LIMITS, repStepOf, type LiftId, type Session } from '@rung/domain';
+import { fromKg, liftOf, LIMITS, repStepOf, type LiftId, type Session } from '@rung/domain';
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -32,7 +32,7 @@ export function SetForm({
   onSubmit,
 }: SetFormProps): ReactNode {
   const profile = useProfile();
-  const { measure } = LIFTS[liftId];
+  const { measure } = liftOf(liftId);
   const limit = measure === 'seconds' ? LIMITS.holdSeconds : LIMITS.reps;
   const { effort: loggedEffort } = initial;
 
@@ -47,7 +47,7 @@ export function SetForm({
     },
   });
   const bellCheck = useBellCheck(session, liftId, onSubmit);
-  const submit = (effort: number | null): void =>
+  const submit = (effort: SetEntry['effort']): void =>
     void handleSubmit(numbers => bellCheck.submit({ ...numbers, effort }))();
 
   return (

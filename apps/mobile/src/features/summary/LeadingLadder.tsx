@@ -1,19 +1,21 @@
-import { followingTarget, fullPositionOf, LIFTS, type DecidedLift } from '@rung/domain';
+import { followingTarget, fullPositionOf, type DecidedLift } from '@rung/domain';
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftLadder } from '@/features/lifts/LiftLadder';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 
 type LeadingLadderProps = { lift: DecidedLift };
 
 /** The ladder of the lift that the headline is about. */
 export function LeadingLadder({ lift }: LeadingLadderProps): ReactNode {
+  const nameOf = useLiftName();
   const target = followingTarget(useCoachState(), lift);
   if (!target) return null;
 
   return (
     <Card>
-      <Text variant="emphasis">{LIFTS[target.liftId].name}</Text>
+      <Text variant="emphasis">{nameOf(target.liftId)}</Text>
       <LiftLadder liftId={target.liftId} position={fullPositionOf(target)} />
     </Card>
   );

@@ -6,7 +6,7 @@ import {
   fullPositionOf,
   isDecided,
   isNewBest,
-  LIFTS,
+  liftName,
   type CoachState,
   type DecidedLift,
   type LiftReport,
@@ -29,7 +29,7 @@ function describeNextTarget(coach: CoachState, lift: DecidedLift): string | null
   if (target.liftId === lift.liftId) return describeNext(lift.liftId, position, unit);
 
   const instead = t('summary.insteadOf', {
-    lift: LIFTS[target.liftId].name,
+    lift: liftName(coach, target.liftId),
     dose: describeDose(target.liftId, position, unit),
   });
   return [instead, explainWayBack(coach, target)].filter(Boolean).join('. ');
@@ -50,7 +50,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
       className="gap-0.5 px-4 py-3 active:bg-wash"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="emphasis">{LIFTS[liftId].name}</Text>
+        <Text variant="emphasis">{liftName(coach, liftId)}</Text>
         {outcome ? (
           <DirectionLabel of={outcome.decision} />
         ) : (

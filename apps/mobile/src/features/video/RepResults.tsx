@@ -1,10 +1,11 @@
-import { EXERCISES, mean, roundTo, type AnalysedRep } from '@rung/domain';
+import { mean, roundTo, type AnalysedRep } from '@rung/domain';
 import { Button, Card, Intro, Screen, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { BACK_WITHOUT_ASKING } from '@/components/LeaveGuard';
 import { Upsell } from '@/features/paywall/Upsell';
 import { LogSetSheet, type SetToLog } from '@/features/session/LogSetSheet';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { t } from '@/i18n';
 import { joinWithDots } from '@/i18n/format';
@@ -20,6 +21,7 @@ type RepResultsProps = {
 };
 
 export function RepResults({ videoId, clip, set, reps }: RepResultsProps): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const [index, setIndex] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
@@ -32,7 +34,7 @@ export function RepResults({ videoId, clip, set, reps }: RepResultsProps): React
       header={<Header />}
       footer={<Button label={t('video.save')} icon="check" onPress={() => setIsSaving(true)} />}
     >
-      <Intro title={EXERCISES[set.exerciseId].name} />
+      <Intro title={nameOf(set.exerciseId)} />
       <Stats
         stats={[
           { value: reps.length, label: t('summary.stats.reps', { count: reps.length }) },

@@ -1,4 +1,5 @@
 import { MAX_CLIP } from '@rung/contract';
+import { isOwnLift } from '@rung/domain';
 import { Button, Card, Intro, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
@@ -90,9 +91,7 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
     >
       <OfflineBanner />
       <Intro title={t('video.title')} text={t('video.text', MAX_CLIP)} />
-      <Card>
-        <LiftFigure exerciseId={set.exerciseId} />
-      </Card>
+      <Card>{!isOwnLift(set.exerciseId) && <LiftFigure exerciseId={set.exerciseId} />}</Card>
       {step.cameraTrouble && (
         <LogSetSheet
           {...set}

@@ -28,6 +28,7 @@ export const lift = {
     carry: 'Carry',
     trunk: 'Trunk',
     'get-up': 'Get-up',
+    other: 'Other',
     complex: 'Complex',
   },
   ladder: '{{climbed}} of {{steps}} steps climbed',

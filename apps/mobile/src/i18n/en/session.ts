@@ -118,8 +118,14 @@ export const session = {
     skipWhole: 'Its target stays the same for next time',
   },
   firstWeight: {
-    text: 'What weight could you lift ten times? If you are not sure, start with the empty {{bar}} bar.',
-    label: 'Weight with the bar, in {{unit}}',
+    barbell: {
+      text: 'What weight could you lift ten times? If you are not sure, start with the empty {{bar}} bar.',
+      label: 'Weight with the bar, in {{unit}}',
+    },
+    weight: {
+      text: 'What weight could you lift ten times? If you are not sure, start light.',
+      label: 'Weight, in {{unit}}',
+    },
     use: 'Use this weight',
   },
   roundOf: 'Round {{round}} of {{rounds}}',

@@ -134,7 +134,7 @@ describe('the reason', () => {
 });
 
 it('gives a past session a reason that later changes cannot make untrue', () => {
-  expect(explainSession(reportOf(aCoachState(), aSessionOf(squat)), aProfile())).toBe(
+  expect(explainSession(reportOf(aCoachState(), aSessionOf(squat)), aCoachState())).toBe(
     'Goblet squat: all 10 reps at effort 7, so the target became 2 rounds of 6.',
   );
 });

@@ -1,4 +1,4 @@
-import type { ExerciseId } from '@rung/domain';
+import type { CatalogueExerciseId } from '@rung/domain';
 import type { Movement } from '../geometry/pose';
 import { BALLISTICS } from './ballistics';
 import { CARRIES } from './carries';
@@ -9,7 +9,7 @@ import { PUSHES } from './pushes';
 import { SQUATS_AND_LUNGES } from './squats';
 import { TRUNK } from './trunk';
 
-export const MOVEMENTS: Record<ExerciseId, Movement> = {
+export const MOVEMENTS: Record<CatalogueExerciseId, Movement> = {
   ...BALLISTICS,
   ...HINGES,
   ...SQUATS_AND_LUNGES,

@@ -1,8 +1,9 @@
-import { COMPLEXES, formatAmount, LIFTS, type ComplexId } from '@rung/domain';
+import { COMPLEXES, formatAmount, type ComplexId } from '@rung/domain';
 import { List, Row, Screen, Section, StepNumber, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { changeLogs } from '@/application/session/open';
 import { SetList } from '@/features/sets/SetList';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -17,6 +18,7 @@ import { nameNextRound, nextWork, type LiftStageProps } from './liftStage';
 type ComplexStageProps = LiftStageProps & { complexId: ComplexId };
 
 export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactNode {
+  const nameOf = useLiftName();
   const { open, agenda, lift } = stage;
   const navigation = useStackNavigation();
   const work = nextWork(useCoachState(), lift);
@@ -37,7 +39,7 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
           <Text role="heading" variant="title" className="text-center">
             {nameNextRound(open, lift)}
           </Text>
-          <Countdown timer={round} caption={LIFTS[complexId].name} />
+          <Countdown timer={round} caption={nameOf(complexId)} />
         </>
       ) : (
         <LiftCard open={open} lift={lift} loadKg={work.loadKg} />
@@ -51,7 +53,7 @@ export function ComplexStage({ complexId, ...stage }: ComplexStageProps): ReactN
             <Row
               key={liftId}
               leading={<StepNumber number={index + 1} />}
-              title={LIFTS[liftId].name}
+              title={nameOf(liftId)}
               value={formatAmount(liftId, work.amount)}
               onPress={() => navigation.navigate('LiftGuide', { liftId })}
             />

@@ -1,8 +1,9 @@
-import { LIFTS, type ComplexId } from '@rung/domain';
+import type { ComplexId } from '@rung/domain';
 import { Button, Card, List, Row, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { dropTimedRounds, startRound } from '@/application/session/complexes';
 import { freeRounds, nextRound } from '@/application/session/rounds';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -16,6 +17,7 @@ type ConfirmRoundsProps = Pick<LiftStageProps, 'open' | 'lift'> & { complexId: C
 
 /** Stands between a complex's timed rounds and the rest of the session, until they are logged. */
 export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const coach = useCoachState();
   const work = describeWork(complexId, nextWork(coach, lift), coach.profile.unit);
@@ -41,7 +43,7 @@ export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): Re
     >
       <Card isHero>
         <Text role="heading" variant="title">
-          {LIFTS[complexId].name}
+          {nameOf(complexId)}
         </Text>
         <Text tone="quiet">{t('session.complex.timed', rounds)}</Text>
       </Card>

@@ -1,7 +1,8 @@
-import { LIFTS, type ExerciseId } from '@rung/domain';
+import type { ExerciseId } from '@rung/domain';
 import { Button, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { clearTimer, stopCountdown } from '@/application/session/timers';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -27,6 +28,7 @@ export function ExerciseStage({
   exerciseId,
   isTimerRunning,
 }: ExerciseStageProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const coach = useCoachState();
   const work = nextWork(coach, lift);
@@ -48,7 +50,7 @@ export function ExerciseStage({
         }
       >
         <Text role="heading" variant="title" className="text-center">
-          {LIFTS[exerciseId].name}
+          {nameOf(exerciseId)}
         </Text>
         <Countdown timer={timer} caption={slots.map(nameSlot).join()} />
         <LiftReminder exerciseId={exerciseId} hasFigure={false} />

@@ -1,9 +1,10 @@
-import { formatWeight, fromKg, LIFTS, LIMITS, type Target } from '@rung/domain';
+import { formatWeight, fromKg, liftOf, LIMITS, type Target } from '@rung/domain';
 import { Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { setFirstBarbellLoad } from '@/application/session/lifts';
 import { NumberForm } from '@/components/forms/NumberForm';
 import { typedWeight } from '@/components/forms/typedNumbers';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -14,16 +15,18 @@ import type { LiftStageProps } from './liftStage';
 type FirstWeightProps = LiftStageProps & { target: Target };
 
 export function FirstWeight({ open, agenda, lift, target }: FirstWeightProps): ReactNode {
+  const nameOf = useLiftName();
   const run = useRunAction();
   const { unit } = useProfile();
+  const load = liftOf(target.liftId).loadClass === 'barbell' ? 'barbell' : 'weight';
   return (
     <Screen header={<SessionHeader open={open} />}>
       <Intro
-        title={LIFTS[target.liftId].name}
-        text={t('session.firstWeight.text', { bar: formatWeight(target.loadKg, unit) })}
+        title={nameOf(target.liftId)}
+        text={t(`session.firstWeight.${load}.text`, { bar: formatWeight(target.loadKg, unit) })}
       />
       <NumberForm
-        label={t('session.firstWeight.label', { unit })}
+        label={t(`session.firstWeight.${load}.label`, { unit })}
         initial={fromKg(target.loadKg, unit)}
         schema={typedWeight(LIMITS.bellKg, unit, [target.loadKg])}
         submitLabel={t('session.firstWeight.use')}

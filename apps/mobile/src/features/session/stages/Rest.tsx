@@ -1,4 +1,4 @@
-import { isComplex, isWorkingSet, LIFTS } from '@rung/domain';
+import { isComplex, isWorkingSet } from '@rung/domain';
 import { Button, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { changeLogs } from '@/application/session/open';
 import { clearTimer, extendRest, REST_EXTENSION_S } from '@/application/session/timers';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { LogRow } from '@/features/sets/LogRow';
+import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -24,6 +25,7 @@ import { nameNextRound, nextWork } from './liftStage';
 type RestProps = { open: OpenSession; timer: Timer; next: AgendaLift };
 
 export function Rest({ open, timer, next }: RestProps): ReactNode {
+  const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const run = useRunAction();
   const coach = useCoachState();
@@ -64,7 +66,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
       {isFirstRest && <LateAlertRow />}
       {feedback && lastRound.at(-1)?.method === 'camera' && <SetFeedback {...feedback} />}
       {lastRound.length > 0 && (
-        <Section title={t('session.justLogged')} aside={LIFTS[timer.liftId].name}>
+        <Section title={t('session.justLogged')} aside={nameOf(timer.liftId)}>
           <List>
             {lastRound.map(set => (
               <LogRow key={set.id} session={open.session} log={set} onCorrect={changeLogs} />
@@ -76,7 +78,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
         <List>
           <Row
             leading={<LoadBell liftId={liftId} loadKg={work.loadKg} unit={unit} height={40} />}
-            title={LIFTS[liftId].name}
+            title={nameOf(liftId)}
             detail={joinWithDots(nameNextRound(open, next), describeWork(liftId, work, unit))}
             onPress={() => navigation.navigate('LiftGuide', { liftId })}
           />
