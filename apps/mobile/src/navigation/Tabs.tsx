@@ -31,9 +31,10 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 const BAR_HEIGHT = 58;
 
 function tabBar(props: BottomTabBarProps): ReactNode {
+  const { routes, index } = props.state;
   return (
     <>
-      <ResumeBars />
+      <ResumeBars isOnHome={routes[index]?.name === 'Home'} />
       <BottomTabBar {...props} />
     </>
   );

@@ -20,7 +20,15 @@ export function ReadinessScore({ score, trailing }: ReadinessScoreProps): ReactN
   return (
     <>
       <View className="flex-row items-center gap-4">
-        <Text variant="display">{score ?? '—'}</Text>
+        {score === null ? (
+          <View className="size-12 items-center justify-center rounded-full border-2 border-sunken">
+            <Text tone="quiet" maxFontSizeMultiplier={1.3}>
+              —
+            </Text>
+          </View>
+        ) : (
+          <Text variant="display">{score}</Text>
+        )}
         <View className="flex-1">
           <Text variant="small" tone="quiet">
             {t('readiness.title')}

@@ -42,13 +42,15 @@ function CardioBar({ modality, recording }: LiveCardio): ReactNode {
   );
 }
 
-/** Leads back to whatever is still running. */
-export function ResumeBars(): ReactNode {
+type ResumeBarsProps = { isOnHome: boolean };
+
+/** Leads back to whatever is still running. Home has its own button for the session. */
+export function ResumeBars({ isOnHome }: ResumeBarsProps): ReactNode {
   const open = useTraining(state => state.open);
   const liveCardio = useTraining(state => state.liveCardio);
   return (
     <>
-      {open && <SessionBar {...open} />}
+      {open && !isOnHome && <SessionBar {...open} />}
       {liveCardio && <CardioBar {...liveCardio} />}
     </>
   );
