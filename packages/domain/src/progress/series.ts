@@ -74,6 +74,14 @@ export function conditioningOfWeek(
   };
 }
 
+/** The mean score of each week that has one, under its Monday. */
+export function weeklyReadiness(points: ReadinessPoint[]): ReadinessPoint[] {
+  return [...groupBy(points, ({ date }) => mondayOf(date))].map(([monday, days]) => ({
+    date: monday,
+    score: Math.round(sum(days.map(({ score }) => score)) / days.length),
+  }));
+}
+
 export type CardioTotals = {
   modality: Modality;
   count: number;

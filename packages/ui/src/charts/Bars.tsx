@@ -1,18 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { useColor } from '../theme/colors';
 import { ChartFrame } from './ChartFrame';
 
+type Bar = { key: string; value: number };
+
 type BarsProps = {
-  bars: { key: string; value: number }[];
+  bars: Bar[];
   formatKey: (key: string) => string;
   formatValue: (value: number) => string;
+  /** The words for a bar that is touched. */
+  describe: (key: string, value: number) => string;
 };
 
-export function Bars({ bars, formatKey, formatValue }: BarsProps): ReactNode {
+export function Bars({ bars, formatKey, formatValue, describe }: BarsProps): ReactNode {
   const color = useColor('accent');
+  const [touchedKey, setTouchedKey] = useState<string>();
+  const dataIndex = bars.findIndex(({ key }) => key === touchedKey);
+  const touched = bars[dataIndex];
+
   return (
-    <ChartFrame>
+    <ChartFrame readout={touched && describe(touched.key, touched.value)}>
       {canvas => (
         <BarChart
           {...canvas}
@@ -23,6 +31,14 @@ export function Bars({ bars, formatKey, formatValue }: BarsProps): ReactNode {
           yTickCount={3}
           formatXLabel={key => formatKey(String(key))}
           formatYLabel={formatValue}
+          selectedBar={touched && { seriesKey: 'value', dataIndex }}
+          selectionAnimation={false}
+          interaction={{
+            onSelect: ({ x }) => setTouchedKey(String(x)),
+            deselectOnOutsidePress: false,
+          }}
+          // The library remembers a touch by its index, which means another bar in other data.
+          key={bars[0]?.key}
         />
       )}
     </ChartFrame>

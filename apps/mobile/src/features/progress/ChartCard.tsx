@@ -1,24 +1,14 @@
-import { daysBetween, type LocalDate } from '@rung/domain';
 import { Card, Text } from '@rung/ui';
-import dayjs from 'dayjs';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 type ChartCardProps = PropsWithChildren<{
   name: string;
-  headline: string;
+  headline?: string;
   /** What the chart shows, in words. It is all that a screen reader gets. */
   sentence: string;
   action?: ReactNode;
 }>;
-
-/** Axis labels name the day, or over more than a year, the month. */
-export function axisDates(dates: LocalDate[]): (date: Date | string) => string {
-  const [first] = dates;
-  const last = dates.at(-1);
-  const format = first && last && daysBetween(first, last) > 366 ? 'MMM YYYY' : 'D MMM';
-  return date => dayjs(date).format(format);
-}
 
 export function ChartCard({
   name,
@@ -35,7 +25,7 @@ export function ChartCard({
             <Text role="heading" variant="label" tone="quiet">
               {name}
             </Text>
-            <Text variant="title">{headline}</Text>
+            {headline !== undefined && <Text variant="title">{headline}</Text>}
           </View>
           {action}
         </View>

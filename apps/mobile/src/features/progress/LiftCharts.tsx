@@ -1,6 +1,8 @@
 import {
   estimatedMaxKg,
+  formatAmount,
   formatLoad,
+  roundTo,
   fromKg,
   liftOf,
   type LiftId,
@@ -12,18 +14,23 @@ import type { ReactNode } from 'react';
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
-import { axisDates } from './ChartCard';
+import { axisDates, describeDayPoint } from './chartLabels';
 import { toTimeline } from './timeline';
 
 const LONGEST_GAP_DAYS = 21;
 
-type LineProps = { points: TrendPoint[]; valueOf: (point: TrendPoint) => number; name?: string };
+type LineProps = {
+  points: TrendPoint[];
+  valueOf: (point: TrendPoint) => number;
+  format: (value: number) => string;
+  name?: string;
+};
 
 function isNewLoad(point: TrendPoint, index: number, points: TrendPoint[]): boolean {
   return index > 0 && point.loadKg !== points[index - 1]?.loadKg;
 }
 
-function Line({ points, valueOf, name }: LineProps): ReactNode {
+function Line({ points, valueOf, format, name }: LineProps): ReactNode {
   const readings = points.map((point, index) => ({
     date: point.date,
     value: valueOf(point),
@@ -35,6 +42,7 @@ function Line({ points, valueOf, name }: LineProps): ReactNode {
       <Timeline
         points={toTimeline(readings, LONGEST_GAP_DAYS)}
         formatDate={axisDates(points.map(({ date }) => date))}
+        describe={(date, value) => describeDayPoint(date, format(value))}
       />
     </>
   );
@@ -46,16 +54,22 @@ export function LiftCharts({ liftId, trend: { measure, points } }: LiftChartsPro
   const today = useToday();
   const { unit } = useProfile();
   const lastChange = points.findLast(isNewLoad);
+  const withUnit = (value: number): string => `${roundTo(value, 1)} ${unit}`;
 
   return (
     <>
       {measure === 'estimate' && (
-        <Line points={points} valueOf={point => fromKg(estimatedMaxKg(point), unit)} />
+        <Line
+          points={points}
+          format={withUnit}
+          valueOf={point => fromKg(estimatedMaxKg(point), unit)}
+        />
       )}
       {measure === 'load_and_amount' && (
         <Line
           points={points}
           name={t('progress.load', { unit })}
+          format={withUnit}
           valueOf={({ loadKg }) => fromKg(loadKg, unit)}
         />
       )}
@@ -63,6 +77,7 @@ export function LiftCharts({ liftId, trend: { measure, points } }: LiftChartsPro
         <Line
           points={points}
           name={t(`sets.labels.${liftOf(liftId).measure}`)}
+          format={amount => formatAmount(liftId, amount)}
           valueOf={({ amount }) => amount}
         />
       )}

@@ -1,34 +1,56 @@
-import { mean, type ReadinessPoint } from '@rung/domain';
-import { Timeline } from '@rung/ui';
+import { mean, weeklyReadiness, type ReadinessPoint } from '@rung/domain';
+import { Text, Timeline } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
-import { axisDates, ChartCard } from './ChartCard';
+import { ChartCard } from './ChartCard';
+import { axisDates, describeDayPoint, describeWeekPoint } from './chartLabels';
 import { toTimeline } from './timeline';
 
-const LONGEST_GAP_DAYS = 4;
+const MOST_DAYS_CHARTED = 28;
+
+const BY_DAY = { longestGapDays: 4, describePoint: describeDayPoint };
+const BY_WEEK = { longestGapDays: 7, describePoint: describeWeekPoint };
 
 type ReadinessCardProps = { points: ReadinessPoint[] };
+
+function Line({
+  points,
+  longestGapDays,
+  describePoint,
+}: ReadinessCardProps & typeof BY_DAY): ReactNode {
+  const readings = points.map(({ date, score }) => ({ date, value: score }));
+  return (
+    <Timeline
+      points={toTimeline(readings, longestGapDays)}
+      formatDate={axisDates(points.map(({ date }) => date))}
+      describe={(date, score) => describePoint(date, String(score))}
+    />
+  );
+}
 
 export function ReadinessCard({ points }: ReadinessCardProps): ReactNode {
   const name = t('progress.readiness');
   const scores = points.map(({ score }) => score);
   const average = mean(scores);
-  if (average === null) {
-    return <ChartCard name={name} headline="—" sentence={t('progress.noReadiness')} />;
-  }
+  if (average === null) return <ChartCard name={name} sentence={t('progress.noReadiness')} />;
 
   const sentence = t('progress.readinessSentence', {
     count: scores.length,
     low: Math.min(...scores),
     high: Math.max(...scores),
   });
-  const readings = points.map(({ date, score }) => ({ date, value: score }));
   return (
     <ChartCard name={name} headline={String(Math.round(average))} sentence={sentence}>
-      <Timeline
-        points={toTimeline(readings, LONGEST_GAP_DAYS)}
-        formatDate={axisDates(points.map(({ date }) => date))}
-      />
+      {points.length <= MOST_DAYS_CHARTED ? (
+        <Line points={points} {...BY_DAY} />
+      ) : (
+        <>
+          <Line points={weeklyReadiness(points)} {...BY_WEEK} />
+          <Text variant="caption" tone="quiet">
+            {t('progress.weeklyMeans')}
+          </Text>
+        </>
+      )}
     </ChartCard>
   );
 }

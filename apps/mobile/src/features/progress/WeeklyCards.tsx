@@ -1,23 +1,51 @@
 import { formatCount, fromKg, mean, roundTo, type WeekTotals } from '@rung/domain';
-import { Bars, Text } from '@rung/ui';
+import { Bars, Text, Timeline } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { axisDates, ChartCard } from './ChartCard';
+import { ChartCard } from './ChartCard';
+import { axisDates, describeWeekPoint } from './chartLabels';
+import { toTimeline } from './timeline';
+
+/** More would be too thin to touch, and slow to draw. */
+const MOST_BARS = 16;
 
 type WeeksProps = { weeks: WeekTotals[] };
 
+type WeeklyChartProps = WeeksProps & {
+  measure: (week: WeekTotals) => number;
+  format: (value: number) => string;
+};
+
 type WeeklyCardProps = PropsWithChildren<
-  WeeksProps & {
-    name: string;
-    emptySentence: string;
-    measure: (week: WeekTotals) => number;
-    format: (value: number) => string;
-  }
+  WeeklyChartProps & { name: string; emptySentence: string }
 >;
 
 function shortNumber(value: number): string {
   return value >= 1000 ? `${roundTo(value / 1000, 1)}k` : String(roundTo(value, 1));
+}
+
+function WeeklyChart({ weeks, measure, format }: WeeklyChartProps): ReactNode {
+  const formatDate = axisDates(weeks.map(({ monday }) => monday));
+  const describe = (monday: Date | string, value: number): string =>
+    describeWeekPoint(monday, format(value));
+
+  if (weeks.length <= MOST_BARS) {
+    const bars = weeks.map(week => ({ key: week.monday, value: measure(week) }));
+    return (
+      <Bars bars={bars} formatKey={formatDate} formatValue={shortNumber} describe={describe} />
+    );
+  }
+  const readings = weeks.map(week => ({ date: week.monday, value: measure(week) }));
+  return (
+    <Timeline
+      isFilled
+      points={toTimeline(readings, 7)}
+      formatDate={formatDate}
+      formatValue={shortNumber}
+      describe={describe}
+    />
+  );
 }
 
 function WeeklyCard({
@@ -32,7 +60,7 @@ function WeeklyCard({
   const firstTrained = values.findIndex(value => value > 0);
   if (firstTrained === -1) {
     return (
-      <ChartCard name={name} headline="—" sentence={emptySentence}>
+      <ChartCard name={name} sentence={emptySentence}>
         {children}
       </ChartCard>
     );
@@ -47,11 +75,7 @@ function WeeklyCard({
 
   return (
     <ChartCard name={name} headline={format(values.at(-1) ?? 0)} sentence={sentence}>
-      <Bars
-        bars={weeks.map(week => ({ key: week.monday, value: measure(week) }))}
-        formatKey={axisDates(weeks.map(({ monday }) => monday))}
-        formatValue={shortNumber}
-      />
+      <WeeklyChart weeks={weeks} measure={measure} format={format} />
       {children}
     </ChartCard>
   );

@@ -8,6 +8,7 @@ import {
   readinessTrend,
   replay,
   trendVerdict,
+  weeklyReadiness,
   weeklyTotals,
 } from '@rung/domain';
 import {
@@ -235,6 +236,19 @@ it('charts the readiness of a day’s first session, or else its last score', ()
   expect(readinessTrend(reports, days)).toEqual([
     { date: '2027-01-03', score: 48 },
     { date: '2027-01-04', score: 55 },
+  ]);
+});
+
+it('averages readiness by the week, under its Monday', () => {
+  const days = [
+    { date: '2027-01-02', score: 40 },
+    { date: '2027-01-03', score: 49 },
+    { date: '2027-01-13', score: 60 },
+  ];
+
+  expect(weeklyReadiness(days)).toEqual([
+    { date: '2026-12-28', score: 45 },
+    { date: '2027-01-11', score: 60 },
   ]);
 });
 
