@@ -1,7 +1,11 @@
 import { createSimulation } from '@dev/samples/simulation';
-import { addDays, nextTrainingDate } from '@rung/domain';
+import { addDays, hasSchedule, nextTrainingDate } from '@rung/domain';
 import { aProfile } from '@test/support/builders';
 import fc from 'fast-check';
+import { weeksOfRoutines } from './routines';
+
+/** Routines have no end, so a walk through them stops here. */
+const ROUTINE_SESSIONS = 36;
 
 const lifters = fc.record({
   seed: fc.uuid(),
@@ -26,17 +30,16 @@ const lifters = fc.record({
   offerChance: fc.constantFrom(0, 0.3, 1),
 });
 
-/** Takes a lifter through a whole program. Each step is one session, with the coach on either side of it. */
+/** Takes a lifter through a plan. Each step is one session, with the coach on either side of it. */
 function walk(
-  program,
+  { level, goal, daysPerWeek, choices, sessions = Infinity },
   { seed, growth, ratings, breakChance, mishapChance, offerChance, ...answers },
 ) {
-  const { level, goal } = program.family;
   const profile = aProfile({
     ...answers,
     level,
     goal,
-    weekdays: [1, 3, 5, 6, 7].slice(0, program.daysPerWeek),
+    weekdays: [1, 3, 5, 6, 7].slice(0, daysPerWeek),
   });
   const simulation = createSimulation(
     seed,
@@ -47,8 +50,8 @@ function walk(
 
   let date = '2027-01-04';
   simulation.choose(date, { kind: 'change_profile', changes: profile });
-  simulation.choose(date, { kind: 'start_program', programId: program.id, continuesAtWeek: null });
-  while (simulation.coach().enrollment) {
+  for (const choice of choices) simulation.choose(date, choice);
+  for (let count = 0; count < sessions && hasSchedule(simulation.coach()); count += 1) {
     const before = simulation.coach();
     const { day, targets, afterBreak } = simulation.train(date);
     const session = simulation.entries.at(-1);
@@ -62,16 +65,30 @@ function walk(
     const daysAway = simulation.random() < breakChance ? Math.floor(simulation.random() * 60) : 0;
     date = nextTrainingDate(profile, addDays(date, daysAway));
   }
-  return { program, profile, mishapChance, steps, simulation };
+  return { profile, mishapChance, steps, simulation };
 }
 
 /** This many seeded lifters through each of these programs. */
 export function walksThrough(programs, count) {
   return programs.flatMap((program, index) =>
-    fc
-      .sample(lifters, { seed: index * count, numRuns: count, unbiased: true })
-      .map(lifter => walk(program, lifter)),
+    fc.sample(lifters, { seed: index * count, numRuns: count, unbiased: true }).map(lifter => {
+      const choices = [{ kind: 'start_program', programId: program.id, continuesAtWeek: null }];
+      return { program, ...walk({ ...program.family, ...program, choices }, lifter) };
+    }),
   );
+}
+
+/** This many seeded lifters, each with routines of their own on their training days. */
+export function walksThroughRoutines(count) {
+  return fc
+    .sample(fc.tuple(weeksOfRoutines, lifters), { seed: 1, numRuns: count, unbiased: true })
+    .map(([{ routines, ...answers }, lifter]) => {
+      const choices = [
+        ...routines.map(routine => ({ kind: 'save_routine', routine })),
+        { kind: 'schedule_routines', routineIds: routines.map(({ id }) => id) },
+      ];
+      return walk({ ...answers, daysPerWeek: 3, choices, sessions: ROUTINE_SESSIONS }, lifter);
+    });
 }
 
 /** The first few cases, over all the walks, that `find` gives for a step. */
@@ -80,7 +97,7 @@ export function casesOf(walks, find) {
     .flatMap(walk =>
       walk.steps.flatMap((step, index) =>
         find(step, walk, index).map(found => ({
-          program: walk.program.id,
+          program: walk.program?.id,
           bellsKg: walk.profile.bellsKg,
           index,
           found,

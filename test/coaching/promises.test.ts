@@ -9,7 +9,7 @@ import {
   fullPositionOf,
   INITIAL_COACH_STATE,
   isTooHeavyToStart,
-  LIFTS,
+  liftOf,
   nameInSentence,
   ownedLoads,
   positionOf,
@@ -21,9 +21,10 @@ import {
   variantsOf,
   withChoice,
 } from '@rung/domain';
-import { casesOf, walksThrough } from './lifters';
+import { dequal } from 'dequal/lite';
+import { casesOf, walksThrough, walksThroughRoutines } from './lifters';
 
-const walks = walksThrough(PROGRAMS, 2);
+const walks = [...walksThrough(PROGRAMS, 2), ...walksThroughRoutines(40)];
 
 const decided = ({ report }, decision) =>
   report.lifts.filter(lift => lift.outcome && (!decision || lift.outcome.decision === decision));
@@ -38,7 +39,11 @@ function nextPrescribed({ steps }, index, { liftId, outcome }) {
       planned.programLiftId === outcome.programLiftId &&
       variantsOf(liftId).includes(planned.liftId);
     const onLadder = targets.filter(planned => !planned.skipsLadder);
-    const target = onLadder.find(planned => planned.liftId === liftId) ?? onLadder.find(isVariant);
+    // Routines can have one lift on several ladders, and a decision is about the one that was trained.
+    const isSame = planned =>
+      planned.liftId === liftId &&
+      (!session.routine || dequal(planned.ranges, outcome.next.ranges));
+    const target = onLadder.find(isSame) ?? onLadder.find(isVariant);
     if (target) return { ...target, inSessions: later - index };
     if (session.sets.some(set => set.liftId === liftId)) return null;
   }
@@ -91,7 +96,7 @@ describe('safe', () => {
   });
 
   it('after a back-off, the lift is easier if anything easier exists', () => {
-    const isEasiest = (liftId, { rounds }) => !LIFTS[liftId].easier && rounds === 1;
+    const isEasiest = (liftId, { rounds }) => !liftOf(liftId).easier && rounds === 1;
 
     expect(
       followUps(
@@ -111,6 +116,47 @@ describe('safe', () => {
         ({ liftId, outcome }, next) =>
           next.liftId === liftId && compareDoses(fullPositionOf(next), outcome.prescribed) > 0,
       ),
+    ).toEqual([]);
+  });
+
+  it('after a load proves too heavy, the lift’s next session is lighter on whichever ladder', () => {
+    expect(
+      casesOf(walks, (step, { steps }, index) =>
+        decided(step).filter(({ liftId, outcome: { change, next: failed } }) => {
+          const next = steps[index + 1]?.targets.find(target => target.liftId === liftId);
+          const hasFailed = change === 'lighter_load' && step.taken.length === 0;
+          return hasFailed && next && next.loadKg >= failed.loadKg;
+        }),
+      ),
+    ).toEqual([]);
+  });
+
+  it('a routine’s lift is no harder after a hold or a back-off, whatever other routines came between', () => {
+    const sharesLadder = ({ session }, { liftId, outcome }) =>
+      session.targets.some(
+        target => target.liftId === liftId && dequal(target.ranges, outcome.next.ranges),
+      );
+
+    expect(
+      casesOf(walks, (step, { steps }, index) => {
+        if (!step.session.routine) return [];
+        const later = steps.slice(index + 1);
+        const turn = later.findIndex(
+          ({ session }) => session.routine.id === step.session.routine.id,
+        );
+        const between = later.slice(0, turn);
+        if (turn < 0 || [step, ...between].some(({ taken }) => taken.length > 0)) return [];
+
+        return decided(step).filter(lift => {
+          const next = later[turn].targets.find(({ liftId }) => liftId === lift.liftId);
+          const isHarder = next && compareDoses(fullPositionOf(next), lift.outcome.prescribed) > 0;
+          return (
+            lift.outcome.decision !== 'add' &&
+            isHarder &&
+            !between.some(other => sharesLadder(other, lift))
+          );
+        });
+      }),
     ).toEqual([]);
   });
 
@@ -138,7 +184,7 @@ describe('safe', () => {
     const wasLifted = ({ records }, { liftId, loadKg }) =>
       entriesOf(records).some(
         ([id, { heldAt }]) =>
-          LIFTS[id].pattern === LIFTS[liftId].pattern &&
+          liftOf(id).pattern === liftOf(liftId).pattern &&
           Object.keys(heldAt).some(kg => kg >= bellKgOf(liftId, loadKg)),
       );
 
@@ -170,7 +216,7 @@ describe('safe', () => {
     expect(
       targetsWhere(
         ({ liftId, loadKg }) =>
-          LIFTS[liftId].loadClass === 'barbell' && (loadKg < 20 || loadKg > 100),
+          liftOf(liftId).loadClass === 'barbell' && (loadKg < 20 || loadKg > 100),
       ),
     ).toEqual([]);
   });

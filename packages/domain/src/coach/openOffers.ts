@@ -2,7 +2,7 @@ import { entriesOf } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import { groupBy } from '../lists.ts';
-import { stateOn } from '../routines/ladders.ts';
+import { isOnLadder, stateOn } from '../routines/ladders.ts';
 import { isFromBeforeBreak, positionOf } from './currentPosition.ts';
 import { bellOffer, harderLiftOffer } from './earnedOffers.ts';
 import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
@@ -47,8 +47,14 @@ function offersOnAnyLadder(
   inUse: LiftId[],
 ): Offer[] {
   const lift = coach.lifts[liftId];
-  for (const state of [lift, ...(lift?.onOtherLadders ?? [])]) {
-    const onLadder = planned.filter(({ target }) => stateOn(lift, target.ranges) === state);
+  if (!lift) return [];
+
+  for (const state of [lift, ...(lift.onOtherLadders ?? [])]) {
+    const isTrained = ({ target }: PlannedLift): boolean => isOnLadder(state, target.ranges);
+    // A ladder that has not been trained yet goes by this state too, but it has earned nothing.
+    const onLadder = planned
+      .filter(({ target }) => stateOn(lift, target.ranges) === state)
+      .sort((a, b) => Number(isTrained(b)) - Number(isTrained(a)));
     const lifts = { ...coach.lifts, [liftId]: state };
     const offers = offersFor({ ...coach, lifts }, onLadder, inUse).filter(offer => offer !== null);
     if (offers.length > 0) return offers;
