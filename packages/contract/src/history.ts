@@ -3,6 +3,7 @@ import {
   dayCountOf,
   getProgram,
   hasUnstorableCharacters,
+  IMPORT_SOURCES,
   isNoteTooLong,
   liftOf,
   LIMITS,
@@ -48,6 +49,9 @@ import {
 } from './values.ts';
 
 export const MOST_TARGETS = 100;
+
+/** Of a user's lift or an imported session. */
+export const LONGEST_NAME = 60;
 
 export const adaptation = z.object({
   painAreas: listUpTo(BODY_AREAS.length, z.enum(BODY_AREAS)).default([]),
@@ -95,7 +99,7 @@ export const setLog = editable({
     path: ['exerciseId'],
     error: 'Not a movement of this lift',
   })
-  .refine(set => sidesOf(set.liftId).includes(set.side), {
+  .refine(set => sidesOf(set.liftId).includes(set.side) || (set.method === 'import' && !set.side), {
     path: ['side'],
     error: 'One-sided lifts have a side, and no others',
   })
@@ -145,6 +149,7 @@ export const session = editable({
   targets: listUpTo(MOST_TARGETS, target),
   note: note.optional(),
   importId: id.optional(),
+  title: plainText(LONGEST_NAME).optional(),
 }).extend({
   sets: listUpTo(LIMITS.setsInSession.max, setLog),
   cardio: listUpTo(LIMITS.cardioInSession.max, cardioLog),
@@ -158,9 +163,7 @@ export const enrollment = entry.extend({
   continuesAtWeek: wholeWithin({ min: 1, max: 26 }).nullable(),
 });
 
-export const MAX_LIFT_NAME_LENGTH = 60;
-
-export const ownLiftName = plainText(MAX_LIFT_NAME_LENGTH);
+export const ownLiftName = plainText(LONGEST_NAME);
 
 export const choice = z.discriminatedUnion('kind', [
   entry.extend({
@@ -197,6 +200,11 @@ export const choice = z.discriminatedUnion('kind', [
     liftId: ownLiftId,
     name: ownLiftName,
     isArchived: z.boolean(),
+  }),
+  entry.extend({
+    kind: z.literal('import_history'),
+    source: z.enum(IMPORT_SOURCES),
+    sessionCount: z.int().min(1),
   }),
   entry.extend({ kind: z.literal('go_without_bell'), until: localDate.nullable() }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),

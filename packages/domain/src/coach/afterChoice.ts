@@ -157,15 +157,14 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return takeUpLift(state, choice);
     case 'change_lift':
       return changeLift(state, choice);
-    case 'save_own_lift':
-      // No rule depends on a name, so `replay` keeps it beside the records.
-      return state;
     case 'go_without_bell':
       return { ...state, withoutBellUntil: choice.until };
     case 'undo_lift_change':
       return undoLiftChange(state, choice.liftId);
     case 'save_routine':
     case 'delete_routine':
+    case 'import_history':
+    case 'save_own_lift':
     case 'note_lift':
       return state;
     case 'see_paywall':

@@ -51,6 +51,8 @@ export type Report = {
   startedAt: Instant;
   durationS: number;
   plan: SessionPlan | null;
+  importId?: string;
+  title?: string;
   routineName: string | null;
   readiness: number | null;
   adaptation: Adaptation | null;
@@ -127,6 +129,8 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     startedAt,
     durationS: durationOf(session),
     plan: session.plan,
+    ...(session.importId && { importId: session.importId }),
+    ...(session.title && { title: session.title }),
     routineName: session.routine?.name ?? null,
     readiness: session.readiness,
     adaptation: session.adaptation,

@@ -6,6 +6,9 @@ import type { Profile } from '../profile.ts';
 import type { Routine } from '../routines/routine.ts';
 import type { Dose } from './session.ts';
 
+export const IMPORT_SOURCES = ['strong', 'hevy', 'rung'] as const;
+export type ImportSource = (typeof IMPORT_SOURCES)[number];
+
 export type ChoiceDetails =
   | {
       kind: 'change_profile';
@@ -55,6 +58,7 @@ export type ChoiceDetails =
   | ({ kind: 'save_own_lift'; liftId: OwnLiftId } & OwnLift)
   | { kind: 'go_without_bell'; /** Null when the user has a bell again. */ until: LocalDate | null }
   | { kind: 'note_lift'; liftId: LiftId; /** Empty to remove it. */ note: string }
+  | { kind: 'import_history'; source: ImportSource; sessionCount: number }
   | { kind: 'see_paywall' }
   | { kind: 'ease_back'; date: LocalDate; goLighter: boolean };
 

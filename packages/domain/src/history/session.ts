@@ -42,7 +42,7 @@ export type Adaptation = {
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];
 
-export const SET_METHODS = ['camera', 'manual', 'video', 'complex'] as const;
+export const SET_METHODS = ['camera', 'manual', 'video', 'complex', 'import'] as const;
 
 export type SetLog = Editable & {
   id: string;
@@ -105,6 +105,8 @@ export type Session = Editable & {
   targets: Target[];
   /** The import that it came with. Such a session moves no ladder, and cannot be shared. */
   importId?: string;
+  /** What the app that it was imported from called it. */
+  title?: string;
   sets: SetLog[];
   cardio: CardioLog[];
   /** The user's own words, as `tidyNote` leaves them. One that was removed is empty. */

@@ -1,4 +1,4 @@
-import { groupBy, type Editable, type EditTimes, type Session } from '@rung/domain';
+import { groupBy, type Editable, type EditTimes, type Session, type SetLog } from '@rung/domain';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { isAmong } from '../../database/isAmong.ts';
@@ -9,6 +9,11 @@ type LogRow = { sessionId: string; userId: string; editedAt: EditTimes | null };
 function toLog<Row extends LogRow>(row: Row): Omit<Row, keyof LogRow> & Editable {
   const { sessionId: _sessionId, userId: _userId, editedAt, ...log } = row;
   return { ...log, ...(editedAt && { editedAt }) };
+}
+
+function toSet(row: typeof setLogs.$inferSelect): SetLog {
+  const { catalogueExerciseId: _catalogueExerciseId, isUnrated, ...set } = toLog(row);
+  return isUnrated ? { ...set, effort: 'unrated' } : set;
 }
 
 /** Whole sessions, with their logs, in the order in which they were written. */
@@ -40,6 +45,8 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
       routine,
       size: _size,
       note,
+      importId,
+      title,
       removedLogIds,
       editedAt,
       ...details
@@ -48,10 +55,12 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
       ...details,
       ...(note !== null && { note }),
       ...(routine && { routine }),
+      ...(importId && { importId }),
+      ...(title && { title }),
       ...(removedLogIds && { removedLogIds }),
       ...(editedAt && { editedAt }),
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },
-      sets: setsBySession.get(row.id)?.map(toLog) ?? [],
+      sets: setsBySession.get(row.id)?.map(toSet) ?? [],
       cardio: cardioBySession.get(row.id)?.map(toLog) ?? [],
     };
   });

@@ -5,7 +5,7 @@ import {
   type ItemErrors,
   type SessionUpload,
 } from '@rung/contract';
-import { logsOf, type Session } from '@rung/domain';
+import { logsOf, type Session, type SetLog } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { and, eq } from 'drizzle-orm';
 import { insertAll } from '../../database/insertAll.ts';
@@ -65,20 +65,17 @@ function unchangedLogIds(before: Session[], after: Session[]): Set<string> {
   return new Set(unchanged.map(({ id }) => id));
 }
 
+function effortColumns({ effort }: SetLog): { effort: number | null; isUnrated: boolean } {
+  return effort === 'unrated' ? { effort: null, isUnrated: true } : { effort, isUnrated: false };
+}
+
 async function insertLogs(
   { transaction, userId }: HistoryTransaction,
   merged: Session[],
   isChanged: (log: { id: string }) => boolean,
 ): Promise<void> {
   const setRows = merged.flatMap(({ id: sessionId, sets }) =>
-    sets
-      .filter(isChanged)
-      .map(set => ({
-        sessionId,
-        userId,
-        ...set,
-        effort: set.effort === 'unrated' ? null : set.effort,
-      })),
+    sets.filter(isChanged).map(set => ({ sessionId, userId, ...set, ...effortColumns(set) })),
   );
   await insertAll(transaction, setLogs, setRows);
 

@@ -16,6 +16,7 @@ import {
 } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   doublePrecision,
@@ -87,6 +88,8 @@ export const sessions = pgTable(
     adaptation: jsonb().$type<Adaptation>(),
     targets: jsonb().$type<Target[]>().notNull(),
     note: text(),
+    importId: uuid(),
+    title: text(),
     removedLogIds: uuid().array(),
     editedAt: jsonb().$type<EditTimes>(),
     /** With its logs. A download is cut into pages by this before any log is read. */
@@ -132,9 +135,10 @@ export const setLogs = pgTable(
   {
     ...logColumns(),
     liftId: text().$type<LiftId>().notNull(),
-    exerciseId: text()
-      .$type<ExerciseId>()
-      .notNull()
+    exerciseId: text().$type<ExerciseId>().notNull(),
+    /** A user's own lift needs no row to refer to, since its id says what it is. */
+    catalogueExerciseId: text()
+      .generatedAlwaysAs(sql`case when exercise_id not like 'own:%' then exercise_id end`)
       .references(() => exercises.id),
     round: smallint().notNull(),
     side: side(),
@@ -142,6 +146,8 @@ export const setLogs = pgTable(
     reps: smallint().notNull(),
     seconds: smallint(),
     loadKg: doublePrecision().notNull(),
+    /** A set with no effort is a warm-up unless this is set. */
+    isUnrated: boolean().notNull().default(false),
     video: jsonb().$type<SetLog['video']>(),
   },
   table => [
@@ -151,6 +157,7 @@ export const setLogs = pgTable(
     checkWithin('set_logs_seconds', table.seconds, LIMITS.holdSeconds),
     checkWithin('set_logs_load', table.loadKg, LIMITS.loadKg),
     checkWithin('set_logs_effort', table.effort, LIMITS.effort),
+    check('set_logs_unrated', sql`not ${table.isUnrated} or ${table.effort} is null`),
   ],
 );
 
