@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@rung/contract';
+import type { ChatAction, ChatMessage } from '@rung/contract';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';
@@ -16,6 +16,11 @@ export const chatMessages = pgTable(
     text: text().notNull(),
     citations: json().$type<ChatMessage['citations']>().notNull(),
     leadsToAdapting: boolean().notNull(),
+    actions: json().$type<ChatAction[]>().notNull().default([]),
+    suggestions: json().$type<string[]>().notNull().default([]),
+    isEmergency: boolean().notNull().default(false),
+    /** What an answer was about, for a follow-up to go on from. */
+    context: json(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
