@@ -44,7 +44,7 @@ export type FakePhone = {
   clips: FakeClips;
   reminders: FakeReminders;
 
-  output: { cues: string[]; alert: Alert | null; sharedFiles: TextFile[] };
+  output: { cues: string[]; alerts: Alert[]; sharedFiles: TextFile[] };
 };
 
 type PhoneSetup = { api: Api; billing: Billing; storage?: KeyValueStore };
@@ -62,11 +62,11 @@ export function createFakePhone({
   const camera = createFakeCamera();
   const clips = createFakeClips(api);
   const reminders = createFakeReminders();
-  const output: FakePhone['output'] = { cues: [], alert: null, sharedFiles: [] };
+  const output: FakePhone['output'] = { cues: [], alerts: [], sharedFiles: [] };
 
   const cue = (name: string): Promise<void> => Promise.resolve(void output.cues.push(name));
-  function setAlert(alert: Alert | null): Promise<void> {
-    output.alert = alert;
+  function setAlerts(alerts: Alert[]): Promise<void> {
+    output.alerts = alerts;
     return Promise.resolve();
   }
 
@@ -89,8 +89,8 @@ export function createFakePhone({
       say: cue,
     },
     alerts: {
-      schedule: setAlert,
-      cancel: () => setAlert(null),
+      schedule: setAlerts,
+      cancel: () => setAlerts([]),
       mayBeLate: () => Promise.resolve(!exactAlarms.isOn()),
       requestExactTiming: () => Promise.resolve(exactAlarms.turn(true)),
     },

@@ -33,17 +33,15 @@ export const QUESTION_TOURS: Record<string, Tour> = {
     const { page, tap, signIn, shoot } = driver;
     await signIn(LOGINS.returning);
     // Another tour may have eased this lifter back in already.
-    await tap(/^(Ease back in|Start session)$/, 'I’m warm', /^Doorstep/, 'Start round 1');
+    await tap(/^(Ease back in|Start session)$/, 'I’m warm', /^Doorstep/, /^Start \d rounds/);
     await page.clock.fastForward(60_000);
     await tap('Finish');
     await shoot('complex-before-finish');
     await tap('Close');
     await shoot('complex-unconfirmed');
-    await tap('Start round 2');
-    await page.clock.fastForward(60_000);
-    await tap('Log round 2', 'Skip rest', 'Start round 3');
-    await page.clock.fastForward(60_000);
-    await tap('Log round 3', /^Effort 7/, 'Skip rest', /^Doorstep/);
+    await tap('Carry on');
+    await page.clock.fastForward(600_000);
+    await tap(/^Effort 7/, 'Skip rest', /^Doorstep/);
     await tap(/^Round 2 · Deadlift/, 'Remove this set', 'Remove it');
     await scrollTo(driver, 'Without putting the bell down');
     await shoot('complex-done');

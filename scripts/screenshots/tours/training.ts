@@ -114,10 +114,10 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('home-after-a-break');
     await tap('Ease back in', 'I’m warm', /^Doorstep/);
     await shoot('complex');
-    await tap('Start round 1');
+    await tap(/^Start \d rounds/);
     await page.clock.fastForward(20_000);
     await shoot('complex-round');
-    await tap('Stop the round', 'Log round 1', 'Skip rest', 'Confirm reps');
+    await tap('Stop');
     await shoot('complex-confirm');
   },
 

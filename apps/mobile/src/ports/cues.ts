@@ -12,9 +12,10 @@ export type Cues = {
 
 export type Alert = { at: Instant; title: string; hasSound: boolean };
 
-/** One notification for when the phone is locked. A new one takes the place of the last. */
+/** Notifications for when the phone is locked. */
 export type Alerts = {
-  schedule: (alert: Alert) => Promise<void>;
+  /** These take the place of all the earlier ones. Give the soonest first, since not all may fit. */
+  schedule: (alerts: Alert[]) => Promise<void>;
   cancel: () => Promise<void>;
   /** From Android 14, an alert comes when it suits the phone, until the user allows exact alarms. */
   mayBeLate: () => Promise<boolean>;

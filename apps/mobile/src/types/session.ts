@@ -1,10 +1,25 @@
-import type { Adaptation, ByLift, Instant, LiftId, LocalDate, Session } from '@rung/domain';
+import type {
+  Adaptation,
+  ByLift,
+  Instant,
+  LiftId,
+  LocalDate,
+  Schedule,
+  Session,
+} from '@rung/domain';
 
 export type Timer = {
-  kind: 'rest' | 'hold' | 'round';
+  kind: 'rest' | 'hold';
   liftId: LiftId;
   startsAt: Instant;
   endsAt: Instant;
+};
+
+/** The sets of one lift that the clock is running. A pause or a skipped rest moves `startedAt`. */
+export type TimedBlock = Schedule & {
+  liftId: LiftId;
+  startedAt: Instant;
+  pausedAt: Instant | null;
 };
 
 export type Tracking = 'camera' | 'manual' | 'video' | 'cardio';
@@ -22,8 +37,9 @@ export type SessionProgress = {
   skippedLiftIds: LiftId[];
   /** Barbell lifts whose first weight has been asked for. */
   weighedLiftIds: LiftId[];
-  /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
-  complexRounds: ByLift<number>;
+  block: TimedBlock | null;
+  /** Sets that a block has run, and whose reps are not confirmed yet. */
+  timedSets: ByLift<number>;
   timer: Timer | null;
   /** What the camera made of the last set, if it counted that one. */
   feedback: Feedback | null;

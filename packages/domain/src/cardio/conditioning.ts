@@ -34,7 +34,7 @@ function isConditioning({ liftId, exerciseId }: SetLog): boolean {
 
 export function conditioningLoadOf({ sets, cardio }: Pick<Session, 'sets' | 'cardio'>): number {
   const lifting = sets
-    .filter(isConditioning)
+    .filter(set => set.reps > 0 && isConditioning(set))
     .map(set => loadFromEffort(SECONDS_PER_SET, isRatedSet(set) ? set.effort : null));
   return Math.round(sum(lifting) + sum(cardio.map(loadOfCardio)));
 }

@@ -12,7 +12,7 @@ import { formatAmount, isTimed, plural } from './wording.ts';
 type Scheme = Pick<Dose, 'rounds' | 'reps'> & { ranges?: Ranges };
 
 /** "8", "30 s", a ladder's "1-2-3", or a complex's "2-1-3". */
-function formatRound(liftId: LiftId, { reps, ranges }: Scheme): string {
+export function formatRound(liftId: LiftId, { reps, ranges }: Scheme): string {
   if (ranges?.format?.kind === 'rep_ladder') return countTo(reps).join('-');
   const shares = isComplex(liftId) ? COMPLEXES[liftId].repsOfMovements : undefined;
   if (shares) return shares.map(share => share * reps).join('-');
@@ -46,8 +46,12 @@ export function spellScheme(liftId: LiftId, scheme: Scheme): string {
   return `${plural(scheme.rounds, noun)} of ${formatRound(liftId, scheme)}`;
 }
 
-/** "3 × 8", or with uneven sets, "22 reps in all". */
-export function formatAmounts(liftId: LiftId, { amounts, best, rounds }: Performance): string {
+/** "3 × 8", with uneven sets "22 reps in all", or for a test "96 reps in 5 min". */
+export function formatAmounts(liftId: LiftId, performance: Performance): string {
+  const { amounts, best, rounds, loadKg, timedResults } = performance;
+  const test = timedResults?.find(result => result.loadKg === loadKg);
+  if (test) return `${formatAmount(liftId, test.reps)} in ${formatLength(test.seconds)}`;
+
   const isEven = amounts.every(amount => amount === best.amount);
   return isEven
     ? `${rounds} × ${best.amount}${isTimed(liftId) ? ' s' : ''}`

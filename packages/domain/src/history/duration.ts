@@ -1,7 +1,7 @@
 import type { Instant } from '../calendar.ts';
-import { COMPLEXES } from '../catalogue/complexes.ts';
-import type { ComplexId } from '../catalogue/ids.ts';
-import { isComplex } from '../catalogue/lifts.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import { liftOf, movementsOf } from '../catalogue/lifts.ts';
+import { isTimedBySide, timingOf } from '../formats/timing.ts';
 import { sum } from '../numbers.ts';
 import { logsOf } from './logs.ts';
 import { targetOf, type CardioLog, type Session, type SetLog } from './session.ts';
@@ -12,17 +12,18 @@ export const LONGEST_GAP_MS = 30 * 60_000;
 /** The longest warm-up, with time to set up for the first set and do it. */
 const WARM_UP_MS = 8 * 60_000;
 
-/** One round of a complex, with its rest. */
-export function roundSeconds(session: Session, complexId: ComplexId): number {
-  return COMPLEXES[complexId].roundS + (targetOf(session, complexId)?.restS ?? 0);
+/** One turn of the clock, with its rest. 0 for a lift that is done at the user's own pace. */
+export function timedSetSeconds(session: Session, liftId: LiftId): number {
+  const timing = timingOf(liftId, targetOf(session, liftId) ?? { restS: 0 });
+  return timing ? timing.workS + timing.restS : 0;
 }
 
-/** Cardio and a complex's rounds are logged only once they are over, however long they take. */
+/** Cardio and sets done by the clock are logged only once they are over, however long they take. */
 function secondsBehind(log: SetLog | CardioLog, session: Session): number {
   if ('modality' in log) return log.durationS;
-  if (!isComplex(log.liftId)) return 0;
-  const { movements, sides } = COMPLEXES[log.liftId];
-  return roundSeconds(session, log.liftId) / (movements.length * sides);
+  const { liftId } = log;
+  const sides = isTimedBySide(targetOf(session, liftId)?.ranges.format) ? 1 : liftOf(liftId).sides;
+  return timedSetSeconds(session, liftId) / (movementsOf(liftId).length * sides);
 }
 
 /**

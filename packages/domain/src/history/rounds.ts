@@ -1,7 +1,7 @@
 // A rep ladder is logged as ordinary rounds, one for each rung: 2 × 1-2-3 is rounds 1 to 6.
 
 import { COMPLEXES } from '../catalogue/complexes.ts';
-import type { ExerciseId } from '../catalogue/ids.ts';
+import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
 import { isComplex, liftOf, movementsOf } from '../catalogue/lifts.ts';
 import { countTo } from '../lists.ts';
 import { sum } from '../numbers.ts';
@@ -24,14 +24,22 @@ export function loggedRoundsOf(target: Scheme): number {
   return isRepLadder(target) ? target.rounds * target.reps : target.rounds;
 }
 
-/** The reps that one set asks for. In a complex they can differ by movement. */
-export function repsAskedFor(target: Scheme, round: number, exerciseId: ExerciseId): number {
-  const { liftId, reps } = target;
-  if (isRepLadder(target)) return ((round - 1) % reps) + 1;
-  if (!isComplex(liftId)) return reps;
+/** Where a logged round stands in a target's ladders. Null if the target is not a rep ladder. */
+export function rungOf(target: Scheme, round: number): { ladder: number; rung: number } | null {
+  if (!isRepLadder(target)) return null;
+  return { ladder: Math.ceil(round / target.reps), rung: ((round - 1) % target.reps) + 1 };
+}
 
+/** A movement's reps for one rep of its lift. They differ only in some complexes. */
+export function repShareOf(liftId: LiftId, exerciseId: ExerciseId): number {
+  if (!isComplex(liftId)) return 1;
   const { movements, repsOfMovements } = COMPLEXES[liftId];
-  return reps * (repsOfMovements?.[movements.indexOf(exerciseId)] ?? 1);
+  return repsOfMovements?.[movements.indexOf(exerciseId)] ?? 1;
+}
+
+/** The reps that one set asks for. */
+export function repsAskedFor(target: Scheme, round: number, exerciseId: ExerciseId): number {
+  return (rungOf(target, round)?.rung ?? target.reps) * repShareOf(target.liftId, exerciseId);
 }
 
 function secondsOfRound({ liftId, ranges: { format }, restS }: Scheme & Dose): number {

@@ -2,7 +2,6 @@ import type { LocalDate } from '../calendar.ts';
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import type { Outcome } from '../coach/decide.ts';
 import type { Position } from '../coach/position.ts';
-import { sum } from '../numbers.ts';
 import {
   compare,
   isBetterSet,
@@ -10,8 +9,10 @@ import {
   type Performance,
   type Verdict,
 } from './performance.ts';
+import type { TimedResult } from './timedResults.ts';
 
-export type TimedBest = { loadKg: number; seconds: number; reps: number; date: LocalDate };
+/** `earlierReps` is the record that it beat, or 0 if it was the first. */
+export type TimedBest = TimedResult & { date: LocalDate; earlierReps: number };
 
 /** What the coach remembers of one lift, so that no screen has to search the history for it. */
 export type LiftRecord = {
@@ -43,7 +44,9 @@ function mergeTimedBests(earlier: LiftRecord, later: LiftRecord): TimedBest[] {
     timedBestOf(record, loadKg, seconds)?.reps ?? 0;
   return [
     ...earlier.timedBests.filter(best => best.reps >= repsIn(later, best)),
-    ...later.timedBests.filter(best => best.reps > repsIn(earlier, best)),
+    ...later.timedBests
+      .filter(best => best.reps > repsIn(earlier, best))
+      .map(best => ({ ...best, earlierReps: Math.max(best.earlierReps, repsIn(earlier, best)) })),
   ];
 }
 
@@ -72,12 +75,10 @@ export function mergeRecords(
 
 /** The record of a single session. */
 export function recordOf(performance: Performance, outcome: Outcome | null): LiftRecord {
-  const { date, loadKg, amounts, timeLimitS } = performance;
+  const { date, loadKg, timedResults } = performance;
   // Minutes of reps on end are not a set to compare with ordinary ones.
-  if (timeLimitS !== undefined) {
-    const timedBests = [{ loadKg, seconds: timeLimitS, reps: sum(amounts), date }].filter(
-      ({ reps }) => reps > 0,
-    );
+  if (timedResults) {
+    const timedBests = timedResults.map(result => ({ ...result, date, earlierReps: 0 }));
     return {
       recent: [],
       recentFull: [],

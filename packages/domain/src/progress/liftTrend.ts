@@ -43,7 +43,7 @@ function verdictOn(points: TrendPoint[], measure: TrendMeasure): LiftTrend['verd
 }
 
 function isComparable({ outcome, performance }: LiftReport): boolean {
-  return !outcome?.isReduced && performance.timeLimitS === undefined && performance.best.amount > 0;
+  return !outcome?.isReduced && !performance.timedResults && performance.best.amount > 0;
 }
 
 /**

@@ -1,8 +1,10 @@
 import type { LocalDate } from '../calendar.ts';
 import { compareVariations, type Variation } from '../catalogue/harder.ts';
+import { testSecondsOf } from '../formats/timing.ts';
 import type { SetLog, Target } from '../history/session.ts';
 import { amountOf, isRatedSet, volumeOf, workingLoadOf } from '../history/sets.ts';
 import { mean, sum } from '../numbers.ts';
+import { timedResultsOf, type TimedResult } from './timedResults.ts';
 
 export type BestSet = { amount: number; loadKg: number };
 
@@ -24,8 +26,8 @@ export type Performance = {
   /** Null for a lift done off the plan. */
   restS: number | null;
   variation?: Variation;
-  /** Set when the sets were as many reps as possible in this time. */
-  timeLimitS?: number;
+  /** Set when the sets were as many reps as possible in a time. */
+  timedResults?: TimedResult[];
 };
 
 export type Verdict = 'improving' | 'steady' | 'eased_back';
@@ -41,7 +43,7 @@ export function isBetterSet(set: BestSet, than: BestSet): boolean {
 
 /** `sets` is never empty. */
 export function performanceOf(sets: SetLog[], date: LocalDate, target: Target | null): Performance {
-  const format = target?.ranges.format;
+  const testSeconds = testSecondsOf(target);
   const completed = sets.filter(set => amountOf(set) > 0);
   return {
     date,
@@ -57,7 +59,7 @@ export function performanceOf(sets: SetLog[], date: LocalDate, target: Target | 
     effort: mean(sets.filter(isRatedSet).map(set => set.effort)),
     restS: target?.restS ?? null,
     ...(target?.variation && { variation: target.variation }),
-    ...(format?.kind === 'max_reps' && { timeLimitS: format.seconds }),
+    ...(testSeconds !== null && { timedResults: timedResultsOf(sets, testSeconds) }),
   };
 }
 

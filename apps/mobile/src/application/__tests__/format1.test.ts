@@ -55,7 +55,7 @@ describe('a phone as the first release left it', () => {
           { reps: 3, effort: 8 },
         ],
       },
-      progress: { skippedLiftIds: ['one-arm-row'], complexRounds: { doorstep: 1 } },
+      progress: { skippedLiftIds: ['one-arm-row'], timedSets: { doorstep: 1 } },
     });
   });
 

@@ -1,11 +1,11 @@
 import {
-  isComplex,
+  countTo,
   isInSlot,
   isWorkingSet,
-  liftOf,
   loggedRoundsOf,
   prescribedSlots,
   sidesOf,
+  slotsByTimedSet,
   targetOf,
   type LiftId,
   type SetLog,
@@ -13,7 +13,7 @@ import {
   type Target,
 } from '@rung/domain';
 import type { OpenSession } from '@/types/session';
-import { liftsWithUnloggedWork, workTimer } from './unlogged';
+import { liftOnTheClock, liftsWithUnloggedWork } from './unlogged';
 
 /** One lift of the session in progress. */
 export type AgendaLift = {
@@ -25,23 +25,22 @@ export type AgendaLift = {
   openSlots: Slot[];
   /** The sets of the round that comes next, which is an extra one once the target is met. */
   nextSlots: Slot[];
-  /** Rounds of a complex that are done, and whose reps are not confirmed yet. */
-  timedRounds: number;
+  /** Sets that the clock has run, and whose reps are not confirmed yet. */
+  timedSets: number;
   isSkipped: boolean;
 };
 
-/** A round of a complex is timed whole, so any one of its sets shows that it was done. */
 function isDone(slot: Slot, sets: SetLog[]): boolean {
-  return sets.some(set => (isComplex(set.liftId) ? set.round === slot.round : isInSlot(set, slot)));
+  return sets.some(set => isInSlot(set, slot));
 }
 
-function extraSlots(liftId: LiftId, target: Target | null, sets: SetLog[]): Slot[] {
+/** The empty slots past the target: what is left of a round that is begun, then this many rounds. */
+function extraSlots(liftId: LiftId, target: Target | null, sets: SetLog[], rounds: number): Slot[] {
   const plannedRounds = target ? loggedRoundsOf(target) : 0;
-  const round = Math.max(plannedRounds + 1, ...sets.map(set => set.round));
-  const slotsOf = (number: number): Slot[] =>
-    sidesOf(liftId).map(side => ({ round: number, side }));
-  const unfinished = slotsOf(round).filter(slot => !isDone(slot, sets));
-  return unfinished.length > 0 ? unfinished : slotsOf(round + 1);
+  const first = Math.max(plannedRounds + 1, ...sets.map(set => set.round));
+  return [0, ...countTo(rounds)]
+    .flatMap(later => sidesOf(liftId).map(side => ({ round: first + later, side })))
+    .filter(slot => !isDone(slot, sets));
 }
 
 export function agendaLift({ session, progress }: OpenSession, liftId: LiftId): AgendaLift {
@@ -50,17 +49,15 @@ export function agendaLift({ session, progress }: OpenSession, liftId: LiftId): 
   const working = sets.filter(isWorkingSet);
   const prescribed = target ? prescribedSlots(target, working, session.cardio) : [];
   const openSlots = prescribed.filter(slot => !isDone(slot, working));
-  const nextSlots =
-    openSlots.length > 0
-      ? openSlots.filter(({ round }) => round === openSlots[0]?.round)
-      : extraSlots(liftId, target, working);
+  const upcoming = openSlots.length > 0 ? openSlots : extraSlots(liftId, target, working, 1);
+  const nextSlots = upcoming.filter(({ round }) => round === upcoming[0]?.round);
   return {
     liftId,
     target,
     sets,
     openSlots,
     nextSlots,
-    timedRounds: progress.complexRounds[liftId] ?? 0,
+    timedSets: progress.timedSets[liftId] ?? 0,
     isSkipped: progress.skippedLiftIds.includes(liftId),
   };
 }
@@ -86,14 +83,13 @@ export function isPartway({ openSlots, sets }: AgendaLift): boolean {
   return openSlots.length > 0 && sets.some(isWorkingSet);
 }
 
-/** A complex's reps are due after its last round, and before the user turns to anything else. */
-export function awaitsReps(
-  { liftId, target, openSlots, timedRounds }: AgendaLift,
-  { progress }: OpenSession,
-): boolean {
-  if (timedRounds === 0) return false;
-  const isTargetMet = target !== null && timedRounds * liftOf(liftId).sides >= openSlots.length;
-  return isTargetMet || progress.pickedLiftId !== liftId;
+/** Where the next sets that are timed for a lift will be logged, beginning with any unconfirmed. */
+export function slotsOfTimedSets(
+  { liftId, target, sets, openSlots }: AgendaLift,
+  count: number,
+): Slot[][] {
+  const slots = [...openSlots, ...extraSlots(liftId, target, sets.filter(isWorkingSet), count)];
+  return slotsByTimedSet(slots, target?.ranges.format).slice(0, count);
 }
 
 /**
@@ -102,8 +98,8 @@ export function awaitsReps(
  */
 export function currentLift(agenda: AgendaLift[], open: OpenSession): AgendaLift | null {
   return (
-    agenda.find(({ liftId }) => liftId === workTimer(open)?.liftId) ??
-    agenda.find(lift => awaitsReps(lift, open)) ??
+    agenda.find(({ liftId }) => liftId === liftOnTheClock(open)) ??
+    agenda.find(({ timedSets }) => timedSets > 0) ??
     agenda.find(({ liftId }) => liftId === open.progress.pickedLiftId) ??
     agenda.find(isToDo) ??
     null

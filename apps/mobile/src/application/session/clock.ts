@@ -1,15 +1,38 @@
-import { clamp, roundSeconds, sum, trainedSeconds, type Instant } from '@rung/domain';
-import type { OpenSession } from '@/types/session';
-import { unconfirmedComplexes } from './unlogged';
+import {
+  entriesOf,
+  phaseAt,
+  scheduledSeconds,
+  sum,
+  timedSetSeconds,
+  timelineOf,
+  trainedSeconds,
+  type Instant,
+  type TimelinePhase,
+} from '@rung/domain';
+import type { OpenSession, SessionProgress, TimedBlock } from '@/types/session';
 
-function unloggedSeconds(open: OpenSession, now: Instant): number {
-  const { timer, complexRounds } = open.progress;
-  const timedS = unconfirmedComplexes(open).map(
-    complexId => (complexRounds[complexId] ?? 0) * roundSeconds(open.session, complexId),
+/** Null once the block's last set is over. */
+export function phaseOfBlock(block: TimedBlock, now: Instant): TimelinePhase | null {
+  return phaseAt(timelineOf(block, block.startedAt), block.pausedAt ?? now);
+}
+
+/** What the countdown of a rest, a hold or a block reads. 0 when none is running. */
+export function secondsLeft({ block, timer }: SessionProgress, now: Instant): number {
+  const running = block ? phaseOfBlock(block, now) : timer;
+  if (!running) return 0;
+  return Math.max(0, Math.ceil((running.endsAt - (block?.pausedAt ?? now)) / 1000));
+}
+
+function secondsInto(block: TimedBlock, now: Instant): number {
+  const sinceStartS = ((block.pausedAt ?? now) - block.startedAt) / 1000;
+  return Math.min(sinceStartS, block.leadInS + scheduledSeconds(block));
+}
+
+function unloggedSeconds({ session, progress }: OpenSession, now: Instant): number {
+  const timedS = entriesOf(progress.timedSets).map(
+    ([liftId, sets]) => sets * timedSetSeconds(session, liftId),
   );
-  const runningMs =
-    timer?.kind === 'round' ? clamp(now, timer.startsAt, timer.endsAt) - timer.startsAt : 0;
-  return sum(timedS) + runningMs / 1000;
+  return sum(timedS) + (progress.block ? secondsInto(progress.block, now) : 0);
 }
 
 /** The running clock, which reads what the summary would if the session were finished now. */

@@ -11,7 +11,7 @@ import { saveDeletion, saveEditedSession } from '@/data/local/rows';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
-import { logRound } from './complexes';
+import { stopBlock } from './blocks';
 import { requireOpen, updateProgress } from './open';
 import { stopCountdown } from './timers';
 import { hasUnloggedWork } from './unlogged';
@@ -66,7 +66,7 @@ export function stopUnloggedWork(context: UserContext): void {
   if (!hasUnloggedWork(requireOpen(context))) return;
   updateProgress(context, { pickedLiftId: null });
   stopCountdown(context);
-  logRound(context);
+  stopBlock(context);
 }
 
 /** Returns the id of the completed session, or null if nothing was logged and it was discarded. */

@@ -13,9 +13,13 @@ import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { changePrescription } from './open';
 import { easierOption } from './swaps';
+import { liftsWithUnloggedWork } from './unlogged';
 
-function hasBegun({ session, progress }: OpenSession, { liftId }: Target): boolean {
-  return session.sets.some(set => set.liftId === liftId) || Boolean(progress.complexRounds[liftId]);
+function hasBegun(open: OpenSession, { liftId }: Target): boolean {
+  return (
+    open.session.sets.some(set => set.liftId === liftId) ||
+    liftsWithUnloggedWork(open).includes(liftId)
+  );
 }
 
 /** A new target, with the barbell weight that the user typed and as many swaps as they had made. */

@@ -1,5 +1,4 @@
 import { countTo, isWorkingSet, type LiftId, type Session, type SetLog } from '@rung/domain';
-import type { AgendaLift } from './agenda';
 
 /** The first `count` rounds of a lift that neither one of these sets nor any cardio has taken. */
 export function freeRounds(
@@ -15,13 +14,4 @@ export function freeRounds(
   return countTo(taken.size + count)
     .filter(round => !taken.has(round))
     .slice(0, count);
-}
-
-/** The number of a lift's next round. The timed rounds of a complex count before they are logged. */
-export function nextRound(
-  session: Session,
-  { liftId, sets, nextSlots, timedRounds }: AgendaLift,
-): number {
-  if (timedRounds === 0) return nextSlots[0]?.round ?? 1;
-  return Math.max(...freeRounds(session, liftId, sets, timedRounds + 1));
 }

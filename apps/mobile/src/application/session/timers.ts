@@ -2,27 +2,22 @@ import { offPlanDose, type LiftId } from '@rung/domain';
 import type { UserContext } from '../context';
 import { agendaLift, agendaOf, isToDo } from './agenda';
 import { requireOpen, updateProgress } from './open';
-import { workTimer } from './unlogged';
+import { liftOnTheClock } from './unlogged';
 
 /** Time to get from the phone into position. */
 const LEAD_IN_MS = 5000;
 
 export const REST_EXTENSION_S = 15;
 
-export function startCountdown(
-  context: UserContext,
-  kind: 'hold' | 'round',
-  liftId: LiftId,
-  seconds: number,
-): void {
+export function startHold(context: UserContext, liftId: LiftId, seconds: number): void {
   const startsAt = context.services.clock.now() + LEAD_IN_MS;
   updateProgress(context, {
     pickedLiftId: liftId,
-    timer: { kind, liftId, startsAt, endsAt: startsAt + seconds * 1000 },
+    timer: { kind: 'hold', liftId, startsAt, endsAt: startsAt + seconds * 1000 },
   });
 }
 
-/** Ends a hold or a round now. One that has not begun is dropped. */
+/** Ends a hold now. One that has not begun is dropped. */
 export function stopCountdown(context: UserContext): void {
   const { timer } = requireOpen(context).progress;
   const now = context.services.clock.now();
@@ -49,7 +44,7 @@ export function extendRest(context: UserContext): void {
 export function restAfterRound(context: UserContext, liftId: LiftId): void {
   const open = requireOpen(context);
   // Cardio for one lift can be saved while another is being timed.
-  if (workTimer(open)) return;
+  if (liftOnTheClock(open)) return;
   const { target, openSlots } = agendaLift(open, liftId);
   const staysOnLift = target === null || openSlots.length > 0;
   const rests = !open.progress.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));

@@ -2,12 +2,14 @@ import {
   logsOf,
   SIGNAL_NAMES,
   withLogs,
+  type ByLift,
   type EditTimes,
   type Instant,
   type ReadinessDay,
   type Session,
 } from '@rung/domain';
 import type { ReportError } from '@/ports/errors';
+import type { SessionProgress, TimedBlock, Timer } from '@/types/session';
 import type { QueuedStore } from './queuedStore';
 import type { SyncPoint } from './schema';
 import { createTypedStorage, type TypedStorage } from './typedStorage';
@@ -15,7 +17,15 @@ import { createTypedStorage, type TypedStorage } from './typedStorage';
 /** Format 1 marked what was unsent in the row: its own id, and for a session the ids of logs. */
 type MarkedRow<Row> = { row: Row; refusal: string | null; unsyncedIds?: string[] };
 
+/** Format 1 timed a complex one round at a time. */
+type Format1Timer = Omit<Timer, 'kind'> & { kind: Timer['kind'] | 'round' };
+type Format1Activity = Partial<Pick<SessionProgress, 'block' | 'timedSets'>> & {
+  complexRounds?: ByLift<number>;
+  timer: Format1Timer | null;
+};
+
 type Format1Schema = {
+  activity: Format1Activity;
   [key: `session/${string}`]: MarkedRow<Session | null>;
   [key: `day/${string}`]: MarkedRow<ReadinessDay>;
   [key: `coach/${string}`]: unknown;
@@ -63,12 +73,30 @@ function timeUnsentReadings(storage: Format1Storage, now: Instant): void {
   }
 }
 
+function blockOfOneRound({ liftId, startsAt, endsAt }: Format1Timer): TimedBlock {
+  const workS = (endsAt - startsAt) / 1000;
+  return { liftId, workS, restS: 0, sets: 1, leadInS: 0, startedAt: startsAt, pausedAt: null };
+}
+
+function keepTimedRounds(storage: Format1Storage): void {
+  const activity = storage.get('activity');
+  if (!activity?.complexRounds) return;
+
+  const { complexRounds, timer, ...others } = activity;
+  const running =
+    timer?.kind === 'round'
+      ? { timer: null, block: blockOfOneRound(timer) }
+      : { timer, block: null };
+  storage.set('activity', { ...others, ...running, timedSets: complexRounds });
+}
+
 function migrateUser(storage: Format1Storage, now: Instant): void {
   storage.keysUnder('coach').forEach(key => storage.remove(key));
   storage.remove('staleMonths');
 
   timeUnsentLogs(storage, now);
   timeUnsentReadings(storage, now);
+  keepTimedRounds(storage);
 
   // The first release dropped the fields that it did not know, so everything is downloaded again.
   const point = storage.get('syncPoint');

@@ -1,4 +1,4 @@
-import { entriesOf, sum, type Unit } from '@rung/domain';
+import { type Unit } from '@rung/domain';
 import { Button, List, Row, Section, type IconName } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { isToDo, type AgendaLift } from '@/application/session/agenda';
@@ -24,12 +24,10 @@ function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: strin
   return { icon: lift.sets.length > 0 ? 'circle-check' : 'circle', detail: logged };
 }
 
-/** "2 sets, 1 timed round, 1 cardio log" */
-function countLogs({ session: { sets, cardio }, progress }: OpenSession): string {
-  const rounds = sum(entriesOf(progress.complexRounds).map(([, count]) => count));
+/** "2 sets, 1 cardio log" */
+function countLogs({ session: { sets, cardio } }: OpenSession): string {
   return [
     t('session.setCount', { count: sets.length }),
-    rounds > 0 && t('session.discard.rounds', { count: rounds }),
     cardio.length > 0 && t('session.discard.cardio', { count: cardio.length }),
   ]
     .filter(Boolean)

@@ -1,10 +1,11 @@
-import { exerciseOf, formatAmount, type ExerciseId } from '@rung/domain';
+import { exerciseOf, formatAmount, timingOf, type ExerciseId } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AgendaLift } from '@/application/session/agenda';
 import { pickLift } from '@/application/session/lifts';
-import { startCountdown } from '@/application/session/timers';
+import { startHold } from '@/application/session/timers';
+import { StartBlockButton } from '@/features/formats/StartBlockButton';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useTraining } from '@/hooks/useUserContext';
@@ -69,6 +70,13 @@ export function ExerciseActions({
   }
 
   const manualLabel = target ? t('session.logPlannedSet') : t('session.logSet');
+  const trackButton =
+    tracking === 'manual' ? (
+      <Button label={manualLabel} icon="check" onPress={onLog} />
+    ) : (
+      <Button label={t(`session.tracking.${tracking}.action`)} onPress={track[tracking]} />
+    );
+  const isByTheClock = target !== null && timingOf(liftId, target) !== null;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -77,7 +85,7 @@ export function ExerciseActions({
             {...HALF}
             label={t('session.time', { amount: formatAmount(liftId, amount) })}
             icon="timer"
-            onPress={() => run(context => startCountdown(context, 'hold', liftId, amount))}
+            onPress={() => run(context => startHold(context, liftId, amount))}
           />
         )}
         {movement && tracking === 'manual' && (
@@ -95,11 +103,7 @@ export function ExerciseActions({
           onPress={() => setIsChoosing(true)}
         />
       </View>
-      {tracking === 'manual' ? (
-        <Button label={manualLabel} icon="check" onPress={onLog} />
-      ) : (
-        <Button label={t(`session.tracking.${tracking}.action`)} onPress={track[tracking]} />
-      )}
+      {isByTheClock ? <StartBlockButton open={open} lift={lift} /> : trackButton}
       {isChoosing && (
         <TrackingSheet
           liftId={exerciseId}

@@ -50,7 +50,7 @@ export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
   const isAllLogged = !hasUnloggedWork(open);
 
   // Someone who starts another round has changed their mind.
-  if (isFinishing && open.progress.timer?.kind === 'round') setIsFinishing(false);
+  if (isFinishing && open.progress.block) setIsFinishing(false);
 
   function finish(context: UserContext): void {
     const sessionId = finishSession(context);

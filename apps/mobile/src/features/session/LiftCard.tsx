@@ -1,7 +1,8 @@
-import { formatLoad, isWorkingSet, liftOf } from '@rung/domain';
+import { formatLoad, isWorkingSet, liftOf, testSecondsOf } from '@rung/domain';
 import { Button, Card, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { statsOf } from '@/features/formats/statsOf';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -41,7 +42,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
             {joinWithDots(
               place,
               loadKg > 0 && formatLoad(liftId, loadKg, unit),
-              sides === 2 && t('session.eachSide'),
+              sides === 2 && testSecondsOf(target) === null && t('session.eachSide'),
             )}
           </Text>
           <Text role="heading" variant="title">
@@ -50,19 +51,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
         </View>
         <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={60} />
       </View>
-      {target && (
-        <Stats
-          stats={[
-            { value: target.reps, label: t(`sets.units.${measure}`) },
-            { value: target.rounds, label: t('session.stats.rounds') },
-            {
-              value: t('common.seconds', { seconds: target.restS }),
-              label: t('session.stats.rest'),
-            },
-            { value: target.effort, label: t('session.stats.effort') },
-          ]}
-        />
-      )}
+      {target && <Stats stats={statsOf(target)} />}
       {isFirstSetEver ? (
         <Text>{t('session.whatEffortIs')}</Text>
       ) : (

@@ -1,6 +1,7 @@
 import { formatClock, recordedMs } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { secondsLeft } from '@/application/session/clock';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
 import { useClock } from '@/hooks/useClock';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -9,11 +10,9 @@ import { t } from '@/i18n';
 import type { LiveCardio } from '@/types/cardio';
 import type { OpenSession } from '@/types/session';
 
-function SessionBar({ session, progress: { timer } }: OpenSession): ReactNode {
+function SessionBar({ session, progress }: OpenSession): ReactNode {
   const navigation = useStackNavigation();
-  const secondsLeft = useClock(now =>
-    timer ? Math.max(0, Math.ceil((timer.endsAt - now) / 1000)) : 0,
-  );
+  const seconds = useClock(now => secondsLeft(progress, now));
   const sets = t('session.setCount', { count: session.sets.length });
   return (
     <Row
@@ -21,7 +20,7 @@ function SessionBar({ session, progress: { timer } }: OpenSession): ReactNode {
       icon="play"
       tone="accent"
       title={t('session.backTo')}
-      value={secondsLeft > 0 ? formatClock(secondsLeft) : sets}
+      value={seconds > 0 ? formatClock(seconds) : sets}
       onPress={() => navigation.navigate('Session')}
     />
   );

@@ -1,4 +1,4 @@
-import { groupBy, type BestSet, type Session } from '@rung/domain';
+import { groupBy, rungOf, type BestSet, type Session } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import type { AgendaLift } from '@/application/session/agenda';
@@ -17,6 +17,10 @@ export function RoundList({
 }: RoundListProps): ReactNode {
   const { unit } = useProfile();
   const rounds = [...groupBy(target ? openSlots : nextSlots, slot => slot.round)];
+  const workOf = (round: number): BestSet => ({
+    ...work,
+    amount: (target && rungOf(target, round))?.rung ?? work.amount,
+  });
   return (
     <SetList session={session} liftId={liftId} onCorrect={changeLogs}>
       {rounds.map(([round, [first, second]], index) => (
@@ -26,7 +30,7 @@ export function RoundList({
           tone={index === 0 ? 'strong' : 'quiet'}
           isHighlighted={index === 0}
           title={nameSlot({ round, side: first && !second ? first.side : null })}
-          value={describeWork(liftId, work, unit)}
+          value={describeWork(liftId, workOf(round), unit)}
         />
       ))}
     </SetList>

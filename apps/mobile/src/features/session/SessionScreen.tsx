@@ -2,14 +2,14 @@ import { isComplex, usesPlates } from '@rung/domain';
 import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { agendaOf, awaitsReps, currentLift } from '@/application/session/agenda';
+import { agendaOf, currentLift } from '@/application/session/agenda';
 import { dueLesson } from '@/application/session/lessons';
-import { workTimer } from '@/application/session/unlogged';
 import { Header } from '@/components/Header';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
 import { FinishFlow } from './FinishFlow';
 import { AllDone } from './stages/AllDone';
+import { BlockStage } from './stages/BlockStage';
 import { ComplexStage } from './stages/ComplexStage';
 import { ConfirmRounds } from './stages/ConfirmRounds';
 import { ExerciseStage } from './stages/ExerciseStage';
@@ -21,7 +21,7 @@ import { useIsTimerRunning } from './useIsTimerRunning';
 
 function Stage(open: OpenSession): ReactNode {
   const { lifts } = useCoachState();
-  const { timer, isWarmedUp, weighedLiftIds } = open.progress;
+  const { timer, block, isWarmedUp, weighedLiftIds } = open.progress;
   const isTimerRunning = useIsTimerRunning(timer);
   const lessonId = useTraining(dueLesson);
   const agenda = agendaOf(open);
@@ -29,6 +29,8 @@ function Stage(open: OpenSession): ReactNode {
 
   if (!isWarmedUp) return <WarmUp open={open} />;
   if (!lift) return <AllDone open={open} agenda={agenda} />;
+  if (block) return <BlockStage open={open} lift={lift} block={block} />;
+  if (lift.timedSets > 0) return <ConfirmRounds key={lift.liftId} open={open} lift={lift} />;
   if (timer?.kind === 'rest' && isTimerRunning) {
     return <Rest open={open} timer={timer} next={lift} />;
   }
@@ -40,9 +42,6 @@ function Stage(open: OpenSession): ReactNode {
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
   if (!isComplex(liftId)) return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
-  if (awaitsReps(lift, open) && !workTimer(open)) {
-    return <ConfirmRounds key={liftId} open={open} lift={lift} complexId={liftId} />;
-  }
   return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
 }
 

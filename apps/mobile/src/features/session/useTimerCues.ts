@@ -1,39 +1,77 @@
 import type { Instant } from '@rung/domain';
 import { useEffect } from 'react';
-import { useLiftName } from '@/hooks/useLiftName';
+import { AppState } from 'react-native';
+import { signalsAfter, type TimerSignal } from '@/application/signals';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining, useUserContext } from '@/hooks/useUserContext';
-import { t } from '@/i18n';
 
-/** A timeout that fires later than this was asleep with the app, and the alert has covered it. */
+/** A signal that is later than this was slept through with the app, and its alert has covered it. */
 const LATE_MS = 2000;
 
-/** Marks the start and the end of the session's timer, with the phone open or locked. */
+/** Android's timeouts stand still while the phone sleeps, so a long one would fire late. */
+const LONGEST_WAIT_MS = 1000;
+
+/** Plays each signal at its instant. Returns the way to stop. */
+function playOnTime(
+  signals: TimerSignal[],
+  now: () => Instant,
+  play: (signal: TimerSignal) => void,
+): () => void {
+  let waiting = signals;
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function playLatestDue(): void {
+    const due = waiting.filter(({ at }) => at <= now());
+    waiting = waiting.slice(due.length);
+    const latest = due.at(-1);
+    if (latest && now() - latest.at <= LATE_MS) play(latest);
+  }
+
+  function tick(): void {
+    playLatestDue();
+    const [next] = waiting;
+    if (next) timeout = setTimeout(tick, Math.min(next.at - now(), LONGEST_WAIT_MS));
+  }
+
+  tick();
+  return () => {
+    clearTimeout(timeout);
+    // The screen may see that a block is over just before its last timeout fires.
+    playLatestDue();
+  };
+}
+
+/** Sounds the running timers, with the phone open or locked. */
 export function useTimerCues(): void {
-  const nameOf = useLiftName();
-  const { clock, cues, alerts } = useUserContext().services;
+  const { services, training } = useUserContext();
   const run = useRunAction();
   const timer = useTraining(({ open }) => open?.progress.timer);
+  const block = useTraining(({ open }) => open?.progress.block);
   const hasSound = useTraining(({ preferences }) => preferences.hasSounds);
 
   useEffect(() => {
-    if (!timer || timer.endsAt <= clock.now()) return;
+    const { clock, cues, alerts } = services;
+    const signals = signalsAfter(training.getState(), clock.now());
+    if (signals.length === 0) return;
 
-    function cue(dueAt: Instant): void {
-      if (clock.now() - dueAt > LATE_MS) return;
-      run(cues.buzz);
-      if (hasSound) run(cues.chime);
-    }
-
-    const timeouts = [timer.startsAt, timer.endsAt]
-      .filter(dueAt => dueAt > clock.now())
-      .map(dueAt => setTimeout(() => cue(dueAt), dueAt - clock.now()));
-    const title = t(`session.alerts.${timer.kind}`, { lift: nameOf(timer.liftId) });
-    run(() => alerts.schedule({ at: timer.endsAt, title, hasSound }));
+    const stop = playOnTime(signals, clock.now, signal => {
+      if (signal.kind === 'chime') run(cues.buzz);
+      if (hasSound) run(signal.kind === 'chime' ? cues.chime : () => cues.say(signal.words));
+    });
+    const ringing = signals.flatMap(signal =>
+      signal.kind === 'chime' && signal.title
+        ? { at: signal.at, title: signal.title, hasSound }
+        : [],
+    );
+    const setAlerts = (): void => run(() => alerts.schedule(ringing));
+    setAlerts();
+    // The phone holds only so many, so a long timer's later alerts are added as it is locked.
+    const subscription = AppState.addEventListener('change', setAlerts);
 
     return () => {
-      timeouts.forEach(clearTimeout);
+      stop();
+      subscription.remove();
       run(alerts.cancel);
     };
-  }, [timer, hasSound, run, clock, cues, alerts]);
+  }, [timer, block, hasSound, run, services, training]);
 }

@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { coach } from './coach';
 import { common } from './common';
 import { figure } from './figure';
+import { formats } from './formats';
 import { forms } from './forms';
 import { groups } from './groups';
 import { guide } from './guide';
@@ -37,6 +38,7 @@ export const en = {
   coach,
   common,
   figure,
+  formats,
   forms,
   groups,
   guide,

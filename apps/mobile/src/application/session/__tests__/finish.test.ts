@@ -1,7 +1,7 @@
 import { discardIfStale, isStale } from '../finish';
 import { changePrescription } from '../open';
 import { logSets } from '../sets';
-import { startCountdown } from '../timers';
+import { startHold } from '../timers';
 import { openSession } from './openSession';
 
 const HOUR = 3600;
@@ -44,7 +44,7 @@ describe('an unfinished session', () => {
 
   it('is kept overnight when all that it holds is a timed carry', async () => {
     const { context, wait } = await openSession();
-    startCountdown(context, 'hold', 'suitcase-carry', 20);
+    startHold(context, 'suitcase-carry', 20);
     wait(23 * HOUR);
 
     discardIfStale(context);
@@ -55,7 +55,7 @@ describe('an unfinished session', () => {
 
 it('still asks for a timed carry that has been taken out of the plan', async () => {
   const { context, currentLiftId } = await openSession();
-  startCountdown(context, 'hold', 'suitcase-carry', 20);
+  startHold(context, 'suitcase-carry', 20);
 
   changePrescription(context, { targets: [] });
 

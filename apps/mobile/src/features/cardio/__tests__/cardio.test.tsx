@@ -169,7 +169,7 @@ describe('a heart rate monitor', () => {
     await beatFor(64, strap, 54);
     await tap('Save');
 
-    expect(screen.getByText(/^54 bpm/)).toBeOnTheScreen();
+    expect(screen.getByText('54 bpm, with no earlier days to compare yet')).toBeOnTheScreen();
   });
 
   it('has zones that follow the user’s age', async () => {

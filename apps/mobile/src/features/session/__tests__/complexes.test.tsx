@@ -1,32 +1,46 @@
-import { getControl, launchIntoSession, onboarded, tap, waitInBackground } from '@test/support/app';
+import {
+  finishEarly,
+  getControl,
+  launchIntoSession,
+  onboarded,
+  tap,
+  waitInBackground,
+} from '@test/support/app';
 import { screen } from '@testing-library/react-native';
 
-async function endFirstRound() {
+async function startRounds(seconds) {
   await launchIntoSession(onboarded({ goal: 'density' }, 'little-by-little-3'));
-  await tap(/^Doorstep/, 'Start round 1');
-  await waitInBackground(50);
+  await tap(/^Doorstep/, 'Start 3 rounds');
+  await waitInBackground(seconds);
 }
 
-it('keeps a round that has just ended when the session is finished', async () => {
-  await endFirstRound();
+it('cannot have a round logged while its timer runs', async () => {
+  await startRounds(40);
+
+  expect(screen.getByRole('heading', { name: 'Round 1 of 3' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Confirm reps|How did that feel/)).toBeNull();
+});
+
+it('keeps the round that is running when the session is finished', async () => {
+  await startRounds(40);
 
   await tap('Finish', /^Effort 7/, 'Finish now');
 
   expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
 });
 
-it('keeps the logged rounds when the complex is swapped for an easier lift', async () => {
-  await endFirstRound();
-  await tap('Log round 1', 'Skip rest');
+it('can have one movement confirmed with a rep fewer', async () => {
+  await startRounds(40);
 
-  await tap('Change or skip', /^Easier today/, /^Effort 7/, 'Finish', 'Finish now');
+  await tap('Stop', 'Goblet squat down', /^Effort 7/);
+  await finishEarly();
 
-  expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
+  expect(screen.getByLabelText('96 kg lifted')).toBeOnTheScreen();
 });
 
 it('logs a removed movement again', async () => {
-  await endFirstRound();
-  await tap('Log round 1', 'Skip rest', 'Confirm reps', /^Effort 7/, 'Skip rest');
+  await startRounds(40);
+  await tap('Stop', /^Effort 7/, 'Skip rest');
   await tap('Round 1 · Goblet squat', 'Remove this set', 'Remove it');
 
   await tap('Round 1 · Goblet squat', /^Effort 8/);
@@ -35,22 +49,18 @@ it('logs a removed movement again', async () => {
 });
 
 it('goes on from a complex that is finished', async () => {
-  await endFirstRound();
-  await tap('Log round 1', 'Skip rest', 'Start round 2');
-  await waitInBackground(50);
-  await tap('Log round 2', 'Skip rest', 'Start round 3');
-  await waitInBackground(50);
-  await tap('Log round 3', /^Effort 7/, 'Skip rest');
+  await startRounds(300);
+  await tap(/^Effort 7/, 'Skip rest');
 
   await tap(/^Doorstep/, 'Go on');
 
   expect(screen.queryByRole('heading', { name: 'Doorstep' })).toBeNull();
 });
 
-it('asks before a round that has ended is not counted', async () => {
-  await endFirstRound();
+it('asks before a round that was timed is not counted', async () => {
+  await startRounds(40);
 
-  await tap('Don’t count it', 'Cancel');
+  await tap('Stop', 'Close', 'Don’t count it', 'Cancel');
 
-  expect(getControl('Log round 1')).toBeEnabled();
+  expect(getControl('Confirm reps')).toBeOnTheScreen();
 });

@@ -1,9 +1,6 @@
 import {
-  finishEarly,
-  getControl,
   launchIntoRest,
   launchIntoSession,
-  onboarded,
   setSwitch,
   tap,
   wait,
@@ -52,11 +49,9 @@ describe('a rest', () => {
   it('sets an alert for a locked phone', async () => {
     const phone = await launchIntoRest();
 
-    expect(phone.output.alert).toEqual({
-      at: MONDAY + 90_000,
-      title: 'Your rest is over',
-      hasSound: true,
-    });
+    expect(phone.output.alerts).toEqual([
+      { at: MONDAY + 90_000, title: 'Your rest is over', hasSound: true },
+    ]);
   });
 
   it('that is skipped takes its alert back', async () => {
@@ -64,7 +59,7 @@ describe('a rest', () => {
 
     await tap('Skip rest');
 
-    expect(phone.output.alert).toBeNull();
+    expect(phone.output.alerts).toEqual([]);
   });
 });
 
@@ -92,49 +87,3 @@ describe('a carry', () => {
   });
 });
 
-describe('a complex', () => {
-  async function startFirstRound() {
-    await launchIntoSession(onboarded({ goal: 'density' }, 'little-by-little-3'));
-    await tap(/^Doorstep/, 'Start round 1');
-  }
-
-  it('cannot have a round logged while its timer runs', async () => {
-    await startFirstRound();
-
-    await waitInBackground(40);
-
-    expect(getControl('Log round 1')).toBeDisabled();
-  });
-
-  it('can have a round logged once its timer has ended', async () => {
-    await startFirstRound();
-
-    await waitInBackground(50);
-
-    expect(getControl('Log round 1')).toBeEnabled();
-  });
-
-  async function logFirstRound() {
-    await startFirstRound();
-    await waitInBackground(30);
-    await tap('Stop the round', 'Log round 1', 'Skip rest');
-  }
-
-  it('logs a set for each movement when the reps are confirmed', async () => {
-    await logFirstRound();
-
-    await tap('Confirm reps', /^Effort 7/);
-    await finishEarly();
-
-    expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
-  });
-
-  it('can have one movement confirmed with a rep fewer', async () => {
-    await logFirstRound();
-
-    await tap('Confirm reps', 'Goblet squat down', /^Effort 7/);
-    await finishEarly();
-
-    expect(screen.getByLabelText('96 kg lifted')).toBeOnTheScreen();
-  });
-});

@@ -1,75 +1,82 @@
-import type { ComplexId } from '@rung/domain';
+import { testSecondsOf } from '@rung/domain';
 import { Button, Card, List, Row, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { dropTimedRounds, startRound } from '@/application/session/complexes';
-import { freeRounds, nextRound } from '@/application/session/rounds';
+import { slotsOfTimedSets } from '@/application/session/agenda';
+import { dropTimedSets, startBlock, untimedSets } from '@/application/session/blocks';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { countedAs } from '@/features/formats/countedAs';
+import { describeNextSet } from '@/features/formats/describeNextSet';
+import { TimedSetsSheet } from '@/features/formats/TimedSetsSheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeWork } from '@/i18n/describe';
-import { ConfirmComplexSheet } from '../ConfirmComplexSheet';
-import { DiscardRoundsSheet } from '../DiscardRoundsSheet';
+import { nameTimedSet } from '@/i18n/rounds';
 import { SessionHeader } from '../SessionHeader';
-import { nextWork, type LiftStageProps } from './liftStage';
+import type { LiftStageProps } from './liftStage';
 
-type ConfirmRoundsProps = Pick<LiftStageProps, 'open' | 'lift'> & { complexId: ComplexId };
-
-/** Stands between a complex's timed rounds and the rest of the session, until they are logged. */
-export function ConfirmRounds({ open, lift, complexId }: ConfirmRoundsProps): ReactNode {
+/** Stands between the sets that the clock has run and the rest of the session, until they are logged. */
+export function ConfirmRounds({ open, lift }: Pick<LiftStageProps, 'open' | 'lift'>): ReactNode {
   const nameOf = useLiftName();
+  const { liftId, target, timedSets } = lift;
   const run = useRunAction();
   const coach = useCoachState();
-  const work = describeWork(complexId, nextWork(coach, lift), coach.profile.unit);
   const [sheet, setSheet] = useState<'confirm' | 'drop' | null>('confirm');
   const askForReps = (): void => setSheet('confirm');
   const close = (): void => setSheet(null);
-  const rounds = { count: lift.timedRounds };
+  const what = t(`formats.confirm.count.${countedAs(lift)}`, { count: timedSets });
 
   return (
     <Screen
       header={<SessionHeader open={open} onPressFinish={askForReps} />}
       footer={
         <>
-          <Button
-            label={t('session.complex.start', { round: nextRound(open.session, lift) })}
-            icon="play"
-            variant="secondary"
-            onPress={() => run(context => startRound(context, complexId))}
-          />
-          <Button label={t('session.complex.confirm')} icon="check" onPress={askForReps} />
+          {testSecondsOf(target) === null && (
+            <Button
+              label={t(
+                `formats.confirm.${untimedSets(lift) > 0 || !target ? 'carryOn' : 'oneMore'}`,
+              )}
+              icon="play"
+              variant="secondary"
+              onPress={() => run(context => startBlock(context, liftId))}
+            />
+          )}
+          <Button label={t('formats.confirm.open')} icon="check" onPress={askForReps} />
         </>
       }
     >
       <Card isHero>
         <Text role="heading" variant="title">
-          {nameOf(complexId)}
+          {nameOf(liftId)}
         </Text>
-        <Text tone="quiet">{t('session.complex.timed', rounds)}</Text>
+        <Text tone="quiet">{t('formats.confirm.timed', { what })}</Text>
       </Card>
       <List>
-        {freeRounds(open.session, complexId, lift.sets, lift.timedRounds).map(round => (
+        {slotsOfTimedSets(lift, timedSets).map((slots, index) => (
           <Row
-            key={round}
+            key={index}
             icon="timer"
-            title={t('lift.round', { round })}
-            value={work}
+            title={nameTimedSet(slots, null)}
+            value={describeNextSet(coach, lift)}
             onPress={askForReps}
           />
         ))}
       </List>
       <Button
-        label={t('session.complex.dropTimed.open', rounds)}
+        label={t('formats.drop.open')}
         variant="dangerLink"
         onPress={() => setSheet('drop')}
       />
       {sheet === 'confirm' && (
-        <ConfirmComplexSheet open={open} lift={lift} complexId={complexId} onClose={close} />
+        <TimedSetsSheet session={open.session} lift={lift} count={timedSets} onClose={close} />
       )}
       {sheet === 'drop' && (
-        <DiscardRoundsSheet
-          count={lift.timedRounds}
-          onConfirm={context => dropTimedRounds(context, complexId)}
+        <ConfirmSheet
+          isDestructive
+          title={t('formats.drop.title', { what })}
+          text={t('formats.drop.text')}
+          confirmLabel={t('formats.drop.confirm')}
+          onConfirm={context => dropTimedSets(context, liftId)}
           onClose={close}
         />
       )}

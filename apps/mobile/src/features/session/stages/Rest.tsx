@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { AgendaLift } from '@/application/session/agenda';
 import { changeLogs } from '@/application/session/open';
 import { clearTimer, extendRest, REST_EXTENSION_S } from '@/application/session/timers';
+import { describeNextSet } from '@/features/formats/describeNextSet';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { LogRow } from '@/features/sets/LogRow';
 import { useLiftName } from '@/hooks/useLiftName';
@@ -12,7 +13,6 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeWork } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
 import type { OpenSession, Timer } from '@/types/session';
 import { Countdown } from '../Countdown';
@@ -79,7 +79,7 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
           <Row
             leading={<LoadBell liftId={liftId} loadKg={work.loadKg} unit={unit} height={40} />}
             title={nameOf(liftId)}
-            detail={joinWithDots(nameNextRound(open, next), describeWork(liftId, work, unit))}
+            detail={joinWithDots(nameNextRound(next), describeNextSet(coach, next))}
             onPress={() => navigation.navigate('LiftGuide', { liftId })}
           />
         </List>

@@ -1,7 +1,15 @@
-import { amountOf, isWorkingSet, offPlanDose, type BestSet, type CoachState } from '@rung/domain';
+import {
+  amountOf,
+  isWorkingSet,
+  movementsOf,
+  offPlanDose,
+  repsAskedFor,
+  repShareOf,
+  type BestSet,
+  type CoachState,
+} from '@rung/domain';
 import type { AgendaLift } from '@/application/session/agenda';
-import { nextRound } from '@/application/session/rounds';
-import { t } from '@/i18n';
+import { nameRoundOfAll } from '@/i18n/rounds';
 import type { OpenSession } from '@/types/session';
 
 export type LiftStageProps = {
@@ -11,18 +19,29 @@ export type LiftStageProps = {
   isTimerRunning: boolean;
 };
 
+export function nextRound({ nextSlots }: AgendaLift): number {
+  return nextSlots[0]?.round ?? 1;
+}
+
+/** The reps or seconds that the next set comes filled in with, for each of the lift's movements. */
+export function nextAmounts(coach: CoachState, lift: AgendaLift): number[] {
+  const { liftId, target, sets } = lift;
+  return movementsOf(liftId).map(exerciseId => {
+    if (target) return repsAskedFor(target, nextRound(lift), exerciseId);
+    const last = sets.findLast(set => isWorkingSet(set) && set.exerciseId === exerciseId);
+    return last ? amountOf(last) : offPlanDose(coach, liftId).reps * repShareOf(liftId, exerciseId);
+  });
+}
+
 /** What the next set comes filled in with. A bell that the user changed to stays in their hand. */
-export function nextWork(coach: CoachState, { liftId, target, sets }: AgendaLift): BestSet {
-  const last = sets.findLast(isWorkingSet);
-  const { reps, loadKg } = target ?? offPlanDose(coach, liftId);
-  return { amount: last && !target ? amountOf(last) : reps, loadKg: last?.loadKg ?? loadKg };
+export function nextWork(coach: CoachState, lift: AgendaLift): BestSet {
+  const { liftId, target, sets } = lift;
+  const [amount = 0] = nextAmounts(coach, lift);
+  const { loadKg } = sets.findLast(isWorkingSet) ?? target ?? offPlanDose(coach, liftId);
+  return { amount, loadKg };
 }
 
 /** "Round 2 of 4" */
-export function nameNextRound({ session }: OpenSession, lift: AgendaLift): string {
-  const { target } = lift;
-  const round = nextRound(session, lift);
-  return target && round <= target.rounds
-    ? t('session.roundOf', { round, rounds: target.rounds })
-    : t('lift.round', { round });
+export function nameNextRound(lift: AgendaLift): string {
+  return nameRoundOfAll(nextRound(lift), lift.target);
 }

@@ -1,0 +1,69 @@
+import {
+  liftName,
+  timelineOf,
+  type Instant,
+  type LiftNames,
+  type TimelinePhase,
+} from '@rung/domain';
+import { t } from '@/i18n';
+import { nameTimedSet } from '@/i18n/rounds';
+import type { TrainingState } from '@/stores/training';
+import type { OpenSession, TimedBlock, Timer } from '@/types/session';
+import { agendaLift, slotsOfTimedSets } from './session/agenda';
+
+/** Something that a running timer sounds. A chime with a title also rings on a locked phone. */
+export type TimerSignal =
+  | { kind: 'chime'; at: Instant; title: string | null }
+  | { kind: 'words'; at: Instant; words: string };
+
+const COUNTED_DOWN_S = [3, 2, 1];
+
+function timerSignals(names: LiftNames, { kind, liftId, startsAt, endsAt }: Timer): TimerSignal[] {
+  return [
+    { kind: 'chime', at: startsAt, title: null },
+    {
+      kind: 'chime',
+      at: endsAt,
+      title: t(`session.alerts.${kind}`, { lift: liftName(names, liftId) }),
+    },
+  ];
+}
+
+/** Counts down the end of each phase, and names what begins. After the last, nothing does. */
+function timelineSignals(
+  timeline: TimelinePhase[],
+  titleOf: (next: TimelinePhase | undefined) => string,
+): TimerSignal[] {
+  return timeline.flatMap(({ endsAt }, index): TimerSignal[] => [
+    ...COUNTED_DOWN_S.map((seconds): TimerSignal => ({
+      kind: 'words',
+      at: endsAt - seconds * 1000,
+      words: String(seconds),
+    })),
+    { kind: 'chime', at: endsAt, title: titleOf(timeline[index + 1]) },
+  ]);
+}
+
+function blockSignals(names: LiftNames, open: OpenSession, block: TimedBlock): TimerSignal[] {
+  if (block.pausedAt !== null) return [];
+  const lift = agendaLift(open, block.liftId);
+  const name = liftName(names, block.liftId);
+  const sets = slotsOfTimedSets(lift, lift.timedSets + block.sets).slice(lift.timedSets);
+
+  return timelineSignals(timelineOf(block, block.startedAt), next => {
+    if (!next) return t('formats.alerts.end', { lift: name });
+    if (next.kind === 'rest') return t('formats.alerts.rest', { seconds: block.restS });
+    const round = nameTimedSet(sets[next.set - 1] ?? [], lift.target);
+    return t('formats.alerts.work', { round, lift: name });
+  });
+}
+
+/** All that the running timers have still to sound, the soonest first. */
+export function signalsAfter({ coach, open }: TrainingState, now: Instant): TimerSignal[] {
+  return [
+    ...(open?.progress.timer ? timerSignals(coach, open.progress.timer) : []),
+    ...(open?.progress.block ? blockSignals(coach, open, open.progress.block) : []),
+  ]
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at - b.at);
+}
