@@ -5,6 +5,7 @@ import {
   blankDay,
   datesFrom,
   getProgram,
+  hasSchedule,
   isTrainingDay,
   matchProgram,
   previousEffortOn,
@@ -12,6 +13,7 @@ import {
   roundTo,
   weekdayOf,
   WEEKDAYS,
+  type ChoiceDetails,
   type Entry,
   type LocalDate,
   type Profile,
@@ -29,6 +31,8 @@ export type Scenario = {
   /** Lifting stops for good once this many sessions are done. */
   sessions?: number;
   hasCardio?: boolean;
+  /** Made on the first day. */
+  choices?: ChoiceDetails[];
 };
 
 const GROWTH = 0.018;
@@ -76,15 +80,17 @@ export function simulateHistory({
   until,
   sessions = Infinity,
   hasCardio,
+  choices = [],
 }: Scenario): SampleHistory {
   const simulation = createSimulation(seed, { level: answers.level ?? 'new', growth: GROWTH });
   const days: ReadinessDay[] = [];
   const cardioDay = WEEKDAYS.findLast(weekday => !answers.weekdays?.includes(weekday));
   let trained = 0;
   simulation.choose(from, { kind: 'change_profile', changes: { ...BLANK_PROFILE, ...answers } });
+  for (const choice of choices) simulation.choose(from, choice);
 
   for (const date of datesFrom(from, until)) {
-    if (!simulation.coach().enrollment) startNextProgram(simulation, date);
+    if (!hasSchedule(simulation.coach())) startNextProgram(simulation, date);
 
     const readings = randomReadings(date, simulation.random);
     const { score } = readinessOf(

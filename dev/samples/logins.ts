@@ -1,5 +1,6 @@
 import { addDays, weekdayOf, WEEKDAYS, type LocalDate, type Weekday } from '@rung/domain';
 import { simulateHistory, type SampleHistory, type Scenario } from './histories';
+import { ROUTINE_CHOICES } from './routines';
 
 export const TEST_PASSWORD = 'kettlebell';
 
@@ -10,7 +11,9 @@ export type Login = {
   /** Their name in the sample group, if they are in it. */
   displayName?: string;
   /** Null for an account that has not answered the opening questions. */
-  scenario: (Pick<Scenario, 'answers' | 'sessions' | 'hasCardio'> & { weeksAgo: number }) | null;
+  scenario:
+    | (Pick<Scenario, 'answers' | 'sessions' | 'hasCardio' | 'choices'> & { weeksAgo: number })
+    | null;
 };
 
 export const LOGINS = {
@@ -36,6 +39,15 @@ export const LOGINS = {
     email: 'returning@rung.test',
     about: 'is back after seven weeks off',
     scenario: { weeksAgo: 11, sessions: 12, answers: { goal: 'density', bellsKg: [12, 16] } },
+  },
+  routines: {
+    email: 'routines@rung.test',
+    about: 'trains by routines of their own',
+    scenario: {
+      weeksAgo: 4,
+      choices: ROUTINE_CHOICES,
+      answers: { level: 'intermediate', bellsKg: [12, 16, 20, 24] },
+    },
   },
   veteran: {
     email: 'veteran@rung.test',

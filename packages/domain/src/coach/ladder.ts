@@ -53,7 +53,8 @@ export function stepUp(
     return { change: 'more_rounds', next: { ...position, rounds: rounds + 1 } };
   }
   if (restS > ranges.restS.floor) {
-    return { change: 'less_rest', next: { ...position, restS: restS - REST_STEP_S } };
+    const shorterS = Math.max(ranges.restS.floor, restS - REST_STEP_S);
+    return { change: 'less_rest', next: { ...position, restS: shorterS } };
   }
 
   if (!hasEarned || reps >= mostReps(liftId, ranges)) {

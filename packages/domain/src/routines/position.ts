@@ -24,7 +24,7 @@ function withWrittenRoundsAndRest(position: Position): Position {
   return {
     ...position,
     rounds: Math.max(position.rounds, rounds.start),
-    restS: Math.min(position.restS, restS.start),
+    restS: restS.start,
   };
 }
 

@@ -6,12 +6,13 @@ import {
   isSubstitute,
   maxBy,
   nextEntryAt,
-  nextPlan,
+  originOf,
   planToday,
   prescribe,
   targetOf,
   type LiftId,
   type LocalDate,
+  type Routine,
   type Session,
   type Today,
 } from '@rung/domain';
@@ -69,29 +70,33 @@ function begin(
   training.setState({ open: { session, progress } });
 }
 
-function startToday(context: UserContext, { targets, adaptation, isWithoutBell }: Today): void {
+function startToday(
+  context: UserContext,
+  { day, targets, adaptation, isWithoutBell }: Today,
+): void {
   const { coach, today } = context.training.getState();
+  const isOfDay = !isWithoutBell && !targets.every(isSubstitute);
   const session = {
     ...newSession(context, today),
-    plan: isWithoutBell || targets.every(isSubstitute) ? null : nextPlan(coach),
+    ...(isOfDay && originOf(coach, day)),
     adaptation: isAdapted(adaptation) ? adaptation : null,
     targets,
   };
   begin(context, session, {});
 }
 
-/** Starts what the coach plans for today: the queued day, or with no program a one-off day. */
-export function startPlannedSession(context: UserContext): void {
+/** Starts this routine, or else the queued day, or with nothing queued a one-off day. */
+export function startPlannedSession(context: UserContext, routine?: Routine): void {
   const state = context.training.getState();
-  const plan = planToday(state.coach, situationOf(state));
+  const plan = planToday(state.coach, { ...situationOf(state), routine });
   if (plan.afterBreak) choose(context, easeBackChoice(state.today, plan.afterBreak));
   startToday(context, plan);
 }
 
 /** For someone who is back from a break, and would rather go on where they left off. */
-export function startWithoutEasingBack(context: UserContext): void {
+export function startWithoutEasingBack(context: UserContext, routine?: Routine): void {
   const state = context.training.getState();
-  const plan = planToday(state.coach, situationOf(state));
+  const plan = planToday(state.coach, { ...situationOf(state), routine });
   startToday(context, {
     ...plan,
     targets: adaptSession(state.coach, prescribe(state.coach, plan.day), plan.adaptation),

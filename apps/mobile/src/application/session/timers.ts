@@ -1,5 +1,6 @@
 import { offPlanDose, type LiftId } from '@rung/domain';
 import type { UserContext } from '../context';
+import { waitingPartner } from '../routines/pairs';
 import { agendaLift, agendaOf, isToDo } from './agenda';
 import { requireOpen, updateProgress } from './open';
 import { liftOnTheClock } from './unlogged';
@@ -40,19 +41,21 @@ export function extendRest(context: UserContext): void {
   }
 }
 
-/** After a round: moves on if the lift is complete, and rests unless that was the last of all. */
+/** After a round: moves on if the lift is complete or has a partner, and rests unless that was the last of all. */
 export function restAfterRound(context: UserContext, liftId: LiftId): void {
   const open = requireOpen(context);
   // Cardio for one lift can be saved while another is being timed.
   if (liftOnTheClock(open)) return;
+  const agenda = agendaOf(open);
   const { target, openSlots } = agendaLift(open, liftId);
+  const partner = waitingPartner(agenda, target);
   const staysOnLift = target === null || openSlots.length > 0;
-  const rests = !open.progress.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));
+  const rests = !open.progress.isBackdated && (staysOnLift || agenda.some(isToDo));
 
   const { restS } = target ?? offPlanDose(context.training.getState().coach, liftId);
   const startsAt = context.services.clock.now();
   updateProgress(context, {
-    pickedLiftId: staysOnLift ? liftId : null,
+    pickedLiftId: partner?.liftId ?? (staysOnLift ? liftId : null),
     timer: rests ? { kind: 'rest', liftId, startsAt, endsAt: startsAt + restS * 1000 } : null,
   });
 }
