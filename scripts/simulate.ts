@@ -150,20 +150,21 @@ function abbreviate(target: Target, { outcome }: DecidedLift): string {
 }
 
 /** The full sessions of one of the program's lifts, with a line for each lift and load in its place. */
-function printLift(sessions: { step: Step; target: Target }[]): void {
+function describeCourse(sessions: { step: Step; target: Target }[]): string {
+  let text = '';
   let heading = '';
   for (const { step, target } of sessions) {
     const lift = decisionOn(step, target);
     if (describeLift(target, step.coach) !== heading) {
       heading = describeLift(target, step.coach);
-      process.stdout.write(`\n  Week ${step.day.week}, ${heading}:`);
+      text += `\n  Week ${step.day.week}, ${heading}:`;
     }
-    if (lift && !target.reducedFrom) process.stdout.write(` ${abbreviate(target, lift)}`);
+    if (lift && !target.reducedFrom) text += ` ${abbreviate(target, lift)}`;
     for (const offer of step.taken.filter(({ liftId }) => liftId === target.liftId)) {
-      process.stdout.write(` [${explainOffer(offer, step.coach).action}]`);
+      text += ` [${explainOffer(offer, step.coach).action}]`;
     }
   }
-  process.stdout.write('\n');
+  return text;
 }
 
 const steps = runProgram();
@@ -172,7 +173,6 @@ if (options.by === 'session') {
 } else {
   const planned = steps.flatMap(step => step.targets.map(target => ({ step, target })));
   for (const [liftId, sessions] of groupBy(planned, ({ target }) => target.programLiftId)) {
-    process.stdout.write(liftId);
-    printLift(sessions);
+    console.log(liftId + describeCourse(sessions));
   }
 }

@@ -17,15 +17,14 @@ const PLACE_TO_PAUSE: Partial<Record<Lift['pattern'], string>> = {
   pull: 'at the top',
 };
 
-function slowLiftVariations(place: string): VariationGuide[] {
-  return [
-    { variation: 'pause', name: 'with a pause', cue: `Hold still for two seconds ${place}.` },
-    {
-      variation: 'slow',
-      name: 'with slow lowering',
-      cue: 'Take four seconds to lower, then pause.',
-    },
-  ];
+const SLOW_LOWERING: VariationGuide = {
+  variation: 'slow',
+  name: 'with slow lowering',
+  cue: 'Take four seconds to lower, then pause.',
+};
+
+function pause(place: string): VariationGuide {
+  return { variation: 'pause', name: 'with a pause', cue: `Hold still for two seconds ${place}.` };
 }
 
 const QUICK_LIFT: VariationGuide[] = [
@@ -66,8 +65,10 @@ const COMPLEX: VariationGuide[] = [
   },
 ];
 
-/** A swing has no position that can be held. */
-const SWINGS: ByLift<VariationGuide[]> = {
+/** A swing has no position that can be held, and two pulls have a pause or a slow lowering already. */
+const EXCEPTIONS: ByLift<VariationGuide[]> = {
+  'paused-row': [SLOW_LOWERING],
+  'negative-pull-up': [pause('halfway down')],
   'dead-stop-swing': [],
   'two-hand-swing': [],
   'hand-to-hand-swing': [],
@@ -79,12 +80,14 @@ const SWINGS: ByLift<VariationGuide[]> = {
 /** From the easiest to the hardest. */
 export function variationsOf(liftId: LiftId): VariationGuide[] {
   const { pattern } = liftOf(liftId);
-  if (pattern === 'ballistic') return SWINGS[liftId] ?? CLEAN_OR_SNATCH;
+  const exception = EXCEPTIONS[liftId];
+  if (exception) return exception;
+  if (pattern === 'ballistic') return CLEAN_OR_SNATCH;
   if (pattern === 'get-up') return GET_UP;
   if (pattern === 'complex') return COMPLEX;
   if (QUICK_LIFTS.includes(liftId)) return QUICK_LIFT;
   const place = PLACE_TO_PAUSE[pattern];
-  return place ? slowLiftVariations(place) : [];
+  return place ? [pause(place), SLOW_LOWERING] : [];
 }
 
 export function guideToVariation(
@@ -117,6 +120,8 @@ export const HARDER_LIFTS: ByLift<LiftId[]> = {
   'clean-and-press': ['double-clean-and-press'],
   'two-hand-row': ['one-arm-row'],
   'suitcase-carry': ['rack-carry'],
+  'farmer-carry': ['rack-carry'],
+  'dead-bug': ['plank'],
   plank: ['side-plank'],
   'half-get-up': ['get-up'],
   staircase: ['two-abreast'],

@@ -50,7 +50,8 @@ function scheduleRoutines(state: ReplayState, routineQueue: string[]): ReplaySta
 
 function setLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplayState {
   const before = state.lifts[liftId];
-  const undo = before?.undo ?? { ...lift.undo, to: before ?? null };
+  const swap = lift.undo?.swap;
+  const undo = { to: before ?? null, ...before?.undo, ...(swap && { swap }) };
   const isFromRoutine = stateOn(before, lift.position.ranges)?.isFromRoutine ?? false;
   const changed = withOtherLadders({ ...lift, undo, isFromRoutine }, statesOf(before));
   return { ...state, lifts: { ...state.lifts, [liftId]: changed } };
@@ -72,13 +73,13 @@ function changeLift(
   const earner = earnedWith && state.lifts[earnedWith];
   if (earnedWith && !statesOf(earner).some(({ hasToppedOut }) => hasToppedOut)) return state;
 
-  // With the same bell, the next one stays earned, and the bell is past its trial.
+  // With the same bell the next one stays earned, and only a heavier one goes on trial.
   const before = stateOn(state.lifts[liftId], position.ranges);
-  const kept = before?.position.loadKg === position.loadKg && {
-    streak: before.streak,
-    trialSessionsLeft: 0,
+  const lift = {
+    ...newLiftState(position, at),
+    ...(before?.position.loadKg === position.loadKg && { streak: before.streak }),
+    ...(before && before.position.loadKg >= position.loadKg && { trialSessionsLeft: 0 }),
   };
-  const lift = { ...newLiftState(position, at), ...kept };
   if (!inPlaceOf) return setLift(state, liftId, lift);
 
   const undo = { to: null, swap: { inPlaceOf, liftId: state.swaps[inPlaceOf] ?? inPlaceOf } };

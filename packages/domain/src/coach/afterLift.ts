@@ -41,7 +41,7 @@ export function liftStateAfter(
   return {
     ...before,
     ...(!outcome.isReduced && afterFullSession(outcome, before)),
-    ...(decision === 'back_off' && { isTooEasy: false, hasToppedOut: false }),
+    ...(decision === 'back_off' && { isTooEasy: false, trialSessionsLeft: 0, hasToppedOut: false }),
     ...(change !== 'none' && { sessionsHere: 0 }),
     position: next,
     at,

@@ -4,16 +4,25 @@ import { variantsOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import type { Profile } from '../profile.ts';
 import { stateOn } from '../routines/ladders.ts';
+import { EFFORT_TO_ADD } from './judge.ts';
 import type { LiftState } from './liftState.ts';
 import {
   bellKgOf,
+  isFarOverGuide,
   isTooHeavyToStart,
   lighterLoad,
   ownedLoads,
   startingLoad,
   usesBell,
 } from './loads.ts';
-import { atMostStart, changeBell, fitInto, startPosition, type Position } from './position.ts';
+import {
+  atMostStart,
+  cautiousStart,
+  changeBell,
+  fitInto,
+  startPosition,
+  type Position,
+} from './position.ts';
 import type { CoachState, ReplayState } from './state.ts';
 
 /**
@@ -40,13 +49,16 @@ function withoutBellsOver(profile: Profile, bellKg: number): Profile {
   return { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) };
 }
 
+function isStraining({ isTooHeavy, lastEffort, position: { reps, ranges } }: LiftState): boolean {
+  const isHardAtStart = reps === ranges.reps.start && lastEffort >= EFFORT_TO_ADD;
+  return isTooHeavy || reps < ranges.reps.start || isHardAtStart;
+}
+
 /** The bell that the lift's nearest trained variant is struggling with, if it is. */
 function strainingBellKg({ lifts }: CoachState, liftId: LiftId): number {
   const variantId = variantsOf(liftId).find(id => usesBell(id) && lifts[id]);
   const variant = variantId && lifts[variantId];
-  if (!variant) return Infinity;
-  const { loadKg, reps, ranges } = variant.position;
-  return variant.isTooHeavy || reps < ranges.reps.start ? bellKgOf(variantId, loadKg) : Infinity;
+  return variant && isStraining(variant) ? bellKgOf(variantId, variant.position.loadKg) : Infinity;
 }
 
 function firstPosition(coach: CoachState, liftId: LiftId, ranges: Ranges): Position | null {
@@ -57,7 +69,9 @@ function firstPosition(coach: CoachState, liftId: LiftId, ranges: Ranges): Posit
   };
   const loadKg = startingLoad(liftId, profile);
   if (loadKg === null || isTooHeavyToStart(liftId, loadKg, profile)) return null;
-  return startPosition(loadKg, ranges);
+  return isFarOverGuide(liftId, loadKg, profile)
+    ? cautiousStart(liftId, loadKg, ranges)
+    : startPosition(loadKg, ranges);
 }
 
 /** Leaves a load that proved too heavy, or that the user no longer has. */

@@ -5,7 +5,7 @@ import { nameInSentence } from './names.ts';
 import type { Offer, StallRemedy } from './offer.ts';
 import { formatScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';
-import { formatLoad } from './wording.ts';
+import { formatLoad, spellCount } from './wording.ts';
 
 export type OfferWords = { title: string; reason: string; action: string };
 
@@ -16,7 +16,7 @@ function proofOfTop({ liftId, from: { ranges } }: Offer): string {
 
 function remedyWords(
   coach: CoachState,
-  { to }: Offer,
+  { from, to }: Offer,
   remedy: StallRemedy,
   load: string,
 ): Omit<OfferWords, 'title'> {
@@ -24,7 +24,7 @@ function remedyWords(
   const words: Record<StallRemedy, [reason: string, action: string]> = {
     next_step: [
       'You do every rep and have one left, so the next step is within reach.',
-      `Try ${scheme} on ${to.restS} s`,
+      to.restS === from.restS ? `Try ${scheme}` : `Try ${to.restS} s of rest`,
     ],
     more_rest: ['More rest makes the same work easier.', `Rest ${to.restS} s`],
     more_rounds: [
@@ -106,4 +106,13 @@ export function explainOffer(offer: Offer, coach: CoachState): OfferWords {
         ...remedyWords(coach, offer, offer.remedy, load),
       };
   }
+}
+
+/** For a bell that several lifts have earned, and that the user does not own. */
+export function explainSharedBell(offer: Offer, liftCount: number, coach: CoachState): OfferWords {
+  const load = formatLoad(offer.to.liftId, offer.to.loadKg, coach.profile.unit);
+  return {
+    ...explainOffer(offer, coach),
+    reason: `You topped out these ${spellCount(liftCount)} lifts at effort ${EFFORT_TO_QUALIFY} or less. Add ${load} to your bells when you have it.`,
+  };
 }

@@ -149,14 +149,18 @@ export function startingLoad(liftId: LiftId, profile: Profile): number | null {
   return loads.findLast(kg => isAtMost(liftId, kg, guideKg)) ?? loads[0] ?? null;
 }
 
-export function isTooHeavyToStart(liftId: LiftId, loadKg: number, profile: Profile): boolean {
+export function isFarOverGuide(liftId: LiftId, loadKg: number, profile: Profile): boolean {
   const { loadClass } = liftOf(liftId);
   if (!isBellClass(loadClass)) return false;
-  const isForgiving = FORGIVING_LIFTS.includes(liftId);
   const limitKg = Math.max(
     1.5 * GUIDE_KG[loadClass][profile.level],
     guideBell(liftId, loadClass, profile),
-    isForgiving ? FORGIVING_LIMIT_KG : 0,
   );
   return !isAtMost(liftId, loadKg, limitKg);
+}
+
+export function isTooHeavyToStart(liftId: LiftId, loadKg: number, profile: Profile): boolean {
+  const isForgiven =
+    FORGIVING_LIFTS.includes(liftId) && isAtMost(liftId, loadKg, FORGIVING_LIMIT_KG);
+  return isFarOverGuide(liftId, loadKg, profile) && !isForgiven;
 }

@@ -9,9 +9,10 @@ import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts
 import type { Offer, PlannedLift } from './offer.ts';
 import { compareDoses, fullPositionOf } from './position.ts';
 import { prescribe } from './prescribe.ts';
-import { daysInUse } from './queue.ts';
+import { daysInUse, earlierDays } from './queue.ts';
+import { stalledOffer } from './stalls.ts';
 import type { CoachState } from './state.ts';
-import { harderVariantOffer, stalledOffer, tooEasyOffer } from './waysOut.ts';
+import { harderVariantOffer, tooEasyOffer } from './waysOut.ts';
 
 function isStuckAtTop(lift: LiftState): boolean {
   return (
@@ -71,9 +72,12 @@ export function openOffers(coach: CoachState, liftIds?: LiftId[]): Offer[] {
     week.filter(({ target }) => !target.skipsLadder),
     ({ target }) => target.liftId,
   );
-  const inUse = [...byLift.keys()];
+  const upcoming = [...byLift.keys()];
+  // In a program's last week, the days that are left no longer have all its lifts.
+  const lately = earlierDays(coach).flatMap(({ items }) => items);
+  const inUse = [...upcoming, ...lately.map(({ liftId }) => coach.swaps[liftId] ?? liftId)];
 
-  return (liftIds ?? inUse)
+  return (liftIds ?? upcoming)
     .flatMap(liftId => {
       const planned = byLift.get(liftId);
       if (planned) return offersOnAnyLadder(coach, liftId, planned, inUse);
@@ -115,8 +119,10 @@ export function choiceToTake({ kind, liftId, programLiftId, to }: Offer): Choice
 }
 
 /** The lifts that the user has changed and not trained since. Each change can still be undone. */
-export function changedLifts({ lifts }: CoachState): LiftId[] {
+export function changedLifts({ lifts, swaps }: CoachState): LiftId[] {
+  const isSwappedOutAgain = (liftId: LiftId, { undo }: LiftState): boolean =>
+    undo?.swap !== undefined && (swaps[undo.swap.inPlaceOf] ?? undo.swap.inPlaceOf) !== liftId;
   return entriesOf(lifts)
-    .filter(([, lift]) => lift.undo !== null)
+    .filter(([liftId, lift]) => lift.undo !== null && !isSwappedOutAgain(liftId, lift))
     .map(([liftId]) => liftId);
 }

@@ -48,6 +48,15 @@ export function upcomingDays({ enrollment }: CoachState): ProgramDay[] {
     .map(nextDayIndex => queuedDay({ ...enrollment, nextDayIndex }));
 }
 
+/** One week of days before the queued one, or as many as there have been. */
+export function earlierDays({ enrollment }: CoachState): ProgramDay[] {
+  if (!enrollment) return [];
+  const program = getProgram(enrollment.programId);
+  return countTo(Math.min(program.daysPerWeek, enrollment.nextDayIndex)).map(daysBack =>
+    programDay(program, enrollment.nextDayIndex - daysBack),
+  );
+}
+
 /** What the user trains at present, the soonest first: their schedule, then routines done lately. */
 export function daysInUse(coach: CoachState): TrainingDay[] {
   const routines = new Set([...scheduledRoutines(coach), ...recentRoutines(coach)]);

@@ -3,7 +3,6 @@ import type { Range } from '../catalogue/lift.ts';
 import { liftOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
-
 import { clamp } from '../numbers.ts';
 import { isRoutineDay, rangesOn, type TrainingDay } from '../routines/day.ts';
 import type { PlannedLift } from './offer.ts';
@@ -16,7 +15,8 @@ function roundsFor(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): R
   const { rounds, format } = replaced.ranges;
   if (liftOf(liftId).sides <= liftOf(replaced.liftId).sides) return rounds;
   const top = Math.max(2, format ? Math.floor(rounds.top / 2) : rounds.top - 1);
-  return { start: Math.min(rounds.start, top), top };
+  const start = format ? Math.ceil(rounds.start / 2) : rounds.start;
+  return { start: Math.min(start, top), top };
 }
 
 function borrowedRanges(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): Ranges {

@@ -1,5 +1,7 @@
 import {
   aChoice,
+  aSessionOf,
+  aTarget,
   enrolled,
   nextSession,
   nextTarget,
@@ -99,8 +101,19 @@ describe('a beginner whose only bell is 24 kg', () => {
     expect(inPlaceOf('two-hand-swing', skipTo(beginner(), 7)).liftId).toBe('dead-stop-swing');
   });
 
+  it('starts the goblet squat at half the reps', () => {
+    expect(inPlaceOf('goblet-squat', beginner())).toMatchObject({ loadKg: 24, reps: 3 });
+  });
+
+  it('swings no bell that is still hard to deadlift', () => {
+    const deadlift = aTarget({ liftId: 'deadlift', loadKg: 24 });
+    const coach = stateAfter(beginner(), aSessionOf(deadlift, { effort: 9 }));
+
+    expect(inPlaceOf('two-hand-swing', skipTo(coach, 7)).liftId).toBe('deadlift');
+  });
+
   it('earns the swing at the top of the dead-stop swing’s ladder', () => {
-    const [offer] = openOffers(repeatFirstDay(skipTo(beginner(), 7), ...good(8)), [
+    const [offer] = openOffers(repeatFirstDay(skipTo(beginner(), 7), ...good(10)), [
       'dead-stop-swing',
     ]);
 

@@ -4,6 +4,7 @@ import {
   enrolled,
   nextTarget,
   nextTargets,
+  skipTo,
   stateAfter,
 } from '@test/support/builders';
 import { countTo } from '../../lists.ts';
@@ -71,6 +72,23 @@ describe('a harder variant', () => {
     ]);
   });
 
+  it('is a pair first, when two lighter bells weigh more than the one', () => {
+    const start = enrolled({ level: 'advanced', bellsKg: [24, 24, 32] }, 'two-heavy-seasons-3');
+    const squat = { ...nextTarget(start, 'rack-squat'), rounds: 5, reps: 6 };
+
+    expect(offersFor(after(2, squat, {}, start), 'rack-squat')[0].to).toMatchObject({
+      liftId: 'double-front-squat',
+      loadKg: 48,
+    });
+  });
+
+  it('is never a lift that the program has already, even just before the retest', () => {
+    const press = { liftId: 'two-hand-press', ...TOP, variation: 'slow' };
+    const coach = after(2, press, {}, skipTo(enrolled({ bellsKg: [12] }), 36));
+
+    expect(kindsOf(offersFor(coach, 'two-hand-press'))).toEqual(['add_bell']);
+  });
+
   it('is dropped first when the lift fails badly', () => {
     const coach = after(1, { variation: 'pause' }, { reps: [1, 1], effort: 10 });
 
@@ -95,6 +113,25 @@ describe('a stalled lift', () => {
 
   it('is offered more rest when that has been cut', () => {
     expect(remedyAfter({ ...TOP, restS: 45 }, { effort: 9 }).to.restS).toBe(75);
+  });
+
+  it('is offered nothing easier when it is easy already', () => {
+    const bug = {
+      ...nextTarget(skipTo(enrolled(), 1), 'dead-bug'),
+      reps: 12,
+      rounds: 3,
+      restS: 30,
+    };
+
+    expect(kindsOf(offersFor(after(3, bug, { effort: 4 }), 'dead-bug'))).not.toContain('stalled');
+  });
+
+  it('is not offered its own easier variant as a change of lift', () => {
+    const start = enrolled({ level: 'intermediate', bellsKg: [24] }, 'steady-climb-3');
+    const swing = { ...nextTarget(start, 'two-hand-swing'), rounds: 5, reps: 10 };
+    const coach = after(3, swing, { effort: [8, 9, 8, 9, 8] }, start);
+
+    expect(offersFor(coach, 'two-hand-swing')[0].to.liftId).toBe('one-arm-swing');
   });
 
   it('is offered a lighter bell when no smaller set is left', () => {
@@ -123,6 +160,26 @@ describe('a lift that is too easy', () => {
     const coach = enrolled({ level: 'advanced', bellsKg: [16, 40] }, 'two-heavy-seasons-3');
 
     expect(easyPress(coach).to).toMatchObject({ loadKg: 16, reps: 6 });
+  });
+
+  it('starts a much heavier bell at half the reps', () => {
+    expect(easyPress(advanced).to.reps).toBe(2);
+  });
+
+  it('is offered nothing more for finding those few reps easy', () => {
+    expect(easyPress(take(advanced, easyPress(advanced)))).toBeUndefined();
+  });
+
+  it('is not offered again the bell that then proved too heavy', () => {
+    const heavier = take(advanced, easyPress(advanced));
+    const failed = after(
+      1,
+      nextTarget(heavier, 'clean-and-press'),
+      { reps: 0, effort: 10 },
+      heavier,
+    );
+
+    expect(easyPress(failed)).toBeUndefined();
   });
 
   it('waits three sessions for a beginner', () => {

@@ -15,7 +15,7 @@ export const SHRINKING_RESTS: Family = {
     'two-hand-swing': ladder({ rounds: [4, 6], reps: [8, 10], restS: [60, 30] }),
     'push-press': ladder({ rounds: [4, 6], reps: [4, 6], restS: [60, 30] }),
     'goblet-squat': ladder({ rounds: [5, 8], reps: [4, 6], format: ON_THE_MINUTE }),
-    footbridge: ladder({ rounds: [4, 6], reps: [1, 2], restS: [60, 30] }),
+    footbridge: ladder({ rounds: [4, 8], reps: [1, 1], restS: [60, 30] }),
     switchback: ladder({ rounds: [4, 6], reps: [2, 3], restS: [60, 30] }),
   },
   days: {

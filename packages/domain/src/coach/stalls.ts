@@ -1,0 +1,115 @@
+import type { LiftId } from '../catalogue/ids.ts';
+import { repStepOf, variantsOf } from '../catalogue/lifts.ts';
+import { placeLastHeld } from './currentPosition.ts';
+import { EFFORT_TO_QUALIFY } from './judge.ts';
+import { stepUp } from './ladder.ts';
+import { SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
+import { bellCountOf, lighterLoad, usesBell } from './loads.ts';
+import { offerBasics, type Offer, type PlannedLift, type StallRemedy } from './offer.ts';
+import { atMostStart, compareDoses, fullPositionOf, isAtTop, type Position } from './position.ts';
+import type { CoachState } from './state.ts';
+import { swapOptions } from './swaps.ts';
+
+/** Under this, someone who does every rep has one more in them. */
+const EFFORT_TO_TRY_NEXT_STEP = 9;
+const EXTRA_REST_S = 30;
+
+function isStalled(lift: LiftState | undefined): lift is LiftState {
+  return lift !== undefined && lift.sessionsHere >= SESSIONS_TO_STALL;
+}
+
+function remediesFor({ position, lastCause, lastEffort }: LiftState): StallRemedy[] {
+  // Work that is easy already is not helped by making it easier.
+  if (lastCause === 'all_done' && lastEffort <= EFFORT_TO_QUALIFY) return ['other_lift'];
+
+  const hasRepInHand = lastCause === 'high_effort' && lastEffort < EFFORT_TO_TRY_NEXT_STEP;
+  if (lastCause === 'all_done' || (hasRepInHand && isAtTop(position))) {
+    return ['more_rest', 'other_lift', 'restart'];
+  }
+  if (lastCause === 'stopped_early') return ['fewer_rounds', 'other_lift', 'restart'];
+  const easier: StallRemedy[] = [
+    'more_rest',
+    'more_rounds',
+    'restart',
+    'lighter_bell',
+    'other_lift',
+    'fewer_rounds',
+  ];
+  if (lastCause === 'lighter_load') return ['lighter_bell', ...easier];
+  return hasRepInHand ? ['next_step', ...easier] : easier;
+}
+
+function isLoadedAlike(a: LiftId, b: LiftId): boolean {
+  return usesBell(a) === usesBell(b) && bellCountOf(a) === bellCountOf(b);
+}
+
+/** A step sideways, with the same kind of load: no easier variant, and no lift that is stuck too. */
+function otherLift(
+  coach: CoachState,
+  { day, target }: PlannedLift,
+  inUse: LiftId[],
+): Offer['to'] | null {
+  const other = swapOptions(coach, day, target)
+    // Rung cannot know that the user has a bar to hang from, so it offers no bodyweight lift.
+    .filter(({ liftId, loadKg }) => loadKg > 0 && isLoadedAlike(liftId, target.liftId))
+    .filter(({ liftId }) => !variantsOf(target.liftId).includes(liftId))
+    .find(({ liftId }) => !inUse.includes(liftId) && !isStalled(coach.lifts[liftId]));
+  return other ? { ...fullPositionOf(other), liftId: other.liftId } : null;
+}
+
+function positionAfter(
+  remedy: Exclude<StallRemedy, 'other_lift'>,
+  coach: CoachState,
+  liftId: LiftId,
+  from: Position,
+): Position | null {
+  const { loadKg, reps, rounds, restS, ranges } = from;
+  switch (remedy) {
+    case 'next_step':
+      return stepUp(liftId, from, { lowestSet: reps, hasEarned: false }).next;
+    case 'more_rest':
+      return restS < ranges.restS.start
+        ? { ...from, restS: Math.min(restS + EXTRA_REST_S, ranges.restS.start) }
+        : null;
+    case 'more_rounds': {
+      const step = repStepOf(liftId);
+      const fewerReps = Math.floor((reps * rounds) / (rounds + 1) / step) * step;
+      return rounds < ranges.rounds.top && fewerReps > 0
+        ? { ...from, rounds: rounds + 1, reps: fewerReps }
+        : null;
+    }
+    case 'fewer_rounds':
+      return rounds > 1 ? { ...from, rounds: rounds - 1 } : null;
+    case 'restart':
+      return atMostStart(from, ranges);
+    case 'lighter_bell': {
+      const lighterKg = lighterLoad(liftId, loadKg, coach.profile);
+      return lighterKg === null ? null : placeLastHeld(coach, liftId, lighterKg, ranges);
+    }
+  }
+}
+
+/** One change for a lift that is stuck: the first that suits the cause and is possible. */
+export function stalledOffer(
+  coach: CoachState,
+  planned: PlannedLift,
+  inUse: LiftId[],
+): Offer | null {
+  const basics = offerBasics(planned.target);
+  const { liftId, from } = basics;
+  const lift = coach.lifts[liftId];
+  if (!isStalled(lift)) return null;
+
+  for (const remedy of remediesFor(lift)) {
+    if (remedy === 'other_lift') {
+      const to = otherLift(coach, planned, inUse);
+      if (to) return { ...basics, kind: 'stalled', remedy, to };
+    } else {
+      const position = positionAfter(remedy, coach, liftId, from);
+      if (position && compareDoses(position, from) !== 0) {
+        return { ...basics, kind: 'stalled', remedy, to: { ...position, liftId } };
+      }
+    }
+  }
+  return null;
+}
