@@ -1,11 +1,14 @@
 import { createSimulation } from '@dev/samples/simulation';
-import { addDays, hasSchedule, nextTrainingDate } from '@rung/domain';
+import { addDays, hasSchedule, nextTrainingDate, PROGRAMS } from '@rung/domain';
 import { aProfile } from '@test/support/builders';
 import fc from 'fast-check';
 import { weeksOfRoutines } from './routines';
 
 /** Routines have no end, so a walk through them stops here. */
 const ROUTINE_SESSIONS = 36;
+
+/** For a wider search after a change to the rules. */
+const TIMES_AS_MANY = Number(process.env.MORE_LIFTERS ?? 1);
 
 const lifters = fc.record({
   seed: fc.uuid(),
@@ -68,20 +71,32 @@ function walk(
   return { profile, mishapChance, steps, simulation };
 }
 
+export const programsFor = level => PROGRAMS.filter(({ family }) => family.level === level);
+
 /** This many seeded lifters through each of these programs. */
 export function walksThrough(programs, count) {
-  return programs.flatMap((program, index) =>
-    fc.sample(lifters, { seed: index * count, numRuns: count, unbiased: true }).map(lifter => {
-      const choices = [{ kind: 'start_program', programId: program.id, continuesAtWeek: null }];
-      return { program, ...walk({ ...program.family, ...program, choices }, lifter) };
-    }),
+  return programs.flatMap(program =>
+    fc
+      .sample(lifters, {
+        seed: PROGRAMS.indexOf(program),
+        numRuns: count * TIMES_AS_MANY,
+        unbiased: true,
+      })
+      .map(lifter => {
+        const choices = [{ kind: 'start_program', programId: program.id, continuesAtWeek: null }];
+        return { program, ...walk({ ...program.family, ...program, choices }, lifter) };
+      }),
   );
 }
 
 /** This many seeded lifters, each with routines of their own on their training days. */
 export function walksThroughRoutines(count) {
   return fc
-    .sample(fc.tuple(weeksOfRoutines, lifters), { seed: 1, numRuns: count, unbiased: true })
+    .sample(fc.tuple(weeksOfRoutines, lifters), {
+      seed: 1,
+      numRuns: count * TIMES_AS_MANY,
+      unbiased: true,
+    })
     .map(([{ routines, ...answers }, lifter]) => {
       const choices = [
         ...routines.map(routine => ({ kind: 'save_routine', routine })),

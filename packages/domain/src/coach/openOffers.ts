@@ -8,8 +8,8 @@ import { bellOffer, harderLiftOffer } from './earnedOffers.ts';
 import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
 import type { Offer, PlannedLift } from './offer.ts';
 import { compareDoses, fullPositionOf } from './position.ts';
-import { prescribe } from './prescribe.ts';
-import { daysInUse, earlierDays } from './queue.ts';
+import { plannedLifts } from './prescribe.ts';
+import { earlierDays } from './queue.ts';
 import { stalledOffer } from './stalls.ts';
 import type { CoachState } from './state.ts';
 import { harderVariantOffer, tooEasyOffer } from './waysOut.ts';
@@ -65,13 +65,7 @@ function offersOnAnyLadder(
 
 /** The offers that are open for these lifts, or with none named, for those of the days in use. */
 export function openOffers(coach: CoachState, liftIds?: LiftId[]): Offer[] {
-  const week = daysInUse(coach).flatMap(day =>
-    prescribe(coach, day).map(target => ({ day, target })),
-  );
-  const byLift = groupBy(
-    week.filter(({ target }) => !target.skipsLadder),
-    ({ target }) => target.liftId,
-  );
+  const byLift = groupBy(plannedLifts(coach), ({ target }) => target.liftId);
   const upcoming = [...byLift.keys()];
   // In a program's last week, the days that are left no longer have all its lifts.
   const lately = earlierDays(coach).flatMap(({ items }) => items);

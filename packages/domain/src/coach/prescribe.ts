@@ -7,24 +7,32 @@ import { stateOn } from '../routines/ladders.ts';
 import { NO_LOAD_LIMIT, positionOf } from './currentPosition.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { startingLoad } from './loads.ts';
+import type { PlannedLift } from './offer.ts';
 import { daysInUse, nextDay } from './queue.ts';
 import type { DecidedLift } from './report.ts';
 import type { CoachState } from './state.ts';
 import { targetFor, targetsOfDay } from './targets.ts';
-import { limitGrowth } from './weeklyGrowth.ts';
+import { isInQueuedWeek, limitGrowth, shareKeptThisWeek, shareOfRepsKept } from './weeklyGrowth.ts';
 
 const OFF_PLAN_REST_S = 60;
 
 /** The session that a program day or a routine comes to for this user. */
 export function prescribe(coach: CoachState, day: TrainingDay): Target[] {
-  return limitGrowth(coach, day, targetsOfDay(coach, day));
+  return limitGrowth(targetsOfDay(coach, day), shareOfRepsKept(coach, day));
 }
 
-/** Every target of the days in use, the soonest first. */
+/** Every lift of the days in use that is on a ladder, the soonest first. */
+export function plannedLifts(coach: CoachState): PlannedLift[] {
+  const share = shareKeptThisWeek(coach);
+  return daysInUse(coach).flatMap(day =>
+    limitGrowth(targetsOfDay(coach, day), isInQueuedWeek(coach, day) ? share : 1)
+      .filter(target => !target.skipsLadder)
+      .map(target => ({ day, target })),
+  );
+}
+
 export function upcomingTargets(coach: CoachState): Target[] {
-  return daysInUse(coach)
-    .flatMap(day => prescribe(coach, day))
-    .filter(target => !target.skipsLadder);
+  return plannedLifts(coach).map(({ target }) => target);
 }
 
 /** What a lift done off the plan comes filled in with. */

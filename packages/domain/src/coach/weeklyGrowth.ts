@@ -15,24 +15,31 @@ export const MOST_WEEKLY_GROWTH_PERCENT = 40;
 const LEAST_SHARE_KEPT = 0.4;
 
 /** How much of their reps this week's remaining days can keep: 1, unless a beginner's week would grow too fast. */
-export function shareOfRepsKept(coach: CoachState, day: TrainingDay): number {
-  if (isRoutineDay(day)) return 1;
-  const { program, week, isRetest } = day;
+export function shareKeptThisWeek(coach: CoachState): number {
   const { enrollment, profile } = coach;
-  if (profile.level !== 'new' || enrollment?.programId !== program.id || isRetest) return 1;
+  if (profile.level !== 'new' || !enrollment) return 1;
+  const { program, week, isRetest } = queuedDay(enrollment);
   const { reps, biggestEarlierMean } = weeklyRepsIn(enrollment.weeklyReps, week);
-  if (biggestEarlierMean === 0 || week !== queuedDay(enrollment).week) return 1;
+  if (biggestEarlierMean === 0 || isRetest) return 1;
 
   const most =
     (biggestEarlierMean * program.daysPerWeek * (100 + MOST_WEEKLY_GROWTH_PERCENT)) / 100;
   const toCome = upcomingDays(coach)
-    .filter(coming => coming.week === week && !coming.isRetest)
-    .flatMap(coming => targetsOfDay(coach, coming));
+    .filter(day => isInQueuedWeek(coach, day))
+    .flatMap(day => targetsOfDay(coach, day));
   return clamp((most - reps) / plannedReps(toCome), LEAST_SHARE_KEPT, 1);
 }
 
+export function isInQueuedWeek({ enrollment }: CoachState, day: TrainingDay): boolean {
+  if (isRoutineDay(day) || day.isRetest) return false;
+  return enrollment?.programId === day.program.id && queuedDay(enrollment).week === day.week;
+}
+
+export function shareOfRepsKept(coach: CoachState, day: TrainingDay): number {
+  return isInQueuedWeek(coach, day) ? shareKeptThisWeek(coach) : 1;
+}
+
 /** Makes a light day of it when the week needs one. The full targets, and so every add, stay. */
-export function limitGrowth(coach: CoachState, day: TrainingDay, targets: Target[]): Target[] {
-  const share = shareOfRepsKept(coach, day);
+export function limitGrowth(targets: Target[], share: number): Target[] {
   return share < 1 ? trimTo(share * plannedReps(targets), plannedReps, targets) : targets;
 }
