@@ -1,7 +1,7 @@
-import { accessToRead, apiErrors, routes } from '@rung/contract';
+import { accessToRead, apiErrors, fingerprintOf, routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
 import { adaptNextSession, trainingFrom, writeRead, type Training } from '@rung/writer';
-import { isSubscriber, rowsOf, type StoredUser } from './database';
+import { isSubscriber, rowsOf, type StoredRead, type StoredUser } from './database';
 import { handle, type Handler } from './handler';
 
 function trainingOf(
@@ -13,23 +13,33 @@ function trainingOf(
   return trainingFrom(entries, rowsOf(days), today, upToSessionId);
 }
 
+function stillHolds({ content, fingerprint }: StoredRead, user: StoredUser): boolean {
+  const { recent } = trainingOf(user);
+  const sources = recent.filter(({ sessionId }) => content.restsOn?.includes(sessionId));
+  return fingerprintOf(sources) === fingerprint;
+}
+
 export const coachHandlers: Handler[] = [
   handle(routes.read, ({ kind, sessionId, today, onPhone }, { user }) => {
     const key = JSON.stringify({ kind, sessionId });
     const stored = user.reads.get(key);
-    const access = accessToRead(kind, {
-      isSubscriber: isSubscriber(user),
-      hasStoredRead: stored !== undefined,
-      freeReadsLeft: user.freeReadsLeft,
-    });
-    if (access === 'unpaid') throw apiErrors.unpaid();
-    if (access === 'stored_only' && stored) return { ...stored, freeReadsLeft: user.freeReadsLeft };
+    const account = { isSubscriber: isSubscriber(user), freeReadsLeft: user.freeReadsLeft };
+    const access = accessToRead(kind, account, stored);
+    if (access === 'stored_only' && stored && stillHolds(stored, user)) {
+      return { ...stored.content, freeReadsLeft: user.freeReadsLeft };
+    }
+    if (access === 'unpaid' || access === 'stored_only') throw apiErrors.unpaid();
     if (sessionId && !user.sessions.get(sessionId)?.row.endedAt) {
       throw apiErrors.notFound('session');
     }
 
-    const { content } = writeRead(kind, { ...trainingOf(user, today, sessionId), onPhone });
-    user.reads.set(key, content);
+    const { content, sources } = writeRead(kind, {
+      ...trainingOf(user, today, sessionId),
+      onPhone,
+    });
+    const isRewrite = access === 'costs_free_rewrite' && content.text !== stored?.content.text;
+    const freeRewrites = (stored?.freeRewrites ?? 0) + (isRewrite ? 1 : 0);
+    user.reads.set(key, { content, fingerprint: fingerprintOf(sources), freeRewrites });
     if (access === 'costs_free_read') user.freeReadsLeft -= 1;
     return { ...content, freeReadsLeft: user.freeReadsLeft };
   }),

@@ -3,15 +3,17 @@ import {
   FREE_READS,
   isEntitled,
   type ChatMessage,
-  type CoachText,
   type LoginCode,
   type SignOutReason,
+  type Read,
 } from '@rung/contract';
 import type { Choice, ExerciseId, Instant, ReadinessDay, Session } from '@rung/domain';
 import { v4 as randomId, v5 as derivedId } from 'uuid';
 
 /** Rows by their keys, each with the revision at which it was written. */
 export type HistoryTable<Row> = Map<string, { row: Row; revision: number }>;
+
+export type StoredRead = { content: Read; fingerprint: string; freeRewrites: number };
 
 export type StoredUser = {
   id: string;
@@ -28,7 +30,7 @@ export type StoredUser = {
   days: HistoryTable<ReadinessDay>;
   purchases: { expiresAt: number; isTrial: boolean }[];
   freeReadsLeft: number;
-  reads: Map<string, CoachText>;
+  reads: Map<string, StoredRead>;
   messages: ChatMessage[];
   videos: Map<string, ExerciseId>;
   blocked: Set<StoredUser>;

@@ -1,5 +1,6 @@
 import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
+import { countTo } from '@rung/domain';
 import { aProfile, aSessionOf, aTarget } from '@test/support/builders';
 import { describeContract } from '@test/support/http';
 import { expect } from 'expect';
@@ -89,6 +90,91 @@ describeContract('the paid coach', api => {
     await user.upload({ ...sessions[0], sets: [{ ...sessions[0].sets[0], reps: 20 }] });
 
     expect((await read(0)).body.text).toContain('300 kg');
+  });
+
+  const withReps = (session, reps, editedAt = 1) => ({
+    ...session,
+    sets: [{ ...session.sets[0], reps, editedAt: { reps: editedAt } }],
+  });
+
+  it('writes a read again after the session that it compares with is corrected', async () => {
+    const { user, sessions, read } = await withSessions(await api.subscriber(), 2);
+    await read(1);
+
+    await user.upload(withReps(sessions[0], 20));
+
+    expect((await read(1)).body.text).toContain('against 300 kg');
+  });
+
+  it('stops citing a session that was deleted', async () => {
+    const { user, sessions, read } = await withSessions(await api.subscriber(), 2);
+    await read(1);
+
+    await user.upload({ id: sessions[0].id, isDeleted: true });
+
+    expect((await read(1)).body.citations).toEqual([]);
+  });
+
+  async function afterTenFreeRewrites() {
+    const { user, sessions, read } = await withSessions(await api.signUp(), 1);
+    await read(0);
+    for (const turn of countTo(10)) {
+      await user.upload(withReps(sessions[0], 5 + turn, turn));
+      await read(0);
+    }
+    return { user, sessions, read };
+  }
+
+  it('still gives a free read after its tenth rewrite', async () => {
+    const { read } = await afterTenFreeRewrites();
+
+    expect((await read(0)).body.text).toContain('That was 240 kg');
+  });
+
+  it('withholds a free read that an eleventh correction has made untrue', async () => {
+    const { user, sessions, read } = await afterTenFreeRewrites();
+
+    await user.upload(withReps(sessions[0], 30, 11));
+
+    expect((await read(0)).status).toBe(402);
+  });
+
+  it('gives a stored review just as it gave the new one', async () => {
+    const { user } = await withSessions(await api.subscriber(), 2);
+    const { body } = await user.post('/ai/read', { kind: 'weekly', today });
+
+    expect((await user.post('/ai/read', { kind: 'weekly', today })).body).toEqual(body);
+  });
+
+  it('withholds an ended subscription’s review once one of its sessions is corrected', async () => {
+    const { user, sessions } = await withSessions(await api.subscriber(), 1);
+    await user.post('/ai/read', { kind: 'weekly', today });
+    await user.post('/purchases', fakeReceipt(user.id, { days: -1 }));
+
+    await user.upload(withReps(sessions[0], 20));
+
+    expect((await user.post('/ai/read', { kind: 'weekly', today })).status).toBe(402);
+  });
+
+  it('gives substitutes for a sore wrist to an app that asks for them', async () => {
+    const { user } = await withSessions(await api.subscriber(), 1);
+
+    const { body } = await user.post('/ai/adapt', {
+      painAreas: ['wrist'],
+      takesSubstitutes: true,
+      today,
+    });
+
+    expect(body.after[0]).toMatchObject({
+      liftId: 'bodyweight-squat',
+      programLiftId: 'goblet-squat',
+    });
+  });
+
+  it('gives none to the first release, which could not start them', async () => {
+    const { user } = await withSessions(await api.subscriber(), 1);
+
+    expect((await user.post('/ai/adapt', { painAreas: ['wrist'], today })).body.after).toEqual([]);
   });
 
   it('gives no review as a free sample', async () => {

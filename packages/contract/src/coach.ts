@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { BODY_LIMITS } from './bodyLimits.ts';
 import { adaptation, target } from './history.ts';
+import { review } from './review.ts';
 import type { Route } from './route.ts';
 import { onPhone, today } from './today.ts';
 import { id, localDate } from './values.ts';
 
 export const FREE_READS = 2;
+/** How often a session's read is written again for someone who does not subscribe. */
+export const FREE_REWRITES = 10;
 export const READ_KINDS = ['session', 'weekly', 'monthly', 'last30', 'brief'] as const;
 /** How many sessions a `last30` read covers. */
 export const LONG_READ_SESSIONS = 30;
@@ -17,6 +20,16 @@ const coachText = z.object({
   leadsToAdapting: z.boolean(),
 });
 
+// The first release reads only `text`, and what it stored has none of these.
+const read = coachText.extend({
+  /** For a week, a month or the last sessions: what `text` says, as a page. */
+  review: review.nullish(),
+  /** The open offer that the text advises taking. */
+  offer: z.object({ liftId: z.string(), kind: z.string() }).nullish(),
+  /** Every session whose numbers the text uses, cited or not. */
+  restsOn: z.array(id).optional(),
+});
+
 const readRequest = z
   .object({ kind: z.enum(READ_KINDS), sessionId: id.optional(), today, onPhone })
   .refine(({ kind, sessionId }) => (kind === 'session') === (sessionId !== undefined), {
@@ -25,6 +38,7 @@ const readRequest = z
   });
 
 export type CoachText = z.output<typeof coachText>;
+export type Read = z.output<typeof read>;
 export type ReadKind = (typeof READ_KINDS)[number];
 export type ReadRequest = z.output<typeof readRequest>;
 
@@ -36,7 +50,7 @@ export const coachRoutes = {
     access: 'paid_with_free_sample',
     bodyLimit: BODY_LIMITS.coachRequest,
     input: readRequest,
-    reply: coachText.extend({ freeReadsLeft: z.int() }),
+    reply: read.extend({ freeReadsLeft: z.int() }),
   },
   adapt: {
     summary: 'The next session, rebuilt for pain, tiredness or time',

@@ -9,6 +9,7 @@ export * from './errors.ts';
 export * from './groups.ts';
 export * from './openApi.ts';
 export * from './programs.ts';
+export type { Review, ReviewChart, ReviewedLift, ReviewFigure } from './review.ts';
 export * from './route.ts';
 export * from './routes.ts';
 export { routineName } from './routines.ts';

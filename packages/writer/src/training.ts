@@ -31,7 +31,7 @@ export const RECENT_DAYS = 120;
 export type Training = {
   today: LocalDate;
   coach: CoachState;
-  onPhone: Pick<Situation, 'accepted' | 'openTargets'>;
+  onPhone: Pick<Situation, 'accepted' | 'acceptedFor' | 'openTargets'>;
   /** The latest sessions, or for a session read, those that lead up to it. */
   recent: Report[];
   /** Every session of the period that is asked about, and maybe more. */
@@ -111,7 +111,7 @@ export function trainingFrom(
     today,
     coach,
     onPhone,
-    recent: reports.slice(0, end).slice(-RECENT_SESSIONS),
+    recent: reports.slice(0, end),
     totals,
     days,
   };

@@ -1,6 +1,7 @@
 import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
 import { QUESTION_TOURS } from './questions';
+import { REVIEW_TOURS } from './reviews';
 import { TEACHING_TOURS } from './teaching';
 import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
@@ -11,6 +12,7 @@ export const TOURS: Record<string, Tour> = {
   ...TRAINING_TOURS,
   ...TEACHING_TOURS,
   ...EXTRA_TOURS,
+  ...REVIEW_TOURS,
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,
   ...DATA_TOURS,

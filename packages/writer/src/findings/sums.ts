@@ -15,17 +15,7 @@ import {
 } from '@rung/domain';
 import { weeksIn, within, type Period } from '../periods.ts';
 import { hasSets, type Training } from '../training.ts';
-import { listOf, spellDuration, type Remark } from '../words.ts';
-
-const SPORTS: Record<Modality, string> = {
-  run: 'running',
-  row: 'rowing',
-  bike: 'cycling',
-  ski: 'skiing',
-  swim: 'swimming',
-  sled: 'sled work',
-  other: 'other cardio',
-};
+import { listOf, spellDuration, SPORTS, type Remark } from '../words.ts';
 
 export function volumeIn(sessions: Pick<SessionTotals, 'volumeKg'>[]): number {
   return sum(sessions.map(({ volumeKg }) => volumeKg));

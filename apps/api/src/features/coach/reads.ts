@@ -1,56 +1,29 @@
-import { accessToRead, apiErrors, type CoachText, type ReadRequest } from '@rung/contract';
+import {
+  accessToRead,
+  apiErrors,
+  fingerprintOf,
+  type Read,
+  type ReadRequest,
+} from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
-import { periodOfRead, writeRead } from '@rung/writer';
-import { and, eq, isNull } from 'drizzle-orm';
-import type { Database, Queryable, Transaction } from '../../database/connect.ts';
+import { SESSIONS_READ, writeRead, type ReadDraft } from '@rung/writer';
+import type { Database } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
 import type { Caller } from '../../http/router.ts';
 import { sha256 } from '../../sha256.ts';
-import { users } from '../accounts/tables.ts';
-import { getUser, lockUser } from '../accounts/users.ts';
+import { getUser } from '../accounts/users.ts';
 import type { Reword } from './model.ts';
-import { aiReads } from './tables.ts';
+import { findRead, saveRead, stillHolds } from './storedReads.ts';
 import { readTraining } from './training.ts';
 import { updateReplay } from './updateReplay.ts';
 
-type StoredRead = CoachText & { factsHash: string };
+/** Of a review, a model words only the summary. The rest is figures and lists. */
+async function rewordRead(reword: Reword, { content, isAboutPain }: ReadDraft): Promise<Read> {
+  const { review } = content;
+  if (!review) return { ...content, ...(await reword({ content, isAboutPain })) };
 
-async function findRead(
-  db: Queryable,
-  userId: string,
-  { kind, sessionId }: ReadRequest,
-): Promise<StoredRead | undefined> {
-  const { text, citations, leadsToAdapting, factsHash } = aiReads;
-  const ofSession = sessionId ? eq(aiReads.sessionId, sessionId) : isNull(aiReads.sessionId);
-  const [read] = await db
-    .select({ text, citations, leadsToAdapting, factsHash })
-    .from(aiReads)
-    .where(and(eq(aiReads.userId, userId), eq(aiReads.kind, kind), ofSession));
-  return read;
-}
-
-/** A free read is used up only here, with its text in hand and the user's row locked. */
-async function saveRead(
-  transaction: Transaction,
-  { userId, isSubscriber }: Caller,
-  request: ReadRequest,
-  read: StoredRead,
-): Promise<void> {
-  const { freeReadsLeft } = await lockUser(transaction, userId);
-  const hasStoredRead = (await findRead(transaction, userId, request)) !== undefined;
-  const access = accessToRead(request.kind, { isSubscriber, hasStoredRead, freeReadsLeft });
-  if (access === 'unpaid') throw apiErrors.unpaid();
-  if (access === 'costs_free_read') {
-    await transaction
-      .update(users)
-      .set({ freeReadsLeft: freeReadsLeft - 1 })
-      .where(eq(users.id, userId));
-  }
-
-  await transaction
-    .insert(aiReads)
-    .values({ userId, kind: request.kind, sessionId: request.sessionId, ...read })
-    .onConflictDoUpdate({ target: [aiReads.userId, aiReads.kind, aiReads.sessionId], set: read });
+  const { text } = await reword({ content: { ...content, text: review.summary }, isAboutPain });
+  return { ...content, review: { ...review, summary: text } };
 }
 
 /** Writes a read when there is none, or when its facts have changed since it was written. */
@@ -59,29 +32,36 @@ export async function updateRead(
   reword: Reword,
   caller: Caller,
   request: ReadRequest,
-): Promise<StoredRead> {
+): Promise<Read> {
   const { userId, isSubscriber } = caller;
-  const { kind, sessionId, today = utcDateOf(Date.now()) } = request;
+  const { kind, sessionId, onPhone, today = utcDateOf(Date.now()) } = request;
   const { freeReadsLeft } = await getUser(db, userId);
   const stored = await findRead(db, userId, request);
-  const hasStoredRead = stored !== undefined;
-  const access = accessToRead(kind, { isSubscriber, hasStoredRead, freeReadsLeft });
+  const access = accessToRead(kind, { isSubscriber, freeReadsLeft }, stored);
   if (access === 'unpaid') throw apiErrors.unpaid();
-  if (access === 'stored_only' && stored) return stored;
+
+  const coach = await updateReplay(db, userId);
+  if (access === 'stored_only') {
+    if (stored && (await stillHolds(db, stored))) return stored;
+    throw apiErrors.unpaid();
+  }
 
   const training = await readTraining(db, userId, {
-    coach: await updateReplay(db, userId),
+    coach,
     today,
-    onPhone: request.onPhone,
-    totalsFrom: periodOfRead(kind, today).from,
+    onPhone,
+    totalsFrom: today,
     upToSessionId: sessionId,
+    reportCount: SESSIONS_READ[kind],
   });
   const draft = writeRead(kind, training);
-  // A session's read stands until that session's report changes, whatever has happened since.
-  const factsHash = sha256(JSON.stringify(sessionId ? training.recent.at(-1) : draft.content));
+  const sessionsHash = sha256(fingerprintOf(draft.sources));
+  const factsHash = sha256(JSON.stringify([draft.content, sessionsHash]));
   if (stored?.factsHash === factsHash) return stored;
 
-  const read = { ...(await reword(draft)), factsHash };
-  await inTransaction(db, transaction => saveRead(transaction, caller, request, read));
+  const read = await rewordRead(reword, draft);
+  await inTransaction(db, transaction =>
+    saveRead(transaction, caller, request, { ...read, factsHash, sessionsHash }),
+  );
   return read;
 }

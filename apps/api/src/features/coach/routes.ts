@@ -12,9 +12,10 @@ export function serveCoach(router: Router, { db, settings }: Dependencies): void
   const reword = createReword(settings, router.app.log);
 
   router.signedIn(routes.read, async (request, caller) => {
-    const { text, citations, leadsToAdapting } = await updateRead(db, reword, caller, request);
+    const read = await updateRead(db, reword, caller, request);
+    const { text, citations, leadsToAdapting, review, offer, restsOn } = read;
     const { freeReadsLeft } = await getUser(db, caller.userId);
-    return { text, citations, leadsToAdapting, freeReadsLeft };
+    return { text, citations, leadsToAdapting, review, offer, restsOn, freeReadsLeft };
   });
 
   router.signedIn(

@@ -1,4 +1,4 @@
-import { READ_KINDS, type CoachText } from '@rung/contract';
+import { READ_KINDS, type CoachText, type Read, type Review } from '@rung/contract';
 import type { Checkpoint, CoachState, LiftId, Month, Report, SessionTotals } from '@rung/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -101,6 +101,12 @@ export const aiReads = pgTable(
     sessionId: uuid(),
     /** Of the facts that it was written from, to tell when they have changed. */
     factsHash: text('basis').notNull(),
+    review: json().$type<Review>(),
+    offer: json().$type<NonNullable<Read['offer']>>(),
+    restsOn: uuid().array().notNull().default([]),
+    /** Of those sessions alone, which stays the same as the days pass. */
+    sessionsHash: text(),
+    freeRewrites: integer().notNull().default(0),
   },
   table => [
     unique('ai_reads_one_each').on(table.userId, table.kind, table.sessionId).nullsNotDistinct(),

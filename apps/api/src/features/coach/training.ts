@@ -16,6 +16,7 @@ type TrainingQuery = {
   totalsFrom?: LocalDate;
   /** Left out, the reports run to the latest session. */
   upToSessionId?: string;
+  reportCount?: number;
 };
 
 async function upToSession(db: Queryable, userId: string, id: string): Promise<SQL | undefined> {
@@ -32,7 +33,14 @@ async function upToSession(db: Queryable, userId: string, id: string): Promise<S
 export async function readTraining(
   db: Queryable,
   userId: string,
-  { coach, today, onPhone, totalsFrom, upToSessionId }: TrainingQuery,
+  {
+    coach,
+    today,
+    onPhone,
+    totalsFrom,
+    upToSessionId,
+    reportCount = RECENT_SESSIONS,
+  }: TrainingQuery,
 ): Promise<Training> {
   const isOwn = eq(sessionReports.userId, userId);
 
@@ -41,7 +49,7 @@ export async function readTraining(
     .from(sessionReports)
     .where(and(isOwn, upToSessionId ? await upToSession(db, userId, upToSessionId) : undefined))
     .orderBy(desc(sessionReports.at), desc(sessionReports.sessionId))
-    .limit(RECENT_SESSIONS);
+    .limit(reportCount);
   const totals = await db
     .select({ totals: sessionReports.totals })
     .from(sessionReports)

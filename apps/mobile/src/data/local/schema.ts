@@ -1,4 +1,4 @@
-import type { ChatMessage, CoachText } from '@rung/contract';
+import type { ChatMessage } from '@rung/contract';
 import type {
   Checkpoint,
   Choice,
@@ -13,6 +13,7 @@ import type {
 import type { ErrorReport } from '@/ports/errors';
 import type { Account, Preferences, SignedOutAccount, Subscription } from '@/types/account';
 import type { LiveCardio } from '@/types/cardio';
+import type { KeptRead } from '@/types/reads';
 import type { AcceptedAdaptation, SessionProgress } from '@/types/session';
 import type { QueuedStore } from './queuedStore';
 import { createTypedStorage, type TypedStorage } from './typedStorage';
@@ -80,7 +81,7 @@ export type UserSchema = {
   accepted: AcceptedAdaptation;
 
   // What the coach has written, kept to be read offline. A read is under its session or its kind.
-  [key: `read/${string}`]: { date: LocalDate; writing: CoachText };
+  [key: `read/${string}`]: KeptRead;
   chat: ChatMessage[];
 };
 

@@ -1,6 +1,6 @@
 import { List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { cachedRead } from '@/application/coachTexts';
+import { keptRead } from '@/application/coachTexts';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import { useTraining, useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -17,7 +17,7 @@ export function SessionRead({ sessionId, isAutomatic }: SessionReadProps): React
   const isSubscriber = useIsSubscriber();
   const freeReadsLeft = useTraining(({ subscription }) => subscription.freeReadsLeft);
   const [isWanted, setIsWanted] = useState(
-    () => isAutomatic || cachedRead(context, { kind: 'session', sessionId }) !== undefined,
+    () => isAutomatic || keptRead(context, { kind: 'session', sessionId }) !== undefined,
   );
   const title = t('coach.sessionRead');
   const samples = isSubscriber ? undefined : t('coach.samplesLeft', { count: freeReadsLeft });

@@ -1,44 +1,20 @@
-import {
-  bellCountOf,
-  bellKgOf,
-  choiceToTake,
-  countTo,
-  explainOffer,
-  groupBy,
-  type Offer,
-} from '@rung/domain';
-import { Button, Card, Text } from '@rung/ui';
+import { explainOffer, groupBy, type Offer } from '@rung/domain';
+import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { choose } from '@/application/choices';
+
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { useLiftName } from '@/hooks/useLiftName';
-import { useRunAction } from '@/hooks/useRunAction';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
+import { TakeOfferButton } from './TakeOfferButton';
 
 type OfferItemProps = { offer: Offer };
 
 function OfferItem({ offer }: OfferItemProps): ReactNode {
-  const navigation = useStackNavigation();
-  const run = useRunAction();
   const coach = useCoachState();
   const { unit } = coach.profile;
   const { title, reason, action } = explainOffer(offer, coach);
   const { liftId, loadKg } = offer.to;
-  const choice = choiceToTake(offer);
-
-  function take(): void {
-    if (!choice) {
-      return navigation.navigate('Bells', {
-        addKg: countTo(bellCountOf(liftId)).map(() => bellKgOf(liftId, loadKg)),
-      });
-    }
-    run(context => {
-      choose(context, choice);
-      return context.services.cues.buzz();
-    });
-  }
 
   return (
     <>
@@ -51,7 +27,7 @@ function OfferItem({ offer }: OfferItemProps): ReactNode {
           </Text>
         </View>
       </View>
-      <Button label={action} variant={choice ? 'primary' : 'secondary'} onPress={take} />
+      <TakeOfferButton offer={offer} />
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { formatCount, fromKg, mean, roundTo, type WeekTotals } from '@rung/domain';
+import { formatCount, fromKg, mean, type WeekTotals } from '@rung/domain';
 import { Bars, Text, Timeline } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { ChartCard } from './ChartCard';
-import { axisDates, describeWeekPoint } from './chartLabels';
+import { axisDates, describeWeekPoint, shortNumber } from './chartLabels';
 import { toTimeline } from './timeline';
 
 /** More would be too thin to touch, and slow to draw. */
@@ -20,10 +20,6 @@ type WeeklyChartProps = WeeksProps & {
 type WeeklyCardProps = PropsWithChildren<
   WeeklyChartProps & { name: string; emptySentence: string }
 >;
-
-function shortNumber(value: number): string {
-  return value >= 1000 ? `${roundTo(value / 1000, 1)}k` : String(roundTo(value, 1));
-}
 
 function WeeklyChart({ weeks, measure, format }: WeeklyChartProps): ReactNode {
   const formatDate = axisDates(weeks.map(({ monday }) => monday));

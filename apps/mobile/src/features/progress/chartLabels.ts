@@ -1,4 +1,4 @@
-import { daysBetween, type LocalDate } from '@rung/domain';
+import { daysBetween, roundTo, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
 import { t } from '@/i18n';
 
@@ -16,4 +16,9 @@ export function describeDayPoint(date: Date, value: string): string {
 
 export function describeWeekPoint(monday: Date | string, value: string): string {
   return t('progress.inWeek', { value, date: dayjs(monday).format('D MMM YYYY') });
+}
+
+/** "1.5k", for an axis. */
+export function shortNumber(value: number): string {
+  return value >= 1000 ? `${roundTo(value / 1000, 1)}k` : String(roundTo(value, 1));
 }

@@ -1,0 +1,65 @@
+import { NO_ADAPTATION, nextProgramDay } from '@rung/domain';
+import { acceptAdaptation, rebuildSession, undoAdaptation } from '../adaptation';
+import { finishSession } from '../session/finish';
+import { logSets } from '../session/sets';
+import { startPlannedSession } from '../session/start';
+import { situationOf } from '../today';
+import { aSubscribersPhone } from './subscribersPhone';
+
+const sore = area => ({ ...NO_ADAPTATION, painAreas: [area], takesSubstitutes: true });
+const liftsToDo = phone => situationOf(phone.state()).openTargets.map(({ liftId }) => liftId);
+
+const logASet = (phone, liftId, loadKg) =>
+  logSets(phone.context(), liftId, [{ round: 1, side: null }], { amount: 5, loadKg, effort: 7 });
+
+it('starts the very session that Adapt today showed', async () => {
+  const phone = await aSubscribersPhone();
+  const adaptation = { ...sore('knee'), isTired: true, minutes: 15 };
+  const { after } = await rebuildSession(phone.context(), adaptation);
+
+  acceptAdaptation(phone.context(), adaptation);
+  startPlannedSession(phone.context());
+
+  expect(phone.state().open.session.targets).toEqual(after);
+});
+
+it('gives the session a time limit that trimmed nothing, for its warm-up', async () => {
+  const phone = await aSubscribersPhone();
+  acceptAdaptation(phone.context(), { ...NO_ADAPTATION, minutes: 30 });
+
+  startPlannedSession(phone.context());
+
+  expect(phone.state().open.session.adaptation.minutes).toBe(30);
+});
+
+it('keeps the program’s day waiting after a session of substitutes alone', async () => {
+  const phone = await aSubscribersPhone();
+  startPlannedSession(phone.context());
+  acceptAdaptation(phone.context(), sore('wrist'));
+  startPlannedSession(phone.context());
+  logASet(phone, 'bodyweight-squat', 0);
+
+  finishSession(phone.context());
+
+  expect(nextProgramDay(phone.state().coach).index).toBe(0);
+});
+
+it('stops a lift that has been begun when it turns out to hurt', async () => {
+  const phone = await aSubscribersPhone();
+  startPlannedSession(phone.context());
+  logASet(phone, 'goblet-squat', 12);
+
+  acceptAdaptation(phone.context(), sore('knee'));
+
+  expect(liftsToDo(phone)).toEqual(['glute-bridge', 'two-hand-press', 'one-arm-row', 'side-plank']);
+});
+
+it('brings the lifts of an open session back on Undo', async () => {
+  const phone = await aSubscribersPhone();
+  acceptAdaptation(phone.context(), sore('knee'));
+  startPlannedSession(phone.context());
+
+  undoAdaptation(phone.context());
+
+  expect(liftsToDo(phone)[0]).toBe('goblet-squat');
+});

@@ -1,0 +1,37 @@
+import {
+  formatLoad,
+  fullPositionOf,
+  heavierLoad,
+  ladderStages,
+  loadToEarn,
+  maxBy,
+  SESSIONS_TO_EARN_BELL,
+  streakOf,
+  sum,
+  upcomingTargets,
+  type CoachState,
+  type LiftId,
+  type Target,
+} from '@rung/domain';
+
+type BellAhead = { liftId: LiftId; load: string; isOwned: boolean; sessionsLeft: number };
+
+function bellAheadOf(coach: CoachState, target: Target): BellAhead | null {
+  const { liftId, loadKg } = target;
+  const nextKg = loadToEarn(liftId, loadKg, coach.profile);
+  const sessionsAtTop = SESSIONS_TO_EARN_BELL - streakOf(coach, liftId, target);
+  if (nextKg === null || sessionsAtTop === 0) return null;
+
+  // Shorter rests play no part in earning a bell.
+  const stages = ladderStages(liftId, fullPositionOf(target)).filter(({ kind }) => kind !== 'rest');
+  const stepsToTop = sum(stages.map(({ steps, climbed }) => steps - climbed));
+  const load = formatLoad(liftId, nextKg, coach.profile.unit);
+  const isOwned = heavierLoad(liftId, loadKg, coach.profile) !== null;
+  return { liftId, load, isOwned, sessionsLeft: stepsToTop + sessionsAtTop };
+}
+
+/** Of the loads that are still to be earned, the one that takes the fewest sessions. */
+export function nearestBell(coach: CoachState): BellAhead | undefined {
+  const bells = upcomingTargets(coach).flatMap(target => bellAheadOf(coach, target) ?? []);
+  return maxBy(bells, ({ sessionsLeft }) => -sessionsLeft);
+}
