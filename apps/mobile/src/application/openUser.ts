@@ -22,6 +22,8 @@ const DEFAULT_PREFERENCES: Preferences = {
   readsHealth: false,
   monitor: null,
   tracking: {},
+  formatPlans: {},
+  cardioIntervals: null,
   seenLessonIds: [],
   emailPutOffUntil: null,
 };

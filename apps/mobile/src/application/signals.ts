@@ -1,13 +1,16 @@
 import {
+  cardioTimeline,
   liftName,
   timelineOf,
+  zoneToAimFor,
   type Instant,
   type LiftNames,
   type TimelinePhase,
 } from '@rung/domain';
 import { t } from '@/i18n';
-import { nameTimedSet } from '@/i18n/rounds';
+import { nameCardioPhase, nameTimedSet } from '@/i18n/rounds';
 import type { TrainingState } from '@/stores/training';
+import type { LiveCardio } from '@/types/cardio';
 import type { OpenSession, TimedBlock, Timer } from '@/types/session';
 import { agendaLift, slotsOfTimedSets } from './session/agenda';
 
@@ -32,7 +35,7 @@ function timerSignals(names: LiftNames, { kind, liftId, startsAt, endsAt }: Time
 /** Counts down the end of each phase, and names what begins. After the last, nothing does. */
 function timelineSignals(
   timeline: TimelinePhase[],
-  titleOf: (next: TimelinePhase | undefined) => string,
+  titleOf: (next: TimelinePhase | null) => string,
 ): TimerSignal[] {
   return timeline.flatMap(({ endsAt }, index): TimerSignal[] => [
     ...COUNTED_DOWN_S.map((seconds): TimerSignal => ({
@@ -40,7 +43,7 @@ function timelineSignals(
       at: endsAt - seconds * 1000,
       words: String(seconds),
     })),
-    { kind: 'chime', at: endsAt, title: titleOf(timeline[index + 1]) },
+    { kind: 'chime', at: endsAt, title: titleOf(timeline[index + 1] ?? null) },
   ]);
 }
 
@@ -58,11 +61,25 @@ function blockSignals(names: LiftNames, open: OpenSession, block: TimedBlock): T
   });
 }
 
+function cardioSignals({ intervals, recording }: LiveCardio): TimerSignal[] {
+  if (!intervals || recording.runningSince === null) return [];
+  return timelineSignals(cardioTimeline(intervals, recording).timeline, next =>
+    t('cardio.intervals.alert', {
+      phase: nameCardioPhase(intervals, next),
+      zone: zoneToAimFor(intervals, next),
+    }),
+  );
+}
+
 /** All that the running timers have still to sound, the soonest first. */
-export function signalsAfter({ coach, open }: TrainingState, now: Instant): TimerSignal[] {
+export function signalsAfter(
+  { coach, open, liveCardio }: TrainingState,
+  now: Instant,
+): TimerSignal[] {
   return [
     ...(open?.progress.timer ? timerSignals(coach, open.progress.timer) : []),
     ...(open?.progress.block ? blockSignals(coach, open, open.progress.block) : []),
+    ...(liveCardio ? cardioSignals(liveCardio) : []),
   ]
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at);

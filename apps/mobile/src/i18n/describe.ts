@@ -23,7 +23,6 @@ import {
   type Report,
   type RoadUnit,
   type SetLog,
-  type Side,
   type Slot,
   type Target,
   type TrainingDay,
@@ -31,6 +30,7 @@ import {
 } from '@rung/domain';
 import { t } from '@/i18n';
 import { formatDuration, joinWithDots } from './format';
+import { nameRound, withSide } from './rounds';
 
 /** "3 × 8 each side · 16 kg", or "10 × 10 · on the minute · 24 kg" */
 export function describeDose(liftId: LiftId, position: Position, unit: Unit): string {
@@ -67,17 +67,13 @@ export function describeSet(set: SetLog, unit: Unit): string {
   );
 }
 
-function withSide(name: string, side: Side | null): string {
-  return side ? `${name}, ${t(`lift.sides.${side}`)}` : name;
+/** "Round 2, left", or for a target of ladders, "Ladder 1, rung 2, left" */
+export function nameSlot({ round, side }: Slot, target: Target | null = null): string {
+  return withSide(nameRound(round, target), side);
 }
 
-/** "Round 2, left" */
-export function nameSlot({ round, side }: Slot): string {
-  return withSide(t('lift.round', { round }), side);
-}
-
-export function nameSet(set: SetLog): string {
-  return set.effort === null ? withSide(t('lift.warmUp'), set.side) : nameSlot(set);
+export function nameSet(set: SetLog, target: Target | null = null): string {
+  return set.effort === null ? withSide(t('lift.warmUp'), set.side) : nameSlot(set, target);
 }
 
 /** "4 × 8 · 12 kg · effort 7", or with uneven sets, their total. */

@@ -1,5 +1,14 @@
 import type { Entitlement } from '@rung/contract';
-import type { ByLift, LessonId, LocalDate, TimeOfDay } from '@rung/domain';
+import type {
+  ByLift,
+  CardioIntervals,
+  FormatKind,
+  FormatPlan,
+  LessonId,
+  LocalDate,
+  Modality,
+  TimeOfDay,
+} from '@rung/domain';
 import type { Monitor } from '@/ports/heartRate';
 import type { Tracking } from './session';
 
@@ -16,6 +25,9 @@ export type Preferences = {
   readsHealth: boolean;
   monitor: Monitor | null;
   tracking: ByLift<Tracking>;
+  /** How each format was last set up off the plan. */
+  formatPlans: Partial<Record<FormatKind, FormatPlan>>;
+  cardioIntervals: { modality: Modality; intervals: CardioIntervals } | null;
   /** Lessons that the user went through, or skipped. */
   seenLessonIds: LessonId[];
   /** Until this day, Home does not ask about an unconfirmed email. */

@@ -1,4 +1,4 @@
-import type { CardioLog, Instant, Modality, Recording } from '@rung/domain';
+import type { CardioIntervals, CardioLog, Instant, Modality, Recording } from '@rung/domain';
 
 /** Where a cardio log goes: into the session in progress, or into one of its own. */
 export type CardioPlace =
@@ -9,4 +9,5 @@ export type LiveCardio = {
   place: CardioPlace;
   startedAt: Instant;
   recording: Recording;
+  intervals?: CardioIntervals;
 };

@@ -8,7 +8,7 @@ export type CardioIntervals = Timing & { sets: number; warmUpMinutes: number; zo
 
 export const CARDIO_INTERVAL_LIMITS = {
   workS: { min: 10, max: 1200 },
-  restS: { min: 5, max: 600 },
+  restS: { min: 10, max: 600 },
   sets: { min: 1, max: 20 },
   warmUpMinutes: { min: 0, max: 20 },
 } satisfies Record<string, Limit>;

@@ -1,4 +1,5 @@
 import type { CardioLog } from '../history/session.ts';
+import type { Limit } from '../limits.ts';
 import { sum } from '../numbers.ts';
 
 const DEFAULT_MAX_HEART_RATE = 190;
@@ -16,6 +17,12 @@ export function zoneStarts(maxHeartRate: number | null): number[] {
   return ZONE_START_PERCENTS.map(percent =>
     Math.round(((maxHeartRate ?? DEFAULT_MAX_HEART_RATE) * percent) / 100),
   );
+}
+
+/** The heart rates of a zone. The fifth ends at the maximum. */
+export function zoneRange(zone: number, maxHeartRate: number | null): Limit {
+  const [min = 0, next] = zoneStarts(maxHeartRate).slice(zone - 1);
+  return { min, max: next === undefined ? (maxHeartRate ?? DEFAULT_MAX_HEART_RATE) : next - 1 };
 }
 
 /** From 1 to 5, or 0 below the first zone. */

@@ -1,6 +1,7 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { liftOf } from '../catalogue/lifts.ts';
+import { liftOf, movementsOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
+import { repShareOf } from '../history/rounds.ts';
 import type { Dose, Target } from '../history/session.ts';
 import type { TrainingDay } from '../routines/day.ts';
 import { stateOn } from '../routines/ladders.ts';
@@ -39,9 +40,12 @@ export function upcomingTargets(coach: CoachState): Target[] {
 export function offPlanDose(coach: CoachState, liftId: LiftId): Omit<Dose, 'rounds'> {
   const position = positionOf(coach, liftId);
   const last = coach.records[liftId]?.recent.at(-1);
+  // The best set of a 2-1-3 complex is three times its reps.
+  const share = Math.max(...movementsOf(liftId).map(movement => repShareOf(liftId, movement)));
+  const lastReps = last && Math.ceil(last.best.amount / share);
   return {
     loadKg: position?.loadKg ?? last?.loadKg ?? startingLoad(liftId, coach.profile) ?? 0,
-    reps: position?.reps ?? last?.best.amount ?? liftOf(liftId).range.start,
+    reps: position?.reps ?? lastReps ?? liftOf(liftId).range.start,
     restS: OFF_PLAN_REST_S,
   };
 }

@@ -21,7 +21,6 @@ import { stateOn } from '../routines/ladders.ts';
 import { isFromBeforeBreak } from './currentPosition.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
-import { isSubstitute } from './pain.ts';
 import type { ReplayState } from './state.ts';
 
 export type LiftReport = {
@@ -108,7 +107,7 @@ function retestRows(
   });
 
   // A lift and the variant that it was swapped for make one row.
-  const retested = targets.filter(target => !isSubstitute(target));
+  const retested = targets.filter(target => !target.skipsLadder);
   return [...groupBy(retested, target => target.programLiftId).values()].flatMap(alternatives => {
     const rows = alternatives.map(rowOf);
     return rows.find(({ after }) => after !== null) ?? rows.slice(0, 1);

@@ -19,5 +19,9 @@ export function weeklyRepsIn(latest: WeeklyReps, week: number): WeeklyReps {
 
 export function addToWeeklyReps(latest: WeeklyReps, week: number, targets: Target[]): WeeklyReps {
   const soFar = weeklyRepsIn(latest, week);
-  return { ...soFar, reps: soFar.reps + plannedReps(targets), sessions: soFar.sessions + 1 };
+  // A format that the user added to the session stands in for nothing that was planned.
+  const prescribed = targets.filter(
+    ({ skipsLadder, liftId, programLiftId }) => !skipsLadder || liftId !== programLiftId,
+  );
+  return { ...soFar, reps: soFar.reps + plannedReps(prescribed), sessions: soFar.sessions + 1 };
 }

@@ -43,6 +43,10 @@ export function phaseAt(timeline: TimelinePhase[], now: Instant): TimelinePhase 
   return timeline.find(({ endsAt }) => now < endsAt) ?? null;
 }
 
+export function setsBegunIn({ kind, set }: TimelinePhase): number {
+  return kind === 'work' ? set : set - 1;
+}
+
 /** From the start of the first set to the end of the last. */
 export function scheduledSeconds({ workS, restS, sets }: Omit<Schedule, 'leadInS'>): number {
   return sets * (workS + restS) - restS;

@@ -4,6 +4,7 @@ import {
   recordHeartRate,
   resumeRecording,
   startRecording,
+  type CardioIntervals,
   type Instant,
   type Modality,
   type Recording,
@@ -34,10 +35,11 @@ export function startLiveCardio(
   context: UserContext,
   modality: Modality,
   place: CardioPlace,
+  intervals?: CardioIntervals,
 ): void {
   if (context.training.getState().liveCardio) return;
   const startedAt = context.services.clock.now();
-  store(context, { modality, place, startedAt, recording: startRecording(startedAt) });
+  store(context, { modality, place, startedAt, recording: startRecording(startedAt), intervals });
 }
 
 export function pauseLiveCardio(context: UserContext): void {

@@ -65,5 +65,10 @@ export function represcribeOpenSession(context: UserContext, newAdaptation?: Ada
         withUsersChanges(coach, { ...open, session: { ...open.session, adaptation } }, target),
       );
   });
-  changePrescription(context, { targets, adaptation });
+  const offPlan = open.session.targets.filter(
+    ({ liftId }) =>
+      open.progress.addedLiftIds.includes(liftId) &&
+      !targets.some(planned => planned.liftId === liftId),
+  );
+  changePrescription(context, { targets: [...targets, ...offPlan], adaptation });
 }

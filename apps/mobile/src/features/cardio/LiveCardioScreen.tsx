@@ -8,6 +8,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { FinishCardioSheet } from './FinishCardioSheet';
+import { LiveIntervals } from './LiveIntervals';
 import { LiveClock, LiveHeartRate, LiveZones } from './LiveReadouts';
 import { MonitorSheet } from './MonitorSheet';
 
@@ -15,10 +16,15 @@ export function LiveCardioScreen(): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const run = useRunAction();
   const modality = useTraining(({ liveCardio }) => liveCardio?.modality ?? 'other');
+  const intervals = useTraining(({ liveCardio }) => liveCardio?.intervals);
   const isPaused = useTraining(({ liveCardio }) => liveCardio?.recording.runningSince === null);
   const hasMonitor = useTraining(({ preferences }) => preferences.monitor !== null);
   const [sheet, setSheet] = useState<'monitor' | 'finish' | null>(null);
   const close = (): void => setSheet(null);
+
+  const connect = !hasMonitor && (
+    <Button label={t('cardio.connect')} variant="link" onPress={() => setSheet('monitor')} />
+  );
 
   function finish(): void {
     run(pauseLiveCardio);
@@ -66,14 +72,18 @@ export function LiveCardioScreen(): ReactNode {
         </View>
       }
     >
-      <View className="grow items-center justify-center">
-        <LiveClock isPaused={isPaused} />
-        {hasMonitor ? (
-          <LiveHeartRate />
-        ) : (
-          <Button label={t('cardio.connect')} variant="link" onPress={() => setSheet('monitor')} />
-        )}
-      </View>
+      {intervals ? (
+        <>
+          <LiveIntervals intervals={intervals} hasMonitor={hasMonitor} />
+          {connect}
+        </>
+      ) : (
+        <View className="grow items-center justify-center">
+          <LiveClock isPaused={isPaused} />
+          {hasMonitor && <LiveHeartRate />}
+          {connect}
+        </View>
+      )}
       <LiveZones />
       {sheet === 'monitor' && <MonitorSheet onClose={close} />}
       {sheet === 'finish' && <FinishCardioSheet onClose={close} />}

@@ -1,10 +1,8 @@
-import { distanceUnitOf, MODALITIES, roadUnitOf, type Modality } from '@rung/domain';
-import { Chip } from '@rung/ui';
+import { distanceUnitOf, roadUnitOf, type Modality } from '@rung/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { useProfile } from '@/hooks/useUserContext';
-import { t } from '@/i18n';
+import { SportChips } from './SportChips';
 import { convertTypedDistance, type CardioForm } from './useCardioForm';
 
 type SportPickerProps = { form: CardioForm };
@@ -27,16 +25,5 @@ export function SportPicker({ form: { control } }: SportPickerProps): ReactNode 
     );
   }
 
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {MODALITIES.map(option => (
-        <Chip
-          key={option}
-          label={t(`cardio.modalities.${option}`)}
-          isSelected={option === modality}
-          onPress={() => pick(option)}
-        />
-      ))}
-    </View>
-  );
+  return <SportChips selected={modality} onSelect={pick} />;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fromKg, liftOf, movementsOf } from '@rung/domain';
+import { fromKg, movementsOf } from '@rung/domain';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,13 +10,14 @@ import { typedWhole } from '@/components/forms/typedNumbers';
 import { Sheet } from '@/components/Sheet';
 import { nextAmounts, nextWork } from '@/features/session/stages/liftStage';
 import { EffortPicker } from '@/features/sets/EffortPicker';
-import { LoadField, typedLoad } from '@/features/sets/LoadField';
+import { typedLoad } from '@/features/sets/LoadField';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { AmountField, amountLimitOf } from './AmountField';
 import { countedAs } from './countedAs';
 import { FieldLine } from './FieldLine';
+import { LoadLine } from './LoadLine';
 import { SingleSets } from './SingleSets';
 import { useConfirmTimedSets, type ConfirmingProps } from './useConfirmTimedSets';
 
@@ -88,11 +89,7 @@ export function RoundsSheet({ count, ...confirming }: RoundsSheetProps): ReactNo
           stepFrom={stepsOf(1, countLimit)}
         />
       </FieldLine>
-      {liftOf(liftId).loadClass !== 'bodyweight' && (
-        <FieldLine name={t('sets.load')}>
-          <LoadField control={control} name="loadKg" liftId={liftId} />
-        </FieldLine>
-      )}
+      <LoadLine control={control} name="loadKg" liftId={liftId} />
       {typed && (typed.count > 1 || hasExceptions) && (
         <SingleSets
           lift={lift}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatAmount, fromKg, liftOf, LIMITS, sum, type Slot } from '@rung/domain';
+import { formatAmount, fromKg, LIMITS, sum, type Slot } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -9,11 +9,12 @@ import { typedWhole } from '@/components/forms/typedNumbers';
 import { Sheet } from '@/components/Sheet';
 import { nextWork } from '@/features/session/stages/liftStage';
 import { EffortPicker } from '@/features/sets/EffortPicker';
-import { LoadField, typedLoad } from '@/features/sets/LoadField';
+import { typedLoad } from '@/features/sets/LoadField';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { FieldLine } from './FieldLine';
+import { LoadLine } from './LoadLine';
 import { useConfirmTimedSets, type ConfirmingProps } from './useConfirmTimedSets';
 
 function labelOf({ side }: Slot): string {
@@ -67,11 +68,7 @@ export function TestResultSheet(confirming: ConfirmingProps): ReactNode {
           {t('formats.test.total', { reps: formatAmount(liftId, sum(bySide)) })}
         </Text>
       )}
-      {liftOf(liftId).loadClass !== 'bodyweight' && (
-        <FieldLine name={t('sets.load')}>
-          <LoadField control={control} name="loadKg" liftId={liftId} />
-        </FieldLine>
-      )}
+      <LoadLine control={control} name="loadKg" liftId={liftId} />
       <EffortPicker liftId={liftId} target={target?.effort} onPick={submit} />
       {confirm.sheet}
     </Sheet>

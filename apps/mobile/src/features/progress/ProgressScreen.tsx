@@ -1,6 +1,7 @@
 import { Button, EmptyState, Intro, Screen, Segments } from '@rung/ui';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { CHART_PERIODS, progressOver, type ChartPeriod } from '@/application/progress/charts';
+import { TimedRecords } from '@/features/formats/TimedRecords';
 import { useStartTraining } from '@/features/session/useStartTraining';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToday, useTraining } from '@/hooks/useUserContext';
@@ -53,6 +54,7 @@ export function ProgressScreen(): ReactNode {
           <CardioTotalList totals={progress.cardio} />
           <Retests reports={progress.reports} />
           <PersonalBests />
+          <TimedRecords />
         </>
       ) : (
         <EmptyState

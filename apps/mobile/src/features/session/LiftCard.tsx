@@ -19,7 +19,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
   const nameOf = useLiftName();
   const { liftId, target } = lift;
   const name = nameOf(liftId);
-  const { measure, sides } = liftOf(liftId);
+  const { sides } = liftOf(liftId);
   const navigation = useStackNavigation();
   const {
     records,

@@ -29,7 +29,7 @@ export function RoundList({
           icon="circle"
           tone={index === 0 ? 'strong' : 'quiet'}
           isHighlighted={index === 0}
-          title={nameSlot({ round, side: first && !second ? first.side : null })}
+          title={nameSlot({ round, side: first && !second ? first.side : null }, target)}
           value={describeWork(liftId, workOf(round), unit)}
         />
       ))}

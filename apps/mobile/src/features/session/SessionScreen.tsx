@@ -1,4 +1,4 @@
-import { isComplex, usesPlates } from '@rung/domain';
+import { isComplex, testSecondsOf, usesPlates } from '@rung/domain';
 import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { ExerciseStage } from './stages/ExerciseStage';
 import { FirstWeight } from './stages/FirstWeight';
 import { LessonStage } from './stages/LessonStage';
 import { Rest } from './stages/Rest';
+import { TestStage } from './stages/TestStage';
 import { WarmUp } from './stages/WarmUp';
 import { useIsTimerRunning } from './useIsTimerRunning';
 
@@ -41,8 +42,9 @@ function Stage(open: OpenSession): ReactNode {
   const isUnweighed = usesPlates(liftId) && !lifts[liftId] && !weighedLiftIds.includes(liftId);
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
-  if (!isComplex(liftId)) return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
-  return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
+  if (isComplex(liftId)) return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
+  if (testSecondsOf(target)) return <TestStage key={liftId} {...stage} exerciseId={liftId} />;
+  return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
 }
 
 export function SessionScreen(): ReactNode {

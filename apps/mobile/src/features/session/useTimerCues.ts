@@ -47,6 +47,7 @@ export function useTimerCues(): void {
   const run = useRunAction();
   const timer = useTraining(({ open }) => open?.progress.timer);
   const block = useTraining(({ open }) => open?.progress.block);
+  const cardioSince = useTraining(({ liveCardio }) => liveCardio?.recording.runningSince);
   const hasSound = useTraining(({ preferences }) => preferences.hasSounds);
 
   useEffect(() => {
@@ -73,5 +74,5 @@ export function useTimerCues(): void {
       subscription.remove();
       run(alerts.cancel);
     };
-  }, [timer, block, hasSound, run, services, training]);
+  }, [timer, block, cardioSince, hasSound, run, services, training]);
 }

@@ -1,5 +1,6 @@
 import {
   amountOf,
+  targetOf,
   withFormChanges,
   type LogChanges,
   type Session,
@@ -33,7 +34,10 @@ export function CorrectSetSheet({
     onChange({ sets: [withFormChanges(set, opened, correctedSet(session, opened, entry))] });
 
   return (
-    <Sheet title={joinWithDots(nameOf(set.exerciseId), nameSet(set))} onClose={onClose}>
+    <Sheet
+      title={joinWithDots(nameOf(set.exerciseId), nameSet(set, targetOf(session, set.liftId)))}
+      onClose={onClose}
+    >
       <SetForm
         session={session}
         liftId={set.liftId}

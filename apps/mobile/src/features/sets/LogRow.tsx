@@ -1,5 +1,6 @@
 import {
   roadUnitOf,
+  targetOf,
   type CardioLog,
   type LocalDate,
   type LogChanges,
@@ -81,7 +82,7 @@ export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactN
         {...row}
         icon="circle-check"
         iconTone="positive"
-        title={joinWithDots(nameSet(log), movement)}
+        title={joinWithDots(nameSet(log, targetOf(session, log.liftId)), movement)}
         detail={describeSet(log, profile.unit)}
       />
       {isOpen && <CorrectSetSheet {...sheet} set={log} />}

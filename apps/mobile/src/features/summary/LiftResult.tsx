@@ -55,7 +55,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
           <DirectionLabel of={outcome.decision} />
         ) : (
           <Text variant="label" tone="quiet">
-            {t('session.offPlan')}
+            {performance.timedResults ? t('formats.test.name') : t('session.offPlan')}
           </Text>
         )}
       </View>

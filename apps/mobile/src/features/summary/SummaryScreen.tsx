@@ -9,6 +9,7 @@ import { Button, Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SessionRead } from '@/features/coach/SessionRead';
+import { TestResults } from '@/features/formats/TestResults';
 import { ShareButton } from '@/features/groups/ShareButton';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
@@ -52,6 +53,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
         <Intro title={title} text={explainWhatIsNext(coach, report)} />
       </View>
       <ReportStats report={report} />
+      <TestResults report={report} />
       {report.retest && <RetestCards rows={report.retest} />}
       {report.retest && report.plan && (
         <NextProgram programId={report.plan.programId} retest={report.retest} />

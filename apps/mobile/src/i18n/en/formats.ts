@@ -1,4 +1,62 @@
 export const formats = {
+  title: 'Timers and ladders',
+  detail: 'On the minute, intervals, tests and complexes',
+  kinds: {
+    on_the_minute: {
+      name: 'On the minute',
+      detail: 'A set at the start of every minute',
+      how: 'Do your reps as each minute starts, and rest for what is left of it.',
+    },
+    rep_ladder: {
+      name: 'Ladders',
+      detail: '1, 2, 3 reps, and back to 1',
+      how: 'Add a rep each set up to the top rung, then start again from one.',
+    },
+    intervals: {
+      name: 'Work and rest',
+      detail: 'Intervals with a bell, or without',
+      how: 'Do your reps within each spell of work. The rest follows by the clock.',
+    },
+    max_reps: {
+      name: 'As many as possible',
+      detail: 'A test against the clock, and your record',
+      how: 'Warm up first. Put the bell down when you need to, and stop if your form goes.',
+    },
+    complex: {
+      name: 'Complex',
+      detail: 'Several lifts without putting the bell down',
+      how: 'Rounds and rests follow one another by the clock.',
+    },
+  },
+  setup: {
+    start: 'Start',
+    changeLift: 'Change the lift',
+    noLift: 'No lift of that name suits this format and your bells. Try another name.',
+    checkNumbers: 'Check the numbers below.',
+    fields: {
+      reps: { name: 'Reps', unit: 'reps' },
+      rounds: { name: 'Rounds', unit: 'rounds' },
+      topRung: { name: 'Top rung', unit: 'reps' },
+      ladders: { name: 'Ladders', unit: 'ladders' },
+      workS: { name: 'Work', unit: 'seconds' },
+      restS: { name: 'Rest', unit: 'seconds' },
+      minutes: { name: 'Time', unit: 'minutes' },
+    },
+    obstacles: {
+      earlier_day: 'A session from an earlier day is still open. Finish it first.',
+      unlogged_work: 'Something that you timed is not logged yet. Log it first.',
+      lift_taken: '{{lift}} is in your session already. Change the lift, or finish that session.',
+    },
+  },
+  record: {
+    title: 'Most in a time',
+    toBeat: 'Your record: {{reps}}',
+    none: 'No record yet',
+    first: 'Your first record',
+    beaten: 'New record, up from {{earlier}}',
+    equalled: 'Level with your record of {{date}}',
+    short: 'Your record is {{reps}}, from {{date}}',
+  },
   start: {
     rounds_one: 'Start {{count}} round',
     rounds_other: 'Start {{count}} rounds',
@@ -66,6 +124,7 @@ export const formats = {
     confirm: 'Discard',
   },
   test: {
+    name: 'Test',
     question: 'How many did you do?',
     total: '{{reps}} in all',
   },

@@ -1,6 +1,7 @@
 import { phaseAt } from '../../formats/timeline.ts';
 import { cardioTimeline, zoneToAimFor } from '../intervals.ts';
 import { pauseRecording, resumeRecording, startRecording } from '../recording.ts';
+import { zoneRange } from '../zones.ts';
 
 const intervals = { workS: 60, restS: 30, sets: 2, warmUpMinutes: 5, zone: 4 };
 
@@ -28,4 +29,11 @@ describe('cardio intervals', () => {
   it('go on after a pause with the seconds that were left', () => {
     expect(phaseOf(resumeRecording(paused, 1_000_000), 1000).endsAt).toBe(1_040_000);
   });
+});
+
+it.each([
+  [4, { min: 160, max: 179 }],
+  [5, { min: 180, max: 200 }],
+])('gives zone %d in beats a minute', (zone, range) => {
+  expect(zoneRange(zone, 200)).toEqual(range);
 });

@@ -27,6 +27,20 @@ it('drops the replay that format 1 stored', () => {
   expect(store.getAllKeys().filter(key => /coach\/|staleMonths/.test(key))).toEqual([]);
 });
 
+it('keeps the round of a complex that was being timed', () => {
+  const timer = { kind: 'round', liftId: 'doorstep', startsAt: MONDAY, endsAt: MONDAY + 45_000 };
+  const activity = JSON.stringify({ complexRounds: { doorstep: 1 }, timer });
+  const store = createMemoryStorage([['user/ada/activity', activity]]);
+
+  migrate(store);
+
+  expect(JSON.parse(store.getString('user/ada/activity'))).toMatchObject({
+    timer: null,
+    timedSets: { doorstep: 1 },
+    block: { liftId: 'doorstep', sets: 1, workS: 45, startedAt: MONDAY },
+  });
+});
+
 describe('a change that format 1 had not sent', () => {
   const onServer = aSessionOf(aTarget());
   const [first, second] = onServer.sets;

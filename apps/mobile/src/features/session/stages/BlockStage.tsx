@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isComplex, timelineOf, type TimelinePhase } from '@rung/domain';
+import { isComplex, setsBegunIn, timelineOf, type TimelinePhase } from '@rung/domain';
 import { Screen, StepBar, Text, useHasOpenSheet } from '@rung/ui';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { stopBlock } from '@/application/session/blocks';
 import { BlockControls } from '@/features/formats/BlockControls';
 import { describeNextSet } from '@/features/formats/describeNextSet';
 import { Movements } from '@/features/formats/Movements';
+import { RecordToBeat } from '@/features/formats/RecordToBeat';
 import { usePhase } from '@/features/formats/usePhase';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -20,7 +21,7 @@ import { Countdown } from '../Countdown';
 import { LateAlertRow } from '../LateAlertRow';
 import { LiftReminder } from '../LiftReminder';
 import { SessionHeader } from '../SessionHeader';
-import type { LiftStageProps } from './liftStage';
+import { nextWork, type LiftStageProps } from './liftStage';
 
 function captionOf({ kind }: TimelinePhase, { pausedAt }: TimedBlock, lift: AgendaLift): string {
   if (pausedAt !== null) return t('formats.phases.paused');
@@ -58,7 +59,7 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
       header={<SessionHeader open={open} />}
       footer={<BlockControls format={target?.ranges.format} phase={phase} isPaused={isPaused} />}
     >
-      {sets > 1 && <StepBar steps={sets} filled={phase.kind === 'work' ? set : set - 1} />}
+      {sets > 1 && <StepBar steps={sets} filled={timedSets + setsBegunIn(phase)} />}
       <View>
         <Text role="heading" variant="title" className="text-center">
           {sets > 1 ? round : nameOf(liftId)}
@@ -73,6 +74,7 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
         caption={captionOf(phase, block, lift)}
         tone={phase.kind === 'work' && !isPaused ? 'accent' : 'quiet'}
       />
+      <RecordToBeat target={target} loadKg={nextWork(coach, lift).loadKg} />
       {isComplex(liftId) ? (
         <Movements lift={lift} complexId={liftId} />
       ) : (

@@ -2,6 +2,7 @@ import type { ExerciseId } from '@rung/domain';
 import { Button, Screen, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { clearTimer, stopCountdown } from '@/application/session/timers';
+import { Rungs } from '@/features/formats/Rungs';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -52,7 +53,7 @@ export function ExerciseStage({
         <Text role="heading" variant="title" className="text-center">
           {nameOf(exerciseId)}
         </Text>
-        <Countdown timer={timer} caption={slots.map(nameSlot).join()} />
+        <Countdown timer={timer} caption={slots.map(slot => nameSlot(slot)).join()} />
         <LiftReminder exerciseId={exerciseId} hasFigure={false} />
         {!isTimerRunning && (
           <LogSetSheet
@@ -82,6 +83,7 @@ export function ExerciseStage({
       }
     >
       <LiftCard open={open} lift={lift} loadKg={work.loadKg} />
+      <Rungs lift={lift} />
       <LiftReminder exerciseId={exerciseId} hasFigure={isLearning} />
       <RoundList session={open.session} lift={lift} work={work} />
       <Agenda open={open} lifts={agenda.filter(other => other !== lift)} />
