@@ -67,33 +67,26 @@ export function daysInUse(coach: CoachState): TrainingDay[] {
 /** What a session records of the day that it follows. */
 export type SessionOrigin = Pick<Session, 'plan' | 'routine'>;
 
-export function nextPlan(coach: CoachState): SessionPlan {
-  const { program, index } = nextProgramDay(coach);
-  return { programId: program.id, dayIndex: index, enrollmentId: coach.enrollment?.id ?? null };
-}
-
-/** For a routine, or for the program's next day. */
-export function originOf(coach: CoachState, day: TrainingDay): SessionOrigin {
-  return isRoutineDay(day) ? { plan: null, routine: day.routine } : { plan: nextPlan(coach) };
+export function originOf({ enrollment }: CoachState, day: TrainingDay): SessionOrigin {
+  if (isRoutineDay(day)) return { plan: null, routine: day.routine };
+  const enrollmentId = enrollment?.id ?? null;
+  return { plan: { programId: day.program.id, dayIndex: day.index, enrollmentId } };
 }
 
 export function dayOfPlan({ programId, dayIndex }: SessionPlan): ProgramDay {
   return programDay(getProgram(programId), dayIndex);
 }
 
-export function dayInProgress({ enrollment }: CoachState, plan: SessionPlan): ProgramDay {
+/** The day of a session in progress, as this user is to do it. Null for one off the plan. */
+export function dayOfSession(
+  { enrollment, profile }: CoachState,
+  { plan, routine }: SessionOrigin,
+): TrainingDay | null {
+  if (routine) return routineDay(routine, profile);
+  if (!plan) return null;
   return enrollment?.id === plan.enrollmentId
     ? queuedDay({ ...enrollment, nextDayIndex: plan.dayIndex })
     : dayOfPlan(plan);
-}
-
-/** The day of a session in progress, as this user is to do it. Null for one off the plan. */
-export function dayOfSession(
-  coach: CoachState,
-  { plan, routine }: SessionOrigin,
-): TrainingDay | null {
-  if (routine) return routineDay(routine, coach.profile);
-  return plan && dayInProgress(coach, plan);
 }
 
 export function isTrainingDay({ weekdays }: Profile, date: LocalDate): boolean {

@@ -1,6 +1,6 @@
 import {
   adaptSession,
-  dayInProgress,
+  dayOfSession,
   isAdapted,
   NO_ADAPTATION,
   prescribe,
@@ -48,11 +48,11 @@ function withUsersChanges(
  */
 export function represcribeOpenSession(context: UserContext, newAdaptation?: Adaptation): void {
   const { coach, open } = context.training.getState();
-  if (!open?.session.plan) return;
+  const day = open && dayOfSession(coach, open.session);
+  if (!open || !day) return;
 
   const wanted = newAdaptation ?? open.session.adaptation ?? NO_ADAPTATION;
   const adaptation = isAdapted(wanted) ? wanted : null;
-  const day = dayInProgress(coach, open.session.plan);
   const fresh = adaptSession(coach, prescribe(coach, day), wanted);
 
   const targets = day.items.flatMap(({ liftId }) => {

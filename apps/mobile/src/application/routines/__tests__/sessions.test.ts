@@ -1,6 +1,7 @@
 import { nextDay, targetOf } from '@rung/domain';
 import { ranges } from '@test/support/builders';
 import { aPair, aRoutine } from '@test/support/routines';
+import { changeProfile } from '../../choices';
 import { openSession } from '../../session/__tests__/openSession';
 import { agendaLift } from '../../session/agenda';
 import { discardSession, finishSession } from '../../session/finish';
@@ -101,6 +102,14 @@ describe('a pair in a session', () => {
 });
 
 describe('a routine’s session', () => {
+  it('takes the bell that is left when the user gives up the one that it had', async () => {
+    const { context, open } = await inRoutine(SQUAT);
+
+    changeProfile(context, { bellsKg: [8] });
+
+    expect(open().session.targets).toMatchObject([{ liftId: SQUAT, loadKg: 8 }]);
+  });
+
   it('goes on as it began when its routine is edited', async () => {
     const { context, routine, logSet, logTheRest } = await inRoutine(SQUAT, ROW);
     logSet();
