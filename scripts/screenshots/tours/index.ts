@@ -1,5 +1,6 @@
 import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
+import { FORMAT_TOURS } from './formats';
 import { QUESTION_TOURS } from './questions';
 import { REVIEW_TOURS } from './reviews';
 import { TEACHING_TOURS } from './teaching';
@@ -16,4 +17,5 @@ export const TOURS: Record<string, Tour> = {
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,
   ...DATA_TOURS,
+  ...FORMAT_TOURS,
 };
