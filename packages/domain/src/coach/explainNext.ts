@@ -42,7 +42,7 @@ export function explainNextBell(
   const times = sessionsLeft === 1 ? 'Once more' : 'Twice in a row';
   const top = isAtTop(position)
     ? ''
-    : `, ${formatScheme(liftId, { reps: reps.top, rounds: rounds.top })}`;
+    : `, ${formatScheme(liftId, { ...position, reps: reps.top, rounds: rounds.top })}`;
   return `${times}${top} at effort ${EFFORT_TO_QUALIFY} earns ${load}.`;
 }
 

@@ -10,7 +10,7 @@ import { formatLoad, spellCount } from './wording.ts';
 export type OfferWords = { title: string; reason: string; action: string };
 
 function proofOfTop({ liftId, from: { ranges } }: Offer): string {
-  const top = formatScheme(liftId, { reps: ranges.reps.top, rounds: ranges.rounds.top });
+  const top = formatScheme(liftId, { ranges, reps: ranges.reps.top, rounds: ranges.rounds.top });
   return `You did ${top} at effort ${EFFORT_TO_QUALIFY} or less, twice in a row.`;
 }
 

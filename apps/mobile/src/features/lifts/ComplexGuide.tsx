@@ -1,4 +1,4 @@
-import { COMPLEXES, exerciseOf, type ComplexId } from '@rung/domain';
+import { COMPLEXES, exerciseOf, formatAmount, repShareOf, type ComplexId } from '@rung/domain';
 import { Card, List, Row, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
@@ -11,7 +11,7 @@ type ComplexGuideProps = { complexId: ComplexId };
 export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
   const nameOf = useLiftName();
   const navigation = useStackNavigation();
-  const { movements, sides, roundS } = COMPLEXES[complexId];
+  const { movements, repsOfMovements, sides, roundS } = COMPLEXES[complexId];
   return (
     <>
       <Card isHero>
@@ -27,6 +27,7 @@ export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
             key={liftId}
             leading={<LiftThumbnail liftId={liftId} />}
             title={nameOf(liftId)}
+            value={repsOfMovements && formatAmount(liftId, repShareOf(complexId, liftId))}
             detail={exerciseOf(liftId).cues[0]}
             onPress={() => navigation.push('LiftGuide', { liftId })}
           />

@@ -58,7 +58,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
         <Text variant="small" tone="quiet">
           {last
             ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
-            : t('session.firstTime')}
+            : t(records[liftId] ? 'formats.test.onlyTested' : 'session.firstTime')}
         </Text>
       )}
       <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">

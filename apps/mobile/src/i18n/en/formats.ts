@@ -125,6 +125,7 @@ export const formats = {
   },
   test: {
     name: 'Test',
+    onlyTested: 'You have done this lift only in tests',
     question: 'How many did you do?',
     total: '{{reps}} in all',
   },
