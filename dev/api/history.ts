@@ -83,10 +83,9 @@ function saveSessions(
 }
 
 function readPage(user: StoredUser, { after, openSessionId }: ChangesQuery): ChangesPage {
-  const sizes = [...user.sessions.values()]
+  const sizes = [...user.sessions.values(), ...user.choices.values()]
     .filter(({ revision }) => revision > after && revision <= after + REVISIONS_PER_PAGE)
-    .map(({ revision, row }) => ({ revision, size: sizeOf(row) }))
-    .sort((a, b) => a.revision - b.revision);
+    .map(({ revision, row }) => ({ revision, size: sizeOf(row) }));
   const cursor = nextCursor(after, user.revision, sizes);
   const pageOf = <Row>(table: HistoryTable<Row>): Row[] =>
     [...table.values()]

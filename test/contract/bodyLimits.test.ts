@@ -17,7 +17,7 @@ describeContract('the size of a body', api => {
     ['/purchases', 65_536, '64 KB'],
     ['/ai/chat', 65_536, '64 KB'],
     ['/sets', 524_288, '512 KB'],
-    ['/sessions', 4_194_304, '4 MB'],
+    ['/sessions', 1_048_576, '1 MB'],
   ]) {
     it(`is read up to ${size} on ${path}`, async () => {
       expect((await user.post(path, bodyOf(bytes))).status).toBe(400);

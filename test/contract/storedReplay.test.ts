@@ -170,6 +170,19 @@ describe('the stored replay', () => {
     expect(await storedReports(user)).toEqual(replay(INITIAL_COACH_STATE, entries).reports);
   });
 
+  it('gives the phone’s reports for a month that is too large to replay at once', async () => {
+    const profile = aChoice('change_profile', { changes: aProfile(), at: 1 });
+    const sessions = ['2026-10-08', '2026-10-02', '2026-10-06', '2026-10-04'].map(date =>
+      topSessionAt(date, { reps: Array(600).fill(8) }),
+    );
+
+    const user = await subscriberWith(...sessions);
+
+    expect(await storedReports(user)).toEqual(
+      replay(INITIAL_COACH_STATE, [profile, ...sessions]).reports,
+    );
+  });
+
   it('gives the phone’s reports for sessions on either side of a month’s first instant', async () => {
     const sessions = [
       topSessionAt('2026-10-31T23:59:59.999Z'),

@@ -1,4 +1,4 @@
-import { blankDay, chunksOf, datesFrom, editFields, EXERCISE_IDS } from '@rung/domain';
+import { blankDay, chunksOf, datesFrom, editFields, EXERCISE_IDS, PROGRAMS } from '@rung/domain';
 import { aCardioLog, aChoice, anId, aSessionOf, aTarget, MONDAY } from '@test/support/builders';
 import { clientOf, describeContract, PASSWORD } from '@test/support/http';
 import { expect } from 'expect';
@@ -26,10 +26,10 @@ describeContract('sync', api => {
     };
   }
 
-  it('lists the 92 programs', async () => {
+  it('lists every program', async () => {
     const { programs } = (await (await api.signUp()).get('/programs')).body;
 
-    expect(programs).toHaveLength(92);
+    expect(programs).toHaveLength(PROGRAMS.length);
   });
 
   it('gives a session back exactly as it was sent', async () => {
@@ -86,9 +86,31 @@ describeContract('sync', api => {
 
   it('ends a page once its sessions pass half a megabyte', async () => {
     const user = await api.signUp();
-    await user.upload(...Array.from({ length: 6 }, aSessionOfMostSets));
+    await user.upload(...Array.from({ length: 4 }, aSessionOfMostSets));
 
-    expect(await user.changes()).toMatchObject({ cursor: 3, latest: 6, sessions: [{}, {}, {}] });
+    expect(await user.changes()).toMatchObject({ cursor: 3, latest: 4, sessions: [{}, {}, {}] });
+  });
+
+  it('counts choices towards the size of a page', async () => {
+    const user = await api.signUp();
+    const aLongNote = () => aChoice('note_lift', { liftId: 'press', note: '"'.repeat(1000) });
+    await user.upload(aSessionOfMostSets(), aSessionOfMostSets());
+    await user.post('/choices', { choices: Array.from({ length: 50 }, aLongNote) });
+
+    const { cursor, latest } = await user.changes();
+
+    expect(cursor).toBeLessThan(latest);
+  });
+
+  it('refuses a session of more than half a megabyte', async () => {
+    const session = aSessionOfMostSets();
+    const video = { id: anId(), formScores: Array(80).fill(100) };
+    const filmed = { ...session, sets: session.sets.map(set => ({ ...set, video })) };
+
+    expect(await (await api.signUp()).upload(filmed)).toEqual({
+      status: 422,
+      body: { message: 'This session holds as many logs as one can.' },
+    });
   });
 
   it('saves the good sessions of a batch that has a bad one', async () => {
@@ -101,7 +123,7 @@ describeContract('sync', api => {
   });
 
   it('saves a batch that removes as many logs as one can', async () => {
-    const sessions = Array.from({ length: 50 }, () => ({
+    const sessions = Array.from({ length: 25 }, () => ({
       ...aFullSession(),
       removedLogIds: Array.from({ length: 1000 }, anId),
     }));

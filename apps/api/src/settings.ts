@@ -11,7 +11,7 @@ const PAIRS = [
   ['OPERATOR_NAME', 'OPERATOR_EMAIL'],
 ] as const;
 
-const environment = z
+export const environment = z
   .object({
     DATABASE_URL: z
       .string('is not set')

@@ -11,7 +11,7 @@ export const BODY_LIMITS = {
   /** A question to the coach carries the targets of the open session. */
   coachRequest: 64 * KB,
   batch: 512 * KB,
-  batchOfSessions: 4 * MB,
+  batchOfSessions: MB,
 };
 
 export function bodyLimitOf(route: Route): number {

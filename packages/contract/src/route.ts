@@ -53,7 +53,9 @@ export function parseInput<Parsed>(
     throw new ApiError(400, 'The body must be a JSON object.');
   }
 
-  const { success, data, error } = route.input.safeParse(Object.assign({}, sent, pathParameters));
+  // Copying a large body is slow, and no route that takes one has parameters.
+  const input = route.path.includes(':') ? Object.assign({}, sent, pathParameters) : sent;
+  const { success, data, error } = route.input.safeParse(input);
   if (success) return data;
   throw new ApiError(400, describeIssue(error), { field: error.issues[0]?.path[0]?.toString() });
 }

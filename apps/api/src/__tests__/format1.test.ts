@@ -83,14 +83,14 @@ describe('a database as the first release left it', () => {
     });
   });
 
-  it('prescribes each lift with the same bell', async () => {
-    const targets = (await lifter.post('/ai/adapt', { today: '2027-01-01' })).body.before;
+  it('keeps each lift on the same bell', async () => {
+    await lifter.post('/ai/adapt');
 
-    expect(Object.fromEntries(targets.map(({ liftId, loadKg }) => [liftId, loadKg]))).toMatchObject(
-      {
-        'goblet-squat': 16,
-        doorstep: 12,
-      },
+    const [{ bells }] = await api.query(
+      'select json_object_agg(lift_id, load_kg) as bells from load_progress where user_id = $1',
+      [lifter.id],
     );
+
+    expect(bells).toMatchObject({ 'goblet-squat': 16, doorstep: 12 });
   });
 });

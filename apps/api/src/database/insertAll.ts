@@ -2,8 +2,8 @@ import { chunksOf } from '@rung/domain';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from './connect.ts';
 
-/** PostgreSQL takes at most 65,535 values in one statement. */
-const ROWS_PER_INSERT = 1000;
+/** Drizzle holds the process while it builds a statement, for about 10 ms at this size. */
+const ROWS_PER_INSERT = 50;
 
 /** Inserts any number of rows, even none. */
 export async function insertAll<Table extends PgTable>(

@@ -1,6 +1,9 @@
 import { bodyLimitOf, hasBody, parseInput, parseInputOfFreeUser, type Route } from '@rung/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { createConcurrencyLimiter } from '../rateLimits/concurrencyLimiter.ts';
+import {
+  createConcurrencyLimiter,
+  type ConcurrencyLimiter,
+} from '../rateLimits/concurrencyLimiter.ts';
 import type { RateLimiter } from '../rateLimits/rateLimiter.ts';
 import { networkOf } from './network.ts';
 
@@ -24,6 +27,8 @@ export type Router = {
   /** Counts each request against its network before its body is read, so a bad one counts too. */
   publicLimitedBy: (limiter: RateLimiter) => Serve<[FastifyRequest]>;
   signedIn: Serve<[Caller, FastifyRequest]>;
+  /** For slow or heavy requests, which then wait apart from their user's others. */
+  signedInLimitedBy: (limiter: ConcurrencyLimiter) => Serve<[Caller, FastifyRequest]>;
 };
 
 function sentTo(route: Route, { body, query }: FastifyRequest): unknown {
@@ -33,8 +38,6 @@ function sentTo(route: Route, { body, query }: FastifyRequest): unknown {
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
   const requests = createConcurrencyLimiter(REQUESTS_AT_ONCE);
-  // An upload can hang for minutes on a bad connection, and must not hold up its user's sync.
-  const uploads = createConcurrencyLimiter(REQUESTS_AT_ONCE);
 
   function servePublic(limiter?: RateLimiter): Serve<[FastifyRequest]> {
     return (route, handle) => {
@@ -53,12 +56,8 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     };
   }
 
-  return {
-    app,
-    public: servePublic(),
-    publicLimitedBy: servePublic,
-    signedIn(route, handle) {
-      const inTurn = route.takesFile ? uploads : requests;
+  function serveSignedIn(inTurn: ConcurrencyLimiter): Serve<[Caller, FastifyRequest]> {
+    return (route, handle) => {
       app.route({
         method: route.method,
         url: route.path,
@@ -75,6 +74,14 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           );
         },
       });
-    },
+    };
+  }
+
+  return {
+    app,
+    public: servePublic(),
+    publicLimitedBy: servePublic,
+    signedIn: serveSignedIn(requests),
+    signedInLimitedBy: serveSignedIn,
   };
 }

@@ -2,7 +2,7 @@ import type { ChangesQuery } from '../sync.ts';
 
 /** A page covers at most this many revisions, so it holds at most this many rows. */
 export const REVISIONS_PER_PAGE = 400;
-/** A page ends with the session that takes it past this size. Every other row is small. */
+/** A page ends with the session or choice that takes it past this size. Every other row is small. */
 const PAGE_SIZE = 500_000;
 
 /** In characters of JSON. */
@@ -10,15 +10,15 @@ export function sizeOf(record: unknown): number {
   return JSON.stringify(record).length;
 }
 
-/** Where a page ends. `sessions` are those written since `after`, oldest first. */
+/** Where a page ends. `rows` are the sessions and choices that were written since `after`. */
 export function nextCursor(
   after: number,
   latest: number,
-  sessions: { revision: number; size: number }[],
+  rows: { revision: number; size: number }[],
 ): number {
   const farthest = Math.min(after + REVISIONS_PER_PAGE, latest);
   let total = 0;
-  for (const { revision, size } of sessions) {
+  for (const { revision, size } of [...rows].sort((a, b) => a.revision - b.revision)) {
     total += size;
     if (total >= PAGE_SIZE) return Math.min(revision, farthest);
   }

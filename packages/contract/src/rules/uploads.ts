@@ -16,6 +16,10 @@ import { dequal } from 'dequal/lite';
 import type { ItemErrors, SaveItems } from '../batch.ts';
 import { ITEM_ERRORS } from '../errors.ts';
 import { idsInUpload, type SessionEdit, type SessionUpload, type SetUpload } from '../sync.ts';
+import { sizeOf } from './downloads.ts';
+
+/** In characters of JSON. The most sets that a session can have take half of this. */
+export const LARGEST_SESSION = 500_000;
 
 /** How a batch of uploads arrived. */
 export type Arrival = { hasEditTimes: boolean; at: Instant };
@@ -45,11 +49,13 @@ function usesTakenId({ userId, owners }: StoredSessions, upload: SessionUpload):
   });
 }
 
-function faultIn({ startedAt, endedAt, sets, cardio, removedLogIds = [] }: Session): string | null {
+function faultIn(session: Session): string | null {
+  const { startedAt, endedAt, sets, cardio, removedLogIds = [] } = session;
   if (endedAt !== null && endedAt < startedAt) return 'A session cannot end before it starts.';
   const isFull =
     Math.max(sets.length, removedLogIds.length) > LIMITS.setsInSession.max ||
-    cardio.length > LIMITS.cardioInSession.max;
+    cardio.length > LIMITS.cardioInSession.max ||
+    sizeOf(session) > LARGEST_SESSION;
   return isFull ? ITEM_ERRORS.sessionFull : null;
 }
 

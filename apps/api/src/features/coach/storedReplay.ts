@@ -14,6 +14,7 @@ import { inMonth } from '../history/months.ts';
 import { coachMonths, coachStates, loadProgress, sessionReports } from './tables.ts';
 
 export type CoachStateRow = typeof coachStates.$inferSelect;
+export type ReportRow = typeof sessionReports.$inferInsert;
 type MonthRow = typeof coachMonths.$inferSelect;
 
 /** Leaves out a state that other rules gave. */
@@ -61,7 +62,7 @@ export async function findMonth(
 export async function saveMonth(
   transaction: Transaction,
   row: MonthRow,
-  reports: (typeof sessionReports.$inferInsert)[],
+  reports: ReportRow[],
 ): Promise<void> {
   await transaction
     .insert(coachMonths)
@@ -75,7 +76,7 @@ export function toReportRows(
   userId: string,
   sessions: Session[],
   { coach, reports }: Replay,
-): (typeof sessionReports.$inferInsert)[] {
+): ReportRow[] {
   const reportsById = new Map(reports.map(report => [report.sessionId, report]));
   return sessions.flatMap(session => {
     const report = reportsById.get(session.id);

@@ -1,5 +1,6 @@
 import {
   applyCheckpoint,
+  extendMonth,
   INITIAL_COACH_STATE,
   isCheckpointCurrent,
   isSession,
@@ -10,8 +11,9 @@ import {
 } from '@rung/domain';
 import type { Database, Transaction } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
+import { createConcurrencyLimiter } from '../../rateLimits/concurrencyLimiter.ts';
 import { getUser, lockUser } from '../accounts/users.ts';
-import { readEntries, readMonths, type MonthRevision } from '../history/months.ts';
+import { readEntriesInParts, readMonths, type MonthRevision } from '../history/months.ts';
 import {
   findCoachState,
   findMonth,
@@ -19,6 +21,7 @@ import {
   saveMonth,
   toReportRows,
   type CoachStateRow,
+  type ReportRow,
 } from './storedReplay.ts';
 import type { MonthStart } from './tables.ts';
 
@@ -57,10 +60,15 @@ async function updateMonth(
     return applyCheckpoint(coach, stored.checkpoint);
   }
 
-  const entries = await readEntries(db, userId, month);
-  const { checkpoint, reports } = replayMonth(coach, entries);
-  const after = applyCheckpoint(coach, checkpoint);
-  const reportRows = toReportRows(userId, entries.filter(isSession), { coach: after, reports });
+  let { checkpoint } = replayMonth(coach, []);
+  let after = coach;
+  const reportRows: ReportRow[] = [];
+  for await (const entries of readEntriesInParts(db, userId, month)) {
+    const { checkpoint: extended, reports } = extendMonth(checkpoint, after, entries);
+    checkpoint = extended;
+    after = applyCheckpoint(coach, checkpoint);
+    reportRows.push(...toReportRows(userId, entries.filter(isSession), { coach: after, reports }));
+  }
   const isSaved = await saveIfUnchanged(db, snapshot, transaction =>
     saveMonth(transaction, { userId, month, revision, checkpoint }, reportRows),
   );
@@ -75,11 +83,8 @@ function whereToStart(stored: CoachStateRow | undefined, months: MonthRevision[]
   return hasEarlierMonthChanged ? START_OF_HISTORY : stored.latestMonthStart;
 }
 
-/**
- * Brings the stored replay up to date, a month at a time. When it already is, this only reads.
- * If a sync overtakes it, it starts again, and keeps the months that still hold.
- */
-export async function updateReplay(db: Database, userId: string): Promise<CoachState> {
+/** If a sync overtakes it, it starts again, and keeps the months that still hold. */
+async function replayChanges(db: Database, userId: string): Promise<CoachState> {
   const stored = await findCoachState(db, userId);
   const { revision } = await getUser(db, userId);
   if (stored?.revision === revision) return stored.state;
@@ -92,7 +97,7 @@ export async function updateReplay(db: Database, userId: string): Promise<CoachS
   for (const current of months.filter(({ month }) => month >= start.month)) {
     latestMonthStart = { month: current.month, coach };
     const after = await updateMonth(db, snapshot, current, coach);
-    if (!after) return updateReplay(db, userId);
+    if (!after) return replayChanges(db, userId);
     coach = after;
   }
 
@@ -100,5 +105,13 @@ export async function updateReplay(db: Database, userId: string): Promise<CoachS
   const isSaved = await saveIfUnchanged(db, snapshot, transaction =>
     saveCoachState(transaction, row),
   );
-  return isSaved ? coach : updateReplay(db, userId);
+  return isSaved ? coach : replayChanges(db, userId);
+}
+
+/** Of several requests that arrive together, the first replays and the others find it done. */
+const inTurn = createConcurrencyLimiter(1);
+
+/** Brings the stored replay up to date, a month at a time. When it already is, this only reads. */
+export function updateReplay(db: Database, userId: string): Promise<CoachState> {
+  return inTurn(userId, () => replayChanges(db, userId));
 }

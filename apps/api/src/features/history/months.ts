@@ -2,9 +2,14 @@ import type { Entry, Month } from '@rung/domain';
 import { and, eq, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../database/connect.ts';
-import { readChoices } from './readChoices.ts';
+import { isAmong } from '../../database/isAmong.ts';
+import { CHOICE_SIZE, readChoices } from './readChoices.ts';
 import { readCompletedSessions } from './readSessions.ts';
 import { choices, deletedSessions, enrollments, sessions } from './tables.ts';
+
+/** In characters of JSON: about a thousand sets, which few months come to. */
+const PART_SIZE = 250_000;
+const ENROLLMENT_SIZE = sql<number>`150`;
 
 /** A month of a user's history, and the revision at which it last changed. */
 export type MonthRevision = { month: Month; revision: number };
@@ -48,10 +53,51 @@ export function inMonth(
   return and(eq(table.userId, userId), gte(table.at, start.getTime()), lt(table.at, end));
 }
 
-/** The month's completed sessions and its choices. */
-export async function readEntries(db: Queryable, userId: string, month: Month): Promise<Entry[]> {
-  return [
-    ...(await readCompletedSessions(db, inMonth(sessions, userId, month))),
-    ...(await readChoices(db, table => inMonth(table, userId, month))),
-  ];
+/** The ids of the month's entries in the order of the history. A part ends once it is full. */
+async function splitIntoParts(db: Queryable, userId: string, month: Month): Promise<string[][]> {
+  const entries = await unionAll(
+    db
+      .select({ id: sessions.id, at: sessions.at, size: sessions.size })
+      .from(sessions)
+      .where(inMonth(sessions, userId, month)),
+    db
+      .select({ id: enrollments.id, at: enrollments.at, size: ENROLLMENT_SIZE })
+      .from(enrollments)
+      .where(inMonth(enrollments, userId, month)),
+    db
+      .select({ id: choices.id, at: choices.at, size: CHOICE_SIZE })
+      .from(choices)
+      .where(inMonth(choices, userId, month)),
+  ).orderBy(sql`at, id`);
+
+  const parts: string[][] = [];
+  let room = 0;
+  for (const { id, size } of entries) {
+    if (room <= 0) {
+      parts.push([]);
+      room = PART_SIZE;
+    }
+    parts.at(-1)?.push(id);
+    room -= size;
+  }
+  return parts;
+}
+
+/**
+ * The month's completed sessions and its choices, oldest part first. A month can hold any amount,
+ * and other requests are served between its parts.
+ */
+export async function* readEntriesInParts(
+  db: Queryable,
+  userId: string,
+  month: Month,
+): AsyncGenerator<Entry[]> {
+  for (const ids of await splitIntoParts(db, userId, month)) {
+    const inPart = (table: { userId: PgColumn; id: PgColumn }): SQL | undefined =>
+      and(eq(table.userId, userId), isAmong(table.id, ids));
+    yield [
+      ...(await readCompletedSessions(db, inPart(sessions))),
+      ...(await readChoices(db, inPart)),
+    ];
+  }
 }

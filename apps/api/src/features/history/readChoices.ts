@@ -1,7 +1,10 @@
 import type { Choice } from '@rung/domain';
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { choices, enrollments } from './tables.ts';
+
+/** In characters of JSON, with its id and time. One that saves a routine can be large. */
+export const CHOICE_SIZE = sql<number>`60 + length(${choices.details}::text)`;
 
 /** Choices lie in two tables, and `where` picks from both. */
 export async function readChoices(

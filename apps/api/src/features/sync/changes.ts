@@ -6,14 +6,15 @@ import {
   type ChangesQuery,
 } from '@rung/contract';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type { Database, Queryable } from '../../database/connect.ts';
 import type { Caller } from '../../http/router.ts';
 import { getUser, type UserRow } from '../accounts/users.ts';
 import { readDays } from '../history/days.ts';
-import { readChoices } from '../history/readChoices.ts';
+import { CHOICE_SIZE, readChoices } from '../history/readChoices.ts';
 import { readDeletedSessionIds, readSessions } from '../history/readSessions.ts';
 import { findLastWriteId, hasWrite, inRevisionRange } from '../history/revisions.ts';
-import { deletedSessions, readinessDays, sessions } from '../history/tables.ts';
+import { choices, deletedSessions, readinessDays, sessions } from '../history/tables.ts';
 import { recordRestore } from './restores.ts';
 
 /** Needs no transaction: a row written meanwhile takes a later revision, and comes in a later page. */
@@ -29,11 +30,16 @@ async function readPage(
   }
 
   const widest = { userId, after, upTo: after + REVISIONS_PER_PAGE };
-  const sizes = await db
-    .select({ revision: sessions.revision, size: sessions.size })
-    .from(sessions)
-    .where(inRevisionRange(sessions, widest))
-    .orderBy(sessions.revision);
+  const sizes = await unionAll(
+    db
+      .select({ revision: sessions.revision, size: sessions.size })
+      .from(sessions)
+      .where(inRevisionRange(sessions, widest)),
+    db
+      .select({ revision: choices.revision, size: CHOICE_SIZE })
+      .from(choices)
+      .where(inRevisionRange(choices, widest)),
+  );
   const range = { ...widest, upTo: nextCursor(after, latest, sizes) };
   const isWanted = or(
     isNotNull(sessions.endedAt),

@@ -9,6 +9,7 @@ import type { Database } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { createConcurrencyLimiter } from '../../rateLimits/concurrencyLimiter.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { lockUser } from '../accounts/users.ts';
 import { deletedSessions } from '../history/tables.ts';
@@ -62,12 +63,14 @@ export function serveVideos(router: Router, dependencies: Dependencies): void {
   const { db, settings } = dependencies;
   const enqueue = startQueue(router.app, dependencies);
   const uploads = createRateLimiter(db, 'video', { attempts: 100, minutes: 60 });
+  // An upload can hang for minutes on a bad connection, and must not hold up its user's other requests.
+  const serveUpload = router.signedInLimitedBy(createConcurrencyLimiter(4));
   // Leaves the body unread, for the route to stream to the disk.
   router.app.addContentTypeParser(/^(video\/|application\/octet-stream)/, (_request, _body, done) =>
     done(null),
   );
 
-  router.signedIn(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
+  serveUpload(routes.uploadVideo, async (set, { userId }, { raw, body }) => {
     if (body !== undefined) {
       throw new ApiError(415, 'Send the clip itself as the body, with a video content type.');
     }

@@ -34,23 +34,29 @@ describe('work that takes turns', () => {
   });
 });
 
-describe('thirty uploads of one user that are stuck', () => {
+describe('thirty requests of one user that are stuck', () => {
   const api = useApi();
 
-  it('leave connections for another user', async () => {
-    const [ada, bo] = [await api.signUp(), await api.signUp()];
-    const lock = await holdLock(
-      api.env.DATABASE_URL,
-      'select from users where id = $1 for update',
-      [ada.id],
-    );
-    const uploads = Array.from({ length: 30 }, () => ada.upload(aSession()));
-    await lock.untilWaiting(4);
+  for (const [kind, send, underWay] of [
+    ['uploads', user => user.upload(aSession()), 1],
+    ['first reads', user => user.post('/ai/read', { kind: 'weekly' }), 1],
+    ['new groups', user => user.post('/groups', { name: 'Crew', displayName: 'Ada' }), 4],
+  ]) {
+    it(`leave connections for another user when they are ${kind}`, async () => {
+      const [ada, bo] = [await api.subscriber(), await api.signUp()];
+      const lock = await holdLock(
+        api.env.DATABASE_URL,
+        'select from users where id = $1 for update',
+        [ada.id],
+      );
+      const requests = Array.from({ length: 30 }, () => send(ada));
+      await lock.untilWaiting(underWay);
 
-    const { status } = await bo.get('/me');
-    await lock.release();
-    await Promise.all(uploads);
+      const { status } = await bo.get('/me');
+      await lock.release();
+      await Promise.all(requests);
 
-    expect(status).toBe(200);
-  });
+      expect(status).toBe(200);
+    });
+  }
 });
