@@ -44,11 +44,12 @@ export const coachHandlers: Handler[] = [
     return { ...content, freeReadsLeft: user.freeReadsLeft };
   }),
 
-  handle(routes.adapt, ({ today = utcDateOf(Date.now()), ...adaptation }, { user }) => {
+  handle(routes.adapt, ({ today = utcDateOf(Date.now()), routineId, ...adaptation }, { user }) => {
     const { before, after, explanation } = adaptNextSession(
       trainingOf(user).coach,
       adaptation,
       today,
+      routineId,
     );
     return { before, after, text: explanation.content.text };
   }),

@@ -2,7 +2,7 @@ import {
   bellKgOf,
   BODY_AREAS,
   estimatedSeconds,
-  EXERCISES,
+  exerciseOf,
   hasTrims,
   isSubstitute,
   isTooHeavyToStart,
@@ -15,7 +15,7 @@ import {
   usesBell,
 } from '@rung/domain';
 import fc from 'fast-check';
-import { walksThrough } from './lifters';
+import { walksThrough, walksThroughRoutines } from './lifters';
 
 const adaptations = fc.record({
   painAreas: fc.subarray([...BODY_AREAS], { maxLength: 2 }),
@@ -25,7 +25,8 @@ const adaptations = fc.record({
 });
 
 const everyThirdProgram = PROGRAMS.filter((_, index) => index % 3 === 0);
-const steps = walksThrough(everyThirdProgram, 1).flatMap(walk => walk.steps);
+const walks = [...walksThrough(everyThirdProgram, 1), ...walksThroughRoutines(5)];
+const steps = walks.flatMap(walk => walk.steps);
 
 /** Every session of these lifters, as it would have been with a seeded adaptation. */
 const days = fc
@@ -52,7 +53,7 @@ it('the seeded days include loaded substitutes, so that the promises have someth
 
 describe('an adapted session', () => {
   it('has no lift or ramp-up set that loads a sore area', () => {
-    const areasOf = ({ liftId }) => movementsOf(liftId).flatMap(id => EXERCISES[id].areas);
+    const areasOf = ({ liftId }) => movementsOf(liftId).flatMap(id => exerciseOf(id).areas);
 
     expect(
       firstDayWhere(({ targets, warmUp, accepted }) =>

@@ -1,12 +1,14 @@
 import { READ_KINDS } from '@rung/contract';
 import { addDays, PROGRAMS } from '@rung/domain';
 import { trainingFrom, writeRead } from '@rung/writer';
-import { walksThrough } from './lifters';
+import { walksThrough, walksThroughRoutines } from './lifters';
 
 const everyFifth = items => items.filter((_, index) => index % 5 === 0);
 
+const walks = [...walksThrough(everyFifth(PROGRAMS), 1), ...walksThroughRoutines(5)];
+
 /** Every kind of text, as these lifters would have had it two days after a session. */
-const days = walksThrough(everyFifth(PROGRAMS), 1).flatMap(({ steps, simulation }) =>
+const days = walks.flatMap(({ steps, simulation }) =>
   everyFifth(steps).map(({ session, report, after }) => {
     const recent = simulation.reports.slice(0, simulation.reports.indexOf(report) + 1);
     const training = { ...trainingFrom([], [], addDays(session.date, 2)), coach: after, recent };

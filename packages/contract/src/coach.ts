@@ -57,7 +57,11 @@ export const coachRoutes = {
     method: 'POST',
     path: '/ai/adapt',
     access: 'paid',
-    input: adaptation.extend({ today }),
+    input: adaptation.extend({
+      today,
+      /** The routine that the user has open, which is then rebuilt in place of the next session. */
+      routineId: id.optional(),
+    }),
     reply: z.object({ before: z.array(target), after: z.array(target), text: z.string() }),
   },
 } as const satisfies Record<string, Route>;

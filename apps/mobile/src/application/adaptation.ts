@@ -1,5 +1,6 @@
 import { routes } from '@rung/contract';
 import {
+  dayOfSession,
   dayToAdapt,
   isSubstitute,
   loadsAnyOf,
@@ -30,7 +31,11 @@ export async function rebuildSession(
 ): Promise<Rebuilt> {
   const state = context.training.getState();
   const situation = situationOf({ ...state, accepted: withItsDay(state, adaptation) });
-  const asked = { ...planToday(state.coach, situation).adaptation, today: state.today };
+  const asked = {
+    ...planToday(state.coach, situation).adaptation,
+    today: state.today,
+    routineId: situation.routine?.id,
+  };
   return { adaptation, ...(await askCoach(context, () => callApi(context, routes.adapt, asked))) };
 }
 
@@ -39,8 +44,9 @@ function adaptOpenSession(context: UserContext): void {
   if (!state.open || state.open.progress.isBackdated) return;
   const plan = planToday(state.coach, { ...situationOf(state), openTargets: null });
 
-  // A session of substitutes alone is no program day, and an open one cannot change which it is.
-  if (!state.open.session.plan || plan.targets.every(isSubstitute)) discardIfUntouched(context);
+  // A session of substitutes alone follows no day, and an open session cannot change its day.
+  const followsADay = dayOfSession(state.coach, state.open.session) !== null;
+  if (!followsADay || plan.targets.every(isSubstitute)) discardIfUntouched(context);
   represcribeOpenSession(context, plan.adaptation);
 
   // A lift that has been begun keeps its target, so that its sets are judged.

@@ -85,7 +85,9 @@ export function describeRise(rise: Rise, unit: Unit): string {
   if (from === to && before.restS !== after.restS) {
     return `from ${before.restS} s to ${after.restS} s of rest, at ${to}`;
   }
+  if (before.variation !== after.variation) return `from ${from} to ${to}`;
 
-  const isSameLoad = before.loadKg === after.loadKg && before.variation === after.variation;
-  return `from ${isSameLoad ? formatWork(rise.before) : from} to ${to}`;
+  // What stayed the same is said once, at the end.
+  const loadKg = before.loadKg === after.loadKg ? 0 : before.loadKg;
+  return `from ${withLoad(liftId, formatWork(rise.before), { loadKg }, unit)} to ${to}`;
 }

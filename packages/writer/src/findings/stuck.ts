@@ -5,6 +5,7 @@ import {
   evidenceFor,
   explainLift,
   fullPositionOf,
+  openOffers,
   SESSIONS_TO_STALL,
   upcomingTargets,
   type LocalDate,
@@ -24,6 +25,9 @@ import { DAYS_TO_COMPARE } from './rises.ts';
 /** A lift's latest session, with the run of sessions at one target that it ends. A back-off has none. */
 export type StuckLift = JudgedSession & { run: JudgedSession[] };
 
+/** Each kind of text sees its own number of sessions, so they would count a longer run differently. */
+const LONGEST_RUN = 6;
+
 export function hasBackedOff({ outcome }: JudgedSession): boolean {
   return outcome.decision === 'back_off';
 }
@@ -41,7 +45,17 @@ export function runAtTarget(reports: Report[], latest: JudgedSession): JudgedSes
       compareDoses(prescribed, target) !== 0 ||
       compareDoses(next, target) !== 0,
   );
-  return full.slice(lastChange + 1);
+  return full.slice(lastChange + 1).slice(-LONGEST_RUN);
+}
+
+export function describeRun({ length }: JudgedSession[]): string {
+  return length < LONGEST_RUN ? `${length} full sessions` : `${LONGEST_RUN} or more full sessions`;
+}
+
+/** It does all that is asked, and its ladder has no step left. */
+export function isToppedOut({ run }: StuckLift): boolean {
+  const last = run.at(-1);
+  return last !== undefined && directionOf(last.outcome) === 'at_top';
 }
 
 function isStillStuck(lift: StuckLift, upcoming: Target[], today: LocalDate): boolean {
@@ -60,10 +74,16 @@ function isStillStuck(lift: StuckLift, upcoming: Target[], today: LocalDate): bo
 /** The lifts of these sessions that have stalled or just backed off, and are still being trained. */
 export function stuckLiftsIn(reports: Report[], { coach, recent, today }: Training): StuckLift[] {
   const upcoming = upcomingTargets(coach);
-  return latestOfEachLift(reports)
+  const stuck = latestOfEachLift(reports)
     .map(latest => ({ ...latest, run: runAtTarget(recent, latest) }))
-    .filter(lift => isStillStuck(lift, upcoming, today))
-    .sort((a, b) => b.run.length - a.run.length);
+    .filter(lift => isStillStuck(lift, upcoming, today));
+
+  // A lift at the top with no offer is not stuck: it has gone as far as it goes.
+  const offeredIds = openOffers(coach).map(({ liftId }) => liftId);
+  return [
+    ...stuck.filter(lift => !isToppedOut(lift)),
+    ...stuck.filter(lift => isToppedOut(lift) && offeredIds.includes(lift.liftId)),
+  ];
 }
 
 export function describeStuckLift(
@@ -75,9 +95,8 @@ export function describeStuckLift(
     return `Backed off on ${formatLongDate(report.date, today)}. ${explainLift(lift, report, profile)}`;
   }
 
-  const stall = `${formatDose(liftId, outcome.prescribed, profile.unit)} for ${run.length} full sessions`;
+  const dose = formatDose(liftId, outcome.prescribed, profile.unit);
+  if (isToppedOut(lift)) return `At the top of its ladder, ${dose}, and ready for more.`;
   const last = run.at(-1) ?? lift;
-  return directionOf(last.outcome) === 'at_top'
-    ? `${stall}, at the top of its ladder.`
-    : `${stall}. The latest: ${evidenceFor(last, last.report)}.`;
+  return `${dose} for ${describeRun(run)}. The latest: ${evidenceFor(last, last.report)}.`;
 }

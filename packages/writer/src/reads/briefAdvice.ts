@@ -1,10 +1,11 @@
 import {
+  EFFORT_TO_QUALIFY,
   evidenceFor,
   explainNextBell,
-  formatEffort,
   formatLoad,
   heavierLoad,
   isAtTop,
+  maxBy,
   nameInSentence,
   type Report,
   type Target,
@@ -71,7 +72,7 @@ export function oneThingForToday(training: Training, plan: Today, opener: Target
   }
   if (plan.afterBreak || plan.adaptation.isTired) {
     return {
-      title: `stop each set by effort ${formatEffort(opener.effort)}`,
+      title: `keep every set at effort ${EFFORT_TO_QUALIFY} or less`,
       text: 'Today is for moving well, and the harder work can wait.',
     };
   }
@@ -88,10 +89,13 @@ export function oneThingForToday(training: Training, plan: Today, opener: Target
   const found = MOST_PRESSING_FIRST.flatMap(advise =>
     targets.map(target => advise(training, target)),
   );
+  const lastEffortOf = ({ liftId }: Target): number =>
+    coach.records[liftId]?.recent.at(-1)?.effort ?? 0;
+  const hardest = maxBy(plan.targets, lastEffortOf) ?? opener;
   return (
     found.find(advice => advice !== null) ?? {
-      title: `keep one cue in mind for ${nameInSentence(coach, opener.liftId)}`,
-      text: cueFor(opener.liftId, today),
+      title: `keep one cue in mind for ${nameInSentence(coach, hardest.liftId)}`,
+      text: cueFor(hardest.liftId, today),
     }
   );
 }

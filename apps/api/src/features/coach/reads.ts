@@ -6,25 +6,17 @@ import {
   type ReadRequest,
 } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
-import { SESSIONS_READ, writeRead, type ReadDraft } from '@rung/writer';
+import { SESSIONS_READ, writeRead } from '@rung/writer';
 import type { Database } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
 import type { Caller } from '../../http/router.ts';
 import { sha256 } from '../../sha256.ts';
 import { getUser } from '../accounts/users.ts';
 import type { Reword } from './model.ts';
+import { rewordRead } from './rewordRead.ts';
 import { findRead, saveRead, stillHolds } from './storedReads.ts';
 import { readTraining } from './training.ts';
 import { updateReplay } from './updateReplay.ts';
-
-/** Of a review, a model words only the summary. The rest is figures and lists. */
-async function rewordRead(reword: Reword, { content, isAboutPain }: ReadDraft): Promise<Read> {
-  const { review } = content;
-  if (!review) return { ...content, ...(await reword({ content, isAboutPain })) };
-
-  const { text } = await reword({ content: { ...content, text: review.summary }, isAboutPain });
-  return { ...content, review: { ...review, summary: text } };
-}
 
 /** Writes a read when there is none, or when its facts have changed since it was written. */
 export async function updateRead(

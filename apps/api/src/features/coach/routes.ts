@@ -20,9 +20,9 @@ export function serveCoach(router: Router, { db, settings }: Dependencies): void
 
   router.signedIn(
     routes.adapt,
-    async ({ today = utcDateOf(Date.now()), ...adaptation }, { userId }) => {
+    async ({ today = utcDateOf(Date.now()), routineId, ...adaptation }, { userId }) => {
       const coach = await updateReplay(db, userId);
-      const { before, after, explanation } = adaptNextSession(coach, adaptation, today);
+      const { before, after, explanation } = adaptNextSession(coach, adaptation, today, routineId);
       return { before, after, text: (await reword(explanation)).text };
     },
   );

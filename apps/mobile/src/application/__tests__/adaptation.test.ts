@@ -1,4 +1,6 @@
 import { NO_ADAPTATION, nextProgramDay } from '@rung/domain';
+import { aChoice } from '@test/support/builders';
+import { aRoutine } from '@test/support/routines';
 import { acceptAdaptation, rebuildSession, undoAdaptation } from '../adaptation';
 import { finishSession } from '../session/finish';
 import { logSets } from '../session/sets';
@@ -62,4 +64,29 @@ it('brings the lifts of an open session back on Undo', async () => {
   undoAdaptation(phone.context());
 
   expect(liftsToDo(phone)[0]).toBe('goblet-squat');
+});
+
+describe('with a routine open that is not next in the queue', () => {
+  async function inRoutine() {
+    const routine = aRoutine('Morning', 'reverse-lunge', 'floor-press');
+    const phone = await aSubscribersPhone([aChoice('save_routine', { routine })]);
+    startPlannedSession(phone.context(), routine);
+    return phone;
+  }
+
+  it('shows that routine rebuilt', async () => {
+    const phone = await inRoutine();
+
+    const { after } = await rebuildSession(phone.context(), sore('knee'));
+
+    expect(after.map(({ liftId }) => liftId)).toEqual(['glute-bridge', 'floor-press']);
+  });
+
+  it('rebuilds the open session', async () => {
+    const phone = await inRoutine();
+
+    acceptAdaptation(phone.context(), sore('knee'));
+
+    expect(liftsToDo(phone)).toEqual(['glute-bridge', 'floor-press']);
+  });
 });

@@ -24,7 +24,8 @@ export const home = {
     },
     nothing_left: {
       title: 'Rest',
-      reason: 'Every lift of your next session loads where it hurts. The session will wait.',
+      reason:
+        'With the changes that you accepted, no lift of your next session is left. It will wait.',
     },
     ease_back: {
       title: 'Ease back in',

@@ -12,8 +12,8 @@ describe('the brief', () => {
   });
 
   it('names the lift that is a step up', () => {
-    expect(briefOf([sessionOn('2027-01-06')])).toContain(
-      'The goblet squat is a step up from last time.',
+    expect(briefOf([sessionOn('2027-01-06', { liftId: 'deadlift' })])).toContain(
+      'The deadlift is a step up from last time.',
     );
   });
 

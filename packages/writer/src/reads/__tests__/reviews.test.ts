@@ -1,5 +1,5 @@
-import { blankDay, datesFrom, NO_ADAPTATION, weekdayOf } from '@rung/domain';
-import { aChoice, aSession, aTarget, setsFor } from '@test/support/builders';
+import { blankDay, datesFrom, NO_ADAPTATION, ownLiftIdOf, weekdayOf } from '@rung/domain';
+import { aChoice, anId, aSession, aTarget, setsFor } from '@test/support/builders';
 import {
   draftOf,
   FRIDAY,
@@ -95,6 +95,14 @@ describe('a change in volume', () => {
     );
   });
 
+  it('is put down to days without a bell', () => {
+    const withoutBell = { liftId: 'bodyweight-squat', loadKg: 0, skipsLadder: true };
+
+    expect(summaryAfter(() => sessionsOn(THIS_WEEK, withoutBell))).toContain(
+      'Three sessions were bodyweight work, which adds no volume.',
+    );
+  });
+
   it('is put down to sessions that were adapted', () => {
     const target = { reps: 4, reducedFrom: { reps: 5, rounds: 2 } };
     const adaptation = { ...NO_ADAPTATION, isTired: true };
@@ -134,6 +142,18 @@ describe('what rose', () => {
     expect(roseIn(sessions)).toEqual([]);
   });
 
+  it('has the user’s own lift under the name that they gave it', () => {
+    const kind = { pattern: 'squat', sides: 1, measure: 'reps', implement: 'bell' };
+    const liftId = ownLiftIdOf(kind, anId());
+    const entries = [
+      aChoice('save_own_lift', { liftId, name: 'Zercher Squat', isArchived: false }),
+      sessionOn('2027-01-04', { liftId }),
+      sessionOn('2027-01-06', { liftId, reps: 6 }),
+    ];
+
+    expect(reviewOf('weekly', entries).rose[0].name).toBe('Zercher Squat');
+  });
+
   it('has lifts that were imported with no effort', () => {
     const importedOn = (date, loadKg) =>
       aSession({ date, sets: setsFor(aTarget({ loadKg }), { effort: 'unrated' }) });
@@ -151,6 +171,12 @@ describe('what is stuck', () => {
     expect(stuckIn(stalledOn(THIS_WEEK))).toEqual([
       '2 × 5 with 12 kg for 3 full sessions. The latest: all 10 reps, but at effort 9.',
     ]);
+  });
+
+  it('stops counting a long stall at six sessions', () => {
+    expect(stuckIn(stalledOn(trainingDaysSince('2026-12-01')))[0]).toContain(
+      'for 6 or more full sessions',
+    );
   });
 
   it('has no lift that has held only twice', () => {

@@ -16,13 +16,13 @@ export function attendanceIn({ from, to, reports }: Span, { coach, today }: Trai
 }
 
 export function describeAttendance(span: Span, training: Training): string {
-  const { lifted, planned } = attendanceIn(span, training);
+  const { lifted, planned, missed } = attendanceIn(span, training);
   const { lastLiftingDate } = training.coach;
   if (!lastLiftingDate) return 'You have not lifted yet.';
   if (lifted === 0) return `You last lifted on ${formatLongDate(lastLiftingDate, training.today)}.`;
 
   const days = `You got in ${plural(lifted, 'day')} of lifting`;
-  return lifted === planned
-    ? `${days}, as your plan asks.`
-    : `${days}, and your plan asks for ${planned}.`;
+  return missed > 0
+    ? `${days}, and your plan asks for ${planned}.`
+    : `${days}, so you are on plan.`;
 }

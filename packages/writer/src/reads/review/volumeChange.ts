@@ -98,7 +98,8 @@ function describeChange(percent: number, beforeName: string): string {
 export function explainVolume(coach: CoachState, reviewed: Reviewed, beforeName: string): Part[] {
   const { reports } = reviewed;
   const before = reviewed.before?.reports ?? [];
-  if (volumeIn(before) === 0 || volumeIn(reports) === 0) return [];
+  if (volumeIn(reports) === 0) return describeSmallerSessions(reports, [], 'session');
+  if (volumeIn(before) === 0) return describeSmallerSessions(before, [], 'earlier session');
 
   const percent = percentChange(volumeIn(before), volumeIn(reports));
   if (Math.abs(percent) < NOTABLE_PERCENT) return [`You lifted about as much as in ${beforeName}.`];

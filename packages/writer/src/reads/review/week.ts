@@ -10,9 +10,9 @@ import {
 } from '@rung/domain';
 import { isInLighterWeek } from '../../findings/circumstances.ts';
 import { isLifting, latestOfEachLift } from '../../findings/liftSessions.ts';
-import { hasBackedOff, type StuckLift } from '../../findings/stuck.ts';
+import { hasBackedOff, isToppedOut, type StuckLift } from '../../findings/stuck.ts';
 import type { Training } from '../../training.ts';
-import { countLifts, formatDose, formatLongDate, type Part } from '../../words.ts';
+import { countLifts, formatDose, formatLongDate, nameLifts, type Part } from '../../words.ts';
 import { adviseOffer, faultOf, offersToTake, type OneThing } from '../advice.ts';
 import type { ReadDraft } from '../draft.ts';
 import { attendanceIn, describeAttendance } from './attendance.ts';
@@ -82,6 +82,16 @@ function afterMissedDays(week: Reviewed, training: Training): OneThing | null {
   };
 }
 
+/** They have no offer but a bell to get, which is the month's advice. */
+function forToppedOutLifts(coach: CoachState, { stuck }: Reviewed): OneThing | null {
+  const liftIds = stuck.filter(isToppedOut).map(({ liftId }) => liftId);
+  if (liftIds.length === 0) return null;
+  return {
+    title: 'put your effort into what can still climb',
+    text: `${capitalize(nameLifts(coach, liftIds))} can go no further without a heavier bell, so just keep those reps crisp.`,
+  };
+}
+
 function forWeekAhead(coach: CoachState): OneThing {
   const days = upcomingDays(coach);
   const retest = days.find(({ isRetest }) => isRetest);
@@ -112,6 +122,7 @@ function oneThingOf(week: Reviewed, training: Training): OneThing {
     afterBackOff(coach, week.stuck.find(hasBackedOff)) ??
     afterMissedDays(week, training) ??
     afterHold(week, training) ??
+    forToppedOutLifts(coach, week) ??
     forWeekAhead(coach)
   );
 }

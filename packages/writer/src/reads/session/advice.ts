@@ -26,7 +26,7 @@ function adviceFor(coach: CoachState, { liftId, outcome, report }: JudgedSession
     case 'all_done':
       // The day's brief gave the cue before this one.
       return {
-        title: `keep one cue in mind for ${name}`,
+        title: `next time, sharpen ${name}`,
         text: cueFor(liftId, addDays(report.date, 1)),
       };
     case 'low_readiness':

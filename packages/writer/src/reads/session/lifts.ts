@@ -13,7 +13,7 @@ import { liftsByEffort } from '../../findings/effort.ts';
 import { judgedSessionsIn, lastJudged, type JudgedSession } from '../../findings/liftSessions.ts';
 import { describeRise, type Rise } from '../../findings/rises.ts';
 import { describeSides, mostUnevenIn } from '../../findings/sides.ts';
-import { hasBackedOff, runAtTarget } from '../../findings/stuck.ts';
+import { describeRun, hasBackedOff, runAtTarget } from '../../findings/stuck.ts';
 import { listLifts, type Part } from '../../words.ts';
 
 const NOTABLE_EFFORT = 1;
@@ -61,15 +61,17 @@ export function describeTroubles(coach: CoachState, report: Report, earlier: Rep
   const alsoIds = alsoBackedOff.map(({ liftId }) => liftId);
   const stalled = lifts
     .filter(({ outcome }) => !outcome.isReduced && outcome.decision === 'hold')
-    .map(lift => ({ ...lift, sessions: runAtTarget([...earlier, report], lift).length }))
-    .find(({ sessions }) => sessions >= SESSIONS_TO_STALL);
+    .map(lift => ({ ...lift, run: runAtTarget([...earlier, report], lift) }))
+    .find(({ run }) => run.length >= SESSIONS_TO_STALL);
   const uneven = mostUnevenIn([report]);
 
   return [
     ...(backedOff ? describeBackOff(coach, backedOff, earlier) : []),
     alsoIds.length > 0 && `${capitalize(listLifts(coach, alsoIds))} backed off too.`,
-    stalled &&
-      `That made ${stalled.sessions} full sessions at one target for ${nameInSentence(coach, stalled.liftId)}.`,
+    stalled && {
+      text: `That made ${describeRun(stalled.run)} at one target for ${nameInSentence(coach, stalled.liftId)}.`,
+      cites: stalled.run.slice(-SESSIONS_TO_STALL, -1).map(session => session.report),
+    },
     uneven && `${capitalize(nameInSentence(coach, uneven.liftId))} had ${describeSides(uneven)}.`,
   ];
 }

@@ -9,7 +9,7 @@ it('keeps the sore area when only the time is changed later', async () => {
 
   await tap('Adapt today', '15 minutes', REBUILD);
 
-  expect(screen.getByText(/it goes without the goblet squat/)).toBeOnTheScreen();
+  expect(screen.getByText(/it goes without three lifts/)).toBeOnTheScreen();
 });
 
 it('asks where it hurts when Pain has no area', async () => {
