@@ -10,7 +10,7 @@ import {
 import { openHistory } from '@/data/local/history';
 import { readDay, saveDerivedDay } from '@/data/local/rows';
 import type { UserStorage } from '@/data/local/schema';
-import { updateReplay } from '@/data/local/storedReplay';
+import { checkpointPastMonths, updateReplay } from '@/data/local/storedReplay';
 import type { TrainingState } from '@/stores/training';
 import type { UserContext } from './context';
 
@@ -46,4 +46,10 @@ export function requestSync({ runSync, services }: UserContext): void {
 export function refreshAndSync(context: UserContext): void {
   refresh(context);
   requestSync(context);
+}
+
+/** Follows the app's coming to the front. */
+export function catchUp(context: UserContext): void {
+  checkpointPastMonths(context.storage);
+  refreshAndSync(context);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { refreshEmail } from '@/application/account/credentials';
 import { importHealth } from '@/application/readiness';
-import { refreshAndSync } from '@/application/refresh';
+import { catchUp } from '@/application/refresh';
 import { discardIfStale } from '@/application/session/finish';
 import { keepInSync } from '@/application/sync/keepInSync';
 import { useKeepMonitorConnected } from '@/features/cardio/useKeepMonitorConnected';
@@ -16,17 +16,17 @@ import { useUserContext } from '@/hooks/useUserContext';
 export function BackgroundWork(): null {
   const context = useUserContext();
   const run = useRunAction();
-  const catchUp = useCallback(
+  const onForeground = useCallback(
     () =>
       run(context => {
-        refreshAndSync(context);
+        catchUp(context);
         discardIfStale(context);
         return Promise.all([importHealth(context), refreshEmail(context)]);
       }),
     [run],
   );
 
-  useOnForeground(catchUp);
+  useOnForeground(onForeground);
 
   useEffect(() => keepInSync(context), [context]);
   useKeepEntitlementFresh();

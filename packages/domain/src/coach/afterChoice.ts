@@ -167,6 +167,7 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
     case 'import_history':
     case 'save_own_lift':
     case 'note_lift':
+      // No decision rests on these.
       return state;
     case 'see_paywall':
       return { ...state, hasSeenPaywall: true };

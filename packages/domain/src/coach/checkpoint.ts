@@ -1,9 +1,14 @@
 import { dequal } from 'dequal/lite';
-import { omit, pick } from '../catalogue/byLift.ts';
+import { omit, pick, type ByLift } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { inHistoryOrder, isSession, type Entry } from '../history/entry.ts';
-import { mergeRecords } from '../progress/liftRecord.ts';
-import { isRoutineChange, routinesAfter, type RoutineChange } from '../routines/saved.ts';
+import { mergeRecords, type LiftRecord } from '../progress/liftRecord.ts';
+import {
+  EMPTY_LIBRARY,
+  isLibraryChange,
+  withLibraryChange,
+  type LibraryChange,
+} from './library.ts';
 import { replay } from './replay.ts';
 import type { Report } from './report.ts';
 import type { CoachState, ReplayState } from './state.ts';
@@ -15,38 +20,45 @@ import type { CoachState, ReplayState } from './state.ts';
 /** Raise this with any change to what a replay gives. Every stored replay is then rebuilt. */
 export const RULES_VERSION = 3;
 
-/** What one month of history did to the coach. It leaves out the lifts that the month did not touch. */
+/** What a stretch of history did to the coach. It leaves out the lifts that it did not touch. */
 export type Checkpoint = {
   rulesVersion: number;
   liftIds: LiftId[];
   before: ReplayState;
-  /** Its records, notes and own lifts are those of this month alone. */
-  after: CoachState;
-  /** Routines are large and seldom change, so a month holds these, and `after` has none. */
-  routineChanges: RoutineChange[];
+  after: ReplayState;
+  /** Those of this stretch alone. */
+  records: ByLift<LiftRecord>;
+  libraryChanges: LibraryChange[];
 };
 
 export type MonthReplay = { checkpoint: Checkpoint; reports: Report[] };
 
-function liftsTouchedBy(entry: Entry): LiftId[] {
+function liftsTouchedBy(entry: Entry, { lifts }: CoachState): LiftId[] {
   if (isSession(entry)) return entry.sets.map(set => set.liftId);
-  if (entry.kind === 'take_up_lift' && entry.earnedWith) return [entry.liftId, entry.earnedWith];
-  return 'liftId' in entry ? [entry.liftId] : [];
+  if (!('liftId' in entry)) return [];
+  return [
+    entry.liftId,
+    'earnedWith' in entry ? entry.earnedWith : undefined,
+    'inPlaceOf' in entry ? entry.inPlaceOf : undefined,
+    lifts[entry.liftId]?.undo?.swap?.inPlaceOf,
+  ].filter(liftId => liftId !== undefined);
 }
 
 function limitedTo(coach: CoachState, liftIds: LiftId[]): ReplayState {
-  const {
-    records: _records,
-    liftNotes,
-    ownLifts: _liftNotes,
-    ownLifts: _ownLifts,
-    routines: _routines,
-    ...state
-  } = coach;
-  return { ...state, lifts: pick(state.lifts, liftIds) };
+  const { records, routines, ownLifts, liftNotes, ...state } = coach;
+  return { ...state, lifts: pick(state.lifts, liftIds), swaps: pick(state.swaps, liftIds) };
 }
 
-/** Whether replaying the month from this coach would give what the checkpoint holds already. */
+/** A state that is limited to some lifts, with the other lifts as they stand in `others`. */
+function filledIn(limited: ReplayState, liftIds: LiftId[], others: ReplayState): ReplayState {
+  return {
+    ...limited,
+    lifts: { ...omit(others.lifts, liftIds), ...limited.lifts },
+    swaps: { ...omit(others.swaps, liftIds), ...limited.swaps },
+  };
+}
+
+/** Whether replaying its stretch from this coach would give what the checkpoint holds already. */
 export function isCheckpointCurrent(checkpoint: Checkpoint, coach: CoachState): boolean {
   return (
     checkpoint.rulesVersion === RULES_VERSION &&
@@ -54,57 +66,41 @@ export function isCheckpointCurrent(checkpoint: Checkpoint, coach: CoachState): 
   );
 }
 
-/** Replays entries that come after all the others of their month. `coach` stands just before them. */
-export function extendMonth(
-  checkpoint: Checkpoint,
-  coach: CoachState,
-  entries: Entry[],
-): MonthReplay {
-  const touched = [...new Set(entries.flatMap(liftsTouchedBy))];
-  const newLiftIds = touched.filter(liftId => !checkpoint.liftIds.includes(liftId));
-  const liftIds = [...checkpoint.liftIds, ...newLiftIds];
-
-  const before = {
-    ...checkpoint.before,
-    lifts: { ...checkpoint.before.lifts, ...pick(coach.lifts, newLiftIds) },
-  };
-  const { records, liftNotes, ownLifts } = checkpoint.after;
-  const start = { ...limitedTo(coach, liftIds), records, liftNotes, ownLifts, routines: [] };
-  const { coach: replayed, reports } = replay(start, entries);
-  const after = { ...replayed, routines: [] };
-  const routineChanges = [
-    ...checkpoint.routineChanges,
-    ...entries.filter(isRoutineChange).sort(inHistoryOrder),
-  ];
-  return {
-    checkpoint: { rulesVersion: RULES_VERSION, liftIds, before, after, routineChanges },
-    reports,
-  };
-}
-
 export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
-  const before = limitedTo(coach, []);
-  const empty = {
+  const liftIds = [...new Set(entries.flatMap(entry => liftsTouchedBy(entry, coach)))];
+  const before = limitedTo(coach, liftIds);
+  const replayed = replay({ ...before, ...EMPTY_LIBRARY, records: {} }, entries);
+  const checkpoint = {
     rulesVersion: RULES_VERSION,
-    liftIds: [],
+    liftIds,
     before,
-    after: { ...before, records: {}, liftNotes: {}, ownLifts: {}, routines: [] },
-    routineChanges: [],
+    after: limitedTo(replayed.coach, liftIds),
+    records: replayed.coach.records,
+    libraryChanges: entries.filter(isLibraryChange).sort(inHistoryOrder),
   };
-  return extendMonth(empty, coach, entries);
+  return { checkpoint, reports: replayed.reports };
 }
 
-/** The coach at the end of a month, from the coach at its start. */
+/** The checkpoint of two stretches, one straight after the other. */
+export function joinCheckpoints(earlier: Checkpoint, later: Checkpoint): Checkpoint {
+  return {
+    rulesVersion: RULES_VERSION,
+    liftIds: [...new Set([...earlier.liftIds, ...later.liftIds])],
+    before: filledIn(earlier.before, earlier.liftIds, later.before),
+    after: filledIn(later.after, later.liftIds, earlier.after),
+    records: mergeRecords(earlier.records, later.records),
+    libraryChanges: [...earlier.libraryChanges, ...later.libraryChanges],
+  };
+}
+
+/** The coach at the end of a stretch, from the coach at its start. */
 export function applyCheckpoint(
   coach: CoachState,
-  { liftIds, after, routineChanges }: Checkpoint,
+  { liftIds, after, records, libraryChanges }: Checkpoint,
 ): CoachState {
-  return {
-    ...after,
-    lifts: { ...omit(coach.lifts, liftIds), ...after.lifts },
-    records: mergeRecords(coach.records, after.records),
-    liftNotes: { ...coach.liftNotes, ...after.liftNotes },
-    ownLifts: { ...coach.ownLifts, ...after.ownLifts },
-    routines: routineChanges.reduce(routinesAfter, coach.routines),
-  };
+  return libraryChanges.reduce<CoachState>(withLibraryChange, {
+    ...coach,
+    ...filledIn(after, liftIds, coach),
+    records: mergeRecords(coach.records, records),
+  });
 }

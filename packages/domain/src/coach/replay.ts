@@ -2,12 +2,11 @@ import type { ByLift } from '../catalogue/byLift.ts';
 import type { Choice, ChoiceDetails } from '../history/choice.ts';
 import { inHistoryOrder, isChoice, isReplayed, type Entry } from '../history/entry.ts';
 import { isEmptySession } from '../history/session.ts';
-import { ownLiftsIn } from '../ownLifts/ownLift.ts';
 import { isProfileComplete, type Profile } from '../profile.ts';
 import { mergeRecords, recordOf, type LiftRecord } from '../progress/liftRecord.ts';
-import { isRoutineChange, routinesAfter } from '../routines/saved.ts';
 import { afterChoice } from './afterChoice.ts';
 import { afterSession } from './afterSession.ts';
+import { isLibraryChange, withLibraryChange } from './library.ts';
 import { reportSession, type Report } from './report.ts';
 import { INITIAL_COACH_STATE, type CoachState, type ReplayState } from './state.ts';
 
@@ -17,14 +16,6 @@ function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
   const records: ByLift<LiftRecord> = {};
   for (const lift of lifts) records[lift.liftId] = recordOf(lift.performance, lift.outcome);
   return records;
-}
-
-function liftNotesIn(entries: Entry[]): ByLift<string> {
-  const notes: ByLift<string> = {};
-  for (const entry of entries.filter(isChoice)) {
-    if (entry.kind === 'note_lift') notes[entry.liftId] = entry.note;
-  }
-  return notes;
 }
 
 /** Takes the coach through entries that come after all it has seen. Unfinished sessions wait. */
@@ -44,10 +35,8 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
   }
   const records = reports.map(recordsIn).reduce(mergeRecords, start.records);
   const lastEntryAt = ordered.at(-1)?.at ?? start.lastEntryAt;
-  const liftNotes = { ...start.liftNotes, ...liftNotesIn(ordered) };
-  const routines = ordered.filter(isRoutineChange).reduce(routinesAfter, start.routines);
-  const ownLifts = { ...start.ownLifts, ...ownLiftsIn(ordered) };
-  return { coach: { ...state, lastEntryAt, records, liftNotes, ownLifts, routines }, reports };
+  const coach: CoachState = { ...start, ...state, lastEntryAt, records };
+  return { coach: ordered.filter(isLibraryChange).reduce(withLibraryChange, coach), reports };
 }
 
 /** The coach as it would be if the user made this choice now. */

@@ -1,12 +1,11 @@
 import { daysBetween, type Instant, type LocalDate } from '../calendar.ts';
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import type { OwnLifts } from '../ownLifts/ownLift.ts';
 import { BLANK_PROFILE, type Profile } from '../profile.ts';
 import type { LiftRecord } from '../progress/liftRecord.ts';
 import type { Performance } from '../progress/performance.ts';
 import { BASELINE_DAYS } from '../readiness/score.ts';
-import type { Routine } from '../routines/routine.ts';
+import { EMPTY_LIBRARY, type Library } from './library.ts';
 import type { LiftState } from './liftState.ts';
 import type { WeeklyReps } from './weeklyReps.ts';
 
@@ -58,27 +57,19 @@ export type ReplayState = {
 };
 
 /** Everything that the history comes to. Its size depends on the lifts trained, not on the years. */
-export type CoachState = ReplayState & {
-  records: ByLift<LiftRecord>;
-  liftNotes: ByLift<string>;
-  ownLifts: OwnLifts;
-  /** Each session carries its own copy of its routine, so no decision rests on these. */
-  routines: Routine[];
-};
+export type CoachState = ReplayState & Library & { records: ByLift<LiftRecord> };
 
 export const INITIAL_COACH_STATE: CoachState = {
+  ...EMPTY_LIBRARY,
   profile: BLANK_PROFILE,
   enrollment: null,
   completedProgramId: null,
-  routines: [],
   routineQueue: [],
   routinesDone: [],
   lifts: {},
   swaps: {},
   withoutBellUntil: null,
   records: {},
-  liftNotes: {},
-  ownLifts: {},
   lastRated: null,
   lastSessionDate: null,
   lastLiftingDate: null,

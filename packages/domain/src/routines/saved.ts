@@ -1,16 +1,11 @@
 import type { Choice } from '../history/choice.ts';
-import { isChoice, type Entry } from '../history/entry.ts';
 import { withRoutineChanges } from './merge.ts';
 import { ROUTINE_LIMITS, type Routine } from './routine.ts';
 
-export type RoutineChange = Choice & { kind: 'save_routine' | 'delete_routine' };
+type RoutineChange = Choice & { kind: 'save_routine' | 'delete_routine' };
 
 /** The app stops at the limit, but two phones that are apart can each go up to it. */
 const MOST_KEPT = 2 * ROUTINE_LIMITS.routines.max;
-
-export function isRoutineChange(entry: Entry): entry is RoutineChange {
-  return isChoice(entry) && (entry.kind === 'save_routine' || entry.kind === 'delete_routine');
-}
 
 export function findRoutine(routines: Routine[], id: string): Routine | undefined {
   return routines.find(routine => routine.id === id);

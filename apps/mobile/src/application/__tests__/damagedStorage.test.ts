@@ -31,7 +31,7 @@ async function phoneWithDamageAt(key) {
   return { ...phone, prefix, reports };
 }
 
-it.each(['months', 'entries/2026-12', 'coachState', 'reports/2026-11'])(
+it.each(['months', 'entries/2026-12', 'coachState', 'reportList/2026-11'])(
   'loses nothing when %s is damaged',
   async key => {
     const phone = await phoneWithDamageAt(key);

@@ -1,29 +1,36 @@
-import { addDays, datesFrom, monthOf, type Report } from '@rung/domain';
+import { addDays, datesFrom, monthOf, type Month, type Report } from '@rung/domain';
 import type { History } from '@/types/history';
 import { monthsOf } from './indexes';
+import { listReports, readReport } from './reports';
 import { readSession } from './rows';
 import type { UserStorage } from './schema';
 
 /** A view of the history as it is now. Open a new one after a change. */
 export function openHistory(storage: UserStorage): History {
   const months = monthsOf(storage);
-  const read = new Map<string, Report[]>();
+  const read = new Map<string, Report | null>();
 
-  function reportsOf(month: string): Report[] {
-    const reports = read.get(month) ?? storage.get(`reports/${month}`) ?? [];
-    read.set(month, reports);
-    return reports;
+  function reportOf(month: Month, sessionId: string): Report | null {
+    const report = read.get(sessionId) ?? readReport(storage, month, sessionId);
+    read.set(sessionId, report);
+    return report;
+  }
+
+  function reportsOf(month: Month, listings = listReports(storage, month)): Report[] {
+    return listings.flatMap(({ sessionId }) => reportOf(month, sessionId) ?? []);
   }
 
   return {
     reportsSince(date) {
-      if (date === null) return months.flatMap(reportsOf);
+      if (date === null) return months.flatMap(month => reportsOf(month));
       // Months are in UTC, where a local date may begin a day earlier.
       const firstMonth = addDays(date, -1).slice(0, 7);
       return months
         .filter(month => month >= firstMonth)
-        .flatMap(reportsOf)
-        .filter(report => report.date >= date);
+        .flatMap(month => {
+          const listings = listReports(storage, month).filter(listing => listing.date >= date);
+          return reportsOf(month, listings);
+        });
     },
     latestReports(count) {
       let reports: Report[] = [];
@@ -36,7 +43,7 @@ export function openHistory(storage: UserStorage): History {
     pastSession(id) {
       const session = readSession(storage, id);
       if (!session) return null;
-      const report = reportsOf(monthOf(session.at)).find(({ sessionId }) => sessionId === id);
+      const report = reportOf(monthOf(session.at), id);
       return report ? { session, report } : null;
     },
     readinessDays: (from, to) =>

@@ -51,6 +51,8 @@ type UnknownKey = `unknown/${string}`;
 export type EntryKey = SessionKey | ChoiceKey;
 export type RowKey = EntryKey | DayKey | UnknownKey;
 
+export type ReportListing = Pick<Report, 'sessionId' | 'date'>;
+
 export type UserSchema = {
   // The truth. A deleted session stays as a null row, so that its deletion can be synced.
   [key: SessionKey]: StoredRow<Session | null>;
@@ -66,8 +68,10 @@ export type UserSchema = {
   [key: `entries/${Month}`]: EntryKey[];
 
   // The replay of the history, which can be rebuilt too: month by month, and what it all comes to.
-  [key: `reports/${Month}`]: Report[];
-  [key: `checkpoint/${Month}`]: Checkpoint;
+  [key: `reportList/${Month}`]: ReportListing[];
+  [key: `report/${Month}/${string}`]: Report;
+  /** Of a month or of a year. */
+  [key: `checkpoint/${string}`]: Checkpoint;
   coachState: { rulesVersion: number; coach: CoachState };
 
   activity: SessionProgress;

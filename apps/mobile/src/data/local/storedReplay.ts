@@ -1,8 +1,9 @@
 import {
   applyCheckpoint,
-  extendMonth,
+  groupBy,
   INITIAL_COACH_STATE,
   isCheckpointCurrent,
+  joinCheckpoints,
   monthOf,
   replay,
   replayMonth,
@@ -11,40 +12,65 @@ import {
   type CoachState,
   type Entry,
   type Month,
-  type MonthReplay,
 } from '@rung/domain';
 import { entriesIn, monthsOf } from './indexes';
+import { appendReports, removeReports } from './reports';
 import type { UserStorage } from './schema';
+
+function yearOf(month: Month): string {
+  return month.slice(0, 4);
+}
 
 /** Null while the stored replay is out of date. */
 function readCoachState(storage: UserStorage): CoachState | null {
-  const stored = storage.get('coachState');
+  const stored = storage.getCached('coachState');
   return stored?.rulesVersion === RULES_VERSION ? stored.coach : null;
+}
+
+function saveCoachState(storage: UserStorage, coach: CoachState): void {
+  storage.setCached('coachState', { rulesVersion: RULES_VERSION, coach });
 }
 
 /** Call before a month changes. If the app dies before `updateReplay`, the next start runs that. */
 export function invalidateMonth(storage: UserStorage, month: Month): void {
   storage.remove('coachState');
+  storage.remove(`checkpoint/${yearOf(month)}`);
   storage.remove(`checkpoint/${month}`);
-}
-
-/** The checkpoint goes last, because it vouches for the reports. */
-function saveMonth(storage: UserStorage, month: Month, { checkpoint, reports }: MonthReplay): void {
-  storage.set(`reports/${month}`, reports);
-  storage.set(`checkpoint/${month}`, checkpoint);
-}
-
-function saveCoachState(storage: UserStorage, coach: CoachState): void {
-  storage.set('coachState', { rulesVersion: RULES_VERSION, coach });
 }
 
 function updateMonth(storage: UserStorage, month: Month, coach: CoachState): Checkpoint {
   const stored = storage.get(`checkpoint/${month}`);
   if (stored && isCheckpointCurrent(stored, coach)) return stored;
 
-  const replayed = replayMonth(coach, entriesIn(storage, month));
-  saveMonth(storage, month, replayed);
-  return replayed.checkpoint;
+  const { checkpoint, reports } = replayMonth(coach, entriesIn(storage, month));
+  // A checkpoint vouches for the reports, so none is stored while they change.
+  invalidateMonth(storage, month);
+  removeReports(storage, month);
+  appendReports(storage, month, reports);
+  storage.set(`checkpoint/${month}`, checkpoint);
+  return checkpoint;
+}
+
+/** A year has a checkpoint too, so that a correction need not read every month of the others. */
+function updateYear(
+  storage: UserStorage,
+  year: string,
+  months: Month[],
+  start: CoachState,
+): Checkpoint {
+  const stored = storage.get(`checkpoint/${year}`);
+  if (stored && isCheckpointCurrent(stored, start)) return stored;
+
+  const checkpoints: Checkpoint[] = [];
+  let coach = start;
+  for (const month of months) {
+    const checkpoint = updateMonth(storage, month, coach);
+    checkpoints.push(checkpoint);
+    coach = applyCheckpoint(coach, checkpoint);
+  }
+  const joined = checkpoints.reduce(joinCheckpoints);
+  storage.set(`checkpoint/${year}`, joined);
+  return joined;
 }
 
 /** Brings the stored replay up to date. When it already is, this reads one value. */
@@ -53,8 +79,8 @@ export function updateReplay(storage: UserStorage): CoachState {
   if (current) return current;
 
   let coach = INITIAL_COACH_STATE;
-  for (const month of monthsOf(storage)) {
-    coach = applyCheckpoint(coach, updateMonth(storage, month, coach));
+  for (const [year, months] of groupBy(monthsOf(storage), yearOf)) {
+    coach = applyCheckpoint(coach, updateYear(storage, year, months, coach));
   }
   saveCoachState(storage, coach);
   return coach;
@@ -62,18 +88,24 @@ export function updateReplay(storage: UserStorage): CoachState {
 
 /**
  * Has `write` store an entry. One that comes after all the others is replayed at once and alone,
- * so that finishing a session costs the same after ten years. Any other waits for `updateReplay`.
+ * and leaves its month without a checkpoint. Any other waits for `updateReplay`.
  */
 export function writeAndReplay(storage: UserStorage, entry: Entry, write: () => void): void {
   const month = monthOf(entry.at);
-  const coach = readCoachState(storage);
-  const checkpoint = storage.get(`checkpoint/${month}`);
+  const before = readCoachState(storage);
   invalidateMonth(storage, month);
   write();
-  if (!coach || entry.at <= coach.lastEntryAt) return;
+  if (!before || entry.at <= before.lastEntryAt) return;
 
-  const added = checkpoint ? extendMonth(checkpoint, coach, [entry]) : replayMonth(coach, [entry]);
-  const earlierReports = storage.get(`reports/${month}`) ?? [];
-  saveMonth(storage, month, { ...added, reports: [...earlierReports, ...added.reports] });
-  saveCoachState(storage, replay(coach, [entry]).coach);
+  const { coach, reports } = replay(before, [entry]);
+  appendReports(storage, month, reports);
+  saveCoachState(storage, coach);
+}
+
+/** Gives the months that are over their checkpoints, so that no correction has to make them all. */
+export function checkpointPastMonths(storage: UserStorage): void {
+  const lastPast = monthsOf(storage).at(-2);
+  if (lastPast === undefined || storage.get(`checkpoint/${lastPast}`)) return;
+  invalidateMonth(storage, lastPast);
+  updateReplay(storage);
 }

@@ -28,7 +28,7 @@ type Format1Schema = {
   activity: Format1Activity;
   [key: `session/${string}`]: MarkedRow<Session | null>;
   [key: `day/${string}`]: MarkedRow<ReadinessDay>;
-  [key: `coach/${string}`]: unknown;
+  [key: `coach/${string}` | `reports/${string}`]: unknown;
   staleMonths: unknown;
   syncPoint: SyncPoint;
 };
@@ -92,6 +92,7 @@ function keepTimedRounds(storage: Format1Storage): void {
 
 function migrateUser(storage: Format1Storage, now: Instant): void {
   storage.keysUnder('coach').forEach(key => storage.remove(key));
+  storage.keysUnder('reports').forEach(key => storage.remove(key));
   storage.remove('staleMonths');
 
   timeUnsentLogs(storage, now);

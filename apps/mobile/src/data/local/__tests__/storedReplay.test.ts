@@ -21,7 +21,8 @@ import {
   saveDownloadedSession,
   saveEditedSession,
 } from '../rows';
-import { updateReplay } from '../storedReplay';
+import { removeReports } from '../reports';
+import { checkpointPastMonths, updateReplay } from '../storedReplay';
 import { createTypedStorage } from '../typedStorage';
 
 const { entries } = simulateHistory({
@@ -49,6 +50,15 @@ function storedHistory(history = entries) {
   return { store, storage };
 }
 
+function historyAddedOneByOne() {
+  const { store, storage } = storedHistory([]);
+  for (const entry of entries) {
+    if (isChoice(entry)) saveChoice(storage, entry);
+    else saveEditedSession(storage, entry, MONDAY);
+  }
+  return { store, storage };
+}
+
 const replayIn = storage => ({
   coach: updateReplay(storage),
   reports: openHistory(storage).reportsSince(null),
@@ -70,14 +80,38 @@ it('gives what one replay of everything gives', () => {
 });
 
 it('gives the same when the entries are added one by one', () => {
-  const { storage } = storedHistory([]);
-
-  for (const entry of entries) {
-    if (isChoice(entry)) saveChoice(storage, entry);
-    else saveEditedSession(storage, entry, MONDAY);
-  }
+  const { storage } = historyAddedOneByOne();
 
   expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
+});
+
+it('replays no past month for a correction, once those have their checkpoints', () => {
+  const { store, storage } = historyAddedOneByOne();
+  checkpointPastMonths(storage);
+  saveDeletion(storage, sessions.at(-1).id);
+
+  expect(monthsReplayedBy(store, () => updateReplay(storage))).toEqual(['2027-01']);
+});
+
+it('reads one checkpoint for a whole year that has not changed', () => {
+  const { store, storage } = storedHistory();
+  saveDeletion(storage, sessions.at(-1).id);
+
+  const keys = keysReadBy(store, () => updateReplay(storage));
+
+  expect(keys.filter(key => key.includes('/2026'))).toEqual(['ada/checkpoint/2026']);
+});
+
+it('writes only its own report when a session is finished', () => {
+  const { store, storage } = storedHistory();
+  const session = aSessionOf(aTarget(), {}, { at: Date.UTC(2027, 0, 20) });
+  const write = jest.spyOn(store, 'set');
+
+  saveEditedSession(storage, session, MONDAY);
+
+  expect(write.mock.calls.map(([key]) => key).filter(key => key.includes('/report/'))).toEqual([
+    `ada/report/2027-01/${session.id}`,
+  ]);
 });
 
 it('reads one value when nothing has changed', () => {
@@ -141,10 +175,10 @@ it('is rebuilt whole when it was stored under other rules', () => {
   const { storage } = storedHistory();
   const outdated = { rulesVersion: RULES_VERSION - 1 };
   storage.set('coachState', { ...outdated, coach: INITIAL_COACH_STATE });
-  for (const month of monthsOf(storage)) {
-    storage.set(`checkpoint/${month}`, { ...storage.get(`checkpoint/${month}`), ...outdated });
-    storage.set(`reports/${month}`, []);
+  for (const key of storage.keysUnder('checkpoint')) {
+    storage.set(key, { ...storage.get(key), ...outdated });
   }
+  monthsOf(storage).forEach(month => removeReports(storage, month));
 
   expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
 });
