@@ -1,5 +1,22 @@
-import { apiErrors, FEED_PAGE_SIZE, rankMembers, routes, type FeedItem } from '@rung/contract';
-import { isoWeekOf, mondayOf, roundTo, sharedViewOf, sum, utcDateOf } from '@rung/domain';
+import {
+  apiErrors,
+  FEED_PAGE_SIZE,
+  rankMembers,
+  requireShareable,
+  routes,
+  toFeedLifts,
+  type FeedItem,
+} from '@rung/contract';
+import {
+  inHistoryOrder,
+  isoWeekOf,
+  mondayOf,
+  ownLiftsIn,
+  roundTo,
+  sharedViewOf,
+  sum,
+  utcDateOf,
+} from '@rung/domain';
 import type { StoredMember } from './database';
 import { handle, type Handler } from './handler';
 import { handleInGroup, membershipsOf, toMember, type Membership } from './membership';
@@ -11,10 +28,19 @@ function visibleMembers({ group, me }: Membership): StoredMember[] {
 }
 
 function sharedBy(member: StoredMember, me: StoredMember): FeedItem[] {
+  const choices = [...member.user.choices.values()].map(({ row }) => row);
+  const ownLifts = ownLiftsIn(choices.sort(inHistoryOrder));
   return [...member.shareIdsBySession].flatMap(([sessionId, shareId]) => {
     const session = member.user.sessions.get(sessionId)?.row;
     if (!session) return [];
-    return { ...toMember(member, me), shareId, date: session.date, ...sharedViewOf(session) };
+    const { lifts, ...view } = sharedViewOf(session);
+    return {
+      ...toMember(member, me),
+      shareId,
+      date: session.date,
+      ...view,
+      ...toFeedLifts(lifts, { ownLifts }),
+    };
   });
 }
 
@@ -26,7 +52,9 @@ export const shareHandlers: Handler[] = [
   })),
 
   handleInGroup(routes.shareSession, ({ sessionId }, { me }, db) => {
-    if (!me.user.sessions.get(sessionId)?.row.endedAt) throw apiErrors.notFound('session');
+    const session = me.user.sessions.get(sessionId)?.row;
+    if (!session?.endedAt) throw apiErrors.notFound('session');
+    requireShareable(session);
     db.lastShareId += 1;
     if (!me.shareIdsBySession.has(sessionId)) me.shareIdsBySession.set(sessionId, db.lastShareId);
     return {};

@@ -1,24 +1,12 @@
 import { withAsciiDigits } from '@rung/domain';
 import { z } from 'zod';
+import { visibleFormOf, visibleName } from './names.ts';
 import type { Route } from './route.ts';
-import { id, liftId, localDate, emptyObject, plainText } from './values.ts';
+import { emptyObject, id, liftId, localDate } from './values.ts';
 
 export const FEED_PAGE_SIZE = 20;
 
-/** Spaces, characters of no width, and the blank braille cell. */
-const INVISIBLE = /[\s\p{Default_Ignorable_Code_Point}\u2800]/gu;
-
-/** These would let a name be drawn backwards. Names copied from a contact often carry them. */
-const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
-
-/** Is the same for names that differ only in letter case, letter style or what cannot be seen. */
-export function visibleFormOf(text: string): string {
-  return text.replace(INVISIBLE, '').normalize('NFKC').toLowerCase();
-}
-
-const name = plainText(40)
-  .overwrite(text => text.replace(DIRECTION_OVERRIDES, '').trim())
-  .refine(text => visibleFormOf(text) !== '', 'Use a character that can be seen.');
+const name = visibleName(40);
 const displayName = name.refine(
   text => visibleFormOf(text) !== 'you',
   'Each member sees themselves as “You”. Pick another name.',
@@ -51,6 +39,8 @@ const feedItem = member.extend({
   volumeKg: z.number(),
   cardioS: z.int(),
   lifts: z.array(z.object({ liftId, loadKg: z.number() })),
+  /** Apart from the others, because the first release accepts only the catalogue's there. */
+  ownLifts: z.array(z.object({ liftId, loadKg: z.number(), name: z.string() })).optional(),
 });
 
 const listedMember = member.extend({ isOwner: z.boolean(), isBlocked: z.boolean() });

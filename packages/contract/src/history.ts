@@ -24,6 +24,7 @@ import {
 } from '@rung/domain';
 import { z } from 'zod';
 import { profileSchema } from './account.ts';
+import { LONGEST_NAME, ownLiftName } from './names.ts';
 import { routine, routineIds } from './routines.ts';
 import {
   dayIndex,
@@ -49,9 +50,6 @@ import {
 } from './values.ts';
 
 export const MOST_TARGETS = 100;
-
-/** Of a user's lift or an imported session. */
-export const LONGEST_NAME = 60;
 
 export const adaptation = z.object({
   painAreas: listUpTo(BODY_AREAS.length, z.enum(BODY_AREAS)).default([]),
@@ -162,8 +160,6 @@ export const enrollment = entry.extend({
   programId,
   continuesAtWeek: wholeWithin({ min: 1, max: 26 }).nullable(),
 });
-
-export const ownLiftName = plainText(LONGEST_NAME);
 
 export const choice = z.discriminatedUnion('kind', [
   entry.extend({

@@ -1,5 +1,7 @@
+import { isOwnLift, liftName, type LiftNames, type Session, type SharedView } from '@rung/domain';
 import { ApiError } from '../errors.ts';
-import { visibleFormOf, type Standing } from '../groups.ts';
+import type { FeedItem, Standing } from '../groups.ts';
+import { visibleFormOf } from '../names.ts';
 
 /** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
 const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
@@ -25,6 +27,22 @@ export function requireUnusedName(name: string, otherMembers: { displayName: str
       field: 'displayName',
     });
   }
+}
+
+export function requireShareable({ importId }: Session): void {
+  if (importId) throw new ApiError(409, 'An imported session cannot be shared.');
+}
+
+/** `names` are those of the member who shared them. */
+export function toFeedLifts(
+  lifts: SharedView['lifts'],
+  names: LiftNames,
+): Pick<FeedItem, 'lifts' | 'ownLifts'> {
+  const ownLifts = lifts
+    .filter(({ liftId }) => isOwnLift(liftId))
+    .map(lift => ({ ...lift, name: liftName(names, lift.liftId) }));
+  if (ownLifts.length === 0) return { lifts };
+  return { lifts: lifts.filter(({ liftId }) => !isOwnLift(liftId)), ownLifts };
 }
 
 export function newJoinCode(randomBelow: (limit: number) => number): string {

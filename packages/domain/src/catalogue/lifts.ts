@@ -1,4 +1,4 @@
-import { factsOfOwnLift } from '../ownLifts/kind.ts';
+import { factsOfOwnLift, type Implement } from '../ownLifts/kind.ts';
 import { COMPLEXES } from './complexes.ts';
 import { BALLISTICS } from './exercises/ballistics.ts';
 import { GET_UPS } from './exercises/getUps.ts';
@@ -38,6 +38,14 @@ export function exerciseOf(exerciseId: ExerciseId): ExerciseFacts {
   return isOwnLift(exerciseId) ? factsOfOwnLift(exerciseId) : EXERCISES[exerciseId];
 }
 
+export function implementOf(liftId: LiftId): Implement {
+  const { loadClass, needsPair } = liftOf(liftId);
+  if (loadClass === 'bodyweight' || loadClass === 'barbell' || loadClass === 'weight') {
+    return loadClass;
+  }
+  return needsPair ? 'pair' : 'bell';
+}
+
 export function isComplex(liftId: LiftId): liftId is ComplexId {
   return liftId in COMPLEXES;
 }
@@ -65,5 +73,6 @@ export const QUICK_LIFTS: LiftId[] = ['push-press', 'jerk', 'long-cycle', 'thrus
 
 /** A lift that ends when strength runs out, and not when speed or form does. */
 export function isSlowLift(liftId: LiftId): boolean {
-  return SLOW_PATTERNS.includes(liftOf(liftId).pattern) && !QUICK_LIFTS.includes(liftId);
+  const { pattern, measure } = liftOf(liftId);
+  return measure === 'reps' && SLOW_PATTERNS.includes(pattern) && !QUICK_LIFTS.includes(liftId);
 }

@@ -50,5 +50,10 @@ export function trainedSeconds(session: Session, until: Instant, unloggedS = 0):
 
 /** The length of a completed session. */
 export function durationOf(session: Session): number {
-  return trainedSeconds(session, session.endedAt ?? session.startedAt);
+  const { startedAt, endedAt, importId, cardio } = session;
+  if (!importId) return trainedSeconds(session, endedAt ?? startedAt);
+
+  // Its file did not say when each set was done, so no gap is known.
+  const cardioS = sum(cardio.map(log => log.durationS));
+  return Math.max(cardioS, Math.floor(((endedAt ?? startedAt) - startedAt) / 1000));
 }

@@ -43,7 +43,7 @@ export const PATTERN_FACTS: Record<Pattern, PatternFacts> = {
     fault: 'The front knee falls inward. Slow down, and shorten the range.',
   },
   push: {
-    areas: ['shoulder', 'elbow', 'wrist', 'upper-back', 'lower-back'],
+    areas: BODY_AREAS,
     bellClass: 'light',
     reps: { start: 5, top: 8 },
     setUp: 'Set your shoulders and brace your trunk before the first rep.',
@@ -51,7 +51,7 @@ export const PATTERN_FACTS: Record<Pattern, PatternFacts> = {
     fault: 'The lower back arches to finish a rep. End the set before it does.',
   },
   pull: {
-    areas: ['shoulder', 'elbow', 'wrist', 'upper-back', 'lower-back'],
+    areas: ['shoulder', 'elbow', 'wrist', 'upper-back', 'lower-back', 'hip'],
     bellClass: 'light',
     reps: { start: 5, top: 10 },
     setUp: 'Take a full grip and brace your trunk before the first rep.',

@@ -1,9 +1,10 @@
-import { FEED_PAGE_SIZE, rankMembers, routes } from '@rung/contract';
-import { addDays, isoWeekOf, mondayOf, utcDateOf } from '@rung/domain';
+import { FEED_PAGE_SIZE, rankMembers, routes, toFeedLifts } from '@rung/contract';
+import { addDays, isoWeekOf, isOwnLift, mondayOf, utcDateOf } from '@rung/domain';
 import { and, between, desc, eq, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { readOwnLifts } from '../history/readOwnLifts.ts';
 import { requireGroup } from './membership.ts';
 import { blocks, groupMembers, sharedSessions } from './tables.ts';
 
@@ -26,11 +27,12 @@ export function serveFeeds(router: Router, { db }: Dependencies): void {
   router.signedIn(routes.getFeed, async ({ id, before }, { userId }) => {
     await requireGroup(db, userId, id);
     const isOnPage = before === undefined ? undefined : lt(sharedSessions.id, before);
-    const items = await db
+    const shares = await db
       .select({
         memberId: groupMembers.id,
         displayName: groupMembers.displayName,
         isMe: sql<boolean>`${groupMembers.userId} = ${userId}`,
+        sharerId: sharedSessions.userId,
         shareId: sharedSessions.id,
         date: sharedSessions.date,
         volumeKg: sharedSessions.volumeKg,
@@ -42,6 +44,16 @@ export function serveFeeds(router: Router, { db }: Dependencies): void {
       .where(and(eq(sharedSessions.groupId, id), isOnPage, isVisibleTo(db, userId)))
       .orderBy(desc(sharedSessions.id))
       .limit(FEED_PAGE_SIZE);
+
+    const withOwnLifts = shares.filter(({ lifts }) => lifts.some(lift => isOwnLift(lift.liftId)));
+    const ownLiftsByUser = await readOwnLifts(
+      db,
+      withOwnLifts.map(({ sharerId }) => sharerId),
+    );
+    const items = shares.map(({ sharerId, lifts, ...item }) => ({
+      ...item,
+      ...toFeedLifts(lifts, { ownLifts: ownLiftsByUser.get(sharerId) ?? {} }),
+    }));
     return { items };
   });
 

@@ -1,4 +1,4 @@
-import { apiErrors, routes } from '@rung/contract';
+import { apiErrors, requireShareable, routes } from '@rung/contract';
 import { sharedViewOf } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { inTransaction } from '../../database/inTransaction.ts';
@@ -21,6 +21,7 @@ export function serveShares(router: Router, { db }: Dependencies): void {
         and(eq(sessions.id, sessionId), eq(sessions.userId, userId)),
       );
       if (!session) throw apiErrors.notFound('session');
+      requireShareable(session);
       await transaction
         .insert(sharedSessions)
         .values({ groupId: id, userId, sessionId, date: session.date, ...sharedViewOf(session) })

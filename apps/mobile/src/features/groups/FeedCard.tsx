@@ -16,15 +16,17 @@ export function FeedCard({
   volumeKg,
   cardioS,
   lifts,
+  ownLifts = [],
 }: FeedItem): ReactNode {
   const nameOf = useLiftName();
   const today = useToday();
   const { unit } = useProfile();
-  const [first] = lifts;
+  const allLifts = [...lifts.map(lift => ({ ...lift, name: nameOf(lift.liftId) })), ...ownLifts];
+  const [first] = allLifts;
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
-  const named = lifts.map(
-    ({ liftId, loadKg }) =>
-      `${nameOf(liftId)}${loadKg > 0 ? ` ${formatLoad(liftId, loadKg, unit)}` : ''}`,
+  const named = allLifts.map(
+    ({ liftId, loadKg, name }) =>
+      `${name}${loadKg > 0 ? ` ${formatLoad(liftId, loadKg, unit)}` : ''}`,
   );
 
   return (
