@@ -8,10 +8,10 @@ import {
   type FeedItem,
 } from '@rung/contract';
 import {
-  inHistoryOrder,
+  INITIAL_COACH_STATE,
   isoWeekOf,
   mondayOf,
-  ownLiftsIn,
+  replay,
   roundTo,
   sharedViewOf,
   sum,
@@ -29,7 +29,7 @@ function visibleMembers({ group, me }: Membership): StoredMember[] {
 
 function sharedBy(member: StoredMember, me: StoredMember): FeedItem[] {
   const choices = [...member.user.choices.values()].map(({ row }) => row);
-  const ownLifts = ownLiftsIn(choices.sort(inHistoryOrder));
+  const { coach } = replay(INITIAL_COACH_STATE, choices);
   return [...member.shareIdsBySession].flatMap(([sessionId, shareId]) => {
     const session = member.user.sessions.get(sessionId)?.row;
     if (!session) return [];
@@ -39,7 +39,7 @@ function sharedBy(member: StoredMember, me: StoredMember): FeedItem[] {
       shareId,
       date: session.date,
       ...view,
-      ...toFeedLifts(lifts, { ownLifts }),
+      ...toFeedLifts(lifts, coach),
     };
   });
 }

@@ -10,6 +10,7 @@ import { openBrowserStorage } from './browserStorage';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { feedSampleVideo } from './camera';
 import { downloadFile } from './downloadFile';
+import { pickFile } from './pickFile';
 import { feedSampleReadings } from './sensors';
 
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT ?? location.port;
@@ -27,6 +28,7 @@ void openBrowserStorage().then(storage => {
     ...phone.services,
     siteUrl: apiUrl,
     watchOnline: listener => watchOnline(listener, phone.services.reportError),
+    pickFile,
     shareFile: downloadFile,
     reminders: { ...phone.reminders, TimePicker: BrowserTimePicker },
   });

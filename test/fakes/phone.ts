@@ -8,6 +8,7 @@ import type { TextFile, Watch } from '@/ports/phone';
 import type { Services } from '@/ports/services';
 import type { KeyValueStore } from '@/ports/storage';
 import { createFakeCamera, createFakeClips, type FakeCamera, type FakeClips } from './camera';
+import { createFakeFilePicker, type FakeFilePicker } from './files';
 import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeReminders, type FakeReminders } from './reminders';
 import { createFakeTokenStore, createMemoryStorage } from './storage';
@@ -43,6 +44,7 @@ export type FakePhone = {
   camera: FakeCamera;
   clips: FakeClips;
   reminders: FakeReminders;
+  filePicker: FakeFilePicker;
 
   output: { cues: string[]; alerts: Alert[]; sharedFiles: TextFile[] };
 };
@@ -61,6 +63,7 @@ export function createFakePhone({
   const strap = createFakeStrap();
   const camera = createFakeCamera();
   const clips = createFakeClips(api);
+  const filePicker = createFakeFilePicker();
   const reminders = createFakeReminders();
   const output: FakePhone['output'] = { cues: [], alerts: [], sharedFiles: [] };
 
@@ -99,6 +102,7 @@ export function createFakePhone({
     monitors: strap,
     pose: camera,
     clips,
+    pickFile: filePicker.pick,
     shareFile: file => Promise.resolve(void output.sharedFiles.push(file)),
     removeSharedFiles: () => void output.sharedFiles.splice(0),
   };
@@ -112,6 +116,7 @@ export function createFakePhone({
     camera,
     clips,
     reminders,
+    filePicker,
     output,
   };
 }

@@ -31,6 +31,8 @@ export type Routes = {
   Offers: undefined;
   LiftGuide: { liftId: LiftId };
   Lesson: { lessonId: LessonId };
+  Import: undefined;
+  OwnLifts: undefined;
   LiftPicker: undefined;
   Cardio: { place: CardioPlace; minutes?: number };
   LiveCardio: undefined;

@@ -14,6 +14,7 @@ import { createCues } from './cues';
 import { healthConnect } from './healthConnect';
 import { applyHealthPrivacyRules } from './healthPrivacy';
 import { watchOnline } from './network';
+import { pickFile } from './pickFile';
 import { poseSource } from './pose/poseSource';
 import { watchLowPower } from './power';
 import { createReminders } from './reminders';
@@ -47,6 +48,7 @@ export function createDeviceServices(apiUrl: string): Services {
     monitors: createMonitors(reportError),
     pose: poseSource,
     clips: createClips(apiUrl),
+    pickFile,
     shareFile,
     removeSharedFiles,
   };

@@ -13,11 +13,13 @@ import { GroupScreen } from '@/features/groups/GroupScreen';
 import { GroupSettingsScreen } from '@/features/groups/GroupSettingsScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { PastSessionScreen } from '@/features/history/PastSessionScreen';
+import { ImportScreen } from '@/features/import/ImportScreen';
 import { LessonScreen } from '@/features/lessons/LessonScreen';
 import { LiftGuideScreen } from '@/features/lifts/LiftGuideScreen';
 import { LiftPickerScreen } from '@/features/lifts/LiftPickerScreen';
 import { OffersScreen } from '@/features/offers/OffersScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { OwnLiftsScreen } from '@/features/ownLifts/OwnLiftsScreen';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import { BellsScreen } from '@/features/profile/BellsScreen';
 import { ProgramScreen } from '@/features/programs/ProgramScreen';
@@ -59,6 +61,8 @@ function Screens(): ReactNode {
           <Stack.Screen name="Summary" component={SummaryScreen} />
           <Stack.Screen name="Offers" component={OffersScreen} />
           <Stack.Screen name="LiftPicker" component={LiftPickerScreen} />
+          <Stack.Screen name="OwnLifts" component={OwnLiftsScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Cardio" component={CardioScreen} />
           <Stack.Screen name="LiveCardio" component={LiveCardioScreen} options={FROM_BELOW} />
           <Stack.Screen name="Readiness" component={ReadinessScreen} />

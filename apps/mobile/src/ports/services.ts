@@ -5,7 +5,7 @@ import type { Alerts, Cues } from './cues';
 import type { ErrorLog } from './errors';
 import type { HealthSource } from './health';
 import type { HeartRateMonitors } from './heartRate';
-import type { Clock, FileSharing, Watch } from './phone';
+import type { Clock, FilePicker, FileSharing, Watch } from './phone';
 import type { PoseSource } from './pose';
 import type { Reminders } from './reminders';
 import type { KeyValueStore, TokenStore } from './storage';
@@ -29,6 +29,7 @@ export type Services = ErrorLog & {
   monitors: HeartRateMonitors;
   pose: PoseSource;
   clips: Clips;
+  pickFile: FilePicker;
   shareFile: FileSharing;
   /** Removes the copies that sharing has left in the app's own folders. */
   removeSharedFiles: () => void;

@@ -1,4 +1,4 @@
-import { groupBy, ownLiftsIn, type OwnLifts } from '@rung/domain';
+import { groupBy, INITIAL_COACH_STATE, replay, type OwnLifts } from '@rung/domain';
 import { and, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { isAmong } from '../../database/isAmong.ts';
@@ -17,10 +17,10 @@ export async function readOwnLifts(
     .from(choices)
     .where(
       and(isAmong(choices.userId, userIds), sql`${choices.details}->>'kind' = 'save_own_lift'`),
-    )
-    .orderBy(choices.at, choices.id);
+    );
   for (const [userId, ofUser] of groupBy(rows, row => row.userId)) {
-    byUser.set(userId, ownLiftsIn(ofUser.map(({ id, at, details }) => ({ ...details, id, at }))));
+    const saved = ofUser.map(({ id, at, details }) => ({ ...details, id, at }));
+    byUser.set(userId, replay(INITIAL_COACH_STATE, saved).coach.ownLifts);
   }
   return byUser;
 }

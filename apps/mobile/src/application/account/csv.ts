@@ -1,6 +1,14 @@
-import { isRatedSet, liftName, type LiftNames, type Session } from '@rung/domain';
+import {
+  durationOf,
+  isRatedSet,
+  isWorkingSet,
+  liftName,
+  type LiftNames,
+  type Session,
+} from '@rung/domain';
 import Papa from 'papaparse';
 
+// People's spreadsheets refer to these by their places, so a new one goes at the end.
 const COLUMNS = [
   'date',
   'session_id',
@@ -16,13 +24,26 @@ const COLUMNS = [
   'method',
   'distance_m',
   'average_bpm',
+  'lift_id',
+  'started_at',
+  'duration_s',
+  'title',
+  'note',
 ] as const;
+
+/** Papa Parse's own pattern misses a formula that has a second line. */
+const FORMULA = /^[=+\-@\t\r]/;
+
+/** Takes off the apostrophe that keeps a spreadsheet from running text as a formula. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA.test(text.slice(1)) ? text.slice(1) : text;
+}
 
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
-function rowsOf({ id, date, sets, cardio }: Session, names: LiftNames): Row[] {
-  const setRows = sets.map((set): Row => ({
-    kind: set.effort === null ? 'warm-up' : 'set',
+function rowsOf(session: Session, names: LiftNames): Row[] {
+  const setRows = session.sets.map((set): Row => ({
+    kind: isWorkingSet(set) ? 'set' : 'warm-up',
     name: liftName(names, set.exerciseId),
     complex: set.liftId === set.exerciseId ? null : liftName(names, set.liftId),
     round: set.round,
@@ -32,8 +53,9 @@ function rowsOf({ id, date, sets, cardio }: Session, names: LiftNames): Row[] {
     load_kg: set.loadKg,
     effort: isRatedSet(set) ? set.effort : null,
     method: set.method,
+    lift_id: set.exerciseId,
   }));
-  const cardioRows = cardio.map((log): Row => ({
+  const cardioRows = session.cardio.map((log): Row => ({
     kind: 'cardio',
     name: log.modality,
     seconds: log.durationS,
@@ -41,7 +63,18 @@ function rowsOf({ id, date, sets, cardio }: Session, names: LiftNames): Row[] {
     distance_m: log.distanceM,
     average_bpm: log.averageHeartRate,
   }));
-  return [...setRows, ...cardioRows].map(row => ({ date, session_id: id, ...row }));
+  const details: Row = {
+    date: session.date,
+    session_id: session.id,
+    started_at: new Date(session.startedAt).toISOString(),
+    duration_s: durationOf(session),
+    title: session.title ?? session.routine?.name,
+  };
+  return [...setRows, ...cardioRows].map((row, index) => ({
+    ...details,
+    ...row,
+    note: index === 0 ? session.note : null,
+  }));
 }
 
 export const CSV_HEADER = `${COLUMNS.join()}\r\n`;
@@ -50,5 +83,5 @@ export const CSV_HEADER = `${COLUMNS.join()}\r\n`;
 export function csvLinesOf(sessions: Session[], names: LiftNames): string {
   const rows = sessions.flatMap(session => rowsOf(session, names));
   if (rows.length === 0) return '';
-  return `${Papa.unparse(rows, { columns: [...COLUMNS], header: false, escapeFormulae: true })}\r\n`;
+  return `${Papa.unparse(rows, { columns: [...COLUMNS], header: false, escapeFormulae: FORMULA })}\r\n`;
 }

@@ -73,6 +73,15 @@ function updateYear(
   return joined;
 }
 
+/**
+ * Does one month of `updateReplay`'s work ahead of it, for a caller that pauses between months.
+ * `updateReplay` must still follow, and checks the result.
+ */
+export function replayAhead(storage: UserStorage, month: Month, coach: CoachState): CoachState {
+  storage.remove('coachState');
+  return applyCheckpoint(coach, updateMonth(storage, month, coach));
+}
+
 /** Brings the stored replay up to date. When it already is, this reads one value. */
 export function updateReplay(storage: UserStorage): CoachState {
   const current = readCoachState(storage);

@@ -1,5 +1,5 @@
-import { isOwnLift, movementsOf, usesBell, usesPlates, type LiftId } from '@rung/domain';
-import { Bell, Icon } from '@rung/ui';
+import { implementOf, isOwnLift, movementsOf, type Implement, type LiftId } from '@rung/domain';
+import { Icon, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Movement } from './geometry/pose';
@@ -17,6 +17,14 @@ export function Thumbnail({ movement }: ThumbnailProps): ReactNode {
   );
 }
 
+const IMPLEMENT_ICONS: Record<Implement, IconName> = {
+  bell: 'weight',
+  pair: 'weight',
+  bodyweight: 'person-arms-spread',
+  barbell: 'dumbbell',
+  weight: 'dumbbell',
+};
+
 type LiftThumbnailProps = { liftId: LiftId };
 
 /** A complex is shown by its first movement, and a user's own lift by what is lifted. */
@@ -25,15 +33,9 @@ export function LiftThumbnail({ liftId }: LiftThumbnailProps): ReactNode {
   if (!isOwnLift(exerciseId)) return <Thumbnail movement={MOVEMENTS[exerciseId]} />;
   return (
     <View aria-hidden className="size-16 items-center justify-center">
-      {usesBell(liftId) ? (
-        <Bell kg={0} label="" height={40} />
-      ) : (
-        <Icon
-          name={usesPlates(liftId) ? 'dumbbell' : 'person-arms-spread'}
-          tone="quiet"
-          size={32}
-        />
-      )}
+      <View className="size-12 items-center justify-center rounded-full bg-tint">
+        <Icon name={IMPLEMENT_ICONS[implementOf(liftId)]} tone="accent" size={24} />
+      </View>
     </View>
   );
 }

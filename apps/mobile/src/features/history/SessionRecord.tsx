@@ -34,6 +34,7 @@ export function SessionRecord({
   const today = useToday();
   const profile = useProfile();
   const isRejected = usePendingChanges().rejectedIds.includes(session.id);
+  const imported = session.importId && t('importing.imported');
   const readiness =
     report.readiness !== null && t('history.readiness', { score: report.readiness });
 
@@ -41,12 +42,12 @@ export function SessionRecord({
     <>
       <Intro
         title={nameReport(report)}
-        text={joinWithDots(formatDay(report.date, today), readiness)}
+        text={joinWithDots(formatDay(report.date, today), readiness, imported)}
       />
       {isRejected && <Banner message={t('history.refused')} />}
       <ReportStats report={report} />
       <SessionRead sessionId={session.id} isAutomatic={false} />
-      <ShareButton sessionId={session.id} />
+      {!session.importId && <ShareButton sessionId={session.id} />}
       {report.retest && <RetestCards rows={report.retest} />}
       {[...new Set(session.sets.map(set => set.liftId))].map(liftId => {
         const decided = report.lifts.filter(isDecided).find(lift => lift.liftId === liftId);
@@ -60,7 +61,11 @@ export function SessionRecord({
               <Row
                 isHighlighted
                 title={nameOf(liftId)}
-                detail={decided ? explainLift(decided, report, profile) : t('session.offPlan')}
+                detail={
+                  decided
+                    ? explainLift(decided, report, profile)
+                    : (imported ?? t('session.offPlan'))
+                }
                 trailing={decided && <DirectionLabel of={decided.outcome.decision} />}
                 onPress={() => navigation.navigate('LiftGuide', { liftId })}
               />

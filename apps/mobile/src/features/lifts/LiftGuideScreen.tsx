@@ -1,13 +1,25 @@
-import { isComplex, liftOf } from '@rung/domain';
+import { isComplex, isOwnLift, liftOf, type LiftId } from '@rung/domain';
 import { Intro, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
+import { OwnLiftGuide } from '@/features/ownLifts/OwnLiftGuide';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { ComplexGuide } from './ComplexGuide';
 import { ExerciseGuide } from './ExerciseGuide';
 import { OwnProgress } from './OwnProgress';
+
+type GuideProps = { liftId: LiftId };
+
+function Guide({ liftId }: GuideProps): ReactNode {
+  if (isComplex(liftId)) return <ComplexGuide complexId={liftId} />;
+  return isOwnLift(liftId) ? (
+    <OwnLiftGuide liftId={liftId} />
+  ) : (
+    <ExerciseGuide exerciseId={liftId} />
+  );
+}
 
 export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>): ReactNode {
   const nameOf = useLiftName();
@@ -17,11 +29,7 @@ export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>)
   return (
     <Screen header={<Header />}>
       <Intro title={name} />
-      {isComplex(liftId) ? (
-        <ComplexGuide complexId={liftId} />
-      ) : (
-        <ExerciseGuide exerciseId={liftId} />
-      )}
+      <Guide liftId={liftId} />
       {easier && (
         <Section title={t('guide.tooHard')}>
           <List>

@@ -9,17 +9,18 @@ import { useTraining } from '@/hooks/useUserContext';
 import { usePlans } from './usePlans';
 
 /**
- * Opens the paywall once for each account, on coming back to the tabs after a first session. It
- * waits until there is something that can be bought.
+ * Opens the paywall once for each account, on coming back to the tabs after a first session that
+ * was not imported. It waits until there is something that can be bought.
  */
 export function useFirstOffer(): void {
   const navigation = useStackNavigation();
   const run = useRunAction();
   const isFocused = useIsFocused();
   const isDue = useTraining(
-    ({ coach, subscription, open }) =>
+    ({ coach, history, subscription, open }) =>
       coach.lastSessionDate !== null &&
       !coach.hasSeenPaywall &&
+      history.latestReports(1).reports.some(({ importId }) => !importId) &&
       subscription.entitlement.status === 'none' &&
       !open,
   );

@@ -17,6 +17,7 @@ export const common = {
     '6': 'Sat',
     '7': 'Sun',
   },
+  any: 'Any',
   done: 'Done',
   close: 'Close',
   minimize: 'Leave it running',

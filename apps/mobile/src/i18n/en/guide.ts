@@ -8,8 +8,5 @@ export const guide = {
   complexText:
     'Do all the reps of each movement in turn, without putting the bell down. A round lasts up to {{seconds}} s.',
   complexSides: 'Go through it on the left, then on the right, within the same round.',
-  search: 'Find a lift',
-  noMatch: 'No lift by that name',
-  noMatchText: 'Try one word, such as swing, squat or press.',
   tooHard: 'If it is too hard',
 } as const;

@@ -12,11 +12,13 @@ import { groups } from './groups';
 import { guide } from './guide';
 import { history } from './history';
 import { home } from './home';
+import { importing } from './importing';
 import { lessons } from './lessons';
 import { lift } from './lift';
 import { monitor } from './monitor';
 import { offers } from './offers';
 import { onboarding } from './onboarding';
+import { ownLifts } from './ownLifts';
 import { paywall } from './paywall';
 import { profile } from './profile';
 import { programs } from './programs';
@@ -44,11 +46,13 @@ export const en = {
   guide,
   history,
   home,
+  importing,
   lessons,
   lift,
   monitor,
   offers,
   onboarding,
+  ownLifts,
   paywall,
   profile,
   programs,

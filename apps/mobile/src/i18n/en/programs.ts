@@ -18,7 +18,6 @@ export const programs = {
   pickDays: 'Pick your {{days}} days',
   confirm: 'Start {{title}}',
   filters: {
-    any: 'Any',
     days: 'Days',
     equipment: 'Equipment',
   },

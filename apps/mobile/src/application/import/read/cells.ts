@@ -1,0 +1,49 @@
+import { parseDecimal } from '@rung/domain';
+import type { RowFault } from '@/types/import';
+
+/** Where commas separate the cells, "1,250" is as likely to be a thousand and more as a decimal. */
+const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
+
+/** The place of each column, by its name in lower case. */
+export type Header = { columns: Map<string, number>; width: number; delimiter: string };
+
+/** One row of a table, read by the names of its columns. */
+export class Cells {
+  /** The first thing that could not be read. */
+  fault: RowFault | null = null;
+  private readonly header: Header;
+  private readonly values: string[];
+
+  constructor(header: Header, values: string[]) {
+    this.header = header;
+    this.values = values;
+  }
+
+  has(column: string): boolean {
+    return this.header.columns.has(column);
+  }
+
+  /** Empty for a column that the file lacks. */
+  text(column: string): string {
+    const index = this.header.columns.get(column);
+    return index === undefined ? '' : (this.values[index]?.trim() ?? '');
+  }
+
+  number(column: string): number | null {
+    const text = this.text(column);
+    if (text === '') return null;
+    if (this.header.delimiter === ',' && THOUSANDS_OR_DECIMAL.test(text)) {
+      this.fault ??= { kind: 'ambiguous_number', column, text };
+    }
+    const number = parseDecimal(text);
+    if (number === null) this.fault ??= { kind: 'not_a_number', column, text };
+    return number;
+  }
+
+  unit<Name>(column: string, spellings: Map<string, Name>): Name | null {
+    const text = this.text(column);
+    const unit = spellings.get(text.toLowerCase()) ?? null;
+    if (text !== '' && unit === null) this.fault ??= { kind: 'unit', text };
+    return unit;
+  }
+}

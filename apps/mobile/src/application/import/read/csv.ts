@@ -1,0 +1,111 @@
+import Papa from 'papaparse';
+import { t } from '@/i18n';
+import type { FileContents, Workout } from '@/types/import';
+import { yieldThread } from '../../yieldThread';
+import { ImportError } from '../importError';
+import { requireFewEnoughSessions } from '../limits';
+import type { OnProgress } from '../pacer';
+import { Cells } from './cells';
+import { findHeader, type FoundHeader } from './header';
+
+const CHUNK_LENGTH = 100_000;
+
+/** Visits every row, and lets the screen answer between chunks of them. */
+function forEachRow(
+  text: string,
+  delimiter: string,
+  visit: (values: string[], rowNumber: number) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
+  let rowsBefore = 0;
+
+  async function visitChunk({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> {
+    // After a stray quote, rows run together. An error past the data is in a row that is not whole yet.
+    const brokenRow = errors.map(({ row }) => row ?? 0).find(row => row < data.length);
+    if (brokenRow !== undefined) {
+      throw new ImportError(t('importing.errors.brokenQuote', { row: rowsBefore + brokenRow + 1 }));
+    }
+    data.forEach((values, index) => visit(values, rowsBefore + index + 1));
+    rowsBefore += data.length;
+    onProgress?.(meta.cursor / text.length);
+    await yieldThread();
+  }
+
+  return new Promise((resolve, reject) => {
+    // Papa Parse reads a string in chunks too, although its types offer that only for files.
+    const config = {
+      delimiter,
+      chunkSize: CHUNK_LENGTH,
+      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        visitChunk(results).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(),
+    };
+    Papa.parse(text, config);
+  });
+}
+
+/** Too many cells have shifted, as an unquoted decimal comma does. Too few were cut off. */
+function hasWrongWidth({ columns, width }: FoundHeader, values: string[]): boolean {
+  const cellsUpToReps = (columns.get('reps') ?? 0) + 1;
+  return values.length > width || (values.length < width && values.length <= cellsUpToReps);
+}
+
+export async function readCsv(text: string, onProgress?: OnProgress): Promise<FileContents> {
+  const header = findHeader(text);
+  const { source, workoutKey, columns, readWorkout, readRow, unescape } = header.layout;
+  const workouts = new Map<string, Workout>();
+  const unreadable: FileContents['unreadable'] = [];
+  let restAndNoteRows = 0;
+
+  function wordsIn(cells: Cells, column: string | undefined): string {
+    const words = column ? cells.text(column) : '';
+    return words && unescape ? unescape(words) : words;
+  }
+
+  function workoutOf(cells: Cells): Workout {
+    const key = workoutKey.map(column => cells.text(column).toLowerCase()).join('\n');
+    let workout = workouts.get(key);
+    if (!workout) {
+      workout = { ...readWorkout(cells), note: '', liftNotes: new Map(), rows: [] };
+      workouts.set(key, workout);
+      requireFewEnoughSessions(workouts.size);
+    }
+    return workout;
+  }
+
+  function addNotes(workout: Workout, name: string, cells: Cells): void {
+    workout.note ||= wordsIn(cells, columns.workoutNote);
+    const note = wordsIn(cells, columns.liftNote);
+    const earlier = workout.liftNotes.get(name) ?? '';
+    if (!earlier.includes(note)) workout.liftNotes.set(name, `${earlier}\n${note}`.trim());
+  }
+
+  function addRow(values: string[], number: number): void {
+    if (number <= header.rowNumber || values.every(value => value.trim() === '')) return;
+
+    const cells = new Cells(header, values);
+    const name = wordsIn(cells, columns.name);
+    const row = readRow(cells);
+    const fault = hasWrongWidth(header, values) ? { kind: 'cells' as const } : cells.fault;
+    if (fault) {
+      unreadable.push({ number, name, fault });
+      return;
+    }
+
+    const workout = workoutOf(cells);
+    addNotes(workout, name, cells);
+    if (row) workout.rows.push({ number, name, ...row });
+    else restAndNoteRows += 1;
+  }
+
+  await forEachRow(text, header.delimiter, addRow, onProgress);
+  return {
+    source,
+    workouts: [...workouts.values()],
+    liftNotes: new Map(),
+    unreadable,
+    restAndNoteRows,
+  };
+}

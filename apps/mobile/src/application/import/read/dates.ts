@@ -1,0 +1,94 @@
+import { DAY_MS, utcDateOf, withAsciiDigits, type Instant, type LocalDate } from '@rung/domain';
+import type { DateOrder } from '@/types/import';
+
+/** In English, Portuguese, Spanish, French, German, Italian and Dutch. */
+const MONTHS = [
+  /^(jan|jän|ene|gen)/,
+  /^(feb|fev|fév)/,
+  /^(mar|mär|mrz|mrt|maart)/,
+  /^(apr|abr|avr)/,
+  /^(may|mai|mag|mei)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|ago|aoû|aou)/,
+  /^(sep|set)/,
+  /^(oct|out|okt|ott)/,
+  /^nov/,
+  /^(dec|dez|dic|déc)/,
+];
+
+/** With any fraction of a second and any zone, neither of which is used. */
+const TIME =
+  /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b\.?|z$|[+-]\d\d:?\d\d$)?/;
+
+const DAY_AND_MONTH_IN_EITHER_ORDER = /^(\d\d?)[/-](\d\d?)[/-]\d/;
+
+/** A spreadsheet keeps a date as the days since this one, and may save it so. */
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+const SPREADSHEET_DAYS = /^\d{5}([.,]\d+)?$/;
+
+function spellOut(spreadsheetDays: string): string {
+  const ms = SPREADSHEET_EPOCH + Number(spreadsheetDays.replace(',', '.')) * DAY_MS;
+  return new Date(Math.round(ms / 1000) * 1000).toISOString();
+}
+
+function monthNamedIn(text: string): number | undefined {
+  // The last, since a weekday such as "martes" comes before the month.
+  return text
+    .split(/[\d\s.,/-]+/)
+    .map(word => MONTHS.findIndex(month => month.test(word)) + 1)
+    .findLast(month => month > 0);
+}
+
+function yearMonthAndDay(text: string, order: DateOrder): (number | undefined)[] {
+  const numbers = text.match(/\d+/g)?.map(Number) ?? [];
+  const [first = 0, second, third] = numbers;
+  const isYearFirst = first > 31;
+
+  if (numbers.length === 2) {
+    const month = monthNamedIn(text);
+    return isYearFirst ? [first, month, second] : [second, month, first];
+  }
+  if (numbers.length !== 3) return [];
+  if (isYearFirst) return [first, second, third];
+  const isMonthFirst = order === 'month_first' && DAY_AND_MONTH_IN_EITHER_ORDER.test(text);
+  return isMonthFirst ? [third, first, second] : [third, second, first];
+}
+
+/** A time on the user's own clock. `minute` counts from midnight, and a bare date has none. */
+export type ClockTime = { date: LocalDate; minute: number | null; instant: Instant };
+
+/** No layout has a time zone, so the phone's is used. A bare date stands at noon. */
+export function parseClockTime(spelled: string, order: DateOrder): ClockTime | null {
+  const plain = withAsciiDigits(spelled);
+  const text = (SPREADSHEET_DAYS.test(plain) ? spellOut(plain) : plain).toLowerCase();
+
+  const [yearAsSpelled, month, day] = yearMonthAndDay(text.replace(TIME, ' '), order);
+  if (yearAsSpelled === undefined || !month || !day || month > 12 || day > 31) return null;
+  const year = yearAsSpelled < 100 ? 2000 + yearAsSpelled : yearAsSpelled;
+  if (year <= 1970 || year >= 2200) return null;
+  const midnight = new Date(Date.UTC(year, month - 1, day));
+  if (midnight.getUTCDate() !== day) return null;
+
+  const [time, hours = '12', minutes = '0', seconds = '0', half] = TIME.exec(text) ?? [];
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  if (hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return null;
+
+  return {
+    date: utcDateOf(midnight.getTime()),
+    minute: time ? hour * 60 + Number(minutes) : null,
+    instant: new Date(year, month - 1, day, hour, Number(minutes), Number(seconds)).getTime(),
+  };
+}
+
+/** For each order, a date that can only be read that way, and one that can be read in both. */
+export function examplesOfOrder(dates: string[]): Partial<Record<DateOrder | 'either', string>> {
+  const examples: Partial<Record<DateOrder | 'either', string>> = {};
+  for (const date of dates) {
+    const [, first = 0, second = 0] = DAY_AND_MONTH_IN_EITHER_ORDER.exec(date)?.map(Number) ?? [];
+    if (first > 12 && second <= 12) examples.day_first ??= date;
+    if (first <= 12 && second > 12) examples.month_first ??= date;
+    if (first <= 12 && second <= 12 && first !== second) examples.either ??= date;
+  }
+  return examples;
+}

@@ -1,0 +1,20 @@
+import type { LiftId } from '@rung/domain';
+import { Row } from '@rung/ui';
+import type { ReactNode } from 'react';
+import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
+import { describeKind } from '@/features/ownLifts/describeKind';
+import { useLiftName } from '@/hooks/useLiftName';
+
+type LiftRowProps = { liftId: LiftId; onPress: (liftId: LiftId) => void };
+
+export function LiftRow({ liftId, onPress }: LiftRowProps): ReactNode {
+  const nameOf = useLiftName();
+  return (
+    <Row
+      leading={<LiftThumbnail liftId={liftId} />}
+      title={nameOf(liftId)}
+      detail={describeKind(liftId)}
+      onPress={() => onPress(liftId)}
+    />
+  );
+}
