@@ -1,6 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CountedMovement, DaysPerWeek, ExerciseId, LessonId, LiftId } from '@rung/domain';
+import type {
+  CountedMovement,
+  DaysPerWeek,
+  ExerciseId,
+  FormatKind,
+  LessonId,
+  LiftId,
+  Modality,
+} from '@rung/domain';
 import type { CardioPlace } from '@/types/cardio';
 
 export type TabRoutes = {
@@ -35,7 +43,9 @@ export type Routes = {
   OwnLifts: undefined;
   LiftPicker: undefined;
   Cardio: { place: CardioPlace; minutes?: number };
+  CardioIntervals: { place: CardioPlace; modality?: Modality };
   LiveCardio: undefined;
+  FormatSetup: { kind: FormatKind };
   Readiness: undefined;
   Program: { familyId: string; daysPerWeek: DaysPerWeek };
   History: undefined;

@@ -4,11 +4,13 @@ import type { UserContext } from '@/application/context';
 import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
 import { RestoringScreen } from '@/features/account/RestoringScreen';
 import { CameraScreen } from '@/features/camera/CameraScreen';
+import { CardioIntervalsScreen } from '@/features/cardio/CardioIntervalsScreen';
 import { CardioScreen } from '@/features/cardio/CardioScreen';
 import { LiveCardioScreen } from '@/features/cardio/LiveCardioScreen';
 import { ChatScreen } from '@/features/chat/ChatScreen';
 import { AdaptScreen } from '@/features/coach/AdaptScreen';
 import { ReviewsScreen } from '@/features/coach/ReviewsScreen';
+import { FormatSetupScreen } from '@/features/formats/FormatSetupScreen';
 import { GroupScreen } from '@/features/groups/GroupScreen';
 import { GroupSettingsScreen } from '@/features/groups/GroupSettingsScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
@@ -64,6 +66,8 @@ function Screens(): ReactNode {
           <Stack.Screen name="OwnLifts" component={OwnLiftsScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Cardio" component={CardioScreen} />
+          <Stack.Screen name="CardioIntervals" component={CardioIntervalsScreen} />
+          <Stack.Screen name="FormatSetup" component={FormatSetupScreen} />
           <Stack.Screen name="LiveCardio" component={LiveCardioScreen} options={FROM_BELOW} />
           <Stack.Screen name="Readiness" component={ReadinessScreen} />
           <Stack.Screen name="Program" component={ProgramScreen} />

@@ -1,7 +1,8 @@
-import { useFormState } from 'react-hook-form';
 import { NO_ZONE_TIME } from '@rung/domain';
 import { Button, Intro, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
 import { startLiveCardio } from '@/application/cardio/live';
 import { logCardio, type CardioFacts } from '@/application/cardio/log';
 import { DayStepper } from '@/components/DayStepper';
@@ -16,6 +17,8 @@ import { CardioFields } from './CardioFields';
 import { SportPicker } from './SportPicker';
 import { useCardioForm } from './useCardioForm';
 
+type LiveKind = 'clock' | 'intervals';
+
 export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): ReactNode {
   const { place, minutes } = route.params;
   const run = useRunAction();
@@ -27,7 +30,7 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
   const { dirtyFields: edited } = useFormState({ control: form.control });
   // The sport is left out: it is one tap, and the clock takes it along.
   const hasChanges = Boolean(edited.minutes || edited.seconds || edited.distance || edited.effort);
-  const [isAskingToGoLive, setIsAskingToGoLive] = useState(false);
+  const [askingFor, setAskingFor] = useState<LiveKind | null>(null);
 
   const save = (facts: CardioFacts): void =>
     run(context => {
@@ -40,11 +43,14 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
       else navigation.popTo('Session');
     });
 
-  const goLive = (): void =>
+  const goLive = (kind: LiveKind): void =>
     run(context => {
-      startLiveCardio(context, form.getValues('modality'), place);
+      const modality = form.getValues('modality');
+      if (kind === 'intervals') return navigation.replace('CardioIntervals', { place, modality });
+      startLiveCardio(context, modality, place);
       navigation.replace('LiveCardio');
     });
+  const pressLive = hasChanges ? setAskingFor : goLive;
 
   return (
     <Screen
@@ -54,19 +60,29 @@ export function CardioScreen({ route, navigation }: ScreenProps<'Cardio'>): Reac
       <Intro title={t('home.cardio')} />
       <SportPicker form={form} />
       {!isBackdated && (
-        <Button
-          label={t('cardio.goLive')}
-          icon="play"
-          variant="secondary"
-          onPress={hasChanges ? () => setIsAskingToGoLive(true) : goLive}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('cardio.goLive')}
+            icon="play"
+            variant="secondary"
+            className="grow"
+            onPress={() => pressLive('clock')}
+          />
+          <Button
+            label={t('cardio.intervals.open')}
+            icon="timer"
+            variant="secondary"
+            className="grow"
+            onPress={() => pressLive('intervals')}
+          />
+        </View>
       )}
       <Section title={t('cardio.logIt')} />
       {place.kind === 'alone' && <DayStepper date={date} onChange={setDate} />}
       <CardioFields form={form} />
       <LeaveGuard hasChanges={hasChanges} />
-      {isAskingToGoLive && (
-        <LeaveSheet onLeave={goLive} onStay={() => setIsAskingToGoLive(false)} />
+      {askingFor && (
+        <LeaveSheet onLeave={() => goLive(askingFor)} onStay={() => setAskingFor(null)} />
       )}
     </Screen>
   );

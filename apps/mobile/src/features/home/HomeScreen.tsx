@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '@/components/LightStatusBar';
 import { UnconfirmedEmailNote } from '@/features/account/UnconfirmedEmailNote';
 import { ReadCard } from '@/features/coach/ReadCard';
+import { FormatsRow } from '@/features/formats/FormatsRow';
 import { OffersRow } from '@/features/offers/OffersRow';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import { ReadinessScore } from '@/features/readiness/ReadinessScore';
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactNode {
               detail={t('home.cardioDetail')}
               onPress={start.cardio}
             />
+            <FormatsRow />
             <Row
               icon="plus"
               iconTone="accent"
