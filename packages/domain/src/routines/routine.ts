@@ -18,7 +18,6 @@ export const ROUTINE_LIMITS = {
   lifts: { min: 1, max: 12 },
   reps: { min: 1, max: 100 },
   seconds: { min: 5, max: 300 },
-  rungs: { min: 1, max: 10 },
   rounds: { min: 1, max: 30 },
   restS: { min: 30, max: 600 },
 } as const satisfies Record<string, Limit>;

@@ -2,6 +2,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
@@ -47,6 +48,7 @@ import PersonCycling from 'lucide-react-native/icons/person-cycling';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Scan from 'lucide-react-native/icons/scan';
 import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -75,6 +77,7 @@ export const ICONS = {
   'activity': Activity,
   'arrow-down': ArrowDown,
   'arrow-up': ArrowUp,
+  'arrow-up-down': ArrowUpDown,
   'ban': Ban,
   'bell': Bell,
   'biceps-flexed': BicepsFlexed,
@@ -120,6 +123,7 @@ export const ICONS = {
   'play': Play,
   'plus': Plus,
   'refresh-cw': RefreshCw,
+  'repeat': Repeat,
   'scan': Scan,
   'search': Search,
   'send-horizontal': SendHorizontal,

@@ -3,6 +3,8 @@ import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useCoachState } from '@/hooks/useUserContext';
 import { describeDose } from '@/i18n/describe';
+import { joinWithDots } from '@/i18n/format';
+import { describePair } from '@/i18n/routines';
 import { LoadBell } from './LoadBell';
 
 type TargetListProps = { targets: Target[]; unit: Unit; onOpen: (liftId: LiftId) => void };
@@ -16,7 +18,10 @@ export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNod
           key={liftId}
           leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
           title={nameWithVariation(coach, liftId, dose.variation)}
-          detail={describeDose(liftId, dose, unit)}
+          detail={joinWithDots(
+            describeDose(liftId, dose, unit),
+            describePair(coach, targets, dose),
+          )}
           onPress={() => onOpen(liftId)}
         />
       ))}

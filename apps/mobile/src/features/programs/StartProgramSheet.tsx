@@ -1,4 +1,4 @@
-import { queuedDay, type Program } from '@rung/domain';
+import { hasSchedule, queuedDay, type Program } from '@rung/domain';
 import { Button, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { changeProfile, continueAs, startProgram } from '@/application/choices';
@@ -19,7 +19,8 @@ export function StartProgramSheet({ program, onClose }: StartProgramSheetProps):
   } = program;
   const navigation = useStackNavigation();
   const run = useRunAction();
-  const { enrollment, profile } = useCoachState();
+  const coach = useCoachState();
+  const { enrollment, profile } = coach;
   const [weekdays, setWeekdays] = useState(profile.weekdays);
   const needsNewDays = profile.weekdays.length !== daysPerWeek;
   const active = enrollment && queuedDay(enrollment);
@@ -38,7 +39,7 @@ export function StartProgramSheet({ program, onClose }: StartProgramSheetProps):
 
   const text = active
     ? t('programs.replaces', { title: active.program.family.title, week: active.week })
-    : t('home.carriesOver');
+    : t(hasSchedule(coach) ? 'routines.schedule.givesWay' : 'home.carriesOver');
 
   const words = changesDaysOnly
     ? {

@@ -25,6 +25,7 @@ import { programs } from './programs';
 import { progress } from './progress';
 import { readiness } from './readiness';
 import { reminders } from './reminders';
+import { routines } from './routines';
 import { session } from './session';
 import { sets } from './sets';
 import { summary } from './summary';
@@ -59,6 +60,7 @@ export const en = {
   progress,
   readiness,
   reminders,
+  routines,
   session,
   sets,
   summary,
