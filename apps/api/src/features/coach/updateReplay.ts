@@ -1,9 +1,9 @@
 import {
   applyCheckpoint,
-  extendMonth,
   INITIAL_COACH_STATE,
   isCheckpointCurrent,
   isSession,
+  joinCheckpoints,
   monthOf,
   replayMonth,
   RULES_VERSION,
@@ -64,9 +64,9 @@ async function updateMonth(
   let after = coach;
   const reportRows: ReportRow[] = [];
   for await (const entries of readEntriesInParts(db, userId, month)) {
-    const { checkpoint: extended, reports } = extendMonth(checkpoint, after, entries);
-    checkpoint = extended;
-    after = applyCheckpoint(coach, checkpoint);
+    const { checkpoint: ofPart, reports } = replayMonth(after, entries);
+    checkpoint = joinCheckpoints(checkpoint, ofPart);
+    after = applyCheckpoint(after, ofPart);
     reportRows.push(...toReportRows(userId, entries.filter(isSession), { coach: after, reports }));
   }
   const isSaved = await saveIfUnchanged(db, snapshot, transaction =>
