@@ -54,8 +54,9 @@ function aboutTiredness(coach: CoachState, rested: Today, tired: Today): Part[] 
 }
 
 function aboutTime(coach: CoachState, minutes: number, untimed: Today, timed: Today): string {
-  if (timed.targets.length === 0)
+  if (timed.targets.length === 0) {
     return `Not one round of this session fits in ${minutes} minutes.`;
+  }
   if (!timed.trims.isCutToTime) return `With the warm-up, it fits in ${minutes} minutes.`;
 
   const dropped = liftsLost(untimed, timed);

@@ -32,10 +32,10 @@ export function hasBackedOff({ outcome }: JudgedSession): boolean {
   return outcome.decision === 'back_off';
 }
 
-/** The full sessions in a row, at the end of `reports`, that left this lift's target as it was. */
-export function runAtTarget(reports: Report[], latest: JudgedSession): JudgedSession[] {
+/** The full sessions in a row, at the end of `sessions`, that left this lift's target as it was. */
+export function runAtTarget(sessions: JudgedSession[], latest: JudgedSession): JudgedSession[] {
   const { prescribed: target } = latest.outcome;
-  const full = judgedSessionsIn(reports).filter(
+  const full = sessions.filter(
     session =>
       isSameSeries(session, latest) && (!session.outcome.isReduced || hasBackedOff(session)),
   );
@@ -74,8 +74,9 @@ function isStillStuck(lift: StuckLift, upcoming: Target[], today: LocalDate): bo
 /** The lifts of these sessions that have stalled or just backed off, and are still being trained. */
 export function stuckLiftsIn(reports: Report[], { coach, recent, today }: Training): StuckLift[] {
   const upcoming = upcomingTargets(coach);
+  const sessions = judgedSessionsIn(recent);
   const stuck = latestOfEachLift(reports)
-    .map(latest => ({ ...latest, run: runAtTarget(recent, latest) }))
+    .map(latest => ({ ...latest, run: runAtTarget(sessions, latest) }))
     .filter(lift => isStillStuck(lift, upcoming, today));
 
   // A lift at the top with no offer is not stuck: it has gone as far as it goes.

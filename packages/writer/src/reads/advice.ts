@@ -31,6 +31,10 @@ export function faultOf(liftId: LiftId): string {
   return `The usual fault: ${fault.charAt(0).toLowerCase()}${fault.slice(1)}`;
 }
 
+export function setUpOf(liftId: LiftId): string {
+  return exerciseOf(movementsOf(liftId)[0]).setUp;
+}
+
 function instructionFor(coach: CoachState, { kind, liftId, to }: Offer): string {
   const name = nameInSentence(coach, liftId);
   const load = formatLoad(to.liftId, to.loadKg, coach.profile.unit);

@@ -139,10 +139,12 @@ function briefForDayOff(training: Training, plan: Today): ReadDraft {
 
 function whyNothingToStart({ coach }: Training, { advice, trims, adaptation }: Today): string {
   if (advice === 'resume') return 'You have a session open, so finish that first.';
-  if (!hasSchedule(coach))
+  if (!hasSchedule(coach)) {
     return 'You have no program running. Pick one in Programs, and your ladders carry over.';
-  if (advice === 'no_bell_suits')
+  }
+  if (advice === 'no_bell_suits') {
     return 'None of your bells suits your next session, so today is a rest day.';
+  }
   return trims.soreLiftIds.length > 0
     ? 'Your next session loads where it hurts, so today is a rest day. The session will wait.'
     : `Not one round of your next session fits in ${adaptation.minutes} minutes, so it will wait.`;

@@ -21,8 +21,9 @@ type TodaysThing = OneThing & { cites?: Report[] };
 
 function afterTrouble({ coach, recent, today }: Training, { liftId }: Target): TodaysThing | null {
   const last = lastJudged(recent, liftId);
-  if (!last || last.outcome.decision === 'add' || last.outcome.cause === 'low_readiness')
+  if (!last || last.outcome.decision === 'add' || last.outcome.cause === 'low_readiness') {
     return null;
+  }
   const decision = hasBackedOff(last) ? 'backed off' : 'held';
   return {
     title: `take your time over ${nameInSentence(coach, liftId)}`,
@@ -38,7 +39,7 @@ function withHeavierLoad(
   const lastTimes = coach.records[liftId]?.recent ?? [];
   if (lastTimes.length === 0 || lastTimes.some(last => last.loadKg >= loadKg)) return null;
   return {
-    title: `make every rep of ${nameInSentence(coach, liftId)} a clean one`,
+    title: `make every rep of ${nameInSentence(coach, liftId)} a careful one`,
     text: `It moves up to ${formatLoad(liftId, loadKg, coach.profile.unit)} today. ${cueFor(liftId, today)}`,
   };
 }

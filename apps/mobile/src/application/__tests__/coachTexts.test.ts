@@ -1,7 +1,7 @@
 import { NO_ADAPTATION } from '@rung/domain';
 import { aSessionOf, aTarget } from '@test/support/builders';
 import { acceptAdaptation } from '../adaptation';
-import { fetchRead, isReadCurrent } from '../coachTexts';
+import { fetchRead, isReadCurrent, keptRead } from '../coachTexts';
 import { correctSession, deleteSession } from '../corrections';
 import { aSubscribersPhone } from './subscribersPhone';
 
@@ -31,6 +31,15 @@ describe('a kept session read', () => {
     expect(
       await isCurrentAfter(context => deleteSession(context, earlier.id), READ_OF_LATEST),
     ).toBe(false);
+  });
+
+  it('is removed with its session', async () => {
+    const phone = await aSubscribersPhone([latest]);
+    await fetchRead(phone.context(), READ_OF_LATEST);
+
+    deleteSession(phone.context(), latest.id);
+
+    expect(keptRead(phone.context(), READ_OF_LATEST)).toBeUndefined();
   });
 
   it('stands after a correction to a session that it does not rest on', async () => {

@@ -66,6 +66,7 @@ export function saveDeletion(storage: UserStorage, id: string): void {
   invalidateStoredEntry(storage, `session/${id}`);
   addToOutbox(storage, [`session/${id}`]);
   storage.setOrThrow(`session/${id}`, { row: null, refusal: null });
+  storage.remove(`read/${id}`);
 }
 
 export function saveEditedDay(storage: UserStorage, edited: ReadinessDay, now: Instant): void {
@@ -101,6 +102,7 @@ export function saveDownloadedDeletion(storage: UserStorage, id: string): void {
   invalidateStoredEntry(storage, `session/${id}`);
   storage.set(`session/${id}`, { row: null, refusal: null });
   storage.remove(`unknown/session/${id}`);
+  storage.remove(`read/${id}`);
 }
 
 export function saveDownloadedDay(storage: UserStorage, day: ReadinessDay): void {

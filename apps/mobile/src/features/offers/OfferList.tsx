@@ -13,7 +13,7 @@ type OfferItemProps = { offer: Offer };
 function OfferItem({ offer }: OfferItemProps): ReactNode {
   const coach = useCoachState();
   const { unit } = coach.profile;
-  const { title, reason, action } = explainOffer(offer, coach);
+  const { title, reason } = explainOffer(offer, coach);
   const { liftId, loadKg } = offer.to;
 
   return (

@@ -2,7 +2,6 @@ import {
   capitalize,
   daysBetween,
   directionOf,
-
   formatEffort,
   formatLoad,
   groupBy,
@@ -22,7 +21,7 @@ import { describeCostOfShortNights } from '../../findings/sleep.ts';
 import { hasBackedOff } from '../../findings/stuck.ts';
 import type { Training } from '../../training.ts';
 import { listOf, type Part } from '../../words.ts';
-import { adviseOffer, faultOf, offersToTake, type OneThing } from '../advice.ts';
+import { adviseOffer, offersToTake, type OneThing } from '../advice.ts';
 import type { ReadDraft } from '../draft.ts';
 import { chartBySession } from './charts.ts';
 import { draftReview } from './page.ts';
@@ -39,10 +38,10 @@ function spellTimes(count: number): string {
   return ['once', 'twice'][count - 1] ?? `${count} times`;
 }
 
-function headlineOf(coach: CoachState, { rises: [biggest], reports, isFirst }: Reviewed): string {
+function headlineOf(coach: CoachState, { rises: [biggest], reports, earlier }: Reviewed): string {
   if (!biggest) {
     const sessions = reports.length === 1 ? 'session' : `${reports.length} sessions`;
-    return `Your ${isFirst ? 'first' : 'last'} ${sessions}`;
+    return `Your ${earlier.length === 0 ? 'first' : 'last'} ${sessions}`;
   }
   const { liftId, after } = biggest;
   const name = capitalize(nameInSentence(coach, liftId));
@@ -95,7 +94,7 @@ function forHardestLift(coach: CoachState, reports: Report[]): OneThing {
   }
   return {
     title: `polish ${nameInSentence(coach, hardest.liftId)}`,
-    text: `None of your present lifts cost more: it averaged effort ${formatEffort(hardest.effort)}. ${faultOf(hardest.liftId)}`,
+    text: `None of your present lifts cost more: it averaged effort ${formatEffort(hardest.effort)}. Better technique there saves you the most, so go through its guide.`,
   };
 }
 

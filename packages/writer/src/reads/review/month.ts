@@ -13,7 +13,7 @@ import { isLifting, liftSessionsIn } from '../../findings/liftSessions.ts';
 import { nearestBell } from '../../findings/nearestBell.ts';
 import { extraLoadOf } from '../../findings/rises.ts';
 import type { Training } from '../../training.ts';
-import { countLifts, formatLongDate, type Part } from '../../words.ts';
+import { countLifts, type Part } from '../../words.ts';
 import { adviseOffer, offersToTake, type OneThing } from '../advice.ts';
 import type { ReadDraft } from '../draft.ts';
 import { attendanceIn, describeAttendance } from './attendance.ts';

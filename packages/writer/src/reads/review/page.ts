@@ -10,7 +10,7 @@ import {
 import { describeRise } from '../../findings/rises.ts';
 import { describeStuckLift } from '../../findings/stuck.ts';
 import type { Training } from '../../training.ts';
-import { compose, nameLifts, type Part } from '../../words.ts';
+import { compose, countLifts, type Part } from '../../words.ts';
 import { spellOneThing, type OneThing } from '../advice.ts';
 import { draftRead, type ReadDraft } from '../draft.ts';
 import { formatSpan } from './charts.ts';
@@ -33,13 +33,12 @@ function spellFigure({ label, value, before }: ReviewFigure): string {
 }
 
 function spellRises({ rises }: Reviewed, { coach }: Training): Part[] {
-  const otherIds = rises.slice(LIFTS_IN_TEXT).map(({ liftId }) => liftId);
   return [
     ...rises.slice(0, LIFTS_IN_TEXT).map(rise => ({
       text: `${capitalize(nameInSentence(coach, rise.liftId))} went ${describeRise(rise, coach.profile.unit)}.`,
       cites: [rise.after.report],
     })),
-    otherIds.length > 0 && `${capitalize(nameLifts(coach, otherIds))} rose as well.`,
+    rises.length > LIFTS_IN_TEXT && `In all, ${countLifts(rises.length)} rose.`,
   ];
 }
 
@@ -50,9 +49,9 @@ function spellStuck({ stuck }: Reviewed, training: Training): Part[] {
   }));
 }
 
-function sourcesOf({ reports, before, rises, stuck }: Reviewed): Report[] {
+function sourcesOf({ reports, before, earlier, rises, stuck }: Reviewed): Report[] {
   return [
-    ...(before?.reports ?? []),
+    ...(before?.reports ?? earlier),
     ...rises.map(rise => rise.before.report),
     ...stuck.flatMap(({ run }) => run.map(({ report }) => report)),
     ...reports,

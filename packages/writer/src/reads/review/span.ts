@@ -12,8 +12,8 @@ export type Span = { from: LocalDate; to: LocalDate; reports: Report[] };
 export type Reviewed = Span & {
   /** A span of the same length just before. Null unless the history covers all of it. */
   before: Span | null;
-  /** Whether the history begins in it. */
-  isFirst: boolean;
+  /** The known sessions before it. There are none when the history begins in it. */
+  earlier: Report[];
   comeback: Comeback | null;
   rises: Rise[];
   stuck: StuckLift[];
@@ -42,7 +42,7 @@ function withFindings(
   return {
     ...span,
     before,
-    isFirst: earlier.length === 0,
+    earlier,
     comeback,
     rises: risesIn(span.reports, earlier).filter(({ after }) => after.report.date >= since),
     stuck: stuckLiftsIn(span.reports, training),

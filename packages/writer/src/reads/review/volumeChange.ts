@@ -89,8 +89,9 @@ function describeBiggestChange(coach: CoachState, before: Report[], now: Report[
 }
 
 function describeChange(percent: number, beforeName: string): string {
-  if (percent > 100)
+  if (percent > 100) {
     return `Your volume was ${roundTo(1 + percent / 100, 1)} times that of ${beforeName}.`;
+  }
   return `You lifted ${Math.abs(percent)}% ${percent > 0 ? 'more' : 'less'} than in ${beforeName}.`;
 }
 

@@ -13,7 +13,7 @@ import { isLifting, latestOfEachLift } from '../../findings/liftSessions.ts';
 import { hasBackedOff, isToppedOut, type StuckLift } from '../../findings/stuck.ts';
 import type { Training } from '../../training.ts';
 import { countLifts, formatDose, formatLongDate, nameLifts, type Part } from '../../words.ts';
-import { adviseOffer, faultOf, offersToTake, type OneThing } from '../advice.ts';
+import { adviseOffer, offersToTake, setUpOf, type OneThing } from '../advice.ts';
 import type { ReadDraft } from '../draft.ts';
 import { attendanceIn, describeAttendance } from './attendance.ts';
 import { chartByDay } from './charts.ts';
@@ -21,13 +21,14 @@ import { draftReview } from './page.ts';
 import { reviewOfDays, type Reviewed } from './span.ts';
 import { explainVolume } from './volumeChange.ts';
 
-function headlineOf({ reports, comeback, isFirst, rises, stuck }: Reviewed): string {
+function headlineOf({ reports, comeback, earlier, rises, stuck }: Reviewed): string {
   const lifting = reports.filter(isLifting);
   if (lifting.length === 0) return 'A week without lifting';
   if (comeback) return `Back after ${comeback.daysAway} days`;
-  if (isFirst) return 'Your first week';
-  if (lifting.filter(isInLighterWeek).length > lifting.length / 2)
+  if (earlier.length === 0) return 'Your first week';
+  if (lifting.filter(isInLighterWeek).length > lifting.length / 2) {
     return 'A lighter week, as planned';
+  }
 
   const rose = `${capitalize(countLifts(rises.length))} rose`;
   const areStuck = stuck.length === 1 ? 'is stuck' : 'are stuck';
@@ -68,8 +69,8 @@ function afterHold({ reports }: Reviewed, { coach, today }: Training): OneThing 
   );
   if (!held || followingTarget(coach, held)?.liftId !== held.liftId) return null;
   return {
-    title: `give ${nameInSentence(coach, held.liftId)} your attention`,
-    text: `It held on ${formatLongDate(held.report.date, today)}: ${evidenceFor(held, held.report)}. ${faultOf(held.liftId)}`,
+    title: `set up with care for ${nameInSentence(coach, held.liftId)}`,
+    text: `It held on ${formatLongDate(held.report.date, today)}: ${evidenceFor(held, held.report)}. ${setUpOf(held.liftId)}`,
   };
 }
 

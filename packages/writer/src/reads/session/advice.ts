@@ -1,5 +1,4 @@
 import {
-  addDays,
   EFFORT_TO_ADD,
   formatEffort,
   formatTiming,
@@ -14,7 +13,7 @@ import {
 import { judgedSessionsIn, type JudgedSession } from '../../findings/liftSessions.ts';
 import { mostUnevenIn } from '../../findings/sides.ts';
 import { hasBackedOff } from '../../findings/stuck.ts';
-import { cueFor, faultOf, type OneThing } from '../advice.ts';
+import { faultOf, type OneThing } from '../advice.ts';
 
 /** What would have changed the decision about this lift. */
 function adviceFor(coach: CoachState, { liftId, outcome, report }: JudgedSession): OneThing {
@@ -24,11 +23,7 @@ function adviceFor(coach: CoachState, { liftId, outcome, report }: JudgedSession
 
   switch (outcome.cause) {
     case 'all_done':
-      // The day's brief gave the cue before this one.
-      return {
-        title: `next time, sharpen ${name}`,
-        text: cueFor(liftId, addDays(report.date, 1)),
-      };
+      return { title: `watch ${name} as it gets harder`, text: faultOf(liftId) };
     case 'low_readiness':
       return {
         title: `sleep ${USUAL_SLEEP_HOURS} hours or more before your next session`,

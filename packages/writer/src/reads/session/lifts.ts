@@ -61,7 +61,7 @@ export function describeTroubles(coach: CoachState, report: Report, earlier: Rep
   const alsoIds = alsoBackedOff.map(({ liftId }) => liftId);
   const stalled = lifts
     .filter(({ outcome }) => !outcome.isReduced && outcome.decision === 'hold')
-    .map(lift => ({ ...lift, run: runAtTarget([...earlier, report], lift) }))
+    .map(lift => ({ ...lift, run: runAtTarget(judgedSessionsIn([...earlier, report]), lift) }))
     .find(({ run }) => run.length >= SESSIONS_TO_STALL);
   const uneven = mostUnevenIn([report]);
 
