@@ -1,8 +1,9 @@
 import { ROUTINE_LIMITS, type Routine } from '@rung/domain';
 import { z } from 'zod';
-import { id, liftId, listUpTo, plainText, ranges } from './values.ts';
+import { visibleName } from './names.ts';
+import { id, liftId, listUpTo, ranges } from './values.ts';
 
-export const routineName = plainText(ROUTINE_LIMITS.nameLength.max);
+export const routineName = visibleName(ROUTINE_LIMITS.nameLength.max);
 
 function isDistinct(ids: string[]): boolean {
   return new Set(ids).size === ids.length;

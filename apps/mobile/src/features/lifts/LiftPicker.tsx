@@ -38,11 +38,13 @@ type LiftPickerProps = {
   canPick?: (liftId: LiftId) => boolean;
   /** What a lift that is created here must be counted in. */
   measure?: Lift['measure'];
+  /** What a row ends in, for a picker that stays open and marks what was picked. */
+  trailingOf?: (liftId: LiftId) => ReactNode;
   onPick: (liftId: LiftId) => void;
 };
 
 /** Finds or creates a lift. It scrolls itself, so it goes in a `Screen` with `hasOwnScroll`. */
-export function LiftPicker({ canPick, measure, onPick }: LiftPickerProps): ReactNode {
+export function LiftPicker({ canPick, measure, trailingOf, onPick }: LiftPickerProps): ReactNode {
   const coach = useCoachState();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<LiftFilter>({});
@@ -88,6 +90,7 @@ export function LiftPicker({ canPick, measure, onPick }: LiftPickerProps): React
             />
           </View>
         }
+        trailingOf={trailingOf}
         onPress={onPick}
       />
     </>

@@ -5,15 +5,16 @@ import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { describeKind } from '@/features/ownLifts/describeKind';
 import { useLiftName } from '@/hooks/useLiftName';
 
-type LiftRowProps = { liftId: LiftId; onPress: (liftId: LiftId) => void };
+type LiftRowProps = { liftId: LiftId; trailing?: ReactNode; onPress: (liftId: LiftId) => void };
 
-export function LiftRow({ liftId, onPress }: LiftRowProps): ReactNode {
+export function LiftRow({ liftId, trailing, onPress }: LiftRowProps): ReactNode {
   const nameOf = useLiftName();
   return (
     <Row
       leading={<LiftThumbnail liftId={liftId} />}
       title={nameOf(liftId)}
       detail={describeKind(liftId)}
+      trailing={trailing}
       onPress={() => onPress(liftId)}
     />
   );

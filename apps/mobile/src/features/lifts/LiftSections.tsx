@@ -29,10 +29,17 @@ type LiftSectionsProps = {
   sections: LiftSection[];
   header?: ReactElement;
   footer: ReactElement;
+  trailingOf?: (liftId: LiftId) => ReactNode;
   onPress: (liftId: LiftId) => void;
 };
 
-export function LiftSections({ sections, header, footer, onPress }: LiftSectionsProps): ReactNode {
+export function LiftSections({
+  sections,
+  header,
+  footer,
+  trailingOf,
+  onPress,
+}: LiftSectionsProps): ReactNode {
   return (
     <FlashList
       data={sections.flatMap(itemsOf)}
@@ -49,7 +56,7 @@ export function LiftSections({ sections, header, footer, onPress }: LiftSections
           </Text>
         ) : (
           <ListItem index={item.index} count={item.count}>
-            <LiftRow liftId={item.liftId} onPress={onPress} />
+            <LiftRow liftId={item.liftId} trailing={trailingOf?.(item.liftId)} onPress={onPress} />
           </ListItem>
         )
       }
