@@ -10,7 +10,7 @@ export const OWN_TRAINING_TOURS: Record<string, Tour> = {
     await see('Readiness');
     // Other tours use this account, so nothing here reaches the server.
     await page.context().setOffline(true);
-    await tap('Train off the plan');
+    await tap(/^Train off the plan/);
     await shoot('lift-picker-recent');
     await type('Find a lift', 'Single-arm Z press');
     await shoot('lift-picker-no-match');

@@ -1,5 +1,5 @@
 import { NOT_FOR_BEGINNERS } from '../catalogue/harder.ts';
-import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { isOwnLift, LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import { liftOf } from '../catalogue/lifts.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import type { Target } from '../history/session.ts';
@@ -28,9 +28,13 @@ export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
 
 /** The other lifts of a target's pattern. None is heavier, unless the user trains it heavier already. */
 export function swapOptions(coach: CoachState, day: TrainingDay, target: Target): Target[] {
-  return LIFT_IDS.filter(
-    liftId => liftId !== target.liftId && liftOf(liftId).pattern === liftOf(target.liftId).pattern,
-  )
+  const { programLiftId } = target;
+  const liftIds = isOwnLift(programLiftId) ? [programLiftId, ...LIFT_IDS] : LIFT_IDS;
+  return liftIds
+    .filter(
+      liftId =>
+        liftId !== target.liftId && liftOf(liftId).pattern === liftOf(target.liftId).pattern,
+    )
     .filter(liftId => liftId === target.programLiftId || suitsUser(coach, liftId))
     .flatMap(liftId => {
       const option = replacementFor(coach, day, target, liftId, 0);

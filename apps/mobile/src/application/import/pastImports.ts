@@ -48,8 +48,12 @@ export async function listImports({ storage }: UserContext): Promise<PastImport[
 
 /** Null for what the user has changed or made use of since. */
 function reverseOf(choice: Choice, coach: CoachState, all: Choice[]): ChoiceDetails | null {
-  if (choice.kind === 'save_own_lift' && !isLiftInUse(coach, choice.liftId)) {
-    return { kind: 'save_own_lift', liftId: choice.liftId, name: choice.name, isArchived: true };
+  if (choice.kind === 'save_own_lift') {
+    const { kind, liftId, name } = choice;
+    const isUnchanged = dequal(coach.ownLifts[liftId], { name, isArchived: false });
+    return isUnchanged && !isLiftInUse(coach, liftId)
+      ? { kind, liftId, name, isArchived: true }
+      : null;
   }
   if (choice.kind === 'note_lift' && coach.liftNotes[choice.liftId] === choice.note) {
     return { kind: 'note_lift', liftId: choice.liftId, note: '' };
@@ -68,8 +72,15 @@ function reverseChoices({ services, storage, training }: UserContext, importId: 
   const { coach } = training.getState();
   const all = readChoices(storage);
   const at = nextEntryAt(coach, services.clock.now());
+  // A lift may have come with an import that is undone already, and have been kept for this one.
+  const allImportIds = all.filter(({ kind }) => kind === 'import_history').map(({ id }) => id);
+  const isToReverse = (choice: Choice): boolean =>
+    (choice.kind === 'save_own_lift' ? allImportIds : [importId]).some(
+      id => choice.id === choiceIdFor(id, choice),
+    );
+
   const reversals = all
-    .filter(choice => choice.id === choiceIdFor(importId, choice))
+    .filter(isToReverse)
     .flatMap(choice => reverseOf(choice, coach, all) ?? [])
     .map(details => ({ ...details, id: services.newId(), at }));
   saveNewEntries(storage, reversals);

@@ -32,7 +32,7 @@ function LiftSearch({ kind, onPick }: LiftSearchProps): ReactNode {
   return (
     <>
       <TextField
-        label={t('guide.search')}
+        label={t('ownLifts.picker.search')}
         value={search}
         onChangeText={setSearch}
         autoCorrect={false}

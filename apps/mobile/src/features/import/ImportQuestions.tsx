@@ -1,15 +1,21 @@
-import { formatDayAndMonth, UNITS, type ImportSource, type Unit } from '@rung/domain';
+import { formatDayAndMonth, UNITS, type Unit } from '@rung/domain';
 import { Intro, List, Row, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { parseClockTime } from '@/application/import/read/dates';
+import { storableName } from '@/application/import/text';
 import { Header } from '@/components/Header';
 import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { DATE_ORDERS, type DateOrder } from '@/types/import';
+import { joinWithDots } from '@/i18n/format';
+import { DATE_ORDERS, type DateOrder, type ImportFile } from '@/types/import';
 
-type UnitQuestionProps = { source: ImportSource; onAnswer: (unit: Unit) => void };
+type UnitQuestionProps = { file: ImportFile; onAnswer: (unit: Unit) => void };
 
-export function UnitQuestion({ source, onAnswer }: UnitQuestionProps): ReactNode {
+export function UnitQuestion({
+  file: { source, workouts },
+  onAnswer,
+}: UnitQuestionProps): ReactNode {
+  const example = workouts.at(-1)?.rows.find(({ weight, unit }) => weight > 0 && unit === null);
   return (
     <Screen header={<Header />}>
       <Intro
@@ -18,7 +24,14 @@ export function UnitQuestion({ source, onAnswer }: UnitQuestionProps): ReactNode
       />
       <List>
         {UNITS.map(unit => (
-          <Row key={unit} title={t(`importing.unit.${unit}`)} onPress={() => onAnswer(unit)} />
+          <Row
+            key={unit}
+            title={t(`importing.unit.${unit}`)}
+            detail={
+              example && joinWithDots(storableName(example.name), `${example.weight} ${unit}`)
+            }
+            onPress={() => onAnswer(unit)}
+          />
         ))}
       </List>
     </Screen>

@@ -17,7 +17,7 @@ export function ImportScreen(): ReactNode {
     case 'ask_unit':
       return (
         <UnitQuestion
-          source={step.file.source}
+          file={step.file}
           onAnswer={unit => answer(step.file, { ...step.answers, unit })}
         />
       );

@@ -5,6 +5,7 @@ import { storableName } from '@/application/import/text';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
+import { joinWithDots } from '@/i18n/format';
 import type { ImportPlan } from '@/types/import';
 import { counted } from './counted';
 
@@ -13,19 +14,21 @@ type NameRowProps = { mapping: ImportPlan['names'][number]; onPress: () => void 
 export function NameRow({ mapping, onPress }: NameRowProps): ReactNode {
   const nameOf = useLiftName();
   const { name, destination, newLiftName, rowCount } = mapping;
-  const row = {
-    title: storableName(name) ?? t('importing.unnamedLift'),
-    value: t('importing.preview.rows', counted(rowCount)),
-    onPress,
-  };
+  const title = storableName(name) ?? t('importing.unnamedLift');
+  const row = { title, onPress };
+  const becomes = (what: string): string =>
+    joinWithDots(`→ ${what}`, t('importing.preview.rows', counted(rowCount)));
 
   if (isCardio(destination)) {
-    const detail = t('importing.preview.cardio', { sport: t(`cardio.modalities.${destination}`) });
-    return <Row {...row} icon={MODALITY_ICONS[destination]} detail={detail} />;
+    const sport = t('importing.preview.cardio', { sport: t(`cardio.modalities.${destination}`) });
+    return <Row {...row} icon={MODALITY_ICONS[destination]} detail={becomes(sport)} />;
   }
   if (newLiftName) {
-    const detail = t('importing.preview.newLift', { name: newLiftName });
-    return <Row {...row} icon="plus" iconTone="accent" detail={detail} />;
+    const lift =
+      newLiftName === title
+        ? t('importing.preview.newLift')
+        : t('importing.preview.renamedLift', { name: newLiftName });
+    return <Row {...row} icon="plus" iconTone="accent" detail={becomes(lift)} />;
   }
-  return <Row {...row} icon="check" iconTone="positive" detail={nameOf(destination)} />;
+  return <Row {...row} icon="check" iconTone="positive" detail={becomes(nameOf(destination))} />;
 }

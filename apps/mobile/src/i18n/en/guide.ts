@@ -1,6 +1,6 @@
 export const guide = {
   ladder: 'Your ladder',
-  noLadder: 'It appears once you have done this lift in a program.',
+  noLadder: 'It appears once you have done this lift in a program or a routine.',
   recent: 'Recent sets',
   setUp: 'Set up',
   fault: 'The common fault',

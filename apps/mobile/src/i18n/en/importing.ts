@@ -57,7 +57,8 @@ export const importing = {
     shortenedNotes_other: '{{number}} notes are cut to {{longest}} characters.',
     names: 'What each name becomes',
     namesAside: 'Tap to change',
-    newLift: 'New lift: {{name}}',
+    newLift: 'A new lift of yours',
+    renamedLift: 'A new lift, “{{name}}”',
     cardio: 'Cardio: {{sport}}',
     rows_one: '{{number}} row',
     rows_other: '{{number}} rows',
@@ -122,6 +123,7 @@ export const importing = {
     noWorkouts: 'This file has no workouts in it.',
     brokenQuote:
       'Row {{row}} has a quote mark that is not closed, so the rows after it run together.',
+    endlessRow: 'Row {{row}} does not end. It may have a quote mark that is not closed.',
     brokenJson: 'This file is not whole JSON. It may have been cut off.',
     otherJson: 'This JSON is not a Rung export: it has no list of sessions.',
     mixedDates:

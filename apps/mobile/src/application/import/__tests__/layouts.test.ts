@@ -152,6 +152,7 @@ describe('a file that cannot be used', () => {
     ['has only a header', strongFile(), 'This file has no workouts in it.'],
     ['has lost its weights', strongFile({}).replace('Weight', 'Load'), 'has no “weight” column'],
     ['has a stray quote', strongFile({}, { Notes: '"Oops' }, {}), 'Row 3 has a quote mark'],
+    ['has a row without end', strongFile({}) + 'x'.repeat(1_200_000), 'Row 3 does not end.'],
     ['is JSON that was cut off', '{"sessions":[{"id"', 'not whole JSON'],
     ['is other JSON', '{"recipes":[]}', 'not a Rung export'],
   ])('says so when it %s', async (_idea, text, message) => {

@@ -173,6 +173,16 @@ describe('undoing it', () => {
     expect(ownLiftIds(coach).map(liftId => liftName(coach, liftId))).toEqual(['Crush Curl']);
   });
 
+  it('removes a lift with the last import that has it', async () => {
+    const { phone, undo } = await aPhoneThatImported();
+    const later = await importInto(phone, strongFile({ ...LATER, ...CURL }));
+
+    await undo();
+    await undoImport(phone.context(), later.importId);
+
+    expect(ownLiftIds(phone.state().coach)).toEqual([]);
+  });
+
   it('keeps a note that the user has changed since', async () => {
     const { phone, curlId, undo } = await aPhoneThatImported();
     choose(phone.context(), { kind: 'note_lift', liftId: curlId, note: 'Mine' });

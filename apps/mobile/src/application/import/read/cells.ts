@@ -1,6 +1,9 @@
 import { parseDecimal } from '@rung/domain';
 import type { RowFault } from '@/types/import';
 
+/** Nearly every cell is one, and `parseDecimal` is slow enough to matter over 80,000 rows. */
+const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
+
 /** Where commas separate the cells, "1,250" is as likely to be a thousand and more as a decimal. */
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
 
@@ -32,6 +35,8 @@ export class Cells {
   number(column: string): number | null {
     const text = this.text(column);
     if (text === '') return null;
+    if (PLAIN_NUMBER.test(text)) return Number(text);
+
     if (this.header.delimiter === ',' && THOUSANDS_OR_DECIMAL.test(text)) {
       this.fault ??= { kind: 'ambiguous_number', column, text };
     }

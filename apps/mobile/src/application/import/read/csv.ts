@@ -1,3 +1,4 @@
+import { isNoteTooLong } from '@rung/domain';
 import Papa from 'papaparse';
 import { t } from '@/i18n';
 import type { FileContents, Workout } from '@/types/import';
@@ -10,6 +11,9 @@ import { findHeader, type FoundHeader } from './header';
 
 const CHUNK_LENGTH = 100_000;
 
+/** A row that has not ended is parsed again with each chunk, so an endless one is refused. */
+const LONGEST_ROW = 1_000_000;
+
 /** Visits every row, and lets the screen answer between chunks of them. */
 function forEachRow(
   text: string,
@@ -18,6 +22,7 @@ function forEachRow(
   onProgress?: OnProgress,
 ): Promise<void> {
   let rowsBefore = 0;
+  let lengthRead = 0;
 
   async function visitChunk({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> {
     // After a stray quote, rows run together. An error past the data is in a row that is not whole yet.
@@ -25,6 +30,11 @@ function forEachRow(
     if (brokenRow !== undefined) {
       throw new ImportError(t('importing.errors.brokenQuote', { row: rowsBefore + brokenRow + 1 }));
     }
+    lengthRead += CHUNK_LENGTH;
+    if (lengthRead - meta.cursor > LONGEST_ROW) {
+      throw new ImportError(t('importing.errors.endlessRow', { row: rowsBefore + 1 }));
+    }
+
     data.forEach((values, index) => visit(values, rowsBefore + index + 1));
     rowsBefore += data.length;
     onProgress?.(meta.cursor / text.length);
@@ -79,7 +89,8 @@ export async function readCsv(text: string, onProgress?: OnProgress): Promise<Fi
     workout.note ||= wordsIn(cells, columns.workoutNote);
     const note = wordsIn(cells, columns.liftNote);
     const earlier = workout.liftNotes.get(name) ?? '';
-    if (!earlier.includes(note)) workout.liftNotes.set(name, `${earlier}\n${note}`.trim());
+    if (note === '' || earlier.includes(note) || isNoteTooLong(earlier)) return;
+    workout.liftNotes.set(name, `${earlier}\n${note}`.trim());
   }
 
   function addRow(values: string[], number: number): void {

@@ -86,7 +86,10 @@ function parse(text: string): z.output<typeof exported> {
 export async function readRungJson(text: string, onProgress?: OnProgress): Promise<FileContents> {
   const { sessions, choices } = parse(text);
   requireFewEnoughSessions(sessions.length);
-  const { coach } = replay(INITIAL_COACH_STATE, choices.filter(isKnownChoice));
+  const aboutLifts = choices
+    .filter(isKnownChoice)
+    .filter(({ kind }) => kind === 'save_own_lift' || kind === 'note_lift');
+  const { coach } = replay(INITIAL_COACH_STATE, aboutLifts);
   const contents: FileContents = {
     source: 'rung',
     workouts: [],

@@ -1,6 +1,7 @@
 import { fileWith } from '@test/fakes/files';
 import {
   getControl,
+  justOnboarded,
   launch,
   pressBack,
   setSwitch,
@@ -25,8 +26,8 @@ async function tapAndWait(...names) {
   await wait(1);
 }
 
-async function choose(text) {
-  const phone = await launch();
+async function choose(text, history?) {
+  const phone = await launch(history);
   phone.filePicker.next = text === null ? null : fileWith(text);
   await tapAndWait('Profile', /^Import history/, 'Choose a file');
   return phone;
@@ -104,6 +105,15 @@ it('an import is undone after a question', async () => {
   await tapAndWait('Undo', 'Undo the import');
 
   expect(screen.queryByText('Earlier imports')).toBeNull();
+});
+
+it('an import is not the first session, after which the paywall opens', async () => {
+  await choose(HEVY, justOnboarded());
+  await tapAndWait('Import 1 session');
+
+  await tapAndWait('Done');
+
+  expect(getControl(/^Import history/)).toBeOnTheScreen();
 });
 
 it('a file of something else says what is wrong with it', async () => {
