@@ -5,7 +5,7 @@ import { v4 as randomId } from 'uuid';
 import { handle, type Handler } from './handler';
 import { isSubscriber } from './database';
 
-/** The stand-in looks at no clip. It answers with a recorded set of the same movement. */
+/** The stand-in neither looks at a clip nor keeps it. It answers with a recorded set of the same movement. */
 export const videoHandlers: Handler[] = [
   handle(routes.uploadVideo, ({ exerciseId }, { user }) => {
     const id = randomId();
@@ -19,5 +19,14 @@ export const videoHandlers: Handler[] = [
     if (!exerciseId || !movement) throw apiErrors.notFound('video');
     const analysis = analysisOf(exerciseId, TRACES[movement]);
     return isSubscriber(user) ? analysis : withoutForm(analysis);
+  }),
+
+  handle(routes.getVideo, ({ id }, { user }) => {
+    if (!user.videos.has(id)) throw apiErrors.notFound('video');
+    return { clipBytes: null };
+  }),
+
+  handle(routes.downloadClip, () => {
+    throw apiErrors.notFound('clip');
   }),
 ];

@@ -1,4 +1,4 @@
-import { routes } from '@rung/contract';
+import { pathOf, routes } from '@rung/contract';
 import type { FakePhone } from '@test/fakes/phone';
 import { TRACES } from '@test/fakes/traces';
 import threeSquats from '@test/fixtures/clips/three-squats.mp4';
@@ -29,5 +29,13 @@ export function feedSampleVideo({ camera, clips }: FakePhone, apiUrl: string): v
       },
     );
     return readReply(routes.uploadVideo, response.status, await response.text());
+  };
+  clips.download = async (key, token, { signal }) => {
+    const response = await fetch(apiUrl + pathOf(routes.downloadClip, { id: key.videoId }), {
+      headers: { Authorization: `Bearer ${token}` },
+      signal,
+    });
+    if (!response.ok) throw new Error(`The API answered with status ${response.status}.`);
+    await clips.keep(key, { uri: URL.createObjectURL(await response.blob()) });
   };
 }

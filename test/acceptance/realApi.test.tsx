@@ -13,6 +13,7 @@ import {
   type,
 } from '@test/support/app';
 import { aSessionOf, aTarget } from '@test/support/builders';
+import { aClipEndingInPoorSquat } from '@test/support/videos';
 import { screen } from '@testing-library/react-native';
 
 // The build of axios for phones cannot reach a real server from Jest.
@@ -78,3 +79,20 @@ it('acceptance 11: two members share sessions, and the leaderboard orders them b
     screen.getByLabelText('Rank 2: Bo, 160 kg'),
   ]);
 });
+
+it('a poor rep in a clip scores low, and is marked as the weakest with its cause', async () => {
+  const phone = await launch(onboarded(), newPhone(realApi.api), 'di@example.com');
+  phone.clips.upload = realApi.uploadOf(aClipEndingInPoorSquat());
+  await realApi.settle();
+  await phone.billing.purchase('rung.coach.month', (await phone.callServer(routes.getMe)).id);
+  await phone.restart();
+  await realApi.settle();
+
+  await tap('Start session', 'I’m warm', 'Tracking', 'Video', 'Pick a clip');
+  await realApi.settle();
+  await tap('Save as a set', /^Effort 8/, 'Rep by rep');
+  await realApi.settle();
+
+  expect(screen.getByLabelText(/^Rep 4, Form ([67]\d|80), .* Weakest$/)).toBeChecked();
+  expect(screen.getByText('Rep 4 · Rushed')).toBeOnTheScreen();
+}, 240_000);

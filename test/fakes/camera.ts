@@ -2,7 +2,7 @@ import { routes } from '@rung/contract';
 import type { PoseFrame, Trace } from '@rung/domain';
 import { useEffect, useEffectEvent } from 'react';
 import type { Api } from '@/ports/api';
-import type { Clip, Clips, RecorderProps } from '@/ports/clips';
+import type { Clip, ClipKey, Clips, RecorderProps } from '@/ports/clips';
 import type { PoseSource, PoseViewProps } from '@/ports/pose';
 
 /** A camera that sees whatever recorded keypoints it is shown. */
@@ -34,8 +34,8 @@ export function createFakeCamera(): FakeCamera {
   return camera;
 }
 
-/** Picking and filming both give `clip`. */
-export type FakeClips = Clips & { clip: Clip };
+/** Picking, filming and downloading all give `clip`. */
+export type FakeClips = Clips & { clip: Clip; kept: (ClipKey & { clip: Clip })[] };
 
 export function createFakeClips(api: Api): FakeClips {
   function FakeRecorder({ isRecording, onClip }: RecorderProps): null {
@@ -49,6 +49,16 @@ export function createFakeClips(api: Api): FakeClips {
     pick: () => Promise.resolve(clips.clip),
     Recorder: FakeRecorder,
     upload: ({ set, token }) => api(routes.uploadVideo, set, token),
+    kept: [],
+    keep: (key, clip) => Promise.resolve(void clips.kept.push({ ...key, clip })),
+    download: key => clips.keep(key, clips.clip),
+    find: ({ videoId }) => clips.kept.find(kept => kept.videoId === videoId)?.clip ?? null,
+    removeOfSession(_userId, sessionId) {
+      clips.kept = clips.kept.filter(kept => kept.sessionId !== sessionId);
+    },
+    removeOfUser(userId) {
+      clips.kept = clips.kept.filter(kept => kept.userId !== userId);
+    },
   };
   return clips;
 }

@@ -28,3 +28,7 @@ export function holdRoute(phone, route) {
   intercept(phone, route, send => released.then(send));
   return release;
 }
+
+export function answerRoute(phone, route, reply) {
+  return intercept(phone, route, () => Promise.resolve(reply));
+}

@@ -1,12 +1,27 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { anId } from './builders';
 
-export function uploadClip(
-  user,
-  sessionId = anId(),
-  clip = readFileSync('test/fixtures/clips/three-squats.mp4'),
-) {
+const THREE_SQUATS = 'test/fixtures/clips/three-squats.mp4';
+
+/** Three good squats, and straight after them a fourth at twice the speed that stops a little high. */
+export function aClipEndingInPoorSquat() {
+  const filters = [
+    "select='lt(t,6.1)+between(t,7,7.56)+between(t,7.94,9)'",
+    "setpts='if(lt(T,6.1),T,6.1+(T-7)/2)/TB'",
+    'fps=24',
+    'tpad=stop_mode=clone:stop_duration=0.5',
+  ];
+  const options = [
+    ['-v', 'error', '-stream_loop', '1', '-i', THREE_SQUATS],
+    ['-vf', filters.join(), '-t', '7.5', '-preset', 'ultrafast'],
+    ['-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', '-'],
+  ];
+  return execFileSync('ffmpeg', options.flat());
+}
+
+export function uploadClip(user, sessionId = anId(), clip = readFileSync(THREE_SQUATS)) {
   return user.sendRaw(
     'POST',
     `/videos?sessionId=${sessionId}&exerciseId=goblet-squat`,

@@ -8,8 +8,10 @@ import type {
   LessonId,
   LiftId,
   Modality,
+  SetLog,
 } from '@rung/domain';
 import type { CardioPlace } from '@/types/cardio';
+import type { VideoKey } from '@/types/video';
 
 export type TabRoutes = {
   Home: undefined;
@@ -35,6 +37,7 @@ export type Routes = {
   Session: undefined;
   Camera: { exerciseId: ExerciseId; movement: CountedMovement };
   Video: { exerciseId: ExerciseId };
+  FilmedSet: { video: VideoKey; set: SetLog };
   Summary: { sessionId: string };
   Offers: undefined;
   LiftGuide: { liftId: LiftId };

@@ -5,6 +5,8 @@ import { routes } from './routes.ts';
 
 type Schema = z.core.JSONSchema.BaseSchema;
 
+const VIDEO = { content: { 'video/*': { schema: { type: 'string', format: 'binary' } } } };
+
 function schemaOf(schema: z.ZodType): Schema {
   return z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' });
 }
@@ -40,11 +42,9 @@ function operationOf(operationId: string, route: Route): object {
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     parameters: fields.filter(field => field.in !== 'body'),
     ...(inBody.length > 0 && { requestBody: json(body) }),
-    ...(route.takesFile && {
-      requestBody: { content: { 'video/*': { schema: { type: 'string', format: 'binary' } } } },
-    }),
+    ...(route.takesFile && { requestBody: VIDEO }),
     responses: {
-      200: { description: 'Done', ...json(schemaOf(route.reply)) },
+      200: { description: 'Done', ...(route.givesFile ? VIDEO : json(schemaOf(route.reply))) },
       default: { description: 'Refused or failed', ...json(schemaOf(errorSchema)) },
     },
   };

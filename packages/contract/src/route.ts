@@ -14,6 +14,8 @@ export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
   access?: 'public' | 'paid' | 'paid_with_free_sample';
   /** The body is a file, so the input travels in the query. */
   takesFile?: true;
+  /** The reply is a file, unless it is an error. */
+  givesFile?: true;
   /** One of `BODY_LIMITS`, for a route that needs more than the plain one. */
   bodyLimit?: number;
   /** The body, or for GET and DELETE the query. */

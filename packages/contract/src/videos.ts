@@ -44,4 +44,19 @@ export const videoRoutes = {
     input: z.object({ id }),
     reply: analysis,
   },
+  getVideo: {
+    summary: 'The size of a video’s clip, which is null if the clip is not kept',
+    method: 'GET',
+    path: '/videos/:id',
+    input: z.object({ id }),
+    reply: z.object({ clipBytes: z.int().nullable() }),
+  },
+  downloadClip: {
+    summary: 'Download a video’s clip, without its sound and location',
+    method: 'GET',
+    path: '/videos/:id/clip',
+    givesFile: true,
+    input: z.object({ id }),
+    reply: z.unknown(),
+  },
 } as const satisfies Record<string, Route>;

@@ -31,6 +31,8 @@ const INTRUSIONS = {
   chat: () => ({ text: 'what did I do last session' }),
   addPurchase: ({ user }) => fakeReceipt(user.id, { days: -1 }),
   getAnalysis: ({ videoId }) => ({ id: videoId }),
+  getVideo: ({ videoId }) => ({ id: videoId }),
+  downloadClip: ({ videoId }) => ({ id: videoId }),
   joinGroup: ({ groupId }) => ({ id: groupId, code: '000000', displayName: 'Eve' }),
 };
 

@@ -28,6 +28,7 @@ import { ProgramScreen } from '@/features/programs/ProgramScreen';
 import { ReadinessScreen } from '@/features/readiness/ReadinessScreen';
 import { SessionScreen } from '@/features/session/SessionScreen';
 import { SummaryScreen } from '@/features/summary/SummaryScreen';
+import { FilmedSetScreen } from '@/features/video/FilmedSetScreen';
 import { VideoScreen } from '@/features/video/VideoScreen';
 import { useAppState } from '@/hooks/useAppContext';
 import { UserContextProvider, useSync, useTraining } from '@/hooks/useUserContext';
@@ -76,6 +77,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="Bells" component={BellsScreen} />
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Video" component={VideoScreen} />
+          <Stack.Screen name="FilmedSet" component={FilmedSetScreen} />
           <Stack.Screen name="Group" component={GroupScreen} />
           <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} options={FROM_BELOW} />

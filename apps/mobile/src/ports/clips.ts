@@ -12,13 +12,15 @@ export type RecorderProps = {
   onFailed: (error: unknown) => void;
 };
 
-export type Upload = {
+export type Transfer = { signal: AbortSignal; onProgress: (share: number) => void };
+
+type Upload = Transfer & {
   clip: Clip;
   set: { sessionId: string; exerciseId: ExerciseId };
   token: string;
-  signal: AbortSignal;
-  onProgress: (share: number) => void;
 };
+
+export type ClipKey = { userId: string; sessionId: string; videoId: string };
 
 export type Clips = {
   /** Null when the user picks none. */
@@ -26,4 +28,12 @@ export type Clips = {
   Recorder: ComponentType<RecorderProps>;
   /** Rejects as the API client does. */
   upload: (upload: Upload) => Promise<{ id: string }>;
+  /** Moves a clip that was filmed or picked to where `find` looks. */
+  keep: (key: ClipKey, clip: Clip) => Promise<void>;
+  /** Fetches a clip from the API, and keeps it. */
+  download: (key: ClipKey, token: string, transfer: Transfer) => Promise<void>;
+  /** Null if this phone never had it, or has cleared it to make room. */
+  find: (key: ClipKey) => Clip | null;
+  removeOfSession: (userId: string, sessionId: string) => void;
+  removeOfUser: (userId: string) => void;
 };

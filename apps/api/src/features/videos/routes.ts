@@ -2,6 +2,7 @@ import { ApiError, apiErrors, MAX_CLIP, routes } from '@rung/contract';
 import { withoutForm } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { dirname } from 'node:path';
@@ -13,10 +14,11 @@ import { createConcurrencyLimiter } from '../../rateLimits/concurrencyLimiter.ts
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { lockUser } from '../accounts/users.ts';
 import { deletedSessions } from '../history/tables.ts';
+import type { VideoRow } from './analyse.ts';
 import { cleanClip } from './clips/cleanClip.ts';
 import { startQueue } from './queue.ts';
 import { requireRoomInQueue } from './quota.ts';
-import { clipPath, UPLOAD_SUFFIX } from './storage.ts';
+import { clipPath, findClipBytes, UPLOAD_SUFFIX } from './storage.ts';
 import { videos } from './tables.ts';
 
 const MAX_BYTES = MAX_CLIP.megabytes * 2 ** 20;
@@ -59,6 +61,15 @@ function addVideo(
   });
 }
 
+async function requireVideo(db: Database, userId: string, id: string): Promise<VideoRow> {
+  const [video] = await db
+    .select()
+    .from(videos)
+    .where(and(eq(videos.id, id), eq(videos.userId, userId)));
+  if (!video) throw apiErrors.notFound('video');
+  return video;
+}
+
 export function serveVideos(router: Router, dependencies: Dependencies): void {
   const { db, settings } = dependencies;
   const enqueue = startQueue(router.app, dependencies);
@@ -95,11 +106,21 @@ export function serveVideos(router: Router, dependencies: Dependencies): void {
   });
 
   router.signedIn(routes.getAnalysis, async ({ id }, { userId, isSubscriber }) => {
-    const [video] = await db
-      .select()
-      .from(videos)
-      .where(and(eq(videos.id, id), eq(videos.userId, userId)));
-    if (!video) throw apiErrors.notFound('video');
-    return isSubscriber ? video.analysis : withoutForm(video.analysis);
+    const { analysis } = await requireVideo(db, userId, id);
+    return isSubscriber ? analysis : withoutForm(analysis);
+  });
+
+  router.signedIn(routes.getVideo, async ({ id }, { userId }) => {
+    const path = clipPath(settings.VIDEO_FOLDER, await requireVideo(db, userId, id));
+    return { clipBytes: await findClipBytes(path) };
+  });
+
+  router.signedIn(routes.downloadClip, async ({ id }, { userId }) => {
+    const path = clipPath(settings.VIDEO_FOLDER, await requireVideo(db, userId, id));
+    const bytes = await findClipBytes(path);
+    if (bytes === null) throw apiErrors.notFound('clip');
+    return new Response(await openAsBlob(path, { type: 'video/mp4' }), {
+      headers: { 'content-length': String(bytes), 'cache-control': 'no-store' },
+    });
   });
 }

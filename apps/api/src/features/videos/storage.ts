@@ -1,8 +1,8 @@
 import type { Instant } from '@rung/domain';
 import { and, eq } from 'drizzle-orm';
 import { readdir, rm, stat } from 'node:fs/promises';
-import { z } from 'zod';
 import { dirname, join } from 'node:path';
+import { z } from 'zod';
 import type { Transaction } from '../../database/connect.ts';
 import { videos } from './tables.ts';
 
@@ -22,6 +22,11 @@ export function clipPath(folder: string, { userId, sessionId, id }: ClipKey): st
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
   return null;
+}
+
+/** Null for a clip that is not kept. */
+export async function findClipBytes(path: string): Promise<number | null> {
+  return (await stat(path).catch(nullIfMissing))?.size ?? null;
 }
 
 export async function listUserIds(folder: string): Promise<string[]> {

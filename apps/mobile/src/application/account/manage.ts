@@ -14,6 +14,7 @@ export function removeFromPhone({ services, deviceStorage, storage, userId }: Us
   storage.clear();
   deviceStorage.remove(`signedOut/${userId}`);
   services.removeSharedFiles();
+  services.clips.removeOfUser(userId);
 }
 
 export async function deleteAccount(context: UserContext): Promise<void> {

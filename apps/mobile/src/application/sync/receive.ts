@@ -18,6 +18,7 @@ import {
 import type { RowKey, UserStorage } from '@/data/local/schema';
 import { addToOutbox, outboxOf, removeFromOutbox } from '@/data/local/syncState';
 import type { UserContext } from '../context';
+import { removeVideosOf } from '../filmedSets';
 
 /** How the server's copy of a row compared with the phone's. */
 export type Receipt = { key: RowKey; wasPhoneBehind: boolean; isServerBehind: boolean };
@@ -55,9 +56,11 @@ export function receiveDay(storage: UserStorage, remote: ReadinessDay): Receipt 
   return receipt;
 }
 
-function receiveDeletion(storage: UserStorage, id: string): Receipt {
-  const wasPhoneBehind = readSession(storage, id) !== null;
-  saveDownloadedDeletion(storage, id);
+/** This phone's own deletions come back this way too. */
+function receiveDeletion(context: UserContext, id: string): Receipt {
+  const wasPhoneBehind = readSession(context.storage, id) !== null;
+  saveDownloadedDeletion(context.storage, id);
+  removeVideosOf(context, id);
   return { key: `session/${id}`, wasPhoneBehind, isServerBehind: false };
 }
 
@@ -87,7 +90,7 @@ export function receivePage(context: UserContext, page: ChangesPage): boolean {
     ...page.days.map(row =>
       isKnownDay(row) ? receiveDay(storage, row) : receiveUnknown(context, `day/${row.date}`, row),
     ),
-    ...page.deletedSessionIds.map(id => receiveDeletion(storage, id)),
+    ...page.deletedSessionIds.map(id => receiveDeletion(context, id)),
   ];
 
   const keysWhere = (test: (receipt: Receipt) => boolean): RowKey[] =>

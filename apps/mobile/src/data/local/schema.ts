@@ -1,5 +1,6 @@
 import type { ChatMessage } from '@rung/contract';
 import type {
+  Analysis,
   Checkpoint,
   Choice,
   CoachState,
@@ -87,6 +88,8 @@ export type UserSchema = {
   // What the coach has written, kept to be read offline. A read is under its session or its kind.
   [key: `read/${string}`]: KeptRead;
   chat: ChatMessage[];
+  /** The finished analyses of a session's filmed sets, by video. */
+  [key: `analyses/${string}`]: Record<string, Analysis>;
 };
 
 export type UserStorage = TypedStorage<UserSchema>;

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { CorrectCardioSheet } from '@/features/cardio/CorrectCardioSheet';
 import { MODALITY_ICONS } from '@/features/cardio/modalityIcons';
+import { FilmedSetRow } from '@/features/video/FilmedSetRow';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
@@ -85,6 +86,7 @@ export function LogRow({ session, log, onCorrect, onMove }: LogRowProps): ReactN
         title={joinWithDots(nameSet(log, targetOf(session, log.liftId)), movement)}
         detail={describeSet(log, profile.unit)}
       />
+      <FilmedSetRow sessionId={session.id} set={log} />
       {isOpen && <CorrectSetSheet {...sheet} set={log} />}
     </>
   );

@@ -1,21 +1,18 @@
-import { routes } from '@rung/contract';
 import { Button, EmptyState, Meter, Screen } from '@rung/ui';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { callApi } from '@/application/callApi';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
 import { describeError } from '@/application/errors';
 import { uploadClip } from '@/application/session/clips';
 import { Header } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import type { SetToLog } from '@/features/session/LogSetSheet';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { Clip } from '@/ports/clips';
 import { RepResults } from './RepResults';
-
-const POLL_MS = 1000;
+import { useAnalysis } from './useAnalysis';
+import { useTransfer } from './useTransfer';
 
 type ClipAnalysisProps = { clip: Clip; set: SetToLog; onDrop: () => void };
 
@@ -23,36 +20,21 @@ type ClipAnalysisProps = { clip: Clip; set: SetToLog; onDrop: () => void };
 export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNode {
   const context = useUserContext();
   const navigation = useStackNavigation();
-  const [sentShare, setSentShare] = useState(0);
-  const [cancellation] = useState(() => new AbortController());
+  const { transfer, share: sentShare } = useTransfer();
   const upload = useMutation({
-    mutationFn: () =>
-      uploadClip(context, set.exerciseId, {
-        clip,
-        signal: cancellation.signal,
-        onProgress: setSentShare,
-      }),
+    mutationFn: () => uploadClip(context, set.exerciseId, clip, transfer),
   });
-  const { mutate: startUpload } = upload;
+  const { mutate: startUpload, data: video } = upload;
+  useEffect(() => startUpload(), [startUpload]);
 
-  useEffect(() => {
-    startUpload();
-    return () => cancellation.abort();
-  }, [startUpload, cancellation]);
-
-  const id = upload.data;
-  const result = useQuery({
-    queryKey: ['analysis', id, useIsSubscriber()],
-    queryFn: id ? () => callApi(context, routes.getAnalysis, { id }) : skipToken,
-    refetchInterval: ({ state }) => state.data?.status === 'working' && POLL_MS,
-  });
-  const analysis = result.data ?? { status: 'working', share: id ? 0 : sentShare };
-  if (id && analysis.status === 'done') {
-    return <RepResults videoId={id} clip={clip} set={set} reps={analysis.reps} />;
+  const result = useAnalysis(video);
+  const analysis = result.data ?? { status: 'working', share: video ? 0 : sentShare };
+  if (video && analysis.status === 'done') {
+    return <RepResults video={video} set={set} reps={analysis.reps} warning={analysis.warning} />;
   }
 
   const error = upload.error ?? result.error;
-  const retry = (): void => (id ? void result.refetch() : startUpload());
+  const retry = (): void => (video ? void result.refetch() : startUpload());
   const failure = analysis.status === 'failed' ? analysis.message : error && describeError(error);
   return (
     <Screen
@@ -76,7 +58,7 @@ export function ClipAnalysis({ clip, set, onDrop }: ClipAnalysisProps): ReactNod
       {failure ? (
         <EmptyState icon="circle-exclamation-point" title={t('video.failed')} text={failure} />
       ) : (
-        <Working step={id ? 'analysing' : 'uploading'} {...analysis} />
+        <Working step={video ? 'analysing' : 'uploading'} {...analysis} />
       )}
     </Screen>
   );

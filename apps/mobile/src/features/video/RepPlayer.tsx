@@ -3,6 +3,7 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { mutePlayer } from '@/components/mutePlayer';
+import { t } from '@/i18n';
 import type { Unsubscribe } from '@/ports/phone';
 
 /** A rep counts at its finish, and the way back from there is worth seeing too. */
@@ -33,7 +34,12 @@ export function RepPlayer({ uri, rep: { startMs, finishMs } }: RepPlayerProps): 
     [player, startMs, finishMs],
   );
   return (
-    <View className="h-60 overflow-hidden rounded-control bg-hero">
+    <View
+      accessible
+      role="img"
+      aria-label={t('video.player')}
+      className="h-72 overflow-hidden rounded-card bg-hero"
+    >
       <VideoView
         player={player}
         nativeControls={false}

@@ -1,0 +1,1 @@
+export type VideoKey = { sessionId: string; videoId: string };
