@@ -14,6 +14,7 @@ import { ShareButton } from '@/features/groups/ShareButton';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { OfferList } from '@/features/offers/OfferList';
+import { FilmedSets } from '@/features/video/FilmedSets';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
@@ -62,6 +63,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
       <ChangedLifts liftIds={leading ? changedLifts(coach) : []} />
       {leading && !report.retest && offers.length === 0 && <LeadingLadder lift={leading} />}
       <LiftResults report={report} />
+      <FilmedSets sessionId={report.sessionId} />
       {report.cardio.map(log => (
         <CardioCard key={log.id} log={log} />
       ))}
