@@ -5,7 +5,7 @@ const FORMATS = /^Timers and ladders/;
 
 /** The formats of the sport, each started off the plan. */
 export const FORMAT_TOURS: Record<string, Tour> = {
-  async onTheMinute({ page, tap, signIn, shoot }) {
+  async onTheMinute({ page, tap, type, signIn, shoot }) {
     await signIn(LOGINS.veteran);
     await tap(FORMATS);
     await shoot('formats');
@@ -13,6 +13,7 @@ export const FORMAT_TOURS: Record<string, Tour> = {
     await shoot('format-setup');
     await tap('Change the lift');
     await shoot('format-lifts');
+    await type('Find a lift', 'one-arm swing');
     await tap(/^One-arm swing/, 'Start', 'Stop');
     await shoot('minute-before');
     await tap(/^Start \d+ minutes/);

@@ -75,7 +75,9 @@ export function LiveIntervals({ intervals, hasMonitor }: LiveIntervalsProps): Re
       <Card>
         <View accessible>
           <Text variant="lead">{t('cardio.intervals.aim', { zone })}</Text>
-          <Text tone="quiet">{describeZone(zone, maxHeartRate)}</Text>
+          <Text variant="small" tone="quiet">
+            {describeZone(zone, maxHeartRate)}
+          </Text>
         </View>
         {hasMonitor && <HeartRateAgainst aim={zone} />}
       </Card>

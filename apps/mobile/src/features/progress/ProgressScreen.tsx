@@ -53,8 +53,8 @@ export function ProgressScreen(): ReactNode {
           <ConditioningTarget />
           <CardioTotalList totals={progress.cardio} />
           <Retests reports={progress.reports} />
-          <PersonalBests />
           <TimedRecords />
+          <PersonalBests />
         </>
       ) : (
         <EmptyState

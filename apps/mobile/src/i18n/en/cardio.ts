@@ -22,7 +22,7 @@ export const cardio = {
   },
   intervals: {
     title: 'Cardio intervals',
-    detail: 'Hard and easy in turn, with a zone to aim for',
+    detail: 'Hard and easy in turn, by zone',
     open: 'Intervals',
     start: 'Start the intervals',
     summary: '{{sets}} × {{work}} on, {{rest}} off',

@@ -4,7 +4,7 @@ export const formats = {
   kinds: {
     on_the_minute: {
       name: 'On the minute',
-      detail: 'A set at the start of every minute',
+      detail: 'A set as each minute starts',
       how: 'Do your reps as each minute starts, and rest for what is left of it.',
     },
     rep_ladder: {
@@ -19,19 +19,19 @@ export const formats = {
     },
     max_reps: {
       name: 'As many as possible',
-      detail: 'A test against the clock, and your record',
+      detail: 'A timed test, with your record',
       how: 'Warm up first. Put the bell down when you need to, and stop if your form goes.',
     },
     complex: {
       name: 'Complex',
-      detail: 'Several lifts without putting the bell down',
+      detail: 'Several lifts chained in one set',
       how: 'Rounds and rests follow one another by the clock.',
     },
   },
   setup: {
     start: 'Start',
     changeLift: 'Change the lift',
-    noLift: 'No lift of that name suits this format and your bells. Try another name.',
+    unsuitable: 'The lift is saved, but this format takes only bodyweight and your own bells.',
     checkNumbers: 'Check the numbers below.',
     fields: {
       reps: { name: 'Reps', unit: 'reps' },
@@ -89,7 +89,7 @@ export const formats = {
   stats: {
     ladders: 'ladders',
     minutes: 'minutes',
-    eachMinute: '{{unit}} on the minute',
+    eachMinute: '{{unit}} a minute',
     onAndOff: 's on/off',
     asMany: 'as many as you can',
   },

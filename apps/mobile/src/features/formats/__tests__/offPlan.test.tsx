@@ -36,11 +36,24 @@ it('names the limit of a set-up that is too long', async () => {
 
 it('comes set up as it was last time', async () => {
   await launchWithRecord();
-  await tap(FORMATS, /^Ladders/, 'Change the lift', /^Goblet squat/, 'Top rung up', 'Start');
+  await tap(FORMATS, /^Ladders/, 'Change the lift');
+  await type('Find a lift', 'goblet');
+  await tap(/^Goblet squat/, 'Top rung up', 'Start');
 
   await tap('Leave it running', FORMATS, /^Ladders/);
 
   expect(screen.getByText(/^3 × 1-2-3-4 · 16 kg/)).toBeOnTheScreen();
+});
+
+it('fits the rounds to a new lift, and keeps the times that were typed', async () => {
+  await launchWithRecord();
+  await tap(FORMATS, /^Work and rest/, 'Work up', 'Change the lift');
+
+  await type('Find a lift', 'one-arm swing');
+  await tap(/^One-arm swing/);
+
+  expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('4');
+  expect(screen.getByText('4 × 10 each side · 35 s on, 30 s off · 16 kg')).toBeOnTheScreen();
 });
 
 describe('the record for as many as possible', () => {

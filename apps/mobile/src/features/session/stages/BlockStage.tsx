@@ -60,20 +60,20 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
       footer={<BlockControls format={target?.ranges.format} phase={phase} isPaused={isPaused} />}
     >
       {sets > 1 && <StepBar steps={sets} filled={timedSets + setsBegunIn(phase)} />}
-      <View>
+      <View className="grow justify-center">
         <Text role="heading" variant="title" className="text-center">
           {sets > 1 ? round : nameOf(liftId)}
         </Text>
-        <Text variant="lead" tone="quiet" className="text-center">
+        <Text variant="lead" tone="quiet" maxFontSizeMultiplier={1.2} className="pb-3 text-center">
           {joinWithDots(sets > 1 && nameOf(liftId), describeNextSet(coach, lift))}
         </Text>
+        <Countdown
+          timer={phase}
+          pausedAt={block.pausedAt}
+          caption={captionOf(phase, block, lift)}
+          tone={phase.kind === 'work' && !isPaused ? 'accent' : 'quiet'}
+        />
       </View>
-      <Countdown
-        timer={phase}
-        pausedAt={block.pausedAt}
-        caption={captionOf(phase, block, lift)}
-        tone={phase.kind === 'work' && !isPaused ? 'accent' : 'quiet'}
-      />
       <RecordToBeat target={target} loadKg={nextWork(coach, lift).loadKg} />
       {isComplex(liftId) ? (
         <Movements lift={lift} complexId={liftId} />
