@@ -190,6 +190,7 @@ export const choice = z.discriminatedUnion('kind', [
     earnedWith: liftId.optional(),
   }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),
+  entry.extend({ kind: z.literal('end_swap'), inPlaceOf: liftId }),
   entry.extend({ kind: z.literal('note_lift'), liftId, note }),
   entry.extend({
     kind: z.literal('save_own_lift'),

@@ -1,5 +1,6 @@
 import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
+import { FITTING_TOURS } from './fitting';
 import { FORMAT_TOURS } from './formats';
 import { QUESTION_TOURS } from './questions';
 import { REVIEW_TOURS } from './reviews';
@@ -12,6 +13,7 @@ import { TROUBLE_TOURS } from './troubles';
 export const TOURS: Record<string, Tour> = {
   ...TRAINING_TOURS,
   ...TEACHING_TOURS,
+  ...FITTING_TOURS,
   ...EXTRA_TOURS,
   ...REVIEW_TOURS,
   ...QUESTION_TOURS,

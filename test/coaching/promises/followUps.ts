@@ -21,7 +21,9 @@ export function nextPrescribed({ steps }, index, { liftId, outcome }) {
       (!session.routine || dequal(planned.ranges, outcome.next.ranges));
     const target = onLadder.find(isSame) ?? onLadder.find(isVariant);
     if (target) return { ...target, inSessions: later - index };
-    if (session.sets.some(set => set.liftId === liftId)) return null;
+    // A variant that is trained in a place of its own goes by what it shows there.
+    const followed = outcome.change === 'easier_variant' ? variantsOf(liftId) : [liftId];
+    if (session.sets.some(set => followed.includes(set.liftId))) return null;
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import {
   differencesBetween,
   isEmptySession,
+  logsOf,
   withLogs,
   type CardioLog,
   type Decision,
@@ -11,6 +12,7 @@ import {
 import { readSession, saveDeletion, saveEditedSession } from '@/data/local/rows';
 import { saveCardioSession } from './cardio/log';
 import type { UserContext } from './context';
+import { saveSessionNote } from './notes';
 import { refreshAndSync } from './refresh';
 import { represcribeOpenSession } from './session/represcribe';
 
@@ -77,6 +79,8 @@ export function moveCardio(
 ): { newSessionId: string; consequences: Consequences } {
   // The copy comes first, so that a kill between the two writes loses nothing.
   const newSessionId = saveCardioSession(context, date, log);
+  const left = readSession(context.storage, sessionId);
+  if (left?.note && logsOf(left).length === 1) saveSessionNote(context, newSessionId, left.note);
   const consequences = correctSession(context, sessionId, { removedLogIds: [log.id] });
   return { newSessionId, consequences };
 }

@@ -7,7 +7,10 @@ export type History = {
   /** Oldest first. With no date, all of them. */
   reportsSince: (date: LocalDate | null) => Report[];
   /** Newest first: at least `count` if there are that many, in whole months. */
-  latestReports: (count: number) => { reports: Report[]; hasMore: boolean };
+  latestReports: (
+    count: number,
+    isWanted?: (report: Report) => boolean,
+  ) => { reports: Report[]; hasMore: boolean };
   pastSession: (id: string) => PastSession | null;
   readinessDays: (from: LocalDate, to: LocalDate) => ReadinessDay[];
 };

@@ -158,6 +158,8 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
       return takeUpLift(state, choice);
     case 'change_lift':
       return changeLift(state, choice);
+    case 'end_swap':
+      return { ...state, swaps: omit(state.swaps, [choice.inPlaceOf]) };
     case 'go_without_bell':
       return { ...state, withoutBellUntil: choice.until };
     case 'undo_lift_change':

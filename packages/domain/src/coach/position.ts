@@ -25,8 +25,12 @@ export function cautiousStart(liftId: LiftId, loadKg: number, ranges: Ranges): P
   return { ...startPosition(loadKg, ranges), reps: repFloor(liftId, ranges) };
 }
 
+export function isSteepRise(fromKg: number, toKg: number): boolean {
+  return toKg > fromKg * STEEP_RISE;
+}
+
 export function changeBell(liftId: LiftId, position: Position, loadKg: number): Position {
-  return loadKg > position.loadKg * STEEP_RISE
+  return isSteepRise(position.loadKg, loadKg)
     ? cautiousStart(liftId, loadKg, position.ranges)
     : startPosition(loadKg, position.ranges);
 }

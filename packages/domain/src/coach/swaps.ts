@@ -5,11 +5,10 @@ import type { ChoiceDetails } from '../history/choice.ts';
 import type { Target } from '../history/session.ts';
 import { LEVELS } from '../profile.ts';
 import { isRoutineDay, type TrainingDay } from '../routines/day.ts';
-import { placeLastHeld } from './currentPosition.ts';
-import { changeBell, fullPositionOf, type Position } from './position.ts';
+import { fullPositionOf } from './position.ts';
 import { daysInUse } from './queue.ts';
 import type { CoachState } from './state.ts';
-import { replacementFor } from './targets.ts';
+import { replacementFor, targetsOfDay } from './targets.ts';
 
 function hasBarbell(day: TrainingDay): boolean {
   return isRoutineDay(day)
@@ -52,14 +51,18 @@ export function swapChoice(option: Target): ChoiceDetails {
   };
 }
 
-/** Where a lift would stand if the user gave it this load themselves. */
-export function positionWithLoad(
-  coach: CoachState,
-  liftId: LiftId,
-  position: Position,
-  loadKg: number,
-): Position {
-  return loadKg > position.loadKg
-    ? changeBell(liftId, position, loadKg)
-    : placeLastHeld(coach, liftId, loadKg, position.ranges);
+/** Not if a day has both lifts, since it would then lose one. */
+export function canSwapForGood(coach: CoachState, { liftId, programLiftId }: Target): boolean {
+  return !daysInUse(coach)
+    .filter(({ items }) => items.some(item => item.liftId === programLiftId))
+    .flatMap(day => targetsOfDay(coach, day))
+    .some(other => other.liftId === liftId && other.programLiftId !== programLiftId);
+}
+
+/** Brings a program's lift back. A swap that was never trained leaves no trace. */
+export function swapBackChoice({ swaps, lifts }: CoachState, programLiftId: LiftId): ChoiceDetails {
+  const liftId = swaps[programLiftId];
+  return liftId && lifts[liftId]?.undo?.swap?.liftId === programLiftId
+    ? { kind: 'undo_lift_change', liftId }
+    : { kind: 'end_swap', inPlaceOf: programLiftId };
 }

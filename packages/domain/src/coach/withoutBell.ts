@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar.ts';
-import type { ExerciseId } from '../catalogue/ids.ts';
+import type { ExerciseId, LiftId } from '../catalogue/ids.ts';
+import { liftOf } from '../catalogue/lifts.ts';
 import { supportRanges } from '../catalogue/ranges.ts';
 import type { Target } from '../history/session.ts';
 import type { Level } from '../profile.ts';
@@ -32,25 +33,37 @@ export function isWithoutBell({ withoutBellUntil }: CoachState, date: LocalDate)
   return withoutBellUntil !== null && date <= withoutBellUntil;
 }
 
+function bodyweightTarget(coach: CoachState, liftId: LiftId): Target {
+  const { level } = coach.profile;
+  const ranges = supportRanges(level, liftId);
+  return {
+    ...startPosition(0, ranges),
+    reps: positionOf(coach, liftId)?.reps ?? ranges.reps.start,
+    rounds: ROUNDS[level],
+    liftId,
+    programLiftId: liftId,
+    effort: EFFORT,
+    reducedFrom: null,
+    skipsLadder: true,
+  };
+}
+
+export function isBodyweight(liftId: LiftId): boolean {
+  return liftOf(liftId).loadClass === 'bodyweight';
+}
+
+export function easierWithoutBell(coach: CoachState, target: Target): Target | null {
+  const { easier } = liftOf(target.liftId);
+  if (!easier || !isBodyweight(target.liftId)) return null;
+  return { ...bodyweightTarget(coach, easier), programLiftId: target.programLiftId };
+}
+
 /** A bodyweight session. The two take turns, and neither moves a ladder. */
 export function targetsWithoutBell(coach: CoachState): Target[] {
-  const { level } = coach.profile;
-  const [first, second] = SESSIONS[level];
+  const [first, second] = SESSIONS[coach.profile.level];
   const lastDone = ([opener]: ExerciseId[]): LocalDate =>
     (opener && coach.records[opener]?.recent.at(-1)?.date) ?? '';
 
-  return (lastDone(first) > lastDone(second) ? second : first).map(liftId => {
-    const ranges = supportRanges(level, liftId);
-    const reps = positionOf(coach, liftId)?.reps ?? ranges.reps.start;
-    return {
-      ...startPosition(0, ranges),
-      reps,
-      rounds: ROUNDS[level],
-      liftId,
-      programLiftId: liftId,
-      effort: EFFORT,
-      reducedFrom: null,
-      skipsLadder: true,
-    };
-  });
+  const liftIds = lastDone(first) > lastDone(second) ? second : first;
+  return liftIds.map(liftId => bodyweightTarget(coach, liftId));
 }

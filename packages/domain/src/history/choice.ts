@@ -55,6 +55,7 @@ export type ChoiceDetails =
       earnedWith?: LiftId;
     }
   | { kind: 'undo_lift_change'; liftId: LiftId }
+  | { kind: 'end_swap'; inPlaceOf: LiftId }
   | ({ kind: 'save_own_lift'; liftId: OwnLiftId } & OwnLift)
   | { kind: 'go_without_bell'; /** Null when the user has a bell again. */ until: LocalDate | null }
   | { kind: 'note_lift'; liftId: LiftId; /** Empty to remove it. */ note: string }

@@ -29,7 +29,8 @@ export function TextField({
       >
         <Input
           aria-label={label}
-          className="min-h-14 min-w-0 flex-1 rounded-control px-4 font-body text-input text-strong"
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 rounded-control px-4 font-body text-input text-strong ${input.multiline ? 'max-h-40 min-h-28 py-3' : 'min-h-14'}`}
           {...input}
         />
         {trailing}

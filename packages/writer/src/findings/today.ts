@@ -48,7 +48,7 @@ function nameOfDay(trainingDay: TrainingDay): string {
 
 export function describeNextSession(training: Training): string {
   const { coach, today } = training;
-  const { advice, dueDate, targets, afterBreak, day } = todaysPlan(training);
+  const { advice, dueDate, targets, afterBreak, day, isWithoutBell } = todaysPlan(training);
   if (advice === 'resume') return 'You have a session open, so finish that first.';
   if (!hasSchedule(coach)) return 'You have no program running, so pick one in Programs.';
   if (advice === 'no_bell_suits') {
@@ -58,7 +58,8 @@ export function describeNextSession(training: Training): string {
     return 'Every lift of your next session loads where it hurts, so today is a rest day.';
   }
 
-  const session = `${nameOfDay(day)}, about ${spellDuration(estimatedSeconds(targets))}`;
+  const name = isWithoutBell ? 'a session without a bell' : nameOfDay(day);
+  const session = `${name}, about ${spellDuration(estimatedSeconds(targets))}`;
   if (afterBreak) return `Today is ${session}, made easier after your break.`;
   if (advice === 'run_down') return `Rest today if you can. Next is ${session}.`;
   if (dueDate === today) return `Today is ${session}.`;

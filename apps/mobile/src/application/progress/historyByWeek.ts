@@ -1,17 +1,53 @@
-import { groupBy, mondayOf, type LocalDate, type Report } from '@rung/domain';
+import {
+  addDays,
+  daysBetween,
+  groupBy,
+  mondayOf,
+  type LiftId,
+  type LocalDate,
+  type Month,
+  type Report,
+} from '@rung/domain';
+import dayjs from 'dayjs';
 import type { History } from '@/types/history';
 
 export const HISTORY_PAGE_SIZE = 25;
 
 export type HistoryWeek = { monday: LocalDate; reports: Report[] };
 
-/** The latest `count` sessions or more, newest first. */
+/** The month is one of the user's own calendar. With a lift, only the sessions that have it count. */
+export type HistoryFilter = { month: Month; liftId: LiftId | null };
+
+/** The first and the last day of the weeks that a month touches. */
+export function weeksAround(month: Month): { monday: LocalDate; sunday: LocalDate } {
+  const lastDate = dayjs(month).endOf('month').format('YYYY-MM-DD');
+  return { monday: mondayOf(`${month}-01`), sunday: addDays(mondayOf(lastDate), 6) };
+}
+
+function hasLift({ lifts }: Report, liftId: LiftId | null): boolean {
+  return liftId === null || lifts.some(lift => lift.liftId === liftId);
+}
+
+export function reportsOfMonth(history: History, { month, liftId }: HistoryFilter): Report[] {
+  return history
+    .reportsSince(`${month}-01`)
+    .filter(report => report.date.startsWith(month) && hasLift(report, liftId));
+}
+
+/** `count` sessions or more, from the month's last week back. */
 export function historyByWeek(
   history: History,
+  { month, liftId }: HistoryFilter,
   count: number,
 ): { weeks: HistoryWeek[]; shown: number; hasMore: boolean } {
-  const { reports, hasMore } = history.latestReports(count);
-  const weeks = [...groupBy(reports, ({ date }) => mondayOf(date))].map(([monday, ofWeek]) => ({
+  const { sunday } = weeksAround(month);
+  const { reports, hasMore } = history.latestReports(
+    count,
+    report => report.date <= sunday && hasLift(report, liftId),
+  );
+  // A session that was typed in afterwards can be filed after others of a later date.
+  const byDate = reports.sort((a, b) => daysBetween(a.date, b.date));
+  const weeks = [...groupBy(byDate, ({ date }) => mondayOf(date))].map(([monday, ofWeek]) => ({
     monday,
     reports: ofWeek,
   }));

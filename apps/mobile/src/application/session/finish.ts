@@ -80,8 +80,9 @@ export function finishSession(context: UserContext): string | null {
     discardSession(context);
     return null;
   }
-  // It goes after any choice made while it was open, such as adding the bell that it used.
-  const at = open.progress.isBackdated
+  // It goes after all that its targets rest on, and any choice made while it was open.
+  const isPastOffPlan = open.progress.isBackdated && !session.plan && !session.routine;
+  const at = isPastOffPlan
     ? session.at
     : nextEntryAt(context.training.getState().coach, session.at);
   const now = context.services.clock.now();

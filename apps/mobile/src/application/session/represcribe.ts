@@ -4,15 +4,17 @@ import {
   isAdapted,
   NO_ADAPTATION,
   prescribe,
+  replacementFor,
   targetOf,
   type Adaptation,
   type CoachState,
   type Target,
+  type TrainingDay,
 } from '@rung/domain';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
-import { changePrescription } from './open';
-import { easierOption } from './swaps';
+import { changePrescription, updateProgress } from './open';
+import { adaptReplacement } from './swaps';
 import { liftsWithUnloggedWork } from './unlogged';
 
 function hasBegun(open: OpenSession, { liftId }: Target): boolean {
@@ -22,24 +24,22 @@ function hasBegun(open: OpenSession, { liftId }: Target): boolean {
   );
 }
 
-/** A new target, with the barbell weight that the user typed and as many swaps as they had made. */
-function withUsersChanges(
-  coach: CoachState,
-  { session, progress }: OpenSession,
-  target: Target,
-): Target[] {
+function withTypedWeight({ session, progress }: OpenSession, target: Target): Target {
   const typed = progress.weighedLiftIds.includes(target.liftId)
     ? targetOf(session, target.liftId)
     : null;
-  const targets = [{ ...target, loadKg: typed?.loadKg ?? target.loadKg }];
+  return { ...target, loadKg: typed?.loadKg ?? target.loadKg };
+}
 
-  const unswapped = { ...session, targets: [] };
-  let easier = easierOption(coach, unswapped, target);
-  while (easier && targetOf(session, easier.liftId)?.programLiftId === target.programLiftId) {
-    targets.push(easier);
-    easier = easierOption(coach, unswapped, easier);
-  }
-  return targets;
+/** A swap for today as it now stands. It gets no heavier, unless the user has changed that lift since. */
+function updatedSwap(
+  coach: CoachState,
+  { session }: OpenSession,
+  day: TrainingDay,
+  swap: Target,
+): Target | null {
+  const updated = replacementFor(coach, day, swap, swap.liftId, session.at);
+  return updated?.liftId === swap.liftId ? updated : null;
 }
 
 /**
@@ -59,11 +59,15 @@ export function represcribeOpenSession(context: UserContext, newAdaptation?: Ada
     const isInPlace = (target: Target): boolean => target.programLiftId === liftId;
     const current = open.session.targets.filter(isInPlace);
     if (current.some(target => hasBegun(open, target))) return current;
-    return fresh
-      .filter(isInPlace)
-      .flatMap(target =>
-        withUsersChanges(coach, { ...open, session: { ...open.session, adaptation } }, target),
-      );
+
+    const planned = fresh.find(isInPlace);
+    const [original, ...swaps] = current;
+    if (!planned) return [];
+    const keptSwaps = (original?.liftId === planned.liftId ? swaps : [])
+      .filter(swap => !fresh.some(target => target.liftId === swap.liftId))
+      .flatMap(swap => updatedSwap(coach, open, day, swap) ?? [])
+      .flatMap(swap => adaptReplacement(swap, planned, wanted) ?? []);
+    return [planned, ...keptSwaps].map(target => withTypedWeight(open, target));
   });
   const offPlan = open.session.targets.filter(
     ({ liftId }) =>
@@ -71,4 +75,10 @@ export function represcribeOpenSession(context: UserContext, newAdaptation?: Ada
       !targets.some(planned => planned.liftId === liftId),
   );
   changePrescription(context, { targets: [...targets, ...offPlan], adaptation });
+
+  // A lift that a swap for good has taken out is to be done if it comes back.
+  const skippedLiftIds = open.progress.skippedLiftIds.filter(
+    liftId => !coach.swaps[liftId] || targets.some(target => target.liftId === liftId),
+  );
+  updateProgress(context, { skippedLiftIds });
 }

@@ -16,7 +16,7 @@ import {
   type Session,
   type Today,
 } from '@rung/domain';
-import { saveEditedSession } from '@/data/local/rows';
+import { readDay, saveEditedSession } from '@/data/local/rows';
 import type { SessionProgress } from '@/types/session';
 import { choose } from '../choices';
 import type { UserContext } from '../context';
@@ -70,15 +70,17 @@ function begin(
   training.setState({ open: { session, progress } });
 }
 
-function startToday(
-  context: UserContext,
-  { day, targets, adaptation, isWithoutBell }: Today,
-): void {
+/** Starting a plan that eases back in takes that offer. */
+export function startPlan(context: UserContext, plan: Today, date: LocalDate): void {
+  const { day, targets, adaptation, isWithoutBell, afterBreak } = plan;
   const { coach, today } = context.training.getState();
+  if (afterBreak) choose(context, easeBackChoice(today, afterBreak));
+
   const isOfDay = !isWithoutBell && !targets.every(isSubstitute);
   const session = {
-    ...newSession(context, today),
+    ...newSession(context, date),
     ...(isOfDay && originOf(coach, day)),
+    ...(date < today && { readiness: readDay(context.storage, date).score }),
     adaptation: isAdapted(adaptation) ? adaptation : null,
     targets,
   };
@@ -89,18 +91,15 @@ function startToday(
 export function startPlannedSession(context: UserContext, routine?: Routine): void {
   const state = context.training.getState();
   const plan = planToday(state.coach, { ...situationOf(state), routine });
-  if (plan.afterBreak) choose(context, easeBackChoice(state.today, plan.afterBreak));
-  startToday(context, plan);
+  startPlan(context, plan, state.today);
 }
 
 /** For someone who is back from a break, and would rather go on where they left off. */
 export function startWithoutEasingBack(context: UserContext, routine?: Routine): void {
   const state = context.training.getState();
   const plan = planToday(state.coach, { ...situationOf(state), routine });
-  startToday(context, {
-    ...plan,
-    targets: adaptSession(state.coach, prescribe(state.coach, plan.day), plan.adaptation),
-  });
+  const targets = adaptSession(state.coach, prescribe(state.coach, plan.day), plan.adaptation);
+  startPlan(context, { ...plan, targets, afterBreak: null }, state.today);
 }
 
 export function startFreeSession(context: UserContext, liftId: LiftId, date: LocalDate): void {

@@ -2,9 +2,12 @@ import {
   adapt,
   dayOfSession,
   easierTarget,
+  easierWithoutBell,
   NO_ADAPTATION,
   reduceTarget,
+  swapOptions,
   targetOf,
+  type Adaptation,
   type CoachState,
   type LiftId,
   type Session,
@@ -14,16 +17,34 @@ import type { UserContext } from '../context';
 import { pickLift, skipLift } from './lifts';
 import { changePrescription, requireOpen } from './open';
 
+/** Adapts a replacement as its session was adapted. Null if it loads a sore area. */
+export function adaptReplacement(
+  replacement: Target,
+  replaced: Target,
+  adaptation: Adaptation,
+): Target | null {
+  const isOverTime = adaptation.minutes !== null && replacement.rounds > replaced.rounds;
+  const trimmed = isOverTime ? reduceTarget(replacement, { rounds: replaced.rounds }) : replacement;
+  return adapt([trimmed], { ...adaptation, minutes: null })[0] ?? null;
+}
+
+function asOption(session: Session, replacement: Target, replaced: Target): Target | null {
+  if (targetOf(session, replacement.liftId)) return null;
+  return adaptReplacement(replacement, replaced, session.adaptation ?? NO_ADAPTATION);
+}
+
 /** Null if the lift has no easier variant that suits the session, or the session has that one already. */
 export function easierOption(coach: CoachState, session: Session, target: Target): Target | null {
   const day = dayOfSession(coach, session);
-  const easier = day && easierTarget(coach, day, target);
-  if (!easier || targetOf(session, easier.liftId)) return null;
+  const easier = day ? easierTarget(coach, day, target) : easierWithoutBell(coach, target);
+  return easier && asOption(session, easier, target);
+}
 
-  const adaptation = session.adaptation ?? NO_ADAPTATION;
-  const isOverTime = adaptation.minutes !== null && easier.rounds > target.rounds;
-  const trimmed = isOverTime ? reduceTarget(easier, { rounds: target.rounds }) : easier;
-  return adapt([trimmed], { ...adaptation, minutes: null })[0] ?? null;
+/** The other lifts of a target's pattern that suit the session, and are not in it yet. */
+export function patternOptions(coach: CoachState, session: Session, target: Target): Target[] {
+  const day = dayOfSession(coach, session);
+  if (!day) return [];
+  return swapOptions(coach, day, target).flatMap(option => asOption(session, option, target) ?? []);
 }
 
 /** The lifts that this one has been swapped with in the session. */

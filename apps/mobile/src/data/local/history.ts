@@ -32,11 +32,11 @@ export function openHistory(storage: UserStorage): History {
           return reportsOf(month, listings);
         });
     },
-    latestReports(count) {
+    latestReports(count, isWanted = () => true) {
       let reports: Report[] = [];
       for (const month of [...months].reverse()) {
         if (reports.length >= count) return { reports: reports.reverse(), hasMore: true };
-        reports = [...reportsOf(month), ...reports];
+        reports = [...reportsOf(month).filter(isWanted), ...reports];
       }
       return { reports: reports.reverse(), hasMore: false };
     },

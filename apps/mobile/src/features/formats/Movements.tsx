@@ -3,6 +3,7 @@ import { List, Row, Section, StepNumber } from '@rung/ui';
 import type { ReactNode } from 'react';
 import type { AgendaLift } from '@/application/session/agenda';
 import { nextAmounts } from '@/features/session/stages/liftStage';
+import { TodaysCue } from '@/features/session/TodaysCue';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -34,6 +35,7 @@ export function Movements({ lift, complexId }: MovementsProps): ReactNode {
           />
         ))}
       </List>
+      <TodaysCue liftId={complexId} />
     </Section>
   );
 }

@@ -2,34 +2,56 @@ import { EmptyState, Intro, Screen } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { HISTORY_PAGE_SIZE, historyByWeek } from '@/application/progress/historyByWeek';
+import {
+  HISTORY_PAGE_SIZE,
+  historyByWeek,
+  reportsOfMonth,
+  type HistoryFilter,
+} from '@/application/progress/historyByWeek';
 import { Header } from '@/components/Header';
-import { useTraining } from '@/hooks/useUserContext';
+import { useCoachState, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { LiftFilter } from './LiftFilter';
+import { MonthCalendar } from './MonthCalendar';
 import { WeekOfSessions } from './WeekOfSessions';
 
 export function HistoryScreen(): ReactNode {
   const history = useTraining(state => state.history);
+  const thisMonth = useToday().slice(0, 7);
+  const emptiness = useCoachState().lastSessionDate === null ? 'empty' : 'noneThisEarly';
+  const [filter, setFilter] = useState<HistoryFilter>({ month: thisMonth, liftId: null });
   const [count, setCount] = useState(HISTORY_PAGE_SIZE);
-  const { weeks, shown, hasMore } = historyByWeek(history, count);
+  const { weeks, shown, hasMore } = historyByWeek(history, filter, count);
+
+  function changeFilter(changes: Partial<HistoryFilter>): void {
+    setFilter({ ...filter, ...changes });
+    setCount(HISTORY_PAGE_SIZE);
+  }
 
   return (
     <Screen hasOwnScroll header={<Header />}>
       <FlashList
         data={weeks}
         keyExtractor={({ monday }) => monday}
-        renderItem={({ item }) => <WeekOfSessions {...item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <WeekOfSessions {...item} liftId={filter.liftId} />}
         onEndReached={() => hasMore && setCount(shown + HISTORY_PAGE_SIZE)}
         ListHeaderComponent={
-          <View className="px-gutter pt-3">
+          <View className="gap-3 px-gutter py-3">
             <Intro title={t('history.title')} />
+            <LiftFilter liftId={filter.liftId} onChange={liftId => changeFilter({ liftId })} />
+            <MonthCalendar
+              month={filter.month}
+              reports={reportsOfMonth(history, filter)}
+              onChangeMonth={month => changeFilter({ month })}
+            />
           </View>
         }
         ListEmptyComponent={
           <EmptyState
             icon="calendar"
-            title={t('history.empty.title')}
-            text={t('history.empty.text')}
+            title={t(`history.${emptiness}.title`)}
+            text={t(`history.${emptiness}.text`)}
           />
         }
       />

@@ -14,11 +14,14 @@ import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { ConsequencesSheet } from './ConsequencesSheet';
+import { RepeatButton } from './RepeatButton';
 import { SessionRecord } from './SessionRecord';
 
 export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSession'>): ReactNode {
   const { sessionId } = route.params;
   const past = useTraining(({ history }) => history).pastSession(sessionId);
+  const isTraining = useTraining(({ open }) => open !== null);
+  const canRepeat = past !== null && past.report.lifts.length > 0 && !isTraining;
   const [isDeleting, setIsDeleting] = useState(false);
   const [consequences, setConsequences] = useState<Consequences | null>(null);
 
@@ -35,7 +38,7 @@ export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSessio
   }
 
   return (
-    <Screen header={<Header />}>
+    <Screen header={<Header />} footer={canRepeat && <RepeatButton {...past} />}>
       {past ? (
         <>
           <SessionRecord

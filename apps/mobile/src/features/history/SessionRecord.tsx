@@ -5,6 +5,7 @@ import { ZoneCard } from '@/features/cardio/ZoneCard';
 import { SessionRead } from '@/features/coach/SessionRead';
 import { ShareButton } from '@/features/groups/ShareButton';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
+import { SessionNote } from '@/features/notes/SessionNote';
 import { LogRow, type CardioMove, type Correction } from '@/features/sets/LogRow';
 import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
@@ -46,6 +47,7 @@ export function SessionRecord({
       />
       {isRejected && <Banner message={t('history.refused')} />}
       <ReportStats report={report} />
+      <SessionNote session={session} />
       <SessionRead sessionId={session.id} isAutomatic={false} />
       {!session.importId && <ShareButton sessionId={session.id} />}
       {report.retest && <RetestCards rows={report.retest} />}

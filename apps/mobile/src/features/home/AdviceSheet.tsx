@@ -13,7 +13,8 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
 import { useCoachState, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeSize, nameDay } from '@/i18n/describe';
+import { describeSize } from '@/i18n/describe';
+import { nameToday } from '@/i18n/withoutBell';
 import { useTodayAction } from './useTodayAction';
 
 function useWhatWasWeighed(): string[] {
@@ -30,20 +31,25 @@ function useWhatWasWeighed(): string[] {
   ];
 }
 
+function reasonFor(
+  { advice, day, isWithoutBell }: Today,
+  facts: { day: string; size: string },
+): string {
+  const isDue = advice === 'training_day' || advice === 'first_session' || advice === 'no_program';
+  if (isWithoutBell && isDue) return t('plan.noBell.reason', facts);
+  if (advice === 'training_day' && isRoutineDay(day)) return t('home.nextRoutine', facts);
+  return t(`home.advice.${advice}.reason`, facts);
+}
+
 type AdviceSheetProps = { plan: Today; onClose: () => void };
 
-export function AdviceSheet({
-  plan: { advice, day, targets },
-  onClose,
-}: AdviceSheetProps): ReactNode {
+export function AdviceSheet({ plan, onClose }: AdviceSheetProps): ReactNode {
+  const { advice, targets } = plan;
   const act = useTodayAction();
   const weighed = useWhatWasWeighed();
   const { main, alternative } = ACTIONS_FOR_ADVICE[advice];
-  const facts = { day: nameDay(day), size: describeSize(targets), minutes: EASY_CARDIO_MINUTES };
-  const reason =
-    advice === 'training_day' && isRoutineDay(day)
-      ? t('home.nextRoutine', facts)
-      : t(`home.advice.${advice}.reason`, facts);
+  const facts = { day: nameToday(plan), size: describeSize(targets), minutes: EASY_CARDIO_MINUTES };
+  const reason = reasonFor(plan, facts);
 
   function follow(action: TodayAction): void {
     onClose();

@@ -1,26 +1,32 @@
 import {
   getProgram,
+  hasSchedule,
   isRoutineDay,
   scheduledRoutines,
-  type Routine,
   type CoachState,
   type LocalDate,
+  type ProgramDay,
+  type Routine,
   type Today,
 } from '@rung/domain';
 import { OnDark, Scrim, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { FocusLine } from '@/features/programs/FocusLine';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { nameDay } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
+import { describeNoBell, nameToday } from '@/i18n/withoutBell';
 import { Photos } from './Photos';
 
 const SHARE_OF_SCREEN = 0.39;
 
-function titleOf({ advice, day, dueDate }: Today, today: LocalDate): string {
+function titleOf(plan: Today, today: LocalDate): string {
+  const { advice, dueDate } = plan;
   if (advice === 'done') return t('home.titles.done');
-  return dueDate === today && advice !== 'nothing_left' ? nameDay(day) : t('home.titles.rest_day');
+  return dueDate === today && advice !== 'nothing_left'
+    ? nameToday(plan)
+    : t('home.titles.rest_day');
 }
 
 /** "Strength · Your routine · Then Swing day" */
@@ -33,7 +39,10 @@ function describeRoutine(coach: CoachState, { id }: Routine): string {
   );
 }
 
-function linesFor(plan: Today, coach: CoachState, today: LocalDate): [string, string] {
+function linesFor(plan: Today, coach: CoachState, today: LocalDate): [string, string | ProgramDay] {
+  if (plan.isWithoutBell && coach.withoutBellUntil && hasSchedule(coach)) {
+    return [titleOf(plan, today), describeNoBell(coach.withoutBellUntil, today)];
+  }
   if (isRoutineDay(plan.day)) {
     return [titleOf(plan, today), describeRoutine(coach, plan.day.routine)];
   }
@@ -44,15 +53,7 @@ function linesFor(plan: Today, coach: CoachState, today: LocalDate): [string, st
       : t('home.noProgram');
     return [title, t('home.chooseNext')];
   }
-  const { program, week, phase } = plan.day;
-  return [
-    titleOf(plan, today),
-    joinWithDots(
-      t(`profile.goals.${program.family.goal}`),
-      t('programs.week', { week }),
-      phase.focus,
-    ),
-  ];
+  return [titleOf(plan, today), plan.day];
 }
 
 type HomeHeaderProps = { plan: Today };
@@ -72,7 +73,11 @@ export function HomeHeader({ plan }: HomeHeaderProps): ReactNode {
             <Text role="heading" variant="title">
               {title}
             </Text>
-            <Text>{secondLine}</Text>
+            {typeof secondLine === 'string' ? (
+              <Text>{secondLine}</Text>
+            ) : (
+              <FocusLine day={secondLine} />
+            )}
           </View>
         </Scrim>
       </View>

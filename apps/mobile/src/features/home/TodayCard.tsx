@@ -10,6 +10,7 @@ import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUse
 import { t } from '@/i18n';
 import { describeSize, nameDay } from '@/i18n/describe';
 import { formatDay, joinWithDots } from '@/i18n/format';
+import { nameToday } from '@/i18n/withoutBell';
 import { AdaptedNote } from './AdaptedNote';
 import { AdviceSheet } from './AdviceSheet';
 import { useTodayAction } from './useTodayAction';
@@ -57,7 +58,8 @@ function EaseBack({ daysAway, goLighter }: BreakFromTraining): ReactNode {
   );
 }
 
-function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCardProps): ReactNode {
+function Plan({ plan }: TodayCardProps): ReactNode {
+  const { advice, day, dueDate, targets, afterBreak } = plan;
   const nameOf = useLiftName();
   const navigation = useStackNavigation();
   const coach = useCoachState();
@@ -98,7 +100,7 @@ function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCard
   if (afterBreak) return <EaseBack {...afterBreak} />;
 
   if (dueDate === date) {
-    const { isRetest } = day;
+    const isRetest = day.isRetest && !plan.isWithoutBell;
     const text = isRetest
       ? t('home.retestText')
       : targets.map(({ liftId }) => nameOf(liftId)).join(', ');
@@ -117,7 +119,7 @@ function Plan({ plan: { advice, day, dueDate, targets, afterBreak } }: TodayCard
     <>
       <Lead
         firstLift={targets[0]}
-        title={t('home.next', { day: nameDay(day) })}
+        title={t('home.next', { day: nameToday(plan) })}
         text={joinWithDots(formatDay(dueDate, date), describeSize(targets))}
       />
       <Button label={t('home.startEarly')} variant="secondary" onPress={start.session} />

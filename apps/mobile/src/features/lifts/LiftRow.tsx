@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { describeKind } from '@/features/ownLifts/describeKind';
 import { useLiftName } from '@/hooks/useLiftName';
+import { listMovements } from '@/i18n/movements';
 
 type LiftRowProps = { liftId: LiftId; trailing?: ReactNode; onPress: (liftId: LiftId) => void };
 
@@ -13,7 +14,7 @@ export function LiftRow({ liftId, trailing, onPress }: LiftRowProps): ReactNode 
     <Row
       leading={<LiftThumbnail liftId={liftId} />}
       title={nameOf(liftId)}
-      detail={describeKind(liftId)}
+      detail={listMovements(liftId) ?? describeKind(liftId)}
       trailing={trailing}
       onPress={() => onPress(liftId)}
     />

@@ -1,21 +1,22 @@
 import {
   changedLifts,
-  fullPositionOf,
+  guideToVariation,
   isComplex,
   liftOf,
+  nextPositionOf,
   openOffers,
-  positionOf,
-  upcomingTargets,
   type LiftId,
 } from '@rung/domain';
 import { Card, List, Row, Section, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { LiftNote } from '@/features/notes/LiftNote';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { OfferList } from '@/features/offers/OfferList';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeNext, describePerformance } from '@/i18n/describe';
 import { formatDay } from '@/i18n/format';
+import { LiftChanges } from './LiftChanges';
 import { LiftLadder } from './LiftLadder';
 
 type OwnProgressProps = { liftId: LiftId };
@@ -27,13 +28,14 @@ export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
     records,
     profile: { unit },
   } = coach;
-  const planned = upcomingTargets(coach).find(target => target.liftId === liftId);
-  const position = planned ? fullPositionOf(planned) : positionOf(coach, liftId);
+  const position = nextPositionOf(coach, liftId);
+  const variation = guideToVariation(liftId, position?.variation);
   const recent = [...(records[liftId]?.recent ?? [])].reverse();
   const measure = t(`sets.units.${liftOf(liftId).measure}`);
 
   return (
     <>
+      <LiftNote liftId={liftId} />
       <Section title={t('guide.ladder')}>
         <OfferList offers={openOffers(coach, [liftId])} />
         <ChangedLifts liftIds={changedLifts(coach).filter(changed => changed === liftId)} />
@@ -41,6 +43,7 @@ export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
           {position ? (
             <>
               <Text variant="label">{describeNext(liftId, position, unit)}</Text>
+              {variation && <Text variant="small">{t('plan.variation', variation)}</Text>}
               <LiftLadder liftId={liftId} position={position} />
             </>
           ) : (
@@ -49,6 +52,7 @@ export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
             </Text>
           )}
         </Card>
+        <LiftChanges liftId={liftId} />
       </Section>
       {recent.length > 0 && (
         <Section title={t('guide.recent')}>

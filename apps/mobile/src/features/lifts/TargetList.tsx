@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useCoachState } from '@/hooks/useUserContext';
 import { describeDose } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
+import { withMovements } from '@/i18n/movements';
 import { describePair } from '@/i18n/routines';
 import { LoadBell } from './LoadBell';
 
-type TargetListProps = { targets: Target[]; unit: Unit; onOpen: (liftId: LiftId) => void };
+type TargetListProps = { targets: Target[]; unit: Unit; onOpen?: (liftId: LiftId) => void };
 
 export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNode {
   const coach = useCoachState();
@@ -18,11 +19,11 @@ export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNod
           key={liftId}
           leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
           title={nameWithVariation(coach, liftId, dose.variation)}
-          detail={joinWithDots(
-            describeDose(liftId, dose, unit),
-            describePair(coach, targets, dose),
+          detail={withMovements(
+            liftId,
+            joinWithDots(describeDose(liftId, dose, unit), describePair(coach, targets, dose)),
           )}
-          onPress={() => onOpen(liftId)}
+          onPress={onOpen && (() => onOpen(liftId))}
         />
       ))}
     </List>

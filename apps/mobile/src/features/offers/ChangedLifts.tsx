@@ -1,18 +1,17 @@
-import { positionOf, type LiftId } from '@rung/domain';
+import { nameWithVariation, positionOf, type LiftId } from '@rung/domain';
 import { Button, List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { choose } from '@/application/choices';
-import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
+import { withMovements } from '@/i18n/movements';
 
 type ChangedLiftsProps = { liftIds: LiftId[] };
 
 /** Lifts that the user has changed, each with the way to undo that. */
 export function ChangedLifts({ liftIds }: ChangedLiftsProps): ReactNode {
-  const nameOf = useLiftName();
   const run = useRunAction();
   const coach = useCoachState();
   if (liftIds.length === 0) return null;
@@ -26,10 +25,15 @@ export function ChangedLifts({ liftIds }: ChangedLiftsProps): ReactNode {
             key={liftId}
             icon="circle-check"
             iconTone="positive"
-            title={nameOf(liftId)}
+            title={nameWithVariation(coach, liftId, position?.variation)}
             detail={
               position
-                ? t('offers.changed', { dose: describeDose(liftId, position, coach.profile.unit) })
+                ? withMovements(
+                    liftId,
+                    t('offers.changed', {
+                      dose: describeDose(liftId, position, coach.profile.unit),
+                    }),
+                  )
                 : undefined
             }
             trailing={

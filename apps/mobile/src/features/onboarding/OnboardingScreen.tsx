@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { BLANK_PROFILE } from '@rung/domain';
 import { Button, Intro, Screen, StepBar } from '@rung/ui';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
@@ -8,14 +7,16 @@ import { Header } from '@/components/Header';
 import { SignOutSheet } from '@/features/account/SignOutSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { t } from '@/i18n';
-import { isAnswered, PAGES, Question, type Answers } from './Question';
+import { isAnswered, pagesFor, profileOf, type Answers } from './answers';
+import { Question } from './Question';
 
 export function OnboardingScreen(): ReactNode {
   const run = useRunAction();
   const [index, setIndex] = useState(0);
   const [answers, setAnswers] = useState<Answers>({});
   const [isLeaving, setIsLeaving] = useState(false);
-  const page = PAGES[index] ?? 'plan';
+  const pages = pagesFor(answers);
+  const page = pages[index] ?? 'plan';
 
   useFocusEffect(
     useCallback(() => {
@@ -30,8 +31,8 @@ export function OnboardingScreen(): ReactNode {
 
   const header = (
     <Header onBack={() => (index === 0 ? setIsLeaving(true) : setIndex(index - 1))}>
-      <View accessible aria-label={t('onboarding.step', { step: index + 1, steps: PAGES.length })}>
-        <StepBar steps={PAGES.length} filled={index + 1} />
+      <View accessible aria-label={t('onboarding.step', { step: index + 1, steps: pages.length })}>
+        <StepBar steps={pages.length} filled={index + 1} />
       </View>
     </Header>
   );
@@ -39,9 +40,7 @@ export function OnboardingScreen(): ReactNode {
     page === 'plan' ? (
       <Button
         label={t('onboarding.begin')}
-        onPress={() =>
-          run(context => completeOnboarding(context, { ...BLANK_PROFILE, ...answers }))
-        }
+        onPress={() => run(context => completeOnboarding(context, profileOf(answers)))}
       />
     ) : (
       <Button

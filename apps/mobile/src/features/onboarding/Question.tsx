@@ -1,4 +1,4 @@
-import { BLANK_PROFILE, isWithin, LIMITS, UNITS, type Profile } from '@rung/domain';
+import { LIMITS, UNITS } from '@rung/domain';
 import { FieldError, List, Segments } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,31 +9,18 @@ import { LevelOptions } from '@/features/profile/LevelOptions';
 import { WeekdayPicker } from '@/features/profile/WeekdayPicker';
 import { HealthRow } from '@/features/readiness/HealthRow';
 import { t } from '@/i18n';
+import { profileOf, type Answers, type OnboardingPage } from './answers';
+import { KnownBellsQuestion } from './KnownBellsQuestion';
 import { PlanPreview } from './PlanPreview';
 
-export const PAGES = ['level', 'goal', 'weekdays', 'bells', 'recovery', 'plan'] as const;
-type Page = (typeof PAGES)[number];
-
-export type Answers = Partial<Profile>;
-
-export function isAnswered(
-  page: Page,
-  { level, goal, weekdays = [], bellsKg = [] }: Answers,
-): boolean {
-  return {
-    level: level !== undefined,
-    goal: goal !== undefined,
-    weekdays: isWithin(weekdays.length, LIMITS.weekdays),
-    bells: bellsKg.length > 0,
-    recovery: true,
-    plan: true,
-  }[page];
-}
-
-type QuestionProps = { page: Page; answers: Answers; onAnswer: (answer: Answers) => void };
+type QuestionProps = {
+  page: OnboardingPage;
+  answers: Answers;
+  onAnswer: (answer: Answers) => void;
+};
 
 export function Question({ page, answers, onAnswer }: QuestionProps): ReactNode {
-  const profile = { ...BLANK_PROFILE, ...answers };
+  const profile = profileOf(answers);
   switch (page) {
     case 'level':
       return <LevelOptions level={answers.level} onChange={level => onAnswer({ level })} />;
@@ -69,6 +56,13 @@ export function Question({ page, answers, onAnswer }: QuestionProps): ReactNode 
             onChange={bellsKg => onAnswer({ bellsKg })}
           />
         </>
+      );
+    case 'knownBells':
+      return (
+        <KnownBellsQuestion
+          profile={profile}
+          onChange={knownBellsKg => onAnswer({ knownBellsKg })}
+        />
       );
     case 'recovery':
       return (

@@ -14,6 +14,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize } from '@/i18n/describe';
+import { PhaseChanges } from './PhaseChanges';
 
 type WeekSpan = { first: number; last: number; phase: Phase };
 
@@ -55,6 +56,7 @@ export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
             />
           ))}
         </List>
+        <PhaseChanges phase={phaseOf(program.family, week)} />
       </Section>
       {countTo(program.daysPerWeek).map(number => {
         const day = programDay(program, (week - 1) * program.daysPerWeek + number - 1);

@@ -8,6 +8,7 @@ import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
 import { formatDate, joinWithDots } from '@/i18n/format';
+import { withMovements } from '@/i18n/movements';
 import { RecordList } from './RecordList';
 
 export function PersonalBests(): ReactNode {
@@ -27,7 +28,10 @@ export function PersonalBests(): ReactNode {
         key={liftId}
         leading={<LoadBell liftId={liftId} loadKg={best.loadKg} unit={unit} height={36} />}
         title={nameOf(liftId)}
-        detail={joinWithDots(describeWork(liftId, best, unit), formatDate(best.date, today))}
+        detail={withMovements(
+          liftId,
+          joinWithDots(describeWork(liftId, best, unit), formatDate(best.date, today)),
+        )}
         onPress={() => navigation.navigate('LiftGuide', { liftId })}
       />
     );

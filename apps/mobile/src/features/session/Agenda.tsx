@@ -1,4 +1,4 @@
-import { type Unit } from '@rung/domain';
+import { isEmptySession, nameWithVariation, type Unit } from '@rung/domain';
 import { Button, List, Row, Section, type IconName } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { isToDo, type AgendaLift } from '@/application/session/agenda';
@@ -6,13 +6,14 @@ import { discardSession } from '@/application/session/finish';
 import { pickLift } from '@/application/session/lifts';
 import { changeLogs } from '@/application/session/open';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { SessionNote } from '@/features/notes/SessionNote';
 import { LogRow } from '@/features/sets/LogRow';
-import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useProfile } from '@/hooks/useUserContext';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
+import { withMovements } from '@/i18n/movements';
 import type { OpenSession } from '@/types/session';
 
 function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: string } {
@@ -38,25 +39,28 @@ type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
 
 /** The rest of the session: lifts to turn to, cardio, and the ways to add to it or drop it. */
 export function Agenda({ open, lifts }: AgendaProps): ReactNode {
-  const nameOf = useLiftName();
   const { session } = open;
   const navigation = useStackNavigation();
   const run = useRunAction();
-  const { unit } = useProfile();
+  const coach = useCoachState();
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   return (
     <Section title={t('session.agenda')}>
       <List>
-        {lifts.map(lift => (
-          <Row
-            key={lift.liftId}
-            {...statusOf(lift, unit)}
-            iconTone="quiet"
-            title={nameOf(lift.liftId)}
-            onPress={() => run(context => pickLift(context, lift.liftId))}
-          />
-        ))}
+        {lifts.map(lift => {
+          const { icon, detail } = statusOf(lift, coach.profile.unit);
+          return (
+            <Row
+              key={lift.liftId}
+              icon={icon}
+              iconTone="quiet"
+              title={nameWithVariation(coach, lift.liftId, lift.target?.variation)}
+              detail={withMovements(lift.liftId, detail)}
+              onPress={() => run(context => pickLift(context, lift.liftId))}
+            />
+          );
+        })}
         {session.cardio.map(log => (
           <LogRow key={log.id} session={session} log={log} onCorrect={changeLogs} />
         ))}
@@ -75,6 +79,8 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
           }
         />
       </List>
+      {/* A session with nothing logged is not kept, and its note would go with it. */}
+      {!isEmptySession(session) && <SessionNote session={session} />}
       <Button
         label={t('session.discard.open')}
         variant="dangerLink"

@@ -1,10 +1,10 @@
-import { formatLoad, isWorkingSet, liftOf, testSecondsOf } from '@rung/domain';
+import { formatLoad, isWorkingSet, liftOf, nameWithVariation, testSecondsOf } from '@rung/domain';
 import { Button, Card, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { statsOf } from '@/features/formats/statsOf';
 import { LoadBell } from '@/features/lifts/LoadBell';
-import { useLiftName } from '@/hooks/useLiftName';
+import { LiftNote, LiftNoteSheet } from '@/features/notes/LiftNote';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -16,16 +16,15 @@ import type { LiftStageProps } from './stages/liftStage';
 type LiftCardProps = Pick<LiftStageProps, 'open' | 'lift'> & { loadKg: number };
 
 export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
-  const nameOf = useLiftName();
   const { liftId, target } = lift;
-  const name = nameOf(liftId);
   const { sides } = liftOf(liftId);
   const navigation = useStackNavigation();
-  const {
-    records,
-    profile: { unit },
-  } = useCoachState();
-  const [isChanging, setIsChanging] = useState(false);
+  const coach = useCoachState();
+  const { records, liftNotes } = coach;
+  const { unit } = coach.profile;
+  const [sheet, setSheet] = useState<'change' | 'note' | null>(null);
+  const close = (): void => setSheet(null);
+  const hasNote = Boolean(liftNotes[liftId]);
   const last = records[liftId]?.recent.at(-1);
   const isFirstSetEver = Object.keys(records).length === 0 && !open.session.sets.some(isWorkingSet);
   // A lift shares its place with the variant that it was swapped for.
@@ -35,47 +34,52 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
     : t('session.offPlan');
 
   return (
-    <Card isHero>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="small" tone="quiet">
-            {joinWithDots(
-              place,
-              loadKg > 0 && formatLoad(liftId, loadKg, unit),
-              sides === 2 && testSecondsOf(target) === null && t('session.eachSide'),
-            )}
-          </Text>
-          <Text role="heading" variant="title">
-            {name}
-          </Text>
+    <>
+      <Card isHero>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="small" tone="quiet">
+              {joinWithDots(
+                place,
+                loadKg > 0 && formatLoad(liftId, loadKg, unit),
+                sides === 2 && testSecondsOf(target) === null && t('session.eachSide'),
+              )}
+            </Text>
+            <Text role="heading" variant="title">
+              {nameWithVariation(coach, liftId, target?.variation)}
+            </Text>
+          </View>
+          <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={60} />
         </View>
-        <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={60} />
-      </View>
-      {target && <Stats stats={statsOf(target)} />}
-      {isFirstSetEver ? (
-        <Text>{t('session.whatEffortIs')}</Text>
-      ) : (
-        <Text variant="small" tone="quiet">
-          {last
-            ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
-            : t(records[liftId] ? 'formats.test.onlyTested' : 'session.firstTime')}
-        </Text>
-      )}
-      <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
-        <Button
-          label={t('session.guide')}
-          variant="link"
-          onPress={() => navigation.navigate('LiftGuide', { liftId })}
-        />
-        <Button
-          label={t('session.change.open')}
-          variant="link"
-          onPress={() => setIsChanging(true)}
-        />
-      </View>
-      {isChanging && (
-        <ChangeLiftSheet session={open.session} lift={lift} onClose={() => setIsChanging(false)} />
-      )}
-    </Card>
+        {target && <Stats stats={statsOf(target)} />}
+        {isFirstSetEver ? (
+          <Text>{t('session.whatEffortIs')}</Text>
+        ) : (
+          <Text variant="small" tone="quiet">
+            {last
+              ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
+              : t(records[liftId] ? 'formats.test.onlyTested' : 'session.firstTime')}
+          </Text>
+        )}
+        <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
+          <Button
+            label={t('session.guide')}
+            variant="link"
+            onPress={() => navigation.navigate('LiftGuide', { liftId })}
+          />
+          {!hasNote && !isFirstSetEver && (
+            <Button label={t('notes.short')} variant="link" onPress={() => setSheet('note')} />
+          )}
+          <Button
+            label={t('session.change.open')}
+            variant="link"
+            onPress={() => setSheet('change')}
+          />
+        </View>
+      </Card>
+      {hasNote && <LiftNote liftId={liftId} lines={3} />}
+      {sheet === 'note' && <LiftNoteSheet liftId={liftId} onClose={close} />}
+      {sheet === 'change' && <ChangeLiftSheet session={open.session} lift={lift} onClose={close} />}
+    </>
   );
 }

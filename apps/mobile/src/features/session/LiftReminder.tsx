@@ -6,20 +6,16 @@ import { MOVEMENTS } from '@/features/figure/movements';
 import { Stills } from '@/features/figure/Stills';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
+import { TodaysCue } from './TodaysCue';
 
 const CUE_MS = 6000;
-
-/** What to think about during a lift, in the order in which it is shown. */
-function cuesOf(exerciseId: ExerciseId): string[] {
-  return exerciseOf(exerciseId).cues;
-}
 
 type LiftReminderProps = { exerciseId: ExerciseId; hasFigure: boolean };
 
 /** A lift's cues, one at a time and large enough to read from the floor. A tap takes over the turning. */
-export function LiftReminder({ exerciseId, hasFigure }: LiftReminderProps): ReactNode {
+function FormCues({ exerciseId, hasFigure }: LiftReminderProps): ReactNode {
   const nameOf = useLiftName();
-  const cues = cuesOf(exerciseId);
+  const { cues } = exerciseOf(exerciseId);
   const movement = isOwnLift(exerciseId) ? null : MOVEMENTS[exerciseId];
   const [turns, turn] = useReducer((count: number) => count + 1, 0);
   const [isAutomatic, setIsAutomatic] = useState(true);
@@ -75,5 +71,14 @@ export function LiftReminder({ exerciseId, hasFigure }: LiftReminderProps): Reac
         </View>
       )}
     </Card>
+  );
+}
+
+export function LiftReminder(props: LiftReminderProps): ReactNode {
+  return (
+    <>
+      <TodaysCue liftId={props.exerciseId} />
+      <FormCues {...props} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { isComplex, liftOf, movementsOf, type RampUpSet, type Session } from '@rung/domain';
+import { liftOf, type RampUpSet, type Session } from '@rung/domain';
 import { Icon, OptionFrame, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
+import { listMovements } from '@/i18n/movements';
 
 type RampUpOptionProps = { session: Session; rampUp: RampUpSet };
 
@@ -25,10 +26,7 @@ export function RampUpOption({ session, rampUp }: RampUpOptionProps): ReactNode 
   const detail = joinWithDots(
     describeWork(liftId, { amount: reps, loadKg }, unit),
     sides === 2 && t('session.eachSide'),
-    isComplex(liftId) &&
-      movementsOf(liftId)
-        .map(id => nameOf(id))
-        .join(', '),
+    listMovements(liftId),
     loadClass === 'barbell' && t('warmUp.addPlates'),
   );
 

@@ -1,4 +1,4 @@
-import { formatClock, getProgram, type Session } from '@rung/domain';
+import { formatClock, getProgram, isBodyweight, type Session } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { clockSeconds } from '@/application/session/clock';
@@ -12,9 +12,11 @@ import { FinishButton } from './FinishButton';
 
 type SessionHeaderProps = { open: OpenSession; onPressFinish?: () => void };
 
-function nameSession({ plan, routine }: Session): string {
+function nameSession({ plan, routine, targets }: Session): string {
   if (routine) return routine.name;
-  return plan ? getProgram(plan.programId).family.title : t('session.free');
+  if (plan) return getProgram(plan.programId).family.title;
+  const needsNoBell = targets.length > 0 && targets.every(({ liftId }) => isBodyweight(liftId));
+  return needsNoBell ? t('plan.noBell.session') : t('session.free');
 }
 
 function Title({ open }: SessionHeaderProps): ReactNode {

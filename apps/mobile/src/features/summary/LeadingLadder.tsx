@@ -2,6 +2,7 @@ import { followingTarget, fullPositionOf, type DecidedLift } from '@rung/domain'
 import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftLadder } from '@/features/lifts/LiftLadder';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 
@@ -16,6 +17,7 @@ export function LeadingLadder({ lift }: LeadingLadderProps): ReactNode {
   return (
     <Card>
       <Text variant="emphasis">{nameOf(target.liftId)}</Text>
+      <MovementsLine liftId={target.liftId} />
       <LiftLadder liftId={target.liftId} position={fullPositionOf(target)} />
     </Card>
   );

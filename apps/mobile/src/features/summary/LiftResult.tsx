@@ -16,6 +16,7 @@ import { Text, Touchable } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -59,6 +60,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
           </Text>
         )}
       </View>
+      <MovementsLine liftId={liftId} />
       {!outcome && (
         <Text variant="small" tone="quiet">
           {describePerformance(liftId, performance, unit)}

@@ -12,6 +12,7 @@ import { SessionRead } from '@/features/coach/SessionRead';
 import { TestResults } from '@/features/formats/TestResults';
 import { ShareButton } from '@/features/groups/ShareButton';
 import { DirectionLabel } from '@/features/lifts/DirectionLabel';
+import { SessionNote } from '@/features/notes/SessionNote';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { OfferList } from '@/features/offers/OfferList';
 import { FilmedSets } from '@/features/video/FilmedSets';
@@ -28,9 +29,9 @@ import { RetestCards } from './RetestCards';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
   const coach = useCoachState();
-  const report = useTraining(({ history }) => history).pastSession(route.params.sessionId)?.report;
+  const past = useTraining(({ history }) => history).pastSession(route.params.sessionId);
   const footer = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
-  if (!report) {
+  if (!past) {
     return (
       <Screen footer={footer}>
         <Intro title={t('history.gone')} />
@@ -38,6 +39,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
     );
   }
 
+  const { session, report } = past;
   const leading = leadingLift(report);
   const offers = openOffers(
     coach,
@@ -67,6 +69,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
       {report.cardio.map(log => (
         <CardioCard key={log.id} log={log} />
       ))}
+      <SessionNote session={session} />
       <SessionRead sessionId={report.sessionId} isAutomatic={leading !== null} />
       <ShareButton sessionId={report.sessionId} />
     </Screen>

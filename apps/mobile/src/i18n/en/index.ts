@@ -16,10 +16,12 @@ import { importing } from './importing';
 import { lessons } from './lessons';
 import { lift } from './lift';
 import { monitor } from './monitor';
+import { notes } from './notes';
 import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { ownLifts } from './ownLifts';
 import { paywall } from './paywall';
+import { plan } from './plan';
 import { profile } from './profile';
 import { programs } from './programs';
 import { progress } from './progress';
@@ -51,10 +53,12 @@ export const en = {
   lessons,
   lift,
   monitor,
+  notes,
   offers,
   onboarding,
   ownLifts,
   paywall,
+  plan,
   profile,
   programs,
   progress,

@@ -17,6 +17,16 @@ export const onboarding = {
     title: 'Which bells do you own?',
     text: 'One is enough. Your plan uses only these.',
   },
+  knownBells: {
+    title: 'What do you lift well?',
+    text: 'Pick the heaviest bell that you handle with good form today. Your lifts start there.',
+    notSure: 'Not sure',
+    lifts: {
+      press: { name: 'Press', detail: '5 strict reps with each arm' },
+      squat: { name: 'Squat', detail: '8 deep reps, with the bell at your chest' },
+      swing: { name: 'Swing', detail: '10 crisp reps with both hands' },
+    },
+  },
   recovery: {
     title: 'Should Rung follow your recovery?',
     text: 'Both are optional. With your sleep and heart rate, it holds your targets on days when you are run down.',

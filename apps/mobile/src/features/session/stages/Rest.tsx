@@ -14,12 +14,14 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { joinWithDots } from '@/i18n/format';
+import { withMovements } from '@/i18n/movements';
 import type { OpenSession, Timer } from '@/types/session';
 import { Countdown } from '../Countdown';
 import { LateAlertRow } from '../LateAlertRow';
 import { LiftReminder } from '../LiftReminder';
 import { SessionHeader } from '../SessionHeader';
 import { SetFeedback } from '../SetFeedback';
+import { TodaysCue } from '../TodaysCue';
 import { nameNextRound, nextWork } from './liftStage';
 
 type RestProps = { open: OpenSession; timer: Timer; next: AgendaLift };
@@ -79,12 +81,19 @@ export function Rest({ open, timer, next }: RestProps): ReactNode {
           <Row
             leading={<LoadBell liftId={liftId} loadKg={work.loadKg} unit={unit} height={40} />}
             title={nameOf(liftId)}
-            detail={joinWithDots(nameNextRound(next), describeNextSet(coach, next))}
+            detail={withMovements(
+              liftId,
+              joinWithDots(nameNextRound(next), describeNextSet(coach, next)),
+            )}
             onPress={() => navigation.navigate('LiftGuide', { liftId })}
           />
         </List>
       </Section>
-      {!isComplex(liftId) && <LiftReminder exerciseId={liftId} hasFigure />}
+      {isComplex(liftId) ? (
+        <TodaysCue liftId={liftId} />
+      ) : (
+        <LiftReminder exerciseId={liftId} hasFigure />
+      )}
     </Screen>
   );
 }
