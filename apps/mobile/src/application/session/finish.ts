@@ -12,6 +12,7 @@ import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
 import { stopBlock } from './blocks';
+import { phaseOfBlock } from './clock';
 import { requireOpen, updateProgress } from './open';
 import { stopCountdown } from './timers';
 import { hasUnloggedWork } from './unlogged';
@@ -43,8 +44,11 @@ function lastActiveAt(session: Session): Instant {
 /** Left since an earlier day, on which it would put today's sets. One that runs past midnight is not. */
 export function isStale({ session, progress }: OpenSession, now: Instant): boolean {
   const isJustBackdated = progress.isBackdated && isEmptySession(session);
+  const { block } = progress;
+  const isClockRunning = block?.pausedAt === null && phaseOfBlock(block, now) !== null;
   return (
     !isJustBackdated &&
+    !isClockRunning &&
     now - lastActiveAt(session) > LONGEST_GAP_MS &&
     session.date < localDateOf(now)
   );

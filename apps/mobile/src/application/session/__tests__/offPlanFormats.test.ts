@@ -1,5 +1,6 @@
 import { suggestedPlan } from '@rung/domain';
 import { changeProfile } from '../../choices';
+import { isStale } from '../finish';
 import { formatObstacle, startFormat } from '../offPlanFormats';
 import { logSets } from '../sets';
 import { openSession } from './openSession';
@@ -49,6 +50,16 @@ describe('a format off the plan', () => {
     startFormat(context, planOf(context, 'two-hand-swing'));
 
     expect(open().progress.block).toBeNull();
+  });
+
+  it('is not interrupted when its hour on the clock runs past midnight', async () => {
+    const { context, open, now, wait } = await openSession();
+    wait(14.5 * 3600);
+    startFormat(context, { ...planOf(context, 'goblet-squat'), rounds: 60 });
+
+    wait(45 * 60);
+
+    expect(isStale(open(), now())).toBe(false);
   });
 
   it('cannot take over a lift that the session has already', async () => {
