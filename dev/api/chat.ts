@@ -1,6 +1,6 @@
 import { CHAT_MESSAGES_SHOWN, routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
-import { answer, trainingFrom } from '@rung/writer';
+import { logbookFrom, respond, trainingFrom, understand } from '@rung/writer';
 import { v4 as randomId } from 'uuid';
 import { rowsOf } from './database';
 import { handle, type Handler } from './handler';
@@ -10,12 +10,18 @@ export const chatHandlers: Handler[] = [
     messages: user.messages.slice(-CHAT_MESSAGES_SHOWN),
   })),
 
-  handle(routes.chat, ({ text, today = utcDateOf(Date.now()), onPhone }, { user }) => {
+  handle(routes.chat, async ({ text, today = utcDateOf(Date.now()), onPhone }, { user }) => {
     const entries = [...rowsOf(user.sessions), ...rowsOf(user.choices)];
-    const training = { ...trainingFrom(entries, rowsOf(user.days), today), onPhone };
+    const days = rowsOf(user.days);
+    const logbook = logbookFrom(entries, days);
+    const training = { ...trainingFrom(entries, days, today), onPhone, logbook };
+
+    const last = user.lastAnswer?.date === today ? user.lastAnswer : null;
+    const { message, context } = await respond(understand(text, training, last), training, last);
+    user.lastAnswer = context ?? user.lastAnswer;
     user.messages.push(
       { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      { id: randomId(), role: 'coach', ...answer(text, training).content },
+      { id: randomId(), role: 'coach', ...message },
     );
     return { messages: user.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),

@@ -8,6 +8,7 @@ import {
   type Read,
 } from '@rung/contract';
 import type { Choice, ExerciseId, Instant, ReadinessDay, Session } from '@rung/domain';
+import type { LastAnswer } from '@rung/writer';
 import { v4 as randomId, v5 as derivedId } from 'uuid';
 
 /** Rows by their keys, each with the revision at which it was written. */
@@ -32,6 +33,7 @@ export type StoredUser = {
   freeReadsLeft: number;
   reads: Map<string, StoredRead>;
   messages: ChatMessage[];
+  lastAnswer?: LastAnswer;
   videos: Map<string, ExerciseId>;
   blocked: Set<StoredUser>;
 };

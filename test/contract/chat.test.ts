@@ -14,17 +14,76 @@ describeContract('chat', api => {
     return { user, sessions, ask };
   }
 
-  it('keeps to itself that an answer is about pain', async () => {
+  it('answers an emergency, even for someone with no profile', async () => {
+    const user = await api.subscriber();
+
+    const { body } = await user.post('/ai/chat', { text: 'I passed out during swings' });
+
+    expect(body.messages.at(-1)).toMatchObject({
+      text: expect.stringMatching(/^Stop, and call emergency services/),
+      isEmergency: true,
+    });
+  });
+
+  it('leads from pain to Adapt today in the way that the first release knows', async () => {
     const { ask } = await withSessions(await api.subscriber(), 1);
 
-    expect(await ask('my knee hurts')).not.toHaveProperty('isAboutPain');
+    expect((await ask('my knee hurts')).leadsToAdapting).toBe(true);
+  });
+
+  it('answers for a month that lies before the latest 60 sessions', async () => {
+    const user = await api.subscriber();
+    await user.upload(aSessionOf(aTarget(), {}, { date: '2026-03-10' }));
+    await withSessions(user, 30);
+    const { ask } = await withSessions(user, 31);
+
+    expect((await ask('how much did I lift in March?')).text).toMatch(
+      /^You lifted 120 kg in March 2026/,
+    );
+  });
+
+  it('keeps the lift and the topic for a follow-up', async () => {
+    const { ask } = await withSessions(await api.subscriber(), 1);
+    await ask('how many squats this week?');
+
+    expect((await ask('and last week?')).text).toBe('You logged no goblet squat last week.');
+  });
+
+  it('keeps them past a question that it asked back', async () => {
+    const { ask } = await withSessions(await api.subscriber(), 1);
+    await ask('how many squats this week?');
+    await ask('what about my aunt?');
+
+    expect((await ask('and last week?')).text).toBe('You logged no goblet squat last week.');
+  });
+
+  it('starts afresh on a new day', async () => {
+    const { user, ask } = await withSessions(await api.subscriber(), 1);
+    await ask('how many squats this week?');
+
+    const { body } = await user.post('/ai/chat', { text: 'and last week?', today: '2027-01-06' });
+
+    expect(body.messages.at(-1).text).toBe('You logged no session last week.');
+  });
+
+  it('keeps an answer’s buttons and questions to tap', async () => {
+    const { user, ask } = await withSessions(await api.subscriber(), 1);
+    await ask('how do I do a goblet squat');
+
+    expect((await user.get('/ai/chat')).body.messages.at(-1)).toMatchObject({
+      actions: [{ kind: 'lift', liftId: 'goblet-squat' }],
+      suggestions: [
+        'Which muscles does my goblet squat work?',
+        'How is my goblet squat progressing?',
+      ],
+    });
   });
 
   it('cites the sessions that an answer rests on', async () => {
     const { sessions, ask } = await withSessions(await api.subscriber(), 1);
 
     expect(await ask('squats this week?')).toMatchObject({
-      text: 'You did 10 reps of the goblet squat this week, over 1 session.',
+      text: expect.stringMatching(/^You did 10 reps of the goblet squat with 12 kg this week/),
       citations: [{ sessionId: sessions[0].id }],
     });
   });
@@ -46,7 +105,7 @@ describeContract('chat', api => {
 
     await user.upload({ id: sessions[0].id, isDeleted: true });
 
-    expect((await ask('best goblet squat')).text).toContain('not logged');
+    expect((await ask('best goblet squat')).text).toContain('You logged no goblet squat');
   });
 
   it('keeps the thread', async () => {

@@ -9,7 +9,7 @@ export const LONGEST_QUESTION = 500;
 
 const PLACES = [
   'home',
-  'offers',
+  'no_bell',
   'programs',
   'progress',
   'history',
@@ -19,11 +19,12 @@ const PLACES = [
   'profile',
 ] as const;
 
-/** A button under an answer, which opens the place where the app can do the thing. */
-const chatAction = z.discriminatedUnion('opens', [
-  z.object({ opens: z.enum(PLACES) }),
-  z.object({ opens: z.literal('lift'), liftId }),
-  z.object({ opens: z.literal('program'), programId }),
+/** A button under an answer. It takes an offer, or opens the place where the thing is done. */
+const chatAction = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(PLACES) }),
+  z.object({ kind: z.literal('lift'), liftId }),
+  z.object({ kind: z.literal('program'), programId }),
+  z.object({ kind: z.literal('offer'), liftId, offerKind: z.string() }),
 ]);
 
 const chatMessage = z.object({

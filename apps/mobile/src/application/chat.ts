@@ -8,9 +8,14 @@ export function cachedChat({ storage }: UserContext): ChatMessage[] {
 }
 
 export async function fetchChat(context: UserContext): Promise<ChatMessage[]> {
-  const { messages } = await callApi(context, routes.getChat, {});
+  const { messages } = await askCoach(context, () => callApi(context, routes.getChat, {}));
   context.storage.set('chat', messages);
   return messages;
+}
+
+/** Pasted text can hold tabs and line breaks, which the API does not take. */
+export function toOneLine(typed: string): string {
+  return typed.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 export async function askQuestion(context: UserContext, text: string): Promise<ChatMessage[]> {

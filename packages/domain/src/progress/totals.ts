@@ -1,5 +1,4 @@
 import { zoneSecondsOf } from '../cardio/zones.ts';
-import type { ByLift } from '../catalogue/byLift.ts';
 import type { Report } from '../coach/report.ts';
 import type { CardioLog, Session, SetLog } from '../history/session.ts';
 import { amountOf, isRatedSet, isWorkingSet } from '../history/sets.ts';
@@ -10,7 +9,7 @@ import { mean, sum } from '../numbers.ts';
 export type LoadTotals = Pick<SetLog, 'liftId' | 'exerciseId' | 'loadKg'> & {
   sets: number;
   amount: number;
-  /** The most in one working set, and 0 if all were warm-ups. */
+  /** The most in one set, leaving out warm-ups and sets of as many reps as possible in a time. */
   most: number;
   effort: number | null;
 };
@@ -28,13 +27,14 @@ export type SessionTotals = Pick<
   | 'conditioningLoad'
   | 'plan'
 > & {
-  /** Reps or seconds. A complex counts under its own name and under each of its movements. */
-  amounts: ByLift<number>;
   loads: LoadTotals[];
   cardio: Pick<CardioLog, 'modality' | 'durationS' | 'distanceM' | 'zoneS' | 'averageHeartRate'>[];
 };
 
-function totalsByLoad(sets: SetLog[]): LoadTotals[] {
+function totalsByLoad(sets: SetLog[], { lifts }: Report): LoadTotals[] {
+  const isOrdinary = (set: SetLog): boolean =>
+    isWorkingSet(set) &&
+    !lifts.some(({ liftId, performance }) => liftId === set.liftId && performance.timedResults);
   const groups = groupBy(sets, set => `${set.liftId} ${set.exerciseId} ${set.loadKg}`);
   return [...groups.values()].flatMap(group => {
     const [first] = group;
@@ -45,19 +45,13 @@ function totalsByLoad(sets: SetLog[]): LoadTotals[] {
       loadKg: first.loadKg,
       sets: group.length,
       amount: sum(group.map(amountOf)),
-      most: Math.max(0, ...group.filter(isWorkingSet).map(amountOf)),
+      most: Math.max(0, ...group.filter(isOrdinary).map(amountOf)),
       effort: mean(group.filter(isRatedSet).map(set => set.effort)),
     };
   });
 }
 
 export function totalsOf({ sets, cardio }: Session, report: Report): SessionTotals {
-  const amounts: ByLift<number> = {};
-  for (const set of sets) {
-    for (const id of new Set([set.liftId, set.exerciseId])) {
-      amounts[id] = (amounts[id] ?? 0) + amountOf(set);
-    }
-  }
   return {
     sessionId: report.sessionId,
     date: report.date,
@@ -68,8 +62,7 @@ export function totalsOf({ sets, cardio }: Session, report: Report): SessionTota
     effort: report.effort,
     conditioningLoad: report.conditioningLoad,
     plan: report.plan,
-    amounts,
-    loads: totalsByLoad(sets),
+    loads: totalsByLoad(sets, report),
     cardio: cardio.map(log => ({
       modality: log.modality,
       durationS: log.durationS,

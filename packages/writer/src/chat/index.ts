@@ -1,1 +1,12 @@
-export { answer } from './answer.ts';
+export { logbookFrom, type Logbook } from './logbook.ts';
+export type { LastAnswer, Understanding } from './query.ts';
+export { respond, respondToEmergency, type ChatResponse } from './respond.ts';
+export { isAboutHealth, isTopic } from './topics/index.ts';
+export {
+  dataForModel,
+  modelQuery,
+  QUERY_INSTRUCTIONS,
+  queryFromModel,
+  type EarlierQuestion,
+} from './understanding/byModel.ts';
+export { healthTopicOf, understand } from './understanding/understand.ts';

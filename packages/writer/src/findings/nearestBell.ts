@@ -4,7 +4,6 @@ import {
   heavierLoad,
   ladderStages,
   loadToEarn,
-  maxBy,
   SESSIONS_TO_EARN_BELL,
   streakOf,
   sum,
@@ -30,8 +29,14 @@ function bellAheadOf(coach: CoachState, target: Target): BellAhead | null {
   return { liftId, load, isOwned, sessionsLeft: stepsToTop + sessionsAtTop };
 }
 
-/** Of the loads that are still to be earned, the one that takes the fewest sessions. */
+/** The loads that are still to be earned, one for each lift, the nearest first. */
+export function bellsAhead(coach: CoachState): BellAhead[] {
+  const bells = upcomingTargets(coach)
+    .flatMap(target => bellAheadOf(coach, target) ?? [])
+    .sort((a, b) => a.sessionsLeft - b.sessionsLeft);
+  return bells.filter(bell => bell === bells.find(({ liftId }) => liftId === bell.liftId));
+}
+
 export function nearestBell(coach: CoachState): BellAhead | undefined {
-  const bells = upcomingTargets(coach).flatMap(target => bellAheadOf(coach, target) ?? []);
-  return maxBy(bells, ({ sessionsLeft }) => -sessionsLeft);
+  return bellsAhead(coach)[0];
 }

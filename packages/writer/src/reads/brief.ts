@@ -26,7 +26,7 @@ import { oneThingForToday } from './briefAdvice.ts';
 import { citedIn, draftRead, type ReadDraft } from './draft.ts';
 
 /** "First Bell: Squat and press, 5 lifts in about 24 minutes" */
-function describeSession({ day, targets, isWithoutBell }: Today): string {
+export function describeSession({ day, targets, isWithoutBell }: Today): string {
   const size = `${plural(targets.length, 'lift')} in about ${spellDuration(estimatedSeconds(targets))}`;
   if (isWithoutBell) return `a session without a bell, ${size}`;
   if (targets.every(isSubstitute)) return `a session that spares where it hurts, ${size}`;
@@ -34,7 +34,7 @@ function describeSession({ day, targets, isWithoutBell }: Today): string {
   return `${day.program.family.title}: ${day.name}, ${size}`;
 }
 
-function describeTrims({ coach }: Training, { targets, trims, adaptation }: Today): Part[] {
+export function describeTrims({ coach }: Training, { targets, trims, adaptation }: Today): Part[] {
   const { soreLiftIds, hasFewerReps, isCutToTime } = trims;
   const substituteIds = targets.filter(isSubstitute).map(({ liftId }) => liftId);
   const instead =
@@ -50,7 +50,7 @@ function describeTrims({ coach }: Training, { targets, trims, adaptation }: Toda
   ];
 }
 
-function describeOccasion({ day, afterBreak, isWithoutBell, targets }: Today): Part {
+export function describeOccasion({ day, afterBreak, isWithoutBell, targets }: Today): Part {
   if (isWithoutBell || targets.every(isSubstitute)) return null;
   if (afterBreak) return `It eases you back in, after ${afterBreak.daysAway} days away.`;
   if (day.isRetest) return 'It repeats your first day, to show how far you have come.';
@@ -137,7 +137,10 @@ function briefForDayOff(training: Training, plan: Today): ReadDraft {
   return draftRead(text, citedIn(text, training.recent), { isAboutPain });
 }
 
-function whyNothingToStart({ coach }: Training, { advice, trims, adaptation }: Today): string {
+export function whyNothingToStart(
+  { coach }: Training,
+  { advice, trims, adaptation }: Today,
+): string {
   if (advice === 'resume') return 'You have a session open, so finish that first.';
   if (!hasSchedule(coach)) {
     return 'You have no program running. Pick one in Programs, and your ladders carry over.';

@@ -1,45 +1,57 @@
-import { CHAT_MESSAGES_SHOWN, routes, type ChatMessage } from '@rung/contract';
+import { routes } from '@rung/contract';
 import { utcDateOf } from '@rung/domain';
-import { answer } from '@rung/writer';
-import { desc, eq } from 'drizzle-orm';
-import type { Queryable } from '../../database/connect.ts';
+import {
+  healthTopicOf,
+  respond,
+  respondToEmergency,
+  type ChatResponse,
+  type Training,
+} from '@rung/writer';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
-import { createReword } from '../coach/model.ts';
+import { connectModel } from '../coach/model.ts';
 import { readTraining } from '../coach/training.ts';
 import { updateReplay } from '../coach/updateReplay.ts';
-import { chatMessages } from './tables.ts';
+import { createInterpret } from './interpret.ts';
+import { openLogbook } from './logbook.ts';
+import { lastAnswerIn, readExchanges, readThread, saveExchange } from './thread.ts';
 
-async function readThread(db: Queryable, userId: string): Promise<{ messages: ChatMessage[] }> {
-  const { id, role, text, citations, leadsToAdapting, position } = chatMessages;
-  const latest = await db
-    .select({ id, role, text, citations, leadsToAdapting })
-    .from(chatMessages)
-    .where(eq(chatMessages.userId, userId))
-    .orderBy(desc(position))
-    .limit(CHAT_MESSAGES_SHOWN);
-  return { messages: latest.reverse() };
-}
+const HOURLY_LIMIT = { attempts: 200, minutes: 60 };
 
 export function serveChat(router: Router, { db, settings }: Dependencies): void {
-  const reword = createReword(settings, router.app.log);
-  const questions = createRateLimiter(db, 'chat', { attempts: 200, minutes: 60 });
+  const interpret = createInterpret(connectModel(settings), router.app.log);
+  const questions = createRateLimiter(db, 'chat', HOURLY_LIMIT);
+  // Counted apart, so that no number of other questions stands in the way of this answer.
+  const emergencies = createRateLimiter(db, 'chat-emergency', HOURLY_LIMIT);
 
-  router.signedIn(routes.getChat, (_input, { userId }) => readThread(db, userId));
+  async function answer(
+    userId: string,
+    text: string,
+    { today, onPhone }: Pick<Training, 'today' | 'onPhone'>,
+  ): Promise<ChatResponse> {
+    if (healthTopicOf(text) === 'emergency') {
+      await emergencies.consume(userId);
+      return respondToEmergency(today);
+    }
+    await questions.consume(userId);
+    const coach = await updateReplay(db, userId);
+    const training = await readTraining(db, userId, { coach, today, onPhone });
+    const exchanges = await readExchanges(db, userId, today);
+    const understandings = await interpret(text, exchanges, training);
+    const logbook = openLogbook(db, userId);
+    return respond(understandings, { ...training, logbook }, lastAnswerIn(exchanges));
+  }
+
+  router.signedIn(routes.getChat, async (_input, { userId }) => ({
+    messages: await readThread(db, userId),
+  }));
 
   router.signedIn(
     routes.chat,
     async ({ text, onPhone, today = utcDateOf(Date.now()) }, { userId }) => {
-      await questions.consume(userId);
-      const coach = await updateReplay(db, userId);
-      const training = await readTraining(db, userId, { coach, today, onPhone });
-      const reply = await reword(answer(text, training), text);
-      await db.insert(chatMessages).values([
-        { userId, role: 'user', text, citations: [], leadsToAdapting: false },
-        { userId, role: 'coach', ...reply },
-      ]);
-      return readThread(db, userId);
+      await saveExchange(db, userId, text, await answer(userId, text, { today, onPhone }));
+      return { messages: await readThread(db, userId) };
     },
   );
 }

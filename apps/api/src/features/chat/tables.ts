@@ -1,4 +1,5 @@
 import type { ChatAction, ChatMessage } from '@rung/contract';
+import type { LastAnswer } from '@rung/writer';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';
@@ -20,7 +21,7 @@ export const chatMessages = pgTable(
     suggestions: json().$type<string[]>().notNull().default([]),
     isEmergency: boolean().notNull().default(false),
     /** What an answer was about, for a follow-up to go on from. */
-    context: json(),
+    context: json().$type<LastAnswer>(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),

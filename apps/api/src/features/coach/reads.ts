@@ -42,7 +42,6 @@ export async function updateRead(
     coach,
     today,
     onPhone,
-    totalsFrom: today,
     upToSessionId: sessionId,
     reportCount: SESSIONS_READ[kind],
   });

@@ -1,7 +1,7 @@
 import { apiErrors } from '@rung/contract';
 import { addDays, type CoachState, type LocalDate } from '@rung/domain';
 import { RECENT_DAYS, RECENT_SESSIONS, type Training } from '@rung/writer';
-import { and, between, desc, eq, gte, lt, lte, or, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, lt, lte, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { readDays } from '../history/days.ts';
 import { readinessDays } from '../history/tables.ts';
@@ -12,8 +12,6 @@ type TrainingQuery = {
   coach: CoachState;
   today: LocalDate;
   onPhone: Training['onPhone'];
-  /** Left out, the totals go back to the first session. */
-  totalsFrom?: LocalDate;
   /** Left out, the reports run to the latest session. */
   upToSessionId?: string;
   reportCount?: number;
@@ -33,14 +31,7 @@ async function upToSession(db: Queryable, userId: string, id: string): Promise<S
 export async function readTraining(
   db: Queryable,
   userId: string,
-  {
-    coach,
-    today,
-    onPhone,
-    totalsFrom,
-    upToSessionId,
-    reportCount = RECENT_SESSIONS,
-  }: TrainingQuery,
+  { coach, today, onPhone, upToSessionId, reportCount = RECENT_SESSIONS }: TrainingQuery,
 ): Promise<Training> {
   const isOwn = eq(sessionReports.userId, userId);
 
@@ -50,11 +41,6 @@ export async function readTraining(
     .where(and(isOwn, upToSessionId ? await upToSession(db, userId, upToSessionId) : undefined))
     .orderBy(desc(sessionReports.at), desc(sessionReports.sessionId))
     .limit(reportCount);
-  const totals = await db
-    .select({ totals: sessionReports.totals })
-    .from(sessionReports)
-    .where(and(isOwn, totalsFrom ? gte(sessionReports.date, totalsFrom) : undefined))
-    .orderBy(sessionReports.at);
   const days = await readDays(
     db,
     and(
@@ -69,6 +55,5 @@ export async function readTraining(
     onPhone,
     days,
     recent: latest.map(row => row.report).reverse(),
-    totals: totals.map(row => row.totals),
   };
 }

@@ -1,17 +1,18 @@
-import { IconButton, Screen, Text, TextField } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
+import { Screen, Text } from '@rung/ui';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { askQuestion, cachedChat, fetchChat } from '@/application/chat';
-import { describeError, fieldOf } from '@/application/errors';
+import { AccessibilityInfo } from 'react-native';
+import { askQuestion, cachedChat, fetchChat, toOneLine } from '@/application/chat';
+import { hasStatus } from '@/application/errors';
 import { Header } from '@/components/Header';
 import { LeaveGuard } from '@/components/LeaveGuard';
-import { RequestBanner } from '@/components/RequestBanner';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import { useUserContext } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { Bubble } from './Bubble';
+import { Composer } from './Composer';
 import { Openers } from './Openers';
+import { SubscriptionEnded } from './SubscriptionEnded';
+import { Thread } from './Thread';
 
 const THREAD = ['chat'];
 
@@ -19,28 +20,33 @@ export function ChatScreen(): ReactNode {
   const context = useUserContext();
   const queries = useQueryClient();
 
-  const isOnline = useIsOnline();
+  const isSubscriber = useIsSubscriber();
   const [draft, setDraft] = useState('');
   const { data: messages } = useQuery({
     queryKey: THREAD,
     queryFn: () => fetchChat(context),
     initialData: () => cachedChat(context),
+    enabled: isSubscriber,
   });
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (question: string) => askQuestion(context, question),
+    // A thread that was asked for earlier would arrive without this question.
+    onMutate: () => queries.cancelQueries({ queryKey: THREAD }),
     onSuccess(thread, question) {
       queries.setQueryData(THREAD, thread);
-      setDraft(typed => (typed === question ? '' : typed));
+      setDraft(typed => (toOneLine(typed) === question ? '' : typed));
+      AccessibilityInfo.announceForAccessibility(thread.at(-1)?.text ?? '');
     },
   });
 
   function ask(question: string): void {
-    if (question.trim() !== '' && !isPending) mutate(question);
+    if (!isPending) mutate(question);
   }
 
+  const hasThread = messages.length > 0 || isPending;
   return (
     <Screen
-      hasOwnScroll={messages.length > 0}
+      hasOwnScroll={hasThread}
       header={
         <Header>
           <Text role="heading" variant="lead" className="text-center">
@@ -49,43 +55,29 @@ export function ChatScreen(): ReactNode {
         </Header>
       }
       footer={
-        <>
-          <RequestBanner error={error} fields={['text']} />
-          <TextField
-            label={t('chat.label')}
-            hint={isPending ? t('chat.thinking') : undefined}
-            error={fieldOf(error) === 'text' ? describeError(error) : undefined}
-            value={draft}
-            onChangeText={setDraft}
-            returnKeyType="send"
-            onSubmitEditing={() => ask(draft)}
-            trailing={
-              <IconButton
-                icon="send-horizontal"
-                label={t('chat.send')}
-                isDisabled={isPending || !isOnline}
-                onPress={() => ask(draft)}
-              />
-            }
+        isSubscriber ? (
+          <Composer
+            draft={draft}
+            onChange={setDraft}
+            onAsk={ask}
+            isBusy={isPending}
+            error={hasStatus(error, 402) ? null : error}
           />
-        </>
+        ) : (
+          <SubscriptionEnded />
+        )
       }
     >
-      {messages.length === 0 ? (
-        <Openers onAsk={ask} />
-      ) : (
-        <FlashList
-          data={messages}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <Bubble {...item} />}
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{
-            startRenderingFromBottom: true,
-            autoscrollToBottomThreshold: 1,
-          }}
+      {hasThread ? (
+        <Thread
+          messages={messages}
+          pending={isPending ? variables : null}
+          onAsk={isSubscriber ? ask : null}
         />
+      ) : (
+        <Openers onAsk={isSubscriber ? ask : null} />
       )}
-      <LeaveGuard hasChanges={draft.trim() !== '' && !isPending} />
+      <LeaveGuard hasChanges={draft.trim() !== '' && !isPending && isSubscriber} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 export const chat = {
   openers: {
+    session: 'How was my last session?',
     progress: 'How is my squat going?',
     bell: 'When do I get a heavier bell?',
-    totals: 'How much did I lift last month?',
+    compare: 'Compare this month with last month',
+    travel: 'What can I do with no kettlebell?',
   },
   emptyTitle: 'Ask your coach',
   emptyText: 'Answers come from your own sessions, and point to the ones they rest on.',
@@ -10,4 +12,21 @@ export const chat = {
   label: 'Ask about your training',
   thinking: 'Reading your sessions',
   send: 'Send',
+  tooLong_one: 'That is {{count}} character too long. Ask one thing at a time.',
+  tooLong_other: 'That is {{count}} characters too long. Ask one thing at a time.',
+  ended: 'Your trial or subscription has ended. Subscribe to go on asking.',
+  seePlans: 'See plans',
+  guide: 'Guide: {{name}}',
+  program: 'Open {{title}}',
+  places: {
+    home: 'Go to Home',
+    no_bell: 'Train without a bell',
+    programs: 'Browse programs',
+    progress: 'Open Progress',
+    history: 'Open History',
+    readiness: 'Open Readiness',
+    bells: 'Open Bells',
+    groups: 'Open Groups',
+    profile: 'Open Profile',
+  },
 } as const;

@@ -1,0 +1,152 @@
+import {
+  bellKgOf,
+  explainNextBell,
+  formatWeight,
+  fullPositionOf,
+  groupBy,
+  heavierLoad,
+  liftName,
+  loadToEarn,
+  nameInSentence,
+  openOffers,
+  plural,
+  positionOf,
+  upcomingTargets,
+  usesBell,
+  type CoachState,
+  type LiftId,
+  type Offer,
+} from '@rung/domain';
+import { lastJudged } from '../../findings/liftSessions.ts';
+import { bellsAhead } from '../../findings/nearestBell.ts';
+import type { Training } from '../../training.ts';
+import { compose, formatDose, listOf } from '../../words.ts';
+import { HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
+import {
+  bullets,
+  describeOffer,
+  liftsAskedAbout,
+  openLift,
+  takeOffer,
+  yourLift,
+  type Answerer,
+  type Reply,
+} from './reply.ts';
+
+const OTHERS_LISTED = 3;
+
+function earnedBells(coach: CoachState, liftIds?: LiftId[]): Offer[] {
+  return openOffers(coach, liftIds).filter(
+    ({ kind }) => kind === 'heavier_bell' || kind === 'add_bell',
+  );
+}
+
+function nextBellOf(liftId: LiftId, { coach, recent }: Training): Reply {
+  const last = lastJudged(recent, liftId);
+  const cites = last ? [last.report] : [];
+  const lift = yourLift(coach, liftId);
+  const [earned] = earnedBells(coach, [liftId]);
+  if (earned) {
+    const text = `${lift} has earned a heavier weight.`;
+    return {
+      ...compose([{ text, cites }, describeOffer(earned, coach)]),
+      actions: [takeOffer(earned)],
+    };
+  }
+
+  const target = upcomingTargets(coach).find(each => each.liftId === liftId);
+  const position = target ? fullPositionOf(target) : positionOf(coach, liftId);
+  if (!position)
+    return compose([`${lift} has no ladder yet, so it has no next weight.`, HOW_TO_EARN_A_BELL]);
+  const whatItTakes = explainNextBell(coach, liftId, position);
+  if (!whatItTakes) {
+    return compose([
+      `${lift} has no heavier weight to earn. It grows by reps, rounds and less rest.`,
+    ]);
+  }
+
+  const ahead = bellsAhead(coach).find(bell => bell.liftId === liftId);
+  const text = ahead
+    ? `${lift} is at least ${plural(ahead.sessionsLeft, 'good session')} from ${ahead.load}.`
+    : `${lift} has not earned a heavier weight yet, and is not in the week ahead.`;
+  const dose = `It stands at ${formatDose(liftId, position, coach.profile.unit)}.`;
+  return { ...compose([{ text, cites }, dose, whatItTakes]), actions: [openLift(liftId)] };
+}
+
+/** The lifts of the week ahead, those that have earned a bell first, and then the nearest to one. */
+function liftsByNearness(
+  coach: CoachState,
+): { liftId: LiftId; bellKg: number; isOwned: boolean }[] {
+  const order = new Set([...earnedBells(coach), ...bellsAhead(coach)].map(({ liftId }) => liftId));
+  const targets = upcomingTargets(coach);
+  return [...order].flatMap(liftId => {
+    const loadKg = targets.find(target => target.liftId === liftId)?.loadKg ?? 0;
+    const nextKg = loadToEarn(liftId, loadKg, coach.profile);
+    const isOwned = heavierLoad(liftId, loadKg, coach.profile) !== null;
+    return nextKg === null ? [] : { liftId, bellKg: bellKgOf(liftId, nextKg), isOwned };
+  });
+}
+
+export const answerNextBell: Answerer = (query, training) => {
+  const { coach } = training;
+  const [asked] = liftsAskedAbout(query, coach);
+  if (asked) return nextBellOf(asked, training);
+
+  const { bellKg } = query;
+  const lifts = liftsByNearness(coach);
+  const toward = lifts.find(lift => bellKg && Math.round(lift.bellKg) === Math.round(bellKg));
+  const liftId = (toward ?? lifts[0])?.liftId;
+  if (!liftId)
+    return compose(['No lift of your week ahead has a heavier bell to earn.', HOW_TO_EARN_A_BELL]);
+
+  const reply = nextBellOf(liftId, training);
+  const others = bellsAhead(coach)
+    .filter(bell => bell.liftId !== liftId)
+    .slice(0, OTHERS_LISTED)
+    .map(
+      bell =>
+        `${liftName(coach, bell.liftId)}: ${plural(bell.sessionsLeft, 'good session')} from ${bell.load}`,
+    );
+  const notNext =
+    bellKg !== undefined &&
+    !toward &&
+    `${formatWeight(bellKg, coach.profile.unit)} is not the next step for any lift.`;
+  return {
+    ...reply,
+    text: compose([notNext, reply.text], [bullets(others)]).text,
+    namedLift: liftId,
+  };
+};
+
+function describeOwnedBells({ profile }: CoachState): string {
+  const bells = [...groupBy(profile.bellsKg, kg => kg)].map(
+    ([kg, { length }]) => `${length > 1 ? 'a pair of ' : ''}${formatWeight(kg, profile.unit)}`,
+  );
+  return bells.length > 0 ? `You own ${listOf(bells)}.` : 'You have not listed a bell yet.';
+}
+
+export const answerMyBells: Answerer = (_query, { coach }) => ({
+  ...compose([
+    describeOwnedBells(coach),
+    'Add or remove one in Bells. I prescribe only bells that you own, and offer a new one when a lift has earned it.',
+  ]),
+  actions: [{ kind: 'bells' }],
+});
+
+export const answerBuyBell: Answerer = (_query, training) => {
+  const { coach } = training;
+  const needy = liftsByNearness(coach).find(({ liftId, isOwned }) => usesBell(liftId) && !isOwned);
+  const text = needy
+    ? `The bell to buy next is ${formatWeight(needy.bellKg, coach.profile.unit)}, for ${nameInSentence(coach, needy.liftId)}.`
+    : 'You need no new bell yet, since you own the next one for every lift of your week.';
+  return {
+    ...compose(
+      [text, describeOwnedBells(coach)],
+      [needy && nextBellOf(needy.liftId, training).text],
+    ),
+    actions: [{ kind: 'bells' }],
+  };
+};
+
+export const answerConversion: Answerer = ({ bellKg = 1 }) =>
+  compose([`${formatWeight(bellKg, 'kg')} is ${formatWeight(bellKg, 'lb')}.`]);

@@ -1,0 +1,241 @@
+import {
+  addDays,
+  capitalize,
+  compare,
+  formatLoad,
+  groupBy,
+  liftName,
+  liftOf,
+  nameInSentence,
+  plural,
+  SESSIONS_FOR_VERDICT,
+  spellCount,
+  sum,
+  trendVerdict,
+  USUAL_SLEEP_HOURS,
+  type LiftId,
+  type Report,
+  type SessionTotals,
+} from '@rung/domain';
+import { liftSessionsIn, type LiftSession } from '../../findings/liftSessions.ts';
+import { DAYS_TO_COMPARE, describeRise, risesIn } from '../../findings/rises.ts';
+import { describeSides, mostUnevenIn } from '../../findings/sides.ts';
+import { describeCostOfShortNights } from '../../findings/sleep.ts';
+import { stuckLiftsIn } from '../../findings/stuck.ts';
+import { compose, formatLongDate, formatPerformance, listLifts, type Part } from '../../words.ts';
+import { daysUpTo } from '../calendar.ts';
+import type { WholeTraining } from '../logbook.ts';
+import type { Query } from '../query.ts';
+import { nameOfDay } from './dateNames.ts';
+import {
+  bullets,
+  liftsAskedAbout,
+  neverLogged,
+  openLift,
+  yourLift,
+  type Answerer,
+  type Reply,
+} from './reply.ts';
+import { hasSets, lastDays, nothingLogged, readScope } from './scope.ts';
+
+const VERDICTS = { improving: 'is improving', steady: 'is steady', eased_back: 'has eased back' };
+const PAST_VERDICTS = { improving: 'improved', steady: 'held steady', eased_back: 'eased back' };
+
+/** Enough sessions at each end of a period to find a full one among them. */
+const SESSIONS_AT_EACH_END = 4;
+const OVERVIEW_DAYS = 56;
+const MOST_LIFTS_LISTED = 4;
+const SESSIONS_TO_COMPARE_SIDES = 12;
+
+/** The reports of the first and the last few sessions of each lift. */
+function readEnds(sessions: SessionTotals[], { logbook }: WholeTraining): Promise<Report[]> {
+  const done = sessions.flatMap(({ sessionId, loads }) =>
+    [...new Set(loads.map(load => load.liftId))].map(liftId => ({ sessionId, liftId })),
+  );
+  const ends = [...groupBy(done, ({ liftId }) => liftId).values()].flatMap(ofLift => [
+    ...ofLift.slice(0, SESSIONS_AT_EACH_END),
+    ...ofLift.slice(-SESSIONS_AT_EACH_END),
+  ]);
+  return logbook.reportsOf(ends);
+}
+
+/** Reduced sessions and timed tests say nothing of a trend, unless there is nothing else. */
+function fullSessionsOf(liftId: LiftId, reports: Report[]): LiftSession[] {
+  const all = liftSessionsIn(reports).filter(session => session.liftId === liftId);
+  const full = all.filter(
+    ({ outcome, performance }) => !outcome?.isReduced && !performance.timedResults,
+  );
+  return full.length > 0 ? full : all;
+}
+
+function describeLatestTrend(liftId: LiftId, { coach }: WholeTraining): string | null {
+  const record = coach.records[liftId];
+  const verdict = record && trendVerdict(record);
+  const first = record?.recentFull[0];
+  const last = record?.recentFull.at(-1);
+  if (!first || !last || !verdict || verdict === 'too_early') return null;
+
+  const [from, to] = [first, last].map(each => formatPerformance(liftId, each, coach.profile.unit));
+  const rest =
+    first.restS === last.restS ? '' : `, with the rest from ${first.restS} s to ${last.restS} s`;
+  const change = from === to ? `at ${to}${rest}` : `from ${from} to ${to}`;
+  return `${yourLift(coach, liftId)} ${VERDICTS[verdict]} over its last ${record.recentFull.length} full sessions, ${change}.`;
+}
+
+async function progressOfLift(
+  liftId: LiftId,
+  asked: Query,
+  training: WholeTraining,
+): Promise<Part[]> {
+  const { coach, today } = training;
+  const query = { ...asked, lifts: [[liftId]] };
+  const scope = await readScope(query, training);
+  const sessions = fullSessionsOf(liftId, await readEnds(scope.sessions, training));
+  const [first] = sessions;
+  const last = sessions.at(-1);
+  if (!first || !last) {
+    const isInComplex = scope.sessions.length > 0;
+    const name = nameInSentence(coach, liftId);
+    return [
+      isInComplex
+        ? `You have no working set of ${name} by itself ${scope.name}.`
+        : nothingLogged(query, scope, training),
+    ];
+  }
+
+  const describe = ({ performance, report }: LiftSession): string =>
+    `${formatPerformance(liftId, performance, coach.profile.unit)} on ${formatLongDate(report.date, today)}`;
+  const cites = [first.report, last.report];
+  if (sessions.length < SESSIONS_FOR_VERDICT) {
+    const needed = spellCount(SESSIONS_FOR_VERDICT);
+    const text = `${yourLift(coach, liftId)} ${scope.name}: ${sessions.map(describe).join(', then ')}. A trend takes ${needed} full sessions.`;
+    return [{ text, cites }];
+  }
+
+  const verdict = PAST_VERDICTS[compare(first.performance, last.performance)];
+  const ends = `from ${describe(first)} to ${describe(last)}`;
+  const lately = query.spans.length === 0 && describeLatestTrend(liftId, training);
+  if (!lately)
+    return [{ text: `${yourLift(coach, liftId)} ${verdict} ${scope.name}, ${ends}.`, cites }];
+  const isAllThereIs = coach.records[liftId]?.recentFull[0]?.date === first.report.date;
+  return [
+    { text: lately, cites },
+    !isAllThereIs && `${capitalize(scope.name)} it has gone ${ends}.`,
+  ];
+}
+
+async function progressOfAllLifts(query: Query, training: WholeTraining): Promise<Reply> {
+  const { coach, recent, today } = training;
+  const scope = await readScope(query, training, query.spans[0] ?? lastDays(OVERVIEW_DAYS, today));
+  const sessions = scope.sessions.filter(hasSets);
+  if (sessions.length === 0) return compose([`You did not lift ${scope.name}.`]);
+
+  const reports = await readEnds(sessions, training);
+  const justBefore = await training.logbook.totalsIn(
+    daysUpTo(addDays(scope.from, -1), DAYS_TO_COMPARE),
+  );
+  const rises = risesIn(reports, await training.logbook.reportsOf(justBefore));
+  const liftIds = [...new Set(liftSessionsIn(reports).map(({ liftId }) => liftId))];
+  const flatIds = liftIds.filter(id => !rises.some(({ liftId }) => liftId === id));
+  const stuckIds =
+    scope.to === today ? stuckLiftsIn(recent, training).map(({ liftId }) => liftId) : [];
+  const lines = rises.map(
+    rise => `${liftName(coach, rise.liftId)}: ${describeRise(rise, coach.profile.unit)}`,
+  );
+  const [top] = rises;
+  return {
+    ...compose(
+      [
+        `You improved in ${rises.length} of your ${plural(liftIds.length, 'lift')} ${scope.name}, over ${plural(sessions.length, 'session')}.`,
+        top && {
+          text: 'The biggest gain comes first:',
+          cites: [top.before.report, top.after.report],
+        },
+      ],
+      [bullets(lines.slice(0, MOST_LIFTS_LISTED))],
+      [
+        flatIds.length > 0 && `No gain: ${listLifts(coach, flatIds.slice(0, MOST_LIFTS_LISTED))}.`,
+        stuckIds.length > 0 && `Stuck at present: ${listLifts(coach, stuckIds)}.`,
+      ],
+    ),
+    actions: [{ kind: 'progress' }],
+    namedLift: stuckIds[0] ?? top?.liftId,
+  };
+}
+
+export const answerProgress: Answerer = async (query, training) => {
+  const liftIds = liftsAskedAbout(query, training.coach);
+  if (liftIds.length === 0) return progressOfAllLifts(query, training);
+  const paragraphs = await Promise.all(liftIds.map(id => progressOfLift(id, query, training)));
+  return { ...compose(...paragraphs), actions: liftIds.slice(0, 1).map(openLift) };
+};
+
+export const answerBellHistory: Answerer = async (query, training) => {
+  const { coach, today } = training;
+  const [asked] = liftsAskedAbout(query, coach);
+  const { sessions } = await readScope({ ...query, lifts: asked ? [[asked]] : [] }, training);
+  const worked = sessions.flatMap(session =>
+    session.loads
+      .filter(({ most }) => most > 0)
+      .map(({ liftId, loadKg }) => ({ session, liftId, loadKg })),
+  );
+  if (worked.length === 0) return neverLogged(coach, asked);
+
+  const heaviestKg = new Map<LiftId, number>();
+  const moves = worked.flatMap(work => {
+    const fromKg = heaviestKg.get(work.liftId) ?? work.loadKg;
+    heaviestKg.set(work.liftId, Math.max(fromKg, work.loadKg));
+    return work.loadKg > fromKg && (!asked || asked === work.liftId) ? { ...work, fromKg } : [];
+  });
+  const latest = moves.reverse().slice(0, MOST_LIFTS_LISTED);
+  const [last] = latest;
+  if (!last) {
+    return compose([
+      `${asked ? `${yourLift(coach, asked)} has not` : 'No lift has'} moved up in weight yet.`,
+    ]);
+  }
+
+  const lines = latest.map(({ session, liftId, fromKg, loadKg }) => {
+    const [from, to] = [fromKg, loadKg].map(kg => formatLoad(liftId, kg, coach.profile.unit));
+    return `${liftName(coach, liftId)}: ${from} to ${to}, ${formatLongDate(session.date, today)}`;
+  });
+  const text = `${asked ? yourLift(coach, asked) : 'You'} last moved up to a new weight ${nameOfDay(last.session.date, today)}.`;
+  return {
+    ...compose([{ text, cites: [last.session] }], [bullets(lines)]),
+    namedLift: last.liftId,
+  };
+};
+
+export const answerBalance: Answerer = (query, { coach, recent }) => {
+  const asked = query.lifts.flat();
+  const isAsked = (liftId: LiftId): boolean =>
+    liftOf(liftId).sides === 2 && (asked.length === 0 || asked.includes(liftId));
+  const reports = recent
+    .map(report => ({ ...report, lifts: report.lifts.filter(({ liftId }) => isAsked(liftId)) }))
+    .filter(({ lifts }) => lifts.length > 0)
+    .slice(-SESSIONS_TO_COMPARE_SIDES);
+  const advice =
+    'If one side is weaker, start with it, and do no more on the other than you did there.';
+  const [first] = reports;
+  if (!first) {
+    return compose([
+      'You have no recent one-sided sets of that kind, so I have no sides to compare.',
+      advice,
+    ]);
+  }
+
+  const uneven = mostUnevenIn(reports);
+  const liftIds = [...new Set(liftSessionsIn(reports).map(({ liftId }) => liftId))];
+  const finding = uneven
+    ? `Your sides are uneven in ${nameInSentence(coach, uneven.liftId)}, with ${describeSides(uneven)}`
+    : `Your left and right did about the same reps in ${listLifts(coach, liftIds.slice(0, MOST_LIFTS_LISTED))}`;
+  const text = `${finding} over your last ${plural(reports.length, 'session')}.`;
+  return compose([{ text, cites: reports.slice(-1) }], [advice]);
+};
+
+export const answerSleepEffect: Answerer = (_query, { recent, days }) =>
+  compose([
+    describeCostOfShortNights(recent, days) ??
+      `Your latest sessions show no clear effect of sleep. Either those after less than ${USUAL_SLEEP_HOURS} hours felt much like the others, or there are too few to tell.`,
+    'A short night does lower your readiness for the day.',
+  ]);

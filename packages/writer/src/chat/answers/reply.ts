@@ -1,0 +1,63 @@
+import type { ChatAction, CoachText } from '@rung/contract';
+import {
+  explainOffer,
+  lowerCaseName,
+  nameInSentence,
+  type CoachState,
+  type LiftId,
+  type LocalDate,
+  type Offer,
+} from '@rung/domain';
+import { compose } from '../../words.ts';
+import type { WholeTraining } from '../logbook.ts';
+import type { Query } from '../query.ts';
+
+export type Reply = CoachText & {
+  actions?: ChatAction[];
+  /** Left out, they are the usual ones for the topic. */
+  followUps?: Query[];
+  /** What it singles out, for a follow-up to call "it" or "that day". */
+  namedLift?: LiftId;
+  namedDate?: LocalDate;
+  namedFamilyId?: string;
+};
+
+export type Answerer = (query: Query, training: WholeTraining) => Reply | Promise<Reply>;
+
+/** Of the lifts that one name may mean, those that the user has done, or else the likeliest. */
+export function trainedAmong(liftIds: LiftId[], { records }: CoachState): LiftId[] {
+  const trained = liftIds.filter(liftId => records[liftId]);
+  return trained.length > 0 ? trained : liftIds.slice(0, 1);
+}
+
+/** One lift for each that was named. */
+export function liftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
+  return lifts.flatMap(liftIds => trainedAmong(liftIds, coach).slice(0, 1));
+}
+
+/** "Your goblet squat" */
+export function yourLift(coach: CoachState, liftId: LiftId): string {
+  return `Your ${lowerCaseName(coach, liftId)}`;
+}
+
+/** A paragraph with an item on each line. */
+export function bullets(items: string[]): string {
+  return items.map(item => `• ${item}`).join('\n');
+}
+
+export function neverLogged(coach: CoachState, liftId?: LiftId): Reply {
+  return compose([`You have not logged ${liftId ? nameInSentence(coach, liftId) : 'a lift'} yet.`]);
+}
+
+export function describeOffer(offer: Offer, coach: CoachState): string {
+  const { action, reason } = explainOffer(offer, coach);
+  return `An offer is open for ${nameInSentence(coach, offer.liftId)}: “${action}”. ${reason}`;
+}
+
+export function takeOffer({ liftId, kind }: Offer): ChatAction {
+  return { kind: 'offer', liftId, offerKind: kind };
+}
+
+export function openLift(liftId: LiftId): ChatAction {
+  return { kind: 'lift', liftId };
+}

@@ -1,0 +1,71 @@
+import type { LastAnswer, Query } from '../query.ts';
+import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
+import type { ParsedQuestion } from './parse.ts';
+import type { TopicRule } from './rules/rule.ts';
+
+/** Each of these would change a question about the history in a way that no query can say. */
+const NARROWING = `number not sides warm_up body muscle should can other_sport time_of_day rest
+  between_sets rest_day missed complex travel ill gap target swap retest technique why skip dislike
+  lighter_week define how_to advice stuck next zones restart focus purpose too_easy too_hard tired
+  returning my_goal affect will if`.split(/\s+/);
+
+/** These have an answer for any question, so nothing shows when they are given the wrong one. */
+const CATCH_ALLS: Topic[] = ['session', 'total', 'average', 'trend', 'compare', 'first', 'last'];
+
+const OBJECT_IT =
+  /\b(of|do|done|make|made|hit|reach|use|used|for|about|get|got|have|had) (it|that|them|one)\b|\bone( before| \?|$)/;
+const JOINS_TWO = /\b(and|or|vs|than|to|with|against|compar\w+|then)\b| , /;
+
+/** The words that a rule does not account for. */
+export function wordsLeftOver(question: ParsedQuestion, rule: TopicRule | undefined): string[] {
+  if (rule?.allowsOtherWords) return [];
+
+  const accountedFor = rule?.needs.flat() ?? [];
+  const narrows = (meanings: string[]): boolean =>
+    rule !== undefined &&
+    isAboutHistory(rule.topic) &&
+    meanings.some(meaning => NARROWING.includes(meaning)) &&
+    !meanings.some(meaning => accountedFor.includes(meaning));
+  return question.terms
+    .filter(({ isKnown, meanings }) => !isKnown || narrows(meanings))
+    .map(({ text }) => text);
+}
+
+/** Whether "it" stands for something of the last answer that the query has not taken over. */
+function hasLostReference(
+  { text }: ParsedQuestion,
+  query: Query,
+  last: LastAnswer | null,
+): boolean {
+  const isTakenOver =
+    last === null ||
+    usesDetail(last.query.topic, 'sport') ||
+    query.lifts.length > 0 ||
+    !!query.bellKg;
+  const isOfSameMeasure = query.measure !== undefined && query.measure === last?.query.measure;
+  return (
+    CATCH_ALLS.includes(query.topic) && OBJECT_IT.test(text) && !isTakenOver && !isOfSameMeasure
+  );
+}
+
+/** Whether the question names a lift, a bell, a sport or a period that the answer would pass over. */
+export function hasDetailLeftOver(
+  question: ParsedQuestion,
+  query: Query,
+  last: LastAnswer | null,
+): boolean {
+  const { has, details, text } = question;
+  const { topic } = query;
+  if (has('earlier') && !usesDetail(topic, 'spans')) return true;
+  if (!isAboutHistory(topic)) return false;
+  return [
+    details.spans.length > 2,
+    has('spans', 'lifts') && !JOINS_TWO.test(text),
+    has('lift') && !usesDetail(topic, 'lifts'),
+    has('signal') && has('lift', 'sport'),
+    has('bell') && !usesDetail(topic, 'bellKg'),
+    has('sport') && !usesDetail(topic, 'sport'),
+    has('program_name') && topic !== 'past_programs',
+    hasLostReference(question, query, last),
+  ].includes(true);
+}

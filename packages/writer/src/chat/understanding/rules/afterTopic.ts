@@ -1,0 +1,153 @@
+import type { Topic } from '../../topics/index.ts';
+import { loose, strict, type TopicRule } from './rule.ts';
+
+const OF_THE_NEXT_SESSION = [
+  strict('next_session', 'how_long -past -rest -between_sets -program -have_been -average -lift'),
+  strict(
+    'target',
+    'weight|reps|sets -past -ever -best -most -why -heavier -buy -period -rest -define -can',
+  ),
+  strict('week_plan', 'after it -program'),
+  loose('move_day', 'it one_day can|swap -lift -past'),
+  strict('next_session', 'cardio also -past -should -can'),
+  strict('next_session', 'what|which_lift it -lift -past -define -advice -why -happens -measure'),
+  strict('rest_between_sets', 'can time more -lift -span -minutes'),
+];
+
+const AHEAD =
+  '-should -can -next -will -future -now -heavier -remaining -buy -why -rest -define -target';
+
+const OF_A_FIGURE = [
+  strict('compare', 'why more|less|lowered -lift -reps -weight -signal -target'),
+  strict('compare', 'compare span -my -now -ever'),
+  strict('least', 'least -lift -progress -weakness'),
+  strict('average', `average -lift -session -compare -other_people ${AHEAD}`),
+  strict(
+    'total',
+    `weight|reps|sets|how_many|effort|volume -most -best -average -grouping -compare -progress -when -first -missed -streak -owned -zones -rest_day -food -span -program -near ${AHEAD}`,
+  ),
+];
+
+const OF_THE_PROGRAM = [
+  strict(
+    'next_program',
+    'after|next -week -span -session -lift -lighter_week -heavier -retest -when',
+  ),
+  strict('program', 'remaining -this_week -lift'),
+  strict('program', 'sessions|how_long|when|started it -lift -after -next'),
+  strict('week_focus', 'purpose|focus|my_goal -lift'),
+  strict('change_program', 'held|restart|switch it can|should|how_to'),
+];
+
+const OF_A_PROGRAM_NAMED = [
+  loose('about_program', 'goal -past -mine'),
+  loose(
+    'about_program',
+    'it how_long|how_many|sessions|should|day|near|weight|which_lift|what -lift -past',
+  ),
+  strict('change_program', 'started|switch|in_training it|now can|how_to|should|in_training'),
+];
+
+/** Rules that hold only straight after an answer on some topic, and then come first. */
+export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
+  next_session: OF_THE_NEXT_SESSION,
+  should_train: [loose('should_train', 'though'), ...OF_THE_NEXT_SESSION],
+  rest_days: [loose('rest_days', 'back_to_back|though|if -past -lift')],
+  order: OF_THE_NEXT_SESSION,
+  target: OF_THE_NEXT_SESSION,
+  program: OF_THE_PROGRAM,
+  past_programs: OF_THE_PROGRAM,
+  retest: [...OF_THE_PROGRAM, loose('retest', 'it how_to|if|should|happens|define -lift')],
+  week_focus: OF_THE_PROGRAM,
+  next_program: OF_A_PROGRAM_NAMED,
+  about_program: OF_A_PROGRAM_NAMED,
+  session: OF_A_FIGURE,
+  total: OF_A_FIGURE,
+  average: OF_A_FIGURE,
+  first: OF_A_FIGURE,
+  last: OF_A_FIGURE,
+  most: OF_A_FIGURE,
+  least: [strict('session', 'then|summary past'), strict('most', 'most|best -lift')],
+  best: [
+    strict('target', 'how_to|near best'),
+    strict('best', `weight|reps -span -ever -compare -progress -average -session ${AHEAD}`),
+  ],
+  progress: [strict('what_to_work_on', 'least -measure -grouping')],
+  compare: [
+    strict(
+      'compare',
+      'which|how_many|differ more|less|progress|differ|best|most -span -which_lift',
+    ),
+    strict('compare', 'why -lift -reps -weight -target -today -stuck'),
+  ],
+  cardio_advice: [
+    strict('cardio_advice', 'how_many|how_long|how_often|effort|after|earlier_ones -past'),
+  ],
+  conditioning_target: [
+    loose('about_conditioning', 'define|how_many -past -span -remaining -should -measure'),
+    loose(
+      'conditioning_target',
+      'near|remaining|work|progress|enough -lift -heavier -bell -program',
+    ),
+    loose('conditioning_target', 'how_to|advice|past it -lift'),
+    loose(
+      'conditioning_target',
+      'sport|other_sport|minutes -or -after -rest_day -past -progress -best -most',
+    ),
+  ],
+  travel: [
+    loose('after_break', 'returning'),
+    loose(
+      'travel',
+      'can|should|advice|will|how_often|stretch|happens -past -heavier -food -best -mine',
+    ),
+  ],
+  illness: [loose('after_break', 'returning|lowered|restart -why')],
+  after_break: [
+    loose('after_break', 'restart|lowered|weight|held|stretch|started -past -why -best -mine'),
+  ],
+  short_time: [loose('short_time', 'minutes|number|bell|skip|lowered|dislike -past')],
+  tired: [loose('tired', 'should|can skip|session|lowered|rest|push -past -future')],
+  next_bell: [
+    strict('buy_bell', 'not bell|weight|it -lift -why'),
+    strict(
+      'next_bell',
+      'how_long|sessions|near|should|remaining|requirement|when|sooner -past -lighter_week -retest -next -span -buy -program',
+    ),
+  ],
+  stall: [
+    strict('sleep_effect', 'sleep|readiness it|affect'),
+    strict('swap', 'lift or|instead_of|help -my'),
+    strict(
+      'stall',
+      'how_long|how_to|should|can|sessions|requirement|help -span -swap -technique -lighter_week -program -food -heavier',
+    ),
+  ],
+  swap: [
+    strict(
+      'swap',
+      'can|should|lift|affect|weight|how_many|reps -past -span -best  -heavier -technique -my -differ  -food',
+    ),
+  ],
+  lighter_week: [strict('lighter_week', 'skip|should|how_long|define it')],
+  about_effort: [
+    strict('about_effort', 'number|should|target|bell -past -lift -session -heavier -today'),
+  ],
+  about_hrv: [strict('total', 'mine it')],
+  about_volume: [strict('total', 'mine it')],
+  about_readiness: [strict('readiness', 'mine it')],
+  about_conditioning: [strict('conditioning_target', 'mine it')],
+  about_zones: [strict('zones', 'it past|span')],
+
+  balance: [loose('balance', 'how_to|advice|should|good|which -lift -span')],
+  retest_result: [strict('retest_result', 'compare|progress|latest -lift -next')],
+  about_progression: [
+    strict('next_bell', 'near'),
+    strict('decision', 'why it'),
+    strict('why_back_off', 'when|ever|sessions past -lift -session -heavier'),
+  ],
+  change_program: [loose('change_program', 'will|affect|happens|returning -past -span')],
+
+  technique: [loose('technique', 'also|body|if|technique -lift -span -past -measure')],
+  streak: [strict('streak', 'most|best -lift -sport -session -gap -week -month')],
+};

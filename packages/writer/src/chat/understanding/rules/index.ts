@@ -1,0 +1,28 @@
+import type { Topic } from '../../topics/index.ts';
+import { RULES_AFTER } from './afterTopic.ts';
+import { APP_RULES } from './app.ts';
+import { HISTORY_RULES } from './history.ts';
+import { LIFT_RULES } from './lifts.ts';
+import { PLAN_RULES } from './plan.ts';
+import { fits, strict, type TopicRule } from './rule.ts';
+import { SITUATION_RULES } from './situations.ts';
+import { TERM_RULES } from './terms.ts';
+
+/** The first rule that fits wins, so they run from the most particular to the most general. */
+export const RULES = [
+  ...APP_RULES,
+  ...SITUATION_RULES,
+  ...TERM_RULES,
+  ...PLAN_RULES,
+  ...LIFT_RULES,
+  ...HISTORY_RULES,
+  strict('thanks', 'thanks -can -should -what -how -why -span'),
+  strict('abilities', 'hello|help'),
+  strict('what_to_work_on', 'advice'),
+  strict('thanks', 'good|yes -it -what -how -why -can -should'),
+];
+
+export function rulesFor(meanings: Set<string>, lastTopic: Topic | undefined): TopicRule[] {
+  const inThread = lastTopic ? (RULES_AFTER[lastTopic] ?? []) : [];
+  return [...inThread, ...RULES].filter(rule => fits(rule, meanings));
+}

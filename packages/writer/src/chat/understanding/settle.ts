@@ -1,0 +1,58 @@
+import type { LocalDate } from '@rung/domain';
+import { isOneDay, isSignal, type Query } from '../query.ts';
+import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
+
+type Redirect = [from: Topic[], to: Topic, applies: (query: Query, today: LocalDate) => boolean];
+
+const isAhead = ({ spans }: Query, today: LocalDate): boolean =>
+  spans.some(span => span.kind === 'dates' && span.from > today);
+const isBehind = ({ spans }: Pick<Query, 'spans'>, today: LocalDate): boolean =>
+  spans.some(span => (span.kind === 'dates' ? span.to < today : span.kind !== 'program_week'));
+const isManyDays = ({ spans }: Query): boolean =>
+  spans.some(span => span.kind === 'dates' && span.from < span.to);
+
+/** A new detail can turn one topic into its neighbour: "and tomorrow?" after a past session. */
+const REDIRECTS: Redirect[] = [
+  [['session', 'total', 'should_train'], 'next_session', isAhead],
+  [['next_session', 'should_train', 'week_plan'], 'session', isBehind],
+  [['next_session'], 'week_plan', isManyDays],
+  [['next_session'], 'target', ({ lifts }) => lifts.length > 0],
+  [['rest_between_sets'], 'target', ({ lifts }) => lifts.length > 0],
+  [['readiness'], 'total', (query, today) => isBehind(query, today) || isManyDays(query)],
+  [['progress'], 'trend', ({ sport, measure }) => sport !== undefined || isSignal(measure)],
+  [
+    ['progress'],
+    'decision',
+    ({ spans }, today) => spans.length === 1 && spans.every(isOneDay) && isBehind({ spans }, today),
+  ],
+  [['best', 'last'], 'first', ({ spans }) => spans[0]?.kind === 'first'],
+  [['first'], 'last', ({ spans }) => spans[0]?.kind === 'latest'],
+  [['best'], 'most', ({ measure }) => isSignal(measure) || measure === 'volume'],
+  [['most'], 'best', ({ sport, per }) => sport !== undefined && per === undefined],
+  [['session'], 'total', ({ measure }) => isSignal(measure)],
+  [['stall', 'what_to_work_on'], 'about_recovery', ({ measure }) => isSignal(measure)],
+  [['what_to_work_on'], 'stall', ({ lifts }) => lifts.length > 0],
+  [['next_program'], 'about_program', ({ goal }) => goal !== undefined],
+  [['session', 'total', 'average', 'trend'], 'compare', ({ spans }) => spans.length > 1],
+  [['compare'], 'total', ({ lifts, spans }) => lifts.length > 1 && spans.length < 2],
+];
+
+/** Gives a query the topic that its details call for, and drops the details that it does not use. */
+export function settle(query: Query, today: LocalDate): Query {
+  const topic = REDIRECTS.reduce(
+    (current, [from, to, applies]) =>
+      from.includes(current) && applies(query, today) ? to : current,
+    query.topic,
+  );
+  const measure = query.measure ?? (query.topic === 'readiness' ? 'readiness' : undefined);
+  return {
+    ...query,
+    topic,
+    lifts: usesDetail(topic, 'lifts') ? query.lifts : [],
+    spans: usesDetail(topic, 'spans') ? query.spans : [],
+    measure: usesDetail(topic, 'measure') ? measure : undefined,
+    sport: isAboutHistory(topic) ? query.sport : undefined,
+    bellKg: usesDetail(topic, 'bellKg') ? query.bellKg : undefined,
+    unit: usesDetail(topic, 'unit') ? query.unit : undefined,
+  };
+}
