@@ -21,8 +21,8 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
   async filmedSet(driver) {
     const { page, tap, see, signIn, shoot } = driver;
     await page.route(/\/analysis/, route => route.fulfill({ json: TIRING_SET }));
-    await signIn(LOGINS.midway);
-    await tap(/^Coach chat/, 'Start 7-day free trial', 'Back', ...FILM_SQUATS);
+    await signIn(LOGINS.veteran);
+    await tap(...FILM_SQUATS);
     await see('Save as a set');
     await shoot('filmed-result');
     await tap('Save as a set', /^Effort 7/);
@@ -31,7 +31,7 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
     await tap('Finish');
     await scrollTo(driver, 'Filmed set');
     await shoot('filmed-summary');
-    await tap(/was weakest/);
+    await tap(/rep 6 weakest/);
     await shoot('filmed-set');
 
     // The preview keeps clips only until it is reloaded.
@@ -46,7 +46,7 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
   },
 
   async filmedSetFree({ page, tap, see, signIn, shoot }) {
-    await signIn(LOGINS.midway);
+    await signIn(LOGINS.earning);
     await tap(...FILM_SQUATS, 'Save as a set', /^Effort 7/, 'Finish', 'Done');
     await page.reload();
     await tap('Progress', 'History', /Today/, /^Rep by rep/);

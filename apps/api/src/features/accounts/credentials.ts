@@ -1,10 +1,10 @@
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/connect.ts';
 import { createAttemptLimiter, type Attempt } from './attempts.ts';
 import { tryCode, type CodeRow } from './codes.ts';
 import { verifySecret } from './secrets.ts';
 import { users } from './tables.ts';
 import type { UserRow } from './users.ts';
-import { eq } from 'drizzle-orm';
 
 /** Each gives the row that was matched, or null for a wrong guess. */
 export type CredentialChecker = {

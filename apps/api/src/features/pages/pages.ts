@@ -27,7 +27,7 @@ function pagesOf({ name, email }: Operator): Record<string, Page> {
         ],
         [
           'Camera and video',
-          'Live rep counting happens on your phone, and no picture from it is stored or sent. A clip that you upload is kept without its sound and location, if your account has room for it. One that you do not save as a set is deleted after a week. Only your account can reach a clip’s analysis, and both are deleted with their session.',
+          'Live rep counting happens on your phone, and no picture from it is stored or sent. A clip that you upload is kept without its sound and location, if your account has room for it. One that you do not save as a set is deleted after a week. Only your account can reach a clip or its analysis, and both are deleted with their session.',
         ],
         [
           'Groups',

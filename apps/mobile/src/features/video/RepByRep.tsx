@@ -41,7 +41,7 @@ export function RepByRep({ video, reps, formScores }: RepByRepProps): ReactNode 
     <>
       <Stats stats={stats.filter(stat => stat !== false)} />
       <Card>
-        <View role="radiogroup" className="-m-1 flex-row flex-wrap">
+        <View role="radiogroup" className="-m-0.5 flex-row flex-wrap">
           {Array.from({ length: count }, (_, index) => (
             <RepTile
               key={index}

@@ -33,7 +33,7 @@ export function RepTile({
   ];
 
   return (
-    <View className="min-w-1/4 p-1">
+    <View className="min-w-1/4 p-0.5 min-[380px]:min-w-1/5">
       <Touchable
         role="radio"
         aria-checked={isChosen}

@@ -23,7 +23,7 @@ export const video = {
   score: 'Form {{score}}',
   scores: 'Form of each rep: {{scores}}',
   weakest: 'Weakest',
-  weakestRep: 'rep {{number}} was weakest',
+  weakestRep: 'rep {{number}} weakest',
   player: 'The clip of this rep',
   offline: 'You are offline. The timing and the clip need connection.',
   gone: 'The timing and the clip of this set are no longer on our server.',

@@ -143,7 +143,7 @@ describe('a set that was filmed on another phone', () => {
   it('names its weakest rep', async () => {
     await openInHistory([95, 60, 85]);
 
-    expect(screen.getByText('Form 80 · rep 2 was weakest')).toBeOnTheScreen();
+    expect(screen.getByText('Form 80 · rep 2 weakest')).toBeOnTheScreen();
   });
 
   it('names no weakest among reps that score the same', async () => {
