@@ -225,3 +225,14 @@ it.each([
 
   expect(countReps(movement, trace)[0].startMs).toBeGreaterThanOrEqual(2000);
 });
+
+it('counts a press that flows from its clean, with no stop in the rack', () => {
+  const trace = film([
+    [1000, STAND],
+    [400, RACK],
+    [400, OVERHEAD],
+    [300, OVERHEAD],
+  ]);
+
+  expect(countReps('press', trace)).toHaveLength(1);
+});

@@ -2,7 +2,7 @@ import type { Side } from '../../history/session.ts';
 import { median } from '../median.ts';
 import { forearmHeight, type Posture } from '../posture.ts';
 import type { MovementRule, Rep } from '../rep.ts';
-import { hasArmOverhead, isOverhead, reachOf } from './arms.ts';
+import { hasArmOverhead, isFolded, isOverhead, reachOf } from './arms.ts';
 import { withEitherArm } from './eitherArm.ts';
 import { between, isAbove, isBelow, leftAt, lowest } from './postures.ts';
 
@@ -16,6 +16,8 @@ const RAISED_FOREARM = 0.25;
 
 /** A bell is pressed on a raised forearm, while a stretch sweeps up from hanging. */
 function cameFromRack(side: Side, firstHalf: readonly Posture[]): boolean {
+  // A clean that flows into a press only passes through the rack.
+  if (firstHalf.some(posture => isFolded(posture[side]))) return true;
   const forearms = firstHalf.flatMap(posture => forearmHeight(posture[side]) ?? []);
   return !isBelow(median(forearms), RAISED_FOREARM);
 }
