@@ -1,3 +1,5 @@
+import { film } from '@test/fakes/figure';
+import { STAND } from '@test/fakes/moves';
 import { TRACES } from '@test/fakes/traces';
 import {
   getControl,
@@ -64,6 +66,16 @@ describe('the camera', () => {
     await squatOnCamera(phone);
 
     expect(phone.output.cues).toEqual(['Get ready', 'Go', '5']);
+  });
+
+  it('says to step back when the lifter is too close', async () => {
+    const { camera, output } = await launchIntoSession();
+    await tap('Camera', 'Start the countdown now');
+    await wait(5);
+
+    await simulate(() => camera.show(film([[3000, STAND]], { metresAway: 1.2 })));
+
+    expect(output.cues.at(-1)).toBe('Step back. Your feet are out of view.');
   });
 
   it('saves a count that the user has corrected', async () => {

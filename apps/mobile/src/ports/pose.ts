@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 export type Facing = 'front' | 'back';
 
+export type SeenPose = { frame: PoseFrame; picture: Picture };
+
 export type PoseViewProps = {
   facing: Facing;
   onPose: (frame: PoseFrame, picture: Picture) => void;

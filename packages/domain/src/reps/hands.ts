@@ -37,13 +37,15 @@ export function handOf(movement: CountedMovement, { top, bottom }: Rep): Side | 
   return leadOfLeft > 0 ? 'left' : 'right';
 }
 
-/** How many reps came before the bell changed hands, or null while it has not. */
-export function repsBeforeHandChange(
-  movement: CountedMovement,
-  reps: readonly Rep[],
-): number | null {
-  const hands = reps.map(rep => handOf(movement, rep));
-  const first = hands.find(hand => hand !== null);
-  const index = hands.findIndex(hand => hand !== null && hand !== first);
-  return index === -1 ? null : index;
+/**
+ * The hand of each rep of a one-arm lift. The bell stays where it was unless a rep shows otherwise,
+ * and one rep between two in the same hand is taken for a misreading.
+ */
+export function handsOfReps(movement: CountedMovement, reps: readonly Rep[], first: Side): Side[] {
+  const seen = reps.map(rep => handOf(movement, rep));
+  let hand = first;
+  return seen.map((side, index) => {
+    if (side && seen[index + 1] !== hand) hand = side;
+    return hand;
+  });
 }

@@ -20,6 +20,8 @@ const OVERHEAD: CountedMovement[] = ['press', 'snatch'];
 
 /** Under half, because a head leaves the picture only for the top of each rep. */
 const LASTING_SHARE = 0.4;
+/** Holds a whole swing, and soon notices a step back. */
+const LIVE_WINDOW_MS = 2000;
 
 function problemsIn(
   frame: PoseFrame,
@@ -44,4 +46,22 @@ export function viewProblemIn(trace: Trace, set: WatchedSet): ViewProblem | null
   const isLasting = (problem: ViewProblem): boolean =>
     seen.filter(other => other === problem).length > trace.frames.length * LASTING_SHARE;
   return VIEW_PROBLEMS.find(isLasting) ?? null;
+}
+
+export type ViewWatcher = (frame: PoseFrame, set: WatchedSet) => ViewProblem | null;
+
+/** Judges live frames one window at a time, so that a warning neither flickers nor stutters. */
+export function createViewWatcher(picture: Picture): ViewWatcher {
+  let frames: PoseFrame[] = [];
+  let problem: ViewProblem | null = null;
+
+  return (frame, set) => {
+    const [first = frame] = frames;
+    frames.push(frame);
+    if (frame.t - first.t >= LIVE_WINDOW_MS) {
+      problem = viewProblemIn({ ...picture, frames }, set);
+      frames = [];
+    }
+    return problem;
+  };
 }

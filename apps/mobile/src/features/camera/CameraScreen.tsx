@@ -22,7 +22,9 @@ export function CameraScreen({
 }: ScreenProps<'Camera'>): ReactNode {
   const { pose, reportError } = useUserContext().services;
   const { set, title } = useNextSet(exerciseId);
-  const [{ store, addFrame, tick, setPhase, reps }] = useState(() => createLiveCounter(movement));
+  const [{ store, addFrame, tick, setPhase, reps }] = useState(() =>
+    createLiveCounter({ movement, side: set.slots[0]?.side ?? null }),
+  );
   const [facing, setFacing] = useState<Facing>('front');
   const phase = useStore(store, state => state.phase);
   const isOver = phase === 'stopped' || phase === 'failed';

@@ -13,23 +13,38 @@ function wordsFor({ phase, count }: LiveCount, target: number): string | null {
   return count === target ? t('camera.reached', { reps: count }) : String(count);
 }
 
+/** Someone who has reached the target is only leaving the picture to press Stop. */
+function warningFor({ phase, count, viewProblem }: LiveCount, target: number): string | null {
+  const isWatching = phase !== 'stopped' && phase !== 'failed';
+  return viewProblem && isWatching && count < target ? t(`camera.view.${viewProblem}`) : null;
+}
+
+/** Says the words each time that they change. */
+function useSpoken(words: string | null): void {
+  const run = useRunAction();
+  const hasSounds = useTraining(({ preferences }) => preferences.hasSounds);
+  useEffect(() => {
+    if (words && hasSounds) run(({ services }) => services.cues.say(words));
+  }, [words, hasSounds, run]);
+}
+
 type CountReadoutProps = Pick<LiveCounter, 'store'> & { target: number };
 
 export function CountReadout({ store, target }: CountReadoutProps): ReactNode {
-  const run = useRunAction();
-  const hasSounds = useTraining(({ preferences }) => preferences.hasSounds);
   const phase = useStore(store, state => state.phase);
   const number = useStore(store, state =>
     state.phase === 'counting_down' ? state.secondsToGo : state.count,
   );
   const isInView = useStore(store, state => state.isInView);
-  const words = useStore(store, state => wordsFor(state, target));
+  const warning = useStore(store, state => warningFor(state, target));
+  useSpoken(useStore(store, state => wordsFor(state, target)));
+  useSpoken(warning);
 
-  useEffect(() => {
-    if (words && hasSounds) run(({ services }) => services.cues.say(words));
-  }, [words, hasSounds, run]);
-
-  const view = (
+  const view = warning ? (
+    <Text variant="heading" tone="caution" maxFontSizeMultiplier={1} className="text-center">
+      {warning}
+    </Text>
+  ) : (
     <Tag isAccented={isInView} label={isInView ? t('camera.inView') : t('camera.stepBack')} />
   );
   if (phase === 'setting_up') {

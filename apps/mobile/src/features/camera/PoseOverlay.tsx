@@ -3,12 +3,15 @@ import { useColor } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
-import type { LiveCounter } from './liveCount';
+import { useStore, type StoreApi } from 'zustand';
+import type { SeenPose } from '@/ports/pose';
 
 const LEAST_SCORE = 0.3;
 
-type PoseOverlayProps = Pick<LiveCounter, 'store'> & { isMirrored: boolean };
+type PoseOverlayProps = {
+  store: Omit<StoreApi<{ pose: SeenPose | null }>, 'setState'>;
+  isMirrored: boolean;
+};
 
 export function PoseOverlay({ store, isMirrored }: PoseOverlayProps): ReactNode {
   const pose = useStore(store, state => state.pose);

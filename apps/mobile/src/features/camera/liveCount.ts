@@ -1,13 +1,17 @@
 import {
   createRepCounter,
+  createViewWatcher,
   isWholeBodyInView,
-  type CountedMovement,
   type Picture,
   type PoseFrame,
   type Rep,
   type RepCounter,
+  type ViewProblem,
+  type ViewWatcher,
+  type WatchedSet,
 } from '@rung/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SeenPose } from '@/ports/pose';
 
 type Phase = 'setting_up' | 'counting_down' | 'counting' | 'stopped' | 'failed';
 
@@ -15,8 +19,9 @@ export type LiveCount = {
   phase: Phase;
   secondsToGo: number;
   isInView: boolean;
+  viewProblem: ViewProblem | null;
   count: number;
-  pose: { frame: PoseFrame; picture: Picture } | null;
+  pose: SeenPose | null;
 };
 
 export type LiveCounter = {
@@ -33,16 +38,18 @@ const COUNTDOWN_S = 5;
 const TICKS_TO_SETTLE = 2;
 
 /** A store, so that each pose redraws only the overlay, and each rep only the number. */
-export function createLiveCounter(movement: CountedMovement): LiveCounter {
+export function createLiveCounter(set: WatchedSet): LiveCounter {
   const store = createStore<LiveCount>(() => ({
     phase: 'setting_up',
     secondsToGo: COUNTDOWN_S,
     isInView: false,
+    viewProblem: null,
     count: 0,
     pose: null,
   }));
   const setPhase = (phase: Phase): void => store.setState({ phase });
   let counter: RepCounter | undefined;
+  let watchView: ViewWatcher | undefined;
   let ticksInView = 0;
   const reps = (): Rep[] => counter?.reps() ?? [];
 
@@ -52,12 +59,14 @@ export function createLiveCounter(movement: CountedMovement): LiveCounter {
     reps,
     addFrame(frame, picture) {
       if (store.getState().phase === 'counting') {
-        counter ??= createRepCounter(movement, picture);
+        counter ??= createRepCounter(set.movement, picture);
         counter.push(frame);
       }
+      watchView ??= createViewWatcher(picture);
       store.setState({
         pose: { frame, picture },
         isInView: isWholeBodyInView(frame),
+        viewProblem: watchView(frame, set),
         count: reps().length,
       });
     },

@@ -1,7 +1,7 @@
 import { analysisOf } from '@rung/domain';
 import { movedDown } from './distortions';
-import { film } from './figure';
-import { GOBLET, squat, times, wholeSet } from './moves';
+import { film } from '@test/fakes/figure';
+import { GOBLET, squat, times, wholeSet } from '@test/fakes/moves';
 
 const SQUATS = wholeSet([[1000, GOBLET], ...times(5, squat())]);
 

@@ -1,6 +1,6 @@
 import { countReps, feedbackOnSet, scoreReps } from '@rung/domain';
 import { nameReps } from '../form/nameReps';
-import { film } from './figure';
+import { film } from '@test/fakes/figure';
 import {
   AT_BELL,
   BACKSWING,
@@ -15,7 +15,7 @@ import {
   SUPPORTED,
   swing,
   times,
-} from './moves';
+} from '@test/fakes/moves';
 
 const START = { squat: GOBLET, press: RACK, row: SUPPORTED, swing: AT_BELL, snatch: AT_BELL };
 const SQUATTING = { trunk: 30, thigh: 65, shin: -30 };

@@ -1,6 +1,6 @@
-import { countReps, handOf, repsBeforeHandChange } from '@rung/domain';
+import { countReps, handOf, handsOfReps } from '@rung/domain';
 import recordedSnatch from '@test/fixtures/traces/snatch.json';
-import { film } from './figure';
+import { film } from '@test/fakes/figure';
 import {
   clean,
   leftHanded,
@@ -15,7 +15,7 @@ import {
   swing,
   times,
   wholeSet,
-} from './moves';
+} from '@test/fakes/moves';
 
 const repsOf = (movement, moves) => countReps(movement, film(wholeSet(moves), { turn: 45 }));
 const handsOf = (movement, moves) => repsOf(movement, moves).map(rep => handOf(movement, rep));
@@ -47,18 +47,24 @@ it('names no hand for a swing with both', () => {
   expect(handsOf('swing', swing())).toEqual([null]);
 });
 
-describe('a change of hands', () => {
-  const repsBeforeChange = moves => repsBeforeHandChange('swing', repsOf('swing', moves));
+describe('a set that is meant to start in the right hand', () => {
+  const right = oneArmSwing();
+  const left = leftHanded(right);
+  const handsIn = moves => handsOfReps('swing', repsOf('swing', moves), 'right');
 
-  it('comes after the reps of the first hand', () => {
-    expect(repsBeforeChange([...times(3, oneArmSwing()), ...leftHanded(oneArmSwing())])).toBe(3);
+  it('changes hands with the bell', () => {
+    expect(handsIn([...right, ...right, ...left])).toEqual(['right', 'right', 'left']);
   });
 
-  it('has not come while one hand does every rep', () => {
-    expect(repsBeforeChange(times(3, oneArmSwing()))).toBeNull();
+  it('can start in the left', () => {
+    expect(handsIn([...left, ...left])).toEqual(['left', 'left']);
   });
 
-  it('is not read into a rep whose free arm swings along', () => {
-    expect(repsBeforeChange([...swing(), ...oneArmSwing(), ...swing()])).toBeNull();
+  it('keeps its hand through a rep whose free arm swings along', () => {
+    expect(handsIn([...right, ...swing()])).toEqual(['right', 'right']);
+  });
+
+  it('keeps its hand through one rep that is seen in the other', () => {
+    expect(handsIn([...right, ...left, ...right])).toEqual(['right', 'right', 'right']);
   });
 });

@@ -1,6 +1,6 @@
 import { countReps } from '@rung/domain';
 import { withLegsInvented, withRightForearmGuessed } from './distortions.ts';
-import { film } from './figure';
+import { film } from '@test/fakes/figure';
 import {
   AT_BELL,
   BACKSWING,
@@ -8,6 +8,8 @@ import {
   clean,
   GOBLET,
   HINGED,
+  leftHanded,
+  oneArmSwing,
   OVERHEAD,
   press,
   pushPress,
@@ -20,8 +22,7 @@ import {
   swing,
   times,
   wholeSet,
-} from './moves';
-import { leftHanded, oneArmSwing } from './moves.ts';
+} from '@test/fakes/moves';
 
 const FRONT_QUARTER = { turn: 30, lensHeight: 0.6 };
 const OTHER_RACK = { freeArm: 15, freeForearm: 170 };

@@ -1,6 +1,6 @@
 import { BONES, isWholeBodyInView } from '@rung/domain';
-import { film } from './figure';
-import { STAND } from './moves';
+import { film } from '@test/fakes/figure';
+import { STAND } from '@test/fakes/moves';
 
 const [standing] = film([[50, STAND]]).frames;
 

@@ -1,7 +1,7 @@
 import { viewProblemIn } from '../view';
 import { movedDown, withRightArmHidden } from './distortions';
-import { film } from './figure';
-import { RACK, squat, STAND, swing, times } from './moves';
+import { film } from '@test/fakes/figure';
+import { RACK, squat, STAND, swing, times } from '@test/fakes/moves';
 
 const SQUATS = { movement: 'squat', side: null };
 const standing = film([[1000, STAND]]);

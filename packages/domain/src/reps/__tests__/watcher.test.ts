@@ -1,7 +1,7 @@
 import recordedSwings from '@test/fixtures/traces/swing.json';
 import { createSetWatcher } from '@rung/domain';
 import { movedDown } from './distortions';
-import { film } from './figure';
+import { film } from '@test/fakes/figure';
 import {
   AT_BELL,
   clean,
@@ -17,7 +17,7 @@ import {
   STAND,
   SUPPORTED,
   swing,
-} from './moves';
+} from '@test/fakes/moves';
 
 const ONE_REP = {
   squat: [[1000, GOBLET], ...squat()],
@@ -106,14 +106,18 @@ it('keeps a recorded set of swings going to its end', () => {
 });
 
 describe('feet that are below the picture', () => {
-  const standing = film([[6000, STAND]]);
+  const standing = film([[7000, STAND]]);
   const tooClose = movedDown(standing, 0.35);
 
   it('are noticed before the first rep', () => {
     expect(watch('squat', tooClose).at(-1).viewProblem).toBe('feet_out');
   });
 
-  it('are forgotten two seconds after a step back', () => {
+  it('are not judged by the first frames, in which the model is still finding the lifter', () => {
+    expect(watch('squat', tooClose)[10].viewProblem).toBeNull();
+  });
+
+  it('are forgotten three seconds after a step back', () => {
     const frames = standing.frames.map((frame, index) =>
       frame.t > 4000 ? frame : tooClose.frames[index],
     );
