@@ -1,20 +1,14 @@
 import { pathOf, routes } from '@rung/contract';
+import { bringInLifter } from '@test/fakes/lifter';
 import type { FakePhone } from '@test/fakes/phone';
-import { TRACES } from '@test/fakes/traces';
 import threeSquats from '@test/fixtures/clips/three-squats.mp4';
 import { Asset } from 'expo-asset';
 import { readReply } from '@/data/remote/client';
 
-const FRAME_MS = 66;
-
-/** Has the preview's camera watch a recorded set of squats over and over, and film a mannequin's. */
-export function feedSampleVideo({ camera, clips }: FakePhone, apiUrl: string): void {
-  const { frames } = TRACES.squat;
-  let frameIndex = 0;
-  setInterval(() => {
-    frameIndex = (frameIndex + 1) % frames.length;
-    camera.show(TRACES.squat, [{ t: Date.now(), keypoints: frames[frameIndex]?.keypoints ?? [] }]);
-  }, FRAME_MS);
+/** Has the preview's camera watch a figure do each prescribed set, and film a mannequin's squats. */
+export function feedSampleVideo(phone: FakePhone, apiUrl: string): void {
+  const { clips } = phone;
+  bringInLifter(phone);
 
   clips.clip = { uri: Asset.fromModule(threeSquats).uri };
   clips.upload = async ({ clip, set, token, signal }) => {

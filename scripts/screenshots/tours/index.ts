@@ -2,6 +2,7 @@ import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
 import { FITTING_TOURS } from './fitting';
 import { FORMAT_TOURS } from './formats';
+import { HANDS_FREE_TOURS } from './handsFree';
 import { QUESTION_TOURS } from './questions';
 import { REVIEW_TOURS } from './reviews';
 import { TEACHING_TOURS } from './teaching';
@@ -16,6 +17,7 @@ export const TOURS: Record<string, Tour> = {
   ...FITTING_TOURS,
   ...EXTRA_TOURS,
   ...REVIEW_TOURS,
+  ...HANDS_FREE_TOURS,
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,
   ...DATA_TOURS,

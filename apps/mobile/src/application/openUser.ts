@@ -22,6 +22,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   readsHealth: false,
   monitor: null,
   tracking: {},
+  handsFree: 'off',
   formatPlans: {},
   cardioIntervals: null,
   seenLessonIds: [],

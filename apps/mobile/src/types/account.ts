@@ -25,6 +25,8 @@ export type Preferences = {
   readsHealth: boolean;
   monitor: Monitor | null;
   tracking: ByLift<Tracking>;
+  /** Whether a voice leads sessions, and what then counts the reps. */
+  handsFree: 'off' | 'camera' | 'clock';
   /** How each format was last set up off the plan. */
   formatPlans: Partial<Record<FormatKind, FormatPlan>>;
   cardioIntervals: { modality: Modality; intervals: CardioIntervals } | null;

@@ -14,7 +14,7 @@ export type WarmUpPlan = { drills: DrillId[]; rampUps: RampUpSet[]; seconds: num
 /** The most of a warm-up's time that goes to its ramp-up sets. */
 const RAMP_UP_SHARE = 0.45;
 
-const DRILL_S = 40;
+export const DRILL_S = 40;
 const MOST_DRILLS = 4;
 /** By the third heavy lift, the first two have done the warming up. */
 const LIFTS_TO_RAMP_UP = 2;

@@ -1,4 +1,5 @@
-import { targetOf, type LiftId, type Target } from '@rung/domain';
+import { targetOf, usesPlates, type CoachState, type LiftId, type Target } from '@rung/domain';
+import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
 import { changePrescription, requireOpen, updateProgress } from './open';
 import { workTimer } from './unlogged';
@@ -23,6 +24,14 @@ export function skipLift(context: UserContext, liftId: LiftId): void {
     skippedLiftIds: [...skippedLiftIds, liftId],
     addedLiftIds: addedLiftIds.filter(added => added !== liftId),
   });
+}
+
+export function needsFirstWeight(
+  coach: CoachState,
+  { progress }: OpenSession,
+  liftId: LiftId,
+): boolean {
+  return usesPlates(liftId) && !coach.lifts[liftId] && !progress.weighedLiftIds.includes(liftId);
 }
 
 export function setFirstBarbellLoad(context: UserContext, target: Target, loadKg: number): void {

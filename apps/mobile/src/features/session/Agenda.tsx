@@ -6,6 +6,7 @@ import { discardSession } from '@/application/session/finish';
 import { pickLift } from '@/application/session/lifts';
 import { changeLogs } from '@/application/session/open';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { HandsFreeOffer } from '@/features/handsFree/HandsFreeOffer';
 import { SessionNote } from '@/features/notes/SessionNote';
 import { LogRow } from '@/features/sets/LogRow';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -81,6 +82,7 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
       </List>
       {/* A session with nothing logged is not kept, and its note would go with it. */}
       {!isEmptySession(session) && <SessionNote session={session} />}
+      <HandsFreeOffer mode="camera" />
       <Button
         label={t('session.discard.open')}
         variant="dangerLink"

@@ -1,12 +1,14 @@
 import type { LiftId } from '@rung/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
+import { unratedSets } from '@/application/handsFree/sets';
 import { notify } from '@/application/notices';
 import { agendaOf, isPartway, isToDo, type AgendaLift } from '@/application/session/agenda';
 import { finishSession, isUntouched, stopUnloggedWork } from '@/application/session/finish';
 import { requireOpen } from '@/application/session/open';
 import { hasUnloggedWork } from '@/application/session/unlogged';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { RateLiftsSheet } from '@/features/handsFree/RateLiftsSheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -36,10 +38,14 @@ function warningsFor(open: OpenSession, nameOf: (liftId: LiftId) => string): str
   ];
 }
 
+function isLoggedAndRated(open: OpenSession): boolean {
+  return !hasUnloggedWork(open) && unratedSets(open.session).length === 0;
+}
+
 type FinishFlowProps = PropsWithChildren<{ open: OpenSession }>;
 
 /**
- * Finishing: first whatever was timed is logged, and then the user hears what is left undone.
+ * Finishing: first every set is logged and rated, and then the user hears what is left undone.
  * It stands above the stages, because logging changes the stage.
  */
 export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
@@ -47,7 +53,7 @@ export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
   const run = useRunAction();
   const nameOf = useLiftName();
   const [isFinishing, setIsFinishing] = useState(false);
-  const isAllLogged = !hasUnloggedWork(open);
+  const isAllLogged = isLoggedAndRated(open);
 
   // Someone who starts another round has changed their mind.
   if (isFinishing && open.progress.block) setIsFinishing(false);
@@ -62,13 +68,16 @@ export function FinishFlow({ open, children }: FinishFlowProps): ReactNode {
   function begin(context: UserContext): void {
     stopUnloggedWork(context);
     const stopped = requireOpen(context);
-    if (hasUnloggedWork(stopped) || warningsFor(stopped, nameOf).length > 0) setIsFinishing(true);
+    if (!isLoggedAndRated(stopped) || warningsFor(stopped, nameOf).length > 0) setIsFinishing(true);
     else finish(context);
   }
 
   return (
     <BeginFinishContext value={() => run(begin)}>
       {children}
+      {isFinishing && !hasUnloggedWork(open) && (
+        <RateLiftsSheet session={open.session} onClose={() => setIsFinishing(false)} />
+      )}
       {isFinishing && isAllLogged && (
         <FinishSheet
           warnings={warningsFor(open, nameOf)}

@@ -12,6 +12,7 @@ import { Linking } from 'react-native';
 import { logSets, type SetEntry, type SetOrigin } from '@/application/session/sets';
 import type { UnsavedWork } from '@/components/LeaveSheet';
 import { Sheet } from '@/components/Sheet';
+import { HandsFreeOffer } from '@/features/handsFree/HandsFreeOffer';
 import { SetForm } from '@/features/sets/SetForm';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -87,6 +88,7 @@ export function LogSetSheet({
           />
         </List>
       )}
+      {cameraTrouble === 'refused' && <HandsFreeOffer mode="clock" onAccepted={onLogged} />}
       {slots.length > 1 && (
         <Segments
           label={t('sets.side')}

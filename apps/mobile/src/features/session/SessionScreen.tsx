@@ -1,10 +1,12 @@
-import { isComplex, testSecondsOf, usesPlates } from '@rung/domain';
+import { isComplex, testSecondsOf } from '@rung/domain';
 import { Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { agendaOf, currentLift } from '@/application/session/agenda';
 import { dueLesson } from '@/application/session/lessons';
+import { needsFirstWeight } from '@/application/session/lifts';
 import { Header } from '@/components/Header';
+import { HandsFreeSwitch } from '@/features/handsFree/HandsFreeSwitch';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
 import { FinishFlow } from './FinishFlow';
@@ -21,8 +23,8 @@ import { WarmUp } from './stages/WarmUp';
 import { useIsTimerRunning } from './useIsTimerRunning';
 
 function Stage(open: OpenSession): ReactNode {
-  const { lifts } = useCoachState();
-  const { timer, block, isWarmedUp, weighedLiftIds } = open.progress;
+  const coach = useCoachState();
+  const { timer, block, isWarmedUp } = open.progress;
   const isTimerRunning = useIsTimerRunning(timer);
   const lessonId = useTraining(dueLesson);
   const agenda = agendaOf(open);
@@ -39,7 +41,7 @@ function Stage(open: OpenSession): ReactNode {
   if (lessonId) return <LessonStage key={lessonId} open={open} lessonId={lessonId} />;
 
   const { liftId, target } = lift;
-  const isUnweighed = usesPlates(liftId) && !lifts[liftId] && !weighedLiftIds.includes(liftId);
+  const isUnweighed = needsFirstWeight(coach, open, liftId);
   const stage = { open, agenda, lift, isTimerRunning };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
   if (isComplex(liftId)) return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
@@ -54,7 +56,9 @@ export function SessionScreen(): ReactNode {
   if (!open) return <Screen header={<Header minimizes />} />;
   return (
     <FinishFlow open={open}>
-      <Stage {...open} />
+      <HandsFreeSwitch open={open}>
+        <Stage {...open} />
+      </HandsFreeSwitch>
     </FinishFlow>
   );
 }

@@ -10,6 +10,7 @@ import { formats } from './formats';
 import { forms } from './forms';
 import { groups } from './groups';
 import { guide } from './guide';
+import { handsFree } from './handsFree';
 import { history } from './history';
 import { home } from './home';
 import { importing } from './importing';
@@ -47,6 +48,7 @@ export const en = {
   forms,
   groups,
   guide,
+  handsFree,
   history,
   home,
   importing,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { endWarmUp } from '@/application/session/warmUp';
 import { Thumbnail } from '@/features/figure/LiftThumbnail';
 import { DRILL_MOVEMENTS } from '@/features/figure/movements/drills';
+import { HandsFreeOffer } from '@/features/handsFree/HandsFreeOffer';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -31,6 +32,7 @@ export function WarmUp({ open }: WarmUpProps): ReactNode {
         </>
       }
     >
+      <HandsFreeOffer mode="camera" />
       <Intro
         title={t('warmUp.title')}
         text={t(`warmUp.advice.${advice}`, { time: formatDuration(seconds) })}

@@ -1,0 +1,129 @@
+import { bringInLifter } from '@test/fakes/lifter';
+import {
+  getControl,
+  launch,
+  launchIntoSession,
+  tap,
+  type,
+  wait,
+  waitInBackground,
+} from '@test/support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+/** Lets time pass in steps, since the screen is drawn only between them. */
+async function waitToHear({ output }, words) {
+  for (let seconds = 0; !output.cues.at(-1)?.includes(words); seconds += 3) {
+    if (seconds > 30 * 60) throw new Error(`The voice never said "${words}".`);
+    await wait(3);
+  }
+}
+
+/** Part of the way through five deadlifts, which the voice counts at 4 s each. */
+async function deadliftFor(seconds) {
+  const phone = await launchIntoSession();
+  await tap('Deadlift', /^Hands-free/);
+  await wait(15 + seconds);
+  return phone;
+}
+
+it('takes a beginner through their first session in 8 taps and one walk to the phone', async () => {
+  const phone = await launch();
+  const press = jest.spyOn(fireEvent, 'press');
+  bringInLifter(phone);
+
+  await tap('Start session', /^Hands-free/);
+  await waitToHear(phone, 'That was the last set');
+  while (screen.queryByText('How did that feel?')) await tap(/^Effort 7/);
+  await tap('Finish session');
+
+  expect(screen.getAllByText('Add')).toHaveLength(5);
+  expect(press).toHaveBeenCalledTimes(8);
+});
+
+it('is remembered for the next session', async () => {
+  await launch();
+  await tap('Start session', /^Hands-free/, 'Pause', 'Finish');
+
+  await tap('Start session');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('15Get ready');
+});
+
+it('waits, with its set kept, when the app is opened again after a kill', async () => {
+  const phone = await deadliftFor(12);
+
+  await phone.restart();
+  await tap(/^Back to your session/, /^Check and rate/);
+
+  expect(screen.getByText('3 reps')).toBeOnTheScreen();
+});
+
+it('pauses when the phone has been locked', async () => {
+  await deadliftFor(4);
+
+  await waitInBackground(600);
+
+  expect(getControl('Resume')).toBeOnTheScreen();
+});
+
+it('lets any set be entered by hand, and goes on with its rest', async () => {
+  await deadliftFor(4);
+
+  await tap('Pause', 'Enter this set by hand', /^Effort 8/);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('1:15Rest');
+});
+
+it('holds the next set back while a lift is being rated', async () => {
+  const { output } = await deadliftFor(20);
+  await tap('Check and rate');
+
+  await wait(120);
+
+  expect(output.cues.filter(words => words === 'Go.')).toHaveLength(1);
+});
+
+it('saves a count that the user has corrected in a rest', async () => {
+  await deadliftFor(20);
+
+  await tap('Check and rate', 'Correct the numbers');
+  await type('Round 1', '4');
+  await tap(/^Effort 9/, 'Pause', 'Turn hands-free off');
+
+  expect(screen.getByText('4 reps · 12 kg · effort 9')).toBeOnTheScreen();
+});
+
+it('asks for the effort before it finishes', async () => {
+  await deadliftFor(20);
+
+  await tap('Pause', 'Finish');
+
+  expect(screen.getByText('How did that feel?')).toBeOnTheScreen();
+});
+
+describe('with the camera denied', () => {
+  async function refuseCamera() {
+    const phone = await launchIntoSession();
+    phone.camera.isAllowed = false;
+    return phone;
+  }
+
+  it('links to Settings', async () => {
+    await refuseCamera();
+
+    await tap(/^Hands-free/, /^Open Settings/);
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('offers the clock beside manual entry', async () => {
+    const { output } = await refuseCamera();
+
+    await tap('Camera', /^Hands-free on the clock/);
+
+    expect(output.cues.at(-1)).toContain(
+      'Goblet squat, 12 kilos. Round 1 of 2. 5 reps. Follow my count.',
+    );
+  });
+});

@@ -1,0 +1,128 @@
+import {
+  amountsDone,
+  endsByCamera,
+  exerciseOf,
+  formatAmount,
+  formatClock,
+  formatLoad,
+  guideToVariation,
+  isCameraOn,
+  isComplex,
+  isSetStep,
+  leadInOf,
+  liftName,
+  nameWithVariation,
+  phaseAt,
+  sideUnderWay,
+  slotIndexOf,
+  type CoachState,
+  type HandsFreeFlow,
+  type HandsFreeStep,
+  type Session,
+  type SetStep,
+} from '@rung/domain';
+import type { Tone } from '@rung/ui';
+import { loadInHand } from '@/application/handsFree/sets';
+import { listMovements } from '@/application/handsFree/speech';
+import { t } from '@/i18n';
+import { describeWork } from '@/i18n/describe';
+import { joinWithDots } from '@/i18n/format';
+import { nameRoundOfAll } from '@/i18n/rounds';
+
+const CUE_MS = 6000;
+const FEEDBACK_MS = 18_000;
+
+export function describeStep(
+  coach: CoachState,
+  session: Session,
+  step: HandsFreeStep,
+): { title: string; detail: string } {
+  const { unit } = coach.profile;
+  if (step.kind === 'drill') {
+    const drill = `warmUp.drills.${step.drillId}` as const;
+    return {
+      title: t(`${drill}.name`),
+      detail: joinWithDots(t('lift.warmUp'), t(`${drill}.amount`)),
+    };
+  }
+  if (step.kind === 'ramp_up') {
+    const work = describeWork(step.liftId, { amount: step.reps, loadKg: step.loadKg }, unit);
+    return { title: liftName(coach, step.liftId), detail: joinWithDots(t('lift.warmUp'), work) };
+  }
+  const { target, slots, amount } = step;
+  const loadKg = loadInHand(session, target);
+  const work = joinWithDots(
+    nameRoundOfAll(slots[0]?.round ?? 1, target),
+    !isComplex(target.liftId) && formatAmount(target.liftId, amount),
+  );
+  return {
+    title: nameWithVariation(coach, target.liftId, target.variation),
+    detail: joinWithDots(
+      step.kind === 'test' ? t('formats.asMany') : work,
+      loadKg > 0 && formatLoad(target.liftId, loadKg, unit),
+    ),
+  };
+}
+
+type BigNumber = { number: string; caption: string; tone: Tone };
+
+function countOf(flow: HandsFreeFlow, step: SetStep): BigNumber {
+  const count = amountsDone(flow, step)[slotIndexOf(flow, step)] ?? 0;
+  const target = step.amount;
+  return {
+    number: String(count),
+    caption: endsByCamera(flow) ? t('camera.of', { target }) : t('handsFree.paced', { target }),
+    tone: count >= target ? 'positive' : 'strong',
+  };
+}
+
+/** The one thing to read from across the room: the count, or else the time. */
+export function bigNumberOf(flow: HandsFreeFlow, step: HandsFreeStep): BigNumber {
+  const endsAt = phaseAt(flow.timeline, flow.now)?.endsAt ?? flow.now;
+  const seconds = Math.ceil((endsAt - flow.now) / 1000);
+  const number = seconds < 60 ? String(seconds) : formatClock(seconds);
+  const side = isSetStep(step) && sideUnderWay(flow, step);
+  const withSide = (caption: string): string =>
+    joinWithDots(caption, side && t(`lift.sides.${side}`));
+
+  if (leadInOf(flow)) {
+    const caption = flow.leadIn === 'rest' ? t('session.rest') : withSide(t('session.getReady'));
+    return { number, caption, tone: 'accent' };
+  }
+  if (step.kind === 'reps') {
+    const count = countOf(flow, step);
+    return { ...count, caption: withSide(count.caption) };
+  }
+  if (step.kind === 'test' && isCameraOn(flow)) {
+    return {
+      number,
+      caption: formatAmount(step.target.liftId, flow.repSlots.length),
+      tone: 'strong',
+    };
+  }
+  const toGo = t('handsFree.secondsLeft');
+  return { number, caption: step.kind === 'test' ? toGo : withSide(toGo), tone: 'strong' };
+}
+
+function cuesOf(coach: CoachState, step: HandsFreeStep): string[] {
+  if (step.kind === 'drill') return [t(`warmUp.drills.${step.drillId}.cue`)];
+  if (step.kind === 'ramp_up') return isComplex(step.liftId) ? [] : exerciseOf(step.liftId).cues;
+  const { liftId, variation } = step.target;
+  const cues = isComplex(liftId) ? [listMovements(coach, step)] : exerciseOf(liftId).cues;
+  const guide = guideToVariation(liftId, variation);
+  return guide ? [guide.cue, ...cues] : cues;
+}
+
+/** The camera's cue on the last set, for the first part of the rest after it. */
+export function feedbackOf(flow: HandsFreeFlow): string | null {
+  const rest = flow.leadIn === 'rest' && leadInOf(flow);
+  return flow.feedback && rest && flow.now - rest.startsAt < FEEDBACK_MS ? flow.feedback.cue : null;
+}
+
+export function cueOf(coach: CoachState, flow: HandsFreeFlow, step: HandsFreeStep): string {
+  if (flow.viewProblem) return t(`camera.view.${flow.viewProblem}`);
+  if (flow.leadIn === 'set_up' && leadInOf(flow) && isCameraOn(flow)) return t('handsFree.prop');
+  const cues = cuesOf(coach, step);
+  const startsAt = phaseAt(flow.timeline, flow.now)?.startsAt ?? flow.now;
+  return cues[Math.floor((flow.now - startsAt) / CUE_MS) % cues.length] ?? '';
+}
