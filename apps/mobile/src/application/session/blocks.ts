@@ -21,7 +21,7 @@ import { restAfterRound } from './timers';
 import { liftOnTheClock } from './unlogged';
 
 /** Time to put the phone down and get to the bell. */
-export const BLOCK_LEAD_IN_S = 10;
+const BLOCK_LEAD_IN_S = 10;
 
 const OFF_PLAN_ROUNDS = 3;
 
