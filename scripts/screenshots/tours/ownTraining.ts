@@ -45,7 +45,7 @@ export const OWN_TRAINING_TOURS: Record<string, Tour> = {
     await choose(strongExport(1200, addDays(today, -100)).replaceAll(',5,90,6,', ',5,140,1,'));
     await see('Kilograms or pounds?');
     await shoot('import-unit');
-    await tap('Kilograms');
+    await tap(/^Kilograms/);
     await see('From Strong');
     await shoot('import-preview');
     await tap(/rows left out/);

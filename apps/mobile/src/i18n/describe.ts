@@ -105,7 +105,14 @@ function namePastDay({ program, week, day, isRetest }: ProgramDay): string {
   return isRetest ? t('programs.retestOf', { title }) : t('programs.dayOf', { title, week, day });
 }
 
-export function nameReport({ plan, routineName, setCount, cardio: [firstCardio] }: Report): string {
+export function nameReport({
+  title,
+  plan,
+  routineName,
+  setCount,
+  cardio: [firstCardio],
+}: Report): string {
+  if (title) return title;
   if (routineName !== null) return routineName;
   if (plan) return namePastDay(dayOfPlan(plan));
   return setCount === 0 && firstCardio

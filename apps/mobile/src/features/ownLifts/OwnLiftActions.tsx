@@ -3,10 +3,11 @@ import { List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { changeOwnLift } from '@/application/ownLifts';
+import { agendaOf } from '@/application/session/agenda';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useCoachState } from '@/hooks/useUserContext';
+import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { RenameLiftSheet } from './RenameLiftSheet';
 
@@ -16,11 +17,13 @@ export function OwnLiftActions({ liftId }: OwnLiftActionsProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
   const coach = useCoachState();
+  const open = useTraining(state => state.open);
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
   const lift = coach.ownLifts[liftId];
   if (!lift) return null;
 
   const { name, isArchived } = lift;
+  const isInOpenSession = open !== null && agendaOf(open).some(other => other.liftId === liftId);
   const toggle = isArchived ? 'restore' : 'archive';
 
   function deleteLift(context: UserContext): void {
@@ -32,7 +35,7 @@ export function OwnLiftActions({ liftId }: OwnLiftActionsProps): ReactNode {
     <>
       <List>
         <Row icon="pencil" title={t('ownLifts.rename')} onPress={() => setSheet('rename')} />
-        {isArchived || isLiftInUse(coach, liftId) ? (
+        {isArchived || isInOpenSession || isLiftInUse(coach, liftId) ? (
           <Row
             icon={isArchived ? 'eye' : 'eye-off'}
             title={t(`ownLifts.${toggle}`)}

@@ -10,12 +10,14 @@ import {
   liftTrend,
   loadsAnyOf,
   nameInSentence,
+  nextDay,
   ownLiftIds,
   recentLiftIds,
   replay,
   replayMonth,
   searchLifts,
   startingLoad,
+  swapOptions,
 } from '@rung/domain';
 import {
   aChoice,
@@ -23,6 +25,7 @@ import {
   aProfile,
   aSessionOf,
   aTarget,
+  enrolled,
   stateAfter,
 } from '@test/support/builders';
 import { aFreeSessionOf, anOwnLift, changed } from '@test/support/ownLifts';
@@ -78,6 +81,15 @@ describe('training it', () => {
     const coach = after(aSessionOf(aTarget({ liftId: zPress.liftId })));
 
     expect(coach.lifts[zPress.liftId].position.reps).toBe(6);
+  });
+
+  it('can be swapped back in after another lift has taken its place', () => {
+    const coach = enrolled();
+    const swappedIn = aTarget({ liftId: 'two-hand-press', programLiftId: zPress.liftId });
+
+    const options = swapOptions(coach, nextDay(coach), swappedIn);
+
+    expect(options.map(({ liftId }) => liftId)).toContain(zPress.liftId);
   });
 
   it('estimates no best single from the seconds of a hold', () => {

@@ -37,9 +37,9 @@ it('a file that names no unit is imported offline in the unit that the user give
   const phone = await choose(strongFile({ Weight: 35.3 }));
   await simulate(() => phone.network.turn(false));
 
-  await tapAndWait('Pounds');
+  await tapAndWait(/^Pounds/);
   await tapAndWait('Import 1 session');
-  await tap('See your history', /16 Nov/);
+  await tap('See your history', /Morning/);
 
   expect(screen.getByText('10 reps · 16 kg')).toBeOnTheScreen();
 });
