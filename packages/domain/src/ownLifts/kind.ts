@@ -20,7 +20,7 @@ export function ownLiftIdOf(kind: OwnLiftKind, uuid: string): OwnLiftId {
   return `own:${kind.pattern}:${kind.sides}:${kind.measure}:${kind.implement}:${uuid}`;
 }
 
-export function kindOfOwnLift(liftId: OwnLiftId): OwnLiftKind {
+function kindOfOwnLift(liftId: OwnLiftId): OwnLiftKind {
   const parts = liftId.split(':');
   const pattern = PATTERNS.find(known => known === parts[1]);
   const measure = MEASURES.find(known => known === parts[3]);

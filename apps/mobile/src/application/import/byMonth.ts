@@ -32,7 +32,7 @@ export async function changeByMonth(
     return isSignedIn() && !signal?.aborted;
   }
 
-  try {
+  async function changeAll(): Promise<boolean> {
     let coach = INITIAL_COACH_STATE;
     for (const [index, month] of months.entries()) {
       for (const sessions of chunksOf(sessionsIn(month), SESSIONS_AT_A_TIME)) {
@@ -44,6 +44,10 @@ export async function changeByMonth(
       if (!(await mayGoOn())) return false;
     }
     return true;
+  }
+
+  try {
+    return await changeAll();
   } finally {
     if (isSignedIn()) refreshAndSync(context);
   }

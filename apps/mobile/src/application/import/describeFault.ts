@@ -6,44 +6,24 @@ import { shortened } from './text';
 const LONGEST_QUOTE = 40;
 
 export function describeFault(fault: RowFault): string {
-  switch (fault.kind) {
-    case 'cells':
-    case 'empty':
-    case 'no_name':
-    case 'only_distance':
-    case 'unknown_session':
-      return t(`importing.faults.${fault.kind}`);
-    case 'session_full':
-      return t('importing.faults.session_full', {
-        sets: formatCount(LIMITS.setsInSession.max),
-        cardio: LIMITS.cardioInSession.max,
-      });
-    case 'date':
-    case 'future':
-    case 'unit':
-      return t(`importing.faults.${fault.kind}`, { text: shortened(fault.text, LONGEST_QUOTE) });
-    case 'not_a_number':
-    case 'ambiguous_number':
-      return t(`importing.faults.${fault.kind}`, {
-        text: shortened(fault.text, LONGEST_QUOTE),
-        column: fault.column,
-      });
-    case 'load':
-      return t('importing.faults.load', {
-        value: fault.weight,
-        unit: fault.unit,
-        min: LIMITS.loadKg.min,
-        max: fromKg(LIMITS.loadKg.max, fault.unit),
-      });
-    case 'reps':
-    case 'holdSeconds':
-    case 'cardioSeconds':
-    case 'distanceM':
-    case 'effort':
-      return t(`importing.faults.${fault.kind}`, {
-        value: fault.value,
-        min: LIMITS[fault.kind].min,
-        max: formatCount(LIMITS[fault.kind].max),
-      });
+  if (fault.kind === 'load') {
+    const { weight: value, unit } = fault;
+    const { min, max } = LIMITS.loadKg;
+    return t('importing.faults.load', { value, unit, min, max: fromKg(max, unit) });
   }
+  if (fault.kind === 'session_full') {
+    const sets = formatCount(LIMITS.setsInSession.max);
+    return t('importing.faults.session_full', { sets, cardio: LIMITS.cardioInSession.max });
+  }
+  if ('value' in fault) {
+    const { min, max } = LIMITS[fault.kind];
+    return t(`importing.faults.${fault.kind}`, { value: fault.value, min, max: formatCount(max) });
+  }
+  if ('text' in fault) {
+    const text = shortened(fault.text, LONGEST_QUOTE);
+    return 'column' in fault
+      ? t(`importing.faults.${fault.kind}`, { text, column: fault.column })
+      : t(`importing.faults.${fault.kind}`, { text });
+  }
+  return t(`importing.faults.${fault.kind}`);
 }

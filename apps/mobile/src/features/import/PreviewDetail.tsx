@@ -18,7 +18,13 @@ export function PreviewDetail({ title, footer, onBack, children }: PreviewDetail
       footer={footer}
       header={
         <Header onBack={onBack}>
-          <Text role="heading" variant="lead" numberOfLines={2} className="text-center">
+          <Text
+            role="heading"
+            variant="emphasis"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={2}
+            className="text-center"
+          >
             {title}
           </Text>
         </Header>

@@ -1,7 +1,6 @@
 import {
   formatLoad,
   isRoutineDay,
-  LIFTS,
   type Differences,
   type LiftDifference,
   type Unit,

@@ -46,7 +46,7 @@ export const ownLifts = {
     equipment: 'Equipment',
     recent: 'Recent',
     catalogue: 'Rung’s lifts',
-    noMatch: 'No lift by that name. Try one word, such as swing or press, or make it your own.',
+    noMatch: 'No lift by that name.',
     filteredOut: 'No lift fits these filters.',
     clearFilters: 'Clear the filters',
     archivedMatch: 'Restore “{{name}}”',

@@ -85,9 +85,14 @@ describe('training it', () => {
 
   it('can be swapped back in after another lift has taken its place', () => {
     const coach = enrolled();
+    const day = nextDay(coach);
     const swappedIn = aTarget({ liftId: 'two-hand-press', programLiftId: zPress.liftId });
 
-    const options = swapOptions(coach, nextDay(coach), swappedIn);
+    const options = swapOptions(
+      coach,
+      { ...day, items: [{ ...day.items[0], liftId: zPress.liftId }] },
+      swappedIn,
+    );
 
     expect(options.map(({ liftId }) => liftId)).toContain(zPress.liftId);
   });

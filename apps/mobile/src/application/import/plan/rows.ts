@@ -42,24 +42,25 @@ function outside(kind: Limited, value: number | null): RowFault | null {
   return value === null || isWithin(value, LIMITS[kind]) ? null : { kind, value };
 }
 
+function faultOfCardio(row: FileRow, unit: Unit): RowFault | null {
+  return outside('cardioSeconds', row.seconds ?? 0) ?? outside('distanceM', distanceMOf(row, unit));
+}
+
+function faultOfSet(row: FileRow, unit: Unit): RowFault | null {
+  const { reps, seconds, weight } = row;
+  if (!isWithin(loadKgOf(row, unit), LIMITS.loadKg))
+    return { kind: 'load', weight, unit: row.unit ?? unit };
+  if (!reps) return outside('holdSeconds', seconds);
+  return Number.isInteger(reps) ? outside('reps', reps) : { kind: 'reps', value: reps };
+}
+
 /** Why a row cannot be stored as it is, if it cannot. */
 export function faultOf(row: FileRow, destination: Destination, unit: Unit): RowFault | null {
-  const { reps, seconds, weight, effort } = row;
-  if (!reps && seconds === null && row.distance !== 0) return { kind: 'only_distance' };
+  const { name, reps, seconds, distance, effort } = row;
+  if (!reps && seconds === null && distance !== 0) return { kind: 'only_distance' };
   if (reps === null && seconds === null) return { kind: 'empty' };
-  if (row.name === '') return { kind: 'no_name' };
+  if (name === '') return { kind: 'no_name' };
 
-  if (isCardio(destination)) {
-    return (
-      outside('cardioSeconds', seconds ?? 0) ??
-      outside('distanceM', distanceMOf(row, unit)) ??
-      outside('effort', effort)
-    );
-  }
-  if (!isWithin(loadKgOf(row, unit), LIMITS.loadKg)) {
-    return { kind: 'load', weight, unit: row.unit ?? unit };
-  }
-  if (reps !== null && !Number.isInteger(reps)) return { kind: 'reps', value: reps };
-  const amountFault = reps ? outside('reps', reps) : outside('holdSeconds', seconds);
-  return amountFault ?? outside('effort', effort);
+  const fault = isCardio(destination) ? faultOfCardio(row, unit) : faultOfSet(row, unit);
+  return fault ?? outside('effort', effort);
 }

@@ -1,5 +1,14 @@
-import { DAY_MS, utcDateOf, withAsciiDigits, type Instant, type LocalDate } from '@rung/domain';
+import {
+  DAY_MS,
+  isWithin,
+  utcDateOf,
+  withAsciiDigits,
+  type Instant,
+  type LocalDate,
+} from '@rung/domain';
 import type { DateOrder } from '@/types/import';
+
+const YEARS = { min: 1971, max: 2199 };
 
 /** In English, Portuguese, Spanish, French, German, Italian and Dutch. */
 const MONTHS = [
@@ -55,40 +64,61 @@ function yearMonthAndDay(text: string, order: DateOrder): (number | undefined)[]
   return isMonthFirst ? [third, first, second] : [third, second, first];
 }
 
+function parseDate(text: string, order: DateOrder): LocalDate | null {
+  const [yearAsSpelled, month, day] = yearMonthAndDay(text, order);
+  if (yearAsSpelled === undefined || !month || !day) return null;
+  const year = yearAsSpelled < 100 ? 2000 + yearAsSpelled : yearAsSpelled;
+
+  // `Date` takes 30 February to be a day of March.
+  const midnight = new Date(Date.UTC(year, month - 1, day));
+  const exists = midnight.getUTCMonth() === month - 1 && midnight.getUTCDate() === day;
+  return exists && isWithin(year, YEARS) ? utcDateOf(midnight.getTime()) : null;
+}
+
 /** A time on the user's own clock. `minute` counts from midnight, and a bare date has none. */
 export type ClockTime = { date: LocalDate; minute: number | null; instant: Instant };
+
+function timeOn(date: LocalDate, text: string): ClockTime | null {
+  const [time, hours = '12', minutes = '0', seconds = '0', half] = TIME.exec(text) ?? [];
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  if (hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return null;
+
+  const day = new Date(date);
+  const local = new Date(
+    day.getUTCFullYear(),
+    day.getUTCMonth(),
+    day.getUTCDate(),
+    hour,
+    Number(minutes),
+    Number(seconds),
+  );
+  return { date, minute: time ? hour * 60 + Number(minutes) : null, instant: local.getTime() };
+}
 
 /** No layout has a time zone, so the phone's is used. A bare date stands at noon. */
 export function parseClockTime(spelled: string, order: DateOrder): ClockTime | null {
   const plain = withAsciiDigits(spelled);
   const text = (SPREADSHEET_DAYS.test(plain) ? spellOut(plain) : plain).toLowerCase();
+  const date = parseDate(text.replace(TIME, ' '), order);
+  return date === null ? null : timeOn(date, text);
+}
 
-  const [yearAsSpelled, month, day] = yearMonthAndDay(text.replace(TIME, ' '), order);
-  if (yearAsSpelled === undefined || !month || !day || month > 12 || day > 31) return null;
-  const year = yearAsSpelled < 100 ? 2000 + yearAsSpelled : yearAsSpelled;
-  if (year <= 1970 || year >= 2200) return null;
-  const midnight = new Date(Date.UTC(year, month - 1, day));
-  if (midnight.getUTCDate() !== day) return null;
+type PossibleOrder = DateOrder | 'either';
 
-  const [time, hours = '12', minutes = '0', seconds = '0', half] = TIME.exec(text) ?? [];
-  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
-  if (hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return null;
-
-  return {
-    date: utcDateOf(midnight.getTime()),
-    minute: time ? hour * 60 + Number(minutes) : null,
-    instant: new Date(year, month - 1, day, hour, Number(minutes), Number(seconds)).getTime(),
-  };
+/** Null for a date to which the order makes no difference. */
+function orderOf(date: string): PossibleOrder | null {
+  const [, first = 0, second = 0] = DAY_AND_MONTH_IN_EITHER_ORDER.exec(date)?.map(Number) ?? [];
+  if (first === second || Math.min(first, second) > 12) return null;
+  if (first > 12) return 'day_first';
+  return second > 12 ? 'month_first' : 'either';
 }
 
 /** For each order, a date that can only be read that way, and one that can be read in both. */
-export function examplesOfOrder(dates: string[]): Partial<Record<DateOrder | 'either', string>> {
-  const examples: Partial<Record<DateOrder | 'either', string>> = {};
+export function examplesOfOrder(dates: string[]): Partial<Record<PossibleOrder, string>> {
+  const examples: Partial<Record<PossibleOrder, string>> = {};
   for (const date of dates) {
-    const [, first = 0, second = 0] = DAY_AND_MONTH_IN_EITHER_ORDER.exec(date)?.map(Number) ?? [];
-    if (first > 12 && second <= 12) examples.day_first ??= date;
-    if (first <= 12 && second > 12) examples.month_first ??= date;
-    if (first <= 12 && second <= 12 && first !== second) examples.either ??= date;
+    const order = orderOf(date);
+    if (order) examples[order] ??= date;
   }
   return examples;
 }
