@@ -3,6 +3,7 @@ import { EXTRA_TOURS } from './extras';
 import { FITTING_TOURS } from './fitting';
 import { FORMAT_TOURS } from './formats';
 import { HANDS_FREE_TOURS } from './handsFree';
+import { OWN_TRAINING_TOURS } from './ownTraining';
 import { QUESTION_TOURS } from './questions';
 import { REVIEW_TOURS } from './reviews';
 import { TEACHING_TOURS } from './teaching';
@@ -21,5 +22,6 @@ export const TOURS: Record<string, Tour> = {
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,
   ...DATA_TOURS,
+  ...OWN_TRAINING_TOURS,
   ...FORMAT_TOURS,
 };
