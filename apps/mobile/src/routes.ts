@@ -9,6 +9,8 @@ import type {
   LiftId,
   Modality,
   SetLog,
+  Routine,
+  RoutineLift,
 } from '@rung/domain';
 import type { CardioPlace } from '@/types/cardio';
 import type { VideoKey } from '@/types/video';
@@ -50,6 +52,11 @@ export type Routes = {
   LiveCardio: undefined;
   FormatSetup: { kind: FormatKind };
   Readiness: undefined;
+  Routines: undefined;
+  Routine: { routineId: string };
+  /** `lifts` is the draft as it stands, and `opened` the routine that is being edited. */
+  RoutineEditor: { lifts: RoutineLift[]; name?: string; opened?: Routine };
+  RoutineLifts: { lifts: RoutineLift[] };
   Program: { familyId: string; daysPerWeek: DaysPerWeek };
   History: undefined;
   PastSession: { sessionId: string };

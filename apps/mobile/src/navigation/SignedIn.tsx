@@ -26,6 +26,10 @@ import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import { BellsScreen } from '@/features/profile/BellsScreen';
 import { ProgramScreen } from '@/features/programs/ProgramScreen';
 import { ReadinessScreen } from '@/features/readiness/ReadinessScreen';
+import { RoutineEditorScreen } from '@/features/routines/RoutineEditorScreen';
+import { RoutineLiftsScreen } from '@/features/routines/RoutineLiftsScreen';
+import { RoutineScreen } from '@/features/routines/RoutineScreen';
+import { RoutinesScreen } from '@/features/routines/RoutinesScreen';
 import { SessionScreen } from '@/features/session/SessionScreen';
 import { SummaryScreen } from '@/features/summary/SummaryScreen';
 import { FilmedSetScreen } from '@/features/video/FilmedSetScreen';
@@ -72,6 +76,10 @@ function Screens(): ReactNode {
           <Stack.Screen name="LiveCardio" component={LiveCardioScreen} options={FROM_BELOW} />
           <Stack.Screen name="Readiness" component={ReadinessScreen} />
           <Stack.Screen name="Program" component={ProgramScreen} />
+          <Stack.Screen name="Routines" component={RoutinesScreen} />
+          <Stack.Screen name="Routine" component={RoutineScreen} />
+          <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+          <Stack.Screen name="RoutineLifts" component={RoutineLiftsScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="PastSession" component={PastSessionScreen} />
           <Stack.Screen name="Bells" component={BellsScreen} />

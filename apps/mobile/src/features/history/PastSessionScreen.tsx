@@ -1,4 +1,4 @@
-import type { CardioLog, LocalDate } from '@rung/domain';
+import { routineLiftsOfSession, type CardioLog, type LocalDate } from '@rung/domain';
 import { Button, Intro, Screen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
@@ -10,7 +10,8 @@ import {
 } from '@/application/corrections';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Header } from '@/components/Header';
-import { useTraining } from '@/hooks/useUserContext';
+import { SaveAsRoutineButton } from '@/features/routines/SaveAsRoutineButton';
+import { useProfile, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { ConsequencesSheet } from './ConsequencesSheet';
@@ -22,6 +23,7 @@ export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSessio
   const past = useTraining(({ history }) => history).pastSession(sessionId);
   const isTraining = useTraining(({ open }) => open !== null);
   const canRepeat = past !== null && past.report.lifts.length > 0 && !isTraining;
+  const { level } = useProfile();
   const [isDeleting, setIsDeleting] = useState(false);
   const [consequences, setConsequences] = useState<Consequences | null>(null);
 
@@ -47,6 +49,10 @@ export function PastSessionScreen({ route, navigation }: ScreenProps<'PastSessio
             onCorrect={(context, changes) =>
               setConsequences(correctSession(context, sessionId, changes))
             }
+          />
+          <SaveAsRoutineButton
+            lifts={routineLiftsOfSession(level, past.session, past.report)}
+            name={past.session.title}
           />
           <Button
             label={t('history.delete.open')}

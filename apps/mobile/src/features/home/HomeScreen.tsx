@@ -10,6 +10,7 @@ import { FormatsRow } from '@/features/formats/FormatsRow';
 import { OffersRow } from '@/features/offers/OffersRow';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import { ReadinessScore } from '@/features/readiness/ReadinessScore';
+import { HomeRoutines } from '@/features/routines/HomeRoutines';
 import { useStartTraining } from '@/features/session/useStartTraining';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
             />
           </Card>
           {isSubscriber && <ReadCard kind="brief" title={t('coach.brief')} />}
+          <HomeRoutines />
           <List>
             <Row
               icon="footprints"

@@ -45,7 +45,16 @@ export function ProgramsScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 px-gutter py-3">
-            <Intro title={t('app.tabs.Programs')} />
+            <Intro
+              title={t('app.tabs.Programs')}
+              action={
+                <Button
+                  label={t('routines.title')}
+                  variant="chip"
+                  onPress={() => navigation.navigate('Routines')}
+                />
+              }
+            />
             <Filters filter={filter} onChange={setFilter} />
             <Text variant="small" tone="quiet" aria-live="polite">
               {t('programs.count', { count: families.length })}

@@ -3,6 +3,7 @@ import {
   phaseOf,
   prescribe,
   programDay,
+  routineLiftsOfDay,
   type Family,
   type Phase,
   type Program,
@@ -10,6 +11,7 @@ import {
 import { List, Row, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { TargetList } from '@/features/lifts/TargetList';
+import { SaveAsRoutineButton } from '@/features/routines/SaveAsRoutineButton';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -72,6 +74,7 @@ export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
               unit={coach.profile.unit}
               onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
             />
+            <SaveAsRoutineButton lifts={routineLiftsOfDay(day)} name={day.name} />
           </Section>
         );
       })}

@@ -1,0 +1,100 @@
+import { findRoutine, hasTrims, planToday, scheduledRoutines, type Routine } from '@rung/domain';
+import { Button, IconButton, Intro, List, Row, Screen, Section, Tag } from '@rung/ui';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { deleteRoutine } from '@/application/routines/manage';
+import { situationOf } from '@/application/today';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Header } from '@/components/Header';
+import { AdaptedNote } from '@/features/home/AdaptedNote';
+import { TargetList } from '@/features/lifts/TargetList';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useCoachState, useTraining } from '@/hooks/useUserContext';
+import { t } from '@/i18n';
+import { describeSize } from '@/i18n/describe';
+import type { ScreenProps } from '@/routes';
+import { ChangesByCoach } from './ChangesByCoach';
+import { ScheduleRow } from './ScheduleRow';
+import { StartButtons } from './StartButtons';
+import { useNewRoutine } from './useNewRoutine';
+
+type RoutineDetailsProps = { routine: Routine };
+
+function RoutineDetails({ routine }: RoutineDetailsProps): ReactNode {
+  const navigation = useStackNavigation();
+  const newRoutine = useNewRoutine();
+  const state = useTraining(training => training);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const { coach } = state;
+  const plan = planToday(coach, { ...situationOf(state), openTargets: null, routine });
+  const turn = scheduledRoutines(coach).indexOf(routine) + 1;
+  const edit = (): void =>
+    navigation.navigate('RoutineEditor', {
+      opened: routine,
+      lifts: routine.lifts,
+      name: routine.name,
+    });
+
+  return (
+    <Screen
+      header={
+        <Header action={<IconButton icon="pencil" label={t('routines.edit')} onPress={edit} />} />
+      }
+      footer={<StartButtons routine={routine} plan={plan} />}
+    >
+      <Intro title={routine.name} />
+      {turn > 0 && (
+        <View className="flex-row">
+          <Tag isAccented label={turn === 1 ? t('routines.isNext') : t('routines.isScheduled')} />
+        </View>
+      )}
+      <Section title={t('routines.liftsNow')} aside={describeSize(plan.targets)}>
+        {hasTrims(plan.trims) && <AdaptedNote plan={plan} />}
+        <TargetList
+          targets={plan.targets}
+          unit={coach.profile.unit}
+          onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
+        />
+        <ChangesByCoach day={plan.day} />
+      </Section>
+      <List>
+        <ScheduleRow routineId={routine.id} />
+        <Row
+          icon="copy"
+          iconTone="accent"
+          title={t('routines.duplicate')}
+          onPress={() => newRoutine(routine.lifts)}
+        />
+      </List>
+      <Button
+        label={t('routines.delete.open')}
+        variant="dangerLink"
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && (
+        <ConfirmSheet
+          isDestructive
+          title={t('routines.delete.title', { name: routine.name })}
+          text={turn > 0 ? t('routines.delete.scheduled') : t('routines.delete.text')}
+          confirmLabel={t('routines.delete.confirm')}
+          onConfirm={context => {
+            deleteRoutine(context, routine.id);
+            navigation.goBack();
+          }}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function RoutineScreen({ route }: ScreenProps<'Routine'>): ReactNode {
+  const routine = findRoutine(useCoachState().routines, route.params.routineId);
+  if (routine) return <RoutineDetails routine={routine} />;
+  return (
+    <Screen header={<Header />}>
+      <Intro title={t('routines.gone')} />
+    </Screen>
+  );
+}
