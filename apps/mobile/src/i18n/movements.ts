@@ -14,3 +14,9 @@ export function withMovements(liftId: LiftId, detail: string): string {
   const movements = listMovements(liftId);
   return movements ? `${movements}\n${detail}` : detail;
 }
+
+/** For a list in running text: "Staircase (Clean + press + rack squat)". */
+export function nameWithMovements(liftId: LiftId, name: string): string {
+  const movements = listMovements(liftId);
+  return movements ? `${name} (${movements})` : name;
+}

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar.ts';
+import { DAY_MS, type Instant } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { variantsOf } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
@@ -32,6 +32,8 @@ import type { CoachState, ReplayState } from './state.ts';
 export type LoadLimit = { bellKg: number; since: Instant };
 
 export const NO_LOAD_LIMIT: LoadLimit = { bellKg: Infinity, since: 0 };
+
+const DAYS_TO_LOSE_PRACTICE = 90;
 
 /** Where the lift last stood with this load, or else the start of its ladder. */
 export function placeLastHeld(
@@ -99,6 +101,13 @@ export function isFromBeforeBreak({ easeBack }: ReplayState, { at }: LiftState):
   return easeBack !== null && easeBack.at > at;
 }
 
+/** A lift can go undone for months while the user trains others. */
+function isOutOfPractice(coach: CoachState, lift: LiftState): boolean {
+  return (
+    isFromBeforeBreak(coach, lift) || coach.lastEntryAt - lift.at > DAYS_TO_LOSE_PRACTICE * DAY_MS
+  );
+}
+
 function easedBack(
   { easeBack, profile }: CoachState,
   liftId: LiftId,
@@ -132,7 +141,7 @@ export function positionOn(
 
   const usable = withUsableLoad({ ...coach, profile }, liftId, lift);
   if (!usable) return null;
-  const rested = isFromBeforeBreak(coach, lift) ? easedBack(coach, liftId, lift, usable) : usable;
+  const rested = isOutOfPractice(coach, lift) ? easedBack(coach, liftId, lift, usable) : usable;
   return carryOver(profile, liftId, rested, ranges);
 }
 

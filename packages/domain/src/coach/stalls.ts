@@ -14,6 +14,9 @@ import { swapOptions } from './swaps.ts';
 const EFFORT_TO_TRY_NEXT_STEP = 9;
 const EXTRA_REST_S = 30;
 
+/** Balance and mobility limit these, so they cannot carry on another lift's strength work. */
+const BALANCE_LIFTS: LiftId[] = ['overhead-squat', 'bottom-up-press', 'windmill'];
+
 function isStalled(lift: LiftState | undefined): lift is LiftState {
   return lift !== undefined && lift.sessionsHere >= SESSIONS_TO_STALL;
 }
@@ -52,7 +55,7 @@ function otherLift(
   const other = swapOptions(coach, day, target)
     // Rung cannot know that the user has a bar to hang from, so it offers no bodyweight lift.
     .filter(({ liftId, loadKg }) => loadKg > 0 && isLoadedAlike(liftId, target.liftId))
-    .filter(({ liftId }) => !variantsOf(target.liftId).includes(liftId))
+    .filter(({ liftId }) => ![...variantsOf(target.liftId), ...BALANCE_LIFTS].includes(liftId))
     .find(({ liftId }) => !inUse.includes(liftId) && !isStalled(coach.lifts[liftId]));
   return other ? { ...fullPositionOf(other), liftId: other.liftId } : null;
 }

@@ -6,6 +6,7 @@ import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
+import { listMovements } from '@/i18n/movements';
 
 type RebuiltLiftProps = { was: Target; now: Target | undefined };
 
@@ -14,7 +15,11 @@ function RebuiltLift({ was, now }: RebuiltLiftProps): ReactNode {
   const coach = useCoachState();
   const { unit } = coach.profile;
   const { liftId } = now ?? was;
-  const lift = { title: nameOf(liftId), leading: <LiftThumbnail liftId={liftId} /> };
+  const lift = {
+    title: nameOf(liftId),
+    detail: listMovements(liftId),
+    leading: <LiftThumbnail liftId={liftId} />,
+  };
   if (!now) return <Row {...lift} tone="quiet" value={t('coach.adapt.leftOut')} />;
 
   if (now.liftId !== was.liftId) {

@@ -1,3 +1,4 @@
+import type { LiftId } from '@rung/domain';
 import { EmptyState, Intro, Screen } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
@@ -18,7 +19,8 @@ import { WeekOfSessions } from './WeekOfSessions';
 export function HistoryScreen(): ReactNode {
   const history = useTraining(state => state.history);
   const thisMonth = useToday().slice(0, 7);
-  const emptiness = useCoachState().lastSessionDate === null ? 'empty' : 'noneThisEarly';
+  const { lastSessionDate, records } = useCoachState();
+  const emptiness = lastSessionDate === null ? 'empty' : 'noneThisEarly';
   const [filter, setFilter] = useState<HistoryFilter>({ month: thisMonth, liftId: null });
   const [count, setCount] = useState(HISTORY_PAGE_SIZE);
   const { weeks, shown, hasMore } = historyByWeek(history, filter, count);
@@ -26,6 +28,12 @@ export function HistoryScreen(): ReactNode {
   function changeFilter(changes: Partial<HistoryFilter>): void {
     setFilter({ ...filter, ...changes });
     setCount(HISTORY_PAGE_SIZE);
+  }
+
+  /** Goes to the month in which the lift was last done. */
+  function pickLift(liftId: LiftId | null): void {
+    const lastDate = liftId && records[liftId]?.recent.at(-1)?.date;
+    changeFilter({ liftId, month: lastDate?.slice(0, 7) ?? thisMonth });
   }
 
   return (
@@ -39,7 +47,7 @@ export function HistoryScreen(): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 px-gutter py-3">
             <Intro title={t('history.title')} />
-            <LiftFilter liftId={filter.liftId} onChange={liftId => changeFilter({ liftId })} />
+            <LiftFilter liftId={filter.liftId} onChange={pickLift} />
             <MonthCalendar
               month={filter.month}
               reports={reportsOfMonth(history, filter)}

@@ -1,4 +1,4 @@
-import { explainLift, isDecided } from '@rung/domain';
+import { explainLift, isDecided, nameWithVariation, targetOf } from '@rung/domain';
 import { Banner, Intro, List, Row } from '@rung/ui';
 import { Fragment, type ReactNode } from 'react';
 import { ZoneCard } from '@/features/cardio/ZoneCard';
@@ -10,10 +10,9 @@ import { LogRow, type CardioMove, type Correction } from '@/features/sets/LogRow
 import { SetList } from '@/features/sets/SetList';
 import { ReportStats } from '@/features/summary/ReportStats';
 import { RetestCards } from '@/features/summary/RetestCards';
-import { useLiftName } from '@/hooks/useLiftName';
 import { usePendingChanges } from '@/hooks/usePendingChanges';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useProfile, useToday } from '@/hooks/useUserContext';
+import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { nameReport } from '@/i18n/describe';
 import { formatDay, joinWithDots } from '@/i18n/format';
@@ -30,10 +29,9 @@ export function SessionRecord({
   onCorrect,
   onMove,
 }: SessionRecordProps): ReactNode {
-  const nameOf = useLiftName();
+  const coach = useCoachState();
   const navigation = useStackNavigation();
   const today = useToday();
-  const profile = useProfile();
   const isRejected = usePendingChanges().rejectedIds.includes(session.id);
   const imported = session.importId && t('importing.imported');
   const readiness =
@@ -62,10 +60,10 @@ export function SessionRecord({
             header={
               <Row
                 isHighlighted
-                title={nameOf(liftId)}
+                title={nameWithVariation(coach, liftId, targetOf(session, liftId)?.variation)}
                 detail={
                   decided
-                    ? explainLift(decided, report, profile)
+                    ? explainLift(decided, report, coach.profile)
                     : (imported ?? t('session.offPlan'))
                 }
                 trailing={decided && <DirectionLabel of={decided.outcome.decision} />}

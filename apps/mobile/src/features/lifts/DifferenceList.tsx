@@ -11,6 +11,7 @@ import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
+import { withMovements } from '@/i18n/movements';
 
 function describeDifference({ liftId, before, after }: LiftDifference, unit: Unit): string {
   if (!after) return t('history.changes.gone');
@@ -54,7 +55,7 @@ export function DifferenceList({
         <Row
           key={lift.liftId}
           title={nameOf(lift.liftId)}
-          detail={describeDifference(lift, unit)}
+          detail={withMovements(lift.liftId, describeDifference(lift, unit))}
         />
       ))}
       {!nextDay && lifts.length === 0 && <Row icon="equal" title={t('history.changes.none')} />}

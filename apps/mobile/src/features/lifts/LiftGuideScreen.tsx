@@ -2,9 +2,11 @@ import { isComplex, isOwnLift, liftOf, type LiftId } from '@rung/domain';
 import { Intro, List, Row, Screen, Section } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
+import { LiftNote } from '@/features/notes/LiftNote';
 import { OwnLiftGuide } from '@/features/ownLifts/OwnLiftGuide';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
+import { listMovements } from '@/i18n/movements';
 import type { ScreenProps } from '@/routes';
 import { ComplexGuide } from './ComplexGuide';
 import { ExerciseGuide } from './ExerciseGuide';
@@ -30,6 +32,7 @@ export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>)
     <Screen header={<Header />}>
       <Intro title={name} />
       <Guide liftId={liftId} />
+      <LiftNote liftId={liftId} />
       {easier && (
         <Section title={t('guide.tooHard')}>
           <List>
@@ -37,6 +40,7 @@ export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>)
               icon="feather"
               iconTone="accent"
               title={nameOf(easier)}
+              detail={listMovements(easier)}
               onPress={() => navigation.push('LiftGuide', { liftId: easier })}
             />
           </List>

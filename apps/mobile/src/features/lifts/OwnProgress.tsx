@@ -9,7 +9,6 @@ import {
 } from '@rung/domain';
 import { Card, List, Row, Section, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { LiftNote } from '@/features/notes/LiftNote';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { OfferList } from '@/features/offers/OfferList';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
@@ -35,7 +34,6 @@ export function OwnProgress({ liftId }: OwnProgressProps): ReactNode {
 
   return (
     <>
-      <LiftNote liftId={liftId} />
       <Section title={t('guide.ladder')}>
         <OfferList offers={openOffers(coach, [liftId])} />
         <ChangedLifts liftIds={changedLifts(coach).filter(changed => changed === liftId)} />

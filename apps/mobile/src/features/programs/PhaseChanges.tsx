@@ -5,7 +5,7 @@ import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { withMovements } from '@/i18n/movements';
+import { nameWithMovements, withMovements } from '@/i18n/movements';
 
 type PhaseChangesProps = { phase: Phase };
 
@@ -22,7 +22,7 @@ export function PhaseChanges({ phase: { cue, swaps, test } }: PhaseChangesProps)
           icon="target"
           iconTone="accent"
           title={cue.text}
-          detail={cue.lifts.map(nameOf).join(', ')}
+          detail={cue.lifts.map(liftId => nameWithMovements(liftId, nameOf(liftId))).join(', ')}
         />
       )}
       {entriesOf(swaps ?? {}).map(([replacedId, liftId]) => (

@@ -38,7 +38,7 @@ export const history = {
   filter: { all: 'All lifts', title: 'Show sessions with' },
   repeat: {
     open: 'Do this again',
-    text: 'The same lifts, at your targets of today. Your next planned session still waits. {{size}}.',
+    text: 'It has the targets and swaps that you have today, and your next planned session still waits.\n{{size}}',
     name: 'Repeat of {{date}}',
     start: 'Start it',
     cautions: {

@@ -11,7 +11,7 @@ export const plan = {
   load: {
     bell: 'Change the bell',
     weight: 'Change the weight',
-    text: 'It holds from the next time that you begin this lift, and you can undo it until then.',
+    text: 'It applies the next time that you begin this lift. Until then, you can undo it.',
     now: 'Now, at {{scheme}}',
     from: 'You would go on from {{scheme}}',
     bigLeap:

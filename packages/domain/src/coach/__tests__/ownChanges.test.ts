@@ -171,6 +171,15 @@ describe('doing a session again', () => {
     ]);
   });
 
+  it('restarts the ladder of a lift that has gone undone for months', () => {
+    const inJune = { date: '2026-06-01', at: Date.UTC(2026, 5, 1) };
+    const squats = aSessionOf(aTarget({ reps: 8, rounds: 4 }), {}, inJune);
+
+    expect(repeated(squats, [aSessionOf(aTarget({ liftId: 'deadlift' }))])).toEqual([
+      '2 × 5 with 12',
+    ]);
+  });
+
   it('repeats work off the plan from this week as it was', () => {
     expect(repeated(offPlanSwings('2027-01-04'))).toEqual(['5 × 20 with 16']);
   });
