@@ -11,6 +11,7 @@ import {
   formatPace,
   formatScheme,
   formatTiming,
+  isBodyweight,
   isRoutineDay,
   liftOf,
   paceOf,
@@ -110,11 +111,15 @@ export function nameReport({
   plan,
   routineName,
   setCount,
+  lifts,
   cardio: [firstCardio],
 }: Report): string {
   if (title) return title;
   if (routineName !== null) return routineName;
   if (plan) return namePastDay(dayOfPlan(plan));
+  if (lifts.length > 1 && lifts.every(({ liftId }) => isBodyweight(liftId))) {
+    return t('plan.noBell.session');
+  }
   return setCount === 0 && firstCardio
     ? t(`cardio.modalities.${firstCardio.modality}`)
     : t('session.free');
