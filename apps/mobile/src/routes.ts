@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
+  CardioIntervals,
   CountedMovement,
   DaysPerWeek,
   ExerciseId,
@@ -48,7 +49,7 @@ export type Routes = {
   OwnLifts: undefined;
   LiftPicker: undefined;
   Cardio: { place: CardioPlace; minutes?: number };
-  CardioIntervals: { place: CardioPlace; modality?: Modality };
+  CardioIntervals: { place: CardioPlace; modality?: Modality; intervals?: CardioIntervals };
   LiveCardio: undefined;
   FormatSetup: { kind: FormatKind };
   Readiness: undefined;

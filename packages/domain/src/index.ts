@@ -57,6 +57,7 @@ export * from './coach/swaps.ts';
 export * from './coach/targets.ts';
 export * from './coach/today.ts';
 export * from './coach/weeklyGrowth.ts';
+export * from './coach/weeklyIntervals.ts';
 export * from './coach/withoutBell.ts';
 export * from './coach/wording.ts';
 export * from './formats/offPlan.ts';

@@ -1,3 +1,4 @@
+import type { CardioIntervals } from '../cardio/intervals.ts';
 import type { Goal, Level } from '../profile.ts';
 import type { ByLift } from './byLift.ts';
 import type { ExerciseId, LiftId } from './ids.ts';
@@ -25,6 +26,8 @@ export type Phase = {
   swaps?: ByLift<LiftId>;
   /** Opens day B: as many reps as possible in this time. */
   test?: { liftId: ExerciseId; seconds: number };
+  /** To be done once a week, in any sport. */
+  cardio?: CardioIntervals;
 };
 
 /** One program's outline, from which it is built at each number of days a week. */

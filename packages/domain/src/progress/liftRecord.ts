@@ -12,7 +12,11 @@ import {
 import type { TimedResult } from './timedResults.ts';
 
 /** `earlierReps` is the record that it beat, or 0 if it was the first. */
-export type TimedBest = TimedResult & { date: LocalDate; earlierReps: number };
+export type TimedBest = TimedResult & {
+  date: LocalDate;
+  earlierReps: number;
+  isEqualled?: boolean;
+};
 
 /** What the coach remembers of one lift, so that no screen has to search the history for it. */
 export type LiftRecord = {
@@ -43,7 +47,9 @@ function mergeTimedBests(earlier: LiftRecord, later: LiftRecord): TimedBest[] {
   const repsIn = (record: LiftRecord, { loadKg, seconds }: TimedBest): number =>
     timedBestOf(record, loadKg, seconds)?.reps ?? 0;
   return [
-    ...earlier.timedBests.filter(best => best.reps >= repsIn(later, best)),
+    ...earlier.timedBests
+      .filter(best => best.reps >= repsIn(later, best))
+      .map(best => (best.reps === repsIn(later, best) ? { ...best, isEqualled: true } : best)),
     ...later.timedBests
       .filter(best => best.reps > repsIn(earlier, best))
       .map(best => ({ ...best, earlierReps: Math.max(best.earlierReps, repsIn(earlier, best)) })),

@@ -57,7 +57,7 @@ export function CardioIntervalsScreen({
   const run = useRunAction();
   const { level, maxHeartRate } = useProfile();
   const last = useTraining(({ preferences }) => preferences.cardioIntervals);
-  const initial = last?.intervals ?? suggestedCardioIntervals(level);
+  const initial = params.intervals ?? last?.intervals ?? suggestedCardioIntervals(level);
   const [modality, setModality] = useState(params.modality ?? last?.modality ?? 'run');
   const [zone, setZone] = useState(initial.zone);
 

@@ -24,7 +24,7 @@ function standingOf(
   best: TimedBest,
 ): 'first' | 'beaten' | 'equalled' | 'short' {
   if (result.reps < best.reps) return 'short';
-  if (best.date !== date) return 'equalled';
+  if (best.date !== date || best.isEqualled) return 'equalled';
   return best.earlierReps === 0 ? 'first' : 'beaten';
 }
 

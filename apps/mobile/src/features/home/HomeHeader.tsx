@@ -19,7 +19,7 @@ import { joinWithDots } from '@/i18n/format';
 import { describeNoBell, nameToday } from '@/i18n/withoutBell';
 import { Photos } from './Photos';
 
-const SHARE_OF_SCREEN = 0.39;
+const SHARE_OF_SCREEN = 0.3;
 
 function titleOf(plan: Today, today: LocalDate): string {
   const { advice, dueDate } = plan;

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '@/components/LightStatusBar';
 import { UnconfirmedEmailNote } from '@/features/account/UnconfirmedEmailNote';
+import { WeeklyIntervalsRow } from '@/features/cardio/WeeklyIntervalsRow';
 import { ReadCard } from '@/features/coach/ReadCard';
 import { FormatsRow } from '@/features/formats/FormatsRow';
 import { OffersRow } from '@/features/offers/OffersRow';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
           <OffersRow />
           <UnconfirmedEmailNote />
           {hasSchedule(coach) && plan.targets.length > 0 && <QueuedLifts plan={plan} />}
+          <WeeklyIntervalsRow plan={plan} />
           <Card onPress={() => navigation.navigate('Readiness')}>
             <ReadinessScore
               score={score}

@@ -1,4 +1,4 @@
-import { hasSchedule, LIFTS, type BreakFromTraining, type Target, type Today } from '@rung/domain';
+import { hasSchedule, type BreakFromTraining, type Target, type Today } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';

@@ -20,6 +20,10 @@ export const cardio = {
     four: 'bpm · Zone 4, hard',
     five: 'bpm · Zone 5, all out',
   },
+  weekly: {
+    title: 'This week’s intervals',
+    detail: '{{sets}} × {{work}} in zone {{zone}}, on a day when you feel fresh',
+  },
   intervals: {
     title: 'Cardio intervals',
     detail: 'Hard and easy in turn, by zone',

@@ -42,6 +42,12 @@ describe('the record for as many as possible', () => {
     ]);
   });
 
+  it('knows that it has been equalled', () => {
+    const tests = [50, 50].map(reps => aTest({ reps: [reps, reps] }));
+
+    expect(recordsAfter(...tests)).toMatchObject([{ reps: 100, isEqualled: true }]);
+  });
+
   it('remembers the record that it beat', () => {
     const tests = [40, 45, 30, 50].map(reps => aTest({ reps: [reps, reps] }));
 

@@ -49,6 +49,7 @@ export const DEEP_LUNGS: Family = {
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
       cue: { lifts: ['snatch', 'thruster', 'long-cycle'], text: 'Start slower than you want to.' },
+      cardio: { sets: 4, workS: 180, restS: 90, zone: 3, warmUpMinutes: 5 },
     },
     {
       fromWeek: 4,
@@ -59,18 +60,21 @@ export const DEEP_LUNGS: Family = {
         lifts: ['snatch', 'one-arm-swing', 'long-cycle'],
         text: 'Open your fingers overhead, and hook the handle below.',
       },
+      cardio: { sets: 6, workS: 90, restS: 90, zone: 4, warmUpMinutes: 10 },
     },
     {
       fromWeek: 7,
       focus: 'Longer chains',
       purpose: 'Three lifts on one hand keep your pulse up for longer than any one of them.',
       swaps: { 'long-cycle': 'ridge-line' },
+      cardio: { sets: 4, workS: 180, restS: 120, zone: 4, warmUpMinutes: 10 },
     },
     {
       fromWeek: 10,
       focus: 'Finish level',
       purpose: 'You are fitter when the last round feels like the second.',
       cue: { lifts: ['snatch', 'thruster', 'ridge-line'], text: 'The same speed to the last rep.' },
+      cardio: { sets: 4, workS: 240, restS: 180, zone: 4, warmUpMinutes: 10 },
     },
   ],
 };

@@ -45,12 +45,14 @@ export const MORE_BREATH: Family = {
       focus: 'First swings',
       purpose: 'Swings raise your pulse as running does, with no pounding.',
       swaps: { deadlift: 'two-hand-swing' },
+      cardio: { sets: 4, workS: 60, restS: 120, zone: 3, warmUpMinutes: 5 },
     },
     {
       fromWeek: 6,
       focus: 'Hold a steady pace',
       purpose: 'Fitness grows from work that you can repeat, and not from one all-out set.',
       cue: { lifts: ['two-hand-swing'], text: 'One sharp breath out at the top of each swing.' },
+      cardio: { sets: 5, workS: 90, restS: 120, zone: 3, warmUpMinutes: 5 },
     },
   ],
 };

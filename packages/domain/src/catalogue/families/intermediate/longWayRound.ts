@@ -48,6 +48,7 @@ export const LONG_WAY_ROUND: Family = {
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
       cue: { lifts: ['two-hand-swing', 'towpath'], text: 'Start slower than you want to.' },
+      cardio: { sets: 4, workS: 120, restS: 90, zone: 3, warmUpMinutes: 5 },
     },
     {
       fromWeek: 3,
@@ -57,12 +58,14 @@ export const LONG_WAY_ROUND: Family = {
         lifts: ['two-hand-swing', 'one-arm-swing', 'push-press'],
         text: 'One sharp breath out for each rep.',
       },
+      cardio: { sets: 6, workS: 60, restS: 90, zone: 4, warmUpMinutes: 10 },
     },
     {
       fromWeek: 5,
       focus: 'Change hands',
       purpose: 'Passing the bell from hand to hand spares your grip, so sets can run longer.',
       swaps: { 'two-hand-swing': 'hand-to-hand-swing' },
+      cardio: { sets: 8, workS: 60, restS: 60, zone: 4, warmUpMinutes: 10 },
     },
     {
       fromWeek: 7,
@@ -72,6 +75,7 @@ export const LONG_WAY_ROUND: Family = {
         lifts: ['two-hand-swing', 'hand-to-hand-swing', 'towpath'],
         text: 'The same height and speed to the last rep.',
       },
+      cardio: { sets: 5, workS: 120, restS: 90, zone: 4, warmUpMinutes: 10 },
     },
   ],
 };
