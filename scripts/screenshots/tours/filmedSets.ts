@@ -1,5 +1,6 @@
 import { LOGINS } from '@dev/samples/logins';
 import type { Analysis } from '@rung/domain';
+import type { Driver } from '../../preview/driver';
 import { scrollTo, type Tour } from './tour';
 
 const CLEAN = { cause: 'Clean rep', cue: 'Keep it the same.' };
@@ -15,14 +16,18 @@ const TIRING_SET: Analysis = {
   })),
 };
 
-const FILM_SQUATS = [/^Train off the plan/, /^Goblet squat/, 'Tracking', /^Video/, 'Pick a clip'];
+async function filmSquats({ tap, type }: Driver): Promise<void> {
+  await tap(/^Train off the plan/);
+  await type('Find a lift', 'goblet squat');
+  await tap(/^Goblet squat/, 'Tracking', /^Video/, 'Pick a clip');
+}
 
 export const FILMED_SET_TOURS: Record<string, Tour> = {
   async filmedSet(driver) {
     const { page, tap, see, signIn, shoot } = driver;
     await page.route(/\/analysis/, route => route.fulfill({ json: TIRING_SET }));
     await signIn(LOGINS.veteran);
-    await tap(...FILM_SQUATS);
+    await filmSquats(driver);
     await see('Save as a set');
     await shoot('filmed-result');
     await tap('Save as a set', /^Effort 7/);
@@ -45,9 +50,11 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
     await shoot('filmed-download');
   },
 
-  async filmedSetFree({ page, tap, see, signIn, shoot }) {
+  async filmedSetFree(driver) {
+    const { page, tap, see, signIn, shoot } = driver;
     await signIn(LOGINS.earning);
-    await tap(...FILM_SQUATS, 'Save as a set', /^Effort 7/, 'Finish', 'Done');
+    await filmSquats(driver);
+    await tap('Save as a set', /^Effort 7/, 'Finish', 'Done');
     await page.reload();
     await tap('Progress', 'History', /Today/, /^Rep by rep/);
     await see('The clip was not kept');
