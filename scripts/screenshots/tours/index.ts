@@ -6,6 +6,7 @@ import { HANDS_FREE_TOURS } from './handsFree';
 import { OWN_TRAINING_TOURS } from './ownTraining';
 import { QUESTION_TOURS } from './questions';
 import { REVIEW_TOURS } from './reviews';
+import { ROUTINE_TOURS } from './routines';
 import { TEACHING_TOURS } from './teaching';
 import type { Tour } from './tour';
 import { TRAINING_TOURS } from './training';
@@ -15,6 +16,7 @@ import { TROUBLE_TOURS } from './troubles';
 export const TOURS: Record<string, Tour> = {
   ...TRAINING_TOURS,
   ...TEACHING_TOURS,
+  ...ROUTINE_TOURS,
   ...FITTING_TOURS,
   ...EXTRA_TOURS,
   ...REVIEW_TOURS,

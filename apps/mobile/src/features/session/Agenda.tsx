@@ -14,7 +14,9 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
+import { joinWithDots } from '@/i18n/format';
 import { withMovements } from '@/i18n/movements';
+import { describePair } from '@/i18n/routines';
 import type { OpenSession } from '@/types/session';
 
 function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: string } {
@@ -45,19 +47,23 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
   const run = useRunAction();
   const coach = useCoachState();
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const unskipped = session.targets.filter(
+    ({ liftId }) => !open.progress.skippedLiftIds.includes(liftId),
+  );
 
   return (
     <Section title={t('session.agenda')}>
       <List>
         {lifts.map(lift => {
           const { icon, detail } = statusOf(lift, coach.profile.unit);
+          const pair = lift.target && isToDo(lift) && describePair(coach, unskipped, lift.target);
           return (
             <Row
               key={lift.liftId}
               icon={icon}
               iconTone="quiet"
               title={nameWithVariation(coach, lift.liftId, lift.target?.variation)}
-              detail={withMovements(lift.liftId, detail)}
+              detail={withMovements(lift.liftId, joinWithDots(detail, pair))}
               onPress={() => run(context => pickLift(context, lift.liftId))}
             />
           );
