@@ -1,5 +1,6 @@
 import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
+import { FILMED_SET_TOURS } from './filmedSets';
 import { FITTING_TOURS } from './fitting';
 import { FORMAT_TOURS } from './formats';
 import { HANDS_FREE_TOURS } from './handsFree';
@@ -26,4 +27,5 @@ export const TOURS: Record<string, Tour> = {
   ...DATA_TOURS,
   ...OWN_TRAINING_TOURS,
   ...FORMAT_TOURS,
+  ...FILMED_SET_TOURS,
 };
