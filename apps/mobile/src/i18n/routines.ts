@@ -25,13 +25,14 @@ export function describeLadder({ liftId, ranges }: RoutineLift): string {
 
   const { measure, sides } = liftOf(liftId);
   const amount = formatRange(ranges.reps);
-  const scheme = t(
-    `routines.ladder.${ranges.format?.kind === 'rep_ladder' ? 'ladders' : 'scheme'}`,
-    {
-      rounds: formatRange(ranges.rounds),
-      reps: measure === 'seconds' ? t('common.seconds', { seconds: amount }) : amount,
-    },
-  );
+  const words = {
+    rounds: formatRange(ranges.rounds),
+    reps: measure === 'seconds' ? t('common.seconds', { seconds: amount }) : amount,
+  };
+  const scheme =
+    ranges.format?.kind === 'rep_ladder'
+      ? t('routines.ladder.ladders', { ...words, count: ranges.rounds.top })
+      : t('routines.ladder.scheme', words);
   return joinWithDots(
     sides === 2 ? t('lift.eachSide', { what: scheme }) : scheme,
     formatTiming(start) ?? t('lift.rest', { rest: start.restS }),

@@ -54,6 +54,7 @@ function substituteTarget(coach: CoachState, replaced: Target, liftId: LiftId): 
     effort: Math.min(replaced.effort, MOST_EFFORT),
     reducedFrom: null,
     skipsLadder: true,
+    ...(replaced.pairedWith && { pairedWith: replaced.pairedWith }),
   };
 }
 

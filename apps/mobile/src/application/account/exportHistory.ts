@@ -43,8 +43,10 @@ function toExportedDay(day: ReadinessDay): ReadinessDay {
 
 async function toJson({ storage, training }: UserContext): Promise<string> {
   const entries = (await mapMonths(storage, ofMonth => ofMonth)).flat();
+  const { profile, routines } = training.getState().coach;
   return JSON.stringify({
-    profile: training.getState().coach.profile,
+    profile,
+    routines,
     sessions: entries.filter(isSession),
     choices: entries.filter(isChoice),
     readiness: storage

@@ -6,10 +6,15 @@ import {
   type HandsFreeStep,
 } from '@rung/domain';
 import type { TrainingState } from '@/stores/training';
-import { agendaOf, currentLift, isToDo } from '../session/agenda';
+import { inTurns, waitingPartner } from '../routines/pairs';
+import { agendaOf, currentLift, isToDo, type AgendaLift } from '../session/agenda';
 import { lessonBefore } from '../session/lessons';
 import { needsFirstWeight } from '../session/lifts';
 import { hasUnloggedWork } from '../session/unlogged';
+
+function stepsOf({ target, openSlots }: AgendaLift): HandsFreeStep[] {
+  return target ? stepsOfLift(target, openSlots) : [];
+}
 
 /** What is left of the session, up to the first lift that needs the user at the phone. */
 export function plannedSteps(
@@ -25,10 +30,17 @@ export function plannedSteps(
   const steps = open.progress.isWarmedUp
     ? []
     : stepsOfWarmUp(planWarmUp(targets, coach, adaptation ?? NO_ADAPTATION));
-  for (const lift of new Set([current, ...agenda])) {
-    if (!lift.target || !isToDo(lift)) continue;
-    if (lessonBefore(lift, state) || needsFirstWeight(coach, open, lift.liftId)) break;
-    steps.push(...stepsOfLift(lift.target, lift.openSlots));
+  const needsPhone = (lift: AgendaLift): boolean =>
+    Boolean(lessonBefore(lift, state)) || needsFirstWeight(coach, open, lift.liftId);
+
+  const waiting = new Set([current, ...agenda].filter(isToDo));
+  for (const lift of waiting) {
+    if (needsPhone(lift)) break;
+    const partner = waitingPartner([...waiting], lift.target);
+    if (partner && needsPhone(partner)) return [...steps, ...stepsOf(lift).slice(0, 1)];
+    steps.push(...inTurns(stepsOf(lift), partner ? stepsOf(partner) : []));
+    waiting.delete(lift);
+    if (partner) waiting.delete(partner);
   }
   return steps;
 }

@@ -11,3 +11,8 @@ export function waitingPartner(
     pairedWith && agenda.find(lift => lift.target?.programLiftId === pairedWith && isToDo(lift))
   );
 }
+
+/** One from each list in turn, and then the rest of the longer. */
+export function inTurns<Item>([first, ...rest]: Item[], others: Item[]): Item[] {
+  return first === undefined ? others : [first, ...inTurns(others, rest)];
+}

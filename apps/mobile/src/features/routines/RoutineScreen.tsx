@@ -1,7 +1,6 @@
 import { findRoutine, hasTrims, planToday, scheduledRoutines, type Routine } from '@rung/domain';
-import { Button, IconButton, Intro, List, Row, Screen, Section, Tag } from '@rung/ui';
+import { Button, IconButton, Intro, List, Row, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { deleteRoutine } from '@/application/routines/manage';
 import { situationOf } from '@/application/today';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -14,6 +13,7 @@ import { t } from '@/i18n';
 import { describeSize } from '@/i18n/describe';
 import type { ScreenProps } from '@/routes';
 import { ChangesByCoach } from './ChangesByCoach';
+import { RoutineCard } from './RoutineCard';
 import { ScheduleRow } from './ScheduleRow';
 import { StartButtons } from './StartButtons';
 import { useNewRoutine } from './useNewRoutine';
@@ -28,7 +28,7 @@ function RoutineDetails({ routine }: RoutineDetailsProps): ReactNode {
 
   const { coach } = state;
   const plan = planToday(coach, { ...situationOf(state), openTargets: null, routine });
-  const turn = scheduledRoutines(coach).indexOf(routine) + 1;
+  const isScheduled = scheduledRoutines(coach).includes(routine);
   const edit = (): void =>
     navigation.navigate('RoutineEditor', {
       opened: routine,
@@ -43,12 +43,7 @@ function RoutineDetails({ routine }: RoutineDetailsProps): ReactNode {
       }
       footer={<StartButtons routine={routine} plan={plan} />}
     >
-      <Intro title={routine.name} />
-      {turn > 0 && (
-        <View className="flex-row">
-          <Tag isAccented label={turn === 1 ? t('routines.isNext') : t('routines.isScheduled')} />
-        </View>
-      )}
+      <RoutineCard routine={routine} />
       <Section title={t('routines.liftsNow')} aside={describeSize(plan.targets)}>
         {hasTrims(plan.trims) && <AdaptedNote plan={plan} />}
         <TargetList
@@ -76,7 +71,7 @@ function RoutineDetails({ routine }: RoutineDetailsProps): ReactNode {
         <ConfirmSheet
           isDestructive
           title={t('routines.delete.title', { name: routine.name })}
-          text={turn > 0 ? t('routines.delete.scheduled') : t('routines.delete.text')}
+          text={isScheduled ? t('routines.delete.scheduled') : t('routines.delete.text')}
           confirmLabel={t('routines.delete.confirm')}
           onConfirm={context => {
             deleteRoutine(context, routine.id);

@@ -1,7 +1,9 @@
 import { nextDay, targetOf } from '@rung/domain';
 import { ranges } from '@test/support/builders';
 import { aPair, aRoutine } from '@test/support/routines';
+import { exportHistory } from '../../account/exportHistory';
 import { changeProfile } from '../../choices';
+import { plannedSteps } from '../../handsFree/plan';
 import { openSession } from '../../session/__tests__/openSession';
 import { agendaLift } from '../../session/agenda';
 import { discardSession, finishSession } from '../../session/finish';
@@ -9,6 +11,7 @@ import { skipLift } from '../../session/lifts';
 import { logSets } from '../../session/sets';
 import { startPlannedSession } from '../../session/start';
 import { easierOption, swapLift } from '../../session/swaps';
+import { endWarmUp } from '../../session/warmUp';
 import { deleteRoutine, saveRoutine, scheduleRoutines } from '../manage';
 
 async function inRoutine(...lifts) {
@@ -99,6 +102,36 @@ describe('a pair in a session', () => {
 
     expect(logTheRest()).toEqual(['bodyweight-squat', ROW, 'bodyweight-squat', ROW]);
   });
+});
+
+describe('a pair, hands-free', () => {
+  async function liftsOfSteps(...lifts) {
+    const { context, state } = await inRoutine(...lifts);
+    endWarmUp(context);
+    return plannedSteps(state()).map(({ target }) => target.liftId);
+  }
+
+  it('takes turns too', async () => {
+    const order = await liftsOfSteps(...aPair(SQUAT, ROW, ranges([5, 8], [3, 3])), 'deadlift');
+
+    expect(order).toEqual([SQUAT, ROW, SQUAT, ROW, ROW, 'deadlift', 'deadlift']);
+  });
+
+  it('stops after one round when the other lift has a lesson to come', async () => {
+    expect(await liftsOfSteps(...aPair(SQUAT, 'two-hand-swing'))).toEqual([SQUAT]);
+  });
+});
+
+it('the JSON export has each routine as it now stands', async () => {
+  const { context, routine } = await inRoutine(SQUAT);
+  saveRoutine(context, { ...routine, name: 'Evening' }, routine);
+  const shareFile = jest.spyOn(context.services, 'shareFile');
+
+  await exportHistory(context, 'json');
+
+  expect(JSON.parse(shareFile.mock.calls[0][0].text).routines).toEqual([
+    { ...routine, name: 'Evening' },
+  ]);
 });
 
 describe('a routine’s session', () => {
