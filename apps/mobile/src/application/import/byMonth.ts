@@ -1,4 +1,4 @@
-import { chunksOf, INITIAL_COACH_STATE, type Month, type Session } from '@rung/domain';
+import { chunksOf, type Month, type Session } from '@rung/domain';
 import { replayAhead } from '@/data/local/storedReplay';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
@@ -33,13 +33,13 @@ export async function changeByMonth(
   }
 
   async function changeAll(): Promise<boolean> {
-    let coach = INITIAL_COACH_STATE;
+    const replayMonth = replayAhead(context.storage, months);
     for (const [index, month] of months.entries()) {
       for (const sessions of chunksOf(sessionsIn(month), SESSIONS_AT_A_TIME)) {
         write(sessions);
         if (!(await mayGoOn())) return false;
       }
-      coach = replayAhead(context.storage, month, coach);
+      replayMonth(month);
       onProgress?.((index + 1) / months.length);
       if (!(await mayGoOn())) return false;
     }

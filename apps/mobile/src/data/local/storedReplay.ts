@@ -74,12 +74,23 @@ function updateYear(
 }
 
 /**
- * Does one month of `updateReplay`'s work ahead of it, for a caller that pauses between months.
- * `updateReplay` must still follow, and checks the result.
+ * Does `updateReplay`'s work ahead of it, for a caller that pauses between months. Call the result
+ * with each of them in order. `updateReplay` must still follow, and checks what was done.
  */
-export function replayAhead(storage: UserStorage, month: Month, coach: CoachState): CoachState {
-  storage.remove('coachState');
-  return applyCheckpoint(coach, updateMonth(storage, month, coach));
+export function replayAhead(storage: UserStorage, months: Month[]): (month: Month) => void {
+  let atStartOfYear = INITIAL_COACH_STATE;
+  let coach = INITIAL_COACH_STATE;
+  return month => {
+    storage.remove('coachState');
+    coach = applyCheckpoint(coach, updateMonth(storage, month, coach));
+
+    const ofYear = months.filter(other => yearOf(other) === yearOf(month));
+    if (month !== ofYear.at(-1)) return;
+    // A sync may have added a month meanwhile, which the year's checkpoint must not leave out.
+    const stored = monthsOf(storage).filter(other => yearOf(other) === yearOf(month));
+    updateYear(storage, yearOf(month), stored, atStartOfYear);
+    atStartOfYear = coach;
+  };
 }
 
 /** Brings the stored replay up to date. When it already is, this reads one value. */

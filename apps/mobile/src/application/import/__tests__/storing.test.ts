@@ -35,6 +35,15 @@ it('a preview stores nothing', async () => {
   expect(set).not.toHaveBeenCalled();
 });
 
+it('each month is replayed once', async () => {
+  const phone = await aNewPhone();
+  const set = jest.spyOn(phone.services.storage, 'set');
+
+  await importInto(phone, FILE);
+
+  expect(set.mock.calls.filter(([key]) => key.endsWith('checkpoint/2026-09'))).toHaveLength(1);
+});
+
 it('a set with no effort counts as a best', async () => {
   const { phone } = await aPhoneThatImported();
 

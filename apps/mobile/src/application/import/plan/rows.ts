@@ -48,8 +48,9 @@ function faultOfCardio(row: FileRow, unit: Unit): RowFault | null {
 
 function faultOfSet(row: FileRow, unit: Unit): RowFault | null {
   const { reps, seconds, weight } = row;
-  if (!isWithin(loadKgOf(row, unit), LIMITS.loadKg))
+  if (!isWithin(loadKgOf(row, unit), LIMITS.loadKg)) {
     return { kind: 'load', weight, unit: row.unit ?? unit };
+  }
   if (!reps) return outside('holdSeconds', seconds);
   return Number.isInteger(reps) ? outside('reps', reps) : { kind: 'reps', value: reps };
 }
