@@ -7,7 +7,7 @@ import { isFromBeforeBreak, positionOf } from './currentPosition.ts';
 import { bellOffer, harderLiftOffer } from './earnedOffers.ts';
 import { hasEarnedBell, SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
 import type { Offer, PlannedLift } from './offer.ts';
-import { compareDoses, fullPositionOf } from './position.ts';
+import { compareDoses, fullPositionOf, type Position } from './position.ts';
 import { plannedLifts } from './prescribe.ts';
 import { earlierDays } from './queue.ts';
 import { stalledOffer } from './stalls.ts';
@@ -18,6 +18,11 @@ function isStuckAtTop(lift: LiftState): boolean {
   return (
     hasEarnedBell(lift) || (lift.sessionsHere >= SESSIONS_TO_STALL && lift.lastCause === 'all_done')
   );
+}
+
+/** What the last sessions showed says nothing of a position that a break or a new program has moved. */
+function hasMoved(coach: CoachState, lift: LiftState, position: Position): boolean {
+  return isFromBeforeBreak(coach, lift) || compareDoses(position, lift.position) !== 0;
 }
 
 function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): (Offer | null)[] {
@@ -31,9 +36,7 @@ function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): 
   const wayUp =
     planned.map(each => harderLiftOffer(coach, each)).find(offer => offer !== null) ?? null;
   const isSmallJump = bell?.kind === 'heavier_bell' && bell.betweenKg === null;
-  // What the last sessions showed says nothing of a position that a break or a new program has moved.
-  const hasMoved = isFromBeforeBreak(coach, lift) || compareDoses(position, lift.position) !== 0;
-  if (wayUp || isSmallJump || hasMoved) return [wayUp, bell];
+  if (wayUp || isSmallJump || hasMoved(coach, lift, position)) return [wayUp, bell];
 
   const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, first, inUse) : null;
   if (harder || bell?.kind === 'heavier_bell') return [harder, bell];

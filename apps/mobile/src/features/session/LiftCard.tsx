@@ -1,4 +1,12 @@
-import { formatLoad, isWorkingSet, liftOf, nameWithVariation, testSecondsOf } from '@rung/domain';
+import {
+  formatLoad,
+  isWorkingSet,
+  liftOf,
+  nameWithVariation,
+  testSecondsOf,
+  type CoachState,
+  type LiftId,
+} from '@rung/domain';
 import { Button, Card, Stats, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +21,12 @@ import { joinWithDots } from '@/i18n/format';
 import { ChangeLiftSheet } from './ChangeLiftSheet';
 import type { LiftStageProps } from './stages/liftStage';
 
+function describeLastTime({ records, profile }: CoachState, liftId: LiftId): string {
+  const last = records[liftId]?.recent.at(-1);
+  if (!last) return t(records[liftId] ? 'formats.test.onlyTested' : 'session.firstTime');
+  return t('session.lastTime', { what: describePerformance(liftId, last, profile.unit) });
+}
+
 type LiftCardProps = Pick<LiftStageProps, 'open' | 'lift'> & { loadKg: number };
 
 export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
@@ -25,7 +39,6 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
   const [sheet, setSheet] = useState<'change' | 'note' | null>(null);
   const close = (): void => setSheet(null);
   const hasNote = Boolean(liftNotes[liftId]);
-  const last = records[liftId]?.recent.at(-1);
   const isFirstSetEver = Object.keys(records).length === 0 && !open.session.sets.some(isWorkingSet);
   // A lift shares its place with the variant that it was swapped for.
   const places = [...new Set(open.session.targets.map(({ programLiftId }) => programLiftId))];
@@ -56,9 +69,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
           <Text>{t('session.whatEffortIs')}</Text>
         ) : (
           <Text variant="small" tone="quiet">
-            {last
-              ? t('session.lastTime', { what: describePerformance(liftId, last, unit) })
-              : t(records[liftId] ? 'formats.test.onlyTested' : 'session.firstTime')}
+            {describeLastTime(coach, liftId)}
           </Text>
         )}
         <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
