@@ -1,4 +1,11 @@
-import { isEmptySession, nameWithVariation, type Unit } from '@rung/domain';
+import {
+  isEmptySession,
+  isWorkingSet,
+  nameWithVariation,
+  performanceOf,
+  type LocalDate,
+  type Unit,
+} from '@rung/domain';
 import { Button, List, Row, Section, type IconName } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { isToDo, type AgendaLift } from '@/application/session/agenda';
@@ -13,19 +20,28 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeDose } from '@/i18n/describe';
+import { describeDose, describePerformance } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
 import { withMovements } from '@/i18n/movements';
 import { describePair } from '@/i18n/routines';
 import type { OpenSession } from '@/types/session';
 
-function statusOf(lift: AgendaLift, unit: Unit): { icon: IconName; detail: string } {
-  const logged = t('session.setCount', { count: lift.sets.length });
+function statusOf(
+  lift: AgendaLift,
+  date: LocalDate,
+  unit: Unit,
+): { icon: IconName; detail: string } {
   if (lift.target && isToDo(lift)) {
     return { icon: 'circle', detail: describeDose(lift.liftId, lift.target, unit) };
   }
   if (lift.openSlots.length > 0) return { icon: 'skip-forward', detail: t('session.skipped') };
-  return { icon: lift.sets.length > 0 ? 'circle-check' : 'circle', detail: logged };
+
+  const working = lift.sets.filter(isWorkingSet);
+  if (working.length === 0) {
+    return { icon: 'circle', detail: t('session.setCount', { count: lift.sets.length }) };
+  }
+  const done = performanceOf(working, date, lift.target);
+  return { icon: 'circle-check', detail: describePerformance(lift.liftId, done, unit) };
 }
 
 /** "2 sets, 1 cardio log" */
@@ -55,7 +71,7 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
     <Section title={t('session.agenda')}>
       <List>
         {lifts.map(lift => {
-          const { icon, detail } = statusOf(lift, coach.profile.unit);
+          const { icon, detail } = statusOf(lift, session.date, coach.profile.unit);
           const pair = lift.target && isToDo(lift) && describePair(coach, unskipped, lift.target);
           return (
             <Row

@@ -83,6 +83,14 @@ describe('with no bell until Sunday', () => {
   });
 });
 
+it('shows what yesterday’s session was filled in with', async () => {
+  await launch();
+
+  await tap('I did this yesterday', /^Effort 8/);
+
+  expect(getControl('Deadlift')).toHaveTextContent(/2\s×\s5 · 12\skg · effort 8/);
+});
+
 it('logs yesterday’s session in three taps, and decides on it', async () => {
   await launch();
 
