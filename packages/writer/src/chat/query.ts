@@ -48,6 +48,8 @@ export type Query = {
   sport?: Modality | 'any';
   /** The weight of one bell. */
   bellKg?: number;
+  /** Only sets with at least this many reps count. */
+  leastReps?: number;
   distanceM?: number;
   /** Set when the answer is wanted in a unit other than the user's own. */
   unit?: Unit | RoadUnit;

@@ -19,7 +19,7 @@ const MOST_WORDS_QUOTED = 3;
 const LONGEST_WORD_QUOTED = 24;
 
 function askBack(words: string[], guess: Query | null, today: LocalDate): Reply {
-  const quoted = [...new Set(words)].map(word => `“${word}”`);
+  const quoted = words.map(word => `“${word}”`);
   const isFew =
     quoted.length <= MOST_WORDS_QUOTED &&
     quoted.every(({ length }) => length <= LONGEST_WORD_QUOTED);

@@ -89,8 +89,8 @@ function liftsByNearness(
 
 export const answerNextBell: Answerer = (query, training) => {
   const { coach } = training;
-  const [asked] = liftsAskedAbout(query, coach);
-  if (asked) return nextBellOf(asked, training);
+  const [asked, ...alsoAsked] = liftsAskedAbout(query, coach).map(id => nextBellOf(id, training));
+  if (asked) return { ...asked, text: [asked, ...alsoAsked].map(({ text }) => text).join('\n\n') };
 
   const { bellKg } = query;
   const lifts = liftsByNearness(coach);

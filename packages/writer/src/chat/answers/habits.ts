@@ -1,7 +1,9 @@
 import {
   addDays,
   datesFrom,
+  entriesOf,
   isTrainingDay,
+  liftName,
   maxBy,
   mondayOf,
   plural,
@@ -12,7 +14,7 @@ import { compose, formatLongDate, listOf } from '../../words.ts';
 import { allTimeTo, dayCount } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import { nameOfDates } from './dateNames.ts';
-import { neverLogged, type Answerer } from './reply.ts';
+import { bullets, neverLogged, type Answerer } from './reply.ts';
 import { hasSets, lastDays, readScope } from './scope.ts';
 import { USUAL_DAYS } from './totals.ts';
 
@@ -102,4 +104,22 @@ export const answerLongestBreak: Answerer = async (query, training) => {
     ]),
     namedDate: longest.from,
   };
+};
+
+const MOST_LIFTS_LISTED = 8;
+
+export const answerNeglected: Answerer = (_query, { coach, today }) => {
+  const lines = entriesOf(coach.records)
+    .flatMap(([liftId, { recent }]) => recent.slice(-1).map(({ date }) => ({ liftId, date })))
+    .filter(({ date }) => date <= addDays(today, -USUAL_DAYS))
+    .sort((a, b) => b.date.localeCompare(a.date))
+    .map(({ liftId, date }) => `${liftName(coach, liftId)}: ${formatLongDate(date, today)}`);
+  if (lines.length === 0)
+    return compose([`No lift of yours has gone ${USUAL_DAYS} days without a set.`]);
+  return compose(
+    [
+      `You have left ${plural(lines.length, 'lift')} alone for ${USUAL_DAYS} days or more. The latest come first:`,
+    ],
+    [bullets(lines.slice(0, MOST_LIFTS_LISTED))],
+  );
 };

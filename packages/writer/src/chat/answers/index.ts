@@ -42,6 +42,7 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   sleep_effect: progress.answerSleepEffect,
   consistency: habits.answerAttendance,
   missed: habits.answerAttendance,
+  neglected: habits.answerNeglected,
   streak: habits.answerStreak,
   longest_break: habits.answerLongestBreak,
   stall: stalls.answerStall,

@@ -104,7 +104,7 @@ export const answerRetest = inProgram(({ program, index }, training) =>
   compose([
     `Your ${program.family.title} retest comes ${describeWait(dayCountOf(program) - index, training)}.`,
     WHAT_A_RETEST_IS,
-    'Come to it rested: it needs no other preparation. Its result picks the program that I suggest next.',
+    'Come to it rested: it needs no other preparation. Its result picks the program that I suggest next: a step on if most lifts improved, and otherwise a repeat.',
   ]),
 );
 
@@ -158,7 +158,32 @@ function describeProgram({ family, daysPerWeek }: Program, coach: CoachState): s
   return `${title} is ${weeks} weeks of ${goal} work for ${LEVEL_NAMES[level]}, on your ${daysPerWeek} days a week. ${summary} Its main lifts are ${lifts}. It needs ${needs || 'only one bell'}.`;
 }
 
-export const answerAboutProgram: Answerer = ({ familyId, goal }, { coach }) => {
+function programsWith([liftId, ...variants]: LiftId[], coach: CoachState): Reply | undefined {
+  if (!liftId) return undefined;
+  const lines = FAMILIES.filter(family =>
+    mainLiftsOf(family).some(id => id === liftId || variants.includes(id)),
+  ).map(
+    ({ title, weeks, goal, level }) =>
+      `${title}: ${weeks} weeks of ${goal} work for ${LEVEL_NAMES[level]}`,
+  );
+  const count =
+    lines.length > 0 ? `${plural(lines.length, 'program')}, the easiest first:` : 'no program.';
+  return {
+    ...compose(
+      [`${liftName(coach, liftId)} is a main lift in ${count}`],
+      [bullets(lines.slice(0, MOST_PROGRAMS_LISTED))],
+    ),
+    actions: [{ kind: 'programs' }],
+  };
+}
+
+export const answerAboutProgram: Answerer = (
+  { familyId, goal, lifts: [liftIds = []] },
+  { coach },
+) => {
+  const withLift = !familyId && programsWith(liftIds, coach);
+  if (withLift) return withLift;
+
   const { profile } = coach;
   const isNamed = FAMILIES.some(({ id }) => id === familyId);
   const program =

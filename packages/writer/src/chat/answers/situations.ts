@@ -136,7 +136,7 @@ export const answerWarmUp: Answerer = (_query, training) => {
       `${nameInSentence(coach, liftId)} for ${formatSet(liftId, { amount: reps, loadKg }, coach.profile.unit)}`,
   );
   return compose([
-    'Every session opens with a short warm-up, chosen for its lifts, and it is worth doing.',
+    'Every session opens with a short warm-up, chosen for its lifts, and it is worth doing. Its sets count in your volume, and never in a decision.',
     drills.length > 0 &&
       `Your next takes about ${spellDuration(seconds)}: ${listOf(drills.map(drill => drill.replaceAll('-', ' ')))}.`,
     sets.length > 0 && `It then ramps up with ${listOf(sets)}.`,

@@ -8,6 +8,7 @@ import {
   formatTiming,
   getProgram,
   hasSchedule,
+  isRoutineDay,
   isTooHeavyToStart,
   isTrainingDay,
   liftName,
@@ -207,10 +208,13 @@ export const answerWhyToday: Answerer = (_query, training) => {
   const reasons = whySmaller(plan, training);
   const asPlanned =
     'Nothing has cut your next session. It is simply the next in line, and each target follows from how that lift last went.';
-  return compose(reasons.length > 0 ? reasons : [asPlanned], [
-    VERDICTS[plan.advice],
-    describeReadiness(training),
-  ]);
+  const focus =
+    !isRoutineDay(plan.day) &&
+    `The week’s focus is “${plan.day.phase.focus}”. ${plan.day.phase.purpose}`;
+  return compose(
+    [...(reasons.length > 0 ? reasons : [asPlanned]), focus],
+    [VERDICTS[plan.advice], describeReadiness(training)],
+  );
 };
 
 export const answerReadiness: Answerer = (_query, training) => {

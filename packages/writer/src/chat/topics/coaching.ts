@@ -48,7 +48,7 @@ export const COACHING_TOPICS = {
   next_program: { question: 'Which program should I do next?', uses: ['goal', 'familyId'] },
   about_program: {
     question: 'Which program is best for building muscle?',
-    uses: ['familyId', 'goal'],
+    uses: ['familyId', 'goal', 'lifts'],
   },
   my_bells: { question: 'Which bells do I own?', uses: ['unit'] },
   conversion: { question: 'What is 24 kg in pounds?', uses: ['bellKg'] },

@@ -1,6 +1,7 @@
+import type { Details } from '../query.ts';
 import type { TopicOutline } from './outline.ts';
 
-const uses: TopicOutline['uses'] = [
+const uses: (keyof Details)[] = [
   'lifts',
   'spans',
   'measure',
@@ -41,8 +42,16 @@ export const HISTORY_TOPICS = {
     ofLift: 'What is my best {lift} {when}?',
     uses,
   },
-  first: { question: 'When was my first session?', ofLift: 'When was my first {lift}?', uses },
-  last: { question: 'When did I last train?', ofLift: 'When was my last {lift}?', uses },
+  first: {
+    question: 'When was my first session?',
+    ofLift: 'When was my first {lift}?',
+    uses: [...uses, 'leastReps'],
+  },
+  last: {
+    question: 'When did I last train?',
+    ofLift: 'When was my last {lift}?',
+    uses: [...uses, 'leastReps'],
+  },
   progress: {
     question: 'How are my lifts progressing {when}?',
     ofLift: 'How is my {lift} progressing {when}?',
@@ -61,6 +70,7 @@ export const HISTORY_TOPICS = {
   zones: { question: 'How much time did I spend in each zone {when}?', uses: ['spans', 'sport'] },
   consistency: { question: 'How consistent was I {when}?', uses: ['spans'] },
   missed: { question: 'How many sessions have I missed {when}?', uses: ['spans'] },
+  neglected: { question: 'Which lifts have I not done in a while?' },
   streak: { question: 'What is my streak?' },
   longest_break: { question: 'What was my longest break {when}?', uses: ['spans'] },
   balance: {

@@ -36,7 +36,7 @@ export const TERM_TOPICS = {
     paragraphs: [
       `Each lift climbs its own ladder: more reps, then more rounds, then ${REST_STEP_S} s less rest. After every session I add a step, hold or back off.`,
       `${HOW_TO_ADD} ${HOW_TO_BACK_OFF} Otherwise it holds.`,
-      HOW_TO_EARN_A_BELL,
+      `${HOW_TO_EARN_A_BELL} The new bell starts at the foot of the ladder, with fewer reps, so that the jump is safe.`,
     ],
   },
   about_readiness: {
@@ -44,7 +44,7 @@ export const TERM_TOPICS = {
     question: 'How is readiness calculated?',
     paragraphs: [
       `Readiness starts at ${NEUTRAL_SCORE}, which is normal for you. It rises with more than ${USUAL_SLEEP_HOURS} hours of sleep, and with a higher heart rate variability or a lower resting heart rate than in your last ${BASELINE_DAYS} days. It falls with the opposite, and after a very hard session.`,
-      `Under ${READINESS_TO_ADD}, no target goes up.`,
+      `Under ${READINESS_TO_ADD}, no target goes up. A signal that is missing counts for nothing either way.`,
     ],
     action: { kind: 'readiness' },
   },
@@ -87,8 +87,15 @@ export const TERM_TOPICS = {
   about_formats: {
     question: 'What does on the minute mean?',
     paragraphs: [
-      'On the minute, or EMOM, starts a set each minute, and you rest for what is left of it. Intervals give each set a fixed time on and off. AMRAP is as many reps as possible in a set time.',
-      'All three train density, which is more work in less time.',
+      'On the minute, or EMOM, starts a set each minute, and you rest for what is left of it. Intervals give each set a fixed time on and off. A rep ladder is sets of 1, 2, 3 and so on. AMRAP is as many reps as possible in a set time.',
+      'They all train density, which is more work in less time.',
+    ],
+  },
+  about_positions: {
+    question: 'What does rack position mean?',
+    paragraphs: [
+      'In the rack, your fist is at the collarbone, your wrist straight and your elbow at your ribs, with the bell on the outside of the forearm. In the lockout, your arm is straight and still beside your ear.',
+      'Ballistics are the fast lifts, such as swings, cleans and snatches. Grinds are the slow ones, such as presses and squats.',
     ],
   },
   about_sets: {

@@ -14,6 +14,9 @@ const BELL = new RegExp(
 );
 const CARDIO =
   /\b(run\w*|ran|jog\w*|row\w*|erg|bike|rid\w+|cycl\w+|sw[ia]m\w*|ski|pace|fast\w*|quick\w*)\b/;
+/** "When did I first get 10 reps?" */
+const MILESTONE =
+  /(?<=\b(?:when did|ever) (?:\w* )*(?:hit|get|got|do|done|manage\w*|reach\w*) )(\d\d?)(?: reps?\b|(?= (?:pull|push|get) ?ups))/;
 const RACE = /\b(2|5|10) k\b/;
 
 function metresIn(unit: string): number {
@@ -26,9 +29,11 @@ function metresIn(unit: string): number {
  * takes the 20. A bell with no unit is in the user's own.
  */
 export function takeAmounts(
-  text: string,
+  whole: string,
   unit: Unit,
-): Pick<Details, 'bellKg' | 'distanceM'> & { rest: string } {
+): Pick<Details, 'bellKg' | 'distanceM' | 'leastReps'> & { rest: string } {
+  const [, reps] = MILESTONE.exec(whole) ?? [];
+  const text = whole.replace(MILESTONE, '');
   const isAboutCardio = CARDIO.test(text) || RACE.test(text);
   const distance = isAboutCardio ? [...text.matchAll(DISTANCE)].at(-1) : undefined;
   const withUnits = (isAboutCardio ? text.replace(DISTANCE, '') : text)
@@ -43,6 +48,7 @@ export function takeAmounts(
   return {
     bellKg: weight && toKg(Number(weight[1]), weight[2] === 'kg' ? 'kg' : 'lb'),
     distanceM: distance && Number(distance[1]) * metresIn(distance[2] ?? ''),
+    leastReps: reps ? Number(reps) : undefined,
     rest: withUnits.replace(weights, ''),
   };
 }

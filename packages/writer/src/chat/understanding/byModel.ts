@@ -51,6 +51,7 @@ export const modelQuery = z.object({
   per: z.enum(GROUPINGS).nullable(),
   sport: z.enum([...MODALITIES, 'any']).nullable(),
   bellKg: z.number().nullable(),
+  leastReps: z.number().nullable(),
   distanceM: z.number().nullable(),
   unit: z.enum([...UNITS, ...ROAD_UNITS]).nullable(),
   familyId: z.enum(FAMILIES.map(({ id }) => id)).nullable(),
@@ -64,7 +65,7 @@ export const QUERY_INSTRUCTIONS = [
   'If no topic fits, or the query cannot hold all that is asked, the topic is "unclear". Never guess.',
   '"lifts" takes names from "knownLifts", the likeliest of which come first. For a swap, the lift that goes comes first.',
   '"spans" holds the time asked about: none, one, or the two that are compared. "dates" takes "from" and "to" as YYYY-MM-DD, for the whole of a named week, month or year. Weeks begin on Monday. "latest" is the last "count" sessions, after passing over "skip". "first" is the first session, "program" the running program, and "program_week" its "week".',
-  '"measure" is what is counted, "per" what an average is per or a most is among, "bellKg" a bell that is named, and "unit" a unit that is asked for. Whatever is not named is null.',
+  '"measure" is what is counted, "per" what an average is per or a most is among, "bellKg" a bell that is named, "leastReps" the reps of a first or a last, and "unit" a unit that is asked for. Whatever is not named is null.',
   'The topics, each with a typical question:',
   ...Object.entries(TOPICS).map(
     ([topic, { question }]) => `${topic}: ${question.replace(' {when}', '')}`,
@@ -183,6 +184,7 @@ export function queryFromModel(
     bellKg:
       z.number().positive().max(LIMITS.loadKg.max).nullable().parse(given.bellKg) ?? undefined,
     distanceM: z.number().positive().nullable().parse(given.distanceM) ?? undefined,
+    leastReps: count.nullable().parse(given.leastReps) ?? undefined,
     unit: given.unit ?? undefined,
     familyId: given.familyId ?? undefined,
     goal: given.goal ?? undefined,

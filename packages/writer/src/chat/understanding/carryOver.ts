@@ -62,7 +62,8 @@ function keepsSubject(question: ParsedQuestion, topic: Topic): boolean {
   if (has('overall', 'which_lift', 'signal', 'conditioning_load', 'program')) return false;
   if (has('it') || (topic === 'compare' && question.namesSecondOfTwo && !has('lifting')))
     return true;
-  if (has('lifting', 'owned') || /\b(sessions?|train\w*)\b/.test(question.text)) {
+  const isOfAllTraining = isAboutHistory(topic) && /\b(sessions?|train\w*)\b/.test(question.text);
+  if (has('lifting', 'owned') || isOfAllTraining) {
     return has('grouping', 'average') && !has('my');
   }
   if (pointsBack(question)) return topic !== 'session';
@@ -101,7 +102,12 @@ function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): Que
   if (topic === 'compare' && namesSecondOfTwo && (has('it') || !has('now', 'my'))) {
     return [...inHand.slice(0, 1), ...details.spans];
   }
-  if (details.spans.length > 0 || has('ever', 'now', 'to_date')) return details.spans;
+  if (
+    details.spans.length > 0 ||
+    (has('ever', 'now', 'to_date') && !/\bwas (it|that)\b/.test(question.text))
+  ) {
+    return details.spans;
+  }
   if (topic === 'compare') return inHand;
   if (topic === 'progress') return has('past') && !has('my') ? inHand : [];
   if (topic === 'trend') return has('compare') ? inHand : [];
@@ -128,6 +134,9 @@ export function carryOver(question: ParsedQuestion, topic: Topic, last: LastAnsw
       isOfCardio(measure) ||
       (has('it') && topic !== 'session') ||
       OF_THE_MEASURE_IN_HAND.includes(topic));
+  const keepsBell =
+    /\b(with|used?) it\b/.test(question.text) ||
+    (isSameSubject && topic === 'total' && !has('ever'));
   const isSameBest = topic === 'best' && !has('best', 'most');
   return {
     ...details,
@@ -139,7 +148,7 @@ export function carryOver(question: ParsedQuestion, topic: Topic, last: LastAnsw
     measure: isSameBest ? measure : (details.measure ?? (keepsMeasure ? measure : undefined)),
     familyId: details.familyId ?? (has('goal') ? undefined : last.query.familyId),
     per: details.per ?? (topic === 'most' || topic === 'least' ? last.query.per : undefined),
-    bellKg: details.bellKg ?? (/\b(with|used?) it\b/.test(question.text) ? bellKg : undefined),
+    bellKg: details.bellKg ?? (keepsBell ? bellKg : undefined),
   };
 }
 

@@ -5,6 +5,7 @@ import {
   addUnits,
   CALENDAR_UNITS,
   datesBefore,
+  dayCount,
   daysUpTo,
   toLocalDate,
   unitAround,
@@ -32,7 +33,9 @@ export const DATE_WORDS =
   ago recently lately january february march april june july august september october november
   december monday tuesday wednesday thursday friday saturday sunday christmas summer winter autumn
   morning minutes hours jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu
-  thur thurs fri sat sun xmas ytd min mins hrs sec secs kgs kilo kilos lbs kms`.split(/\s+/);
+  thur thurs fri sat sun xmas easter nye ytd min mins hrs sec secs kgs kilo kilos lbs kms`.split(
+    /\s+/,
+  );
 
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|(?<!i )may(?! (?:i|be|have|not)\\b)|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
@@ -123,11 +126,12 @@ function readNeighbour([unit, side]: string[], context: DateContext): QuerySpan 
   return unitsFrom(anchorDate(context) ?? context.today, side === 'after' ? 1 : -1, unit);
 }
 
-function readSessionBefore(
-  _groups: string[],
-  { anchor, citedDate, today }: DateContext,
-): QuerySpan {
+function readSessionBefore([noun]: string[], { anchor, citedDate, today }: DateContext): QuerySpan {
   if (anchor?.kind === 'latest') return { ...anchor, skip: anchor.skip + anchor.count };
+  if (noun === 'one' && anchor?.kind === 'dates' && anchor.from < anchor.to) {
+    const isWeekend = dayCount(anchor) === 2;
+    return between(isWeekend ? daysUpTo(addDays(anchor.to, -7), 2) : datesBefore(anchor));
+  }
   const date = anchor?.kind === 'dates' && anchor.from === anchor.to ? anchor.from : citedDate;
   return date ? latest(1, 0, addDays(date, -1)) : latest(1, 1, today);
 }
@@ -171,6 +175,13 @@ export const DATE_WORDINGS: DateWording[] = [
     `(?:(last|next|this) )?(?:coming |past )?(${WEEKDAY})(?:(?<!on \\w+)s(?= \\w))?(?: (?:of )?(last|this|next) week)?`,
     readWeekday,
   ],
+  [
+    'the (\\d\\d?)(?:st|nd|rd|th) of (last|this) month',
+    ([day, which], context) => {
+      const month = addUnits(context.today, which === 'last' ? -1 : 0, 'month');
+      return readDay(`${day} ${dayjs(month).format('MMMM YYYY')}`, context);
+    },
+  ],
   ['the (\\d\\d?)(?:st|nd|rd|th)(?! (?:set|rep|round|week|session|time|day))', readDayOfMonth],
   [
     `${COUNT} ${UNIT} ago today|(?:this day|exactly) ${COUNT} ${UNIT} ago`,
@@ -205,7 +216,7 @@ export const DATE_WORDINGS: DateWording[] = [
   ['new years eve|nye', (_, context) => readDay('31 december', context)],
   ['new years?(?: day)?', (_, context) => readDay('1 january', context)],
   ...Object.entries(MONTHS_BEFORE_SEASON).map(([season, monthsIn]): DateWording => [
-    `(?:last |this |the |(?<=(?:in|since|over|vs|and|by) ))${season}(?: (?:of )?(${YEAR}))?`,
+    `(?:last |this |the |(?<=(?:in|since|vs|and|by) )|(?!fall))${season}(?: (?:of )?(${YEAR}))?`,
     ([year], { today }) => threeMonths(monthsIn, year, today),
   ]),
   [
@@ -233,6 +244,11 @@ export const DATE_WORDINGS: DateWording[] = [
       return unitsFrom(date, 0, unit === 'year' ? 'month' : unit);
     },
   ],
+  [
+    'same (week|month|day) last year',
+    ([unit], context) =>
+      unitsFrom(addUnits(anchorDate(context) ?? context.today, -1, 'year'), 0, unit),
+  ],
   ['(?:this|same) (?:time|month) last year', (_, { today }) => unitsFrom(today, -12, 'month')],
   [`(?:last|past|previous|recent) (\\d{1,3}) (day|night|week|month|year)s?`, readRolling],
   [`(?:the last|(?:this )?past) ()${UNIT}(?! of)`, readRolling],
@@ -253,36 +269,38 @@ export const DATE_WORDINGS: DateWording[] = [
     '(?:in|during|over|on|since (?:i )?(?:start\\w*|began|the start of)) (?:this|the current|my current) (?=program|block|plan|cycle)|since (?:i )?start\\w* (?:the|my) (?=program)',
     () => ({ kind: 'program' }),
   ],
-  [
-    '(?<=(?:than|vs|to|with) )last(?= \\?|$)',
-    (groups, context) =>
-      context.anchor?.kind === 'dates' && context.anchor.from < context.anchor.to
-        ? between(datesBefore(context.anchor))
-        : readSessionBefore(groups, context),
-  ],
+  ['(?<=(?:than|vs|to|with) )last(?= \\?|$)', (_, context) => readSessionBefore(['one'], context)],
   // Nothing here knows when the user began.
   ['(?:first|1st) (?:\\d+ )?(?:week|month|year)s?(?! (?:of|in)\\b)', () => null],
   [`${SESSION} before last|(?:second|2nd) (?:to )?last`, (_, { today }) => latest(1, 1, today)],
-  [`the ${SESSION} before(?: that| it)?|(?:${SESSION} )?before that`, readSessionBefore],
+  [
+    `the (?:next )?${SESSION} after(?: that| it)?(?! \\w)`,
+    (_, context) => {
+      const date = anchorDate(context);
+      if (date && date < context.today) return { kind: 'first', from: addDays(date, 1) };
+      return between({ from: addDays(context.today, 1), to: addDays(context.today, 7) });
+    },
+  ],
+  [`the (${SESSION}) before(?: that| it)?|(?:${SESSION} )?before that`, readSessionBefore],
   ['(\\d\\d?) sessions (?:ago|back)', ([count], { today }) => latest(1, toCount(count) - 1, today)],
   [
     '(?:last|past|previous|latest|recent) (\\d{1,3})(?! (?:k|km|m|miles?|kg|lb|reps?|sets?|rounds?)\\b)',
     ([count], { today }) => latest(toCount(count), 0, today),
   ],
   [
-    '(?<!how long (?:does|do|will|should) .*)(?:last|latest|previous|prior|most recent(?:ly)?)(?: time)?(?! (?:\\d+ )?(?:set|rep|round|week|program|block|retest|pr|pb|record|personal|deload|break|hit a p[rb])s?\\b)',
+    '(?<!how long (?:does|do|will|should) .*)(?:last|latest|previous|prior|most recent(?:ly)?)(?: time)?(?! (?:\\d+ )?(?:set|rep|round|week|program|block|retest|pr|pb|record|personal|deload|break|miss|skip|hit a p[rb])s?\\b)',
     (_, { today }) => latest(1, 0, today),
   ],
   [
-    '(?<!at )(?:(?<=(?:my|the|very) )first|first(?= \\w)|1st|earliest)(?: time| day)?(?! (?:set|rep|round|week|month|half|program|or|and|then|thing)s?\\b)|(?<!week \\d+ )day 1',
+    '(?<!at )(?:(?<=(?:my|the|very) )first|first(?= \\w)|1st|earliest)(?: time| day)?(?! (?:set|rep|round|week|month|half|program|or|and|then|thing|(?<=my first )lift|exercise)s?\\b)|(?<!week \\d+ )day 1',
     () => ({ kind: 'first', from: null }),
   ],
   [
-    `(?<=(?:in|over|for|within|missed|skipped|took|miss|take) )(an?) (week|month|year)`,
+    `(?<!(?:most|best|record|biggest|highest|many) .*)(?<=(?:in|over|for|within|been|missed|skipped|took|miss|take) )(an?) (week|month|year)`,
     readRolling,
   ],
   [
-    `(?!1 day)(\\d{1,3}) ${UNIT}(?! (?:a|per|each|in a|running|straight|to \\d|instead|or \\d)\\b)`,
+    `(?!1 day)(\\d{1,3}) ${UNIT}(?! (?:a|per|each|in a|running|straight|to \\d|instead|or \\d)\\b| #)`,
     readRolling,
   ],
 ];

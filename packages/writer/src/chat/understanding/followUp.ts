@@ -29,7 +29,7 @@ const NEW_QUESTIONS = ['most', 'least', 'best', 'progress', 'technique', 'how_lo
 const OPENS_AS_FOLLOW_UP =
   /^(\w+ ,? ?)?(and|also|(what|how) about|same|just|only|no|i meant?|for|in|on|with)\b/;
 const SMALL_TALK =
-  'it then also what how past my mine not now thanks yes good define summary'.split(' ');
+  'it then also what how past my mine not now thanks yes good define summary to_date'.split(' ');
 
 const PAIR_TOPICS: Topic[] = ['swap', 'difference'];
 
@@ -91,16 +91,21 @@ function withOtherDetails(question: ParsedQuestion, last: Query): Query | null {
   return mergeDetails(question, last);
 }
 
-function mergeDetails({ details, has }: ParsedQuestion, last: Query): Query {
+/** "And now?" asks for the latest session, and "all time?" leaves nothing to compare. */
+function topicKept({ details, has }: ParsedQuestion, topic: Topic): Topic {
+  if (givenIn(details).length > 0) return topic;
+  if (has('now') && ['first', 'total', 'best'].includes(topic)) return 'session';
+  return has('ever') && topic === 'compare' ? 'total' : topic;
+}
+
+function mergeDetails(question: ParsedQuestion, last: Query): Query {
+  const { details, has } = question;
   const kept = subjectKept(last, details);
   const lastLifts = has('overall') ? [] : (kept.lifts ?? last.lifts);
   const isSportImplied = details.sport === 'any' && !has('cardio');
   return {
     ...details,
-    topic:
-      has('now') && givenIn(details).length === 0 && ['first', 'total', 'best'].includes(last.topic)
-        ? 'session'
-        : last.topic,
+    topic: topicKept(question, last.topic),
     lifts: replaceIn(lastLifts, details.lifts, PAIR_TOPICS.includes(last.topic)),
     spans: replaceIn(
       has('ever') || (has('now') && !has('lift')) ? [] : last.spans,
@@ -156,6 +161,10 @@ const REACTIONS: Reaction[] = [
     },
   },
   { meaning: 'when', after: { total: 'last' } },
+  {
+    meaning: 'requirement',
+    after: { decision: 'stall', why_hold: 'stall', why_back_off: 'stall', progress: 'next_bell' },
+  },
   { meaning: 'good', after: { total: 'compare', average: 'trend', best: 'progress' } },
   { meaning: 'more_detail', after: { last: 'session', first: 'session', total: 'session' } },
 ];
@@ -175,7 +184,7 @@ function asReaction(question: ParsedQuestion, last: LastAnswer): Query | null {
   const isOnlyThanks = reaction?.meaning === 'good' && (has('thanks') || !has('it'));
   if (!reaction || isOnlyThanks || givenIn(details).length > 0) return null;
 
-  const saysMore = saysMoreThan(question, [reaction.meaning, 'how_to', 'can', 'should']);
+  const saysMore = saysMoreThan(question, [reaction.meaning, 'how_to', 'can', 'should', 'overall']);
   const { query, namedLift } = last;
   if (saysMore || (isFixed(query.topic) && reaction.meaning === 'advice')) return null;
 
@@ -185,7 +194,9 @@ function asReaction(question: ParsedQuestion, last: LastAnswer): Query | null {
 }
 
 const COMPARATIVES =
-  'compare differ harder more less progress heavier lowered best most least or'.split(' ');
+  'compare differ decision harder near more less progress heavier lowered best most least or'.split(
+    ' ',
+  );
 
 function pairOf<Item>(before: Item[], latest: Item[]): Item[] {
   if (latest.length > 1) return latest;
@@ -196,7 +207,11 @@ function pairOf<Item>(before: Item[], latest: Item[]): Item[] {
 /** "Which was harder?", "compare the two". */
 function asChoice(question: ParsedQuestion, { query, queryBefore }: LastAnswer): Query | null {
   const { has, details, text } = question;
-  const isOfTwo = has('which') || /\b(the 2|those 2|them|they|both|the difference)\b/.test(text);
+  const isOfTwo =
+    has('which') ||
+    /\b(the 2|those 2|them|they|both|the difference|percent\w*|the change|the increase)\b/.test(
+      text,
+    );
   const allowed = [
     'which',
     'number',
@@ -207,7 +222,11 @@ function asChoice(question: ParsedQuestion, { query, queryBefore }: LastAnswer):
     'should',
     'how_to',
   ];
-  if (!isOfTwo || !has(...COMPARATIVES, 'pace', 'should') || has('lift', 'span', 'sport'))
+  if (
+    !isOfTwo ||
+    !(has(...COMPARATIVES, 'pace', 'should') || /percent/.test(text)) ||
+    has('lift', 'span', 'sport', 'which_lift')
+  )
     return null;
   if (saysMoreThan(question, [...COMPARATIVES, ...QUERY_MEASURES, ...allowed])) return null;
 

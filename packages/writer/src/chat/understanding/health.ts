@@ -60,6 +60,7 @@ const EMERGENCY = anyOf(
   near('lips|face|skin', 'blue|grey|gray'),
   near('heart|heartbeat|pulse', 'irregular|flutter\\w*|skip\\w*|erratic'),
   '(?:heart|heartbeat|pulse) .*(?:not (?:slow|stop|come down|calm|settle)\\w*|still (?:racing|pounding))',
+  '(?:dizz\\w+|light ?headed).* heart .*(?:racing|pounding)|heart .*(?:racing|pounding).* (?:dizz\\w+|light ?headed)',
   'palpitations?|concuss\\w+',
   '(?:hit|dropped|fell|landed|smacked|cracked) (?:\\w+ ){0,4}(?:my|the) (?:head|skull|face)',
 );
@@ -95,7 +96,7 @@ const TORN_HANDS = anyOf(
 
 const PAIN = anyOf(
   `${HURTS}|injur\\w+|twinge\\w*|pinch\\w*|throb\\w*|cramp\\w*|spasm\\w*|bruis\\w+|tend[oi]n\\w*`,
-  'stabbing|stings?|stinging|tender|niggl\\w+|agony|ouch|inflam\\w+|irritated|imping\\w+|flar\\w+ up',
+  'it (?:clicks|pops|cracks|grinds)|stabbing|stings?|stinging|tender|niggl\\w+|agony|ouch|inflam\\w+|irritated|imping\\w+|flar\\w+ up',
   '(?:tennis|golfers) elbow|rotator cuff|shin splints|plantar|uncomfortable',
   near(
     `${BODY_PART}|something`,

@@ -7,7 +7,7 @@ import type { TopicRule } from './rules/rule.ts';
 const NARROWING = `number not sides warm_up body muscle should can other_sport time_of_day rest
   between_sets rest_day missed complex travel ill gap target swap retest technique why skip dislike
   lighter_week define how_to advice stuck next zones restart focus purpose too_easy too_hard tired
-  returning my_goal affect will if`.split(/\s+/);
+  returning my_goal affect will if back_to_back`.split(/\s+/);
 
 /** These have an answer for any question, so nothing shows when they are given the wrong one. */
 const CATCH_ALLS: Topic[] = ['session', 'total', 'average', 'trend', 'compare', 'first', 'last'];
@@ -56,13 +56,14 @@ export function hasDetailLeftOver(
 ): boolean {
   const { has, details, text } = question;
   const { topic } = query;
-  if (has('earlier') && !usesDetail(topic, 'spans')) return true;
+  if (has('earlier') && !has('will') && !usesDetail(topic, 'spans')) return true;
   if (!isAboutHistory(topic)) return false;
   return [
     details.spans.length > 2,
     has('spans', 'lifts') && !JOINS_TWO.test(text),
     has('lift') && !usesDetail(topic, 'lifts'),
     has('signal') && has('lift', 'sport'),
+    details.leastReps !== query.leastReps,
     has('bell') && !usesDetail(topic, 'bellKg'),
     has('sport') && !usesDetail(topic, 'sport'),
     has('program_name') && topic !== 'past_programs',

@@ -37,7 +37,14 @@ const PATTERN_NAMES: Partial<Record<Lift['pattern'], string[]>> = {
   hinge: ['hinge work'],
   ballistic: ['ballistics'],
   trunk: ['core work'],
-  complex: ['my complex', 'many complexes', 'did a complex', 'done a complex'],
+  complex: [
+    'my complex',
+    'my complexes',
+    'on complexes',
+    'many complexes',
+    'did a complex',
+    'done a complex',
+  ],
 };
 
 /** By themselves, these last words name no lift. */

@@ -30,6 +30,10 @@ const SPELLED_OUT: [RegExp, string][] = Object.entries({
   '(do|does|did|is|are|was|were|have|has|had|should|could|would)nt': '$1 not',
   'shud|shld|shd': 'should',
   'goes': 'go',
+  '(can|could|do|does|would) (?!i |we |you |it )(\\w+(?: \\w+){0,2}) replace':
+    '$1 i do $2 instead of',
+  'evry': 'every',
+  'focuss?(ing|ed|es)': 'focus',
   'dose|dos|doe': 'does',
   'nite': 'night',
   'enuf|enuff': 'enough',
@@ -99,6 +103,8 @@ const SPELLED_OUT: [RegExp, string][] = Object.entries({
   '(?<=(i|my) )fist(?= (session|time|do|use|start))': 'first',
   '(one|two|single|1|2) (arm|hand)(?:ed)?(?= (?:or|vs|and|to) (?:one|two|single|1|2) (?:arm|hand)\\w* (\\w+))':
     '$1 $2 $3',
+  '(?<=(?:arm|hand|handed) (\\w+) (?:or|vs|and|to) )((?:one|two|single|1|2) (?:arm|hand))(?:ed|s)?(?= \\?| ,|$)':
+    '$2 $1',
   'one(?= (arm|hand|leg|rep|day|week|month|year|hour|two))': '1',
 }).map(([forms, words]) => [new RegExp(`\\b(?:${forms})\\b`, 'g'), words]);
 

@@ -78,8 +78,9 @@ export const DETAIL_MEANINGS: Record<string, (facts: Facts) => boolean> = {
   earlier: anyDates(({ to }, today) => to < today),
   this_week: anyDates((span, today) => unitOf(span) === 'week' && span.from === mondayOf(today)),
   stretch: anyDates(({ from, to }, today) => from < today && to === today),
+  past: ({ text }) => /(?<!(am|is|are) )\b(i|you|it) (\w+[^e]ed|ran|took|gave)\b/.test(text),
   statement: ({ text }) =>
-    /^(i|my|it|the) (?!.*(\?|\b(how|what|know|see|show|tell)\b))(\S+ ){2}/.test(text),
+    /^(i|my|it|the|you) (?!.*(\?|\b(how|what|know|see|show|tell)\b))(\S+ ){2}/.test(text),
   number: ({ text }) => /(?<!zone )\b\d+\b(?! (min|hour|hr|rm|rep max))/.test(text),
   minutes: ({ text }) => /\b\d+ (min|m\b)/.test(text),
   hours: ({ text }) => /\b\d+ (hour|hr|h\b)/.test(text),
@@ -131,13 +132,17 @@ function liftsIn(terms: Term[]): LiftId[][] {
 function measureIn(has: ParsedQuestion['has']): Measure | undefined {
   const named = has('consistent') ? 'sessions' : QUERY_MEASURES.find(measure => has(measure));
   const isLifted = has('lifting') && has('how_many', 'more', 'less', 'average');
+  if (!named && has('harder') && has('compare')) return 'effort';
   return isLifted && (named ?? 'weight') === 'weight' ? 'volume' : named;
 }
 
-function groupingIn(has: ParsedQuestion['has']): Grouping | undefined {
+function groupingIn(has: ParsedQuestion['has'], text: string): Grouping | undefined {
   const isRanked = has('most', 'least', 'best');
   const isNamed: Record<Grouping, boolean> = {
-    lift: (has('which_lift') && !has('best')) || (isRanked && has('lifting') && has('effort')),
+    lift:
+      (has('which_lift') && !has('best')) ||
+      /(est|most \w+) part\b/.test(text) ||
+      (has('most', 'least') && /\b(lift|exercise)( \?)?$/.test(text) && !has('weight')),
     bell: has('which_bell') && has('most', 'least') && !has('best'),
     weekday: has('weekday'),
     month: has('per_month') || (isRanked && has('month')),
@@ -163,11 +168,11 @@ export function parseQuestion(
   const { marked, liftsByMark } = markOwnLifts(text, coach);
   const { familyId, rest: untitled } = takeProgram(marked);
   const { spans, unread, namesSecondOfTwo, rest: undated } = takeSpans(untitled, today, last);
-  const { bellKg, distanceM, rest } = takeAmounts(undated, coach.profile.unit);
+  const { rest, ...amounts } = takeAmounts(undated, coach.profile.unit);
 
   const terms = withRowAsSport(
     termsOf(rest, liftsByMark, training),
-    distanceM !== undefined || last?.query.sport !== undefined,
+    amounts.distanceM !== undefined || last?.query.sport !== undefined,
   );
   terms.push(...unread.map(text => ({ text, isKnown: false, meanings: [], liftIds: [] })));
   const meanings = new Set(terms.flatMap(term => term.meanings).filter(each => each !== 'number'));
@@ -181,12 +186,16 @@ export function parseQuestion(
   const details = {
     lifts,
     spans,
-    bellKg,
-    distanceM,
+    ...amounts,
     familyId,
     measure,
-    per: groupingIn(has),
-    sport: sportIn(has, lifts.length === 0 && (isOfCardio(measure) || distanceM !== undefined)),
+    per: groupingIn(has, text),
+    sport: sportIn(
+      has,
+      lifts.length === 0 &&
+        !has('which_lift', 'overall') &&
+        (isOfCardio(measure) || amounts.distanceM !== undefined),
+    ),
     unit: [...UNITS, ...ROAD_UNITS].find(unit => has(unit)),
     goal: GOALS.find(goal => has(`for_${goal}`)),
   };

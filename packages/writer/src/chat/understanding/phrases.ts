@@ -5,7 +5,7 @@ import { normalize } from './normalize.ts';
 const UNSTEMMED = new Set(
   `rowing rowed conditioning settings rested resting evening lifts exercises movements times days
   planned skipped missed lasted recovery personal finished completed different news noted reminder
-  reminders reasonable general fasted happened lungs his hrs dipped crashed purchased tops timing rounding tired`.split(
+  reminders reasonable general fasted happened lungs his ohs hrs ordering recorded dipped crashed purchased tops timing rounding tired`.split(
     /\s+/,
   ),
 );

@@ -34,7 +34,13 @@ export function sentencesIn(text: string): Sentence[] {
     const isQuestion = OPENS_A_QUESTION.test(clause) || clause.endsWith('?');
     const continues =
       open && statements.length === 0 && open.asked.endsWith(',') && !OPENS_A_QUESTION.test(clause);
-    if (continues || (open && /^((or|like|i mean) |(why|how come)( \?)?$)/.test(clause))) {
+    if (
+      continues ||
+      (open &&
+        /^((or|like|i mean) |(why|how come|what else|what now|now what|what gives|any ideas|any tips)( \?)?$)/.test(
+          clause,
+        ))
+    ) {
       open.asked += ` ${clause}`;
       open.whole += ` ${clause}`;
     } else if (isQuestion && sentences.length < MOST_QUESTIONS) {

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@rung/domain';
+import { unitOf } from '../calendar.ts';
 import { isOneDay, isSignal, type Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
 
@@ -10,6 +11,12 @@ const isBehind = ({ spans }: Pick<Query, 'spans'>, today: LocalDate): boolean =>
   spans.some(span => (span.kind === 'dates' ? span.to < today : span.kind !== 'program_week'));
 const isManyDays = ({ spans }: Query): boolean =>
   spans.some(span => span.kind === 'dates' && span.from < span.to);
+
+/** "Was last week my biggest week?" ranks all weeks, and not only that one. */
+function isAmongItsLike({ topic, per, spans: [span] }: Query): boolean {
+  if (!span || !per || (topic !== 'most' && topic !== 'least')) return false;
+  return isOneDay(span) ? per === 'session' : span.kind === 'dates' && unitOf(span) === per;
+}
 
 /** A new detail can turn one topic into its neighbour: "and tomorrow?" after a past session. */
 const REDIRECTS: Redirect[] = [
@@ -28,6 +35,12 @@ const REDIRECTS: Redirect[] = [
   [['best', 'last'], 'first', ({ spans }) => spans[0]?.kind === 'first'],
   [['first'], 'last', ({ spans }) => spans[0]?.kind === 'latest'],
   [['best'], 'most', ({ measure }) => isSignal(measure) || measure === 'volume'],
+  [
+    ['total'],
+    'session',
+    ({ measure, spans }) => measure === 'weight' && spans.length === 1 && spans.every(isOneDay),
+  ],
+  [['total'], 'average', ({ per }) => per === 'week' || per === 'month'],
   [['most'], 'best', ({ sport, per }) => sport !== undefined && per === undefined],
   [['session'], 'total', ({ measure }) => isSignal(measure)],
   [['stall', 'what_to_work_on'], 'about_recovery', ({ measure }) => isSignal(measure)],
@@ -49,10 +62,11 @@ export function settle(query: Query, today: LocalDate): Query {
     ...query,
     topic,
     lifts: usesDetail(topic, 'lifts') ? query.lifts : [],
-    spans: usesDetail(topic, 'spans') ? query.spans : [],
+    spans: usesDetail(topic, 'spans') && !isAmongItsLike(query) ? query.spans : [],
     measure: usesDetail(topic, 'measure') ? measure : undefined,
     sport: isAboutHistory(topic) ? query.sport : undefined,
     bellKg: usesDetail(topic, 'bellKg') ? query.bellKg : undefined,
+    leastReps: usesDetail(topic, 'leastReps') ? query.leastReps : undefined,
     unit: usesDetail(topic, 'unit') ? query.unit : undefined,
   };
 }

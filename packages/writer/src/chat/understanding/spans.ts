@@ -1,5 +1,13 @@
 import { addDays, type LocalDate } from '@rung/domain';
-import { allTimeTo, dayCount, daysUpTo, START_OF_TIME, unitAround } from '../calendar.ts';
+import {
+  addUnits,
+  allTimeTo,
+  dayCount,
+  daysUpTo,
+  START_OF_TIME,
+  unitAround,
+  unitOf,
+} from '../calendar.ts';
 import type { Dates, LastAnswer, QuerySpan } from '../query.ts';
 import { usesDetail, type Topic } from '../topics/index.ts';
 import { DATE_WORDINGS } from './dateWordings.ts';
@@ -14,7 +22,8 @@ const WORDINGS = DATE_WORDINGS.map(([pattern, read]) => ({
 
 const PAST_TENSE =
   /\b(did|was|were|had|been|since|went|slept|ran|done|missed|lifted|logged|compare|how many)\b/;
-const FUTURE_TENSE = /\b(will|next|should|can|is|am|do i|until|till|planned|plan|coming)\b/;
+const FUTURE_TENSE =
+  /\b(will|next|should|(can|could) i|is|am|do i|until|till|by|planned|plan|coming|going|away)\b/;
 
 const TOPICS_AHEAD: Topic[] = ['next_session', 'week_plan', 'target', 'should_train', 'move_day'];
 const COMPARED_WITH =
@@ -22,6 +31,9 @@ const COMPARED_WITH =
 
 /** "This week or last" leaves out its second "week". */
 const SHORTENED = /\b(this (week|month|year)\b.* last)(?= \?| ,|$)/;
+/** "Compare my last 2 sessions" compares them with each other. */
+const LAST_TWO =
+  /\b(compare (?:\w+ )*?)(?:the |my )?last 2 (session|week|month|year)s\b(?! (?:with|to|vs|against))/;
 /** "1 to 15 December" leaves out its first "December". */
 const DAYS_OF_A_MONTH =
   /\b(\d\d?(?:st|nd|rd|th)?)( to | and |-)((?:the )?\d\d?(?:st|nd|rd|th)? (?:of )?((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*))/;
@@ -52,7 +64,9 @@ const MODIFIERS: [RegExp, (dates: Dates, today: LocalDate) => Dates][] = [
 
 function partOf(dates: Dates, start: number, end: number): Dates {
   const dayAt = (share: number): LocalDate =>
-    addDays(dates.from, Math.floor(dayCount(dates) * share));
+    unitOf(dates) === 'year'
+      ? addUnits(dates.from, Math.round(12 * share), 'month')
+      : addDays(dates.from, Math.floor(dayCount(dates) * share));
   return dates.from === dates.to ? dates : { from: dayAt(start), to: addDays(dayAt(end), -1) };
 }
 
@@ -82,6 +96,7 @@ function joined(first: Mention, second: Mention, isComparing: boolean): QuerySpa
 }
 
 function looksAhead(text: string, today: LocalDate, last: LastAnswer | null): boolean {
+  if (/\b(plan\w*|scheduled?) for\b/.test(text)) return true;
   if (PAST_TENSE.test(text)) return false;
   const [span] = last?.query.spans ?? [];
   const wasAhead =
@@ -106,7 +121,10 @@ export function takeSpans(
     looksAhead: looksAhead(text, today, last),
     citedDate: last?.citedDate ?? null,
   };
-  const whole = text.replace(SHORTENED, '$1 $2').replace(DAYS_OF_A_MONTH, '$1 $4 until $3');
+  const whole = text
+    .replace(LAST_TWO, '$1 last $2 vs the $2 before')
+    .replace(SHORTENED, '$1 $2')
+    .replace(DAYS_OF_A_MONTH, '$1 $4 until $3');
 
   // What is found is blanked out, so that the places of the rest stay as they are.
   let unmatched = whole;

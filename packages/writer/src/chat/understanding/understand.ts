@@ -18,12 +18,12 @@ import { markOwnLifts, wordsOfNames, wordsOfOwnLifts } from './names.ts';
 import { normalize } from './normalize.ts';
 import { once } from './once.ts';
 import { parseQuestion, type ParsedQuestion } from './parse.ts';
-import { rulesFor } from './rules/index.ts';
+import { nearestTopic, rulesFor } from './rules/index.ts';
 import type { TopicRule } from './rules/rule.ts';
 import { sentencesIn, type Sentence } from './sentences.ts';
 import { settle } from './settle.ts';
 import { createSpeller } from './spelling.ts';
-import { subjectsLeftOver } from './subjects.ts';
+import { subjectsIn, subjectsLeftOver } from './subjects.ts';
 import { wordsOfPhrases } from './vocabulary/index.ts';
 
 /** `normalize` rewrites these, so no list of phrases has them. */
@@ -111,9 +111,15 @@ function byRules(
   const subjectsIgnoredBy = ({ topic, allowsOtherWords }: TopicRule): string[] =>
     subjectsLeftOver(allowsOtherWords ? asked : question, topic);
   const rule = rules.find(each => subjectsIgnoredBy(each).length === 0) ?? rules[0];
-  if (!rule) return { kind: 'unclear', words: wordsLeftOver(asked, rule), guess: null };
+  if (!rule) {
+    const nearest =
+      nearestTopic(question.meanings, subjectsIn(question)) ??
+      (question.has('lift') ? 'progress' : undefined);
+    const guess = nearest ? settle({ ...question.details, topic: nearest }, training.today) : null;
+    return { kind: 'unclear', words: wordsLeftOver(asked, rule), guess };
+  }
 
-  const words = [...subjectsIgnoredBy(rule), ...wordsLeftOver(asked, rule)];
+  const words = [...new Set([...subjectsIgnoredBy(rule), ...wordsLeftOver(asked, rule)])];
 
   const { topic } = rule;
   const filled = last ? carryOver(question, topic, last) : { ...question.details, topic };

@@ -15,10 +15,9 @@ const training = trainingFrom(
 );
 
 const BLANK = Object.fromEntries(
-  ['measure', 'per', 'sport', 'bellKg', 'distanceM', 'unit', 'familyId', 'goal'].map(key => [
-    key,
-    null,
-  ]),
+  ['measure', 'per', 'sport', 'bellKg', 'leastReps', 'distanceM', 'unit', 'familyId', 'goal'].map(
+    key => [key, null],
+  ),
 );
 const dates = (from, to) => ({ kind: 'dates', from, to, count: null, skip: null, week: null });
 const DECEMBER = dates('2026-12-01', '2026-12-31');

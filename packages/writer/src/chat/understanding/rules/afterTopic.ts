@@ -20,11 +20,24 @@ const AHEAD =
 const OF_A_FIGURE = [
   strict('compare', 'why more|less|lowered -lift -reps -weight -signal -target'),
   strict('compare', 'compare span -my -now -ever'),
+  strict('session', 'weekday -most -least -session'),
+  strict('target', 'what should it'),
+  strict('best', 'best to_date'),
+  strict('week_plan', 'remaining how_many|sessions|what -program -lift -past'),
   strict('least', 'least -lift -progress -weakness'),
   strict('average', `average -lift -session -compare -other_people ${AHEAD}`),
   strict(
     'total',
     `weight|reps|sets|how_many|effort|volume -most -best -average -grouping -compare -progress -when -first -missed -streak -owned -zones -rest_day -food -span -program -near ${AHEAD}`,
+  ),
+];
+
+const OF_A_SETBACK = [
+  strict('sleep_effect', 'sleep|readiness it|affect'),
+  strict('swap', 'lift or|instead_of|help -my'),
+  strict(
+    'stall',
+    'how_long|how_to|should|can|sessions|requirement|help -span -swap -technique -lighter_week -program -food -heavier',
   ),
 ];
 
@@ -36,14 +49,14 @@ const OF_THE_PROGRAM = [
   strict('program', 'remaining -this_week -lift'),
   strict('program', 'sessions|how_long|when|started it -lift -after -next'),
   strict('week_focus', 'purpose|focus|my_goal -lift'),
-  strict('change_program', 'held|restart|switch it can|should|how_to'),
+  strict('change_program', 'held|restart|switch it|restart can|should|how_to'),
 ];
 
 const OF_A_PROGRAM_NAMED = [
   loose('about_program', 'goal -past -mine'),
   loose(
     'about_program',
-    'it how_long|how_many|sessions|should|day|near|weight|which_lift|what -lift -past',
+    'it how_long|how_many|sessions|should|day|near|weight|which_lift|what|harder|differ -lift -past',
   ),
   strict('change_program', 'started|switch|in_training it|now can|how_to|should|in_training'),
 ];
@@ -69,7 +82,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   most: OF_A_FIGURE,
   least: [strict('session', 'then|summary past'), strict('most', 'most|best -lift')],
   best: [
-    strict('target', 'how_to|near best'),
+    strict('target', 'how_to|near best|near -ever -heavier -bell -program'),
     strict('best', `weight|reps -span -ever -compare -progress -average -session ${AHEAD}`),
   ],
   progress: [strict('what_to_work_on', 'least -measure -grouping')],
@@ -87,7 +100,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     loose('about_conditioning', 'define|how_many -past -span -remaining -should -measure'),
     loose(
       'conditioning_target',
-      'near|remaining|work|progress|enough -lift -heavier -bell -program',
+      'near|remaining|work|progress|enough|skip|how_to -lift -heavier -bell -program',
     ),
     loose('conditioning_target', 'how_to|advice|past it -lift'),
     loose(
@@ -99,7 +112,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     loose('after_break', 'returning'),
     loose(
       'travel',
-      'can|should|advice|will|how_often|stretch|happens -past -heavier -food -best -mine',
+      'can|should|advice|will|how_often|stretch|happens|affect|how_many -past -heavier -food -best -mine',
     ),
   ],
   illness: [loose('after_break', 'returning|lowered|restart -why')],
@@ -107,7 +120,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     loose('after_break', 'restart|lowered|weight|held|stretch|started -past -why -best -mine'),
   ],
   short_time: [loose('short_time', 'minutes|number|bell|skip|lowered|dislike -past')],
-  tired: [loose('tired', 'should|can skip|session|lowered|rest|push -past -future')],
+  tired: [loose('tired', 'skip|session|lowered|rest|push -past -future -span -sessions -next')],
   next_bell: [
     strict('buy_bell', 'not bell|weight|it -lift -why'),
     strict(
@@ -115,21 +128,21 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
       'how_long|sessions|near|should|remaining|requirement|when|sooner -past -lighter_week -retest -next -span -buy -program',
     ),
   ],
-  stall: [
-    strict('sleep_effect', 'sleep|readiness it|affect'),
-    strict('swap', 'lift or|instead_of|help -my'),
-    strict(
-      'stall',
-      'how_long|how_to|should|can|sessions|requirement|help -span -swap -technique -lighter_week -program -food -heavier',
-    ),
-  ],
+  stall: OF_A_SETBACK,
+  why_hold: OF_A_SETBACK,
+  why_back_off: OF_A_SETBACK,
+  what_to_work_on: OF_A_SETBACK,
+  readiness: [strict('about_recovery', 'how_to|advice raised|progress|more')],
   swap: [
     strict(
       'swap',
       'can|should|lift|affect|weight|how_many|reps -past -span -best  -heavier -technique -my -differ  -food',
     ),
   ],
-  lighter_week: [strict('lighter_week', 'skip|should|how_long|define it')],
+  lighter_week: [
+    strict('lighter_week', 'skip|should|how_long|define|can it'),
+    strict('lighter_week', 'when|how_often -lift -session -heavier -retest'),
+  ],
   about_effort: [
     strict('about_effort', 'number|should|target|bell -past -lift -session -heavier -today'),
   ],

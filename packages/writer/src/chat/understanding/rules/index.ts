@@ -1,3 +1,4 @@
+import { maxBy } from '@rung/domain';
 import type { Topic } from '../../topics/index.ts';
 import { RULES_AFTER } from './afterTopic.ts';
 import { APP_RULES } from './app.ts';
@@ -19,8 +20,16 @@ export const RULES = [
   strict('thanks', 'thanks -can -should -what -how -why -span'),
   strict('abilities', 'hello|help'),
   strict('what_to_work_on', 'advice'),
-  strict('thanks', 'good|yes -it -what -how -why -can -should'),
+  strict('thanks', 'good|yes -it -what -how -why -can -should -my -measure'),
 ];
+
+/** With no rule that fits, the topic of the one that comes nearest, to offer as a question. */
+export function nearestTopic(meanings: Set<string>, subjects: string[]): Topic | undefined {
+  const onSubject = RULES.filter(({ needs }) => needs.flat().some(need => subjects.includes(need)));
+  const shareMet = ({ needs }: TopicRule): number =>
+    needs.filter(choices => choices.some(choice => meanings.has(choice))).length / needs.length;
+  return maxBy(onSubject, shareMet)?.topic;
+}
 
 export function rulesFor(meanings: Set<string>, lastTopic: Topic | undefined): TopicRule[] {
   const inThread = lastTopic ? (RULES_AFTER[lastTopic] ?? []) : [];

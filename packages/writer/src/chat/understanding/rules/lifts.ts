@@ -4,6 +4,7 @@ export const LIFT_RULES = [
   loose('about_sets', 'sides or reps|how_many -past -progress'),
   loose('balance', 'sides -how_many -how_to -reps -switch'),
   strict('balance', 'sides'),
+  loose('difference', 'lifts instead_of why'),
   loose('difference', 'lifts differ -span -mine -measure'),
   strict(
     'difference',

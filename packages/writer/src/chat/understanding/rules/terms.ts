@@ -18,7 +18,7 @@ export const TERM_RULES = [
   loose('about_readiness', 'readiness define|work|affect -today -mine -number -past -session'),
   strict('about_readiness', `readiness what -now -should -good ${OWN}`),
   loose('about_recovery', 'readiness|hrv|sleep how_to|advice -today -past'),
-  strict('zones', 'zones past|earlier|time|how_many|latest -should'),
+  strict('zones', 'zones past|span|time|how_many -should'),
   strict('about_zones', 'which cardio should -how_many'),
   loose('about_zones', 'zones'),
   strict('about_zones', 'heart_rate should|target'),
@@ -35,5 +35,6 @@ export const TERM_RULES = [
   loose('about_progression', 'progression -lift -mine -past -span -it'),
   strict('about_progression', 'define|differ lowered|held|raised -why -past -lift -span -measure'),
   strict('about_progression', 'how decision -past -lift -span -measure -progress'),
+  strict('about_positions', 'position define|what -lift -my'),
   strict('about_sets', 'define|differ sets|reps|number -lift -span'),
 ];
