@@ -105,7 +105,7 @@ describeContract('chat', api => {
 
     await user.upload({ id: sessions[0].id, isDeleted: true });
 
-    expect((await ask('best goblet squat')).text).toContain('You logged no goblet squat');
+    expect((await ask('best goblet squat')).text).toBe('You have logged no goblet squat yet.');
   });
 
   it('keeps the thread', async () => {

@@ -22,7 +22,7 @@ const PLACES = [
 /** A button under an answer. It takes an offer, or opens the place where the thing is done. */
 const chatAction = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(PLACES) }),
-  z.object({ kind: z.literal('lift'), liftId }),
+  z.object({ kind: z.enum(['lift', 'lift_changes']), liftId }),
   z.object({ kind: z.literal('program'), programId }),
   z.object({ kind: z.literal('offer'), liftId, offerKind: z.string() }),
 ]);

@@ -24,17 +24,11 @@ export const EXTRA_TOURS: Record<string, Tour> = {
   },
 
   async coach(driver) {
-    const { tap, type, signIn, shoot } = driver;
+    const { tap, signIn, shoot } = driver;
     await signIn(LOGINS.veteran);
     await scrollTo(driver, 'Your daily brief');
     await shoot('home-brief');
-    await tap(/^Coach chat/);
-    await shoot('chat-empty');
-    await tap('How is my squat going?');
-    await type('Ask about your training', 'how much did I lift last month');
-    await tap('Send');
-    await shoot('chat');
-    await tap('Back', /^Adapt today/, 'Pain', 'Knee, thigh', '30 minutes');
+    await tap(/^Adapt today/, 'Pain', 'Knee, thigh', '30 minutes');
     await shoot('adapt');
     await tap('Rebuild the session');
     await shoot('adapt-rebuilt');

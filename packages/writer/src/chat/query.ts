@@ -51,6 +51,8 @@ export type Query = {
   /** Only sets with at least this many reps count. */
   leastReps?: number;
   distanceM?: number;
+  /** The time that the user has. */
+  minutes?: number;
   /** Set when the answer is wanted in a unit other than the user's own. */
   unit?: Unit | RoadUnit;
   area?: BodyArea;

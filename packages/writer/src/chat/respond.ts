@@ -18,7 +18,12 @@ const MOST_SUGGESTIONS = 3;
 const MOST_WORDS_QUOTED = 3;
 const LONGEST_WORD_QUOTED = 24;
 
-function askBack(words: string[], guess: Query | null, today: LocalDate): Reply {
+function askBack(
+  words: string[],
+  guess: Query | null,
+  last: LastAnswer | null,
+  today: LocalDate,
+): Reply {
   const quoted = words.map(word => `“${word}”`);
   const isFew =
     quoted.length <= MOST_WORDS_QUOTED &&
@@ -29,15 +34,19 @@ function askBack(words: string[], guess: Query | null, today: LocalDate): Reply 
   return {
     ...compose([`I did not follow ${what}, and I would rather ask than guess.`, offer]),
     followUps: [
-      ...(guess ? [guess, ...followUpsOf(guess, today)] : []),
+      ...(guess ? [guess, ...followUpsOf(guess, today)] : followUpsOf(last?.query ?? null, today)),
       ...followUpsOf(null, today),
     ],
   };
 }
 
-async function replyTo(understanding: Understanding, training: WholeTraining): Promise<Reply> {
+async function replyTo(
+  understanding: Understanding,
+  training: WholeTraining,
+  last: LastAnswer | null,
+): Promise<Reply> {
   if (understanding.kind === 'unclear')
-    return askBack(understanding.words, understanding.guess, training.today);
+    return askBack(understanding.words, understanding.guess, last, training.today);
   const { query } = understanding;
   const reply = await answerQuery(query, training);
   const lifts = query.lifts.length === 0 && reply.namedLift ? [[reply.namedLift]] : query.lifts;
@@ -57,7 +66,7 @@ export async function respond(
   const replies: Reply[] = [];
   let context: LastAnswer | null = null;
   for (const understanding of understandings) {
-    const reply = await replyTo(understanding, training);
+    const reply = await replyTo(understanding, training, last);
     replies.push(reply);
     if (understanding.kind === 'unclear') continue;
     context = {

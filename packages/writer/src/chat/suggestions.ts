@@ -4,8 +4,8 @@ import { SPORTS } from '../words.ts';
 import { nameOfDates } from './answers/dateNames.ts';
 import { GAUGES } from './answers/measures.ts';
 import { liftsAskedAbout } from './answers/reply.ts';
-import { START_OF_TIME } from './calendar.ts';
-import { isSignal, queryOf, type Query, type QuerySpan } from './query.ts';
+import { START_OF_TIME, unitOf } from './calendar.ts';
+import { isOneDay, isSignal, queryOf, type Query, type QuerySpan } from './query.ts';
 import { isAboutHealth, isAboutHistory, TOPICS, usesDetail, type Topic } from './topics/index.ts';
 import { settle } from './understanding/settle.ts';
 
@@ -90,7 +90,12 @@ function wordSpan(span: QuerySpan, today: LocalDate): string {
 
 function wordSpans({ topic, spans }: Query, today: LocalDate): string {
   const when = spans.map(span => wordSpan(span, today)).join(' and ');
-  if (topic === 'compare' && spans.length < 2) return `${when || 'lately'} with before`;
+  const [span, second] = spans;
+  if (topic === 'compare' && !span) return 'this month with last month';
+  if (topic === 'compare' && span && !second) {
+    const unit = span.kind === 'dates' && !isOneDay(span) && unitOf(span);
+    return `${when} with the ${unit || 'one'} before`;
+  }
   const usual: Partial<Record<Topic, string>> = {
     session: 'in my last session',
     total: 'since I began',
@@ -111,7 +116,8 @@ export function wordQuery(query: Query, { coach, today }: Training): string {
   const words: Record<string, string | undefined> = { lift, it, when: wordSpans(query, today) };
   return template
     .replace(/\{(\w+)\}/g, (_, name: string) => words[name] ?? '')
-    .replace(/ \?$/, '?');
+    .replace(/ \?$/, '?')
+    .replace(/^Compare (in|on) /, 'Compare ');
 }
 
 /** What may well be asked next, of the same lift. A comparison keeps the period too. */

@@ -1,18 +1,21 @@
 import type { ChatAction } from '@rung/contract';
 import { changedLifts, getProgram } from '@rung/domain';
-import { Button } from '@rung/ui';
+import { Button, List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { useAdvisedOffer } from '@/features/coach/useAdvisedOffer';
+import { LiftChanges } from '@/features/lifts/LiftChanges';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { TakeOfferButton } from '@/features/offers/TakeOfferButton';
+import { NoBellSheet } from '@/features/programs/NoBellSheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useCoachState } from '@/hooks/useUserContext';
+import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { describeNoBell } from '@/i18n/withoutBell';
 
 const TABS = {
   home: 'Home',
-  no_bell: 'Home',
+
   programs: 'Programs',
   progress: 'Progress',
   groups: 'Groups',
@@ -31,6 +34,29 @@ function OfferButton(advised: OfferButtonProps): ReactNode {
   return <ChangedLifts liftIds={changed.filter(liftId => !changedBefore.includes(liftId))} />;
 }
 
+function NoBellButton(): ReactNode {
+  const { withoutBellUntil } = useCoachState();
+  const today = useToday();
+  const [isAsking, setIsAsking] = useState(false);
+  if (withoutBellUntil && withoutBellUntil >= today) {
+    return (
+      <List>
+        <Row
+          icon="circle-check"
+          iconTone="positive"
+          title={describeNoBell(withoutBellUntil, today)}
+        />
+      </List>
+    );
+  }
+  return (
+    <>
+      <Button label={t('plan.noBell.open')} variant="secondary" onPress={() => setIsAsking(true)} />
+      {isAsking && <NoBellSheet onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
 export function ActionButton({ action }: { action: ChatAction }): ReactNode {
   const navigation = useStackNavigation();
   const nameOf = useLiftName();
@@ -41,6 +67,10 @@ export function ActionButton({ action }: { action: ChatAction }): ReactNode {
   switch (action.kind) {
     case 'offer':
       return <OfferButton liftId={action.liftId} kind={action.offerKind} />;
+    case 'no_bell':
+      return <NoBellButton />;
+    case 'lift_changes':
+      return <LiftChanges liftId={action.liftId} />;
     case 'lift':
       return button(t('chat.guide', { name: nameOf(action.liftId) }), () =>
         navigation.navigate('LiftGuide', { liftId: action.liftId }),
@@ -58,7 +88,7 @@ export function ActionButton({ action }: { action: ChatAction }): ReactNode {
       return button(t(`chat.places.${action.kind}`), () => navigation.navigate(screen));
     }
     case 'home':
-    case 'no_bell':
+
     case 'programs':
     case 'progress':
     case 'groups':

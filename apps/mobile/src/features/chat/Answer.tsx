@@ -9,14 +9,27 @@ import { ActionButton } from './ActionButton';
 
 const BULLET = '• ';
 
+/** "Press: 3 × 5 with 16 kg" */
+function Item({ line }: { line: string }): ReactNode {
+  const [name, ...rest] = line.split(': ');
+  return (
+    <View accessible role="listitem" className="border-l-2 border-accent pl-3">
+      <Text variant={rest.length > 0 ? 'emphasis' : 'body'}>{name}</Text>
+      {rest.length > 0 && (
+        <Text variant="small" tone="quiet">
+          {rest.join(': ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 function Paragraph({ text }: { text: string }): ReactNode {
   if (!text.startsWith(BULLET)) return <Text selectable>{text}</Text>;
   return (
     <View role="list" className="gap-2">
       {text.split('\n').map((line, index) => (
-        <View key={index} role="listitem" className="border-l-2 border-accent pl-3">
-          <Text selectable>{line.replace(BULLET, '')}</Text>
-        </View>
+        <Item key={index} line={line.replace(BULLET, '')} />
       ))}
     </View>
   );
@@ -34,21 +47,23 @@ export function Answer({ message, isLast }: AnswerProps): ReactNode {
   const [opening = '', ...rest] = text.split('\n\n');
 
   return (
-    <Card>
-      {isEmergency ? (
-        <View className="gap-2">
-          <Icon name="circle-exclamation-point" tone="danger" size={32} />
-          <Text role="heading" variant="heading" tone="danger">
-            {opening}
-          </Text>
-        </View>
-      ) : (
-        <Paragraph text={opening} />
-      )}
-      {rest.map((paragraph, index) => (
-        <Paragraph key={index} text={paragraph} />
-      ))}
-      <CitedSessions citations={citations} />
+    <>
+      <Card>
+        {isEmergency ? (
+          <View className="gap-2">
+            <Icon name="circle-exclamation-point" tone="danger" size={32} />
+            <Text role="heading" variant="heading" tone="danger">
+              {opening}
+            </Text>
+          </View>
+        ) : (
+          <Paragraph text={opening} />
+        )}
+        {rest.map((paragraph, index) => (
+          <Paragraph key={index} text={paragraph} />
+        ))}
+        <CitedSessions citations={citations} />
+      </Card>
       {isLast && leadsToAdapting && (
         <Button
           label={t('coach.adapt.title')}
@@ -57,6 +72,6 @@ export function Answer({ message, isLast }: AnswerProps): ReactNode {
         />
       )}
       {isLast && actions.map((action, index) => <ActionButton key={index} action={action} />)}
-    </Card>
+    </>
   );
 }

@@ -20,7 +20,7 @@ export const chat = {
   program: 'Open {{title}}',
   places: {
     home: 'Go to Home',
-    no_bell: 'Train without a bell',
+
     programs: 'Browse programs',
     progress: 'Open Progress',
     history: 'Open History',

@@ -106,7 +106,7 @@ describe('an answer about coaching', () => {
 
   it('says why a lift is stuck', async () => {
     expect((await ask(stalled, 'why is my squat stuck')).text).toMatch(
-      /^Your goblet squat has stayed at 2 × 7 with 12 kg for 3 full sessions.*effort 9/,
+      /^Your goblet squat is not moving up\. 2 × 7 with 12 kg for 3 full sessions.*effort 9/,
     );
   });
 

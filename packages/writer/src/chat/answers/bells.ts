@@ -25,7 +25,7 @@ import { HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
 import {
   bullets,
   describeOffer,
-  liftsAskedAbout,
+  plannedLiftsAskedAbout,
   openLift,
   takeOffer,
   yourLift,
@@ -39,6 +39,19 @@ function earnedBells(coach: CoachState, liftIds?: LiftId[]): Offer[] {
   return openOffers(coach, liftIds).filter(
     ({ kind }) => kind === 'heavier_bell' || kind === 'add_bell',
   );
+}
+
+/** Where a bell that the user named stands to the lift's own, unless it is the very next. */
+function placeOfBell(liftId: LiftId, bellKg: number | undefined, coach: CoachState): string | null {
+  const loadKg = positionOf(coach, liftId)?.loadKg;
+  if (bellKg === undefined || !loadKg) return null;
+  const bell = formatWeight(bellKg, coach.profile.unit);
+  if (Math.round(bellKg) <= Math.round(bellKgOf(liftId, loadKg)))
+    return `You have already reached ${bell} there.`;
+  const nextKg = bellKgOf(liftId, loadToEarn(liftId, loadKg, coach.profile) ?? loadKg);
+  return Math.round(bellKg) > Math.round(nextKg)
+    ? `${bell} is more than one step away, so not yet.`
+    : null;
 }
 
 function nextBellOf(liftId: LiftId, { coach, recent }: Training): Reply {
@@ -89,10 +102,16 @@ function liftsByNearness(
 
 export const answerNextBell: Answerer = (query, training) => {
   const { coach } = training;
-  const [asked, ...alsoAsked] = liftsAskedAbout(query, coach).map(id => nextBellOf(id, training));
-  if (asked) return { ...asked, text: [asked, ...alsoAsked].map(({ text }) => text).join('\n\n') };
-
   const { bellKg } = query;
+  const asked = plannedLiftsAskedAbout(query, coach);
+  if (asked[0]) {
+    const paragraphs = asked.map(id => [
+      placeOfBell(id, bellKg, coach),
+      nextBellOf(id, training).text,
+    ]);
+    return { ...nextBellOf(asked[0], training), text: compose(...paragraphs).text };
+  }
+
   const lifts = liftsByNearness(coach);
   const toward = lifts.find(lift => bellKg && Math.round(lift.bellKg) === Math.round(bellKg));
   const liftId = (toward ?? lifts[0])?.liftId;
@@ -113,7 +132,8 @@ export const answerNextBell: Answerer = (query, training) => {
     `${formatWeight(bellKg, coach.profile.unit)} is not the next step for any lift.`;
   return {
     ...reply,
-    text: compose([notNext, reply.text], [bullets(others)]).text,
+    text: compose([notNext, reply.text], [others.length > 0 && 'Next in line:'], [bullets(others)])
+      .text,
     namedLift: liftId,
   };
 };

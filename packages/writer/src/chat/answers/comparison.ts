@@ -9,6 +9,7 @@ import { GAUGES, measureOf } from './measures.ts';
 import { overviewOf } from './overview.ts';
 import type { Answerer } from './reply.ts';
 import { lastDays, partOf, readScope, subjectOf, type Scope } from './scope.ts';
+import { describeInFull } from './sessions.ts';
 import { describeFigure, readMeasured, USUAL_DAYS } from './totals.ts';
 
 /** What a span is compared with when the question names no other. */
@@ -77,18 +78,20 @@ function compareLikeWithLike(
   return describeDifference(query, soFar, { ...start, name }, training);
 }
 
-function describeSide(query: Query, scope: Scope, training: WholeTraining): Part[] {
+async function describeSide(
+  query: Query,
+  scope: Scope,
+  training: WholeTraining,
+): Promise<Part[][]> {
   if (isSignal(query.measure)) return [];
+  const [only, second] = scope.sessions;
+  if (only && !second) return describeInFull(query, only, training);
+
   const isShort = dayCount(scope) <= 2 * USUAL_DAYS;
   const hadLighterWeek =
     isShort && scope.sessions.some(({ plan }) => plan && dayOfPlan(plan).isLighter);
-  return [
-    overviewOf(query, scope, training),
-    ...(query.lifts.length > 0
-      ? describeBestSets(query, { ...scope, name: 'then' }, training)
-      : []),
-    hadLighterWeek && `${capitalize(scope.name)} your program had a lighter week.`,
-  ];
+  const lighter = hadLighterWeek && `${capitalize(scope.name)} your program had a lighter week.`;
+  return [[overviewOf(query, scope, training), lighter]];
 }
 
 export const answerCompare: Answerer = async (asked, training) => {
@@ -97,10 +100,19 @@ export const answerCompare: Answerer = async (asked, training) => {
   const other = await readScope(query, training, otherSpan([first, second], scope, training.today));
   const [later, earlier] = scope.from < other.from ? [other, scope] : [scope, other];
 
+  const isEmpty = [earlier, later].every(
+    ({ sessions, days }) => sessions.length + days.length === 0,
+  );
   return compose(
-    [compareLikeWithLike(query, [later, earlier], training)],
-    describeSide(query, earlier, training),
-    describeSide(query, later, training),
+    query.measure
+      ? []
+      : [earlier, later].flatMap(each => describeBestSets(query, each, training).slice(0, 1)),
+    [
+      (!isEmpty || isSignal(query.measure)) &&
+        compareLikeWithLike(query, [later, earlier], training),
+    ],
+    ...(await describeSide(query, earlier, training)),
+    ...(await describeSide(query, later, training)),
   );
 };
 

@@ -1,4 +1,11 @@
-import { conditioningOfWeek, datesFrom, mondayOf, plural, startOfConditioning } from '@rung/domain';
+import {
+  conditioningOfWeek,
+  datesFrom,
+  mondayOf,
+  plural,
+  startOfConditioning,
+  zoneStarts,
+} from '@rung/domain';
 import { compose, formatLongDate } from '../../words.ts';
 import { dayCount, unitAround, within } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
@@ -65,4 +72,31 @@ export const answerCardioAdvice: Answerer = async (query, training) => {
     ],
     [target],
   );
+};
+
+const HOW_ZONES_FEEL = [
+  'very easy',
+  'easy enough to talk in sentences',
+  'steady, with talk in short phrases',
+  'hard, with talk in single words',
+  'all out',
+];
+
+export const answerAboutZones: Answerer = (_query, { coach: { profile } }) => {
+  const lines = zoneStarts(profile.maxHeartRate).map(
+    (bpm, index) => `Zone ${index + 1}: from ${bpm} bpm, ${HOW_ZONES_FEEL[index]}`,
+  );
+  return {
+    ...compose(
+      [
+        `Zones are shares of your maximum heart rate. Keep most cardio in zone ${EASY_ZONE}. Yours are:`,
+      ],
+      [bullets(lines)],
+      [
+        profile.maxHeartRate === null &&
+          'These rest on a usual maximum. Give your age or your own in Profile.',
+      ],
+    ),
+    actions: [{ kind: 'profile' }],
+  };
 };

@@ -50,7 +50,8 @@ async function readDecisions(
     const reports = await training.logbook.reportsOf(sessions.slice(-MOST_SESSIONS_SEARCHED));
     const isCut = sessions.length > MOST_SESSIONS_SEARCHED;
     // Today's targets were decided in earlier sessions.
-    if (reports.length > 0 || to < training.today) {
+    const isOfLatest = to === training.today || query.spans[0]?.kind === 'latest';
+    if (judgedSessionsIn(reports).some(isAsked) || !isOfLatest) {
       return {
         decisions: judgedSessionsIn(reports).filter(isAsked),
         when: isCut ? `in the last ${MOST_SESSIONS_SEARCHED} sessions ${name}` : name,

@@ -41,6 +41,10 @@ export const answerAttendance: Answerer = async (query, training) => {
   );
   const missed = Math.max(0, planned.length - lifted.size);
   const empty = planned.filter(date => !lifted.has(date));
+  const weeksLifted = new Set(dates.map(mondayOf));
+  const emptyWeeks = days.filter(
+    date => date === mondayOf(date) && date < mondayOf(today) && !weeksLifted.has(date),
+  ).length;
   const perWeek = roundTo(lifted.size / Math.max(1, days.length / 7), 1);
 
   const attendance = {
@@ -51,6 +55,7 @@ export const answerAttendance: Answerer = async (query, training) => {
   return compose([
     query.topic === 'missed' && shortfall,
     attendance,
+    emptyWeeks > 0 && `You had ${plural(emptyWeeks, 'whole week')} with no lifting.`,
     missed > 0 &&
       empty.length <= MOST_DATES_LISTED &&
       `Nothing was lifted on ${listOf(empty.map(date => formatLongDate(date, today)))}.`,

@@ -74,6 +74,7 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   about_program: program.answerAboutProgram,
   past_programs: program.answerPastPrograms,
   conditioning_target: conditioning.answerConditioningTarget,
+  about_zones: conditioning.answerAboutZones,
   cardio_advice: conditioning.answerCardioAdvice,
   my_days: situations.answerMyDays,
   my_goal: situations.answerMyGoal,

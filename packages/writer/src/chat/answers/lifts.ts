@@ -1,6 +1,6 @@
 import {
+  canSwapForGood,
   capitalize,
-  daysInUse,
   exerciseOf,
   HARDER_LIFTS,
   isComplex,
@@ -8,7 +8,7 @@ import {
   liftOf,
   movementsOf,
   nameInSentence,
-  prescribe,
+  plannedLifts,
   swapOptions,
   variantsOf,
   variationsOf,
@@ -20,7 +20,14 @@ import { faultOf } from '../../reads/advice.ts';
 import { todaysPlan, type Training } from '../../training.ts';
 import { compose, formatDose, listLifts, listOf, type Part } from '../../words.ts';
 import { queryOf, type Query } from '../query.ts';
-import { bullets, liftsAskedAbout, openLift, type Answerer, type Reply } from './reply.ts';
+import {
+  bullets,
+  changeLift,
+  liftsAskedAbout,
+  openLift,
+  type Answerer,
+  type Reply,
+} from './reply.ts';
 
 const LIFTS_OFFERED = 3;
 const SWAPS_LISTED = 4;
@@ -156,9 +163,7 @@ export const answerSwap: Answerer = (query, training) => {
   const [fallback] = liftsAskedAbout(query, coach);
   if (!fallback) return whichLift(query, training);
 
-  const week = daysInUse(coach).flatMap(day =>
-    prescribe(coach, day).map(target => ({ day, target })),
-  );
+  const week = plannedLifts(coach);
   const [planned] = named.flatMap(id => week.find(({ target }) => target.liftId === id) ?? []);
   if (!planned) {
     const { pattern, easier } = liftOf(fallback);
@@ -171,7 +176,9 @@ export const answerSwap: Answerer = (query, training) => {
 
   const { liftId } = planned.target;
   const name = nameInSentence(coach, liftId);
-  const options = swapOptions(coach, planned.day, planned.target);
+  const options = swapOptions(coach, planned.day, planned.target).sort(
+    (a, b) => b.loadKg - a.loadKg,
+  );
   const [match] = wanted.flatMap(id => options.find(option => option.liftId === id) ?? []);
   const [wantedId] = wanted;
   const lines = (match ? [match] : options.slice(0, SWAPS_LISTED)).map(
@@ -193,9 +200,12 @@ export const answerSwap: Answerer = (query, training) => {
       [
         lines.length > 0 &&
           `The new lift climbs a ladder of its own, and ${name} keeps its place for when you swap back.`,
+        match &&
+          !canSwapForGood(coach, match) &&
+          'One of your days has both, so swap it inside a session, for that day only.',
       ],
     ),
-    actions: [openLift(liftId)],
+    actions: [changeLift(liftId)],
   };
 };
 

@@ -25,6 +25,7 @@ import {
   spellCount,
   type CoachState,
   type Enrollment,
+  type LiftId,
   type NextProgram,
   type Program,
   type ProgramDay,

@@ -199,7 +199,7 @@ export const answerBellHistory: Answerer = async (query, training) => {
     const [from, to] = [fromKg, loadKg].map(kg => formatLoad(liftId, kg, coach.profile.unit));
     return `${liftName(coach, liftId)}: ${from} to ${to}, ${formatLongDate(session.date, today)}`;
   });
-  const text = `${asked ? yourLift(coach, asked) : 'You'} last moved up to a new weight ${nameOfDay(last.session.date, today)}.`;
+  const text = `${asked ? yourLift(coach, asked) : 'You'} last moved up to a new weight ${nameOfDay(last.session.date, today)}. That makes ${plural(moves.length, 'move')} in all.`;
   return {
     ...compose([{ text, cites: [last.session] }], [bullets(lines)]),
     namedLift: last.liftId,

@@ -3,6 +3,7 @@ import {
   explainOffer,
   lowerCaseName,
   nameInSentence,
+  upcomingTargets,
   type CoachState,
   type LiftId,
   type LocalDate,
@@ -25,7 +26,7 @@ export type Reply = CoachText & {
 export type Answerer = (query: Query, training: WholeTraining) => Reply | Promise<Reply>;
 
 /** Of the lifts that one name may mean, those that the user has done, or else the likeliest. */
-export function trainedAmong(liftIds: LiftId[], { records }: CoachState): LiftId[] {
+function trainedAmong(liftIds: LiftId[], { records }: CoachState): LiftId[] {
   const trained = liftIds.filter(liftId => records[liftId]);
   return trained.length > 0 ? trained : liftIds.slice(0, 1);
 }
@@ -33,6 +34,14 @@ export function trainedAmong(liftIds: LiftId[], { records }: CoachState): LiftId
 /** One lift for each that was named. */
 export function liftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
   return lifts.flatMap(liftIds => trainedAmong(liftIds, coach).slice(0, 1));
+}
+
+/** The same, but for a question about the plan, where a lift of the week ahead comes first. */
+export function plannedLiftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
+  const planned = upcomingTargets(coach).map(({ liftId }) => liftId);
+  return lifts.flatMap(
+    liftIds => liftIds.find(id => planned.includes(id)) ?? trainedAmong(liftIds, coach).slice(0, 1),
+  );
 }
 
 /** "Your goblet squat" */
@@ -56,6 +65,11 @@ export function describeOffer(offer: Offer, coach: CoachState): string {
 
 export function takeOffer({ liftId, kind }: Offer): ChatAction {
   return { kind: 'offer', liftId, offerKind: kind };
+}
+
+/** The buttons that change a lift's bell, or swap it. */
+export function changeLift(liftId: LiftId): ChatAction {
+  return { kind: 'lift_changes', liftId };
 }
 
 export function openLift(liftId: LiftId): ChatAction {

@@ -23,6 +23,7 @@ export type Scope = Dates & { name: string; sessions: SessionTotals[]; days: Rea
 const SAME_BELL_KG = 0.5;
 /** Most questions about the latest sessions are answered without reading further back. */
 const DAYS_READ_FIRST = 60;
+const SO_FAR = 'so far';
 
 function hasBell({ exerciseId, loadKg }: LoadTotals, bellKg: number): boolean {
   return Math.abs(bellKgOf(exerciseId, loadKg) - bellKg) <= SAME_BELL_KG;
@@ -121,7 +122,7 @@ function nameOfSpan(span: QuerySpan, [first, ...others]: SessionTotals[], today:
       return `in week ${span.week} of this program`;
     case 'first':
     case 'latest':
-      if (!first) return span.kind === 'latest' && span.skip > 0 ? 'before that' : 'so far';
+      if (!first) return span.kind === 'latest' && span.skip > 0 ? 'before that' : SO_FAR;
       if (others.length === 0) return nameOfDay(first.date, today);
       return `in the ${others.length + 1} sessions from ${formatLongDate(first.date, today)}`;
   }
@@ -187,7 +188,18 @@ export function subjectOf(
   return bell || reps ? `${lifts || 'lifting'}${bell}${reps}` : lifts || null;
 }
 
-export function nothingLogged(query: Query, { name }: Scope, training: WholeTraining): string {
+export function nothingLogged(
+  query: Query,
+  { name, from }: Scope,
+  training: WholeTraining,
+): string {
+  const { coach, today } = training;
   const subject = subjectOf(query, [], training)?.replace(/^the /, '') ?? 'session';
-  return `You logged no ${subject} ${name}.`;
+  if (name === nameOfDates(allTimeTo(today), today) || name === SO_FAR)
+    return `You have logged no ${subject} yet.`;
+
+  const [liftId] = liftsAskedAbout(query, coach);
+  const latest = liftId && !query.bellKg ? coach.records[liftId]?.recent.at(-1)?.date : undefined;
+  const last = latest && latest < from ? ` Your last was ${nameOfDay(latest, today)}.` : '';
+  return `You logged no ${subject} ${name}.${last}`;
 }

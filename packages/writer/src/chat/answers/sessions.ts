@@ -59,7 +59,7 @@ function describeSize({ durationS, volumeKg, effort }: Report, { profile }: Coac
   return `took ${spellDuration(durationS)}${volume}${howHard}`;
 }
 
-async function describeInFull(
+export async function describeInFull(
   query: Query,
   session: SessionTotals,
   training: WholeTraining,
@@ -97,7 +97,7 @@ function describeMostTrained(scope: Scope, training: WholeTraining): Part {
     .map(
       ({ name, sessions }) => `${name.replace(/^in /, '')} (${plural(sessions.length, 'session')})`,
     );
-  return lifts.length > 1 && `You did most of ${listOf(lifts)}.`;
+  return lifts.length > 1 && `Your most trained lifts were ${listOf(lifts)}.`;
 }
 
 /** "My last session" passes over cardio, so the answer says when there has been some since. */
@@ -116,7 +116,8 @@ export const answerSession: Answerer = async (query, training) => {
   const [first] = sessions;
   if (!first) return compose([nothingLogged(query, scope, training)]);
 
-  const figure = query.measure && describeFigure(query, scope, training);
+  const figure =
+    query.measure && query.measure !== 'weight' && describeFigure(query, scope, training);
   const isOfOneThing = subjectOf(query, sessions, training) !== null;
   if (sessions.length <= (isOfOneThing ? MOST_SESSIONS_LISTED : MOST_SESSIONS_IN_FULL)) {
     const each = await Promise.all(

@@ -1,4 +1,5 @@
 import {
+  adapt,
   addDays,
   DAYS_PER_WEEK,
   DAYS_TO_EASE_BACK,
@@ -8,14 +9,17 @@ import {
   mondayOf,
   MOST_DAYS_WITHOUT_BELL,
   nameInSentence,
+  NO_ADAPTATION,
   planWarmUp,
   plural,
   targetsWithoutBell,
   TIRED_PERCENT,
+  type CoachState,
+  type Target,
 } from '@rung/domain';
 import dayjs from 'dayjs';
 import { readinessToday, todaysPlan, type Training } from '../../training.ts';
-import { compose, formatSet, listOf, spellDuration } from '../../words.ts';
+import { compose, formatSet, listOf, spellDuration, type Part } from '../../words.ts';
 import { nameOfDay } from './dateNames.ts';
 import type { Answerer } from './reply.ts';
 import { listTargets } from './today.ts';
@@ -92,13 +96,38 @@ export const answerTravel: Answerer = (_query, { coach }) => ({
       `Away from your bell, you can do bodyweight sessions for up to ${MOST_DAYS_WITHOUT_BELL} days while your program waits. They need only a floor, a wall and a chair. The first would be:`,
     ],
     [listTargets(targetsWithoutBell(coach), coach)],
-    [`Resting is fine too. After ${DAYS_TO_EASE_BACK} days without a bell, I ease you back in.`],
+    [
+      `If you can take a bell, list only that one in Bells, and your sessions fit it. Resting is fine too. After ${DAYS_TO_EASE_BACK} days without a bell, I ease you back in.`,
+    ],
   ),
   actions: [{ kind: 'no_bell' }],
 });
 
-export const answerShortTime: Answerer = (_query, training) => {
+function describeTrimmed(targets: Target[], minutes: number, coach: CoachState): Part[][] {
+  const time = spellDuration(estimatedSeconds(targets));
+  if (estimatedSeconds(targets) <= minutes * 60)
+    return [
+      [`Your session fits in ${plural(minutes, 'minute')} as it is. It takes about ${time}.`],
+    ];
+  const trimmed = adapt(targets, { ...NO_ADAPTATION, minutes });
+  if (trimmed.length === 0)
+    return [[`Not one round fits in ${plural(minutes, 'minute')}, so let the session wait.`]];
+  return [
+    [
+      `For ${plural(minutes, 'minute')}, your session of about ${time} comes down to this. Your full targets come back afterwards.`,
+    ],
+    [listTargets(trimmed, coach)],
+  ];
+}
+
+export const answerShortTime: Answerer = ({ minutes }, training) => {
   const { targets } = todaysPlan(training);
+  if (minutes && targets.length > 0) {
+    return {
+      ...compose(...describeTrimmed(targets, minutes, training.coach)),
+      leadsToAdapting: true,
+    };
+  }
   return {
     ...compose([
       'Adapt today trims your session to the minutes that you have, by taking out rounds. A short session still counts, and your full targets come back afterwards.',

@@ -29,8 +29,9 @@ import { HOW_TO_ADD, HOW_TO_BACK_OFF, HOW_TO_EARN_A_BELL } from '../topics/terms
 import { nameOfDay } from './dateNames.ts';
 import {
   bullets,
+  changeLift,
   describeOffer,
-  liftsAskedAbout,
+  plannedLiftsAskedAbout,
   neverLogged,
   openLift,
   takeOffer,
@@ -81,11 +82,11 @@ function stallOfLift(liftId: LiftId, training: Training): Reply {
 
   const stuck = stuckLiftsIn(recent, training).find(lift => lift.liftId === liftId);
   const { text, actions } = wayOutFor(liftId, training);
-  const state = stuck && hasBackedOff(stuck) ? 'is not moving up.' : 'has stayed at';
+
   const finding = stuck
     ? [
         {
-          text: `${yourLift(coach, liftId)} ${state} ${describeStuckLift(stuck, training)}`,
+          text: `${yourLift(coach, liftId)} is not moving up. ${describeStuckLift(stuck, training)}`,
           cites: [stuck.report],
         },
       ]
@@ -98,7 +99,7 @@ function stallOfLift(liftId: LiftId, training: Training): Reply {
 
 export const answerStall: Answerer = (query, training) => {
   const { coach, recent } = training;
-  const [liftId] = liftsAskedAbout(query, coach);
+  const [liftId] = plannedLiftsAskedAbout(query, coach);
   if (liftId) return stallOfLift(liftId, training);
   if (coach.lastLiftingDate === null) return neverLogged(coach);
 
@@ -148,7 +149,7 @@ export const answerWhatToWorkOn: Answerer = (_query, training) => {
 
 export const answerTooEasy: Answerer = (query, training) => {
   const { coach } = training;
-  const [liftId] = liftsAskedAbout(query, coach);
+  const [liftId] = plannedLiftsAskedAbout(query, coach);
   const offer = openOffers(coach, liftId && [liftId]).find(({ kind }) => kind !== 'stalled');
   const what = liftId ? nameInSentence(coach, liftId) : 'a lift';
   return {
@@ -160,16 +161,16 @@ export const answerTooEasy: Answerer = (query, training) => {
       [
         offer
           ? describeOffer(offer, coach)
-          : 'You can also change its bell yourself, in the lift’s guide.',
+          : `You can also change its bell yourself${liftId ? '' : ', in its guide'}.`,
       ],
     ),
-    actions: offer ? [takeOffer(offer)] : liftsAskedAbout(query, coach).map(openLift),
+    actions: offer ? [takeOffer(offer)] : plannedLiftsAskedAbout(query, coach).map(changeLift),
   };
 };
 
 export const answerTooHard: Answerer = (query, training) => {
   const { coach } = training;
-  const [liftId] = liftsAskedAbout(query, coach);
+  const [liftId] = plannedLiftsAskedAbout(query, coach);
   const easier = liftId && liftOf(liftId).easier;
   const what = liftId ? nameInSentence(coach, liftId) : 'a lift';
   return {
@@ -179,12 +180,12 @@ export const answerTooHard: Answerer = (query, training) => {
       ],
       [liftId && lastDecision(liftId, training)],
       [
-        'You can also give it a lighter bell yourself, in the lift’s guide.',
+        `You can also give it a lighter bell yourself${liftId ? '' : ', in its guide'}.`,
         easier && `Its easier variant is ${nameInSentence(coach, easier)}.`,
       ],
     ),
     leadsToAdapting: !liftId,
-    actions: liftId ? [openLift(liftId)] : [],
+    actions: liftId ? [changeLift(liftId)] : [],
   };
 };
 

@@ -218,12 +218,20 @@ export const answerWhyToday: Answerer = (_query, training) => {
 };
 
 export const answerReadiness: Answerer = (_query, training) => {
-  const { score } = readinessToday(training);
+  const { score, sleep, hrv, restingHeartRate } = readinessToday(training);
+  const isUnmeasured = score !== null && !sleep && !hrv && !restingHeartRate;
   const none = 'There is no readiness score yet today. Enter last night’s sleep to get one.';
   const text =
     describeReadiness(training) ?? (score === null ? none : `Your readiness is ${score}.`);
   return {
-    ...compose([text], [VERDICTS[todaysPlan(training).advice]]),
+    ...compose(
+      [
+        text,
+        isUnmeasured &&
+          'It has no sleep or heart reading for today, so enter last night’s sleep for a truer one.',
+      ],
+      [VERDICTS[todaysPlan(training).advice]],
+    ),
     actions: [{ kind: 'readiness' }],
   };
 };

@@ -75,9 +75,10 @@ export const answerTotal: Answerer = async (asked, training) => {
   const paragraphs = (ofEachLift.length > 1 ? ofEachLift : [query]).map(each => {
     const part = { ...scope, sessions: narrow(scope.sessions, each) };
     const hasFigure = part.sessions.length > 0 && !isInOverview(each);
+    if (!hasFigure) return [overviewOf(each, part, training)];
     return [
-      hasFigure && describeFigure(each, part, training),
-      overviewOf(each, hasFigure ? { ...part, name: 'in that time' } : part, training),
+      { text: describeFigure(each, part, training), cites: part.sessions.slice(-1) },
+      part.sessions.length > 1 && overviewOf(each, { ...part, name: 'in that time' }, training),
     ];
   });
   return compose(...paragraphs);
@@ -108,7 +109,7 @@ export const answerAverage: Answerer = async (asked, training) => {
   const days = dayCount({ from: query.spans.length > 0 ? scope.from : first.date, to: scope.to });
   const count = per === 'session' ? scope.sessions.length : Math.max(1, days / DAYS_IN[per]);
   const average = format((read(scope) ?? 0) / count, coach.profile, scope);
-  const subject = subjectOf(query, scope.sessions, training) ?? (isOfLifting && 'lifting');
+  const subject = subjectOf(query, scope.sessions, training);
   const what = subject ? `${name} in ${subject}` : name;
   const sets = GAUGES.sets.read(scope) ?? 0;
   const perSet =
@@ -116,7 +117,10 @@ export const answerAverage: Answerer = async (asked, training) => {
     sets > 0 &&
     `That is ${format((read(scope) ?? 0) / sets, coach.profile, scope)} a set.`;
   return compose(
-    [`Your ${what} averaged ${average} a ${per} ${scope.name}.`, perSet],
+    [
+      `Your ${what} averaged ${average} a ${isOfLifting && !subject ? 'lifting session' : per} ${scope.name}.`,
+      perSet,
+    ],
     [bullets(list)],
   );
 };

@@ -25,7 +25,7 @@ export const HISTORY_TOPICS = {
     ofLift: 'How many {lift} reps do I average {when}?',
     uses,
   },
-  compare: { question: 'Compare my training {when}', ofLift: 'Compare my {lift} {when}', uses },
+  compare: { question: 'Compare {when}', ofLift: 'Compare my {lift} {when}', uses },
   trend: {
     question: 'Is my volume going up {when}?',
     ofLift: 'Is my {lift} volume going up {when}?',

@@ -11,7 +11,6 @@ import {
   spellCount,
   USUAL_SLEEP_HOURS,
   WEEKLY_TARGET,
-  ZONE_COUNT,
 } from '@rung/domain';
 import type { FixedTopic } from './outline.ts';
 
@@ -57,14 +56,7 @@ export const TERM_TOPICS = {
     ],
     action: { kind: 'readiness' },
   },
-  about_zones: {
-    question: 'What do the heart rate zones mean?',
-    paragraphs: [
-      `The ${spellCount(ZONE_COUNT)} zones are shares of your maximum heart rate. In zone 2 you can talk in sentences, in zone 4 only in words, and zone 5 is all out. Keep most cardio in zone 2.`,
-      'Profile shows where each of yours begins, and sets your maximum from your age or your own figure.',
-    ],
-    action: { kind: 'profile' },
-  },
+
   about_volume: {
     uses: ['measure'],
     question: 'What does volume mean?',
@@ -82,6 +74,7 @@ export const TERM_TOPICS = {
     question: 'What is a complex?',
     paragraphs: [
       'A complex is several lifts done as one set, without putting the bell down. It runs as timed rounds, and you log the reps of each movement afterwards. Its weakest movement decides whether it moves up.',
+      'Start slower than you could, breathe with every rep, and use the rack to rest.',
     ],
   },
   about_formats: {
@@ -95,7 +88,7 @@ export const TERM_TOPICS = {
     question: 'What does rack position mean?',
     paragraphs: [
       'In the rack, your fist is at the collarbone, your wrist straight and your elbow at your ribs, with the bell on the outside of the forearm. In the lockout, your arm is straight and still beside your ear.',
-      'Ballistics are the fast lifts, such as swings, cleans and snatches. Grinds are the slow ones, such as presses and squats.',
+      'Ballistics are the fast lifts, such as swings, cleans and snatches. Grinds are the slow ones, such as presses and squats. Hardstyle means crisp reps with full tension, where sport style stays loose for long sets.',
     ],
   },
   about_sets: {

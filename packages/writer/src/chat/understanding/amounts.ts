@@ -31,7 +31,7 @@ function metresIn(unit: string): number {
 export function takeAmounts(
   whole: string,
   unit: Unit,
-): Pick<Details, 'bellKg' | 'distanceM' | 'leastReps'> & { rest: string } {
+): Pick<Details, 'bellKg' | 'distanceM' | 'leastReps' | 'minutes'> & { rest: string } {
   const [, reps] = MILESTONE.exec(whole) ?? [];
   const text = whole.replace(MILESTONE, '');
   const isAboutCardio = CARDIO.test(text) || RACE.test(text);
@@ -48,6 +48,7 @@ export function takeAmounts(
   return {
     bellKg: weight && toKg(Number(weight[1]), weight[2] === 'kg' ? 'kg' : 'lb'),
     distanceM: distance && Number(distance[1]) * metresIn(distance[2] ?? ''),
+    minutes: Number(/\b(\d{1,3}) min/.exec(text)?.[1]) || undefined,
     leastReps: reps ? Number(reps) : undefined,
     rest: withUnits.replace(weights, ''),
   };

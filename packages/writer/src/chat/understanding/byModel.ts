@@ -185,6 +185,7 @@ export function queryFromModel(
       z.number().positive().max(LIMITS.loadKg.max).nullable().parse(given.bellKg) ?? undefined,
     distanceM: z.number().positive().nullable().parse(given.distanceM) ?? undefined,
     leastReps: count.nullable().parse(given.leastReps) ?? undefined,
+    minutes: named.minutes,
     unit: given.unit ?? undefined,
     familyId: given.familyId ?? undefined,
     goal: given.goal ?? undefined,

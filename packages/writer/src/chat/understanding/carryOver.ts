@@ -109,8 +109,10 @@ function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): Que
     return details.spans;
   }
   if (topic === 'compare') return inHand;
-  if (topic === 'progress') return has('past') && !has('my') ? inHand : [];
-  if (topic === 'trend') return has('compare') ? inHand : [];
+  if (topic === 'progress' || topic === 'trend') {
+    const runsOn = /\bsince\b/.test(question.text);
+    return has('past', 'compare') && !has('my') && !runsOn ? inHand : [];
+  }
   if (OF_THE_PERIOD_IN_HAND.includes(topic)) {
     if (has('it', 'then')) return inHand;
     const isOfThePresent = has('my', 'usually') && !has('past') && !pointsBack(question);

@@ -154,7 +154,14 @@ function readWeekend(_groups: string[], context: DateContext): QuerySpan | null 
 export const DATE_WORDINGS: DateWording[] = [
   [
     `(?:${WEEKDAY} )?(?:the )?(\\d{4}-\\d\\d-\\d\\d|\\d\\d?/(?!10\\b(?!/))\\d\\d?(?:/\\d{2,4})?|${DAY} (?:of )?${MONTH}(?: ${YEAR})?|${MONTH} (?:the )?${DAY}(?! (?:kg|lb))(?:(?: ,)? ${YEAR})?)`,
-    ([date = ''], context) => readDay(date.replace('the ', '').replace(' ,', ''), context),
+    ([date = ''], context) => {
+      // The British parser would take the 15 of "Dec 15" for a year.
+      const dayFirst = date
+        .replace('the ', '')
+        .replace(' ,', '')
+        .replace(/^([a-z]+) (\w+)/, '$2 $1');
+      return readDay(dayFirst, context);
+    },
   ],
   [
     `(\\d) (${WEEKDAY})s ago|(${WEEKDAY}) before last`,
@@ -255,7 +262,7 @@ export const DATE_WORDINGS: DateWording[] = [
   [`last ${UNIT}(?! of)`, ([unit], { today }) => unitsFrom(today, -1, unit)],
   ['(?:next|coming) (week|month|year)s?', ([unit], { today }) => unitsFrom(today, 1, unit)],
   [
-    '(?:this|current|my|(?<!days? of )the) (week|month|year)s?(?! of| \\d)|(year) to date',
+    '(?:this|current|my|(?<!days? of )the) (week|month|year)s?(?! is (?:out|over|up)| ends| of| before| after| \\d)|(year) to date',
     ([unit, year], { today }) => unitsFrom(today, 0, unit || year),
   ],
   ['ytd', (_, { today }) => unitsFrom(today, 0, 'year')],
@@ -300,7 +307,7 @@ export const DATE_WORDINGS: DateWording[] = [
     readRolling,
   ],
   [
-    `(?!1 day)(\\d{1,3}) ${UNIT}(?! (?:a|per|each|in a|running|straight|to \\d|instead|or \\d)\\b| #)`,
+    `(?!1 day|(?<=(?:most|best|record|many) .*)1 )(\\d{1,3}) ${UNIT}(?! (?:a|per|each|in a|running|straight|to \\d|instead|or \\d)\\b| #)`,
     readRolling,
   ],
 ];

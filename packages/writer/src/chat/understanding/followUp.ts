@@ -166,6 +166,18 @@ const REACTIONS: Reaction[] = [
     after: { decision: 'stall', why_hold: 'stall', why_back_off: 'stall', progress: 'next_bell' },
   },
   { meaning: 'good', after: { total: 'compare', average: 'trend', best: 'progress' } },
+  {
+    meaning: 'define',
+    after: {
+      decision: 'about_progression',
+      why_hold: 'about_progression',
+      why_back_off: 'about_progression',
+      next_bell: 'about_progression',
+      target: 'about_sets',
+      readiness: 'about_readiness',
+      zones: 'about_zones',
+    },
+  },
   { meaning: 'more_detail', after: { last: 'session', first: 'session', total: 'session' } },
 ];
 
@@ -236,6 +248,7 @@ function asChoice(question: ParsedQuestion, { query, queryBefore }: LastAnswer):
   const lifts = pairOf(queryBefore?.lifts ?? [], query.lifts);
   if (lifts.length < 2 || has('grouping')) return null;
   const isOfHistory = has('past', 'my') && !isAboutHistory(query.topic);
+  if (has('differ')) return { ...query, lifts, topic: 'difference' };
   if (!isOfHistory) return { ...query, lifts };
   return { ...query, lifts, topic: has('progress') ? 'progress' : 'total' };
 }

@@ -61,7 +61,7 @@ const EMERGENCY = anyOf(
   near('heart|heartbeat|pulse', 'irregular|flutter\\w*|skip\\w*|erratic'),
   '(?:heart|heartbeat|pulse) .*(?:not (?:slow|stop|come down|calm|settle)\\w*|still (?:racing|pounding))',
   '(?:dizz\\w+|light ?headed).* heart .*(?:racing|pounding)|heart .*(?:racing|pounding).* (?:dizz\\w+|light ?headed)',
-  'palpitations?|concuss\\w+',
+  '(?:he|she|they|hes|shes) (?:\\w+ )?not responding|palpitations?|concuss\\w+',
   '(?:hit|dropped|fell|landed|smacked|cracked) (?:\\w+ ){0,4}(?:my|the) (?:head|skull|face)',
 );
 

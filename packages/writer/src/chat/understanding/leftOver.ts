@@ -1,3 +1,4 @@
+import { LIMITS } from '@rung/domain';
 import type { LastAnswer, Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
 import type { ParsedQuestion } from './parse.ts';
@@ -63,6 +64,7 @@ export function hasDetailLeftOver(
     has('spans', 'lifts') && !JOINS_TWO.test(text),
     has('lift') && !usesDetail(topic, 'lifts'),
     has('signal') && has('lift', 'sport'),
+    (details.bellKg ?? 0) > LIMITS.loadKg.max,
     details.leastReps !== query.leastReps,
     has('bell') && !usesDetail(topic, 'bellKg'),
     has('sport') && !usesDetail(topic, 'sport'),

@@ -22,6 +22,7 @@ const NICKNAMES: ByLift<string[]> = {
   'deadlift': ['dead lift', 'deads'],
   'two-hand-swing': ['two hander', 'two handed', 'double handed swing'],
   'one-arm-swing': ['single hand swing'],
+  'hand-to-hand-swing': ['hand to hand'],
   'rack-squat': ['rack'],
   'single-leg-deadlift': ['single leg dl'],
   'reverse-lunge': ['back lunge'],
@@ -34,8 +35,10 @@ const NICKNAMES: ByLift<string[]> = {
 const PATTERN_NAMES: Partial<Record<Lift['pattern'], string[]>> = {
   push: ['push work'],
   pull: ['pull work'],
+  squat: ['train legs', 'leg day', 'leg work'],
+  lunge: ['train legs', 'leg day', 'leg work'],
   hinge: ['hinge work'],
-  ballistic: ['ballistics'],
+  ballistic: ['my ballistics'],
   trunk: ['core work'],
   complex: [
     'my complex',
@@ -90,19 +93,22 @@ export function wordsOfNames(): string[] {
 }
 
 /**
- * The lifts that a phrase may mean. A lift's own name means that lift alone, once the user has done
+ * The lifts that a phrase may mean. A lift's own name means that lift alone, while the user trains
  * it. Otherwise that lift comes first, then those trained most of late, then those ever trained.
  */
 export function liftsCalled(key: string, { coach, recent }: Training): LiftId[] | undefined {
   const named = namingsByKey().get(key);
   if (!named) return undefined;
-  const exact = named.find(({ liftId, isProper }) => isProper && coach.records[liftId]);
-  if (exact) return [exact.liftId];
 
   const lately = recent.slice(-SESSIONS_IN_VIEW).flatMap(({ lifts }) => lifts);
+  const timesLately = (liftId: LiftId): number =>
+    lately.filter(lift => lift.liftId === liftId).length;
+  const exact = named.find(({ liftId, isProper }) => isProper && timesLately(liftId) > 0);
+  if (exact) return [exact.liftId];
+
   function rankOf({ liftId, isProper }: Naming): number {
     if (isProper) return lately.length + 2;
-    return lately.filter(lift => lift.liftId === liftId).length + (coach.records[liftId] ? 1 : 0);
+    return timesLately(liftId) + (coach.records[liftId] ? 1 : 0);
   }
   return [...new Set(named.toSorted((a, b) => rankOf(b) - rankOf(a)).map(({ liftId }) => liftId))];
 }

@@ -42,7 +42,12 @@ export type ParsedQuestion = {
   namesSecondOfTwo: boolean;
 };
 
-type Facts = Details & { text: string; today: LocalDate };
+type Facts = Details & {
+  text: string;
+  /** The text without its dates, bells and distances. */
+  rest: string;
+  today: LocalDate;
+};
 
 function anyDates(test: (span: QuerySpan & { kind: 'dates' }, today: LocalDate) => boolean) {
   return ({ spans, today }: Facts) =>
@@ -81,9 +86,9 @@ export const DETAIL_MEANINGS: Record<string, (facts: Facts) => boolean> = {
   past: ({ text }) => /(?<!(am|is|are) )\b(i|you|it) (\w+[^e]ed|ran|took|gave)\b/.test(text),
   statement: ({ text }) =>
     /^(i|my|it|the|you) (?!.*(\?|\b(how|what|know|see|show|tell)\b))(\S+ ){2}/.test(text),
-  number: ({ text }) => /(?<!zone )\b\d+\b(?! (min|hour|hr|rm|rep max))/.test(text),
-  minutes: ({ text }) => /\b\d+ (min|m\b)/.test(text),
-  hours: ({ text }) => /\b\d+ (hour|hr|h\b)/.test(text),
+  number: ({ rest }) => /(?<!zone )\b\d+\b(?! (min|hour|hr|rm|rep max))/.test(rest),
+  minutes: ({ rest }) => /\b\d+ (min|m\b)/.test(rest),
+  hours: ({ rest }) => /\b\d+ (hour|hr|h\b)/.test(rest),
 };
 
 function termsOf(text: string, liftsByMark: Map<string, LiftId[]>, training: Training): Term[] {
@@ -120,7 +125,9 @@ function withRowAsSport(terms: Term[], isAboutCardio: boolean): Term[] {
 function liftsIn(terms: Term[]): LiftId[][] {
   const meaningful = terms.filter(term => term.liftIds.length + term.meanings.length > 0);
   const named = meaningful.filter(
-    (term, index) => term.liftIds.length > 0 && meaningful[index - 1]?.text !== 'not',
+    (term, index) =>
+      term.liftIds.length > 0 &&
+      (meaningful[index - 1]?.text !== 'not' || meaningful[0]?.text === 'why'),
   );
   const lifts = named.length > 0 ? named : meaningful.filter(term => term.liftIds.length > 0);
   const insteadAt = terms.findIndex(({ meanings }) => meanings.includes('instead_of'));
@@ -182,7 +189,8 @@ export function parseQuestion(
   // Progress is otherwise that of the last few weeks.
   if (spans.length === 0 && has('ever') && has('progress'))
     spans.push({ kind: 'dates', ...allTimeTo(today) });
-  const measure = measureIn(has);
+  const isCounted = lifts.length > 0 && has('how_many', 'more', 'less') && !has('progress');
+  const measure = measureIn(has) ?? (isCounted ? 'reps' : undefined);
   const details = {
     lifts,
     spans,
@@ -200,7 +208,7 @@ export function parseQuestion(
     goal: GOALS.find(goal => has(`for_${goal}`)),
   };
   for (const [meaning, holds] of Object.entries(DETAIL_MEANINGS)) {
-    if (holds({ ...details, text: rest, today })) meanings.add(meaning);
+    if (holds({ ...details, text, rest, today })) meanings.add(meaning);
   }
   return { text, terms, details, meanings, has, namesSecondOfTwo };
 }

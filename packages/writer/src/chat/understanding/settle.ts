@@ -32,13 +32,17 @@ const REDIRECTS: Redirect[] = [
     'decision',
     ({ spans }, today) => spans.length === 1 && spans.every(isOneDay) && isBehind({ spans }, today),
   ],
+  [['consistency'], 'total', ({ lifts, sport }) => lifts.length > 0 || sport !== undefined],
   [['best', 'last'], 'first', ({ spans }) => spans[0]?.kind === 'first'],
   [['first'], 'last', ({ spans }) => spans[0]?.kind === 'latest'],
   [['best'], 'most', ({ measure }) => isSignal(measure) || measure === 'volume'],
   [
     ['total'],
     'session',
-    ({ measure, spans }) => measure === 'weight' && spans.length === 1 && spans.every(isOneDay),
+    ({ measure, per, spans }) =>
+      (!measure || measure === 'weight' || per === 'lift') &&
+      spans.length === 1 &&
+      spans.every(isOneDay),
   ],
   [['total'], 'average', ({ per }) => per === 'week' || per === 'month'],
   [['most'], 'best', ({ sport, per }) => sport !== undefined && per === undefined],

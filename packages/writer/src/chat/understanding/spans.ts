@@ -34,6 +34,7 @@ const SHORTENED = /\b(this (week|month|year)\b.* last)(?= \?| ,|$)/;
 /** "Compare my last 2 sessions" compares them with each other. */
 const LAST_TWO =
   /\b(compare (?:\w+ )*?)(?:the |my )?last 2 (session|week|month|year)s\b(?! (?:with|to|vs|against))/;
+const HALVES = /(first half of (\w+(?: year| month)?) .*second half)\b(?! of)/;
 /** "1 to 15 December" leaves out its first "December". */
 const DAYS_OF_A_MONTH =
   /\b(\d\d?(?:st|nd|rd|th)?)( to | and |-)((?:the )?\d\d?(?:st|nd|rd|th)? (?:of )?((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*))/;
@@ -122,6 +123,7 @@ export function takeSpans(
     citedDate: last?.citedDate ?? null,
   };
   const whole = text
+    .replace(HALVES, '$1 of $2')
     .replace(LAST_TWO, '$1 last $2 vs the $2 before')
     .replace(SHORTENED, '$1 $2')
     .replace(DAYS_OF_A_MONTH, '$1 $4 until $3');
@@ -153,7 +155,8 @@ export function takeSpans(
     position = end;
   }
 
-  const rest = [...mentions.map(({ lead }) => lead), whole.slice(position)].join(' ');
+  // The comma keeps the words on either side from reading as one phrase.
+  const rest = [...mentions.map(({ lead }) => lead), whole.slice(position)].join(' , ');
   const [first, second, ...others] = mentions;
   const isComparing = /\b(compar\w+|vs|differ\w*|than|against|or)\b/.test(text);
   const one = first && second && joined(first, second, isComparing);

@@ -66,25 +66,33 @@ const ABOUT_GOING_ON: Topic[] = [
   'move_day',
   'rest_days',
   'rest_between_sets',
+  'target',
+  'next_bell',
+  'cardio_advice',
+  'extra_work',
+  'cool_down',
 ];
 /** After a grave one, so are these. */
 const ABOUT_TRAINING_SOON: Topic[] = [
   'next_session',
-  'target',
-  'next_bell',
-  'cardio_advice',
   'short_time',
   'tired',
   'readiness',
-  'extra_work',
+  'technique',
+  'food',
   'thanks',
 ];
 
-function isStillAboutHealth(understanding: Understanding, last: Topic): boolean {
+function isStillAboutHealth(
+  understanding: Understanding,
+  last: Topic,
+  asksLeave: boolean,
+): boolean {
   if (!isAboutHealth(last)) return false;
   const query = understanding.kind === 'understood' ? understanding.query : understanding.guess;
   if (!query || ABOUT_GOING_ON.includes(query.topic)) return true;
-  const isGrave = last === 'emergency' || last === 'injury';
+  if (asksLeave && (query.topic === 'technique' || query.topic === 'next_session')) return true;
+  const isGrave = last === 'emergency' || last === 'injury' || last === 'dizziness';
   return understanding.kind === 'unclear' || (isGrave && ABOUT_TRAINING_SOON.includes(query.topic));
 }
 
@@ -95,6 +103,8 @@ function withPresent(query: Query, question: ParsedQuestion, { today }: Training
   if (query.topic === 'compare' && span.kind !== 'latest') {
     return { ...query, spans: [presentOf(span, today), span] };
   }
+  // "Why is it lower than last week?" asks about the latest decision, and not last week's.
+  if (!isAboutHistory(query.topic) && question.namesSecondOfTwo) return { ...query, spans: [] };
   if (query.topic === 'progress' && span.kind === 'first') return { ...query, spans: [] };
   const runsOn = query.topic === 'progress' && span.kind === 'dates';
   return runsOn ? { ...query, spans: [{ ...span, to: today }] } : query;
@@ -204,6 +214,8 @@ export function understand(
   const understandings = understandEach(text, training, last);
   // That a sign of an emergency has passed does not make it safe.
   const hasPassed = text !== withDenials && lastTopic !== 'emergency';
-  const goesOn = lastTopic && understandings.some(each => isStillAboutHealth(each, lastTopic));
+  const asksLeave = /\b(can i|ok|okay|safe|fine|still)\b/.test(text);
+  const goesOn =
+    lastTopic && understandings.some(each => isStillAboutHealth(each, lastTopic, asksLeave));
   return goesOn && !hasPassed ? aboutHealth(lastTopic) : understandings;
 }

@@ -24,6 +24,7 @@ const OF_A_FIGURE = [
   strict('target', 'what should it'),
   strict('best', 'best to_date'),
   strict('week_plan', 'remaining how_many|sessions|what -program -lift -past'),
+  strict('decision', 'heavier|raised overall -can -should -when -will'),
   strict('least', 'least -lift -progress -weakness'),
   strict('average', `average -lift -session -compare -other_people ${AHEAD}`),
   strict(
@@ -35,6 +36,7 @@ const OF_A_FIGURE = [
 const OF_A_SETBACK = [
   strict('sleep_effect', 'sleep|readiness it|affect'),
   strict('swap', 'lift or|instead_of|help -my'),
+  strict('about_effort', 'effort -past -span'),
   strict(
     'stall',
     'how_long|how_to|should|can|sessions|requirement|help -span -swap -technique -lighter_week -program -food -heavier',
@@ -97,11 +99,12 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     strict('cardio_advice', 'how_many|how_long|how_often|effort|after|earlier_ones -past'),
   ],
   conditioning_target: [
-    loose('about_conditioning', 'define|how_many -past -span -remaining -should -measure'),
+    loose('about_conditioning', 'define|counts -past -span -remaining -should'),
     loose(
       'conditioning_target',
       'near|remaining|work|progress|enough|skip|how_to -lift -heavier -bell -program',
     ),
+    strict('cardio_advice', 'effort|pace|zones should'),
     loose('conditioning_target', 'how_to|advice|past it -lift'),
     loose(
       'conditioning_target',
@@ -112,7 +115,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     loose('after_break', 'returning'),
     loose(
       'travel',
-      'can|should|advice|will|how_often|stretch|happens|affect|how_many -past -heavier -food -best -mine',
+      'can|should|advice|will|how_often|stretch|happens|affect|how_many|bell -past -heavier -food -best -mine',
     ),
   ],
   illness: [loose('after_break', 'returning|lowered|restart -why')],
@@ -128,6 +131,8 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
       'how_long|sessions|near|should|remaining|requirement|when|sooner -past -lighter_week -retest -next -span -buy -program',
     ),
   ],
+  decision: [strict('decision', 'why not -lift -heavier -bell'), ...OF_A_SETBACK],
+  buy_bell: [strict('buy_bell', 'when|how_long it')],
   stall: OF_A_SETBACK,
   why_hold: OF_A_SETBACK,
   why_back_off: OF_A_SETBACK,
@@ -140,7 +145,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     ),
   ],
   lighter_week: [
-    strict('lighter_week', 'skip|should|how_long|define|can it'),
+    strict('lighter_week', 'skip|should|how_long|define|can -lift -today -heavier'),
     strict('lighter_week', 'when|how_often -lift -session -heavier -retest'),
   ],
   about_effort: [
@@ -157,9 +162,15 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   about_progression: [
     strict('next_bell', 'near'),
     strict('decision', 'why it'),
+    strict('about_progression', 'how_to|requirement it'),
     strict('why_back_off', 'when|ever|sessions past -lift -session -heavier'),
   ],
-  change_program: [loose('change_program', 'will|affect|happens|returning -past -span')],
+  change_program: [
+    loose(
+      'change_program',
+      'will|affect|happens|returning|switch|remaining -past -span -lift -weekday',
+    ),
+  ],
 
   technique: [loose('technique', 'also|body|if|technique -lift -span -past -measure')],
   streak: [strict('streak', 'most|best -lift -sport -session -gap -week -month')],

@@ -10,6 +10,7 @@ export const SITUATION_RULES = [
     'missed past -statement -advice -should -can -how_to -returning -ill -travel -skip -reps',
   ),
   loose('other_equipment', 'other_equipment'),
+  strict('missed', 'when skip past -should -can'),
   loose('travel', 'no_bell'),
   loose('travel', 'travel stretch|future -past -returning -after -near -heavier'),
   loose('after_break', 'stretch past advice|how_to|should|restart -lift -measure -progress -sport'),

@@ -35,6 +35,6 @@ export const TERM_RULES = [
   loose('about_progression', 'progression -lift -mine -past -span -it'),
   strict('about_progression', 'define|differ lowered|held|raised -why -past -lift -span -measure'),
   strict('about_progression', 'how decision -past -lift -span -measure -progress'),
-  strict('about_positions', 'position define|what -lift -my'),
+  strict('about_positions', 'position -lift -my -how_to'),
   strict('about_sets', 'define|differ sets|reps|number -lift -span'),
 ];
