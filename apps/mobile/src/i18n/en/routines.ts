@@ -14,8 +14,8 @@ export const routines = {
   startNamed: 'Start {{name}}',
   finishFirst: 'Finish or discard your open session first.',
   gone: 'This routine was deleted',
-  isNext: 'Next on your training days',
-  isScheduled: 'On your training days',
+  isNext: 'Up next',
+  isScheduled: 'On your days',
   lastDone: 'Last done: {{day}}',
   liftsNow: 'If you start now',
   alternates: 'Alternates with {{lift}}',
@@ -69,7 +69,8 @@ export const routines = {
   },
   ladder: {
     plainSets: 'Sets',
-    range: '{{start}}–{{top}}',
+    // The word joiner keeps a range on one line.
+    range: '{{start}}–\u2060{{top}}',
     scheme: '{{rounds}} × {{reps}}',
     ladders_one: '{{rounds}} ladder up to {{reps}}',
     ladders_other: '{{rounds}} ladders up to {{reps}}',

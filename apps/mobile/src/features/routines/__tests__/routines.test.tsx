@@ -51,6 +51,13 @@ describe('building a routine', () => {
     expect(screen.getByText('4 × 5 · 12 kg · Alternates with two-hand row')).toBeOnTheScreen();
   });
 
+  it('makes a pair of two neighbours', async () => {
+    await launchWith(aRoutine('Noon', 'goblet-squat', 'deadlift'));
+    await tap(/^Noon/, 'Edit routine', 'Alternate Goblet squat and Deadlift', 'Save routine');
+
+    expect(screen.getByText('2 × 5 · 12 kg · Alternates with deadlift')).toBeOnTheScreen();
+  });
+
   it('says so when a range ends under its start', async () => {
     await openEditor();
     await tap(/^Goblet squat/);
