@@ -1,5 +1,5 @@
 import { compareDoses, fullPositionOf } from '@rung/domain';
-import { dequal } from 'dequal/lite';
+import { isDeepStrictEqual } from 'node:util';
 import { casesOf, walksThroughRoutines } from './lifters';
 import { decided } from './promises/followUps';
 import { itIsSafe } from './promises/safe';
@@ -13,7 +13,7 @@ describe('safe', () => {
   it('a routine’s lift is no harder after a hold or a back-off, whatever other routines came between', () => {
     const sharesLadder = ({ session }, { liftId, outcome }) =>
       session.targets.some(
-        target => target.liftId === liftId && dequal(target.ranges, outcome.next.ranges),
+        target => target.liftId === liftId && isDeepStrictEqual(target.ranges, outcome.next.ranges),
       );
 
     expect(

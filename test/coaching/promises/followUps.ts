@@ -1,5 +1,5 @@
 import { variantsOf } from '@rung/domain';
-import { dequal } from 'dequal/lite';
+import { isDeepStrictEqual } from 'node:util';
 import { casesOf } from '../lifters';
 
 export const decided = ({ report }, decision) =>
@@ -18,7 +18,7 @@ export function nextPrescribed({ steps }, index, { liftId, outcome }) {
     // Routines can have one lift on several ladders, and a decision is about the one that was trained.
     const isSame = planned =>
       planned.liftId === liftId &&
-      (!session.routine || dequal(planned.ranges, outcome.next.ranges));
+      (!session.routine || isDeepStrictEqual(planned.ranges, outcome.next.ranges));
     const target = onLadder.find(isSame) ?? onLadder.find(isVariant);
     if (target) return { ...target, inSessions: later - index };
     // A variant that is trained in a place of its own goes by what it shows there.
