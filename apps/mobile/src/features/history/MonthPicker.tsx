@@ -40,7 +40,7 @@ function MonthsOfYear({ month, latest, onPick }: MonthsOfYearProps): ReactNode {
       {/* A month still to come keeps its place, so that the arrows stay under the thumb. */}
       <View className="-m-1 flex-row flex-wrap">
         {months.map(each => (
-          <View key={each} className="min-h-14 w-1/3 p-1">
+          <View key={each} className="min-h-14 min-w-3/10 grow p-1">
             {each <= latest && (
               <Chip
                 label={dayjs(each).format('MMM')}
