@@ -82,6 +82,13 @@ describeContract('routines', api => {
       expect((await send({ routine, previous: routine })).status).toBe(200);
     });
 
+    it('a schedule of the 60 routines that two phones can make is taken', async () => {
+      const routineIds = Array.from({ length: 60 }, () => randomUUID());
+      const choices = [aChoice('schedule_routines', { id: randomUUID(), routineIds })];
+
+      expect((await user.post('/choices', { choices })).status).toBe(200);
+    });
+
     const faults = [
       ['a name of 41 characters', aRoutine('x'.repeat(41), 'halo'), /1 to 40 characters/],
       ['a blank name', aRoutine('  ', 'halo'), /1 to 40 characters/],

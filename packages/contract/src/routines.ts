@@ -1,4 +1,4 @@
-import { ROUTINE_LIMITS, type Routine } from '@rung/domain';
+import { MOST_ROUTINES_KEPT, ROUTINE_LIMITS, type Routine } from '@rung/domain';
 import { z } from 'zod';
 import { visibleName } from './names.ts';
 import { id, liftId, listUpTo, ranges } from './values.ts';
@@ -25,7 +25,7 @@ export const routine = z.object({
     .refine(lifts => isDistinct(lifts.map(lift => lift.liftId)), 'No lift may come twice'),
 }) satisfies z.ZodType<Routine>;
 
-export const routineIds = listUpTo(ROUTINE_LIMITS.routines.max, id).refine(
+export const routineIds = listUpTo(MOST_ROUTINES_KEPT, id).refine(
   isDistinct,
   'No routine may come twice',
 );

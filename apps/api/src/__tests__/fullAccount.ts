@@ -1,6 +1,8 @@
 import { blankDay } from '@rung/domain';
 import { PASSWORD } from '@test/support/http';
 import { aCardioLog, aChoice, anId, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { aFreeSessionOf, anOwnLift } from '@test/support/ownLifts';
+import { aRoutine, saved } from '@test/support/routines';
 import { uploadClip, waitForAnalysis } from '@test/support/videos';
 
 async function aGroupWith(api, user, session) {
@@ -16,6 +18,20 @@ async function aGroupWith(api, user, session) {
   return { friend, groupId: id, memberId: own.memberId };
 }
 
+async function addOwnTraining(user) {
+  const lift = anOwnLift('Z press');
+  const { liftId } = lift;
+  const imported = aChoice('import_history', { source: 'strong', sessionCount: 1 });
+  const note = aChoice('note_lift', { liftId, note: 'Sit tall' });
+
+  await user.post('/choices', {
+    choices: [lift, note, imported, ...saved(aRoutine('Before work', liftId))],
+  });
+  await user.upload(
+    aFreeSessionOf(liftId, {}, { importId: imported.id, title: 'Hotel gym', note: 'Slept badly' }),
+  );
+}
+
 /** An account with something in every table that can hold a user's rows. */
 export async function aFullAccount(api) {
   const user = await api.subscriber();
@@ -29,6 +45,7 @@ export async function aFullAccount(api) {
   await user.post('/enrollments', enrollment);
   await user.post('/choices', { choices: [choice] });
   await user.upload(session, { id: anId(), isDeleted: true });
+  await addOwnTraining(user);
   await api.query('insert into removed_logs (user_id, id) values ($1, $2)', [user.id, anId()]);
   await user.get(`/changes?lastWriteId=${anId()}`);
   await user.post('/readiness', { days: [day] });

@@ -104,6 +104,13 @@ describe('an account that has used every feature', () => {
     expect(Object.entries(account.rows).filter(([, rows]) => rows.length === 0)).toEqual([]);
   });
 
+  it('has its own lift, routine, notes and import among those rows', () => {
+    const stored = Object.values(account.rows).flat().join();
+    const words = ['Z press', 'Before work', 'Sit tall', 'Slept badly', 'Hotel gym'];
+
+    expect(words.filter(word => !stored.includes(word))).toEqual([]);
+  });
+
   it('leaves no row behind when it is deleted', async () => {
     await account.user.delete('/me');
     await account.friend.delete('/me');

@@ -14,7 +14,7 @@ import {
 } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import type { ItemErrors, SaveItems } from '../batch.ts';
-import { ITEM_ERRORS } from '../errors.ts';
+import { ApiError, ITEM_ERRORS } from '../errors.ts';
 import { idsInUpload, type SessionEdit, type SessionUpload, type SetUpload } from '../sync.ts';
 import { sizeOf } from './downloads.ts';
 
@@ -49,13 +49,22 @@ function usesTakenId({ userId, owners }: StoredSessions, upload: SessionUpload):
   });
 }
 
-function faultIn(session: Session): string | null {
-  const { startedAt, endedAt, sets, cardio, removedLogIds = [] } = session;
-  if (endedAt !== null && endedAt < startedAt) return 'A session cannot end before it starts.';
-  const isFull =
+function hasTooManyLogs({ sets, cardio, removedLogIds = [] }: Session): boolean {
+  return (
     Math.max(sets.length, removedLogIds.length) > LIMITS.setsInSession.max ||
-    cardio.length > LIMITS.cardioInSession.max ||
-    sizeOf(session) > LARGEST_SESSION;
+    cardio.length > LIMITS.cardioInSession.max
+  );
+}
+
+/** For the app, so that it never stores a session that could not be uploaded. */
+export function requireRoomForLogs(session: Session): void {
+  if (hasTooManyLogs(session)) throw new ApiError(422, ITEM_ERRORS.sessionFull);
+}
+
+function faultIn(session: Session): string | null {
+  const { startedAt, endedAt } = session;
+  if (endedAt !== null && endedAt < startedAt) return 'A session cannot end before it starts.';
+  const isFull = hasTooManyLogs(session) || sizeOf(session) > LARGEST_SESSION;
   return isFull ? ITEM_ERRORS.sessionFull : null;
 }
 

@@ -1,10 +1,12 @@
 import { NOT_FOR_BEGINNERS } from '../catalogue/harder.ts';
-import { isOwnLift, LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
+import { LIFT_IDS, type LiftId } from '../catalogue/ids.ts';
 import { liftOf } from '../catalogue/lifts.ts';
 import type { ChoiceDetails } from '../history/choice.ts';
 import type { Target } from '../history/session.ts';
+import { isArchived, ownLiftIds } from '../ownLifts/library.ts';
 import { LEVELS } from '../profile.ts';
 import { isRoutineDay, type TrainingDay } from '../routines/day.ts';
+import { usesPlates } from './loads.ts';
 import { fullPositionOf } from './position.ts';
 import { daysInUse } from './queue.ts';
 import type { CoachState } from './state.ts';
@@ -25,11 +27,17 @@ export function suitsUser(coach: CoachState, liftId: LiftId): boolean {
   return level !== 'new' || !NOT_FOR_BEGINNERS.includes(liftId);
 }
 
+/** Rung cannot pick the first weight for a bar, a dumbbell or a machine. */
+function ownLiftsToOffer(coach: CoachState): LiftId[] {
+  return ownLiftIds(coach).filter(
+    liftId => !isArchived(coach, liftId) && (!usesPlates(liftId) || coach.lifts[liftId]),
+  );
+}
+
 /** The other lifts of a target's pattern. None is heavier, unless the user trains it heavier already. */
 export function swapOptions(coach: CoachState, day: TrainingDay, target: Target): Target[] {
-  const { programLiftId } = target;
-  const liftIds = isOwnLift(programLiftId) ? [programLiftId, ...LIFT_IDS] : LIFT_IDS;
-  return liftIds
+  const liftIds = new Set([...LIFT_IDS, ...ownLiftsToOffer(coach), target.programLiftId]);
+  return [...liftIds]
     .filter(
       liftId =>
         liftId !== target.liftId && liftOf(liftId).pattern === liftOf(target.liftId).pattern,

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../calendar.ts';
 import type { Adaptation, Target } from '../history/session.ts';
 import { readinessBand } from '../readiness/score.ts';
-import { routineDay, type TrainingDay } from '../routines/day.ts';
+import { isRoutineDay, routineDay, type TrainingDay } from '../routines/day.ts';
 import type { Routine } from '../routines/routine.ts';
 import {
   adaptSession,
@@ -134,13 +134,21 @@ function adviceFor(coach: CoachState, situation: Situation, plan: Omit<Today, 'a
   return adviceFromQueue(coach, date);
 }
 
+/** An imported history can end long ago, but a program has nothing to restart until it sets a ladder. */
+function hasAnythingToEase(coach: CoachState, { routine }: Situation): boolean {
+  return (
+    Object.keys(coach.lifts).length > 0 || routine !== undefined || isRoutineDay(nextDay(coach))
+  );
+}
+
 /** The one answer to "what should I train today?", for every screen and every text. */
 export function planToday(coach: CoachState, situation: Situation): Today {
   const { date, openTargets, routine } = situation;
   const hasLifted = coach.lastLiftingDate === date;
   const hasNoBell =
     !routine && isWithoutBell(coach, hasLifted ? nextTrainingDate(coach.profile, date) : date);
-  const afterBreak = openTargets || hasNoBell ? null : breakBefore(coach, date);
+  const canEaseBack = !openTargets && !hasNoBell && hasAnythingToEase(coach, situation);
+  const afterBreak = canEaseBack ? breakBefore(coach, date) : null;
   const eased = afterBreak ? withChoice(coach, easeBackChoice(date, afterBreak)) : coach;
 
   const day = routine ? routineDay(routine, coach.profile) : nextDay(eased);

@@ -14,6 +14,7 @@ import {
 import type { CoachState } from '../coach/state.ts';
 import type { Target } from '../history/session.ts';
 import type { Limit } from '../limits.ts';
+import { isArchived } from '../ownLifts/library.ts';
 import type { Level } from '../profile.ts';
 
 export const FORMAT_KINDS = [
@@ -133,12 +134,12 @@ export function suggestedPlan(
   };
 }
 
-/** What the user set up last time, unless they no longer have its bell. */
+/** What the user set up last time, unless they no longer have its bell or its lift. */
 export function startingPlan(coach: CoachState, kind: FormatKind, last?: FormatPlan): FormatPlan {
   if (!last) return suggestedPlan(coach, kind);
   const { liftId, loadKg } = last;
   const hasBell = !usesBell(liftId) || ownedLoads(liftId, coach.profile).includes(loadKg);
-  return hasBell ? last : suggestedPlan(coach, kind);
+  return hasBell && !isArchived(coach, liftId) ? last : suggestedPlan(coach, kind);
 }
 
 function formatOf({ kind, workS, minutes }: FormatPlan): { format?: Format } {

@@ -6,10 +6,12 @@ import { liftName } from './ownLift.ts';
 
 const RECENT_LIFTS = 5;
 
-/** Whether the history or a routine has it. */
-export function isLiftInUse({ records, routines }: CoachState, liftId: LiftId): boolean {
+/** Whether the history, a standing swap or a routine has it. */
+export function isLiftInUse({ records, swaps, routines }: CoachState, liftId: LiftId): boolean {
   return (
-    liftId in records || routines.some(({ lifts }) => lifts.some(lift => lift.liftId === liftId))
+    liftId in records ||
+    Object.values(swaps).includes(liftId) ||
+    routines.some(({ lifts }) => lifts.some(lift => lift.liftId === liftId))
   );
 }
 

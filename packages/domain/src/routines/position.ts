@@ -2,21 +2,25 @@ import { daysBetween } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import { positionOn, type LoadLimit } from '../coach/currentPosition.ts';
-import { ownedLoads } from '../coach/loads.ts';
+import { isMaximal } from '../coach/judge.ts';
+import { ownedLoads, usesPlates } from '../coach/loads.ts';
 import { startPosition, type Position } from '../coach/position.ts';
 import type { CoachState } from '../coach/state.ts';
+import type { Performance } from '../progress/performance.ts';
 import { DAYS_REMEMBERED, isOnLadder, stateOn } from './ladders.ts';
 
-/** The bell with which the user lately did this many reps of a lift off the plan, if they own it. */
-function shownLoad(coach: CoachState, liftId: LiftId, reps: number): number | null {
+/** The lift's last session, if that was lately, with a load that the user has and this many reps. */
+function shownWork(coach: CoachState, liftId: LiftId, reps: number): Performance | null {
   const { records, lastSessionDate, easeBack, profile } = coach;
   const last = records[liftId]?.recent.at(-1);
   if (!last || lastSessionDate === null) return null;
 
   const isBeforeBreak = easeBack !== null && easeBack.date > last.date;
   const isRecent = !isBeforeBreak && daysBetween(last.date, lastSessionDate) <= DAYS_REMEMBERED;
-  const isShown = isRecent && Math.min(...last.amounts) >= reps;
-  return isShown && ownedLoads(liftId, profile).includes(last.loadKg) ? last.loadKg : null;
+  const hasLoad = usesPlates(liftId)
+    ? last.loadKg > 0
+    : ownedLoads(liftId, profile).includes(last.loadKg);
+  return isRecent && hasLoad && Math.min(...last.amounts) >= reps ? last : null;
 }
 
 function withWrittenRoundsAndRest(position: Position): Position {
@@ -41,8 +45,11 @@ export function positionInRoutine(
   const position = positionOn(coach, liftId, ranges, limit);
   const lift = stateOn(coach.lifts[liftId], ranges);
   if (!lift) {
-    const shownKg = shownLoad(coach, liftId, ranges.reps.start);
-    return shownKg === null ? position : startPosition(shownKg, ranges);
+    const shown = shownWork(coach, liftId, ranges.reps.start);
+    if (!shown) return position;
+    // Sets at the user's limit can make the first load lighter, and never heavier.
+    const isTooMuch = isMaximal(shown.effort ?? 0) && shown.loadKg > (position?.loadKg ?? 0);
+    return isTooMuch ? position : startPosition(shown.loadKg, ranges);
   }
   return position && !isOnLadder(lift, ranges) ? withWrittenRoundsAndRest(position) : position;
 }

@@ -5,7 +5,7 @@ import { ROUTINE_LIMITS, type Routine } from './routine.ts';
 type RoutineChange = Choice & { kind: 'save_routine' | 'delete_routine' };
 
 /** The app stops at the limit, but two phones that are apart can each go up to it. */
-const MOST_KEPT = 2 * ROUTINE_LIMITS.routines.max;
+export const MOST_ROUTINES_KEPT = 2 * ROUTINE_LIMITS.routines.max;
 
 export function findRoutine(routines: Routine[], id: string): Routine | undefined {
   return routines.find(routine => routine.id === id);
@@ -22,5 +22,5 @@ export function routinesAfter(routines: Routine[], change: RoutineChange): Routi
     );
   }
   const others = routines.filter(({ id }) => id !== routine.id);
-  return others.length < MOST_KEPT ? [...others, routine] : routines;
+  return others.length < MOST_ROUTINES_KEPT ? [...others, routine] : routines;
 }

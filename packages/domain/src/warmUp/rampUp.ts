@@ -1,7 +1,7 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { BellClass } from '../catalogue/lift.ts';
 import { liftOf, movementsOf } from '../catalogue/lifts.ts';
-import { ownedLoads, startingLoad, usesBell } from '../coach/loads.ts';
+import { lighterLoad, startingLoad } from '../coach/loads.ts';
 import type { Target } from '../history/session.ts';
 import { maxBy } from '../lists.ts';
 import type { Profile } from '../profile.ts';
@@ -34,9 +34,17 @@ export function isHeavy({ liftId, loadKg }: Target): boolean {
   return Math.round(loadKg) >= HEAVY_FROM_KG[loadClass];
 }
 
+function everyLoadUnder(liftId: LiftId, loadKg: number, profile: Profile): number[] {
+  const lighterKg = lighterLoad(liftId, loadKg, profile);
+  return lighterKg === null ? [] : [...everyLoadUnder(liftId, lighterKg, profile), lighterKg];
+}
+
 function lighterLoads({ liftId, loadKg }: Target, profile: Profile): number[] {
   // A barbell lift starts with the empty bar. Nothing is known of the user's plates.
-  const loads = usesBell(liftId) ? ownedLoads(liftId, profile) : [startingLoad(liftId, profile)];
+  const loads =
+    liftOf(liftId).loadClass === 'barbell'
+      ? [startingLoad(liftId, profile)]
+      : everyLoadUnder(liftId, loadKg, profile);
   const lighter = loads.filter(kg => kg !== null).filter(kg => kg < loadKg);
   const nearest = LOAD_SHARES.flatMap(
     share => maxBy(lighter, kg => -Math.abs(kg - share * loadKg)) ?? [],

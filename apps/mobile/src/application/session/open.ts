@@ -1,3 +1,4 @@
+import { requireRoomForLogs } from '@rung/contract';
 import { logsOf, withLogs, type Instant, type LogChanges, type Session } from '@rung/domain';
 import { saveEditedSession } from '@/data/local/rows';
 import type { OpenSession, SessionProgress } from '@/types/session';
@@ -19,6 +20,7 @@ export function updateProgress(context: UserContext, changes: Partial<SessionPro
 export function changeLogs(context: UserContext, changes: LogChanges): void {
   const open = requireOpen(context);
   const session = withLogs(open.session, changes);
+  requireRoomForLogs(session);
   saveEditedSession(context.storage, session, context.services.clock.now());
   context.training.setState({ open: { ...open, session } });
 }

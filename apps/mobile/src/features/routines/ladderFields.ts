@@ -1,9 +1,8 @@
 import {
   formatLimitsOf,
-  liftOf,
+  ladderLimitsOf,
   repStepOf,
   restRangeFrom,
-  ROUTINE_LIMITS,
   type Format,
   type LiftId,
   type Limit,
@@ -20,13 +19,11 @@ type TypedRange = Record<keyof Range, string>;
 export type LadderFields = { reps: TypedRange; rounds: TypedRange; restS: string; time?: string };
 
 export function limitsOf(liftId: LiftId, { format }: Ranges): Record<keyof LadderFields, Limit> {
-  const timed = formatLimitsOf(format?.kind ?? 'intervals');
-  return {
-    reps: format ? timed.reps : ROUTINE_LIMITS[liftOf(liftId).measure],
-    rounds: format ? timed.rounds : ROUTINE_LIMITS.rounds,
-    restS: format?.kind === 'intervals' ? timed.restS : ROUTINE_LIMITS.restS,
-    time: format?.kind === 'max_reps' ? timed.minutes : timed.workS,
-  };
+  const time =
+    format?.kind === 'max_reps'
+      ? formatLimitsOf('max_reps').minutes
+      : formatLimitsOf('intervals').workS;
+  return { ...ladderLimitsOf(liftId, format), time };
 }
 
 export function fieldsOf({ reps, rounds, restS, format }: Ranges): LadderFields {

@@ -5,6 +5,7 @@ import {
   EXERCISES,
   guessKind,
   isCheckpointCurrent,
+  isLiftInUse,
   liftCalled,
   liftName,
   liftTrend,
@@ -12,11 +13,15 @@ import {
   nameInSentence,
   nextDay,
   ownLiftIds,
+  planWarmUp,
   recentLiftIds,
   replay,
   replayMonth,
   searchLifts,
   startingLoad,
+  startingPlan,
+  suggestedPlan,
+  swapChoice,
   swapOptions,
 } from '@rung/domain';
 import {
@@ -26,6 +31,7 @@ import {
   aSessionOf,
   aTarget,
   enrolled,
+  nextTarget,
   stateAfter,
 } from '@test/support/builders';
 import { aFreeSessionOf, anOwnLift, changed } from '@test/support/ownLifts';
@@ -103,6 +109,49 @@ describe('training it', () => {
 
     expect(liftTrend(reports, liftId).measure).toBe('load_and_amount');
   });
+});
+
+describe('in a program', () => {
+  const squat = anOwnLift('Zercher squat', { pattern: 'squat', sides: 1 });
+  const machine = anOwnLift('Hack squat', { pattern: 'squat', sides: 1, implement: 'weight' });
+  const coach = stateAfter(enrolled(), squat, machine);
+  const optionFor = ({ liftId }) =>
+    swapOptions(coach, nextDay(coach), nextTarget(coach, 'goblet-squat')).find(
+      option => option.liftId === liftId,
+    );
+
+  it('can take the place of a lift of its pattern', () => {
+    expect(optionFor(squat)).toMatchObject({ programLiftId: 'goblet-squat', loadKg: 12 });
+  });
+
+  it('is not offered while its weight is unknown', () => {
+    expect(optionFor(machine)).toBeUndefined();
+  });
+
+  it('is in use once it has such a place', () => {
+    const swapped = stateAfter(coach, aChoice('change_lift', swapChoice(optionFor(squat))));
+
+    expect(isLiftInUse(swapped, squat.liftId)).toBe(true);
+  });
+});
+
+it('a format is not set up with a lift that has been archived since', () => {
+  const last = suggestedPlan(after(), 'on_the_minute', zPress.liftId);
+  const coach = after(changed(zPress, { isArchived: true }));
+
+  expect(startingPlan(coach, 'on_the_minute', last).liftId).not.toBe(zPress.liftId);
+});
+
+it('a heavy machine is ramped up to with half and three quarters of its load', () => {
+  const { liftId } = anOwnLift('Hack squat', { pattern: 'squat', sides: 1, implement: 'weight' });
+  const coach = aCoachState({ level: 'advanced' });
+
+  const { rampUps } = planWarmUp([aTarget({ liftId, loadKg: 80 })], coach, {
+    painAreas: [],
+    minutes: null,
+  });
+
+  expect(rampUps.map(({ loadKg }) => loadKg)).toEqual([40, 60]);
 });
 
 describe('its first load', () => {

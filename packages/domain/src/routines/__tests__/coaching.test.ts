@@ -123,6 +123,17 @@ describe('the first session on a ladder that the user wrote', () => {
       expect(targetIn(afterOffPlan({ loadKg: 20, reps: 2 }), usual).loadKg).toBe(12);
     });
 
+    it('has the usual first bell if those sets were at their limit', () => {
+      expect(targetIn(afterOffPlan({ loadKg: 20, effort: 10 }), usual).loadKg).toBe(12);
+    });
+
+    it('has the weight that was on the bar', () => {
+      const sets = setsFor(aTarget({ liftId: 'barbell-row' }), { loadKg: 60, effort: 'unrated' });
+      const coach = stateAfter(aCoachState(), aSession({ sets }));
+
+      expect(targetIn(coach, aRoutine('Rows', 'barbell-row')).loadKg).toBe(60);
+    });
+
     it('never has a bell that they do not own', () => {
       expect(targetIn(afterOffPlan({ loadKg: 24 }), usual).loadKg).toBe(12);
     });

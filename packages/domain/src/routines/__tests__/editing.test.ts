@@ -9,7 +9,9 @@ import {
   routineLiftsOfDay,
   routineLiftsOfSession,
   sizeProblemOf,
+  suggestedPlan,
   suggestedRanges,
+  targetOfPlan,
   withChangedLifts,
   withoutLift,
   withPair,
@@ -140,6 +142,29 @@ describe('a routine saved from a past session', () => {
     const session = aSession({ sets: setsFor(aTarget(), { reps: [0] }) });
 
     expect(liftsOf(session)[0].ranges.reps.start).toBe(1);
+  });
+
+  it('passes over a failed try among good sets', () => {
+    const session = aSession({ sets: setsFor(aTarget(), { reps: [5, 0, 6] }) });
+
+    expect(liftsOf(session)[0].ranges.reps.start).toBe(5);
+  });
+
+  it('takes six imported sets of a one-sided lift for three rounds', () => {
+    const sets = setsFor(aTarget({ liftId: 'snatch', rounds: 3 }), { effort: 'unrated' }).map(
+      (set, index) => ({ ...set, round: index + 1, side: null }),
+    );
+
+    expect(liftsOf(aSession({ sets }))[0].ranges.rounds.start).toBe(3);
+  });
+
+  it('gives a format that was done off the plan room to climb', () => {
+    const target = targetOfPlan({ ...suggestedPlan(coach, 'rep_ladder', 'press'), restS: 10 });
+
+    expect(liftsOf(aSession({ targets: [target], sets: setsFor(target) }))[0].ranges).toEqual({
+      ...ranges([2, 3], [2, 4], [30, 30]),
+      format: REP_LADDER,
+    });
   });
 
   it('starts a hold from whole steps of 5 s', () => {

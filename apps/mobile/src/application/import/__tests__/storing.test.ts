@@ -1,4 +1,4 @@
-import { liftName, nextDay, ownLiftIds, prescribe } from '@rung/domain';
+import { liftName, nextDay, ownLiftIds, planToday, prescribe } from '@rung/domain';
 import { aChoice, MONDAY } from '@test/support/builders';
 import { importInto, previewOf, strongFile } from '@test/support/imports';
 import { aPhoneWith } from '@test/support/signedInPhone';
@@ -7,6 +7,7 @@ import { startHeadlessApp } from '@test/support/headlessApp';
 import { choose } from '../../choices';
 import { deleteSession } from '../../corrections';
 import { changeOwnLift } from '../../ownLifts';
+import { situationOf } from '../../today';
 import { listImports, undoImport } from '../pastImports';
 import { storeImport } from '../store';
 import { aNewPhone, onboarding, sessionsOn } from './phone';
@@ -65,6 +66,12 @@ it('the next session is prescribed as it was before', async () => {
   );
 
   expect(nextTargets()).toEqual(before);
+});
+
+it('a history that ended months ago does not make the first session a comeback', async () => {
+  const state = (await aPhoneThatImported()).phone.state();
+
+  expect(planToday(state.coach, situationOf(state)).advice).toBe('training_day');
 });
 
 it('a lift’s latest note shows again next time', async () => {

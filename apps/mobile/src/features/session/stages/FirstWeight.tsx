@@ -1,4 +1,4 @@
-import { formatWeight, fromKg, liftOf, LIMITS, type Target } from '@rung/domain';
+import { formatWeight, fromKg, liftOf, LIMITS, startingLoad, type Target } from '@rung/domain';
 import { Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { setFirstBarbellLoad } from '@/application/session/lifts';
@@ -17,14 +17,13 @@ type FirstWeightProps = LiftStageProps & { target: Target };
 export function FirstWeight({ open, agenda, lift, target }: FirstWeightProps): ReactNode {
   const nameOf = useLiftName();
   const run = useRunAction();
-  const { unit } = useProfile();
+  const profile = useProfile();
+  const { unit } = profile;
+  const bar = formatWeight(startingLoad(target.liftId, profile) ?? 0, unit);
   const load = liftOf(target.liftId).loadClass === 'barbell' ? 'barbell' : 'weight';
   return (
     <Screen header={<SessionHeader open={open} />}>
-      <Intro
-        title={nameOf(target.liftId)}
-        text={t(`session.firstWeight.${load}.text`, { bar: formatWeight(target.loadKg, unit) })}
-      />
+      <Intro title={nameOf(target.liftId)} text={t(`session.firstWeight.${load}.text`, { bar })} />
       <NumberForm
         label={t(`session.firstWeight.${load}.label`, { unit })}
         initial={fromKg(target.loadKg, unit)}
