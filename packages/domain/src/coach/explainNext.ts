@@ -23,7 +23,7 @@ import { followingTarget } from './prescribe.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';
 import { formatScheme, spellScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';
-import { capitalize, formatLoad, spellCount } from './wording.ts';
+import { capitalize, formatLoad, spellCount, spellTimes } from './wording.ts';
 
 /** What is left to do to earn the next load. Null when there is none to earn. */
 export function explainNextBell(
@@ -39,7 +39,7 @@ export function explainNextBell(
   if (sessionsLeft === 0) return `You have earned ${load}.`;
 
   const { reps, rounds } = position.ranges;
-  const times = sessionsLeft === 1 ? 'Once more' : 'Twice in a row';
+  const times = sessionsLeft === 1 ? 'Once more' : `${capitalize(spellTimes(sessionsLeft))} in a row`;
   const top = isAtTop(position)
     ? ''
     : `, ${formatScheme(liftId, { ...position, reps: reps.top, rounds: rounds.top })}`;

@@ -1,17 +1,18 @@
 import { guideToVariation } from '../catalogue/harder.ts';
 import { formatWeight } from '../units.ts';
 import { EASY_EFFORT, EFFORT_TO_QUALIFY } from './judge.ts';
+import { SESSIONS_TO_EARN_BELL } from './liftState.ts';
 import { nameInSentence } from './names.ts';
 import type { Offer, StallRemedy } from './offer.ts';
 import { formatScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';
-import { formatLoad, spellCount } from './wording.ts';
+import { formatLoad, spellCount, spellTimes } from './wording.ts';
 
 export type OfferWords = { title: string; reason: string; action: string };
 
 function proofOfTop({ liftId, from: { ranges } }: Offer): string {
   const top = formatScheme(liftId, { ranges, reps: ranges.reps.top, rounds: ranges.rounds.top });
-  return `You did ${top} at effort ${EFFORT_TO_QUALIFY} or less, twice in a row.`;
+  return `You did ${top} at effort ${EFFORT_TO_QUALIFY} or less, ${spellTimes(SESSIONS_TO_EARN_BELL)} in a row.`;
 }
 
 function remedyWords(

@@ -18,6 +18,10 @@ export function spellCount(count: number): string {
   return COUNT_WORDS[count - 1] ?? String(count);
 }
 
+export function spellTimes(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -8,6 +8,7 @@ import {
   maxBy,
   nameInSentence,
   plural,
+  spellTimes,
   upcomingTargets,
   USUAL_SLEEP_HOURS,
   type CoachState,
@@ -33,10 +34,6 @@ const DECISIONS_COUNTED: [Direction, string][] = [
   ['hold', 'held'],
   ['back_off', 'backed off'],
 ];
-
-function spellTimes(count: number): string {
-  return ['once', 'twice'][count - 1] ?? `${count} times`;
-}
 
 function headlineOf(coach: CoachState, { rises: [biggest], reports, earlier }: Reviewed): string {
   if (!biggest) {
