@@ -58,7 +58,7 @@ export function openApiDocument(): object {
   }
   return {
     openapi: '3.0.3',
-    info: { title: 'Rung', version: '1.0.0' },
+    info: { title: 'Rung', version: '1.1.0' },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   };
