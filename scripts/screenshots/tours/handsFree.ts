@@ -35,9 +35,9 @@ export const HANDS_FREE_TOURS: Record<string, Tour> = {
     await tap('Correct the numbers');
     await shoot('hands-free-correct');
 
-    await tap(/^Effort 7/, 'Change or skip', /^Skip this lift/, 'Resume');
-    await see(/^(Rest|Get ready)$/);
-    await runFor(driver, 34);
+    await tap(/^Effort 7/, 'Change or skip', /^Skip this lift/, /^Skip rest/);
+    await see('Get ready');
+    await runFor(driver, 24);
     await shoot('hands-free-paced');
   },
 };

@@ -1,4 +1,6 @@
 import {
+  cueFor,
+  dayOfSession,
   exerciseOf,
   fromKg,
   isComplex,
@@ -20,14 +22,14 @@ import type { OpenSession } from '@/types/session';
 import { agendaOf, isToDo } from '../session/agenda';
 import { loadInHand } from './sets';
 
-export type Listener = {
+type Listener = {
   coach: CoachState;
   open: OpenSession;
   hasCamera: boolean;
   isSubscriber: boolean;
 };
 
-function sentences(...parts: (string | false)[]): string {
+function sentences(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
@@ -98,11 +100,13 @@ function sayStep(step: HandsFreeStep, listener: Listener): string {
 
 /** A lift that the user has never done comes with its set-up. */
 function sayNextLift(step: SetStep, listener: Listener): string {
+  const { coach, open } = listener;
   const { liftId } = step.target;
-  const isNew = !(liftId in listener.coach.records) && step.slots[0]?.round === 1;
+  const isNew = !(liftId in coach.records) && step.slots[0]?.round === 1;
   return sentences(
     t('handsFree.voice.next', { lift: sayLiftOf(step, listener) }),
     isNew && !isComplex(liftId) && exerciseOf(liftId).setUp,
+    cueFor(step.target, dayOfSession(coach, open.session))?.text,
   );
 }
 

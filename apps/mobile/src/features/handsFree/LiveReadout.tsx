@@ -7,31 +7,37 @@ import { useShallow } from 'zustand/react/shallow';
 import type { HandsFreeContext } from '@/application/handsFree/runner';
 import { useIsSubscriber } from '@/features/paywall/useSubscription';
 import { useCoachState } from '@/hooks/useUserContext';
-import { bigNumberOf, cueOf, describeStep, feedbackOf } from './readout';
+import { bigNumberOf, cueOf, cuesOf, describeStep, feedbackOf, isAiming } from './readout';
 
 /** Of the heading typeface, as a share of its size. */
 const DIGIT_WIDTH = 0.68;
-const SHARE_OF_HEIGHT = 0.26;
+/** While the phone is aimed, the camera's picture needs the room. */
+const SHARE_OF_HEIGHT = { usual: 0.26, aiming: 0.1 };
 
 type LiveReadoutProps = { context: HandsFreeContext; session: Session; step: HandsFreeStep };
 
 export function LiveReadout({ context, session, step }: LiveReadoutProps): ReactNode {
   const coach = useCoachState();
   const { width, height } = useWindowDimensions();
+  const isSubscriber = useIsSubscriber();
+  const cues = cuesOf(coach, session, step);
   const shown = useStore(
     context.handsFree,
-    useShallow(({ flow }) => flow && { ...bigNumberOf(flow, step), cue: cueOf(coach, flow, step) }),
-  );
-  const isWarning = useStore(context.handsFree, ({ flow }) => Boolean(flow?.viewProblem));
-  const isSubscriber = useIsSubscriber();
-  const feedback = useStore(context.handsFree, ({ flow }) =>
-    flow && isSubscriber ? feedbackOf(flow) : null,
+    useShallow(
+      ({ flow }) =>
+        flow && {
+          ...bigNumberOf(flow, step),
+          share: SHARE_OF_HEIGHT[isAiming(flow) ? 'aiming' : 'usual'],
+          cue: (isSubscriber ? feedbackOf(flow) : null) ?? cueOf(flow, cues),
+          isWarning: flow.viewProblem !== null,
+        },
+    ),
   );
   if (!shown) return null;
 
   const { title, detail } = describeStep(coach, session, step);
   // The number is as large as the phone allows, since it is read from across the room.
-  const lineHeight = Math.round(height * SHARE_OF_HEIGHT);
+  const lineHeight = Math.round(height * shown.share);
   const fontSize = Math.min(lineHeight * 0.95, width / (shown.number.length * DIGIT_WIDTH));
 
   return (
@@ -40,7 +46,7 @@ export function LiveReadout({ context, session, step }: LiveReadoutProps): React
         <Text role="heading" variant="title" maxFontSizeMultiplier={1} className="text-center">
           {title}
         </Text>
-        <Text variant="heading" tone="quiet" maxFontSizeMultiplier={1} className="text-center">
+        <Text variant="lead" tone="quiet" maxFontSizeMultiplier={1} className="text-center">
           {detail}
         </Text>
       </View>
@@ -52,14 +58,14 @@ export function LiveReadout({ context, session, step }: LiveReadoutProps): React
           {shown.caption}
         </Text>
       </View>
-      <View className="min-h-36 justify-center">
+      <View className="min-h-27 justify-center">
         <Text
           variant="title"
-          tone={isWarning ? 'caution' : 'strong'}
+          tone={shown.isWarning ? 'caution' : 'strong'}
           maxFontSizeMultiplier={1}
           className="text-center"
         >
-          {feedback ?? shown.cue}
+          {shown.cue}
         </Text>
       </View>
     </>

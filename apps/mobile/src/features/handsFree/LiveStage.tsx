@@ -1,7 +1,7 @@
 import { isCameraOn, leadInOf } from '@rung/domain';
 import { Button, OnDark } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import {
@@ -19,8 +19,6 @@ import type { OpenSession } from '@/types/session';
 import { LiveReadout } from './LiveReadout';
 import { StepFigure } from './StepFigure';
 
-const HEIGHT_FOR_FIGURE = 760;
-
 type LiveStageProps = { context: HandsFreeContext; open: OpenSession; onRate: () => void };
 
 export function LiveStage({ context, open, onRate }: LiveStageProps): ReactNode {
@@ -30,7 +28,7 @@ export function LiveStage({ context, open, onRate }: LiveStageProps): ReactNode 
   } = context;
   const run = useRunAction();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+
   const step = useStore(handsFree, ({ flow }) => flow?.steps[0]);
   const showsCamera = useStore(handsFree, ({ flow }) => flow !== null && isCameraOn(flow));
   const isResting = useStore(
@@ -43,29 +41,29 @@ export function LiveStage({ context, open, onRate }: LiveStageProps): ReactNode 
     <OnDark>
       <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
         <LightStatusBar />
-        {showsCamera && (
-          <View aria-hidden className="absolute inset-0">
-            <pose.View
-              facing="front"
-              onPose={(frame, picture) => seeFrame(context, frame, picture)}
-              onFailed={error => run(() => goOnWithoutCamera(context, error))}
-            />
-            <PoseOverlay store={handsFree} isMirrored />
-            <View className="absolute inset-0 bg-scrim" />
-          </View>
-        )}
-        <ScrollView contentContainerClassName="grow justify-between gap-2 px-gutter pt-6">
+        <ScrollView contentContainerClassName="grow gap-2 px-gutter pt-4">
           <LiveReadout context={context} session={open.session} step={step} />
-          {height >= HEIGHT_FOR_FIGURE && (
-            <View aria-hidden className="h-28">
-              {!showsCamera && <StepFigure step={step} />}
+          <View aria-hidden className="min-h-16 grow">
+            <View className="absolute inset-0">
+              {showsCamera ? (
+                <View className="flex-1 overflow-hidden rounded-card bg-card">
+                  <pose.View
+                    facing="front"
+                    onPose={(frame, picture) => seeFrame(context, frame, picture)}
+                    onFailed={error => run(() => goOnWithoutCamera(context, error))}
+                  />
+                  <PoseOverlay store={handsFree} isMirrored />
+                </View>
+              ) : (
+                <StepFigure step={step} />
+              )}
             </View>
-          )}
+          </View>
         </ScrollView>
         <View className="flex-row flex-wrap gap-2 px-gutter py-3">
           {isResting && unratedSets(open.session).length > 0 && (
             <Button
-              label={t('handsFree.rate.open')}
+              label={t('handsFree.rate.openInRest')}
               variant="secondary"
               className="grow"
               onPress={onRate}

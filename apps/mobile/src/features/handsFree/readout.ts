@@ -1,11 +1,11 @@
 import {
   amountsDone,
-  endsByCamera,
+  cueFor,
+  dayOfSession,
   exerciseOf,
   formatAmount,
   formatClock,
   formatLoad,
-  guideToVariation,
   isCameraOn,
   isComplex,
   isSetStep,
@@ -71,8 +71,8 @@ function countOf(flow: HandsFreeFlow, step: SetStep): BigNumber {
   const target = step.amount;
   return {
     number: String(count),
-    caption: endsByCamera(flow) ? t('camera.of', { target }) : t('handsFree.paced', { target }),
-    tone: count >= target ? 'positive' : 'strong',
+    caption: t('camera.of', { target }),
+    tone: count >= target ? 'positive' : 'accent',
   };
 }
 
@@ -87,7 +87,7 @@ export function bigNumberOf(flow: HandsFreeFlow, step: HandsFreeStep): BigNumber
 
   if (leadInOf(flow)) {
     const caption = flow.leadIn === 'rest' ? t('session.rest') : withSide(t('session.getReady'));
-    return { number, caption, tone: 'accent' };
+    return { number, caption, tone: 'strong' };
   }
   if (step.kind === 'reps') {
     const count = countOf(flow, step);
@@ -97,20 +97,20 @@ export function bigNumberOf(flow: HandsFreeFlow, step: HandsFreeStep): BigNumber
     return {
       number,
       caption: formatAmount(step.target.liftId, flow.repSlots.length),
-      tone: 'strong',
+      tone: 'accent',
     };
   }
   const toGo = t('handsFree.secondsLeft');
-  return { number, caption: step.kind === 'test' ? toGo : withSide(toGo), tone: 'strong' };
+  return { number, caption: step.kind === 'test' ? toGo : withSide(toGo), tone: 'accent' };
 }
 
-function cuesOf(coach: CoachState, step: HandsFreeStep): string[] {
+export function cuesOf(coach: CoachState, session: Session, step: HandsFreeStep): string[] {
   if (step.kind === 'drill') return [t(`warmUp.drills.${step.drillId}.cue`)];
   if (step.kind === 'ramp_up') return isComplex(step.liftId) ? [] : exerciseOf(step.liftId).cues;
-  const { liftId, variation } = step.target;
+  const { liftId } = step.target;
   const cues = isComplex(liftId) ? [listMovements(coach, step)] : exerciseOf(liftId).cues;
-  const guide = guideToVariation(liftId, variation);
-  return guide ? [guide.cue, ...cues] : cues;
+  const todays = cueFor(step.target, dayOfSession(coach, session));
+  return todays ? [todays.text, ...cues] : cues;
 }
 
 /** The camera's cue on the last set, for the first part of the rest after it. */
@@ -119,10 +119,13 @@ export function feedbackOf(flow: HandsFreeFlow): string | null {
   return flow.feedback && rest && flow.now - rest.startsAt < FEEDBACK_MS ? flow.feedback.cue : null;
 }
 
-export function cueOf(coach: CoachState, flow: HandsFreeFlow, step: HandsFreeStep): string {
+export function isAiming(flow: HandsFreeFlow): boolean {
+  return flow.leadIn === 'set_up' && leadInOf(flow) !== null && isCameraOn(flow);
+}
+
+export function cueOf(flow: HandsFreeFlow, cues: string[]): string {
   if (flow.viewProblem) return t(`camera.view.${flow.viewProblem}`);
-  if (flow.leadIn === 'set_up' && leadInOf(flow) && isCameraOn(flow)) return t('handsFree.prop');
-  const cues = cuesOf(coach, step);
+  if (isAiming(flow)) return t('handsFree.prop');
   const startsAt = phaseAt(flow.timeline, flow.now)?.startsAt ?? flow.now;
   return cues[Math.floor((flow.now - startsAt) / CUE_MS) % cues.length] ?? '';
 }

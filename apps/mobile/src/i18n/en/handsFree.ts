@@ -9,11 +9,11 @@ export const handsFree = {
       detail: 'A voice leads and sets the pace, with no camera.',
     },
   },
-  prop: 'Stand the phone upright, three steps away. Turn half side-on.',
-  paced: 'of {{target}} · follow the voice',
+  prop: 'Stand three steps from the phone, half side-on.',
   secondsLeft: 'to go',
   rate: {
     open: 'Check and rate',
+    openInRest: 'Rate sets',
     byCamera: 'Counted by the camera.',
     byClock: 'Run on the clock, so correct it if you did more or less.',
     toGo_one: '{{count}} more lift after this one.',
@@ -21,7 +21,7 @@ export const handsFree = {
     short: 'Less than was asked for. Is that right?',
     correct: 'Correct the numbers',
     remove: {
-      open: 'I didn’t do these',
+      open: 'I didn’t do this',
       title_one: 'Remove {{count}} set?',
       title_other: 'Remove {{count}} sets?',
       text: 'Whatever is left of {{lift}} is skipped for today.',

@@ -1,5 +1,5 @@
-import { startFlow, stepsOfWarmUp } from '@rung/domain';
-import { ranges } from '@test/support/builders';
+import { prescribedSlots, PROGRAMS, startFlow, stepsOfWarmUp } from '@rung/domain';
+import { enrolled, nextTargets, ranges } from '@test/support/builders';
 import { runFlow, stepsOf } from './runFlow';
 
 const DEADLIFTS = stepsOf({ liftId: 'deadlift', reps: 3 });
@@ -141,6 +141,19 @@ it('asks for each rung of a ladder', () => {
 
   expect(ladders.map(({ amount }) => amount)).toEqual([1, 2, 3, 1, 2, 3]);
 });
+
+it.each(PROGRAMS.filter(({ daysPerWeek }) => daysPerWeek === 3))(
+  'leads every set of the first day of $id',
+  ({ id, family: { level } }) => {
+    for (const target of nextTargets(enrolled({ level, bellsKg: [12, 16, 16, 24] }, id))) {
+      const run = runFlow(stepsOf(target), { hasCamera: false });
+
+      for (let seconds = 0; seconds < 3600; seconds += 5) run.tick(5000);
+
+      expect(Object.keys(run.saved)).toHaveLength(prescribedSlots(target, [], []).length);
+    }
+  },
+);
 
 describe('an app that has been asleep', () => {
   function afterSleep() {

@@ -37,7 +37,8 @@ it('takes a beginner through their first session in 8 taps and one walk to the p
   while (screen.queryByText('How did that feel?')) await tap(/^Effort 7/);
   await tap('Finish session');
 
-  expect(screen.getAllByText('Add')).toHaveLength(5);
+  // 54 reps with 12 kg, which is every rep prescribed.
+  expect(screen.getByText('648')).toBeOnTheScreen();
   expect(press).toHaveBeenCalledTimes(8);
 });
 
@@ -54,7 +55,7 @@ it('waits, with its set kept, when the app is opened again after a kill', async 
   const phone = await deadliftFor(12);
 
   await phone.restart();
-  await tap(/^Back to your session/, /^Check and rate/);
+  await tap('Resume session', /^Check and rate/);
 
   expect(screen.getByText('3 reps')).toBeOnTheScreen();
 });
@@ -77,7 +78,7 @@ it('lets any set be entered by hand, and goes on with its rest', async () => {
 
 it('holds the next set back while a lift is being rated', async () => {
   const { output } = await deadliftFor(20);
-  await tap('Check and rate');
+  await tap('Rate sets');
 
   await wait(120);
 
@@ -87,7 +88,7 @@ it('holds the next set back while a lift is being rated', async () => {
 it('saves a count that the user has corrected in a rest', async () => {
   await deadliftFor(20);
 
-  await tap('Check and rate', 'Correct the numbers');
+  await tap('Rate sets', 'Correct the numbers');
   await type('Round 1', '4');
   await tap(/^Effort 9/, 'Pause', 'Turn hands-free off');
 
@@ -100,6 +101,14 @@ it('asks for the effort before it finishes', async () => {
   await tap('Pause', 'Finish');
 
   expect(screen.getByText('How did that feel?')).toBeOnTheScreen();
+});
+
+it('keeps nothing of a lift that the clock ran without the user', async () => {
+  await deadliftFor(20);
+
+  await tap('Pause', 'Finish', 'I didn’t do this', 'Remove', 'Finish now');
+
+  expect(screen.getByText('Nothing was logged, so the session was not kept.')).toBeOnTheScreen();
 });
 
 describe('with the camera denied', () => {
