@@ -124,10 +124,12 @@ function say(announcement: Announcement, listener: Listener): string | false {
   const { kind } = announcement;
   if (kind === 'step') return sayStep(announcement.step, listener);
   if (kind === 'next_lift') return sayNextLift(announcement.step, listener);
-  if (kind === 'next_round')
+  if (kind === 'next_round') {
     return `${nameTimedSet(announcement.step.slots, announcement.step.target)}.`;
-  if (kind === 'side')
+  }
+  if (kind === 'side') {
     return t('handsFree.voice.side', { side: t(`lift.sides.${announcement.side}`) });
+  }
   if (kind === 'number') return `${announcement.number}.`;
   if (kind === 'rest' || kind === 'time_left') {
     return t(`handsFree.voice.${kind}`, { time: sayTime(announcement.seconds) });

@@ -13,7 +13,6 @@ import {
   squat,
   SUPPORTED,
   swing,
-  times,
   wholeSet,
 } from '@test/fakes/moves';
 
