@@ -97,7 +97,6 @@ export * from './readiness/day.ts';
 export * from './readiness/health.ts';
 export * from './readiness/score.ts';
 export * from './reminders.ts';
-export type { Activity } from './reps/activity.ts';
 export * from './reps/analysis.ts';
 export * from './reps/counter.ts';
 export * from './reps/form/feedback.ts';
