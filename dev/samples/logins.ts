@@ -18,11 +18,16 @@ export type Login = {
 
 export const LOGINS = {
   new: { email: 'new@rung.test', about: 'has just signed up', scenario: null },
+  beginner: {
+    email: 'beginner@rung.test',
+    about: 'has trained for two weeks',
+    displayName: 'Beginner',
+    scenario: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
+  },
   earning: {
     email: 'earning@rung.test',
     about: 'is one good session from a heavier bell',
-    displayName: 'Earning',
-    scenario: { weeksAgo: 2, answers: { bellsKg: [12, 16] } },
+    scenario: { weeksAgo: 7, answers: { bellsKg: [12, 16, 20] } },
   },
   midway: {
     email: 'midway@rung.test',

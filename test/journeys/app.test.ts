@@ -51,7 +51,7 @@ describe('in Chromium, at the size of a phone', () => {
   it('two users go from creating a group to its leaderboard', async () => {
     const ada = await openPhone(preview);
     const bo = await openPhone(preview);
-    await ada.signIn(LOGINS.earning);
+    await ada.signIn(LOGINS.beginner);
     await ada.tap('Groups', 'Create a group');
     await ada.type('Group name', 'Iron club');
     await ada.tap('Create');

@@ -52,7 +52,7 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
 
   async filmedSetFree(driver) {
     const { page, tap, see, signIn, shoot } = driver;
-    await signIn(LOGINS.earning);
+    await signIn(LOGINS.beginner);
     await filmSquats(driver);
     await tap('Save as a set', /^Effort 7/, 'Finish', 'Done');
     await page.reload();

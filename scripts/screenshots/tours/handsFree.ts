@@ -10,7 +10,7 @@ function runFor({ page }: Pick<Driver, 'page'>, seconds: number): Promise<void> 
 export const HANDS_FREE_TOURS: Record<string, Tour> = {
   async handsFree(driver) {
     const { signIn, tap, see, shoot } = driver;
-    await signIn(LOGINS.earning);
+    await signIn(LOGINS.beginner);
     await tap(/^Start (session|it now)/);
     await shoot('hands-free-offer');
 

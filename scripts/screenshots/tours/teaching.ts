@@ -13,7 +13,7 @@ export const TEACHING_TOURS: Record<string, Tour> = {
       await tap('Got it');
     }
 
-    await signIn(LOGINS.earning);
+    await signIn(LOGINS.beginner);
     await tap(/^Train off the plan/);
     await type('Find a lift', 'turkish get up');
     await shoot('lift-search');

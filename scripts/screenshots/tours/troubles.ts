@@ -65,7 +65,7 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
 
   async lateAlarms({ page, tap, signIn, shoot }) {
     await page.goto(`${page.url()}?alarms=late`);
-    await signIn(LOGINS.earning);
+    await signIn(LOGINS.beginner);
     await tap('Start session', 'Skip the warm-up', 'Log this set', /^Effort 7/);
     await shoot('rest-late-alarms');
   },

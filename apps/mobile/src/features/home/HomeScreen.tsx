@@ -43,8 +43,8 @@ export function HomeScreen(): ReactNode {
           <WeekStrip />
           <TodayCard plan={plan} />
           <OffersRow />
-          <UnconfirmedEmailNote />
           {hasSchedule(coach) && plan.targets.length > 0 && <QueuedLifts plan={plan} />}
+          <UnconfirmedEmailNote />
           <WeeklyIntervalsRow plan={plan} />
           <Card onPress={() => navigation.navigate('Readiness')}>
             <ReadinessScore
