@@ -1,7 +1,12 @@
 import type { FilePicker, PickedFile } from '@/ports/phone';
 
-export function fileWith(text: string): PickedFile {
-  return { size: new TextEncoder().encode(text).length, text: () => Promise.resolve(text) };
+export function fileWith(contents: string | Uint8Array): PickedFile {
+  const bytes = typeof contents === 'string' ? new TextEncoder().encode(contents) : contents;
+  return {
+    size: bytes.length,
+    text: () => Promise.resolve(new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes)),
+    arrayBuffer: () => Promise.resolve(new Uint8Array(bytes).buffer),
+  };
 }
 
 export type FakeFilePicker = {

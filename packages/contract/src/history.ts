@@ -201,7 +201,7 @@ export const choice = z.discriminatedUnion('kind', [
   entry.extend({
     kind: z.literal('import_history'),
     source: z.enum(IMPORT_SOURCES),
-    sessionCount: z.int().min(1),
+    sessionCount: z.int().min(0),
   }),
   entry.extend({ kind: z.literal('go_without_bell'), until: localDate.nullable() }),
   entry.extend({ kind: z.literal('ease_back'), date: localDate, goLighter: z.boolean() }),

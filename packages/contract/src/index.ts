@@ -13,7 +13,7 @@ export * from './programs.ts';
 export type { Review, ReviewChart, ReviewedLift, ReviewFigure } from './review.ts';
 export * from './route.ts';
 export * from './routes.ts';
-export { routineName } from './routines.ts';
+export { routine, routineName } from './routines.ts';
 export * from './rules/accounts.ts';
 export * from './rules/downloads.ts';
 export * from './rules/groups.ts';

@@ -34,6 +34,7 @@ export * from './coach/explainNext.ts';
 export * from './coach/explainOffer.ts';
 export * from './coach/judge.ts';
 export * from './coach/ladder.ts';
+export { EMPTY_LIBRARY, type Library } from './coach/library.ts';
 export * from './coach/liftState.ts';
 export * from './coach/lighterBell.ts';
 export * from './coach/loadOptions.ts';

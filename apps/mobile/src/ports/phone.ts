@@ -13,7 +13,11 @@ export type TextFile = { name: `rung-${string}`; mimeType: string; text: string 
 export type FileSharing = (file: TextFile) => Promise<void>;
 
 /** `size` is in bytes, and is known before any of the file is read. */
-export type PickedFile = { size: number; text: () => Promise<string> };
+export type PickedFile = {
+  size: number;
+  text: () => Promise<string>;
+  arrayBuffer: () => Promise<ArrayBuffer>;
+};
 
 /** Null when the user cancels. */
 export type FilePicker = () => Promise<PickedFile | null>;

@@ -6,10 +6,12 @@ import type {
   ImportSource,
   Instant,
   KnownBells,
+  Library,
   Lift,
   LocalDate,
   Modality,
   RoadUnit,
+  Routine,
   Session,
   Slot,
   Unit,
@@ -36,6 +38,8 @@ export type FileRow = {
   destination?: Destination;
   complexId?: ComplexId;
   slot?: Slot;
+  /** For a set of as many reps as possible in a time. */
+  testMinutes?: number | null;
   heart?: Pick<CardioLog, 'zoneS' | 'averageHeartRate'>;
 };
 
@@ -59,7 +63,8 @@ export type Workout = WorkoutDetails & {
 };
 
 export type RowFault =
-  | { kind: 'cells' | 'empty' | 'no_name' | 'only_distance' | 'session_full' | 'unknown_session' }
+  | { kind: 'cells' | 'empty' | 'no_name' | 'only_distance' | 'session_full' }
+  | { kind: 'routines_full' | 'damaged' }
   | { kind: 'date' | 'future' | 'unit'; text: string }
   | { kind: 'not_a_number' | 'ambiguous_number'; column: string; text: string }
   | { kind: 'load'; weight: number; unit: Unit }
@@ -73,8 +78,8 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type FileContents = {
   source: ImportSource;
   workouts: Workout[];
-  /** Notes that belong to no workout, by the name of the lift. */
-  liftNotes: Map<string, string>;
+  /** Only Rung's JSON has any. */
+  library: Library;
   unreadable: LeftOutRow[];
   restAndNoteRows: number;
 };
@@ -132,6 +137,7 @@ export type ImportPlan = {
   /** The most used first. */
   names: (NameMapping & { rowCount: number })[];
   leftOut: LeftOutRow[];
+  routines: Routine[];
   liftNotes: ByLift<string>;
   shortenedNotes: number;
   bells: BellSuggestion[];
@@ -144,4 +150,6 @@ export type PastImport = {
   sessionCount: number;
   /** Fewer than `sessionCount` if it was cut short, or some have been deleted. */
   sessionsLeft: number;
+  /** Those that an undo would delete. */
+  routinesLeft: number;
 };

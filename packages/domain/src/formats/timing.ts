@@ -3,7 +3,7 @@ import type { Format } from '../catalogue/format.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { isComplex } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
-import type { Target } from '../history/session.ts';
+import { targetOf, type Session, type Target } from '../history/session.ts';
 import type { Slot } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import type { Timing } from './timeline.ts';
@@ -42,4 +42,10 @@ export function slotsByTimedSet(slots: Slot[], format: Format | undefined): Slot
 export function testSecondsOf(target: Target | null): number | null {
   const format = target?.ranges.format;
   return format?.kind === 'max_reps' ? format.seconds : null;
+}
+
+/** Null unless the session had the lift as such a test. */
+export function testMinutesIn(session: Session, liftId: LiftId): number | null {
+  const seconds = testSecondsOf(targetOf(session, liftId));
+  return seconds && Math.ceil(seconds / 60);
 }

@@ -3,6 +3,7 @@ import {
   isRatedSet,
   isWorkingSet,
   liftName,
+  testMinutesIn,
   type LiftNames,
   type Session,
 } from '@rung/domain';
@@ -29,6 +30,7 @@ const COLUMNS = [
   'duration_s',
   'title',
   'note',
+  'test_minutes',
 ] as const;
 
 /** Papa Parse's own pattern misses a formula that has a second line. */
@@ -54,6 +56,7 @@ function rowsOf(session: Session, names: LiftNames): Row[] {
     effort: isRatedSet(set) ? set.effort : null,
     method: set.method,
     lift_id: set.exerciseId,
+    test_minutes: testMinutesIn(session, set.liftId),
   }));
   const cardioRows = session.cardio.map((log): Row => ({
     kind: 'cardio',

@@ -8,7 +8,7 @@ import type { OnProgress } from './pacer';
 const SESSIONS_AT_A_TIME = 50;
 
 /** How a screen follows long work, and stops it. */
-export type Follower = { onProgress?: OnProgress; signal?: AbortSignal };
+export type ProgressOptions = { onProgress?: OnProgress; signal?: AbortSignal };
 
 type MonthlyChange = {
   /** Every month of the history, oldest first. */
@@ -24,7 +24,7 @@ type MonthlyChange = {
 export async function changeByMonth(
   context: UserContext,
   { months, sessionsIn, write }: MonthlyChange,
-  { onProgress, signal }: Follower,
+  { onProgress, signal }: ProgressOptions,
 ): Promise<boolean> {
   const isSignedIn = (): boolean => context.signedIn.getState() === context;
   async function mayGoOn(): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { formatCount, fromKg, LIMITS } from '@rung/domain';
+import { formatCount, fromKg, LIMITS, ROUTINE_LIMITS } from '@rung/domain';
 import { t } from '@/i18n';
 import type { RowFault } from '@/types/import';
 import { shortened } from './text';
@@ -15,6 +15,7 @@ export function describeFault(fault: RowFault): string {
     const sets = formatCount(LIMITS.setsInSession.max);
     return t('importing.faults.session_full', { sets, cardio: LIMITS.cardioInSession.max });
   }
+  if (fault.kind === 'routines_full') return t('routines.full', ROUTINE_LIMITS.routines);
   if ('value' in fault) {
     const { min, max } = LIMITS[fault.kind];
     return t(`importing.faults.${fault.kind}`, { value: fault.value, min, max: formatCount(max) });

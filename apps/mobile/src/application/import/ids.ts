@@ -26,5 +26,6 @@ export function sessionIdFor({ userId, storage }: UserContext, workoutKey: strin
 
 /** By this an undo tells the import's choices from the user's. */
 export function choiceIdFor(importId: string, choice: ChoiceDetails): string {
+  if (choice.kind === 'save_routine') return idFor(importId, choice.kind, choice.routine.id);
   return idFor(importId, choice.kind, 'liftId' in choice ? choice.liftId : '');
 }

@@ -3,8 +3,9 @@ import { t } from '@/i18n';
 import { ImportError } from './importError';
 
 const LARGEST_FILE_MB = 50;
-const MOST_SESSIONS = 30_000;
-const MOST_NAMES = 1000;
+
+/** A spreadsheet may save all of its 1,048,576 rows, however few are in use. */
+const MOST = { sessions: 30_000, choices: 30_000, names: 1000, rows: 1_100_000 };
 
 export function requireSmallEnough(bytes: number): void {
   if (bytes > LARGEST_FILE_MB * 1_000_000) {
@@ -12,16 +13,8 @@ export function requireSmallEnough(bytes: number): void {
   }
 }
 
-export function requireFewEnoughSessions(count: number): void {
-  if (count > MOST_SESSIONS) {
-    throw new ImportError(
-      t('importing.errors.tooManySessions', { most: formatCount(MOST_SESSIONS) }),
-    );
-  }
-}
-
-export function requireFewEnoughNames(count: number): void {
-  if (count > MOST_NAMES) {
-    throw new ImportError(t('importing.errors.tooManyNames', { most: formatCount(MOST_NAMES) }));
+export function requireFewEnough(what: keyof typeof MOST, count: number): void {
+  if (count > MOST[what]) {
+    throw new ImportError(t(`importing.errors.tooMany.${what}`, { most: formatCount(MOST[what]) }));
   }
 }

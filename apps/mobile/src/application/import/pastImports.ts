@@ -1,10 +1,14 @@
 import {
+  findRoutine,
   groupBy,
   inHistoryOrder,
   isLiftInUse,
   isSession,
   nextEntryAt,
   profileFrom,
+  recentRoutines,
+  scheduledRoutines,
+  withChoice,
   type Choice,
   type ChoiceDetails,
   type CoachState,
@@ -17,7 +21,7 @@ import type { PastImport } from '@/types/import';
 import type { UserContext } from '../context';
 import { refreshAndSync } from '../refresh';
 import { represcribeOpenSession } from '../session/represcribe';
-import { changeByMonth, type Follower } from './byMonth';
+import { changeByMonth, type ProgressOptions } from './byMonth';
 import { choiceIdFor } from './ids';
 import { readAllReports } from './reports';
 
@@ -28,9 +32,22 @@ function readChoices(storage: UserStorage): Choice[] {
     .sort(inHistoryOrder);
 }
 
-/** Those that still have a session, the latest first. */
-export async function listImports({ storage }: UserContext): Promise<PastImport[]> {
-  const imports = readChoices(storage).filter(choice => choice.kind === 'import_history');
+/** For each routine of an import that the user has not changed, scheduled or lately done. */
+function routineDeletions(importId: string, coach: CoachState, all: Choice[]): ChoiceDetails[] {
+  const inUse = [...scheduledRoutines(coach), ...recentRoutines(coach)];
+  return all
+    .filter(choice => choice.kind === 'save_routine')
+    .filter(choice => choice.id === choiceIdFor(importId, choice))
+    .filter(({ routine }) => dequal(findRoutine(coach.routines, routine.id), routine))
+    .filter(({ routine }) => !findRoutine(inUse, routine.id))
+    .map(({ routine }) => ({ kind: 'delete_routine', routineId: routine.id }));
+}
+
+/** Those that still have a session or a routine, the latest first. */
+export async function listImports({ storage, training }: UserContext): Promise<PastImport[]> {
+  const { coach } = training.getState();
+  const all = readChoices(storage);
+  const imports = all.filter(choice => choice.kind === 'import_history');
   if (imports.length === 0) return [];
 
   const reportsByImport = groupBy(await readAllReports(storage), report => report.importId);
@@ -41,8 +58,9 @@ export async function listImports({ storage }: UserContext): Promise<PastImport[
       source,
       sessionCount,
       sessionsLeft: reportsByImport.get(id)?.length ?? 0,
+      routinesLeft: routineDeletions(id, coach, all).length,
     }))
-    .filter(({ sessionsLeft }) => sessionsLeft > 0)
+    .filter(({ sessionsLeft, routinesLeft }) => sessionsLeft + routinesLeft > 0)
     .reverse();
 }
 
@@ -79,18 +97,23 @@ function reverseChoices({ services, storage, training }: UserContext, importId: 
       id => choice.id === choiceIdFor(id, choice),
     );
 
+  // The routines go first, since a lift that one of them has is in use.
+  const deletions = routineDeletions(importId, coach, all);
+  const withoutRoutines = deletions.reduce(withChoice, coach);
   const reversals = all
     .filter(isToReverse)
-    .flatMap(choice => reverseOf(choice, coach, all) ?? [])
-    .map(details => ({ ...details, id: services.newId(), at }));
-  saveNewEntries(storage, reversals);
+    .flatMap(choice => reverseOf(choice, withoutRoutines, all) ?? []);
+  saveNewEntries(
+    storage,
+    [...deletions, ...reversals].map(details => ({ ...details, id: services.newId(), at })),
+  );
 }
 
-/** Deletes its sessions, and takes back the lifts, notes and bells that came with them. */
+/** Deletes its sessions, and takes back the lifts, routines, notes and bells that came with them. */
 export async function undoImport(
   context: UserContext,
   importId: string,
-  follower: Follower = {},
+  options: ProgressOptions = {},
 ): Promise<void> {
   const { storage } = context;
   const isComplete = await changeByMonth(
@@ -103,7 +126,7 @@ export async function undoImport(
           .filter(session => session.importId === importId),
       write: sessions => saveDeletions(storage, sessions),
     },
-    follower,
+    options,
   );
   if (!isComplete) return;
 

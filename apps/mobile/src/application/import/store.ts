@@ -13,11 +13,13 @@ import { monthsOf } from '@/data/local/indexes';
 import type { ImportPlan } from '@/types/import';
 import type { UserContext } from '../context';
 import { represcribeOpenSession } from '../session/represcribe';
-import { changeByMonth, type Follower } from './byMonth';
+import { changeByMonth, type ProgressOptions } from './byMonth';
 import { choiceIdFor } from './ids';
+import { isEmptyPlan } from './plan';
 
 /** What an import changes besides its sessions. */
-function changesIn({ names, liftNotes, bells }: ImportPlan, profile: Profile): ChoiceDetails[] {
+function changesIn(plan: ImportPlan, profile: Profile): ChoiceDetails[] {
+  const { names, routines, liftNotes, bells } = plan;
   const changes: ChoiceDetails[] = [];
   const newLiftNames = new Map(names.map(name => [name.destination, name.newLiftName]));
   for (const [liftId, name] of newLiftNames) {
@@ -25,6 +27,7 @@ function changesIn({ names, liftNotes, bells }: ImportPlan, profile: Profile): C
       changes.push({ kind: 'save_own_lift', liftId, name, isArchived: false });
     }
   }
+  for (const routine of routines) changes.push({ kind: 'save_routine', routine });
   for (const [liftId, note] of entriesOf(liftNotes)) {
     changes.push({ kind: 'note_lift', liftId, note });
   }
@@ -57,10 +60,10 @@ function choicesFor({ services, training }: UserContext, plan: ImportPlan): Choi
 export async function storeImport(
   context: UserContext,
   plan: ImportPlan,
-  follower: Follower = {},
+  options: ProgressOptions = {},
 ): Promise<boolean> {
   const { storage } = context;
-  if (plan.sessions.length === 0) return true;
+  if (isEmptyPlan(plan)) return true;
   saveNewEntries(storage, choicesFor(context, plan));
 
   const byMonth = groupBy(plan.sessions, ({ at }) => monthOf(at));
@@ -71,7 +74,7 @@ export async function storeImport(
       sessionsIn: month => byMonth.get(month) ?? [],
       write: sessions => saveNewEntries(storage, sessions),
     },
-    follower,
+    options,
   );
   if (isComplete) represcribeOpenSession(context);
   return isComplete;

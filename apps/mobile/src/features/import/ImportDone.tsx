@@ -25,7 +25,7 @@ export function ImportDone({ sessionCount }: ImportDoneProps): ReactNode {
         <EmptyState
           icon="check"
           title={t('importing.done.title', counted(sessionCount))}
-          text={t('importing.done.text')}
+          text={sessionCount > 0 ? t('importing.done.text') : t('importing.done.onlyRoutines')}
         />
       </View>
     </Screen>

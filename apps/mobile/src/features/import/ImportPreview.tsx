@@ -2,6 +2,7 @@ import { Button, List, Row, Screen, Section } from '@rung/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { isEmptyPlan } from '@/application/import/plan';
 import { Header } from '@/components/Header';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { ListItem } from '@/components/ListItem';
@@ -63,16 +64,15 @@ export function ImportPreview({
     </View>
   );
 
-  const footer =
-    sessions.length === 0 ? (
-      <Button label={t('importing.chooseAnother')} onPress={onChooseFile} />
-    ) : (
-      <Button
-        label={t('importing.preview.confirm', counted(sessions.length))}
-        isBusy={isUpdating}
-        onPress={() => onImport({ ...plan, bells: takesBells ? bells : [] })}
-      />
-    );
+  const footer = isEmptyPlan(plan) ? (
+    <Button label={t('importing.chooseAnother')} onPress={onChooseFile} />
+  ) : (
+    <Button
+      label={t('importing.preview.confirm', counted(sessions.length))}
+      isBusy={isUpdating}
+      onPress={() => onImport({ ...plan, bells: takesBells ? bells : [] })}
+    />
+  );
 
   return (
     <>

@@ -17,7 +17,7 @@ export function NameRow({ mapping, onPress }: NameRowProps): ReactNode {
   const title = storableName(name) ?? t('importing.unnamedLift');
   const row = { title, onPress };
   const becomes = (what: string): string =>
-    joinWithDots(`→ ${what}`, t('importing.preview.rows', counted(rowCount)));
+    joinWithDots(`→ ${what}`, rowCount > 0 && t('importing.preview.rows', counted(rowCount)));
 
   if (isCardio(destination)) {
     const sport = t('importing.preview.cardio', { sport: t(`cardio.modalities.${destination}`) });

@@ -10,7 +10,8 @@ import { formatDay, joinWithDots } from '@/i18n/format';
 import type { PastImport } from '@/types/import';
 import { counted } from './counted';
 
-function describeSessions({ sessionCount, sessionsLeft }: PastImport): string {
+function describeContents({ sessionCount, sessionsLeft, routinesLeft }: PastImport): string {
+  if (sessionsLeft === 0) return t('importing.past.routines', counted(routinesLeft));
   return sessionsLeft < sessionCount
     ? t('importing.past.some', { left: formatCount(sessionsLeft), all: formatCount(sessionCount) })
     : t('importing.past.sessions', counted(sessionsLeft));
@@ -37,7 +38,7 @@ export function PastImports({ onUndo }: PastImportsProps): ReactNode {
           <Row
             key={past.id}
             title={t(`importing.sources.${past.source}`)}
-            detail={joinWithDots(formatDay(localDateOf(past.at), today), describeSessions(past))}
+            detail={joinWithDots(formatDay(localDateOf(past.at), today), describeContents(past))}
             trailing={
               <Button
                 label={t('importing.past.undo')}

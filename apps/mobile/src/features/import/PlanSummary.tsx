@@ -1,17 +1,28 @@
-import { formatCount, LONGEST_NOTE } from '@rung/domain';
+import { formatCount, LONGEST_NOTE, type LocalDate } from '@rung/domain';
 import { Card, EmptyState, Intro, Stats, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { isEmptyPlan } from '@/application/import/plan';
 import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import type { ImportPlan } from '@/types/import';
 import { counted } from './counted';
 
-function remarksOn({ totals, alreadyThere, shortenedNotes }: ImportPlan): string[] {
+function describeDates({ sessions }: ImportPlan, today: LocalDate): string {
+  const [first, last] = [sessions[0], sessions.at(-1)].map(
+    session => session && formatDate(session.date, today),
+  );
+  if (!first || !last) return t('importing.preview.onlyRoutines');
+  return first === last ? first : t('importing.preview.dates', { first, last });
+}
+
+function remarksOn({ totals, routines, alreadyThere, shortenedNotes }: ImportPlan): string[] {
+  const names = routines.map(({ name }) => name).join(', ');
   const longest = formatCount(LONGEST_NOTE);
   return [
     totals.warmUps > 0 && t('importing.preview.warmUps', counted(totals.warmUps)),
     totals.withoutReps > 0 && t('importing.preview.withoutReps', counted(totals.withoutReps)),
+    routines.length > 0 && t('importing.preview.routines', { ...counted(routines.length), names }),
     alreadyThere > 0 && t('importing.preview.alreadyThere', counted(alreadyThere)),
     shortenedNotes > 0 &&
       t('importing.preview.shortenedNotes', { ...counted(shortenedNotes), longest }),
@@ -23,11 +34,8 @@ type PlanSummaryProps = { plan: ImportPlan };
 export function PlanSummary({ plan }: PlanSummaryProps): ReactNode {
   const today = useToday();
   const { source, sessions, totals, names, alreadyThere } = plan;
-  const [first, last] = [sessions[0], sessions.at(-1)].map(
-    session => session && formatDate(session.date, today),
-  );
 
-  if (!first || !last) {
+  if (isEmptyPlan(plan)) {
     const text =
       alreadyThere > 0
         ? t('importing.nothingNew.alreadyThere', counted(alreadyThere))
@@ -51,7 +59,7 @@ export function PlanSummary({ plan }: PlanSummaryProps): ReactNode {
       />
       <Card isHero>
         <Text variant="label" tone="accent">
-          {first === last ? first : t('importing.preview.dates', { first, last })}
+          {describeDates(plan, today)}
         </Text>
         <Stats
           stats={[

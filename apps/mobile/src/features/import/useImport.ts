@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { describeError } from '@/application/errors';
-import type { Follower } from '@/application/import/byMonth';
+import type { ProgressOptions } from '@/application/import/byMonth';
 import { ImportError } from '@/application/import/importError';
 import { undoImport } from '@/application/import/pastImports';
 import { defaultAnswers, planImport } from '@/application/import/plan';
@@ -46,7 +46,7 @@ export function useImport(): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ kind: 'start' });
   const running = useRef<AbortController | null>(null);
 
-  function follow(task: Task): Follower {
+  function startTask(task: Task): ProgressOptions {
     running.current = new AbortController();
     const onProgress = (share: number): void => setStep({ kind: 'working', task, share });
     onProgress(0);
@@ -71,7 +71,7 @@ export function useImport(): ImportFlow {
       return { kind: 'ask_date_order', file, answers: given, date: dates.ambiguous };
     }
     const answers = { ...defaultAnswers(file), ...given };
-    const plan = await planImport(context, file, answers, follow('planning').onProgress);
+    const plan = await planImport(context, file, answers, startTask('planning').onProgress);
     return { kind: 'preview', file, answers, plan, isUpdating: false };
   }
 
@@ -81,7 +81,9 @@ export function useImport(): ImportFlow {
       run(async ({ services }) => {
         const picked = await services.pickFile();
         if (!picked) return;
-        goTo(async () => stepFor(await readImportFile(picked, follow('reading').onProgress), {}));
+        goTo(async () =>
+          stepFor(await readImportFile(picked, startTask('reading').onProgress), {}),
+        );
       }),
     answer: (file, answers) => goTo(() => stepFor(file, answers)),
     revise: (preview, changes) =>
@@ -95,7 +97,7 @@ export function useImport(): ImportFlow {
       }),
     store: plan =>
       goTo(async () => {
-        const isComplete = await storeImport(context, plan, follow('storing'));
+        const isComplete = await storeImport(context, plan, startTask('storing'));
         if (isComplete) return { kind: 'done', sessionCount: plan.sessions.length };
         notify(context, t('importing.done.stopped'));
         return { kind: 'start' };
@@ -103,7 +105,7 @@ export function useImport(): ImportFlow {
     stop: () => running.current?.abort(),
     undo: importId =>
       goTo(async () => {
-        await undoImport(context, importId, follow('undoing'));
+        await undoImport(context, importId, startTask('undoing'));
         notify(context, t('importing.past.undone'));
         return { kind: 'start' };
       }),

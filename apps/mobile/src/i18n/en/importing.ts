@@ -51,6 +51,9 @@ export const importing = {
     warmUps_other: 'Plus {{number}} warm-ups.',
     withoutReps_one: 'Plus {{number}} without reps, such as a hold or cardio.',
     withoutReps_other: 'Plus {{number}} without reps, such as holds and cardio.',
+    routines_one: 'Plus a routine: {{names}}.',
+    routines_other: 'Plus {{number}} routines: {{names}}.',
+    onlyRoutines: 'No new sessions',
     alreadyThere_one: '{{number}} more session is in your history already, and is skipped.',
     alreadyThere_other: '{{number}} more sessions are in your history already, and are skipped.',
     shortenedNotes_one: '{{number}} note is cut to {{longest}} characters.',
@@ -62,6 +65,7 @@ export const importing = {
     cardio: 'Cardio: {{sport}}',
     rows_one: '{{number}} row',
     rows_other: '{{number}} rows',
+    confirm_zero: 'Import the routines',
     confirm_one: 'Import {{number}} session',
     confirm_other: 'Import {{number}} sessions',
   },
@@ -89,6 +93,7 @@ export const importing = {
     text: 'Rung changes no number to make it fit. The rest of the file is not affected.',
     row: 'Row {{number}}',
     session: 'Session {{number}}',
+    routine: 'Routine {{number}}',
   },
   faults: {
     cells:
@@ -97,7 +102,7 @@ export const importing = {
     no_name: 'It has no exercise name.',
     only_distance: 'It has a distance, but neither reps nor a time.',
     session_full: 'A session holds at most {{sets}} sets and {{cardio}} cardio logs.',
-    unknown_session: 'It is damaged, or from a later version of Rung.',
+    damaged: 'It is damaged, or from a later version of Rung.',
     date: '“{{text}}” cannot be read as a date.',
     future: '“{{text}}” is in the future.',
     unit: '“{{text}}” is not a unit that Rung knows.',
@@ -113,8 +118,13 @@ export const importing = {
   },
   errors: {
     tooLarge: 'This file is over {{most}} MB. Split it by year, and import each part.',
-    tooManySessions: 'This file has over {{most}} sessions. Split it, and import each part.',
-    tooManyNames: 'This file has over {{most}} exercise names. Check that it is a workout export.',
+    tooMany: {
+      sessions: 'This file has over {{most}} sessions. Split it, and import each part.',
+      choices: 'This file has over {{most}} changes to the plan. Import the CSV export instead.',
+      names: 'This file has over {{most}} exercise names. Check that it is a workout export.',
+      rows: 'This file has over {{most}} rows. Check that it is a workout export.',
+    },
+    workbook: 'This is a spreadsheet’s own file, or a zip. Open it, and save it as “CSV UTF-8”.',
     unreadable: 'This file could not be read as text. Save it as “CSV UTF-8” and try again.',
     empty: 'This file is empty.',
     noHeader:
@@ -130,9 +140,11 @@ export const importing = {
       'This file’s dates are in two orders: “{{dayFirst}}” has the day first, and “{{monthFirst}}” the month.',
   },
   done: {
+    title_zero: 'Routines imported',
     title_one: '{{number}} session imported',
     title_other: '{{number}} sessions imported',
     text: 'They are in your history, charts and bests. You can undo this from Import history in Profile.',
+    onlyRoutines: 'They are on Home. You can undo this from Import history in Profile.',
     history: 'See your history',
     stopped: 'Stopped. Choose the same file to bring in the rest, or undo what came in.',
   },
@@ -140,13 +152,17 @@ export const importing = {
     title: 'Earlier imports',
     sessions_one: '{{number}} session',
     sessions_other: '{{number}} sessions',
+    routines_one: '{{number}} routine',
+    routines_other: '{{number}} routines',
     some: '{{left}} of {{all}} sessions',
     undo: 'Undo',
     undoTitle: 'Undo this import?',
+    undoText_zero:
+      'The routines, lifts and notes that came with it are deleted, unless you have used or changed them since.',
     undoText_one:
-      'Its session is deleted, with any corrections to it. So are the lifts, notes and starting bells that came with it, unless you have used or changed them since.',
+      'Its session is deleted, with any corrections to it. So are the lifts, routines, notes and starting bells that came with it, unless you have used or changed them since.',
     undoText_other:
-      'Its {{number}} sessions are deleted, with any corrections to them. So are the lifts, notes and starting bells that came with it, unless you have used or changed them since.',
+      'Its {{number}} sessions are deleted, with any corrections to them. So are the lifts, routines, notes and starting bells that came with it, unless you have used or changed them since.',
     undoConfirm: 'Undo the import',
     undone: 'The import is undone.',
   },

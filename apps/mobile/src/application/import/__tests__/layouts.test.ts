@@ -153,6 +153,13 @@ describe('a file that cannot be used', () => {
     ['has lost its weights', strongFile({}).replace('Weight', 'Load'), 'has no “weight” column'],
     ['has a stray quote', strongFile({}, { Notes: '"Oops' }, {}), 'Row 3 has a quote mark'],
     ['has a row without end', strongFile({}) + 'x'.repeat(1_200_000), 'Row 3 does not end.'],
+    ['is an Excel workbook', 'PK\x03\x04\x14', 'This is a spreadsheet’s own file'],
+    ['has too many rows', strongFile({}) + '\n'.repeat(1_100_000), 'over 1,100,000 rows'],
+    [
+      'is JSON with too many choices',
+      `{"sessions":[],"choices":[${'0,'.repeat(30_000)}0]}`,
+      'over 30,000 changes',
+    ],
     ['is JSON that was cut off', '{"sessions":[{"id"', 'not whole JSON'],
     ['is other JSON', '{"recipes":[]}', 'not a Rung export'],
   ])('says so when it %s', async (_idea, text, message) => {
@@ -166,7 +173,8 @@ describe('a file that cannot be used', () => {
   });
 
   it('says how to save it when the phone cannot read it as text', async () => {
-    const binary = { size: 10, text: () => Promise.reject(new Error('Unknown encoding')) };
+    const fail = () => Promise.reject(new Error('No permission'));
+    const binary = { size: 10, text: fail, arrayBuffer: fail };
 
     await expect(readImportFile(binary)).rejects.toThrow('Save it as “CSV UTF-8”');
   });

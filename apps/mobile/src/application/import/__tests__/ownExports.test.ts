@@ -1,10 +1,22 @@
-import { liftName } from '@rung/domain';
-import { aCardioLog, aChoice, aSession, aTarget, setsFor } from '@test/support/builders';
+import { countTo, liftName, ownLiftIds } from '@rung/domain';
+import {
+  aCardioLog,
+  aChoice,
+  aSession,
+  aSessionOf,
+  aTarget,
+  ranges,
+  setsFor,
+} from '@test/support/builders';
 import { importInto, previewOf } from '@test/support/imports';
 import { anOwnLift } from '@test/support/ownLifts';
+import { aPair, aRoutine, saved } from '@test/support/routines';
 import { aPhoneWith } from '@test/support/signedInPhone';
 import { readFileSync } from 'node:fs';
+import { outboxOf } from '@/data/local/syncState';
 import { exportHistory } from '../../account/exportHistory';
+import { scheduleRoutines } from '../../routines/manage';
+import { listImports, undoImport } from '../pastImports';
 import { aNewPhone, onboarding, sessionsOn } from './phone';
 
 const lift = anOwnLift('=Z press');
@@ -85,6 +97,96 @@ it('the JSON brings the notes on lifts', async () => {
 
   expect((await previewOf(await aNewPhone(), text)).liftNotes).toEqual({
     [lift.liftId]: 'Sit tall',
+  });
+});
+
+it.each(['csv', 'json'])(
+  'a timed test in the %s is a timed record, and no best set',
+  async format => {
+    const fiveMinutes = { ...ranges(), format: { kind: 'max_reps', seconds: 300 } };
+    const test = aTarget({ liftId: 'snatch', ranges: fiveMinutes, skipsLadder: true });
+    const owner = await aPhoneWith([...onboarding(), aSessionOf(test, { reps: [50, 48] })]);
+    const other = await aNewPhone();
+
+    await importInto(other, await exportFrom(owner, format));
+
+    expect(other.state().coach.records.snatch).toMatchObject({
+      best: { amount: 0 },
+      timedBests: [{ loadKg: 12, seconds: 300, reps: 98 }],
+    });
+  },
+);
+
+describe('a routine in the JSON, with a lift that was never trained', () => {
+  const routine = aRoutine('Morning', ...aPair(lift.liftId, 'goblet-squat'));
+  let text;
+  beforeAll(async () => {
+    text = await exportFrom(await aPhoneWith([...onboarding(), lift, ...saved(routine)]), 'json');
+  });
+
+  async function importedWith(...entries) {
+    const phone = await aPhoneWith([...onboarding(), ...entries]);
+    await importInto(phone, text);
+    return phone;
+  }
+
+  async function undoOn(phone) {
+    const [{ id }] = await listImports(phone.context());
+    await undoImport(phone.context(), id);
+    return phone.state().coach;
+  }
+
+  it('comes in as it was written', async () => {
+    expect((await importedWith()).state().coach.routines).toEqual([routine]);
+  });
+
+  it('brings that lift under its name', async () => {
+    expect(liftName((await importedWith()).state().coach, lift.liftId)).toBe('=Z press');
+  });
+
+  it('uses the lift that the user has under that name', async () => {
+    const mine = anOwnLift('=z press');
+
+    const [{ lifts }] = (await importedWith(mine)).state().coach.routines;
+
+    expect(lifts).toEqual(aPair(mine.liftId, 'goblet-squat'));
+  });
+
+  it('is all taken by the server', async () => {
+    const phone = await importedWith();
+
+    await phone.sync();
+
+    expect(outboxOf(phone.context().storage)).toEqual([]);
+  });
+
+  it('does not come in twice', async () => {
+    expect((await previewOf(await importedWith(), text)).routines).toEqual([]);
+  });
+
+  it('is listed as left out when the user has 30', async () => {
+    const thirty = countTo(30).map(number => aRoutine(`Number ${number}`, 'halo'));
+    const phone = await aPhoneWith([...onboarding(), ...saved(...thirty)]);
+
+    expect((await previewOf(phone, text)).leftOut).toMatchObject([{ name: 'Morning' }]);
+  });
+
+  it('goes with an undo', async () => {
+    expect((await undoOn(await importedWith())).routines).toEqual([]);
+  });
+
+  it('takes its lift with it in an undo', async () => {
+    expect(ownLiftIds(await undoOn(await importedWith()))).toEqual([]);
+  });
+
+  it('outlasts an undo once it is on the training days', async () => {
+    const phone = await aNewPhone();
+    const { importId } = await importInto(phone, text);
+    scheduleRoutines(phone.context(), [routine.id]);
+
+    await undoImport(phone.context(), importId);
+
+    expect(phone.state().coach.routines).toEqual([routine]);
   });
 });
 

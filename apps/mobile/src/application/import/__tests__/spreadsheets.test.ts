@@ -54,6 +54,12 @@ it.each([
   ['Windows line ends', text => text.replaceAll('\n', '\r\n')],
   ['old Mac line ends', text => text.replaceAll('\n', '\r')],
   ['an added first column', text => text.replace(/^(?=.)/gm, 'x,')],
+  ['10,000 empty columns', text => `Log\n\n${text}`.replaceAll('\n', `${','.repeat(10_000)}\n`)],
+  ['a dash for each zero', text => text.replaceAll(',0,0,', ', - , - ,')],
+  ['scientific numbers', text => text.replace('12.5', '1.25E+01')],
+  ['the header twice', text => text + text.split('\n')[0]],
+  ['UTF-16', text => Buffer.from(`\uFEFF${text.replaceAll(',', '\t')}`, 'utf16le')],
+  ['times without colons', withDates('2.3.2026 7.10.00', '23/10/2026 18h30')],
   ['empty last cells dropped', text => text.replace(/,+$/gm, '')],
   ['dates with dots', withDates('02.03.2026 07:10', '23.10.2026 18:30')],
   ['the day first', withDates('02/03/2026 07:10', '23/10/2026 18:30')],
@@ -66,6 +72,12 @@ it.each([
   ['dates as day numbers', withDates('46083.2986111111', '46318,7708333333')],
 ])('a file saved with %s gives the same result', async (_form, saveAgain) => {
   expect(await resultOf(saveAgain(ORIGINAL))).toEqual(await resultOf(ORIGINAL));
+});
+
+it('a file in the Windows encoding keeps its accents and its curly quotes', async () => {
+  const bytes = Buffer.from(strongFile({ 'Workout Name': 'Zo\xeb\x92s caf\xe9' }), 'latin1');
+
+  expect((await previewOf(phone, bytes)).sessions[0].title).toBe('Zoë’s café');
 });
 
 it('dates that have lost their times keep their days', async () => {

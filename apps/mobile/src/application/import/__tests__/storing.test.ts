@@ -120,6 +120,7 @@ describe('importing again', () => {
   it.each([
     ['the same file', FILE],
     ['the file without its seconds', FILE.replaceAll(':10:05', ':10')],
+    ['the file without its times', FILE.replaceAll(' 07:10:05', '')],
     ['the file with its workouts renamed', FILE.replaceAll('Morning', 'Dawn')],
   ])('%s adds nothing', async (_idea, text) => {
     const { phone } = await aPhoneThatImported();

@@ -1,14 +1,10 @@
 import {
-  entriesOf,
   groupBy,
   isNoteTooLong,
   LIMITS,
-  LONGEST_NOTE,
   roundTo,
-  tidyNote,
+  ROUTINE_LIMITS,
   toKg,
-  type ByLift,
-  type CoachState,
   type Session,
   type Unit,
 } from '@rung/domain';
@@ -24,16 +20,16 @@ import type {
 } from '@/types/import';
 import type { UserContext } from '../../context';
 import { createPacer, type OnProgress } from '../pacer';
-import { shortened } from '../text';
 import { suggestBells } from './bells';
+import { missingOwnLifts, newLiftNotes, newRoutines } from './library';
 import { mapNames } from './names';
 import { findNewWorkouts } from './newWorkouts';
-import { faultOf, isCardio, mappingKeyOf } from './rows';
+import { faultOf, isCardio, mappingKeyOf, mappingKeyOfLift } from './rows';
 import { noteOf, toSession, type MappedRow } from './session';
 
 const SESSION_FULL: RowFault = { kind: 'session_full' };
 
-function sortOutRows(
+function checkRows(
   rows: FileRow[],
   mappings: Map<string, NameMapping>,
   unit: Unit,
@@ -75,27 +71,16 @@ function totalsOf(rows: MappedRow[], unit: Unit): ImportTotals {
   return { ...counts, volumeKg: roundTo(volume.kg + toKg(volume.lb, 'lb'), 2) };
 }
 
-function namesIn(rows: MappedRow[]): ImportPlan['names'] {
-  return [...groupBy(rows, ({ mapping }) => mapping)]
-    .map(([mapping, { length }]) => ({ ...mapping, rowCount: length }))
+/** The names of these rows, and those of lifts that come with the file even if they have none. */
+function namesIn(rows: MappedRow[], ofLifts: NameMapping[]): ImportPlan['names'] {
+  const rowsByMapping = groupBy(rows, ({ mapping }) => mapping);
+  return [...new Set([...rowsByMapping.keys(), ...ofLifts])]
+    .map(mapping => ({ ...mapping, rowCount: rowsByMapping.get(mapping)?.length ?? 0 }))
     .sort((a, b) => b.rowCount - a.rowCount);
 }
 
-/** The latest note on each lift that has none yet. `notes` run oldest first. */
-function newLiftNotes(
-  notes: [name: string, note: string][],
-  names: NameMapping[],
-  coach: CoachState,
-): ByLift<string> {
-  const namesByText = groupBy(names, ({ name }) => name.toLowerCase());
-  const latest: ByLift<string> = {};
-  for (const [name, note] of notes) {
-    const liftId = namesByText.get(name.toLowerCase())?.[0]?.destination;
-    if (liftId && !isCardio(liftId) && !coach.liftNotes[liftId]) latest[liftId] = note;
-  }
-  return Object.fromEntries(
-    entriesOf(latest).map(([liftId, note]) => [liftId, shortened(tidyNote(note), LONGEST_NOTE)]),
-  );
+export function isEmptyPlan({ sessions, routines }: ImportPlan): boolean {
+  return sessions.length === 0 && routines.length === 0;
 }
 
 export function defaultAnswers({ dates }: ImportFile): ImportAnswers {
@@ -117,7 +102,8 @@ export async function planImport(
 
   const found = await findNewWorkouts(context, file.workouts, answers.dateOrder);
   const { workouts, alreadyThere } = found;
-  const mappings = await mapNames(workouts, coach, answers);
+  const { library } = file;
+  const mappings = await mapNames({ workouts, library }, coach, answers);
 
   const sessions: Session[] = [];
   const keptRows: MappedRow[] = [];
@@ -125,18 +111,28 @@ export async function planImport(
   let shortenedNotes = 0;
   const pause = createPacer(onProgress);
   for (const [index, workout] of workouts.entries()) {
-    const { kept, leftOut } = sortOutRows(workout.rows, mappings, unit);
+    const { kept, leftOut } = checkRows(workout.rows, mappings, unit);
     leftOutRows.push(leftOut);
     if (kept.length > 0) {
       keptRows.push(...kept);
-      sessions.push(toSession(workout, kept, { importId, unit, now }));
+      sessions.push(toSession(workout, kept, { importId, unit, now, coach }));
       if (isNoteTooLong(noteOf(workout))) shortenedNotes += 1;
     }
     await pause(workout.rows.length, index / workouts.length);
   }
 
-  const names = namesIn(keptRows);
-  const notes = [...workouts, file].flatMap(({ liftNotes }) => [...liftNotes]);
+  const routines = newRoutines(library, mappings, coach);
+  const room = Math.max(0, ROUTINE_LIMITS.routines.max - coach.routines.length);
+  leftOutRows.push(
+    routines
+      .slice(room)
+      .map(({ name }) => ({ number: null, name, fault: { kind: 'routines_full' } })),
+  );
+
+  const ofLifts = missingOwnLifts(library, coach).flatMap(
+    liftId => mappings.get(mappingKeyOfLift(liftId)) ?? [],
+  );
+  const names = namesIn(keptRows, ofLifts);
   return {
     importId,
     source: file.source,
@@ -145,7 +141,8 @@ export async function planImport(
     totals: totalsOf(keptRows, unit),
     names,
     leftOut: leftOutRows.flat().sort((a, b) => (a.number ?? 0) - (b.number ?? 0)),
-    liftNotes: newLiftNotes(notes, names, coach),
+    routines: routines.slice(0, room),
+    liftNotes: newLiftNotes({ workouts, library }, names, coach),
     shortenedNotes,
     bells: suggestBells(sessions, coach.profile, today),
   };

@@ -10,25 +10,46 @@ import {
   ownLiftIdOf,
   ownLiftIds,
   type CoachState,
+  type Library,
   type OwnLiftId,
   type Unit,
 } from '@rung/domain';
 import { t } from '@/i18n';
 import type { ImportAnswers, NameMapping, Workout } from '@/types/import';
 import { idFor } from '../ids';
-import { requireFewEnoughNames } from '../limits';
+import { requireFewEnough } from '../limits';
 import { createPacer } from '../pacer';
 import { storableName } from '../text';
+import { missingOwnLifts } from './library';
 import { catalogueLiftFor, isMostlyLoaded, sportFor, type NameUsage } from './matching';
-import { isCardio, loadKgOf, mappingKeyOf, measureOfRow } from './rows';
+import { isCardio, loadKgOf, mappingKeyOf, mappingKeyOfLift, measureOfRow } from './rows';
 
 type Match = Pick<NameMapping, 'destination' | 'newLiftName'>;
 
 /** A lift that the user has, or that this import will create. */
 type OwnMatch = Match & { destination: OwnLiftId; nameKey: string };
 
-async function usagesIn(workouts: Workout[], unit: Unit): Promise<NameUsage[]> {
+/** The parts of a file that name lifts. */
+type Named = { workouts: Workout[]; library: Library };
+
+/** Matching a name takes about as long as this many rows do. */
+const ROWS_FOR_A_NAME = 50;
+
+const NO_ROWS = { rows: 0, loadedRows: 0, heaviestKg: 0, hasDistance: false };
+
+async function usagesIn(
+  { workouts, library }: Named,
+  coach: CoachState,
+  unit: Unit,
+): Promise<NameUsage[]> {
   const usages = new Map<string, NameUsage>();
+  for (const destination of missingOwnLifts(library, coach)) {
+    const key = mappingKeyOfLift(destination);
+    const { measure } = exerciseOf(destination);
+    const name = liftName(library, destination);
+    usages.set(key, { key, name, measure, destination, ...NO_ROWS });
+  }
+
   const pause = createPacer();
   for (const { rows } of workouts) {
     for (const row of rows) {
@@ -38,10 +59,7 @@ async function usagesIn(workouts: Workout[], unit: Unit): Promise<NameUsage[]> {
         name: row.name,
         measure: measureOfRow(row),
         destination: row.destination,
-        rows: 0,
-        loadedRows: 0,
-        heaviestKg: 0,
-        hasDistance: false,
+        ...NO_ROWS,
       };
       usages.set(key, usage);
       usage.rows += 1;
@@ -49,9 +67,9 @@ async function usagesIn(workouts: Workout[], unit: Unit): Promise<NameUsage[]> {
       usage.heaviestKg = Math.max(usage.heaviestKg, loadKgOf(row, unit));
       usage.hasDistance ||= row.distance > 0;
     }
-    requireFewEnoughNames(usages.size);
     await pause(rows.length);
   }
+  requireFewEnough('names', usages.size);
   return [...usages.values()].sort((a, b) => b.rows - a.rows);
 }
 
@@ -65,15 +83,16 @@ function newLiftIdFor(usage: NameUsage, uuid: string): OwnLiftId {
 function unusedName(name: string, takenKeys: Set<string>): string {
   const label = t('importing.importedLift');
   for (let attempt = 0; ; attempt += 1) {
-    const suffix = ['', ` (${label})`][attempt] ?? ` (${label} ${attempt})`;
+    // Numbering from 2 would try every earlier number, for each of hundreds of names.
+    const suffix = ['', ` (${label})`][attempt] ?? ` (${label} ${takenKeys.size + attempt})`;
     const stem = storableName(name, LONGEST_NAME - suffix.length) ?? t('importing.unnamedLift');
     if (!takenKeys.has(nameKeyOf(stem + suffix))) return stem + suffix;
   }
 }
 
-/** What each name of these workouts becomes, by its key. */
+/** What each name becomes, by its key. */
 export async function mapNames(
-  workouts: Workout[],
+  named: Named,
   coach: CoachState,
   { unit, picks }: ImportAnswers,
 ): Promise<Map<string, NameMapping>> {
@@ -130,11 +149,11 @@ export async function mapNames(
 
   const mappings = new Map<string, NameMapping>();
   const pause = createPacer();
-  for (const usage of await usagesIn(workouts, unit)) {
+  for (const usage of await usagesIn(named, coach, unit)) {
     const { key, name, measure } = usage;
     const { destination, newLiftName } = matchFor(usage);
     mappings.set(key, { key, name, measure, destination, newLiftName });
-    await pause(0);
+    await pause(ROWS_FOR_A_NAME);
   }
   return mappings;
 }

@@ -38,6 +38,10 @@ function minuteOf({ startedAt }: { startedAt: Instant }): number {
   return Math.floor(startedAt / 60_000);
 }
 
+function dayAndTitleOf({ date, title }: { date: LocalDate; title?: string }): string {
+  return `${date} ${title?.toLowerCase()}`;
+}
+
 async function dateWorkouts(
   context: UserContext,
   workouts: Workout[],
@@ -92,13 +96,15 @@ export async function findNewWorkouts(
 
   // One that was renamed since, or has come by way of another app, still starts in the same minute.
   const idsInFile = new Set(workouts.flatMap(({ id, sessionId }) => [id, sessionId]));
-  const takenMinutes = new Set(
-    reports.filter(({ sessionId }) => !idsInFile.has(sessionId)).map(minuteOf),
-  );
+  const others = reports.filter(({ sessionId }) => !idsInFile.has(sessionId));
+  const takenMinutes = new Set(others.map(minuteOf));
+  const takenTitles = new Set(others.filter(({ title }) => title).map(dayAndTitleOf));
   const isThere = (workout: DatedWorkout): boolean =>
     storedIds.has(workout.id) ||
     storedIds.has(workout.sessionId ?? '') ||
-    (workout.hasTimeOfDay && takenMinutes.has(minuteOf(workout)));
+    (workout.hasTimeOfDay
+      ? takenMinutes.has(minuteOf(workout))
+      : takenTitles.has(dayAndTitleOf(workout)));
 
   const added = workouts.filter(workout => !isThere(workout));
   return {

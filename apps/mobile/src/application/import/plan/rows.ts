@@ -1,10 +1,12 @@
 import {
   isWithin,
+  liftOf,
   LIMITS,
   METRES_IN,
   MODALITIES,
   typedToKg,
   type Lift,
+  type LiftId,
   type Modality,
   type Unit,
 } from '@rung/domain';
@@ -23,6 +25,11 @@ export function measureOfRow({ reps, seconds, distance }: FileRow): Lift['measur
 /** A lift is counted in reps or in seconds, so a name that has rows of both becomes two lifts. */
 export function mappingKeyOf(row: FileRow): string {
   return `${measureOfRow(row)} ${row.destination ?? row.name.toLowerCase()}`;
+}
+
+/** The key that Rung's own rows of this lift have. */
+export function mappingKeyOfLift(liftId: LiftId): string {
+  return `${liftOf(liftId).measure} ${liftId}`;
 }
 
 /** `unit` is for a row that names none. */

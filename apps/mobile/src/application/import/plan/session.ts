@@ -4,13 +4,17 @@ import {
   LONGEST_NOTE,
   movementsOf,
   NO_ZONE_TIME,
+  suggestedPlan,
+  targetOfPlan,
   tidyNote,
   type CardioLog,
+  type CoachState,
   type ExerciseId,
   type Instant,
   type Modality,
   type Session,
   type SetLog,
+  type Target,
   type Unit,
 } from '@rung/domain';
 import type { FileRow, NameMapping } from '@/types/import';
@@ -99,11 +103,26 @@ export function noteOf({ note, liftNotes }: DatedWorkout): string {
   return tidyNote([note, ...aboutLifts].join('\n'));
 }
 
-/** It has no targets, so nothing in it is judged and no ladder moves. */
+/** Without its target, five minutes of snatches would count as one ordinary set, and a best. */
+function testsIn(rows: MappedRow[], coach: CoachState, unit: Unit): Target[] {
+  const tests = new Map<ExerciseId, Target>();
+  for (const { row, mapping } of rows) {
+    const { destination } = mapping;
+    if (!row.testMinutes || isCardio(destination)) continue;
+    const usual = suggestedPlan(coach, 'max_reps', destination);
+    const plan = { ...usual, loadKg: loadKgOf(row, unit), minutes: row.testMinutes };
+    tests.set(destination, targetOfPlan(plan));
+  }
+  return [...tests.values()];
+}
+
+type ImportDetails = { importId: string; unit: Unit; now: Instant; coach: CoachState };
+
+/** It has no target that is judged, so no ladder moves. */
 export function toSession(
   workout: DatedWorkout,
   rows: MappedRow[],
-  { importId, unit, now }: { importId: string; unit: Unit; now: Instant },
+  { importId, unit, now, coach }: ImportDetails,
 ): Session {
   const { id, date, startedAt, endedAt } = workout;
   const title = storableName(workout.title);
@@ -117,7 +136,7 @@ export function toSession(
     readiness: null,
     plan: null,
     adaptation: null,
-    targets: [],
+    targets: testsIn(rows, coach, unit),
     importId,
     ...(title && { title }),
     ...(note && { note }),

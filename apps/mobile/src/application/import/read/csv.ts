@@ -1,10 +1,10 @@
-import { isNoteTooLong } from '@rung/domain';
+import { EMPTY_LIBRARY, isNoteTooLong } from '@rung/domain';
 import Papa from 'papaparse';
 import { t } from '@/i18n';
 import type { FileContents, Workout } from '@/types/import';
 import { yieldThread } from '../../yieldThread';
 import { ImportError } from '../importError';
-import { requireFewEnoughSessions } from '../limits';
+import { requireFewEnough } from '../limits';
 import type { OnProgress } from '../pacer';
 import { Cells } from './cells';
 import { findHeader, type FoundHeader } from './header';
@@ -12,7 +12,7 @@ import { findHeader, type FoundHeader } from './header';
 const CHUNK_LENGTH = 100_000;
 
 /** A row that has not ended is parsed again with each chunk, so an endless one is refused. */
-const LONGEST_ROW = 1_000_000;
+const LONGEST_ROW = 250_000;
 
 /** Visits every row, and lets the screen answer between chunks of them. */
 function forEachRow(
@@ -37,6 +37,7 @@ function forEachRow(
 
     data.forEach((values, index) => visit(values, rowsBefore + index + 1));
     rowsBefore += data.length;
+    requireFewEnough('rows', rowsBefore);
     onProgress?.(meta.cursor / text.length);
     await yieldThread();
   }
@@ -67,10 +68,10 @@ export async function readCsv(text: string, onProgress?: OnProgress): Promise<Fi
   const { source, workoutKey, columns, readWorkout, readRow, unescape } = header.layout;
   const workouts = new Map<string, Workout>();
   const unreadable: FileContents['unreadable'] = [];
+  const names = new Set<string>();
   let restAndNoteRows = 0;
 
-  function wordsIn(cells: Cells, column: string | undefined): string {
-    const words = column ? cells.text(column) : '';
+  function asWritten(words: string): string {
     return words && unescape ? unescape(words) : words;
   }
 
@@ -80,14 +81,14 @@ export async function readCsv(text: string, onProgress?: OnProgress): Promise<Fi
     if (!workout) {
       workout = { ...readWorkout(cells), note: '', liftNotes: new Map(), rows: [] };
       workouts.set(key, workout);
-      requireFewEnoughSessions(workouts.size);
+      requireFewEnough('sessions', workouts.size);
     }
     return workout;
   }
 
   function addNotes(workout: Workout, name: string, cells: Cells): void {
-    workout.note ||= wordsIn(cells, columns.workoutNote);
-    const note = wordsIn(cells, columns.liftNote);
+    workout.note ||= asWritten(cells.wholeText(columns.workoutNote));
+    const note = columns.liftNote ? asWritten(cells.wholeText(columns.liftNote)) : '';
     const earlier = workout.liftNotes.get(name) ?? '';
     if (note === '' || earlier.includes(note) || isNoteTooLong(earlier)) return;
     workout.liftNotes.set(name, `${earlier}\n${note}`.trim());
@@ -97,13 +98,19 @@ export async function readCsv(text: string, onProgress?: OnProgress): Promise<Fi
     if (number <= header.rowNumber || values.every(value => value.trim() === '')) return;
 
     const cells = new Cells(header, values);
-    const name = wordsIn(cells, columns.name);
-    const row = readRow(cells);
-    const fault = hasWrongWidth(header, values) ? { kind: 'cells' as const } : cells.fault;
-    if (fault) {
-      unreadable.push({ number, name, fault });
+    const name = asWritten(cells.text(columns.name));
+    const isHeaderAgain = name.toLowerCase() === columns.name;
+    if (isHeaderAgain) return;
+    if (hasWrongWidth(header, values)) {
+      unreadable.push({ number, name, fault: { kind: 'cells' } });
       return;
     }
+    const row = readRow(cells);
+    if (cells.fault) {
+      unreadable.push({ number, name, fault: cells.fault });
+      return;
+    }
+    requireFewEnough('names', names.add(name.toLowerCase()).size);
 
     const workout = workoutOf(cells);
     addNotes(workout, name, cells);
@@ -115,7 +122,7 @@ export async function readCsv(text: string, onProgress?: OnProgress): Promise<Fi
   return {
     source,
     workouts: [...workouts.values()],
-    liftNotes: new Map(),
+    library: EMPTY_LIBRARY,
     unreadable,
     restAndNoteRows,
   };

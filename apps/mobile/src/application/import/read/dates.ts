@@ -32,6 +32,9 @@ const TIME =
 
 const DAY_AND_MONTH_IN_EITHER_ORDER = /^(\d\d?)[/-](\d\d?)[/-]\d/;
 
+/** "07.10.05" or "07h10" after a date, as in Finland or France. */
+const TIME_WITHOUT_COLONS = /(?<=\d\d,? )([01]?\d|2[0-3])[.h](\d\d)(?:\.(\d\d))?$/;
+
 /** A spreadsheet keeps a date as the days since this one, and may save it so. */
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const SPREADSHEET_DAYS = /^\d{5}([.,]\d+)?$/;
@@ -39,6 +42,10 @@ const SPREADSHEET_DAYS = /^\d{5}([.,]\d+)?$/;
 function spellOut(spreadsheetDays: string): string {
   const ms = SPREADSHEET_EPOCH + Number(spreadsheetDays.replace(',', '.')) * DAY_MS;
   return new Date(Math.round(ms / 1000) * 1000).toISOString();
+}
+
+function withColons(text: string): string {
+  return text.replace(TIME_WITHOUT_COLONS, time => time.replace(/[.h]/g, ':'));
 }
 
 function monthNamedIn(text: string): number | undefined {
@@ -98,7 +105,7 @@ function timeOn(date: LocalDate, text: string): ClockTime | null {
 /** No layout has a time zone, so the phone's is used. A bare date stands at noon. */
 export function parseClockTime(spelled: string, order: DateOrder): ClockTime | null {
   const plain = withAsciiDigits(spelled);
-  const text = (SPREADSHEET_DAYS.test(plain) ? spellOut(plain) : plain).toLowerCase();
+  const text = (SPREADSHEET_DAYS.test(plain) ? spellOut(plain) : withColons(plain)).toLowerCase();
   const date = parseDate(text.replace(TIME, ' '), order);
   return date === null ? null : timeOn(date, text);
 }

@@ -8,15 +8,18 @@ import { RUNG_CSV } from './rungCsv';
 import { STRONG } from './strong';
 
 const LAYOUTS = [STRONG, HEVY, RUNG_CSV];
-const DELIMITERS = [',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t', '|'];
 
-/** A title and empty rows may stand above the header, within this many characters. */
-const HEAD_LENGTH = 20_000;
+/** A title and empty rows may stand above the header, each padded to thousands of columns. */
+const HEAD = { rows: 200, length: 300_000 };
 
 export type FoundHeader = Header & { layout: Layout; rowNumber: number };
 
 function candidatesIn(text: string, delimiter: string): FoundHeader[] {
-  const { data } = Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), { delimiter });
+  const { data } = Papa.parse<string[]>(text.slice(0, HEAD.length), {
+    delimiter,
+    preview: HEAD.rows,
+  });
   return data.flatMap((names, index) => {
     const columns = new Map(names.map((name, place) => [name.trim().toLowerCase(), place]));
     const header = { columns, width: names.length, delimiter, rowNumber: index + 1 };

@@ -6,7 +6,11 @@ import { requireSmallEnough } from '../limits';
 import type { OnProgress } from '../pacer';
 import { readCsv } from './csv';
 import { examplesOfOrder } from './dates';
+import { readText } from './encoding';
 import { readRungJson } from './rungJson';
+
+/** How an .xlsx, .ods or .numbers file begins, and how an .xls file does. */
+const WORKBOOK_STARTS = ['PK\x03\x04', 'ÐÏ\x11'];
 
 function lacksUnit({ weight, unit, distance, distanceUnit }: FileRow): boolean {
   return (weight !== 0 && unit === null) || (distance !== 0 && distanceUnit === null);
@@ -28,19 +32,22 @@ export async function readImportFile(
   onProgress?: OnProgress,
 ): Promise<ImportFile> {
   requireSmallEnough(file.size);
-  const text = await file.text().catch((error: unknown) => {
+  const text = await readText(file).catch((error: unknown) => {
     throw new ImportError(t('importing.errors.unreadable'), { cause: error });
   });
 
   // This drops a byte order mark too.
   const trimmed = text.trimStart();
   if (trimmed === '') throw new ImportError(t('importing.errors.empty'));
+  if (WORKBOOK_STARTS.some(start => text.startsWith(start))) {
+    throw new ImportError(t('importing.errors.workbook'));
+  }
   const contents = trimmed.startsWith('{')
     ? await readRungJson(trimmed, onProgress)
     : await readCsv(text.replaceAll('\r\n', '\n'), onProgress);
 
   const workouts = contents.workouts.filter(({ rows }) => rows.length > 0);
-  if (workouts.length + contents.unreadable.length === 0) {
+  if (workouts.length + contents.library.routines.length + contents.unreadable.length === 0) {
     throw new ImportError(t('importing.errors.noWorkouts'));
   }
   return {

@@ -1,6 +1,7 @@
 import { exerciseId } from '@rung/contract';
 import {
   catalogueLiftCalled,
+  formatLimitsOf,
   isComplex,
   isWithin,
   LIMITS,
@@ -41,6 +42,7 @@ function setDetails(cells: Cells): Partial<FileRow> {
   return {
     destination: liftId && !isComplex(liftId) ? liftId : undefined,
     complexId: complexId && isComplex(complexId) ? complexId : undefined,
+    testMinutes: wholeWithin(cells, 'test_minutes', formatLimitsOf('max_reps').minutes),
     slot: round ? { round, side: SIDES.find(known => known === side) ?? null } : undefined,
   };
 }

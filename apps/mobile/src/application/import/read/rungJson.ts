@@ -1,32 +1,37 @@
-import { isKnownChoice, isKnownSession } from '@rung/contract';
+import { isKnownChoice, isKnownSession, routine as routineSchema } from '@rung/contract';
 import {
   durationOf,
-  entriesOf,
-  INITIAL_COACH_STATE,
   isComplex,
   isRatedSet,
   isWorkingSet,
   liftName,
   logsOf,
-  replay,
+  MOST_ROUTINES_KEPT,
+  sizeProblemOf,
+  testMinutesIn,
   type CardioLog,
+  type Library,
   type LiftNames,
   type Session,
   type SetLog,
 } from '@rung/domain';
 import { z } from 'zod';
 import { t } from '@/i18n';
-import type { FileContents, FileRow, Workout } from '@/types/import';
+import type { FileContents, FileRow, LeftOutRow, Workout } from '@/types/import';
 import { ImportError } from '../importError';
-import { requireFewEnoughSessions } from '../limits';
+import { requireFewEnough } from '../limits';
 import { createPacer, type OnProgress } from '../pacer';
 
+/** Unlike `z.array`, this does not go through a list that is about to be refused for its length. */
+const list = z.custom<unknown[]>(Array.isArray);
+
 const exported = z.object({
-  sessions: z.array(z.unknown()),
-  choices: z.array(z.unknown()).default([]),
+  sessions: list,
+  choices: list.default([]),
+  routines: list.default([]),
 });
 
-function rowOfSet(set: SetLog, names: LiftNames): FileRow {
+function rowOfSet(set: SetLog, session: Session, names: LiftNames): FileRow {
   return {
     number: null,
     name: liftName(names, set.exerciseId),
@@ -41,6 +46,7 @@ function rowOfSet(set: SetLog, names: LiftNames): FileRow {
     destination: set.exerciseId,
     complexId: isComplex(set.liftId) ? set.liftId : undefined,
     slot: { round: set.round, side: set.side },
+    testMinutes: testMinutesIn(session, set.liftId),
   };
 }
 
@@ -70,7 +76,10 @@ function workoutOf(session: Session, names: LiftNames): Workout {
     title: session.title ?? session.routine?.name ?? '',
     note: session.note ?? '',
     liftNotes: new Map(),
-    rows: [...session.sets.map(set => rowOfSet(set, names)), ...session.cardio.map(rowOfCardio)],
+    rows: [
+      ...session.sets.map(set => rowOfSet(set, session, names)),
+      ...session.cardio.map(rowOfCardio),
+    ],
   };
 }
 
@@ -83,31 +92,45 @@ function parse(text: string): z.output<typeof exported> {
   }
 }
 
+/** An export lists its choices oldest first, so the latest name and note stand. */
+async function readLifts(choices: unknown[]): Promise<Library> {
+  const library: Library = { routines: [], ownLifts: {}, liftNotes: {} };
+  const pause = createPacer();
+  for (const choice of choices) {
+    await pause(0);
+    if (!isKnownChoice(choice)) continue;
+    if (choice.kind === 'save_own_lift') library.ownLifts[choice.liftId] = choice;
+    if (choice.kind === 'note_lift') library.liftNotes[choice.liftId] = choice.note;
+  }
+  return library;
+}
+
+function damaged(what: 'session' | 'routine', index: number): LeftOutRow {
+  const name = t(`importing.leftOut.${what}`, { number: index + 1 });
+  return { number: null, name, fault: { kind: 'damaged' } };
+}
+
 export async function readRungJson(text: string, onProgress?: OnProgress): Promise<FileContents> {
-  const { sessions, choices } = parse(text);
-  requireFewEnoughSessions(sessions.length);
-  const aboutLifts = choices
-    .filter(isKnownChoice)
-    .filter(({ kind }) => kind === 'save_own_lift' || kind === 'note_lift');
-  const { coach } = replay(INITIAL_COACH_STATE, aboutLifts);
-  const contents: FileContents = {
-    source: 'rung',
-    workouts: [],
-    liftNotes: new Map(entriesOf(coach.liftNotes).map(([id, note]) => [liftName(coach, id), note])),
-    unreadable: [],
-    restAndNoteRows: 0,
-  };
+  const { sessions, choices, routines } = parse(text);
+  requireFewEnough('sessions', sessions.length);
+  requireFewEnough('choices', choices.length);
+
+  const library = await readLifts(choices);
+  const workouts: Workout[] = [];
+  const unreadable: LeftOutRow[] = [];
+
+  for (const [index, record] of routines.slice(0, MOST_ROUTINES_KEPT).entries()) {
+    const routine = routineSchema.safeParse(record).data;
+    if (routine && !sizeProblemOf(routine.lifts)) library.routines.push(routine);
+    else unreadable.push(damaged('routine', index));
+  }
 
   const pause = createPacer(onProgress);
   for (const [index, session] of sessions.entries()) {
     const isKnown = isKnownSession(session);
-    if (isKnown) {
-      contents.workouts.push(workoutOf(session, coach));
-    } else {
-      const name = t('importing.leftOut.session', { number: index + 1 });
-      contents.unreadable.push({ number: null, name, fault: { kind: 'unknown_session' } });
-    }
+    if (isKnown) workouts.push(workoutOf(session, library));
+    else unreadable.push(damaged('session', index));
     await pause(isKnown ? logsOf(session).length : 1, index / sessions.length);
   }
-  return contents;
+  return { source: 'rung', workouts, library, unreadable, restAndNoteRows: 0 };
 }
