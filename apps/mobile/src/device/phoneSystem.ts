@@ -8,6 +8,8 @@ type IosSystem = { excludeFromBackups: (folderUri: string) => void };
 type AndroidSystem = {
   canScheduleExactAlarms: () => boolean;
   openExactAlarmSettings: () => void;
+  lowerOtherAudio: () => void;
+  restoreOtherAudio: () => void;
   /** Where the privacy link in Health Connect's own screens leads. */
   setPrivacyPolicyUrl: (url: string) => void;
 };

@@ -41,7 +41,7 @@ export function createDeviceServices(apiUrl: string): Services {
     newId: randomUUID,
     watchOnline: listener => watchOnline(listener, reportError),
     watchLowPower: listener => watchLowPower(listener, reportError),
-    cues: createCues(),
+    cues: createCues(reportError),
     alerts: createAlerts(),
     reminders: createReminders(),
     health: Platform.OS === 'ios' ? appleHealth : healthConnect,
