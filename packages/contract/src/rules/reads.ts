@@ -22,10 +22,22 @@ export function accessToRead(
   return user.freeReadsLeft > 0 ? 'costs_free_read' : 'unpaid';
 }
 
-function factsOf({ sessionId, durationS, volumeKg, decision, lifts, cardio }: Report): string {
-  const lifted = lifts.map(({ performance }) => [performance.amounts, performance.effort]);
+function factsOf({
+  sessionId,
+  date,
+  durationS,
+  volumeKg,
+  decision,
+  lifts,
+  cardio,
+}: Report): string {
+  const lifted = lifts.map(({ performance: { amounts, loadKg, effort } }) => [
+    amounts,
+    loadKg,
+    effort,
+  ]);
   const covered = cardio.map(log => [log.modality, log.durationS, log.distanceM, log.effort]);
-  return [sessionId, durationS, volumeKg, decision, lifted, covered].join();
+  return [sessionId, date, durationS, volumeKg, decision, lifted, covered].join();
 }
 
 /** A text that changes when one of these sessions is corrected or left out. */

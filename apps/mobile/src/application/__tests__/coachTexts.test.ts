@@ -1,5 +1,5 @@
 import { NO_ADAPTATION } from '@rung/domain';
-import { aSessionOf, aTarget } from '@test/support/builders';
+import { aSession, aSessionOf, aTarget, setsFor } from '@test/support/builders';
 import { acceptAdaptation } from '../adaptation';
 import { fetchRead, isReadCurrent, keptRead } from '../coachTexts';
 import { correctSession, deleteSession } from '../corrections';
@@ -31,6 +31,18 @@ describe('a kept session read', () => {
     expect(
       await isCurrentAfter(context => deleteSession(context, earlier.id), READ_OF_LATEST),
     ).toBe(false);
+  });
+
+  it('is outdated by a correction to the bell of a carry, which adds no volume', async () => {
+    const carries = aSession({ sets: setsFor(aTarget({ liftId: 'suitcase-carry', loadKg: 21 })) });
+    const wanted = { kind: 'session', sessionId: carries.id };
+    const phone = await aSubscribersPhone([carries]);
+    const kept = await fetchRead(phone.context(), wanted);
+
+    const sets = carries.sets.map(set => ({ ...set, loadKg: 12 }));
+    correctSession(phone.context(), carries.id, { sets });
+
+    expect(isReadCurrent(phone.state(), wanted, kept)).toBe(false);
   });
 
   it('is removed with its session', async () => {
