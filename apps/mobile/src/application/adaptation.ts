@@ -13,9 +13,10 @@ import type { AcceptedAdaptation } from '@/types/session';
 import { askCoach } from './askCoach';
 import { callApi } from './callApi';
 import type { UserContext } from './context';
-import { discardIfUntouched } from './session/finish';
+import { discardIfUntouched, stopUnloggedWork } from './session/finish';
 import { skipLift } from './session/lifts';
 import { represcribeOpenSession } from './session/represcribe';
+import { liftOnTheClock } from './session/unlogged';
 import { situationOf } from './today';
 
 export type Rebuilt = { adaptation: Adaptation; before: Target[]; after: Target[]; text: string };
@@ -43,6 +44,9 @@ function adaptOpenSession(context: UserContext): void {
   const state = context.training.getState();
   if (!state.open || state.open.progress.isBackdated) return;
   const plan = planToday(state.coach, { ...situationOf(state), openTargets: null });
+
+  const timedLiftId = liftOnTheClock(state.open);
+  if (timedLiftId && loadsAnyOf(timedLiftId, plan.adaptation.painAreas)) stopUnloggedWork(context);
 
   // A session of substitutes alone follows no day, and an open session cannot change its day.
   const followsADay = dayOfSession(state.coach, state.open.session) !== null;

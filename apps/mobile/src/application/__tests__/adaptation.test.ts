@@ -1,11 +1,13 @@
-import { NO_ADAPTATION, nextProgramDay } from '@rung/domain';
+import { NO_ADAPTATION, nextProgramDay, suggestedPlan, targetOf } from '@rung/domain';
 import { aChoice } from '@test/support/builders';
 import { aRoutine } from '@test/support/routines';
 import { acceptAdaptation, rebuildSession, undoAdaptation } from '../adaptation';
 import { finishSession } from '../session/finish';
+import { startFormat } from '../session/offPlanFormats';
 import { logSets } from '../session/sets';
 import { startPlannedSession } from '../session/start';
 import { situationOf } from '../today';
+import { setWithoutBell } from '../withoutBell';
 import { aSubscribersPhone } from './subscribersPhone';
 
 const sore = area => ({ ...NO_ADAPTATION, painAreas: [area], takesSubstitutes: true });
@@ -54,6 +56,45 @@ it('stops a lift that has been begun when it turns out to hurt', async () => {
   acceptAdaptation(phone.context(), sore('knee'));
 
   expect(liftsToDo(phone)).toEqual(['glute-bridge', 'two-hand-press', 'one-arm-row', 'side-plank']);
+});
+
+it('stops the clock of a lift that turns out to hurt', async () => {
+  const phone = await aSubscribersPhone();
+  startPlannedSession(phone.context());
+  logASet(phone, 'goblet-squat', 12);
+  startFormat(
+    phone.context(),
+    suggestedPlan(phone.state().coach, 'on_the_minute', 'reverse-lunge'),
+  );
+
+  acceptAdaptation(phone.context(), sore('knee'));
+
+  expect(phone.state().open.progress.block).toBeNull();
+});
+
+describe('a session without a bell that has been begun', () => {
+  const secondsOfPlank = phone => targetOf(phone.state().open.session, 'plank').reps;
+
+  async function adaptedToBadSleep() {
+    const phone = await aSubscribersPhone();
+    setWithoutBell(phone.context(), '2027-01-10');
+    startPlannedSession(phone.context());
+    logASet(phone, 'bodyweight-squat', 0);
+    acceptAdaptation(phone.context(), { ...NO_ADAPTATION, isTired: true });
+    return phone;
+  }
+
+  it('has a shorter plank after bad sleep', async () => {
+    expect(secondsOfPlank(await adaptedToBadSleep())).toBe(15);
+  });
+
+  it('has its whole plank back on Undo', async () => {
+    const phone = await adaptedToBadSleep();
+
+    undoAdaptation(phone.context());
+
+    expect(secondsOfPlank(phone)).toBe(20);
+  });
 });
 
 it('brings the lifts of an open session back on Undo', async () => {

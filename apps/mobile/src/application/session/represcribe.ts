@@ -2,10 +2,12 @@ import {
   adaptSession,
   dayOfSession,
   isAdapted,
+  isWithoutBell,
   NO_ADAPTATION,
   prescribe,
   replacementFor,
   targetOf,
+  targetsWithoutBell,
   type Adaptation,
   type CoachState,
   type Target,
@@ -35,11 +37,19 @@ function withTypedWeight({ session, progress }: OpenSession, target: Target): Ta
 function updatedSwap(
   coach: CoachState,
   { session }: OpenSession,
-  day: TrainingDay,
+  day: TrainingDay | null,
   swap: Target,
 ): Target | null {
+  if (!day) return { ...swap, ...swap.reducedFrom, reducedFrom: null };
   const updated = replacementFor(coach, day, swap, swap.liftId, session.at);
   return updated?.liftId === swap.liftId ? updated : null;
+}
+
+function isSessionWithoutBell(coach: CoachState, { session, progress }: OpenSession): boolean {
+  if (!isWithoutBell(coach, session.date)) return false;
+  const liftIds = targetsWithoutBell(coach).map(({ liftId }) => liftId);
+  const planned = session.targets.filter(({ liftId }) => !progress.addedLiftIds.includes(liftId));
+  return planned.length > 0 && planned.every(target => liftIds.includes(target.programLiftId));
 }
 
 /**
@@ -48,14 +58,16 @@ function updatedSwap(
  */
 export function represcribeOpenSession(context: UserContext, newAdaptation?: Adaptation): void {
   const { coach, open } = context.training.getState();
-  const day = open && dayOfSession(coach, open.session);
-  if (!open || !day) return;
+  if (!open) return;
+  const day = dayOfSession(coach, open.session);
+  if (!day && !isSessionWithoutBell(coach, open)) return;
 
   const wanted = newAdaptation ?? open.session.adaptation ?? NO_ADAPTATION;
   const adaptation = isAdapted(wanted) ? wanted : null;
-  const fresh = adaptSession(coach, prescribe(coach, day), wanted);
+  const prescribed = day ? prescribe(coach, day) : targetsWithoutBell(coach);
+  const fresh = adaptSession(coach, prescribed, wanted);
 
-  const targets = day.items.flatMap(({ liftId }) => {
+  const targets = (day?.items ?? prescribed).flatMap(({ liftId }) => {
     const isInPlace = (target: Target): boolean => target.programLiftId === liftId;
     const current = open.session.targets.filter(isInPlace);
     if (current.some(target => hasBegun(open, target))) return current;
