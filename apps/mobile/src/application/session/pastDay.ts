@@ -14,9 +14,9 @@ import { movementSlots, newMovementSet } from './complexes';
 import { changeLogs, nextLogAt, updateProgress } from './open';
 import { startPlan } from './start';
 
-/** What Home lists, less any adapting, which was for today alone. */
-export function planPastDay(coach: CoachState, today: LocalDate): Today {
-  return planToday(coach, { date: today, readiness: null, accepted: null, openTargets: null });
+/** The queued session as it stood on that date, with no adapting. */
+export function planPastDay(coach: CoachState, date: LocalDate): Today {
+  return planToday(coach, { date, readiness: null, accepted: null, openTargets: null });
 }
 
 function fillIn(context: UserContext, targets: Target[], effort: number): void {
@@ -44,11 +44,11 @@ export function openPastDay(
   context: UserContext,
   { date, effort, leftOutIds }: PastDayEntry,
 ): void {
-  const { coach, today, open } = context.training.getState();
+  const { coach, open } = context.training.getState();
   // Two fingers can pick two efforts at once.
   if (open) return;
 
-  const plan = planPastDay(coach, today);
+  const plan = planPastDay(coach, date);
   startPlan(context, plan, date);
   updateProgress(context, { isWarmedUp: true, skippedLiftIds: leftOutIds });
   const done = plan.targets.filter(({ liftId }) => !leftOutIds.includes(liftId));

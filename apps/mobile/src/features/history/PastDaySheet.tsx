@@ -11,6 +11,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { nameWithMovements } from '@/i18n/movements';
 import { nameToday } from '@/i18n/withoutBell';
 
 type PastDaySheetProps = { earliest: LocalDate; onClose: () => void };
@@ -21,9 +22,10 @@ export function PastDaySheet({ earliest, onClose }: PastDaySheetProps): ReactNod
   const nameOf = useLiftName();
   const run = useRunAction();
   const today = useToday();
-  const plan = planPastDay(useCoachState(), today);
+
   const yesterday = addDays(today, -1);
   const [date, setDate] = useState(yesterday);
+  const plan = planPastDay(useCoachState(), date);
   const [leftOutIds, setLeftOutIds] = useState<LiftId[]>([]);
   const isDone = (liftId: LiftId): boolean => !leftOutIds.includes(liftId);
   const firstDone = plan.targets.find(({ liftId }) => isDone(liftId));
@@ -47,7 +49,7 @@ export function PastDaySheet({ earliest, onClose }: PastDaySheetProps): ReactNod
         {plan.targets.map(({ liftId }) => (
           <Chip
             key={liftId}
-            label={nameOf(liftId)}
+            label={nameWithMovements(liftId, nameOf(liftId))}
             isSelected={isDone(liftId)}
             trailingIcon={isDone(liftId) ? 'check' : 'x'}
             onPress={() => toggle(liftId)}

@@ -1,5 +1,5 @@
 import { blankDay, nextDay, positionOf } from '@rung/domain';
-import { aChoice, aProfile } from '@test/support/builders';
+import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
 import { aPhoneWith } from '@test/support/signedInPhone';
 import { saveDownloadedDay } from '@/data/local/rows';
 import { choose } from '../../choices';
@@ -57,6 +57,25 @@ it('logs nothing for a lift that was left out', async () => {
   const { report } = logSunday(await justEnrolled(), { leftOutIds });
 
   expect(report.lifts.map(({ liftId }) => liftId)).toEqual(['goblet-squat', 'two-hand-press']);
+});
+
+it('logs no bell for the last day without one', async () => {
+  const phone = await justEnrolled();
+  choose(phone.context(), { kind: 'go_without_bell', until: '2027-01-03' });
+
+  expect(logSunday(phone).report.volumeKg).toBe(0);
+});
+
+it('restarts no ladder for a break that the session shows was none', async () => {
+  const phone = await aPhoneWith([
+    aChoice('change_profile', { changes: aProfile() }),
+    aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null }),
+    aSessionOf(aTarget(), {}, { date: '2026-12-21' }),
+  ]);
+
+  logSunday(phone, { date: '2026-12-28' });
+
+  expect(positionOf(phone.state().coach, 'goblet-squat').reps).toBe(7);
 });
 
 it('fills in each rung of a ladder', async () => {
