@@ -1,15 +1,9 @@
-import {
-  isComplex,
-  liftingSeconds,
-  movementsOf,
-  testSecondsOf,
-  type LiftId,
-  type Target,
-} from '@rung/domain';
+import { liftingSeconds, testSecondsOf, type LiftId, type Target } from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -32,9 +26,7 @@ export function PlanCard({ liftId, target, onChangeLift }: PlanCardProps): React
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="heading">{nameOf(liftId)}</Text>
-          {isComplex(liftId) && (
-            <Text variant="small">{movementsOf(liftId).map(nameOf).join(', ')}</Text>
-          )}
+          <MovementsLine liftId={liftId} />
           <Text variant="small" tone="quiet">
             {target ? describeDose(liftId, target, unit) : t('formats.setup.checkNumbers')}
           </Text>

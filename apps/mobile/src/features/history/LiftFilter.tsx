@@ -1,4 +1,4 @@
-import { entriesOf, type LiftId } from '@rung/domain';
+import { liftIdsIn, type LiftId } from '@rung/domain';
 import { Chip, Option } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,14 +6,14 @@ import { Sheet } from '@/components/Sheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { listMovements } from '@/i18n/movements';
+import { listMovements, nameWithMovements } from '@/i18n/movements';
 
 type LiftFilterProps = { liftId: LiftId | null; onChange: (liftId: LiftId | null) => void };
 
 /** Picks one of the lifts that the user has done. Draws nothing until there is one. */
 export function LiftFilter({ liftId, onChange }: LiftFilterProps): ReactNode {
   const nameOf = useLiftName();
-  const trainedIds = entriesOf(useCoachState().records).map(([id]) => id);
+  const trainedIds = liftIdsIn(useCoachState().records);
   const [isPicking, setIsPicking] = useState(false);
   if (trainedIds.length === 0 && liftId === null) return null;
 
@@ -25,7 +25,7 @@ export function LiftFilter({ liftId, onChange }: LiftFilterProps): ReactNode {
   return (
     <View className="items-start">
       <Chip
-        label={liftId ? nameOf(liftId) : t('history.filter.all')}
+        label={liftId ? nameWithMovements(liftId, nameOf(liftId)) : t('history.filter.all')}
         isSelected={liftId !== null}
         trailingIcon="chevron-down"
         onPress={() => setIsPicking(true)}

@@ -10,6 +10,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { useCoachState } from '@/hooks/useUserContext';
+import { withMovements } from '@/i18n/movements';
 import { describeLadder } from '@/i18n/routines';
 import { BetweenLifts } from './BetweenLifts';
 import { LadderSheet } from './LadderSheet';
@@ -37,7 +38,7 @@ export function EditableLifts({ lifts, onChange }: EditableLiftsProps): ReactNod
               <Row
                 leading={<LiftThumbnail liftId={lift.liftId} />}
                 title={liftName(coach, lift.liftId)}
-                detail={describeLadder(lift)}
+                detail={withMovements(lift.liftId, describeLadder(lift))}
                 onPress={() => setOpenLiftId(lift.liftId)}
               />
             </List>

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { listMovements } from '@/i18n/movements';
 import { LadderForm } from './LadderForm';
 
 type LadderSheetProps = {
@@ -35,7 +36,12 @@ export function LadderSheet({
   );
 
   return (
-    <Sheet title={liftName(coach, liftId)} hasChanges={kind !== savedKind} onClose={onClose}>
+    <Sheet
+      title={liftName(coach, liftId)}
+      text={listMovements(liftId)}
+      hasChanges={kind !== savedKind}
+      onClose={onClose}
+    >
       {timedKinds.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {[undefined, ...timedKinds].map(option => (

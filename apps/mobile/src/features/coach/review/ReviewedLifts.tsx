@@ -1,10 +1,11 @@
 import type { ReviewedLift } from '@rung/contract';
-import { entriesOf } from '@rung/domain';
+import { liftIdsIn } from '@rung/domain';
 import { Button, List, Row, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
+import { withMovements } from '@/i18n/movements';
 
 const SHOWN_AT_FIRST = 4;
 
@@ -18,7 +19,7 @@ type ReviewedLiftsProps = { trend: keyof typeof ICONS; lifts: ReviewedLift[] };
 /** Each lift opens its guide, which has its ladder and any offer. */
 export function ReviewedLifts({ trend, lifts }: ReviewedLiftsProps): ReactNode {
   const navigation = useStackNavigation();
-  const trainedIds = entriesOf(useCoachState().records).map(([liftId]) => liftId);
+  const trainedIds = liftIdsIn(useCoachState().records);
   const [showsAll, setShowsAll] = useState(false);
   if (lifts.length === 0) return null;
 
@@ -33,7 +34,7 @@ export function ReviewedLifts({ trend, lifts }: ReviewedLiftsProps): ReactNode {
               key={lift.liftId}
               {...ICONS[trend]}
               title={lift.name}
-              detail={lift.text}
+              detail={liftId ? withMovements(liftId, lift.text) : lift.text}
               onPress={liftId && (() => navigation.navigate('LiftGuide', { liftId }))}
             />
           );

@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { countedAs } from '@/features/formats/countedAs';
 import { describeNextSet } from '@/features/formats/describeNextSet';
 import { TimedSetsSheet } from '@/features/formats/TimedSetsSheet';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -49,6 +50,7 @@ export function ConfirmRounds({ open, lift }: Pick<LiftStageProps, 'open' | 'lif
         <Text role="heading" variant="title">
           {nameOf(liftId)}
         </Text>
+        <MovementsLine liftId={liftId} />
         <Text tone="quiet">{t('formats.confirm.timed', { what })}</Text>
       </Card>
       <List>
