@@ -23,10 +23,14 @@ export function createFakeCamera(): FakeCamera {
     return null;
   }
 
+  const activeViews = (): PoseViewProps[] => [...views].filter(({ isActive = true }) => isActive);
+
   const camera: FakeCamera = {
     isAllowed: true,
     show: ({ width, height, frames: all }, frames = all) =>
-      frames.forEach(frame => [...views].forEach(({ onPose }) => onPose(frame, { width, height }))),
+      frames.forEach(frame =>
+        activeViews().forEach(({ onPose }) => onPose(frame, { width, height })),
+      ),
     fail: () => [...views].forEach(({ onFailed }) => onFailed(new Error('The camera is in use.'))),
     requestAccess: () => Promise.resolve(camera.isAllowed),
     View: FakeView,

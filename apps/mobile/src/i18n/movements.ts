@@ -1,12 +1,31 @@
 // A complex's name says nothing of what it is, so its movements go wherever its name does.
 
-import { capitalize, isComplex, lowerCaseName, movementsOf, type LiftId } from '@rung/domain';
+import {
+  capitalize,
+  isComplex,
+  liftName,
+  lowerCaseName,
+  movementsOf,
+  repShareOf,
+  type ComplexId,
+  type LiftId,
+} from '@rung/domain';
+
+/** A complex is made of the catalogue's lifts alone. */
+const CATALOGUE = { ownLifts: {} };
 
 /** "Clean + press + rack squat". Undefined for a lift that is no complex. */
 export function listMovements(liftId: LiftId): string | undefined {
   if (!isComplex(liftId)) return undefined;
-  const names = movementsOf(liftId).map(id => lowerCaseName({ ownLifts: {} }, id));
+  const names = movementsOf(liftId).map(id => lowerCaseName(CATALOGUE, id));
   return capitalize(names.join(' + '));
+}
+
+/** "Clean 2, Press 1, Rack squat 3" */
+export function listRepsOfMovements(complexId: ComplexId, reps: number): string {
+  return movementsOf(complexId)
+    .map(id => `${liftName(CATALOGUE, id)} ${reps * repShareOf(complexId, id)}`)
+    .join(', ');
 }
 
 /** The detail under a lift's name, which for a complex begins with a line of its movements. */

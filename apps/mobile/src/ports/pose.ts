@@ -7,6 +7,8 @@ export type SeenPose = { frame: PoseFrame; picture: Picture };
 
 export type PoseViewProps = {
   facing: Facing;
+  /** False stops the camera, and keeps it and the models ready to start again. */
+  isActive?: boolean;
   onPose: (frame: PoseFrame, picture: Picture) => void;
   /** The camera or the model has failed, and no more poses will come. */
   onFailed: (error: unknown) => void;

@@ -151,3 +151,13 @@ export function qualifies({ target, sets, loadKg }: Attempt, extraSets: RatedSet
     side => topSets.filter(set => set.side === side).length >= loggedRoundsOf(top),
   );
 }
+
+/**
+ * The last rounds of a lift, where the user has corrected them to nothing: the clock ran on without
+ * them. After hard work, or with no round done at all, a round of nothing is a failure.
+ */
+export function untriedSets(sets: RatedSet[]): RatedSet[] {
+  const roundsDone = sets.filter(set => amountOf(set) > 0).map(({ round }) => round);
+  if (roundsDone.length === 0) return [];
+  return sets.filter(set => set.round > Math.max(...roundsDone) && set.effort <= EFFORT_TO_ADD);
+}

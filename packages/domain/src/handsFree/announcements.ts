@@ -15,7 +15,7 @@ import { isSetStep, type HandsFreeStep, type SetStep } from './steps.ts';
 
 /** Something for the voice to say. The app has the words. */
 export type Announcement =
-  | { kind: 'set_up' | 'carry_on' | 'go' | 'target' | 'end' }
+  | { kind: 'set_up' | 'paused' | 'carry_on' | 'go' | 'target' | 'end' }
   | { kind: 'no_reps' | 'gave_up' | 'camera_failed' }
   | { kind: 'step'; step: HandsFreeStep }
   | { kind: 'next_round' | 'next_lift'; step: SetStep }
@@ -59,7 +59,11 @@ function scheduleOf(phase: TimelinePhase, step: HandsFreeStep): Scheduled[] {
   return schedule;
 }
 
-function ofTime(before: HandsFreeFlow, flow: HandsFreeFlow, step: HandsFreeStep): Announcement[] {
+function announceTime(
+  before: HandsFreeFlow,
+  flow: HandsFreeFlow,
+  step: HandsFreeStep,
+): Announcement[] {
   const hasPassed = (at: Instant): boolean => before.now < at && at <= flow.now;
   if (endsByCamera(flow) && flow.repSlots.length === 0) {
     if (hasPassed(flow.quietSince + NO_REPS_HINT_MS)) return [{ kind: 'no_reps' }];
@@ -74,7 +78,7 @@ function ofTime(before: HandsFreeFlow, flow: HandsFreeFlow, step: HandsFreeStep)
     .map(({ announcement }) => announcement);
 }
 
-function ofSet(before: HandsFreeFlow, flow: HandsFreeFlow, step: SetStep): Announcement[] {
+function announceSet(before: HandsFreeFlow, flow: HandsFreeFlow, step: SetStep): Announcement[] {
   const index = slotIndexOf(flow, step);
   const side = sideUnderWay(flow, step);
   const count = amountsDone(flow, step)[index] ?? 0;
@@ -98,10 +102,15 @@ export function announceProgress(
   flow: HandsFreeFlow,
   step: HandsFreeStep,
 ): Announcement[] {
-  return [...ofTime(before, flow, step), ...(isSetStep(step) ? ofSet(before, flow, step) : [])];
+  const ofSet = isSetStep(step) ? announceSet(before, flow, step) : [];
+  return [...announceTime(before, flow, step), ...ofSet];
 }
 
-function ofNextStep(step: HandsFreeStep, waitS: number, last?: HandsFreeStep): Announcement[] {
+function announceNextStep(
+  step: HandsFreeStep,
+  waitS: number,
+  last?: HandsFreeStep,
+): Announcement[] {
   if (!isSetStep(step)) return [{ kind: 'step', step }];
   const isSameLift = isSetStep(last) && last.target.liftId === step.target.liftId;
   if (waitS >= LONG_REST_S) return isSameLift ? [] : [{ kind: 'next_lift', step }];
@@ -123,7 +132,7 @@ export function announceLeadIn(flow: HandsFreeFlow, last?: HandsFreeStep): Annou
   if (!step) return [...announcements, { kind: 'end' }];
 
   if (otherSide) announcements.push({ kind: 'side', side: otherSide });
-  else announcements.push(...ofNextStep(step, waitS, last));
+  else announcements.push(...announceNextStep(step, waitS, last));
   if (!leadIn) announcements.push({ kind: 'go' });
   return announcements;
 }

@@ -15,6 +15,7 @@ import {
   countedMovementOf,
   endsByCamera,
   leadInOf,
+  msUntilWork,
   workedMsOf,
   type HandsFreeFlow,
 } from './state.ts';
@@ -80,6 +81,10 @@ export function startFlow(
   return { flow, announcements: announceLeadIn(flow), done: null };
 }
 
+export function pauseFlow(flow: HandsFreeFlow, kind: 'paused' | 'gave_up' = 'paused'): FlowUpdate {
+  return { flow: { ...flow, isPaused: true }, announcements: [{ kind }], done: null };
+}
+
 /** Goes on from where the step was paused, after time to get back to the bell. */
 export function resumeFlow(paused: HandsFreeFlow, now: Instant): FlowUpdate {
   const earlier = { workedMs: workedMsOf(paused), repSlots: paused.repSlots };
@@ -87,7 +92,11 @@ export function resumeFlow(paused: HandsFreeFlow, now: Instant): FlowUpdate {
   return { flow, announcements: [{ kind: 'set_up' }, { kind: 'carry_on' }], done: null };
 }
 
-function withSight(flow: HandsFreeFlow, step: HandsFreeStep, seen: LiveSet | null): HandsFreeFlow {
+function withSeenReps(
+  flow: HandsFreeFlow,
+  step: HandsFreeStep,
+  seen: LiveSet | null,
+): HandsFreeFlow {
   const movement = countedMovementOf(flow);
   if (!seen || !movement || !isSetStep(step) || leadInOf(flow)) return flow;
 
@@ -103,9 +112,10 @@ function withSight(flow: HandsFreeFlow, step: HandsFreeStep, seen: LiveSet | nul
   return { ...flow, repSlots, quietSince, viewProblem: seen.viewProblem };
 }
 
+/** The start of a test is news in itself, so that one which is cut short is still asked about. */
 function workDoneIn(flow: HandsFreeFlow): WorkDone | null {
   const [step] = flow.steps;
-  if (!isSetStep(step)) return null;
+  if (!isSetStep(step) || (step.kind === 'test' && workedMsOf(flow) === 0)) return null;
   return { step, amounts: amountsDone(flow, step), isByCamera: flow.repSlots.length > 0 };
 }
 
@@ -159,14 +169,10 @@ function endOfStep(flow: HandsFreeFlow, seen: LiveSet | null): Instant | null {
 export function advanceFlow(before: HandsFreeFlow, now: Instant, seen: LiveSet | null): FlowUpdate {
   const [step] = before.steps;
   if (!step || before.isPaused) return { flow: before, announcements: [], done: null };
-  if (Math.abs(now - before.now) > LONGEST_TICK_MS) {
-    return { flow: { ...before, isPaused: true }, announcements: [], done: null };
-  }
+  if (Math.abs(now - before.now) > LONGEST_TICK_MS) return pauseFlow(before);
 
-  const flow = withSight({ ...before, now }, step, seen);
-  if (hasGoneQuiet(flow) && flow.repSlots.length === 0) {
-    return { flow: { ...flow, isPaused: true }, announcements: [{ kind: 'gave_up' }], done: null };
-  }
+  const flow = withSeenReps({ ...before, now }, step, seen);
+  if (hasGoneQuiet(flow) && flow.repSlots.length === 0) return pauseFlow(flow, 'gave_up');
 
   const announcements = announceProgress(before, flow, step);
   const done = workDoneIn(flow);
@@ -185,7 +191,8 @@ export function loseCamera(before: HandsFreeFlow): FlowUpdate {
   const announcements: Announcement[] = [{ kind: 'camera_failed' }];
   if (!endsByCamera(before)) return { flow, announcements, done: null };
   if (flow.repSlots.length === 0) {
-    return { flow: withLeadIn(flow, flow.leadIn, SET_UP_S), announcements, done: null };
+    const leadInS = Math.max(SET_UP_S, msUntilWork(flow) / 1000);
+    return { flow: withLeadIn(flow, flow.leadIn, leadInS), announcements, done: null };
   }
   const update = endStep(flow, workDoneIn(before), { endedAt: flow.now, seen: null });
   return { ...update, announcements: [...announcements, ...update.announcements] };

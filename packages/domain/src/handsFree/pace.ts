@@ -1,20 +1,20 @@
 import type { ByLift } from '../catalogue/byLift.ts';
 import type { Variation } from '../catalogue/harder.ts';
-import type { Lift } from '../catalogue/lift.ts';
+
 import { liftOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 
 // These err on the slow side, since a voice that hurries a lifter could hurt them.
 
 const USUAL_REP_S = 4;
-
-const REP_S_OF_PATTERN: Partial<Record<Lift['pattern'], number>> = { ballistic: 2, 'get-up': 45 };
+const GET_UP_S = 45;
 
 const REP_S_OF_LIFT: ByLift<number> = {
-  'dead-stop-swing': 4,
-  clean: 4,
-  'double-clean': 4,
-  snatch: 4,
+  'two-hand-swing': 2,
+  'one-arm-swing': 2,
+  'hand-to-hand-swing': 2,
+  'double-swing': 2,
+  'high-pull': 2,
   'half-snatch': 5,
   'clean-and-press': 7,
   'double-clean-and-press': 7,
@@ -30,7 +30,8 @@ const REP_S_OF_LIFT: ByLift<number> = {
 const SLOWER_BY: Record<Variation, number> = { pause: 1.5, slow: 2, dead_stop: 2 };
 
 /** How long the voice allows for a rep that no camera counts. */
-export function secondsPerRep({ liftId, variation }: Target): number {
-  const plain = REP_S_OF_LIFT[liftId] ?? REP_S_OF_PATTERN[liftOf(liftId).pattern] ?? USUAL_REP_S;
+export function secondsPerRep({ liftId, variation }: Pick<Target, 'liftId' | 'variation'>): number {
+  const ofPattern = liftOf(liftId).pattern === 'get-up' ? GET_UP_S : USUAL_REP_S;
+  const plain = REP_S_OF_LIFT[liftId] ?? ofPattern;
   return variation ? plain * SLOWER_BY[variation] : plain;
 }

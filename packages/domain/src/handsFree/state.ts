@@ -36,6 +36,15 @@ export function leadInOf({ timeline, now }: HandsFreeFlow): TimelinePhase | null
   return phase?.kind === 'lead_in' ? phase : null;
 }
 
+export function msUntilWork(flow: HandsFreeFlow): number {
+  return (leadInOf(flow)?.endsAt ?? flow.now) - flow.now;
+}
+
+/** The lead-in that is running, if it is a rest. */
+export function restUnderWay(flow: HandsFreeFlow): TimelinePhase | null {
+  return flow.leadIn === 'rest' ? leadInOf(flow) : null;
+}
+
 export function countedMovementOf({
   steps: [step],
   hasCamera,
@@ -86,19 +95,27 @@ export function isMidStep(flow: HandsFreeFlow): boolean {
   return step.kind !== 'test' && done > 0 && done < step.amount;
 }
 
+/** Whether the step would leave no side to do, if it stopped now. */
+export function hasWorkedEverySlot(flow: HandsFreeFlow, step: SetStep): boolean {
+  if (step.kind === 'test') return workedMsOf(flow) > 0;
+  return amountsDone(flow, step).every(amount => amount > 0);
+}
+
 /** What the camera should be counting now, if anything. */
 export function watchedSetOf(flow: HandsFreeFlow): WatchedSet | null {
   const [step] = flow.steps;
   const movement = countedMovementOf(flow);
-  const msToWork = (leadInOf(flow)?.endsAt ?? flow.now) - flow.now;
-  if (!movement || !isSetStep(step) || flow.isPaused || msToWork > CAMERA_LEAD_MS) return null;
-  return { movement, side: sideUnderWay(flow, step) };
+  const isDue = !flow.isPaused && msUntilWork(flow) <= CAMERA_LEAD_MS;
+  return movement && isSetStep(step) && isDue ? { movement, side: sideUnderWay(flow, step) } : null;
+}
+
+export function hasSetsToCount({ hasCamera, steps }: HandsFreeFlow): boolean {
+  return hasCamera && usesCamera(steps);
 }
 
 /** The camera runs to count, and while the user aims the phone. It rests at all other times. */
 export function isCameraOn(flow: HandsFreeFlow): boolean {
-  const isSettingUp =
-    flow.leadIn === 'set_up' && (!isSetStep(flow.steps[0]) || leadInOf(flow) !== null);
-  const isAiming = isSettingUp && flow.hasCamera && !flow.isPaused && usesCamera(flow.steps);
-  return isAiming || watchedSetOf(flow) !== null;
+  if (watchedSetOf(flow)) return true;
+  const isBeforeFirstSet = !isSetStep(flow.steps[0]) || leadInOf(flow) !== null;
+  return flow.leadIn === 'set_up' && isBeforeFirstSet && !flow.isPaused && hasSetsToCount(flow);
 }

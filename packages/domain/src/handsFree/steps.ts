@@ -1,13 +1,14 @@
 import type { CountedMovement } from '../catalogue/lift.ts';
-import { exerciseOf, isComplex, liftOf } from '../catalogue/lifts.ts';
+import { exerciseOf, isComplex, liftOf, movementsOf } from '../catalogue/lifts.ts';
 import type { Timing } from '../formats/timeline.ts';
 import { slotsByTimedSet, testSecondsOf, timingOf } from '../formats/timing.ts';
 import { rungOf } from '../history/rounds.ts';
 import type { Target } from '../history/session.ts';
 import type { Slot } from '../history/sets.ts';
+import { sum } from '../numbers.ts';
 import type { DrillId } from '../warmUp/drills.ts';
 import { DRILL_S, type WarmUpPlan } from '../warmUp/plan.ts';
-import { secondsOfRampUp, type RampUpSet } from '../warmUp/rampUp.ts';
+import type { RampUpSet } from '../warmUp/rampUp.ts';
 import { secondsPerRep } from './pace.ts';
 
 /** One round of a lift, or one side of it where a format times each side. */
@@ -29,6 +30,8 @@ export type HandsFreeStep =
 
 /** Time to change bells, even after a format that has no rest of its own. */
 const BETWEEN_LIFTS_S = 30;
+/** No rest comes before a ramp-up set, so its own time must do for hearing it and fetching the bell. */
+const RAMP_UP_SET_UP_S = 20;
 
 export function isSetStep(step: HandsFreeStep | undefined): step is SetStep {
   return step !== undefined && step.kind !== 'drill' && step.kind !== 'ramp_up';
@@ -44,6 +47,12 @@ function withRestAtEnd<Step extends Timing>(steps: Step[]): Step[] {
   );
 }
 
+function rampUpStep(set: RampUpSet): HandsFreeStep {
+  const repS = sum(movementsOf(set.liftId).map(liftId => secondsPerRep({ liftId })));
+  const liftingS = set.reps * liftOf(set.liftId).sides * repS;
+  return { kind: 'ramp_up', ...set, workS: RAMP_UP_SET_UP_S + liftingS, restS: 0 };
+}
+
 export function stepsOfWarmUp({ drills, rampUps }: WarmUpPlan): HandsFreeStep[] {
   return withRestAtEnd([
     ...drills.map((drillId): HandsFreeStep => ({
@@ -52,12 +61,7 @@ export function stepsOfWarmUp({ drills, rampUps }: WarmUpPlan): HandsFreeStep[] 
       workS: DRILL_S,
       restS: 0,
     })),
-    ...rampUps.map((set): HandsFreeStep => ({
-      kind: 'ramp_up',
-      ...set,
-      workS: secondsOfRampUp(set),
-      restS: 0,
-    })),
+    ...rampUps.map(rampUpStep),
   ]);
 }
 

@@ -1,11 +1,18 @@
 import {
+  isInSlot,
+  isRatedSet,
+  isSetStep,
   NO_ADAPTATION,
   planWarmUp,
   stepsOfLift,
   stepsOfWarmUp,
+  targetOf,
   type HandsFreeStep,
+  type SetStep,
 } from '@rung/domain';
+import { dequal } from 'dequal/lite';
 import type { TrainingState } from '@/stores/training';
+import type { OpenSession } from '@/types/session';
 import { inTurns, waitingPartner } from '../routines/pairs';
 import { agendaOf, currentLift, isToDo, type AgendaLift } from '../session/agenda';
 import { lessonBefore } from '../session/lessons';
@@ -43,4 +50,26 @@ export function plannedSteps(
     if (partner) waiting.delete(partner);
   }
   return steps;
+}
+
+function isStillToDo({ target, slots }: SetStep, { session, progress }: OpenSession): boolean {
+  const { liftId } = target;
+  const rated = session.sets.filter(set => set.liftId === liftId && isRatedSet(set));
+  return (
+    dequal(target, targetOf(session, liftId)) &&
+    !progress.skippedLiftIds.includes(liftId) &&
+    !rated.some(set => slots.some(slot => isInSlot(set, slot)))
+  );
+}
+
+/** False once the user has turned from the first step, or has rated, changed or skipped any. */
+export function areStillPlanned(steps: HandsFreeStep[], open: OpenSession): boolean {
+  const [first] = steps;
+  const { pickedLiftId, isWarmedUp } = open.progress;
+  const isAtFirst = isSetStep(first) ? pickedLiftId === first.target.liftId : !isWarmedUp;
+  return (
+    isAtFirst &&
+    !hasUnloggedWork(open) &&
+    steps.filter(isSetStep).every(step => isStillToDo(step, open))
+  );
 }

@@ -2,8 +2,8 @@ import {
   advanceFlow,
   createSetWatcher,
   isMidStep,
-  isSetStep,
   loseCamera,
+  pauseFlow,
   resumeFlow,
   startFlow,
   usesCamera,
@@ -16,21 +16,23 @@ import {
   type SetWatcher,
 } from '@rung/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { t } from '@/i18n';
+
 import type { SeenPose } from '@/ports/pose';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';
+import { agendaOf, isToDo } from '../session/agenda';
 import { secondsLeft } from '../session/clock';
 import { requireOpen } from '../session/open';
-import { announce, followFlow, handOverRest, speak } from './effects';
-import { plannedSteps } from './plan';
+import { areStillPlanned, plannedSteps } from './plan';
+import { followFlow, handOverRest } from './progress';
 import { saveWork } from './sets';
+import { announce } from './speech';
 
 export type HandsFreeState = {
   /** Null while stopped between steps, since the stored session then says all there is to know. */
   flow: HandsFreeFlow | null;
   /** Why it stopped, if the user did not stop it. */
-  stoppedBy: 'camera_refused' | 'last_step' | null;
+  stoppedBy: 'camera_refused' | 'last_set' | null;
   pose: SeenPose | null;
   /** What the camera has made of the step under way. */
   watching: { watch: SetWatcher; seen: LiveSet } | null;
@@ -52,21 +54,20 @@ export function runningFlow({ flow }: HandsFreeState): HandsFreeFlow | null {
   return flow?.isPaused ? null : flow;
 }
 
-/** A flow that was paused in the middle of a step, unless the user has left that step since. */
-export function resumableFlow(
-  { flow }: HandsFreeState,
-  { progress }: OpenSession,
-): HandsFreeFlow | null {
-  const step = flow?.steps[0];
-  const isLeft = isSetStep(step)
-    ? progress.pickedLiftId !== step.target.liftId
-    : progress.isWarmedUp;
-  return flow?.isPaused && !isLeft ? flow : null;
+/** A flow that was paused in the middle of a step, unless the session has moved on since. */
+export function resumableFlow({ flow }: HandsFreeState, open: OpenSession): HandsFreeFlow | null {
+  return flow?.isPaused && areStillPlanned(flow.steps, open) ? flow : null;
 }
 
-function stop(context: HandsFreeContext, flow: HandsFreeFlow): void {
-  if (!isMidStep(flow)) handOverRest(context, flow);
-  context.handsFree.setState({ flow: isMidStep(flow) ? { ...flow, isPaused: true } : null });
+function afterPause(context: HandsFreeContext, flow: HandsFreeFlow): void {
+  if (isMidStep(flow)) return context.handsFree.setState({ flow });
+  handOverRest(context, flow);
+  context.handsFree.setState({ flow: null });
+}
+
+function afterLastStep(context: HandsFreeContext): void {
+  const hasLiftsLeft = agendaOf(requireOpen(context)).some(isToDo);
+  context.handsFree.setState({ flow: null, stoppedBy: hasLiftsLeft ? null : 'last_set' });
 }
 
 function apply(context: HandsFreeContext, update: FlowUpdate): void {
@@ -80,8 +81,8 @@ function apply(context: HandsFreeContext, update: FlowUpdate): void {
   }
   announce(context, update);
 
-  if (flow.isPaused) stop(context, flow);
-  else if (flow.steps.length === 0) handsFree.setState({ flow: null, stoppedBy: 'last_step' });
+  if (flow.isPaused) afterPause(context, flow);
+  else if (flow.steps.length === 0) afterLastStep(context);
   else handsFree.setState({ flow, stoppedBy: null });
 }
 
@@ -107,9 +108,7 @@ export async function startHandsFree(context: HandsFreeContext): Promise<void> {
 
 export function pauseHandsFree(context: HandsFreeContext): void {
   const flow = runningFlow(context.handsFree.getState());
-  if (!flow || !context.training.getState().open) return;
-  stop(context, flow);
-  speak(context, t('handsFree.voice.paused'));
+  if (flow && context.training.getState().open) apply(context, pauseFlow(flow));
 }
 
 /** After this, a start goes by the stored session alone. */
@@ -121,8 +120,14 @@ export function resetHandsFree({ handsFree }: HandsFreeContext): void {
 export function tickHandsFree(context: HandsFreeContext): void {
   const state = context.handsFree.getState();
   const flow = runningFlow(state);
-  const now = context.services.clock.now();
-  if (flow) apply(context, advanceFlow(flow, now, state.watching?.seen ?? null));
+  if (!flow) return;
+  try {
+    apply(context, advanceFlow(flow, context.services.clock.now(), state.watching?.seen ?? null));
+  } catch (error) {
+    // The lifter is too far away to see an error, and must not go on with sets that are not kept.
+    pauseHandsFree(context);
+    throw error;
+  }
 }
 
 export function seeFrame(

@@ -3,9 +3,7 @@
 import {
   isInSlot,
   isWorkingSet,
-  repsAndSeconds,
   repShareOf,
-  type LiftId,
   type Session,
   type SetLog,
   type Target,
@@ -13,7 +11,7 @@ import {
 } from '@rung/domain';
 import type { UserContext } from '../context';
 import { movementSlots, newMovementSet, type MovementSlot } from '../session/complexes';
-import { pickLift, skipLift } from '../session/lifts';
+
 import { changeLogs, nextLogAt, requireOpen } from '../session/open';
 
 /** A bell that the user changed to stays in their hand. */
@@ -67,42 +65,4 @@ export function saveWork(context: UserContext, done: WorkDone): void {
     // A rep that was seen in the wrong hand moves, and can leave that side with none.
     removedLogIds: empty.filter(set => loggedIn(session, set)).map(({ id }) => id),
   });
-}
-
-export function unratedSets({ sets }: Session): SetLog[] {
-  return sets.filter(({ effort }) => effort === 'unrated');
-}
-
-/** `amounts` has one for each set. A null load leaves each set its own. */
-export type Rating = { amounts: number[]; loadKg: number | null; effort: number };
-
-export function rateSets(
-  context: UserContext,
-  sets: SetLog[],
-  { amounts, loadKg, effort }: Rating,
-): void {
-  changeLogs(context, {
-    sets: sets.map((set, index) => ({
-      ...set,
-      ...repsAndSeconds(set.liftId, amounts[index] ?? 0),
-      loadKg: loadKg ?? set.loadKg,
-      effort,
-    })),
-  });
-}
-
-/** For a lift that the clock ran without the user. */
-export function dropUnratedSets(context: UserContext, liftId: LiftId): void {
-  const sets = unratedSets(requireOpen(context).session).filter(set => set.liftId === liftId);
-  changeLogs(context, { removedLogIds: sets.map(({ id }) => id) });
-  skipLift(context, liftId);
-}
-
-/** Removes the unrated sets of this set's round, which then comes next. */
-export function reopenRound(context: UserContext, { liftId, round }: SetLog): void {
-  const sets = unratedSets(requireOpen(context).session).filter(
-    set => set.liftId === liftId && set.round === round,
-  );
-  changeLogs(context, { removedLogIds: sets.map(({ id }) => id) });
-  pickLift(context, liftId);
 }

@@ -1,25 +1,27 @@
+import { isEntitled } from '@rung/contract';
 import {
   cueFor,
   dayOfSession,
   exerciseOf,
   fromKg,
   isComplex,
-  liftName,
   liftOf,
-  movementsOf,
   nameWithVariation,
-  repShareOf,
   type Announcement,
   type CoachState,
   type Dose,
+  type FlowUpdate,
   type HandsFreeStep,
   type LiftId,
   type SetStep,
 } from '@rung/domain';
 import { t } from '@/i18n';
+import { listRepsOfMovements } from '@/i18n/movements';
 import { nameRoundOfAll, nameTimedSet } from '@/i18n/rounds';
 import type { OpenSession } from '@/types/session';
+import type { UserContext } from '../context';
 import { agendaOf, isToDo } from '../session/agenda';
+import { requireOpen } from '../session/open';
 import { loadInHand } from './sets';
 
 type Listener = {
@@ -58,19 +60,12 @@ function sayLiftOf({ target }: SetStep, { coach, open }: Listener): string {
   return sayLift(coach, { ...target, loadKg: loadInHand(open.session, target) });
 }
 
-/** "Clean 2, Press 1, Rack squat 3" */
-export function listMovements(coach: CoachState, { target: { liftId }, amount }: SetStep): string {
-  return movementsOf(liftId)
-    .map(movement => `${liftName(coach, movement)} ${amount * repShareOf(liftId, movement)}`)
-    .join(', ');
-}
-
-function sayWork(coach: CoachState, step: SetStep): string {
+function sayWork(step: SetStep): string {
   if (step.kind === 'test') return t('handsFree.voice.asMany', { time: sayTime(step.workS) });
   const { liftId } = step.target;
   const [first, second] = step.slots;
   const amount = isComplex(liftId)
-    ? listMovements(coach, step)
+    ? listRepsOfMovements(liftId, step.amount)
     : t(`handsFree.voice.${liftOf(liftId).measure}`, { count: step.amount });
   if (!first?.side) return `${amount}.`;
   const side = t(`lift.sides.${first.side}`);
@@ -83,7 +78,9 @@ function sayStep(step: HandsFreeStep, listener: Listener): string {
     return `${t(`${drill}.name`)}. ${t(`${drill}.cue`)}`;
   }
   if (step.kind === 'ramp_up') {
-    const reps = t('handsFree.voice.reps', { count: step.reps });
+    const reps = isComplex(step.liftId)
+      ? listRepsOfMovements(step.liftId, step.reps)
+      : t('handsFree.voice.reps', { count: step.reps });
     return t('handsFree.voice.rampUp', {
       lift: sayLift(listener.coach, step),
       reps: liftOf(step.liftId).sides === 2 ? t('lift.eachSide', { what: reps }) : reps,
@@ -93,7 +90,7 @@ function sayStep(step: HandsFreeStep, listener: Listener): string {
   return sentences(
     sayLiftOf(step, listener),
     step.kind !== 'test' && `${nameRoundOfAll(step.slots[0]?.round ?? 1, step.target)}.`,
-    sayWork(listener.coach, step),
+    sayWork(step),
     isPaced && t('handsFree.voice.followMe'),
   );
 }
@@ -143,7 +140,18 @@ function say(announcement: Announcement, listener: Listener): string | false {
   return kind === 'end' ? sayEnd(listener) : t(`handsFree.voice.${kind}`);
 }
 
-/** One utterance, since a second would cut off the first. */
-export function wordsFor(announcements: Announcement[], listener: Listener): string {
-  return sentences(...announcements.map(announcement => say(announcement, listener)));
+export function announce(context: UserContext, { flow, announcements }: FlowUpdate): void {
+  const { cues, reportError } = context.services;
+  const { coach, subscription, preferences } = context.training.getState();
+  if (!preferences.hasSounds) return;
+
+  const listener = {
+    coach,
+    open: requireOpen(context),
+    hasCamera: flow.hasCamera,
+    isSubscriber: isEntitled(subscription.entitlement),
+  };
+  // One utterance, since a second would cut off the first.
+  const words = sentences(...announcements.map(announcement => say(announcement, listener)));
+  if (words) cues.say(words).catch(reportError);
 }

@@ -15,7 +15,7 @@ import { stopBlock } from './blocks';
 import { phaseOfBlock } from './clock';
 import { requireOpen, updateProgress } from './open';
 import { stopCountdown } from './timers';
-import { hasUnloggedWork } from './unlogged';
+import { hasUnloggedWork, isLoggedAndRated } from './unlogged';
 
 function close(context: UserContext): void {
   context.storage.remove('activity');
@@ -76,8 +76,8 @@ export function stopUnloggedWork(context: UserContext): void {
 /** Returns the id of the completed session, or null if nothing was logged and it was discarded. */
 export function finishSession(context: UserContext): string | null {
   const open = requireOpen(context);
-  if (hasUnloggedWork(open)) {
-    throw new Error('What was timed must be logged or dropped before a finish.');
+  if (!isLoggedAndRated(open)) {
+    throw new Error('What was timed or counted must be logged or dropped before a finish.');
   }
   const { session } = open;
   if (isEmptySession(session)) {

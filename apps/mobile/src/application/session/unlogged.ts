@@ -1,6 +1,6 @@
-// Work that has been timed, and becomes sets only once the user has rated it.
+// Work that waits for the user's rating. What a timer has run becomes sets only then.
 
-import { entriesOf, type LiftId } from '@rung/domain';
+import { entriesOf, type LiftId, type Session, type SetLog } from '@rung/domain';
 import type { OpenSession, Timer } from '@/types/session';
 
 /** The timer of a hold, whether it is running or has ended. */
@@ -22,4 +22,12 @@ export function liftsWithUnloggedWork(open: OpenSession): LiftId[] {
 
 export function hasUnloggedWork(open: OpenSession): boolean {
   return liftsWithUnloggedWork(open).length > 0;
+}
+
+export function unratedSets({ sets }: Session): SetLog[] {
+  return sets.filter(({ effort }) => effort === 'unrated');
+}
+
+export function isLoggedAndRated(open: OpenSession): boolean {
+  return !hasUnloggedWork(open) && unratedSets(open.session).length === 0;
 }

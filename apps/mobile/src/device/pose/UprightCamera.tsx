@@ -6,6 +6,7 @@ import type { Facing } from '@/ports/pose';
 
 type Props = {
   facing: Facing;
+  isActive: boolean;
   onFrame: ((frame: Frame) => void) | undefined;
   onError: (error: unknown) => void;
 };
@@ -23,7 +24,7 @@ function onAppStateChange(listener: () => void): Unsubscribe {
 }
 
 /** Shows the whole picture, and hands upright, unmirrored frames to a worklet. */
-export function UprightCamera({ facing, onFrame, onError }: Props): ReactElement {
+export function UprightCamera({ facing, isActive, onFrame, onError }: Props): ReactElement {
   const appState = useSyncExternalStore(onAppStateChange, () => AppState.currentState);
   const frames = useFrameOutput({
     // Android's preview is 4:3 whatever the frames are, and the two must show the same picture.
@@ -41,7 +42,7 @@ export function UprightCamera({ facing, onFrame, onError }: Props): ReactElement
       <Camera
         style={StyleSheet.absoluteFill}
         device={facing}
-        isActive={appState !== 'background'}
+        isActive={isActive && appState !== 'background'}
         outputs={[frames]}
         constraints={[{ resolutionBias: frames }, { fps: 30 }]}
         orientationSource="interface"

@@ -13,7 +13,13 @@ function keepFirst(failure: Failure, error: unknown): Failure {
   return failure ?? { error };
 }
 
-function PoseView({ facing, onPose, onFailed }: PoseViewProps): ReactElement | null {
+/** Each mount loads both models, and makes a camera session, a thread and a worklet runtime. */
+function PoseView({
+  facing,
+  isActive = true,
+  onPose,
+  onFailed,
+}: PoseViewProps): ReactElement | null {
   const [engine, setEngine] = useState<Engine>();
   const [failure, fail] = useReducer(keepFirst, null);
 
@@ -33,7 +39,8 @@ function PoseView({ facing, onPose, onFailed }: PoseViewProps): ReactElement | n
     [engine, reportPose],
   );
 
-  return failure ? null : <UprightCamera facing={facing} onFrame={onFrame} onError={fail} />;
+  if (failure) return null;
+  return <UprightCamera facing={facing} isActive={isActive} onFrame={onFrame} onError={fail} />;
 }
 
 export const poseSource: PoseSource = {

@@ -11,8 +11,10 @@ type HandsFreeOfferProps = { mode: 'camera' | 'clock'; onAccepted?: () => void }
 /** Turns hands-free on, for this session and those after it. Not shown with nothing to lead. */
 export function HandsFreeOffer({ mode, onAccepted }: HandsFreeOfferProps): ReactNode {
   const run = useRunAction();
-  const hasSteps = useTraining(state => plannedSteps(state).length > 0);
-  if (!hasSteps) return null;
+  const canOffer = useTraining(
+    state => state.preferences.handsFree === 'off' && plannedSteps(state).length > 0,
+  );
+  if (!canOffer) return null;
 
   const accept = (): void =>
     run(context => {

@@ -9,7 +9,7 @@ import {
   runningFlow,
   startHandsFree,
 } from '@/application/handsFree/runner';
-import { agendaOf, isToDo } from '@/application/session/agenda';
+
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
@@ -52,14 +52,16 @@ export function HandsFreeSession({
   if (stoppedBy === 'camera_refused') return <CameraRefused context={context} open={open} />;
 
   const [step] = paused?.steps ?? plannedSteps({ open, coach, preferences });
-  const isAtEnd = stoppedBy === 'last_step' && !agendaOf(open).some(isToDo);
+
   return (
     <>
       {step ? <PausedStage context={context} open={open} step={step} paused={paused} /> : children}
       {isRatingInRest && (
         <RateLiftsSheet session={open.session} onRated={goBackToRest} onClose={goBackToRest} />
       )}
-      {isAtEnd && <RateLiftsSheet session={open.session} onClose={() => resetHandsFree(context)} />}
+      {stoppedBy === 'last_set' && (
+        <RateLiftsSheet session={open.session} onClose={() => resetHandsFree(context)} />
+      )}
     </>
   );
 }

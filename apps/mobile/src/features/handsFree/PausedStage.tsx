@@ -7,9 +7,12 @@ import {
   type HandsFreeContext,
 } from '@/application/handsFree/runner';
 import { changePreferences } from '@/application/preferences';
+import { agendaOf } from '@/application/session/agenda';
 import { secondsLeft } from '@/application/session/clock';
 import { clearTimer } from '@/application/session/timers';
 import { endWarmUp } from '@/application/session/warmUp';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
+import { Agenda } from '@/features/session/Agenda';
 import { SessionHeader } from '@/features/session/SessionHeader';
 import { useClock } from '@/hooks/useClock';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
@@ -33,6 +36,10 @@ export function PausedStage({ context, open, step, paused }: PausedStageProps): 
   const { title, detail } = describeStep(useCoachState(), open.session, step);
   const hasCamera = useTraining(({ preferences }) => preferences.handsFree === 'camera');
   const restLeftS = useClock(now => secondsLeft(open.progress, now));
+  const liftId = isSetStep(step) ? step.target.liftId : null;
+  const liftsLeft = agendaOf(open).filter(
+    lift => lift.liftId !== liftId && (lift.openSlots.length > 0 || !lift.target),
+  );
 
   const resumeAfter = (change: Action): void =>
     run(() => {
@@ -64,6 +71,7 @@ export function PausedStage({ context, open, step, paused }: PausedStageProps): 
         <Text role="heading" variant="title">
           {title}
         </Text>
+        {liftId && <MovementsLine liftId={liftId} />}
         <Text tone="quiet">{detail}</Text>
       </Card>
       {isSetStep(step) && <SetOptions context={context} open={open} step={step} paused={paused} />}
@@ -98,6 +106,7 @@ export function PausedStage({ context, open, step, paused }: PausedStageProps): 
           onPress={() => run(() => changePreferences(context, { handsFree: 'off' }))}
         />
       </List>
+      {liftId && <Agenda open={open} lifts={liftsLeft} />}
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ import {
 } from '@rung/domain';
 import { Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { dropUnratedSets, rateSets, unratedSets, type Rating } from '@/application/handsFree/sets';
+import { dropUnratedSets, rateSets, type Rating } from '@/application/handsFree/rating';
+import { unratedSets } from '@/application/session/unlogged';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Sheet } from '@/components/Sheet';
 import { EffortPicker } from '@/features/sets/EffortPicker';

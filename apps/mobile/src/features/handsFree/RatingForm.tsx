@@ -14,7 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import type { Rating } from '@/application/handsFree/sets';
+import type { Rating } from '@/application/handsFree/rating';
 import { StepperField, stepsOf } from '@/components/forms/StepperField';
 import { typedWhole } from '@/components/forms/typedNumbers';
 import { amountLimitOf } from '@/features/formats/AmountField';

@@ -1,12 +1,13 @@
 import { amountsDone, type HandsFreeFlow, type SetLog, type SetStep } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { rateSets, type Rating } from '@/application/handsFree/rating';
 import {
   resetHandsFree,
   startHandsFree,
   type HandsFreeContext,
 } from '@/application/handsFree/runner';
-import { rateSets, setsOfWork, type Rating } from '@/application/handsFree/sets';
+import { setsOfWork } from '@/application/handsFree/sets';
 import { agendaLift } from '@/application/session/agenda';
 import { restAfterRound } from '@/application/session/timers';
 import { Sheet } from '@/components/Sheet';

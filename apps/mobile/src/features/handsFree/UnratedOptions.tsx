@@ -1,8 +1,9 @@
 import { targetOf, type Session } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
+import { reopenRound } from '@/application/handsFree/rating';
 import { resetHandsFree, type HandsFreeContext } from '@/application/handsFree/runner';
-import { reopenRound, unratedSets } from '@/application/handsFree/sets';
+import { unratedSets } from '@/application/session/unlogged';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';

@@ -13,20 +13,23 @@ import {
   liftName,
   nameWithVariation,
   phaseAt,
+  restUnderWay,
   sideUnderWay,
   slotIndexOf,
   type CoachState,
   type HandsFreeFlow,
   type HandsFreeStep,
+  type LiftId,
   type Session,
   type SetStep,
 } from '@rung/domain';
 import type { Tone } from '@rung/ui';
 import { loadInHand } from '@/application/handsFree/sets';
-import { listMovements } from '@/application/handsFree/speech';
+
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
 import { joinWithDots } from '@/i18n/format';
+import { listRepsOfMovements } from '@/i18n/movements';
 import { nameRoundOfAll } from '@/i18n/rounds';
 
 const CUE_MS = 6000;
@@ -104,18 +107,21 @@ export function bigNumberOf(flow: HandsFreeFlow, step: HandsFreeStep): BigNumber
   return { number, caption: step.kind === 'test' ? toGo : withSide(toGo), tone: 'accent' };
 }
 
+function cuesOfLift(liftId: LiftId, reps: number): string[] {
+  return isComplex(liftId) ? [listRepsOfMovements(liftId, reps)] : exerciseOf(liftId).cues;
+}
+
 export function cuesOf(coach: CoachState, session: Session, step: HandsFreeStep): string[] {
   if (step.kind === 'drill') return [t(`warmUp.drills.${step.drillId}.cue`)];
-  if (step.kind === 'ramp_up') return isComplex(step.liftId) ? [] : exerciseOf(step.liftId).cues;
-  const { liftId } = step.target;
-  const cues = isComplex(liftId) ? [listMovements(coach, step)] : exerciseOf(liftId).cues;
+  if (step.kind === 'ramp_up') return cuesOfLift(step.liftId, step.reps);
+  const cues = cuesOfLift(step.target.liftId, step.amount);
   const todays = cueFor(step.target, dayOfSession(coach, session));
   return todays ? [todays.text, ...cues] : cues;
 }
 
 /** The camera's cue on the last set, for the first part of the rest after it. */
 export function feedbackOf(flow: HandsFreeFlow): string | null {
-  const rest = flow.leadIn === 'rest' && leadInOf(flow);
+  const rest = restUnderWay(flow);
   return flow.feedback && rest && flow.now - rest.startsAt < FEEDBACK_MS ? flow.feedback.cue : null;
 }
 

@@ -1,12 +1,12 @@
 import type { LiftId } from '@rung/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
-import { unratedSets } from '@/application/handsFree/sets';
+
 import { notify } from '@/application/notices';
 import { agendaOf, isPartway, isToDo, type AgendaLift } from '@/application/session/agenda';
 import { finishSession, isUntouched, stopUnloggedWork } from '@/application/session/finish';
 import { requireOpen } from '@/application/session/open';
-import { hasUnloggedWork } from '@/application/session/unlogged';
+import { hasUnloggedWork, isLoggedAndRated } from '@/application/session/unlogged';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { RateLiftsSheet } from '@/features/handsFree/RateLiftsSheet';
 import { useLiftName } from '@/hooks/useLiftName';
@@ -36,10 +36,6 @@ function warningsFor(open: OpenSession, nameOf: (liftId: LiftId) => string): str
       agenda.filter(lift => isToDo(lift) && !isPartway(lift)),
     ),
   ];
-}
-
-function isLoggedAndRated(open: OpenSession): boolean {
-  return !hasUnloggedWork(open) && unratedSets(open.session).length === 0;
 }
 
 type FinishFlowProps = PropsWithChildren<{ open: OpenSession }>;

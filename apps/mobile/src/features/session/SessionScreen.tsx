@@ -1,6 +1,6 @@
 import { isComplex, testSecondsOf } from '@rung/domain';
 import { Screen } from '@rung/ui';
-import { useKeepAwake } from 'expo-keep-awake';
+
 import type { ReactNode } from 'react';
 import { agendaOf, currentLift } from '@/application/session/agenda';
 import { dueLesson } from '@/application/session/lessons';
@@ -10,6 +10,7 @@ import { HandsFreeSwitch } from '@/features/handsFree/HandsFreeSwitch';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';
 import { FinishFlow } from './FinishFlow';
+import { KeepScreenOn } from './KeepScreenOn';
 import { AllDone } from './stages/AllDone';
 import { BlockStage } from './stages/BlockStage';
 import { ComplexStage } from './stages/ComplexStage';
@@ -50,12 +51,13 @@ function Stage(open: OpenSession): ReactNode {
 }
 
 export function SessionScreen(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const open = useTraining(state => state.open);
+
   // There is none while the screen slides away after a finish or a discard.
   if (!open) return <Screen header={<Header minimizes />} />;
   return (
     <FinishFlow open={open}>
+      <KeepScreenOn open={open} />
       <HandsFreeSwitch open={open}>
         <Stage {...open} />
       </HandsFreeSwitch>

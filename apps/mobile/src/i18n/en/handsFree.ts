@@ -11,11 +11,12 @@ export const handsFree = {
   },
   prop: 'Stand three steps from the phone, half side-on.',
   secondsLeft: 'to go',
+  turnSoundsOn: 'Turn sounds on',
   rate: {
     open: 'Check and rate',
     openInRest: 'Rate sets',
     byCamera: 'Counted by the camera.',
-    byClock: 'Run on the clock, so correct it if you did more or less.',
+    byClock: 'Run on the clock. Correct it if you did more or less, with 0 for rounds not done.',
     toGo_one: '{{count}} more lift after this one.',
     toGo_other: '{{count}} more lifts after this one.',
     short: 'Less than was asked for. Is that right?',

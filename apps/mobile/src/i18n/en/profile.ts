@@ -86,7 +86,7 @@ export const profile = {
   sounds: 'Sounds',
   recovery: 'Recovery and heart rate',
   preferences: 'Preferences',
-  soundsDetail: 'Timers and the rep count, over your music',
+  soundsDetail: 'Timers and the voice, over your music',
   permissions: 'Permissions',
   androidAlerts:
     'Allow notifications, and alarms and reminders, to hear a rest end on time with the phone locked',

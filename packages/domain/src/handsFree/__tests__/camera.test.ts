@@ -190,6 +190,15 @@ describe('a camera that fails', () => {
     ]);
   });
 
+  it('takes nothing off a rest', () => {
+    const run = runFlow(SQUATS);
+    run.perform(thenStanding(performSet('squat', 3)));
+
+    run.loseCamera();
+
+    expect(kindsOf(run.wait(80))).not.toContain('go');
+  });
+
   it('leaves a set that has not begun to the clock', () => {
     const run = runFlow(SQUATS);
 

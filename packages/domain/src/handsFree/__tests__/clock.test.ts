@@ -1,5 +1,6 @@
 import { prescribedSlots, PROGRAMS, startFlow, stepsOfWarmUp } from '@rung/domain';
 import { enrolled, nextTargets, ranges } from '@test/support/builders';
+import { anOwnLift } from '@test/support/ownLifts';
 import { runFlow, stepsOf } from './runFlow';
 
 const DEADLIFTS = stepsOf({ liftId: 'deadlift', reps: 3 });
@@ -34,7 +35,19 @@ it('leads from the warm-up to the first lift', () => {
   });
 });
 
+it('gives a ramp-up of one get-up a side as long as a working one, and time to fetch the bell', () => {
+  const rampUps = [{ liftId: 'get-up', loadKg: 12, reps: 1 }];
+
+  expect(stepsOfWarmUp({ drills: [], rampUps, seconds: 70 })[0].workS).toBe(110);
+});
+
 describe('a lift that the camera cannot count', () => {
+  it('is not hurried like a swing when it is the user’s own', () => {
+    const { liftId } = anOwnLift('Power clean', { pattern: 'ballistic', implement: 'barbell' });
+
+    expect(stepsOf({ liftId, reps: 3 })[0].workS).toBe(12);
+  });
+
   it('is counted aloud at 4 s a rep', () => {
     expect(runFlow(DEADLIFTS).wait(12)).toEqual([
       ...numbers(1, 2, 3),
@@ -165,6 +178,10 @@ describe('an app that has been asleep', () => {
 
   it('is paused', () => {
     expect(afterSleep().flow().isPaused).toBe(true);
+  });
+
+  it('says that it is paused', () => {
+    expect(runFlow(DEADLIFTS).tick(6000)).toEqual([{ kind: 'paused' }]);
   });
 
   it('has saved no rep that the voice did not count', () => {

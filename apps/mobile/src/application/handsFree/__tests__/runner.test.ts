@@ -1,13 +1,17 @@
 import { film } from '@test/fakes/figure';
 import { GOBLET, squat, STAND, times } from '@test/fakes/moves';
 import { performSet } from '@test/fakes/performSet';
+import { aTarget, ranges } from '@test/support/builders';
 import { changePreferences } from '../../preferences';
 import { createUserContext } from '../../openUser';
 import { openSession } from '../../session/__tests__/openSession';
+import { finishSession } from '../../session/finish';
 import { pickLift, skipLift } from '../../session/lifts';
 import { changePrescription } from '../../session/open';
+import { unratedSets } from '../../session/unlogged';
 import { endWarmUp } from '../../session/warmUp';
-import { aTarget } from '@test/support/builders';
+import { signalsAfter } from '../../signals';
+import { rateSets, reopenRound } from '../rating';
 import {
   createHandsFreeContext,
   goOnWithoutCamera,
@@ -16,7 +20,6 @@ import {
   startHandsFree,
   tickHandsFree,
 } from '../runner';
-import { rateSets, reopenRound, unratedSets } from '../sets';
 
 const FIVE_SQUATS = [...performSet('squat', 5), [2000, STAND]];
 const TWO_OF_THEM = [[1000, GOBLET], ...times(2, squat())];
@@ -78,6 +81,34 @@ describe('the voice', () => {
     const { said } = await handsFreeSession({ profile: { unit: 'lb' } });
 
     expect(said()[0]).toContain('26.5 pounds');
+  });
+
+  it('is silent once Sounds is off', async () => {
+    const { context, said, perform } = await handsFreeSession();
+    changePreferences(context, { hasSounds: false });
+
+    perform(TWO_OF_THEM);
+
+    expect(said().at(-1)).toBe('Go.');
+  });
+
+  it('is the only clock that sounds in sets on the minute', async () => {
+    const { context, now, wait } = await handsFreeSession({
+      targets: [{ ranges: { ...ranges(), format: { kind: 'on_the_minute' } } }],
+    });
+
+    wait(70);
+
+    expect(signalsAfter(context.training.getState(), now())).toEqual([]);
+  });
+
+  it('says that it has paused when a rep cannot be kept', async () => {
+    const { context, said, perform } = await handsFreeSession();
+    context.services.storage.isFull = true;
+
+    expect(() => perform(TWO_OF_THEM)).toThrow();
+
+    expect(said().at(-1)).toBe('Paused.');
   });
 
   it('gives a free user the count and the rest', async () => {
@@ -174,7 +205,84 @@ describe('a set', () => {
   });
 });
 
+describe('a test of most reps that is cut short with no count', () => {
+  async function pausedInTest() {
+    const format = { kind: 'max_reps', seconds: 300 };
+    const test = { liftId: 'deadlift', rounds: 1, ranges: { ...ranges(), format } };
+    const session = await handsFreeSession({ targets: [test, {}] });
+    session.wait(240);
+    pauseHandsFree(session.context);
+    return session;
+  }
+
+  it('is kept, for the user to type its reps', async () => {
+    const { sets } = await pausedInTest();
+
+    expect(sets()).toMatchObject([{ liftId: 'deadlift', reps: 0, effort: 'unrated' }]);
+  });
+
+  it('is followed by its rest, and is not run again', async () => {
+    const { context, said } = await pausedInTest();
+
+    await startHandsFree(context);
+
+    expect(said().at(-1)).toContain('Rest for 90 seconds. Next: Goblet squat');
+  });
+});
+
+describe('rounds that the clock ran after the lifter had left', () => {
+  async function afterThreeRounds() {
+    const session = await handsFreeSession({ targets: [{ liftId: 'deadlift', rounds: 3 }] });
+    session.wait(300);
+    return session;
+  }
+
+  it('cannot be finished unrated', async () => {
+    const { context } = await afterThreeRounds();
+
+    expect(() => finishSession(context)).toThrow('must be logged or dropped');
+  });
+
+  it.each([
+    [[5, 0, 0], 7, [5]],
+    [[5, 0, 5], 7, [5, 0, 5]],
+    [[5, 0, 0], 10, [5, 0, 0]],
+    [[0, 0, 0], 7, [0, 0, 0]],
+  ])('corrected to %j at effort %d are kept as %j', async (amounts, effort, kept) => {
+    const { context, sets } = await afterThreeRounds();
+
+    rateSets(context, sets(), { amounts, loadKg: null, effort });
+
+    expect(sets().map(({ reps }) => reps)).toEqual(kept);
+  });
+});
+
 describe('after a pause', () => {
+  it('a set that was corrected and rated in its middle stays so', async () => {
+    const { context, perform, wait, sets } = await handsFreeSession();
+    perform(TWO_OF_THEM);
+    pauseHandsFree(context);
+    rateSets(context, sets(), { amounts: [5], loadKg: null, effort: 8 });
+
+    await startHandsFree(context);
+    wait(70);
+
+    expect(sets()).toMatchObject([{ reps: 5, effort: 8 }]);
+  });
+
+  it('a target that was changed meanwhile is led as it now is', async () => {
+    const { context, wait, said } = await handsFreeSession({
+      targets: [{ liftId: 'doorstep', loadKg: 16 }],
+    });
+    wait(3);
+    pauseHandsFree(context);
+
+    changePrescription(context, { targets: [aTarget({ liftId: 'doorstep' })] });
+    await startHandsFree(context);
+
+    expect(said().at(-1)).toContain('Doorstep, 12 kilos.');
+  });
+
   it('the rest is shorter by its length', async () => {
     const { context, perform, wait, said } = await handsFreeSession();
     perform(FIVE_SQUATS);

@@ -131,6 +131,14 @@ describe('the camera', () => {
     expect(screen.queryByTestId('camera')).toBeNull();
   });
 
+  it('rests between sets', async () => {
+    await open();
+    screen.rerender(
+      <poseSource.View facing="back" isActive={false} onPose={onPose} onFailed={onFailed} />,
+    );
+    expect(phone.camera.isActive).toBe(false);
+  });
+
   it('rests while the app is in the background', async () => {
     await open();
     AppState.currentState = 'background';

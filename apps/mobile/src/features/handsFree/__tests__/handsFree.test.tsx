@@ -11,6 +11,15 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+const mockScreen = { isKeptOn: false };
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockScreen.isKeptOn = true;
+      return () => void (mockScreen.isKeptOn = false);
+    }, []),
+}));
+
 /** Lets time pass in steps, since the screen is drawn only between them. */
 async function waitToHear({ output }, words) {
   for (let seconds = 0; !output.cues.at(-1)?.includes(words); seconds += 3) {
@@ -109,6 +118,26 @@ it('keeps nothing of a lift that the clock ran without the user', async () => {
   await tap('Pause', 'Finish', 'I didn’t do this', 'Remove', 'Finish now');
 
   expect(screen.getByText('Nothing was logged, so the session was not kept.')).toBeOnTheScreen();
+});
+
+it('turns to another lift from a pause', async () => {
+  const { output } = await deadliftFor(4);
+
+  await tap('Pause', /^Suitcase carry/, 'Resume');
+
+  expect(output.cues.at(-1)).toContain('Suitcase carry');
+});
+
+it.each([
+  [29, true],
+  [31, false],
+])('left paused for %d minutes, keeps the screen on: %s', async (minutes, isKeptOn) => {
+  await deadliftFor(4);
+  await tap('Pause');
+
+  await wait(minutes * 60);
+
+  expect(mockScreen.isKeptOn).toBe(isKeptOn);
 });
 
 describe('with the camera denied', () => {

@@ -1,32 +1,9 @@
-// What a hands-free flow does to the world: it speaks, and it keeps the stored session in step.
+// Keeps the stored progress of the session in step with a hands-free flow.
 
-import { isEntitled } from '@rung/contract';
-import {
-  amountsDone,
-  isSetStep,
-  leadInOf,
-  type FlowUpdate,
-  type HandsFreeFlow,
-} from '@rung/domain';
+import { hasWorkedEverySlot, isSetStep, restUnderWay, type HandsFreeFlow } from '@rung/domain';
 import type { UserContext } from '../context';
 import { requireOpen, updateProgress } from '../session/open';
 import { restAfterRound } from '../session/timers';
-import { wordsFor } from './speech';
-
-export function speak({ services: { cues, reportError } }: UserContext, words: string): void {
-  cues.say(words).catch(reportError);
-}
-
-export function announce(context: UserContext, { flow, announcements }: FlowUpdate): void {
-  const { coach, subscription } = context.training.getState();
-  const words = wordsFor(announcements, {
-    coach,
-    open: requireOpen(context),
-    hasCamera: flow.hasCamera,
-    isSubscriber: isEntitled(subscription.entitlement),
-  });
-  if (words) speak(context, words);
-}
 
 /**
  * Turns the session to the step that the flow has come to. Its rest timer is left unset, because
@@ -52,12 +29,12 @@ export function followFlow(
 export function handOverRest(context: UserContext, flow: HandsFreeFlow): void {
   const [step] = flow.steps;
   if (!isSetStep(step)) return;
-  const { liftId } = step.target;
-  const rest = flow.leadIn === 'rest' && leadInOf(flow);
+  const rest = restUnderWay(flow);
   if (rest) {
+    const { liftId } = requireOpen(context).session.sets.at(-1) ?? step.target;
     const { startsAt, endsAt } = rest;
     updateProgress(context, { timer: { kind: 'rest', liftId, startsAt, endsAt } });
-  } else if (amountsDone(flow, step).every(amount => amount > 0)) {
-    restAfterRound(context, liftId);
+  } else if (hasWorkedEverySlot(flow, step)) {
+    restAfterRound(context, step.target.liftId);
   }
 }
