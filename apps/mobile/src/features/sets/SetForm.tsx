@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fromKg, liftOf, LIMITS, repStepOf, type LiftId, type Session } from '@rung/domain';
+import { fromKg, liftOf, repStepOf, type LiftId, type Session } from '@rung/domain';
 import { Button } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { SetEntry } from '@/application/session/sets';
 import { StepperField, stepsOf } from '@/components/forms/StepperField';
 import { typedWhole } from '@/components/forms/typedNumbers';
+import { amountLimitOf } from '@/features/formats/AmountField';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { EffortPicker } from './EffortPicker';
@@ -33,7 +34,7 @@ export function SetForm({
 }: SetFormProps): ReactNode {
   const profile = useProfile();
   const { measure } = liftOf(liftId);
-  const limit = measure === 'seconds' ? LIMITS.holdSeconds : LIMITS.reps;
+  const limit = amountLimitOf(liftId);
   const { effort: loggedEffort } = initial;
 
   const { control, handleSubmit, formState } = useForm({

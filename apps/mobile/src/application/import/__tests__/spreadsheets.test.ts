@@ -74,8 +74,11 @@ it.each([
   expect(await resultOf(saveAgain(ORIGINAL))).toEqual(await resultOf(ORIGINAL));
 });
 
-it('a file in the Windows encoding keeps its accents and its curly quotes', async () => {
-  const bytes = Buffer.from(strongFile({ 'Workout Name': 'Zo\xeb\x92s caf\xe9' }), 'latin1');
+it.each([
+  ['UTF-8', 'Zoë’s café', 'utf8'],
+  ['the Windows encoding', 'Zo\xeb\x92s caf\xe9', 'latin1'],
+])('a file in %s keeps its accents and its curly quotes', async (_name, title, encoding) => {
+  const bytes = Buffer.from(strongFile({ 'Workout Name': title }), encoding);
 
   expect((await previewOf(phone, bytes)).sessions[0].title).toBe('Zoë’s café');
 });

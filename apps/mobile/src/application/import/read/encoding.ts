@@ -5,12 +5,19 @@ import { createPacer } from '../pacer';
 
 const PIECE = { characters: 10_000, rows: 100 };
 
+const FIRST_NON_ASCII = 0x80;
+
+/** The bytes with which any character beyond ASCII begins in UTF-8. */
+const UTF8_START = /^([\xc2-\xdf]|[\xe0-\xf4][\x80-\xbf])[\x80-\xbf]/;
+
 /** Bytes 0x80 to 0x9f of Windows-1252. Every other byte is the character of its own number. */
 const WINDOWS_CHARACTERS = '€ ‚ƒ„…†‡ˆ‰Š‹Œ Ž  ‘’“”•–—˜™š›œ žŸ';
 
-/** What stands for a byte that is not UTF-8. */
-const REPLACEMENT = '\ufffd';
-const OTHER_THAN_ASCII = /[\x80-\ufffc]/;
+/** The first byte that is not ASCII tells. */
+function isUtf8(bytes: Uint8Array): boolean {
+  const start = bytes.findIndex(byte => byte >= FIRST_NON_ASCII);
+  return start === -1 || UTF8_START.test(String.fromCharCode(...bytes.subarray(start, start + 3)));
+}
 
 async function fromCodes(codes: Uint8Array | Uint16Array): Promise<string> {
   let text = '';
@@ -22,24 +29,15 @@ async function fromCodes(codes: Uint8Array | Uint16Array): Promise<string> {
   return text;
 }
 
-async function decodeAsExcelSaves(buffer: ArrayBuffer): Promise<string> {
+export async function readText(file: PickedFile): Promise<string> {
+  const buffer = await file.arrayBuffer();
   const bytes = new Uint8Array(buffer);
+  if (isUtf8(bytes)) return file.text();
+
   const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
   if (isUtf16) return fromCodes(new Uint16Array(buffer, 0, Math.floor(bytes.length / 2)));
 
   return (await fromCodes(bytes)).replace(/[\x80-\x9f]/g, byte =>
-    WINDOWS_CHARACTERS.charAt(byte.charCodeAt(0) - 0x80),
+    WINDOWS_CHARACTERS.charAt(byte.charCodeAt(0) - FIRST_NON_ASCII),
   );
-}
-
-/** A replacement among sound accents is one damaged character. One at the start is UTF-16's mark. */
-function wasUtf8(text: string): boolean {
-  if (!text.includes(REPLACEMENT)) return true;
-  return !text.startsWith(REPLACEMENT) && OTHER_THAN_ASCII.test(text);
-}
-
-export async function readText(file: PickedFile): Promise<string> {
-  // For bytes that are not UTF-8, iOS fails and Android puts in replacements.
-  const text = await file.text().catch(() => REPLACEMENT);
-  return wasUtf8(text) ? text : decodeAsExcelSaves(await file.arrayBuffer());
 }
