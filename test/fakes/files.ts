@@ -5,7 +5,6 @@ export function fileWith(contents: string | Uint8Array): PickedFile {
   return {
     size: bytes.length,
     text: () => Promise.resolve(new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes)),
-    arrayBuffer: () => Promise.resolve(new Uint8Array(bytes).buffer),
   };
 }
 

@@ -16,7 +16,6 @@ export type FileSharing = (file: TextFile) => Promise<void>;
 export type PickedFile = {
   size: number;
   text: () => Promise<string>;
-  arrayBuffer: () => Promise<ArrayBuffer>;
 };
 
 /** Null when the user cancels. */

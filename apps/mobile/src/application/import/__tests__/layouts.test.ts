@@ -174,7 +174,7 @@ describe('a file that cannot be used', () => {
 
   it('says how to save it when the phone cannot read it as text', async () => {
     const fail = () => Promise.reject(new Error('No permission'));
-    const binary = { size: 10, text: fail, arrayBuffer: fail };
+    const binary = { size: 10, text: fail };
 
     await expect(readImportFile(binary)).rejects.toThrow('Save it as “CSV UTF-8”');
   });

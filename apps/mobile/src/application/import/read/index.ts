@@ -6,11 +6,10 @@ import { requireSmallEnough } from '../limits';
 import type { OnProgress } from '../pacer';
 import { readCsv } from './csv';
 import { examplesOfOrder } from './dates';
-import { readText } from './encoding';
 import { readRungJson } from './rungJson';
 
-/** How an .xlsx, .ods or .numbers file begins, and how an .xls file does. */
-const WORKBOOK_STARTS = ['PK\x03\x04', 'ÐÏ\x11'];
+/** How an .xlsx, .ods or .numbers file begins. */
+const ZIP_START = 'PK\x03\x04';
 
 function lacksUnit({ weight, unit, distance, distanceUnit }: FileRow): boolean {
   return (weight !== 0 && unit === null) || (distance !== 0 && distanceUnit === null);
@@ -32,14 +31,14 @@ export async function readImportFile(
   onProgress?: OnProgress,
 ): Promise<ImportFile> {
   requireSmallEnough(file.size);
-  const text = await readText(file).catch((error: unknown) => {
+  const text = await file.text().catch((error: unknown) => {
     throw new ImportError(t('importing.errors.unreadable'), { cause: error });
   });
 
   // This drops a byte order mark too.
   const trimmed = text.trimStart();
   if (trimmed === '') throw new ImportError(t('importing.errors.empty'));
-  if (WORKBOOK_STARTS.some(start => text.startsWith(start))) {
+  if (text.startsWith(ZIP_START)) {
     throw new ImportError(t('importing.errors.workbook'));
   }
   const contents = trimmed.startsWith('{')
