@@ -132,10 +132,21 @@ function knownBellFor(
   return pattern === 'hinge' || pattern === 'ballistic' ? scaled(swing, 'heavy') : undefined;
 }
 
+/** However strong the press, a snatch is also a swing, and an overhead squat a squat. */
+function knownLimitOf(liftId: LiftId, { knownBellsKg }: Profile): number {
+  const { swing = Infinity, squat = Infinity } = knownBellsKg;
+  const { pattern } = liftOf(liftId);
+  if (pattern === 'ballistic') return swing;
+  return pattern === 'squat' ? squat : Infinity;
+}
+
 /** Two bells are more than twice as hard as one, so what the user knows never raises a pair. */
 function guideBell(liftId: LiftId, loadClass: BellClass, profile: Profile): number {
   const usualKg = GUIDE_KG[loadClass][profile.level];
-  const knownKg = knownBellFor(liftId, loadClass, profile) ?? usualKg;
+  const knownKg = Math.min(
+    knownBellFor(liftId, loadClass, profile) ?? usualKg,
+    knownLimitOf(liftId, profile),
+  );
   return liftOf(liftId).needsPair ? Math.min(usualKg, knownKg) : knownKg;
 }
 

@@ -12,7 +12,7 @@ import {
   stateAfter,
 } from '@test/support/builders';
 import { timedBestOf } from '../../progress/liftRecord.ts';
-import { upcomingTargets } from '../prescribe.ts';
+import { offPlanDose, upcomingTargets } from '../prescribe.ts';
 import { nextDay } from '../queue.ts';
 import { withChoice } from '../replay.ts';
 import { swapChoice, swapOptions } from '../swaps.ts';
@@ -36,6 +36,16 @@ describe('the bells that a lifter says they can handle', () => {
     ['two-hand-swing', { swing: 40 }, 40],
   ])('start the %s, given %j, with %d kg', (liftId, known, loadKg) => {
     expect(startOf(liftId, known)).toBe(loadKg);
+  });
+
+  it.each([
+    ['snatch', { press: 32, swing: 16 }],
+    ['snatch', { swing: 16 }],
+    ['overhead-squat', { press: 32, squat: 16 }],
+  ])('keep the %s, given %j, to 16 kg', (liftId, knownBellsKg) => {
+    const coach = aCoachState({ level: 'advanced', bellsKg: [16, 20, 32], knownBellsKg });
+
+    expect(offPlanDose(coach, liftId).loadKg).toBe(16);
   });
 
   it('say nothing of a press when they name only a swing', () => {
