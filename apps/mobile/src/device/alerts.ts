@@ -4,6 +4,7 @@ import { oneAtATime } from '@/application/sync/oneAtATime';
 import { t } from '@/i18n';
 import type { Alert, Alerts } from '@/ports/cues';
 import { androidSystem } from './phoneSystem';
+import { removeNotifications } from './removeNotifications';
 
 /** It sets alerts apart from reminders, which must be left alone. */
 const ID_PREFIX = 'timer';
@@ -43,21 +44,6 @@ async function add(alert: Alert, body: string | undefined): Promise<void> {
   });
 }
 
-/** Asks the phone what it holds, since some may have been set before a restart. */
-async function removeAllBut(kept: Alert[]): Promise<void> {
-  const keptIds = kept.map(identifierOf);
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (identifier.startsWith(ID_PREFIX) && !keptIds.includes(identifier)) {
-      await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-  }
-  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    if (request.identifier.startsWith(ID_PREFIX)) {
-      await Notifications.dismissNotificationAsync(request.identifier);
-    }
-  }
-}
-
 function untilInFront(): Promise<void> {
   return new Promise(resolve => {
     const subscription = AppState.addEventListener('change', state => {
@@ -83,7 +69,7 @@ export function createAlerts(): Alerts {
   }
 
   const apply = oneAtATime(async () => {
-    await removeAllBut(wanted);
+    await removeNotifications(ID_PREFIX, wanted.map(identifierOf));
     const [first] = wanted;
     if (!first || !(await isAllowed(first))) return;
 

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { oneAtATime } from '@/application/sync/oneAtATime';
 import { t } from '@/i18n';
 import type { Reminder, Reminders } from '@/ports/reminders';
+import { removeNotifications } from './removeNotifications';
 import { TimePicker } from './TimePicker';
 
 /** It sets reminders apart from the timer's alert, which must be left alone. */
@@ -40,19 +41,6 @@ function triggerFor(at: Instant): Notifications.SchedulableNotificationTriggerIn
   };
 }
 
-async function removeAll(): Promise<void> {
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (identifier.startsWith(ID_PREFIX)) {
-      await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-  }
-  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    if (request.identifier.startsWith(ID_PREFIX)) {
-      await Notifications.dismissNotificationAsync(request.identifier);
-    }
-  }
-}
-
 async function schedule(reminders: Reminder[]): Promise<void> {
   if (reminders.length === 0 || !(await isAllowed())) return;
   await openChannel();
@@ -69,7 +57,7 @@ export function createReminders(): Reminders {
   let wanted: Reminder[] = [];
   // Two replacements that overlapped could each leave some of the other's reminders behind.
   const replace = oneAtATime(async () => {
-    await removeAll();
+    await removeNotifications(ID_PREFIX);
     await schedule(wanted);
   });
 
