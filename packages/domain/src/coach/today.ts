@@ -170,3 +170,14 @@ export function planToday(coach: CoachState, situation: Situation): Today {
   };
   return { ...plan, advice: adviceFor(coach, situation, plan) };
 }
+
+/** The plan as it will be when it is due. It differs from today's when the bell is back by then. */
+export function planOnDueDate(coach: CoachState, plan: Today): Today {
+  if (!plan.isWithoutBell || isWithoutBell(coach, plan.dueDate)) return plan;
+  return planToday(coach, {
+    date: plan.dueDate,
+    readiness: null,
+    accepted: null,
+    openTargets: null,
+  });
+}

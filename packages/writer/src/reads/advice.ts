@@ -21,7 +21,7 @@ export function spellOneThing({ title, text }: OneThing): string {
 }
 
 /** Each day gives the lift's next cue. */
-export function cueFor(liftId: LiftId, date: LocalDate): string {
+export function cueOfDay(liftId: LiftId, date: LocalDate): string {
   const cues = movementsOf(liftId).flatMap(id => exerciseOf(id).cues);
   return cues.at((Date.parse(date) / DAY_MS) % cues.length) ?? '';
 }

@@ -9,6 +9,7 @@ import {
   isRoutineDay,
   isSubstitute,
   nameInSentence,
+  planOnDueDate,
   plural,
   spellScheme,
   TIRED_PERCENT,
@@ -131,7 +132,7 @@ function describeNextDay(training: Training, plan: Today): Part[] {
 function briefForDayOff(training: Training, plan: Today): ReadDraft {
   const text = compose(
     [describeDayOff(training, plan), plan.advice === 'run_down' && describeReadiness(training)],
-    describeNextDay(training, plan),
+    describeNextDay(training, planOnDueDate(training.coach, plan)),
   );
   const isAboutPain = plan.adaptation.painAreas.length > 0;
   return draftRead(text, citedIn(text, training.recent), { isAboutPain });

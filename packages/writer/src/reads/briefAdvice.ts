@@ -15,7 +15,7 @@ import { PAIN_ADVICE } from '../adaptation.ts';
 import { lastJudged } from '../findings/liftSessions.ts';
 import { hasBackedOff } from '../findings/stuck.ts';
 import type { Training } from '../training.ts';
-import { adviseOffer, cueFor, faultOf, offersToTake, type OneThing } from './advice.ts';
+import { adviseOffer, cueOfDay, faultOf, offersToTake, type OneThing } from './advice.ts';
 
 type TodaysThing = OneThing & { cites?: Report[] };
 
@@ -27,7 +27,7 @@ function afterTrouble({ coach, recent, today }: Training, { liftId }: Target): T
   const decision = hasBackedOff(last) ? 'backed off' : 'held';
   return {
     title: `take your time over ${nameInSentence(coach, liftId)}`,
-    text: `It ${decision} last time: ${evidenceFor(last, last.report)}. ${cueFor(liftId, today)}`,
+    text: `It ${decision} last time: ${evidenceFor(last, last.report)}. ${cueOfDay(liftId, today)}`,
     cites: [last.report],
   };
 }
@@ -40,7 +40,7 @@ function withHeavierLoad(
   if (lastTimes.length === 0 || lastTimes.some(last => last.loadKg >= loadKg)) return null;
   return {
     title: `make every rep of ${nameInSentence(coach, liftId)} a careful one`,
-    text: `It moves up to ${formatLoad(liftId, loadKg, coach.profile.unit)} today. ${cueFor(liftId, today)}`,
+    text: `It moves up to ${formatLoad(liftId, loadKg, coach.profile.unit)} today. ${cueOfDay(liftId, today)}`,
   };
 }
 
@@ -96,7 +96,7 @@ export function oneThingForToday(training: Training, plan: Today, opener: Target
   return (
     found.find(advice => advice !== null) ?? {
       title: `keep one cue in mind for ${nameInSentence(coach, hardest.liftId)}`,
-      text: cueFor(hardest.liftId, today),
+      text: cueOfDay(hardest.liftId, today),
     }
   );
 }

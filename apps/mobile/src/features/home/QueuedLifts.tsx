@@ -2,6 +2,7 @@ import {
   EASY_CARDIO_MINUTES,
   isRoutineDay,
   MOST_WEEKLY_GROWTH_PERCENT,
+  planOnDueDate,
   shareOfRepsKept,
   type Today,
   type TrainingDay,
@@ -45,6 +46,7 @@ type QueuedLiftsProps = { plan: Today };
 
 export function QueuedLifts({ plan }: QueuedLiftsProps): ReactNode {
   const isToday = plan.dueDate === useToday();
+  const due = planOnDueDate(useCoachState(), plan);
   const navigation = useStackNavigation();
   const { unit } = useProfile();
   const isTraining = useTraining(({ open }) => open !== null);
@@ -52,11 +54,11 @@ export function QueuedLifts({ plan }: QueuedLiftsProps): ReactNode {
   return (
     <Section title={isToday ? t('home.todaysLifts') : t('home.nextLifts')}>
       <TargetList
-        targets={plan.targets}
+        targets={due.targets}
         unit={unit}
         onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
       />
-      {!plan.isWithoutBell && <DayNotes day={plan.day} />}
+      {!due.isWithoutBell && <DayNotes day={due.day} />}
       {!isTraining && <QueueActions day={plan.day} />}
     </Section>
   );

@@ -1,4 +1,10 @@
-import { hasSchedule, type BreakFromTraining, type Target, type Today } from '@rung/domain';
+import {
+  hasSchedule,
+  planOnDueDate,
+  type BreakFromTraining,
+  type Target,
+  type Today,
+} from '@rung/domain';
 import { Button, Card, Text } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -54,6 +60,26 @@ function EaseBack({ daysAway, goLighter }: BreakFromTraining): ReactNode {
         label={t('home.actions.full_session.alternative')}
         variant="secondary"
         onPress={() => act('full_session')}
+      />
+    </>
+  );
+}
+
+function NextSession({ plan }: TodayCardProps): ReactNode {
+  const start = useStartTraining();
+  const today = useToday();
+  const next = planOnDueDate(useCoachState(), plan);
+  return (
+    <>
+      <Lead
+        firstLift={next.targets[0]}
+        title={t('home.next', { day: nameToday(next) })}
+        text={joinWithDots(formatDay(plan.dueDate, today), describeSize(next.targets))}
+      />
+      <Button
+        label={plan.isWithoutBell ? t('plan.noBell.startEarly') : t('home.startEarly')}
+        variant="secondary"
+        onPress={start.session}
       />
     </>
   );
@@ -116,16 +142,7 @@ function Plan({ plan }: TodayCardProps): ReactNode {
       </>
     );
   }
-  return (
-    <>
-      <Lead
-        firstLift={targets[0]}
-        title={t('home.next', { day: nameToday(plan) })}
-        text={joinWithDots(formatDay(dueDate, date), describeSize(targets))}
-      />
-      <Button label={t('home.startEarly')} variant="secondary" onPress={start.session} />
-    </>
-  );
+  return <NextSession plan={plan} />;
 }
 
 export function TodayCard({ plan }: TodayCardProps): ReactNode {

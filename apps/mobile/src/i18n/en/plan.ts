@@ -43,6 +43,7 @@ export const plan = {
     waits: '{{day}} is waiting',
     end: 'I have my bell again',
     session: 'Bodyweight session',
+    startEarly: 'Train without a bell now',
     reason: 'You have no bell, so this stands in while your plan waits. {{size}}.',
   },
   pastDay: {

@@ -21,7 +21,7 @@ import {
 import { liftsByEffort, meanEffortOf } from '../../findings/effort.ts';
 import { daysLifted, lastJudged, liftSessionsIn } from '../../findings/liftSessions.ts';
 import { describeStuckLift, hasBackedOff, stuckLiftsIn } from '../../findings/stuck.ts';
-import { cueFor, faultOf } from '../../reads/advice.ts';
+import { cueOfDay, faultOf } from '../../reads/advice.ts';
 import type { Training } from '../../training.ts';
 import { compose, type Part } from '../../words.ts';
 import { daysUpTo, within } from '../calendar.ts';
@@ -137,7 +137,7 @@ export const answerWhatToWorkOn: Answerer = (_query, training) => {
     ...compose(
       [
         hardest &&
-          `Give your attention to ${nameInSentence(coach, hardest.liftId)}, your hardest lift of the last ${RECENT_DAYS} days at effort ${formatEffort(hardest.effort)}. ${cueFor(hardest.liftId, today)}`,
+          `Give your attention to ${nameInSentence(coach, hardest.liftId)}, your hardest lift of the last ${RECENT_DAYS} days at effort ${formatEffort(hardest.effort)}. ${cueOfDay(hardest.liftId, today)}`,
         'No lift is stuck, so keep to your days and your targets.',
       ],
       [offer && describeOffer(offer, coach)],

@@ -16,6 +16,7 @@ import {
   lowerCaseName,
   nameInSentence,
   offPlanDose,
+  planOnDueDate,
   plural,
   prescribe,
   programDay,
@@ -112,14 +113,15 @@ function describeNextSession(training: Training): Part[][] {
     done: 'Today’s lifting is done.',
     run_down: 'You are run down, so rest today if you can.',
   };
+  const due = planOnDueDate(coach, plan);
   return [
     [
       openings[advice] ?? (dueDate > today && 'Today is a rest day.'),
-      `Your session ${nameOfDay(dueDate, today)} is ${describeSession(plan)}.`,
-      describeOccasion(plan),
-      ...describeTrims(training, plan),
+      `Your session ${nameOfDay(dueDate, today)} is ${describeSession(due)}.`,
+      describeOccasion(due),
+      ...describeTrims(training, due),
     ],
-    [listTargets(targets, coach)],
+    [listTargets(due.targets, coach)],
   ];
 }
 
@@ -196,7 +198,8 @@ const VERDICTS: Record<Advice, string> = {
 export const answerShouldTrain: Answerer = (_query, training) => {
   const plan = todaysPlan(training);
   const hasSession = plan.targets.length > 0 && hasSchedule(training.coach);
-  const next = `Your session ${nameOfDay(plan.dueDate, training.today)} is ${describeSession(plan)}.`;
+  const due = planOnDueDate(training.coach, plan);
+  const next = `Your session ${nameOfDay(plan.dueDate, training.today)} is ${describeSession(due)}.`;
   return {
     ...compose([VERDICTS[plan.advice], describeReadiness(training)], [hasSession && next]),
     actions: HOME,

@@ -39,6 +39,12 @@ describe('the brief', () => {
     );
   });
 
+  it('looks to the program on the last day without a bell', () => {
+    const entries = [sessionOn('2027-01-09'), aChoice('go_without_bell', { until: '2027-01-10' })];
+
+    expect(textOf('brief', entries, { today: '2027-01-10' })).toContain('Tomorrow is First Bell');
+  });
+
   it('claims no trim for a time limit that the session fits', () => {
     expect(briefOf([], { minutes: 45 })).not.toContain('trimmed');
   });
