@@ -4,6 +4,7 @@ import { compose, listOf } from '../words.ts';
 import { EMERGENCY_REPLY } from './answers/health.ts';
 import { answerQuery } from './answers/index.ts';
 import type { Reply } from './answers/reply.ts';
+import { distinct } from './distinct.ts';
 import type { WholeTraining } from './logbook.ts';
 import { contextOf, queryOf, type LastAnswer, type Query, type Understanding } from './query.ts';
 import { followUpsOf, wordQuery } from './suggestions.ts';
@@ -51,10 +52,6 @@ async function replyTo(
   const reply = await answerQuery(query, training);
   const lifts = query.lifts.length === 0 && reply.namedLift ? [[reply.namedLift]] : query.lifts;
   return { followUps: followUpsOf({ ...query, lifts }, training.today), ...reply };
-}
-
-function distinct<Item>(items: Item[]): Item[] {
-  return [...new Map(items.map(item => [JSON.stringify(item), item])).values()];
 }
 
 /** One message that answers each question that was asked. */

@@ -12,6 +12,7 @@ import { answerDecision } from './decisions.ts';
 import * as habits from './habits.ts';
 import { HEALTH_ANSWERERS } from './health.ts';
 import * as lifts from './lifts.ts';
+import * as otherPrograms from './otherPrograms.ts';
 import * as program from './program.ts';
 import * as progress from './progress.ts';
 import { answerMostOrLeast } from './ranking.ts';
@@ -19,6 +20,7 @@ import type { Answerer, Reply } from './reply.ts';
 import * as sessions from './sessions.ts';
 import * as situations from './situations.ts';
 import * as stalls from './stalls.ts';
+import * as targets from './targets.ts';
 import * as today from './today.ts';
 import * as totals from './totals.ts';
 
@@ -62,17 +64,17 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   should_train: today.answerShouldTrain,
   why_today: today.answerWhyToday,
   week_plan: today.answerWeekPlan,
-  target: today.answerTarget,
-  rest_between_sets: today.answerRestBetweenSets,
+  target: targets.answerTarget,
+  rest_between_sets: targets.answerRestBetweenSets,
   readiness: today.answerReadiness,
   program: program.answerProgram,
   week_focus: program.answerWeekFocus,
   lighter_week: program.answerLighterWeek,
   retest: program.answerRetest,
-  retest_result: program.answerRetestResult,
-  next_program: program.answerNextProgram,
-  about_program: program.answerAboutProgram,
-  past_programs: program.answerPastPrograms,
+  retest_result: otherPrograms.answerRetestResult,
+  next_program: otherPrograms.answerNextProgram,
+  about_program: otherPrograms.answerAboutProgram,
+  past_programs: otherPrograms.answerPastPrograms,
   conditioning_target: conditioning.answerConditioningTarget,
   about_zones: conditioning.answerAboutZones,
   cardio_advice: conditioning.answerCardioAdvice,

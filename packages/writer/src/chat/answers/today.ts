@@ -1,35 +1,23 @@
 import {
   addDays,
   capitalize,
-  countTo,
   datesFrom,
-  dayCountOf,
   EASY_CARDIO_MINUTES,
   formatTiming,
-  getProgram,
   hasSchedule,
   isRoutineDay,
-  isTooHeavyToStart,
   isTrainingDay,
   liftName,
   liftOf,
   lowerCaseName,
-  nameInSentence,
-  offPlanDose,
   planOnDueDate,
   plural,
   prescribe,
-  programDay,
   routineDay,
   scheduledRoutines,
-  startingLoad,
-  suitsUser,
   upcomingDays,
-  upcomingTargets,
   type Advice,
   type CoachState,
-  type Enrollment,
-  type LiftId,
   type LocalDate,
   type Target,
   type Today,
@@ -42,21 +30,21 @@ import {
   whyNothingToStart,
 } from '../../reads/brief.ts';
 import { readinessToday, todaysPlan, type Training } from '../../training.ts';
-import { compose, formatDose, formatSet, listLifts, listOf, type Part } from '../../words.ts';
+import { compose, formatDose, listLifts, listOf, type Part } from '../../words.ts';
 import { unitAround } from '../calendar.ts';
 import { nameOfDates, nameOfDay } from './dateNames.ts';
-import { bullets, liftsAskedAbout, openLift, type Answerer, type Reply } from './reply.ts';
+import { bullets, type Answerer, type Reply } from './reply.ts';
 
 type SessionAhead = { date: LocalDate; name: string; targets: Target[] };
 
 const DAYS_FORESEEN = 14;
 const HOME: Reply['actions'] = [{ kind: 'home' }];
 
-function restOf(target: Target): string {
+export function restOf(target: Target): string {
   return formatTiming(target) ?? `${target.restS} s rest`;
 }
 
-function doseOf(target: Target, { profile }: CoachState): string {
+export function doseOf(target: Target, { profile }: CoachState): string {
   const sides = liftOf(target.liftId).sides === 2 ? ' on each side' : '';
   return `${formatDose(target.liftId, target, profile.unit)}${sides}, ${restOf(target)}`;
 }
@@ -68,7 +56,7 @@ export function listTargets(targets: Target[], coach: CoachState): string {
 }
 
 /** The queue laid over the user's training days, as it would be if they missed none. */
-function sessionsAhead(training: Training): SessionAhead[] {
+export function sessionsAhead(training: Training): SessionAhead[] {
   const { coach, today } = training;
   if (!hasSchedule(coach)) return [];
   const plan = todaysPlan(training);
@@ -237,71 +225,4 @@ export const answerReadiness: Answerer = (_query, training) => {
     ),
     actions: [{ kind: 'readiness' }],
   };
-};
-
-function firstWeekWith(
-  liftIds: LiftId[],
-  { programId, nextDayIndex }: Enrollment,
-): number | undefined {
-  const program = getProgram(programId);
-  return countTo(dayCountOf(program) - nextDayIndex)
-    .map(number => programDay(program, nextDayIndex + number - 1))
-    .find(({ items }) => items.some(({ liftId }) => liftIds.includes(liftId)))?.week;
-}
-
-function describeTarget(liftIds: LiftId[], fallback: LiftId, training: Training): string {
-  const { coach, today } = training;
-  const planned = sessionsAhead(training).flatMap(({ date, targets }) =>
-    targets.map(target => ({ target, when: `, ${nameOfDay(date, today)}, is` })),
-  );
-  const all = [...planned, ...upcomingTargets(coach).map(target => ({ target, when: ' is' }))];
-  const found = liftIds.flatMap(liftId => all.find(({ target }) => target.liftId === liftId) ?? []);
-  if (found.length > 0) {
-    return all
-      .filter(each => found.includes(each))
-      .map(
-        ({ target, when }) =>
-          `Your next ${lowerCaseName(coach, target.liftId)}${when} ${doseOf(target, coach)}, at about effort ${target.effort}.`,
-      )
-      .join(' ');
-  }
-
-  const name = capitalize(nameInSentence(coach, fallback));
-  const week = coach.enrollment && firstWeekWith(liftIds, coach.enrollment);
-  const absent = week
-    ? `${name} is in your program from week ${week}. An easier variant stands in for it until you have earned it.`
-    : `${name} is not in the rest of your plan. You can do it off the plan, or pick a program that has it.`;
-
-  const { loadKg, reps } = offPlanDose(coach, fallback);
-  const set = formatSet(fallback, { amount: reps, loadKg }, coach.profile.unit);
-  if (coach.records[fallback]) return `${absent} You left it at sets of ${set}.`;
-  const isSafe =
-    suitsUser(coach, fallback) &&
-    startingLoad(fallback, coach.profile) !== null &&
-    !isTooHeavyToStart(fallback, loadKg, coach.profile);
-  return isSafe ? `${absent} You would start with sets of ${set}.` : absent;
-}
-
-export const answerTarget: Answerer = (query, training) => {
-  const liftIds = liftsAskedAbout(query, training.coach);
-  if (liftIds.length === 0) return answerNextSession(query, training);
-  const paragraphs = liftIds.map((liftId, index) => [
-    describeTarget(query.lifts[index] ?? [], liftId, training),
-  ]);
-  return { ...compose(...paragraphs), actions: liftIds.slice(0, 1).map(openLift) };
-};
-
-export const answerRestBetweenSets: Answerer = (_query, training) => {
-  const { targets } = todaysPlan(training);
-  return compose(
-    [
-      'Rest as long as each lift’s timer says. It shortens as the lift climbs. Take longer if you cannot yet speak a whole sentence.',
-      targets.length > 0 && 'In your next session:',
-    ],
-    [
-      bullets(
-        targets.map(target => `${liftName(training.coach, target.liftId)}: ${restOf(target)}`),
-      ),
-    ],
-  );
 };

@@ -16,7 +16,7 @@ const CARDIO =
   /\b(run\w*|ran|jog\w*|row\w*|erg|bike|rid\w+|cycl\w+|sw[ia]m\w*|ski|pace|fast\w*|quick\w*)\b/;
 /** "When did I first get 10 reps?" */
 const MILESTONE =
-  /(?<=\b(?:when did|ever) (?:\w* )*(?:hit|get|got|do|done|manage\w*|reach\w*) )(\d\d?)(?: reps?\b|(?= (?:pull|push|get) ?ups))/;
+  /(?<=\b(?:when did|ever) (?:[\w,]* )*(?:hit|get|got|do|done|manage\w*|reach\w*) )(\d\d?)(?: reps?\b|(?= (?:pull|push|get) ?ups))/;
 const RACE = /\b(2|5|10) k\b/;
 
 function metresIn(unit: string): number {

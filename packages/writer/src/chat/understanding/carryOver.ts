@@ -1,6 +1,14 @@
-import type { LiftId, LocalDate } from '@rung/domain';
+import { addDays, type LiftId, type LocalDate } from '@rung/domain';
 import { dayCount, daysUpTo, unitAround, unitOf } from '../calendar.ts';
-import { isOfCardio, isSignal, type LastAnswer, type Query, type QuerySpan } from '../query.ts';
+import { distinct } from '../distinct.ts';
+import {
+  isOfCardio,
+  isOneDay,
+  isSignal,
+  type LastAnswer,
+  type Query,
+  type QuerySpan,
+} from '../query.ts';
 import { isAboutHistory, type Topic } from '../topics/index.ts';
 import type { ParsedQuestion } from './parse.ts';
 
@@ -49,117 +57,153 @@ const OF_THE_MEASURE_IN_HAND: Topic[] = ['compare', 'trend', 'average', 'most', 
 /** These answers point to one session, which "it" then means. */
 const POINT_TO_A_SESSION: Topic[] = ['best', 'most', 'least', 'first', 'last'];
 
-function pointsBack({ has, text }: ParsedQuestion): boolean {
-  return (
-    has('it', 'then', 'also') ||
-    /\b(since|of each)( \?)?$/.test(text) ||
-    /^(\w+ ,? ?)?and\b/.test(text)
-  );
+export function pointsBack({ has, text }: ParsedQuestion): boolean {
+  return has('it', 'then', 'also') || /^(\w+ ,? ?)?and\b|\b(since|of each|one)( \?)?$/.test(text);
 }
 
+const MOST_WORDS_OF_A_FOLLOW_UP = 6;
+
+/** A question in full that does not point back is taken as a new one. */
+export function standsAlone(question: ParsedQuestion): boolean {
+  const isLong = question.text.replace(/ [?,]/g, '').split(' ').length > MOST_WORDS_OF_A_FOLLOW_UP;
+  const hasOwnSubject =
+    question.has('define') ||
+    (question.has('lift') && question.has('how_many', 'span', 'best', 'most'));
+  return (isLong || hasOwnSubject) && !pointsBack(question);
+}
+
+/** Whether a question that names no lift or sport is about the last one. */
 function keepsSubject(question: ParsedQuestion, topic: Topic): boolean {
-  const { has } = question;
-  if (has('overall', 'which_lift', 'signal', 'conditioning_load', 'program')) return false;
-  if (has('it') || (topic === 'compare' && question.namesSecondOfTwo && !has('lifting')))
-    return true;
-  const isOfAllTraining = isAboutHistory(topic) && /\b(sessions?|train\w*)\b/.test(question.text);
-  if (has('lifting', 'owned') || isOfAllTraining) {
-    return has('grouping', 'average') && !has('my');
-  }
+  const { has, text, namesSecondOfTwo } = question;
+  if (has('lift', 'sport', 'overall', 'which_lift', 'signal', 'conditioning_load', 'program'))
+    return false;
+  if (has('it') || (namesSecondOfTwo && !standsAlone(question))) return !has('statement');
+
+  const isOfAllTraining =
+    (isAboutHistory(topic) || has('span')) && /\b(sessions?|train\w*)\b/.test(text);
+  if (isOfAllTraining || has('lifting', 'owned'))
+    return has('per_session') && has('average', 'how_many') && !has('my');
   if (pointsBack(question)) return topic !== 'session';
-  if (has('period', 'earlier')) return false;
+  const isBareFigure = has('measure', 'how_many', 'average', 'most', 'least') && !has('my');
+  if (!isAboutHistory(topic)) return OF_THE_LIFT_IN_HAND.includes(topic) && !has('period');
+  const isOfAnyRecord = /\b(a|last|latest) (pr|pb|personal)|\b(prs|pbs|records)\b/.test(text);
+  const isOfAnyBell = has('which_bell') && has('most', 'least');
+  if (has('period', 'earlier', 'today', 'variety', 'started') || isOfAnyRecord || isOfAnyBell)
+    return false;
+  return isBareFigure || OF_THE_LIFT_IN_HAND.includes(topic);
+}
+
+/** "Can I swap it for lunges?" and "or lunges instead?" name only the second of two lifts. */
+function namesSecondLift({ has, text }: ParsedQuestion, topic: Topic): boolean {
+  if (!has('lift') || has('lifts')) return false;
+  if (has('it')) return has('swap', 'differ', 'compare') && !has('span');
   return (
-    OF_THE_LIFT_IN_HAND.includes(topic) ||
-    (has('measure', 'how_many', 'average', 'most', 'least', 'compare') && !has('my'))
+    topic === 'swap' && /\binstead\b(?! of)|^or |\bhelp\b/.test(text) && !has('what', 'advice')
   );
 }
 
 function liftsFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): LiftId[][] {
-  const { lifts, sport } = question.details;
+  const { lifts } = question.details;
   const named = last.namedLift && question.has('it') ? [[last.namedLift]] : [];
   const inHand = last.query.lifts.length > 0 ? last.query.lifts : named;
-  const isOtherOfPair =
-    lifts.length === 1 &&
-    ((question.has('it') && question.has('swap', 'differ', 'compare') && !question.has('span')) ||
-      (/\binstead\b(?! of)|^or |\bhelp\b/.test(question.text) &&
-        topic === 'swap' &&
-        !question.has('what', 'advice')));
-  if (isOtherOfPair && inHand[0]?.[0] !== lifts[0]?.[0]) return [...inHand.slice(0, 1), ...lifts];
-  return lifts.length === 0 && !sport && keepsSubject(question, topic) ? inHand : lifts;
+  if (namesSecondLift(question, topic)) return distinct([...inHand.slice(0, 1), ...lifts]);
+  return keepsSubject(question, topic) ? inHand : lifts;
 }
 
-function spansInHand({ query, citedDate }: LastAnswer): QuerySpan[] {
-  if (citedDate && POINT_TO_A_SESSION.includes(query.topic)) {
-    const unit = query.per === 'week' || query.per === 'month' ? query.per : 'day';
-    return [{ kind: 'dates', ...unitAround(citedDate, unit) }];
-  }
+function spansAskedAbout({ query }: LastAnswer): QuerySpan[] {
   return isAboutHistory(query.topic) ? query.spans : [];
 }
 
-function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
-  const { has, details, namesSecondOfTwo } = question;
-  const inHand = spansInHand(last);
-  if (topic === 'compare' && namesSecondOfTwo && (has('it') || !has('now', 'my'))) {
-    return [...inHand.slice(0, 1), ...details.spans];
-  }
-  if (
-    details.spans.length > 0 ||
-    (has('ever', 'now', 'to_date') && !/\bwas (it|that)\b/.test(question.text))
-  ) {
-    return details.spans;
-  }
-  if (topic === 'compare') return inHand;
+/** What "it" means: the session that the last answer found, or else the period that it was about. */
+function spansPointedTo(last: LastAnswer): QuerySpan[] {
+  const { query, citedDate } = last;
+  if (!citedDate || !POINT_TO_A_SESSION.includes(query.topic)) return spansAskedAbout(last);
+  const unit = query.per === 'week' || query.per === 'month' ? query.per : 'day';
+  return [{ kind: 'dates', ...unitAround(citedDate, unit) }];
+}
+
+function spansLeftOut(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
+  const { has, text } = question;
   if (topic === 'progress' || topic === 'trend') {
-    const runsOn = /\bsince\b/.test(question.text);
-    return has('past', 'compare') && !has('my') && !runsOn ? inHand : [];
+    const isOfThatTime = has('past', 'compare') && !has('my') && !/\bsince\b/.test(text);
+    return isOfThatTime ? spansPointedTo(last) : [];
   }
   if (OF_THE_PERIOD_IN_HAND.includes(topic)) {
-    if (has('it', 'then')) return inHand;
-    const isOfThePresent = has('my', 'usually') && !has('past') && !pointsBack(question);
-    return isOfThePresent || !isAboutHistory(last.query.topic) ? [] : last.query.spans;
+    if (has('it', 'then')) return spansPointedTo(last);
+    const isOfThePresent = !has('past') && (has('my', 'usually') || standsAlone(question));
+    return isOfThePresent ? [] : spansAskedAbout(last);
   }
-  const isAmongThose = POINT_TO_A_SESSION.includes(topic) && (has('then') || !has('my', 'when'));
-  return isAmongThose && isAboutHistory(last.query.topic) ? last.query.spans : [];
+  const isAmongThose =
+    POINT_TO_A_SESSION.includes(topic) &&
+    !has('my', 'when', 'lift', 'signal') &&
+    (!standsAlone(question) || /^which .* (was|had)\b/.test(text));
+  return isAmongThose ? spansAskedAbout(last) : [];
+}
+
+function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
+  const { has, text, details, namesSecondOfTwo } = question;
+  const isComparedWithLast =
+    topic === 'compare' && namesSecondOfTwo && (has('it') || !has('now', 'my'));
+  if (isComparedWithLast) return distinct([...spansPointedTo(last).slice(0, 1), ...details.spans]);
+
+  const isOfAllTime = has('ever', 'now', 'to_date') && !/\bwas (it|that)\b/.test(text);
+  return has('span') || isOfAllTime ? details.spans : spansLeftOut(question, topic, last);
+}
+
+function measureFor(question: ParsedQuestion, topic: Topic, { measure }: Query): Query['measure'] {
+  const { details, has } = question;
+  // "For how many reps?" asks about the same best set, and not for another.
+  if (topic === 'best' && !has('best', 'most')) return measure;
+  if (details.measure || !keepsSubject(question, topic)) return details.measure;
+
+  const isTheSubject = isSignal(measure) || isOfCardio(measure);
+  const isMeant = OF_THE_MEASURE_IN_HAND.includes(topic) || (has('it') && topic !== 'session');
+  return isMeant || (isTheSubject && !has('my')) ? measure : undefined;
 }
 
 /** Fills in what a question leaves to be understood from the answer before it. */
 export function carryOver(question: ParsedQuestion, topic: Topic, last: LastAnswer): Query {
-  const { details, has } = question;
-  const { sport, measure, bellKg } = last.query;
-  const isSameSubject = details.lifts.length === 0 && keepsSubject(question, topic);
-  const isSportImplied = details.sport === 'any' && !has('cardio');
-  const keepsSport = isSportImplied || (isSameSubject && !details.sport);
-  const keepsMeasure =
-    isSameSubject &&
-    !details.sport &&
-    (isSignal(measure) ||
-      isOfCardio(measure) ||
-      (has('it') && topic !== 'session') ||
-      OF_THE_MEASURE_IN_HAND.includes(topic));
-  const keepsBell =
-    /\b(with|used?) it\b/.test(question.text) ||
-    (isSameSubject && topic === 'total' && !has('ever'));
-  const isSameBest = topic === 'best' && !has('best', 'most');
+  const { details, has, text } = question;
+  const { query } = last;
+  const isSameSubject = keepsSubject(question, topic);
+  const keepsSport = isSameSubject || (details.sport === 'any' && !has('cardio'));
+  const keepsBell = /\b(with|used?) it\b/.test(text) || (isSameSubject && topic === 'total');
+  const keepsPer = isSameSubject && (topic === 'most' || topic === 'least');
+  const kept = <Value>(keeps: boolean, value: Value): Value | undefined =>
+    keeps ? value : undefined;
   return {
     ...details,
     topic,
     lifts: liftsFor(question, topic, last),
     spans: spansFor(question, topic, last),
-    sport: (keepsSport ? sport : undefined) ?? details.sport,
-    // "For how many reps?" asks about the same best set, and not for another.
-    measure: isSameBest ? measure : (details.measure ?? (keepsMeasure ? measure : undefined)),
-    familyId: details.familyId ?? (has('goal') ? undefined : last.query.familyId),
-    per: details.per ?? (topic === 'most' || topic === 'least' ? last.query.per : undefined),
-    bellKg: details.bellKg ?? (keepsBell ? bellKg : undefined),
+    measure: measureFor(question, topic, query),
+    sport: kept(keepsSport, query.sport) ?? details.sport,
+    bellKg: details.bellKg ?? kept(keepsBell, query.bellKg),
+    per: details.per ?? kept(keepsPer, query.per),
+    familyId: details.familyId ?? kept(has('it'), query.familyId),
   };
 }
 
 /** What "than last month" or "than last time" is said of, when nothing else is. */
-export function presentOf(span: QuerySpan, today: LocalDate): QuerySpan {
-  if (span.kind !== 'dates') return { kind: 'latest', count: 1, skip: 0, to: today };
+function presentOf(span: QuerySpan, today: LocalDate): QuerySpan {
+  if (span.kind !== 'dates' || isOneDay(span))
+    return { kind: 'latest', count: 1, skip: 0, to: today };
   const unit = unitOf(span);
-  if (unit === 'day') return { kind: 'latest', count: 1, skip: 0, to: today };
   const current = unit && unitAround(today, unit);
-  const isNext = current && dayCount({ from: span.to, to: current.from }) === 2;
+  const isNext = current?.from === addDays(span.to, 1);
   return { kind: 'dates', ...(isNext ? current : daysUpTo(today, dayCount(span))) };
+}
+
+/** "More than last month" compares the present with it, and "stronger than in May" runs from May. */
+export function withPresent(query: Query, question: ParsedQuestion, today: LocalDate): Query {
+  const { topic } = query;
+  const [span, second] = query.spans;
+  if (!span || second || !(question.namesSecondOfTwo || question.has('now'))) return query;
+
+  if (topic === 'compare') return { ...query, spans: distinct([presentOf(span, today), span]) };
+  if (topic === 'progress' && span.kind === 'dates')
+    return { ...query, spans: [{ ...span, to: today }] };
+  if (topic === 'progress' && span.kind === 'first') return { ...query, spans: [] };
+  // "Why is it lower than last week?" asks about the latest decision, and not last week's.
+  return question.namesSecondOfTwo && !isAboutHistory(topic) ? { ...query, spans: [] } : query;
 }

@@ -30,6 +30,10 @@ const SPELLED_OUT: [RegExp, string][] = Object.entries({
   '(do|does|did|is|are|was|were|have|has|had|should|could|would)nt': '$1 not',
   'shud|shld|shd': 'should',
   'goes': 'go',
+  'day one': 'day 1',
+  'rpes': 'reps',
+  'ths|tis': 'this',
+  'ben': 'been',
   '(can|could|do|does|would) (?!i |we |you |it )(\\w+(?: \\w+){0,2}) replace':
     '$1 i do $2 instead of',
   'evry': 'every',
@@ -71,7 +75,8 @@ const SPELLED_OUT: [RegExp, string][] = Object.entries({
   '2day|tdy|todays|2nite|tonite|tonights': 'today',
   'tmrw?|tmw|tmoro|tomoz|tomo|2morrow|2moro|tomorrows': 'tomorrow',
   'yday|yest|ystrdy|yesterdays': 'yesterday',
-  'lst|lat(?= (week|month|year|session|time))|las|lest': 'last',
+  'lst|lats?(?= (week|month|year|sesh|session|workout|time|night|set|run|\\w+day|\\d))|(?<=did i )lats?|las|lest':
+    'last',
   'nxt': 'next',
   'wk|(?<=(this|last|next|per|past|what|which) )(weak|wee)': 'week',
   'wks': 'weeks',

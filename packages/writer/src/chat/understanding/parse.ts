@@ -212,3 +212,21 @@ export function parseQuestion(
   }
   return { text, terms, details, meanings, has, namesSecondOfTwo };
 }
+
+const NAMEABLE = [
+  'lifts',
+  'spans',
+  'measure',
+  'per',
+  'sport',
+  'bellKg',
+  'distanceM',
+  'unit',
+] as const;
+
+export function detailsGiven(details: Details): (keyof Details)[] {
+  return NAMEABLE.filter(key => {
+    const value = details[key];
+    return Array.isArray(value) ? value.length > 0 : value !== undefined;
+  });
+}

@@ -12,6 +12,9 @@ const CLAUSE_END =
 const QUESTION_WITHIN =
   / (?=(?:how|what|when|why|which) (?:is|was|are|am|did|do|does|should|can|will|many|much|long|often|far|come)\b|(?:am|can|should|did|have|do|will) i\b|is (?:my|it|that)\b|was (?:it|that)\b)/;
 
+const COURTESIES =
+  /\b(sorry to bother you|(random|quick|dumb|stupid|silly|newbie|noob|another|one more) question( but)?|i (was|am) (just )?(wondering|curious)( if| whether| about)?|i (just )?(want|would like|need) to know( if| whether)?|(can|could|would) you (please )?tell me(?! (about|more)\b)( if| whether)?|do you know|if you do not mind|thanks in advance)\b ?/g;
+
 const MOST_QUESTIONS = 3;
 
 /** For those who type no stops: "kids are in bed what is on tonight". */
@@ -25,7 +28,11 @@ function splitOffStatement(clause: string): string[] {
 }
 
 /** A statement belongs to the question after it, or at the end, to the one before. */
-export function sentencesIn(text: string): Sentence[] {
+export function sentencesIn(message: string): Sentence[] {
+  const text = message
+    .replace(COURTESIES, '')
+    .replace(/(?<=\w \w+) (thanks|thank you|cheers)$/, '')
+    .trim();
   const sentences: Sentence[] = [];
   let statements: string[] = [];
 

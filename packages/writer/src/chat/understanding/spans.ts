@@ -8,6 +8,7 @@ import {
   unitAround,
   unitOf,
 } from '../calendar.ts';
+import { distinct } from '../distinct.ts';
 import type { Dates, LastAnswer, QuerySpan } from '../query.ts';
 import { usesDetail, type Topic } from '../topics/index.ts';
 import { DATE_WORDINGS } from './dateWordings.ts';
@@ -72,6 +73,10 @@ function partOf(dates: Dates, start: number, end: number): Dates {
 }
 
 function modified(mention: Mention, today: LocalDate): Mention {
+  // In "back after 6 weeks", the weeks are a length of time, and have no after.
+  const isLength =
+    mention.span.kind === 'dates' && mention.span.from < today && mention.span.to === today;
+  if (isLength) return mention;
   return MODIFIERS.reduce(({ lead, span }, [words, modify]) => {
     const bare = lead.replace(/\s*(\bthe)?\s*$/, '');
     if (span.kind !== 'dates' || !words.test(bare)) return { lead, span };
@@ -160,8 +165,7 @@ export function takeSpans(
   const [first, second, ...others] = mentions;
   const isComparing = /\b(compar\w+|vs|differ\w*|than|against|or)\b/.test(text);
   const one = first && second && joined(first, second, isComparing);
-  const named = (one ? [{ span: one }, ...others] : mentions).map(({ span }) => span);
-  const spans = [...new Map(named.map(span => [JSON.stringify(span), span])).values()];
+  const spans = distinct((one ? [{ span: one }, ...others] : mentions).map(({ span }) => span));
   const namesSecondOfTwo = spans.length === 1 && COMPARED_WITH.test(first?.lead ?? '');
   return { spans, unread, namesSecondOfTwo, rest };
 }

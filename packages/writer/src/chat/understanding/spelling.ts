@@ -46,14 +46,28 @@ function likelihoodOf(typed: string, word: string): number {
 
 /**
  * Mends the words that are not English into known ones, of which the earlier wins a tie. So "sqaut"
- * becomes "squat", and "sting" never becomes "swing".
+ * becomes "squat", and "sting" never becomes "swing". A rare word that is a key word less one letter,
+ * as "seep" is, counts as a slip too.
  */
-export function createSpeller(knownWords: string[]): (text: string, ownWords: string[]) => string {
+export function createSpeller(
+  keyWords: string[],
+  otherWords: string[],
+): (text: string, ownWords: string[]) => string {
   const english = readEnglishWords();
   const commonest = new Set([...wordlist['english/10'], 'i']);
-  const known = new Set([...new Set(knownWords)].flatMap(word => formsOf(word, english)));
+  const known = new Set(
+    [...new Set([...keyWords, ...otherWords])].flatMap(word => formsOf(word, english)),
+  );
   const byStart = groupBy([...known], word => word.slice(0, 1));
   const byEnd = groupBy([...known], word => word.slice(-2));
+
+  const shortened = new Map(
+    keyWords
+      .flatMap(word =>
+        [...word].map((_, at) => [word.slice(0, at + 1) + word.slice(at + 2), word] as const),
+      )
+      .filter(([short]) => short.length > 3 && !known.has(short) && !commonest.has(short)),
+  );
 
   function splitInTwo(typed: string): string | undefined {
     const isWhole = (part: string): boolean =>
@@ -77,7 +91,11 @@ export function createSpeller(knownWords: string[]): (text: string, ownWords: st
   }
 
   return (text, ownWords) => {
-    const words = text.split(' ');
+    const words = text
+      .split(' ')
+      .map(word =>
+        english.has(word) && !ownWords.includes(word) ? (shortened.get(word) ?? word) : word,
+      );
     const slips = words
       .filter(word => /^[a-z]{3,20}$/.test(word))
       .filter(word => !known.has(word) && !english.has(word) && !ownWords.includes(word));

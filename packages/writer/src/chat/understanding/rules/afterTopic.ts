@@ -145,7 +145,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     ),
   ],
   lighter_week: [
-    strict('lighter_week', 'skip|should|how_long|define|can -lift -today -heavier'),
+    strict('lighter_week', 'skip|should|how_long|define|can -remaining -lift -today -heavier'),
     strict('lighter_week', 'when|how_often -lift -session -heavier -retest'),
   ],
   about_effort: [

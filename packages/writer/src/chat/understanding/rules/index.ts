@@ -1,11 +1,10 @@
 import { maxBy } from '@rung/domain';
 import type { Topic } from '../../topics/index.ts';
-import { RULES_AFTER } from './afterTopic.ts';
 import { APP_RULES } from './app.ts';
 import { HISTORY_RULES } from './history.ts';
 import { LIFT_RULES } from './lifts.ts';
 import { PLAN_RULES } from './plan.ts';
-import { fits, strict, type TopicRule } from './rule.ts';
+import { strict, type TopicRule } from './rule.ts';
 import { SITUATION_RULES } from './situations.ts';
 import { TERM_RULES } from './terms.ts';
 
@@ -29,9 +28,4 @@ export function nearestTopic(meanings: Set<string>, subjects: string[]): Topic |
   const shareMet = ({ needs }: TopicRule): number =>
     needs.filter(choices => choices.some(choice => meanings.has(choice))).length / needs.length;
   return maxBy(onSubject, shareMet)?.topic;
-}
-
-export function rulesFor(meanings: Set<string>, lastTopic: Topic | undefined): TopicRule[] {
-  const inThread = lastTopic ? (RULES_AFTER[lastTopic] ?? []) : [];
-  return [...inThread, ...RULES].filter(rule => fits(rule, meanings));
 }

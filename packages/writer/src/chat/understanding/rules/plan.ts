@@ -121,7 +121,7 @@ export const PLAN_RULES = [
   ),
   loose('about_progression', 'why heavier reps -not -held -stuck'),
   strict('next_bell', 'too_much bell'),
-  strict('progress', 'stuck stretch|ever -lift -why -it -advice'),
+  strict('progress', 'stuck stretch|ever past -lift -why -it -advice'),
   strict('stall', 'how_to next lift|it'),
   loose('stall', 'ages lift why|advice'),
   loose('stall', 'why not moved|progress -today'),

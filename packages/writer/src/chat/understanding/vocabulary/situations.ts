@@ -34,7 +34,7 @@ export const SITUATIONS = {
     not fit, session shorter, quicker session/version, schedule is tight, time is tight,
     what can i cut, squeeze in, school run, split the/my/a session, split it,
     can not do the full/whole, slammed, swamped, time for one, only have time`,
-  only: 'only, just, got, have, spare, tops, max',
+  only: 'only, just, got, have, spare, tops, max, i have',
   tired: `tired, exhausted, knackered, wrecked, drained, shattered, wiped, fatigue, sluggish,
     no/low energy, low on energy, worn out, run down, hungover, hangover, stressed, sleepy, jet lag,
     jetlag, slept badly/terribly/poorly/awful/bad/horribly/like/terrible, not sleep,
