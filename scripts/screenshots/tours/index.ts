@@ -1,3 +1,4 @@
+import { CHAT_TOURS } from './chat';
 import { DATA_TOURS } from './data';
 import { EXTRA_TOURS } from './extras';
 import { FILMED_SET_TOURS } from './filmedSets';
@@ -21,6 +22,7 @@ export const TOURS: Record<string, Tour> = {
   ...FITTING_TOURS,
   ...EXTRA_TOURS,
   ...REVIEW_TOURS,
+  ...CHAT_TOURS,
   ...HANDS_FREE_TOURS,
   ...QUESTION_TOURS,
   ...TROUBLE_TOURS,

@@ -68,7 +68,9 @@ export function standsAlone(question: ParsedQuestion): boolean {
   const isLong = question.text.replace(/ [?,]/g, '').split(' ').length > MOST_WORDS_OF_A_FOLLOW_UP;
   const hasOwnSubject =
     question.has('define') ||
-    (question.has('lift') && question.has('how_many', 'span', 'best', 'most'));
+    (question.has('lift') &&
+      question.has('how_many', 'span', 'best', 'most') &&
+      !question.has('counts'));
   return (isLong || hasOwnSubject) && !pointsBack(question);
 }
 

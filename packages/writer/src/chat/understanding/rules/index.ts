@@ -1,10 +1,14 @@
 import { maxBy } from '@rung/domain';
 import type { Topic } from '../../topics/index.ts';
 import { APP_RULES } from './app.ts';
+import { CONDITIONING_RULES } from './conditioning.ts';
+import { DECISION_RULES } from './decisions.ts';
 import { HISTORY_RULES } from './history.ts';
 import { LIFT_RULES } from './lifts.ts';
-import { PLAN_RULES } from './plan.ts';
+import { PROGRAM_RULES } from './programs.ts';
+import { REST_DAY_RULES } from './restDays.ts';
 import { strict, type TopicRule } from './rule.ts';
+import { SCHEDULE_RULES } from './schedule.ts';
 import { SITUATION_RULES } from './situations.ts';
 import { TERM_RULES } from './terms.ts';
 
@@ -13,7 +17,11 @@ export const RULES = [
   ...APP_RULES,
   ...SITUATION_RULES,
   ...TERM_RULES,
-  ...PLAN_RULES,
+  ...CONDITIONING_RULES,
+  ...PROGRAM_RULES,
+  ...REST_DAY_RULES,
+  ...DECISION_RULES,
+  ...SCHEDULE_RULES,
   ...LIFT_RULES,
   ...HISTORY_RULES,
   strict('thanks', 'thanks -can -should -what -how -why -span'),
