@@ -88,7 +88,6 @@ export function ActionButton({ action }: { action: ChatAction }): ReactNode {
       return button(t(`chat.places.${action.kind}`), () => navigation.navigate(screen));
     }
     case 'home':
-
     case 'programs':
     case 'progress':
     case 'groups':

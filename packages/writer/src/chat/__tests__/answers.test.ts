@@ -188,7 +188,7 @@ describe('a question that is not wholly understood', () => {
   it('has the rest of it as the first question to tap', async () => {
     const { suggestions } = await ask(training, 'how many squats did I do outdoors last week');
 
-    expect(suggestions[0]).toBe('How many goblet squat reps did I do last week?');
+    expect(suggestions[0]).toBe('What was my goblet squat rep count last week?');
   });
 
   it.each(['💪💪', '???', 'مرحبا', 'constructor __proto__', 'x'.repeat(500)])(

@@ -10,7 +10,6 @@ import {
   plural,
   SESSIONS_FOR_VERDICT,
   spellCount,
-  sum,
   trendVerdict,
   USUAL_SLEEP_HOURS,
   type LiftId,
@@ -32,6 +31,7 @@ import {
   liftsAskedAbout,
   neverLogged,
   openLift,
+  plannedLiftsAskedAbout,
   yourLift,
   type Answerer,
   type Reply,
@@ -114,9 +114,12 @@ async function progressOfLift(
 
   const verdict = PAST_VERDICTS[compare(first.performance, last.performance)];
   const ends = `from ${describe(first)} to ${describe(last)}`;
-  const lately = query.spans.length === 0 && describeLatestTrend(liftId, training);
-  if (!lately)
+  const isCurrent =
+    query.spans.length === 0 && last.report.date >= daysUpTo(today, OVERVIEW_DAYS).from;
+  const lately = isCurrent && describeLatestTrend(liftId, training);
+  if (!lately) {
     return [{ text: `${yourLift(coach, liftId)} ${verdict} ${scope.name}, ${ends}.`, cites }];
+  }
   const isAllThereIs = coach.records[liftId]?.recentFull[0]?.date === first.report.date;
   return [
     { text: lately, cites },
@@ -164,7 +167,8 @@ async function progressOfAllLifts(query: Query, training: WholeTraining): Promis
 }
 
 export const answerProgress: Answerer = async (query, training) => {
-  const liftIds = liftsAskedAbout(query, training.coach);
+  const askedAbout = query.spans.length > 0 ? liftsAskedAbout : plannedLiftsAskedAbout;
+  const liftIds = askedAbout(query, training.coach);
   if (liftIds.length === 0) return progressOfAllLifts(query, training);
   const paragraphs = await Promise.all(liftIds.map(id => progressOfLift(id, query, training)));
   return { ...compose(...paragraphs), actions: liftIds.slice(0, 1).map(openLift) };

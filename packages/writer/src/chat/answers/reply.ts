@@ -36,12 +36,16 @@ export function liftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
   return lifts.flatMap(liftIds => trainedAmong(liftIds, coach).slice(0, 1));
 }
 
-/** The same, but for a question about the plan, where a lift of the week ahead comes first. */
+/** The same, but for a question about the present: a lift of the week ahead, or else the last done. */
 export function plannedLiftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
   const planned = upcomingTargets(coach).map(({ liftId }) => liftId);
-  return lifts.flatMap(
-    liftIds => liftIds.find(id => planned.includes(id)) ?? trainedAmong(liftIds, coach).slice(0, 1),
-  );
+  const lastDone = (liftId: LiftId): string => coach.records[liftId]?.recent.at(-1)?.date ?? '';
+  return lifts.flatMap(liftIds => {
+    const latestFirst = trainedAmong(liftIds, coach).toSorted((a, b) =>
+      lastDone(b).localeCompare(lastDone(a)),
+    );
+    return liftIds.find(id => planned.includes(id)) ?? latestFirst.slice(0, 1);
+  });
 }
 
 /** "Your goblet squat" */

@@ -51,7 +51,7 @@ function describeTarget(liftIds: LiftId[], fallback: LiftId, training: Training)
   const name = capitalize(nameInSentence(coach, fallback));
   const week = coach.enrollment && firstWeekWith(liftIds, coach.enrollment);
   const absent = week
-    ? `${name} is in your program from week ${week}. An easier variant stands in for it until you have earned it.`
+    ? `${name} is not in the week ahead. Your program has it, or your variant of it, in week ${week}.`
     : `${name} is not in the rest of your plan. You can do it off the plan, or pick a program that has it.`;
 
   const { loadKg, reps } = offPlanDose(coach, fallback);

@@ -84,24 +84,41 @@ export const answerTotal: Answerer = async (asked, training) => {
   return compose(...paragraphs);
 };
 
+type Per = 'session' | 'week' | 'month';
+
+function averagedPer(query: Query): Per {
+  if (query.per === 'week' || query.per === 'month') return query.per;
+  return measureOf(query) === 'sessions' ? 'week' : 'session';
+}
+
+function listParts(scope: Scope, per: Per, measure: Measure, training: WholeTraining): string[] {
+  const { read, format } = GAUGES[measure];
+  const parts = per === 'session' ? [] : partsOf(scope, per, training).slice(-MOST_PARTS_LISTED);
+  return parts.flatMap(part => {
+    const value = read(part);
+    const label = capitalize(part.name.replace(/^in (the )?/, ''));
+    return value === null ? [] : `${label}: ${format(value, training.coach.profile, part)}`;
+  });
+}
+
+function describeRepsPerSet(scope: Scope, { coach }: WholeTraining): string | false {
+  const sets = GAUGES.sets.read(scope) ?? 0;
+  const reps = GAUGES.reps.read(scope) ?? 0;
+  return sets > 0 && `That is ${GAUGES.reps.format(reps / sets, coach.profile, scope)} a set.`;
+}
+
 export const answerAverage: Answerer = async (asked, training) => {
   const { today, coach } = training;
   const measure = measureOf(asked);
   const { name, kind, read, format } = GAUGES[measure];
-  const usualPer = measure === 'sessions' ? 'week' : 'session';
-  const per = asked.per === 'week' || asked.per === 'month' ? asked.per : usualPer;
+  const per = averagedPer(asked);
   const usualSpan = per === 'session' ? lastDays(USUAL_DAYS, today) : undefined;
   const { query, scope: whole } = await readMeasured(asked, training, asked.spans[0] ?? usualSpan);
   // A run would water down the average of a lifting session.
   const isOfLifting = per === 'session' && !query.sport;
   const scope = isOfLifting ? { ...whole, sessions: whole.sessions.filter(hasSets) } : whole;
 
-  const parts = per === 'session' ? [] : partsOf(scope, per, training).slice(-MOST_PARTS_LISTED);
-  const list = parts.flatMap(part => {
-    const value = read(part);
-    const label = capitalize(part.name.replace(/^in (the )?/, ''));
-    return value === null ? [] : `${label}: ${format(value, coach.profile, part)}`;
-  });
+  const list = listParts(scope, per, measure, training);
   const [first] = scope.sessions;
   if (kind !== 'sum' || !first)
     return compose([describeFigure(query, scope, training)], [bullets(list)]);
@@ -111,15 +128,11 @@ export const answerAverage: Answerer = async (asked, training) => {
   const average = format((read(scope) ?? 0) / count, coach.profile, scope);
   const subject = subjectOf(query, scope.sessions, training);
   const what = subject ? `${name} in ${subject}` : name;
-  const sets = GAUGES.sets.read(scope) ?? 0;
-  const perSet =
-    measure === 'reps' &&
-    sets > 0 &&
-    `That is ${format((read(scope) ?? 0) / sets, coach.profile, scope)} a set.`;
+
   return compose(
     [
       `Your ${what} averaged ${average} a ${isOfLifting && !subject ? 'lifting session' : per} ${scope.name}.`,
-      perSet,
+      measure === 'reps' && describeRepsPerSet(scope, training),
     ],
     [bullets(list)],
   );

@@ -91,6 +91,13 @@ export const TERM_TOPICS = {
       'Ballistics are the fast lifts, such as swings, cleans and snatches. Grinds are the slow ones, such as presses and squats. Hardstyle means crisp reps with full tension, where sport style stays loose for long sets.',
     ],
   },
+  about_variations: {
+    question: 'What does slow lowering mean?',
+    paragraphs: [
+      'A pause, a slow lowering and a dead stop each make a lift harder with the same bell. With a pause, you hold still partway through each rep. With slow lowering, you take several seconds on the way down. From a dead stop, you park the bell after every rep.',
+      'Some programs ask for them, and I offer one when a lift tops its ladder and you have no heavier bell. The session shows the cue for each.',
+    ],
+  },
   about_sets: {
     question: 'What does 3 × 8 mean?',
     paragraphs: [

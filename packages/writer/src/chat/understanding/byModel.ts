@@ -19,6 +19,7 @@ import { START_OF_TIME } from '../calendar.ts';
 import {
   GROUPINGS,
   QUERY_MEASURES,
+  type Details,
   type LastAnswer,
   type Query,
   type QuerySpan,
@@ -145,6 +146,25 @@ function overlap(one: QuerySpan, other: QuerySpan): boolean {
   );
 }
 
+function checkNothingDropped(
+  named: Details,
+  { topic, lifts, spans, sport }: Query,
+  today: LocalDate,
+): void {
+  const liftIds = lifts.flat();
+  const hasEveryLift = named.lifts.every(group => group.some(liftId => liftIds.includes(liftId)));
+  if (usesDetail(topic, 'lifts') && !sport && !hasEveryLift) {
+    throw new Error('The model dropped a lift that was named.');
+  }
+  const pastDates = named.spans.filter(each => each.kind === 'dates' && each.to < today);
+  if (
+    usesDetail(topic, 'spans') &&
+    !pastDates.every(one => spans.some(other => overlap(one, other)))
+  ) {
+    throw new Error('The model dropped a date that was named.');
+  }
+}
+
 /**
  * The query that a model filled in, or null if it found the question unclear. It throws for one that
  * cannot be, or that drops a lift or a past date which the question plainly names.
@@ -162,17 +182,6 @@ export function queryFromModel(
   const spans = given.spans.slice(0, 2).map(each => toSpan(each, today));
 
   const named = detailsNamedIn(question, training, last);
-  const hasEveryLift = named.lifts.every(group => group.some(liftId => liftIds.includes(liftId)));
-  if (usesDetail(topic, 'lifts') && !given.sport && !hasEveryLift) {
-    throw new Error('The model dropped a lift that was named.');
-  }
-  const pastDates = named.spans.filter(each => each.kind === 'dates' && each.to < today);
-  if (
-    usesDetail(topic, 'spans') &&
-    !pastDates.every(one => spans.some(other => overlap(one, other)))
-  ) {
-    throw new Error('The model dropped a date that was named.');
-  }
 
   const query = {
     topic,
@@ -190,5 +199,6 @@ export function queryFromModel(
     familyId: given.familyId ?? undefined,
     goal: given.goal ?? undefined,
   };
+  checkNothingDropped(named, query, today);
   return settle(query, today);
 }

@@ -74,6 +74,18 @@ export function standsAlone(question: ParsedQuestion): boolean {
   return (isLong || hasOwnSubject) && !pointsBack(question);
 }
 
+/** "How many reps?" leaves open of what. "When was my last record?" asks about every lift. */
+function lacksSubject({ has, text }: ParsedQuestion, topic: Topic): boolean {
+  if (has('period')) return false;
+  if (!isAboutHistory(topic)) return OF_THE_LIFT_IN_HAND.includes(topic);
+
+  const isOfAnyRecord = /\b(a|last|latest) (pr|pb|personal)|\b(prs|pbs|records)\b/.test(text);
+  const isOfAnyBell = has('which_bell') && has('most', 'least');
+  if (has('earlier', 'today', 'variety', 'started') || isOfAnyRecord || isOfAnyBell) return false;
+  const isBareFigure = has('measure', 'how_many', 'average', 'most', 'least') && !has('my');
+  return isBareFigure || OF_THE_LIFT_IN_HAND.includes(topic);
+}
+
 /** Whether a question that names no lift or sport is about the last one. */
 function keepsSubject(question: ParsedQuestion, topic: Topic): boolean {
   const { has, text, namesSecondOfTwo } = question;
@@ -86,13 +98,7 @@ function keepsSubject(question: ParsedQuestion, topic: Topic): boolean {
   if (isOfAllTraining || has('lifting', 'owned'))
     return has('per_session') && has('average', 'how_many') && !has('my');
   if (pointsBack(question)) return topic !== 'session';
-  const isBareFigure = has('measure', 'how_many', 'average', 'most', 'least') && !has('my');
-  if (!isAboutHistory(topic)) return OF_THE_LIFT_IN_HAND.includes(topic) && !has('period');
-  const isOfAnyRecord = /\b(a|last|latest) (pr|pb|personal)|\b(prs|pbs|records)\b/.test(text);
-  const isOfAnyBell = has('which_bell') && has('most', 'least');
-  if (has('period', 'earlier', 'today', 'variety', 'started') || isOfAnyRecord || isOfAnyBell)
-    return false;
-  return isBareFigure || OF_THE_LIFT_IN_HAND.includes(topic);
+  return lacksSubject(question, topic);
 }
 
 /** "Can I swap it for lunges?" and "or lunges instead?" name only the second of two lifts. */
@@ -182,7 +188,12 @@ export function carryOver(question: ParsedQuestion, topic: Topic, last: LastAnsw
     sport: kept(keepsSport, query.sport) ?? details.sport,
     bellKg: details.bellKg ?? kept(keepsBell, query.bellKg),
     per: details.per ?? kept(keepsPer, query.per),
-    familyId: details.familyId ?? kept(has('it'), query.familyId),
+    familyId:
+      details.familyId ??
+      kept(
+        has('it') || (topic === 'about_program' && !has('goal', 'lift', 'program')),
+        query.familyId,
+      ),
   };
 }
 

@@ -42,7 +42,7 @@ export const DATE_WORDS =
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|(?<!i )may(?! (?:i|be|have|not)\\b)|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const WEEKDAY =
-  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|(?<=(?:on|last|this|next|and) )(?:sat|sun))';
+  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|(?<=(?:on|last|this|next|and|thu|thurs|fri) )(?:sat|sun))';
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const YEAR = '(?:19[7-9]\\d|20\\d\\d)(?! (?:kg|lbs?|reps?|swings|m|met\\w+)\\b)';
 const UNIT = '(day|week|month|year)s?';
@@ -178,7 +178,10 @@ export const DATE_WORDINGS: DateWording[] = [
     '(?:in|during|over|on|since (?:i )?(?:start\\w*|began|the start of)) (?:this|the current|my current) (?=program|block|plan|cycle)|since (?:i )?start\\w* (?:the|my) (?=program)',
     () => ({ kind: 'program' }),
   ],
-  ['(?<=(?:than|vs|to|with) )last(?= \\?|$)', (_, context) => readSessionBefore(['one'], context)],
+  [
+    '(?<=(?:than|vs|compare\\w* (?:to|with)) )last(?= \\?|$)',
+    (_, context) => readSessionBefore(['one'], context),
+  ],
   // Nothing here knows when the user began.
   ['(?:first|1st) (?:\\d+ )?(?:week|month|year)s?(?! (?:of|in)\\b)', () => null],
   [`${SESSION} before last|(?:second|2nd) (?:to )?last`, (_, { today }) => latest(1, 1, today)],

@@ -8,7 +8,7 @@ import type { TopicRule } from './rules/rule.ts';
 const NARROWING = `number not sides warm_up body muscle should can other_sport time_of_day rest
   between_sets rest_day missed complex travel ill gap target swap retest technique why skip dislike
   lighter_week define how_to advice stuck next zones restart focus purpose too_easy too_hard tired
-  returning my_goal affect will if back_to_back`.split(/\s+/);
+  returning off my_goal affect will if back_to_back`.split(/\s+/);
 
 /** These have an answer for any question, so nothing shows when they are given the wrong one. */
 const CATCH_ALLS: Topic[] = ['session', 'total', 'average', 'trend', 'compare', 'first', 'last'];
@@ -49,6 +49,30 @@ function hasLostReference(
   );
 }
 
+/** Whether a talk about the plan is taken to have turned to the history, with nothing to show that it has. */
+function isAbruptTurn({ has }: ParsedQuestion, { topic }: Query, last: LastAnswer | null): boolean {
+  const wasOfThePlan = last !== null && !isAboutHistory(last.query.topic);
+  const isMarked = has(
+    'past',
+    'to_date',
+    'my',
+    'mine',
+    'earlier',
+    'period',
+    'latest',
+    'ever',
+    'lift',
+    'sport',
+    'signal',
+    'average',
+    'grouping',
+    'progress',
+    'summary',
+    'volume',
+  );
+  return wasOfThePlan && CATCH_ALLS.includes(topic) && !isMarked;
+}
+
 /** Whether the question names a lift, a bell, a sport or a period that the answer would pass over. */
 export function hasDetailLeftOver(
   question: ParsedQuestion,
@@ -70,5 +94,6 @@ export function hasDetailLeftOver(
     has('sport') && !usesDetail(topic, 'sport'),
     has('program_name') && topic !== 'past_programs',
     hasLostReference(question, query, last),
+    isAbruptTurn(question, query, last),
   ].includes(true);
 }

@@ -138,7 +138,9 @@ function liftsIn(terms: Term[]): LiftId[][] {
 
 function measureIn(has: ParsedQuestion['has']): Measure | undefined {
   const named = has('consistent') ? 'sessions' : QUERY_MEASURES.find(measure => has(measure));
-  const isLifted = has('lifting') && has('how_many', 'more', 'less', 'average');
+  const isLifted =
+    has('lifting') &&
+    has('how_many', 'more', 'less', 'average', 'per_session', 'per_week', 'per_month');
   if (!named && has('harder') && has('compare')) return 'effort';
   return isLifted && (named ?? 'weight') === 'weight' ? 'volume' : named;
 }

@@ -1,13 +1,5 @@
 import { addDays, type LocalDate } from '@rung/domain';
-import {
-  addUnits,
-  allTimeTo,
-  dayCount,
-  daysUpTo,
-  START_OF_TIME,
-  unitAround,
-  unitOf,
-} from '../calendar.ts';
+import { addUnits, allTimeTo, dayCount, daysUpTo, unitAround, unitOf } from '../calendar.ts';
 import { distinct } from '../distinct.ts';
 import type { Dates, LastAnswer, QuerySpan } from '../query.ts';
 import { usesDetail, type Topic } from '../topics/index.ts';
@@ -35,6 +27,9 @@ const SHORTENED = /\b(this (week|month|year)\b.* last)(?= \?| ,|$)/;
 /** "Compare my last 2 sessions" compares them with each other. */
 const LAST_TWO =
   /\b(compare (?:\w+ )*?)(?:the |my )?last 2 (session|week|month|year)s\b(?! (?:with|to|vs|against))/;
+/** In January, "this December" and "last December" would be the same month. */
+const THIS_AND_LAST =
+  /\b(this ((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*) .*)last \2\b/;
 const HALVES = /(first half of (\w+(?: year| month)?) .*second half)\b(?! of)/;
 /** "1 to 15 December" leaves out its first "December". */
 const DAYS_OF_A_MONTH =
@@ -57,7 +52,10 @@ const MODIFIERS: [RegExp, (dates: Dates, today: LocalDate) => Dates][] = [
   [/\b(?:mid|middle of)$/, dates => partOf(dates, 1 / 3, 2 / 3)],
   [/\b(?:late|end of)$/, dates => partOf(dates, 2 / 3, 1)],
   [/\bsince$/, ({ from }, today) => ({ from, to: today })],
-  [/\bbefore$/, ({ from }) => ({ from: START_OF_TIME, to: addDays(from, -1) })],
+  [
+    /\bbefore$/,
+    (dates, today) => (dates.from < today ? allTimeTo(addDays(dates.from, -1)) : dates),
+  ],
   [
     /\bafter$/,
     ({ to }, today) => ({ from: addDays(to, 1), to: to < today ? today : addDays(to, 1) }),
@@ -101,6 +99,19 @@ function joined(first: Mention, second: Mention, isComparing: boolean): QuerySpa
     : null;
 }
 
+function spansOf(mentions: Mention[], text: string): QuerySpan[] {
+  const [first, second, ...others] = mentions;
+  const isComparing = /\b(compar\w+|vs|differ\w*|than|against|or)\b/.test(text);
+  const one = first && second && joined(first, second, isComparing);
+  return distinct((one ? [{ span: one }, ...others] : mentions).map(({ span }) => span));
+}
+
+/** What "the week before" counts from. It reaches back past an aside that has no span. */
+function spanInHand(last: LastAnswer | null): QuerySpan | undefined {
+  if (!last) return undefined;
+  return usesDetail(last.query.topic, 'spans') ? last.query.spans[0] : last.queryBefore?.spans[0];
+}
+
 function looksAhead(text: string, today: LocalDate, last: LastAnswer | null): boolean {
   if (/\b(plan\w*|scheduled?) for\b/.test(text)) return true;
   if (PAST_TENSE.test(text)) return false;
@@ -131,6 +142,7 @@ export function takeSpans(
     .replace(HALVES, '$1 of $2')
     .replace(LAST_TWO, '$1 last $2 vs the $2 before')
     .replace(SHORTENED, '$1 $2')
+    .replace(THIS_AND_LAST, '$1same month last year')
     .replace(DAYS_OF_A_MONTH, '$1 $4 until $3');
 
   // What is found is blanked out, so that the places of the rest stay as they are.
@@ -144,13 +156,11 @@ export function takeSpans(
     }),
   );
 
-  const isAside = last !== null && !usesDetail(last.query.topic, 'spans');
-  const earlierSpan = isAside ? last.queryBefore?.spans[0] : undefined;
   let position = 0;
   for (const { start, end, words, groups, read } of matches.sort((a, b) => a.start - b.start)) {
     const span = read(groups, {
       ...context,
-      anchor: mentions.at(-1)?.span ?? last?.query.spans[0] ?? earlierSpan,
+      anchor: mentions.at(-1)?.span ?? spanInHand(last),
     });
     const lead = whole.slice(position, start);
     const isSinceFirst = span?.kind === 'first' && /\bsince (my |the |i )?(very )?$/.test(lead);
@@ -162,10 +172,7 @@ export function takeSpans(
 
   // The comma keeps the words on either side from reading as one phrase.
   const rest = [...mentions.map(({ lead }) => lead), whole.slice(position)].join(' , ');
-  const [first, second, ...others] = mentions;
-  const isComparing = /\b(compar\w+|vs|differ\w*|than|against|or)\b/.test(text);
-  const one = first && second && joined(first, second, isComparing);
-  const spans = distinct((one ? [{ span: one }, ...others] : mentions).map(({ span }) => span));
-  const namesSecondOfTwo = spans.length === 1 && COMPARED_WITH.test(first?.lead ?? '');
+  const spans = spansOf(mentions, text);
+  const namesSecondOfTwo = spans.length === 1 && COMPARED_WITH.test(mentions[0]?.lead ?? '');
   return { spans, unread, namesSecondOfTwo, rest };
 }

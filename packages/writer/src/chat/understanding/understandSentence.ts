@@ -82,7 +82,9 @@ export function understandSentence(
 
   // A statement settles what advice is wanted. Beside a question of fact, it is only a story.
   const isOfFact =
-    isAboutHistory(ofAsked.query.topic) && asked.has('span', 'lift', 'measure') && !asked.has('it');
+    isAboutHistory(ofAsked.query.topic) &&
+    asked.has('span', 'lift', 'measure') &&
+    !asked.has('it', 'held');
   const isIdle =
     ofWhole.kind === 'unclear'
       ? subjectsIn(whole).length === subjectsIn(asked).length

@@ -18,6 +18,7 @@ const AHEAD =
   '-should -can -next -will -future -now -heavier -remaining -buy -why -rest -define -target';
 
 const OF_A_FIGURE = [
+  strict('sleep_effect', 'it affect lifting|session|progress -lift -sport -span'),
   strict('compare', 'why more|less|lowered -lift -reps -weight -signal -target'),
   strict('compare', 'compare span -my -now -ever'),
   strict('session', 'weekday -most -least -session'),
@@ -34,8 +35,11 @@ const OF_A_FIGURE = [
 ];
 
 const OF_A_SETBACK = [
-  strict('sleep_effect', 'sleep|readiness it|affect'),
+  strict('too_easy', 'can heavier|raised it -when -how_to'),
+  strict('sleep_effect', 'sleep|readiness it|affect|help'),
+
   strict('swap', 'lift or|instead_of|help -my'),
+  strict('stall', 'should|can lighter_week -when -span'),
   strict('about_effort', 'effort -past -span'),
   strict(
     'stall',
@@ -55,6 +59,10 @@ const OF_THE_PROGRAM = [
 ];
 
 const OF_A_PROGRAM_NAMED = [
+  strict(
+    'about_program',
+    'how_long|sessions|how_often|which_lift -past -span -my -lift -remaining -rest',
+  ),
   loose('about_program', 'goal -past -mine'),
   loose(
     'about_program',
@@ -71,7 +79,10 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   order: OF_THE_NEXT_SESSION,
   target: OF_THE_NEXT_SESSION,
   program: OF_THE_PROGRAM,
-  past_programs: OF_THE_PROGRAM,
+  past_programs: [
+    strict('past_programs', 'it past in_full|remaining|when|how_long'),
+    ...OF_THE_PROGRAM,
+  ],
   retest: [...OF_THE_PROGRAM, loose('retest', 'it how_to|if|should|happens|define -lift')],
   week_focus: OF_THE_PROGRAM,
   next_program: OF_A_PROGRAM_NAMED,
@@ -87,7 +98,10 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     strict('target', 'how_to|near best|near -ever -heavier -bell -program'),
     strict('best', `weight|reps -span -ever -compare -progress -average -session ${AHEAD}`),
   ],
-  progress: [strict('what_to_work_on', 'least -measure -grouping')],
+  progress: [
+    strict('what_to_work_on', 'least -measure -week -month -session'),
+    strict('progress', 'which_lift most -measure -past'),
+  ],
   compare: [
     strict(
       'compare',
@@ -99,10 +113,11 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     strict('cardio_advice', 'how_many|how_long|how_often|effort|after|earlier_ones -past'),
   ],
   conditioning_target: [
+    strict('cardio_advice', 'sport or progress|best -past -my'),
     loose('about_conditioning', 'define|counts -past -span -remaining -should'),
     loose(
       'conditioning_target',
-      'near|remaining|work|progress|enough|skip|how_to -lift -heavier -bell -program',
+      'near|remaining|work|progress|enough|skip|how_to|more -lift -heavier -bell -program',
     ),
     strict('cardio_advice', 'effort|pace|zones should'),
     loose('conditioning_target', 'how_to|advice|past it -lift'),
@@ -122,17 +137,26 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   after_break: [
     loose('after_break', 'restart|lowered|weight|held|stretch|started -past -why -best -mine'),
   ],
-  short_time: [loose('short_time', 'minutes|number|bell|skip|lowered|dislike -past')],
+  short_time: [
+    strict('swap', 'dislike lift'),
+    loose('short_time', 'minutes|number|bell|skip|lowered|dislike -past'),
+  ],
+  warm_up: [strict('warm_up', 'how_long|how_many|skip -lift -span -past -program -rest')],
   tired: [loose('tired', 'skip|session|lowered|rest|push -past -future -span -sessions -next')],
   next_bell: [
     strict('buy_bell', 'not bell|weight|it -lift -why'),
     strict(
       'next_bell',
-      'how_long|sessions|near|should|remaining|requirement|when|sooner -past -lighter_week -retest -next -span -buy -program',
+      'how_long|sessions|near|should|remaining|requirement|when|sooner|which_lift -most -least -best -progress -past -lighter_week -retest -next -span -buy -program',
     ),
   ],
-  decision: [strict('decision', 'why not -lift -heavier -bell'), ...OF_A_SETBACK],
+  decision: [
+    strict('decision', 'why not -lift -heavier -bell'),
+    strict('decision', 'which|what too_hard|weakness|missed past -span -sessions'),
+    ...OF_A_SETBACK,
+  ],
   buy_bell: [strict('buy_bell', 'when|how_long it')],
+  my_bells: [strict('next_bell', 'which_lift|when|near it')],
   stall: OF_A_SETBACK,
   why_hold: OF_A_SETBACK,
   why_back_off: OF_A_SETBACK,
@@ -145,6 +169,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     ),
   ],
   lighter_week: [
+    strict('too_hard', 'lighter or'),
     strict('lighter_week', 'skip|should|how_long|define|can -remaining -lift -today -heavier'),
     strict('lighter_week', 'when|how_often -lift -session -heavier -retest'),
   ],

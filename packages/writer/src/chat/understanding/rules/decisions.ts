@@ -20,6 +20,7 @@ export const DECISION_RULES = [
   strict('first', 'heavier past bell when|how_long -why -should -can -latest'),
 
   // Stalls
+  strict('target', 'why not program it|lift -heavier -progress -work'),
   strict('why_back_off', 'why swap lift'),
   loose(
     'why_hold',

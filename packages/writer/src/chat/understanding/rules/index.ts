@@ -25,7 +25,7 @@ export const RULES = [
   ...LIFT_RULES,
   ...HISTORY_RULES,
   strict('thanks', 'thanks -can -should -what -how -why -span'),
-  strict('abilities', 'hello|help'),
+  strict('abilities', 'hello|help -will -when -why -how_many -span -measure'),
   strict('what_to_work_on', 'advice'),
   strict('thanks', 'good|yes -it -what -how -why -can -should -my -measure'),
 ];

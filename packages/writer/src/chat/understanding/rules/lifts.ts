@@ -1,6 +1,7 @@
 import { loose, strict } from './rule.ts';
 
 export const LIFT_RULES = [
+  strict('about_sets', 'sides or -lift -past -progress -my'),
   loose('about_sets', 'sides or reps|how_many -past -progress'),
   loose('balance', 'sides -how_many -how_to -reps -switch'),
   strict('balance', 'sides'),
@@ -10,6 +11,7 @@ export const LIFT_RULES = [
     'difference',
     'lifts compare|or -span -my -volume -reps -sets -past -how_many -sessions -more',
   ),
+  strict('purpose', 'why schedule|more lift -past -lowered -heavier'),
   strict('estimate', 'estimate'),
   strict('stall', 'lift how_to|advice progress|raised -technique'),
   loose('purpose', 'lift muscle|purpose what|which|why|work|good|target|define -past -technique'),
@@ -34,6 +36,7 @@ export const LIFT_RULES = [
   strict('rest_days', 'lift how_often should|can'),
   strict('extra_work', 'can|should raised reps|sets|lift|overall|volume|lifting|today -past'),
   strict('extra_work', 'raised|more sets|reps|volume|session advice|help'),
+  strict('extra_work', 'more sets|reps if|also -past -span'),
   loose('what_to_work_on', 'weakness'),
   strict('what_to_work_on', 'focus should'),
   strict('what_to_work_on', 'how_to|advice|should progress -sport -signal -past -compare'),

@@ -2,6 +2,9 @@ import { loose, strict } from './rule.ts';
 
 export const PROGRAM_RULES = [
   // Other programs
+  strict('why_today', 'why program less|not|more muscle -lift'),
+  strict('conditioning_target', 'why program cardio'),
+  strict('next_program', 'program other_people'),
   strict(
     'past_programs',
     'program past|earlier_ones which|what|how_many|when -next -after -should -this_program -progress -why -lift -week -measure -future',

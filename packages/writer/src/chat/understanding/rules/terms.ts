@@ -4,6 +4,7 @@ import { loose, strict } from './rule.ts';
 const OWN = '-mine -past -span -average -progress -most -least -best';
 
 export const TERM_RULES = [
+  loose('about_variations', 'variation define|why|what|how_to -past -best'),
   strict('retest_result', 'retest past|progress|latest -will -next'),
   loose('retest', 'retest -lift -estimate'),
   strict('about_effort', `effort define|what|how_to|should|work|differ -lift -session ${OWN}`),
