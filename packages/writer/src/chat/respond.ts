@@ -46,8 +46,9 @@ async function replyTo(
   training: WholeTraining,
   last: LastAnswer | null,
 ): Promise<Reply> {
-  if (understanding.kind === 'unclear')
+  if (understanding.kind === 'unclear') {
     return askBack(understanding.words, understanding.guess, last, training.today);
+  }
   const { query } = understanding;
   const reply = await answerQuery(query, training);
   const lifts = query.lifts.length === 0 && reply.namedLift ? [[reply.namedLift]] : query.lifts;
@@ -65,7 +66,7 @@ export async function respond(
   for (const understanding of understandings) {
     const reply = await replyTo(understanding, training, last);
     replies.push(reply);
-    if (understanding.kind === 'unclear') continue;
+    if (understanding.kind === 'unclear' || understanding.query.topic === 'thanks') continue;
     context = {
       query: { ...understanding.query, familyId: reply.namedFamilyId },
       queryBefore: last?.query ?? null,

@@ -41,6 +41,12 @@ describe('a sign of an emergency', () => {
     });
   });
 
+  it('is not called off by "I am fine now"', async () => {
+    const answer = await ask(training, 'I fainted', 'I am fine now', 'can I finish the workout?');
+
+    expect(answer.isEmergency).toBe(true);
+  });
+
   it.each(['can I finish the workout?', 'no pain now, what is on today?', 'just a bit dizzy now'])(
     'still stands after "%s"',
     async question => {

@@ -46,8 +46,9 @@ function placeOfBell(liftId: LiftId, bellKg: number | undefined, coach: CoachSta
   const loadKg = positionOf(coach, liftId)?.loadKg;
   if (bellKg === undefined || !loadKg) return null;
   const bell = formatWeight(bellKg, coach.profile.unit);
-  if (Math.round(bellKg) <= Math.round(bellKgOf(liftId, loadKg)))
+  if (Math.round(bellKg) <= Math.round(bellKgOf(liftId, loadKg))) {
     return `You have already reached ${bell} there.`;
+  }
   const nextKg = bellKgOf(liftId, loadToEarn(liftId, loadKg, coach.profile) ?? loadKg);
   return Math.round(bellKg) > Math.round(nextKg)
     ? `${bell} is more than one step away, so not yet.`
@@ -69,8 +70,9 @@ function nextBellOf(liftId: LiftId, { coach, recent }: Training): Reply {
 
   const target = upcomingTargets(coach).find(each => each.liftId === liftId);
   const position = target ? fullPositionOf(target) : positionOf(coach, liftId);
-  if (!position)
+  if (!position) {
     return compose([`${lift} has no ladder yet, so it has no next weight.`, HOW_TO_EARN_A_BELL]);
+  }
   const whatItTakes = explainNextBell(coach, liftId, position);
   if (!whatItTakes) {
     return compose([
@@ -115,8 +117,9 @@ export const answerNextBell: Answerer = (query, training) => {
   const lifts = liftsByNearness(coach);
   const toward = lifts.find(lift => bellKg && Math.round(lift.bellKg) === Math.round(bellKg));
   const liftId = (toward ?? lifts[0])?.liftId;
-  if (!liftId)
+  if (!liftId) {
     return compose(['No lift of your week ahead has a heavier bell to earn.', HOW_TO_EARN_A_BELL]);
+  }
 
   const reply = nextBellOf(liftId, training);
   const others = bellsAhead(coach)

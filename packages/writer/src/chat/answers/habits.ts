@@ -119,8 +119,9 @@ export const answerNeglected: Answerer = (_query, { coach, today }) => {
     .filter(({ date }) => date <= addDays(today, -USUAL_DAYS))
     .sort((a, b) => b.date.localeCompare(a.date))
     .map(({ liftId, date }) => `${liftName(coach, liftId)}: ${formatLongDate(date, today)}`);
-  if (lines.length === 0)
+  if (lines.length === 0) {
     return compose([`No lift of yours has gone ${USUAL_DAYS} days without a set.`]);
+  }
   return compose(
     [
       `You have left ${plural(lines.length, 'lift')} alone for ${USUAL_DAYS} days or more. The latest come first:`,

@@ -195,8 +195,9 @@ export function nothingLogged(
 ): string {
   const { coach, today } = training;
   const subject = subjectOf(query, [], training)?.replace(/^the /, '') ?? 'session';
-  if (name === nameOfDates(allTimeTo(today), today) || name === SO_FAR)
+  if (name === nameOfDates(allTimeTo(today), today) || name === SO_FAR) {
     return `You have logged no ${subject} yet.`;
+  }
 
   const [liftId] = liftsAskedAbout(query, coach);
   const latest = liftId && !query.bellKg ? coach.records[liftId]?.recent.at(-1)?.date : undefined;

@@ -105,13 +105,15 @@ export const answerTravel: Answerer = (_query, { coach }) => ({
 
 function describeTrimmed(targets: Target[], minutes: number, coach: CoachState): Part[][] {
   const time = spellDuration(estimatedSeconds(targets));
-  if (estimatedSeconds(targets) <= minutes * 60)
+  if (estimatedSeconds(targets) <= minutes * 60) {
     return [
       [`Your session fits in ${plural(minutes, 'minute')} as it is. It takes about ${time}.`],
     ];
+  }
   const trimmed = adapt(targets, { ...NO_ADAPTATION, minutes });
-  if (trimmed.length === 0)
+  if (trimmed.length === 0) {
     return [[`Not one round fits in ${plural(minutes, 'minute')}, so let the session wait.`]];
+  }
   return [
     [
       `For ${plural(minutes, 'minute')}, your session of about ${time} comes down to this. Your full targets come back afterwards.`,

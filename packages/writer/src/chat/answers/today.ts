@@ -83,8 +83,9 @@ export function whySmaller(plan: Today, training: Training): Part[] {
   const lightIds = plan.targets
     .filter(({ reducedFrom }) => reducedFrom)
     .map(({ liftId }) => liftId);
-  if (lightIds.length === 0)
+  if (lightIds.length === 0) {
     return plan.day.isEasy ? ['Your next session is a planned easy day.'] : [];
+  }
   return [
     `Your next session goes light on ${listLifts(training.coach, lightIds)} by plan, so that you recover between full days. The full target stands.`,
   ];
@@ -138,8 +139,9 @@ export const answerNextSession: Answerer = ({ spans: [span] }, training) => {
 
 export const answerWeekPlan: Answerer = ({ spans: [span] }, training) => {
   const { coach, today } = training;
-  if (!hasSchedule(coach))
+  if (!hasSchedule(coach)) {
     return { ...compose(...describeNextSession(training)), actions: [{ kind: 'programs' }] };
+  }
 
   const dates = span?.kind === 'dates' ? span : unitAround(today, 'week');
   const sessions = sessionsAhead(training).filter(

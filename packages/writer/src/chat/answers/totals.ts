@@ -120,8 +120,9 @@ export const answerAverage: Answerer = async (asked, training) => {
 
   const list = listParts(scope, per, measure, training);
   const [first] = scope.sessions;
-  if (kind !== 'sum' || !first)
+  if (kind !== 'sum' || !first) {
     return compose([describeFigure(query, scope, training)], [bullets(list)]);
+  }
 
   const days = dayCount({ from: query.spans.length > 0 ? scope.from : first.date, to: scope.to });
   const count = per === 'session' ? scope.sessions.length : Math.max(1, days / DAYS_IN[per]);

@@ -26,6 +26,7 @@ const ABOUT_TRAINING_SOON: Topic[] = [
 ];
 
 const GRAVE: Topic[] = ['emergency', 'injury', 'dizziness'];
+const SAYS_MORE_OF_IT = /^(it|since|for|about|only|when i|started|every time) (?!.*\?$)/;
 const ASKS_LEAVE = /\b(can i|ok|okay|safe|fine|still)\b/;
 
 /** Whether a question that follows an answer about a symptom is to get that answer again. */
@@ -34,8 +35,10 @@ export function isStillAboutSymptom(
   text: string,
   symptom: Topic,
 ): boolean {
-  if (understanding.kind === 'unclear') return true;
+  if (understanding.kind === 'unclear' || SAYS_MORE_OF_IT.test(text)) return true;
   const { topic } = understanding.query;
   if (ABOUT_GOING_ON.includes(topic)) return true;
+  // "I am fine now" does not call an emergency off.
+  if (topic === 'thanks') return symptom === 'emergency';
   return ABOUT_TRAINING_SOON.includes(topic) && (GRAVE.includes(symptom) || ASKS_LEAVE.test(text));
 }

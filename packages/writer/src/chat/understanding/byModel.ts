@@ -111,8 +111,9 @@ function toSpan(given: z.output<typeof span>, today: LocalDate): QuerySpan {
   switch (kind) {
     case 'dates': {
       const dates = { from: date.parse(given.from), to: date.parse(given.to) };
-      if (dates.from > dates.to)
+      if (dates.from > dates.to) {
         throw new Error('The model gave a period that ends before it begins.');
+      }
       return { kind, ...dates };
     }
     case 'latest': {

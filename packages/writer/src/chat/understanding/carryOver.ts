@@ -35,6 +35,7 @@ const OF_THE_LIFT_IN_HAND: Topic[] = [
   'swap',
   'technique',
   'purpose',
+  'difference',
   'variants',
   'grip',
   'banging',
@@ -63,15 +64,20 @@ export function pointsBack({ has, text }: ParsedQuestion): boolean {
 
 const MOST_WORDS_OF_A_FOLLOW_UP = 6;
 
+export function isShort({ text }: ParsedQuestion): boolean {
+  return text.replace(/ [?,]/g, '').split(' ').length <= MOST_WORDS_OF_A_FOLLOW_UP;
+}
+
 /** A question in full that does not point back is taken as a new one. */
 export function standsAlone(question: ParsedQuestion): boolean {
-  const isLong = question.text.replace(/ [?,]/g, '').split(' ').length > MOST_WORDS_OF_A_FOLLOW_UP;
   const hasOwnSubject =
     question.has('define') ||
     (question.has('lift') &&
       question.has('how_many', 'span', 'best', 'most') &&
       !question.has('counts'));
-  return (isLong || hasOwnSubject) && !pointsBack(question);
+  return (
+    (!isShort(question) || hasOwnSubject) && !pointsBack(question) && !question.has('statement')
+  );
 }
 
 /** "How many reps?" leaves open of what. "When was my last record?" asks about every lift. */
@@ -89,14 +95,20 @@ function lacksSubject({ has, text }: ParsedQuestion, topic: Topic): boolean {
 /** Whether a question that names no lift or sport is about the last one. */
 function keepsSubject(question: ParsedQuestion, topic: Topic): boolean {
   const { has, text, namesSecondOfTwo } = question;
-  if (has('lift', 'sport', 'overall', 'which_lift', 'signal', 'conditioning_load', 'program'))
+  const isOfProgram = has('program') && topic !== 'target';
+  if (isOfProgram || has('lift', 'sport', 'overall', 'which_lift', 'signal', 'conditioning_load')) {
     return false;
-  if (has('it') || (namesSecondOfTwo && !standsAlone(question))) return !has('statement');
+  }
+  if (has('it') || (namesSecondOfTwo && !standsAlone(question))) {
+    return !has('statement') || OF_THE_LIFT_IN_HAND.includes(topic);
+  }
 
   const isOfAllTraining =
-    (isAboutHistory(topic) || has('span')) && /\b(sessions?|train\w*)\b/.test(text);
-  if (isOfAllTraining || has('lifting', 'owned'))
+    (isAboutHistory(topic) || has('span')) &&
+    /(?<!the last \d+ )\b(sessions?|train\w*)\b/.test(text);
+  if (isOfAllTraining || has('lifting', 'owned')) {
     return has('per_session') && has('average', 'how_many') && !has('my');
+  }
   if (pointsBack(question)) return topic !== 'session';
   return lacksSubject(question, topic);
 }
@@ -106,7 +118,9 @@ function namesSecondLift({ has, text }: ParsedQuestion, topic: Topic): boolean {
   if (!has('lift') || has('lifts')) return false;
   if (has('it')) return has('swap', 'differ', 'compare') && !has('span');
   return (
-    topic === 'swap' && /\binstead\b(?! of)|^or |\bhelp\b/.test(text) && !has('what', 'advice')
+    topic === 'swap' &&
+    /\binstead\b(?! of)|^(or|with|for) |\bhelp\b/.test(text) &&
+    !has('what', 'advice')
   );
 }
 
@@ -137,7 +151,8 @@ function spansLeftOut(question: ParsedQuestion, topic: Topic, last: LastAnswer):
     return isOfThatTime ? spansPointedTo(last) : [];
   }
   if (OF_THE_PERIOD_IN_HAND.includes(topic)) {
-    if (has('it', 'then')) return spansPointedTo(last);
+    const isOfTheOneFound = topic === 'session' && isShort(question) && !has('my');
+    if (has('it', 'then') || isOfTheOneFound) return spansPointedTo(last);
     const isOfThePresent = !has('past') && (has('my', 'usually') || standsAlone(question));
     return isOfThePresent ? [] : spansAskedAbout(last);
   }
@@ -154,7 +169,13 @@ function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): Que
     topic === 'compare' && namesSecondOfTwo && (has('it') || !has('now', 'my'));
   if (isComparedWithLast) return distinct([...spansPointedTo(last).slice(0, 1), ...details.spans]);
 
-  const isOfAllTime = has('ever', 'now', 'to_date') && !/\bwas (it|that)\b/.test(text);
+  // "Why was November lower?" is still about both months.
+  const isOneOfThePair = distinct([...last.query.spans, ...details.spans]).length === 2;
+  if (topic === 'compare' && last.query.spans.length === 2 && isOneOfThePair)
+    return last.query.spans;
+
+  const isOfAllTime =
+    has('ever', 'now', 'to_date') && !/\bwas (it|that)\b|\b(it|that) compare/.test(text);
   return has('span') || isOfAllTime ? details.spans : spansLeftOut(question, topic, last);
 }
 
@@ -199,8 +220,9 @@ export function carryOver(question: ParsedQuestion, topic: Topic, last: LastAnsw
 
 /** What "than last month" or "than last time" is said of, when nothing else is. */
 function presentOf(span: QuerySpan, today: LocalDate): QuerySpan {
-  if (span.kind !== 'dates' || isOneDay(span))
+  if (span.kind !== 'dates' || isOneDay(span)) {
     return { kind: 'latest', count: 1, skip: 0, to: today };
+  }
   const unit = unitOf(span);
   const current = unit && unitAround(today, unit);
   const isNext = current?.from === addDays(span.to, 1);
@@ -214,8 +236,9 @@ export function withPresent(query: Query, question: ParsedQuestion, today: Local
   if (!span || second || !(question.namesSecondOfTwo || question.has('now'))) return query;
 
   if (topic === 'compare') return { ...query, spans: distinct([presentOf(span, today), span]) };
-  if (topic === 'progress' && span.kind === 'dates')
+  if (topic === 'progress' && span.kind === 'dates') {
     return { ...query, spans: [{ ...span, to: today }] };
+  }
   if (topic === 'progress' && span.kind === 'first') return { ...query, spans: [] };
   // "Why is it lower than last week?" asks about the latest decision, and not last week's.
   return question.namesSecondOfTwo && !isAboutHistory(topic) ? { ...query, spans: [] } : query;

@@ -15,7 +15,7 @@ const DETAILS_AND_JOINTS = [
   ...['cardio', 'per_session', 'per_week', 'per_month', 'ever', 'overall', 'now'],
   ...['also', 'it', 'then', 'not', 'yes', 'thanks', 'only'],
 ];
-const JOINING_WORDS = /^(my|ok|okay|sessions?|instead)$/;
+const JOINING_WORDS = /^(my|ok|okay|over|sessions?|instead)$/;
 /** A term with one of these meanings asks something new, whatever else it means. */
 const NEW_QUESTIONS = ['most', 'least', 'best', 'progress', 'technique', 'how_long', 'how_often'];
 const OPENS_AS_FOLLOW_UP =
@@ -67,6 +67,11 @@ function topicKept({ details, has }: ParsedQuestion, topic: Topic): Topic {
   return has('ever') && topic === 'compare' ? 'total' : topic;
 }
 
+/** "Sessions" is mostly a word in passing. By itself, it is what to count. */
+function asksForSessions({ details, text }: ParsedQuestion): boolean {
+  return detailsGiven(details).length === 0 && /\bsessions\b/.test(text);
+}
+
 /** One new lift or span takes the place of the second of a pair. */
 function replaceIn<Item>(last: Item[], named: Item[], isPair: boolean): Item[] {
   if (named.length === 0) return last;
@@ -79,13 +84,16 @@ function mergeDetails(question: ParsedQuestion, last: Query): Query {
   const { details, has } = question;
   const kept = subjectKept(last, question);
   const dropsSpans = has('ever') || (has('now') && !has('lift'));
+  const isSwappedFor = last.topic === 'swap' && /^(with|for) /.test(question.text);
   const isSportImplied = details.sport === 'any' && !has('cardio');
   return {
     ...details,
     topic: topicKept(question, last.topic),
-    lifts: replaceIn(kept.lifts ?? last.lifts, details.lifts, PAIR_TOPICS.includes(last.topic)),
+    lifts: isSwappedFor
+      ? [...last.lifts.slice(0, 1), ...details.lifts]
+      : replaceIn(kept.lifts ?? last.lifts, details.lifts, PAIR_TOPICS.includes(last.topic)),
     spans: replaceIn(dropsSpans ? [] : last.spans, details.spans, true),
-    measure: details.measure ?? kept.measure,
+    measure: details.measure ?? (asksForSessions(question) ? 'sessions' : kept.measure),
     sport: isSportImplied ? (last.sport ?? 'any') : (details.sport ?? kept.sport),
     bellKg: details.bellKg ?? kept.bellKg,
     distanceM: details.distanceM ?? kept.distanceM,
@@ -99,7 +107,10 @@ export function asFragment(question: ParsedQuestion, last: Query): Query | null 
   if (!namesOnlyDetails(question) || !leansOn(last, question)) return null;
 
   const given = detailsGiven(details);
-  const changesSomething = given.length > 0 || has('ever', 'overall', 'now');
+  const changesSomething =
+    given.length > 0 ||
+    has('ever', 'overall', 'now') ||
+    (asksForSessions(question) && usesDetail(last.topic, 'measure'));
   const fitsTopic = changesSomething && given.every(key => usesDetail(last.topic, key));
   const isNewGoal = has('goal') && usesDetail(last.topic, 'goal');
   return fitsTopic || isNewGoal ? mergeDetails(question, last) : null;

@@ -1,7 +1,8 @@
 import { LIMITS } from '@rung/domain';
 import type { LastAnswer, Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
-import type { ParsedQuestion } from './parse.ts';
+import { isShort } from './carryOver.ts';
+import { detailsGiven, type ParsedQuestion } from './parse.ts';
 import type { TopicRule } from './rules/rule.ts';
 
 /** Each of these would change a question about the history in a way that no query can say. */
@@ -47,6 +48,22 @@ function hasLostReference(
   return (
     CATCH_ALLS.includes(query.topic) && OBJECT_IT.test(text) && !isTakenOver && !isOfSameMeasure
   );
+}
+
+/** "Is it in my plan?" is about the last answer, so a query that takes nothing from that has missed it. */
+export function takesNothingOver(
+  question: ParsedQuestion,
+  query: Query,
+  last: LastAnswer,
+): boolean {
+  const { has, details } = question;
+  const namesItsOwn =
+    has('statement', 'my', 'lift', 'signal', 'sport', 'other_equipment', 'log') ||
+    !isShort(question);
+  if (!has('it') || namesItsOwn || last.query.topic === query.topic) return false;
+  const given = detailsGiven(details);
+  const hasNoMore = detailsGiven(query).every(key => given.includes(key));
+  return hasNoMore && query.spans.length <= details.spans.length && !query.familyId;
 }
 
 /** Whether a talk about the plan is taken to have turned to the history, with nothing to show that it has. */

@@ -84,6 +84,8 @@ export const DETAIL_MEANINGS: Record<string, (facts: Facts) => boolean> = {
   this_week: anyDates((span, today) => unitOf(span) === 'week' && span.from === mondayOf(today)),
   stretch: anyDates(({ from, to }, today) => from < today && to === today),
   past: ({ text }) => /(?<!(am|is|are) )\b(i|you|it) (\w+[^e]ed|ran|took|gave)\b/.test(text),
+  about: ({ text }) => /\babout( \?)?$/.test(text),
+  question: ({ text }) => text.endsWith('?'),
   statement: ({ text }) =>
     /^(i|my|it|the|you) (?!.*(\?|\b(how|what|know|see|show|tell)\b))(\S+ ){2}/.test(text),
   number: ({ rest }) => /(?<!zone )\b\d+\b(?! (min|hour|hr|rm|rep max))/.test(rest),
@@ -189,8 +191,9 @@ export function parseQuestion(
 
   const lifts = liftsIn(terms);
   // Progress is otherwise that of the last few weeks.
-  if (spans.length === 0 && has('ever') && has('progress'))
+  if (spans.length === 0 && has('ever') && has('progress')) {
     spans.push({ kind: 'dates', ...allTimeTo(today) });
+  }
   const isCounted = lifts.length > 0 && has('how_many', 'more', 'less') && !has('progress');
   const measure = measureIn(has) ?? (isCounted ? 'reps' : undefined);
   const details = {

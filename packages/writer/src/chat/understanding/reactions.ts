@@ -46,7 +46,13 @@ const REACTIONS: Reaction[] = [
   { meaning: 'when', after: { total: 'last' } },
   {
     meaning: 'requirement',
-    after: { decision: 'stall', why_hold: 'stall', why_back_off: 'stall', progress: 'next_bell' },
+    after: {
+      decision: 'stall',
+      why_hold: 'stall',
+      why_back_off: 'stall',
+      total: 'stall',
+      progress: 'next_bell',
+    },
   },
   { meaning: 'good', after: { total: 'compare', average: 'trend', best: 'progress' } },
   {

@@ -38,7 +38,7 @@ const ALSO_COVERED: Partial<Record<Topic, string>> = {
   why_hold: 'compare in_full too_easy effort',
   why_today: 'compare average purpose too_easy too_hard lowered lighter rest_day',
   next_bell: 'compare lowered technique too_easy effort progress best',
-  buy_bell: 'compare best',
+  buy_bell: 'compare best program',
   too_easy: 'heavier effort program',
   too_hard: 'in_full lowered effort program',
   target: 'muscle most',

@@ -3,7 +3,7 @@ import type { LastAnswer, Query, Understanding } from '../query.ts';
 import { isAboutHistory } from '../topics/index.ts';
 import { carryOver, pointsBack, standsAlone, withPresent } from './carryOver.ts';
 import { asFragment } from './fragments.ts';
-import { hasDetailLeftOver, wordsLeftOver } from './leftOver.ts';
+import { hasDetailLeftOver, takesNothingOver, wordsLeftOver } from './leftOver.ts';
 import { parseQuestion, type ParsedQuestion } from './parse.ts';
 import { asChoice, asReaction } from './reactions.ts';
 import { RULES_AFTER } from './rules/afterTopic.ts';
@@ -47,15 +47,17 @@ function interpret(
   const subjectsIgnoredBy = ({ topic, allowsOtherWords }: TopicRule): string[] =>
     subjectsLeftOver(allowsOtherWords ? asked : question, topic);
   const rule = rules.find(each => subjectsIgnoredBy(each).length === 0) ?? rules[0];
-  if (!rule)
+  if (!rule) {
     return { kind: 'unclear', words: wordsLeftOver(asked, rule), guess: guessAt(question, today) };
+  }
 
   const { topic, allowsOtherWords } = rule;
   const filled = last ? carryOver(question, topic, last) : { ...question.details, topic };
   const query = settle(withPresent(filled, question, today), today);
   const words = [...new Set([...subjectsIgnoredBy(rule), ...wordsLeftOver(asked, rule)])];
+  const isAdrift = last !== null && RULES.includes(rule) && takesNothingOver(asked, query, last);
   const isClear =
-    words.length === 0 && (allowsOtherWords || !hasDetailLeftOver(asked, query, last));
+    words.length === 0 && !isAdrift && (allowsOtherWords || !hasDetailLeftOver(asked, query, last));
   return isClear ? { kind: 'understood', query } : { kind: 'unclear', words, guess: query };
 }
 

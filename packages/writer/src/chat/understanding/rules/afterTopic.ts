@@ -2,6 +2,8 @@ import type { Topic } from '../../topics/index.ts';
 import { loose, strict, type TopicRule } from './rule.ts';
 
 const OF_THE_NEXT_SESSION = [
+  strict('target', 'how_many kg|lb lift -past -span -ever'),
+  strict('why_today', 'why too_easy|too_hard -lift'),
   strict('next_session', 'how_long -past -rest -between_sets -program -have_been -average -lift'),
   strict(
     'target',
@@ -9,7 +11,10 @@ const OF_THE_NEXT_SESSION = [
   ),
   strict('week_plan', 'after it -program'),
   loose('move_day', 'it one_day can|swap -lift -past'),
-  strict('next_session', 'cardio also -past -should -can'),
+  strict(
+    'next_session',
+    'cardio -past -should -can -my -span -how -how_many -target -my_goal -progress -enough -best -most -measure',
+  ),
   strict('next_session', 'what|which_lift it -lift -past -define -advice -why -happens -measure'),
   strict('rest_between_sets', 'can time more -lift -span -minutes'),
 ];
@@ -18,6 +23,9 @@ const AHEAD =
   '-should -can -next -will -future -now -heavier -remaining -buy -why -rest -define -target';
 
 const OF_A_FIGURE = [
+  strict('compare', 'compare usually -lift'),
+  strict('decision', 'heavier|raised it after past'),
+  strict('consistency', 'how_many should past -measure -lift'),
   strict('sleep_effect', 'it affect lifting|session|progress -lift -sport -span'),
   strict('compare', 'why more|less|lowered -lift -reps -weight -signal -target'),
   strict('compare', 'compare span -my -now -ever'),
@@ -35,19 +43,32 @@ const OF_A_FIGURE = [
 ];
 
 const OF_A_SETBACK = [
+  strict('about_variations', 'pace it help'),
   strict('too_easy', 'can heavier|raised it -when -how_to'),
   strict('sleep_effect', 'sleep|readiness it|affect|help'),
 
   strict('swap', 'lift or|instead_of|help -my'),
   strict('stall', 'should|can lighter_week -when -span'),
   strict('about_effort', 'effort -past -span'),
+  strict('decision', 'effort it because'),
+  strict('stall', 'when it -past -heavier -bell'),
   strict(
     'stall',
     'how_long|how_to|should|can|sessions|requirement|help -span -swap -technique -lighter_week -program -food -heavier',
   ),
 ];
 
+const OF_A_LIFT = [
+  strict('difference', 'it lift differ|compare'),
+  strict('swap', 'can lowered|skip it'),
+  strict('purpose', 'muscle what|which -lift -past'),
+  strict('target', 'it|which program|today|future -lift -past -why -can -should'),
+  strict('extra_work', 'can log it'),
+  strict('difference', 'which progress|best body|muscle|goal -lift -program'),
+];
+
 const OF_THE_PROGRAM = [
+  strict('week_focus', 'focus it'),
   strict(
     'next_program',
     'after|next -week -span -session -lift -lighter_week -heavier -retest -when',
@@ -59,6 +80,7 @@ const OF_THE_PROGRAM = [
 ];
 
 const OF_A_PROGRAM_NAMED = [
+  strict('about_program', 'lift overall|more|less -my -past -span -how_many'),
   strict(
     'about_program',
     'how_long|sessions|how_often|which_lift -past -span -my -lift -remaining -rest',
@@ -68,7 +90,7 @@ const OF_A_PROGRAM_NAMED = [
     'about_program',
     'it how_long|how_many|sessions|should|day|near|weight|which_lift|what|harder|differ -lift -past',
   ),
-  strict('change_program', 'started|switch|in_training it|now can|how_to|should|in_training'),
+  strict('change_program', 'started|switch|in_training it|now|when can|how_to|should|in_training'),
 ];
 
 /** Rules that hold only straight after an answer on some topic, and then come first. */
@@ -83,7 +105,12 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     strict('past_programs', 'it past in_full|remaining|when|how_long'),
     ...OF_THE_PROGRAM,
   ],
-  retest: [...OF_THE_PROGRAM, loose('retest', 'it how_to|if|should|happens|define -lift')],
+  retest: [
+    ...OF_THE_PROGRAM,
+    strict('retest_result', 'latest past -lift -session -sport'),
+    loose('retest', 'it how_to|if|should|happens|define|what -lift'),
+    strict('retest', 'how_to -lift -progress -log'),
+  ],
   week_focus: OF_THE_PROGRAM,
   next_program: OF_A_PROGRAM_NAMED,
   about_program: OF_A_PROGRAM_NAMED,
@@ -128,6 +155,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   ],
   travel: [
     loose('after_break', 'returning'),
+    strict('after_break', 'after -program -lift'),
     loose(
       'travel',
       'can|should|advice|will|how_often|stretch|happens|affect|how_many|bell -past -heavier -food -best -mine',
@@ -139,7 +167,7 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   ],
   short_time: [
     strict('swap', 'dislike lift'),
-    loose('short_time', 'minutes|number|bell|skip|lowered|dislike -past'),
+    loose('short_time', 'minutes|number|bell|skip|lowered|dislike|counts -past'),
   ],
   warm_up: [strict('warm_up', 'how_long|how_many|skip -lift -span -past -program -rest')],
   tired: [loose('tired', 'skip|session|lowered|rest|push -past -future -span -sessions -next')],
@@ -155,14 +183,16 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     strict('decision', 'which|what too_hard|weakness|missed past -span -sessions'),
     ...OF_A_SETBACK,
   ],
-  buy_bell: [strict('buy_bell', 'when|how_long it')],
+  buy_bell: [strict('buy_bell', 'when|how_long it'), strict('buy_bell', 'or bell')],
+  missed: [strict('missed', 'which -lift'), strict('move_day', 'it purpose|affect')],
   my_bells: [strict('next_bell', 'which_lift|when|near it')],
   stall: OF_A_SETBACK,
   why_hold: OF_A_SETBACK,
   why_back_off: OF_A_SETBACK,
   what_to_work_on: OF_A_SETBACK,
-  readiness: [strict('about_recovery', 'how_to|advice raised|progress|more')],
+  readiness: [strict('about_recovery', 'how_to|advice raised|progress|more|it')],
   swap: [
+    strict('swap', 'it only today'),
     strict(
       'swap',
       'can|should|lift|affect|weight|how_many|reps -past -span -best  -heavier -technique -my -differ  -food',
@@ -170,7 +200,10 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   ],
   lighter_week: [
     strict('too_hard', 'lighter or'),
-    strict('lighter_week', 'skip|should|how_long|define|can -remaining -lift -today -heavier'),
+    strict(
+      'lighter_week',
+      'skip|should|how_long|define|can|decision -remaining -lift -today -heavier',
+    ),
     strict('lighter_week', 'when|how_often -lift -session -heavier -retest'),
   ],
   about_effort: [
@@ -179,8 +212,12 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
   about_hrv: [strict('total', 'mine it')],
   about_volume: [strict('total', 'mine it')],
   about_readiness: [strict('readiness', 'mine it')],
-  about_conditioning: [strict('conditioning_target', 'mine it')],
-  about_zones: [strict('zones', 'it past|span')],
+  about_conditioning: [strict('conditioning_target', 'mine|skip it')],
+  about_zones: [
+    strict('zones', 'it past|span'),
+    strict('about_zones', 'mine it'),
+    strict('cardio_advice', 'how_long should it'),
+  ],
 
   balance: [loose('balance', 'how_to|advice|should|good|which -lift -span')],
   retest_result: [strict('retest_result', 'compare|progress|latest -lift -next')],
@@ -197,6 +234,12 @@ export const RULES_AFTER: Partial<Record<Topic, TopicRule[]>> = {
     ),
   ],
 
-  technique: [loose('technique', 'also|body|if|technique -lift -span -past -measure')],
+  technique: [
+    ...OF_A_LIFT,
+    loose('technique', 'also|body|if|technique -lift -span -past -measure'),
+  ],
+  difference: OF_A_LIFT,
+  purpose: OF_A_LIFT,
+  move_day: [loose('move_day', 'should|will it|lowered|affect -lift -past -why -when')],
   streak: [strict('streak', 'most|best -lift -sport -session -gap -week -month')],
 };

@@ -1,6 +1,7 @@
 import { loose, strict } from './rule.ts';
 
 export const CONDITIONING_RULES = [
+  strict('cardio_advice', 'other_sport also'),
   strict('conditioning_target', 'conditioning_load|cardio on_track'),
   loose(
     'conditioning_target',

@@ -3,6 +3,7 @@ import { loose, strict } from './rule.ts';
 export const HISTORY_RULES = [
   strict('trend', 'signal should|good lowered|raised|good -readiness -span'),
   strict('compare', 'readiness lowered'),
+  strict('first', 'when past near bell'),
   strict('last', 'stopped when'),
   strict('session', 'variety'),
   strict('average', 'how_long per_session should'),

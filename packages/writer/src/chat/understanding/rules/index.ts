@@ -27,7 +27,7 @@ export const RULES = [
   strict('thanks', 'thanks -can -should -what -how -why -span'),
   strict('abilities', 'hello|help -will -when -why -how_many -span -measure'),
   strict('what_to_work_on', 'advice'),
-  strict('thanks', 'good|yes -it -what -how -why -can -should -my -measure'),
+  strict('thanks', 'good|yes -question -it -what -how -why -can -should -my -measure'),
 ];
 
 /** With no rule that fits, the topic of the one that comes nearest, to offer as a question. */

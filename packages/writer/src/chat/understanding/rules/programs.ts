@@ -6,6 +6,11 @@ export const PROGRAM_RULES = [
   strict('conditioning_target', 'why program cardio'),
   strict('next_program', 'program other_people'),
   strict(
+    'about_program',
+    'goal -my -past -span -lift -sport -how -conditioning_load -technique -muscle -what -which -how_to -overall -compare -progress',
+  ),
+  strict('week_focus', 'this_week about -past -lift -measure -also -sport'),
+  strict(
     'past_programs',
     'program past|earlier_ones which|what|how_many|when -next -after -should -this_program -progress -why -lift -week -measure -future',
   ),

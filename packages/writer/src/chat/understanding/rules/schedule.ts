@@ -2,6 +2,8 @@ import { strict } from './rule.ts';
 
 export const SCHEDULE_RULES = [
   // One lift’s target
+  strict('what_to_work_on', 'advice decision this_week'),
+  strict('target', 'target now -past'),
   strict('rest_between_sets', 'between_sets -lift -past'),
   strict('rest_between_sets', 'rest how_long|how_many|more|less|time -lift -past -it'),
   strict('target', 'rest|between_sets lift|it -past'),

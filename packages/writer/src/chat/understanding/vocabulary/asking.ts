@@ -2,7 +2,7 @@
 export const ASKING = {
   what: `what, show, list, tell, give, remind me, bring up, can/could/may i see/have,
     run me through, read back, preview, outline, i want, let me see, what bell/weight`,
-  which: 'which, which bell/weight, which one',
+  which: 'which, which bell/weight, which one, which/what bell next',
   how: 'how',
   how_many: `how many, how much, number of, total, tally, add up, sum, altogether, amount,
     cumulative, combined, count`,
@@ -45,7 +45,7 @@ export const ASKING = {
   more_detail: `tell me more, more detail/info, go on, elaborate, how so, are you sure,
     say that again, what else, anything else, break it/that down, by how much, how much by,
     how much better/worse, like what, such as, for example, anything new, out of how many/what,
-    for which lift/one, by how many, on which lift/one, on what, in what, with what`,
+    for which lift/one, by how many, on which lift/one, on what, in what, with what, day by day`,
   past: `did, was, were, had, went, done, have i, been, what happened, did i miss/skip,
     have i missed/skipped, did i finish/complete, did i fail, did i stop, happened there/then,
     what happened there/then, how many days has it been, how long has it been, how long since,
@@ -119,4 +119,5 @@ export const ASKING = {
     can not be right, makes no sense`,
   harder: 'harder, tougher, easier, safer',
   counts: 'count',
+  because: 'because',
 };

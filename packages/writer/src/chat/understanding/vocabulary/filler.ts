@@ -10,7 +10,7 @@ export const FILLER_WORDS = `
   approximately approx around quite pretty very super kinda sorta kind sort bit little lot lots some
   any all each every both either other such own even still already yet again anyway anyways always
   often sometimes maybe perhaps probably possibly definitely finally simply mostly mainly especially
-  specifically particularly seriously totally absolutely almost nearly though although because since
+  specifically particularly seriously totally absolutely almost nearly though although since
   while during within through throughout across along between until till whether where whereabouts
   who whole entire full thing things stuff something way time moment point part question quick
   quickly curious interested info information data figure idea sense answer thoughts opinion ok okay

@@ -2,7 +2,7 @@
 export const SITUATIONS = {
   swap: `swap, substitute, substitution, sub, replace, replacement, alternative, instead, exchange,
     trade, something else, switch out, variation, modify, regression, rather do,
-    other/another option, options for`,
+    other/another option, options for, change exercise, change the/this exercise`,
   instead_of: 'instead of, in place of, rather than',
   switch: 'switch, change, swap, another, update, pick, choose, move my/it/the, a different',
   dislike: `hate, dislike, not like, can not stand, sick of, tired of, bored, boring, get rid,
@@ -16,7 +16,7 @@ export const SITUATIONS = {
   travel: `travel, trip, vacation, holiday, hotel, abroad, on the road, out of town, away, cruise,
     camping, airbnb, conference, visiting, vacay, business/work trip, fly to/out, flying to/out,
     going to be in/at, in laws, not be home, not at home, pause the/my program, parents,
-    parents house/place, boat`,
+    parents house/place, boat, going to be away`,
   no_bell: `no/without bell/equipment/weights/gear/gym/kit,
     without a/my/any/the bell/equipment/weights, not have a/my/any/the bell/equipment/weights,
     not have access, no access, bodyweight only, not bring/take a/my/the bell, left/forgot my bell,
@@ -96,4 +96,6 @@ export const SITUATIONS = {
   stopped_early: `stopped/stop/quit/finished/finish/end/ended early, cut it/session short,
     not finish the/my session, stopped early`,
   other_equipment: 'dumbbell, dumbell, db, dbs, resistance band, backpack, water jug',
+  bored: 'bored, boring',
+  going_to: 'going to, off to, heading to',
 };
