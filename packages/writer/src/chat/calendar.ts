@@ -1,6 +1,6 @@
 import { addDays, daysBetween, mondayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
-import type { Dates } from './query.ts';
+import type { Dates } from './details.ts';
 
 export const CALENDAR_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type CalendarUnit = (typeof CALENDAR_UNITS)[number];

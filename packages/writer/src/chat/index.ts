@@ -7,6 +7,5 @@ export {
   modelQuery,
   QUERY_INSTRUCTIONS,
   queryFromModel,
-  type EarlierQuestion,
 } from './understanding/byModel.ts';
 export { healthTopicOf, understand } from './understanding/understand.ts';

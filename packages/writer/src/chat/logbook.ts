@@ -10,7 +10,7 @@ import {
 } from '@rung/domain';
 import type { Training } from '../training.ts';
 import { within } from './calendar.ts';
-import type { Dates } from './query.ts';
+import type { Dates } from './details.ts';
 
 /** The whole history, read only as far as a question needs. Every list runs oldest first. */
 export type Logbook = {

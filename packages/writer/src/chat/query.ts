@@ -1,66 +1,9 @@
-import type { BodyArea, Goal, LiftId, LocalDate, Modality, RoadUnit, Unit } from '@rung/domain';
+import type { LiftId, LocalDate } from '@rung/domain';
+import type { Details } from './details.ts';
 import type { Topic } from './topics/index.ts';
 
-export type Dates = { from: LocalDate; to: LocalDate };
-
-/** The part of the history, or of the plan, that a question is about. */
-export type QuerySpan =
-  | ({ kind: 'dates' } & Dates)
-  /** The last `count` sessions up to `to`, once the very last `skip` are passed over. */
-  | { kind: 'latest'; count: number; skip: number; to: LocalDate }
-  | { kind: 'first'; from: LocalDate | null }
-  | { kind: 'program' }
-  | { kind: 'program_week'; week: number };
-
-/** When a question names several, the first of them here is the one that it asks for. */
-export const QUERY_MEASURES = [
-  'hrv',
-  'resting_heart_rate',
-  'sleep',
-  'readiness',
-  'heart_rate',
-  'conditioning_load',
-  'pace',
-  'distance',
-  'effort',
-  'volume',
-  'sessions',
-  'reps',
-  'sets',
-  'weight',
-  'time',
-] as const;
-export type Measure = (typeof QUERY_MEASURES)[number];
-
-export const GROUPINGS = ['bell', 'lift', 'weekday', 'month', 'week', 'session'] as const;
-export type Grouping = (typeof GROUPINGS)[number];
-
 /** All that passes from understanding a question to answering it. */
-export type Query = {
-  topic: Topic;
-  /** For each lift that was named, those that it may mean: "squat" is any squat. Likeliest first. */
-  lifts: LiftId[][];
-  /** None, one, or the two that are compared. */
-  spans: QuerySpan[];
-  measure?: Measure;
-  /** What an average is per, or what the most is sought among. */
-  per?: Grouping;
-  sport?: Modality | 'any';
-  /** The weight of one bell. */
-  bellKg?: number;
-  /** Only sets with at least this many reps count. */
-  leastReps?: number;
-  distanceM?: number;
-  /** The time that the user has. */
-  minutes?: number;
-  /** Set when the answer is wanted in a unit other than the user's own. */
-  unit?: Unit | RoadUnit;
-  area?: BodyArea;
-  familyId?: string;
-  goal?: Goal;
-};
-
-export type Details = Omit<Query, 'topic'>;
+export type Query = Details & { topic: Topic };
 
 /** What a follow-up goes on from. */
 export type LastAnswer = {
@@ -78,23 +21,6 @@ export type Understanding =
   | { kind: 'understood'; query: Query }
   /** `words` are those that nothing accounted for, and `guess` is what the rest would mean. */
   | { kind: 'unclear'; words: string[]; guess: Query | null };
-
-export function isOneDay(span: QuerySpan): boolean {
-  if (span.kind === 'dates') return span.from === span.to;
-  return span.kind === 'first' || (span.kind === 'latest' && span.count === 1);
-}
-
-const SIGNALS: Measure[] = ['sleep', 'hrv', 'resting_heart_rate', 'readiness'];
-export const CARDIO_MEASURES: Measure[] = ['distance', 'pace', 'heart_rate'];
-
-/** A signal belongs to a day, and not to a session. */
-export function isSignal(measure: Measure | undefined): boolean {
-  return measure !== undefined && SIGNALS.includes(measure);
-}
-
-export function isOfCardio(measure: Measure | undefined): boolean {
-  return measure !== undefined && CARDIO_MEASURES.includes(measure);
-}
 
 export function queryOf(topic: Topic, details: Partial<Details> = {}): Query {
   return { lifts: [], spans: [], ...details, topic };

@@ -5,7 +5,8 @@ import { nameOfDates } from './answers/dateNames.ts';
 import { GAUGES } from './answers/measures.ts';
 import { liftsAskedAbout } from './answers/reply.ts';
 import { START_OF_TIME, unitOf } from './calendar.ts';
-import { isOneDay, isSignal, queryOf, type Query, type QuerySpan } from './query.ts';
+import { isOneDay, isSignal, type QuerySpan } from './details.ts';
+import { queryOf, type Query } from './query.ts';
 import { isAboutHealth, isAboutHistory, TOPICS, usesDetail, type Topic } from './topics/index.ts';
 import { settle } from './understanding/settle.ts';
 

@@ -2,7 +2,7 @@ import { daysBetween, mondayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
 import { formatLongDate } from '../../words.ts';
 import { dayCount, START_OF_TIME, unitOf } from '../calendar.ts';
-import type { Dates } from '../query.ts';
+import type { Dates } from '../details.ts';
 
 // Each of these names ends a sentence, and chat reads it back as the same dates.
 

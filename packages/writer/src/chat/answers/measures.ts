@@ -23,7 +23,8 @@ import {
   type SignalName,
 } from '@rung/domain';
 import { spellDuration } from '../../words.ts';
-import type { Measure, Query } from '../query.ts';
+import type { Measure } from '../details.ts';
+import type { Query } from '../query.ts';
 import type { Scope } from './scope.ts';
 
 type Gauge = {

@@ -11,7 +11,7 @@ import {
 import dayjs from 'dayjs';
 import { unitAround } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
-import type { Grouping } from '../query.ts';
+import type { Grouping } from '../details.ts';
 import { nameOfDates } from './dateNames.ts';
 import { narrow, type Scope } from './scope.ts';
 

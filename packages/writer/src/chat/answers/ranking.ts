@@ -1,6 +1,7 @@
 import { compose, listOf } from '../../words.ts';
 import { unitAround } from '../calendar.ts';
-import { isSignal, type Grouping, type Measure, type Query } from '../query.ts';
+import { isSignal, type Grouping, type Measure } from '../details.ts';
+import type { Query } from '../query.ts';
 import { GAUGES, measureOf } from './measures.ts';
 import { partsOf } from './parts.ts';
 import type { Answerer } from './reply.ts';

@@ -12,7 +12,8 @@ import {
 import { formatLongDate, listLifts, SPORTS } from '../../words.ts';
 import { allTimeTo, daysUpTo, START_OF_TIME, within } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
-import { isSignal, type Dates, type Query, type QuerySpan } from '../query.ts';
+import { isSignal, type Dates, type QuerySpan } from '../details.ts';
+import type { Query } from '../query.ts';
 import { nameOfDates, nameOfDay } from './dateNames.ts';
 import { liftsAskedAbout } from './reply.ts';
 

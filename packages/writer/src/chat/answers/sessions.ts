@@ -25,7 +25,8 @@ import {
   type Part,
 } from '../../words.ts';
 import type { WholeTraining } from '../logbook.ts';
-import type { Query, QuerySpan } from '../query.ts';
+import type { QuerySpan } from '../details.ts';
+import type { Query } from '../query.ts';
 import { nameOfDay } from './dateNames.ts';
 import { overviewOf } from './overview.ts';
 import { partsOf } from './parts.ts';

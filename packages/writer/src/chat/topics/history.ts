@@ -1,4 +1,4 @@
-import type { Details } from '../query.ts';
+import type { Details } from '../details.ts';
 import type { TopicOutline } from './outline.ts';
 
 const uses: (keyof Details)[] = [

@@ -1,4 +1,4 @@
-import type { Details } from '../query.ts';
+import type { Details } from '../details.ts';
 import { ADVICE_TOPICS } from './advice.ts';
 import { APP_TOPICS } from './app.ts';
 import { COACHING_TOPICS } from './coaching.ts';

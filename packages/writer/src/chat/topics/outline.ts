@@ -1,5 +1,5 @@
 import type { ChatAction } from '@rung/contract';
-import type { Details } from '../query.ts';
+import type { Details } from '../details.ts';
 
 export type TopicOutline = {
   /** The plainest way to ask. It is offered to tap, and tells a model what the topic is. */

@@ -1,5 +1,5 @@
 import { METRES_IN, toKg, type Unit } from '@rung/domain';
-import type { Details } from '../query.ts';
+import type { Details } from '../details.ts';
 
 const NUMBER = '(\\d+(?:\\.\\d+)?)';
 const COUNTED =

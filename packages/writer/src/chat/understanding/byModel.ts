@@ -16,20 +16,14 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { Training } from '../../training.ts';
 import { START_OF_TIME } from '../calendar.ts';
-import {
-  GROUPINGS,
-  QUERY_MEASURES,
-  type Details,
-  type LastAnswer,
-  type Query,
-  type QuerySpan,
-} from '../query.ts';
+import { GROUPINGS, QUERY_MEASURES, type Details, type QuerySpan } from '../details.ts';
+import type { LastAnswer, Query } from '../query.ts';
 import { isTopic, TOPICS, usesDetail } from '../topics/index.ts';
 import { settle } from './settle.ts';
 import { detailsNamedIn } from './understand.ts';
 
 /** An earlier question of the thread, and what it was taken to mean. */
-export type EarlierQuestion = { text: string; query: Query | null };
+type EarlierQuestion = { text: string; query: Query | null };
 
 const MOST_SESSIONS = 500;
 const MOST_LIFTS = 4;

@@ -1,7 +1,7 @@
 import { addDays } from '@rung/domain';
 import dayjs from 'dayjs';
 import { addUnits, datesBefore, daysUpTo } from '../calendar.ts';
-import type { QuerySpan } from '../query.ts';
+import type { QuerySpan } from '../details.ts';
 import {
   anchorDate,
   between,

@@ -1,5 +1,6 @@
 import { GOALS, MODALITIES, ROAD_UNITS, UNITS } from '@rung/domain';
-import { isOfCardio, isSignal, QUERY_MEASURES, type Details, type Query } from '../query.ts';
+import { isOfCardio, isSignal, QUERY_MEASURES, type Details } from '../details.ts';
+import type { Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
 import { detailsGiven, type ParsedQuestion } from './parse.ts';
 

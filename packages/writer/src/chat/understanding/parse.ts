@@ -18,10 +18,10 @@ import {
   QUERY_MEASURES,
   type Details,
   type Grouping,
-  type LastAnswer,
   type Measure,
   type QuerySpan,
-} from '../query.ts';
+} from '../details.ts';
+import type { LastAnswer } from '../query.ts';
 import { takeAmounts } from './amounts.ts';
 import { liftsCalled, markOwnLifts, ownLiftsWith, takeProgram } from './names.ts';
 import { cutIntoPhrases } from './phrases.ts';

@@ -11,7 +11,7 @@ import {
   unitAround,
   type CalendarUnit,
 } from '../calendar.ts';
-import type { Dates, QuerySpan } from '../query.ts';
+import type { Dates, QuerySpan } from '../details.ts';
 
 export type DateContext = {
   today: LocalDate;

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@rung/domain';
 import { unitOf } from '../calendar.ts';
-import { isOneDay, isSignal, type Query } from '../query.ts';
+import { isOneDay, isSignal } from '../details.ts';
+import type { Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
 
 type Redirect = [from: Topic[], to: Topic, applies: (query: Query, today: LocalDate) => boolean];

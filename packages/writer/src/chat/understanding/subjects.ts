@@ -1,5 +1,5 @@
 import { groupBy, MODALITIES } from '@rung/domain';
-import { CARDIO_MEASURES } from '../query.ts';
+import { CARDIO_MEASURES } from '../details.ts';
 import { usesDetail, type Topic } from '../topics/index.ts';
 import type { ParsedQuestion } from './parse.ts';
 import { RULES_AFTER } from './rules/afterTopic.ts';

@@ -1,6 +1,7 @@
 import type { LiftNames } from '@rung/domain';
 import type { Training } from '../../training.ts';
-import { contextOf, type Details, type LastAnswer, type Understanding } from '../query.ts';
+import type { Details } from '../details.ts';
+import { contextOf, type LastAnswer, type Understanding } from '../query.ts';
 import type { HealthTopic } from '../topics/health.ts';
 import { isAboutHealth, type Topic } from '../topics/index.ts';
 import { isStillAboutSymptom } from './afterSymptom.ts';
