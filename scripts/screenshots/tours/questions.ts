@@ -25,7 +25,7 @@ export const QUESTION_TOURS: Record<string, Tour> = {
     await shoot('remove-a-set');
     await tap('Cancel', 'Close', 'Leave it running');
     await page.clock.fastForward(2 * DAY_MS);
-    await tap(/^Back to your session/);
+    await tap('Resume session');
     await shoot('session-of-an-earlier-day');
   },
 

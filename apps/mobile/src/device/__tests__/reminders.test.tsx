@@ -67,7 +67,7 @@ describe('reminders', () => {
   });
 
   it('leave a rest’s alert to ring', async () => {
-    await createAlerts().schedule({ at: monday.at, title: 'Your rest is over', hasSound: true });
+    await createAlerts().schedule([{ at: monday.at, title: 'Your rest is over', hasSound: true }]);
 
     await createReminders().replaceAll([]);
 

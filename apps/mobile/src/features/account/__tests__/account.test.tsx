@@ -134,7 +134,7 @@ describe('onboarding', () => {
     await tap('lb', 'Another weight');
     await type('Weight in lb', '27,5');
 
-    await tap('Add this bell', 'Continue', 'Continue');
+    await tap('Add this bell', 'Continue', 'Continue', 'Continue');
 
     expect(getControl(/^One-arm swing/)).toHaveTextContent(/3 × 5 each side · 27.5 lb/);
   });

@@ -18,7 +18,7 @@ it('goes on with its training in a new account, after the old one was deleted el
   await tap('Create account', 'Bring it into this account');
   await wait(1);
 
-  expect(screen.getByText('First Bell, day 2')).toBeOnTheScreen();
+  expect(screen.getByText('First Bell: Hinge and row')).toBeOnTheScreen();
 });
 
 it('removes exported files with the account', async () => {

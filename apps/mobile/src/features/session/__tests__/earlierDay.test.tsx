@@ -5,7 +5,7 @@ async function returnTwoDaysLater() {
   await logRound();
   await waitInBackground(48 * 3600);
   await phone.restart();
-  await tap('Back to your session');
+  await tap('Resume session');
 }
 
 describe('a session left on an earlier day', () => {

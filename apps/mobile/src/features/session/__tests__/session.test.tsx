@@ -175,7 +175,7 @@ describe('changing the session', () => {
     await tap('Tracking', /^Cardio/);
 
     await phone.restart();
-    await tap('Back to your session');
+    await tap('Resume session');
 
     expect(getControl('Log cardio for this set')).toBeOnTheScreen();
   });
