@@ -5,6 +5,20 @@ import { anId } from './builders';
 
 const THREE_SQUATS = 'test/fixtures/clips/three-squats.mp4';
 
+function filtered(filters, seconds) {
+  const options = [
+    ['-v', 'error', '-stream_loop', '1', '-i', THREE_SQUATS],
+    ['-vf', filters.join(), '-t', String(seconds), '-preset', 'ultrafast'],
+    ['-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', '-'],
+  ];
+  return execFileSync('ffmpeg', options.flat());
+}
+
+export const aClipOfThreeSquats = () => readFileSync(THREE_SQUATS);
+
+/** For tests in which any clip will do, since a short one is analysed sooner. */
+const aClipOfOneSquat = () => filtered(['fps=10'], 2.3);
+
 /** Three good squats, and straight after them a fourth at twice the speed that stops a little high. */
 export function aClipEndingInPoorSquat() {
   const filters = [
@@ -13,15 +27,10 @@ export function aClipEndingInPoorSquat() {
     'fps=24',
     'tpad=stop_mode=clone:stop_duration=0.5',
   ];
-  const options = [
-    ['-v', 'error', '-stream_loop', '1', '-i', THREE_SQUATS],
-    ['-vf', filters.join(), '-t', '7.5', '-preset', 'ultrafast'],
-    ['-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', '-'],
-  ];
-  return execFileSync('ffmpeg', options.flat());
+  return filtered(filters, 7.5);
 }
 
-export function uploadClip(user, sessionId = anId(), clip = readFileSync(THREE_SQUATS)) {
+export function uploadClip(user, sessionId = anId(), clip = aClipOfOneSquat()) {
   return user.sendRaw(
     'POST',
     `/videos?sessionId=${sessionId}&exerciseId=goblet-squat`,

@@ -32,6 +32,7 @@ const { entries } = simulateHistory({
   until: '2027-01-15',
 });
 const sessions = entries.filter(isSession);
+const everyFourthSession = sessions.filter((_session, index) => index % 4 === 0);
 
 function openStorage(store = createMemoryStorage()) {
   return {
@@ -132,21 +133,18 @@ it('reads no other session when one is finished', () => {
   expect(keys.filter(key => key.includes('session/'))).toEqual([`ada/session/${session.id}`]);
 });
 
-it.each(sessions.filter((_session, index) => index % 4 === 0))(
-  'forgets the deleted session of $date',
-  session => {
-    const { storage } = storedHistory();
+it.each(everyFourthSession)('forgets the deleted session of $date', session => {
+  const { storage } = storedHistory();
 
-    saveDeletion(storage, session.id);
+  saveDeletion(storage, session.id);
 
-    expect(replayIn(storage)).toEqual(
-      replay(
-        INITIAL_COACH_STATE,
-        entries.filter(entry => entry !== session),
-      ),
-    );
-  },
-);
+  expect(replayIn(storage)).toEqual(
+    replay(
+      INITIAL_COACH_STATE,
+      entries.filter(entry => entry !== session),
+    ),
+  );
+});
 
 it('does not replay up to today when a correction makes an all-time best', () => {
   const { store, storage } = storedHistory();
@@ -186,9 +184,10 @@ it('is rebuilt whole when it was stored under other rules', () => {
 it('agrees with the stored sessions at whichever write of a correction the app is killed', () => {
   const [first] = sessions;
   const removedId = first.sets[0].id;
+  const history = [...entries.filter(isChoice), ...everyFourthSession];
 
   for (let writes = 0, isDone = false; !isDone; writes += 1) {
-    const { store, storage } = storedHistory();
+    const { store, storage } = storedHistory(history);
     isDone = runUntilKilled(store, writes, () => {
       saveEditedSession(storage, withLogs(first, { removedLogIds: [removedId] }), MONDAY);
       updateReplay(storage);

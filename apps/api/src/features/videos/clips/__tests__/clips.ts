@@ -2,7 +2,6 @@ import { execa } from 'execa';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { after } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
 /** 360 by 640, 6.5 s, 24 frames a second. */
@@ -11,7 +10,7 @@ export const THREE_SQUATS = fileURLToPath(
 );
 
 const folder = mkdtempSync(join(tmpdir(), 'rung-clips-'));
-after(() => rmSync(folder, { recursive: true }));
+process.once('exit', () => rmSync(folder, { recursive: true }));
 
 export const scratch = name => join(folder, name);
 
