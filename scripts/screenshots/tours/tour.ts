@@ -2,10 +2,16 @@ import type { Driver } from '../../preview/driver';
 
 export type Tour = (driver: Driver & { shoot: (screen: string) => Promise<void> }) => Promise<void>;
 
+const MOST_SWIPES = 20;
+const SWIPE = { points: 300, ms: 100 };
+
+/** A long screen draws only what is near, so this swipes down until the text is there. */
 export async function scrollTo({ page }: Pick<Driver, 'page'>, text: string): Promise<void> {
-  await page
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .evaluate(element => element.scrollIntoView());
+  const target = page.getByText(text).filter({ visible: true }).first();
+  for (let swipe = 0; swipe < MOST_SWIPES && !(await target.isVisible()); swipe += 1) {
+    await page.locator('body').hover();
+    await page.mouse.wheel(0, SWIPE.points);
+    await page.waitForTimeout(SWIPE.ms);
+  }
+  await target.evaluate(element => element.scrollIntoView());
 }

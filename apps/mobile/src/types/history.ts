@@ -6,10 +6,12 @@ export type PastSession = { session: Session; report: Report };
 export type History = {
   /** Oldest first. With no date, all of them. */
   reportsSince: (date: LocalDate | null) => Report[];
+  /** Oldest first, with both dates included. */
+  reportsBetween: (first: LocalDate, last: LocalDate) => Report[];
   /** Newest first: at least `count` if there are that many, in whole months. */
   latestReports: (
     count: number,
-    isWanted?: (report: Report) => boolean,
+    filter?: { until?: LocalDate; isWanted?: (report: Report) => boolean },
   ) => { reports: Report[]; hasMore: boolean };
   pastSession: (id: string) => PastSession | null;
   readinessDays: (from: LocalDate, to: LocalDate) => ReadinessDay[];

@@ -80,6 +80,8 @@ export function Timeline({
             },
           ]}
           legend={false}
+          // Otherwise the library words every point for screen readers, which skip the chart.
+          accessibilityLabel=""
           showHorizontalGridLines
           yDomain={{ includeZero: isFilled, nice: true }}
           formatYLabel={formatValue}

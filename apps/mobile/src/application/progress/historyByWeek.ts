@@ -18,10 +18,13 @@ export type HistoryWeek = { monday: LocalDate; reports: Report[] };
 /** The month is one of the user's own calendar. With a lift, only the sessions that have it count. */
 export type HistoryFilter = { month: Month; liftId: LiftId | null };
 
+function lastDateOf(month: Month): LocalDate {
+  return dayjs(month).endOf('month').format('YYYY-MM-DD');
+}
+
 /** The first and the last day of the weeks that a month touches. */
 export function weeksAround(month: Month): { monday: LocalDate; sunday: LocalDate } {
-  const lastDate = dayjs(month).endOf('month').format('YYYY-MM-DD');
-  return { monday: mondayOf(`${month}-01`), sunday: addDays(mondayOf(lastDate), 6) };
+  return { monday: mondayOf(`${month}-01`), sunday: addDays(mondayOf(lastDateOf(month)), 6) };
 }
 
 function hasLift({ lifts }: Report, liftId: LiftId | null): boolean {
@@ -30,8 +33,8 @@ function hasLift({ lifts }: Report, liftId: LiftId | null): boolean {
 
 export function reportsOfMonth(history: History, { month, liftId }: HistoryFilter): Report[] {
   return history
-    .reportsSince(`${month}-01`)
-    .filter(report => report.date.startsWith(month) && hasLift(report, liftId));
+    .reportsBetween(`${month}-01`, lastDateOf(month))
+    .filter(report => hasLift(report, liftId));
 }
 
 /** `count` sessions or more, from the month's last week back. */
@@ -40,11 +43,10 @@ export function historyByWeek(
   { month, liftId }: HistoryFilter,
   count: number,
 ): { weeks: HistoryWeek[]; shown: number; hasMore: boolean } {
-  const { sunday } = weeksAround(month);
-  const { reports, hasMore } = history.latestReports(
-    count,
-    report => report.date <= sunday && hasLift(report, liftId),
-  );
+  const { reports, hasMore } = history.latestReports(count, {
+    until: weeksAround(month).sunday,
+    isWanted: report => hasLift(report, liftId),
+  });
   // A session that was typed in afterwards can be filed after others of a later date.
   const byDate = reports.sort((a, b) => daysBetween(a.date, b.date));
   const weeks = [...groupBy(byDate, ({ date }) => mondayOf(date))].map(([monday, ofWeek]) => ({

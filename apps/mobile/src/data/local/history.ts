@@ -1,4 +1,4 @@
-import { addDays, datesFrom, monthOf, type Month, type Report } from '@rung/domain';
+import { addDays, datesFrom, monthOf, type LocalDate, type Month, type Report } from '@rung/domain';
 import type { History } from '@/types/history';
 import { monthsOf } from './indexes';
 import { listReports, readReport } from './reports';
@@ -16,27 +16,33 @@ export function openHistory(storage: UserStorage): History {
     return report;
   }
 
-  function reportsOf(month: Month, listings = listReports(storage, month)): Report[] {
-    return listings.flatMap(({ sessionId }) => reportOf(month, sessionId) ?? []);
+  /** The month's list has the dates, so a report of another date is never read. */
+  function reportsOf(month: Month, isInRange: (date: LocalDate) => boolean): Report[] {
+    return listReports(storage, month)
+      .filter(({ date }) => isInRange(date))
+      .flatMap(({ sessionId }) => reportOf(month, sessionId) ?? []);
+  }
+
+  /** There is no last month, since a session that was typed in afterwards is filed later. */
+  function monthsFrom(date: LocalDate): Month[] {
+    // Months are in UTC, where a local date may begin a day earlier.
+    const firstMonth = addDays(date, -1).slice(0, 7);
+    return months.filter(month => month >= firstMonth);
   }
 
   return {
-    reportsSince(date) {
-      if (date === null) return months.flatMap(month => reportsOf(month));
-      // Months are in UTC, where a local date may begin a day earlier.
-      const firstMonth = addDays(date, -1).slice(0, 7);
-      return months
-        .filter(month => month >= firstMonth)
-        .flatMap(month => {
-          const listings = listReports(storage, month).filter(listing => listing.date >= date);
-          return reportsOf(month, listings);
-        });
+    reportsSince(first) {
+      if (first === null) return months.flatMap(month => reportsOf(month, () => true));
+      return monthsFrom(first).flatMap(month => reportsOf(month, date => date >= first));
     },
-    latestReports(count, isWanted = () => true) {
+    reportsBetween: (first, last) =>
+      monthsFrom(first).flatMap(month => reportsOf(month, date => date >= first && date <= last)),
+    latestReports(count, { until, isWanted = () => true } = {}) {
+      const isInRange = (date: LocalDate): boolean => until === undefined || date <= until;
       let reports: Report[] = [];
       for (const month of [...months].reverse()) {
         if (reports.length >= count) return { reports: reports.reverse(), hasMore: true };
-        reports = [...reportsOf(month).filter(isWanted), ...reports];
+        reports = [...reportsOf(month, isInRange).filter(isWanted), ...reports];
       }
       return { reports: reports.reverse(), hasMore: false };
     },

@@ -17,26 +17,22 @@ type CalendarDayProps = {
 export function CalendarDay({ date, today, sessions, onPress }: CalendarDayProps): ReactNode {
   const isTrained = sessions > 0;
   const number = (
-    <View
-      className={`size-10 rounded-full border-2 p-0.5 ${date === today ? 'border-accent' : 'border-transparent'}`}
+    <Text
+      variant={isTrained ? 'label' : 'small'}
+      tone={isTrained ? 'on-accent' : 'quiet'}
+      maxFontSizeMultiplier={1.3}
     >
-      <View
-        className={`flex-1 items-center justify-center rounded-full ${isTrained ? 'bg-accent' : ''}`}
-      >
-        <Text
-          variant={isTrained ? 'label' : 'small'}
-          tone={isTrained ? 'on-accent' : 'quiet'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {dayjs(date).date()}
-        </Text>
-      </View>
-    </View>
+      {dayjs(date).date()}
+    </Text>
+  );
+  const ring = date === today && (
+    <View className="absolute size-10 rounded-full border-2 border-accent" />
   );
 
   if (!isTrained) {
     return (
       <View aria-hidden className="flex-1 items-center justify-center">
+        {ring}
         {number}
       </View>
     );
@@ -52,7 +48,8 @@ export function CalendarDay({ date, today, sessions, onPress }: CalendarDayProps
       onPress={onPress}
       className="flex-1 items-center justify-center active:opacity-70"
     >
-      {number}
+      {ring}
+      <View className="size-8 items-center justify-center rounded-full bg-accent">{number}</View>
     </Touchable>
   );
 }

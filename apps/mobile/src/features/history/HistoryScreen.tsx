@@ -1,6 +1,5 @@
 import type { LiftId } from '@rung/domain';
 import { EmptyState, Intro, Screen } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -8,8 +7,10 @@ import {
   historyByWeek,
   reportsOfMonth,
   type HistoryFilter,
+  type HistoryWeek,
 } from '@/application/progress/historyByWeek';
 import { Header } from '@/components/Header';
+import { LongList } from '@/components/LongList';
 import { useCoachState, useToday, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { LiftFilter } from './LiftFilter';
@@ -36,31 +37,37 @@ export function HistoryScreen(): ReactNode {
     changeFilter({ liftId, month: lastDate?.slice(0, 7) ?? thisMonth });
   }
 
+  const calendar = (
+    <View className="gap-3 px-gutter py-3">
+      <Intro title={t('history.title')} />
+      <LiftFilter liftId={filter.liftId} onChange={pickLift} />
+      <MonthCalendar
+        month={filter.month}
+        reports={reportsOfMonth(history, filter)}
+        onChangeMonth={month => changeFilter({ month })}
+      />
+    </View>
+  );
+
   return (
     <Screen hasOwnScroll header={<Header />}>
-      <FlashList
-        data={weeks}
-        keyExtractor={({ monday }) => monday}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <WeekOfSessions {...item} liftId={filter.liftId} />}
-        onEndReached={() => hasMore && setCount(shown + HISTORY_PAGE_SIZE)}
-        ListHeaderComponent={
-          <View className="gap-3 px-gutter py-3">
-            <Intro title={t('history.title')} />
-            <LiftFilter liftId={filter.liftId} onChange={pickLift} />
-            <MonthCalendar
-              month={filter.month}
-              reports={reportsOfMonth(history, filter)}
-              onChangeMonth={month => changeFilter({ month })}
-            />
-          </View>
+      <LongList<HistoryWeek | 'calendar'>
+        // The calendar is an item, because the list draws ahead by the height of its header too.
+        data={['calendar', ...weeks]}
+        keyExtractor={item => (item === 'calendar' ? item : item.monday)}
+        getItemType={item => (item === 'calendar' ? item : 'week')}
+        renderItem={({ item }) =>
+          item === 'calendar' ? calendar : <WeekOfSessions {...item} liftId={filter.liftId} />
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="calendar"
-            title={t(`history.${emptiness}.title`)}
-            text={t(`history.${emptiness}.text`)}
-          />
+        onEndReached={() => hasMore && setCount(shown + HISTORY_PAGE_SIZE)}
+        ListFooterComponent={
+          weeks.length === 0 ? (
+            <EmptyState
+              icon="calendar"
+              title={t(`history.${emptiness}.title`)}
+              text={t(`history.${emptiness}.text`)}
+            />
+          ) : null
         }
       />
     </Screen>

@@ -66,19 +66,20 @@ export function MonthCalendar({ month, reports, onChangeMonth }: MonthCalendarPr
         ))}
       </View>
       {chunksOf(datesFrom(monday, sunday), WEEKDAYS.length).map(week => (
-        <View key={week[0]} className="flex-row">
-          {week.map(date => (
-            <View key={date} className="h-11 flex-1">
-              {date.startsWith(month) && (
-                <CalendarDay
-                  date={date}
-                  today={today}
-                  sessions={reportsByDate.get(date)?.length ?? 0}
-                  onPress={() => openDay(date)}
-                />
-              )}
-            </View>
-          ))}
+        <View key={week[0]} className="h-11 flex-row">
+          {week.map(date =>
+            date.startsWith(month) ? (
+              <CalendarDay
+                key={date}
+                date={date}
+                today={today}
+                sessions={reportsByDate.get(date)?.length ?? 0}
+                onPress={() => openDay(date)}
+              />
+            ) : (
+              <View key={date} className="flex-1" />
+            ),
+          )}
         </View>
       ))}
       {listedDate && (

@@ -2,12 +2,12 @@ import { liftsToRepeat, planToday, sizeProblemOf, type Today } from '@rung/domai
 import { Banner, Button } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { startPlannedSession } from '@/application/session/start';
-import { situationOf } from '@/application/today';
 import { Sheet } from '@/components/Sheet';
 import { TargetList } from '@/features/lifts/TargetList';
 import { useRunAction } from '@/hooks/useRunAction';
+import { useSituation } from '@/hooks/useSituation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useTraining } from '@/hooks/useUserContext';
+import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize } from '@/i18n/describe';
 import { formatDate } from '@/i18n/format';
@@ -23,8 +23,9 @@ type RepeatSheetProps = { past: PastSession; onClose: () => void };
 function RepeatSheet({ past, onClose }: RepeatSheetProps): ReactNode {
   const navigation = useStackNavigation();
   const run = useRunAction();
-  const state = useTraining(all => all);
-  const { coach, today } = state;
+  const coach = useCoachState();
+  const today = useToday();
+  const situation = useSituation();
   const { id, date } = past.session;
   // It is never saved, so it has no place in any queue.
   const routine = {
@@ -32,7 +33,7 @@ function RepeatSheet({ past, onClose }: RepeatSheetProps): ReactNode {
     name: t('history.repeat.name', { date: formatDate(date, today) }),
     lifts: liftsToRepeat(coach, past, today),
   };
-  const plan = planToday(coach, { ...situationOf(state), routine });
+  const plan = planToday(coach, { ...situation, routine });
   const caution = cautionFor(plan);
   const title = t('history.repeat.open');
 

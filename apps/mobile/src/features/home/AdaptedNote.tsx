@@ -4,9 +4,8 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { undoAdaptation } from '@/application/adaptation';
-import { situationOf } from '@/application/today';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useTraining } from '@/hooks/useUserContext';
+import { useSituation } from '@/hooks/useSituation';
 import { t } from '@/i18n';
 
 function aboutPain({ adaptation, trims, targets }: Today): string | null {
@@ -38,7 +37,7 @@ type AdaptedNoteProps = { plan: Today };
 /** What adapting has done to the next session, with the way to undo it. */
 export function AdaptedNote({ plan }: AdaptedNoteProps): ReactNode {
   const run = useRunAction();
-  const situation = situationOf(useTraining(state => state));
+  const situation = useSituation();
   const { date, accepted, acceptedFor = date, openTargets } = situation;
   const isOffPlan = openTargets?.length === 0;
   const reasons = [aboutPain(plan), aboutTiredness(plan, situation), aboutTime(plan)].filter(

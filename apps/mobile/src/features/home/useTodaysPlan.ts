@@ -1,8 +1,7 @@
 import { planToday, type Today } from '@rung/domain';
-import { situationOf } from '@/application/today';
-import { useTraining } from '@/hooks/useUserContext';
+import { useSituation } from '@/hooks/useSituation';
+import { useCoachState } from '@/hooks/useUserContext';
 
 export function useTodaysPlan(): Today {
-  const state = useTraining(all => all);
-  return planToday(state.coach, situationOf(state));
+  return planToday(useCoachState(), useSituation());
 }

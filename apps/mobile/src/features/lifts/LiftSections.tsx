@@ -1,8 +1,8 @@
 import type { LiftId } from '@rung/domain';
 import { Text } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ListItem } from '@/components/ListItem';
+import { LongList } from '@/components/LongList';
 import { LiftRow } from './LiftRow';
 
 export type LiftSection = { title: string; liftIds: LiftId[] };
@@ -41,12 +41,11 @@ export function LiftSections({
   onPress,
 }: LiftSectionsProps): ReactNode {
   return (
-    <FlashList
+    <LongList
       data={sections.flatMap(itemsOf)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item }) =>

@@ -20,9 +20,9 @@ export function useFirstOffer(): void {
     ({ coach, history, subscription, open }) =>
       coach.lastSessionDate !== null &&
       !coach.hasSeenPaywall &&
-      history.latestReports(1).reports.some(({ importId }) => !importId) &&
       subscription.entitlement.status === 'none' &&
-      !open,
+      !open &&
+      history.latestReports(1).reports.some(({ importId }) => !importId),
   );
 
   const { plans } = usePlans({ isWanted: isDue });

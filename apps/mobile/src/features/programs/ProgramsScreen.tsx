@@ -6,9 +6,9 @@ import {
   type ProgramFilter,
 } from '@rung/domain';
 import { Button, EmptyState, Intro, Screen, Text } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { LongList } from '@/components/LongList';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -39,10 +39,9 @@ export function ProgramsScreen(): ReactNode {
 
   return (
     <Screen isTab hasOwnScroll>
-      <FlashList
+      <LongList
         data={families}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 px-gutter py-3">
             <Intro

@@ -1,21 +1,8 @@
-import {
-  countTo,
-  phaseOf,
-  prescribe,
-  programDay,
-  routineLiftsOfDay,
-  type Family,
-  type Phase,
-  type Program,
-} from '@rung/domain';
+import { countTo, phaseOf, type Family, type Phase, type Program } from '@rung/domain';
 import { List, Row, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
-import { TargetList } from '@/features/lifts/TargetList';
-import { SaveAsRoutineButton } from '@/features/routines/SaveAsRoutineButton';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { describeSize } from '@/i18n/describe';
+import { DaysOfWeek } from './DaysOfWeek';
 import { PhaseChanges } from './PhaseChanges';
 
 type WeekSpan = { first: number; last: number; phase: Phase };
@@ -35,8 +22,6 @@ function spansOf(family: Family): WeekSpan[] {
 type WeeksProps = { program: Program; firstShown: number };
 
 export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
-  const navigation = useStackNavigation();
-  const coach = useCoachState();
   const [week, setWeek] = useState(firstShown);
 
   return (
@@ -60,24 +45,7 @@ export function Weeks({ program, firstShown }: WeeksProps): ReactNode {
         </List>
         <PhaseChanges phase={phaseOf(program.family, week)} />
       </Section>
-      {countTo(program.daysPerWeek).map(number => {
-        const day = programDay(program, (week - 1) * program.daysPerWeek + number - 1);
-        const targets = prescribe(coach, day);
-        return (
-          <Section
-            key={number}
-            title={t('programs.namedDay', { day: number, name: day.name })}
-            aside={describeSize(targets)}
-          >
-            <TargetList
-              targets={targets}
-              unit={coach.profile.unit}
-              onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
-            />
-            <SaveAsRoutineButton lifts={routineLiftsOfDay(day)} name={day.name} />
-          </Section>
-        );
-      })}
+      <DaysOfWeek program={program} week={week} />
     </>
   );
 }

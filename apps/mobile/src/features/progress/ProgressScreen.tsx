@@ -1,6 +1,7 @@
 import { Button, EmptyState, Intro, Screen, Segments } from '@rung/ui';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { CHART_PERIODS, progressOver, type ChartPeriod } from '@/application/progress/charts';
+import { LazySections } from '@/components/LazySections';
 import { TimedRecords } from '@/features/formats/TimedRecords';
 import { useStartTraining } from '@/features/session/useStartTraining';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -25,45 +26,58 @@ export function ProgressScreen(): ReactNode {
   const chartedPeriod = useDeferredValue(period);
   const progress = progressOver(history, chartedPeriod, today);
 
-  return (
-    <Screen isTab>
-      <Intro
-        title={t('app.tabs.Progress')}
-        action={
-          <Button
-            label={t('history.title')}
-            variant="link"
-            onPress={() => navigation.navigate('History')}
-          />
-        }
-      />
-      {hasTrained ? (
-        <>
-          <Segments
-            label={t('progress.period')}
-            values={CHART_PERIODS}
-            selected={period}
-            labelOf={value => t(`progress.periods.${value}`)}
-            onSelect={setPeriod}
-          />
-          <VolumeCard weeks={progress.weeks} />
-          <LiftTrendCard reports={progress.reports} />
-          <ReadinessCard points={progress.readiness} />
-          <ConditioningCard weeks={progress.weeks} />
-          <ConditioningTarget />
-          <CardioTotalList totals={progress.cardio} />
-          <Retests reports={progress.reports} />
-          <TimedRecords />
-          <PersonalBests />
-        </>
-      ) : (
+  const intro = (
+    <Intro
+      title={t('app.tabs.Progress')}
+      action={
+        <Button
+          label={t('history.title')}
+          variant="link"
+          onPress={() => navigation.navigate('History')}
+        />
+      }
+    />
+  );
+
+  if (!hasTrained) {
+    return (
+      <Screen isTab>
+        {intro}
         <EmptyState
           icon="trending-up"
           title={t('progress.empty.title')}
           text={t('progress.empty.text')}
           action={<Button label={t('home.start')} icon="play" onPress={start.session} />}
         />
-      )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen isTab hasOwnScroll>
+      <LazySections>
+        {intro}
+        <Segments
+          label={t('progress.period')}
+          values={CHART_PERIODS}
+          selected={period}
+          labelOf={value => t(`progress.periods.${value}`)}
+          onSelect={setPeriod}
+        />
+        <>
+          <VolumeCard weeks={progress.weeks} />
+          <LiftTrendCard reports={progress.reports} />
+        </>
+        <ReadinessCard points={progress.readiness} />
+        <ConditioningCard weeks={progress.weeks} />
+        <>
+          <ConditioningTarget />
+          <CardioTotalList totals={progress.cardio} />
+          <Retests reports={progress.reports} />
+          <TimedRecords />
+        </>
+        <PersonalBests />
+      </LazySections>
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { findRoutine, hasTrims, planToday, scheduledRoutines, type Routine } fro
 import { Button, IconButton, Intro, List, Row, Screen, Section } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { deleteRoutine } from '@/application/routines/manage';
-import { situationOf } from '@/application/today';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Header } from '@/components/Header';
 import { AdaptedNote } from '@/features/home/AdaptedNote';
 import { TargetList } from '@/features/lifts/TargetList';
+import { useSituation } from '@/hooks/useSituation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useCoachState, useTraining } from '@/hooks/useUserContext';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeSize } from '@/i18n/describe';
 import type { ScreenProps } from '@/routes';
@@ -23,11 +23,11 @@ type RoutineDetailsProps = { routine: Routine };
 function RoutineDetails({ routine }: RoutineDetailsProps): ReactNode {
   const navigation = useStackNavigation();
   const newRoutine = useNewRoutine();
-  const state = useTraining(training => training);
+  const coach = useCoachState();
+  const situation = useSituation();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const { coach } = state;
-  const plan = planToday(coach, { ...situationOf(state), openTargets: null, routine });
+  const plan = planToday(coach, { ...situation, openTargets: null, routine });
   const isScheduled = scheduledRoutines(coach).includes(routine);
   const edit = (): void =>
     navigation.navigate('RoutineEditor', {

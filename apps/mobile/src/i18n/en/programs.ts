@@ -24,7 +24,7 @@ export const programs = {
   theWeeks: 'The weeks',
   thenRetest: 'A retest follows',
   weekSpan: 'Weeks {{first}}–{{last}}',
-  namedDay: 'Day {{day}}: {{name}}',
+  day: 'Day {{day}}',
   weekOf: 'Week {{week}} of {{weeks}}',
   count_one: '{{count}} program',
   count_other: '{{count}} programs',

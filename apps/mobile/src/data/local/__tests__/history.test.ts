@@ -1,0 +1,45 @@
+import { createMemoryStorage } from '@test/fakes/storage';
+import { aSessionOf, aTarget } from '@test/support/builders';
+import { openHistory } from '../history';
+import { createQueuedStore } from '../queuedStore';
+import { saveDownloadedSession } from '../rows';
+import { updateReplay } from '../storedReplay';
+import { createTypedStorage } from '../typedStorage';
+
+const sessionOn = (date, filedOn = date) =>
+  aSessionOf(aTarget(), {}, { date, at: Date.parse(filedOn) });
+
+function historyWith(...sessions) {
+  const store = createMemoryStorage();
+  const storage = createTypedStorage(createQueuedStore(store, jest.fn()), '', jest.fn());
+  sessions.forEach(session => saveDownloadedSession(storage, session));
+  updateReplay(storage);
+
+  const read = jest.spyOn(store, 'getString');
+  const reportsRead = () => read.mock.calls.filter(([key]) => key.startsWith('report/')).length;
+  return { history: openHistory(storage), reportsRead };
+}
+
+it('reads no later report for a month long ago', () => {
+  const { history, reportsRead } = historyWith(sessionOn('2017-03-31'), sessionOn('2017-04-01'));
+
+  history.reportsBetween('2017-03-01', '2017-03-31');
+
+  expect(reportsRead()).toBe(1);
+});
+
+it('reads no later report for a page that ends long ago', () => {
+  const { history, reportsRead } = historyWith(sessionOn('2017-03-31'), sessionOn('2017-04-01'));
+
+  history.latestReports(25, { until: '2017-03-31' });
+
+  expect(reportsRead()).toBe(1);
+});
+
+it('finds a session under its date, though it was filed months later', () => {
+  const { history } = historyWith(sessionOn('2017-03-30', '2017-06-01'));
+
+  expect(history.reportsBetween('2017-03-01', '2017-03-31')).toMatchObject([
+    { date: '2017-03-30' },
+  ]);
+});
