@@ -52,10 +52,11 @@ function blockSignals(names: LiftNames, open: OpenSession, block: TimedBlock): T
   const lift = agendaLift(open, block.liftId);
   const name = liftName(names, block.liftId);
   const sets = slotsOfTimedSets(lift, lift.timedSets + block.sets).slice(lift.timedSets);
+  const restTitle = t('formats.alerts.rest', { seconds: block.restS });
 
   return timelineSignals(timelineOf(block, block.startedAt), next => {
     if (!next) return t('formats.alerts.end', { lift: name });
-    if (next.kind === 'rest') return t('formats.alerts.rest', { seconds: block.restS });
+    if (next.kind === 'rest') return restTitle;
     const round = nameTimedSet(sets[next.set - 1] ?? [], lift.target);
     return t('formats.alerts.work', { round, lift: name });
   });
