@@ -20,20 +20,24 @@ export function DaysOfWeek({ program, week }: DaysOfWeekProps): ReactNode {
   const targets = prescribe(coach, day);
 
   return (
-    <Section title={day.name} aside={describeSize(targets)}>
-      <Segments
-        label={t('programs.week', { week })}
-        values={countTo(program.daysPerWeek)}
-        selected={number}
-        labelOf={each => t('programs.day', { day: each })}
-        onSelect={setPicked}
-      />
-      <TargetList
-        targets={targets}
-        unit={coach.profile.unit}
-        onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
-      />
-      <SaveAsRoutineButton lifts={routineLiftsOfDay(day)} name={day.name} />
-    </Section>
+    <>
+      <Section title={t('programs.week', { week })}>
+        <Segments
+          label={t('programs.week', { week })}
+          values={countTo(program.daysPerWeek)}
+          selected={number}
+          labelOf={each => t('programs.day', { day: each })}
+          onSelect={setPicked}
+        />
+      </Section>
+      <Section title={day.name} aside={describeSize(targets)}>
+        <TargetList
+          targets={targets}
+          unit={coach.profile.unit}
+          onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
+        />
+        <SaveAsRoutineButton lifts={routineLiftsOfDay(day)} name={day.name} />
+      </Section>
+    </>
   );
 }

@@ -42,3 +42,12 @@ it('starts a program with more days only once the weekdays are picked', async ()
 
   expect(getControl('Start More Breath')).toBeDisabled();
 });
+
+it('shows the day of the week that is picked', async () => {
+  await launch();
+  await tap('Programs', /First Bell/, '5 days');
+
+  await tap('Day 4');
+
+  expect(screen.getByRole('heading', { name: 'Trunk and carry' })).toBeOnTheScreen();
+});
