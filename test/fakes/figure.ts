@@ -17,9 +17,9 @@ const STANDING = {
 type Angles = typeof STANDING;
 
 /** What differs from standing. */
-export type FigurePose = Partial<Angles>;
+export type JointAngles = Partial<Angles>;
 
-export type Move = [ms: number, to: FigurePose];
+export type Move = [ms: number, to: JointAngles];
 
 type Place = [across: number, up: number, ahead: number];
 

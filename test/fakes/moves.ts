@@ -1,6 +1,6 @@
-import type { FigurePose, Move } from './figure';
+import type { JointAngles, Move } from './figure';
 
-export const bothArms = (arm: number, forearm = arm): FigurePose => ({
+export const bothArms = (arm: number, forearm = arm): JointAngles => ({
   arm,
   forearm,
   freeArm: arm,
@@ -26,7 +26,7 @@ export const leftHanded = (moves: Move[]): Move[] =>
     { ...body, arm: freeArm, forearm: freeForearm, freeArm: arm, freeForearm: forearm },
   ]);
 
-export const squat = (bottom = {}, hold: FigurePose = GOBLET): Move[] => [
+export const squat = (bottom = {}, hold: JointAngles = GOBLET): Move[] => [
   [1000, { ...hold, trunk: 30, thigh: 95, shin: -30, ...bottom }],
   [800, hold],
   [300, hold],

@@ -5,7 +5,7 @@ import {
   moveTowards,
   pointIn,
   squareAroundBody,
-  type Point,
+  type FramePoint,
   type Square,
 } from './square.ts';
 
@@ -35,7 +35,7 @@ function readSightings([answers, logits]: Outputs, area: Square): Sighting[] {
       const score = sigmoid(valueAt(logits, anchor));
       if (score < MIN_SCORE) continue;
       const cell = Math.floor(inGrid / anchorsPerCell);
-      const pointAt = (index: number): Point =>
+      const pointAt = (index: number): FramePoint =>
         pointIn(
           area,
           ((cell % cells) + 0.5) / cells + valueAt(answers, index) / INPUT.side,

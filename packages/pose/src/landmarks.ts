@@ -1,7 +1,7 @@
 import type { Keypoint, Picture } from '@rung/domain';
 import { crop, type Pixels } from './crop.ts';
 import { sigmoid, valueAt, type Outputs } from './outputs.ts';
-import { pointIn, squareAroundBody, type Point, type Square } from './square.ts';
+import { pointIn, squareAroundBody, type FramePoint, type Square } from './square.ts';
 
 const INPUT = { side: 256, black: 0 };
 
@@ -54,7 +54,7 @@ export function decodePose(outputs: Outputs, given: Square, picture: Picture): P
   const [landmarks, presence, heatmap] = outputs;
   if (valueAt(presence, 0) < MIN_PRESENCE) return null;
 
-  const locate = (landmark: number): Point => {
+  const locate = (landmark: number): FramePoint => {
     const [across, down] = centreOfHeat(heatmap, landmark, [
       valueAt(landmarks, landmark * LANDMARK.length) / INPUT.side,
       valueAt(landmarks, landmark * LANDMARK.length + 1) / INPUT.side,

@@ -1,14 +1,14 @@
 /** In pixels from the picture's top left. */
-export type Point = { x: number; y: number };
+export type FramePoint = { x: number; y: number };
 
 /** A part of the picture: its centre and side in pixels, and its clockwise tilt in radians. */
-export type Square = Point & { side: number; tilt: number };
+export type Square = FramePoint & { side: number; tilt: number };
 
 /** The landmark model was trained with this much room around the body. */
 const MARGIN = 1.25;
 
 /** Both models describe a body by its hips and by a point past the head, on a circle around it. */
-export function squareAroundBody(hips: Point, rim: Point): Square {
+export function squareAroundBody(hips: FramePoint, rim: FramePoint): Square {
   'worklet';
   const right = rim.x - hips.x;
   const up = hips.y - rim.y;
@@ -21,7 +21,7 @@ export function squareAroundBody(hips: Point, rim: Point): Square {
 }
 
 /** `across` and `down` are shares of the square's side, from its own top left. */
-export function pointIn(square: Square, across: number, down: number): Point {
+export function pointIn(square: Square, across: number, down: number): FramePoint {
   'worklet';
   const cos = Math.cos(square.tilt) * square.side;
   const sin = Math.sin(square.tilt) * square.side;

@@ -2,15 +2,15 @@ import type { Database } from '../../database/connect.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 
 /** Which account is being tried, and from where. */
-export type Attempt = { email: string; network: string };
+export type SignInAttempt = { email: string; network: string };
 
 type AttemptLimiter = {
-  consume: (attempt: Attempt) => Promise<void>;
-  refund: (attempt: Attempt) => Promise<void>;
-  resetNetwork: (attempt: Attempt) => Promise<unknown>;
+  consume: (attempt: SignInAttempt) => Promise<void>;
+  refund: (attempt: SignInAttempt) => Promise<void>;
+  resetNetwork: (attempt: SignInAttempt) => Promise<unknown>;
 };
 
-function keyOf({ email, network }: Attempt): string {
+function keyOf({ email, network }: SignInAttempt): string {
   return `${email} ${network}`;
 }
 

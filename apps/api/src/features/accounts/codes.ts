@@ -2,7 +2,7 @@ import type { LoginCode } from '@rung/contract';
 import { and, desc, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/connect.ts';
 import { sha256 } from '../../sha256.ts';
-import type { Attempt } from './attempts.ts';
+import type { SignInAttempt } from './attempts.ts';
 import { hashSecret, verifySecret } from './secrets.ts';
 import { loginCodes } from './tables.ts';
 
@@ -13,7 +13,7 @@ export type CodeRow = typeof loginCodes.$inferSelect;
 
 export async function saveCode(
   db: Queryable,
-  { email, network }: Attempt,
+  { email, network }: SignInAttempt,
   { code, expiresAt, triesLeft }: LoginCode,
 ): Promise<void> {
   const fresh = { hash: await hashSecret(code), expiresAt, triesLeft };
@@ -30,7 +30,7 @@ export async function saveCode(
  */
 export async function tryCode(
   db: Queryable,
-  { email, network }: Attempt,
+  { email, network }: SignInAttempt,
   code: string,
 ): Promise<CodeRow | null> {
   const { hash, networkHash, triesLeft, expiresAt } = loginCodes;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/connect.ts';
-import { createAttemptLimiter, type Attempt } from './attempts.ts';
+import { createAttemptLimiter, type SignInAttempt } from './attempts.ts';
 import { tryCode, type CodeRow } from './codes.ts';
 import { verifySecret } from './secrets.ts';
 import { users } from './tables.ts';
@@ -8,8 +8,8 @@ import type { UserRow } from './users.ts';
 
 /** Each gives the row that was matched, or null for a wrong guess. */
 export type CredentialChecker = {
-  checkPassword: (attempt: Attempt, password: string) => Promise<UserRow | null>;
-  checkCode: (attempt: Attempt, code: string) => Promise<CodeRow | null>;
+  checkPassword: (attempt: SignInAttempt, password: string) => Promise<UserRow | null>;
+  checkCode: (attempt: SignInAttempt, code: string) => Promise<CodeRow | null>;
 };
 
 /** A guess is counted before it is checked and refunded if right, so that a burst is counted too. */

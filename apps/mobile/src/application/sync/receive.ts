@@ -21,13 +21,13 @@ import type { UserContext } from '../context';
 import { removeVideosOf } from '../filmedSets';
 
 /** How the server's copy of a row compared with the phone's. */
-export type Receipt = { key: RowKey; wasPhoneBehind: boolean; isServerBehind: boolean };
+export type MergeResult = { key: RowKey; wasPhoneBehind: boolean; isServerBehind: boolean };
 
-function compare<Row>(key: RowKey, local: Row | undefined, remote: Row, merged: Row): Receipt {
+function compare<Row>(key: RowKey, local: Row | undefined, remote: Row, merged: Row): MergeResult {
   return { key, wasPhoneBehind: !dequal(merged, local), isServerBehind: !dequal(merged, remote) };
 }
 
-export function receiveSession(storage: UserStorage, remote: Session): Receipt {
+export function receiveSession(storage: UserStorage, remote: Session): MergeResult {
   const key = `session/${remote.id}` as const;
   const local = storage.get(key)?.row;
   if (local === null) return { key, wasPhoneBehind: false, isServerBehind: true };
@@ -38,7 +38,7 @@ export function receiveSession(storage: UserStorage, remote: Session): Receipt {
   return receipt;
 }
 
-export function receiveChoice(storage: UserStorage, remote: Choice): Receipt {
+export function receiveChoice(storage: UserStorage, remote: Choice): MergeResult {
   const key = `choice/${remote.id}` as const;
   const local = storage.get(key)?.row;
   const merged = local ? mergeChoices(remote, local) : remote;
@@ -47,7 +47,7 @@ export function receiveChoice(storage: UserStorage, remote: Choice): Receipt {
   return receipt;
 }
 
-export function receiveDay(storage: UserStorage, remote: ReadinessDay): Receipt {
+export function receiveDay(storage: UserStorage, remote: ReadinessDay): MergeResult {
   const key = `day/${remote.date}` as const;
   const local = storage.get(key)?.row;
   const merged = local ? mergeFields(remote, local) : remote;
@@ -57,7 +57,7 @@ export function receiveDay(storage: UserStorage, remote: ReadinessDay): Receipt 
 }
 
 /** This phone's own deletions come back this way too. */
-function receiveDeletion(context: UserContext, id: string): Receipt {
+function receiveDeletion(context: UserContext, id: string): MergeResult {
   const wasPhoneBehind = readSession(context.storage, id) !== null;
   saveDownloadedDeletion(context.storage, id);
   removeVideosOf(context, id);
@@ -65,7 +65,11 @@ function receiveDeletion(context: UserContext, id: string): Receipt {
 }
 
 /** It cannot be merged here, so a copy that is waiting to be sent is left for the server to merge. */
-function receiveUnknown({ storage, sync }: UserContext, knownKey: RowKey, remote: object): Receipt {
+function receiveUnknown(
+  { storage, sync }: UserContext,
+  knownKey: RowKey,
+  remote: object,
+): MergeResult {
   const key = `unknown/${knownKey}` as const;
   const isServerBehind = outboxOf(storage).includes(key);
   if (!isServerBehind) storage.set(key, { row: remote, refusal: null });
@@ -93,7 +97,7 @@ export function receivePage(context: UserContext, page: ChangesPage): boolean {
     ...page.deletedSessionIds.map(id => receiveDeletion(context, id)),
   ];
 
-  const keysWhere = (test: (receipt: Receipt) => boolean): RowKey[] =>
+  const keysWhere = (test: (receipt: MergeResult) => boolean): RowKey[] =>
     receipts.filter(test).map(({ key }) => key);
   addToOutbox(
     storage,

@@ -5,12 +5,12 @@ import { requireSignedIn } from '../auth';
 import type { UserContext } from '../context';
 import { refresh } from '../refresh';
 import { yieldThread } from '../yieldThread';
-import { receiveChoice, receiveDay, receiveSession, type Receipt } from './receive';
+import { receiveChoice, receiveDay, receiveSession, type MergeResult } from './receive';
 
 const RECORDS_AT_A_TIME = 5;
 
 /** Null if this release does not understand it either. */
-function receiveIfKnown(storage: UserStorage, row: unknown): Receipt | null {
+function receiveIfKnown(storage: UserStorage, row: unknown): MergeResult | null {
   if (isKnownSession(row)) return receiveSession(storage, row);
   if (isKnownChoice(row)) return receiveChoice(storage, row);
   return isKnownDay(row) ? receiveDay(storage, row) : null;

@@ -3,7 +3,6 @@ import {
   aCardioLog,
   aChoice,
   aCoachState,
-  aProfile,
   aSession,
   aSessionOf,
   aTarget,
