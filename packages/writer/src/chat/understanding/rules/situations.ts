@@ -29,6 +29,8 @@ export const SITUATION_RULES = [
   strict('change_program', 'bored -lift -it'),
   strict('extra_work', 'can it today -past -switch -skip -swap -lowered -heavier -session'),
   loose('travel', 'going_to stretch -past -lift -measure -how -what'),
+  strict('move_day', 'can off future one_day'),
+
   loose('other_equipment', 'other_equipment'),
   strict('missed', 'when skip past -should -can'),
   loose('travel', 'no_bell'),

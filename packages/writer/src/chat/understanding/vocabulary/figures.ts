@@ -69,7 +69,7 @@ export const FIGURES = {
     attention, room for improvement, should i improve, lacking, lagging/falling behind,
     to/can/should improve on, can/should i improve on, most room, room to improve,
     can/could/should i do better, should/could have done better, have done differently,
-    should be worried/concerned about, red flag`,
+    should be worried/concerned about, red flag, get more out of`,
   consistent: `consistent, consistency, regular, regularly, sticking, adherence, attendance,
     slacking, lazy, on schedule, discipline, stuck to, kept to, keeping to, habit, steady, sporadic,
     reliable, compliance, diligent, inconsistent, consistently, stuck with,
