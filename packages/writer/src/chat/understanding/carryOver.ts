@@ -138,18 +138,21 @@ function spansPointedTo(last: LastAnswer): QuerySpan[] {
   return [{ kind: 'dates', ...unitAround(citedDate, unit) }];
 }
 
+function periodInHand(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
+  const { has } = question;
+  const isOfTheOneFound = topic === 'session' && isShort(question) && !has('my');
+  if (has('it', 'then') || isOfTheOneFound) return spansPointedTo(last);
+  const isOfThePresent = !has('past') && (has('my', 'usually') || standsAlone(question));
+  return isOfThePresent ? [] : spansAskedAbout(last);
+}
+
 function spansLeftOut(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
   const { has, text } = question;
   if (topic === 'progress' || topic === 'trend') {
     const isOfThatTime = has('past', 'compare') && !has('my') && !/\bsince\b/.test(text);
     return isOfThatTime ? spansPointedTo(last) : [];
   }
-  if (OF_THE_PERIOD_IN_HAND.includes(topic)) {
-    const isOfTheOneFound = topic === 'session' && isShort(question) && !has('my');
-    if (has('it', 'then') || isOfTheOneFound) return spansPointedTo(last);
-    const isOfThePresent = !has('past') && (has('my', 'usually') || standsAlone(question));
-    return isOfThePresent ? [] : spansAskedAbout(last);
-  }
+  if (OF_THE_PERIOD_IN_HAND.includes(topic)) return periodInHand(question, topic, last);
   const isAmongThose =
     POINT_TO_A_SESSION.includes(topic) &&
     !has('my', 'when', 'lift', 'signal') &&
@@ -165,8 +168,9 @@ function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): Que
 
   // "Why was November lower?" is still about both months.
   const isOneOfThePair = distinct([...last.query.spans, ...details.spans]).length === 2;
-  if (topic === 'compare' && last.query.spans.length === 2 && isOneOfThePair)
+  if (topic === 'compare' && last.query.spans.length === 2 && isOneOfThePair) {
     return last.query.spans;
+  }
 
   const isOfAllTime =
     has('ever', 'now', 'to_date') && !/\bwas (it|that)\b|\b(it|that) compare/.test(text);

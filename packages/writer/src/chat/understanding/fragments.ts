@@ -81,18 +81,26 @@ function replaceIn<Item>(last: Item[], named: Item[], isPair: boolean): Item[] {
     : named;
 }
 
+function mergeLifts(
+  { details, text }: ParsedQuestion,
+  topic: Topic,
+  kept: Query['lifts'],
+): Query['lifts'] {
+  const isSwappedFor = topic === 'swap' && /^(with|for) /.test(text);
+  if (isSwappedFor) return [...kept.slice(0, 1), ...details.lifts];
+  return replaceIn(kept, details.lifts, PAIR_TOPICS.includes(topic));
+}
+
 function mergeDetails(question: ParsedQuestion, last: Query): Query {
   const { details, has } = question;
   const kept = subjectKept(last, question);
   const dropsSpans = has('ever') || (has('now') && !has('lift'));
-  const isSwappedFor = last.topic === 'swap' && /^(with|for) /.test(question.text);
+
   const isSportImplied = details.sport === 'any' && !has('cardio');
   return {
     ...details,
     topic: topicKept(question, last.topic),
-    lifts: isSwappedFor
-      ? [...last.lifts.slice(0, 1), ...details.lifts]
-      : replaceIn(kept.lifts ?? last.lifts, details.lifts, PAIR_TOPICS.includes(last.topic)),
+    lifts: mergeLifts(question, last.topic, kept.lifts ?? last.lifts),
     spans: replaceIn(dropsSpans ? [] : last.spans, details.spans, true),
     measure: details.measure ?? (asksForSessions(question) ? 'sessions' : kept.measure),
     sport: isSportImplied ? (last.sport ?? 'any') : (details.sport ?? kept.sport),
