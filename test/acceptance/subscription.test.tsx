@@ -192,7 +192,7 @@ describe('a subscriber', () => {
   it('opens a cited session from an answer', async () => {
     await launchAsSubscriber(trainedOn(['2027-01-01']));
     await tap('Coach chat');
-    await type('Ask about your training', 'hows my squat');
+    await type('Your question', 'hows my squat');
 
     await tap('Send', 'Fri 1 Jan');
 

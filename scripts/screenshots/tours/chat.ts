@@ -1,7 +1,7 @@
 import { LOGINS } from '@dev/samples/logins';
 import type { Tour } from './tour';
 
-const FIELD = 'Ask about your training';
+const FIELD = 'Your question';
 
 export const CHAT_TOURS: Record<string, Tour> = {
   async chat({ tap, type, see, signIn, shoot }) {

@@ -12,7 +12,7 @@ import {
 import { aSessionOf, aTarget } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
-const FIELD = 'Ask about your training';
+const FIELD = 'Your question';
 
 async function openChat(entries = trainedOn(['2027-01-01'])) {
   const phone = await launchAsSubscriber(entries);
