@@ -26,6 +26,16 @@ const TABLES = [
 describe('after the database goes back to a backup', () => {
   const api = useApi();
 
+  /** A real restore leaves generated columns to the database too. */
+  async function writableColumnsOf(table) {
+    const columns = await api.query(
+      `select quote_ident(column_name) as name from information_schema.columns
+       where table_schema = 'public' and table_name = $1 and is_generated = 'NEVER'`,
+      [table],
+    );
+    return columns.map(({ name }) => name).join();
+  }
+
   /** Returns what restores it. */
   async function backUp() {
     const selects = TABLES.map(table => `(select json_agg(t)::text from ${table} t) as ${table}`);
@@ -34,7 +44,9 @@ describe('after the database goes back to a backup', () => {
       await api.query('delete from users');
       for (const table of TABLES) {
         const rows = `json_populate_recordset(null::${table}, $1)`;
-        await api.query(`insert into ${table} select * from ${rows}`, [backup[table]]);
+        const columns = await writableColumnsOf(table);
+        const insert = `insert into ${table} (${columns}) select ${columns} from ${rows}`;
+        await api.query(insert, [backup[table]]);
       }
     };
   }

@@ -60,13 +60,18 @@ describe('a wrong setting', () => {
 });
 
 describe('a missing setting', () => {
-  it('is named in one line', async () => {
-    expect(await text(runApi({}).stderr)).toBe('DATABASE_URL is not set.\n');
+  let printed;
+  let exitCode;
+  before(async () => {
+    const child = runApi({});
+    [printed, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
   });
 
-  it('ends the API with a failure', async () => {
-    const [exitCode] = await once(runApi({}), 'exit');
+  it('is named in one line', () => {
+    expect(printed).toBe('DATABASE_URL is not set.\n');
+  });
 
+  it('ends the API with a failure', () => {
     expect(exitCode).toBe(1);
   });
 });

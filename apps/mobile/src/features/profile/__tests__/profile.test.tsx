@@ -44,10 +44,10 @@ it('exports a row for each set', async () => {
   expect(phone.output.sharedFiles[0].text.split('\r\n')).toEqual([
     expect.stringMatching(/^date,session_id,kind,name/),
     expect.stringMatching(
-      /^2027-01-04,.*,set,Goblet squat,,1,,5,,12,7,manual,,,goblet-squat,[^,]+Z,480,,$/,
+      /^2027-01-04,.*,set,Goblet squat,,1,,5,,12,7,manual,,,goblet-squat,[^,]+Z,480,,,$/,
     ),
     expect.stringMatching(
-      /^2027-01-04,.*,set,Goblet squat,,2,,5,,12,7,manual,,,goblet-squat,[^,]+Z,480,,$/,
+      /^2027-01-04,.*,set,Goblet squat,,2,,5,,12,7,manual,,,goblet-squat,[^,]+Z,480,,,$/,
     ),
     '',
   ]);
