@@ -39,7 +39,6 @@ export async function openPhone(
   const page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.message));
-  page.setDefaultTimeout(15_000);
   await page.clock.install({ time: startTime });
   await page.goto(url);
 

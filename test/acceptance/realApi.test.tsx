@@ -95,4 +95,4 @@ it('a poor rep in a clip scores low, and is marked as the weakest with its cause
 
   expect(screen.getByLabelText(/^Rep 4, Form ([67]\d|80), .* Weakest$/)).toBeChecked();
   expect(screen.getByText('Rep 4 · Rushed')).toBeOnTheScreen();
-}, 240_000);
+});

@@ -37,6 +37,10 @@ jest.mock('uniwind', () => ({ ...jest.requireActual('uniwind'), useCSSVariable: 
 // React takes a stack trace for every element, and Jest would have each one go 100 frames deep.
 Error.stackTraceLimit = 10;
 
+// React keeps this clock when the timers are faked. The preset's own records every call, and runs
+// in real time, so React would schedule its work differently on a slow machine.
+performance.now = () => Date.now();
+
 beforeEach(() => {
   jest.useFakeTimers({ now: MONDAY });
 });
