@@ -36,13 +36,16 @@ function spelled(typed: string, names: LiftNames): string {
 }
 
 /** A lift of the user's own may be called "Pain train", but no name hides an emergency. */
+function healthTopicAmong(spellings: string[], names: LiftNames): HealthTopic | undefined {
+  if (healthTopicIn(...spellings) === 'emergency') return 'emergency';
+  return healthTopicIn(...spellings.map(spelling => markOwnLifts(spelling, names).marked));
+}
+
 export function healthTopicOf(
   typed: string,
   names: LiftNames = { ownLifts: {} },
 ): HealthTopic | undefined {
-  const spellings = [normalize(typed), spelled(typed, names)];
-  if (healthTopicIn(...spellings) === 'emergency') return 'emergency';
-  return healthTopicIn(...spellings.map(spelling => markOwnLifts(spelling, names).marked));
+  return healthTopicAmong([normalize(typed), spelled(typed, names)], names);
 }
 
 export function detailsNamedIn(
@@ -90,7 +93,7 @@ export function understand(
   };
 
   const symptom = last && isAboutHealth(last.query.topic) ? last.query.topic : null;
-  const healthTopic = healthTopicOf(typed, training.coach);
+  const healthTopic = healthTopicAmong([normalize(typed), withDenials], training.coach);
   if (healthTopic) return aboutHealth(symptom === 'emergency' ? symptom : healthTopic);
 
   const understandings = understandEach(text, training, last);
