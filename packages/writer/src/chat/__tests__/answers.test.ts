@@ -198,3 +198,9 @@ describe('a question that is not wholly understood', () => {
     },
   );
 });
+
+it('names the best set of a lift that was new in the period', async () => {
+  const training = trainingOf([sessionOn('2027-01-04')]);
+
+  expect((await ask(training, 'any PRs lately?')).text).toContain('new to you');
+});

@@ -119,22 +119,33 @@ async function bestsOfAllLifts(
   const beaten = bests.filter(best =>
     before.some(old => old.liftId === best.liftId && isBetterSet(best, old)),
   );
-  if (beaten.length === 0) return compose([`You beat none of your earlier bests ${scope.name}.`]);
+  const firsts = bests.filter(best => !before.some(old => old.liftId === best.liftId));
+  const ofNewLifts =
+    firsts.length > 0
+      ? [['Your bests in lifts that were new to you:'], [listSets(firsts, training)]]
+      : [];
+  if (beaten.length === 0) {
+    return compose([`You beat none of your earlier bests ${scope.name}.`], ...ofNewLifts);
+  }
   const text = `You set a new best in ${plural(beaten.length, 'lift')} ${scope.name}:`;
-  return compose([{ text, cites: beaten.slice(0, 1) }], [listSets(beaten, training)]);
+  return compose(
+    [{ text, cites: beaten.slice(0, 1) }],
+    [listSets(beaten, training)],
+    ...ofNewLifts,
+  );
 }
 
-const OUTINGS: Record<Modality, string> = {
+const CARDIO_NOUNS: Record<Modality, string> = {
   run: 'run',
   row: 'row',
   bike: 'ride',
   ski: 'ski',
   swim: 'swim',
-  sled: 'sled outing',
-  other: 'outing',
+  sled: 'sled session',
+  other: 'cardio session',
 };
 
-/** An outing within this share of a distance counts as that far. */
+/** A log within this share of a distance counts as that far. */
 const NEARLY = 0.98;
 
 function bestsOfCardio(asked: Query, scope: Scope, training: WholeTraining): Reply {
@@ -147,7 +158,7 @@ function bestsOfCardio(asked: Query, scope: Scope, training: WholeTraining): Rep
     .filter(log => (log.distanceM ?? 0) >= NEARLY * distanceM);
   const measured = logs.filter(log => log.distanceM);
   const least = distanceM > 0 ? ` of ${formatDistance(sport, distanceM, road)} or more` : '';
-  const what = `${OUTINGS[sport]}${least} ${scope.name}`;
+  const what = `${CARDIO_NOUNS[sport]}${least} ${scope.name}`;
   if (logs.length === 0) return compose([`You logged no ${what}.`]);
 
   const fastest = {

@@ -4,6 +4,7 @@ import {
   exerciseOf,
   HARDER_LIFTS,
   isComplex,
+  LIFT_IDS,
   liftName,
   liftOf,
   movementsOf,
@@ -167,9 +168,11 @@ export const answerSwap: Answerer = (query, training) => {
   const [planned] = named.flatMap(id => week.find(({ target }) => target.liftId === id) ?? []);
   if (!planned) {
     const { pattern, easier } = liftOf(fallback);
+    const alike = LIFT_IDS.filter(id => id !== fallback && liftOf(id).pattern === pattern);
     return compose([
       `${capitalize(nameInSentence(coach, fallback))} is not in your week ahead, so there is nothing to swap.`,
-      `When it is, any other lift that is ${PATTERNS[pattern].kind} can take its place.`,
+      alike.length > 0 &&
+        `Lifts of its kind include ${listLifts(coach, alike.slice(0, SWAPS_LISTED))}.`,
       easier && `Its easier variant is ${nameInSentence(coach, easier)}.`,
     ]);
   }

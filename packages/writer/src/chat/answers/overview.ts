@@ -19,7 +19,7 @@ import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 import { hasSets, isOfLift, liftsDoneIn, nothingLogged, subjectOf, type Scope } from './scope.ts';
 
-/** "90 minutes of running (3 outings, 15 km)" */
+/** "90 minutes of running (3 sessions, 15 km)" */
 function listCardio(sessions: SessionTotals[], { profile }: CoachState): string {
   const bySport = groupBy(
     sessions.flatMap(({ cardio }) => cardio),
@@ -29,7 +29,7 @@ function listCardio(sessions: SessionTotals[], { profile }: CoachState): string 
     const time = spellDuration(sum(logs.map(({ durationS }) => durationS)));
     const metres = sum(logs.map(({ distanceM }) => distanceM ?? 0));
     const distance = metres > 0 ? `, ${formatDistance(modality, metres, roadUnitOf(profile))}` : '';
-    return `${time} of ${SPORTS[modality]} (${plural(logs.length, 'outing')}${distance})`;
+    return `${time} of ${SPORTS[modality]} (${plural(logs.length, 'session')}${distance})`;
   });
   return listOf(sports);
 }

@@ -127,6 +127,13 @@ async function progressOfLift(
   ];
 }
 
+/** A lift can end higher than it began and still be no rise, as when it has just backed off. */
+function endsHigher(liftId: LiftId, reports: Report[]): boolean {
+  const [first, ...later] = fullSessionsOf(liftId, reports);
+  const last = later.at(-1);
+  return !!first && !!last && compare(first.performance, last.performance) === 'improving';
+}
+
 async function progressOfAllLifts(query: Query, training: WholeTraining): Promise<Reply> {
   const { coach, recent, today } = training;
   const scope = await readScope(query, training, query.spans[0] ?? lastDays(OVERVIEW_DAYS, today));
@@ -139,7 +146,9 @@ async function progressOfAllLifts(query: Query, training: WholeTraining): Promis
   );
   const rises = risesIn(reports, await training.logbook.reportsOf(justBefore));
   const liftIds = [...new Set(liftSessionsIn(reports).map(({ liftId }) => liftId))];
-  const flatIds = liftIds.filter(id => !rises.some(({ liftId }) => liftId === id));
+  const flatIds = liftIds.filter(
+    id => !rises.some(({ liftId }) => liftId === id) && !endsHigher(id, reports),
+  );
   const stuckIds =
     scope.to === today ? stuckLiftsIn(recent, training).map(({ liftId }) => liftId) : [];
   const lines = rises.map(

@@ -39,7 +39,7 @@ const MOST_SESSIONS_LISTED = 7;
 const LIFTS_NAMED = 4;
 const DAYS_COUNTED = 60;
 
-/** A line for each lift and each outing of a session that is in `part`. */
+/** A line for each lift and each cardio log of a session that is in `part`. */
 function listWork(report: Report, part: SessionTotals, coach: CoachState): string {
   const { profile } = coach;
   const lifts = report.lifts

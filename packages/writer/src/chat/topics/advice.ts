@@ -8,6 +8,19 @@ export const ADVICE_TOPICS = {
       'Breathe in and brace before the hard part of a rep, and breathe out as you pass it. In a swing, clean or snatch, that is in on the way down and sharply out as your hips snap. In a hold, a carry or a get-up, keep taking short breaths.',
     ],
   },
+  low_ceiling: {
+    question: 'What if my ceiling is low?',
+    paragraphs: [
+      'Take no bell overhead unless it clears the ceiling by a hand’s length, with your arm straight. Swap a snatch for a high pull, a clean or a swing, and a press for a floor press or a push-up. Each lift’s guide has the swap.',
+    ],
+    action: { kind: 'home' },
+  },
+  big_jump: {
+    question: 'What if the next bell is a big jump?',
+    paragraphs: [
+      'When the next bell is a big jump, I also offer a harder form of the lift with the bell you have, such as a pause or a slow lowering. Take that first. The heavier bell then starts with fewer reps and rounds, and if it proves too much, you go back to where you were.',
+    ],
+  },
   winded: {
     question: 'What if I get winded?',
     paragraphs: [

@@ -149,7 +149,7 @@ function periodInHand(question: ParsedQuestion, topic: Topic, last: LastAnswer):
 function spansLeftOut(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
   const { has, text } = question;
   if (topic === 'progress' || topic === 'trend') {
-    const isOfThatTime = has('past', 'compare') && !has('my') && !/\bsince\b/.test(text);
+    const isOfThatTime = has('past', 'compare', 'most') && !has('my') && !/\bsince\b/.test(text);
     return isOfThatTime ? spansPointedTo(last) : [];
   }
   if (OF_THE_PERIOD_IN_HAND.includes(topic)) return periodInHand(question, topic, last);

@@ -77,6 +77,8 @@ const ALSO_COVERED: Partial<Record<Topic, string>> = {
   about_recovery: 'progress best pace',
   about_complex: 'pace breathing winded technique',
   breathing: 'muscle technique best',
+  big_jump: 'heavier too_much too_hard',
+  low_ceiling: 'swap instead_of dislike',
   winded: 'why effort pace cardio complex conditioning_load',
   cool_down: 'rest_day best',
   illness: 'skip rest tired lighter',

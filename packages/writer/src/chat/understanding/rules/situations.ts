@@ -1,6 +1,12 @@
 import { loose, strict } from './rule.ts';
 
 export const SITUATION_RULES = [
+  loose('low_ceiling', 'low_ceiling -stuck -progress -best'),
+  loose('big_jump', 'big_jump -why -past -volume -signal'),
+  strict(
+    'conditioning_target',
+    'target|in_full how_many more|remaining -lift -weight -reps -sets -sessions',
+  ),
   strict('tired', 'lowered today can|switch -why -lift -past -weight -signal -minutes'),
   loose('why_add', 'why rest lowered|less -rest_day -today'),
   strict('why_today', 'why today short_time|less|more compare|usually -lift -signal'),
