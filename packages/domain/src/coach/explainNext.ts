@@ -39,7 +39,8 @@ export function explainNextBell(
   if (sessionsLeft === 0) return `You have earned ${load}.`;
 
   const { reps, rounds } = position.ranges;
-  const times = sessionsLeft === 1 ? 'Once more' : `${capitalize(spellTimes(sessionsLeft))} in a row`;
+  const times =
+    sessionsLeft === 1 ? 'Once more' : `${capitalize(spellTimes(sessionsLeft))} in a row`;
   const top = isAtTop(position)
     ? ''
     : `, ${formatScheme(liftId, { ...position, reps: reps.top, rounds: rounds.top })}`;

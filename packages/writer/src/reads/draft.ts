@@ -30,5 +30,7 @@ export function draftRead(
 }
 
 export function citedIn({ citations }: CoachText, reports: Report[]): Report[] {
-  return reports.filter(report => citations.some(({ sessionId }) => sessionId === report.sessionId));
+  return reports.filter(report =>
+    citations.some(({ sessionId }) => sessionId === report.sessionId),
+  );
 }

@@ -1,18 +1,9 @@
 import type { ReviewFigure } from '@rung/contract';
-import {
-  formatCount,
-  formatEffort,
-  formatVolume,
-
-  sum,
-  type Report,
-  type Unit,
-} from '@rung/domain';
+import { formatCount, formatEffort, formatVolume, sum, type Report, type Unit } from '@rung/domain';
 import { meanEffortOf } from '../../findings/effort.ts';
 import { daysLifted, liftSessionsIn } from '../../findings/liftSessions.ts';
 import { volumeIn } from '../../findings/volume.ts';
 import type { Reviewed } from './span.ts';
-
 
 type Measure = {
   label: string;
@@ -44,7 +35,11 @@ const CARDIO: Measure = {
 
 const TIME: Measure = { label: 'Time trained', measure: minutesIn, format: formatMinutes };
 
-function figureOf({ label, measure, format }: Measure, reviewed: Reviewed, unit: Unit): ReviewFigure | null {
+function figureOf(
+  { label, measure, format }: Measure,
+  reviewed: Reviewed,
+  unit: Unit,
+): ReviewFigure | null {
   const now = measure(reviewed.reports);
   const earlier = reviewed.before && measure(reviewed.before.reports);
   if (now === null) return null;
@@ -53,7 +48,11 @@ function figureOf({ label, measure, format }: Measure, reviewed: Reviewed, unit:
   if (earlier === null) return { label, value, before: null };
   const direction = now > earlier ? 'up' : 'down';
   const before = format(earlier, unit);
-  return { label, value, before: { value: before, change: before === value ? 'level' : direction } };
+  return {
+    label,
+    value,
+    before: { value: before, change: before === value ? 'level' : direction },
+  };
 }
 
 export function figuresOf(reviewed: Reviewed, unit: Unit): ReviewFigure[] {

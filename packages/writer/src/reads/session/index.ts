@@ -29,10 +29,14 @@ function readLifting(coach: CoachState, report: Report, earlier: Report[]): Coac
 function readWithoutLifting({ profile }: CoachState, report: Report, earlier: Report[]): CoachText {
   const { cardio, setCount, conditioningLoad } = report;
   if (cardio.length === 0) {
-    return compose([`That was ${plural(setCount, 'warm-up set')}, so your targets stayed as they were.`]);
+    return compose([
+      `That was ${plural(setCount, 'warm-up set')}, so your targets stayed as they were.`,
+    ]);
   }
   return compose(
-    ...cardio.slice(0, CARDIO_LOGS_DESCRIBED).map(log => describeCardioLog(log, report, earlier, profile)),
+    ...cardio
+      .slice(0, CARDIO_LOGS_DESCRIBED)
+      .map(log => describeCardioLog(log, report, earlier, profile)),
     [`It added ${conditioningLoad} to that week’s conditioning load.`],
   );
 }

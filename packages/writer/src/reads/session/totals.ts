@@ -24,7 +24,9 @@ function formatWorkload({ volumeKg, reps, setCount, effort }: Report, unit: Unit
 
 /** Its lifts, and which of them went light. */
 function shapeOf({ lifts, routineName }: Report): string {
-  const parts = lifts.map(({ liftId, outcome }) => (outcome?.isReduced ? `light ${liftId}` : liftId));
+  const parts = lifts.map(({ liftId, outcome }) =>
+    outcome?.isReduced ? `light ${liftId}` : liftId,
+  );
   return [routineName, ...parts.sort()].join();
 }
 
@@ -43,16 +45,23 @@ function describeOccasion(report: Report, earlier: Report[]): Part[] {
   const comeback = comebackIn([report], earlier);
   const { retest } = report;
   return [
-    comeback && `It was your first lifting in ${comeback.daysAway} days, and the place to build from.`,
+    comeback &&
+      `It was your first lifting in ${comeback.daysAway} days, and the place to build from.`,
     isInLighterWeek(report) && 'It was part of a lighter week, so less work was the plan.',
-    wasAdapted(report) && `It was adapted to ${reasonsToAdapt([report])}, so it is not one to measure yourself by.`,
+    wasAdapted(report) &&
+      `It was adapted to ${reasonsToAdapt([report])}, so it is not one to measure yourself by.`,
     retest &&
       `It was your retest, and ${retest.filter(hasImproved).length} of ${plural(retest.length, 'lift')} beat your first day.`,
   ];
 }
 
 /** What the session came to, against the last one like it, and why it was the size that it was. */
-export function describeTotals(report: Report, earlier: Report[], rises: Rise[], unit: Unit): Part[] {
+export function describeTotals(
+  report: Report,
+  earlier: Report[],
+  rises: Rise[],
+  unit: Unit,
+): Part[] {
   const total = `That was ${formatWorkload(report, unit)}`;
   const last = lastLikeIt(report, earlier);
   if (!last) return [`${total}.`, ...describeOccasion(report, earlier)];
@@ -61,7 +70,10 @@ export function describeTotals(report: Report, earlier: Report[], rises: Rise[],
   const isHarderWork =
     report.volumeKg < last.volumeKg && rises.some(isRestart) && report.decision !== 'back_off';
   return [
-    { text: `${total}, against ${formatWorkload(last, unit)} for the same lifts on ${date}.`, cites: [last] },
+    {
+      text: `${total}, against ${formatWorkload(last, unit)} for the same lifts on ${date}.`,
+      cites: [last],
+    },
     isHarderWork && 'Harder work starts with fewer reps, so the lower total is no step back.',
     ...describeOccasion(report, earlier),
   ];

@@ -63,9 +63,11 @@ describe('ten sets on the minute', () => {
 
     confirm();
 
-    expect(open().session.sets.map(({ round, side }) => `${round}${side[0]}`).join(' ')).toBe(
-      '1l 1r 2l 2r 3l 3r 4l 4r 5l 5r',
-    );
+    expect(
+      open()
+        .session.sets.map(({ round, side }) => `${round}${side[0]}`)
+        .join(' '),
+    ).toBe('1l 1r 2l 2r 3l 3r 4l 4r 5l 5r');
   });
 
   it('count in full toward the session’s length, though they are logged at the end', async () => {

@@ -86,4 +86,3 @@ describe('a carry', () => {
     expect(screen.getByText('12 s · 12 kg · effort 9')).toBeOnTheScreen();
   });
 });
-
