@@ -1,5 +1,5 @@
 import { LONGEST_QUESTION } from '@rung/contract';
-import { IconButton, TextField } from '@rung/ui';
+import { IconButton, Text, TextField } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { toOneLine } from '@/application/chat';
 import { RequestBanner } from '@/components/RequestBanner';
@@ -27,6 +27,11 @@ export function Composer({ draft, onChange, onAsk, isBusy, error }: ComposerProp
   return (
     <>
       <RequestBanner error={error} />
+      {(!isOnline || error !== null) && (
+        <Text variant="caption" tone="quiet">
+          {t('chat.emergency')}
+        </Text>
+      )}
       <TextField
         label={t('chat.label')}
         error={excess > 0 ? t('chat.tooLong', { count: excess }) : undefined}

@@ -14,13 +14,13 @@ export const chat = {
   send: 'Send',
   tooLong_one: 'That is {{count}} character too long. Ask one thing at a time.',
   tooLong_other: 'That is {{count}} characters too long. Ask one thing at a time.',
+  emergency: 'In an emergency, stop and call emergency services.',
   ended: 'Your trial or subscription has ended. Subscribe to go on asking.',
   seePlans: 'See plans',
   guide: 'Guide: {{name}}',
   program: 'Open {{title}}',
   places: {
     home: 'Go to Home',
-
     programs: 'Browse programs',
     progress: 'Open Progress',
     history: 'Open History',

@@ -5,6 +5,7 @@ import {
   launch,
   launchAsSubscriber,
   onboarded,
+  simulate,
   tap,
   trainedOn,
   type,
@@ -87,4 +88,12 @@ describe('when a trial ends inside chat', () => {
 
     expect(getControl('See plans')).toBeOnTheScreen();
   });
+});
+
+it('says what to do in an emergency while it cannot answer', async () => {
+  const phone = await openChat();
+
+  await simulate(() => phone.network.turn(false));
+
+  expect(screen.getByText(/call emergency services/)).toBeOnTheScreen();
 });
