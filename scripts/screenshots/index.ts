@@ -34,9 +34,10 @@ const LARGE_TEXT = `
 const SETTLE_MS = 400;
 
 async function runTours(output: string, colorScheme: Device['colorScheme']): Promise<void> {
-  const preview = await startPreview();
   for (const [name, tour] of Object.entries(TOURS)) {
     if (values.tour && !values.tour.includes(name)) continue;
+    // Tours share the test logins, so each needs an API of its own.
+    const preview = await startPreview();
     const driver = await openPhone(preview, {
       width: Number(values.width),
       height: Number(values.height),
@@ -53,13 +54,12 @@ async function runTours(output: string, colorScheme: Device['colorScheme']): Pro
       await shoot(`failed-${name}`);
       errors.push(String(error));
     });
-    await page.context().close();
+    await preview.close();
     if (errors.length > 0) {
       console.error(`The ${name} tour failed in ${colorScheme}: ${errors.join('\n')}`);
       process.exitCode = 1;
     }
   }
-  await preview.close();
 }
 
 if (!values['no-build']) buildPreview();

@@ -104,7 +104,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
       'Start this program',
       'Start Bar Beside Bell',
     );
-    await tap('Start session', 'I’m warm');
+    await tap('Start it now', 'I’m warm');
     await shoot('session-first-barbell-weight');
   },
 
