@@ -27,7 +27,7 @@ export const REVIEW_TOURS: Record<string, Tour> = {
   },
 
   async adapting(driver) {
-    const { tap, see, signIn, shoot } = driver;
+    const { tap, type, see, signIn, shoot } = driver;
     await signIn(LOGINS.veteran);
     await tap(/^Adapt today/, 'Pain', 'Rebuild the session');
     await shoot('adapt-no-area');
@@ -39,7 +39,9 @@ export const REVIEW_TOURS: Record<string, Tour> = {
     await tap('Use this session');
     await scrollTo(driver, 'Week ');
     await shoot('home-adapted');
-    await tap(/^Train off the plan/, /^Deadlift/, 'Log a set', /^Effort 7/, 'Finish', 'Done');
+    await tap(/^Train off the plan/);
+    await type('Find a lift', 'deadlift');
+    await tap(/^Deadlift/, 'Log a set', /^Effort 7/, 'Finish', 'Done');
     await tap(/^Adapt \w+day/);
     await shoot('adapt-later-day');
   },
