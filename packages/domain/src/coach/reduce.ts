@@ -9,13 +9,22 @@ export function reduceTarget(target: Target, changes: Partial<Dose>): Target {
 }
 
 /** About two thirds of the reps, or where there are too few to cut, of the rounds. */
-export function lighten(target: Target): Target {
+function lighten(target: Target): Target {
   const step = repStepOf(target.liftId);
   const reps = Math.round((target.reps * LIGHT_SHARE) / step) * step;
   return reduceTarget(
     target,
     reps < target.reps ? { reps } : { rounds: Math.round(target.rounds * LIGHT_SHARE) },
   );
+}
+
+/** What the plan itself makes of a full target, for a light lift and in a lighter week. */
+export function reduceByPlan(
+  target: Target,
+  { isLight, isLighter }: { isLight: boolean; isLighter: boolean },
+): Target {
+  const ofDay = isLight ? lighten(target) : target;
+  return isLighter ? reduceTarget(ofDay, { rounds: Math.max(1, ofDay.rounds - 1) }) : ofDay;
 }
 
 /** Takes a round from the lift with most, the later on a tie, until the size fits. When all have one, the last goes. */

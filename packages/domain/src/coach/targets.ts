@@ -10,7 +10,7 @@ import { NO_LOAD_LIMIT, positionOn, type LoadLimit } from './currentPosition.ts'
 import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { bellKgOf, startingLoad } from './loads.ts';
 import { isAtTop, startPosition } from './position.ts';
-import { lighten, reduceTarget } from './reduce.ts';
+import { reduceByPlan } from './reduce.ts';
 import type { CoachState } from './state.ts';
 import { variantRanges } from './variantRanges.ts';
 
@@ -92,8 +92,7 @@ export function targetFor(
     reducedFrom: null,
     ...(item.pairedWith && { pairedWith: item.pairedWith }),
   };
-  const ofDay = item.isLight ? lighten(target) : target;
-  return day.isLighter ? reduceTarget(ofDay, { rounds: Math.max(1, ofDay.rounds - 1) }) : ofDay;
+  return reduceByPlan(target, { isLight: item.isLight, isLighter: day.isLighter });
 }
 
 /** A program day at this user's loads, reps, rounds and rests. No lift comes twice in it. */

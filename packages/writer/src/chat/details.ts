@@ -1,12 +1,13 @@
 import type { BodyArea, Goal, LiftId, LocalDate, Modality, RoadUnit, Unit } from '@rung/domain';
+import type { Dates } from '../calendar.ts';
 
-export type Dates = { from: LocalDate; to: LocalDate };
+/** The last `count` sessions up to `to`, once the very last `skip` are passed over. */
+type LatestSpan = { kind: 'latest'; count: number; skip: number; to: LocalDate };
 
 /** The part of the history, or of the plan, that a question is about. */
 export type QuerySpan =
   | ({ kind: 'dates' } & Dates)
-  /** The last `count` sessions up to `to`, once the very last `skip` are passed over. */
-  | { kind: 'latest'; count: number; skip: number; to: LocalDate }
+  | LatestSpan
   | { kind: 'first'; from: LocalDate | null }
   | { kind: 'program' }
   | { kind: 'program_week'; week: number };
@@ -57,6 +58,18 @@ export type Details = {
   familyId?: string;
   goal?: Goal;
 };
+
+export function datesSpan(dates: Dates): QuerySpan {
+  return { kind: 'dates', ...dates };
+}
+
+export function latestSpan(to: LocalDate, { count = 1, skip = 0 } = {}): QuerySpan {
+  return { kind: 'latest', count, skip, to };
+}
+
+export function sessionsBefore(span: LatestSpan): QuerySpan {
+  return { ...span, skip: span.skip + span.count };
+}
 
 export function isOneDay(span: QuerySpan): boolean {
   if (span.kind === 'dates') return span.from === span.to;

@@ -8,9 +8,8 @@ import {
   type Report,
   type SessionTotals,
 } from '@rung/domain';
+import { within, type Dates } from '../calendar.ts';
 import type { Training } from '../training.ts';
-import { within } from './calendar.ts';
-import type { Dates } from './details.ts';
 
 /** The whole history, read only as far as a question needs. Every list runs oldest first. */
 export type Logbook = {

@@ -11,7 +11,7 @@ import { followUpsOf, wordQuery } from './suggestions.ts';
 
 export type ChatResponse = {
   message: Required<Omit<ChatMessage, 'id' | 'role'>>;
-  /** Null when chat only asked back, which leaves the answer before it in hand. */
+  /** Null when chat only asked back, so that a follow-up goes on from the answer before. */
   context: LastAnswer | null;
 };
 
@@ -51,7 +51,7 @@ async function replyTo(
   }
   const { query } = understanding;
   const reply = await answerQuery(query, training);
-  const lifts = query.lifts.length === 0 && reply.namedLift ? [[reply.namedLift]] : query.lifts;
+  const lifts = reply.namedLift ? [[reply.namedLift]] : query.lifts;
   return { followUps: followUpsOf({ ...query, lifts }, training.today), ...reply };
 }
 

@@ -1,10 +1,10 @@
 import { lowerCaseName, type LocalDate } from '@rung/domain';
+import { START_OF_TIME, unitOf } from '../calendar.ts';
 import type { Training } from '../training.ts';
 import { SPORTS } from '../words.ts';
 import { nameOfDates } from './answers/dateNames.ts';
-import { GAUGES } from './answers/measures.ts';
+import { MEASURES } from './answers/measures.ts';
 import { liftsAskedAbout } from './answers/reply.ts';
-import { START_OF_TIME, unitOf } from './calendar.ts';
 import { isOneDay, isSignal, type QuerySpan } from './details.ts';
 import { queryOf, type Query } from './query.ts';
 import { isAboutHealth, isAboutHistory, TOPICS, usesDetail, type Topic } from './topics/index.ts';
@@ -73,6 +73,12 @@ const OF_A_MEASURE: Partial<Record<Topic, string>> = {
   best: 'What was my best {it} {when}?',
 };
 
+const USUAL_SPANS: Partial<Record<Topic, string>> = {
+  session: 'in my last session',
+  total: 'since I began',
+  consistency: 'lately',
+};
+
 function wordSpan(span: QuerySpan, today: LocalDate): string {
   switch (span.kind) {
     case 'dates':
@@ -89,20 +95,17 @@ function wordSpan(span: QuerySpan, today: LocalDate): string {
   }
 }
 
+function wordComparison([span, second]: QuerySpan[], today: LocalDate): string {
+  if (!span) return 'this month with last month';
+  if (second) return `${wordSpan(span, today)} with ${wordSpan(second, today)}`;
+  const unit = span.kind === 'dates' && (isOneDay(span) ? 'session' : unitOf(span));
+  return `${wordSpan(span, today)} with the ${unit || 'one'} before`;
+}
+
 function wordSpans({ topic, spans }: Query, today: LocalDate): string {
-  const when = spans.map(span => wordSpan(span, today)).join(' and ');
-  const [span, second] = spans;
-  if (topic === 'compare' && !span) return 'this month with last month';
-  if (topic === 'compare' && span && !second) {
-    const unit = span.kind === 'dates' && !isOneDay(span) && unitOf(span);
-    return `${when} with the ${unit || 'one'} before`;
-  }
-  const usual: Partial<Record<Topic, string>> = {
-    session: 'in my last session',
-    total: 'since I began',
-    consistency: 'lately',
-  };
-  return when || (usual[topic] ?? '');
+  if (topic === 'compare') return wordComparison(spans, today);
+  if (spans.length === 0) return USUAL_SPANS[topic] ?? '';
+  return spans.map(span => wordSpan(span, today)).join(' and ');
 }
 
 /** A query in words that chat reads back as that query. */
@@ -111,14 +114,20 @@ export function wordQuery(query: Query, { coach, today }: Training): string {
   const { question, ofLift } = TOPICS[topic];
   const lift = liftsAskedAbout(query, coach).map(liftId => lowerCaseName(coach, liftId))[0];
   const sportName = sport === 'any' ? 'cardio' : sport && SPORTS[sport];
-  const it = [lift ?? sportName, measure && GAUGES[measure].name].filter(Boolean).join(' ');
+  const it = [lift ?? sportName, measure && MEASURES[measure].name].filter(Boolean).join(' ');
   const template = ((sport ?? measure) && OF_A_MEASURE[topic]) ?? (lift && ofLift) ?? question;
 
   const words: Record<string, string | undefined> = { lift, it, when: wordSpans(query, today) };
   return template
     .replace(/\{(\w+)\}/g, (_, name: string) => words[name] ?? '')
     .replace(/ \?$/, '?')
-    .replace(/^Compare (in|on) /, 'Compare ');
+    .replace(/\b(Compare|with) (in|on) /g, '$1 ');
+}
+
+function hasOneBefore(span: QuerySpan): boolean {
+  return span.kind === 'dates'
+    ? unitOf(span) !== undefined
+    : span.kind === 'latest' && isOneDay(span);
 }
 
 /** What may well be asked next, of the same lift. A comparison keeps the period too. */
@@ -132,7 +141,7 @@ export function followUpsOf(query: Query | null, today: LocalDate): Query[] {
     .map(topic =>
       queryOf(topic, {
         lifts: usesDetail(topic, 'lifts') ? lifts.slice(0, 1) : [],
-        spans: topic === 'compare' ? spans : [],
+        spans: topic === 'compare' ? spans.filter(hasOneBefore) : [],
         ...(isAboutHistory(topic) && topic in OF_A_MEASURE && { sport, measure }),
       }),
     )

@@ -1,6 +1,15 @@
-import { dayOfPlan, DAYS_TO_EASE_BACK, daysBetween, isDecided, type Report } from '@rung/domain';
+import {
+  dayOfPlan,
+  DAYS_TO_EASE_BACK,
+  daysBetween,
+  isDecided,
+  reduceByPlan,
+  type DecidedLift,
+  type Item,
+  type Report,
+} from '@rung/domain';
 import { listOf } from '../words.ts';
-import { isLifting } from './liftSessions.ts';
+import { isDoneInFull, isLifting } from './liftSessions.ts';
 
 /** The program's week alone does not tell, since no lighter week follows a break. */
 export function isInLighterWeek({ plan, lifts }: Report): boolean {
@@ -13,20 +22,55 @@ export function sparedPain({ adaptation }: Report): boolean {
   return adaptation !== null && adaptation.painAreas.length > 0;
 }
 
-/** A time limit that a session met as it was does not count. */
+/** None for a session outside a program. */
+function plannedItemsOf({ plan }: Report): Item[] {
+  return plan ? dayOfPlan(plan).items : [];
+}
+
+function lostLiftsToPain(report: Report): boolean {
+  if (!sparedPain(report)) return false;
+  const items = plannedItemsOf(report);
+  const doneIds = report.lifts.map(({ outcome }) => outcome?.programLiftId);
+  return items.length === 0 || items.some(({ liftId }) => !doneIds.includes(liftId));
+}
+
+function lostRepsToTiredness({ adaptation, lifts }: Report): boolean {
+  return adaptation?.isTired === true && lifts.some(({ outcome }) => outcome?.isReduced);
+}
+
+function roundsPlannedFor({ liftId, outcome }: DecidedLift, report: Report): number {
+  const { prescribed, programLiftId, effort } = outcome;
+  const isLight = plannedItemsOf(report).some(
+    item => item.liftId === programLiftId && item.isLight,
+  );
+  const full = { ...prescribed, liftId, programLiftId, effort, reducedFrom: null };
+  return reduceByPlan(full, { isLight, isLighter: isInLighterWeek(report) }).rounds;
+}
+
+/** A report has no targets, so this shows as a lift done in full in fewer rounds than were planned. */
+function lostRoundsToTime(report: Report): boolean {
+  if (!report.adaptation?.minutes) return false;
+  return report.lifts
+    .filter(isDecided)
+    .filter(({ outcome }) => outcome.isReduced && isDoneInFull(outcome))
+    .some(lift => lift.performance.rounds < roundsPlannedFor(lift, report));
+}
+
+const REASONS_TO_ADAPT = [
+  { name: 'pain', hadEffect: lostLiftsToPain },
+  { name: 'poor recovery', hadEffect: lostRepsToTiredness },
+  { name: 'a time limit', hadEffect: lostRoundsToTime },
+];
+
+/** A reason that took nothing away from the plan does not count. */
 export function wasAdapted(report: Report): boolean {
-  const isReduced = report.lifts.some(({ outcome }) => outcome?.isReduced);
-  return sparedPain(report) || (report.adaptation !== null && isReduced);
+  return REASONS_TO_ADAPT.some(({ hadEffect }) => hadEffect(report));
 }
 
 /** "pain and a time limit" */
 export function reasonsToAdapt(reports: Report[]): string {
-  const reasons = [
-    reports.some(sparedPain) && 'pain',
-    reports.some(({ adaptation }) => adaptation?.isTired) && 'poor recovery',
-    reports.some(({ adaptation }) => adaptation?.minutes) && 'a time limit',
-  ];
-  return listOf(reasons.filter(reason => reason !== false));
+  const reasons = REASONS_TO_ADAPT.filter(({ hadEffect }) => reports.some(hadEffect));
+  return listOf(reasons.map(({ name }) => name));
 }
 
 export type Comeback = { report: Report; daysAway: number };

@@ -3,6 +3,9 @@ import { liftSessionsIn, type LiftSession } from './liftSessions.ts';
 
 export type LiftEffort = { liftId: LiftId; effort: number };
 
+/** Two mean efforts that are closer than this feel the same. */
+export const NOTABLE_EFFORT = 0.5;
+
 /** Null when nothing was rated. */
 export function meanEffortOf(sessions: LiftSession[]): number | null {
   return mean(sessions.flatMap(({ performance }) => performance.effort ?? []));

@@ -1,9 +1,12 @@
 import {
   groupBy,
   isDecided,
+  type CoachState,
   type DecidedLift,
   type LiftId,
   type LiftReport,
+  type LocalDate,
+  type Outcome,
   type Report,
 } from '@rung/domain';
 
@@ -25,6 +28,16 @@ export function lastJudged(reports: Report[], liftId: LiftId): JudgedSession | u
   return judgedSessionsIn(reports).findLast(session => session.liftId === liftId);
 }
 
+export function lastDoneOn({ records }: CoachState, liftId: LiftId): LocalDate | undefined {
+  return records[liftId]?.recent.at(-1)?.date;
+}
+
+/** Lifts that were never done keep their order, at the end. */
+export function lastDoneFirst(coach: CoachState, liftIds: LiftId[]): LiftId[] {
+  const dateOf = (liftId: LiftId): string => lastDoneOn(coach, liftId) ?? '';
+  return liftIds.toSorted((a, b) => dateOf(b).localeCompare(dateOf(a)));
+}
+
 export function latestOfEachLift(reports: Report[]): JudgedSession[] {
   const byLift = groupBy(judgedSessionsIn(reports), ({ liftId }) => liftId);
   return [...byLift.values()].flatMap(sessions => sessions.slice(-1));
@@ -37,6 +50,10 @@ export function isSameSeries(a: LiftSession, b: LiftSession): boolean {
     a.report.routineName === b.report.routineName &&
     isDecided(a) === isDecided(b)
   );
+}
+
+export function isDoneInFull({ cause }: Outcome): boolean {
+  return cause === 'all_done' || cause === 'high_effort' || cause === 'low_readiness';
 }
 
 export function isLifting({ lifts }: Report): boolean {

@@ -6,13 +6,12 @@ import {
   groupBy,
   isDecided,
   sum,
-  type Cause,
   type LiftId,
   type Report,
   type Unit,
 } from '@rung/domain';
 import { withLoad } from '../words.ts';
-import { isSameSeries, liftSessionsIn, type LiftSession } from './liftSessions.ts';
+import { isDoneInFull, isSameSeries, liftSessionsIn, type LiftSession } from './liftSessions.ts';
 
 /** A lift that did more than it had done before. */
 export type Rise = { liftId: LiftId; before: LiftSession; after: LiftSession };
@@ -20,11 +19,9 @@ export type Rise = { liftId: LiftId; before: LiftSession; after: LiftSession };
 /** Far enough back to reach past a lighter week, and not so far as to reach past a long break. */
 export const DAYS_TO_COMPARE = 21;
 
-const DONE_IN_FULL: Cause[] = ['all_done', 'high_effort', 'low_readiness'];
-
 /** Getting over a failed or a reduced session is no rise, and nor is failing with a heavier bell. */
 function isYardstick({ outcome, performance }: LiftSession): boolean {
-  if (outcome) return !outcome.isReduced && DONE_IN_FULL.includes(outcome.cause);
+  if (outcome) return !outcome.isReduced && isDoneInFull(outcome);
   const isOffPlan = performance.restS === null;
   return isOffPlan && performance.best.amount > 0;
 }

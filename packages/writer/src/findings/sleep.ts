@@ -6,10 +6,10 @@ import {
   type ReadinessDay,
   type Report,
 } from '@rung/domain';
+import { NOTABLE_EFFORT } from './effort.ts';
 import { isLifting } from './liftSessions.ts';
 
 const NIGHTS_TO_COMPARE = 3;
-const NOTABLE_EFFORT = 0.5;
 
 /** Null unless sessions after short nights were clearly the harder ones. */
 export function describeCostOfShortNights(reports: Report[], days: ReadinessDay[]): string | null {

@@ -26,6 +26,10 @@ import { spellOneThing } from './advice.ts';
 import { oneThingForToday } from './briefAdvice.ts';
 import { citedIn, draftRead, type ReadDraft } from './draft.ts';
 
+export const FINISH_OPEN_SESSION = 'You have a session open, so finish that first.';
+export const PICK_A_PROGRAM =
+  'You have no program running. Pick one in Programs, and your ladders carry over.';
+
 /** "First Bell: Squat and press, 5 lifts in about 24 minutes" */
 export function describeSession({ day, targets, isWithoutBell }: Today): string {
   const size = `${plural(targets.length, 'lift')} in about ${spellDuration(estimatedSeconds(targets))}`;
@@ -142,10 +146,8 @@ export function whyNothingToStart(
   { coach }: Training,
   { advice, trims, adaptation }: Today,
 ): string {
-  if (advice === 'resume') return 'You have a session open, so finish that first.';
-  if (!hasSchedule(coach)) {
-    return 'You have no program running. Pick one in Programs, and your ladders carry over.';
-  }
+  if (advice === 'resume') return FINISH_OPEN_SESSION;
+  if (!hasSchedule(coach)) return PICK_A_PROGRAM;
   if (advice === 'no_bell_suits') {
     return 'None of your bells suits your next session, so today is a rest day.';
   }

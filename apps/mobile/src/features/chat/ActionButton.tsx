@@ -1,8 +1,9 @@
 import type { ChatAction } from '@rung/contract';
-import { changedLifts, getProgram } from '@rung/domain';
+import { getProgram } from '@rung/domain';
 import { Button, List, Row } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { useAdvisedOffer } from '@/features/coach/useAdvisedOffer';
+import { useNewlyChangedLifts } from '@/features/coach/useNewlyChangedLifts';
 import { LiftChanges } from '@/features/lifts/LiftChanges';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { TakeOfferButton } from '@/features/offers/TakeOfferButton';
@@ -15,7 +16,6 @@ import { describeNoBell } from '@/i18n/withoutBell';
 
 const TABS = {
   home: 'Home',
-
   programs: 'Programs',
   progress: 'Progress',
   groups: 'Groups',
@@ -27,11 +27,9 @@ type OfferButtonProps = { liftId: string; kind: string };
 
 /** Once its offer is taken, it gives way to that change and its Undo. */
 function OfferButton(advised: OfferButtonProps): ReactNode {
-  const changed = changedLifts(useCoachState());
-  const [changedBefore] = useState(changed);
+  const changedIds = useNewlyChangedLifts();
   const offer = useAdvisedOffer(advised);
-  if (offer) return <TakeOfferButton offer={offer} />;
-  return <ChangedLifts liftIds={changed.filter(liftId => !changedBefore.includes(liftId))} />;
+  return offer ? <TakeOfferButton offer={offer} /> : <ChangedLifts liftIds={changedIds} />;
 }
 
 function NoBellButton(): ReactNode {

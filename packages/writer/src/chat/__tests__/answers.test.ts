@@ -1,4 +1,4 @@
-import { blankDay, ownLiftIdOf } from '@rung/domain';
+import { blankDay, datesFrom, ownLiftIdOf } from '@rung/domain';
 import { aCardioLog, aChoice, anId, aSession } from '@test/support/builders';
 import { ask, sessionOn, trainingOf } from './builders.ts';
 
@@ -203,4 +203,31 @@ it('names the best set of a lift that was new in the period', async () => {
   const training = trainingOf([sessionOn('2027-01-04')]);
 
   expect((await ask(training, 'any PRs lately?')).text).toContain('new to you');
+});
+
+describe('a name that may mean several lifts', () => {
+  const training = trainingOf([
+    sessionOn('2026-03-02', { liftId: 'two-hand-swing' }),
+    sessionOn('2026-06-01', { liftId: 'one-arm-swing' }),
+    ...datesFrom('2026-12-01', '2026-12-12').map(date => sessionOn(date)),
+  ]);
+
+  it('was last done when any of them was', async () => {
+    expect((await ask(training, 'how many swings this week')).text).toContain(
+      'You last did the one-arm swing on Monday 1 June 2026.',
+    );
+  });
+
+  it('has questions to tap about the lift that the answer took', async () => {
+    expect((await ask(training, 'how is my swing going')).suggestions).toContain(
+      'Is my one-arm swing stuck?',
+    );
+  });
+});
+
+it('leaves a run out of the effort of a period that has lifting', async () => {
+  const hardRun = aSession({ date: '2027-01-05', cardio: [aCardioLog({ effort: 9 })] });
+  const training = trainingOf([sessionOn('2027-01-04'), hardRun]);
+
+  expect((await ask(training, 'how hard was this week')).text).toMatch(/^Your effort averaged 7 /);
 });

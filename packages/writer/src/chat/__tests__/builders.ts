@@ -1,17 +1,10 @@
 import { logbookFrom, respond, trainingFrom, understand } from '@rung/writer';
-import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { START } from '../../__tests__/builders.ts';
+
+export { sessionOn } from '../../__tests__/builders.ts';
 
 /** A Friday, and one of the user's days. */
 export const TODAY = '2027-01-08';
-
-const START = [
-  aChoice('change_profile', { changes: aProfile() }),
-  aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null }),
-];
-
-/** A session of the goblet squat at 2 × 5 with 12 kg, but for what `target` and `how` change. */
-export const sessionOn = (date, target = {}, how = {}) =>
-  aSessionOf(aTarget(target), how, { date });
 
 export function trainingOf(later = [], days = []) {
   const entries = [...START, ...later];

@@ -17,16 +17,16 @@ import {
   type LiftId,
   type Offer,
 } from '@rung/domain';
+import { bellsAhead } from '../../findings/bellsAhead.ts';
 import { lastJudged } from '../../findings/liftSessions.ts';
-import { bellsAhead } from '../../findings/nearestBell.ts';
 import type { Training } from '../../training.ts';
 import { compose, formatDose, listOf } from '../../words.ts';
 import { HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
 import {
   bullets,
   describeOffer,
-  plannedLiftsAskedAbout,
   openLift,
+  plannedLiftsAskedAbout,
   takeOffer,
   yourLift,
   type Answerer,
@@ -111,7 +111,11 @@ export const answerNextBell: Answerer = (query, training) => {
       placeOfBell(id, bellKg, coach),
       nextBellOf(id, training).text,
     ]);
-    return { ...nextBellOf(asked[0], training), text: compose(...paragraphs).text };
+    return {
+      ...nextBellOf(asked[0], training),
+      text: compose(...paragraphs).text,
+      namedLift: asked[0],
+    };
   }
 
   const lifts = liftsByNearness(coach);

@@ -20,8 +20,8 @@ import {
   type Modality,
   type SessionTotals,
 } from '@rung/domain';
+import { allTimeTo } from '../../calendar.ts';
 import { compose, formatCardio, formatLongDate, formatSet, type Remark } from '../../words.ts';
-import { allTimeTo } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 import { nameOfDay } from './dateNames.ts';

@@ -1,12 +1,19 @@
-import { addDays, capitalize, clamp, dayOfPlan, plural } from '@rung/domain';
+import { addDays, capitalize, clamp, dayOfPlan, plural, type LocalDate } from '@rung/domain';
+import { datesBefore, dayCount } from '../../calendar.ts';
 import { percentChange } from '../../findings/volume.ts';
 import { compose, type Part } from '../../words.ts';
-import { datesBefore, dayCount } from '../calendar.ts';
+import {
+  datesSpan,
+  isOneDay,
+  isSignal,
+  latestSpan,
+  sessionsBefore,
+  type QuerySpan,
+} from '../details.ts';
 import type { WholeTraining } from '../logbook.ts';
-import { isOneDay, isSignal, type QuerySpan } from '../details.ts';
 import type { Query } from '../query.ts';
 import { describeBestSets } from './bests.ts';
-import { GAUGES, measureOf } from './measures.ts';
+import { measureOf, MEASURES } from './measures.ts';
 import { overviewOf } from './overview.ts';
 import type { Answerer } from './reply.ts';
 import { lastDays, partOf, readScope, subjectOf, type Scope } from './scope.ts';
@@ -15,18 +22,18 @@ import { describeFigure, readMeasured, USUAL_DAYS } from './totals.ts';
 
 /** What a span is compared with when the question names no other. */
 function spanBefore(span: QuerySpan, scope: Scope): QuerySpan {
-  if (span.kind === 'latest') return { ...span, skip: span.skip + span.count };
-  if (span.kind === 'first') return { kind: 'latest', count: 1, skip: 0, to: scope.to };
+  if (span.kind === 'latest') return sessionsBefore(span);
+  if (span.kind === 'first') return latestSpan(scope.to);
   if (span.kind === 'program_week') return { ...span, week: span.week - 1 };
   const isOneSession = isOneDay(span) && scope.sessions.length > 0;
-  if (isOneSession) return { kind: 'latest', count: 1, skip: 0, to: addDays(scope.from, -1) };
-  return { kind: 'dates', ...datesBefore(span.kind === 'dates' ? span : scope) };
+  if (isOneSession) return latestSpan(addDays(scope.from, -1));
+  return datesSpan(datesBefore(span.kind === 'dates' ? span : scope));
 }
 
 function otherSpan(
   [first, second]: [QuerySpan, QuerySpan | undefined],
   scope: Scope,
-  today: string,
+  today: LocalDate,
 ): QuerySpan {
   // Beside "today", "last time" is the time before.
   const isTimeBefore = first.kind === 'dates' && isOneDay(first) && second?.kind === 'latest';
@@ -42,7 +49,7 @@ function describeDifference(
   training: WholeTraining,
 ): string {
   const measure = measureOf(query);
-  const { name, kind, read, format } = GAUGES[measure];
+  const { name, kind, read, format } = MEASURES[measure];
   const value = read(one);
   const otherValue = read(other);
   if (value === null || otherValue === null) {
@@ -70,7 +77,7 @@ function compareLikeWithLike(
   const { today } = training;
   const isGoing = query.spans.some(span => span.kind === 'dates' && span.to > today);
   const days = dayCount(later);
-  if (!isGoing || GAUGES[measureOf(query)].kind !== 'sum' || days >= dayCount(earlier)) {
+  if (!isGoing || MEASURES[measureOf(query)].kind !== 'sum' || days >= dayCount(earlier)) {
     return describeDifference(query, later, earlier, training);
   }
   const start = partOf(earlier, { from: earlier.from, to: addDays(earlier.from, days - 1) }, today);
@@ -122,9 +129,8 @@ export const answerTrend: Answerer = async (asked, training) => {
   const isOfOneSport = asked.sport !== undefined && asked.sport !== 'any';
   const query = { ...asked, measure: asked.measure ?? (isOfOneSport ? 'pace' : undefined) };
   const [span] = query.spans;
-  if (span?.kind !== 'dates') return answerCompare(query, training);
-
-  if (dayCount(span) < 2 * USUAL_DAYS) return answerCompare(query, training);
+  if (span?.kind !== 'dates' || dayCount(span) < 2 * USUAL_DAYS)
+    return answerCompare(query, training);
 
   const { sessions, days, to } = await readScope(query, training);
   const from = (sessions[0] ?? days[0])?.date ?? to;

@@ -6,10 +6,9 @@ import {
   startOfConditioning,
   zoneStarts,
 } from '@rung/domain';
+import { dayCount, unitAround, within, type Dates } from '../../calendar.ts';
 import { compose, formatLongDate } from '../../words.ts';
-import { dayCount, unitAround, within } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
-import type { Dates } from '../details.ts';
 import { HOW_CONDITIONING_COUNTS, HOW_THE_TARGET_IS_SET } from '../topics/terms.ts';
 import { nameOfDates } from './dateNames.ts';
 import { bullets, type Answerer, type Reply } from './reply.ts';

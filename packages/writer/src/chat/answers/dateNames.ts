@@ -1,17 +1,24 @@
 import { daysBetween, mondayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
+import { dayCount, START_OF_TIME, unitOf, type Dates } from '../../calendar.ts';
 import { formatLongDate } from '../../words.ts';
-import { dayCount, START_OF_TIME, unitOf } from '../calendar.ts';
-import type { Dates } from '../details.ts';
 
 // Each of these names ends a sentence, and chat reads it back as the same dates.
 
 const MOST_DAYS_COUNTED = 31;
 
+function nearDay(date: LocalDate, today: LocalDate): string | undefined {
+  return ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1];
+}
+
+/** "yesterday", or "Monday 4 January". */
+export function formatDay(date: LocalDate, today: LocalDate): string {
+  return nearDay(date, today) ?? `${dayjs(date).format('dddd')} ${formatLongDate(date, today)}`;
+}
+
 /** "yesterday", or "on Monday 4 January". */
 export function nameOfDay(date: LocalDate, today: LocalDate): string {
-  const near = ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1];
-  return near ?? `on ${dayjs(date).format('dddd')} ${formatLongDate(date, today)}`;
+  return nearDay(date, today) ?? `on ${formatDay(date, today)}`;
 }
 
 function nameOfWeek(monday: LocalDate, today: LocalDate): string {

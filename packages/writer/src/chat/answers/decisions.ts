@@ -7,16 +7,23 @@ import {
   type Direction,
   type LiftId,
 } from '@rung/domain';
+import { daysUpTo } from '../../calendar.ts';
 import { judgedSessionsIn, type JudgedSession } from '../../findings/liftSessions.ts';
 import { todaysPlan } from '../../training.ts';
 import { compose, type Part } from '../../words.ts';
-import { daysUpTo } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 import type { Topic } from '../topics/index.ts';
 import { HOW_TO_ADD, HOW_TO_BACK_OFF, HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
 import { nameOfDay } from './dateNames.ts';
-import { bullets, liftsAskedAbout, yourLift, type Answerer, type Reply } from './reply.ts';
+import {
+  bullets,
+  plannedLiftsAskedAbout,
+  withParagraphs,
+  yourLift,
+  type Answerer,
+  type Reply,
+} from './reply.ts';
 import { readScope } from './scope.ts';
 import { wayOutFor } from './stalls.ts';
 import { whySmaller } from './today.ts';
@@ -98,27 +105,32 @@ function lightDayOf(liftId: LiftId | undefined, training: WholeTraining): Part[]
   return isInIt ? whySmaller(plan, training) : [];
 }
 
+/** Of the variants that a name may mean, the one in training comes first, as in other answers. */
+function preferLift(decisions: JudgedSession[], liftId: LiftId | undefined): JudgedSession[] {
+  const ofLift = decisions.filter(each => each.liftId === liftId);
+  return ofLift.length > 0 ? ofLift : decisions;
+}
+
 /** Explains the latest decision of the kind asked about, or failing that, the latest of any kind. */
 export const answerDecision: Answerer = async (query, training) => {
   const { coach } = training;
-  const [liftId] = liftsAskedAbout(query, coach);
+  const [liftId] = plannedLiftsAskedAbout(query, coach);
   const { decisions, when } = await readDecisions(query, training);
   const forLift = liftId ? ` for ${nameInSentence(coach, liftId)}` : '';
   if (decisions.length === 0) return compose([`I made no decision${forLift} ${when}.`]);
 
   const asked = ASKED_ABOUT[query.topic];
-  if (!asked) return compose(...listDecisions(decisions, training));
+  const latest = listDecisions(preferLift(decisions, liftId), training);
+  if (!asked) return compose(...latest);
 
   const matches = decisions.filter(({ outcome }) =>
     asked.directions.includes(directionOf(outcome)),
   );
-  const match = matches.findLast(each => each.liftId === liftId) ?? matches.at(-1);
+  const match = preferLift(matches, liftId).at(-1);
   if (match) {
     const reply = explainOne(match, asked.did, training);
     const count = `I count ${matches.length} of those ${when}, and this is the latest.`;
-    return matches.length > 1 && query.spans.length > 0
-      ? { ...reply, text: `${reply.text}\n\n${count}` }
-      : reply;
+    return withParagraphs(reply, [matches.length > 1 && query.spans.length > 0 && count]);
   }
   const older = judgedSessionsIn(training.recent).findLast(
     each =>
@@ -131,7 +143,7 @@ export const answerDecision: Answerer = async (query, training) => {
         `The latest was for ${nameInSentence(coach, older.liftId)}, ${nameOfDay(older.report.date, training.today)}.`,
       ...(query.topic === 'why_back_off' ? lightDayOf(liftId, training) : []),
     ],
-    ...listDecisions(decisions, training),
+    ...latest,
     [query.topic === 'why_hold' && HOW_TO_EARN_A_BELL],
   );
 };

@@ -2,7 +2,6 @@ import {
   addDays,
   datesFrom,
   entriesOf,
-  isTrainingDay,
   liftName,
   maxBy,
   mondayOf,
@@ -10,8 +9,9 @@ import {
   roundTo,
   type LocalDate,
 } from '@rung/domain';
+import { allTimeTo, dayCount } from '../../calendar.ts';
+import { plannedDatesIn } from '../../findings/attendance.ts';
 import { compose, formatLongDate, listOf } from '../../words.ts';
-import { allTimeTo, dayCount } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import { nameOfDates } from './dateNames.ts';
 import { bullets, neverLogged, type Answerer } from './reply.ts';
@@ -19,6 +19,7 @@ import { hasSets, lastDays, readScope } from './scope.ts';
 import { USUAL_DAYS } from './totals.ts';
 
 const MOST_DATES_LISTED = 5;
+const MOST_LIFTS_LISTED = 8;
 
 async function readLiftingDates({ logbook, today }: WholeTraining): Promise<LocalDate[]> {
   const sessions = await logbook.totalsIn(allTimeTo(today));
@@ -34,11 +35,10 @@ export const answerAttendance: Answerer = async (query, training) => {
   if (!began || began > scope.to) return compose([`You had not begun lifting ${scope.name}.`]);
 
   // Nobody is blamed for the days before they began, or for a session that may still come today.
-  const days = datesFrom(began > scope.from ? began : scope.from, scope.to);
+  const from = began > scope.from ? began : scope.from;
+  const days = datesFrom(from, scope.to);
   const lifted = new Set(dates.filter(date => date >= scope.from && date <= scope.to));
-  const planned = days.filter(
-    date => isTrainingDay(coach.profile, date) && (date < today || lifted.has(date)),
-  );
+  const planned = plannedDatesIn({ from, to: scope.to }, training);
   const missed = Math.max(0, planned.length - lifted.size);
   const empty = planned.filter(date => !lifted.has(date));
   const weeksLifted = new Set(dates.map(mondayOf));
@@ -110,8 +110,6 @@ export const answerLongestBreak: Answerer = async (query, training) => {
     namedDate: longest.from,
   };
 };
-
-const MOST_LIFTS_LISTED = 8;
 
 export const answerNeglected: Answerer = (_query, { coach, today }) => {
   const lines = entriesOf(coach.records)

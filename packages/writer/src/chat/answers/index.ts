@@ -2,8 +2,16 @@ import { isProfileComplete, ROAD_UNITS, UNITS } from '@rung/domain';
 import { compose } from '../../words.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
-import { FIXED_TOPICS, isAboutHistory, isFixed, type Topic } from '../topics/index.ts';
+import {
+  FIXED_TOPICS,
+  isAboutHealth,
+  isAboutHistory,
+  isFixed,
+  type Topic,
+} from '../topics/index.ts';
 import type { FixedTopic } from '../topics/outline.ts';
+import { answerBalance } from './balance.ts';
+import { answerBellHistory } from './bellHistory.ts';
 import * as bells from './bells.ts';
 import * as bests from './bests.ts';
 import * as comparison from './comparison.ts';
@@ -14,8 +22,9 @@ import { HEALTH_ANSWERERS } from './health.ts';
 import * as lifts from './lifts.ts';
 import * as otherPrograms from './otherPrograms.ts';
 import * as program from './program.ts';
-import * as progress from './progress.ts';
+import { answerProgress } from './progress.ts';
 import { answerMostOrLeast } from './ranking.ts';
+import * as recovery from './recovery.ts';
 import type { Answerer, Reply } from './reply.ts';
 import * as sessions from './sessions.ts';
 import * as situations from './situations.ts';
@@ -38,10 +47,10 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   least: answerMostOrLeast,
   best: bests.answerBest,
   estimate: bests.answerEstimate,
-  progress: progress.answerProgress,
-  bell_history: progress.answerBellHistory,
-  balance: progress.answerBalance,
-  sleep_effect: progress.answerSleepEffect,
+  progress: answerProgress,
+  bell_history: answerBellHistory,
+  balance: answerBalance,
+  sleep_effect: recovery.answerSleepEffect,
   consistency: habits.answerAttendance,
   missed: habits.answerAttendance,
   neglected: habits.answerNeglected,
@@ -51,7 +60,7 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   what_to_work_on: stalls.answerWhatToWorkOn,
   too_easy: stalls.answerTooEasy,
   too_hard: stalls.answerTooHard,
-  overtraining: stalls.answerOvertraining,
+  overtraining: recovery.answerOvertraining,
   decision: answerDecision,
   why_back_off: answerDecision,
   why_hold: answerDecision,
@@ -113,7 +122,7 @@ export async function answerQuery(query: Query, training: WholeTraining): Promis
     return { ...compose(...paragraphs.map(text => [text])), actions: action ? [action] : [] };
   }
   if (isAboutHistory(topic)) return ANSWERERS[topic](query, inUnitAskedFor(training, query));
-  if (topic in HEALTH_ANSWERERS || isProfileComplete(training.coach.profile)) {
+  if (isAboutHealth(topic) || isProfileComplete(training.coach.profile)) {
     return ANSWERERS[topic](query, training);
   }
   return compose([

@@ -25,9 +25,9 @@ import {
 import { spellDuration } from '../../words.ts';
 import type { Measure } from '../details.ts';
 import type { Query } from '../query.ts';
-import type { Scope } from './scope.ts';
+import { liftingOrElseAll, type Scope } from './scope.ts';
 
-type Gauge = {
+type MeasureDefinition = {
   name: string;
   /** Null when nothing in the scope was measured so. */
   read: (scope: Scope) => number | null;
@@ -43,7 +43,7 @@ function counted(value: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function sumOf(valueOf: (session: SessionTotals) => number): Gauge['read'] {
+function sumOf(valueOf: (session: SessionTotals) => number): MeasureDefinition['read'] {
   return ({ sessions }) => sum(sessions.map(valueOf));
 }
 
@@ -61,7 +61,7 @@ function isAllTimed({ sessions }: Scope): boolean {
 }
 
 /** Readings of the heart compare only within one source, so this takes the commonest. */
-function meanReading(signal: SignalName): Gauge['read'] {
+function meanReading(signal: SignalName): MeasureDefinition['read'] {
   return ({ days }) => {
     const readings = days.flatMap(day => readingsOf(day, signal));
     const [source] =
@@ -72,7 +72,7 @@ function meanReading(signal: SignalName): Gauge['read'] {
 
 const inBeats = (bpm: number): string => `${Math.round(bpm)} bpm`;
 
-export const GAUGES: Record<Measure, Gauge> = {
+export const MEASURES: Record<Measure, MeasureDefinition> = {
   sessions: {
     name: 'session count',
     kind: 'sum',
@@ -131,7 +131,7 @@ export const GAUGES: Record<Measure, Gauge> = {
   effort: {
     name: 'effort',
     kind: 'mean',
-    read: ({ sessions }) => mean(sessions.flatMap(({ effort }) => effort ?? [])),
+    read: ({ sessions }) => mean(liftingOrElseAll(sessions).flatMap(({ effort }) => effort ?? [])),
     format: effort => formatEffort(effort),
   },
   // In metres a second, so that more is faster. Only one sport at a time has a pace.

@@ -18,13 +18,13 @@ import {
   type Program,
   type Report,
 } from '@rung/domain';
+import { allTimeTo } from '../../calendar.ts';
 import { compose, formatLongDate, formatPerformance, listLifts, type Remark } from '../../words.ts';
-import { allTimeTo } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import { nameOfDay } from './dateNames.ts';
+import { describeWait, openProgram, WHAT_A_RETEST_IS } from './program.ts';
 import { bullets, type Answerer, type Reply } from './reply.ts';
 import { readScope } from './scope.ts';
-import { describeWait, openProgram, WHAT_A_RETEST_IS } from './program.ts';
 
 const LEVEL_NAMES = {
   new: 'beginners',

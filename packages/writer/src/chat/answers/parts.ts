@@ -9,9 +9,9 @@ import {
   type LocalDate,
 } from '@rung/domain';
 import dayjs from 'dayjs';
-import { unitAround } from '../calendar.ts';
-import type { WholeTraining } from '../logbook.ts';
+import { unitAround } from '../../calendar.ts';
 import type { Grouping } from '../details.ts';
+import type { WholeTraining } from '../logbook.ts';
 import { nameOfDates } from './dateNames.ts';
 import { narrow, type Scope } from './scope.ts';
 

@@ -17,11 +17,12 @@ import {
   type ProgramDay,
 } from '@rung/domain';
 import { isInLighterWeek } from '../../findings/circumstances.ts';
+import { PICK_A_PROGRAM } from '../../reads/brief.ts';
 import { todaysPlan, type Training } from '../../training.ts';
 import { compose, formatLongDate, listOf } from '../../words.ts';
 import type { Query } from '../query.ts';
 import { nameOfDay } from './dateNames.ts';
-import { type Answerer, type Reply } from './reply.ts';
+import type { Answerer, Reply } from './reply.ts';
 
 export const WHAT_A_RETEST_IS =
   'The retest repeats your program’s first session, to show how far you have come.';
@@ -42,7 +43,7 @@ function inProgram(answer: (day: ProgramDay, training: Training, query: Query) =
     const routines = listOf(scheduledRoutines(coach).map(({ name }) => name));
     const text = routines
       ? `You are on your own routines, ${routines}, which have no weeks, focus or retest.`
-      : 'You have no program running. Pick one in Programs, and your ladders carry over.';
+      : PICK_A_PROGRAM;
     return { ...compose([text]), actions: [{ kind: 'programs' }] };
   };
 }

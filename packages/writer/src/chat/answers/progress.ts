@@ -2,34 +2,27 @@ import {
   addDays,
   capitalize,
   compare,
-  formatLoad,
   groupBy,
   liftName,
-  liftOf,
   nameInSentence,
   plural,
   SESSIONS_FOR_VERDICT,
   spellCount,
   trendVerdict,
-  USUAL_SLEEP_HOURS,
   type LiftId,
   type Report,
   type SessionTotals,
 } from '@rung/domain';
+import { daysUpTo } from '../../calendar.ts';
 import { liftSessionsIn, type LiftSession } from '../../findings/liftSessions.ts';
 import { DAYS_TO_COMPARE, describeRise, risesIn } from '../../findings/rises.ts';
-import { describeSides, mostUnevenIn } from '../../findings/sides.ts';
-import { describeCostOfShortNights } from '../../findings/sleep.ts';
 import { stuckLiftsIn } from '../../findings/stuck.ts';
 import { compose, formatLongDate, formatPerformance, listLifts, type Part } from '../../words.ts';
-import { daysUpTo } from '../calendar.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
-import { nameOfDay } from './dateNames.ts';
 import {
   bullets,
   liftsAskedAbout,
-  neverLogged,
   openLift,
   plannedLiftsAskedAbout,
   yourLift,
@@ -45,7 +38,6 @@ const PAST_VERDICTS = { improving: 'improved', steady: 'held steady', eased_back
 const SESSIONS_AT_EACH_END = 4;
 const OVERVIEW_DAYS = 56;
 const MOST_LIFTS_LISTED = 4;
-const SESSIONS_TO_COMPARE_SIDES = 12;
 
 /** The reports of the first and the last few sessions of each lift. */
 function readEnds(sessions: SessionTotals[], { logbook }: WholeTraining): Promise<Report[]> {
@@ -180,75 +172,9 @@ export const answerProgress: Answerer = async (query, training) => {
   const liftIds = askedAbout(query, training.coach);
   if (liftIds.length === 0) return progressOfAllLifts(query, training);
   const paragraphs = await Promise.all(liftIds.map(id => progressOfLift(id, query, training)));
-  return { ...compose(...paragraphs), actions: liftIds.slice(0, 1).map(openLift) };
-};
-
-export const answerBellHistory: Answerer = async (query, training) => {
-  const { coach, today } = training;
-  const [asked] = liftsAskedAbout(query, coach);
-  const { sessions } = await readScope({ ...query, lifts: asked ? [[asked]] : [] }, training);
-  const worked = sessions.flatMap(session =>
-    session.loads
-      .filter(({ most }) => most > 0)
-      .map(({ liftId, loadKg }) => ({ session, liftId, loadKg })),
-  );
-  if (worked.length === 0) return neverLogged(coach, asked);
-
-  const heaviestKg = new Map<LiftId, number>();
-  const moves = worked.flatMap(work => {
-    const fromKg = heaviestKg.get(work.liftId) ?? work.loadKg;
-    heaviestKg.set(work.liftId, Math.max(fromKg, work.loadKg));
-    return work.loadKg > fromKg && (!asked || asked === work.liftId) ? { ...work, fromKg } : [];
-  });
-  const latest = moves.reverse().slice(0, MOST_LIFTS_LISTED);
-  const [last] = latest;
-  if (!last) {
-    return compose([
-      `${asked ? `${yourLift(coach, asked)} has not` : 'No lift has'} moved up in weight yet.`,
-    ]);
-  }
-
-  const lines = latest.map(({ session, liftId, fromKg, loadKg }) => {
-    const [from, to] = [fromKg, loadKg].map(kg => formatLoad(liftId, kg, coach.profile.unit));
-    return `${liftName(coach, liftId)}: ${from} to ${to}, ${formatLongDate(session.date, today)}`;
-  });
-  const text = `${asked ? yourLift(coach, asked) : 'You'} last moved up to a new weight ${nameOfDay(last.session.date, today)}. That makes ${plural(moves.length, 'move')} in all.`;
   return {
-    ...compose([{ text, cites: [last.session] }], [bullets(lines)]),
-    namedLift: last.liftId,
+    ...compose(...paragraphs),
+    actions: liftIds.slice(0, 1).map(openLift),
+    namedLift: liftIds[0],
   };
 };
-
-export const answerBalance: Answerer = (query, { coach, recent }) => {
-  const asked = query.lifts.flat();
-  const isAsked = (liftId: LiftId): boolean =>
-    liftOf(liftId).sides === 2 && (asked.length === 0 || asked.includes(liftId));
-  const reports = recent
-    .map(report => ({ ...report, lifts: report.lifts.filter(({ liftId }) => isAsked(liftId)) }))
-    .filter(({ lifts }) => lifts.length > 0)
-    .slice(-SESSIONS_TO_COMPARE_SIDES);
-  const advice =
-    'If one side is weaker, start with it, and do no more on the other than you did there.';
-  const [first] = reports;
-  if (!first) {
-    return compose([
-      'You have no recent one-sided sets of that kind, so I have no sides to compare.',
-      advice,
-    ]);
-  }
-
-  const uneven = mostUnevenIn(reports);
-  const liftIds = [...new Set(liftSessionsIn(reports).map(({ liftId }) => liftId))];
-  const finding = uneven
-    ? `Your sides are uneven in ${nameInSentence(coach, uneven.liftId)}, with ${describeSides(uneven)}`
-    : `Your left and right did about the same reps in ${listLifts(coach, liftIds.slice(0, MOST_LIFTS_LISTED))}`;
-  const text = `${finding} over your last ${plural(reports.length, 'session')}.`;
-  return compose([{ text, cites: reports.slice(-1) }], [advice]);
-};
-
-export const answerSleepEffect: Answerer = (_query, { recent, days }) =>
-  compose([
-    describeCostOfShortNights(recent, days) ??
-      `Your latest sessions show no clear effect of sleep. Either those after less than ${USUAL_SLEEP_HOURS} hours felt much like the others, or there are too few to tell.`,
-    'A short night does lower your readiness for the day.',
-  ]);

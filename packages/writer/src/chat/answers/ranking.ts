@@ -1,8 +1,9 @@
+import type { LocalDate } from '@rung/domain';
+import { unitAround } from '../../calendar.ts';
 import { compose, listOf } from '../../words.ts';
-import { unitAround } from '../calendar.ts';
 import { isSignal, type Grouping, type Measure } from '../details.ts';
 import type { Query } from '../query.ts';
-import { GAUGES, measureOf } from './measures.ts';
+import { measureOf, MEASURES } from './measures.ts';
 import { partsOf } from './parts.ts';
 import type { Answerer } from './reply.ts';
 import { hasSets, nothingLogged, subjectOf, type Scope } from './scope.ts';
@@ -23,17 +24,17 @@ function whatIsRanked(query: Query): { measure: Measure; per: Grouping } {
 function superlativeOf(measure: Measure, isLeast: boolean): string {
   if (measure === 'pace') return isLeast ? 'slowest pace' : 'fastest pace';
   if (measure === 'weight') return isLeast ? 'lightest top weight' : 'heaviest weight';
-  return `${isLeast ? 'lowest' : 'highest'} ${GAUGES[measure].name}`;
+  return `${isLeast ? 'lowest' : 'highest'} ${MEASURES[measure].name}`;
 }
 
 /** A week or a month that is still going has not had its chance. */
-function isStillGoing({ from }: Scope, per: Grouping, today: string): boolean {
+function isStillGoing({ from }: Scope, per: Grouping, today: LocalDate): boolean {
   return (per === 'week' || per === 'month') && unitAround(from, per).to > today;
 }
 
 export const answerMostOrLeast: Answerer = async (asked, training) => {
   const { measure, per } = whatIsRanked(asked);
-  const { read, format } = GAUGES[measure];
+  const { read, format } = MEASURES[measure];
   const { query, scope } = await readMeasured({ ...asked, measure }, training);
   const isLeast = query.topic === 'least';
   const isOfLifting = per === 'session' && !query.sport && measure !== 'conditioning_load';

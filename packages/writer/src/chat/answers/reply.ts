@@ -9,7 +9,8 @@ import {
   type LocalDate,
   type Offer,
 } from '@rung/domain';
-import { compose } from '../../words.ts';
+import { lastDoneFirst } from '../../findings/liftSessions.ts';
+import { compose, type Part } from '../../words.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 
@@ -39,13 +40,10 @@ export function liftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
 /** The same, but for a question about the present: a lift of the week ahead, or else the last done. */
 export function plannedLiftsAskedAbout({ lifts }: Query, coach: CoachState): LiftId[] {
   const planned = upcomingTargets(coach).map(({ liftId }) => liftId);
-  const lastDone = (liftId: LiftId): string => coach.records[liftId]?.recent.at(-1)?.date ?? '';
-  return lifts.flatMap(liftIds => {
-    const latestFirst = trainedAmong(liftIds, coach).toSorted((a, b) =>
-      lastDone(b).localeCompare(lastDone(a)),
-    );
-    return liftIds.find(id => planned.includes(id)) ?? latestFirst.slice(0, 1);
-  });
+  return lifts.flatMap(
+    liftIds =>
+      liftIds.find(id => planned.includes(id)) ?? lastDoneFirst(coach, liftIds).slice(0, 1),
+  );
 }
 
 /** "Your goblet squat" */
@@ -56,6 +54,11 @@ export function yourLift(coach: CoachState, liftId: LiftId): string {
 /** A paragraph with an item on each line. */
 export function bullets(items: string[]): string {
   return items.map(item => `• ${item}`).join('\n');
+}
+
+/** The same reply, with more paragraphs at its end. */
+export function withParagraphs(reply: Reply, ...paragraphs: Part[][]): Reply {
+  return { ...reply, text: compose([reply.text], ...paragraphs).text };
 }
 
 export function neverLogged(coach: CoachState, liftId?: LiftId): Reply {

@@ -3,16 +3,19 @@ import {
   dayOfPlan,
   formatWeight,
   isTimed,
+  nameInSentence,
   sum,
   type LiftId,
   type LoadTotals,
+  type LocalDate,
   type ReadinessDay,
   type SessionTotals,
 } from '@rung/domain';
-import { formatLongDate, listLifts, SPORTS } from '../../words.ts';
-import { allTimeTo, daysUpTo, START_OF_TIME, within } from '../calendar.ts';
+import { allTimeTo, daysUpTo, START_OF_TIME, within, type Dates } from '../../calendar.ts';
+import { lastDoneFirst, lastDoneOn } from '../../findings/liftSessions.ts';
+import { compose, formatLongDate, listLifts, SPORTS, type Part } from '../../words.ts';
+import { datesSpan, isSignal, type QuerySpan } from '../details.ts';
 import type { WholeTraining } from '../logbook.ts';
-import { isSignal, type Dates, type QuerySpan } from '../details.ts';
 import type { Query } from '../query.ts';
 import { nameOfDates, nameOfDay } from './dateNames.ts';
 import { liftsAskedAbout } from './reply.ts';
@@ -78,7 +81,7 @@ export function hasSets({ setCount }: SessionTotals): boolean {
 }
 
 /** "My last session" is one with lifting, unless there has only ever been cardio. */
-function liftingFirst(sessions: SessionTotals[]): SessionTotals[] {
+export function liftingOrElseAll(sessions: SessionTotals[]): SessionTotals[] {
   return sessions.some(hasSets) ? sessions.filter(hasSets) : sessions;
 }
 
@@ -94,12 +97,15 @@ async function readSessions(
     case 'dates':
       return read(span);
     case 'first':
-      return liftingFirst(await read({ from: span.from ?? START_OF_TIME, to: today })).slice(0, 1);
+      return liftingOrElseAll(await read({ from: span.from ?? START_OF_TIME, to: today })).slice(
+        0,
+        1,
+      );
     case 'latest': {
       const needed = span.count + span.skip;
       const near = await read(daysUpTo(span.to, DAYS_READ_FIRST));
       const isEnough = near.filter(session => query.sport ?? hasSets(session)).length >= needed;
-      const sessions = liftingFirst(isEnough ? near : await read(allTimeTo(span.to)));
+      const sessions = liftingOrElseAll(isEnough ? near : await read(allTimeTo(span.to)));
       return sessions.toReversed().slice(span.skip, needed).reverse();
     }
     case 'program':
@@ -113,7 +119,11 @@ async function readSessions(
   }
 }
 
-function nameOfSpan(span: QuerySpan, [first, ...others]: SessionTotals[], today: string): string {
+function nameOfSpan(
+  span: QuerySpan,
+  [first, ...others]: SessionTotals[],
+  today: LocalDate,
+): string {
   switch (span.kind) {
     case 'dates':
       return nameOfDates(span, today);
@@ -133,7 +143,7 @@ function nameOfSpan(span: QuerySpan, [first, ...others]: SessionTotals[], today:
 export async function readScope(
   query: Query,
   training: WholeTraining,
-  span: QuerySpan = query.spans[0] ?? { kind: 'dates', ...allTimeTo(training.today) },
+  span: QuerySpan = query.spans[0] ?? datesSpan(allTimeTo(training.today)),
 ): Promise<Scope> {
   const { today, logbook } = training;
   const isOfDays = isSignal(query.measure);
@@ -153,7 +163,7 @@ export async function readScope(
   };
 }
 
-export function partOf(scope: Scope, dates: Dates, today: string): Scope {
+export function partOf(scope: Scope, dates: Dates, today: LocalDate): Scope {
   return {
     ...dates,
     name: nameOfDates(dates, today),
@@ -162,8 +172,8 @@ export function partOf(scope: Scope, dates: Dates, today: string): Scope {
   };
 }
 
-export function lastDays(count: number, today: string): QuerySpan {
-  return { kind: 'dates', ...daysUpTo(today, count) };
+export function lastDays(count: number, today: LocalDate): QuerySpan {
+  return datesSpan(daysUpTo(today, count));
 }
 
 /** Of the lifts that the query may mean, those done in these sessions. */
@@ -189,19 +199,24 @@ export function subjectOf(
   return bell || reps ? `${lifts || 'lifting'}${bell}${reps}` : lifts || null;
 }
 
+/** When the lift asked about was last done, in any variant, if that was before `from`. */
+function describeLastTime(query: Query, from: LocalDate, { coach, today }: WholeTraining): Part {
+  const [liftId] = lastDoneFirst(coach, query.lifts.flat());
+  const date = liftId && lastDoneOn(coach, liftId);
+  if (!date || date >= from || query.bellKg) return null;
+  return `You last did ${nameInSentence(coach, liftId)} ${nameOfDay(date, today)}.`;
+}
+
 export function nothingLogged(
   query: Query,
   { name, from }: Scope,
   training: WholeTraining,
 ): string {
-  const { coach, today } = training;
+  const { today } = training;
   const subject = subjectOf(query, [], training)?.replace(/^the /, '') ?? 'session';
   if (name === nameOfDates(allTimeTo(today), today) || name === SO_FAR) {
     return `You have logged no ${subject} yet.`;
   }
-
-  const [liftId] = liftsAskedAbout(query, coach);
-  const latest = liftId && !query.bellKg ? coach.records[liftId]?.recent.at(-1)?.date : undefined;
-  const last = latest && latest < from ? ` Your last was ${nameOfDay(latest, today)}.` : '';
-  return `You logged no ${subject} ${name}.${last}`;
+  return compose([`You logged no ${subject} ${name}.`, describeLastTime(query, from, training)])
+    .text;
 }

@@ -10,6 +10,7 @@ import {
   plural,
   roadUnitOf,
   type CoachState,
+  type LocalDate,
   type Report,
   type SessionTotals,
 } from '@rung/domain';
@@ -24,10 +25,10 @@ import {
   SPORTS,
   type Part,
 } from '../../words.ts';
+import { latestSpan, type QuerySpan } from '../details.ts';
 import type { WholeTraining } from '../logbook.ts';
-import type { QuerySpan } from '../details.ts';
 import type { Query } from '../query.ts';
-import { nameOfDay } from './dateNames.ts';
+import { formatDay, nameOfDay } from './dateNames.ts';
 import { overviewOf } from './overview.ts';
 import { partsOf } from './parts.ts';
 import { bullets, type Answerer, type Reply } from './reply.ts';
@@ -86,7 +87,7 @@ function listSessions({ sessions }: Scope, { coach, today }: WholeTraining): str
       ...loads.map(({ liftId }) => lowerCaseName(coach, liftId)),
       ...cardio.map(({ modality }) => SPORTS[modality]),
     ]);
-    return `${capitalize(nameOfDay(date, today).replace(/^on /, ''))}: ${listOf([...names])}`;
+    return `${capitalize(formatDay(date, today))}: ${listOf([...names])}`;
   });
   return bullets(lines);
 }
@@ -110,8 +111,7 @@ function cardioSince(query: Query, { date }: SessionTotals, training: WholeTrain
 }
 
 export const answerSession: Answerer = async (query, training) => {
-  const latest: QuerySpan = { kind: 'latest', count: 1, skip: 0, to: training.today };
-  const span = query.spans[0] ?? latest;
+  const span = query.spans[0] ?? latestSpan(training.today);
   const scope = await readScope(query, training, span);
   const { sessions } = scope;
   const [first] = sessions;
@@ -142,7 +142,7 @@ export const answerSession: Answerer = async (query, training) => {
   };
 };
 
-function timeSince(date: string, today: string): string {
+function timeSince(date: LocalDate, today: LocalDate): string {
   const days = daysBetween(date, today);
   if (days < 2) return '';
   return `, ${days > DAYS_COUNTED ? plural(Math.round(days / 7), 'week') : plural(days, 'day')} ago`;
@@ -151,9 +151,7 @@ function timeSince(date: string, today: string): string {
 export const answerFirstOrLast: Answerer = async (query, training): Promise<Reply> => {
   const { today } = training;
   const isFirst = query.topic === 'first';
-  const end: QuerySpan = isFirst
-    ? { kind: 'first', from: null }
-    : { kind: 'latest', count: 1, skip: 0, to: today };
+  const end: QuerySpan = isFirst ? { kind: 'first', from: null } : latestSpan(today);
   const span = query.spans[0] ?? end;
   const scope = await readScope(query, training, span);
   const session = scope.sessions.at(isFirst ? 0 : -1);
@@ -168,7 +166,7 @@ export const answerFirstOrLast: Answerer = async (query, training): Promise<Repl
   ]);
 };
 
-function limitOf(span: QuerySpan, { name }: Scope, today: string): string {
+function limitOf(span: QuerySpan, { name }: Scope, today: LocalDate): string {
   if (span.kind === 'first') return span.from ? ` from ${formatLongDate(span.from, today)} on` : '';
   if (span.kind !== 'latest') return ` ${name}`;
   if (span.skip > 0) return ' before that';

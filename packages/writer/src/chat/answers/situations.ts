@@ -20,7 +20,7 @@ import {
 import dayjs from 'dayjs';
 import { readinessToday, todaysPlan, type Training } from '../../training.ts';
 import { compose, formatSet, listOf, spellDuration, type Part } from '../../words.ts';
-import { nameOfDay } from './dateNames.ts';
+import { formatDay, nameOfDay } from './dateNames.ts';
 import type { Answerer } from './reply.ts';
 import { listTargets } from './today.ts';
 
@@ -151,7 +151,7 @@ export const answerTired: Answerer = (_query, training) => {
       [
         score !== null && `Your readiness is ${score}, but how you feel counts for more.`,
         dueDate > training.today &&
-          `Your next session is not due until ${nameOfDay(dueDate, training.today).replace(/^on /, '')}.`,
+          `Your next session is not due until ${formatDay(dueDate, training.today)}.`,
       ],
     ),
     leadsToAdapting: true,

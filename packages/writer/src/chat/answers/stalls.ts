@@ -2,58 +2,43 @@ import {
   DAYS_TO_EASE_BACK,
   daysBetween,
   EASY_EFFORT,
-  EFFORT_TO_ADD,
   explainLift,
   formatEffort,
   liftName,
   liftOf,
-  mean,
   nameInSentence,
   openOffers,
-  plural,
-  READINESS_TO_ADD,
   SESSIONS_TO_STALL,
   spellCount,
   upcomingTargets,
-  type Cause,
   type LiftId,
 } from '@rung/domain';
-import { liftsByEffort, meanEffortOf } from '../../findings/effort.ts';
-import { daysLifted, lastJudged, liftSessionsIn } from '../../findings/liftSessions.ts';
-import { describeStuckLift, hasBackedOff, stuckLiftsIn } from '../../findings/stuck.ts';
-import { cueOfDay, faultOf } from '../../reads/advice.ts';
+import { daysUpTo, within } from '../../calendar.ts';
+import { liftsByEffort } from '../../findings/effort.ts';
+import { lastJudged } from '../../findings/liftSessions.ts';
+import { describeStuckLift, stuckLiftsIn } from '../../findings/stuck.ts';
+import { cueOfDay, spellOneThing } from '../../reads/advice.ts';
+import { adviceFor } from '../../reads/session/advice.ts';
 import type { Training } from '../../training.ts';
 import { compose, type Part } from '../../words.ts';
-import { daysUpTo, within } from '../calendar.ts';
 import { HOW_TO_ADD, HOW_TO_BACK_OFF, HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
 import { nameOfDay } from './dateNames.ts';
 import {
   bullets,
   changeLift,
   describeOffer,
-  plannedLiftsAskedAbout,
   neverLogged,
   openLift,
+  plannedLiftsAskedAbout,
   takeOffer,
+  withParagraphs,
   yourLift,
   type Answerer,
   type Reply,
 } from './reply.ts';
 
-const RECENT_DAYS = 14;
+const DAYS_FOR_HARDEST = 14;
 
-function adviceFor(liftId: LiftId, cause: Cause): string {
-  const advice: Partial<Record<Cause, string>> = {
-    all_done: HOW_TO_EARN_A_BELL,
-    low_readiness: 'Only your readiness held it back, so a good night’s sleep should move it.',
-    lighter_load: 'Keep one bell for every set, even if that is the lighter one.',
-    high_effort: `Take every second of your rests, so that it feels like effort ${EFFORT_TO_ADD} or less.`,
-    stopped_early: 'It moves once every round is done, so do it early in the session.',
-  };
-  return advice[cause] ?? `Take your full rests, and check your form. ${faultOf(liftId)}`;
-}
-
-/** "On Monday 4 January: All 10 reps at effort 7, so the target became 2 rounds of 6." */
 function lastDecision(liftId: LiftId, { recent, coach, today }: Training): Part {
   const last = lastJudged(recent, liftId);
   if (!last) return null;
@@ -68,8 +53,12 @@ export function wayOutFor(
 ): Pick<Reply, 'text' | 'actions'> {
   const [offer] = openOffers(coach, [liftId]);
   if (offer) return { text: describeOffer(offer, coach), actions: [takeOffer(offer)] };
-  const cause = lastJudged(recent, liftId)?.outcome.cause;
-  return { text: cause ? adviceFor(liftId, cause) : HOW_TO_ADD, actions: [openLift(liftId)] };
+
+  const actions = [openLift(liftId)];
+  const last = lastJudged(recent, liftId);
+  if (!last) return { text: HOW_TO_ADD, actions };
+  if (last.outcome.cause === 'all_done') return { text: HOW_TO_EARN_A_BELL, actions };
+  return { text: spellOneThing(adviceFor(coach, last)), actions };
 }
 
 function stallOfLift(liftId: LiftId, training: Training): Reply {
@@ -100,21 +89,20 @@ function stallOfLift(liftId: LiftId, training: Training): Reply {
 export const answerStall: Answerer = (query, training) => {
   const { coach, recent } = training;
   const [liftId] = plannedLiftsAskedAbout(query, coach);
-  if (liftId) return stallOfLift(liftId, training);
+  if (liftId) return { ...stallOfLift(liftId, training), namedLift: liftId };
   if (coach.lastLiftingDate === null) return neverLogged(coach);
 
   const [worst, ...others] = stuckLiftsIn(recent, training);
   if (!worst) {
     return compose([
-      `No lift is stuck. None has just backed off, or stayed at one target for ${spellCount(SESSIONS_TO_STALL)} full sessions.`,
+      `No lift is stuck. None has just backed off, and none that can still climb has stayed at one target for ${spellCount(SESSIONS_TO_STALL)} full sessions.`,
     ]);
   }
-  const reply = stallOfLift(worst.liftId, training);
+  const reply = { ...stallOfLift(worst.liftId, training), namedLift: worst.liftId };
   const lines = others.map(
     lift => `${liftName(coach, lift.liftId)}: ${describeStuckLift(lift, training)}`,
   );
-  const rest = others.length > 0 ? `\n\nAlso not moving:\n\n${bullets(lines)}` : '';
-  return { ...reply, text: reply.text + rest, namedLift: worst.liftId };
+  return withParagraphs(reply, [lines.length > 0 && 'Also not moving:'], [bullets(lines)]);
 };
 
 export const answerWhatToWorkOn: Answerer = (_query, training) => {
@@ -131,13 +119,13 @@ export const answerWhatToWorkOn: Answerer = (_query, training) => {
     const text = `Work on ${nameInSentence(coach, stuck.liftId)}. ${reply.text}`;
     return { ...reply, text, namedLift: stuck.liftId };
   }
-  const [hardest] = liftsByEffort(within(recent, daysUpTo(today, RECENT_DAYS)));
+  const [hardest] = liftsByEffort(within(recent, daysUpTo(today, DAYS_FOR_HARDEST)));
   const [offer] = openOffers(coach);
   return {
     ...compose(
       [
         hardest &&
-          `Give your attention to ${nameInSentence(coach, hardest.liftId)}, your hardest lift of the last ${RECENT_DAYS} days at effort ${formatEffort(hardest.effort)}. ${cueOfDay(hardest.liftId, today)}`,
+          `Give your attention to ${nameInSentence(coach, hardest.liftId)}, your hardest lift of the last ${DAYS_FOR_HARDEST} days at effort ${formatEffort(hardest.effort)}. ${cueOfDay(hardest.liftId, today)}`,
         'No lift is stuck, so keep to your days and your targets.',
       ],
       [offer && describeOffer(offer, coach)],
@@ -186,42 +174,5 @@ export const answerTooHard: Answerer = (query, training) => {
     ),
     leadsToAdapting: !liftId,
     actions: liftId ? [changeLift(liftId)] : [],
-  };
-};
-
-export const answerOvertraining: Answerer = (_query, training) => {
-  const { recent, days, today, coach } = training;
-  const dates = daysUpTo(today, RECENT_DAYS);
-  const reports = within(recent, dates);
-  const effort = meanEffortOf(liftSessionsIn(reports));
-  if (effort === null) {
-    return compose([
-      `You have no rated lifting in the last ${RECENT_DAYS} days, so nothing points to too much.`,
-    ]);
-  }
-
-  const readiness = mean(within(days, dates).flatMap(({ score }) => score ?? []));
-  const backOffs = stuckLiftsIn(reports, training).filter(hasBackedOff).length;
-  const isStrained =
-    effort > EFFORT_TO_ADD || (readiness ?? Infinity) < READINESS_TO_ADD || backOffs > 1;
-  const planned = (coach.profile.weekdays.length * RECENT_DAYS) / 7;
-  return {
-    ...compose(
-      [
-        isStrained
-          ? 'There are signs that you are doing too much.'
-          : 'Your numbers show no sign of too much training.',
-        {
-          text: `In the last ${RECENT_DAYS} days you lifted on ${plural(daysLifted(reports), 'day')} of ${planned} planned, at an average effort of ${formatEffort(effort)}.`,
-          cites: reports.slice(-1),
-        },
-        readiness !== null && `Your readiness averaged ${Math.round(readiness)}.`,
-        backOffs > 0 && `You have just backed off in ${plural(backOffs, 'lift')}.`,
-      ],
-      [
-        `Most sets should end at effort ${EFFORT_TO_ADD} or a little less. If you feel worn down, take a day off or a lighter session.`,
-      ],
-    ),
-    leadsToAdapting: isStrained,
   };
 };

@@ -22,17 +22,18 @@ import {
   type Target,
   type Today,
 } from '@rung/domain';
+import { unitAround } from '../../calendar.ts';
 import { describeReadiness } from '../../findings/readiness.ts';
 import {
   describeOccasion,
   describeSession,
   describeTrims,
+  FINISH_OPEN_SESSION,
   whyNothingToStart,
 } from '../../reads/brief.ts';
 import { readinessToday, todaysPlan, type Training } from '../../training.ts';
 import { compose, formatDose, listLifts, listOf, type Part } from '../../words.ts';
-import { unitAround } from '../calendar.ts';
-import { nameOfDates, nameOfDay } from './dateNames.ts';
+import { formatDay, nameOfDates, nameOfDay } from './dateNames.ts';
 import { bullets, type Answerer, type Reply } from './reply.ts';
 
 type SessionAhead = { date: LocalDate; name: string; targets: Target[] };
@@ -98,7 +99,7 @@ function describeNextSession(training: Training): Part[][] {
   if (!hasSchedule(coach) || targets.length === 0) return [[whyNothingToStart(training, plan)]];
 
   const openings: Partial<Record<Advice, string>> = {
-    resume: 'You have a session open, so finish that first.',
+    resume: FINISH_OPEN_SESSION,
     done: 'Today’s lifting is done.',
     run_down: 'You are run down, so rest today if you can.',
   };
@@ -121,7 +122,7 @@ export const answerNextSession: Answerer = ({ spans: [span] }, training) => {
     return { ...compose(...describeNextSession(training)), actions: HOME };
   }
 
-  const day = capitalize(nameOfDay(date, today).replace(/^on /, ''));
+  const day = capitalize(formatDay(date, today));
   const ahead = sessionsAhead(training);
   const session = ahead.find(each => each.date >= date);
   const kind = isTrainingDay(coach.profile, date) ? 'training' : 'rest';
@@ -149,7 +150,7 @@ export const answerWeekPlan: Answerer = ({ spans: [span] }, training) => {
   );
   const lines = sessions.map(({ date, name, targets }) => {
     const lifts = listOf(targets.map(({ liftId }) => lowerCaseName(coach, liftId)));
-    return `${capitalize(nameOfDay(date, today).replace(/^on /, ''))}, ${name}: ${lifts}`;
+    return `${capitalize(formatDay(date, today))}, ${name}: ${lifts}`;
   });
   const restDay = datesFrom(addDays(today, 1), addDays(today, 7)).find(
     date => !isTrainingDay(coach.profile, date),
@@ -168,7 +169,7 @@ export const answerWeekPlan: Answerer = ({ spans: [span] }, training) => {
 };
 
 const VERDICTS: Record<Advice, string> = {
-  resume: 'You have a session open, so finish that first.',
+  resume: FINISH_OPEN_SESSION,
   done: 'Rest now. You have lifted today, and you get stronger between sessions.',
   no_bell_suits: 'Rest today, since none of your bells suits your next session.',
   nothing_left: 'Rest today, since nothing is left of the session after your changes.',

@@ -1,10 +1,10 @@
 import { capitalize, countTo, sum, ZONE_COUNT } from '@rung/domain';
+import { dayCount } from '../../calendar.ts';
 import { compose, spellDuration, type Part } from '../../words.ts';
-import { dayCount } from '../calendar.ts';
-import type { WholeTraining } from '../logbook.ts';
 import { isSignal, type Measure } from '../details.ts';
+import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
-import { commonestSport, GAUGES, measureOf } from './measures.ts';
+import { commonestSport, measureOf, MEASURES } from './measures.ts';
 import { overviewOf } from './overview.ts';
 import { partsOf } from './parts.ts';
 import { bullets, type Answerer } from './reply.ts';
@@ -39,7 +39,7 @@ export async function readMeasured(
 /** "You lifted 1,920 kg in the press last week." */
 export function describeFigure(query: Query, scope: Scope, training: WholeTraining): string {
   const measure = measureOf(query);
-  const { name, kind, read, format } = GAUGES[measure];
+  const { name, kind, read, format } = MEASURES[measure];
   const subject = subjectOf(query, scope.sessions, training);
   const isMean = kind === 'mean' && (scope.from < scope.to || !isSignal(measure));
   const [verb, link] = SUMS[measure] ?? [`Your ${name} ${isMean ? 'averaged' : 'was'}`, 'in'];
@@ -61,7 +61,7 @@ async function describeSignal(query: Query, training: WholeTraining): Promise<Pa
   const spans =
     query.spans.length > 0 ? query.spans : [1, 7, USUAL_DAYS].map(days => lastDays(days, today));
   const scopes = await Promise.all(spans.map(span => readScope(query, training, span)));
-  const measured = scopes.filter(scope => GAUGES[measureOf(query)].read(scope) !== null);
+  const measured = scopes.filter(scope => MEASURES[measureOf(query)].read(scope) !== null);
   const shown = measured.length > 0 ? measured : scopes.slice(-1);
   return shown.map(scope => describeFigure(query, scope, training));
 }
@@ -93,7 +93,7 @@ function averagedPer(query: Query): Per {
 }
 
 function listParts(scope: Scope, per: Per, measure: Measure, training: WholeTraining): string[] {
-  const { read, format } = GAUGES[measure];
+  const { read, format } = MEASURES[measure];
   const parts = per === 'session' ? [] : partsOf(scope, per, training).slice(-MOST_PARTS_LISTED);
   return parts.flatMap(part => {
     const value = read(part);
@@ -103,15 +103,15 @@ function listParts(scope: Scope, per: Per, measure: Measure, training: WholeTrai
 }
 
 function describeRepsPerSet(scope: Scope, { coach }: WholeTraining): string | false {
-  const sets = GAUGES.sets.read(scope) ?? 0;
-  const reps = GAUGES.reps.read(scope) ?? 0;
-  return sets > 0 && `That is ${GAUGES.reps.format(reps / sets, coach.profile, scope)} a set.`;
+  const sets = MEASURES.sets.read(scope) ?? 0;
+  const reps = MEASURES.reps.read(scope) ?? 0;
+  return sets > 0 && `That is ${MEASURES.reps.format(reps / sets, coach.profile, scope)} a set.`;
 }
 
 export const answerAverage: Answerer = async (asked, training) => {
   const { today, coach } = training;
   const measure = measureOf(asked);
-  const { name, kind, read, format } = GAUGES[measure];
+  const { name, kind, read, format } = MEASURES[measure];
   const per = averagedPer(asked);
   const usualSpan = per === 'session' ? lastDays(USUAL_DAYS, today) : undefined;
   const { query, scope: whole } = await readMeasured(asked, training, asked.spans[0] ?? usualSpan);

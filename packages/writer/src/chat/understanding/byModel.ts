@@ -14,8 +14,8 @@ import {
 } from '@rung/domain';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { START_OF_TIME } from '../../calendar.ts';
 import type { Training } from '../../training.ts';
-import { START_OF_TIME } from '../calendar.ts';
 import { GROUPINGS, QUERY_MEASURES, type Details, type QuerySpan } from '../details.ts';
 import type { LastAnswer, Query } from '../query.ts';
 import { isTopic, TOPICS, usesDetail } from '../topics/index.ts';

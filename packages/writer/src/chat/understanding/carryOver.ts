@@ -1,7 +1,7 @@
 import { addDays, type LiftId, type LocalDate } from '@rung/domain';
-import { dayCount, daysUpTo, unitAround, unitOf } from '../calendar.ts';
-import { distinct } from '../distinct.ts';
+import { dayCount, daysUpTo, unitAround, unitOf } from '../../calendar.ts';
 import { isOfCardio, isOneDay, isSignal, type QuerySpan } from '../details.ts';
+import { distinct } from '../distinct.ts';
 import type { LastAnswer, Query } from '../query.ts';
 import { isAboutHistory, type Topic } from '../topics/index.ts';
 import type { ParsedQuestion } from './parse.ts';

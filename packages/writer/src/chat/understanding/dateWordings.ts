@@ -1,6 +1,6 @@
 import { addDays } from '@rung/domain';
 import dayjs from 'dayjs';
-import { addUnits, datesBefore, daysUpTo } from '../calendar.ts';
+import { addUnits, datesBefore, daysUpTo } from '../../calendar.ts';
 import type { QuerySpan } from '../details.ts';
 import {
   anchorDate,

@@ -12,6 +12,7 @@ import {
   type LiftId,
   type LiftNames,
 } from '@rung/domain';
+import { lastDoneFirst } from '../../findings/liftSessions.ts';
 import type { Training } from '../../training.ts';
 import { normalize } from './normalize.ts';
 import { once } from './once.ts';
@@ -94,7 +95,7 @@ export function wordsOfNames(): string[] {
 
 /**
  * The lifts that a phrase may mean. A lift's own name means that lift alone, while the user trains
- * it. Otherwise that lift comes first, then those trained most of late, then those ever trained.
+ * it. Otherwise that lift comes first, then those trained most of late, then the last trained.
  */
 export function liftsCalled(key: string, { coach, recent }: Training): LiftId[] | undefined {
   const named = namingsByKey().get(key);
@@ -103,14 +104,14 @@ export function liftsCalled(key: string, { coach, recent }: Training): LiftId[] 
   const lately = recent.slice(-SESSIONS_IN_VIEW).flatMap(({ lifts }) => lifts);
   const timesLately = (liftId: LiftId): number =>
     lately.filter(lift => lift.liftId === liftId).length;
-  const exact = named.find(({ liftId, isProper }) => isProper && timesLately(liftId) > 0);
-  if (exact) return [exact.liftId];
+  const exactIds = named.filter(({ isProper }) => isProper).map(({ liftId }) => liftId);
+  if (exactIds.some(liftId => timesLately(liftId) > 0)) return exactIds.slice(0, 1);
 
-  function rankOf({ liftId, isProper }: Naming): number {
-    if (isProper) return lately.length + 2;
-    return timesLately(liftId) + (coach.records[liftId] ? 1 : 0);
-  }
-  return [...new Set(named.toSorted((a, b) => rankOf(b) - rankOf(a)).map(({ liftId }) => liftId))];
+  const liftIds = lastDoneFirst(
+    coach,
+    named.map(({ liftId }) => liftId),
+  );
+  return [...new Set([...exactIds, ...liftIds.sort((a, b) => timesLately(b) - timesLately(a))])];
 }
 
 export function wordsOfOwnLifts({ ownLifts }: LiftNames): string[] {

@@ -7,8 +7,8 @@ import {
   type LiftId,
   type LocalDate,
 } from '@rung/domain';
+import { allTimeTo, unitOf } from '../../calendar.ts';
 import type { Training } from '../../training.ts';
-import { allTimeTo, unitOf } from '../calendar.ts';
 import {
   CARDIO_MEASURES,
   GROUPINGS,

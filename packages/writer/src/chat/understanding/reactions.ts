@@ -1,5 +1,5 @@
-import { distinct } from '../distinct.ts';
 import { QUERY_MEASURES } from '../details.ts';
+import { distinct } from '../distinct.ts';
 import type { LastAnswer, Query } from '../query.ts';
 import { isAboutHistory, isFixed, type Topic } from '../topics/index.ts';
 import { detailsGiven, type ParsedQuestion } from './parse.ts';

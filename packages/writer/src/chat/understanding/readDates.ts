@@ -10,8 +10,9 @@ import {
   toLocalDate,
   unitAround,
   type CalendarUnit,
-} from '../calendar.ts';
-import type { Dates, QuerySpan } from '../details.ts';
+  type Dates,
+} from '../../calendar.ts';
+import type { QuerySpan } from '../details.ts';
 
 export type DateContext = {
   today: LocalDate;

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@rung/domain';
-import { unitOf } from '../calendar.ts';
+import { unitOf } from '../../calendar.ts';
 import { isOneDay, isSignal } from '../details.ts';
 import type { Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';

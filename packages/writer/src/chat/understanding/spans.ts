@@ -1,7 +1,15 @@
 import { addDays, type LocalDate } from '@rung/domain';
-import { addUnits, allTimeTo, dayCount, daysUpTo, unitAround, unitOf } from '../calendar.ts';
+import {
+  addUnits,
+  allTimeTo,
+  dayCount,
+  daysUpTo,
+  unitAround,
+  unitOf,
+  type Dates,
+} from '../../calendar.ts';
+import type { QuerySpan } from '../details.ts';
 import { distinct } from '../distinct.ts';
-import type { Dates, QuerySpan } from '../details.ts';
 import type { LastAnswer } from '../query.ts';
 import { usesDetail, type Topic } from '../topics/index.ts';
 import { DATE_WORDINGS } from './dateWordings.ts';

@@ -1,19 +1,12 @@
 import { NO_ADAPTATION } from '@rung/domain';
 import { trainingFrom, writeRead } from '@rung/writer';
-import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { sessionOn, START } from '../../__tests__/builders.ts';
+
+export { sessionOn };
 
 /** For someone who trains on Monday, Wednesday and Friday. */
 export const THURSDAY = '2027-01-07';
 export const FRIDAY = '2027-01-08';
-
-const START = [
-  aChoice('change_profile', { changes: aProfile() }),
-  aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null }),
-];
-
-/** A session of the goblet squat at 2 × 5 with 12 kg as planned, but for what is changed. */
-export const sessionOn = (date, target = {}, how = {}, changes = {}) =>
-  aSessionOf(aTarget(target), how, { date, ...changes });
 
 /** The same in week 6, with one round of its two. */
 export const lighterSessionOn = date =>

@@ -1,5 +1,5 @@
-import { NO_ADAPTATION } from '@rung/domain';
-import { aCardioLog, aSession, aTarget, setsFor } from '@test/support/builders';
+import { nextDay, NO_ADAPTATION, prescribe } from '@rung/domain';
+import { aCardioLog, aSession, aTarget, enrolled, setsFor } from '@test/support/builders';
 import { draftOf, lighterSessionOn, sessionOn, stalledOn, textOf } from './builders.ts';
 
 const readOf = (...sessions) => textOf('session', sessions);
@@ -89,5 +89,46 @@ describe('a session read', () => {
     const draft = draftOf('session', [sessionOn('2027-01-06', {}, {}, { adaptation })]);
 
     expect(draft.isAboutPain).toBe(true);
+  });
+});
+
+describe('the read of a session that Adapt today was used for', () => {
+  const reducedFrom = { reps: 5, rounds: 2 };
+  const readWith = (accepted, target) =>
+    readOf(sessionOn('2027-01-06', target, {}, { adaptation: { ...NO_ADAPTATION, ...accepted } }));
+
+  it('says so when a time limit took a round away', () => {
+    expect(readWith({ minutes: 10 }, { rounds: 1, reducedFrom })).toContain(
+      'It was adapted to a time limit',
+    );
+  });
+
+  it('does not call a light day adapted when its time limit cut nothing', () => {
+    expect(readWith({ minutes: 45 }, { reps: 3, reducedFrom })).not.toContain('adapted');
+  });
+
+  it('does not blame a time limit for the round that a lighter week took', () => {
+    const adaptation = { ...NO_ADAPTATION, minutes: 45 };
+
+    expect(readOf({ ...lighterSessionOn('2027-01-06'), adaptation })).not.toContain('adapted');
+  });
+
+  it('names only the reason that cut something', () => {
+    expect(readWith({ isTired: true, minutes: 45 }, { reps: 4, reducedFrom })).toContain(
+      'It was adapted to poor recovery, so',
+    );
+  });
+
+  it('does not call it adapted to pain when every planned lift was done', () => {
+    const coach = enrolled();
+    const targets = prescribe(coach, nextDay(coach));
+    const session = aSession({
+      plan: { programId: 'first-bell-3', dayIndex: 0, enrollmentId: null },
+      adaptation: { ...NO_ADAPTATION, painAreas: ['ankle'] },
+      targets,
+      sets: targets.flatMap(target => setsFor(target)),
+    });
+
+    expect(readOf(session)).not.toContain('adapted');
   });
 });

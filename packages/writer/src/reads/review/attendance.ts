@@ -1,4 +1,5 @@
-import { datesFrom, isTrainingDay, plural } from '@rung/domain';
+import { plural } from '@rung/domain';
+import { plannedDatesIn } from '../../findings/attendance.ts';
 import { daysLifted } from '../../findings/liftSessions.ts';
 import type { Training } from '../../training.ts';
 import { formatLongDate } from '../../words.ts';
@@ -6,12 +7,10 @@ import type { Span } from './span.ts';
 
 type Attendance = { lifted: number; planned: number; missed: number };
 
-/** A session on another weekday makes up for a missed one. Today is not missed yet. */
-export function attendanceIn({ from, to, reports }: Span, { coach, today }: Training): Attendance {
-  const lifted = daysLifted(reports);
-  const { length: planned } = datesFrom(from, to)
-    .filter(date => date < today || coach.lastLiftingDate === today)
-    .filter(date => isTrainingDay(coach.profile, date));
+/** A session on another weekday makes up for a missed one. */
+export function attendanceIn(span: Span, training: Training): Attendance {
+  const lifted = daysLifted(span.reports);
+  const planned = plannedDatesIn(span, training).length;
   return { lifted, planned, missed: Math.max(0, planned - lifted) };
 }
 

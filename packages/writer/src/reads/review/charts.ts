@@ -13,7 +13,7 @@ import dayjs from 'dayjs';
 import { volumeIn } from '../../findings/volume.ts';
 import type { Training } from '../../training.ts';
 import { minutesIn } from './figures.ts';
-import { daysUpTo, isCovered, type Span } from './span.ts';
+import { spanUpTo, isCovered, type Span } from './span.ts';
 
 const WEEKS_CHARTED = { fewest: 3, most: 8 };
 
@@ -51,14 +51,14 @@ function chartOf(
 }
 
 export function chartByDay({ to, reports }: Span, training: Training): ReviewChart | null {
-  const days = datesFrom(addDays(to, -6), to).map(date => daysUpTo(date, 1, reports));
+  const days = datesFrom(addDays(to, -6), to).map(date => spanUpTo(date, 1, reports));
   return chartOf(days, 'day', 'ddd', training);
 }
 
 export function chartBySession({ reports }: Span, training: Training): ReviewChart | null {
   const loaded = reports.filter(({ volumeKg }) => volumeKg > 0);
   const sessions = (loaded.length > 0 ? loaded : reports).map(report =>
-    daysUpTo(report.date, 1, [report]),
+    spanUpTo(report.date, 1, [report]),
   );
   return chartOf(sessions, 'session', 'D MMM', training);
 }
@@ -67,7 +67,7 @@ export function chartBySession({ reports }: Span, training: Training): ReviewCha
 export function chartByWeek(span: Span, training: Training): ReviewChart | null {
   const weeks = countTo(WEEKS_CHARTED.most)
     .map(number => addDays(span.to, 7 * (number - WEEKS_CHARTED.most)))
-    .map(lastDay => daysUpTo(lastDay, 7, training.recent))
+    .map(lastDay => spanUpTo(lastDay, 7, training.recent))
     .filter(week => isCovered(week, training));
   return weeks.length < WEEKS_CHARTED.fewest
     ? chartBySession(span, training)

@@ -1,6 +1,5 @@
 import {
   capitalize,
-  daysBetween,
   directionOf,
   formatEffort,
   formatLoad,
@@ -15,6 +14,7 @@ import {
   type Direction,
   type Report,
 } from '@rung/domain';
+import { dayCount } from '../../calendar.ts';
 import { liftsByEffort } from '../../findings/effort.ts';
 import { judgedSessionsIn } from '../../findings/liftSessions.ts';
 import { extraLoadOf } from '../../findings/rises.ts';
@@ -49,7 +49,7 @@ function headlineOf(coach: CoachState, { rises: [biggest], reports, earlier }: R
 
 function describeLength({ reports, from, to }: Reviewed): string {
   if (reports.length === 1) return 'One session is too few for a trend.';
-  return `These ${reports.length} sessions took ${plural(daysBetween(from, to) + 1, 'day')}.`;
+  return `These ${reports.length} sessions took ${plural(dayCount({ from, to }), 'day')}.`;
 }
 
 function describeDecisions(reports: Report[]): Part {

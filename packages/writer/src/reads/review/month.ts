@@ -1,5 +1,4 @@
 import {
-  daysBetween,
   EFFORT_TO_QUALIFY,
   formatEffort,
   nameInSentence,
@@ -8,9 +7,10 @@ import {
   spellCount,
   type CoachState,
 } from '@rung/domain';
-import { meanEffortOf } from '../../findings/effort.ts';
+import { dayCount } from '../../calendar.ts';
+import { meanEffortOf, NOTABLE_EFFORT } from '../../findings/effort.ts';
 import { isLifting, liftSessionsIn } from '../../findings/liftSessions.ts';
-import { nearestBell } from '../../findings/nearestBell.ts';
+import { bellsAhead } from '../../findings/bellsAhead.ts';
 import { extraLoadOf } from '../../findings/rises.ts';
 import type { Training } from '../../training.ts';
 import { countLifts, type Part } from '../../words.ts';
@@ -24,10 +24,9 @@ import { explainVolume } from './volumeChange.ts';
 
 const WEEKS = 4;
 const LENGTH = `${spellCount(WEEKS)} weeks`;
-const NOTABLE_EFFORT = 0.5;
 
 function headlineOf({ reports, rises, comeback, from, to }: Reviewed): string {
-  const days = daysBetween(from, to) + 1;
+  const days = dayCount({ from, to });
   const heavier = rises.filter(rise => extraLoadOf(rise) > 0);
   if (days < 7 * WEEKS) return days === 1 ? 'Your first day' : `Your first ${days} days`;
   if (!reports.some(isLifting)) return `No lifting for ${LENGTH}`;
@@ -63,7 +62,7 @@ function afterMissedDays(month: Reviewed, training: Training): OneThing | null {
 }
 
 function towardNextBell(coach: CoachState): OneThing {
-  const bell = nearestBell(coach);
+  const [bell] = bellsAhead(coach);
   if (!bell) {
     return {
       title: `keep to ${plural(coach.profile.weekdays.length, 'day')} a week`,

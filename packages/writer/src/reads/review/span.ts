@@ -1,12 +1,13 @@
 import { LONG_READ_SESSIONS } from '@rung/contract';
 import { addDays, datesFrom, isTrainingDay, type LocalDate, type Report } from '@rung/domain';
+import { daysUpTo, within, type Dates } from '../../calendar.ts';
 import { comebackIn, type Comeback } from '../../findings/circumstances.ts';
 import { risesIn, type Rise } from '../../findings/rises.ts';
 import { stuckLiftsIn, type StuckLift } from '../../findings/stuck.ts';
 import type { Training } from '../../training.ts';
 
 /** Some days, with their sessions. */
-export type Span = { from: LocalDate; to: LocalDate; reports: Report[] };
+export type Span = Dates & { reports: Report[] };
 
 /** What a review is about, and what was found in it. */
 export type Reviewed = Span & {
@@ -19,9 +20,9 @@ export type Reviewed = Span & {
   stuck: StuckLift[];
 };
 
-export function daysUpTo(to: LocalDate, days: number, reports: Report[]): Span {
-  const from = addDays(to, 1 - days);
-  return { from, to, reports: reports.filter(({ date }) => date >= from && date <= to) };
+export function spanUpTo(to: LocalDate, days: number, reports: Report[]): Span {
+  const dates = daysUpTo(to, days);
+  return { ...dates, reports: within(reports, dates) };
 }
 
 /** Whether the user had begun by the first of their training days in the span. */
@@ -54,8 +55,8 @@ export function reviewOfDays(training: Training, days: number): Reviewed {
   const { recent, today, coach } = training;
   // A session that is still to come today would count as missed.
   const isPending = isTrainingDay(coach.profile, today) && coach.lastSessionDate !== today;
-  const span = daysUpTo(isPending ? addDays(today, -1) : today, days, recent);
-  const before = daysUpTo(addDays(span.from, -1), days, recent);
+  const span = spanUpTo(isPending ? addDays(today, -1) : today, days, recent);
+  const before = spanUpTo(addDays(span.from, -1), days, recent);
   const earlier = recent.filter(({ date }) => date < span.from);
 
   const from = earlier.length === 0 ? (span.reports[0]?.date ?? span.from) : span.from;

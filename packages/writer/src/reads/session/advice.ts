@@ -16,7 +16,7 @@ import { hasBackedOff } from '../../findings/stuck.ts';
 import { faultOf, type OneThing } from '../advice.ts';
 
 /** What would have changed the decision about this lift. */
-function adviceFor(coach: CoachState, { liftId, outcome, report }: JudgedSession): OneThing {
+export function adviceFor(coach: CoachState, { liftId, outcome, report }: JudgedSession): OneThing {
   const name = nameInSentence(coach, liftId);
   const checkForm = { title: `check your form in ${name}`, text: faultOf(liftId) };
   if (isMaximal(outcome.effort)) return checkForm;

@@ -16,7 +16,7 @@ import { describeSides, mostUnevenIn } from '../../findings/sides.ts';
 import { describeRun, hasBackedOff, runAtTarget } from '../../findings/stuck.ts';
 import { listLifts, type Part } from '../../words.ts';
 
-const NOTABLE_EFFORT = 1;
+const NOTABLE_SPREAD = 1;
 
 export function describeRises(coach: CoachState, [biggest, ...others]: Rise[]): Part[] {
   if (!biggest) return [];
@@ -37,7 +37,7 @@ export function describeEffortSpread(coach: CoachState, report: Report): Part {
   const lifts = liftsByEffort([report]);
   const [hardest] = lifts;
   const easiest = lifts.at(-1);
-  if (!hardest || !easiest || hardest.effort - easiest.effort < NOTABLE_EFFORT) return null;
+  if (!hardest || !easiest || hardest.effort - easiest.effort < NOTABLE_SPREAD) return null;
   return `Effort ran from ${formatEffort(easiest.effort)} in ${nameInSentence(coach, easiest.liftId)} to ${formatEffort(hardest.effort)} in ${nameInSentence(coach, hardest.liftId)}.`;
 }
 

@@ -1,25 +1,23 @@
 import type { Read, Review } from '@rung/contract';
-import { changedLifts } from '@rung/domain';
 import { Card, Text } from '@rung/ui';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { TakeOfferButton } from '@/features/offers/TakeOfferButton';
-import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { useAdvisedOffer } from '../useAdvisedOffer';
+import { useNewlyChangedLifts } from '../useNewlyChangedLifts';
 
 type OneThingProps = Review['oneThing'] & { advised: Read['offer'] };
 
 /** A review's advice. Once its offer is taken, it gives way to that change and its Undo. */
 export function OneThing({ title, text, advised }: OneThingProps): ReactNode {
-  const changed = changedLifts(useCoachState());
-  const [changedElsewhere] = useState(changed);
+  const changedIds = useNewlyChangedLifts();
   const offer = useAdvisedOffer(advised);
 
   return (
     <>
-      <ChangedLifts liftIds={changed.filter(liftId => !changedElsewhere.includes(liftId))} />
+      <ChangedLifts liftIds={changedIds} />
       {(!advised || offer) && (
         <Card isHero>
           <View className="gap-1">

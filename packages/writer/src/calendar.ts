@@ -1,6 +1,8 @@
 import { addDays, daysBetween, mondayOf, type LocalDate } from '@rung/domain';
 import dayjs from 'dayjs';
-import type { Dates } from './details.ts';
+
+/** A run of days, with both of its ends. */
+export type Dates = { from: LocalDate; to: LocalDate };
 
 export const CALENDAR_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type CalendarUnit = (typeof CALENDAR_UNITS)[number];

@@ -36,7 +36,3 @@ export function bellsAhead(coach: CoachState): BellAhead[] {
     .sort((a, b) => a.sessionsLeft - b.sessionsLeft);
   return bells.filter(bell => bell === bells.find(({ liftId }) => liftId === bell.liftId));
 }
-
-export function nearestBell(coach: CoachState): BellAhead | undefined {
-  return bellsAhead(coach)[0];
-}
