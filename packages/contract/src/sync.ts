@@ -63,14 +63,18 @@ export function idsInUpload(upload: SessionUpload): string[] {
 
 // These only check. Parsing would drop the fields that a later release has added.
 
+/** A restore or an import checks every set of a history. Compiling waits, so as not to slow the start. */
+let compiledSession: typeof session | undefined;
+
 export function isKnownSession(record: unknown): record is Session {
-  return session.safeParse(record).success;
+  compiledSession ??= z.compile(session);
+  return z.validate(compiledSession, record);
 }
 
 export function isKnownChoice(record: unknown): record is Choice {
-  return choice.safeParse(record).success;
+  return z.validate(choice, record);
 }
 
 export function isKnownDay(record: unknown): record is ReadinessDay {
-  return readinessDay.safeParse(record).success;
+  return z.validate(readinessDay, record);
 }

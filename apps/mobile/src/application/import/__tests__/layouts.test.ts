@@ -160,6 +160,9 @@ describe('a file that cannot be used', () => {
       `{"sessions":[],"choices":[${'0,'.repeat(30_000)}0]}`,
       'over 30,000 changes',
     ],
+    ['is JSON of lists within lists', `{"sessions":${'['.repeat(300_001)}`, 'over 300,000 lists'],
+    ['is JSON of objects within objects', '{"a":'.repeat(600_001), 'over 600,000 objects'],
+    ['is JSON with an endless list', `{"a":[${'0,'.repeat(3_000_001)}`, 'over 3,000,000 values'],
     ['is JSON that was cut off', '{"sessions":[{"id"', 'not whole JSON'],
     ['is other JSON', '{"recipes":[]}', 'not a Rung export'],
   ])('says so when it %s', async (_idea, text, message) => {

@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import type { FileContents, Workout } from '@/types/import';
 import { yieldThread } from '../../yieldThread';
 import { ImportError } from '../importError';
-import { requireFewEnough } from '../limits';
+import { requireFewEnough, requireFewEnoughIn } from '../limits';
 import type { OnProgress } from '../pacer';
 import { Cells } from './cells';
 import { findHeader, type FoundHeader } from './header';
@@ -37,7 +37,6 @@ function forEachRow(
 
     data.forEach((values, index) => visit(values, rowsBefore + index + 1));
     rowsBefore += data.length;
-    requireFewEnough('rows', rowsBefore);
     onProgress?.(meta.cursor / text.length);
     await yieldThread();
   }
@@ -63,7 +62,10 @@ function hasWrongWidth({ columns, width }: FoundHeader, values: string[]): boole
   return values.length > width || (values.length < width && values.length <= cellsUpToReps);
 }
 
-export async function readCsv(text: string, onProgress?: OnProgress): Promise<FileContents> {
+export async function readCsv(asSaved: string, onProgress?: OnProgress): Promise<FileContents> {
+  requireFewEnoughIn(asSaved, 'rows', '\n');
+  requireFewEnoughIn(asSaved, 'rows', '\r');
+  const text = asSaved.replaceAll('\r\n', '\n');
   const header = findHeader(text);
   const { source, workoutKey, columns, readWorkout, readRow, unescape } = header.layout;
   const workouts = new Map<string, Workout>();

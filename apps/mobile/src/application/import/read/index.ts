@@ -43,7 +43,7 @@ export async function readImportFile(
   }
   const contents = trimmed.startsWith('{')
     ? await readRungJson(trimmed, onProgress)
-    : await readCsv(text.replaceAll('\r\n', '\n'), onProgress);
+    : await readCsv(text, onProgress);
 
   const workouts = contents.workouts.filter(({ rows }) => rows.length > 0);
   if (workouts.length + contents.library.routines.length + contents.unreadable.length === 0) {

@@ -19,7 +19,7 @@ import { z } from 'zod';
 import { t } from '@/i18n';
 import type { FileContents, FileRow, LeftOutRow, Workout } from '@/types/import';
 import { ImportError } from '../importError';
-import { requireFewEnough } from '../limits';
+import { requireFewEnough, requireFewEnoughIn } from '../limits';
 import { createPacer, type OnProgress } from '../pacer';
 
 /** Unlike `z.array`, this does not go through a list that is about to be refused for its length. */
@@ -84,6 +84,9 @@ function workoutOf(session: Session, names: LiftNames): Workout {
 }
 
 function parse(text: string): z.output<typeof exported> {
+  requireFewEnoughIn(text, 'lists', '[');
+  requireFewEnoughIn(text, 'objects', '{');
+  requireFewEnoughIn(text, 'values', ',');
   try {
     return exported.parse(JSON.parse(text));
   } catch (error) {
