@@ -9,6 +9,7 @@ import {
 } from '@rung/domain';
 import { t } from '@/i18n';
 import { nameCardioPhase, nameTimedSet } from '@/i18n/rounds';
+import type { Alert } from '@/ports/cues';
 import type { TrainingState } from '@/stores/training';
 import type { LiveCardio } from '@/types/cardio';
 import type { OpenSession, TimedBlock, Timer } from '@/types/session';
@@ -16,10 +17,13 @@ import { agendaLift, slotsOfTimedSets } from './session/agenda';
 
 /** Something that a running timer sounds. A chime with a title also rings on a locked phone. */
 export type TimerSignal =
-  | { kind: 'chime'; at: Instant; title: string | null }
+  | { kind: 'chime'; at: Instant; title: (() => string) | null }
   | { kind: 'words'; at: Instant; words: string };
 
 const COUNTED_DOWN_S = [3, 2, 1];
+
+/** A few more than the phone can hold. Wording the hundreds of a long timer takes over a frame. */
+const MOST_ALERTS = 50;
 
 function timerSignals(names: LiftNames, { kind, liftId, startsAt, endsAt }: Timer): TimerSignal[] {
   return [
@@ -27,7 +31,7 @@ function timerSignals(names: LiftNames, { kind, liftId, startsAt, endsAt }: Time
     {
       kind: 'chime',
       at: endsAt,
-      title: t(`session.alerts.${kind}`, { lift: liftName(names, liftId) }),
+      title: () => t(`session.alerts.${kind}`, { lift: liftName(names, liftId) }),
     },
   ];
 }
@@ -43,7 +47,7 @@ function timelineSignals(
       at: endsAt - seconds * 1000,
       words: String(seconds),
     })),
-    { kind: 'chime', at: endsAt, title: titleOf(timeline[index + 1] ?? null) },
+    { kind: 'chime', at: endsAt, title: () => titleOf(timeline[index + 1] ?? null) },
   ]);
 }
 
@@ -84,4 +88,13 @@ export function signalsAfter(
   ]
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at);
+}
+
+/** The next of these signals to ring on a locked phone. */
+export function alertsAfter(signals: TimerSignal[], now: Instant, hasSound: boolean): Alert[] {
+  return signals
+    .filter(signal => signal.kind === 'chime')
+    .filter(({ at }) => at > now)
+    .slice(0, MOST_ALERTS)
+    .flatMap(({ at, title }) => (title ? { at, title: title(), hasSound } : []));
 }

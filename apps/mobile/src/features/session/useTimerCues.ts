@@ -1,7 +1,7 @@
 import type { Instant } from '@rung/domain';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { signalsAfter, type TimerSignal } from '@/application/signals';
+import { alertsAfter, signalsAfter, type TimerSignal } from '@/application/signals';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTraining, useUserContext } from '@/hooks/useUserContext';
 
@@ -59,12 +59,8 @@ export function useTimerCues(): void {
       if (signal.kind === 'chime') run(cues.buzz);
       if (hasSound) run(signal.kind === 'chime' ? cues.chime : () => cues.say(signal.words));
     });
-    const ringing = signals.flatMap(signal =>
-      signal.kind === 'chime' && signal.title
-        ? { at: signal.at, title: signal.title, hasSound }
-        : [],
-    );
-    const setAlerts = (): void => run(() => alerts.schedule(ringing));
+    const setAlerts = (): void =>
+      run(() => alerts.schedule(alertsAfter(signals, clock.now(), hasSound)));
     setAlerts();
     // The phone holds only so many, so a long timer's later alerts are added as it is locked.
     const subscription = AppState.addEventListener('change', setAlerts);
