@@ -1,10 +1,8 @@
-// A complex's name says nothing of what it is, so its movements go wherever its name does.
-
 import {
   capitalize,
   isComplex,
+  joinMovements,
   liftName,
-  lowerCaseName,
   movementsOf,
   repShareOf,
   type ComplexId,
@@ -16,9 +14,7 @@ const CATALOGUE = { ownLifts: {} };
 
 /** "Clean + press + rack squat". Undefined for a lift that is no complex. */
 export function listMovements(liftId: LiftId): string | undefined {
-  if (!isComplex(liftId)) return undefined;
-  const names = movementsOf(liftId).map(id => lowerCaseName(CATALOGUE, id));
-  return capitalize(names.join(' + '));
+  return isComplex(liftId) ? capitalize(joinMovements(liftId)) : undefined;
 }
 
 /** "Clean 2, Press 1, Rack squat 3" */
@@ -32,10 +28,4 @@ export function listRepsOfMovements(complexId: ComplexId, reps: number): string 
 export function withMovements(liftId: LiftId, detail: string): string {
   const movements = listMovements(liftId);
   return movements ? `${movements}\n${detail}` : detail;
-}
-
-/** For a list in running text: "Staircase (Clean + press + rack squat)". */
-export function nameWithMovements(liftId: LiftId, name: string): string {
-  const movements = listMovements(liftId);
-  return movements ? `${name} (${movements})` : name;
 }

@@ -1,8 +1,8 @@
-import { liftName } from '../ownLifts/ownLift.ts';
 import type { Profile } from '../profile.ts';
 import type { Unit } from '../units.ts';
 import { hasTargetRisen, type Outcome } from './decide.ts';
 import { evidenceFor } from './evidence.ts';
+import { liftName } from './names.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';
 import { spellScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';

@@ -4,7 +4,6 @@ import { guideToVariation } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { variantsOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
-import { liftName } from '../ownLifts/ownLift.ts';
 import { streakOf } from './currentPosition.ts';
 import { hasTargetRisen } from './decide.ts';
 import { loadToEarn, wayBack } from './earnedOffers.ts';
@@ -17,7 +16,7 @@ import {
   SESSIONS_TO_RETURN,
   WEEKS_BEFORE_THIRD_TRY,
 } from './liftState.ts';
-import { nameInSentence } from './names.ts';
+import { liftName, nameInSentence } from './names.ts';
 import { compareDoses, fullPositionOf, isAtTop, type Position } from './position.ts';
 import { followingTarget } from './prescribe.ts';
 import { isDecided, type DecidedLift, type Report } from './report.ts';

@@ -1,14 +1,21 @@
 import { guideToVariation } from '../catalogue/harder.ts';
+import type { LiftId } from '../catalogue/ids.ts';
+import { isComplex } from '../catalogue/lifts.ts';
 import { formatWeight } from '../units.ts';
 import { EASY_EFFORT, EFFORT_TO_QUALIFY } from './judge.ts';
 import { SESSIONS_TO_EARN_BELL } from './liftState.ts';
-import { nameInSentence } from './names.ts';
+import { nameInSentence, shortLiftName } from './names.ts';
 import type { Offer, StallRemedy } from './offer.ts';
 import { formatScheme } from './schemeWording.ts';
 import type { CoachState } from './state.ts';
 import { formatLoad, spellCount, spellTimes } from './wording.ts';
 
 export type OfferWords = { title: string; reason: string; action: string };
+
+/** An offer shows a complex's movements on a line of their own. */
+function nameInTitle(coach: CoachState, liftId: LiftId): string {
+  return isComplex(liftId) ? shortLiftName(coach, liftId) : nameInSentence(coach, liftId);
+}
 
 function proofOfTop({ liftId, from: { ranges } }: Offer): string {
   const top = formatScheme(liftId, { ranges, reps: ranges.reps.top, rounds: ranges.rounds.top });
@@ -40,7 +47,7 @@ function remedyWords(
     lighter_bell: [`You would build up again from ${scheme} with ${load}.`, `Move to ${load}`],
     other_lift: [
       `A change of lift trains the same pattern afresh. You would start at ${scheme} with ${load}.`,
-      `Switch to ${nameInSentence(coach, to.liftId)}`,
+      `Switch to ${nameInTitle(coach, to.liftId)}`,
     ],
   };
   const [reason, action] = words[remedy];
@@ -75,7 +82,7 @@ export function explainOffer(offer: Offer, coach: CoachState): OfferWords {
       };
     case 'harder_lift':
       return {
-        title: `Ready for ${nameInSentence(coach, to.liftId)}`,
+        title: `Ready for ${nameInTitle(coach, to.liftId)}`,
         reason: `Your sessions of ${nameInSentence(coach, offer.liftId)} went well. ${start}${withLoad}.`,
         action: 'Take it up',
       };
@@ -88,7 +95,7 @@ export function explainOffer(offer: Offer, coach: CoachState): OfferWords {
             action: 'Make it harder',
           }
         : {
-            title: `Move on to ${nameInSentence(coach, to.liftId)}`,
+            title: `Move on to ${nameInTitle(coach, to.liftId)}`,
             reason: `It is the next step up with what you have. ${start}${withLoad}.`,
             action: 'Take it up',
           };

@@ -1,8 +1,8 @@
 import { entriesOf } from '../catalogue/byLift.ts';
 import { isOwnLift, LIFT_IDS, type LiftId, type OwnLiftId } from '../catalogue/ids.ts';
 import { nameKeyOf } from '../catalogue/search.ts';
+import { shortLiftName } from '../coach/names.ts';
 import type { CoachState } from '../coach/state.ts';
-import { liftName } from './ownLift.ts';
 
 const RECENT_LIFTS = 5;
 
@@ -21,7 +21,7 @@ export function isArchived({ ownLifts }: CoachState, liftId: LiftId): boolean {
 
 /** By name. Archiving a lift that is not in use is how it is deleted, so such a lift is left out. */
 export function ownLiftIds(coach: CoachState): OwnLiftId[] {
-  const sortKey = (liftId: LiftId): string => liftName(coach, liftId).toLowerCase();
+  const sortKey = (liftId: LiftId): string => shortLiftName(coach, liftId).toLowerCase();
   return Object.keys(coach.ownLifts)
     .filter(isOwnLift)
     .filter(liftId => !isArchived(coach, liftId) || isLiftInUse(coach, liftId))
@@ -32,7 +32,7 @@ export function ownLiftIds(coach: CoachState): OwnLiftId[] {
 export function liftCalled(coach: CoachState, name: string): LiftId | undefined {
   const key = nameKeyOf(name);
   return [...ownLiftIds(coach), ...LIFT_IDS].find(
-    liftId => nameKeyOf(liftName(coach, liftId)) === key,
+    liftId => nameKeyOf(shortLiftName(coach, liftId)) === key,
   );
 }
 

@@ -1,4 +1,4 @@
-import { lowerCaseName, type LocalDate } from '@rung/domain';
+import { isComplex, lowerCaseName, shortLiftName, type LocalDate } from '@rung/domain';
 import { START_OF_TIME, unitOf } from '../calendar.ts';
 import type { Training } from '../training.ts';
 import { SPORTS } from '../words.ts';
@@ -112,7 +112,10 @@ function wordSpans({ topic, spans }: Query, today: LocalDate): string {
 export function wordQuery(query: Query, { coach, today }: Training): string {
   const { topic, sport, measure } = query;
   const { question, ofLift } = TOPICS[topic];
-  const lift = liftsAskedAbout(query, coach).map(liftId => lowerCaseName(coach, liftId))[0];
+  // A complex's movements would be read back as lifts of their own.
+  const [lift] = liftsAskedAbout(query, coach).map(liftId =>
+    isComplex(liftId) ? shortLiftName(coach, liftId) : lowerCaseName(coach, liftId),
+  );
   const sportName = sport === 'any' ? 'cardio' : sport && SPORTS[sport];
   const it = [lift ?? sportName, measure && MEASURES[measure].name].filter(Boolean).join(' ');
   const template = ((sport ?? measure) && OF_A_MEASURE[topic]) ?? (lift && ofLift) ?? question;

@@ -2,7 +2,7 @@ import {
   durationOf,
   isRatedSet,
   isWorkingSet,
-  liftName,
+  shortLiftName,
   testMinutesIn,
   type LiftNames,
   type Session,
@@ -46,8 +46,8 @@ type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 function rowsOf(session: Session, names: LiftNames): Row[] {
   const setRows = session.sets.map((set): Row => ({
     kind: isWorkingSet(set) ? 'set' : 'warm-up',
-    name: liftName(names, set.exerciseId),
-    complex: set.liftId === set.exerciseId ? null : liftName(names, set.liftId),
+    name: shortLiftName(names, set.exerciseId),
+    complex: set.liftId === set.exerciseId ? null : shortLiftName(names, set.liftId),
     round: set.round,
     side: set.side,
     reps: set.reps,

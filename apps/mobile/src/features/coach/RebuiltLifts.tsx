@@ -2,7 +2,7 @@ import { formatScheme, nameInSentence, type Target } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
@@ -11,7 +11,7 @@ import { listMovements } from '@/i18n/movements';
 type RebuiltLiftProps = { was: Target; now: Target | undefined };
 
 function RebuiltLift({ was, now }: RebuiltLiftProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const coach = useCoachState();
   const { unit } = coach.profile;
   const { liftId } = now ?? was;

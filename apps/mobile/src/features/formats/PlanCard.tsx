@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { MovementsLine } from '@/features/lifts/MovementsLine';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
@@ -19,7 +19,7 @@ type PlanCardProps = {
 
 /** What a set-up comes to. */
 export function PlanCard({ liftId, target, onChangeLift }: PlanCardProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { unit } = useProfile();
   return (
     <Card isHero>

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { nextAmounts, nextWork } from '@/features/session/stages/liftStage';
 import { EffortPicker } from '@/features/sets/EffortPicker';
 import { typedLoad } from '@/features/sets/LoadField';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { AmountField, amountLimitOf } from './AmountField';
@@ -27,7 +27,7 @@ type RoundsSheetProps = ConfirmingProps & { count: number };
 
 /** Every set comes filled in as prescribed, and picking an effort logs them all. */
 export function RoundsSheet({ count, ...confirming }: RoundsSheetProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { lift, onClose } = confirming;
   const { liftId, target } = lift;
   const coach = useCoachState();

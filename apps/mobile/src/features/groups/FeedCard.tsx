@@ -8,7 +8,6 @@ import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay, formatDuration, joinWithDots } from '@/i18n/format';
-import { nameWithMovements } from '@/i18n/movements';
 
 export function FeedCard({
   displayName,
@@ -22,10 +21,7 @@ export function FeedCard({
   const nameOf = useLiftName();
   const today = useToday();
   const { unit } = useProfile();
-  const allLifts = [
-    ...lifts.map(lift => ({ ...lift, name: nameWithMovements(lift.liftId, nameOf(lift.liftId)) })),
-    ...ownLifts,
-  ];
+  const allLifts = [...lifts.map(lift => ({ ...lift, name: nameOf(lift.liftId) })), ...ownLifts];
   const [first] = allLifts;
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
   const named = allLifts.map(

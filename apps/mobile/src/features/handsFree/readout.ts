@@ -10,10 +10,10 @@ import {
   isComplex,
   isSetStep,
   leadInOf,
-  liftName,
   nameWithVariation,
   phaseAt,
   restUnderWay,
+  shortLiftName,
   sideUnderWay,
   slotIndexOf,
   type CoachState,
@@ -50,7 +50,10 @@ export function describeStep(
   }
   if (step.kind === 'ramp_up') {
     const work = describeWork(step.liftId, { amount: step.reps, loadKg: step.loadKg }, unit);
-    return { title: liftName(coach, step.liftId), detail: joinWithDots(t('lift.warmUp'), work) };
+    return {
+      title: shortLiftName(coach, step.liftId),
+      detail: joinWithDots(t('lift.warmUp'), work),
+    };
   }
   const { target, slots, amount } = step;
   const loadKg = loadInHand(session, target);

@@ -6,7 +6,6 @@ import { Sheet } from '@/components/Sheet';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { listMovements, nameWithMovements } from '@/i18n/movements';
 
 type LiftFilterProps = { liftId: LiftId | null; onChange: (liftId: LiftId | null) => void };
 
@@ -25,7 +24,7 @@ export function LiftFilter({ liftId, onChange }: LiftFilterProps): ReactNode {
   return (
     <View className="items-start">
       <Chip
-        label={liftId ? nameWithMovements(liftId, nameOf(liftId)) : t('history.filter.all')}
+        label={liftId ? nameOf(liftId) : t('history.filter.all')}
         isSelected={liftId !== null}
         trailingIcon="chevron-down"
         onPress={() => setIsPicking(true)}
@@ -43,7 +42,6 @@ export function LiftFilter({ liftId, onChange }: LiftFilterProps): ReactNode {
               <Option
                 key={id}
                 title={nameOf(id)}
-                detail={listMovements(id)}
                 isSelected={id === liftId}
                 onPress={() => pick(id)}
               />

@@ -11,7 +11,6 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { nameWithMovements } from '@/i18n/movements';
 import { nameToday } from '@/i18n/withoutBell';
 
 type PastDaySheetProps = { earliest: LocalDate; onClose: () => void };
@@ -49,7 +48,7 @@ export function PastDaySheet({ earliest, onClose }: PastDaySheetProps): ReactNod
         {plan.targets.map(({ liftId }) => (
           <Chip
             key={liftId}
-            label={nameWithMovements(liftId, nameOf(liftId))}
+            label={nameOf(liftId)}
             isSelected={isDone(liftId)}
             trailingIcon={isDone(liftId) ? 'check' : 'x'}
             onPress={() => toggle(liftId)}

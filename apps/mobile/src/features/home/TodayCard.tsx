@@ -16,7 +16,6 @@ import { useCoachState, useProfile, useToday, useTraining } from '@/hooks/useUse
 import { t } from '@/i18n';
 import { describeSize, nameDay } from '@/i18n/describe';
 import { formatDay, joinWithDots } from '@/i18n/format';
-import { nameWithMovements } from '@/i18n/movements';
 import { nameToday } from '@/i18n/withoutBell';
 import { AdaptedNote } from './AdaptedNote';
 import { AdviceSheet } from './AdviceSheet';
@@ -130,7 +129,7 @@ function Plan({ plan }: TodayCardProps): ReactNode {
     const isRetest = day.isRetest && !plan.isWithoutBell;
     const text = isRetest
       ? t('home.retestText')
-      : targets.map(({ liftId }) => nameWithMovements(liftId, nameOf(liftId))).join(', ');
+      : targets.map(({ liftId }) => nameOf(liftId)).join(', ');
     return (
       <>
         <Lead firstLift={targets[0]} title={describeSize(targets)} text={text} />

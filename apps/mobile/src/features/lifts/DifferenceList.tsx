@@ -7,7 +7,7 @@ import {
 } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
@@ -28,7 +28,7 @@ type DifferenceListProps = { differences: Differences };
 export function DifferenceList({
   differences: { lifts, nextDay, takenBack },
 }: DifferenceListProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { unit } = useProfile();
   return (
     <List>
@@ -38,7 +38,10 @@ export function DifferenceList({
           icon="info"
           iconTone="caution"
           title={nameOf(liftId)}
-          detail={t('history.changes.takenBack', { load: formatLoad(liftId, loadKg, unit) })}
+          detail={withMovements(
+            liftId,
+            t('history.changes.takenBack', { load: formatLoad(liftId, loadKg, unit) }),
+          )}
         />
       ))}
       {nextDay && (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { LiftNote } from '@/features/notes/LiftNote';
 import { OwnLiftGuide } from '@/features/ownLifts/OwnLiftGuide';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 import { listMovements } from '@/i18n/movements';
 import type { ScreenProps } from '@/routes';
@@ -24,7 +24,7 @@ function Guide({ liftId }: GuideProps): ReactNode {
 }
 
 export function LiftGuideScreen({ route, navigation }: ScreenProps<'LiftGuide'>): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { liftId } = route.params;
   const name = nameOf(liftId);
   const { easier } = liftOf(liftId);

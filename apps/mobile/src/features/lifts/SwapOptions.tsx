@@ -2,7 +2,7 @@ import type { Target } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
@@ -11,7 +11,7 @@ import { withMovements } from '@/i18n/movements';
 type SwapOptionsProps = { options: Target[]; onPick: (option: Target) => void };
 
 export function SwapOptions({ options, onPick }: SwapOptionsProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { unit } = useProfile();
   return (
     <List>

@@ -6,7 +6,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeDose } from '@/i18n/describe';
-import { withMovements } from '@/i18n/movements';
+import { listMovements, withMovements } from '@/i18n/movements';
 
 type ChangedLiftsProps = { liftIds: LiftId[] };
 
@@ -34,7 +34,7 @@ export function ChangedLifts({ liftIds }: ChangedLiftsProps): ReactNode {
                       dose: describeDose(liftId, position, coach.profile.unit),
                     }),
                   )
-                : undefined
+                : listMovements(liftId)
             }
             trailing={
               <Button

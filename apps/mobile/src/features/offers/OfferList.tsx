@@ -30,7 +30,7 @@ function OfferItem({ offer, words }: OfferItemProps): ReactNode {
           <Text variant="small" tone="quiet">
             {words.reason}
           </Text>
-          <MovementsLine liftId={liftId} />
+          {liftId !== offer.liftId && <MovementsLine liftId={liftId} />}
         </View>
       </View>
       <TakeOfferButton offer={offer} />

@@ -5,7 +5,6 @@ import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { nameWithMovements } from '@/i18n/movements';
 
 /** Leads to the open offers, and to those taken that can still be undone. */
 export function OffersRow(): ReactNode {
@@ -23,7 +22,7 @@ export function OffersRow(): ReactNode {
         icon="trending-up"
         iconTone="accent"
         title={t(offered.length > 0 ? 'offers.open' : 'offers.taken', { count: liftIds.length })}
-        detail={liftIds.map(liftId => nameWithMovements(liftId, nameOf(liftId))).join(', ')}
+        detail={liftIds.map(liftId => nameOf(liftId)).join(', ')}
         onPress={() => navigation.navigate('Offers')}
       />
     </List>

@@ -1,11 +1,11 @@
-import { entriesOf, formatLength, nameInSentence, type Phase } from '@rung/domain';
+import { entriesOf, formatLength, nameInSentence, shortLiftName, type Phase } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { nameWithMovements, withMovements } from '@/i18n/movements';
+import { withMovements } from '@/i18n/movements';
 
 type PhaseChangesProps = { phase: Phase };
 
@@ -22,14 +22,14 @@ export function PhaseChanges({ phase: { cue, swaps, test } }: PhaseChangesProps)
           icon="target"
           iconTone="accent"
           title={cue.text}
-          detail={cue.lifts.map(liftId => nameWithMovements(liftId, nameOf(liftId))).join(', ')}
+          detail={cue.lifts.map(liftId => nameOf(liftId)).join(', ')}
         />
       )}
       {entriesOf(swaps ?? {}).map(([replacedId, liftId]) => (
         <Row
           key={liftId}
           leading={<LiftThumbnail liftId={liftId} />}
-          title={t('plan.focus.newLift', { lift: nameOf(liftId) })}
+          title={t('plan.focus.newLift', { lift: shortLiftName(coach, liftId) })}
           detail={withMovements(
             liftId,
             t('plan.focus.inPlaceOf', { lift: nameInSentence(coach, replacedId) }),

@@ -21,7 +21,6 @@ import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { describeWork } from '@/i18n/describe';
 import { formatDate } from '@/i18n/format';
-import { withMovements } from '@/i18n/movements';
 import { ChartCard } from './ChartCard';
 import { LiftCharts } from './LiftCharts';
 
@@ -93,7 +92,7 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
             <Option
               key={id}
               title={nameOf(id)}
-              detail={withMovements(id, t(`lift.directions.${liftTrend(reports, id).verdict}`))}
+              detail={t(`lift.directions.${liftTrend(reports, id).verdict}`)}
               isSelected={id === liftId}
               onPress={() => pick(id)}
             />

@@ -2,7 +2,7 @@ import { isComplex, liftIdsIn } from '@rung/domain';
 import { Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LoadBell } from '@/features/lifts/LoadBell';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -12,7 +12,7 @@ import { withMovements } from '@/i18n/movements';
 import { RecordList } from './RecordList';
 
 export function PersonalBests(): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const navigation = useStackNavigation();
   const today = useToday();
   const {

@@ -1,5 +1,5 @@
 import {
-  liftName,
+  shortLiftName,
   withChangedLifts,
   withoutLift,
   type LiftId,
@@ -37,7 +37,7 @@ export function EditableLifts({ lifts, onChange }: EditableLiftsProps): ReactNod
             <List>
               <Row
                 leading={<LiftThumbnail liftId={lift.liftId} />}
-                title={liftName(coach, lift.liftId)}
+                title={shortLiftName(coach, lift.liftId)}
                 detail={withMovements(lift.liftId, describeLadder(lift))}
                 onPress={() => setOpenLiftId(lift.liftId)}
               />

@@ -1,7 +1,7 @@
 import {
   canDoInFormat,
   FORMAT_KINDS,
-  liftName,
+  shortLiftName,
   suggestedRanges,
   type Ranges,
   type RoutineLift,
@@ -37,7 +37,7 @@ export function LadderSheet({
 
   return (
     <Sheet
-      title={liftName(coach, liftId)}
+      title={shortLiftName(coach, liftId)}
       text={listMovements(liftId)}
       hasChanges={kind !== savedKind}
       onClose={onClose}

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { routineName } from '@rung/contract';
 import {
-  liftName,
   lowerCaseName,
   MOST_ROUTINE_SETS,
   ROUTINE_LIMITS,
+  shortLiftName,
   sizeProblemOf,
   type LiftNames,
   type RoutineLift,
@@ -30,7 +30,7 @@ const SIZE_LIMITS = { lifts: ROUTINE_LIMITS.lifts.max, sets: MOST_ROUTINE_SETS }
 /** For someone who types none: the first two lifts, or as much of that as fits. */
 function suggestName(names: LiftNames, [first, second]: RoutineLift[]): string {
   if (!first) return t('routines.editor.untitled');
-  const opener = liftName(names, first.liftId);
+  const opener = shortLiftName(names, first.liftId);
   const both =
     second &&
     t('routines.editor.twoLifts', { first: opener, second: lowerCaseName(names, second.liftId) });

@@ -13,7 +13,7 @@ import { swapForGood } from '@/application/swapForGood';
 import { Sheet } from '@/components/Sheet';
 import { SwapBackRow } from '@/features/lifts/SwapBackRow';
 import { SwapOptions } from '@/features/lifts/SwapOptions';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction, type Action } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -52,7 +52,7 @@ function SwapPicker({ liftId, options, onChange }: SwapPickerProps): ReactNode {
 type ChangeLiftSheetProps = { session: Session; lift: AgendaLift; onClose: () => void };
 
 export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { liftId, target } = lift;
   const run = useRunAction();
   const coach = useCoachState();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { logRampUp, logsOfRampUp, removeRampUp } from '@/application/session/warmUp';
 import { LoadBell } from '@/features/lifts/LoadBell';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useProfile } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -16,7 +16,7 @@ type RampUpOptionProps = { session: Session; rampUp: RampUpSet };
 
 /** A ramp-up set to tick off, which logs it as a warm-up set. */
 export function RampUpOption({ session, rampUp }: RampUpOptionProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const run = useRunAction();
   const { unit } = useProfile();
   const { liftId, loadKg, reps } = rampUp;

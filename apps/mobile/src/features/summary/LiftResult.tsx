@@ -7,6 +7,7 @@ import {
   isDecided,
   isNewBest,
   liftName,
+  shortLiftName,
   type CoachState,
   type DecidedLift,
   type LiftReport,
@@ -51,7 +52,7 @@ export function LiftResult({ lift, report }: LiftResultProps): ReactNode {
       className="gap-0.5 px-4 py-3 active:bg-wash"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="emphasis">{liftName(coach, liftId)}</Text>
+        <Text variant="emphasis">{shortLiftName(coach, liftId)}</Text>
         {outcome ? (
           <DirectionLabel of={outcome.decision} />
         ) : (

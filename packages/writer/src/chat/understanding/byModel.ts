@@ -4,10 +4,10 @@ import {
   GOALS,
   isOwnLift,
   LIFT_IDS,
-  liftName,
   LIMITS,
   MODALITIES,
   ROAD_UNITS,
+  shortLiftName,
   UNITS,
   type LiftId,
   type LocalDate,
@@ -81,7 +81,8 @@ export function dataForModel(
   training: Training,
 ): object {
   const { coach, today } = training;
-  const named = (liftIds: LiftId[]): string[] => liftIds.map(liftId => liftName(coach, liftId));
+  const named = (liftIds: LiftId[]): string[] =>
+    liftIds.map(liftId => shortLiftName(coach, liftId));
   return {
     today: dayjs(today).format('dddd YYYY-MM-DD'),
     usualUnit: coach.profile.unit,
@@ -129,7 +130,7 @@ function toSpan(given: z.output<typeof span>, today: LocalDate): QuerySpan {
 
 function toLift(name: string, training: Training): LiftId {
   const isNamed = (id: LiftId): boolean =>
-    liftName(training.coach, id).toLowerCase() === name.toLowerCase();
+    shortLiftName(training.coach, id).toLowerCase() === name.toLowerCase();
   const liftId = knownLifts(training).find(isNamed);
   if (!liftId) throw new Error('The model made up a lift.');
   return liftId;

@@ -4,6 +4,7 @@ import {
   capitalize,
   liftName,
   nameInSentence,
+  shortLiftName,
   type LiftId,
   type Report,
 } from '@rung/domain';
@@ -74,7 +75,7 @@ function pageOf(training: Training, reviewed: Reviewed, words: ReviewWords): Rev
   const { unit } = coach.profile;
   const noteOn = (liftId: LiftId, text: string): ReviewedLift => ({
     liftId,
-    name: liftName(coach, liftId),
+    name: shortLiftName(coach, liftId),
     text: capitalize(text),
   });
   return {

@@ -5,10 +5,10 @@ import {
   implementNamedIn,
   isOwnLift,
   LIFT_IDS,
-  liftName,
   nameKeyOf,
   ownLiftIdOf,
   ownLiftIds,
+  shortLiftName,
   type CoachState,
   type Library,
   type OwnLiftId,
@@ -46,7 +46,7 @@ async function usagesIn(
   for (const destination of missingOwnLifts(library, coach)) {
     const key = mappingKeyOfLift(destination);
     const { measure } = exerciseOf(destination);
-    const name = liftName(library, destination);
+    const name = shortLiftName(library, destination);
     usages.set(key, { key, name, measure, destination, ...NO_ROWS });
   }
 
@@ -98,10 +98,10 @@ export async function mapNames(
 ): Promise<Map<string, NameMapping>> {
   const ownLifts = ownLiftIds(coach).map((destination): OwnMatch => ({
     destination,
-    nameKey: nameKeyOf(liftName(coach, destination)),
+    nameKey: nameKeyOf(shortLiftName(coach, destination)),
   }));
   const takenKeys = new Set([
-    ...LIFT_IDS.map(liftId => nameKeyOf(liftName(coach, liftId))),
+    ...LIFT_IDS.map(liftId => nameKeyOf(shortLiftName(coach, liftId))),
     ...ownLifts.map(({ nameKey }) => nameKey),
   ]);
 

@@ -29,6 +29,16 @@ it('keeps the round that is running when the session is finished', async () => {
   expect(screen.getByLabelText('3 sets')).toBeOnTheScreen();
 });
 
+it('shows its movements in the warning about missing sets', async () => {
+  await startRounds(40);
+
+  await tap('Finish', /^Effort 7/);
+
+  expect(
+    screen.getByText(/Doorstep \(deadlift \+ two-hand row \+ goblet squat\): with sets missing/),
+  ).toBeOnTheScreen();
+});
+
 it('can have one movement confirmed with a rep fewer', async () => {
   await startRounds(40);
 

@@ -10,7 +10,7 @@ import { describeNextSet } from '@/features/formats/describeNextSet';
 import { Movements } from '@/features/formats/Movements';
 import { RecordToBeat } from '@/features/formats/RecordToBeat';
 import { usePhase } from '@/features/formats/usePhase';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -33,7 +33,7 @@ type BlockStageProps = Pick<LiftStageProps, 'open' | 'lift'> & { block: TimedBlo
 
 /** Sets that follow one another by the clock, with no tap. */
 export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { liftId, target, timedSets } = lift;
   const run = useRunAction();
   const coach = useCoachState();

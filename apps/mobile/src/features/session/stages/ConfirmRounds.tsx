@@ -8,7 +8,7 @@ import { countedAs } from '@/features/formats/countedAs';
 import { describeNextSet } from '@/features/formats/describeNextSet';
 import { TimedSetsSheet } from '@/features/formats/TimedSetsSheet';
 import { MovementsLine } from '@/features/lifts/MovementsLine';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -18,7 +18,7 @@ import type { LiftStageProps } from './liftStage';
 
 /** Stands between the sets that the clock has run and the rest of the session, until they are logged. */
 export function ConfirmRounds({ open, lift }: Pick<LiftStageProps, 'open' | 'lift'>): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const { liftId, target, timedSets } = lift;
   const run = useRunAction();
   const coach = useCoachState();

@@ -8,7 +8,7 @@ import { clearTimer, extendRest, REST_EXTENSION_S } from '@/application/session/
 import { describeNextSet } from '@/features/formats/describeNextSet';
 import { LoadBell } from '@/features/lifts/LoadBell';
 import { LogRow } from '@/features/sets/LogRow';
-import { useLiftName } from '@/hooks/useLiftName';
+import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -27,7 +27,7 @@ import { nameNextRound, nextWork } from './liftStage';
 type RestProps = { open: OpenSession; timer: Timer; next: AgendaLift };
 
 export function Rest({ open, timer, next }: RestProps): ReactNode {
-  const nameOf = useLiftName();
+  const nameOf = useShortLiftName();
   const navigation = useStackNavigation();
   const run = useRunAction();
   const coach = useCoachState();
