@@ -1,11 +1,14 @@
 import { createSimulation } from '@dev/samples/simulation';
-import { addDays, hasSchedule, nextTrainingDate, PROGRAMS } from '@rung/domain';
+import { addDays, getProgram, hasSchedule, nextTrainingDate, PROGRAMS } from '@rung/domain';
 import { aProfile } from '@test/support/builders';
 import fc from 'fast-check';
 import { weeksOfRoutines } from './routines';
 
 /** Routines have no end, so a walk through them stops here. */
 const ROUTINE_SESSIONS = 36;
+
+const LIFTERS_IN_EACH_PROGRAM = { new: 2, intermediate: 1, advanced: 1 };
+const LIFTERS_IN_ROUTINES = 40;
 
 /** For a wider search after a change to the rules. */
 const TIMES_AS_MANY = Number(process.env.MORE_LIFTERS ?? 1);
@@ -32,6 +35,16 @@ const lifters = fc.record({
   mishapChance: fc.constantFrom(0, 0.15),
   offerChance: fc.constantFrom(0, 0.3, 1),
 });
+
+/** Loses strength so fast that they fail their way down to the easiest form of every lift. */
+const FAILING_LIFTER = {
+  seed: 'failing',
+  growth: -0.08,
+  bellsKg: [12],
+  breakChance: 0,
+  mishapChance: 0,
+  offerChance: 0,
+};
 
 /** Takes a lifter through a plan. Each step is one session, with the coach on either side of it. */
 function walk(
@@ -71,30 +84,28 @@ function walk(
   return { profile, mishapChance, steps, simulation };
 }
 
-export const programsFor = level => PROGRAMS.filter(({ family }) => family.level === level);
-
-/** This many seeded lifters through each of these programs. */
-export function walksThrough(programs, count) {
-  return programs.flatMap(program =>
-    fc
-      .sample(lifters, {
-        seed: PROGRAMS.indexOf(program),
-        numRuns: count * TIMES_AS_MANY,
-        unbiased: true,
-      })
-      .map(lifter => {
-        const choices = [{ kind: 'start_program', programId: program.id, continuesAtWeek: null }];
-        return { program, ...walk({ ...program.family, ...program, choices }, lifter) };
-      }),
-  );
+function walkThrough(program, lifter) {
+  const choices = [{ kind: 'start_program', programId: program.id, continuesAtWeek: null }];
+  return { program, ...walk({ ...program.family, ...program, choices }, lifter) };
 }
 
-/** This many seeded lifters, each with routines of their own on their training days. */
-export function walksThroughRoutines(count) {
+/** Seeded lifters through every program. */
+export function walksThroughPrograms() {
+  const seeded = PROGRAMS.flatMap((program, seed) => {
+    const numRuns = LIFTERS_IN_EACH_PROGRAM[program.family.level] * TIMES_AS_MANY;
+    return fc
+      .sample(lifters, { seed, numRuns, unbiased: true })
+      .map(lifter => walkThrough(program, lifter));
+  });
+  return [...seeded, walkThrough(getProgram('first-bell-3'), FAILING_LIFTER)];
+}
+
+/** Seeded lifters, each with routines of their own on their training days. */
+export function walksThroughRoutines() {
   return fc
     .sample(fc.tuple(weeksOfRoutines, lifters), {
       seed: 1,
-      numRuns: count * TIMES_AS_MANY,
+      numRuns: LIFTERS_IN_ROUTINES * TIMES_AS_MANY,
       unbiased: true,
     })
     .map(([{ routines, ...answers }, lifter]) => {
@@ -105,6 +116,8 @@ export function walksThroughRoutines(count) {
       return walk({ ...answers, daysPerWeek: 3, choices, sessions: ROUTINE_SESSIONS }, lifter);
     });
 }
+
+export const everyNth = (n, items) => items.filter((_item, index) => index % n === 0);
 
 /** The first few cases, over all the walks, that `find` gives for a step. */
 export function casesOf(walks, find) {

@@ -1,4 +1,11 @@
-import { choiceToTake, compareDoses, openOffers, variationsOf } from '@rung/domain';
+import {
+  choiceToTake,
+  compareDoses,
+  groupBy,
+  openOffers,
+  plannedReps,
+  variationsOf,
+} from '@rung/domain';
 import { casesOf } from '../lifters';
 import { itKeepsSessionsInBounds } from './bounds';
 
@@ -38,6 +45,25 @@ export function itIsDeep(walks) {
         ),
       ),
     ).toEqual([]);
+  });
+
+  it('a beginner’s week never plans over 40% more reps than their biggest so far', () => {
+    const jumps = walks
+      .filter(({ profile }) => profile.level === 'new')
+      .flatMap(({ program, steps }) => {
+        const weekOf = ({ day }) => Math.floor(day.index / program.daysPerWeek);
+        const weeks = [...groupBy(steps, weekOf).values()].map(week =>
+          plannedReps(week.flatMap(({ targets }) => targets)),
+        );
+        return weeks.flatMap((reps, index) => {
+          const biggest = Math.max(...weeks.slice(0, index));
+          return index > 0 && reps > 1.4 * biggest
+            ? `${program.id}, week ${index + 1}: ${biggest} to ${reps}`
+            : [];
+        });
+      });
+
+    expect(jumps).toEqual([]);
   });
 
   itKeepsSessionsInBounds(walks.flatMap(({ steps }) => steps));

@@ -11,7 +11,7 @@ import {
   spellScheme,
   withChoice,
 } from '@rung/domain';
-import { casesOf } from '../lifters';
+import { casesOf, everyNth } from '../lifters';
 import { decided, followUps, nextPrescribed } from './followUps';
 
 export function itIsTrue(walks) {
@@ -82,7 +82,7 @@ export function itIsTrue(walks) {
   });
 
   it('a replay of the history, given in any order, ends where the lifter did', () => {
-    for (const { simulation } of walks.filter((_walk, index) => index % 5 === 0)) {
+    for (const { simulation } of everyNth(5, walks)) {
       expect(replay(INITIAL_COACH_STATE, simulation.entries.toReversed()).coach).toEqual(
         simulation.coach(),
       );

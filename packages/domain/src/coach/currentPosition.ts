@@ -47,8 +47,10 @@ export function placeLastHeld(
   return fitInto({ ...held, reps: Math.min(held.reps, ranges.reps.top) }, ranges);
 }
 
-function withoutBellsOver(profile: Profile, bellKg: number): Profile {
-  return { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) };
+function withoutBellsOver(coach: CoachState, bellKg: number): CoachState {
+  const { profile } = coach;
+  if (profile.bellsKg.every(kg => kg <= bellKg)) return coach;
+  return { ...coach, profile: { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) } };
 }
 
 function isStraining({ isTooHeavy, lastEffort, position: { reps, ranges } }: LiftState): boolean {
@@ -136,13 +138,13 @@ export function positionOn(
 ): Position | null {
   const lift = stateOn(coach.lifts[liftId], ranges);
   const isLimited = !lift || lift.at <= limit.since;
-  const profile = isLimited ? withoutBellsOver(coach.profile, limit.bellKg) : coach.profile;
-  if (!lift) return firstPosition({ ...coach, profile }, liftId, ranges);
+  const limited = isLimited ? withoutBellsOver(coach, limit.bellKg) : coach;
+  if (!lift) return firstPosition(limited, liftId, ranges);
 
-  const usable = withUsableLoad({ ...coach, profile }, liftId, lift);
+  const usable = withUsableLoad(limited, liftId, lift);
   if (!usable) return null;
   const rested = isOutOfPractice(coach, lift) ? easedBack(coach, liftId, lift, usable) : usable;
-  return carryOver(profile, liftId, rested, ranges);
+  return carryOver(limited.profile, liftId, rested, ranges);
 }
 
 /** Where a lift stands on the ladder that it was last trained on. Null for a new or a replaced lift. */

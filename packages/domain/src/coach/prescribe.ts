@@ -22,14 +22,23 @@ export function prescribe(coach: CoachState, day: TrainingDay): Target[] {
   return limitGrowth(targetsOfDay(coach, day), shareOfRepsKept(coach, day));
 }
 
-/** Every lift of the days in use that is on a ladder, the soonest first. */
-export function plannedLifts(coach: CoachState): PlannedLift[] {
+function planLifts(coach: CoachState): PlannedLift[] {
   const share = shareKeptThisWeek(coach);
   return daysInUse(coach).flatMap(day =>
     limitGrowth(targetsOfDay(coach, day), isInQueuedWeek(coach, day) ? share : 1)
       .filter(target => !target.skipsLadder)
       .map(target => ({ day, target })),
   );
+}
+
+/** Each lift's reason, ladder and offers ask for the whole week's plan, and a state never changes. */
+const plansByState = new WeakMap<CoachState, readonly PlannedLift[]>();
+
+/** Every lift of the days in use that is on a ladder, the soonest first. */
+export function plannedLifts(coach: CoachState): readonly PlannedLift[] {
+  const plan = plansByState.get(coach) ?? planLifts(coach);
+  plansByState.set(coach, plan);
+  return plan;
 }
 
 export function upcomingTargets(coach: CoachState): Target[] {

@@ -17,11 +17,17 @@ export function weeklyRepsIn(latest: WeeklyReps, week: number): WeeklyReps {
   return { ...NO_WEEKLY_REPS, week, biggestEarlierMean: Math.max(latest.biggestEarlierMean, mean) };
 }
 
+/** Leaves out a format that the user added to the session, and a lift that they swapped in. */
+function plannedOf(targets: Target[]): Target[] {
+  return targets
+    .filter(({ skipsLadder, liftId, programLiftId }) => !skipsLadder || liftId !== programLiftId)
+    .filter(
+      target => target === targets.find(other => other.programLiftId === target.programLiftId),
+    );
+}
+
 export function addToWeeklyReps(latest: WeeklyReps, week: number, targets: Target[]): WeeklyReps {
   const soFar = weeklyRepsIn(latest, week);
-  // A format that the user added to the session stands in for nothing that was planned.
-  const prescribed = targets.filter(
-    ({ skipsLadder, liftId, programLiftId }) => !skipsLadder || liftId !== programLiftId,
-  );
-  return { ...soFar, reps: soFar.reps + plannedReps(prescribed), sessions: soFar.sessions + 1 };
+  const reps = soFar.reps + plannedReps(plannedOf(targets));
+  return { ...soFar, reps, sessions: soFar.sessions + 1 };
 }

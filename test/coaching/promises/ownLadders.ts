@@ -1,15 +1,9 @@
 import { compareDoses, fullPositionOf } from '@rung/domain';
 import { isDeepStrictEqual } from 'node:util';
-import { casesOf, walksThroughRoutines } from './lifters';
-import { decided } from './promises/followUps';
-import { itIsSafe } from './promises/safe';
-import { itIsTrue } from './promises/true';
+import { casesOf } from '../lifters';
+import { decided } from './followUps';
 
-const walks = walksThroughRoutines(40);
-
-describe('safe', () => {
-  itIsSafe(walks);
-
+export function itKeepsLaddersApart(walks) {
   it('a routine’s lift is no harder after a hold or a back-off, whatever other routines came between', () => {
     const sharesLadder = ({ session }, { liftId, outcome }) =>
       session.targets.some(
@@ -38,6 +32,4 @@ describe('safe', () => {
       }),
     ).toEqual([]);
   });
-});
-
-describe('true', () => itIsTrue(walks));
+}
