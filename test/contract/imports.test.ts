@@ -41,7 +41,7 @@ describeContract('an import', api => {
     await importInto(a, FILE);
     await syncInTurn(a, b);
 
-    const [{ id }] = await listImports(b.context());
+    const [{ id }] = listImports(b.context());
     await undoImport(b.context(), id);
     await syncInTurn(b, a);
 

@@ -12,9 +12,7 @@ import { situationOf } from './today';
 export type WantedRead = { kind: ReadKind; sessionId?: string };
 
 function basisOf(state: TrainingState, kind: ReadKind, { restsOn = [] }: Read): string {
-  const sessions = fingerprintOf(
-    restsOn.flatMap(id => state.history.pastSession(id)?.report ?? []),
-  );
+  const sessions = fingerprintOf(restsOn.flatMap(id => state.history.report(id) ?? []));
   if (kind !== 'brief') return sessions;
 
   const { advice, targets, adaptation } = planToday(state.coach, situationOf(state));

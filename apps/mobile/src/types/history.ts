@@ -1,18 +1,19 @@
-import type { LocalDate, ReadinessDay, Report, Session } from '@rung/domain';
+import type { LiftId, LocalDate, ReadinessDay, Report, ReportSummary, Session } from '@rung/domain';
 
 export type PastSession = { session: Session; report: Report };
 
-/** Reads only the months that a question needs. */
+/** Both dates are included. With a lift, only the sessions that have it count. */
+export type ReportFilter = { from?: LocalDate | null; until?: LocalDate; liftId?: LiftId | null };
+
+/** Reads only what a question needs. Lists run oldest first, unless they say otherwise. */
 export type History = {
-  /** Oldest first. With no date, all of them. */
-  reportsSince: (date: LocalDate | null) => Report[];
-  /** Oldest first, with both dates included. */
-  reportsBetween: (first: LocalDate, last: LocalDate) => Report[];
+  /** A tenth of the size of the reports, for questions that can span years. */
+  summaries: (filter?: ReportFilter) => ReportSummary[];
+  /** With no date, all of them. */
+  reportsSince: (date: LocalDate | null, filter?: Omit<ReportFilter, 'from'>) => Report[];
   /** Newest first: at least `count` if there are that many, in whole months. */
-  latestReports: (
-    count: number,
-    filter?: { until?: LocalDate; isWanted?: (report: Report) => boolean },
-  ) => { reports: Report[]; hasMore: boolean };
+  latestReports: (count: number, filter?: ReportFilter) => { reports: Report[]; hasMore: boolean };
+  report: (sessionId: string) => Report | null;
   pastSession: (id: string) => PastSession | null;
   readinessDays: (from: LocalDate, to: LocalDate) => ReadinessDay[];
 };

@@ -10,7 +10,7 @@ import {
   type LibraryChange,
 } from './library.ts';
 import { replay } from './replay.ts';
-import type { Report } from './report.ts';
+import { reportSession, type Report } from './report.ts';
 import type { CoachState, ReplayState } from './state.ts';
 
 // The replay is stored by the month, so that a correction replays only the months that it affects.
@@ -66,10 +66,14 @@ export function isCheckpointCurrent(checkpoint: Checkpoint, coach: CoachState): 
   );
 }
 
-export function replayMonth(coach: CoachState, entries: Entry[]): MonthReplay {
+export function replayMonth(
+  coach: CoachState,
+  entries: Entry[],
+  reportOf = reportSession,
+): MonthReplay {
   const liftIds = [...new Set(entries.flatMap(entry => liftsTouchedBy(entry, coach)))];
   const before = limitedTo(coach, liftIds);
-  const replayed = replay({ ...before, ...EMPTY_LIBRARY, records: {} }, entries);
+  const replayed = replay({ ...before, ...EMPTY_LIBRARY, records: {} }, entries, reportOf);
   const checkpoint = {
     rulesVersion: RULES_VERSION,
     liftIds,

@@ -32,12 +32,17 @@ export type Outcome = Judgement &
     streak: number;
   };
 
+/** All that a decision takes from the lift's earlier sessions. */
+export type LiftBefore = Pick<LiftState, 'streak' | 'hasToppedOut' | 'wasMaximal' | 'wasShort'> & {
+  loadKg: number;
+};
+
 /** One lift of a session, with what the coach knew when it was done. */
 type LiftToDecide = {
   session: Session;
   target: Target;
   sets: RatedSet[];
-  before: LiftState | undefined;
+  before: LiftBefore | undefined;
   profile: Profile;
 };
 
@@ -61,7 +66,7 @@ function nextStreak(
   loadKg: number,
   isQualifying: boolean,
 ): number {
-  const streak = before?.position.loadKg === loadKg ? before.streak : 0;
+  const streak = before?.loadKg === loadKg ? before.streak : 0;
   if (isQualifying) return Math.min(streak + 1, SESSIONS_TO_EARN_BELL);
   // A reduced session cannot reach the top, and a bell once earned stays earned.
   return target.reducedFrom || streak >= SESSIONS_TO_EARN_BELL ? streak : 0;

@@ -65,7 +65,7 @@ export function newLiftState(position: Position, at: Instant): LiftState {
   };
 }
 
-export function hasEarnedBell({ streak }: LiftState): boolean {
+export function hasEarnedBell({ streak }: Pick<LiftState, 'streak'>): boolean {
   return streak >= SESSIONS_TO_EARN_BELL;
 }
 

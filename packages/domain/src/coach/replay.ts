@@ -8,6 +8,7 @@ import { afterChoice } from './afterChoice.ts';
 import { afterSession } from './afterSession.ts';
 import { isLibraryChange, withLibraryChange } from './library.ts';
 import { reportSession, type Report } from './report.ts';
+import { reportBasisOf } from './reportBasis.ts';
 import { INITIAL_COACH_STATE, type CoachState, type ReplayState } from './state.ts';
 
 export type Replay = { coach: CoachState; reports: Report[] };
@@ -18,8 +19,11 @@ function recordsIn({ lifts }: Report): ByLift<LiftRecord> {
   return records;
 }
 
-/** Takes the coach through entries that come after all it has seen. Unfinished sessions wait. */
-export function replay(start: CoachState, entries: Entry[]): Replay {
+/**
+ * Takes the coach through entries that come after all it has seen. Unfinished sessions wait.
+ * A caller that keeps reports can hand in a `reportOf` that looks them up.
+ */
+export function replay(start: CoachState, entries: Entry[], reportOf = reportSession): Replay {
   let state: ReplayState = start;
   const reports: Report[] = [];
   const ordered = entries.filter(isReplayed).sort(inHistoryOrder);
@@ -28,7 +32,7 @@ export function replay(start: CoachState, entries: Entry[]): Replay {
     if (isChoice(entry)) {
       state = afterChoice(state, entry);
     } else if (!isEmptySession(entry)) {
-      const report = reportSession(state, entry);
+      const report = reportOf(reportBasisOf(state, entry), entry);
       state = afterSession(state, report, entry);
       reports.push(report);
     }

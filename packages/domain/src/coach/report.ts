@@ -1,8 +1,6 @@
 import type { Instant, LocalDate } from '../calendar.ts';
 import { conditioningLoadOf, effortOfCardio } from '../cardio/conditioning.ts';
 import type { LiftId } from '../catalogue/ids.ts';
-import { dayCountOf } from '../catalogue/programDay.ts';
-import { getProgram } from '../catalogue/programs.ts';
 import { durationOf } from '../history/duration.ts';
 import {
   targetOf,
@@ -17,11 +15,9 @@ import { isRatedSet, isWorkingSet, volumeOf } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import { mean, sum } from '../numbers.ts';
 import { compare, performanceOf, type Performance } from '../progress/performance.ts';
-import { stateOn } from '../routines/ladders.ts';
-import { isFromBeforeBreak } from './currentPosition.ts';
 import { decide, type Outcome } from './decide.ts';
 import type { Decision } from './judge.ts';
-import type { ReplayState } from './state.ts';
+import type { ReportBasis } from './reportBasis.ts';
 
 export type LiftReport = {
   liftId: LiftId;
@@ -68,7 +64,7 @@ export type Report = {
 };
 
 function reportLift(
-  coach: ReplayState,
+  { profile, lifts }: ReportBasis,
   session: Session,
   liftId: LiftId,
   workingSets: SetLog[],
@@ -78,14 +74,8 @@ function reportLift(
   const sets = workingSets.filter(isRatedSet);
   if (!target || sets.length === 0) return { liftId, performance, outcome: null };
 
-  // A break ends every run of sessions in a row.
-  const stored = stateOn(coach.lifts[liftId], target.ranges);
-  const before = stored && isFromBeforeBreak(coach, stored) ? undefined : stored;
-  return {
-    liftId,
-    performance,
-    outcome: decide({ session, target, sets, before, profile: coach.profile }),
-  };
+  const outcome = decide({ session, target, sets, before: lifts[liftId], profile });
+  return { liftId, performance, outcome };
 }
 
 function sessionDecision(lifts: LiftReport[]): Decision {
@@ -94,15 +84,14 @@ function sessionDecision(lifts: LiftReport[]): Decision {
 }
 
 function retestRows(
-  { enrollment }: ReplayState,
-  { plan, targets }: Session,
+  { firstPerformances }: ReportBasis,
+  { targets }: Session,
   lifts: LiftReport[],
 ): RetestRow[] | null {
-  if (!plan || plan.dayIndex < dayCountOf(getProgram(plan.programId))) return null;
-  const firsts = enrollment?.id === plan.enrollmentId ? enrollment.firstPerformances : {};
+  if (!firstPerformances) return null;
   const rowOf = ({ liftId }: Target): RetestRow => ({
     liftId,
-    before: firsts[liftId] ?? null,
+    before: firstPerformances[liftId] ?? null,
     after: lifts.find(lift => lift.liftId === liftId)?.performance ?? null,
   });
 
@@ -114,11 +103,11 @@ function retestRows(
   });
 }
 
-export function reportSession(coach: ReplayState, session: Session): Report {
+export function reportSession(basis: ReportBasis, session: Session): Report {
   const { sets, cardio, startedAt } = session;
   const workingSets = sets.filter(isWorkingSet);
   const lifts = [...groupBy(workingSets, set => set.liftId)].map(([liftId, liftSets]) =>
-    reportLift(coach, session, liftId, liftSets),
+    reportLift(basis, session, liftId, liftSets),
   );
   const cardioEfforts = cardio.map(effortOfCardio).filter(effort => effort !== null);
 
@@ -141,6 +130,6 @@ export function reportSession(coach: ReplayState, session: Session): Report {
     decision: sessionDecision(lifts),
     lifts,
     cardio,
-    retest: retestRows(coach, session, lifts),
+    retest: retestRows(basis, session, lifts),
   };
 }

@@ -14,16 +14,20 @@ function editTimeOf({ editedAt }: Editable, field: string): Instant {
   return editedAt?.[field] ?? 0;
 }
 
-function changedFields(before: object, after: object): [field: string, value: unknown][] {
-  const values = new Map<string, unknown>(Object.entries(before));
-  return Object.entries(after).filter(
-    ([field, value]) =>
-      field !== 'editedAt' && value !== undefined && !dequal(value, values.get(field)),
-  );
+type Fields = Record<string, unknown>;
+
+function changedFields(before: Fields, after: Fields): [field: string, value: unknown][] {
+  const changed: [string, unknown][] = [];
+  for (const field in after) {
+    const value = after[field];
+    if (value === before[field] || value === undefined || field === 'editedAt') continue;
+    if (!dequal(value, before[field])) changed.push([field, value]);
+  }
+  return changed;
 }
 
 /** For a form that was open while its row changed: only what the user changed in it is applied. */
-export function withFormChanges<Row extends object>(current: Row, opened: Row, saved: Row): Row {
+export function withFormChanges<Row extends Fields>(current: Row, opened: Row, saved: Row): Row {
   return { ...current, ...Object.fromEntries(changedFields(opened, saved)) };
 }
 

@@ -1,9 +1,10 @@
 import type { LocalDate } from '../calendar.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { isSlowLift, liftOf } from '../catalogue/lifts.ts';
-import type { LiftReport, Report } from '../coach/report.ts';
 import { roundTo } from '../numbers.ts';
+import { SESSIONS_FOR_VERDICT } from './liftRecord.ts';
 import { estimatedMaxKg, type BestSet, type Verdict } from './performance.ts';
+import type { ReportSummary } from './reportSummary.ts';
 
 /** Only a slow lift has an estimated best single. Other loaded lifts show their load and their reps. */
 type TrendMeasure = 'estimate' | 'load_and_amount' | 'amount';
@@ -17,8 +18,6 @@ export type LiftTrend = {
   /** From the first point to the last. */
   verdict: Verdict | 'too_early';
 };
-
-const POINTS_FOR_VERDICT = 3;
 
 function measureOf(liftId: LiftId): TrendMeasure {
   if (liftOf(liftId).loadClass === 'bodyweight') return 'amount';
@@ -35,29 +34,26 @@ function gainBetween(first: BestSet, last: BestSet, measure: TrendMeasure): numb
 function verdictOn(points: TrendPoint[], measure: TrendMeasure): LiftTrend['verdict'] {
   const [first] = points;
   const last = points.at(-1);
-  if (!first || !last || points.length < POINTS_FOR_VERDICT) return 'too_early';
+  if (!first || !last || points.length < SESSIONS_FOR_VERDICT) return 'too_early';
 
   const gain = gainBetween(first, last, measure);
   if (gain === 0) return 'steady';
   return gain > 0 ? 'improving' : 'eased_back';
 }
 
-function isComparable({ outcome, performance }: LiftReport): boolean {
-  return !outcome?.isReduced && !performance.timedResults && performance.best.amount > 0;
-}
-
 /**
  * Compares like with like: full sessions with a completed rep, done in the same variation as the
- * latest. `reports` run oldest first.
+ * latest. `summaries` run oldest first.
  */
-export function liftTrend(reports: Report[], liftId: LiftId): LiftTrend {
-  const performances = reports
-    .flatMap(({ lifts }) => lifts.filter(lift => lift.liftId === liftId && isComparable(lift)))
-    .map(lift => lift.performance);
-  const variation = performances.at(-1)?.variation;
-  const points = performances
-    .filter(performance => performance.variation === variation)
-    .map(({ best, date }) => ({ ...best, date }));
+export function liftTrend(summaries: ReportSummary[], liftId: LiftId): LiftTrend {
+  const sessions = summaries.flatMap(({ date, lifts }) => {
+    const lift = lifts.find(other => other.liftId === liftId);
+    return lift?.best ? { point: { date, ...lift.best }, variation: lift.variation } : [];
+  });
+  const latestVariation = sessions.at(-1)?.variation;
+  const points = sessions
+    .filter(({ variation }) => variation === latestVariation)
+    .map(({ point }) => point);
   const measure = measureOf(liftId);
   return { measure, points, verdict: verdictOn(points, measure) };
 }

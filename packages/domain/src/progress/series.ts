@@ -1,12 +1,16 @@
 import { addDays, datesFrom, mondayOf, type LocalDate } from '../calendar.ts';
 import { weeklyConditioningTarget } from '../cardio/conditioning.ts';
-import type { Report } from '../coach/report.ts';
 import type { Modality } from '../history/session.ts';
 import { groupBy } from '../lists.ts';
 import { mean, roundTo, sum } from '../numbers.ts';
 import type { ReadinessDay } from '../readiness/day.ts';
+import type { ReportSummary } from './reportSummary.ts';
 
-// Every function here takes its reports oldest first.
+/** A report or its summary. Every function here takes them oldest first. */
+type Charted = Pick<
+  ReportSummary,
+  'date' | 'readiness' | 'volumeKg' | 'conditioningLoad' | 'cardio'
+>;
 
 export type WeekTotals = {
   monday: LocalDate;
@@ -16,7 +20,7 @@ export type WeekTotals = {
 };
 
 /** One row for each ISO week from `from` to `to`, the weeks without training included. */
-export function weeklyTotals(reports: Report[], from: LocalDate, to: LocalDate): WeekTotals[] {
+export function weeklyTotals(reports: Charted[], from: LocalDate, to: LocalDate): WeekTotals[] {
   const byWeek = groupBy(reports, ({ date }) => mondayOf(date));
   return datesFrom(mondayOf(from), to, 7).map(monday => {
     const week = byWeek.get(monday) ?? [];
@@ -32,7 +36,7 @@ export function weeklyTotals(reports: Report[], from: LocalDate, to: LocalDate):
 export type ReadinessPoint = { date: LocalDate; score: number };
 
 /** The score at each day's first session, or else that day's last score. */
-export function readinessTrend(reports: Report[], days: ReadinessDay[]): ReadinessPoint[] {
+export function readinessTrend(reports: Charted[], days: ReadinessDay[]): ReadinessPoint[] {
   const scores = new Map<LocalDate, number>();
   const keepFirst = (date: LocalDate, score: number | null): void => {
     if (score !== null && !scores.has(date)) scores.set(date, score);
@@ -56,7 +60,7 @@ export function startOfConditioning(today: LocalDate): LocalDate {
  * and the days since `startOfConditioning`.
  */
 export function conditioningOfWeek(
-  reports: Report[],
+  reports: Charted[],
   days: ReadinessDay[],
   today: LocalDate,
 ): { load: number; target: number } {
@@ -90,7 +94,7 @@ export type CardioTotals = {
 };
 
 /** The sport with the most time comes first. */
-export function cardioTotals(reports: Report[]): CardioTotals[] {
+export function cardioTotals(reports: Charted[]): CardioTotals[] {
   const logs = reports.flatMap(({ cardio }) => cardio);
   return [...groupBy(logs, log => log.modality)]
     .map(([modality, ofSport]) => ({

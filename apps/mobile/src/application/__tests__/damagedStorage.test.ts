@@ -1,6 +1,6 @@
 import { simulateHistory } from '@dev/samples/histories';
 import { routes } from '@rung/contract';
-import { isSession } from '@rung/domain';
+import { INITIAL_COACH_STATE, isSession, replay } from '@rung/domain';
 import { aProfile } from '@test/support/builders';
 import { storedEntries } from '@test/support/headlessApp';
 import { aPhoneWith } from '@test/support/signedInPhone';
@@ -31,14 +31,24 @@ async function phoneWithDamageAt(key) {
   return { ...phone, prefix, reports };
 }
 
-it.each(['months', 'entries/2026-12', 'coachState', 'reportList/2026-11'])(
-  'loses nothing when %s is damaged',
-  async key => {
-    const phone = await phoneWithDamageAt(key);
+it.each([
+  'months',
+  'entries/2026-12',
+  'coachState',
+  'summaries/2026-11',
+  'overview/2026-11',
+  `report/${sessions[0].id}`,
+])('loses nothing when %s is damaged', async key => {
+  const phone = await phoneWithDamageAt(key);
 
-    expect(phone.reports()).toHaveLength(sessions.length);
-  },
-);
+  expect(phone.reports()).toHaveLength(sessions.length);
+});
+
+it.each(['library', 'lift/goblet-squat'])('coaches as before when %s is damaged', async key => {
+  const phone = await phoneWithDamageAt(key);
+
+  expect(phone.state().coach).toEqual(replay(INITIAL_COACH_STATE, entries).coach);
+});
 
 it('sets a damaged session aside', async () => {
   const key = `session/${sessions[0].id}`;

@@ -4,8 +4,11 @@ import {
   isWorkingSet,
   shortLiftName,
   testMinutesIn,
+  type CardioLog,
+  type LiftId,
   type LiftNames,
   type Session,
+  type SetLog,
 } from '@rung/domain';
 import Papa from 'papaparse';
 
@@ -43,11 +46,16 @@ export function unescapeFormula(text: string): string {
 
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
-function rowsOf(session: Session, names: LiftNames): Row[] {
-  const setRows = session.sets.map((set): Row => ({
+/** Only words need quoting. Passing every id and number through Papa Parse takes five times as long. */
+function textCell(text = ''): string {
+  return Papa.unparse([[text]], { escapeFormulae: FORMULA });
+}
+
+function rowOfSet(set: SetLog, session: Session, nameCells: Map<LiftId, string>): Row {
+  return {
     kind: isWorkingSet(set) ? 'set' : 'warm-up',
-    name: shortLiftName(names, set.exerciseId),
-    complex: set.liftId === set.exerciseId ? null : shortLiftName(names, set.liftId),
+    name: nameCells.get(set.exerciseId),
+    complex: set.liftId === set.exerciseId ? null : nameCells.get(set.liftId),
     round: set.round,
     side: set.side,
     reps: set.reps,
@@ -57,34 +65,45 @@ function rowsOf(session: Session, names: LiftNames): Row[] {
     method: set.method,
     lift_id: set.exerciseId,
     test_minutes: testMinutesIn(session, set.liftId),
-  }));
-  const cardioRows = session.cardio.map((log): Row => ({
+  };
+}
+
+function rowOfCardio(log: CardioLog): Row {
+  return {
     kind: 'cardio',
     name: log.modality,
     seconds: log.durationS,
     effort: log.effort,
     distance_m: log.distanceM,
     average_bpm: log.averageHeartRate,
-  }));
+  };
+}
+
+function linesOf(session: Session, nameCells: Map<LiftId, string>): string[] {
   const details: Row = {
     date: session.date,
     session_id: session.id,
     started_at: new Date(session.startedAt).toISOString(),
     duration_s: durationOf(session),
-    title: session.title ?? session.routine?.name,
+    title: textCell(session.title ?? session.routine?.name),
   };
-  return [...setRows, ...cardioRows].map((row, index) => ({
-    ...details,
-    ...row,
-    note: index === 0 ? session.note : null,
-  }));
+  const rows = [
+    ...session.sets.map(set => rowOfSet(set, session, nameCells)),
+    ...session.cardio.map(rowOfCardio),
+  ];
+  return rows
+    .map((row, index) => (index === 0 ? { ...row, note: textCell(session.note) } : row))
+    .map(row => `${COLUMNS.map(column => row[column] ?? details[column]).join()}\r\n`);
 }
 
 export const CSV_HEADER = `${COLUMNS.join()}\r\n`;
 
 /** A line for each set and each cardio log. */
 export function csvLinesOf(sessions: Session[], names: LiftNames): string {
-  const rows = sessions.flatMap(session => rowsOf(session, names));
-  if (rows.length === 0) return '';
-  return `${Papa.unparse(rows, { columns: [...COLUMNS], header: false, escapeFormulae: FORMULA })}\r\n`;
+  const sets = sessions.flatMap(session => session.sets);
+  const liftIds = [...new Set(sets.flatMap(set => [set.liftId, set.exerciseId]))];
+  const nameCells = new Map(
+    liftIds.map(liftId => [liftId, textCell(shortLiftName(names, liftId))]),
+  );
+  return sessions.flatMap(session => linesOf(session, nameCells)).join('');
 }

@@ -23,7 +23,6 @@ import { refreshAndSync } from '../refresh';
 import { represcribeOpenSession } from '../session/represcribe';
 import { changeByMonth, type ProgressOptions } from './byMonth';
 import { choiceIdFor } from './ids';
-import { readAllReports } from './reports';
 
 function readChoices(storage: UserStorage): Choice[] {
   return storage
@@ -44,20 +43,20 @@ function routineDeletions(importId: string, coach: CoachState, all: Choice[]): C
 }
 
 /** Those that still have a session or a routine, the latest first. */
-export async function listImports({ storage, training }: UserContext): Promise<PastImport[]> {
-  const { coach } = training.getState();
+export function listImports({ storage, training }: UserContext): PastImport[] {
+  const { coach, history } = training.getState();
   const all = readChoices(storage);
   const imports = all.filter(choice => choice.kind === 'import_history');
   if (imports.length === 0) return [];
 
-  const reportsByImport = groupBy(await readAllReports(storage), report => report.importId);
+  const sessionsByImport = groupBy(history.summaries(), summary => summary.importId);
   return imports
     .map(({ id, at, source, sessionCount }) => ({
       id,
       at,
       source,
       sessionCount,
-      sessionsLeft: reportsByImport.get(id)?.length ?? 0,
+      sessionsLeft: sessionsByImport.get(id)?.length ?? 0,
       routinesLeft: routineDeletions(id, coach, all).length,
     }))
     .filter(({ sessionsLeft, routinesLeft }) => sessionsLeft + routinesLeft > 0)

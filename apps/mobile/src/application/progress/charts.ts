@@ -10,6 +10,7 @@ import {
   type LocalDate,
   type ReadinessPoint,
   type Report,
+  type ReportSummary,
   type WeekTotals,
 } from '@rung/domain';
 import type { History } from '@/types/history';
@@ -20,7 +21,8 @@ export type ChartPeriod = (typeof CHART_PERIODS)[number];
 const WEEKS_IN = { fourWeeks: 4, twelveWeeks: 12, year: 52 };
 
 export type Progress = {
-  reports: Report[];
+  summaries: ReportSummary[];
+  retests: Report[];
   weeks: WeekTotals[];
   readiness: ReadinessPoint[];
   cardio: CardioTotals[];
@@ -32,15 +34,18 @@ function mondayWeeksBack(today: LocalDate, weeks: number): LocalDate {
 
 export function progressOver(history: History, period: ChartPeriod, today: LocalDate): Progress {
   const since = period === 'all' ? null : mondayWeeksBack(today, WEEKS_IN[period]);
-  const reports = history.reportsSince(since);
+  const summaries = history.summaries({ from: since });
   const shortest = mondayWeeksBack(today, WEEKS_IN.fourWeeks);
   const from =
-    since ?? reports.reduce((first, { date }) => (date < first ? date : first), shortest);
+    since ?? summaries.reduce((first, { date }) => (date < first ? date : first), shortest);
   return {
-    reports,
-    weeks: weeklyTotals(reports, from, today),
-    readiness: readinessTrend(reports, history.readinessDays(from, today)),
-    cardio: cardioTotals(reports),
+    summaries,
+    retests: summaries
+      .filter(({ isRetest }) => isRetest)
+      .flatMap(({ sessionId }) => history.report(sessionId) ?? []),
+    weeks: weeklyTotals(summaries, from, today),
+    readiness: readinessTrend(summaries, history.readinessDays(from, today)),
+    cardio: cardioTotals(summaries),
   };
 }
 
@@ -50,7 +55,7 @@ export function conditioningThisWeek(
 ): { load: number; target: number } {
   const since = startOfConditioning(today);
   return conditioningOfWeek(
-    history.reportsSince(since),
+    history.summaries({ from: since }),
     history.readinessDays(since, today),
     today,
   );

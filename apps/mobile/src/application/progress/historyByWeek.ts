@@ -27,14 +27,8 @@ export function weeksAround(month: Month): { monday: LocalDate; sunday: LocalDat
   return { monday: mondayOf(`${month}-01`), sunday: addDays(mondayOf(lastDateOf(month)), 6) };
 }
 
-function hasLift({ lifts }: Report, liftId: LiftId | null): boolean {
-  return liftId === null || lifts.some(lift => lift.liftId === liftId);
-}
-
 export function reportsOfMonth(history: History, { month, liftId }: HistoryFilter): Report[] {
-  return history
-    .reportsBetween(`${month}-01`, lastDateOf(month))
-    .filter(report => hasLift(report, liftId));
+  return history.reportsSince(`${month}-01`, { until: lastDateOf(month), liftId });
 }
 
 /** `count` sessions or more, from the month's last week back. */
@@ -45,7 +39,7 @@ export function historyByWeek(
 ): { weeks: HistoryWeek[]; shown: number; hasMore: boolean } {
   const { reports, hasMore } = history.latestReports(count, {
     until: weeksAround(month).sunday,
-    isWanted: report => hasLift(report, liftId),
+    liftId,
   });
   // A session that was typed in afterwards can be filed after others of a later date.
   const byDate = reports.sort((a, b) => daysBetween(a.date, b.date));

@@ -10,7 +10,7 @@ import {
 } from '@rung/domain';
 import { entriesIn, monthsOf } from '@/data/local/indexes';
 import { saveChoice, saveEditedSession } from '@/data/local/rows';
-import { idIn, type EntryKey, type RowKey } from '@/data/local/schema';
+import { entryKeyOf, idIn, type RowKey } from '@/data/local/schema';
 import { outboxOf, removeFromOutbox } from '@/data/local/syncState';
 import { isKeyUnder } from '@/data/local/typedStorage';
 import { t } from '@/i18n';
@@ -21,16 +21,12 @@ import { refresh } from '../refresh';
 /** Enough for the entries that are moved, which go a millisecond apart. */
 const ROOM_MS = 1000;
 
-function keyOf(entry: Entry): EntryKey {
-  return isChoice(entry) ? `choice/${entry.id}` : `session/${entry.id}`;
-}
-
 /**
  * Where entries go whose true time is unknown: after all the others. But one from the server goes
  * before what this phone has made since and not yet sent, so that the later change wins.
  */
 function placeFor(unsentKeys: Set<RowKey>, first: Entry, past: Entry[], now: Instant): Instant {
-  const isUnsent = (entry: Entry): boolean => unsentKeys.has(keyOf(entry));
+  const isUnsent = (entry: Entry): boolean => unsentKeys.has(entryKeyOf(entry));
   const lastSentAt = past.filter(entry => !isUnsent(entry)).at(-1)?.at ?? 0;
   const madeSince = isUnsent(first) ? undefined : past.find(({ at }) => at > lastSentAt);
   return madeSince?.at ?? Math.max(now, (past.at(-1)?.at ?? 0) + ROOM_MS);

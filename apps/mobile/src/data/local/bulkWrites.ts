@@ -2,31 +2,29 @@
 
 import { isChoice, monthOf, type Entry, type Session } from '@rung/domain';
 import { addToMonth } from './indexes';
-import type { EntryKey, UserStorage } from './schema';
+import { removeReport } from './reports';
+import { entryKeyOf, type UserStorage } from './schema';
 import { invalidateMonth } from './storedReplay';
 import { addToOutbox } from './syncState';
 
-function keyOf(entry: Entry): EntryKey {
-  return isChoice(entry) ? `choice/${entry.id}` : `session/${entry.id}`;
-}
-
 /** Skips any whose id is stored already, even as deleted. */
 export function saveNewEntries(storage: UserStorage, entries: Entry[]): void {
-  const added = entries.filter(entry => storage.get(keyOf(entry)) === null);
-  addToOutbox(storage, added.map(keyOf));
+  const added = entries.filter(entry => storage.get(entryKeyOf(entry)) === null);
+  addToOutbox(storage, added.map(entryKeyOf));
   for (const entry of added) {
     const month = monthOf(entry.at);
     invalidateMonth(storage, month);
-    addToMonth(storage, month, keyOf(entry));
+    addToMonth(storage, month, entryKeyOf(entry));
     if (isChoice(entry)) storage.setOrThrow(`choice/${entry.id}`, { row: entry, refusal: null });
     else storage.setOrThrow(`session/${entry.id}`, { row: entry, refusal: null });
   }
 }
 
 export function saveDeletions(storage: UserStorage, sessions: Session[]): void {
-  addToOutbox(storage, sessions.map(keyOf));
+  addToOutbox(storage, sessions.map(entryKeyOf));
   for (const { id, at } of sessions) {
     invalidateMonth(storage, monthOf(at));
+    removeReport(storage, id);
     storage.setOrThrow(`session/${id}`, { row: null, refusal: null });
   }
 }

@@ -13,4 +13,5 @@ export function repairDamage(storage: UserStorage, damage: Damage): void {
   rebuildMonthIndexes(storage);
   storage.remove('coachState');
   monthsOf(storage).forEach(month => invalidateMonth(storage, month));
+  storage.keysUnder('report').forEach(key => storage.remove(key));
 }

@@ -1,26 +1,49 @@
-import type { Month, Report } from '@rung/domain';
-import type { ReportListing, UserStorage } from './schema';
+import {
+  reportSession,
+  RULES_VERSION,
+  type Month,
+  type Report,
+  type ReportBasis,
+  type ReportSummary,
+  type Session,
+} from '@rung/domain';
+import type { UserStorage } from './schema';
 
-// Each report is a value of its own, so that finishing a session writes only that one.
+export function readReport(storage: UserStorage, sessionId: string): Report | null {
+  return storage.get(`report/${sessionId}`)?.report ?? null;
+}
+
+/** Judges the session only if it has no stored report, or one from another basis. */
+export function updateReport(storage: UserStorage, basis: ReportBasis, session: Session): Report {
+  const basisJson = JSON.stringify(basis);
+  const stored = storage.get(`report/${session.id}`);
+  if (stored?.rulesVersion === RULES_VERSION && stored.basisJson === basisJson)
+    return stored.report;
+
+  const report = reportSession(basis, session);
+  storage.set(`report/${session.id}`, { rulesVersion: RULES_VERSION, basisJson, report });
+  return report;
+}
+
+/** Call before a completed session is changed or deleted. */
+export function removeReport(storage: UserStorage, sessionId: string): void {
+  storage.remove(`report/${sessionId}`);
+}
 
 /** In the order of the history. */
-export function listReports(storage: UserStorage, month: Month): ReportListing[] {
-  return storage.get(`reportList/${month}`) ?? [];
+export function readSummaries(storage: UserStorage, month: Month): ReportSummary[] {
+  return storage.get(`summaries/${month}`) ?? [];
 }
 
-export function readReport(storage: UserStorage, month: Month, sessionId: string): Report | null {
-  return storage.get(`report/${month}/${sessionId}`);
-}
+export function saveSummaries(
+  storage: UserStorage,
+  month: Month,
+  summaries: ReportSummary[],
+): void {
+  storage.set(`summaries/${month}`, summaries);
 
-export function appendReports(storage: UserStorage, month: Month, reports: Report[]): void {
-  for (const report of reports) storage.set(`report/${month}/${report.sessionId}`, report);
-  const added = reports.map(({ sessionId, date }) => ({ sessionId, date }));
-  storage.set(`reportList/${month}`, [...listReports(storage, month), ...added]);
-}
-
-export function removeReports(storage: UserStorage, month: Month): void {
-  for (const { sessionId } of listReports(storage, month)) {
-    storage.remove(`report/${month}/${sessionId}`);
-  }
-  storage.remove(`reportList/${month}`);
+  const [firstDate] = summaries.map(({ date }) => date).sort();
+  const liftIds = new Set(summaries.flatMap(({ lifts }) => lifts.map(({ liftId }) => liftId)));
+  if (firstDate) storage.set(`overview/${month}`, { firstDate, liftIds: [...liftIds] });
+  else storage.remove(`overview/${month}`);
 }

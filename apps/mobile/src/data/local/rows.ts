@@ -13,7 +13,8 @@ import {
 } from '@rung/domain';
 import type { OpenSession } from '@/types/session';
 import { addToMonth } from './indexes';
-import type { EntryKey, UserStorage } from './schema';
+import { removeReport } from './reports';
+import { idIn, type EntryKey, type UserStorage } from './schema';
 import { invalidateMonth, writeAndReplay } from './storedReplay';
 import { addToOutbox } from './syncState';
 
@@ -35,6 +36,7 @@ export function readOpenSession(storage: UserStorage): OpenSession | null {
 function invalidateStoredEntry(storage: UserStorage, key: EntryKey): void {
   const entry = storage.get(key)?.row;
   if (entry && isReplayed(entry)) invalidateMonth(storage, monthOf(entry.at));
+  removeReport(storage, idIn(key));
 }
 
 /** What differs from the stored session counts as edited now. Remove a log with `withLogs`. */

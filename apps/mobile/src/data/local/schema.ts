@@ -1,15 +1,22 @@
 import type { ChatMessage } from '@rung/contract';
-import type {
-  Analysis,
-  Checkpoint,
-  Choice,
-  CoachState,
-  HealthSnapshot,
-  LocalDate,
-  Month,
-  ReadinessDay,
-  Report,
-  Session,
+import {
+  isChoice,
+  type Analysis,
+  type Checkpoint,
+  type Choice,
+  type Entry,
+  type HealthSnapshot,
+  type Library,
+  type LiftId,
+  type LiftRecord,
+  type LiftState,
+  type LocalDate,
+  type Month,
+  type ReadinessDay,
+  type ReplayState,
+  type Report,
+  type ReportSummary,
+  type Session,
 } from '@rung/domain';
 import type { ErrorReport } from '@/ports/errors';
 import type { Account, Preferences, SignedOutAccount, Subscription } from '@/types/account';
@@ -52,8 +59,6 @@ type UnknownKey = `unknown/${string}`;
 export type EntryKey = SessionKey | ChoiceKey;
 export type RowKey = EntryKey | DayKey | UnknownKey;
 
-export type ReportListing = Pick<Report, 'sessionId' | 'date'>;
-
 export type UserSchema = {
   // The truth. A deleted session stays as a null row, so that its deletion can be synced.
   [key: SessionKey]: StoredRow<Session | null>;
@@ -68,12 +73,18 @@ export type UserSchema = {
   months: Month[];
   [key: `entries/${Month}`]: EntryKey[];
 
-  // The replay of the history, which can be rebuilt too: month by month, and what it all comes to.
-  [key: `reportList/${Month}`]: ReportListing[];
-  [key: `report/${Month}/${string}`]: Report;
+  // The replay of the history, which can be rebuilt too.
+  [key: `report/${string}`]: { rulesVersion: number; basisJson: string; report: Report };
+  [key: `summaries/${Month}`]: ReportSummary[];
+  /** Tells a search whether to read the month's summaries. A month with no session has none. */
+  [key: `overview/${Month}`]: { firstDate: LocalDate; liftIds: LiftId[] };
   /** Of a month or of a year. */
   [key: `checkpoint/${string}`]: Checkpoint;
-  coachState: { rulesVersion: number; coach: CoachState };
+
+  // What the replay comes to. The library and the lifts count only while `coachState` is there.
+  coachState: { rulesVersion: number; state: Omit<ReplayState, 'lifts'>; liftIds: LiftId[] };
+  library: Library;
+  [key: `lift/${string}`]: { state?: LiftState; record?: LiftRecord };
 
   activity: SessionProgress;
   liveCardio: LiveCardio;
@@ -103,6 +114,10 @@ export function openDeviceStorage(
 
 export function userPrefix(userId: string): string {
   return `user/${userId}/`;
+}
+
+export function entryKeyOf(entry: Entry): EntryKey {
+  return isChoice(entry) ? `choice/${entry.id}` : `session/${entry.id}`;
 }
 
 /** The id of a session or a choice, or the date of a day. */

@@ -7,28 +7,19 @@ import {
   monthOf,
   replay,
   replayMonth,
-  RULES_VERSION,
+  summarizeReport,
   type Checkpoint,
   type CoachState,
   type Entry,
   type Month,
 } from '@rung/domain';
+import { readCoachState, saveCoachState } from './coachState';
 import { entriesIn, monthsOf } from './indexes';
-import { appendReports, removeReports } from './reports';
+import { readSummaries, saveSummaries, updateReport } from './reports';
 import type { UserStorage } from './schema';
 
 function yearOf(month: Month): string {
   return month.slice(0, 4);
-}
-
-/** Null while the stored replay is out of date. */
-function readCoachState(storage: UserStorage): CoachState | null {
-  const stored = storage.getCached('coachState');
-  return stored?.rulesVersion === RULES_VERSION ? stored.coach : null;
-}
-
-function saveCoachState(storage: UserStorage, coach: CoachState): void {
-  storage.setCached('coachState', { rulesVersion: RULES_VERSION, coach });
 }
 
 /** Call before a month changes. If the app dies before `updateReplay`, the next start runs that. */
@@ -42,11 +33,12 @@ function updateMonth(storage: UserStorage, month: Month, coach: CoachState): Che
   const stored = storage.get(`checkpoint/${month}`);
   if (stored && isCheckpointCurrent(stored, coach)) return stored;
 
-  const { checkpoint, reports } = replayMonth(coach, entriesIn(storage, month));
   // A checkpoint vouches for the reports, so none is stored while they change.
   invalidateMonth(storage, month);
-  removeReports(storage, month);
-  appendReports(storage, month, reports);
+  const { checkpoint, reports } = replayMonth(coach, entriesIn(storage, month), (basis, session) =>
+    updateReport(storage, basis, session),
+  );
+  saveSummaries(storage, month, reports.map(summarizeReport));
   storage.set(`checkpoint/${month}`, checkpoint);
   return checkpoint;
 }
@@ -117,8 +109,12 @@ export function writeAndReplay(storage: UserStorage, entry: Entry, write: () => 
   write();
   if (!before || entry.at <= before.lastEntryAt) return;
 
-  const { coach, reports } = replay(before, [entry]);
-  appendReports(storage, month, reports);
+  const { coach, reports } = replay(before, [entry], (basis, session) =>
+    updateReport(storage, basis, session),
+  );
+  for (const report of reports) {
+    saveSummaries(storage, month, [...readSummaries(storage, month), summarizeReport(report)]);
+  }
   saveCoachState(storage, coach);
 }
 

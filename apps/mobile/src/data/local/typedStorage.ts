@@ -8,9 +8,6 @@ export type TypedStorage<Schema> = {
   get: <Key extends keyof Schema & string>(key: Key) => Schema[Key] | null;
   /** While the storage is full, the value is held in memory. */
   set: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
-  /** For a large value that is read often. It stays in memory, so it must never be mutated. */
-  getCached: <Key extends keyof Schema & string>(key: Key) => Schema[Key] | null;
-  setCached: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
   /** For the user's own work, which must not seem to be saved when it is not. */
   setOrThrow: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
   remove: (key: keyof Schema & string) => void;
@@ -39,8 +36,6 @@ export function createTypedStorage<Schema>(
       .filter(key => key.startsWith(prefix))
       .map(key => key.slice(prefix.length));
 
-  const cache: { [Key in keyof Schema]?: { text: string; value: Schema[Key] } } = {};
-
   function parse<Key extends keyof Schema & string>(key: Key, text: string): Schema[Key] | null {
     try {
       // Only `set` writes here, so text that parses has the type of its key.
@@ -55,21 +50,6 @@ export function createTypedStorage<Schema>(
     get(key) {
       const text = store.getString(prefix + key);
       return text === undefined ? null : parse(key, text);
-    },
-    getCached(key) {
-      const text = store.getString(prefix + key);
-      if (text === undefined) return null;
-      const cached = cache[key];
-      if (cached?.text === text) return cached.value;
-
-      const value = parse(key, text);
-      if (value !== null) cache[key] = { text, value };
-      return value;
-    },
-    setCached(key, value) {
-      const text = JSON.stringify(value);
-      cache[key] = { text, value };
-      store.set(prefix + key, text);
     },
     set: (key, value) => store.set(prefix + key, JSON.stringify(value)),
     setOrThrow: (key, value) => store.setOrThrow(prefix + key, JSON.stringify(value)),

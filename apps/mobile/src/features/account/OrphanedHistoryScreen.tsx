@@ -24,15 +24,15 @@ export function OrphanedHistoryScreen({
   const context = useUserContext();
   const run = useRunAction();
   const today = useToday();
-  const reports = useTraining(state => state.history).reportsSince(null);
+  const sessions = useTraining(state => state.history).summaries();
   const stage = useAppState(({ auth }) => (auth.status === 'signed_in' ? 'signedIn' : 'signedOut'));
   const adoption = useMutation({ mutationFn: () => adoptOrphanedHistory(context) });
   const [isRemoving, setIsRemoving] = useState(false);
 
-  const count = reports.length;
+  const count = sessions.length;
   const stats = [
     { value: count, label: t('account.orphaned.sessions', { count }) },
-    ...reports
+    ...sessions
       .slice(-1)
       .map(({ date }) => ({ value: formatDate(date, today), label: t('account.orphaned.latest') })),
   ];

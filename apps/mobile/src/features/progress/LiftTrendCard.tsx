@@ -9,7 +9,7 @@ import {
   type LiftId,
   type LiftTrend,
   type LocalDate,
-  type Report,
+  type ReportSummary,
   type TrendPoint,
   type Unit,
 } from '@rung/domain';
@@ -48,9 +48,9 @@ function sentenceFor(
   return first === last ? t('progress.onePoint', facts) : t('progress.trend', facts);
 }
 
-type LiftTrendCardProps = { reports: Report[] };
+type LiftTrendCardProps = { summaries: ReportSummary[] };
 
-export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
+export function LiftTrendCard({ summaries }: LiftTrendCardProps): ReactNode {
   const nameOf = useLiftName();
   const today = useToday();
   const {
@@ -61,10 +61,10 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
 
   const trainedIds = liftIdsIn(records).filter(id => !isComplex(id));
-  const latestId = reports.findLast(report => report.lifts.length > 0)?.lifts[0]?.liftId;
+  const latestId = summaries.findLast(({ lifts }) => lifts.length > 0)?.lifts[0]?.liftId;
   const liftId = trainedIds.find(id => id === (pickedId ?? latestId)) ?? trainedIds[0];
   if (!liftId) return null;
-  const trend = liftTrend(reports, liftId);
+  const trend = liftTrend(summaries, liftId);
 
   function pick(id: ExerciseId): void {
     setPickedId(id);
@@ -92,7 +92,7 @@ export function LiftTrendCard({ reports }: LiftTrendCardProps): ReactNode {
             <Option
               key={id}
               title={nameOf(id)}
-              detail={t(`lift.directions.${liftTrend(reports, id).verdict}`)}
+              detail={t(`lift.directions.${liftTrend(summaries, id).verdict}`)}
               isSelected={id === liftId}
               onPress={() => pick(id)}
             />

@@ -66,14 +66,14 @@ export function ProgressScreen(): ReactNode {
         />
         <>
           <VolumeCard weeks={progress.weeks} />
-          <LiftTrendCard reports={progress.reports} />
+          <LiftTrendCard summaries={progress.summaries} />
         </>
         <ReadinessCard points={progress.readiness} />
         <ConditioningCard weeks={progress.weeks} />
         <>
           <ConditioningTarget />
           <CardioTotalList totals={progress.cardio} />
-          <Retests reports={progress.reports} />
+          <Retests reports={progress.retests} />
           <TimedRecords />
         </>
         <PersonalBests />

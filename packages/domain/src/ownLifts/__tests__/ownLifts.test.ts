@@ -23,6 +23,7 @@ import {
   suggestedPlan,
   swapChoice,
   swapOptions,
+  summarizeReport,
 } from '@rung/domain';
 import {
   aChoice,
@@ -107,7 +108,7 @@ describe('training it', () => {
     const { liftId } = anOwnLift('Wall sit', { pattern: 'squat', measure: 'seconds' });
     const { reports } = replay(aCoachState(), [aFreeSessionOf(liftId)]);
 
-    expect(liftTrend(reports, liftId).measure).toBe('load_and_amount');
+    expect(liftTrend(reports.map(summarizeReport), liftId).measure).toBe('load_and_amount');
   });
 });
 

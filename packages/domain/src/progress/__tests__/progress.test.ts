@@ -7,6 +7,7 @@ import {
   liftTrend,
   readinessTrend,
   replay,
+  summarizeReport,
   trendVerdict,
   weeklyReadiness,
   weeklyTotals,
@@ -171,7 +172,8 @@ it('keeps a personal best through weaker sessions', () => {
 });
 
 describe('a lift’s trend', () => {
-  const trendOf = (liftId, ...sessions) => liftTrend(reportsOf(...sessions), liftId);
+  const trendOf = (liftId, ...sessions) =>
+    liftTrend(reportsOf(...sessions).map(summarizeReport), liftId);
 
   it.each([
     ['goblet-squat', 'estimate'],

@@ -131,7 +131,7 @@ describe('a routine in the JSON, with a lift that was never trained', () => {
   }
 
   async function undoOn(phone) {
-    const [{ id }] = await listImports(phone.context());
+    const [{ id }] = listImports(phone.context());
     await undoImport(phone.context(), id);
     return phone.state().coach;
   }

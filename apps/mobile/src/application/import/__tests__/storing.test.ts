@@ -220,9 +220,7 @@ describe('an import that is cut short', () => {
       onProgress: () => stop.abort(),
     });
 
-    expect(await listImports(phone.context())).toMatchObject([
-      { sessionCount: 3, sessionsLeft: 1 },
-    ]);
+    expect(listImports(phone.context())).toMatchObject([{ sessionCount: 3, sessionsLeft: 1 }]);
   });
 
   it('by signing out writes no more', async () => {

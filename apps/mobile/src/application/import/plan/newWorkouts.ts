@@ -4,7 +4,6 @@ import type { UserContext } from '../../context';
 import { sessionIdFor } from '../ids';
 import { createPacer } from '../pacer';
 import { parseClockTime, type ClockTime } from '../read/dates';
-import { readAllReports } from '../reports';
 
 /** A workout with its id and its place in time. */
 export type DatedWorkout = Workout & {
@@ -89,14 +88,14 @@ export async function findNewWorkouts(
   order: DateOrder,
 ): Promise<NewWorkouts> {
   const { workouts, leftOut } = await dateWorkouts(context, inFile, order);
-  const reports = await readAllReports(context.storage);
-  const storedIds = new Set(reports.map(({ sessionId }) => sessionId));
-  const openId = context.training.getState().open?.session.id;
-  if (openId) storedIds.add(openId);
+  const { history, open } = context.training.getState();
+  const stored = history.summaries();
+  const storedIds = new Set(stored.map(({ sessionId }) => sessionId));
+  if (open) storedIds.add(open.session.id);
 
   // One that was renamed since, or has come by way of another app, still starts in the same minute.
   const idsInFile = new Set(workouts.flatMap(({ id, sessionId }) => [id, sessionId]));
-  const others = reports.filter(({ sessionId }) => !idsInFile.has(sessionId));
+  const others = stored.filter(({ sessionId }) => !idsInFile.has(sessionId));
   const takenMinutes = new Set(others.map(minuteOf));
   const takenTitles = new Set(others.filter(({ title }) => title).map(dayAndTitleOf));
   const isThere = (workout: DatedWorkout): boolean =>

@@ -16,14 +16,14 @@ function historyWith(...sessions) {
   updateReplay(storage);
 
   const read = jest.spyOn(store, 'getString');
-  const reportsRead = () => read.mock.calls.filter(([key]) => key.startsWith('report/')).length;
-  return { history: openHistory(storage), reportsRead };
+  const keysRead = folder => read.mock.calls.flat().filter(key => key.startsWith(`${folder}/`));
+  return { history: openHistory(storage), keysRead, reportsRead: () => keysRead('report').length };
 }
 
 it('reads no later report for a month long ago', () => {
   const { history, reportsRead } = historyWith(sessionOn('2017-03-31'), sessionOn('2017-04-01'));
 
-  history.reportsBetween('2017-03-01', '2017-03-31');
+  history.reportsSince('2017-03-01', { until: '2017-03-31' });
 
   expect(reportsRead()).toBe(1);
 });
@@ -39,7 +39,30 @@ it('reads no later report for a page that ends long ago', () => {
 it('finds a session under its date, though it was filed months later', () => {
   const { history } = historyWith(sessionOn('2017-03-30', '2017-06-01'));
 
-  expect(history.reportsBetween('2017-03-01', '2017-03-31')).toMatchObject([
+  expect(history.reportsSince('2017-03-01', { until: '2017-03-31' })).toMatchObject([
     { date: '2017-03-30' },
   ]);
+});
+
+describe('the history of one lift', () => {
+  const snatches = aSessionOf(
+    aTarget({ liftId: 'snatch' }),
+    {},
+    { date: '2017-03-02', at: Date.parse('2017-03-02') },
+  );
+  const sessions = [snatches, sessionOn('2017-03-31'), sessionOn('2017-04-01')];
+
+  it('has only the sessions with that lift', () => {
+    const { reports } = historyWith(...sessions).history.latestReports(25, { liftId: 'snatch' });
+
+    expect(reports).toMatchObject([{ date: '2017-03-02' }]);
+  });
+
+  it('reads no month that lacks it', () => {
+    const { history, keysRead } = historyWith(...sessions);
+
+    history.latestReports(25, { liftId: 'snatch' });
+
+    expect(keysRead('summaries')).toEqual(['summaries/2017-03']);
+  });
 });

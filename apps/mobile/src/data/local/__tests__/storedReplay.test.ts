@@ -12,7 +12,6 @@ import { anId, aProfile, aSessionOf, aTarget, MONDAY } from '@test/support/build
 import { storedEntries } from '@test/support/headlessApp';
 import { runUntilKilled } from '@test/support/killing';
 import { openHistory } from '../history';
-import { monthsOf } from '../indexes';
 import { createQueuedStore } from '../queuedStore';
 import {
   saveChoice,
@@ -21,7 +20,6 @@ import {
   saveDownloadedSession,
   saveEditedSession,
 } from '../rows';
-import { removeReports } from '../reports';
 import { checkpointPastMonths, updateReplay } from '../storedReplay';
 import { createTypedStorage } from '../typedStorage';
 
@@ -71,6 +69,12 @@ function keysReadBy(store, work) {
   return [...new Set(read.mock.calls.flat())];
 }
 
+function keysWrittenBy(store, work) {
+  const write = jest.spyOn(store, 'set');
+  work();
+  return write.mock.calls.map(([key]) => key);
+}
+
 const monthsReplayedBy = (store, work) =>
   keysReadBy(store, work)
     .filter(key => key.includes('entries/'))
@@ -82,6 +86,12 @@ it('gives what one replay of everything gives', () => {
 
 it('gives the same when the entries are added one by one', () => {
   const { storage } = historyAddedOneByOne();
+
+  expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
+});
+
+it('gives the same after a restart', () => {
+  const { storage } = openStorage(historyAddedOneByOne().store);
 
   expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
 });
@@ -103,16 +113,46 @@ it('reads one checkpoint for a whole year that has not changed', () => {
   expect(keys.filter(key => key.includes('/2026'))).toEqual(['ada/checkpoint/2026']);
 });
 
-it('writes only its own report when a session is finished', () => {
+it('writes only its own report and its own lifts when a session is finished', () => {
   const { store, storage } = storedHistory();
   const session = aSessionOf(aTarget(), {}, { at: Date.UTC(2027, 0, 20) });
-  const write = jest.spyOn(store, 'set');
 
-  saveEditedSession(storage, session, MONDAY);
+  const keys = keysWrittenBy(store, () => saveEditedSession(storage, session, MONDAY));
 
-  expect(write.mock.calls.map(([key]) => key).filter(key => key.includes('/report/'))).toEqual([
-    `ada/report/2027-01/${session.id}`,
+  expect(keys.filter(key => /report|lift|library/.test(key))).toEqual([
+    `ada/report/${session.id}`,
+    'ada/lift/goblet-squat',
   ]);
+});
+
+it('judges no other session again when one gets a note', () => {
+  const { store, storage } = storedHistory();
+  saveEditedSession(storage, { ...sessions[0], note: 'Hot garage' }, MONDAY);
+
+  const keys = keysWrittenBy(store, () => updateReplay(storage));
+
+  expect(keys.filter(key => key.includes('report'))).toEqual([`ada/report/${sessions[0].id}`]);
+});
+
+it('backs the next session off when a correction makes it the second in a row at the limit', () => {
+  const single = aTarget({ rounds: 1 });
+  const first = aSessionOf(single, { effort: 7 }, { at: MONDAY });
+  const second = aSessionOf(single, { effort: 10 }, { at: MONDAY + 1 });
+  const { storage } = storedHistory([first, second]);
+
+  saveEditedSession(storage, { ...first, sets: [{ ...first.sets[0], effort: 10 }] }, MONDAY);
+
+  expect(replayIn(storage).reports.map(({ decision }) => decision)).toEqual(['hold', 'back_off']);
+});
+
+it('keeps nothing of a lift whose only session is deleted', () => {
+  const session = aSessionOf(aTarget());
+  const { store, storage } = storedHistory([session]);
+  saveDeletion(storage, session.id);
+
+  updateReplay(storage);
+
+  expect(store.getAllKeys().filter(key => /report|lift/.test(key))).toEqual([]);
 });
 
 it('reads one value when nothing has changed', () => {
@@ -172,24 +212,26 @@ it('replays one month when the corrected lift was never trained again', () => {
 it('is rebuilt whole when it was stored under other rules', () => {
   const { storage } = storedHistory();
   const outdated = { rulesVersion: RULES_VERSION - 1 };
-  storage.set('coachState', { ...outdated, coach: INITIAL_COACH_STATE });
-  for (const key of storage.keysUnder('checkpoint')) {
+  for (const key of ['coachState', ...storage.keysUnder('checkpoint')]) {
     storage.set(key, { ...storage.get(key), ...outdated });
   }
-  monthsOf(storage).forEach(month => removeReports(storage, month));
+  for (const key of storage.keysUnder('report')) {
+    storage.set(key, { ...storage.get(key), ...outdated, report: {} });
+  }
 
   expect(replayIn(storage)).toEqual(replay(INITIAL_COACH_STATE, entries));
 });
 
-it('agrees with the stored sessions at whichever write of a correction the app is killed', () => {
-  const [first] = sessions;
-  const removedId = first.sets[0].id;
+it.each([
+  ['a correction', withLogs(sessions[0], { removedLogIds: [sessions[0].sets[0].id] })],
+  ['a finish', aSessionOf(aTarget(), {}, { at: Date.UTC(2027, 0, 20) })],
+])('agrees with the stored sessions at whichever write of %s the app is killed', (_name, saved) => {
   const history = [...entries.filter(isChoice), ...everyFourthSession];
 
   for (let writes = 0, isDone = false; !isDone; writes += 1) {
     const { store, storage } = storedHistory(history);
     isDone = runUntilKilled(store, writes, () => {
-      saveEditedSession(storage, withLogs(first, { removedLogIds: [removedId] }), MONDAY);
+      saveEditedSession(storage, saved, MONDAY);
       updateReplay(storage);
     });
 
