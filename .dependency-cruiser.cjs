@@ -5,7 +5,6 @@ const TESTS = '/__tests__/';
 /** The app's folders from the top down. Each may import only those below it. */
 const LAYERS = [
   'navigation',
-
   'features',
   'components',
   'hooks',

@@ -27,7 +27,7 @@ export async function startBackend(port: number): Promise<string> {
     PORT: String(port),
     LOG_LEVEL: 'warn',
   });
-  const app = await createApi(settings, { apple: fakeStore });
+  const app = await createApi(settings, { stores: { apple: fakeStore } });
   // Only the preview needs this. A phone is not bound by a browser's rules.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   await listen(app, settings);

@@ -17,7 +17,7 @@ import {
   sum,
   utcDateOf,
 } from '@rung/domain';
-import type { StoredMember } from './database';
+import { rowsOf, type StoredMember } from './database';
 import { handle, type Handler } from './handler';
 import { handleInGroup, membershipsOf, toMember, type Membership } from './membership';
 
@@ -28,8 +28,7 @@ function visibleMembers({ group, me }: Membership): StoredMember[] {
 }
 
 function sharedBy(member: StoredMember, me: StoredMember): FeedItem[] {
-  const choices = [...member.user.choices.values()].map(({ row }) => row);
-  const { coach } = replay(INITIAL_COACH_STATE, choices);
+  const { coach } = replay(INITIAL_COACH_STATE, rowsOf(member.user.choices));
   return [...member.shareIdsBySession].flatMap(([sessionId, shareId]) => {
     const session = member.user.sessions.get(sessionId)?.row;
     if (!session) return [];

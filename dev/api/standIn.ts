@@ -24,11 +24,11 @@ const HANDLERS = [
   ...chatHandlers,
   ...groupHandlers,
   ...shareHandlers,
-];
+].map(handler => ({ ...handler, matchPath: match(handler.route.path) }));
 
 function findHandler(method: string, path: string): { handler: Handler; pathParameters: object } {
   for (const handler of HANDLERS) {
-    const matched = handler.route.method === method && match(handler.route.path)(path);
+    const matched = handler.route.method === method && handler.matchPath(path);
     if (matched) return { handler, pathParameters: matched.params };
   }
   throw apiErrors.notFound('route');

@@ -1,4 +1,5 @@
 import type { Receipt } from '@rung/contract';
+import { DAY_MS } from '@rung/domain';
 import type { Billing, SubscriptionOffer } from '@/ports/billing';
 
 export const STORE_OUTCOMES = [
@@ -28,7 +29,7 @@ export function fakeReceipt(
 ): Receipt {
   return {
     store: 'apple',
-    proof: ['fake', accountId, isTrial, Date.now() + days * 86_400_000].join(),
+    proof: ['fake', accountId, isTrial, Date.now() + days * DAY_MS].join(),
   };
 }
 

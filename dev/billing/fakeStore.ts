@@ -15,7 +15,6 @@ export const fakeStore: StoreClient = {
       subscriptionId: accountId,
       accountId,
       isTrial,
-
       expiresAt,
       paidAt: now,
     });

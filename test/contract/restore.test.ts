@@ -1,9 +1,10 @@
 import { countTo } from '@rung/domain';
 import { aSessionOf, aTarget } from '@test/support/builders';
 import { clientOf, useApi } from '@test/support/http';
+import { startRealApi } from '@test/support/realApi';
 import { syncInTurn, twoPhones } from '@test/support/syncingPhones';
 import { expect } from 'expect';
-import { describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import { signIn } from '@/application/account/signIn';
 import { requireSignedIn } from '@/application/auth';
 import { deleteSession } from '@/application/corrections';
@@ -24,7 +25,10 @@ const TABLES = [
 ];
 
 describe('after the database goes back to a backup', () => {
-  const api = useApi();
+  const api = useApi(startRealApi);
+
+  // Otherwise each backup would hold the users of all the tests before it.
+  beforeEach(() => api.query('delete from users'));
 
   /** A real restore leaves generated columns to the database too. */
   async function writableColumnsOf(table) {

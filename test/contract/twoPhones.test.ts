@@ -6,7 +6,7 @@ import { anEmail, describeContract } from '@test/support/http';
 import { createRandomUser } from '@test/support/randomUser';
 import { startUnreliablePhone } from '@test/support/unreliablePhone';
 import { expect } from 'expect';
-import { before, describe, it } from 'node:test';
+import { after, before, describe, it, mock } from 'node:test';
 import seedrandom from 'seedrandom';
 import { signIn, signUp } from '@/application/account/signIn';
 import { completeOnboarding } from '@/application/choices';
@@ -30,6 +30,10 @@ async function twoPhonesOfOneUser(url, random) {
 }
 
 describeContract('two phones on a bad network, one with a wrong clock', api => {
+  // The servers' clock decides which entries are ahead, so a seed would take another path each day.
+  before(() => mock.timers.enable({ apis: ['Date'], now: MONDAY }));
+  after(() => mock.timers.reset());
+
   for (const seed of ['one', 'two', 'three', 'four']) {
     describe(`after 250 random steps (seed ${seed})`, () => {
       const random = seedrandom(seed);

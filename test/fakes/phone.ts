@@ -45,7 +45,6 @@ export type FakePhone = {
   clips: FakeClips;
   reminders: FakeReminders;
   filePicker: FakeFilePicker;
-
   output: { cues: string[]; alerts: Alert[]; sharedFiles: TextFile[] };
 };
 

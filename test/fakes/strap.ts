@@ -3,7 +3,6 @@ import type { BluetoothState, HeartRateMonitors, MonitorListener } from '@/ports
 /** Bluetooth with one chest strap nearby, which sends real Heart Rate Measurement packets. */
 export type FakeStrap = HeartRateMonitors & {
   bluetooth: BluetoothState;
-
   beat: (bpm: number) => void;
   loseContact: () => void;
   leaveRange: () => void;

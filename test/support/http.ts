@@ -5,7 +5,7 @@ import { hasBody, pathOf } from '@rung/contract';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, describe } from 'node:test';
-import { startRealApi } from './realApi';
+import { joinSharedApi } from './sharedApi';
 
 export const PASSWORD = 'a long password';
 
@@ -57,8 +57,11 @@ async function startStandIn() {
   };
 }
 
-/** Runs an API for the tests of the enclosing `describe`. */
-export function useApi(start = startRealApi) {
+/**
+ * An API for the tests of the enclosing `describe`. Other suites have their users in it too, so one
+ * that reads or changes whole tables passes `startRealApi`.
+ */
+export function useApi(start = joinSharedApi) {
   const api = {
     stranger: (address?) => clientOf(api.url, undefined, address),
     async signUp(email = anEmail()) {

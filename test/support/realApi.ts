@@ -2,18 +2,28 @@ import { fakeStore } from '@dev/billing/fakeStore';
 import { catchMail } from '@dev/mailCatcher';
 import { readSettings } from '@rung/api/src/settings.ts';
 import { createApi, listen } from '@rung/api/src/start.ts';
+import { TRACES } from '@test/fakes/traces';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import pg from 'pg';
 import { createThrowAwayDatabase, query } from './database';
+
+/** The pose model takes seconds over any clip, so only the tests that need it hand it in. */
+const findFiveSquats = async () => TRACES.squat;
 
 /**
  * The real API on a throw-away database, with a real mail server on loopback.
  * `dump` is SQL that fills the database before the API first sees it.
  */
-export async function startRealApi({ stores = { apple: fakeStore }, dump = undefined } = {}) {
+export async function startRealApi({
+  stores = { apple: fakeStore },
+  traceClip = findFiveSquats,
+  dump = undefined,
+} = {}) {
   const database = await createThrowAwayDatabase();
   if (dump) await query(database.url, dump);
+  const pool = new pg.Pool({ connectionString: database.url });
   const codes = new Map();
   const mail = await catchMail((email, code) => codes.set(email, code));
   const env = {
@@ -28,7 +38,7 @@ export async function startRealApi({ stores = { apple: fakeStore }, dump = undef
 
   async function startInstance(changes = {}) {
     const settings = readSettings({ ...env, ...changes });
-    const app = await createApi(settings, stores);
+    const app = await createApi(settings, { stores, traceClip });
     apps.push(app);
     return listen(app, settings);
   }
@@ -38,9 +48,9 @@ export async function startRealApi({ stores = { apple: fakeStore }, dump = undef
     env,
     codes,
     startInstance,
-    query: (text, values?) => query(database.url, text, values),
+    query: async (text, values?) => (await pool.query(text, values)).rows,
     async close() {
-      await Promise.all(apps.map(app => app.close()));
+      await Promise.all([pool.end(), ...apps.map(app => app.close())]);
       mail.close();
       await database.drop();
       await rm(env.VIDEO_FOLDER, { recursive: true });

@@ -1,8 +1,9 @@
 // Runs the real API for a parent process, and answers any message with how it is doing.
 
+import { traceClip } from '@rung/api/src/features/videos/clips/traceClip.ts';
 import { startRealApi } from './realApi';
 
-const { url, env, codes, close } = await startRealApi();
+const { url, env, codes, close } = await startRealApi({ traceClip });
 process.send(url);
 process.on('message', () =>
   process.send({

@@ -5,19 +5,7 @@ import { anId } from './builders';
 
 const THREE_SQUATS = 'test/fixtures/clips/three-squats.mp4';
 
-function filtered(filters, seconds) {
-  const options = [
-    ['-v', 'error', '-stream_loop', '1', '-i', THREE_SQUATS],
-    ['-vf', filters.join(), '-t', String(seconds), '-preset', 'ultrafast'],
-    ['-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', '-'],
-  ];
-  return execFileSync('ffmpeg', options.flat());
-}
-
 export const aClipOfThreeSquats = () => readFileSync(THREE_SQUATS);
-
-/** For tests in which any clip will do, since a short one is analysed sooner. */
-const aClipOfOneSquat = () => filtered(['fps=10'], 2.3);
 
 /** Three good squats, and straight after them a fourth at twice the speed that stops a little high. */
 export function aClipEndingInPoorSquat() {
@@ -27,10 +15,15 @@ export function aClipEndingInPoorSquat() {
     'fps=24',
     'tpad=stop_mode=clone:stop_duration=0.5',
   ];
-  return filtered(filters, 7.5);
+  const options = [
+    ['-v', 'error', '-stream_loop', '1', '-i', THREE_SQUATS],
+    ['-vf', filters.join(), '-t', '7.5', '-preset', 'ultrafast'],
+    ['-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', '-'],
+  ];
+  return execFileSync('ffmpeg', options.flat());
 }
 
-export function uploadClip(user, sessionId = anId(), clip = aClipOfOneSquat()) {
+export function uploadClip(user, sessionId = anId(), clip = aClipOfThreeSquats()) {
   return user.sendRaw(
     'POST',
     `/videos?sessionId=${sessionId}&exerciseId=goblet-squat`,
@@ -39,8 +32,8 @@ export function uploadClip(user, sessionId = anId(), clip = aClipOfOneSquat()) {
   );
 }
 
-/** Polls as the app does, until the analysis has ended. */
-export async function waitForAnalysis(user, id, triesLeft = 600) {
+/** Polls as the app does. The pose model yields to all other work, so on a busy machine it takes minutes. */
+export async function waitForAnalysis(user, id, triesLeft = 4500) {
   const { body } = await user.get(`/videos/${id}/analysis`);
   if (body.status !== 'working' || triesLeft === 0) return body;
   await setTimeout(200);

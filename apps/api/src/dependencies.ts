@@ -1,3 +1,4 @@
+import type { Trace } from '@rung/domain';
 import type { Database } from './database/connect.ts';
 import type { Mailer } from './features/accounts/mailer.ts';
 import type { StoreClients } from './features/billing/purchase.ts';
@@ -9,4 +10,5 @@ export type Dependencies = {
   /** Null when no mail server is set. */
   mailer: Mailer | null;
   stores: StoreClients;
+  traceClip: (path: string, onProgress: (share: number) => unknown) => Promise<Trace>;
 };

@@ -1,8 +1,8 @@
 import { fakeReceipt } from '@dev/billing/fakeBilling';
 import { routes } from '@rung/contract';
-import { PASSWORD } from '@test/support/http';
 import { anId, aSession } from '@test/support/builders';
-import { callRoute, useApi } from '@test/support/http';
+import { callRoute, PASSWORD, useApi } from '@test/support/http';
+import { startRealApi } from '@test/support/realApi';
 import { uploadClip, waitForAnalysis } from '@test/support/videos';
 import { expect } from 'expect';
 import { before, describe, it } from 'node:test';
@@ -56,7 +56,7 @@ function intrude(client, name, ada) {
 }
 
 describe('one user’s data', () => {
-  const api = useApi();
+  const api = useApi(startRealApi);
   let ada;
   let adasRows;
   before(async () => {
@@ -93,7 +93,7 @@ describe('one user’s data', () => {
 });
 
 describe('an account that has used every feature', () => {
-  const api = useApi();
+  const api = useApi(startRealApi);
   let account;
   before(async () => {
     account = await aFullAccount(api);

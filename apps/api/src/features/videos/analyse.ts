@@ -4,7 +4,6 @@ import type { FastifyBaseLogger } from 'fastify';
 import { rm } from 'node:fs/promises';
 import type { Queryable } from '../../database/connect.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { traceClip } from './clips/traceClip.ts';
 import { IS_UNANALYSED, isOverQuota } from './quota.ts';
 import { clipPath } from './storage.ts';
 import { videos } from './tables.ts';
@@ -51,7 +50,7 @@ export async function analyseVideo(
   log: FastifyBaseLogger,
   video: VideoRow,
 ): Promise<void> {
-  const { db, settings } = dependencies;
+  const { db, settings, traceClip } = dependencies;
 
   let savedShare = 0;
   async function saveProgress(exactShare: number): Promise<void> {
