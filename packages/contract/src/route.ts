@@ -25,15 +25,8 @@ export type Route<Input = unknown, Parsed = unknown, Reply = unknown> = {
 
 export const PATH_PARAMETER = /:(\w+)/g;
 
-const MAX_DEPTH = 12;
-
 export function hasBody({ method, takesFile }: Route): boolean {
   return !takesFile && (method === 'POST' || method === 'PUT');
-}
-
-function isDeeperThan(value: unknown, depth: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth === 0 || Object.values(value).some(inner => isDeeperThan(inner, depth - 1));
 }
 
 export function pathOf({ path }: Route, input: unknown): string {
@@ -48,9 +41,6 @@ export function parseInput<Parsed>(
   sent: unknown = {},
   pathParameters?: unknown,
 ): Parsed {
-  if (isDeeperThan(sent, MAX_DEPTH)) {
-    throw new ApiError(400, `The body is nested more than ${MAX_DEPTH} deep.`);
-  }
   if (typeof sent !== 'object' || sent === null || Array.isArray(sent)) {
     throw new ApiError(400, 'The body must be a JSON object.');
   }

@@ -16,18 +16,36 @@ import { z } from 'zod';
 export const numberWithin = ({ min, max }: Limit): z.ZodNumber => z.number().min(min).max(max);
 export const wholeWithin = (limit: Limit): z.ZodNumber => numberWithin(limit).int();
 
+/** The `meta` of a value that is checked later, and that `/openapi.json` describes all the same. */
+export function documentedAs(schema: z.ZodType): z.GlobalMeta {
+  return z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' });
+}
+
 /**
- * Zod looks at every element before it looks at the length. This stops at the length, so that
- * a huge list of bad elements is refused at once.
+ * A list that is checked only as far as its first bad item. `z.array` describes every fault of
+ * every item, which for one batch of empty sets holds the process for seconds.
  */
-export function listUpTo<Item extends z.ZodType>(
+export function listUpTo<Item, Input>(
   max: number,
-  item: Item,
-): z.ZodType<z.output<Item>[], z.input<Item>[]> {
-  return z.preprocess(
-    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
-    z.array(item).max(max),
-  );
+  schema: z.ZodType<Item, Input>,
+): z.ZodType<Item[], Input[]> {
+  function parseEach(inputs: unknown[], context: z.RefinementCtx): Item[] {
+    const items: Item[] = [];
+    for (const input of inputs) {
+      const { success, data, error } = schema.safeParse(input);
+      if (!success) {
+        for (const { message, path } of error.issues) {
+          context.addIssue({ code: 'custom', message, path: [items.length, ...path] });
+        }
+        return z.NEVER;
+      }
+      items.push(data);
+    }
+    return items;
+  }
+
+  const documented = z.any().meta(documentedAs(schema));
+  return z.array(documented).max(max).transform(parseEach);
 }
 
 export const id = z.uuid().toLowerCase();
@@ -84,11 +102,6 @@ export function editable<Shape extends z.ZodRawShape>(
   const editTime = z.int().min(0).optional();
   const editTimes = Object.fromEntries(Object.keys(shape).map(field => [field, editTime]));
   return z.object({ ...shape, editedAt: z.object(editTimes).optional() });
-}
-
-/** The `meta` of a value that is checked later, and that `/openapi.json` describes all the same. */
-export function documentedAs(schema: z.ZodType): z.GlobalMeta {
-  return z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' });
 }
 
 export const emptyObject = z.object({});

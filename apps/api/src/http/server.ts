@@ -3,6 +3,7 @@ import { apiErrors, BODY_LIMITS } from '@rung/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings.ts';
 import { closeWithError, sendError } from './errors.ts';
+import { findShapeError } from './jsonShape.ts';
 
 /** How long requests and the analysis of a clip get to finish when the API is told to stop. */
 export const SHUTDOWN_MS = 30_000;
@@ -27,6 +28,16 @@ export function createServer({ LOG_LEVEL, PROXY_HOPS }: Settings): FastifyInstan
     },
     return503OnClosing: false,
   });
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => {
+      const error = findShapeError(json);
+      return error ? done(error) : parseJson(request, json, done);
+    },
+  );
 
   app.register(helmet);
   app.setErrorHandler(sendError);
