@@ -37,8 +37,11 @@ async function deleteUser(transaction: Transaction, userId: string): Promise<voi
 
 export function serveAccountDeletion(router: Router, { db, settings }: Dependencies): void {
   router.signedIn(routes.deleteMe, async (_input, { userId }) => {
-    await inTransaction(db, transaction => deleteUser(transaction, userId));
-    await removeClipsOfUser(settings.VIDEO_FOLDER, userId);
+    await inTransaction(db, async transaction => {
+      await deleteUser(transaction, userId);
+      // Before the commit, since nothing comes back for the clips of an account that is gone.
+      await removeClipsOfUser(settings.VIDEO_FOLDER, userId);
+    });
     return {};
   });
 }

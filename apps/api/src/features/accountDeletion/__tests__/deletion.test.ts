@@ -1,6 +1,6 @@
 import { aSessionOf, aTarget } from '@test/support/builders';
 import { holdLock } from '@test/support/database';
-import { useApi } from '@test/support/http';
+import { clientOf, useApi } from '@test/support/http';
 import { expect } from 'expect';
 import { describe, it } from 'node:test';
 
@@ -27,6 +27,14 @@ describe('deleting an account', () => {
     await lock.release();
     return (await Promise.all(replies)).map(({ status }) => status);
   }
+
+  it('can be tried again when its clips could not be removed', async () => {
+    const ada = await api.signUp();
+    const brokenUrl = await api.startInstance({ VIDEO_FOLDER: 'README.md', LOG_LEVEL: 'silent' });
+    await clientOf(brokenUrl, ada.token).delete('/me');
+
+    expect((await ada.delete('/me')).status).toBe(200);
+  });
 
   it('works for two members of each other’s groups at the same moment', async () => {
     const [ada, bo] = [await api.signUp(), await api.signUp()];
