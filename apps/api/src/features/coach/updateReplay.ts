@@ -85,8 +85,9 @@ function whereToStart(stored: CoachStateRow | undefined, months: MonthRevision[]
 
 /** If a sync overtakes it, it starts again, and keeps the months that still hold. */
 async function replayChanges(db: Database, userId: string): Promise<CoachState> {
-  const stored = await findCoachState(db, userId);
+  // The revision comes first. A sync that discards the stored state then shows as a change to it.
   const { revision } = await getUser(db, userId);
+  const stored = await findCoachState(db, userId);
   if (stored?.revision === revision) return stored.state;
 
   const snapshot = { userId, revision };
