@@ -7,7 +7,7 @@ import {
   type Replay,
   type Session,
 } from '@rung/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/connect.ts';
 import { insertAll } from '../../database/insertAll.ts';
 import { inMonth } from '../history/months.ts';
@@ -33,7 +33,15 @@ export async function saveCoachState(transaction: Transaction, row: CoachStateRo
   await transaction
     .insert(coachStates)
     .values(row)
-    .onConflictDoUpdate({ target: coachStates.userId, set: row });
+    .onConflictDoUpdate({
+      target: coachStates.userId,
+      set: {
+        rulesVersion: sql`excluded.rules_version`,
+        revision: sql`excluded.revision`,
+        state: sql`excluded.state`,
+        latestMonthStart: sql`excluded.latest_month_start`,
+      },
+    });
 
   const { userId, state } = row;
   const loads = entriesOf(state.lifts).map(([liftId, { position, streak }]) => ({
@@ -67,7 +75,10 @@ export async function saveMonth(
   await transaction
     .insert(coachMonths)
     .values(row)
-    .onConflictDoUpdate({ target: [coachMonths.userId, coachMonths.month], set: row });
+    .onConflictDoUpdate({
+      target: [coachMonths.userId, coachMonths.month],
+      set: { revision: sql`excluded.revision`, checkpoint: sql`excluded.checkpoint` },
+    });
   await transaction.delete(sessionReports).where(inMonth(sessionReports, row.userId, row.month));
   await insertAll(transaction, sessionReports, reports);
 }

@@ -2,6 +2,7 @@ import { mergeDayUploads, type Arrival } from '@rung/contract';
 import type { ReadinessDay, Reading } from '@rung/domain';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
+import { insertAll } from '../../database/insertAll.ts';
 import type { HistoryTransaction } from './revisions.ts';
 import { readinessDays } from './tables.ts';
 
@@ -21,6 +22,29 @@ function toDay(row: typeof readinessDays.$inferSelect): ReadinessDay {
   };
 }
 
+function toRow(
+  { sleep, hrv, restingHeartRate, ...details }: ReadinessDay,
+  userId: string,
+  revision: number,
+): typeof readinessDays.$inferInsert {
+  return {
+    ...details,
+    userId,
+    revision,
+    sleepH: sleep?.value ?? null,
+    sleepSource: sleep?.source ?? null,
+    hrvMs: hrv?.value ?? null,
+    hrvSource: hrv?.source ?? null,
+    rhr: restingHeartRate?.value ?? null,
+    rhrSource: restingHeartRate?.source ?? null,
+  };
+}
+
+function onDatesOf(userId: string, days: ReadinessDay[]): SQL | undefined {
+  const dates = days.map(({ date }) => date);
+  return and(eq(readinessDays.userId, userId), inArray(readinessDays.date, dates));
+}
+
 export async function readDays(db: Queryable, where: SQL | undefined): Promise<ReadinessDay[]> {
   const rows = await db.select().from(readinessDays).where(where).orderBy(readinessDays.date);
   return rows.map(toDay);
@@ -31,28 +55,9 @@ export async function saveDays(
   uploads: ReadinessDay[],
   arrival: Arrival,
 ): Promise<void> {
-  const dates = uploads.map(({ date }) => date);
-  const stored = await readDays(
-    transaction,
-    and(eq(readinessDays.userId, userId), inArray(readinessDays.date, dates)),
-  );
-
-  for (const day of mergeDayUploads(stored, uploads, arrival)) {
-    const { sleep, hrv, restingHeartRate, ...details } = day;
-    const row = {
-      ...details,
-      userId,
-      revision: nextRevision(),
-      sleepH: sleep?.value ?? null,
-      sleepSource: sleep?.source ?? null,
-      hrvMs: hrv?.value ?? null,
-      hrvSource: hrv?.source ?? null,
-      rhr: restingHeartRate?.value ?? null,
-      rhrSource: restingHeartRate?.source ?? null,
-    };
-    await transaction
-      .insert(readinessDays)
-      .values(row)
-      .onConflictDoUpdate({ target: [readinessDays.userId, readinessDays.date], set: row });
-  }
+  const stored = await readDays(transaction, onDatesOf(userId, uploads));
+  const changed = mergeDayUploads(stored, uploads, arrival);
+  const rows = changed.map(day => toRow(day, userId, nextRevision()));
+  await transaction.delete(readinessDays).where(onDatesOf(userId, changed));
+  await insertAll(transaction, readinessDays, rows);
 }

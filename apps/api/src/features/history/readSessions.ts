@@ -1,38 +1,37 @@
-import { groupBy, type Editable, type EditTimes, type Session, type SetLog } from '@rung/domain';
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { groupBy, type CardioLog, type Editable, type EditTimes, type Session } from '@rung/domain';
+import { and, eq, getTableColumns, isNotNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import { isAmong } from '../../database/isAmong.ts';
-import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
+import { SETS_OF_SESSION } from './sets.ts';
+import { cardioLogs, deletedSessions, sessions } from './tables.ts';
 
-type LogRow = { sessionId: string; userId: string; editedAt: EditTimes | null };
-
-function toLog<Row extends LogRow>(row: Row): Omit<Row, keyof LogRow> & Editable {
-  const { sessionId: _sessionId, userId: _userId, editedAt, ...log } = row;
-  return { ...log, ...(editedAt && { editedAt }) };
+function toLog<Row extends { editedAt: EditTimes | null }>({
+  editedAt,
+  ...log
+}: Row): Omit<Row, 'editedAt'> & Editable {
+  return editedAt ? { ...log, editedAt } : log;
 }
 
-function toSet(row: typeof setLogs.$inferSelect): SetLog {
-  const { catalogueExerciseId: _catalogueExerciseId, isUnrated, ...set } = toLog(row);
-  return isUnrated ? { ...set, effort: 'unrated' } : set;
+function toCardioLog(row: typeof cardioLogs.$inferSelect): CardioLog {
+  const { sessionId: _sessionId, userId: _userId, ...log } = row;
+  return toLog(log);
 }
 
 /** Whole sessions, with their logs, in the order in which they were written. */
 export async function readSessions(db: Queryable, where: SQL | undefined): Promise<Session[]> {
-  const rows = await db.select().from(sessions).where(where).orderBy(sessions.revision);
+  const rows = await db
+    .select({ ...getTableColumns(sessions), sets: SETS_OF_SESSION })
+    .from(sessions)
+    .where(where)
+    .orderBy(sessions.revision);
   if (rows.length === 0) return [];
 
   const ids = rows.map(({ id }) => id);
-  const sets = await db
-    .select()
-    .from(setLogs)
-    .where(isAmong(setLogs.sessionId, ids))
-    .orderBy(setLogs.loggedAt, setLogs.id);
   const cardio = await db
     .select()
     .from(cardioLogs)
     .where(isAmong(cardioLogs.sessionId, ids))
     .orderBy(cardioLogs.loggedAt, cardioLogs.id);
-  const setsBySession = groupBy(sets, set => set.sessionId);
   const cardioBySession = groupBy(cardio, log => log.sessionId);
 
   return rows.map(row => {
@@ -60,8 +59,8 @@ export async function readSessions(db: Queryable, where: SQL | undefined): Promi
       ...(removedLogIds && { removedLogIds }),
       ...(editedAt && { editedAt }),
       plan: programId === null || dayIndex === null ? null : { programId, dayIndex, enrollmentId },
-      sets: setsBySession.get(row.id)?.map(toSet) ?? [],
-      cardio: cardioBySession.get(row.id)?.map(toLog) ?? [],
+      sets: row.sets.map(toLog),
+      cardio: cardioBySession.get(row.id)?.map(toCardioLog) ?? [],
     };
   });
 }

@@ -5,13 +5,14 @@ import {
   type ItemErrors,
   type SessionUpload,
 } from '@rung/contract';
-import { logsOf, type Session, type SetLog } from '@rung/domain';
+import { logsOf, type Session } from '@rung/domain';
 import { dequal } from 'dequal/lite';
 import { and, eq } from 'drizzle-orm';
 import { insertAll } from '../../database/insertAll.ts';
 import { isAmong } from '../../database/isAmong.ts';
 import { readStoredSessions } from './readStoredSessions.ts';
 import type { HistoryTransaction } from './revisions.ts';
+import { insertSets } from './sets.ts';
 import { cardioLogs, deletedSessions, sessions, setLogs } from './tables.ts';
 
 export type SavedSessions = {
@@ -65,19 +66,15 @@ function unchangedLogIds(before: Session[], after: Session[]): Set<string> {
   return new Set(unchanged.map(({ id }) => id));
 }
 
-function effortColumns({ effort }: SetLog): { effort: number | null; isUnrated: boolean } {
-  return effort === 'unrated' ? { effort: null, isUnrated: true } : { effort, isUnrated: false };
-}
-
 async function insertLogs(
   { transaction, userId }: HistoryTransaction,
   merged: Session[],
   isChanged: (log: { id: string }) => boolean,
 ): Promise<void> {
   const setRows = merged.flatMap(({ id: sessionId, sets }) =>
-    sets.filter(isChanged).map(set => ({ sessionId, userId, ...set, ...effortColumns(set) })),
+    sets.filter(isChanged).map(set => ({ sessionId, ...set })),
   );
-  await insertAll(transaction, setLogs, setRows);
+  await insertSets(transaction, userId, setRows);
 
   const cardioRows = merged.flatMap(({ id: sessionId, cardio }) =>
     cardio.filter(isChanged).map(log => ({ sessionId, userId, ...log })),
@@ -89,15 +86,18 @@ async function deleteSessions(
   { transaction, userId, nextRevision }: HistoryTransaction,
   ids: string[],
 ): Promise<void> {
-  for (const id of ids) {
-    const [deleted] = await transaction
-      .delete(sessions)
-      .where(and(eq(sessions.userId, userId), eq(sessions.id, id)))
-      .returning({ at: sessions.at });
-    await transaction
-      .insert(deletedSessions)
-      .values({ userId, id, revision: nextRevision(), at: deleted?.at });
-  }
+  if (ids.length === 0) return;
+  const deleted = await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), isAmong(sessions.id, ids)))
+    .returning({ id: sessions.id, at: sessions.at });
+  const rows = ids.map(id => ({
+    userId,
+    id,
+    revision: nextRevision(),
+    at: deleted.find(session => session.id === id)?.at,
+  }));
+  await insertAll(transaction, deletedSessions, rows);
 }
 
 export async function saveSessions(

@@ -130,6 +130,7 @@ const logColumns = () => ({
   editedAt: jsonb().$type<EditTimes>(),
 });
 
+/** Written and read by the statements in `sets.ts`, which name each column. */
 export const setLogs = pgTable(
   'set_logs',
   {

@@ -4,6 +4,7 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { z } from 'zod';
 import type { Transaction } from '../../database/connect.ts';
+import { isAmong } from '../../database/isAmong.ts';
 import { videos } from './tables.ts';
 
 type ClipKey = { userId: string; sessionId: string; id: string };
@@ -65,9 +66,8 @@ export async function deleteVideosOfSessions(
   userId: string,
   sessionIds: string[],
 ): Promise<void> {
-  for (const sessionId of sessionIds) {
-    await transaction
-      .delete(videos)
-      .where(and(eq(videos.userId, userId), eq(videos.sessionId, sessionId)));
-  }
+  if (sessionIds.length === 0) return;
+  await transaction
+    .delete(videos)
+    .where(and(eq(videos.userId, userId), isAmong(videos.sessionId, sessionIds)));
 }
