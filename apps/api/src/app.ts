@@ -1,4 +1,4 @@
-import { isEntitled, openApiDocument } from '@rung/contract';
+import { openApiDocument } from '@rung/contract';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from './database/connect.ts';
@@ -7,7 +7,7 @@ import { serveAccountDeletion } from './features/accountDeletion/routes.ts';
 import { serveAccount } from './features/accounts/accountRoutes.ts';
 import { serveSignIn } from './features/accounts/signInRoutes.ts';
 import { renewToken, requireBearerToken } from './features/accounts/tokens.ts';
-import { readEntitlement } from './features/billing/entitlements.ts';
+import { hasSubscription } from './features/billing/entitlements.ts';
 import { serveBilling } from './features/billing/routes.ts';
 import { serveCatalogue } from './features/catalogue/routes.ts';
 import { serveChat } from './features/chat/routes.ts';
@@ -41,8 +41,7 @@ const FEATURES = [
 async function authenticate(db: Database, { headers }: FastifyRequest): Promise<Caller> {
   const token = await requireBearerToken(db, headers.authorization);
   await renewToken(db, token);
-  const entitlement = await readEntitlement(db, token.userId);
-  return { userId: token.userId, tokenHash: token.hash, isSubscriber: isEntitled(entitlement) };
+  return { userId: token.userId, tokenHash: token.hash };
 }
 
 export function serveApi(app: FastifyInstance, dependencies: Dependencies): void {
@@ -54,6 +53,9 @@ export function serveApi(app: FastifyInstance, dependencies: Dependencies): void
   const openApi = openApiDocument();
   app.get('/openapi.json', () => openApi);
 
-  const router = createRouter(app, request => authenticate(db, request));
+  const router = createRouter(app, {
+    authenticate: request => authenticate(db, request),
+    hasSubscription: userId => hasSubscription(db, userId),
+  });
   FEATURES.forEach(serve => serve(router, dependencies));
 }

@@ -10,10 +10,13 @@ import { networkOf } from './network.ts';
 /** Well under the pool's ten connections, so that no caller can hold them all. */
 const REQUESTS_AT_ONCE = 4;
 
-export type Caller = { userId: string; tokenHash: string; isSubscriber: boolean };
+export type Caller = { userId: string; tokenHash: string };
 
-/** Refuses a request that has no token that is still good. */
-type Authenticate = (request: FastifyRequest) => Promise<Caller>;
+type AccessChecks = {
+  /** Refuses a request that has no token that is still good. */
+  authenticate: (request: FastifyRequest) => Promise<Caller>;
+  hasSubscription: (userId: string) => Promise<boolean>;
+};
 
 type Serve<Context extends unknown[]> = <Parsed, Reply>(
   route: Route<unknown, Parsed, Reply>,
@@ -35,7 +38,14 @@ function sentTo(route: Route, { body, query }: FastifyRequest): unknown {
   return hasBody(route) ? body : query;
 }
 
-export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
+function isSold({ access }: Route): boolean {
+  return access === 'paid' || access === 'paid_with_free_sample';
+}
+
+export function createRouter(
+  app: FastifyInstance,
+  { authenticate, hasSubscription }: AccessChecks,
+): Router {
   app.decorateRequest('caller', null);
   const requests = createConcurrencyLimiter(REQUESTS_AT_ONCE);
 
@@ -68,10 +78,11 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         },
         handler(request) {
           const caller = request.getDecorator<Caller>('caller');
-          const parse = caller.isSubscriber ? parseInput : parseInputOfFreeUser;
-          return inTurn(caller.userId, () =>
-            handle(parse(route, sentTo(route, request), request.params), caller, request),
-          );
+          return inTurn(caller.userId, async () => {
+            const isUnpaid = isSold(route) && !(await hasSubscription(caller.userId));
+            const parse = isUnpaid ? parseInputOfFreeUser : parseInput;
+            return handle(parse(route, sentTo(route, request), request.params), caller, request);
+          });
         },
       });
     };

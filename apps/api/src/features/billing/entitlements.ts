@@ -1,4 +1,4 @@
-import { entitlementFrom, type Entitlement, type Receipt } from '@rung/contract';
+import { entitlementFrom, isEntitled, type Entitlement, type Receipt } from '@rung/contract';
 import type { Instant } from '@rung/domain';
 import { and, eq, gt, lt, lte, ne, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -15,6 +15,10 @@ function isSubscription(store: Receipt['store'], subscriptionId: string): SQL | 
 export async function readEntitlement(db: Queryable, userId: string): Promise<Entitlement> {
   const purchases = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
   return entitlementFrom(purchases, Date.now());
+}
+
+export async function hasSubscription(db: Queryable, userId: string): Promise<boolean> {
+  return isEntitled(await readEntitlement(db, userId));
 }
 
 export async function isKnownSubscription(

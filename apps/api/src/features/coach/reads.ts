@@ -9,9 +9,10 @@ import { utcDateOf } from '@rung/domain';
 import { SESSIONS_READ, writeRead } from '@rung/writer';
 import type { Database } from '../../database/connect.ts';
 import { inTransaction } from '../../database/inTransaction.ts';
-import type { Caller } from '../../http/router.ts';
+
 import { sha256 } from '../../sha256.ts';
 import { getUser } from '../accounts/users.ts';
+import { hasSubscription } from '../billing/entitlements.ts';
 import type { Reword } from './model.ts';
 import { rewordRead } from './rewordRead.ts';
 import { findRead, saveRead, stillHolds } from './storedReads.ts';
@@ -22,11 +23,11 @@ import { updateReplay } from './updateReplay.ts';
 export async function updateRead(
   db: Database,
   reword: Reword,
-  caller: Caller,
+  userId: string,
   request: ReadRequest,
 ): Promise<Read> {
-  const { userId, isSubscriber } = caller;
   const { kind, sessionId, onPhone, today = utcDateOf(Date.now()) } = request;
+  const isSubscriber = await hasSubscription(db, userId);
   const { freeReadsLeft } = await getUser(db, userId);
   const stored = await findRead(db, userId, request);
   const access = accessToRead(kind, { isSubscriber, freeReadsLeft }, stored);
@@ -52,7 +53,7 @@ export async function updateRead(
 
   const read = await rewordRead(reword, draft);
   await inTransaction(db, transaction =>
-    saveRead(transaction, caller, request, { ...read, factsHash, sessionsHash }),
+    saveRead(transaction, { userId, isSubscriber }, request, { ...read, factsHash, sessionsHash }),
   );
   return read;
 }

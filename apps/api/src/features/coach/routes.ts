@@ -11,10 +11,10 @@ import { updateReplay } from './updateReplay.ts';
 export function serveCoach(router: Router, { db, settings }: Dependencies): void {
   const reword = createReword(settings, router.app.log);
 
-  router.signedIn(routes.read, async (request, caller) => {
-    const read = await updateRead(db, reword, caller, request);
+  router.signedIn(routes.read, async (request, { userId }) => {
+    const read = await updateRead(db, reword, userId, request);
     const { text, citations, leadsToAdapting, review, offer, restsOn } = read;
-    const { freeReadsLeft } = await getUser(db, caller.userId);
+    const { freeReadsLeft } = await getUser(db, userId);
     return { text, citations, leadsToAdapting, review, offer, restsOn, freeReadsLeft };
   });
 

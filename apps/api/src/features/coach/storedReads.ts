@@ -1,7 +1,7 @@
 import { accessToRead, apiErrors, fingerprintOf, type ReadRequest } from '@rung/contract';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/connect.ts';
-import type { Caller } from '../../http/router.ts';
+
 import { sha256 } from '../../sha256.ts';
 import { users } from '../accounts/tables.ts';
 import { lockUser } from '../accounts/users.ts';
@@ -39,7 +39,7 @@ export async function stillHolds(
 /** A free read or rewrite is used up only here, with its text in hand and the user's row locked. */
 export async function saveRead(
   transaction: Transaction,
-  { userId, isSubscriber }: Caller,
+  { userId, isSubscriber }: { userId: string; isSubscriber: boolean },
   request: ReadRequest,
   written: WrittenRead,
 ): Promise<void> {

@@ -80,24 +80,19 @@ export const loadProgress = pgTable(
   table => [primaryKey({ columns: [table.userId, table.liftId] })],
 );
 
-// What the coach has written.
-
-const coachTextColumns = () => ({
-  userId: userReference(),
-  text: text().notNull(),
-  citations: json().$type<CoachText['citations']>().notNull(),
-  leadsToAdapting: boolean().notNull(),
-  createdAt: instant()
-    .notNull()
-    .default(sql`now()`),
-});
-
+/** What the coach has written. */
 export const aiReads = pgTable(
   'ai_reads',
   {
-    ...coachTextColumns(),
+    userId: userReference(),
+    text: text().notNull(),
+    citations: json().$type<CoachText['citations']>().notNull(),
+    leadsToAdapting: boolean().notNull(),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
     kind: readKind().notNull(),
-    /** Null for every kind but a session read, of which only the latest is kept. */
+    /** Set for a session read. Of every other kind, only the latest is kept. */
     sessionId: uuid(),
     /** Of the facts that it was written from, to tell when they have changed. */
     factsHash: text('basis').notNull(),

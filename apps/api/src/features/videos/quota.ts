@@ -1,9 +1,9 @@
-import { ApiError, isEntitled } from '@rung/contract';
+import { ApiError } from '@rung/contract';
 import { sum } from '@rung/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/connect.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { readEntitlement } from '../billing/entitlements.ts';
+import { hasSubscription } from '../billing/entitlements.ts';
 import { listClipFiles } from './storage.ts';
 import { videos } from './tables.ts';
 
@@ -17,7 +17,7 @@ export async function isOverQuota(
   { db, settings }: Dependencies,
   userId: string,
 ): Promise<boolean> {
-  const isSubscriber = isEntitled(await readEntitlement(db, userId));
+  const isSubscriber = await hasSubscription(db, userId);
   const files = await listClipFiles(settings.VIDEO_FOLDER, userId);
   return sum(files.map(({ bytes }) => bytes)) > QUOTA_BYTES[isSubscriber ? 'subscriber' : 'free'];
 }

@@ -13,6 +13,7 @@ import type { Router } from '../../http/router.ts';
 import { createConcurrencyLimiter } from '../../rateLimits/concurrencyLimiter.ts';
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { lockUser } from '../accounts/users.ts';
+import { hasSubscription } from '../billing/entitlements.ts';
 import { deletedSessions } from '../history/tables.ts';
 import type { VideoRow } from './analyse.ts';
 import { cleanClip } from './clips/cleanClip.ts';
@@ -105,9 +106,9 @@ export function serveVideos(router: Router, dependencies: Dependencies): void {
     }
   });
 
-  router.signedIn(routes.getAnalysis, async ({ id }, { userId, isSubscriber }) => {
+  router.signedIn(routes.getAnalysis, async ({ id }, { userId }) => {
     const { analysis } = await requireVideo(db, userId, id);
-    return isSubscriber ? analysis : withoutForm(analysis);
+    return (await hasSubscription(db, userId)) ? analysis : withoutForm(analysis);
   });
 
   router.signedIn(routes.getVideo, async ({ id }, { userId }) => {
