@@ -29,10 +29,14 @@ export function listUpTo<Item, Input>(
   max: number,
   schema: z.ZodType<Item, Input>,
 ): z.ZodType<Item[], Input[]> {
+  // Compiled for the first item and no sooner, so that the app's start does not wait for it.
+  let compiled: typeof schema | undefined;
+
   function parseEach(inputs: unknown[], context: z.RefinementCtx): Item[] {
     const items: Item[] = [];
     for (const input of inputs) {
-      const { success, data, error } = schema.safeParse(input);
+      compiled ??= z.compile(schema);
+      const { success, data, error } = compiled.safeParse(input);
       if (!success) {
         for (const { message, path } of error.issues) {
           context.addIssue({ code: 'custom', message, path: [items.length, ...path] });
