@@ -33,6 +33,7 @@ export * from './layout/Section';
 export * from './layout/Sheet';
 export * from './layout/SheetHost';
 export { useHasOpenSheet } from './layout/sheetContext';
+export * from './layout/useIsShortScreen';
 export * from './theme/OnDark';
 export { useColor, type Hue, type Tone } from './theme/colors';
 export { useFontsReady } from './theme/fonts';

@@ -24,7 +24,7 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
   },
 
   async offline(driver) {
-    const { page, tap, signIn, shoot } = driver;
+    const { page, tap, type, signIn, shoot } = driver;
     await page.route(/\/(groups|ai\/read)$/, neverAnswer);
     await signIn(LOGINS.veteran);
     await tap(/^Reviews/);
@@ -38,7 +38,9 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
     await shoot('chat-offline');
     await tap('Back', /^Adapt today/);
     await shoot('adapt-offline');
-    await tap('Back', /^Train off the plan/, /^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
+    await tap('Back', /^Train off the plan/);
+    await type('Find a lift', 'deadlift');
+    await tap(/^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
     await shoot('summary-offline');
     await tap('Done', 'Profile');
     await scrollTo(driver, 'Your data');

@@ -63,7 +63,13 @@ export function CountReadout({ store, target }: CountReadoutProps): ReactNode {
   const progress = isReached ? t('camera.targetReached', { target }) : t('camera.of', { target });
   return (
     <>
-      <Text variant="giant" tone={isReached ? 'positive' : 'strong'} tabular>
+      <Text
+        variant="giant"
+        tone={isReached ? 'positive' : 'strong'}
+        tabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {number}
       </Text>
       <Text variant="heading" className="pb-1">

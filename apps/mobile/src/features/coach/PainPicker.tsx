@@ -20,9 +20,13 @@ const PARTS: Record<BodyArea, Slug[]> = {
 type PainPickerProps = { areas: BodyArea[]; onChange: (areas: BodyArea[]) => void };
 
 export function PainPicker({ areas, onChange }: PainPickerProps): ReactNode {
-  const color = useColor('accent');
+  const picked = useColor('accent');
   const plain = useColor('outline');
-  const data = areas.flatMap(area => PARTS[area]).map(slug => ({ slug, color }));
+  // The library ignores `defaultFill`, since each part of its drawing has a dark grey of its own.
+  const data = BODY_AREAS.flatMap(area =>
+    PARTS[area].map(slug => ({ slug, color: areas.includes(area) ? picked : plain })),
+  );
+
   function toggle(area: BodyArea): void {
     if (areas.includes(area)) onChange(areas.filter(other => other !== area));
     else onChange([...areas, area]);
@@ -44,7 +48,6 @@ export function PainPicker({ areas, onChange }: PainPickerProps): ReactNode {
               data={data}
               scale={0.6}
               border="none"
-              defaultFill={plain}
               onBodyPartPress={({ slug }) => toggleAreaOf(slug)}
             />
           ))}

@@ -85,7 +85,7 @@ export function RoundsSheet({ count, ...confirming }: RoundsSheetProps): ReactNo
           control={control}
           name="count"
           label={t(`formats.confirm.fields.${counted}`)}
-          unit={t(`formats.confirm.units.${counted}`)}
+          unit={t('formats.confirm.unit')}
           stepFrom={stepsOf(1, countLimit)}
         />
       </FieldLine>

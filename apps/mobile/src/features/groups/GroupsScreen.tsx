@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { routes } from '@rung/contract';
-import { Button, EmptyState, Intro, List, Row, Screen } from '@rung/ui';
+import { Button, EmptyState, Intro, List, Row, Screen, useIsShortScreen } from '@rung/ui';
 import { Image } from 'expo-image';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,8 @@ export function GroupsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const query = useApiQuery(routes.listGroups, {});
   const groups = query.data?.groups;
+  const isEmpty = groups?.length === 0;
+  const hasRoomForPicture = !useIsShortScreen() || !isEmpty;
   const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
   const Form = sheet === 'create' ? CreateForm : JoinForm;
 
@@ -45,15 +47,17 @@ export function GroupsScreen(): ReactNode {
     >
       <Intro title={t('app.tabs.Groups')} />
       {/* The picture takes only the room that the rest leaves. */}
-      <View className="max-h-52 min-h-20 grow overflow-hidden rounded-card">
-        <Image
-          source={bellsInARow}
-          contentPosition={{ top: '25%' }}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      {hasRoomForPicture && (
+        <View className="max-h-52 min-h-20 grow overflow-hidden rounded-card">
+          <Image
+            source={bellsInARow}
+            contentPosition={{ top: '25%' }}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
       <QueryStatus query={query} />
-      {groups?.length === 0 && (
+      {isEmpty && (
         <EmptyState icon="users" title={t('groups.empty.title')} text={t('groups.empty.text')} />
       )}
       {groups && groups.length > 0 && (

@@ -1,4 +1,4 @@
-import { Icon, Text } from '@rung/ui';
+import { Icon, Text, useIsShortScreen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -17,12 +17,13 @@ const LOOKS = {
 
 /** Positions on the floor get a lower picture, so that it is not mostly empty. */
 const POINTS_PER_CM = 1.2;
-const MAX_HEIGHT = 224;
+const MAX_HEIGHT = { usual: 224, onShortScreen: 152 };
 
 type RightAndFaultProps = { stepId: StepId; movement: Movement };
 
 /** The right shape beside the common fault, at one scale. */
 export function RightAndFault({ stepId, movement }: RightAndFaultProps): ReactNode {
+  const maxHeight = useIsShortScreen() ? MAX_HEIGHT.onShortScreen : MAX_HEIGHT.usual;
   const panels = (['right', 'fault'] as const).map(kind => {
     const pose = fillIn(STEPS[stepId][kind]);
     return { kind, pose, box: boxAround([pose], movement), ...LOOKS[kind] };
@@ -36,21 +37,21 @@ export function RightAndFault({ stepId, movement }: RightAndFaultProps): ReactNo
         const left = (box.left + box.right - width) / 2;
         return (
           <View key={kind} accessible className="flex-1 gap-1">
+            <View className="flex-row items-center justify-center gap-1">
+              <Icon name={icon} tone={tone} size={16} />
+              <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5} className="shrink">
+                {t(`lessons.${kind}`)}
+              </Text>
+            </View>
             <Svg
               preserveAspectRatio="xMidYMax"
               width="100%"
-              height={Math.min(top * POINTS_PER_CM, MAX_HEIGHT)}
+              height={Math.min(top * POINTS_PER_CM, maxHeight)}
               viewBox={`${left} ${-top} ${width} ${top + FLOOR_DEPTH}`}
             >
               <Room floor={{ left, right: left + width, top }} />
               <Still pose={pose} load={movement.load} loadTone={tone} />
             </Svg>
-            <View className="flex-row items-center justify-center gap-1 pt-1">
-              <Icon name={icon} tone={tone} size={16} />
-              <Text variant="label" tone={tone} className="shrink">
-                {t(`lessons.${kind}`)}
-              </Text>
-            </View>
             <Text variant="small" maxFontSizeMultiplier={1.5} className="text-center">
               {t(`lessons.steps.${stepId}.${kind}`)}
             </Text>

@@ -7,7 +7,7 @@ import {
   type CoachState,
   type LiftId,
 } from '@rung/domain';
-import { Button, Card, Stats, Text } from '@rung/ui';
+import { Button, Card, Stats, Text, useIsShortScreen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { statsOf } from '@/features/formats/statsOf';
@@ -33,6 +33,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
   const { liftId, target } = lift;
   const { sides } = liftOf(liftId);
   const navigation = useStackNavigation();
+  const isShortScreen = useIsShortScreen();
   const coach = useCoachState();
   const { records, liftNotes } = coach;
   const { unit } = coach.profile;
@@ -58,11 +59,11 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
                 sides === 2 && testSecondsOf(target) === null && t('session.eachSide'),
               )}
             </Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
               {nameWithVariation(coach, liftId, target?.variation)}
             </Text>
           </View>
-          <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={60} />
+          <LoadBell liftId={liftId} loadKg={loadKg} unit={unit} height={isShortScreen ? 48 : 60} />
         </View>
         {target && <Stats stats={statsOf(target)} />}
         {isFirstSetEver ? (
@@ -72,7 +73,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
             {describeLastTime(coach, liftId)}
           </Text>
         )}
-        <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
+        <View className="-my-3 flex-row flex-wrap justify-between gap-x-2">
           <Button
             label={t('session.guide')}
             variant="link"

@@ -1,12 +1,13 @@
 import { formatClock, getProgram, isBodyweight, type Session } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { clockSeconds } from '@/application/session/clock';
 import { Header } from '@/components/Header';
 import { useClock } from '@/hooks/useClock';
 import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
-import { formatDay, joinWithDots } from '@/i18n/format';
+import { formatDay } from '@/i18n/format';
 import type { OpenSession } from '@/types/session';
 import { FinishButton } from './FinishButton';
 
@@ -24,18 +25,14 @@ function Title({ open }: SessionHeaderProps): ReactNode {
   const today = useToday();
   const seconds = useClock(now => clockSeconds(open, now));
   return (
-    <Text
-      variant="emphasis"
-      tabular
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.2}
-      className="text-center"
-    >
-      {joinWithDots(
-        nameSession(open.session),
-        date === today ? formatClock(seconds) : formatDay(date, today),
-      )}
-    </Text>
+    <View accessible className="items-center">
+      <Text variant="emphasis" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {nameSession(open.session)}
+      </Text>
+      <Text variant="small" tone="quiet" tabular maxFontSizeMultiplier={1.2}>
+        {date === today ? formatClock(seconds) : formatDay(date, today)}
+      </Text>
+    </View>
   );
 }
 

@@ -111,7 +111,7 @@ export const formats = {
     },
     each: { rounds: 'Reps in each round', sets: 'Reps in each set' },
     fields: { rounds: 'Rounds', sets: 'Sets' },
-    units: { rounds: 'rounds', sets: 'sets' },
+    unit: 'done',
     timed: 'You have timed {{what}}. Confirm the reps to go on.',
     differed: 'One was short or missed',
     missed: 'Missed',

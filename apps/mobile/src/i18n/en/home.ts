@@ -115,7 +115,7 @@ export const home = {
   retestText: 'The lifts of your first day, to see how far you have come.',
   startRetest: 'Start retest',
   start: 'Start session',
-  next: 'Next: {{day}}',
+  next: 'Next is {{day}}',
   startEarly: 'Start it now',
   ask: 'Ask what to train today',
   easeBack: {

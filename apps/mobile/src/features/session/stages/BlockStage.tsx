@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isComplex, setsBegunIn, timelineOf, type TimelinePhase } from '@rung/domain';
-import { Screen, StepBar, Text, useHasOpenSheet } from '@rung/ui';
+import { Screen, StepBar, Text, useHasOpenSheet, useIsShortScreen } from '@rung/ui';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { slotsOfTimedSets, type AgendaLift } from '@/application/session/agenda';
@@ -10,6 +10,7 @@ import { describeNextSet } from '@/features/formats/describeNextSet';
 import { Movements } from '@/features/formats/Movements';
 import { RecordToBeat } from '@/features/formats/RecordToBeat';
 import { usePhase } from '@/features/formats/usePhase';
+import { MovementsLine } from '@/features/lifts/MovementsLine';
 import { useShortLiftName } from '@/hooks/useLiftName';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -39,6 +40,7 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
   const coach = useCoachState();
   const timeline = timelineOf(block, block.startedAt);
   const running = usePhase(timeline, block.pausedAt);
+  const isShortScreen = useIsShortScreen();
   const isFocused = useIsFocused();
   const hasOpenSheet = useHasOpenSheet();
   const isDue = running === null && isFocused && !hasOpenSheet;
@@ -61,12 +63,15 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
     >
       {sets > 1 && <StepBar steps={sets} filled={timedSets + setsBegunIn(phase)} />}
       <View className="grow justify-center">
-        <Text role="heading" variant="title" className="text-center">
-          {sets > 1 ? round : nameOf(liftId)}
-        </Text>
-        <Text variant="lead" tone="quiet" maxFontSizeMultiplier={1.2} className="pb-3 text-center">
-          {joinWithDots(sets > 1 && nameOf(liftId), describeNextSet(coach, lift))}
-        </Text>
+        <View className="items-center pb-2">
+          <Text role="heading" variant="title" className="text-center">
+            {sets > 1 ? round : nameOf(liftId)}
+          </Text>
+          <Text variant="lead" tone="quiet" maxFontSizeMultiplier={1.2} className="text-center">
+            {joinWithDots(sets > 1 && nameOf(liftId), describeNextSet(coach, lift))}
+          </Text>
+          {isShortScreen && <MovementsLine liftId={liftId} />}
+        </View>
         <Countdown
           timer={phase}
           pausedAt={block.pausedAt}
