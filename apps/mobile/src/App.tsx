@@ -1,6 +1,6 @@
 import '../global.css';
 
-import { DoubleTapGuard, useFontsReady } from '@rung/ui';
+import { DoubleTapGuard, PaletteProvider, useFontsReady } from '@rung/ui';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,10 +22,12 @@ export function App({ services }: AppProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContextProvider value={context}>
           <StatusBar style="auto" />
-          <DoubleTapGuard>
-            <Root />
-            <NoticeBar />
-          </DoubleTapGuard>
+          <PaletteProvider>
+            <DoubleTapGuard>
+              <Root />
+              <NoticeBar />
+            </DoubleTapGuard>
+          </PaletteProvider>
         </AppContextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -35,5 +35,6 @@ export * from './layout/SheetHost';
 export { useHasOpenSheet } from './layout/sheetContext';
 export * from './layout/useIsShortScreen';
 export * from './theme/OnDark';
+export * from './theme/PaletteProvider';
 export { useColor, type Hue, type Tone } from './theme/colors';
 export { useFontsReady } from './theme/fonts';

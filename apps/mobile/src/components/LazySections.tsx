@@ -13,9 +13,9 @@ function keyOf({ key }: ReactElement): string {
 }
 
 /**
- * Draws each child only when it is about to scroll into view. It goes in a `Screen` with
- * `hasOwnScroll`. A child that may draw nothing would leave a gap, so put it in a fragment with
- * one that does.
+ * Draws its first two children, and each other one only when it is about to scroll into view. It
+ * goes in a `Screen` with `hasOwnScroll`. A child that may draw nothing would leave a gap, so put
+ * it in a fragment with one that does.
  */
 export function LazySections({ children }: PropsWithChildren): ReactNode {
   return (

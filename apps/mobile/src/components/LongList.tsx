@@ -1,14 +1,16 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-/** A list that has just opened draws twice this far below the screen. The default is 250. */
-const DRAW_DISTANCE = 125;
+/** At its top, a list draws twice this far below the screen. */
+const DRAW_DISTANCE = { atFirst: 20, onceScrolled: 250 };
 
-/** A virtualized list that is read from its top. */
-export function LongList<Item>(props: FlashListProps<Item>): ReactNode {
+/** A virtualized list that is read from its top. It draws ahead only once it has been scrolled. */
+export function LongList<Item>(props: Omit<FlashListProps<Item>, 'onScroll'>): ReactNode {
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atFirst);
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(DRAW_DISTANCE.onceScrolled)}
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { Sheet as BareSheet, type SheetProps } from '@rung/ui';
-import { useReducer, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
 import { CountEditsContext } from './forms/useReportEdit';
 import { LeaveSheet, type UnsavedWork } from './LeaveSheet';
@@ -18,12 +18,14 @@ export function Sheet({
   children,
   ...words
 }: GuardedSheetProps): ReactNode {
-  const [editedFields, countEdits] = useReducer(
-    (total: number, change: number) => total + change,
-    0,
-  );
+  // Nothing that is drawn depends on this, and as state it would redraw the sheet under a thumb.
+  const editedFields = useRef(0);
   const [isAsking, setIsAsking] = useState(false);
-  const isUnsaved = hasChanges || editedFields > 0;
+  const isUnsaved = (): boolean => hasChanges || editedFields.current > 0;
+
+  function countEdits(change: number): void {
+    editedFields.current += change;
+  }
 
   return (
     <>
@@ -31,7 +33,7 @@ export function Sheet({
         {...words}
         closeLabel={t('common.close')}
         asksFirst={isUnsaved}
-        onClose={isUnsaved ? () => setIsAsking(true) : onClose}
+        onClose={() => (isUnsaved() ? setIsAsking(true) : onClose())}
       >
         <CountEditsContext value={countEdits}>{children}</CountEditsContext>
       </BareSheet>

@@ -1,12 +1,15 @@
 import type { CoachState, LocalDate, Profile } from '@rung/domain';
 import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import type { UserContext } from '@/application/context';
 import type { MonitorConnection } from '@/stores/heart';
 import type { SyncState } from '@/stores/sync';
 import type { TrainingState } from '@/stores/training';
 
 export const UserContextProvider = createContext<UserContext | null>(null);
+
+/** Holds an earlier state for a screen that is out of sight. See `FrozenWhileCovered`. */
+export const FrozenTrainingContext = createContext<StoreApi<TrainingState> | null>(null);
 
 export function useUserContext(): UserContext {
   const context = use(UserContextProvider);
@@ -15,7 +18,8 @@ export function useUserContext(): UserContext {
 }
 
 export function useTraining<Value>(select: (state: TrainingState) => Value): Value {
-  return useStore(useUserContext().training, select);
+  const { training } = useUserContext();
+  return useStore(use(FrozenTrainingContext) ?? training, select);
 }
 
 export function useSync<Value>(select: (state: SyncState) => Value): Value {

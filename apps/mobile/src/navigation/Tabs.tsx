@@ -17,6 +17,7 @@ import { ProgressScreen } from '@/features/progress/ProgressScreen';
 import { ResumeBars } from '@/features/session/ResumeBars';
 import { t } from '@/i18n';
 import type { TabRoutes } from '@/routes';
+import { FrozenWhileCovered } from './FrozenWhileCovered';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -40,8 +41,7 @@ function tabBar(props: BottomTabBarProps): ReactNode {
   );
 }
 
-export function Tabs(): ReactNode {
-  useFirstOffer();
+function TabNavigator(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const tabBarStyle = {
     backgroundColor: useColor('card'),
@@ -81,5 +81,14 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
+  );
+}
+
+export function Tabs(): ReactNode {
+  useFirstOffer();
+  return (
+    <FrozenWhileCovered>
+      <TabNavigator />
+    </FrozenWhileCovered>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
+import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useColor } from '../theme/colors';
 import { ChartFrame } from './ChartFrame';
 
@@ -56,6 +56,15 @@ export function Timeline({
   const isTouched = ({ date }: { date: Date }): boolean => date.getTime() === touchedAt;
   const touched = points.find(isTouched);
   const data = toRows(points);
+  const series: LineChartSeries<ChartRow>[] = [
+    { yKey: 'value', color, strokeWidth: 2, dot: false, area: isFilled },
+    { yKey: 'dot', strokeOpacity: 0, dot: { radius: 3.5, fill: color, strokeWidth: 0 } },
+    {
+      yKey: 'mark',
+      strokeOpacity: 0,
+      dot: { radius: 5.5, fill: card, stroke: markColor, strokeWidth: 2.5 },
+    },
+  ];
 
   // The library keeps its old axis labels if it draws twice within a frame of a change, and
   // remembers a touch by its index. So each range of points gets a chart of its own.
@@ -70,15 +79,7 @@ export function Timeline({
           {...canvas}
           data={data}
           xKey="date"
-          series={[
-            { yKey: 'value', color, strokeWidth: 2, dot: false, area: isFilled },
-            { yKey: 'dot', strokeOpacity: 0, dot: { radius: 3.5, fill: color, strokeWidth: 0 } },
-            {
-              yKey: 'mark',
-              strokeOpacity: 0,
-              dot: { radius: 5.5, fill: card, stroke: markColor, strokeWidth: 2.5 },
-            },
-          ]}
+          series={series.filter(({ yKey }) => data.some(row => row[yKey] !== null))}
           legend={false}
           // Otherwise the library words every point for screen readers, which skip the chart.
           accessibilityLabel=""

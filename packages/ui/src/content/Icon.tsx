@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useColor, type Tone } from '../theme/colors';
 import { ICONS } from './icons';
 
@@ -10,9 +9,5 @@ type IconProps = { name: IconName; tone?: Tone; size?: number };
 /** Decoration: whatever holds an icon also has words or a label. */
 export function Icon({ name, tone = 'strong', size = 20 }: IconProps): ReactNode {
   const Glyph = ICONS[name];
-  return (
-    <View aria-hidden>
-      <Glyph color={useColor(tone)} size={size} />
-    </View>
-  );
+  return <Glyph color={useColor(tone)} size={size} style={{ flexShrink: 0 }} />;
 }

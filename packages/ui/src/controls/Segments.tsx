@@ -3,6 +3,29 @@ import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
 
+type SegmentProps<Value> = {
+  value: Value;
+  label: string;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+};
+
+function Segment<Value>({ value, label, isSelected, onSelect }: SegmentProps<Value>): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      hitSlop={{ top: 4, bottom: 4 }}
+      onPress={() => onSelect(value)}
+      className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-2 active:opacity-70 ${isSelected ? 'bg-card' : ''}`}
+    >
+      <Text variant="label" tone={isSelected ? 'accent' : 'quiet'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 type SegmentsProps<Value> = {
   label: string;
   values: readonly Value[];
@@ -25,18 +48,13 @@ export function Segments<Value extends string | number>({
       className="flex-row flex-wrap rounded-hero bg-sunken p-1"
     >
       {values.map(value => (
-        <Touchable
+        <Segment
           key={value}
-          role="radio"
-          aria-checked={value === selected}
-          hitSlop={{ top: 4, bottom: 4 }}
-          onPress={() => onSelect(value)}
-          className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-2 active:opacity-70 ${value === selected ? 'bg-card' : ''}`}
-        >
-          <Text variant="label" tone={value === selected ? 'accent' : 'quiet'}>
-            {labelOf(value)}
-          </Text>
-        </Touchable>
+          value={value}
+          label={labelOf(value)}
+          isSelected={value === selected}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );

@@ -49,20 +49,25 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const className = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
+  const heading = (
+    <Text variant="emphasis" tone={tone} className="shrink">
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} tone={iconTone} /> : leading}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="emphasis" tone={tone} className="shrink">
-            {title}
-          </Text>
-          {value !== undefined && (
+        {value === undefined ? (
+          heading
+        ) : (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            {heading}
             <Text tone={isHighlighted ? 'strong' : 'quiet'} className="shrink">
               {value}
             </Text>
-          )}
-        </View>
+          </View>
+        )}
         {detail !== undefined && (
           <Text variant="small" tone="quiet">
             {detail}

@@ -1,24 +1,31 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useResolveClassNames } from 'uniwind';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useColor } from '../theme/colors';
 import { InSheetContext, OpenSheetsContext, SetOpenSheetsContext } from './sheetContext';
 
 export type SheetProps = PropsWithChildren<{
   title: string;
   text?: string;
   closeLabel: string;
-  /** Says that `onClose` only asks a question, so the sheet rises again after a swipe. */
-  asksFirst?: boolean;
+  /** Says whether `onClose` would only ask a question, so that the sheet rises again after a swipe. */
+  asksFirst?: () => boolean;
   onClose: () => void;
 }>;
 
 const FADE_MS = 140;
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="pointer-events-none rounded-t-hero bg-card" style={style} />;
+}
 
 type PanelProps = SheetProps & { isCovered: boolean };
 
@@ -33,14 +40,13 @@ function Panel({
 }: PanelProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const backgroundStyle = useResolveClassNames('rounded-hero rounded-b-none bg-card');
-  const handleStyle = useResolveClassNames('w-10 bg-outline');
+  const handleStyle = { width: 40, backgroundColor: useColor('outline') };
 
   // While the keyboard is up, a tap outside is meant for it.
   const pressOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   function swipeAway(): void {
-    if (asksFirst) sheet.current?.expand();
+    if (asksFirst?.()) sheet.current?.expand();
     onClose();
   }
 
@@ -64,7 +70,7 @@ function Panel({
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={top + 12}
-        backgroundStyle={backgroundStyle}
+        backgroundComponent={Background}
         handleIndicatorStyle={handleStyle}
         onClose={swipeAway}
       >

@@ -1,13 +1,19 @@
-import { useCSSVariable } from 'uniwind';
+import { createContext, use } from 'react';
 
 /** The colours that text and icons come in. */
 export type Tone = 'strong' | 'quiet' | 'accent' | 'on-accent' | 'positive' | 'caution' | 'danger';
 
 type Token = Tone | 'page' | 'card' | 'sunken' | 'outline' | 'wash';
 
+export type Palette = Partial<Record<Token, string>>;
+
+export const PaletteContext = createContext<Palette>({});
+
+export const DarkPaletteContext = createContext<Palette>({});
+
 /** A token of `theme.css` as a value, for what cannot take a class name. */
 export function useColor(token: Token): string | undefined {
-  return useCSSVariable(`--color-${token}`)?.toString();
+  return use(PaletteContext)[token];
 }
 
 /** The colours of competition bells, the same in both themes. */

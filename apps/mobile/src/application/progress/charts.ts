@@ -21,10 +21,11 @@ export type ChartPeriod = (typeof CHART_PERIODS)[number];
 const WEEKS_IN = { fourWeeks: 4, twelveWeeks: 12, year: 52 };
 
 export type Progress = {
+  from: LocalDate;
+  to: LocalDate;
   summaries: ReportSummary[];
   retests: Report[];
   weeks: WeekTotals[];
-  readiness: ReadinessPoint[];
   cardio: CardioTotals[];
 };
 
@@ -39,14 +40,20 @@ export function progressOver(history: History, period: ChartPeriod, today: Local
   const from =
     since ?? summaries.reduce((first, { date }) => (date < first ? date : first), shortest);
   return {
+    from,
+    to: today,
     summaries,
     retests: summaries
       .filter(({ isRetest }) => isRetest)
       .flatMap(({ sessionId }) => history.report(sessionId) ?? []),
     weeks: weeklyTotals(summaries, from, today),
-    readiness: readinessTrend(summaries, history.readinessDays(from, today)),
     cardio: cardioTotals(summaries),
   };
+}
+
+/** Apart from the rest, since it reads every day of the period and its chart is out of sight at first. */
+export function readinessOver(history: History, { from, to, summaries }: Progress): ReadinessPoint[] {
+  return readinessTrend(summaries, history.readinessDays(from, to));
 }
 
 export function conditioningThisWeek(

@@ -3,6 +3,7 @@ import { Stepper } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { t } from '@/i18n';
 import type { BoundTo } from './Field';
 import { useReportEdit } from './useReportEdit';
@@ -30,6 +31,11 @@ export function StepperField<Values extends FieldValues, Parsed>({
 }: StepperFieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   useReportEdit(fieldState.isDirty);
+  // It stays the same as the value changes, so that the buttons are not drawn again.
+  const step = useLatestCallback((direction: 1 | -1) =>
+    field.onChange(String(stepFrom(parseDecimal(field.value) ?? 0, direction))),
+  );
+
   return (
     <View className="min-w-40 flex-1">
       <Stepper
@@ -43,9 +49,7 @@ export function StepperField<Values extends FieldValues, Parsed>({
         keyboardType={hasDecimals ? 'decimal-pad' : 'number-pad'}
         error={fieldState.error?.message}
         onType={field.onChange}
-        onStep={direction =>
-          field.onChange(String(stepFrom(parseDecimal(field.value) ?? 0, direction)))
-        }
+        onStep={step}
       />
     </View>
   );

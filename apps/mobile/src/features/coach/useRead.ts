@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Read } from '@rung/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -27,9 +28,11 @@ export function useRead(wanted: WantedRead): ReadQuery {
   });
 
   const isOutdated = data !== undefined && !isReadCurrent(state, wanted, data);
+  // A covered tab keeps an earlier state, with which no new text would ever agree.
+  const isDue = useIsFocused() && isOutdated;
   useEffect(() => {
-    if (isOutdated) void refetch({ cancelRefetch: false });
-  }, [isOutdated, dataUpdatedAt, refetch]);
+    if (isDue) void refetch({ cancelRefetch: false });
+  }, [isDue, dataUpdatedAt, refetch]);
 
   const read = data && !isOutdated ? data.writing : null;
   return { read, error, isLoading: read === null && error === null, refetch };

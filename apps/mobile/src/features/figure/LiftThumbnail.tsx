@@ -2,18 +2,26 @@ import { implementOf, isOwnLift, movementsOf, type Implement, type LiftId } from
 import { Icon, type IconName } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { boxAround, viewBoxOf } from './geometry/framing';
 import type { Movement } from './geometry/pose';
 import { MOVEMENTS } from './movements';
-import { Stills } from './Stills';
+import { Room } from './Room';
+import { Still } from './Stills';
 
 type ThumbnailProps = { movement: Movement };
 
 /** The one position that a movement is known by. */
 export function Thumbnail({ movement }: ThumbnailProps): ReactNode {
+  const pose = movement.stills.at(-1);
+  if (!pose) return null;
+
+  const box = boxAround([pose], movement);
   return (
-    <View aria-hidden className="size-16">
-      <Stills movement={movement} poses={movement.stills.slice(-1)} />
-    </View>
+    <Svg aria-hidden width={64} height={64} viewBox={viewBoxOf(box)}>
+      <Room floor={box} furniture={movement.furniture} />
+      <Still pose={pose} load={movement.load} />
+    </Svg>
   );
 }
 

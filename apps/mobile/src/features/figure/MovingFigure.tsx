@@ -13,7 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { draw, LAYERS, type Drawing, type Layer } from './geometry/drawing';
-import { FLOOR_DEPTH } from './geometry/framing';
+import { viewBoxOf } from './geometry/framing';
 import type { Box, Movement } from './geometry/pose';
 import { durationOf, poseAt } from './geometry/timeline';
 import { Room } from './Room';
@@ -54,13 +54,8 @@ export function MovingFigure({ movement, bounds }: MovingFigureProps): ReactNode
     return () => cancelAnimation(seconds);
   }, [isFocused, keyframes, seconds]);
 
-  const { left, right, top } = bounds;
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={`${left} ${-top} ${right - left} ${top + FLOOR_DEPTH}`}
-    >
+    <Svg width="100%" height="100%" viewBox={viewBoxOf(bounds)}>
       <Room floor={bounds} furniture={furniture} />
       {LAYERS.map(layer => (
         <MovingLayer key={layer} drawing={drawing} layer={layer} paint={paints[layer]} />

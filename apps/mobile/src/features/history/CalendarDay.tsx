@@ -16,13 +16,28 @@ type CalendarDayProps = {
 /** A screen reader passes over the days with no session, which have nothing to say or do. */
 export function CalendarDay({ date, today, sessions, onPress }: CalendarDayProps): ReactNode {
   const isTrained = sessions > 0;
+  const day = dayjs(date).date();
+  if (!isTrained && date !== today) {
+    return (
+      <Text
+        aria-hidden
+        variant="small"
+        tone="quiet"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1 self-center text-center"
+      >
+        {day}
+      </Text>
+    );
+  }
+
   const number = (
     <Text
       variant={isTrained ? 'label' : 'small'}
       tone={isTrained ? 'on-accent' : 'quiet'}
       maxFontSizeMultiplier={1.3}
     >
-      {dayjs(date).date()}
+      {day}
     </Text>
   );
   const ring = date === today && (

@@ -11,8 +11,9 @@ const FILLS = { trained: 'bg-accent', planned: 'bg-card', free: '' };
 export function WeekStrip(): ReactNode {
   const today = useToday();
   const { weekdays } = useProfile();
+  const history = useTraining(state => state.history);
   const monday = mondayOf(today);
-  const reports = useTraining(({ history }) => history).reportsSince(monday);
+  const reports = history.reportsSince(monday);
 
   return (
     <View className="flex-row justify-between">

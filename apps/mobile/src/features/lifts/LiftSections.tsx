@@ -45,6 +45,8 @@ export function LiftSections({
       data={sections.flatMap(itemsOf)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
+      // The first screenful is otherwise drawn and measured two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 6 }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -56,19 +56,21 @@ export function ProgressScreen(): ReactNode {
   return (
     <Screen isTab hasOwnScroll>
       <LazySections>
-        {intro}
-        <Segments
-          label={t('progress.period')}
-          values={CHART_PERIODS}
-          selected={period}
-          labelOf={value => t(`progress.periods.${value}`)}
-          onSelect={setPeriod}
-        />
+        <>
+          {intro}
+          <Segments
+            label={t('progress.period')}
+            values={CHART_PERIODS}
+            selected={period}
+            labelOf={value => t(`progress.periods.${value}`)}
+            onSelect={setPeriod}
+          />
+        </>
         <>
           <VolumeCard weeks={progress.weeks} />
           <LiftTrendCard summaries={progress.summaries} />
         </>
-        <ReadinessCard points={progress.readiness} />
+        <ReadinessCard progress={progress} />
         <ConditioningCard weeks={progress.weeks} />
         <>
           <ConditioningTarget />

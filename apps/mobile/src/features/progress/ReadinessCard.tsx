@@ -1,6 +1,8 @@
 import { mean, weeklyReadiness, type ReadinessPoint } from '@rung/domain';
 import { Text, Timeline } from '@rung/ui';
 import type { ReactNode } from 'react';
+import { readinessOver, type Progress } from '@/application/progress/charts';
+import { useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { ChartCard } from './ChartCard';
 import { axisDates, describeDayPoint, describeWeekPoint } from './chartLabels';
@@ -11,13 +13,9 @@ const MOST_DAYS_CHARTED = 28;
 const BY_DAY = { longestGapDays: 4, describePoint: describeDayPoint };
 const BY_WEEK = { longestGapDays: 7, describePoint: describeWeekPoint };
 
-type ReadinessCardProps = { points: ReadinessPoint[] };
+type LineProps = { points: ReadinessPoint[] } & typeof BY_DAY;
 
-function Line({
-  points,
-  longestGapDays,
-  describePoint,
-}: ReadinessCardProps & typeof BY_DAY): ReactNode {
+function Line({ points, longestGapDays, describePoint }: LineProps): ReactNode {
   const readings = points.map(({ date, score }) => ({ date, value: score }));
   return (
     <Timeline
@@ -28,7 +26,11 @@ function Line({
   );
 }
 
-export function ReadinessCard({ points }: ReadinessCardProps): ReactNode {
+type ReadinessCardProps = { progress: Progress };
+
+export function ReadinessCard({ progress }: ReadinessCardProps): ReactNode {
+  const history = useTraining(state => state.history);
+  const points = readinessOver(history, progress);
   const name = t('progress.readiness');
   const scores = points.map(({ score }) => score);
   const average = mean(scores);

@@ -1,6 +1,5 @@
 import { isComplex, testSecondsOf } from '@rung/domain';
 import { Screen } from '@rung/ui';
-
 import type { ReactNode } from 'react';
 import { agendaOf, currentLift } from '@/application/session/agenda';
 import { dueLesson } from '@/application/session/lessons';
@@ -17,13 +16,15 @@ import { ComplexStage } from './stages/ComplexStage';
 import { ConfirmRounds } from './stages/ConfirmRounds';
 import { ExerciseStage } from './stages/ExerciseStage';
 import { FirstWeight } from './stages/FirstWeight';
+import { Hold } from './stages/Hold';
 import { LessonStage } from './stages/LessonStage';
 import { Rest } from './stages/Rest';
+import { SetOrRest } from './stages/SetOrRest';
 import { TestStage } from './stages/TestStage';
 import { WarmUp } from './stages/WarmUp';
 import { useIsTimerRunning } from './useIsTimerRunning';
 
-function Stage(open: OpenSession): ReactNode {
+function Stage({ open }: { open: OpenSession }): ReactNode {
   const coach = useCoachState();
   const { timer, block, isWarmedUp } = open.progress;
   const isTimerRunning = useIsTimerRunning(timer);
@@ -36,18 +37,21 @@ function Stage(open: OpenSession): ReactNode {
   if (block) return <BlockStage open={open} lift={lift} block={block} />;
   if (lift.timedSets > 0) return <ConfirmRounds key={lift.liftId} open={open} lift={lift} />;
   if (timer?.kind === 'rest' && isTimerRunning) {
-    return <Rest open={open} timer={timer} next={lift} />;
+    return <SetOrRest rest={<Rest open={open} timer={timer} next={lift} />} />;
   }
 
   if (lessonId) return <LessonStage key={lessonId} open={open} lessonId={lessonId} />;
 
   const { liftId, target } = lift;
   const isUnweighed = needsFirstWeight(coach, open, liftId);
-  const stage = { open, agenda, lift, isTimerRunning };
+  const stage = { open, agenda, lift };
   if (target && isUnweighed) return <FirstWeight key={liftId} {...stage} target={target} />;
   if (isComplex(liftId)) return <ComplexStage key={liftId} {...stage} complexId={liftId} />;
   if (testSecondsOf(target)) return <TestStage key={liftId} {...stage} exerciseId={liftId} />;
-  return <ExerciseStage key={liftId} {...stage} exerciseId={liftId} />;
+  if (timer?.kind === 'hold') {
+    return <Hold {...stage} exerciseId={liftId} timer={timer} isRunning={isTimerRunning} />;
+  }
+  return <SetOrRest set={<ExerciseStage key={liftId} {...stage} exerciseId={liftId} />} />;
 }
 
 export function SessionScreen(): ReactNode {
@@ -59,7 +63,7 @@ export function SessionScreen(): ReactNode {
     <FinishFlow open={open}>
       <KeepScreenOn open={open} />
       <HandsFreeSwitch open={open}>
-        <Stage {...open} />
+        <Stage open={open} />
       </HandsFreeSwitch>
     </FinishFlow>
   );

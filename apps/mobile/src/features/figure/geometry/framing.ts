@@ -63,6 +63,10 @@ export function boxAround(poses: FullPose[], { load, furniture }: Movement): Box
   };
 }
 
+export function viewBoxOf({ left, right, top }: Box): string {
+  return `${left} ${-top} ${right - left} ${top + FLOOR_DEPTH}`;
+}
+
 /** The room that the whole movement takes. */
 export function boundsOf(movement: Movement): Box {
   const { keyframes } = movement;

@@ -1,4 +1,5 @@
 import { at, distance, headingOf, tilted, travel, type Vector } from './point';
+import type { Block } from './pose';
 import { RADIUS } from './proportions';
 
 // Solid shapes all run clockwise, so that those which share a path merge where they overlap.
@@ -35,6 +36,18 @@ export function taper(from: Vector, fromRadius: number, to: Vector, toRadius: nu
     arcTo(travel(from, heading + 180, fromRadius), fromRadius),
     arcTo(travel(from, heading + spread, fromRadius), fromRadius),
     'Z',
+  ].join('');
+}
+
+export function roundedBlock(
+  { left, right, top, bottom }: Required<Block>,
+  radius: number,
+): string {
+  return [
+    `M${coordinates(at(left, top - radius))}${arcTo(at(left + radius, top), radius)}`,
+    `L${coordinates(at(right - radius, top))}${arcTo(at(right, top - radius), radius)}`,
+    `L${coordinates(at(right, bottom + radius))}${arcTo(at(right - radius, bottom), radius)}`,
+    `L${coordinates(at(left + radius, bottom))}${arcTo(at(left, bottom + radius), radius)}Z`,
   ].join('');
 }
 

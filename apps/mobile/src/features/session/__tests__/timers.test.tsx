@@ -18,6 +18,12 @@ describe('a rest', () => {
     expect(screen.getByText('1:45')).toBeOnTheScreen();
   });
 
+  it('keeps the set’s screen out of reach', async () => {
+    await launchIntoRest();
+
+    expect(screen.queryByText('Log this set')).toBeNull();
+  });
+
   it('is still right after the app was killed', async () => {
     const phone = await launchIntoRest();
 

@@ -16,7 +16,6 @@ export type LiftStageProps = {
   open: OpenSession;
   agenda: AgendaLift[];
   lift: AgendaLift;
-  isTimerRunning: boolean;
 };
 
 export function nextRound({ nextSlots }: AgendaLift): number {
