@@ -63,8 +63,10 @@ describe('in Chromium, at the size of a phone', () => {
     await bo.type('Code', invitation.slice(-6).toLowerCase());
     await bo.tap('Join', 'Back');
 
-    for (const { page, tap } of [ada, bo]) {
-      await tap('Home', /^Train off the plan/, /^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
+    for (const { page, tap, type } of [ada, bo]) {
+      await tap('Home', /^Train off the plan/);
+      await type('Find a lift', 'deadlift');
+      await tap(/^Deadlift/, 'Log a set', /^Effort 7/, 'Finish');
       await tap('Share with a group', 'Iron club');
       await page.getByRole('switch', { name: 'Iron club', checked: true }).waitFor();
       await tap('Close', 'Done');

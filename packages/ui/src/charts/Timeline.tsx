@@ -84,6 +84,8 @@ export function Timeline({
           // Otherwise the library words every point for screen readers, which skip the chart.
           accessibilityLabel=""
           showHorizontalGridLines
+          // The last date is moved inwards to fit, and would touch the one before it.
+          labelMinGap={20}
           yDomain={{ includeZero: isFilled, nice: true }}
           formatYLabel={formatValue}
           crosshair

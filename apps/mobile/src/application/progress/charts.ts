@@ -52,7 +52,10 @@ export function progressOver(history: History, period: ChartPeriod, today: Local
 }
 
 /** Apart from the rest, since it reads every day of the period and its chart is out of sight at first. */
-export function readinessOver(history: History, { from, to, summaries }: Progress): ReadinessPoint[] {
+export function readinessOver(
+  history: History,
+  { from, to, summaries }: Progress,
+): ReadinessPoint[] {
   return readinessTrend(summaries, history.readinessDays(from, to));
 }
 
