@@ -25,7 +25,9 @@ const COUNTED_DOWN_S = [3, 2, 1];
 /** A few more than the phone can hold. Wording the hundreds of a long timer takes over a frame. */
 const MOST_ALERTS = 50;
 
-function timerSignals(names: LiftNames, { kind, liftId, startsAt, endsAt }: Timer): TimerSignal[] {
+function timerSignals(names: LiftNames, timer: Timer): TimerSignal[] {
+  if (timer.isSilent) return [];
+  const { kind, liftId, startsAt, endsAt } = timer;
   return [
     { kind: 'chime', at: startsAt, title: null },
     {

@@ -13,6 +13,8 @@ export type Timer = {
   liftId: LiftId;
   startsAt: Instant;
   endsAt: Instant;
+  /** Neither chimes nor notifies, because the hands-free voice is counting it down. */
+  isSilent?: boolean;
 };
 
 /** The sets of one lift that the clock is running. A pause or a skipped rest moves `startedAt`. */

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { letRestRing } from '@/application/handsFree/progress';
 import {
   createHandsFreeContext,
   pauseHandsFree,
@@ -22,6 +23,10 @@ export function useHandsFree(startsPaused: boolean): {
   const userContext = useUserContext();
   const [context] = useState(() => createHandsFreeContext(userContext));
   const [isStarting, setIsStarting] = useState(!startsPaused);
+
+  useEffect(() => {
+    if (startsPaused) run(letRestRing);
+  }, [startsPaused, run]);
 
   useEffect(() => {
     if (isStarting) run(() => startHandsFree(context).finally(() => setIsStarting(false)));

@@ -69,6 +69,40 @@ it('waits, with its set kept, when the app is opened again after a kill', async 
   expect(screen.getByText('3 reps')).toBeOnTheScreen();
 });
 
+describe('a rest of 75 s in which the app is killed after 20', () => {
+  async function reopenInRest() {
+    const phone = await deadliftFor(20 + 20);
+    // Unmounting pauses the session, which a killed app has no chance to do.
+    const stored = jest.spyOn(phone.services.storage, 'set').mockImplementation(() => {});
+    screen.unmount();
+    stored.mockRestore();
+
+    await phone.open();
+    await tap('Resume session');
+    return phone;
+  }
+
+  it('goes on for the other 55', async () => {
+    await reopenInRest();
+
+    await tap('Resume');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('55Rest');
+  });
+
+  it('rings on a locked phone', async () => {
+    const { output } = await reopenInRest();
+
+    expect(output.alerts).toMatchObject([{ title: 'Your rest is over' }]);
+  });
+});
+
+it('sets no alert for a rest that the voice counts down', async () => {
+  const { output } = await deadliftFor(20 + 20);
+
+  expect(output.alerts).toEqual([]);
+});
+
 it('pauses when the phone has been locked', async () => {
   await deadliftFor(4);
 
