@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { ListCell } from './ListCell';
 
 /** At its top, a list draws twice this far below the screen. */
 const DRAW_DISTANCE = { atFirst: 20, onceScrolled: 250 };
@@ -11,6 +12,7 @@ export function LongList<Item>(props: Omit<FlashListProps<Item>, 'onScroll'>): R
     <FlashList
       drawDistance={drawDistance}
       onScroll={() => setDrawDistance(DRAW_DISTANCE.onceScrolled)}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />

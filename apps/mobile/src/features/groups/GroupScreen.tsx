@@ -1,12 +1,12 @@
 import { FEED_PAGE_SIZE, routes, type Group } from '@rung/contract';
 import { Button, IconButton, Intro, Screen, Section, Text } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Share, View } from 'react-native';
 import { callApi } from '@/application/callApi';
 import { hasStatus } from '@/application/errors';
 import { Header } from '@/components/Header';
+import { LongList } from '@/components/LongList';
 import { QueryStatus } from '@/components/QueryStatus';
 import { API_QUERIES, useApiQuery } from '@/hooks/useApi';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -89,12 +89,11 @@ export function GroupScreen({
         />
       }
     >
-      <FlashList
+      <LongList
         data={items}
         keyExtractor={({ shareId }) => String(shareId)}
         renderItem={({ item }) => <FeedCard {...item} />}
         ListHeaderComponent={top}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={refresh}
         onEndReached={() => feed.hasNextPage && !feed.isFetching && void feed.fetchNextPage()}

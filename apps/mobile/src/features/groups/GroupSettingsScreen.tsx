@@ -1,10 +1,10 @@
 import { routes, type GroupMember } from '@rung/contract';
 import { Intro, List, Row, Screen, Section, Skeleton, Text } from '@rung/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasStatus } from '@/application/errors';
 import { Header } from '@/components/Header';
+import { LongList } from '@/components/LongList';
 import { QueryStatus } from '@/components/QueryStatus';
 import { useApiQuery } from '@/hooks/useApi';
 import { t } from '@/i18n';
@@ -29,7 +29,7 @@ export function GroupSettingsScreen({
 
   return (
     <Screen hasOwnScroll header={<Header />}>
-      <FlashList
+      <LongList
         data={members.data?.members}
         keyExtractor={({ memberId }) => memberId}
         ListHeaderComponent={
