@@ -10,7 +10,8 @@ export const chatHandlers: Handler[] = [
     messages: user.messages.slice(-CHAT_MESSAGES_SHOWN),
   })),
 
-  handle(routes.chat, async ({ text, today = utcDateOf(Date.now()), onPhone }, { user }) => {
+  handle(routes.chat, async (question, { user }) => {
+    const { id = randomId(), text, today = utcDateOf(Date.now()), onPhone } = question;
     const entries = [...rowsOf(user.sessions), ...rowsOf(user.choices)];
     const days = rowsOf(user.days);
     const logbook = logbookFrom(entries, days);
@@ -18,11 +19,13 @@ export const chatHandlers: Handler[] = [
 
     const last = user.lastAnswer?.date === today ? user.lastAnswer : null;
     const { message, context } = await respond(understand(text, training, last), training, last);
-    user.lastAnswer = context ?? user.lastAnswer;
-    user.messages.push(
-      { id: randomId(), role: 'user', text, citations: [], leadsToAdapting: false },
-      { id: randomId(), role: 'coach', ...message },
-    );
+    if (!user.messages.some(earlier => earlier.id === id)) {
+      user.lastAnswer = context ?? user.lastAnswer;
+      user.messages.push(
+        { id, role: 'user', text, citations: [], leadsToAdapting: false },
+        { id: randomId(), role: 'coach', ...message },
+      );
+    }
     return { messages: user.messages.slice(-CHAT_MESSAGES_SHOWN) };
   }),
 ];

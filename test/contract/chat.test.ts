@@ -25,6 +25,16 @@ describeContract('chat', api => {
     });
   });
 
+  it('keeps one question and one answer when the same id is sent twice', async () => {
+    const { user } = await withSessions(await api.subscriber(), 1);
+    const question = { id: crypto.randomUUID(), text: 'which bells do I own', today };
+    await user.post('/ai/chat', question);
+
+    const { body } = await user.post('/ai/chat', question);
+
+    expect(body.messages.map(({ role }) => role)).toEqual(['user', 'coach']);
+  });
+
   it('leads from pain to Adapt today in the way that the first release knows', async () => {
     const { ask } = await withSessions(await api.subscriber(), 1);
 

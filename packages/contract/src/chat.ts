@@ -46,12 +46,12 @@ export type ChatMessage = z.output<typeof chatMessage>;
 
 export const chatRoutes = {
   chat: {
-    summary: 'Ask the coach, and get the thread',
+    summary: 'Ask the coach, and get the thread. Sent again with the same `id`, it is asked once',
     method: 'POST',
     path: '/ai/chat',
     access: 'paid',
     bodyLimit: BODY_LIMITS.coachRequest,
-    input: z.object({ text: plainText(LONGEST_QUESTION), today, onPhone }),
+    input: z.object({ id: id.optional(), text: plainText(LONGEST_QUESTION), today, onPhone }),
     reply: z.object({ messages: z.array(chatMessage) }),
   },
   getChat: {

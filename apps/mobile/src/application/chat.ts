@@ -18,9 +18,14 @@ export function toOneLine(typed: string): string {
   return typed.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-export async function askQuestion(context: UserContext, text: string): Promise<ChatMessage[]> {
+export type ChatQuestion = { id: string; text: string };
+
+export async function askQuestion(
+  context: UserContext,
+  question: ChatQuestion,
+): Promise<ChatMessage[]> {
   const { messages } = await askCoach(context, () =>
-    callApi(context, routes.chat, { text, ...aboutToday(context) }),
+    callApi(context, routes.chat, { ...question, ...aboutToday(context) }),
   );
   context.storage.set('chat', messages);
   return messages;

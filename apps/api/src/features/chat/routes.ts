@@ -49,8 +49,8 @@ export function serveChat(router: Router, { db, settings }: Dependencies): void 
 
   router.signedIn(
     routes.chat,
-    async ({ text, onPhone, today = utcDateOf(Date.now()) }, { userId }) => {
-      await saveExchange(db, userId, text, await answer(userId, text, { today, onPhone }));
+    async ({ id, text, onPhone, today = utcDateOf(Date.now()) }, { userId }) => {
+      await saveExchange(db, userId, { id, text }, await answer(userId, text, { today, onPhone }));
       return { messages: await readThread(db, userId) };
     },
   );

@@ -2,7 +2,8 @@ import { CHAT_MESSAGES_SHOWN, type ChatMessage } from '@rung/contract';
 import type { LocalDate } from '@rung/domain';
 import { isTopic, type ChatResponse, type LastAnswer } from '@rung/writer';
 import { desc, eq } from 'drizzle-orm';
-import type { Queryable } from '../../database/connect.ts';
+import type { Database, Queryable } from '../../database/connect.ts';
+import { inTransaction } from '../../database/inTransaction.ts';
 import { chatMessages } from './tables.ts';
 
 /** A question, and what its answer was about. That is null if chat asked back. */
@@ -54,14 +55,20 @@ export function lastAnswerIn(exchanges: Exchange[]): LastAnswer | null {
   return exchanges.findLast(({ context }) => context)?.context ?? null;
 }
 
+/** A question that is stored already, because only its reply was lost, keeps its first answer. */
 export async function saveExchange(
-  db: Queryable,
+  db: Database,
   userId: string,
-  question: string,
+  question: { id?: string; text: string },
   { message, context }: ChatResponse,
 ): Promise<void> {
-  await db.insert(chatMessages).values([
-    { userId, role: 'user', text: question, citations: [], leadsToAdapting: false },
-    { userId, role: 'coach', ...message, context },
-  ]);
+  await inTransaction(db, async transaction => {
+    const [asked] = await transaction
+      .insert(chatMessages)
+      .values({ ...question, userId, role: 'user', citations: [], leadsToAdapting: false })
+      .onConflictDoNothing()
+      .returning({ id: chatMessages.id });
+    if (!asked) return;
+    await transaction.insert(chatMessages).values({ userId, role: 'coach', ...message, context });
+  });
 }

@@ -2,7 +2,13 @@ import { Screen, Text } from '@rung/ui';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { askQuestion, cachedChat, fetchChat, toOneLine } from '@/application/chat';
+import {
+  askQuestion,
+  cachedChat,
+  fetchChat,
+  toOneLine,
+  type ChatQuestion,
+} from '@/application/chat';
 import { hasStatus } from '@/application/errors';
 import { Header } from '@/components/Header';
 import { LeaveGuard } from '@/components/LeaveGuard';
@@ -29,18 +35,21 @@ export function ChatScreen(): ReactNode {
     enabled: isSubscriber,
   });
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (question: string) => askQuestion(context, question),
+    mutationFn: (question: ChatQuestion) => askQuestion(context, question),
     // A thread that was asked for earlier would arrive without this question.
     onMutate: () => queries.cancelQueries({ queryKey: THREAD }),
     onSuccess(thread, question) {
       queries.setQueryData(THREAD, thread);
-      setDraft(typed => (toOneLine(typed) === question ? '' : typed));
+      setDraft(typed => (toOneLine(typed) === question.text ? '' : typed));
       AccessibilityInfo.announceForAccessibility(thread.at(-1)?.text ?? '');
     },
   });
 
-  function ask(question: string): void {
-    if (!isPending) mutate(question);
+  function ask(text: string): void {
+    if (isPending) return;
+    // A retry keeps its id, since the reply may be all that was lost.
+    const isRetry = error !== null && variables.text === text;
+    mutate(isRetry ? variables : { id: context.services.newId(), text });
   }
 
   const hasThread = messages.length > 0 || isPending;
@@ -71,7 +80,7 @@ export function ChatScreen(): ReactNode {
       {hasThread ? (
         <Thread
           messages={messages}
-          pending={isPending ? variables : null}
+          pending={isPending ? variables.text : null}
           onAsk={isSubscriber ? ask : null}
         />
       ) : (

@@ -11,6 +11,7 @@ import {
   type,
 } from '@test/support/app';
 import { aSessionOf, aTarget } from '@test/support/builders';
+import { loseReplies } from '@test/support/routeFaults';
 import { screen } from '@testing-library/react-native';
 
 const FIELD = 'Your question';
@@ -25,6 +26,16 @@ async function ask(question) {
   await type(FIELD, question);
   await tap('Send');
 }
+
+it('shows a question once when it is sent again after a lost reply', async () => {
+  const mend = loseReplies(await openChat(), routes.chat);
+  await ask('which bells do I own');
+  mend();
+
+  await tap('Send');
+
+  expect(screen.getAllByText('which bells do I own')).toHaveLength(1);
+});
 
 it('asks a follow-up that is tapped', async () => {
   await openChat();
