@@ -1,5 +1,5 @@
 import { fingerprintOf, routes, type Read, type ReadKind } from '@rung/contract';
-import { logsOf, planToday } from '@rung/domain';
+import { logsOf, planToday, roadUnitOf } from '@rung/domain';
 import type { TrainingState } from '@/stores/training';
 import type { History } from '@/types/history';
 import type { KeptRead } from '@/types/reads';
@@ -13,13 +13,15 @@ export type WantedRead = { kind: ReadKind; sessionId?: string };
 
 function basisOf(state: TrainingState, kind: ReadKind, { restsOn = [] }: Read): string {
   const sessions = fingerprintOf(restsOn.flatMap(id => state.history.report(id) ?? []));
-  if (kind !== 'brief') return sessions;
+  const { profile } = state.coach;
+  const units = [profile.unit, roadUnitOf(profile)];
+  if (kind !== 'brief') return JSON.stringify([sessions, units]);
 
   const { advice, targets, adaptation } = planToday(state.coach, situationOf(state));
   const doses = targets.map(({ liftId, loadKg, rounds, reps, restS, variation }) =>
     [liftId, loadKg, rounds, reps, restS, variation].join(),
   );
-  return JSON.stringify([sessions, state.readiness.score, advice, doses, adaptation]);
+  return JSON.stringify([sessions, units, state.readiness.score, advice, doses, adaptation]);
 }
 
 function isAsLogged(history: History, sessionId: string): boolean {
@@ -28,7 +30,7 @@ function isAsLogged(history: History, sessionId: string): boolean {
   return logsOf(session).every(log => log.editedAt === undefined);
 }
 
-/** False once a session that it rests on has changed, or for a brief, once today's plan has. */
+/** False after a change to a session that it rests on, to the units, or for a brief, to today's plan. */
 export function isReadCurrent(
   state: TrainingState,
   { kind, sessionId }: WantedRead,

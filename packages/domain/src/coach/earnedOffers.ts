@@ -23,11 +23,13 @@ import { rangesInPlaceOf } from './variantRanges.ts';
 type PlacedLift = Pick<Target, 'liftId' | 'programLiftId'>;
 
 const USUAL_BELL_STEP: Record<Unit, number> = { kg: 4, lb: 10 };
+const SOLD_IN_STEPS_OF: Record<Unit, number> = { kg: 2, lb: 5 };
 const BIG_JUMP_KG = 5;
 
 /** The next size up in the shops, for one bell of this load. */
 function usualNextBell(liftId: LiftId, loadKg: number, unit: Unit): number {
-  return toKg(Math.round(fromKg(bellKgOf(liftId, loadKg), unit) + USUAL_BELL_STEP[unit]), unit);
+  const weight = Math.round(fromKg(bellKgOf(liftId, loadKg), unit) + USUAL_BELL_STEP[unit]);
+  return toKg(weight - (weight % SOLD_IN_STEPS_OF[unit]), unit);
 }
 
 /** The load at the end of a lift's ladder, whether or not the user owns it yet. */

@@ -1,6 +1,7 @@
 import { NO_ADAPTATION } from '@rung/domain';
 import { aSession, aSessionOf, aTarget, setsFor } from '@test/support/builders';
 import { acceptAdaptation } from '../adaptation';
+import { changeProfile } from '../choices';
 import { fetchRead, isReadCurrent, keptRead } from '../coachTexts';
 import { correctSession, deleteSession } from '../corrections';
 import { aSubscribersPhone } from './subscribersPhone';
@@ -43,6 +44,10 @@ describe('a kept session read', () => {
     correctSession(phone.context(), carries.id, { sets });
 
     expect(isReadCurrent(phone.state(), wanted, kept)).toBe(false);
+  });
+
+  it.each([{ unit: 'lb' }, { distanceUnit: 'mi' }])('is outdated by a switch to %j', async to => {
+    expect(await isCurrentAfter(context => changeProfile(context, to), READ_OF_LATEST)).toBe(false);
   });
 
   it('is removed with its session', async () => {

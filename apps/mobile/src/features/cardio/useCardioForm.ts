@@ -54,7 +54,11 @@ export function convertTypedDistance(text: string, from: DistanceUnit, to: Dista
   return isDistance && from !== to ? writeMetres(metres, to) : text;
 }
 
-export function cardioSchema(road: RoadUnit): z.ZodType<CardioFacts, Typed> {
+/** A distance that reads the same as `loggedM` is that distance, which miles can miss by a metre. */
+export function cardioSchema(
+  road: RoadUnit,
+  loggedM?: number | null,
+): z.ZodType<CardioFacts, Typed> {
   return z
     .object({
       modality: z.enum(MODALITIES),
@@ -66,7 +70,8 @@ export function cardioSchema(road: RoadUnit): z.ZodType<CardioFacts, Typed> {
     .transform(({ modality, minutes, seconds, distance, effort }, context) => {
       const distanceUnit = distanceUnitOf(modality, road);
       const durationS = Math.round(readAmount(minutes) * 60 + readAmount(seconds));
-      const distanceM = readMetres(distance, distanceUnit);
+      const isAsLogged = loggedM && distance === writeMetres(loggedM, distanceUnit);
+      const distanceM = isAsLogged ? loggedM : readMetres(distance, distanceUnit);
 
       if (!isWithin(durationS, LIMITS.cardioSeconds)) {
         context.addIssue({ code: 'custom', path: ['minutes'], message: t('cardio.badDuration') });
@@ -88,7 +93,7 @@ export function useCardioForm({
 }: Partial<CardioFacts>): CardioForm {
   const road = roadUnitOf(useProfile());
   return useForm({
-    resolver: zodResolver(cardioSchema(road)),
+    resolver: zodResolver(cardioSchema(road, distanceM)),
     defaultValues: {
       modality,
       minutes: durationS ? String(Math.floor(durationS / 60)) : '',

@@ -7,7 +7,6 @@ import {
   lighterLoad,
   LIMITS,
   ownedLoads,
-  roundTo,
   type LiftId,
   type Profile,
   type Unit,
@@ -52,11 +51,8 @@ export function LoadField<Values extends FieldValues, Parsed>({
     const neighbourKg =
       kg === undefined ? null : (direction === 1 ? heavierLoad : lighterLoad)(liftId, kg, profile);
     if (neighbourKg !== null) return fromKg(neighbourKg, unit);
-    return clamp(
-      roundTo(weight + direction * PLAIN_STEP[unit], 2),
-      0,
-      Math.floor(fromKg(LIMITS.loadKg.max, unit)),
-    );
+    const steps = Math.round(weight / PLAIN_STEP[unit]) + direction;
+    return clamp(steps * PLAIN_STEP[unit], 0, Math.floor(fromKg(LIMITS.loadKg.max, unit)));
   };
 
   const unitLabel = liftOf(liftId).needsPair ? t('sets.inAll', { unit }) : unit;

@@ -227,3 +227,14 @@ it('stops counting qualifying sessions once the bell is earned', () => {
 
   expect(stateAfter(aCoachState(), ...sessions).lifts['goblet-squat'].streak).toBe(2);
 });
+
+it.each([
+  ['35 lb after a 12 kg bell', 'lb', 12, 15.88],
+  ['80 lb after a 32 kg bell', 'lb', 32, 36.29],
+  ['14 kg after a 25 lb bell', 'kg', 11.34, 14],
+  ['20 kg after a 35 lb bell', 'kg', 15.88, 20],
+])('names a bell to add that shops sell: %s', (_, unit, loadKg, nextKg) => {
+  expect(earnedWith({ unit, bellsKg: [loadKg] }, { loadKg })).toContainEqual(
+    expect.objectContaining({ kind: 'add_bell', to: expect.objectContaining({ loadKg: nextKg }) }),
+  );
+});

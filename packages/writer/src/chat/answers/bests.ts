@@ -6,6 +6,7 @@ import {
   formatDistance,
   formatLength,
   formatLoad,
+  fromKg,
   groupBy,
   isBetterSet,
   isSlowLift,
@@ -15,6 +16,7 @@ import {
   nameInSentence,
   plural,
   roadUnitOf,
+  toKg,
   type BestSet,
   type LiftId,
   type Modality,
@@ -216,7 +218,8 @@ export const answerEstimate: Answerer = (query, { coach, today }) => {
     if (!all.includes(liftId)) {
       return `I estimate a best single only for slow lifts with a load. Your best set of ${name} is ${set}.`;
     }
-    const single = formatLoad(liftId, Math.round(estimatedMaxKg(best)), unit);
+    const roundKg = toKg(Math.round(fromKg(estimatedMaxKg(best), unit)), unit);
+    const single = formatLoad(liftId, roundKg, unit);
     return `Your estimated best single in ${name} is about ${single}, from ${set}.`;
   }
   const caution =

@@ -43,3 +43,11 @@ it('says that removing a session’s only log deletes the session', async () => 
 
   expect(screen.getByText(/This cardio is all that it holds/)).toBeOnTheScreen();
 });
+
+it('steps past the heaviest bell, of 35.3 lb, to a round weight', async () => {
+  await launchIntoSession(onboarded({ unit: 'lb' }));
+
+  await tap('Log this set', 'Load up', 'Load up');
+
+  expect(screen.getByLabelText('Load')).toHaveDisplayValue('40');
+});
