@@ -1,5 +1,5 @@
 import { TextField, type TextFieldProps } from '@rung/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { describeError, fieldOf } from '@/application/errors';
 import { useReportEdit } from './useReportEdit';
@@ -11,7 +11,7 @@ export type BoundTo<Values extends FieldValues, Parsed> = {
 
 type FieldProps<Values extends FieldValues, Parsed> = TextFieldProps &
   BoundTo<Values, Parsed> & {
-    /** What the server said, which shows here if it is about this field. */
+    /** What the server said, which shows here if it is about this field, until that is edited. */
     requestError?: Error | null;
   };
 
@@ -23,10 +23,14 @@ export function Field<Values extends FieldValues, Parsed>({
 }: FieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   useReportEdit(fieldState.isDirty);
-  const error =
-    fieldState.error?.message ??
-    (fieldOf(requestError) === name ? describeError(requestError) : undefined);
-  return (
-    <TextField {...textField} value={field.value} onChangeText={field.onChange} error={error} />
-  );
+  const [outdatedError, setOutdatedError] = useState<Error | null>();
+  const isRefused = fieldOf(requestError) === name && requestError !== outdatedError;
+  const error = fieldState.error?.message ?? (isRefused ? describeError(requestError) : undefined);
+
+  function edit(text: string): void {
+    setOutdatedError(requestError);
+    field.onChange(text);
+  }
+
+  return <TextField {...textField} value={field.value} onChangeText={edit} error={error} />;
 }

@@ -13,6 +13,12 @@ export function RestoringScreen(): ReactNode {
   const share = useSync(state => state.restoredShare);
   const error = useSync(state => state.error);
   const hasFailed = useSync(({ status }) => status === 'failed');
+  // How much an earlier launch brought is not known until the server has answered.
+  const text =
+    share > 0
+      ? t('account.restoring.share', { percent: Math.floor(share * 100) })
+      : t('account.restoring.waiting');
+
   return (
     <Screen
       footer={
@@ -23,11 +29,7 @@ export function RestoringScreen(): ReactNode {
       }
     >
       <View className="grow justify-center gap-4">
-        <EmptyState
-          icon="cloud-download"
-          title={t('account.restoring.title')}
-          text={t('account.restoring.share', { percent: Math.floor(share * 100) })}
-        />
+        <EmptyState icon="cloud-download" title={t('account.restoring.title')} text={text} />
         <Meter share={share} />
         <RequestBanner error={error} />
       </View>

@@ -44,6 +44,11 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
 
   const submit = (): void => void handleSubmit(credentials => withPassword.mutate(credentials))();
 
+  function switchMode(): void {
+    withPassword.reset();
+    navigation.setParams({ mode: other });
+  }
+
   async function withEmail(next: (email: string) => void): Promise<void> {
     if (await trigger('email')) next(emailSchema.parse(getValues('email')));
   }
@@ -56,11 +61,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
       header={
         <Header
           action={
-            <Button
-              label={t(`account.${mode}.switch`)}
-              variant="link"
-              onPress={() => navigation.setParams({ mode: other })}
-            />
+            <Button label={t(`account.${mode}.switch`)} variant="link" onPress={switchMode} />
           }
         />
       }

@@ -96,6 +96,7 @@ export const account = {
   },
   restoring: {
     title: 'Bringing your training back',
+    waiting: 'Waiting for our server.',
     share: '{{percent}}% is on this phone.',
   },
   checkEmail: 'Check your email',

@@ -70,13 +70,33 @@ describe('signing in', () => {
     expect(screen.getByText('That email and password do not match.')).toBeOnTheScreen();
   });
 
-  it('is blocked by a banner while offline', async () => {
+  it('stops calling the password wrong once it is typed again', async () => {
+    await withAccountElsewhere();
+    await submitCredentials(EMAIL, 'not the password', 'Sign in');
+
+    await type('Password', PASSWORD);
+
+    expect(screen.queryByText('That email and password do not match.')).toBeNull();
+  });
+
+  it('stops saying to sign in instead once the user has turned to that', async () => {
+    await withAccountElsewhere();
+    await tap('I’m new here');
+    await submitCredentials(EMAIL, PASSWORD, 'Create account');
+    expect(screen.getByText(/Sign in instead/)).toBeOnTheScreen();
+
+    await tap('I have an account');
+
+    expect(screen.queryByText(/Sign in instead/)).toBeNull();
+  });
+
+  it.each(['Sign in', 'Email me a code instead'])('has “%s” blocked offline', async button => {
     const phone = await withAccountElsewhere();
 
     await simulate(() => phone.network.turn(false));
 
     expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
-    expect(getControl('Sign in')).toBeDisabled();
+    expect(getControl(button)).toBeDisabled();
   });
 
   it('on a new phone gives the same next session', async () => {
