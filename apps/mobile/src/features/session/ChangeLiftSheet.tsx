@@ -110,7 +110,11 @@ export function ChangeLiftSheet({ session, lift, onClose }: ChangeLiftSheetProps
         <Row
           icon="skip-forward"
           title={t('session.change.skip')}
-          detail={isPartway(lift) ? t('session.change.skipPartway') : t('session.change.skipWhole')}
+          detail={
+            isPartway(lift) && !target?.skipsLadder
+              ? t('session.change.skipPartway')
+              : t('session.change.skipWhole')
+          }
           onPress={() => change(context => skipLift(context, liftId))}
         />
       </List>

@@ -21,7 +21,8 @@ import { StaleSessionSheet } from './StaleSessionSheet';
 function warningsFor(open: OpenSession, nameOf: (liftId: LiftId) => string): string[] {
   if (isUntouched(open)) return [];
   const agenda = agendaOf(open);
-  const warn = (kind: 'partway' | 'untouched', lifts: AgendaLift[]): string[] =>
+  const partway = agenda.filter(isPartway);
+  const warn = (kind: 'partway' | 'partwayOffPlan' | 'untouched', lifts: AgendaLift[]): string[] =>
     lifts.length === 0
       ? []
       : [
@@ -30,7 +31,14 @@ function warningsFor(open: OpenSession, nameOf: (liftId: LiftId) => string): str
           }),
         ];
   return [
-    ...warn('partway', agenda.filter(isPartway)),
+    ...warn(
+      'partway',
+      partway.filter(({ target }) => !target?.skipsLadder),
+    ),
+    ...warn(
+      'partwayOffPlan',
+      partway.filter(({ target }) => target?.skipsLadder),
+    ),
     ...warn(
       'untouched',
       agenda.filter(lift => isToDo(lift) && !isPartway(lift)),

@@ -10,6 +10,7 @@ export const session = {
   finish: {
     ready: 'Finish to see what changes next time.',
     partway: '{{lifts}}: with sets missing, the target holds or comes down.',
+    partwayOffPlan: '{{lifts}}: sets are missing, which changes no target.',
     untouched: 'Not started, so their targets stay the same: {{lifts}}.',
     empty: 'Nothing was logged, so the session was not kept.',
     short: 'Finish',

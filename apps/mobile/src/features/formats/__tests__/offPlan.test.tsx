@@ -24,6 +24,14 @@ it('has 10 × 10 on the clock in three taps from Home', async () => {
   expect(screen.getByRole('heading', { name: 'Round 1 of 10' })).toBeOnTheScreen();
 });
 
+it('says that ladders which are finished early change no target', async () => {
+  await launchWithRecord();
+
+  await tap(FORMATS, /^Ladders/, 'Start', 'Log this set', /^Effort 7/, 'Finish');
+
+  expect(screen.getByText('Press: sets are missing, which changes no target.')).toBeOnTheScreen();
+});
+
 it('names the limit of a set-up that is too long', async () => {
   await launchWithRecord();
   await tap(FORMATS, /^Work and rest/);
