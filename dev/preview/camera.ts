@@ -4,6 +4,11 @@ import type { FakePhone } from '@test/fakes/phone';
 import threeSquats from '@test/fixtures/clips/three-squats.mp4';
 import { Asset } from 'expo-asset';
 import { readReply } from '@/data/remote/client';
+import { NetworkError } from '@/ports/api';
+
+function failToConnect(error: unknown): never {
+  throw new NetworkError(error);
+}
 
 /** Has the preview's camera watch a figure do each prescribed set, and film a mannequin's squats. */
 export function feedSampleVideo(phone: FakePhone, apiUrl: string): void {
@@ -12,7 +17,7 @@ export function feedSampleVideo(phone: FakePhone, apiUrl: string): void {
 
   clips.clip = { uri: Asset.fromModule(threeSquats).uri };
   clips.upload = async ({ clip, set, token, signal }) => {
-    const video = await fetch(clip.uri);
+    const video = await fetch(clip.uri).catch(failToConnect);
     const response = await fetch(
       `${apiUrl}${routes.uploadVideo.path}?${new URLSearchParams(set).toString()}`,
       {
@@ -21,7 +26,7 @@ export function feedSampleVideo(phone: FakePhone, apiUrl: string): void {
         body: await video.blob(),
         signal,
       },
-    );
+    ).catch(failToConnect);
     return readReply(routes.uploadVideo, response.status, await response.text());
   };
   clips.download = async (key, token, { signal }) => {

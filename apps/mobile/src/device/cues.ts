@@ -1,6 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
-
 import chimeSound from '@/assets/chime.wav';
 import type { Cues } from '@/ports/cues';
 import type { ReportError } from '@/ports/errors';

@@ -16,7 +16,6 @@ import {
   type SetWatcher,
 } from '@rung/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { SeenPose } from '@/ports/pose';
 import type { OpenSession } from '@/types/session';
 import type { UserContext } from '../context';

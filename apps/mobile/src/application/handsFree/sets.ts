@@ -11,7 +11,6 @@ import {
 } from '@rung/domain';
 import type { UserContext } from '../context';
 import { movementSlots, newMovementSet, type MovementSlot } from '../session/complexes';
-
 import { changeLogs, nextLogAt, requireOpen } from '../session/open';
 
 /** A bell that the user changed to stays in their hand. */

@@ -2,6 +2,7 @@ import detectorWeights from '@rung/pose/models/pose_detection.tflite';
 import landmarkWeights from '@rung/pose/models/pose_landmark_lite.tflite';
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel, type TensorflowModel } from 'react-native-fast-tflite';
+
 /** The garbage collector frees these. Disposing of them could pull them from under a frame. */
 export type Engine = { detector: TensorflowModel; landmarker: TensorflowModel };
 

@@ -23,6 +23,8 @@ export function FeedCard({
   const { unit } = useProfile();
   const allLifts = [...lifts.map(lift => ({ ...lift, name: nameOf(lift.liftId) })), ...ownLifts];
   const [first] = allLifts;
+  const lifted =
+    volumeKg > 0 ? formatVolume(volumeKg, unit) : t('lift.count', { count: allLifts.length });
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
   const named = allLifts.map(
     ({ liftId, loadKg, name }) =>
@@ -43,9 +45,7 @@ export function FeedCard({
         <View className="flex-row items-center gap-3">
           {first && <LoadBell {...first} unit={unit} height={48} />}
           <View className="flex-1">
-            <Text variant="heading">
-              {joinWithDots(first && formatVolume(volumeKg, unit), cardio)}
-            </Text>
+            <Text variant="heading">{joinWithDots(first && lifted, cardio)}</Text>
             {first && (
               <Text variant="small" tone="quiet">
                 {named.join(', ')}

@@ -9,7 +9,6 @@ import {
   runningFlow,
   startHandsFree,
 } from '@/application/handsFree/runner';
-
 import { useRunAction } from '@/hooks/useRunAction';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import type { OpenSession } from '@/types/session';

@@ -19,8 +19,9 @@ import { StepperField, stepsOf } from '@/components/forms/StepperField';
 import { typedWhole } from '@/components/forms/typedNumbers';
 import { amountLimitOf } from '@/features/formats/AmountField';
 import { FieldLine } from '@/features/formats/FieldLine';
+import { LoadLine } from '@/features/formats/LoadLine';
 import { EffortPicker } from '@/features/sets/EffortPicker';
-import { LoadField, typedLoad } from '@/features/sets/LoadField';
+import { typedLoad } from '@/features/sets/LoadField';
 import { useBellCheck } from '@/features/sets/useBellCheck';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useProfile } from '@/hooks/useUserContext';
@@ -44,7 +45,7 @@ type RatingFormProps = {
 export function RatingForm({ session, liftId, sets, onSubmit }: RatingFormProps): ReactNode {
   const nameOf = useLiftName();
   const profile = useProfile();
-  const { measure, loadClass } = liftOf(liftId);
+  const { measure } = liftOf(liftId);
   const limit = amountLimitOf(liftId);
   const initialKg = workingLoadOf(sets);
 
@@ -83,11 +84,7 @@ export function RatingForm({ session, liftId, sets, onSubmit }: RatingFormProps)
           </FieldLine>
         );
       })}
-      {loadClass !== 'bodyweight' && (
-        <FieldLine name={t('sets.load')}>
-          <LoadField control={control} name="loadKg" liftId={liftId} />
-        </FieldLine>
-      )}
+      <LoadLine control={control} name="loadKg" liftId={liftId} />
       <EffortPicker liftId={liftId} target={targetOf(session, liftId)?.effort} onPick={submit} />
       {bellCheck.sheet}
     </>

@@ -27,7 +27,7 @@ export function CoachSection(): ReactNode {
           icon="message-circle"
           iconTone="accent"
           title={t('chat.title')}
-          detail={t('chat.label')}
+          detail={t('chat.detail')}
           onPress={() => openPaid('Chat')}
         />
         <Row

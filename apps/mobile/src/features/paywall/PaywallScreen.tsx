@@ -18,7 +18,6 @@ import { useIsSubscriber } from './useSubscription';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const context = useUserContext();
-
   const queryClient = useQueryClient();
   const isSubscriber = useIsSubscriber();
   const isFocused = useIsFocused();

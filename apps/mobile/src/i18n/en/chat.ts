@@ -9,6 +9,7 @@ export const chat = {
   emptyTitle: 'Ask your coach',
   emptyText: 'Answers come from your own sessions, and point to the ones they rest on.',
   title: 'Coach chat',
+  detail: 'Ask about your training',
   label: 'Your question',
   thinking: 'Reading your sessions',
   send: 'Send',

@@ -2,6 +2,7 @@ import { routes } from '@rung/contract';
 import {
   getControl,
   launch,
+  onboarded,
   PASSWORD,
   setSwitch,
   simulate,
@@ -9,6 +10,7 @@ import {
   trainedOn,
   type,
 } from '@test/support/app';
+import { aSessionOf, aTarget } from '@test/support/builders';
 import { holdRoute, loseReplies, loseRequests } from '@test/support/routeFaults';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
@@ -185,6 +187,17 @@ it('makes one group when Create is tried again after a lost reply', async () => 
   await tap('Create');
 
   expect((await phone.callServer(routes.listGroups)).groups).toHaveLength(1);
+});
+
+it('counts the lifts of a shared session that had no load', async () => {
+  const session = aSessionOf(aTarget({ liftId: 'bodyweight-squat', loadKg: 0 }));
+  const { callServer } = await launch([...onboarded(), session]);
+  const { id } = await callServer(routes.createGroup, { name: 'Garage crew', displayName: 'Ada' });
+  await callServer(routes.shareSession, { id, sessionId: session.id });
+
+  await tap('Groups', 'Garage crew');
+
+  expect(screen.getByText('1 lift')).toBeOnTheScreen();
 });
 
 describe('sharing a session', () => {
