@@ -64,8 +64,9 @@ function lightestWeight(liftId: LiftId, unit: Unit): number {
 export function ownedLoads(liftId: LiftId, { bellsKg }: Profile): number[] {
   if (!usesBell(liftId)) return [];
   const count = bellCountOf(liftId);
-  return [...new Set(bellsKg)]
-    .filter(kg => bellsKg.filter(other => other === kg).length >= count)
+  const usableKg =
+    count === 1 ? bellsKg : bellsKg.filter((kg, index) => bellsKg.indexOf(kg) < index);
+  return [...new Set(usableKg)]
     .map(kg => kg * count)
     .filter(kg => kg <= LIMITS.loadKg.max)
     .sort((a, b) => a - b);

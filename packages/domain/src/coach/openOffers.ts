@@ -54,11 +54,10 @@ function offersOnAnyLadder(
   if (!lift) return [];
 
   for (const state of [lift, ...(lift.onOtherLadders ?? [])]) {
-    const isTrained = ({ target }: PlannedLift): boolean => isOnLadder(state, target.ranges);
+    const ofState = planned.filter(({ target }) => stateOn(lift, target.ranges) === state);
+    const trained = ofState.filter(({ target }) => isOnLadder(state, target.ranges));
     // A ladder that has not been trained yet goes by this state too, but it has earned nothing.
-    const onLadder = planned
-      .filter(({ target }) => stateOn(lift, target.ranges) === state)
-      .sort((a, b) => Number(isTrained(b)) - Number(isTrained(a)));
+    const onLadder = [...trained, ...ofState.filter(other => !trained.includes(other))];
     const lifts = { ...coach.lifts, [liftId]: state };
     const offers = offersFor({ ...coach, lifts }, onLadder, inUse).filter(offer => offer !== null);
     if (offers.length > 0) return offers;

@@ -3,6 +3,7 @@ import type { LiftId } from '../catalogue/ids.ts';
 import { liftOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Target } from '../history/session.ts';
+import { groupBy } from '../lists.ts';
 import { timedBestOf } from '../progress/liftRecord.ts';
 import { isRoutineDay, rangesOn, type TrainingDay } from '../routines/day.ts';
 import { positionInRoutine } from '../routines/position.ts';
@@ -104,8 +105,9 @@ export function targetsOfDay(coach: CoachState, day: TrainingDay): Target[] {
         : targetFor(coach, day, item, coach.swaps[item.liftId] ?? item.liftId, NO_LOAD_LIMIT),
     )
     .filter(target => target !== null);
+  const byLift = groupBy(targets, ({ liftId }) => liftId);
   return targets.filter(target => {
-    const ofLift = targets.filter(({ liftId }) => liftId === target.liftId);
+    const ofLift = byLift.get(target.liftId) ?? [];
     return (
       target === (ofLift.find(({ liftId, programLiftId }) => liftId === programLiftId) ?? ofLift[0])
     );

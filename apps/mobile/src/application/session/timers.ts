@@ -46,11 +46,10 @@ export function restAfterRound(context: UserContext, liftId: LiftId): void {
   const open = requireOpen(context);
   // Cardio for one lift can be saved while another is being timed.
   if (liftOnTheClock(open)) return;
-  const agenda = agendaOf(open);
   const { target, openSlots } = agendaLift(open, liftId);
-  const partner = waitingPartner(agenda, target);
+  const partner = target?.pairedWith && waitingPartner(agendaOf(open), target);
   const staysOnLift = target === null || openSlots.length > 0;
-  const rests = !open.progress.isBackdated && (staysOnLift || agenda.some(isToDo));
+  const rests = !open.progress.isBackdated && (staysOnLift || agendaOf(open).some(isToDo));
 
   const { restS } = target ?? offPlanDose(context.training.getState().coach, liftId);
   const startsAt = context.services.clock.now();
