@@ -26,12 +26,17 @@ function secondsBehind(log: SetLog | CardioLog, session: Session): number {
   return timedSetSeconds(session, liftId) / (movementsOf(liftId).length * sides);
 }
 
+/** Cardio that is typed in afterwards takes longer than the typing did. */
+function secondsWithCardio({ cardio }: Session, lengthMs: number): number {
+  return Math.max(sum(cardio.map(log => log.durationS)), Math.floor(lengthMs / 1000));
+}
+
 /**
  * How long a session had taken by `until`, without its long gaps or the wait before its warm-up.
  * `unloggedS` is work done just before then that has no log yet.
  */
 export function trainedSeconds(session: Session, until: Instant, unloggedS = 0): number {
-  const { startedAt, cardio } = session;
+  const { startedAt } = session;
   const latestFirst = logsOf(session).sort((a, b) => b.loggedAt - a.loggedAt);
 
   let idleMs = 0;
@@ -42,18 +47,14 @@ export function trainedSeconds(session: Session, until: Instant, unloggedS = 0):
     busySince = Math.min(busySince, log.loggedAt) - secondsBehind(log, session) * 1000;
   }
   idleMs += Math.max(0, busySince - WARM_UP_MS - startedAt);
-
-  // Cardio that is typed in afterwards takes longer than the typing did.
-  const cardioS = sum(cardio.map(log => log.durationS));
-  return Math.max(cardioS, Math.floor((until - startedAt - idleMs) / 1000));
+  return secondsWithCardio(session, until - startedAt - idleMs);
 }
 
 /** The length of a completed session. */
 export function durationOf(session: Session): number {
-  const { startedAt, endedAt, importId, cardio } = session;
+  const { startedAt, endedAt, importId } = session;
   if (!importId) return trainedSeconds(session, endedAt ?? startedAt);
 
   // Its file did not say when each set was done, so no gap is known.
-  const cardioS = sum(cardio.map(log => log.durationS));
-  return Math.max(cardioS, Math.floor(((endedAt ?? startedAt) - startedAt) / 1000));
+  return secondsWithCardio(session, (endedAt ?? startedAt) - startedAt);
 }

@@ -1,13 +1,9 @@
-import { connectInProcess } from '@dev/api/inProcess';
-import { createStandIn } from '@dev/api/standIn';
-import { TEST_PASSWORD } from '@dev/samples/logins';
-import { seedAccount } from '@dev/samples/seed';
-import { countTo, DAY_MS, nextDay, positionOf, targetOf } from '@rung/domain';
-import { aChoice, aProfile, aSessionOf, aTarget, MONDAY } from '@test/support/builders';
-import { startHeadlessApp } from '@test/support/headlessApp';
-import { signIn } from '../account/signIn';
+import { countTo, nextDay, positionOf, targetOf } from '@rung/domain';
+import { aChoice, aProfile, aSessionOf, aTarget } from '@test/support/builders';
+import { aPhoneWith } from '@test/support/signedInPhone';
 import { changeProfile } from '../choices';
 import { deleteSession } from '../corrections';
+import { openSession } from '../session/__tests__/openSession';
 import { agendaOf, isToDo } from '../session/agenda';
 import { finishSession } from '../session/finish';
 import { setFirstBarbellLoad, skipLift } from '../session/lifts';
@@ -16,26 +12,7 @@ import { logSets } from '../session/sets';
 import { startPlannedSession, startWithoutEasingBack } from '../session/start';
 import { easierOption, swapLift } from '../session/swaps';
 
-async function signedInWith(entries, now = () => MONDAY) {
-  const api = connectInProcess(createStandIn(jest.fn()));
-  await seedAccount(api, 'ada@example.com', { entries, days: [] });
-  const phone = await startHeadlessApp({ api, now });
-  await signIn(phone.app(), { email: 'ada@example.com', password: TEST_PASSWORD });
-  await phone.context().runSync();
-  return phone.context();
-}
-
-const enrolledIn = (programId, profile) => [
-  aChoice('change_profile', { changes: aProfile(profile) }),
-  aChoice('start_program', { programId, continuesAtWeek: null }),
-];
-
-async function inSessionOf(programId, profile) {
-  const context = await signedInWith(enrolledIn(programId, profile));
-  startPlannedSession(context);
-  return context;
-}
-
+const inSessionOf = async programId => (await openSession(programId)).context;
 const targetIn = (context, liftId) => targetOf(requireOpen(context).session, liftId);
 const toDo = context =>
   agendaOf(requireOpen(context))
@@ -146,11 +123,14 @@ it('puts a day back when the latest session is deleted', async () => {
 });
 
 describe('after 52 days off', () => {
-  const back = () =>
-    signedInWith(
-      [...enrolledIn('first-bell-3'), aSessionOf(aTarget({ loadKg: 16, reps: 8, rounds: 3 }))],
-      () => MONDAY + 52 * DAY_MS,
-    );
+  async function back() {
+    const phone = await aPhoneWith([
+      aChoice('change_profile', { changes: aProfile() }),
+      aChoice('start_program', { programId: 'first-bell-3', continuesAtWeek: null }),
+      aSessionOf(aTarget({ loadKg: 16, reps: 8, rounds: 3 }), {}, { date: '2026-11-13' }),
+    ]);
+    return phone.context();
+  }
 
   it('starting the session eases back in', async () => {
     const context = await back();

@@ -1,13 +1,6 @@
-import {
-  isComplex,
-  isWorkingSet,
-  movementsOf,
-  sidesOf,
-  type RampUpSet,
-  type Session,
-  type SetLog,
-} from '@rung/domain';
+import { isWorkingSet, sidesOf, type RampUpSet, type Session, type SetLog } from '@rung/domain';
 import type { UserContext } from '../context';
+import { movementSlots, newMovementSet } from './complexes';
 import { changeLogs, nextLogAt, requireOpen, updateProgress } from './open';
 
 export function endWarmUp(context: UserContext): void {
@@ -21,21 +14,10 @@ export function logsOfRampUp({ sets }: Session, { liftId, loadKg }: RampUpSet): 
 
 export function logRampUp(context: UserContext, { liftId, loadKg, reps }: RampUpSet): void {
   const loggedAt = nextLogAt(context);
+  const entry = { amount: reps, loadKg, effort: null };
   const sets = sidesOf(liftId)
-    .flatMap(side => movementsOf(liftId).map(exerciseId => ({ exerciseId, side })))
-    .map((slot, index): SetLog => ({
-      id: context.services.newId(),
-      liftId,
-      ...slot,
-      round: 1,
-      method: isComplex(liftId) ? 'complex' : 'manual',
-      video: null,
-      reps,
-      seconds: null,
-      loadKg,
-      effort: null,
-      loggedAt: loggedAt + index,
-    }));
+    .flatMap(side => movementSlots(liftId, { round: 1, side }))
+    .map((slot, index) => newMovementSet(context.services.newId(), loggedAt + index, slot, entry));
   changeLogs(context, { sets });
 }
 

@@ -33,27 +33,27 @@ export function receiveSession(storage: UserStorage, remote: Session): MergeResu
   if (local === null) return { key, wasPhoneBehind: false, isServerBehind: true };
 
   const merged = local ? mergeSessions(remote, local) : remote;
-  const receipt = compare(key, local, remote, merged);
-  if (receipt.wasPhoneBehind) saveDownloadedSession(storage, merged);
-  return receipt;
+  const result = compare(key, local, remote, merged);
+  if (result.wasPhoneBehind) saveDownloadedSession(storage, merged);
+  return result;
 }
 
 export function receiveChoice(storage: UserStorage, remote: Choice): MergeResult {
   const key = `choice/${remote.id}` as const;
   const local = storage.get(key)?.row;
   const merged = local ? mergeChoices(remote, local) : remote;
-  const receipt = compare(key, local, remote, merged);
-  if (receipt.wasPhoneBehind) saveDownloadedChoice(storage, merged);
-  return receipt;
+  const result = compare(key, local, remote, merged);
+  if (result.wasPhoneBehind) saveDownloadedChoice(storage, merged);
+  return result;
 }
 
 export function receiveDay(storage: UserStorage, remote: ReadinessDay): MergeResult {
   const key = `day/${remote.date}` as const;
   const local = storage.get(key)?.row;
   const merged = local ? mergeFields(remote, local) : remote;
-  const receipt = compare(key, local, remote, merged);
-  if (receipt.wasPhoneBehind) saveDownloadedDay(storage, merged);
-  return receipt;
+  const result = compare(key, local, remote, merged);
+  if (result.wasPhoneBehind) saveDownloadedDay(storage, merged);
+  return result;
 }
 
 /** This phone's own deletions come back this way too. */
@@ -80,7 +80,7 @@ function receiveUnknown(
 /** Merges a page into the phone's history, and says whether that changed. Most only echo an upload. */
 export function receivePage(context: UserContext, page: ChangesPage): boolean {
   const { storage } = context;
-  const receipts = [
+  const results = [
     ...page.choices.map(row =>
       isKnownChoice(row)
         ? receiveChoice(storage, row)
@@ -97,8 +97,8 @@ export function receivePage(context: UserContext, page: ChangesPage): boolean {
     ...page.deletedSessionIds.map(id => receiveDeletion(context, id)),
   ];
 
-  const keysWhere = (test: (receipt: MergeResult) => boolean): RowKey[] =>
-    receipts.filter(test).map(({ key }) => key);
+  const keysWhere = (test: (result: MergeResult) => boolean): RowKey[] =>
+    results.filter(test).map(({ key }) => key);
   addToOutbox(
     storage,
     keysWhere(({ isServerBehind }) => isServerBehind),
@@ -107,5 +107,5 @@ export function receivePage(context: UserContext, page: ChangesPage): boolean {
     storage,
     keysWhere(({ isServerBehind }) => !isServerBehind),
   );
-  return receipts.some(({ wasPhoneBehind }) => wasPhoneBehind);
+  return results.some(({ wasPhoneBehind }) => wasPhoneBehind);
 }

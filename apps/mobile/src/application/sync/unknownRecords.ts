@@ -25,11 +25,11 @@ export async function rereadUnknownRecords(context: UserContext): Promise<void> 
   for (const [index, key] of keys.entries()) {
     if (index > 0 && index % RECORDS_AT_A_TIME === 0) await yieldThread();
     requireSignedIn(context);
-    const receipt = receiveIfKnown(storage, storage.get(key)?.row);
-    if (!receipt) continue;
+    const result = receiveIfKnown(storage, storage.get(key)?.row);
+    if (!result) continue;
 
     // Had the server been restored meanwhile, either side may lack something of it.
-    addToOutbox(storage, [receipt.key]);
+    addToOutbox(storage, [result.key]);
     resetCursor(storage);
     storage.remove(key);
     understood += 1;

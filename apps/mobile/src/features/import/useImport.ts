@@ -91,7 +91,10 @@ export function useImport(): ImportFlow {
         const answers = { ...preview.answers, ...changes };
         const updating = { ...preview, answers, isUpdating: true };
         setStep(updating);
-        const plan = await planImport(context, preview.file, answers);
+        const plan = await planImport(context, preview.file, answers).catch((error: unknown) => {
+          setStep({ kind: 'start' });
+          throw error;
+        });
         // The user may have changed another answer meanwhile.
         setStep(shown => (shown === updating ? { ...updating, plan, isUpdating: false } : shown));
       }),

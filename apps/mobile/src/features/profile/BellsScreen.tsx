@@ -1,4 +1,4 @@
-import { differencesBetween, replay, withBellChanges } from '@rung/domain';
+import { differencesBetween, withBellChanges, withChoice } from '@rung/domain';
 import { Button, FieldError, Intro, Screen, Section } from '@rung/ui';
 import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
@@ -23,9 +23,7 @@ export function BellsScreen({ route, navigation }: ScreenProps<'Bells'>): ReactN
   const [edit, setEdit] = useState({ beforeKg: initialKg, afterKg: initialKg });
   const bellsKg = withBellChanges(initialKg, edit.beforeKg, edit.afterKg);
   const setBellsKg = (afterKg: number[]): void => setEdit({ beforeKg: initialKg, afterKg });
-  const preview = replay(coach, [
-    { kind: 'change_profile', changes: { bellsKg }, id: 'preview', at: coach.lastEntryAt },
-  ]).coach;
+  const preview = withChoice(coach, { kind: 'change_profile', changes: { bellsKg } });
 
   const save = (): void =>
     run(context => {
