@@ -21,13 +21,14 @@ export const DATA_TOURS: Record<string, Tour> = {
     await shoot('readiness-clear');
   },
 
-  async laterRelease({ page, signIn, see, shoot }) {
+  async laterRelease({ page, tap, signIn, see, shoot }) {
     await page.route(/\/changes/, async route => {
       const response = await route.fetch();
       const body = (await response.text()).replace('see_paywall', 'learn_to_juggle');
       await route.fulfill({ response, body });
     });
     await signIn(LOGINS.midway);
+    await tap('Close');
     await see(/^Update Rung/);
     await shoot('home-update');
   },
@@ -42,10 +43,10 @@ export const DATA_TOURS: Record<string, Tour> = {
       historyOf({ ...LOGINS.midway, ...login }, today),
     );
     await signIn(login);
-    await see('Readiness');
+    await tap('Profile');
 
     await api(routes.deleteMe, {}, token);
-    await page.reload();
+    await tap(/^Everything is synced/);
     await see('This account no longer exists');
     await shoot('account-gone');
     await tap('Remove it from this phone');

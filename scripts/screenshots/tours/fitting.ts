@@ -39,7 +39,7 @@ export const FITTING_TOURS: Record<string, Tour> = {
     await shoot('session-change-or-swap');
     await tap(/^Swap for a similar lift/, 'For good');
     await shoot('session-swap');
-    await tap('Close', 'How to do it');
+    await tap('Close', 'How to');
     await scrollTo(driver, 'Your ladder');
     await shoot('lift-guide-changes');
     await tap('Change the bell', /^20 kg/);

@@ -20,7 +20,7 @@ export const TEACHING_TOURS: Record<string, Tour> = {
     await tap(/^Get-up/);
     await goThrough('get-up');
     await shoot('session-cue');
-    await tap('How to do it');
+    await tap('How to');
     await shoot('lift-guide-lesson');
     await tap('Back', 'Add a lift');
     await type('Find a lift', 'high pass');

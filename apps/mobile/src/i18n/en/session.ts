@@ -86,7 +86,7 @@ export const session = {
   firstTime: 'Your first time with this lift',
   whatEffortIs:
     'Effort is how hard a set feels, out of 10. At 7, you could do about three more reps.',
-  guide: 'How to do it',
+  guide: 'How to',
   change: {
     open: 'Change or skip',
     easier: 'Easier today: {{lift}}',

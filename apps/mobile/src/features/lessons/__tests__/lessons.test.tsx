@@ -44,7 +44,7 @@ describe('the lesson before a first swing', () => {
   it('can be opened again from the lift’s guide', async () => {
     await launchIntoFirstSwing();
 
-    await tap('Skip the lesson', 'How to do it', /^Learn the swing/);
+    await tap('Skip the lesson', 'How to', /^Learn the swing/);
 
     expect(screen.getByText('Hinge to the bell')).toBeOnTheScreen();
   });
