@@ -55,10 +55,15 @@ function moreCautious(a: Judgement, b: Judgement): Judgement {
   return DECISIONS.indexOf(b.decision) < DECISIONS.indexOf(a.decision) ? b : a;
 }
 
-/** The load of most sets, if it is one that could be prescribed. A reduced session changes no load. */
+/**
+ * The load of most sets, if it is one that could be prescribed. A reduced session changes no load,
+ * and nor does going heavier part of the way, which would make the prescribed sets count as light.
+ */
 function chosenLoad({ target, profile }: LiftToDecide, prescribedSets: RatedSet[]): number {
   const usedKg = workingLoadOf(prescribedSets);
-  return !target.reducedFrom && canFollowLoad(target, usedKg, profile) ? usedKg : target.loadKg;
+  const isPartlyHeavier = usedKg > target.loadKg && prescribedSets.some(set => set.loadKg < usedKg);
+  if (target.reducedFrom || isPartlyHeavier) return target.loadKg;
+  return canFollowLoad(target, usedKg, profile) ? usedKg : target.loadKg;
 }
 
 function nextStreak(

@@ -133,6 +133,13 @@ describe('the working load', () => {
     expect(outcomeOf(aSessionOf(aTarget(), { loadKg: 16, effort: 9 })).next.loadKg).toBe(12);
   });
 
+  it('is the prescribed bell, with an add, when the later sets were heavier', () => {
+    expect(outcomeOf(aSessionOf(aTarget({ rounds: 3 }), { loadKg: [12, 16, 16] }))).toMatchObject({
+      decision: 'add',
+      next: { loadKg: 12, reps: 6 },
+    });
+  });
+
   it('is a heavier bell that was an add', () => {
     expect(outcomeOf(aSessionOf(aTarget(), { loadKg: 16 })).next.loadKg).toBe(16);
   });
