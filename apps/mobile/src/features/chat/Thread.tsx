@@ -3,6 +3,7 @@ import { Card, Skeleton, Text } from '@rung/ui';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ListCell } from '@/components/ListCell';
 import { t } from '@/i18n';
 import { Answer } from './Answer';
 import { Suggestions } from './Suggestions';
@@ -63,6 +64,7 @@ export function Thread({ messages, pending, onAsk }: ThreadProps): ReactNode {
       data={turns}
       keyExtractor={({ key }) => key}
       renderItem={renderTurn}
+      CellRendererComponent={ListCell}
       initialScrollIndex={lastIndex}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

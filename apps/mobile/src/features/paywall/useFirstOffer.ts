@@ -10,18 +10,19 @@ import { usePlans } from './usePlans';
 
 /**
  * Opens the paywall once for each account, on coming back to the tabs after a first session that
- * was not imported. It waits until there is something that can be bought.
+ * was not imported. It waits until no training is under way, and something can be bought.
  */
 export function useFirstOffer(): void {
   const navigation = useStackNavigation();
   const run = useRunAction();
   const isFocused = useIsFocused();
   const isDue = useTraining(
-    ({ coach, history, subscription, open }) =>
+    ({ coach, history, subscription, open, liveCardio }) =>
       coach.lastSessionDate !== null &&
       !coach.hasSeenPaywall &&
       subscription.entitlement.status === 'none' &&
       !open &&
+      !liveCardio &&
       history.latestReports(1).reports.some(({ importId }) => !importId),
   );
 

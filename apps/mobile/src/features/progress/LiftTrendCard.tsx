@@ -1,6 +1,6 @@
 import {
   estimatedMaxKg,
-  formatWeight,
+  fromKg,
   isComplex,
   liftIdsIn,
   liftTrend,
@@ -37,7 +37,7 @@ function sentenceFor(
   const isEstimated = measure === 'estimate';
   const format = (point: TrendPoint): string =>
     isEstimated
-      ? formatWeight(roundTo(estimatedMaxKg(point), 1), unit)
+      ? `${roundTo(fromKg(estimatedMaxKg(point), unit), 1)} ${unit}`
       : describeWork(liftId, point, unit);
   const facts = {
     what: isEstimated ? t('progress.estimate') : t('progress.bestSet'),

@@ -96,15 +96,31 @@ describe('a purchase that does not reach the API', () => {
   });
 });
 
-it('keeps the automatic offer until the phone is online, after a first session offline', async () => {
-  const { network } = await launchIntoSession(justOnboarded());
-  await simulate(() => network.turn(false));
-  await logRound();
-  await finishEarly();
-  await tap('Done');
-  expect(screen.queryByText(TRIAL)).toBeNull();
+describe('the automatic offer, after a first session offline', () => {
+  async function trainOffline() {
+    const phone = await launchIntoSession(justOnboarded());
+    await simulate(() => phone.network.turn(false));
+    await logRound();
+    await finishEarly();
+    await tap('Done');
+    return phone;
+  }
 
-  await simulate(() => network.turn(true));
+  it('waits until the phone is online', async () => {
+    const { network } = await trainOffline();
+    expect(screen.queryByText(TRIAL)).toBeNull();
 
-  expect(getControl(TRIAL)).toBeEnabled();
+    await simulate(() => network.turn(true));
+
+    expect(getControl(TRIAL)).toBeEnabled();
+  });
+
+  it('does not interrupt a run', async () => {
+    const { network } = await trainOffline();
+    await tap(/^Cardio$/, 'Start the clock', 'Leave it running');
+
+    await simulate(() => network.turn(true));
+
+    expect(screen.queryByText(TRIAL)).toBeNull();
+  });
 });
