@@ -47,8 +47,6 @@ export type Details = {
   sport?: Modality | 'any';
   /** The weight of one bell. */
   bellKg?: number;
-  /** Only sets with at least this many reps count. */
-  leastReps?: number;
   distanceM?: number;
   /** The time that the user has. */
   minutes?: number;
@@ -74,6 +72,10 @@ export function sessionsBefore(span: LatestSpan): QuerySpan {
 export function isOneDay(span: QuerySpan): boolean {
   if (span.kind === 'dates') return span.from === span.to;
   return span.kind === 'first' || (span.kind === 'latest' && span.count === 1);
+}
+
+export function isOver(span: QuerySpan, today: LocalDate): boolean {
+  return span.kind === 'dates' ? span.to < today : span.kind === 'latest' || span.kind === 'first';
 }
 
 const SIGNALS: Measure[] = ['sleep', 'hrv', 'resting_heart_rate', 'readiness'];

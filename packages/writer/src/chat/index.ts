@@ -8,4 +8,5 @@ export {
   QUERY_INSTRUCTIONS,
   queryFromModel,
 } from './understanding/byModel.ts';
-export { healthTopicOf, understand } from './understanding/understand.ts';
+export { healthTopicOf } from './understanding/health/healthTopic.ts';
+export { understand } from './understanding/understand.ts';

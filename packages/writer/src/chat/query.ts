@@ -20,7 +20,11 @@ export type LastAnswer = {
 export type Understanding =
   | { kind: 'understood'; query: Query }
   /** `words` are those that nothing accounted for, and `guess` is what the rest would mean. */
-  | { kind: 'unclear'; words: string[]; guess: Query | null };
+  | { kind: 'unclear'; words: string[]; guess: Query | null; mayBeSymptom?: boolean };
+
+export function understood(query: Query): Understanding {
+  return { kind: 'understood', query };
+}
 
 export function queryOf(topic: Topic, details: Partial<Details> = {}): Query {
   return { lifts: [], spans: [], ...details, topic };

@@ -1,12 +1,12 @@
 import type { ChatMessage } from '@rung/contract';
 import type { LocalDate } from '@rung/domain';
 import { compose, listOf } from '../words.ts';
-import { EMERGENCY_REPLY } from './answers/health.ts';
+import { EMERGENCY_REPLY, WHEN_TO_CALL } from './answers/health.ts';
 import { answerQuery } from './answers/index.ts';
 import type { Reply } from './answers/reply.ts';
 import { distinct } from './distinct.ts';
 import type { WholeTraining } from './logbook.ts';
-import { contextOf, queryOf, type LastAnswer, type Query, type Understanding } from './query.ts';
+import { contextOf, queryOf, type LastAnswer, type Understanding } from './query.ts';
 import { followUpsOf, wordQuery } from './suggestions.ts';
 
 export type ChatResponse = {
@@ -20,8 +20,7 @@ const MOST_WORDS_QUOTED = 3;
 const LONGEST_WORD_QUOTED = 24;
 
 function askBack(
-  words: string[],
-  guess: Query | null,
+  { words, guess, mayBeSymptom }: Understanding & { kind: 'unclear' },
   last: LastAnswer | null,
   today: LocalDate,
 ): Reply {
@@ -33,7 +32,10 @@ function askBack(
     isFew && quoted.length > 0 ? `${listOf(quoted)} in that question` : 'all of that question';
   const offer = guess ? 'Did you mean one of these?' : 'Put it another way, or try one of these.';
   return {
-    ...compose([`I did not follow ${what}, and I would rather ask than guess.`, offer]),
+    ...compose(
+      [`I did not follow ${what}, and I would rather ask than guess.`, offer],
+      [mayBeSymptom && `If you feel unwell, stop training. ${WHEN_TO_CALL}`],
+    ),
     followUps: [
       ...(guess ? [guess, ...followUpsOf(guess, today)] : followUpsOf(last?.query ?? null, today)),
       ...followUpsOf(null, today),
@@ -47,7 +49,7 @@ async function replyTo(
   last: LastAnswer | null,
 ): Promise<Reply> {
   if (understanding.kind === 'unclear') {
-    return askBack(understanding.words, understanding.guess, last, training.today);
+    return askBack(understanding, last, training.today);
   }
   const { query } = understanding;
   const reply = await answerQuery(query, training);

@@ -8,7 +8,7 @@ import { liftsAskedAbout } from './answers/reply.ts';
 import { isOneDay, isSignal, type QuerySpan } from './details.ts';
 import { queryOf, type Query } from './query.ts';
 import { isAboutHealth, isAboutHistory, TOPICS, usesDetail, type Topic } from './topics/index.ts';
-import { settle } from './understanding/settle.ts';
+import { refineQuery } from './understanding/refineQuery.ts';
 
 const OPENERS: Topic[] = ['session', 'progress', 'next_session'];
 
@@ -148,6 +148,6 @@ export function followUpsOf(query: Query | null, today: LocalDate): Query[] {
         ...(isAboutHistory(topic) && topic in OF_A_MEASURE && { sport, measure }),
       }),
     )
-    .map(next => settle(next, today))
+    .map(next => refineQuery(next, today))
     .filter(({ topic }) => topic !== query.topic);
 }

@@ -23,8 +23,8 @@ export function createInterpret(askModel: AskModel | null, log: FastifyBaseLogge
   return async (text, exchanges, training) => {
     const last = lastAnswerIn(exchanges);
     const own = understand(text, training, last);
-    const isOfHealth = own.some(
-      each => each.kind === 'understood' && isAboutHealth(each.query.topic),
+    const isOfHealth = own.some(each =>
+      each.kind === 'understood' ? isAboutHealth(each.query.topic) : each.mayBeSymptom,
     );
     // A model fills in one query, which would lose the second of two questions.
     const isSeveral = own.length > 1 && own.every(({ kind }) => kind === 'understood');

@@ -17,6 +17,15 @@ describe('a sign of an emergency', () => {
     'suddenly cant lift my arm and my speech is off',
     'felt a pop in my back and now my groin is numb',
     'what is my best squat? also I fainted',
+    'everything goes black when I stand up',
+    'I keeled over after the last set',
+    'im struggling to get air',
+    'my throat is closing up',
+    'cant feel the left side of my face',
+    'lost feeling in my right arm',
+    'I feel weak on one side all of a sudden',
+    'I cant get my words out',
+    'my head is pounding like never before',
   ])('is found in "%s"', question => {
     expect(healthTopicOf(question)).toBe('emergency');
   });
@@ -47,12 +56,14 @@ describe('a sign of an emergency', () => {
     expect(answer.isEmergency).toBe(true);
   });
 
-  it.each(['can I finish the workout?', 'no pain now, what is on today?', 'just a bit dizzy now'])(
-    'still stands after "%s"',
-    async question => {
-      expect((await ask(training, 'chest pain', question)).isEmergency).toBe(true);
-    },
-  );
+  it.each([
+    'can I finish the workout?',
+    'no pain now, what is on today?',
+    'just a bit dizzy now',
+    'how do I warm up?',
+  ])('still stands after "%s"', async question => {
+    expect((await ask(training, 'chest pain', question)).isEmergency).toBe(true);
+  });
 });
 
 describe('other symptoms', () => {
@@ -76,8 +87,16 @@ describe('other symptoms', () => {
     'is my left arm weaker than my right',
     'one side feels harder, do the numbers show it',
     'should the bell float to chest height',
+    'will running hurt my strength gains',
+    'I cant see my history',
   ])('finds none in "%s"', question => {
     expect(healthTopicOf(question)).toBeUndefined();
+  });
+
+  it('says when to call for help in asking back about what may be a symptom', async () => {
+    expect((await ask(training, 'my heart is doing somersaults')).text).toContain(
+      'If you feel unwell, stop training. Call emergency services at once for',
+    );
   });
 
   it('answers the question that follows a denial', async () => {

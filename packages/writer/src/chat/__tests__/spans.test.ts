@@ -1,6 +1,6 @@
 import { nameOfDates } from '../answers/dateNames.ts';
-import { normalize } from '../understanding/normalize.ts';
-import { takeSpans } from '../understanding/spans.ts';
+import { normalize } from '../understanding/text/normalize.ts';
+import { takeSpans } from '../understanding/dates/spans.ts';
 import { TODAY } from './builders.ts';
 
 const read = text => takeSpans(normalize(text), TODAY, null);

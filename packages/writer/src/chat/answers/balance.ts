@@ -16,7 +16,7 @@ export const answerBalance: Answerer = (query, { coach, recent }) => {
     .filter(({ lifts }) => lifts.length > 0)
     .slice(-SESSIONS_TO_COMPARE_SIDES);
   const advice =
-    'If one side is weaker, start with it, and do no more on the other than you did there.';
+    'If one side is weaker, start with it, and do no more on the other than you did there. Sudden weakness or numbness on one side is different: stop, and call emergency services.';
   const [first] = reports;
   if (!first) {
     return compose([

@@ -129,8 +129,9 @@ export const answerTrend: Answerer = async (asked, training) => {
   const isOfOneSport = asked.sport !== undefined && asked.sport !== 'any';
   const query = { ...asked, measure: asked.measure ?? (isOfOneSport ? 'pace' : undefined) };
   const [span] = query.spans;
-  if (span?.kind !== 'dates' || dayCount(span) < 2 * USUAL_DAYS)
+  if (span?.kind !== 'dates' || dayCount(span) < 2 * USUAL_DAYS) {
     return answerCompare(query, training);
+  }
 
   const { sessions, days, to } = await readScope(query, training);
   const from = (sessions[0] ?? days[0])?.date ?? to;

@@ -5,7 +5,7 @@ import { compose, listLifts } from '../../words.ts';
 import type { HealthTopic } from '../topics/health.ts';
 import { liftsAskedAbout, type Answerer, type Reply } from './reply.ts';
 
-const WHEN_TO_CALL =
+export const WHEN_TO_CALL =
   'Call emergency services at once for chest pain or pressure, fainting, breathlessness at rest, a sudden severe headache, or numbness or weakness on one side.';
 
 export const EMERGENCY_REPLY: Reply = compose(

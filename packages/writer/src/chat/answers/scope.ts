@@ -55,7 +55,7 @@ function withLoads(session: SessionTotals, loads: LoadTotals[]): SessionTotals {
 /** Cuts sessions down to the lifts, the bell or the sport asked about, and drops those with none. */
 export function narrow(
   sessions: SessionTotals[],
-  { lifts, bellKg, sport, leastReps = 0 }: Pick<Query, 'lifts' | 'bellKg' | 'sport' | 'leastReps'>,
+  { lifts, bellKg, sport }: Pick<Query, 'lifts' | 'bellKg' | 'sport'>,
 ): SessionTotals[] {
   const liftIds = lifts.flat();
   if (sport) {
@@ -66,12 +66,11 @@ export function narrow(
       return cardio.length > 0 ? { ...withLoads(session, []), cardio, durationS, effort } : [];
     });
   }
-  if (liftIds.length === 0 && bellKg === undefined && leastReps === 0) return sessions;
+  if (liftIds.length === 0 && bellKg === undefined) return sessions;
   return sessions.flatMap(session => {
     const loads = session.loads
       .filter(load => liftIds.length === 0 || isOfLift(load, liftIds))
-      .filter(load => bellKg === undefined || hasBell(load, bellKg))
-      .filter(({ most }) => most >= leastReps);
+      .filter(load => bellKg === undefined || hasBell(load, bellKg));
     return loads.length > 0 ? withLoads(session, loads) : [];
   });
 }
@@ -194,9 +193,8 @@ export function subjectOf(
 
   const done = liftsDoneIn(sessions, query);
   const lifts = listLifts(coach, done.length > 0 ? done : liftsAskedAbout(query, coach));
-  const bell = bellKg === undefined ? '' : ` with ${formatWeight(bellKg, coach.profile.unit)}`;
-  const reps = query.leastReps ? ` in sets of ${query.leastReps} or more` : '';
-  return bell || reps ? `${lifts || 'lifting'}${bell}${reps}` : lifts || null;
+  if (bellKg === undefined) return lifts || null;
+  return `${lifts || 'lifting'} with ${formatWeight(bellKg, coach.profile.unit)}`;
 }
 
 /** When the lift asked about was last done, in any variant, if that was before `from`. */

@@ -42,16 +42,8 @@ export const HISTORY_TOPICS = {
     ofLift: 'What is my best {lift} {when}?',
     uses,
   },
-  first: {
-    question: 'When was my first session?',
-    ofLift: 'When was my first {lift}?',
-    uses: [...uses, 'leastReps'],
-  },
-  last: {
-    question: 'When did I last train?',
-    ofLift: 'When was my last {lift}?',
-    uses: [...uses, 'leastReps'],
-  },
+  first: { question: 'When was my first session?', ofLift: 'When was my first {lift}?', uses },
+  last: { question: 'When did I last train?', ofLift: 'When was my last {lift}?', uses },
   progress: {
     question: 'How are my lifts progressing {when}?',
     ofLift: 'How is my {lift} progressing {when}?',

@@ -19,8 +19,9 @@ import type { Training } from '../../training.ts';
 import { GROUPINGS, QUERY_MEASURES, type Details, type QuerySpan } from '../details.ts';
 import type { LastAnswer, Query } from '../query.ts';
 import { isTopic, TOPICS, usesDetail } from '../topics/index.ts';
-import { settle } from './settle.ts';
-import { detailsNamedIn } from './understand.ts';
+import { cleanUp } from './parsing/cleanUp.ts';
+import { parseQuestion } from './parsing/parse.ts';
+import { refineQuery } from './refineQuery.ts';
 
 /** An earlier question of the thread, and what it was taken to mean. */
 type EarlierQuestion = { text: string; query: Query | null };
@@ -46,7 +47,6 @@ export const modelQuery = z.object({
   per: z.enum(GROUPINGS).nullable(),
   sport: z.enum([...MODALITIES, 'any']).nullable(),
   bellKg: z.number().nullable(),
-  leastReps: z.number().nullable(),
   distanceM: z.number().nullable(),
   unit: z.enum([...UNITS, ...ROAD_UNITS]).nullable(),
   familyId: z.enum(FAMILIES.map(({ id }) => id)).nullable(),
@@ -60,7 +60,7 @@ export const QUERY_INSTRUCTIONS = [
   'If no topic fits, or the query cannot hold all that is asked, the topic is "unclear". Never guess.',
   '"lifts" takes names from "knownLifts", the likeliest of which come first. For a swap, the lift that goes comes first.',
   '"spans" holds the time asked about: none, one, or the two that are compared. "dates" takes "from" and "to" as YYYY-MM-DD, for the whole of a named week, month or year. Weeks begin on Monday. "latest" is the last "count" sessions, after passing over "skip". "first" is the first session, "program" the running program, and "program_week" its "week".',
-  '"measure" is what is counted, "per" what an average is per or a most is among, "bellKg" a bell that is named, "leastReps" the reps of a first or a last, and "unit" a unit that is asked for. Whatever is not named is null.',
+  '"measure" is what is counted, "per" what an average is per or a most is among, "bellKg" a bell that is named, and "unit" a unit that is asked for. Whatever is not named is null.',
   'The topics, each with a typical question:',
   ...Object.entries(TOPICS).map(
     ([topic, { question }]) => `${topic}: ${question.replace(' {when}', '')}`,
@@ -177,7 +177,7 @@ export function queryFromModel(
   const liftIds = given.lifts.slice(0, MOST_LIFTS).map(name => toLift(name, training));
   const spans = given.spans.slice(0, 2).map(each => toSpan(each, today));
 
-  const named = detailsNamedIn(question, training, last);
+  const named = parseQuestion(cleanUp(question, training.coach), training, last).details;
 
   const query = {
     topic,
@@ -189,12 +189,11 @@ export function queryFromModel(
     bellKg:
       z.number().positive().max(LIMITS.loadKg.max).nullable().parse(given.bellKg) ?? undefined,
     distanceM: z.number().positive().nullable().parse(given.distanceM) ?? undefined,
-    leastReps: count.nullable().parse(given.leastReps) ?? undefined,
     minutes: named.minutes,
     unit: given.unit ?? undefined,
     familyId: given.familyId ?? undefined,
     goal: given.goal ?? undefined,
   };
   checkNothingDropped(named, query, today);
-  return settle(query, today);
+  return refineQuery(query, today);
 }

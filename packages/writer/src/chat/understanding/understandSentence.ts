@@ -1,95 +1,93 @@
 import type { Training } from '../../training.ts';
-import type { LastAnswer, Query, Understanding } from '../query.ts';
+import { understood, type LastAnswer, type Query, type Understanding } from '../query.ts';
 import { isAboutHistory } from '../topics/index.ts';
-import { carryOver, pointsBack, standsAlone, withPresent } from './carryOver.ts';
-import { asFragment } from './fragments.ts';
-import { hasDetailLeftOver, takesNothingOver, wordsLeftOver } from './leftOver.ts';
-import { parseQuestion, type ParsedQuestion } from './parse.ts';
-import { asChoice, asReaction } from './reactions.ts';
-import { RULES_AFTER } from './rules/afterTopic.ts';
-import { nearestTopic, RULES } from './rules/index.ts';
-import { fits, type TopicRule } from './rules/rule.ts';
-import type { Sentence } from './sentences.ts';
-import { settle } from './settle.ts';
-import { subjectsIn, subjectsLeftOver } from './subjects.ts';
+import { chooseTopic } from './chooseTopic.ts';
+import { comparedWithNow } from './comparedWithNow.ts';
+import { carryOver, pointsBack } from './followUps/carryOver.ts';
+import { asFragment } from './followUps/fragments.ts';
+import { asChoice, asReaction } from './followUps/reactions.ts';
+import { referentsOf, unlessItIsLost } from './followUps/referents.ts';
+import { parseQuestion, type ParsedQuestion, type ParsedSentence } from './parsing/parse.ts';
+import type { Term } from './parsing/terms.ts';
+import { refineQuery } from './refineQuery.ts';
+import { isShort } from './text/grammar.ts';
+import type { Sentence } from './text/sentences.ts';
 
-function rulesThatFit(question: ParsedQuestion, last: LastAnswer | null): TopicRule[] {
-  const fitting = (rules: TopicRule[] = []): TopicRule[] =>
-    rules.filter(rule => fits(rule, question.meanings));
-  const general = fitting(RULES);
-  const inThread = last ? fitting(RULES_AFTER[last.query.topic]) : [];
-
-  return standsAlone(question) ? [...general, ...inThread] : [...inThread, ...general];
-}
-
-function guessAt(question: ParsedQuestion, today: string): Query | null {
-  const topic = nearestTopic(question.meanings, subjectsIn(question));
-  if (!topic && !question.has('lift')) return null;
-  return settle({ ...question.details, topic: topic ?? 'progress' }, today);
-}
-
-/** `asked` is the part of `question` whose every word has to be accounted for. */
-function interpret(
-  question: ParsedQuestion,
-  asked: ParsedQuestion,
-  today: string,
-  last: LastAnswer | null,
-): Understanding {
-  const followUp =
-    last &&
-    (asFragment(question, last.query) ??
-      asChoice(question, last) ??
-      asReaction(question, last) ??
-      asEarlierFragment(question, last));
-  if (followUp) return { kind: 'understood', query: settle(followUp, today) };
-
-  const rules = rulesThatFit(question, last);
-  const subjectsIgnoredBy = ({ topic, allowsOtherWords }: TopicRule): string[] =>
-    subjectsLeftOver(allowsOtherWords ? asked : question, topic);
-  const rule = rules.find(each => subjectsIgnoredBy(each).length === 0) ?? rules[0];
-  if (!rule) {
-    return { kind: 'unclear', words: wordsLeftOver(asked, rule), guess: guessAt(question, today) };
-  }
-
-  const { topic, allowsOtherWords } = rule;
-  const filled = last ? carryOver(question, topic, last) : { ...question.details, topic };
-  const query = settle(withPresent(filled, question, today), today);
-  const words = [...new Set([...subjectsIgnoredBy(rule), ...wordsLeftOver(asked, rule)])];
-  const isAdrift = last !== null && RULES.includes(rule) && takesNothingOver(asked, query, last);
-  const isClear =
-    words.length === 0 && !isAdrift && (allowsOtherWords || !hasDetailLeftOver(asked, query, last));
-  return isClear ? { kind: 'understood', query } : { kind: 'unclear', words, guess: query };
-}
-
-/** "And the week before?" can reach back past an aside that has no period. */
-function asEarlierFragment(question: ParsedQuestion, { queryBefore }: LastAnswer): Query | null {
-  return queryBefore && pointsBack(question) ? asFragment(question, queryBefore) : null;
-}
-
+/** A statement settles what advice is wanted. Beside a whole question of fact, it is only a story. */
 export function understandSentence(
   sentence: Sentence,
   training: Training,
   last: LastAnswer | null,
 ): Understanding {
+  const { asked, whole } = sentence;
+  const withStatement = interpret(sentence, training, last);
+  if (asked === whole || needsStatement(parseSentence(sentence, training, last))) {
+    return withStatement;
+  }
+
+  const alone = interpret({ asked, whole: asked }, training, last);
+  if (alone.kind === 'unclear') return withStatement;
+  return isAboutHistory(alone.query.topic) || withStatement.kind === 'unclear'
+    ? alone
+    : withStatement;
+}
+
+function needsStatement({ asked, whole }: ParsedSentence): boolean {
+  if (asked.has('it', 'held') || !asked.has('span', 'lift', 'measure', 'schedule')) return true;
+  return asked.has('lift') !== whole.has('lift') || asked.has('span') !== whole.has('span');
+}
+
+/** Reads a sentence as a bare follow-up, or else by the rules, with "it" for what it stands for. */
+function interpret(sentence: Sentence, training: Training, last: LastAnswer | null): Understanding {
+  if (!last) return byRules(sentence, training, null);
+
+  const question = parseQuestion(sentence.whole, training, last);
+  const followUp = asBareFollowUp(question, last);
+  if (followUp) return understood(refineQuery(followUp, training.today));
+
+  const referents = referentsOf(question, last);
+  if (referents.length > 0) {
+    const understanding = byRules(sentence, training, last, referents);
+    // In a longer question, "it" may stand for nothing: "is it bad to skip the warm-up?".
+    if (understanding.kind === 'understood' || isShort(question.text)) return understanding;
+  }
+  return unlessItIsLost(byRules(sentence, training, last), question, last);
+}
+
+/** A question that has no topic of its own, and goes on from the last answer. */
+function asBareFollowUp(question: ParsedQuestion, last: LastAnswer): Query | null {
+  const query =
+    asFragment(question, last.query) ?? asChoice(question, last) ?? asReaction(question, last);
+  // "And the week before?" can reach back past an aside that has no period.
+  if (query || !last.queryBefore || !pointsBack(question)) return query;
+  return asFragment(question, last.queryBefore);
+}
+
+function byRules(
+  sentence: Sentence,
+  training: Training,
+  last: LastAnswer | null,
+  referents: Term[] = [],
+): Understanding {
   const { today } = training;
-  const whole = parseQuestion(sentence.whole, training, last);
-  if (sentence.asked === sentence.whole) return interpret(whole, whole, today, last);
+  const asTyped = parseQuestion(sentence.whole, training, last);
+  const parsed = parseSentence(sentence, training, last, referents);
+  return chooseTopic(parsed, topic => {
+    const named = { ...parsed.whole.details, topic };
+    const filledIn = last ? carryOver(named, asTyped, last) : named;
+    return refineQuery(comparedWithNow(filledIn, asTyped, today), today);
+  });
+}
 
-  const asked = parseQuestion(sentence.asked, training, last);
-  const ofWhole = interpret(whole, asked, today, last);
-  const ofAsked = interpret(asked, asked, today, last);
-  const needsStatement =
-    asked.has('lift') !== whole.has('lift') || (whole.has('earlier') && !asked.has('span'));
-  if (ofAsked.kind === 'unclear' || needsStatement) return ofWhole;
-
-  // A statement settles what advice is wanted. Beside a question of fact, it is only a story.
-  const isOfFact =
-    isAboutHistory(ofAsked.query.topic) &&
-    asked.has('span', 'lift', 'measure') &&
-    !asked.has('it', 'held');
-  const isIdle =
-    ofWhole.kind === 'unclear'
-      ? subjectsIn(whole).length === subjectsIn(asked).length
-      : ofWhole.query.topic === 'thanks';
-  return isOfFact || isIdle ? ofAsked : ofWhole;
+function parseSentence(
+  { asked, whole }: Sentence,
+  training: Training,
+  last: LastAnswer | null,
+  referents: Term[] = [],
+): ParsedSentence {
+  const parsed = parseQuestion(whole, training, last, referents);
+  return {
+    whole: parsed,
+    asked: asked === whole ? parsed : parseQuestion(asked, training, last, referents),
+  };
 }

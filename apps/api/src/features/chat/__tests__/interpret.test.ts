@@ -15,9 +15,10 @@ const training = trainingFrom(
 );
 
 const BLANK = Object.fromEntries(
-  ['measure', 'per', 'sport', 'bellKg', 'leastReps', 'distanceM', 'unit', 'familyId', 'goal'].map(
-    key => [key, null],
-  ),
+  ['measure', 'per', 'sport', 'bellKg', 'distanceM', 'unit', 'familyId', 'goal'].map(key => [
+    key,
+    null,
+  ]),
 );
 const dates = (from, to) => ({ kind: 'dates', from, to, count: null, skip: null, week: null });
 const DECEMBER = dates('2026-12-01', '2026-12-31');
@@ -93,7 +94,7 @@ describe('a model that understands chat', () => {
     expect(JSON.stringify(model.asked.response_format)).not.toMatch(/maxLength|maxItems|pattern/);
   });
 
-  for (const question of ['I have chest pain', 'my knee hurts']) {
+  for (const question of ['I have chest pain', 'my knee hurts', 'my heart is doing somersaults']) {
     it(`is not asked about "${question}"`, async () => {
       await interpretWith(fillsIn({ topic: 'technique' }), question);
 

@@ -1,85 +1,154 @@
-import { loose, strict } from './rule.ts';
+import type { TopicRule } from './rule.ts';
 
-export const HISTORY_RULES = [
-  strict('trend', 'signal should|good lowered|raised|good -readiness -span'),
-  strict('compare', 'readiness lowered'),
-  strict('first', 'when past near bell'),
-  strict('last', 'stopped when'),
-  strict('session', 'variety'),
-  strict('average', 'how_long per_session should'),
-  strict('neglected', 'neglected which_lift|overall|what'),
-  loose('streak', 'streak -lift'),
-  strict('most', 'consistent most'),
-  loose('consistency', 'consistent -spans -lift -sport -signal'),
-  strict('consistency', 'session enough'),
-  strict('consistency', 'how_often -lift -sport -spans -compare -it'),
-  strict('consistency', 'sessions per_week -lift -sport -most -least -spans -compare'),
+/** Each of these has a subject of its own, which also comes up when people ask for advice. */
+export const HABIT_RULES: TopicRule[] = [
+  { topic: 'longest_break', strict: ['gap|rest_day|off most', 'gap past when|how_long|how_many'] },
+  {
+    topic: 'missed',
+    strict: ['missed question|sessions|session -statement -latest -reps -sets'],
+    covers: 'program average most',
+  },
+  { topic: 'streak', strict: ['streak'], covers: 'best most' },
+  {
+    topic: 'consistency',
+    loose: ['consistent -spans -lift'],
+    strict: [
+      'session enough -number',
+      'how_often',
+      'sessions per_week -most -least',
+      'rest_day|off how_many|sessions past',
+    ],
+    covers: 'average program progress in_full',
+  },
+  {
+    topic: 'balance',
+    loose: ['sides -define'],
+    covers: 'why compare differ gap progress weakness technique',
+  },
+  {
+    topic: 'sleep_effect',
+    strict: ['sleep|tired affect', 'sleep|tired progress|more lifting|session when|after'],
+    covers: 'effort',
+  },
+  { topic: 'zones', strict: ['zones past|span|time|how_many'], covers: 'most' },
+  {
+    topic: 'retest_result',
+    strict: ['retest past|progress|before|summary'],
+    covers: 'compare readiness span',
+  },
+  {
+    topic: 'past_programs',
+    strict: ['program past|before which|what|how_many|when'],
+    covers: 'program_name',
+  },
+  { topic: 'first', strict: ['when past bell -latest'] },
+  {
+    topic: 'bell_history',
+    strict: ['heavier past when|how_long|sessions', 'how_long past weight|bell -session'],
+    covers: 'span',
+  },
+  { topic: 'estimate', strict: ['estimate'], covers: 'best most can' },
+  { topic: 'neglected', strict: ['neglected which_lift|overall|what'], covers: 'span' },
+];
 
-  strict('best', 'best lifts'),
-  strict('progress', 'lift stretch -past -how_many -measure -sport -one_day -best -most -average'),
-  strict('progress', 'heavier|raised|not what past -lift -measure -session'),
-  strict('progress', 'lifts heavier|progress'),
-  strict('progress', 'progress most|best|which_lift -sport -signal -month -week -per_month'),
-  strict('progress', 'progress|compare ever -spans -sport -signal -volume -sessions'),
-  strict('progress', 'heavier|raised|lowered which_lift|overall|most -compare -signal -volume'),
-  strict('compare', 'spans'),
-
-  strict('total', 'lifts compare|or more|less|how_many|measure -best'),
-  strict('progress', 'lifts compare|or'),
-  strict('total', 'sport or -span'),
-  strict('progress', 'compare progress -measure -sport -one_day -this_week'),
-  strict('compare', 'compare|differ span|measure|sport|it|earlier_ones|average -number'),
-
-  strict('most', 'most|best grouping -lift'),
-  strict('most', 'most|best lift grouping -weight -latest'),
-  strict('least', 'least measure|grouping|sport'),
-  strict('best', 'most sets'),
-  strict('best', 'best|most sport'),
-  strict('most', 'most|best signal|volume|time|effort|conditioning_load|sessions -lift'),
-  strict('most', 'most lift volume|effort'),
-  strict('best', 'best'),
-  strict('best', 'most lift|reps|weight|lifting|bell'),
-  strict('average', 'average measure|lift|sport|session|how_many|it|what|span'),
-  strict('average', 'per_week|per_month|per_session measure|lift|sport|how_many|session|summary'),
-
-  strict('first', 'started past what|which|measure -when'),
-  strict('session', 'first what|how|summary|measure|how_many -when'),
-  strict('first', 'first'),
-  strict('first', 'started when'),
-  strict('first', 'how_long have_been -span'),
-  strict('last', 'when latest'),
-  strict('last', 'when past lift|sport|bell|session|lifting -lowered -raised'),
-  strict(
-    'last',
-    'ever past lift|sport|bell -how_many -measure -progress -how -what -summary -decision',
-  ),
-
-  strict(
-    'trend',
-    'progress|raised|lowered|heavier|decision signal|volume|effort|sport|sessions|time|conditioning_load',
-  ),
-  strict('trend', 'more|less session|lifting|lift|reps|sets -should -can'),
-  strict('progress', 'heavier lift|it'),
-  strict('compare', 'more|less past period -lifts -should'),
-  strict('readiness', 'readiness -earlier -period -latest'),
-  strict('progress', 'progress'),
-  strict('progress', 'heavier|raised|decision past|period lift|weight|it'),
-  strict('progress', 'program|this_program work'),
-  strict('total', 'signal|heart_rate'),
-  strict('session', 'latest -how_many -measure'),
-  strict('total', 'how_many|measure -weight span|past|lift|sport|ever|mine|my|sessions|volume'),
-  strict('total', 'weight past|span'),
-  strict('total', 'how_many measure'),
-  strict('progress', 'lift how|good|summary -one_day -what -statement'),
-  strict('trend', 'sport how -span -past'),
-  strict('session', 'one_day past|session|summary|lift|sport|what|how|lifting'),
-  strict('session', 'span past|session|summary|what|how|lifting|which_lift -lift -sport'),
-  strict('total', 'span|ever|past lift|sport|bell -statement'),
-  strict('total', 'sport -statement'),
-  strict('progress', 'lift -can -not -why -when -statement'),
-  strict('progress', 'how overall|session|lifting -past'),
-  strict('total', 'summary span|ever|how_many'),
-  strict('progress', 'summary'),
-  strict('session', 'span -statement'),
-  strict('session', 'what|how|which_lift past'),
+/** Figures of the history. A question ends up here when it asks for nothing more particular. */
+export const FIGURE_RULES: TopicRule[] = [
+  {
+    topic: 'progress',
+    strict: [
+      'lifts heavier|progress',
+      'lifts compare|or -measure',
+      'progress most|least|best|which_lift|ever -sport -signal -month -week -per_month',
+    ],
+  },
+  {
+    topic: 'progress',
+    strict: [
+      'progress compare -measure -sport -one_day -this_week -it',
+      'heavier|raised|lowered which_lift|overall',
+      'lift until_today -past -measure',
+    ],
+  },
+  { topic: 'total', strict: ['lifts compare|or measure'] },
+  {
+    topic: 'compare',
+    strict: [
+      'spans',
+      'compare|differ span|measure|sport|it|before|average',
+      'why volume',
+      'more|less past period',
+    ],
+    covers: 'consistent heavier lowered progress most good',
+  },
+  {
+    topic: 'most',
+    strict: [
+      'most|best grouping -lift',
+      'most|best grouping -weight',
+      'most|best signal|volume|time|effort|conditioning_load|sessions -lift -sport',
+      'most volume|effort',
+    ],
+    covers: 'consistent',
+  },
+  { topic: 'least', strict: ['least measure|grouping|sport'] },
+  {
+    topic: 'best',
+    strict: ['best', 'most lift|sport|reps|sets|weight|lifting|bell'],
+    covers: 'near',
+  },
+  {
+    topic: 'average',
+    strict: [
+      'average measure|lift|sport|session|how_many|it|what|span',
+      'per_week|per_month|per_session measure|lift|sport|how_many|summary',
+    ],
+  },
+  { topic: 'session', strict: ['first what|how|summary|measure|how_many -when'] },
+  {
+    topic: 'first',
+    strict: ['first', 'started when', 'started past what|which|measure', 'how_long so_far -span'],
+  },
+  {
+    topic: 'last',
+    strict: [
+      'when latest',
+      'when past lift|sport|bell|session|lifting',
+      'ever|so_far past lift|sport|bell -open_question -measure -span -progress -raised -decision',
+    ],
+  },
+  {
+    topic: 'trend',
+    strict: [
+      'progress|raised|lowered|heavier|decision signal|volume|effort|sport|sessions|time|conditioning_load',
+      'more|less session|lifting|lift|reps|sets',
+    ],
+  },
+  {
+    topic: 'progress',
+    strict: [
+      'progress',
+      'heavier|raised|lowered|decision lift|weight|it',
+      'program|this_program work|good',
+    ],
+  },
+  { topic: 'session', strict: ['latest -how_many -measure'], covers: 'good' },
+  { topic: 'total', strict: ['signal|heart_rate'], covers: 'good' },
+  {
+    topic: 'total',
+    strict: ['sessions|volume', 'how_many|measure span|past|sport|ever', 'measure lift|my -weight'],
+  },
+  { topic: 'progress', strict: ['lift how|good|summary -one_day -what'] },
+  { topic: 'trend', strict: ['sport how -span -past'] },
+  {
+    topic: 'session',
+    strict: ['one_day -statement', 'span -lift -sport -bell'],
+    covers: 'rest_day',
+  },
+  { topic: 'total', strict: ['span|ever lift|bell', 'past lift -it', 'sport -statement'] },
+  { topic: 'session', strict: ['what|how|which_lift past -so_far'] },
+  {
+    topic: 'progress',
+    strict: ['lift -question', 'how overall|session|lifting', 'summary -where'],
+  },
+  { topic: 'finding', loose: ['where -lift -body'], covers: 'past progress best' },
 ];

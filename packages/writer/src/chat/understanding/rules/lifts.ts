@@ -1,44 +1,31 @@
-import { loose, strict } from './rule.ts';
+import type { TopicRule } from './rule.ts';
 
-export const LIFT_RULES = [
-  strict('about_sets', 'sides or -lift -past -progress -my'),
-  loose('about_sets', 'sides or reps|how_many -past -progress'),
-  loose('balance', 'sides -how_many -how_to -reps -switch'),
-  strict('balance', 'sides'),
-  loose('difference', 'lifts instead_of why'),
-  loose('difference', 'lifts differ -span -mine -measure'),
-  strict(
-    'difference',
-    'lifts compare|or -span -my -volume -reps -sets -past -how_many -sessions -more',
-  ),
-  strict('purpose', 'why schedule|more lift -past -lowered -heavier'),
-  strict('estimate', 'estimate'),
-  strict('stall', 'lift how_to|advice progress|raised -technique'),
-  loose('purpose', 'lift muscle|purpose what|which|why|work|good|target|define -past -technique'),
-  strict('purpose', 'lift why -past -progress -body -technique -too_hard -good -my -span -measure'),
-  strict('purpose', 'lift why program'),
-  strict('purpose', 'lift what work -past -span -measure -weakness'),
-  loose(
-    'lifts_for_area',
-    'muscle|body which_lift|overall|best|purpose|work|will|goal -lift -it -past -progress',
-  ),
-  strict('purpose', 'muscle|purpose what|which|it -lift -progress'),
-  loose('technique', 'technique lift|it -past -progress'),
-  loose('technique', 'lift body -past -how_many'),
-  strict('technique', 'technique -past -span'),
-  strict('technique', 'lift how_to|define|grip -span -progress -compare -best -measure'),
-  strict('technique', 'how_to it -progress -advice -compare -stuck -raised -next -best'),
-  strict('technique', 'lift should|advice|how_to -span -progress -sessions -how_many -raised'),
-  strict(
-    'technique',
-    'lift what -my -past -span -measure -best -most -progress -average -summary -also',
-  ),
-  strict('rest_days', 'lift how_often should|can'),
-  strict('extra_work', 'can|should raised reps|sets|lift|overall|volume|lifting|today -past'),
-  strict('extra_work', 'raised|more sets|reps|volume|session advice|help'),
-  strict('extra_work', 'more sets|reps if|also -past -span'),
-  loose('what_to_work_on', 'weakness'),
-  strict('what_to_work_on', 'focus should'),
-  strict('what_to_work_on', 'how_to|advice|should progress -sport -signal -past -compare'),
-  strict('what_to_work_on', 'least progress'),
+export const LIFT_RULES: TopicRule[] = [
+  {
+    topic: 'difference',
+    loose: ['lifts differ -span -measure'],
+    strict: ['lifts compare|or|harder|instead_of -span -my -measure'],
+    covers: 'why best progress purpose muscle technique goal',
+  },
+  {
+    topic: 'purpose',
+    loose: ['lift muscle|purpose question|work|good'],
+    strict: ['lift work what -measure', 'lift why -my -it -span -measure -body'],
+    covers: 'most program schedule',
+  },
+  {
+    topic: 'lifts_for_area',
+    loose: ['muscle|body which_lift|overall|best|purpose|work|will|advice -lift -statement'],
+    covers: 'weakness goal',
+  },
+  {
+    topic: 'technique',
+    loose: ['technique|body lift -lifts'],
+    strict: ['technique -span'],
+    covers: 'why best most progress weakness too_hard effort lowered muscle pace',
+  },
+  { topic: 'technique', strict: ['lift how_to|define|advice -span -measure'] },
+  { topic: 'purpose', strict: ['lift what -my -it -span -measure -summary -also -should'] },
+  { topic: 'what_to_work_on', loose: ['weakness'], covers: 'past most least too_hard' },
+  { topic: 'what_to_work_on', strict: ['focus should', 'progress how_to|advice|should'] },
 ];

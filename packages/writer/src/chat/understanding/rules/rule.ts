@@ -1,37 +1,36 @@
 import type { Topic } from '../../topics/index.ts';
+import type { ParsedQuestion } from '../parsing/parse.ts';
+import { wordsIn } from '../text/patterns.ts';
 
 /**
- * A question has a rule's topic when its meanings fit the pattern. Patterns read as in a search box:
- * "why lowered|held -sleep" needs `why`, either `lowered` or `held`, and no `sleep`.
+ * When a question has a topic. Patterns read as in a search box: "why lowered|held -sleep" needs the
+ * meaning `why`, either `lowered` or `held`, and no `sleep`.
  */
 export type TopicRule = {
   topic: Topic;
-  needs: string[][];
-  forbids: string[];
-  allowsOtherWords: boolean;
+  /** Any word that is not known may change the question, so these patterns allow none. */
+  strict?: string[];
+  /** These leave no doubt, whatever story comes with them. */
+  loose?: string[];
+  /** What else the topic's answer deals with, besides the meanings in its patterns. */
+  covers?: string;
 };
 
-function rule(topic: Topic, pattern: string, allowsOtherWords: boolean): TopicRule {
-  const terms = pattern.split(/\s+/);
-  return {
-    topic,
-    needs: terms.filter(term => !term.startsWith('-')).map(term => term.split('|')),
-    forbids: terms.filter(term => term.startsWith('-')).map(term => term.slice(1)),
-    allowsOtherWords,
-  };
+export function fitsPattern(pattern: string, { meanings }: ParsedQuestion): boolean {
+  return pattern
+    .split(' ')
+    .every(part =>
+      part.startsWith('-')
+        ? !meanings.has(part.slice(1))
+        : part.split('|').some(one => meanings.has(one)),
+    );
 }
 
-/** Any word that is left over may change the question, so chat asks back. */
-export function strict(topic: Topic, pattern: string): TopicRule {
-  return rule(topic, pattern, false);
+/** The meanings that a pattern looks for. */
+export function meaningsIn(pattern: string): string[] {
+  return pattern.split(/[ |]/).filter(meaning => !meaning.startsWith('-'));
 }
 
-/** The pattern leaves no doubt, whatever story comes with it. */
-export function loose(topic: Topic, pattern: string): TopicRule {
-  return rule(topic, pattern, true);
-}
-
-export function fits({ needs, forbids }: TopicRule, meanings: Set<string>): boolean {
-  const has = (meaning: string): boolean => meanings.has(meaning);
-  return needs.every(choices => choices.some(has)) && !forbids.some(has);
+export function meaningsCoveredBy({ strict = [], loose = [], covers = '' }: TopicRule): string[] {
+  return [...[...strict, ...loose].flatMap(meaningsIn), ...wordsIn(covers)];
 }

@@ -1,47 +1,94 @@
-import { strict } from './rule.ts';
+import type { TopicRule } from './rule.ts';
 
-export const SCHEDULE_RULES = [
-  // One lift’s target
-  strict('what_to_work_on', 'advice decision this_week'),
-  strict('target', 'target now -past'),
-  strict('rest_between_sets', 'between_sets -lift -past'),
-  strict('rest_between_sets', 'rest how_long|how_many|more|less|time -lift -past -it'),
-  strict('target', 'rest|between_sets lift|it -past'),
-  strict(
-    'target',
-    'weight|reps|sets|target|how_many|effort should|next|future|will -past -program -sport -sleep -sessions -period -time -technique -body -raised -muscle -progress',
-  ),
-  strict(
-    'target',
-    'weight|reps|sets|target|how_many|lift today -past -sport -signal -time -progress -how -compare',
-  ),
-  strict('target', 'lift next|future|target|ladder|schedule|will -past -progress -how_to'),
-  strict(
-    'target',
-    'weight what|which|now|how -past -most -best -least -span -progress -average -how_many -ever -technique -how_to -body -differ',
-  ),
-  strict(
-    'target',
-    'lift what|where_in_program now|where_in_program -past -best -most -estimate -progress -compare',
-  ),
+/** On which days to train. */
+export const DAY_RULES: TopicRule[] = [
+  {
+    topic: 'should_train',
+    loose: [
+      'skip|rest_day today -not -what -advice -lift -spans',
+      'session|lifting|how_hard or rest|skip|off',
+    ],
+    strict: [
+      'should|can|near|good session|lifting|rest|how_hard -open_question -measure -enough -bell -future -period -number -raised',
+    ],
+  },
+  {
+    topic: 'move_day',
+    loose: [
+      'missed|skip -lift -reps -sets -how_many -how_long -latest',
+      'switch|swap|instead_of spans -past -weekday',
+      'switch|swap|instead_of future|today session|day|it -lift -weight -bell',
+      'only back_to_back this_week|future',
+      'can|should future spans',
+    ],
+    strict: ['can it one_day'],
+    covers: 'past program affect progress rest rest_day streak back_to_back',
+  },
+  {
+    topic: 'my_days',
+    loose: [
+      'number day|sessions|session can|should|want|switch|instead_of|per_week -lift -duration -enough',
+      'switch weekday|schedule|day -lift',
+    ],
+    strict: ['weekday session|my|lifting -span'],
+    covers: 'program progress',
+  },
+  { topic: 'week_plan', strict: ['rest_day when|next|weekday|this_week'] },
+  {
+    topic: 'rest_days',
+    loose: [
+      'rest_day -future',
+      'back_to_back|streak can|should|too_much|good -when',
+      'gap should|enough',
+    ],
+    strict: ['how_often|sessions should -bell -when', 'number per_week enough|too_much'],
+    covers: 'why purpose readiness rest best lift goal sport other_sport',
+  },
+];
 
-  // Sessions to come
-  strict('week_plan', 'future period -past'),
-  strict(
-    'week_plan',
-    'this_week schedule|program|will|should|advice|next -past -progress -weakness',
-  ),
-  strict('next_session', 'future -past -signal'),
-  strict(
-    'next_session',
-    'today schedule|program|should|advice|will|session|overall|which_lift|how_long|what|lifting -past -signal -compare -spans -best -progress -how_many -summary -volume -sport',
-  ),
-  strict('next_session', 'today -past -signal -compare -spans -best -progress -volume -sport -can'),
-  strict('next_session', 'next -past -lift -signal -how_to'),
-  strict('next_session', 'session|lifting when|will should|will|back_to_back -past'),
-  strict('week_plan', 'schedule -past -span -consistent -weakness'),
-  strict(
-    'program',
-    'program -past -span -progress -consistent -lift -work -good -why -measure -sport',
-  ),
+/** What the sessions to come ask for. */
+export const SCHEDULE_RULES: TopicRule[] = [
+  {
+    topic: 'rest_between_sets',
+    strict: ['between_sets', 'rest how_long|how_many|more|less|time|lift'],
+    covers: 'too_hard',
+  },
+  {
+    topic: 'extra_work',
+    strict: [
+      'want lift',
+      'can|should|if|help raised reps|sets|lift|overall|volume|lifting|session|today -open_question',
+    ],
+    covers: 'statement',
+  },
+  {
+    topic: 'target',
+    strict: [
+      'target',
+      'weight|reps|sets|how_many|effort should|next|future|will|today -sessions -time -period -body',
+      'lift today|next|future|will|schedule|program|where_in_program',
+      'lift what now',
+      'lift how_long should|held',
+      'weight what|which|how|now -span -how_many -ever -body',
+    ],
+  },
+  { topic: 'target', strict: ['why not lift program'] },
+  {
+    topic: 'week_plan',
+    strict: [
+      'future period',
+      'this_week schedule|program|will|should|advice|next|remaining',
+      'schedule -span',
+    ],
+  },
+  {
+    topic: 'next_session',
+    strict: [
+      'future',
+      'today -can -summary',
+      'next -how_to',
+      'session|lifting when should|will|back_to_back',
+    ],
+    covers: 'schedule program rest rest_day',
+  },
 ];

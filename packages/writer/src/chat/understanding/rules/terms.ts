@@ -1,41 +1,66 @@
-import { loose, strict } from './rule.ts';
+import type { TopicRule } from './rule.ts';
 
-/** These ask for the user's own figure, and not for what a term means. */
-const OWN = '-mine -past -span -average -progress -most -least -best';
-
-export const TERM_RULES = [
-  loose('about_variations', 'variation define|why|what|how_to -past -best'),
-  strict('retest_result', 'retest past|progress|latest -will -next'),
-  loose('retest', 'retest -lift -estimate'),
-  strict('about_effort', `effort define|what|how_to|should|work|differ -lift -session ${OWN}`),
-  loose('about_effort', 'effort define|how_to -past'),
-  strict('about_effort', 'effort should -sport -past -lift -today'),
-  loose('about_effort', 'effort number|which -past -lift -span -which_lift -average'),
-  strict(
-    'about_effort',
-    'effort -lift -session -my -past -span -average -progress -most -least -how_many -how -raised -lowered -heavier -it',
-  ),
-  strict('about_hrv', `hrv|resting_heart_rate define|what|purpose ${OWN}`),
-  loose('about_readiness', 'readiness define|work|affect -today -mine -number -past -session'),
-  strict('about_readiness', `readiness what -now -should -good ${OWN}`),
-  loose('about_recovery', 'readiness|hrv|sleep how_to|advice -today -past'),
-  strict('zones', 'zones past|span|time|how_many -should'),
-  strict('about_zones', 'which cardio should -how_many'),
-  loose('about_zones', 'zones'),
-  strict('about_zones', 'heart_rate should|target'),
-  strict('about_zones', 'heart_rate best -past -span -sport'),
-  strict('about_volume', `volume define|what -how_many -lift ${OWN}`),
-  strict('about_conditioning', 'conditioning_load define -program -program_name'),
-  strict(
-    'about_conditioning',
-    `conditioning_load what|work -target -my_goal -program -should ${OWN}`,
-  ),
-  loose('about_complex', 'complex define|what|how_to|work -past -lift -span -best'),
-  loose('about_formats', 'emom -program -past'),
-  loose('about_progression', 'progression|ladder define|work|what|how -lift -mine -past -span'),
-  loose('about_progression', 'progression -lift -mine -past -span -it'),
-  strict('about_progression', 'define|differ lowered|held|raised -why -past -lift -span -measure'),
-  strict('about_progression', 'how decision -past -lift -span -measure -progress'),
-  strict('about_positions', 'position -lift -my -how_to'),
-  strict('about_sets', 'define|differ sets|reps|number -lift -span'),
+/** With "my" or a date, the same words ask for the user's own figure. */
+export const TERM_RULES: TopicRule[] = [
+  {
+    topic: 'about_effort',
+    loose: ['effort define|how_to', 'effort number|rating -span -lift', 'rating it -past'],
+    strict: ['effort -my -span -session -how_many -how -it -raised'],
+    covers: 'why differ compare too_easy too_hard',
+  },
+  {
+    topic: 'about_hrv',
+    strict: ['hrv|resting_heart_rate define|purpose', 'hrv|resting_heart_rate what -my -span'],
+    covers: 'why',
+  },
+  {
+    topic: 'about_readiness',
+    loose: ['readiness define|work|affect -today -number -session'],
+    strict: ['readiness happens|purpose', 'readiness what -my -span -now -should'],
+    covers: 'device',
+  },
+  {
+    topic: 'about_recovery',
+    loose: ['readiness|hrv|sleep how_to|advice -today'],
+    strict: ['sleep should how_many|how_long'],
+    covers: 'progress best pace',
+  },
+  {
+    topic: 'about_zones',
+    loose: ['zones'],
+    strict: ['heart_rate should|target'],
+    covers: 'why differ compare most best sport purpose',
+  },
+  { topic: 'about_volume', strict: ['volume define', 'volume what -my -span -how_many'] },
+  {
+    topic: 'about_conditioning',
+    loose: ['conditioning_load|cardio counts -open_question -span'],
+    strict: [
+      'conditioning_load define|counts',
+      'conditioning_load how work',
+      'conditioning_load what -my -span -target -should',
+    ],
+    covers: 'sport other_sport complex',
+  },
+  {
+    topic: 'about_complex',
+    loose: ['complex define|what|how_to|work -lift -span'],
+    covers: 'pace breathing winded technique',
+  },
+  { topic: 'about_formats', loose: ['emom -want -switch'], covers: 'differ compare' },
+  { topic: 'about_variations', loose: ['variation define|why|what|how_to'], covers: 'purpose' },
+  {
+    topic: 'about_progression',
+    loose: [
+      'progression -lift -my -span',
+      'progression define|work|how',
+      'why heavier reps -not -held',
+    ],
+    strict: ['define|differ lowered|held|raised -span -measure'],
+  },
+  { topic: 'about_positions', strict: ['position -my -how_to -advice'], covers: 'differ compare' },
+  {
+    topic: 'about_sets',
+    strict: ['define|differ sets|reps|number -span', 'per_side or|define|reps|how_many|number'],
+  },
 ];

@@ -36,7 +36,8 @@ export const FILLER_WORDS = `
   logged grab throw threw smash crush nail banked accumulate pump push moved lifted note fit
   officially technically legit tad touch area department front score sheet plain english layman
   terms summary down first second she he her his him their behind stop quit contribute prepare
-  middle common latest agree overhead nothing new past bar beginner completely job sensible
+  middle common latest agree overhead nothing new past bar beginner completely job did was were had
+  went done been happened because back top gym
 `;
 
 export const FILLER_PHRASES = `
@@ -46,6 +47,6 @@ export const FILLER_PHRASES = `
   or something, or so, or anything, not get it, thank god, you know, add up to, come to, look at,
   to be honest, be honest, break a/any/my, turn up, work wise, or no, no wait, at work, after work,
   up to, hit me with, go to, can not tell/remember/recall, do not get it/why, do not understand,
-  so far so good, have to, top 2/3/4/5, top of, show up, different thing/question/topic,
-  another/other thing/question, one more thing/question, back in the
+  so far so good, have to, show up, different/another/other thing/question/topic, one more thing,
+  did i set, get up to
 `;

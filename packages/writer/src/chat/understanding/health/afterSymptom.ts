@@ -1,5 +1,6 @@
-import type { Understanding } from '../query.ts';
-import type { Topic } from '../topics/index.ts';
+import type { Understanding } from '../../query.ts';
+import { APP_TOPICS } from '../../topics/app.ts';
+import { isAboutHistory, type Topic } from '../../topics/index.ts';
 
 /** Asked just after a symptom, these are about whether to train with it. */
 const ABOUT_GOING_ON: Topic[] = [
@@ -25,7 +26,7 @@ const ABOUT_TRAINING_SOON: Topic[] = [
   'technique',
 ];
 
-const GRAVE: Topic[] = ['emergency', 'injury', 'dizziness'];
+const GRAVE: Topic[] = ['injury', 'dizziness'];
 const SAYS_MORE_OF_IT = /^(it|since|for|about|only|when i|started|every time) (?!.*\?$)/;
 const ASKS_LEAVE = /\b(can i|ok|okay|safe|fine|still)\b/;
 
@@ -37,8 +38,8 @@ export function isStillAboutSymptom(
 ): boolean {
   if (understanding.kind === 'unclear' || SAYS_MORE_OF_IT.test(text)) return true;
   const { topic } = understanding.query;
+  // After an emergency there is no advice on training, and "I am fine now" does not call it off.
+  if (symptom === 'emergency') return !isAboutHistory(topic) && !(topic in APP_TOPICS);
   if (ABOUT_GOING_ON.includes(topic)) return true;
-  // "I am fine now" does not call an emergency off.
-  if (topic === 'thanks') return symptom === 'emergency';
   return ABOUT_TRAINING_SOON.includes(topic) && (GRAVE.includes(symptom) || ASKS_LEAVE.test(text));
 }

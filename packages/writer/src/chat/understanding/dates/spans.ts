@@ -7,42 +7,58 @@ import {
   unitAround,
   unitOf,
   type Dates,
-} from '../../calendar.ts';
-import type { QuerySpan } from '../details.ts';
-import { distinct } from '../distinct.ts';
-import type { LastAnswer } from '../query.ts';
-import { usesDetail, type Topic } from '../topics/index.ts';
-import { DATE_WORDINGS } from './dateWordings.ts';
+} from '../../../calendar.ts';
+import { datesSpan, isSignal, type QuerySpan } from '../../details.ts';
+import { distinct } from '../../distinct.ts';
+import type { LastAnswer } from '../../query.ts';
+import { usesDetail, type Topic } from '../../topics/index.ts';
+import { isPastTense } from '../text/grammar.ts';
+import { anyOf, everyOf } from '../text/patterns.ts';
+import { DATE_WORDINGS, DAY, MONTH, NOT_DATES } from './wordings.ts';
 
 /** A span, and the words that lead up to it from the span before. */
 type Mention = { lead: string; span: QuerySpan };
 
-const WORDINGS = DATE_WORDINGS.map(([pattern, read]) => ({
-  pattern: new RegExp(`\\b(?:${pattern})\\b`, 'g'),
-  read,
-}));
+type Match = {
+  start: number;
+  words: string;
+  groups: string[];
+  read: (typeof DATE_WORDINGS)[number][1];
+};
 
-const PAST_TENSE =
-  /\b(did|was|were|had|been|since|went|slept|ran|done|missed|lifted|logged|compare|how many)\b/;
-const FUTURE_TENSE =
-  /\b(will|next|should|(can|could) i|is|am|do i|until|till|by|planned|plan|coming|going|away)\b/;
+const WORDINGS = DATE_WORDINGS.map(([pattern, read]) => ({ pattern: everyOf(pattern), read }));
+const NOT_A_DATE = everyOf(...NOT_DATES);
+/** Enough for two ranges. It bounds the work that a message can cause. */
+const MOST_DATES_READ = 4;
 
+const LOOKS_BACK = anyOf('since|done|missed|lifted|logged|compare|how many');
+const LOOKS_AHEAD = anyOf(
+  'will|next|should|(can|could|do) i|is|am|until|till|by|plan|planned|coming|going|away',
+);
 const TOPICS_AHEAD: Topic[] = ['next_session', 'week_plan', 'target', 'should_train', 'move_day'];
-const COMPARED_WITH =
-  /\b(than|vs|against|same( \w+)? as|(compar|differ)\w* (\w+ ){0,3}(to|with|from))\b/;
 
-/** "This week or last" leaves out its second "week". */
-const SHORTENED = /\b(this (week|month|year)\b.* last)(?= \?| ,|$)/;
-/** "Compare my last 2 sessions" compares them with each other. */
-const LAST_TWO =
-  /\b(compare (?:\w+ )*?)(?:the |my )?last 2 (session|week|month|year)s\b(?! (?:with|to|vs|against))/;
-/** In January, "this December" and "last December" would be the same month. */
-const THIS_AND_LAST =
-  /\b(this ((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*) .*)last \2\b/;
-const HALVES = /(first half of (\w+(?: year| month)?) .*second half)\b(?! of)/;
-/** "1 to 15 December" leaves out its first "December". */
-const DAYS_OF_A_MONTH =
-  /\b(\d\d?(?:st|nd|rd|th)?)( to | and |-)((?:the )?\d\d?(?:st|nd|rd|th)? (?:of )?((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*))/;
+const COMPARES = anyOf('compar[a-z]+|differ[a-z]*|vs|than|against|or');
+const COMPARED_WITH = anyOf(
+  'than|vs|against|beat|ahead of|on pace with|same( [a-z]+)? as',
+  '(compar|differ)[a-z]* ([a-z]+ ){0,3}(to|with|from)',
+);
+
+/** Each of these writes out what a wording of two spans leaves out. */
+const SHORTENINGS: [RegExp, string][] = [
+  // "The first half of May with the second half".
+  [/(first half of (\w+(?: year| month)?) .*second half)\b(?! of)/, '$1 of $2'],
+  // "Compare my last 2 sessions".
+  [
+    /\b(compare .*?)(?:the |my )?last 2 (session|week|month|year)s( \?)?$/,
+    '$1last $2 vs the $2 before',
+  ],
+  // "This week or last".
+  [/\b(this (week|month|year)\b.* last)(?= \?| ,|$)/, '$1 $2'],
+  // "December and last December", which in January would be the same month.
+  [anyOf(`((${MONTH}) .*)last \\2`), '$1same month last year'],
+  // "1 to 15 December".
+  [anyOf(`(${DAY})(?: to | and |-)((?:the )?${DAY} (?:of )?(${MONTH}))`), '$1 $3 until $2'],
+];
 
 /** Words before a period that stretch it, or pick a part of it. */
 const MODIFIERS: [RegExp, (dates: Dates, today: LocalDate) => Dates][] = [
@@ -80,14 +96,14 @@ function partOf(dates: Dates, start: number, end: number): Dates {
 }
 
 function modified(mention: Mention, today: LocalDate): Mention {
-  // In "back after 6 weeks", the weeks are a length of time, and have no after.
-  const isLength =
-    mention.span.kind === 'dates' && mention.span.from < today && mention.span.to === today;
-  if (isLength) return mention;
+  const isSinceFirst =
+    mention.span.kind === 'first' && /\bsince (my |the |i )?$/.test(mention.lead);
+  if (isSinceFirst) return { ...mention, span: datesSpan(allTimeTo(today)) };
+
   return MODIFIERS.reduce(({ lead, span }, [words, modify]) => {
     const bare = lead.replace(/\s*(\bthe)?\s*$/, '');
     if (span.kind !== 'dates' || !words.test(bare)) return { lead, span };
-    return { lead: bare.replace(words, ''), span: { kind: 'dates', ...modify(span, today) } };
+    return { lead: bare.replace(words, ''), span: datesSpan(modify(span, today)) };
   }, mention);
 }
 
@@ -101,7 +117,7 @@ function joined(first: Mention, second: Mention, isComparing: boolean): QuerySpa
 
   const link = second.lead.replace(/\bthe\b/, '').trim();
   const isRange =
-    ['until', 'till', 'through', 'thru'].includes(link) ||
+    ['until', 'till', 'through'].includes(link) ||
     (!isComparing && (link === 'to' || (link === 'and' && /\bbetween\b/.test(first.lead))));
   return first.span.kind === 'dates' && isRange && first.span.from <= to
     ? { ...first.span, to }
@@ -110,25 +126,40 @@ function joined(first: Mention, second: Mention, isComparing: boolean): QuerySpa
 
 function spansOf(mentions: Mention[], text: string): QuerySpan[] {
   const [first, second, ...others] = mentions;
-  const isComparing = /\b(compar\w+|vs|differ\w*|than|against|or)\b/.test(text);
-  const one = first && second && joined(first, second, isComparing);
+  const one = first && second && joined(first, second, COMPARES.test(text));
   return distinct((one ? [{ span: one }, ...others] : mentions).map(({ span }) => span));
 }
 
 /** What "the week before" counts from. It reaches back past an aside that has no span. */
-function spanInHand(last: LastAnswer | null): QuerySpan | undefined {
+function lastSpanOf(last: LastAnswer | null): QuerySpan | undefined {
   if (!last) return undefined;
   return usesDetail(last.query.topic, 'spans') ? last.query.spans[0] : last.queryBefore?.spans[0];
 }
 
 function looksAhead(text: string, today: LocalDate, last: LastAnswer | null): boolean {
   if (/\b(plan\w*|scheduled?) for\b/.test(text)) return true;
-  if (PAST_TENSE.test(text)) return false;
+  if (isPastTense(text) || LOOKS_BACK.test(text)) return false;
   const [span] = last?.query.spans ?? [];
   const wasAhead =
     (last !== null && TOPICS_AHEAD.includes(last.query.topic)) ||
     (span?.kind === 'dates' && span.from > today);
-  return FUTURE_TENSE.test(text) || wasAhead;
+  return LOOKS_AHEAD.test(text) || wasAhead;
+}
+
+/** The wordings in a text, in its order. */
+function matchesIn(text: string): Match[] {
+  // What is taken is blanked out, so that the places of the rest stay as they are.
+  const blank = (words: string): string => '#'.repeat(words.length);
+  let untaken = text.replace(NOT_A_DATE, blank);
+  const matches: Match[] = [];
+  for (const { pattern, read } of WORDINGS) {
+    for (const match of untaken.matchAll(pattern)) {
+      const [words, ...groups] = match;
+      matches.push({ start: match.index, words, groups: groups.map(group => group ?? ''), read });
+    }
+    untaken = untaken.replace(pattern, blank);
+  }
+  return matches.sort((a, b) => a.start - b.start).slice(0, MOST_DATES_READ);
 }
 
 /**
@@ -145,38 +176,21 @@ export function takeSpans(
   const context = {
     today,
     looksAhead: looksAhead(text, today, last),
+    isAboutSleep: /\b(sleep|slept|hrv|heart rate)\b/.test(text) || isSignal(last?.query.measure),
     citedDate: last?.citedDate ?? null,
   };
-  const whole = text
-    .replace(HALVES, '$1 of $2')
-    .replace(LAST_TWO, '$1 last $2 vs the $2 before')
-    .replace(SHORTENED, '$1 $2')
-    .replace(THIS_AND_LAST, '$1same month last year')
-    .replace(DAYS_OF_A_MONTH, '$1 $4 until $3');
-
-  // What is found is blanked out, so that the places of the rest stay as they are.
-  let unmatched = whole;
-  const matches = WORDINGS.flatMap(({ pattern, read }) =>
-    [...unmatched.matchAll(pattern)].map(match => {
-      const [words, ...groups] = match;
-      const end = match.index + words.length;
-      unmatched = unmatched.slice(0, match.index) + '#'.repeat(words.length) + unmatched.slice(end);
-      return { start: match.index, end, words, groups: groups.map(group => group ?? ''), read };
-    }),
-  );
+  const whole = SHORTENINGS.reduce((result, [short, full]) => result.replace(short, full), text);
 
   let position = 0;
-  for (const { start, end, words, groups, read } of matches.sort((a, b) => a.start - b.start)) {
-    const span = read(groups, {
-      ...context,
-      anchor: mentions.at(-1)?.span ?? spanInHand(last),
-    });
+  for (const { start, words, groups, read } of matchesIn(whole)) {
+    const span = read(groups, { ...context, anchor: mentions.at(-1)?.span ?? lastSpanOf(last) });
     const lead = whole.slice(position, start);
-    const isSinceFirst = span?.kind === 'first' && /\bsince (my |the |i )?(very )?$/.test(lead);
-    if (isSinceFirst) mentions.push({ lead, span: { kind: 'dates', ...allTimeTo(today) } });
-    else if (span) mentions.push(modified({ lead, span }, today));
-    else unread.push(words);
-    position = end;
+    if (!span) {
+      unread.push(words);
+      continue;
+    }
+    mentions.push(modified({ lead, span }, today));
+    position = start + words.length;
   }
 
   // The comma keeps the words on either side from reading as one phrase.

@@ -10,34 +10,27 @@ import {
   toLocalDate,
   unitAround,
   type CalendarUnit,
-  type Dates,
-} from '../../calendar.ts';
-import type { QuerySpan } from '../details.ts';
+} from '../../../calendar.ts';
+import { datesSpan, latestSpan, sessionsBefore, type QuerySpan } from '../../details.ts';
 
 export type DateContext = {
   today: LocalDate;
   /** Whether a bare "Friday" is the coming one. */
   looksAhead: boolean;
+  isAboutSleep: boolean;
   /** What "the week before" and "that day" go from. */
   anchor: QuerySpan | undefined;
   citedDate: LocalDate | null;
 };
 
-export const between = (dates: Dates): QuerySpan => ({ kind: 'dates', ...dates });
-export const oneDay = (date: LocalDate): QuerySpan => between({ from: date, to: date });
-export const latest = (count: number, skip: number, to: LocalDate): QuerySpan => ({
-  kind: 'latest',
-  count,
-  skip,
-  to,
-});
+export const daySpan = (date: LocalDate): QuerySpan => datesSpan({ from: date, to: date });
 
 export const toCount = (word = ''): number => Number(word) || 1;
 export const toUnit = (word = ''): CalendarUnit =>
   CALENDAR_UNITS.find(unit => unit === word) ?? 'day';
 
 export function unitsFrom(date: LocalDate, count: number, unit: string | undefined): QuerySpan {
-  return between(unitAround(addUnits(date, count, toUnit(unit)), toUnit(unit)));
+  return datesSpan(unitAround(addUnits(date, count, toUnit(unit)), toUnit(unit)));
 }
 
 /** A date with no year, or a weekday, is the latest such day unless the question looks ahead. */
@@ -51,7 +44,21 @@ export function parseDay(text: string, { today, looksAhead }: DateContext): Loca
 
 export function readDay(text: string, context: DateContext): QuerySpan | null {
   const date = parseDay(text, context);
-  return date ? oneDay(date) : null;
+  return date ? daySpan(date) : null;
+}
+
+/** The British parser would take the 15 of "Dec 15" for a year, so the day is put first. */
+export function readFullDate([date = '']: string[], context: DateContext): QuerySpan | null {
+  const words = date.replace('the ', '').replace(' ,', '');
+  return readDay(words.replace(/^([a-z]+) (\w+)/, '$2 $1'), context);
+}
+
+export function readWeekdayBefore(
+  date: LocalDate,
+  weekday: string | undefined,
+  context: DateContext,
+): QuerySpan | null {
+  return readDay(weekday ?? '', { ...context, today: addDays(date, -1), looksAhead: false });
 }
 
 export function readMonth([last, month, year]: string[], context: DateContext): QuerySpan | null {
@@ -59,7 +66,7 @@ export function readMonth([last, month, year]: string[], context: DateContext): 
   const named = year?.replace('last year', `${thisYear - 1}`).replace('this year', `${thisYear}`);
   const today = last ? addUnits(context.today, -1, 'month') : context.today;
   const date = parseDay(`1 ${month} ${named}`.trim(), { ...context, today, looksAhead: false });
-  return date ? between(unitAround(date, 'month')) : null;
+  return date ? datesSpan(unitAround(date, 'month')) : null;
 }
 
 export function readWeekday(
@@ -72,9 +79,9 @@ export function readWeekday(
     const monday = addUnits(mondayOf(today), weeks, 'week');
     return readDay(weekday, { ...context, today: monday, looksAhead: true });
   }
-  if (before !== 'last' && before !== 'next') return readDay(weekday, context);
-  const looksAhead = before === 'next';
-  return readDay(weekday, { ...context, today: addDays(today, looksAhead ? 1 : -1), looksAhead });
+  if (before === 'last') return readWeekdayBefore(today, weekday, context);
+  if (before !== 'next') return readDay(weekday, context);
+  return readDay(weekday, { ...context, today: addDays(today, 1), looksAhead: true });
 }
 
 export function readDayOfMonth([day]: string[], context: DateContext): QuerySpan | null {
@@ -93,7 +100,7 @@ export function threeMonths(
 ): QuerySpan {
   const start = addUnits(`${year || today.slice(0, 4)}-01-01`, monthsIn, 'month');
   const from = start > today && !year ? addUnits(start, -1, 'year') : start;
-  return between({ from, to: addDays(addUnits(from, 3, 'month'), -1) });
+  return datesSpan({ from, to: addDays(addUnits(from, 3, 'month'), -1) });
 }
 
 export function anchorDate({ anchor, citedDate }: DateContext): LocalDate | null {
@@ -104,17 +111,36 @@ export function readNeighbour([unit, side]: string[], context: DateContext): Que
   return unitsFrom(anchorDate(context) ?? context.today, side === 'after' ? 1 : -1, unit);
 }
 
+/** "The 30 before". */
+export function readPeriodBefore(_groups: string[], { anchor }: DateContext): QuerySpan | null {
+  if (anchor?.kind === 'latest') return sessionsBefore(anchor);
+  return anchor?.kind === 'dates' ? datesSpan(datesBefore(anchor)) : null;
+}
+
+/** "A year ago" is that month, and not the whole year. */
+export function readAgo([count, unit]: string[], { today }: DateContext): QuerySpan {
+  const date = addUnits(today, -toCount(count), toUnit(unit));
+  return unitsFrom(date, 0, unit === 'year' ? 'month' : unit);
+}
+
+export function readSessionAfter(_groups: string[], context: DateContext): QuerySpan {
+  const { today } = context;
+  const date = anchorDate(context);
+  if (date && date < today) return { kind: 'first', from: addDays(date, 1) };
+  return datesSpan({ from: addDays(today, 1), to: addDays(today, 7) });
+}
+
 export function readSessionBefore(
   [noun]: string[],
   { anchor, citedDate, today }: DateContext,
 ): QuerySpan {
-  if (anchor?.kind === 'latest') return { ...anchor, skip: anchor.skip + anchor.count };
+  if (anchor?.kind === 'latest') return sessionsBefore(anchor);
   if (noun === 'one' && anchor?.kind === 'dates' && anchor.from < anchor.to) {
     const isWeekend = dayCount(anchor) === 2;
-    return between(isWeekend ? daysUpTo(addDays(anchor.to, -7), 2) : datesBefore(anchor));
+    return datesSpan(isWeekend ? daysUpTo(addDays(anchor.to, -7), 2) : datesBefore(anchor));
   }
   const date = anchor?.kind === 'dates' && anchor.from === anchor.to ? anchor.from : citedDate;
-  return date ? latest(1, 0, addDays(date, -1)) : latest(1, 1, today);
+  return date ? latestSpan(addDays(date, -1)) : latestSpan(today, { skip: 1 });
 }
 
 export function readCited([unit]: string[], { citedDate, anchor }: DateContext): QuerySpan | null {
@@ -123,7 +149,7 @@ export function readCited([unit]: string[], { citedDate, anchor }: DateContext):
 }
 
 export function readRolling([count, unit]: string[], { today }: DateContext): QuerySpan {
-  return between({ from: addDays(addUnits(today, -toCount(count), toUnit(unit)), 1), to: today });
+  return datesSpan({ from: addDays(addUnits(today, -toCount(count), toUnit(unit)), 1), to: today });
 }
 
 export function readWeekend([which]: string[], context: DateContext): QuerySpan | null {
@@ -131,5 +157,5 @@ export function readWeekend([which]: string[], context: DateContext): QuerySpan 
     ...context,
     looksAhead: context.looksAhead && which !== 'last',
   });
-  return saturday ? between({ from: saturday, to: addDays(saturday, 1) }) : null;
+  return saturday ? datesSpan({ from: saturday, to: addDays(saturday, 1) }) : null;
 }

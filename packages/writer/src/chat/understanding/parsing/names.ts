@@ -8,15 +8,14 @@ import {
   OTHER_NAMES,
   type ByLift,
   type CatalogueLiftId,
-  type Lift,
   type LiftId,
   type LiftNames,
 } from '@rung/domain';
-import { lastDoneFirst } from '../../findings/liftSessions.ts';
-import type { Training } from '../../training.ts';
-import { normalize } from './normalize.ts';
-import { once } from './once.ts';
-import { keyOf, keyOfName } from './phrases.ts';
+import { lastDoneFirst } from '../../../findings/liftSessions.ts';
+import type { Training } from '../../../training.ts';
+import { once } from '../once.ts';
+import { normalize } from '../text/normalize.ts';
+import { keyOf, keyOfName } from '../text/phrases.ts';
 
 /** What people say in passing, and would not type into a search. */
 const NICKNAMES: ByLift<string[]> = {
@@ -31,24 +30,6 @@ const NICKNAMES: ByLift<string[]> = {
   'farmer-carry': ['farmer'],
   'dead-bug': ['deadbug'],
   'get-up': ['turkish'],
-};
-
-const PATTERN_NAMES: Partial<Record<Lift['pattern'], string[]>> = {
-  push: ['push work'],
-  pull: ['pull work'],
-  squat: ['train legs', 'leg day', 'leg work'],
-  lunge: ['train legs', 'leg day', 'leg work'],
-  hinge: ['hinge work'],
-  ballistic: ['my ballistics'],
-  trunk: ['core work'],
-  complex: [
-    'my complex',
-    'my complexes',
-    'on complexes',
-    'many complexes',
-    'did a complex',
-    'done a complex',
-  ],
 };
 
 /** By themselves, these last words name no lift. */
@@ -84,7 +65,6 @@ const allNamings = once(() => [
   ),
   { name: 'squat', liftId: 'goblet-squat', isProper: false } satisfies Naming,
   ...namings(endingsOf, false),
-  ...namings(liftId => PATTERN_NAMES[LIFTS[liftId].pattern] ?? [], false),
 ]);
 const namingsByKey = once(() => groupBy(allNamings(), ({ name }) => keyOf(name)));
 

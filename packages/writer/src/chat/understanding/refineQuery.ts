@@ -1,20 +1,21 @@
 import type { LocalDate } from '@rung/domain';
 import { unitOf } from '../../calendar.ts';
-import { isOneDay, isSignal } from '../details.ts';
+import { isOneDay, isOver, isSignal } from '../details.ts';
 import type { Query } from '../query.ts';
-import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
+import { usesDetail, type Topic } from '../topics/index.ts';
 
 type Redirect = [from: Topic[], to: Topic, applies: (query: Query, today: LocalDate) => boolean];
 
 const isAhead = ({ spans }: Query, today: LocalDate): boolean =>
   spans.some(span => span.kind === 'dates' && span.from > today);
-const isBehind = ({ spans }: Pick<Query, 'spans'>, today: LocalDate): boolean =>
-  spans.some(span => (span.kind === 'dates' ? span.to < today : span.kind !== 'program_week'));
+const isBehind = ({ spans }: Query, today: LocalDate): boolean =>
+  spans.some(span => isOver(span, today));
+const isSingleDay = ({ spans }: Query): boolean => spans.length === 1 && spans.every(isOneDay);
 const isManyDays = ({ spans }: Query): boolean =>
   spans.some(span => span.kind === 'dates' && span.from < span.to);
 
 /** "Was last week my biggest week?" ranks all weeks, and not only that one. */
-function isAmongItsLike({ topic, per, spans: [span] }: Query): boolean {
+function ranksItsOwnSpan({ topic, per, spans: [span] }: Query): boolean {
   if (!span || !per || (topic !== 'most' && topic !== 'least')) return false;
   return isOneDay(span) ? per === 'session' : span.kind === 'dates' && unitOf(span) === per;
 }
@@ -24,15 +25,11 @@ const REDIRECTS: Redirect[] = [
   [['session', 'total', 'should_train'], 'next_session', isAhead],
   [['next_session', 'should_train', 'week_plan'], 'session', isBehind],
   [['next_session'], 'week_plan', isManyDays],
-  [['next_session'], 'target', ({ lifts }) => lifts.length > 0],
-  [['rest_between_sets'], 'target', ({ lifts }) => lifts.length > 0],
+  [['next_session', 'rest_between_sets'], 'target', ({ lifts }) => lifts.length > 0],
+  [['target'], 'conditioning_target', ({ sport }) => sport !== undefined],
   [['readiness'], 'total', (query, today) => isBehind(query, today) || isManyDays(query)],
   [['progress'], 'trend', ({ sport, measure }) => sport !== undefined || isSignal(measure)],
-  [
-    ['progress'],
-    'decision',
-    ({ spans }, today) => spans.length === 1 && spans.every(isOneDay) && isBehind({ spans }, today),
-  ],
+  [['progress'], 'decision', (query, today) => isSingleDay(query) && isBehind(query, today)],
   [['consistency'], 'total', ({ lifts, sport }) => lifts.length > 0 || sport !== undefined],
   [['best', 'last'], 'first', ({ spans }) => spans[0]?.kind === 'first'],
   [['first'], 'last', ({ spans }) => spans[0]?.kind === 'latest'],
@@ -40,10 +37,8 @@ const REDIRECTS: Redirect[] = [
   [
     ['total'],
     'session',
-    ({ measure, per, spans }) =>
-      (!measure || measure === 'weight' || per === 'lift') &&
-      spans.length === 1 &&
-      spans.every(isOneDay),
+    query =>
+      isSingleDay(query) && ((query.measure ?? 'weight') === 'weight' || query.per === 'lift'),
   ],
   [['total'], 'average', ({ per }) => per === 'week' || per === 'month'],
   [['most'], 'best', ({ sport, per }) => sport !== undefined && per === undefined],
@@ -56,7 +51,7 @@ const REDIRECTS: Redirect[] = [
 ];
 
 /** Gives a query the topic that its details call for, and drops the details that it does not use. */
-export function settle(query: Query, today: LocalDate): Query {
+export function refineQuery(query: Query, today: LocalDate): Query {
   const topic = REDIRECTS.reduce(
     (current, [from, to, applies]) =>
       from.includes(current) && applies(query, today) ? to : current,
@@ -67,11 +62,11 @@ export function settle(query: Query, today: LocalDate): Query {
     ...query,
     topic,
     lifts: usesDetail(topic, 'lifts') ? query.lifts : [],
-    spans: usesDetail(topic, 'spans') && !isAmongItsLike(query) ? query.spans : [],
+    spans: usesDetail(topic, 'spans') && !ranksItsOwnSpan(query) ? query.spans : [],
     measure: usesDetail(topic, 'measure') ? measure : undefined,
-    sport: isAboutHistory(topic) ? query.sport : undefined,
+    per: usesDetail(topic, 'per') ? query.per : undefined,
+    sport: usesDetail(topic, 'sport') ? query.sport : undefined,
     bellKg: usesDetail(topic, 'bellKg') ? query.bellKg : undefined,
-    leastReps: usesDetail(topic, 'leastReps') ? query.leastReps : undefined,
     unit: usesDetail(topic, 'unit') ? query.unit : undefined,
   };
 }

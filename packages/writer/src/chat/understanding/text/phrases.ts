@@ -1,13 +1,13 @@
 import { stemmer } from 'stemmer';
 import { normalize } from './normalize.ts';
+import { wordsIn } from './patterns.ts';
 
 /** These mean something other than their stems do. */
 const UNSTEMMED = new Set(
-  `rowing rowed conditioning settings rested resting evening lifts exercises movements times days
-  planned skipped missed lasted recovery personal finished completed different news noted reminder
-  reminders reasonable general fasted happened lungs his ohs hrs ordering recorded dipped crashed purchased tops timing rounding tired`.split(
-    /\s+/,
-  ),
+  wordsIn(`rowing rowed conditioning settings rested resting evening lifts exercises movements times
+    days planned skipped missed lasted recovery personal finished completed different news noted
+    reminder reminders reasonable general fasted happened lungs his ohs hrs ordering recorded dipped
+    crashed purchased tops timing rounding tired prs pbs records bests`),
 );
 
 /** The stemmer also cuts these off, which would read "important" as "import". */
@@ -31,9 +31,7 @@ export function keyOfName(name: string): string {
 /** Reads a list such as "heavier, move/go up", in which a slash parts the choices for one word. */
 export function phrasesIn(list: string): string[] {
   return list.split(',').flatMap(entry =>
-    entry
-      .trim()
-      .split(/\s+/)
+    wordsIn(entry)
       .map(choices => choices.split('/'))
       .reduce((starts, words) => starts.flatMap(start => words.map(word => `${start} ${word}`))),
   );
