@@ -9,7 +9,6 @@ import {
   formatScheme,
   formatTiming,
   getProgram,
-  groupBy,
   isDecided,
   isRoutineDay,
   localDateOf,
@@ -21,6 +20,7 @@ import {
   UNITS,
   type CoachState,
   type DecidedLift,
+  type LiftId,
   type Offer,
   type Profile,
   type ProgramDay,
@@ -142,25 +142,29 @@ function printSession(step: Step): void {
   }
 }
 
-/** "3×8@7" is 3 rounds of 8 at effort 7. A hold ends in "=", and a back-off in "!". */
+/** "3×8@7" is 3 rounds of 8 at effort 7. A hold ends in "=", and a back-off in "!". A light day is in parentheses. */
 function abbreviate(target: Target, { outcome }: DecidedLift): string {
   const scheme = formatScheme(target.liftId, target).replaceAll(' ', '');
   const mark = { add: '', hold: '=', back_off: '!' }[outcome.decision];
-  return `${scheme}@${formatEffort(outcome.effort)}${mark}`;
+  const text = `${scheme}@${formatEffort(outcome.effort)}${mark}`;
+  return target.reducedFrom ? `(${text})` : text;
 }
 
-/** The full sessions of one of the program's lifts, with a line for each lift and load in its place. */
-function describeCourse(sessions: { step: Step; target: Target }[]): string {
+/** One of the program's lifts, with a line for each lift and load in its place. A light day shows only if it backs off. */
+function describeCourse(programLiftId: LiftId, steps: Step[]): string {
   let text = '';
   let heading = '';
-  for (const { step, target } of sessions) {
-    const lift = decisionOn(step, target);
-    if (describeLift(target, step.coach) !== heading) {
+  for (const step of steps) {
+    const target = step.targets.find(each => each.programLiftId === programLiftId);
+    const lift = target && decisionOn(step, target);
+    if (lift && describeLift(target, step.coach) !== heading) {
       heading = describeLift(target, step.coach);
       text += `\n  Week ${step.day.week}, ${heading}:`;
     }
-    if (lift && !target.reducedFrom) text += ` ${abbreviate(target, lift)}`;
-    for (const offer of step.taken.filter(({ liftId }) => liftId === target.liftId)) {
+    if (lift && (!target.reducedFrom || lift.outcome.decision === 'back_off')) {
+      text += ` ${abbreviate(target, lift)}`;
+    }
+    for (const offer of step.taken.filter(each => each.programLiftId === programLiftId)) {
       text += ` [${explainOffer(offer, step.coach).action}]`;
     }
   }
@@ -171,8 +175,6 @@ const steps = runProgram();
 if (options.by === 'session') {
   steps.forEach(printSession);
 } else {
-  const planned = steps.flatMap(step => step.targets.map(target => ({ step, target })));
-  for (const [liftId, sessions] of groupBy(planned, ({ target }) => target.programLiftId)) {
-    console.log(liftId + describeCourse(sessions));
-  }
+  const liftIds = steps.flatMap(({ targets }) => targets.map(target => target.programLiftId));
+  for (const liftId of new Set(liftIds)) console.log(liftId + describeCourse(liftId, steps));
 }

@@ -51,7 +51,12 @@ const BODYWEIGHT_LIFT_KG = 9;
 const REPS_LOST_EACH_ROUND = 0.3;
 
 /** How much heavier each variation makes a load feel. */
-const VARIATION_COST: Record<Variation, number> = { pause: 1.1, slow: 1.2, dead_stop: 1.2 };
+const VARIATION_COST: Record<Variation, number> = {
+  pause: 1.1,
+  slow: 1.2,
+  dead_stop: 1.2,
+  one_leg: 1.2,
+};
 
 /** A simulated lifter, with a strength of their own in each pattern. Their reps follow Epley's formula. */
 export function createLifter(

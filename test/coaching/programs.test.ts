@@ -71,6 +71,19 @@ it('no two full days of a week have the same main lifts at the same size', () =>
   expect(withRepeats.map(({ id }) => id)).toEqual([]);
 });
 
+it('a lift that goes light has a full day in the same week, since only that moves its ladder', () => {
+  const neverFull = PROGRAMS.flatMap(program =>
+    [...groupBy(daysOf(program), ({ week }) => week).values()].flatMap(days => {
+      const items = days.flatMap(day => day.items);
+      return items
+        .filter(({ liftId }) => !items.some(item => item.liftId === liftId && !item.isLight))
+        .map(({ liftId }) => `${program.id}: ${liftId}`);
+    }),
+  );
+
+  expect([...new Set(neverFull)]).toEqual([]);
+});
+
 it('every focus changes the lifts, or has a cue for a lift of its week', () => {
   const unseen = PROGRAMS.flatMap(program => {
     const daysIn = week => fullDaysOf(program).filter(day => day.week === week);

@@ -187,6 +187,7 @@ export const choice = z.discriminatedUnion('kind', [
     liftId,
     position,
     inPlaceOf: liftId.optional(),
+    endsWithProgram: z.boolean().optional(),
     earnedWith: liftId.optional(),
   }),
   entry.extend({ kind: z.literal('undo_lift_change'), liftId }),

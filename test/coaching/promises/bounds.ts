@@ -34,15 +34,21 @@ export function itKeepsSessionsInBounds(sessions) {
     ).toEqual([]);
   });
 
-  it('a strength program’s slow main lifts stay at 10 reps a set or fewer under load', () => {
+  it('a strength program’s slow main lifts stay at 10 reps a set or fewer', () => {
+    // Nobody gets strong from five glute bridges, so a bodyweight stand-in keeps its own reps.
+    const isBodyweightStandIn = ({ liftId, programLiftId, loadKg }) =>
+      loadKg === 0 && liftId !== programLiftId;
+
     expect(
       sessionsWhere(
         (targets, { goal, ladders }) =>
           goal === 'strength' &&
-          targets.some(
-            ({ liftId, programLiftId = liftId, loadKg, reps }) =>
-              programLiftId in ladders && loadKg !== 0 && isSlowLift(liftId) && reps > 10,
-          ),
+          targets
+            .filter(target => !isBodyweightStandIn(target))
+            .some(
+              ({ liftId, programLiftId = liftId, reps }) =>
+                programLiftId in ladders && isSlowLift(liftId) && reps > 10,
+            ),
       ),
     ).toEqual([]);
   });

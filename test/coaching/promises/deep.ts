@@ -2,47 +2,87 @@ import {
   choiceToTake,
   compareDoses,
   groupBy,
+  HARDER_LIFTS,
+  isAtTop,
+  liftOf,
+  lighterBellAdvice,
   openOffers,
   plannedReps,
-  variationsOf,
+  positionOn,
+  rangesIn,
+  suitsUser,
+  upcomingTargets,
+  variationsInFormat,
 } from '@rung/domain';
 import { casesOf } from '../lifters';
 import { itKeepsSessionsInBounds } from './bounds';
+import { decided } from './followUps';
+
+/** The steps of the lift's last five full sessions, if all of them had this target. */
+function fiveSessionsAt(target, steps) {
+  const outcomeIn = step =>
+    decided(step).find(lift => lift.liftId === target.liftId && !lift.outcome.isReduced)?.outcome;
+  if (!outcomeIn(steps.at(-1))) return null;
+
+  const run = [];
+  for (const step of steps.toReversed()) {
+    const outcome = outcomeIn(step);
+    if (!outcome) continue;
+    const hasStayed = run.length === 0 || outcome.change === 'none';
+    if (!hasStayed || compareDoses(outcome.prescribed, target) !== 0) return null;
+    run.push(step);
+    if (run.length === 5) return run;
+  }
+  return null;
+}
+
+const hasOfferToTake = (coach, { liftId }) =>
+  openOffers(coach, [liftId]).some(offer => choiceToTake(offer) !== null);
+
+/** An offer that is taken at once is never open at the start of a session. */
+const hadOffer = (run, target) =>
+  run.some(({ before }) => hasOfferToTake(before, target)) ||
+  run.slice(1).some(({ taken }) => taken.some(({ liftId }) => liftId === target.liftId));
+
+/** A lift that stands in for a loaded one needs a lighter bell, and any other a heavier one. */
+const hasPromptForBell = (coach, { liftId, programLiftId }) =>
+  openOffers(coach, [liftId]).some(({ kind }) => kind === 'add_bell') ||
+  lighterBellAdvice(coach)?.liftIds.includes(programLiftId);
+
+/** A harder lift is no variant left if the plan has it already, or the lifter has no bell for it. */
+function isHardestToppedOut(coach, program, target) {
+  const { liftId, loadKg, ranges, variation } = target;
+  const isPlanned = id =>
+    rangesIn(program, id) ||
+    Object.values(coach.swaps).includes(id) ||
+    upcomingTargets(coach).some(other => other.liftId === id);
+  const hasBellFor = id => {
+    const position = positionOn(coach, id, ranges);
+    return position && (!liftOf(id).needsPair || position.loadKg > loadKg);
+  };
+  const isLeft = id => !isPlanned(id) && suitsUser(coach, id) && hasBellFor(id);
+
+  return (
+    isAtTop(target) &&
+    variation === variationsInFormat(liftId, ranges.format).at(-1) &&
+    !HARDER_LIFTS[liftId]?.some(isLeft)
+  );
+}
 
 export function itIsDeep(walks) {
-  it('no main lift keeps one target for five full sessions with no offer that would change it', () => {
-    const hasWayOut = (coach, liftId) =>
-      openOffers(coach, [liftId]).some(offer => choiceToTake(offer) !== null);
-
-    const isHardestToppedOut = ({ liftId, outcome: { decision, effort, prescribed } }) =>
-      decision === 'add' &&
-      effort <= 7 &&
-      prescribed.variation === variationsOf(liftId).at(-1)?.variation;
-
-    function isFifthWithNoWayOut(steps, index, target) {
-      const isFull = ({ liftId, outcome }) =>
-        liftId === target.liftId && outcome && !outcome.isReduced;
-      const latest = steps
-        .slice(0, index + 1)
-        .filter(({ report }) => report.lifts.some(isFull))
-        .slice(-5)
-        .map(({ report, before }) => ({ ...report.lifts.find(isFull), before }));
-      return (
-        latest.length === 5 &&
-        latest.every(({ outcome }) => compareDoses(outcome.prescribed, target) === 0) &&
-        latest.slice(0, 4).every(({ outcome }) => outcome.change === 'none') &&
-        !latest.some(isHardestToppedOut) &&
-        !latest.some(({ before }) => hasWayOut(before, target.liftId))
-      );
-    }
-
+  it('no main lift keeps one target for five full sessions with no way out', () => {
     expect(
-      casesOf(walks, ({ targets }, { steps, program }, index) =>
-        targets.filter(
-          target =>
-            target.programLiftId in program.family.ladders &&
-            isFifthWithNoWayOut(steps, index, target),
-        ),
+      casesOf(walks, ({ targets, before }, { steps, program }, index) =>
+        targets
+          .filter(target => target.programLiftId in program.family.ladders)
+          .filter(target => {
+            const run = fiveSessionsAt(target, steps.slice(0, index + 1));
+            return run && !hadOffer(run, target);
+          })
+          .filter(
+            target =>
+              !(isHardestToppedOut(before, program, target) && hasPromptForBell(before, target)),
+          ),
       ),
     ).toEqual([]);
   });
@@ -57,7 +97,7 @@ export function itIsDeep(walks) {
         );
         return weeks.flatMap((reps, index) => {
           const biggest = Math.max(...weeks.slice(0, index));
-          return index > 0 && reps > 1.4 * biggest
+          return index > 0 && 100 * reps > 140 * biggest
             ? `${program.id}, week ${index + 1}: ${biggest} to ${reps}`
             : [];
         });

@@ -21,18 +21,19 @@ export function nextPrescribed({ steps }, index, { liftId, outcome }) {
       (!session.routine || isDeepStrictEqual(planned.ranges, outcome.next.ranges));
     const target = onLadder.find(isSame) ?? onLadder.find(isVariant);
     if (target) return { ...target, inSessions: later - index };
-    // A variant that is trained in a place of its own goes by what it shows there.
-    const followed = outcome.change === 'easier_variant' ? variantsOf(liftId) : [liftId];
-    if (session.sets.some(set => followed.includes(set.liftId))) return null;
+    if (session.sets.some(set => set.liftId === liftId)) return null;
   }
   return null;
 }
 
-/** Finds decisions of one kind whose next prescription is wrong. */
+/** Finds decisions of one kind whose next prescription is wrong. `isWrong` also gets the steps between. */
 export function followUps(walks, decision, isWrong) {
   return casesOf(walks, (step, walk, index) =>
     decided(step, decision)
       .map(lift => ({ lift, next: nextPrescribed(walk, index, lift) }))
-      .filter(({ lift, next }) => next && isWrong(lift, next, step)),
+      .filter(
+        ({ lift, next }) =>
+          next && isWrong(lift, next, walk.steps.slice(index + 1, index + next.inSessions)),
+      ),
   );
 }

@@ -1,10 +1,12 @@
 import {
+  amountOf,
   bellKgOf,
   compareDoses,
   easierTarget,
   entriesOf,
   fullPositionOf,
   isTooHeavyToStart,
+  liftedKgOf,
   liftOf,
   ownedLoads,
   repStepOf,
@@ -14,19 +16,36 @@ import {
 import { casesOf } from '../lifters';
 import { decided, followUps } from './followUps';
 
+const wasDoneIn = (steps, { liftId, loadKg }) =>
+  steps.some(({ session }) =>
+    session.sets.some(set => set.liftId === liftId && set.loadKg >= loadKg && amountOf(set) > 0),
+  );
+
 export function itIsSafe(walks) {
   const targetsWhere = isWrong =>
     casesOf(walks, (step, walk) =>
       step.session.targets.filter(target => isWrong(target, step, walk)),
     );
 
-  it('after a back-off, the next bell is no heavier', () => {
+  it('after a back-off, the lift is no heavier', () => {
     expect(
       followUps(
         walks,
         'back_off',
         ({ liftId, outcome }, next) =>
-          bellKgOf(next.liftId, next.loadKg) > bellKgOf(liftId, outcome.prescribed.loadKg),
+          next.liftId === liftId && next.loadKg > outcome.prescribed.loadKg,
+      ),
+    ).toEqual([]);
+  });
+
+  it('a variant has no heavier bell than the lift that failed, unless it was done with it since', () => {
+    expect(
+      followUps(
+        walks,
+        'back_off',
+        ({ liftId, outcome }, next, between) =>
+          bellKgOf(next.liftId, next.loadKg) > bellKgOf(liftId, outcome.prescribed.loadKg) &&
+          !wasDoneIn(between, next),
       ),
     ).toEqual([]);
   });
@@ -80,12 +99,13 @@ export function itIsSafe(walks) {
     ).toEqual([]);
   });
 
-  it('a swap is no heavier, unless the user trains that lift already', () => {
+  it('a swap is no heavier, unless that lift was done with that load', () => {
     expect(
-      casesOf(walks, ({ before, day, targets }, _walk, index) =>
+      casesOf(walks, ({ before, day, targets }, { steps }, index) =>
         (index % 10 === 0 ? targets : []).filter(target =>
           swapOptions(before, day, target).some(
-            ({ liftId, loadKg }) => loadKg > target.loadKg && !before.lifts[liftId],
+            option =>
+              option.loadKg > liftedKgOf(target) && !wasDoneIn(steps.slice(0, index), option),
           ),
         ),
       ),

@@ -21,7 +21,12 @@ export type Phase = {
   focus: string;
   purpose: string;
   /** How to do these lifts in this phase: a tempo, a pause, or a thing to attend to. */
-  cue?: { lifts: LiftId[]; text: string };
+  cue?: {
+    lifts: LiftId[];
+    text: string;
+    /** It holds for whatever lift takes the place of one of these. */
+    suitsAnyLift?: true;
+  };
   /** Lifts that take over on days B and C, from now on. Day A never changes, because the retest repeats it. */
   swaps?: ByLift<LiftId>;
   /** Opens day B: as many reps as possible in this time. */
@@ -40,6 +45,7 @@ export type Family = {
   weeks: number;
   equipment: Equipment;
   needsPair?: true;
+  needsPullUpBar?: true;
   /** One for each main lift. */
   ladders: ByLift<Ranges>;
   /** A week of two days has A and B. */

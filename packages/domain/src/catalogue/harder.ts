@@ -1,10 +1,11 @@
 import type { ByLift } from './byLift.ts';
+import type { Format } from './format.ts';
 import type { LiftId } from './ids.ts';
 import type { Lift } from './lift.ts';
 import { liftOf, QUICK_LIFTS } from './lifts.ts';
 
 /** Ways of doing a lift that make the same bell heavier work. */
-export const VARIATIONS = ['pause', 'slow', 'dead_stop'] as const;
+export const VARIATIONS = ['pause', 'slow', 'dead_stop', 'one_leg'] as const;
 export type Variation = (typeof VARIATIONS)[number];
 
 type VariationGuide = { variation: Variation; name: string; cue: string };
@@ -65,6 +66,12 @@ const COMPLEX: VariationGuide[] = [
   },
 ];
 
+const MARCH: VariationGuide = {
+  variation: 'one_leg',
+  name: 'as a slow march',
+  cue: 'Lift each knee to hip height, and hold it for two seconds.',
+};
+
 /** A swing has no position that can be held, and two pulls have a pause or a slow lowering already. */
 const EXCEPTIONS: ByLift<VariationGuide[]> = {
   'paused-row': [SLOW_LOWERING],
@@ -75,19 +82,41 @@ const EXCEPTIONS: ByLift<VariationGuide[]> = {
   'one-arm-swing': [DEAD_STOP],
   'high-pull': [DEAD_STOP],
   'double-swing': [DEAD_STOP],
+  windmill: [pause('at the bottom')],
+  halo: [{ variation: 'slow', name: 'in slow motion', cue: 'Take five seconds over each circle.' }],
+  plank: [
+    {
+      variation: 'one_leg',
+      name: 'with a foot raised',
+      cue: 'Keep one foot just off the floor, and change feet halfway.',
+    },
+  ],
+  'side-plank': [
+    {
+      variation: 'one_leg',
+      name: 'with the top leg raised',
+      cue: 'Hold your top leg level with your hip.',
+    },
+  ],
 };
 
 /** From the easiest to the hardest. */
 export function variationsOf(liftId: LiftId): VariationGuide[] {
-  const { pattern } = liftOf(liftId);
+  const { pattern, measure } = liftOf(liftId);
   const exception = EXCEPTIONS[liftId];
   if (exception) return exception;
+  if (measure === 'seconds') return pattern === 'carry' ? [MARCH] : [];
   if (pattern === 'ballistic') return CLEAN_OR_SNATCH;
   if (pattern === 'get-up') return GET_UP;
   if (pattern === 'complex') return COMPLEX;
   if (QUICK_LIFTS.includes(liftId)) return QUICK_LIFT;
   const place = PLACE_TO_PAUSE[pattern];
   return place ? [pause(place), SLOW_LOWERING] : [];
+}
+
+/** Slower reps would not fit into the few seconds of an interval. */
+export function variationsInFormat(liftId: LiftId, format: Format | undefined): Variation[] {
+  return format?.kind === 'intervals' ? [] : variationsOf(liftId).map(({ variation }) => variation);
 }
 
 export function guideToVariation(
@@ -97,10 +126,14 @@ export function guideToVariation(
   return variationsOf(liftId).find(guide => guide.variation === variation) ?? null;
 }
 
-/** Lifts that ask more of the same bell: a pair, one arm or one leg. The first that suits is offered. */
+/**
+ * Lifts that ask more: a pair, one arm or one leg, or for a bodyweight lift, a bell that stays
+ * below the head. The first that suits is offered.
+ */
 export const HARDER_LIFTS: ByLift<LiftId[]> = {
-  'glute-bridge': ['single-leg-bridge'],
+  'glute-bridge': ['single-leg-bridge', 'deadlift'],
   'hip-hinge': ['single-leg-bridge'],
+  'single-leg-bridge': ['single-leg-deadlift', 'deadlift', 'reverse-lunge'],
   deadlift: ['single-leg-deadlift'],
   'dead-stop-swing': ['two-hand-swing', 'one-arm-swing'],
   'two-hand-swing': ['one-arm-swing', 'hand-to-hand-swing', 'double-swing'],
@@ -110,15 +143,20 @@ export const HARDER_LIFTS: ByLift<LiftId[]> = {
   'half-snatch': ['snatch'],
   clean: ['double-clean'],
   'double-swing': ['double-clean'],
-  'bodyweight-squat': ['single-leg-squat'],
+  'bodyweight-squat': ['goblet-squat', 'single-leg-squat'],
+  'jump-squat': ['single-leg-squat', 'goblet-squat'],
+  'single-leg-squat': ['split-squat', 'reverse-lunge'],
+  'bodyweight-lunge': ['reverse-lunge', 'split-squat'],
   'goblet-squat': ['rack-squat', 'split-squat'],
   'rack-squat': ['double-front-squat', 'split-squat'],
-  'incline-push-up': ['push-up'],
-  'push-up': ['pike-push-up'],
+  'incline-push-up': ['push-up', 'floor-press'],
+  'push-up': ['pike-push-up', 'floor-press'],
+  'pike-push-up': ['floor-press'],
   'two-hand-press': ['press'],
   press: ['double-press'],
   'clean-and-press': ['double-clean-and-press'],
   'two-hand-row': ['one-arm-row'],
+  'pull-up': ['paused-row', 'one-arm-row'],
   'suitcase-carry': ['rack-carry'],
   'farmer-carry': ['rack-carry'],
   'dead-bug': ['plank'],

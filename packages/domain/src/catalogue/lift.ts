@@ -46,6 +46,7 @@ type LiftBasics = {
   /** A `weight` is a dumbbell or a machine. */
   loadClass: BellClass | 'bodyweight' | 'barbell' | 'weight';
   needsPair?: true;
+  needsPullUpBar?: true;
   easier?: CatalogueLiftId;
 };
 

@@ -1,4 +1,3 @@
-import { omit } from '../catalogue/byLift.ts';
 import { dayCountOf } from '../catalogue/programDay.ts';
 import { getProgram } from '../catalogue/programs.ts';
 import type { Choice } from '../history/choice.ts';
@@ -6,8 +5,14 @@ import { withProfileChanges } from '../profile.ts';
 import { passRoutine } from '../routines/schedule.ts';
 import { afterLiftChoice, type ChoiceOf } from './afterLiftChoice.ts';
 import { markReturn, passDay, queuedDay } from './queue.ts';
+import { withoutOfferedSwaps, withSwapForGood } from './standingSwaps.ts';
 import type { ReplayState } from './state.ts';
 import { NO_WEEKLY_REPS } from './weeklyReps.ts';
+
+function isRepeat({ enrollment, completedProgramId }: ReplayState, programId: string): boolean {
+  const previousId = enrollment?.programId ?? completedProgramId;
+  return previousId !== null && getProgram(previousId).family === getProgram(programId).family;
+}
 
 function startProgram(
   state: ReplayState,
@@ -16,7 +21,7 @@ function startProgram(
   const { enrollment } = state;
   if (continuesAtWeek === null || enrollment === null) {
     return {
-      ...state,
+      ...(isRepeat(state, programId) ? state : withoutOfferedSwaps(state)),
       routineQueue: [],
       enrollment: {
         id,
@@ -76,7 +81,7 @@ export function afterChoice(state: ReplayState, choice: Choice): ReplayState {
     case 'skip_routine':
       return passRoutine(state, choice.routineId);
     case 'end_swap':
-      return { ...state, swaps: omit(state.swaps, [choice.inPlaceOf]) };
+      return withSwapForGood(state, { inPlaceOf: choice.inPlaceOf, liftId: choice.inPlaceOf });
     case 'go_without_bell':
       return { ...state, withoutBellUntil: choice.until };
     case 'save_routine':

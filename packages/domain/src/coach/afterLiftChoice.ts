@@ -5,6 +5,7 @@ import { stateOn, statesOf, withOtherLadders } from '../routines/ladders.ts';
 import { hasEarnedBell, hasEarnedHarderLift, newLiftState, type LiftState } from './liftState.ts';
 import { heavierLoad, usesBell } from './loads.ts';
 import { cautiousStart, changeBell } from './position.ts';
+import { withOfferedSwap, withSwap, withSwapForGood } from './standingSwaps.ts';
 import type { ReplayState } from './state.ts';
 
 export type ChoiceOf<Kind extends Choice['kind']> = Choice & { kind: Kind };
@@ -18,18 +19,9 @@ function setLift(state: ReplayState, liftId: LiftId, lift: LiftState): ReplaySta
   return { ...state, lifts: { ...state.lifts, [liftId]: changed } };
 }
 
-function setSwap(
-  state: ReplayState,
-  { inPlaceOf, liftId }: { inPlaceOf: LiftId; liftId: LiftId },
-): ReplayState {
-  const swaps =
-    liftId === inPlaceOf ? omit(state.swaps, [inPlaceOf]) : { ...state.swaps, [inPlaceOf]: liftId };
-  return { ...state, swaps };
-}
-
 function changeLift(
   state: ReplayState,
-  { liftId, position, inPlaceOf, earnedWith, at }: ChoiceOf<'change_lift'>,
+  { liftId, position, inPlaceOf, endsWithProgram, earnedWith, at }: ChoiceOf<'change_lift'>,
 ): ReplayState {
   const earner = earnedWith && state.lifts[earnedWith];
   if (earnedWith && !statesOf(earner).some(({ hasToppedOut }) => hasToppedOut)) return state;
@@ -44,7 +36,9 @@ function changeLift(
   if (!inPlaceOf) return setLift(state, liftId, lift);
 
   const undo = { to: null, swap: { inPlaceOf, liftId: state.swaps[inPlaceOf] ?? inPlaceOf } };
-  return setSwap(setLift(state, liftId, { ...lift, undo }), { inPlaceOf, liftId });
+  const changed = setLift(state, liftId, { ...lift, undo });
+  const swap = { inPlaceOf, liftId };
+  return endsWithProgram ? withOfferedSwap(changed, swap) : withSwapForGood(changed, swap);
 }
 
 /** A correction can take away what had earned the bell, and the move then never happened. */
@@ -84,7 +78,7 @@ function undoLiftChange(state: ReplayState, liftId: LiftId): ReplayState {
   if (!undo) return state;
 
   const lifts = undo.to ? { ...state.lifts, [liftId]: undo.to } : omit(state.lifts, [liftId]);
-  return undo.swap ? setSwap({ ...state, lifts }, undo.swap) : { ...state, lifts };
+  return undo.swap ? withSwap({ ...state, lifts }, undo.swap) : { ...state, lifts };
 }
 
 export function afterLiftChoice(

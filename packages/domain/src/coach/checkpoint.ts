@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { omit, pick, type ByLift } from '../catalogue/byLift.ts';
+import { liftIdsIn, omit, pick, type ByLift } from '../catalogue/byLift.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { inHistoryOrder, isSession, type Entry } from '../history/entry.ts';
 import { mergeRecords, type LiftRecord } from '../progress/liftRecord.ts';
@@ -33,8 +33,9 @@ export type Checkpoint = {
 
 export type MonthReplay = { checkpoint: Checkpoint; reports: Report[] };
 
-function liftsTouchedBy(entry: Entry, { lifts }: CoachState): LiftId[] {
+function liftsTouchedBy(entry: Entry, { lifts, beforeOffers }: CoachState): LiftId[] {
   if (isSession(entry)) return entry.sets.map(set => set.liftId);
+  if (entry.kind === 'start_program') return liftIdsIn(beforeOffers);
   if (!('liftId' in entry)) return [];
   return [
     entry.liftId,

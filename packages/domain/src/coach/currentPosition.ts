@@ -53,16 +53,21 @@ function withoutBellsOver(coach: CoachState, bellKg: number): CoachState {
   return { ...coach, profile: { ...profile, bellsKg: profile.bellsKg.filter(kg => kg <= bellKg) } };
 }
 
-function isStraining({ isTooHeavy, lastEffort, position: { reps, ranges } }: LiftState): boolean {
-  const isHardAtStart = reps === ranges.reps.start && lastEffort >= EFFORT_TO_ADD;
-  return isTooHeavy || reps < ranges.reps.start || isHardAtStart;
+function isStraining(liftId: LiftId, lift: LiftState, profile: Profile): boolean {
+  const { loadKg, reps, ranges, variation } = lift.position;
+  if (lift.isTooHeavy || reps < ranges.reps.start) return true;
+  if (reps === ranges.reps.start && lift.lastEffort >= EFFORT_TO_ADD) return true;
+  // A bell that is far over the guide has to prove itself for the top reps.
+  return !variation && reps < ranges.reps.top && isFarOverGuide(liftId, loadKg, profile);
 }
 
 /** The bell that the lift's nearest trained variant is struggling with, if it is. */
-function strainingBellKg({ lifts }: CoachState, liftId: LiftId): number {
+function strainingBellKg({ lifts, profile }: CoachState, liftId: LiftId): number {
   const variantId = variantsOf(liftId).find(id => usesBell(id) && lifts[id]);
   const variant = variantId && lifts[variantId];
-  return variant && isStraining(variant) ? bellKgOf(variantId, variant.position.loadKg) : Infinity;
+  return variant && isStraining(variantId, variant, profile)
+    ? bellKgOf(variantId, variant.position.loadKg)
+    : Infinity;
 }
 
 function firstPosition(coach: CoachState, liftId: LiftId, ranges: Ranges): Position | null {

@@ -111,6 +111,17 @@ export function bellKgOf(liftId: LiftId, loadKg: number): number {
   return loadKg / bellCountOf(liftId);
 }
 
+/** A pull-up is logged with no load, but it lifts the whole body, which is more than any row does. */
+export function liftedKgOf({ liftId, loadKg }: Pick<Target, 'liftId' | 'loadKg'>): number {
+  return liftOf(liftId).needsPullUpBar ? Infinity : loadKg;
+}
+
+/** Whether one bell is harder work in `a` than in `b`, as it is in a press against a push press. */
+export function takesLighterBell(a: LiftId, b: LiftId): boolean {
+  const [ofA, ofB] = [liftOf(a).loadClass, liftOf(b).loadClass];
+  return isBellClass(ofA) && isBellClass(ofB) && GUIDE_KG[ofA].advanced < GUIDE_KG[ofB].advanced;
+}
+
 function isAtMost(liftId: LiftId, loadKg: number, bellKg: number): boolean {
   return bellKgOf(liftId, loadKg) <= bellKg + POUND_BELL_SLACK_KG;
 }
@@ -159,6 +170,13 @@ export function startingLoad(liftId: LiftId, profile: Profile): number | null {
   const loads = ownedLoads(liftId, profile);
   const guideKg = guideBell(liftId, loadClass, profile);
   return loads.findLast(kg => isAtMost(liftId, kg, guideKg)) ?? loads[0] ?? null;
+}
+
+/** Over a quarter above the guide, in one of the light lifts, which mostly go overhead. */
+export function isHeavyForOverhead(liftId: LiftId, loadKg: number, profile: Profile): boolean {
+  const { loadClass } = liftOf(liftId);
+  if (loadClass !== 'light' && loadClass !== 'lightest') return false;
+  return !isAtMost(liftId, loadKg, 1.25 * guideBell(liftId, loadClass, profile));
 }
 
 export function isFarOverGuide(liftId: LiftId, loadKg: number, profile: Profile): boolean {

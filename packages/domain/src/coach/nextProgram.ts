@@ -1,6 +1,8 @@
 import { getProgram, matchProgram, programOf, type Program } from '../catalogue/programs.ts';
 import { LEVELS, type Goal, type Profile } from '../profile.ts';
+import { compare } from '../progress/performance.ts';
 import { scheduledRoutines } from '../routines/schedule.ts';
+import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { hasImproved, type RetestRow } from './report.ts';
 import type { CoachState } from './state.ts';
 
@@ -17,21 +19,35 @@ const FOLLOWING_GOAL: Record<Goal, Goal> = {
 /** Fewer weeks than this are too little practice for the next level's lifts. */
 const WEEKS_TO_LEVEL_UP = 8;
 
-export type NextProgram = { program: Program; why: 'repeat' | 'next_level' | 'new_goal' };
+export type NextProgram = {
+  program: Program;
+  why: 'repeat' | 'next_level' | 'new_goal' | 'outgrown';
+};
+
+/** A lift stays the same while it is easy only when it has no step left. */
+function isOutgrown({ before, after }: RetestRow): boolean {
+  if (!before || !after || after.effort === null) return false;
+  return compare(before, after) === 'steady' && after.effort <= EFFORT_TO_QUALIFY;
+}
 
 export function adviseNextProgram(
   { weekdays }: Profile,
   { family }: Program,
   retest: RetestRow[],
 ): NextProgram {
-  const { level, goal, weeks } = family;
-  if (retest.filter(hasImproved).length * 2 <= retest.length) {
-    return { program: matchProgram({ level, goal, weekdays }), why: 'repeat' };
+  const { id, level, goal, weeks } = family;
+  const isMost = (rows: RetestRow[]): boolean => rows.length * 2 > retest.length;
+  const withNewGoal = matchProgram({ level, goal: FOLLOWING_GOAL[goal], weekdays });
+
+  if (isMost(retest.filter(hasImproved))) {
+    const nextLevel = LEVELS[LEVELS.indexOf(level) + 1];
+    return nextLevel && weeks >= WEEKS_TO_LEVEL_UP
+      ? { program: matchProgram({ level: nextLevel, goal, weekdays }), why: 'next_level' }
+      : { program: withNewGoal, why: 'new_goal' };
   }
-  const nextLevel = LEVELS[LEVELS.indexOf(level) + 1];
-  return nextLevel && weeks >= WEEKS_TO_LEVEL_UP
-    ? { program: matchProgram({ level: nextLevel, goal, weekdays }), why: 'next_level' }
-    : { program: matchProgram({ level, goal: FOLLOWING_GOAL[goal], weekdays }), why: 'new_goal' };
+  return isMost(retest.filter(row => hasImproved(row) || isOutgrown(row)))
+    ? { program: withNewGoal, why: 'outgrown' }
+    : { program: programOf(id, weekdays.length), why: 'repeat' };
 }
 
 /** The active family at the number of days that the user now trains, if that has changed. */

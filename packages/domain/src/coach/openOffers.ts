@@ -39,7 +39,9 @@ function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): 
   if (wayUp || isSmallJump || hasMoved(coach, lift, position)) return [wayUp, bell];
 
   const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, first, inUse) : null;
-  if (harder || bell?.kind === 'heavier_bell') return [harder, bell];
+  // A heavier bell is no way out for a lift that is struggling with this one.
+  const isBellEnough = bell?.kind === 'heavier_bell' && lift.lastCause === 'all_done';
+  if (harder || isBellEnough) return [harder, bell];
   return [stalledOffer(coach, first, inUse) ?? tooEasyOffer(coach, target), bell];
 }
 
@@ -90,7 +92,7 @@ export function choiceToTake({ kind, liftId, programLiftId, to }: Offer): Choice
     kind: 'change_lift',
     liftId: newLiftId,
     position,
-    ...(newLiftId !== liftId && { inPlaceOf: programLiftId }),
+    ...(newLiftId !== liftId && { inPlaceOf: programLiftId, endsWithProgram: true }),
   } as const;
 
   switch (kind) {

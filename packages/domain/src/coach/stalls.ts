@@ -1,18 +1,20 @@
 import type { LiftId } from '../catalogue/ids.ts';
-import { repStepOf, variantsOf } from '../catalogue/lifts.ts';
+import { implementOf, repStepOf, variantsOf } from '../catalogue/lifts.ts';
 import { placeLastHeld } from './currentPosition.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
 import { stepUp } from './ladder.ts';
 import { SESSIONS_TO_STALL, type LiftState } from './liftState.ts';
-import { bellCountOf, lighterLoad, usesBell } from './loads.ts';
+import { lighterLoad, takesLighterBell } from './loads.ts';
 import { offerBasics, type Offer, type PlannedLift, type StallRemedy } from './offer.ts';
 import { atMostStart, compareDoses, fullPositionOf, isAtTop, type Position } from './position.ts';
 import type { CoachState } from './state.ts';
 import { swapOptions } from './swaps.ts';
+import { isTimed } from './wording.ts';
 
 /** Under this, someone who does every rep has one more in them. */
 const EFFORT_TO_TRY_NEXT_STEP = 9;
 const EXTRA_REST_S = 30;
+const SHORTEST_HOLD_S = 10;
 
 /** Balance and mobility limit these, so they cannot carry on another lift's strength work. */
 const BALANCE_LIFTS: LiftId[] = ['overhead-squat', 'bottom-up-press', 'windmill'];
@@ -21,9 +23,14 @@ function isStalled(lift: LiftState | undefined): lift is LiftState {
   return lift !== undefined && lift.sessionsHere >= SESSIONS_TO_STALL;
 }
 
-function remediesFor({ position, lastCause, lastEffort }: LiftState): StallRemedy[] {
+function isEasy({ lastCause, lastEffort }: LiftState): boolean {
+  return lastCause === 'all_done' && lastEffort <= EFFORT_TO_QUALIFY;
+}
+
+function remediesFor(lift: LiftState): StallRemedy[] {
+  const { position, lastCause, lastEffort } = lift;
   // Work that is easy already is not helped by making it easier.
-  if (lastCause === 'all_done' && lastEffort <= EFFORT_TO_QUALIFY) return ['other_lift'];
+  if (isEasy(lift)) return ['other_lift'];
 
   const hasRepInHand = lastCause === 'high_effort' && lastEffort < EFFORT_TO_TRY_NEXT_STEP;
   if (lastCause === 'all_done' || (hasRepInHand && isAtTop(position))) {
@@ -42,19 +49,20 @@ function remediesFor({ position, lastCause, lastEffort }: LiftState): StallRemed
   return hasRepInHand ? ['next_step', ...easier] : easier;
 }
 
-function isLoadedAlike(a: LiftId, b: LiftId): boolean {
-  return usesBell(a) === usesBell(b) && bellCountOf(a) === bellCountOf(b);
-}
-
 /** A step sideways, with the same kind of load: no easier variant, and no lift that is stuck too. */
 function otherLift(
   coach: CoachState,
   { day, target }: PlannedLift,
+  lift: LiftState,
   inUse: LiftId[],
 ): Offer['to'] | null {
+  // Each bodyweight lift of a pattern is easier or harder than the next, so none is a step sideways.
+  const implement = implementOf(target.liftId);
+  if (implement === 'bodyweight') return null;
+
   const other = swapOptions(coach, day, target)
-    // Rung cannot know that the user has a bar to hang from, so it offers no bodyweight lift.
-    .filter(({ liftId, loadKg }) => loadKg > 0 && isLoadedAlike(liftId, target.liftId))
+    .filter(({ liftId }) => implementOf(liftId) === implement)
+    .filter(({ liftId }) => !isEasy(lift) || takesLighterBell(liftId, target.liftId))
     .filter(({ liftId }) => ![...variantsOf(target.liftId), ...BALANCE_LIFTS].includes(liftId))
     .find(({ liftId }) => !inUse.includes(liftId) && !isStalled(coach.lifts[liftId]));
   return other ? { ...fullPositionOf(other), liftId: other.liftId } : null;
@@ -77,7 +85,7 @@ function positionAfter(
     case 'more_rounds': {
       const step = repStepOf(liftId);
       const fewerReps = Math.floor((reps * rounds) / (rounds + 1) / step) * step;
-      return rounds < ranges.rounds.top && fewerReps > 0
+      return rounds < ranges.rounds.top && fewerReps >= (isTimed(liftId) ? SHORTEST_HOLD_S : 1)
         ? { ...from, rounds: rounds + 1, reps: fewerReps }
         : null;
     }
@@ -105,7 +113,7 @@ export function stalledOffer(
 
   for (const remedy of remediesFor(lift)) {
     if (remedy === 'other_lift') {
-      const to = otherLift(coach, planned, inUse);
+      const to = otherLift(coach, planned, lift, inUse);
       if (to) return { ...basics, kind: 'stalled', remedy, to };
     } else {
       const position = positionAfter(remedy, coach, liftId, from);

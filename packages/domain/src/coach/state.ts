@@ -43,6 +43,8 @@ export type ReplayState = {
   lifts: ByLift<LiftState>;
   /** By a program's lift, the one that the user does in its place. */
   swaps: ByLift<LiftId>;
+  /** For each swap that came from an offer, the lift that has the place back in the next program. */
+  beforeOffers: ByLift<LiftId>;
   withoutBellUntil: LocalDate | null;
   /** The hardest session of the latest day that had a rated one. */
   lastRated: RatedSession | null;
@@ -68,6 +70,7 @@ export const INITIAL_COACH_STATE: CoachState = {
   routinesDone: [],
   lifts: {},
   swaps: {},
+  beforeOffers: {},
   withoutBellUntil: null,
   records: {},
   lastRated: null,

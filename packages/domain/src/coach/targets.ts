@@ -9,7 +9,7 @@ import { isRoutineDay, rangesOn, type TrainingDay } from '../routines/day.ts';
 import { positionInRoutine } from '../routines/position.ts';
 import { NO_LOAD_LIMIT, positionOn, type LoadLimit } from './currentPosition.ts';
 import { EFFORT_TO_QUALIFY } from './judge.ts';
-import { bellKgOf, startingLoad } from './loads.ts';
+import { bellKgOf, liftedKgOf, ownedLoads, startingLoad } from './loads.ts';
 import { isAtTop, startPosition } from './position.ts';
 import { reduceByPlan } from './reduce.ts';
 import type { CoachState } from './state.ts';
@@ -36,14 +36,25 @@ function limitForVariant(
   return { ...limit, bellKg: Math.min(limit.bellKg, bellKgOf(liftId, startKg)) };
 }
 
+/** Nobody goes all out with a new bell before they have done its ladder's starting reps. */
+function testLoad(coach: CoachState, day: TrainingDay, { liftId, ranges }: Item): number | null {
+  const ladder = rangesOn(day, liftId);
+  const position = positionOn(coach, liftId, ladder ?? ranges);
+  if (!position) return null;
+  if (!ladder) return position.loadKg;
+
+  const heldAt = coach.records[liftId]?.heldAt ?? {};
+  const provenKg = ownedLoads(liftId, coach.profile).findLast(
+    kg => kg <= position.loadKg && (heldAt[kg]?.reps ?? 0) >= ladder.reps.start,
+  );
+  return provenKg ?? position.loadKg;
+}
+
 /** A test uses the lift's own bell. It is left out while a variant has the lift's place. */
-function testTarget(
-  coach: CoachState,
-  day: TrainingDay,
-  { liftId, ranges, effort }: Item,
-): Target | null {
-  const loadKg = positionOn(coach, liftId, rangesOn(day, liftId) ?? ranges)?.loadKg;
-  if (loadKg === undefined || coach.swaps[liftId] || ranges.format?.kind !== 'max_reps') {
+function testTarget(coach: CoachState, day: TrainingDay, item: Item): Target | null {
+  const { liftId, ranges, effort } = item;
+  const loadKg = testLoad(coach, day, item);
+  if (loadKg === null || coach.swaps[liftId] || ranges.format?.kind !== 'max_reps') {
     return null;
   }
 
@@ -125,7 +136,7 @@ export function replacementFor(
   const item = day.items.find(planned => planned.liftId === target.programLiftId);
   if (!item || target.skipsLadder) return null;
   return targetFor(coach, day, item, liftId, {
-    bellKg: bellKgOf(target.liftId, target.loadKg),
+    bellKg: bellKgOf(target.liftId, liftedKgOf(target)),
     since,
   });
 }

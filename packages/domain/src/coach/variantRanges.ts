@@ -1,6 +1,6 @@
 import type { LiftId } from '../catalogue/ids.ts';
 import type { Range } from '../catalogue/lift.ts';
-import { liftOf, repStepOf } from '../catalogue/lifts.ts';
+import { isSlowLift, liftOf, repStepOf } from '../catalogue/lifts.ts';
 import type { Item } from '../catalogue/programDay.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import { clamp } from '../numbers.ts';
@@ -22,9 +22,13 @@ function roundsFor(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): R
 function borrowedRanges(liftId: LiftId, replaced: Pick<Item, 'liftId' | 'ranges'>): Ranges {
   const { restS, reps, format } = replaced.ranges;
   const { start, top } = liftOf(liftId).range;
+  const rounds = roundsFor(liftId, replaced);
+  const isLowRepLift = isSlowLift(liftId) && start <= reps.top;
+  if (format?.kind === 'rep_ladder' && isLowRepLift) return { ...replaced.ranges, rounds };
+
   return {
     reps: { start, top: clamp(reps.top, start + LEAST_REP_STEPS * repStepOf(liftId), top) },
-    rounds: roundsFor(liftId, replaced),
+    rounds,
     restS,
     // Rungs up to another lift's usual reps would be far too many.
     ...(format && format.kind !== 'rep_ladder' && { format }),

@@ -1,26 +1,37 @@
-import { compareVariations, HARDER_LIFTS, variationsOf } from '../catalogue/harder.ts';
+import { compareVariations, HARDER_LIFTS, variationsInFormat } from '../catalogue/harder.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { liftOf } from '../catalogue/lifts.ts';
 import type { Target } from '../history/session.ts';
 import type { Profile } from '../profile.ts';
-import { bellKgOf, heavierLoad, isTooHeavyToStart, ownedLoads, usesBell } from './loads.ts';
+import { positionOn } from './currentPosition.ts';
+import {
+  bellKgOf,
+  heavierLoad,
+  isHeavyForOverhead,
+  isTooHeavyToStart,
+  ownedLoads,
+  usesBell,
+  usesPlates,
+} from './loads.ts';
 import { offerBasics, type Offer, type PlannedLift } from './offer.ts';
-import { cautiousStart, changeBell, fullPositionOf, isAtTop, startPosition } from './position.ts';
+import {
+  cautiousStart,
+  changeBell,
+  fullPositionOf,
+  isAtTop,
+  isSteepRise,
+  startPosition,
+  type Position,
+} from './position.ts';
 import type { CoachState } from './state.ts';
 import { suitsUser } from './swaps.ts';
 import { rangesInPlaceOf } from './variantRanges.ts';
 
-function nextVariation(target: Target): Offer['to'] | null {
-  const next = variationsOf(target.liftId).find(
-    ({ variation }) => compareVariations(variation, target.variation) > 0,
+function nextVariation({ liftId, loadKg, ranges, variation }: Target): Offer['to'] | null {
+  const next = variationsInFormat(liftId, ranges.format).find(
+    other => compareVariations(other, variation) > 0,
   );
-  return next
-    ? {
-        ...startPosition(target.loadKg, target.ranges),
-        liftId: target.liftId,
-        variation: next.variation,
-      }
-    : null;
+  return next ? { ...startPosition(loadKg, ranges), liftId, variation: next } : null;
 }
 
 /** The target's own bell, or a pair of bells that are no heavier each and weigh more together. */
@@ -32,20 +43,35 @@ function loadOfHarderLift(liftId: LiftId, target: Target, profile: Profile): num
   );
 }
 
-function harderLifts(coach: CoachState, planned: PlannedLift, inUse: LiftId[]): Offer['to'][] {
+/** Null if the user has no bell that suits it. */
+function startOfHarderLift(
+  coach: CoachState,
+  planned: PlannedLift,
+  liftId: LiftId,
+): Position | null {
   const { target } = planned;
   const { profile } = coach;
-  const isStrengthShown = (liftId: LiftId, loadKg: number): boolean =>
-    liftOf(liftId).pattern === liftOf(target.liftId).pattern ||
-    !isTooHeavyToStart(liftId, loadKg, profile);
+  const ranges = rangesInPlaceOf(coach, planned, liftId);
+  const usual = positionOn(coach, liftId, ranges);
+  // Bodyweight work shows no strength with a bell.
+  if (!usesBell(target.liftId) && usesBell(liftId)) return usual;
 
-  return (HARDER_LIFTS[target.liftId] ?? [])
+  const loadKg = loadOfHarderLift(liftId, target, profile);
+  if (loadKg === undefined) return null;
+  if (coach.lifts[liftId] && usual?.loadKg === loadKg) return usual;
+
+  const isSamePattern = liftOf(liftId).pattern === liftOf(target.liftId).pattern;
+  const isSafe = isSamePattern || !isTooHeavyToStart(liftId, loadKg, profile);
+  return isSafe ? cautiousStart(liftId, loadKg, ranges) : null;
+}
+
+function harderLifts(coach: CoachState, planned: PlannedLift, inUse: LiftId[]): Offer['to'][] {
+  return (HARDER_LIFTS[planned.target.liftId] ?? [])
     .filter(liftId => !inUse.includes(liftId) && !coach.lifts[liftId]?.isTooHeavy)
     .filter(liftId => suitsUser(coach, liftId))
     .flatMap(liftId => {
-      const loadKg = loadOfHarderLift(liftId, target, profile);
-      if (loadKg === undefined || !isStrengthShown(liftId, loadKg)) return [];
-      return { ...cautiousStart(liftId, loadKg, rangesInPlaceOf(coach, planned, liftId)), liftId };
+      const position = startOfHarderLift(coach, planned, liftId);
+      return position ? { ...position, liftId } : [];
     });
 }
 
@@ -66,7 +92,17 @@ export function harderVariantOffer(
   return to && isAtItsTop ? { ...offerBasics(target), kind: 'harder_variant', to } : null;
 }
 
-/** Finds the starting bell. A beginner first has all the trial sessions, since the lift is new to them too. */
+/** Plates go up by little, so a bar that is far too light takes two steps unless that is steep. */
+function loadToTry({ liftId, loadKg }: Target, profile: Profile): number | null {
+  const nextKg = heavierLoad(liftId, loadKg, profile);
+  const afterThatKg = nextKg && usesPlates(liftId) ? heavierLoad(liftId, nextKg, profile) : null;
+  return afterThatKg && !isSteepRise(loadKg, afterThatKg) ? afterThatKg : nextKg;
+}
+
+/**
+ * Finds the starting bell. One easy session is enough, but not for a beginner, to whom the lift is
+ * new too, nor for a much heavier bell overhead.
+ */
 export function tooEasyOffer({ lifts, profile }: CoachState, target: Target): Offer | null {
   const { liftId } = target;
   const lift = lifts[liftId];
@@ -78,8 +114,9 @@ export function tooEasyOffer({ lifts, profile }: CoachState, target: Target): Of
   // Fewer than the starting reps are meant to be easy, and show nothing.
   if (reps <= ranges.reps.start && isBelowTop) return null;
 
-  const heavierKg = heavierLoad(liftId, target.loadKg, profile);
+  const heavierKg = loadToTry(target, profile);
   if (heavierKg !== null && !isTooHeavyToStart(liftId, heavierKg, profile)) {
+    if (lift.trialSessionsLeft > 0 && isHeavyForOverhead(liftId, heavierKg, profile)) return null;
     return { ...offer, to: { ...changeBell(liftId, offer.from, heavierKg), liftId } };
   }
   return isBelowTop ? { ...offer, to: { ...offer.from, reps: ranges.reps.top, liftId } } : null;

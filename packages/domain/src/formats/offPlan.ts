@@ -2,6 +2,7 @@ import type { Format } from '../catalogue/format.ts';
 import type { LiftId } from '../catalogue/ids.ts';
 import { newLessonsOf } from '../catalogue/lessons.ts';
 import { isComplex, liftOf, variantsOf } from '../catalogue/lifts.ts';
+import { TEST_EFFORT } from '../catalogue/programDay.ts';
 import { ladder } from '../catalogue/ranges.ts';
 import { positionOf } from '../coach/currentPosition.ts';
 import {
@@ -74,7 +75,7 @@ const USUAL_TOP_RUNG: Record<Level, number> = { new: 2, intermediate: 3, advance
 const USUAL_FAST_REPS = 10;
 const USUAL_WORK_S = 30;
 
-const EFFORT = { usual: 7, test: 9 };
+const USUAL_EFFORT = 7;
 
 /** A barbell is never raced against the clock, and nor is a get-up. */
 function suitsFormat(liftId: LiftId, kind: FormatKind): boolean {
@@ -166,7 +167,7 @@ export function targetOfPlan(plan: FormatPlan): Target {
     reps,
     rounds,
     restS,
-    effort: kind === 'max_reps' ? EFFORT.test : EFFORT.usual,
+    effort: kind === 'max_reps' ? TEST_EFFORT : USUAL_EFFORT,
     ranges: ladder({
       rounds: [rounds, rounds],
       reps: [reps, reps],

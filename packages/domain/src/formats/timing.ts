@@ -1,6 +1,7 @@
 import { COMPLEXES } from '../catalogue/complexes.ts';
 import type { Format } from '../catalogue/format.ts';
-import type { LiftId } from '../catalogue/ids.ts';
+import type { Variation } from '../catalogue/harder.ts';
+import type { ComplexId, LiftId } from '../catalogue/ids.ts';
 import { isComplex } from '../catalogue/lifts.ts';
 import type { Ranges } from '../catalogue/ranges.ts';
 import { targetOf, type Session, type Target } from '../history/session.ts';
@@ -8,10 +9,18 @@ import type { Slot } from '../history/sets.ts';
 import { groupBy } from '../lists.ts';
 import type { Timing } from './timeline.ts';
 
+/** Pauses and slow lowering make a round of a complex this much longer. */
+const SLOWER_ROUND = 4 / 3;
+
+function secondsOfRound(complexId: ComplexId, variation: Variation | undefined): number {
+  const { roundS } = COMPLEXES[complexId];
+  return variation ? Math.round(roundS * SLOWER_ROUND) : roundS;
+}
+
 /** Null where the user sets the pace. */
 export function timingOf(
   liftId: LiftId,
-  { restS, ranges }: { restS: number; ranges?: Ranges },
+  { restS, ranges, variation }: { restS: number; ranges?: Ranges; variation?: Variation },
 ): Timing | null {
   const format = ranges?.format;
   switch (format?.kind) {
@@ -23,7 +32,7 @@ export function timingOf(
       return { workS: format.seconds, restS: 0 };
     case 'rep_ladder':
     case undefined:
-      return isComplex(liftId) ? { workS: COMPLEXES[liftId].roundS, restS } : null;
+      return isComplex(liftId) ? { workS: secondsOfRound(liftId, variation), restS } : null;
   }
 }
 

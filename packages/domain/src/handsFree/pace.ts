@@ -27,7 +27,7 @@ const REP_S_OF_LIFT: ByLift<number> = {
   'half-get-up': 20,
 };
 
-const SLOWER_BY: Record<Variation, number> = { pause: 1.5, slow: 2, dead_stop: 2 };
+const SLOWER_BY: Record<Variation, number> = { pause: 1.5, slow: 2, dead_stop: 2, one_leg: 1 };
 
 /** How long the voice allows for a rep that no camera counts. */
 export function secondsPerRep({ liftId, variation }: Pick<Target, 'liftId' | 'variation'>): number {

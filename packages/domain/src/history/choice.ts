@@ -51,6 +51,8 @@ export type ChoiceDetails =
       position: Dose & { ranges: Ranges };
       /** For a swap: the program's lift whose place it takes from now on. */
       inPlaceOf?: LiftId;
+      /** Set for a swap that Rung offered, which lasts only until another program starts. */
+      endsWithProgram?: boolean;
       /** Set when the change was earned at the top of this lift's ladder. */
       earnedWith?: LiftId;
     }

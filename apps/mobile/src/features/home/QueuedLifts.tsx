@@ -22,7 +22,7 @@ function DayNotes({ day }: DayNotesProps): ReactNode {
   const coach = useCoachState();
   return (
     <>
-      {!isRoutineDay(day) && day.week === 1 && <LighterBellNote coach={coach} />}
+      {!isRoutineDay(day) && <LighterBellNote coach={coach} day={day} />}
       {day.isLighter && (
         <Text variant="small" tone="quiet">
           {t('home.lighter')}

@@ -1,16 +1,18 @@
-import { formatWeight, lighterBellAdvice, type CoachState } from '@rung/domain';
+import { formatWeight, lighterBellAdvice, type CoachState, type ProgramDay } from '@rung/domain';
 import { List, Row } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { useLiftName } from '@/hooks/useLiftName';
 import { t } from '@/i18n';
 
-type LighterBellNoteProps = { coach: CoachState };
+type LighterBellNoteProps = { coach: CoachState; day: ProgramDay };
 
-/** Draws nothing for someone whose bells suit the whole program. */
-export function LighterBellNote({ coach }: LighterBellNoteProps): ReactNode {
+/** Shows in a program's first week, and after that on the days that lose a lift for want of the bell. */
+export function LighterBellNote({ coach, day }: LighterBellNoteProps): ReactNode {
   const nameOf = useLiftName();
   const advice = lighterBellAdvice(coach);
   if (!advice) return null;
+  const losesLift = day.items.some(({ liftId }) => advice.liftIds.includes(liftId));
+  if (day.week > 1 && !losesLift) return null;
 
   return (
     <List>

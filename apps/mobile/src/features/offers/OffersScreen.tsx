@@ -1,5 +1,5 @@
 import { changedLifts, openOffers } from '@rung/domain';
-import { Intro, Screen } from '@rung/ui';
+import { EmptyState, Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { useCoachState } from '@/hooks/useUserContext';
@@ -9,11 +9,21 @@ import { OfferList } from './OfferList';
 
 export function OffersScreen(): ReactNode {
   const coach = useCoachState();
+  const changed = changedLifts(coach);
+  const offers = openOffers(coach);
+
   return (
     <Screen header={<Header />}>
       <Intro title={t('offers.title')} text={t('offers.text')} />
-      <ChangedLifts liftIds={changedLifts(coach)} />
-      <OfferList offers={openOffers(coach)} />
+      <ChangedLifts liftIds={changed} />
+      <OfferList offers={offers} />
+      {changed.length === 0 && offers.length === 0 && (
+        <EmptyState
+          icon="trending-up"
+          title={t('offers.none.title')}
+          text={t('offers.none.text')}
+        />
+      )}
     </Screen>
   );
 }

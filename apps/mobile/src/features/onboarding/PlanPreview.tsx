@@ -56,7 +56,7 @@ export function PlanPreview({ profile }: PlanPreviewProps): ReactNode {
           unit={unit}
           onOpen={liftId => navigation.navigate('LiftGuide', { liftId })}
         />
-        <LighterBellNote coach={coach} />
+        <LighterBellNote coach={coach} day={day} />
       </Section>
     </>
   );

@@ -22,7 +22,7 @@ export function FamilyCard({
   isHero,
   onPress,
 }: FamilyCardProps): ReactNode {
-  const { title, summary, level, goal, weeks, equipment, needsPair } = family;
+  const { title, summary, level, goal, weeks, equipment, needsPair, needsPullUpBar } = family;
   return (
     <Card isHero={isHero} onPress={onPress}>
       <View className="gap-1">
@@ -58,6 +58,7 @@ export function FamilyCard({
         <Tag label={t('programs.days', { days: daysPerWeek ?? '2–5' })} />
         {equipment !== 'kb' && <Tag label={t(`programs.equipment.${equipment}`)} isAccented />}
         {needsPair && <Tag label={t('programs.needsPair')} isAccented />}
+        {needsPullUpBar && <Tag label={t('programs.needsPullUpBar')} isAccented />}
       </View>
     </Card>
   );

@@ -62,8 +62,11 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>): Re
         <Banner
           tone="accent"
           icon="info"
-          message={t('programs.barbell', { most: formatWeight(LIMITS.loadKg.max, 'kg') })}
+          message={t('programs.barbell', { most: formatWeight(LIMITS.loadKg.max, profile.unit) })}
         />
+      )}
+      {family.needsPullUpBar && (
+        <Banner tone="accent" icon="info" message={t('programs.pullUpBar')} />
       )}
       {lacksPair && <Banner tone="accent" icon="info" message={t('programs.noPair')} />}
       <Section title={t('programs.daysAWeek')}>

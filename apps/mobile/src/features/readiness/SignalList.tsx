@@ -34,7 +34,7 @@ export function SignalList({
   const { lastRated, profile } = useCoachState();
   const lastSession =
     lastRated && lastEffort
-      ? t('readiness.lastSessionDetail', {
+      ? t(lastRated.reps > 0 ? 'readiness.lastSessionDetail' : 'readiness.lastSessionEffort', {
           reps: lastRated.reps,
           volume: formatVolume(lastRated.volumeKg, profile.unit),
           effort: formatEffort(lastRated.effort),

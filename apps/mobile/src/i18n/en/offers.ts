@@ -7,6 +7,10 @@ export const offers = {
   taken_other: 'You changed {{count}} lifts',
   changed: 'Now {{dose}}',
   undo: 'Undo',
+  none: {
+    title: 'No offer is waiting',
+    text: 'One comes when a lift earns a bell, stalls or turns out too easy.',
+  },
   lighterBell: {
     title: 'A bell of {{weight}} would open the rest of this program',
     text: 'Until then, easier lifts take the place of these: {{lifts}}.',

@@ -7,6 +7,7 @@ export const programs = {
   weeks: '{{weeks}} weeks',
   days: '{{days}} days',
   needsPair: 'A pair of bells',
+  needsPullUpBar: 'A pull-up bar',
   replaces:
     'This ends {{title}} in week {{week}}. Your history stays, and your place on each ladder carries over.',
   emptySession: 'The session that you opened has no set yet, and will be closed.',
@@ -36,6 +37,8 @@ export const programs = {
   start: 'Start this program',
   restart: 'Start again from week 1',
   barbell: 'You need a barbell, plates and a rack. Loads include the bar, and go up to {{most}}.',
+  pullUpBar:
+    'You need a bar to hang from. With none, start the program, tap the pull-up on Home and swap it for a row.',
   noPair: 'You have no matching pair, so you get one-bell variants.',
   daysAWeek: 'Days a week',
   week: 'Week {{week}}',

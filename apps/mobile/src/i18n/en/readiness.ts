@@ -25,6 +25,7 @@ export const readiness = {
   noBaseline: '{{value}} {{unit}}, with no earlier days to compare yet',
   againstUsual: '{{value}} {{unit}} against your usual {{usual}}',
   lastSessionDetail: '{{reps}} reps and {{volume}}, at effort {{effort}}',
+  lastSessionEffort: 'At effort {{effort}}',
   noSession: 'No rated session in the last {{days}} days',
   sleep: {
     name: 'Sleep',

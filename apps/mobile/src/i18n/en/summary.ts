@@ -35,6 +35,7 @@ export const summary = {
   nextReasons: {
     next_level: 'Most of your lifts improved, so you are ready for the next level.',
     new_goal: 'Most of your lifts improved. A new goal builds on them.',
+    outgrown: 'Most of your lifts improved or stayed easy, so a new goal has more to give you.',
     repeat: 'There is more to gain at this level. Start it from where you stand now.',
   },
 } as const;

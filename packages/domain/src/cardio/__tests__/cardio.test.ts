@@ -176,13 +176,7 @@ describe('a live recording', () => {
   });
 
   it('does not round its zones up past the clock', () => {
-    const { durationS, zoneS } = recordingTotals(
-      withReadings([
-        [0, 110],
-        [1.5, 130],
-      ]),
-      3000,
-    );
+    const { durationS, zoneS } = recordingTotals(withReadings({ 0: 110, 1.5: 130 }), 3000);
 
     expect(sum(zoneS)).toBeLessThanOrEqual(durationS);
   });

@@ -87,13 +87,16 @@ describe('onboarding', () => {
     }
   });
 
-  it('assigns no program whose main lifts need a pair or a barbell', () => {
+  it('assigns no program whose main lifts need a pair, a barbell or a pull-up bar', () => {
     const lifts = answers
       .map(matchProgram)
       .flatMap(({ family }) => mainLiftsOf(family).map(liftId => LIFTS[liftId]));
 
     expect(
-      lifts.filter(({ needsPair, loadClass }) => needsPair || loadClass === 'barbell'),
+      lifts.filter(
+        ({ needsPair, needsPullUpBar, loadClass }) =>
+          needsPair || needsPullUpBar || loadClass === 'barbell',
+      ),
     ).toEqual([]);
   });
 });
@@ -101,6 +104,23 @@ describe('onboarding', () => {
 describe('every program', () => {
   it('lasts 4 to 26 weeks', () => {
     expect(FAMILIES.filter(family => family.weeks < 4 || family.weeks > 26)).toEqual([]);
+  });
+
+  it('says so if a lift needs a pull-up bar', () => {
+    expect(
+      itemsWhere(
+        ({ liftId }, { program }) => LIFTS[liftId].needsPullUpBar && !program.family.needsPullUpBar,
+      ),
+    ).toEqual([]);
+  });
+
+  it('says so if a lift needs a barbell', () => {
+    expect(
+      itemsWhere(
+        ({ liftId }, { program }) =>
+          LIFTS[liftId].loadClass === 'barbell' && program.family.equipment !== 'kb_barbell',
+      ),
+    ).toEqual([]);
   });
 
   it('has a focus of at most 24 characters for each week', () => {

@@ -85,6 +85,7 @@ export const PULLS = {
     measure: 'reps',
     range: { start: 2, top: 5 },
     loadClass: 'bodyweight',
+    needsPullUpBar: true,
     areas: upperBody,
     easier: 'prone-y-raise',
     setUp:
@@ -99,6 +100,7 @@ export const PULLS = {
     measure: 'reps',
     range: { start: 3, top: 6 },
     loadClass: 'bodyweight',
+    needsPullUpBar: true,
     areas: upperBody,
     easier: 'negative-pull-up',
     setUp:

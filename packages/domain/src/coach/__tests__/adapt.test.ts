@@ -72,7 +72,8 @@ it('fits any program’s day into any limit, and leaves something to do', () => 
       ({ id }, minutes) => {
         const seconds = estimatedSeconds(adapted(nextTargets(enrolled({}, id)), { minutes }));
 
-        expect(seconds > 0 && seconds <= minutes * 60).toBe(true);
+        expect(seconds).toBeGreaterThan(0);
+        expect(seconds).toBeLessThanOrEqual(minutes * 60);
       },
     ),
     { seed: 1 },

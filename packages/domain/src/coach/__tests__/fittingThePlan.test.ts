@@ -146,6 +146,21 @@ describe('as many as possible in a time', () => {
     expect(bestIn(300, snatchTest(40), snatchTest(50), snatchTest(45))).toBe(100);
   });
 
+  it.each([
+    [3, 16],
+    [6, 24],
+  ])('after sets of %d with a new bell of 24 kg is done with %d kg', (reps, loadKg) => {
+    const start = enrolled({ level: 'advanced', bellsKg: [16, 24] }, 'five-long-minutes-3');
+    const snatch = nextTarget(start, 'snatch');
+    const coach = stateAfter(
+      start,
+      aSessionOf(snatch),
+      aSessionOf({ ...snatch, loadKg: 24, reps }),
+    );
+
+    expect(nextTarget(skipTo(coach, 1), 'snatch').loadKg).toBe(loadKg);
+  });
+
   it('keeps a record for each length', () => {
     expect(bestIn(120, snatchTest(50), snatchTest(20, 120))).toBe(40);
   });

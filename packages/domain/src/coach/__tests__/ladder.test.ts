@@ -86,7 +86,11 @@ describe('an add', () => {
   });
 
   it.each(['doorstep', 'get-up', 'suitcase-carry'])('stops at the top for %s', liftId => {
-    expect(outcomeOf({ ...endOfLadder, liftId }, {}, { bellsKg: [12] }).change).toBe('none');
+    const top = aTarget({ ...endOfLadder, liftId });
+
+    const { lifts } = stateAfter(aCoachState(), aSessionOf(top), aSessionOf(top), aSessionOf(top));
+
+    expect(lifts[liftId].position.reps).toBe(8);
   });
 });
 

@@ -39,6 +39,18 @@ describe('the cue for a set', () => {
     expect(cueIn(enrolled(), 'goblet-squat')).toBeNull();
   });
 
+  describe('of a lift that stands in for a pair’s', () => {
+    const withOneBell = enrolled({ level: 'intermediate' }, 'matched-pair-3');
+
+    it('is none while the focus is about two bells', () => {
+      expect(cueIn(withOneBell, 'press')).toBeNull();
+    });
+
+    it('is the week’s when that suits any lift', () => {
+      expect(cueIn(skipTo(withOneBell, 27), 'press').text).toBe('Lower as slowly as you lift.');
+    });
+  });
+
   it('is the variation’s, when the week asks for another tempo', () => {
     expect(cueIn(skipTo(enrolled(), 27), 'goblet-squat', { variation: 'pause' })).toEqual({
       source: 'With a pause',

@@ -112,6 +112,16 @@ describe('a beginner whose only bell is 24 kg', () => {
     expect(inPlaceOf('two-hand-swing', skipTo(coach, 7)).liftId).toBe('deadlift');
   });
 
+  it.each([
+    [6, 'deadlift'],
+    [9, 'dead-stop-swing'],
+  ])('after deadlifts of %d has the %s in the swing’s place', (reps, liftId) => {
+    const deadlift = { ...nextTarget(beginner(), 'deadlift'), reps };
+    const coach = stateAfter(beginner(), aSessionOf(deadlift));
+
+    expect(inPlaceOf('two-hand-swing', skipTo(coach, 7)).liftId).toBe(liftId);
+  });
+
   it('earns the swing at the top of the dead-stop swing’s ladder', () => {
     const [offer] = openOffers(repeatFirstDay(skipTo(beginner(), 7), ...good(10)), [
       'dead-stop-swing',
@@ -125,6 +135,18 @@ describe('a beginner whose only bell is 24 kg', () => {
   });
 });
 
-it('gives no such advice to a beginner with 12 kg', () => {
-  expect(lighterBellAdvice(enrolled())).toBeNull();
+describe('a beginner with 12 kg', () => {
+  it('is told of no lighter bell', () => {
+    expect(lighterBellAdvice(enrolled())).toBeNull();
+  });
+
+  it('is told of none after one bad day', () => {
+    expect(lighterBellAdvice(repeatFirstDay(enrolled(), ONE_REP_ALL_OUT))).toBeNull();
+  });
+
+  it('is told of 8 kg once a lift has failed its second try', () => {
+    const retried = takeAll(repeatFirstDay(enrolled(), ONE_REP_ALL_OUT, ...good(2)));
+
+    expect(lighterBellAdvice(repeatFirstDay(retried, ONE_REP_ALL_OUT)).bellKg).toBe(8);
+  });
 });

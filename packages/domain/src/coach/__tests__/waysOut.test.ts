@@ -8,6 +8,7 @@ import {
   stateAfter,
 } from '@test/support/builders';
 import { countTo } from '../../lists.ts';
+import { explainOffer } from '../explainOffer.ts';
 import { choiceToTake, openOffers } from '../openOffers.ts';
 import { withChoice } from '../replay.ts';
 
@@ -89,6 +90,50 @@ describe('a harder variant', () => {
     expect(kindsOf(offersFor(coach, 'two-hand-press'))).toEqual(['add_bell']);
   });
 
+  it('of a side plank is to raise the top leg', () => {
+    const start = skipTo(enrolled({ level: 'intermediate' }, 'steady-climb-3'), 1);
+    const plank = { ...nextTarget(start, 'side-plank'), rounds: 3, reps: 40 };
+    const coach = after(2, plank, {}, start);
+
+    expect(explainOffer(offersFor(coach, 'side-plank')[0], coach).title).toBe(
+      'Do it with the top leg raised',
+    );
+  });
+
+  it('of the hardest push-up is a floor press with its usual first bell', () => {
+    const start = skipTo(enrolled({ level: 'intermediate' }, 'spare-room-size-3'), 1);
+    const pike = { ...nextTarget(start, 'pike-push-up'), rounds: 4, reps: 10, variation: 'slow' };
+
+    expect(offersFor(after(2, pike, {}, start), 'pike-push-up')[0].to).toMatchObject({
+      liftId: 'floor-press',
+      loadKg: 16,
+    });
+  });
+
+  it('is no slower tempo where the reps have 30 s', () => {
+    const start = skipTo(enrolled({ level: 'intermediate' }, 'long-way-round-3'), 1);
+    const squat = { ...nextTarget(start, 'goblet-squat'), rounds: 8, reps: 10 };
+
+    expect(offersFor(after(2, squat, {}, start))[0].to.liftId).toBe('rack-squat');
+  });
+
+  it('keeps the rungs when press ladders move to a pair', () => {
+    const start = enrolled({ level: 'intermediate', bellsKg: [16, 16] }, 'one-two-three-3');
+    const ladders = { ...nextTarget(start, 'clean-and-press'), rounds: 5, reps: 3 };
+    const coach = after(2, ladders, { reps: Array(30).fill(3) }, start);
+
+    expect(offersFor(coach, 'clean-and-press')[0].to).toMatchObject({
+      liftId: 'double-clean-and-press',
+      ranges: { format: { kind: 'rep_ladder' } },
+    });
+  });
+
+  it('that was trained before goes on from where it stood', () => {
+    const start = after(1, { liftId: 'rack-squat', reps: 6 });
+
+    expect(offersFor(after(2, { ...TOP, variation: 'slow' }, {}, start))[0].to.reps).toBe(7);
+  });
+
   it('is dropped first when the lift fails badly', () => {
     const coach = after(1, { variation: 'pause' }, { reps: [1, 1], effort: 10 });
 
@@ -124,6 +169,27 @@ describe('a stalled lift', () => {
     };
 
     expect(kindsOf(offersFor(after(3, bug, { effort: 4 }), 'dead-bug'))).not.toContain('stalled');
+  });
+
+  it('is not offered an easier press when the hardest is easy', () => {
+    const start = enrolled({ level: 'advanced', bellsKg: [16] }, 'two-heavy-seasons-3');
+    const press = nextTarget(start, 'clean-and-press');
+    const end = { ...press, rounds: 5, reps: 8, restS: 60, variation: 'slow' };
+
+    expect(kindsOf(offersFor(after(4, end, {}, start), 'clean-and-press'))).toEqual(['add_bell']);
+  });
+
+  it('is offered a way out beside a bell that it earned before it stalled', () => {
+    const earned = after(2, TOP, {}, enrolled({ bellsKg: [12, 20] }));
+    const coach = after(3, { reps: 6, variation: 'pause' }, { effort: 9 }, earned);
+
+    expect(kindsOf(offersFor(coach))).toEqual(['stalled', 'heavier_bell']);
+  });
+
+  it('is never offered a carry of 5 s', () => {
+    const carry = { ...nextTarget(enrolled(), 'suitcase-carry'), reps: 10 };
+
+    expect(offersFor(after(3, carry, { effort: 9 }), 'suitcase-carry')[0].to.reps).not.toBe(5);
   });
 
   it('is not offered its own easier variant as a change of lift', () => {
@@ -182,7 +248,38 @@ describe('a lift that is too easy', () => {
     expect(easyPress(failed)).toBeUndefined();
   });
 
+  it.each([
+    [2, []],
+    [3, ['too_easy']],
+  ])('after %d sessions, with a get-up bell half as heavy again next, has %j', (count, kinds) => {
+    const start = enrolled({ level: 'intermediate', bellsKg: [16, 24] }, 'swing-and-stand-3');
+    const coach = after(count, nextTarget(start, 'get-up'), { effort: 4 }, start);
+
+    expect(kindsOf(offersFor(coach, 'get-up'))).toEqual(kinds);
+  });
+
+  it.each([
+    [20, 25],
+    [40, 50],
+  ])('on a barbell goes from %d to %d kg', (loadKg, heavierKg) => {
+    const start = enrolled({ level: 'intermediate' }, 'bar-beside-bell-3');
+    const squat = { ...nextTarget(start, 'barbell-front-squat'), loadKg };
+
+    expect(offersFor(after(1, squat, { effort: 4 }, start), squat.liftId)[0].to.loadKg).toBe(
+      heavierKg,
+    );
+  });
+
   it('waits three sessions for a beginner', () => {
     expect(offersFor(after(2, {}, { effort: 4 }))).toEqual([]);
   });
+});
+
+it('says that there is no hurry when a bell that has just failed is earned again', () => {
+  const failed = after(1, { loadKg: 16, reps: 3 }, { effort: 10 }, enrolled());
+  const coach = after(2, TOP, {}, failed);
+
+  expect(explainOffer(offersFor(coach)[0], coach).reason).toContain(
+    'Your last try with 16 kg was very hard, so there is no hurry.',
+  );
 });

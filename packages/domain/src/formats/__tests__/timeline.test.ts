@@ -60,6 +60,10 @@ describe('the clock', () => {
     expect(timingOf(liftId, inFormat(format))).toEqual(timing);
   });
 
+  it('gives a complex with slow lowering a minute in place of 45 s', () => {
+    expect(timingOf('doorstep', aTarget({ variation: 'slow' })).workS).toBe(60);
+  });
+
   it('leaves a ladder to the lifter’s own pace', () => {
     expect(timingOf('press', inFormat({ kind: 'rep_ladder' }))).toBeNull();
   });

@@ -34,10 +34,12 @@ const LEVEL_NAMES = {
 const MOST_PROGRAMS_LISTED = 6;
 
 function describeProgram({ family, daysPerWeek }: Program, coach: CoachState): string {
-  const { title, weeks, goal, level, summary, needsPair, equipment } = family;
-  const needs = [needsPair && 'a pair of bells', equipment === 'kb_barbell' && 'a barbell'].find(
-    Boolean,
-  );
+  const { title, weeks, goal, level, summary, needsPair, needsPullUpBar, equipment } = family;
+  const needs = [
+    needsPair && 'a pair of bells',
+    needsPullUpBar && 'a pull-up bar',
+    equipment === 'kb_barbell' && 'a barbell',
+  ].find(Boolean);
   const lifts = listLifts(coach, mainLiftsOf(family));
   return `${title} is ${weeks} weeks of ${goal} work for ${LEVEL_NAMES[level]}, on your ${daysPerWeek} days a week. ${summary} Its main lifts are ${lifts}. It needs ${needs || 'only one bell'}.`;
 }
@@ -106,6 +108,7 @@ function retestSoFar({ firstPerformances }: Enrollment, { records }: CoachState)
 const REASONS: Record<NextProgram['why'], string> = {
   next_level: 'Most of your lifts have improved, so the next level is in reach.',
   new_goal: 'Most of your lifts have improved, and its goal builds on that.',
+  outgrown: 'Most of your lifts have improved or stayed easy, so a new goal has more to give.',
   repeat: 'No more than half of your lifts have improved, so there is more to gain at this level.',
 };
 

@@ -51,3 +51,11 @@ it('shows the day of the week that is picked', async () => {
 
   expect(screen.getByRole('heading', { name: 'Trunk and carry' })).toBeOnTheScreen();
 });
+
+it('says what to do about a program’s pull-ups with no bar', async () => {
+  await launch();
+
+  await tap('Programs', 'Level', 'Advanced', 'Goal', /^Strength/, 'Own Weight');
+
+  expect(screen.getByText(/You need a bar to hang from.*swap it for a row/)).toBeOnTheScreen();
+});

@@ -48,7 +48,11 @@ export const DEEP_LUNGS: Family = {
       focus: 'Find a pace',
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
-      cue: { lifts: ['snatch', 'thruster', 'long-cycle'], text: 'Start slower than you want to.' },
+      cue: {
+        lifts: ['snatch', 'thruster', 'long-cycle'],
+        text: 'Start slower than you want to.',
+        suitsAnyLift: true,
+      },
       cardio: { sets: 4, workS: 180, restS: 90, zone: 3, warmUpMinutes: 5 },
     },
     {
@@ -73,7 +77,11 @@ export const DEEP_LUNGS: Family = {
       fromWeek: 10,
       focus: 'Finish level',
       purpose: 'You are fitter when the last round feels like the second.',
-      cue: { lifts: ['snatch', 'thruster', 'ridge-line'], text: 'The same speed to the last rep.' },
+      cue: {
+        lifts: ['snatch', 'thruster', 'ridge-line'],
+        text: 'The same speed to the last rep.',
+        suitsAnyLift: true,
+      },
       cardio: { sets: 4, workS: 240, restS: 180, zone: 4, warmUpMinutes: 10 },
     },
   ],

@@ -4,11 +4,12 @@ import { ladder } from '../../ranges.ts';
 export const OWN_WEIGHT: Family = {
   id: 'own-weight',
   title: 'Own Weight',
-  summary: 'Pull-ups, one-leg squats and a heavy bell. Needs a bar to hang from.',
+  summary: 'Pull-ups, one-leg squats and a heavy bell.',
   level: 'advanced',
   goal: 'strength',
   weeks: 12,
   equipment: 'kb_bodyweight',
+  needsPullUpBar: true,
   ladders: {
     'pull-up': ladder({ rounds: [3, 5], reps: [3, 8], restS: [120, 60] }),
     'clean-and-press': ladder({ rounds: [3, 5], reps: [3, 6], restS: [120, 60] }),
@@ -25,7 +26,7 @@ export const OWN_WEIGHT: Family = {
       support: ['rack-carry'],
     },
     B: {
-      name: 'Swing and push',
+      name: 'Hinge and push',
       main: ['one-arm-swing', 'pike-push-up', 'rack-squat', 'pull-up'],
       light: ['pull-up'],
       support: ['side-plank'],
@@ -46,6 +47,7 @@ export const OWN_WEIGHT: Family = {
       cue: {
         lifts: ['pull-up', 'single-leg-squat', 'pike-push-up'],
         text: 'Start every rep from stillness.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -56,6 +58,7 @@ export const OWN_WEIGHT: Family = {
       cue: {
         lifts: ['pull-up', 'single-leg-squat', 'pike-push-up'],
         text: 'Take three seconds to lower.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -68,7 +71,11 @@ export const OWN_WEIGHT: Family = {
       fromWeek: 10,
       focus: 'Pause and finish',
       purpose: 'Holding the hardest position proves that you own it.',
-      cue: { lifts: ['pull-up', 'clean-and-press'], text: 'One second still at the top.' },
+      cue: {
+        lifts: ['pull-up', 'clean-and-press'],
+        text: 'One second still at the top.',
+        suitsAnyLift: true,
+      },
     },
   ],
 };

@@ -40,13 +40,21 @@ export const PACKED_HOUR: Family = {
       fromWeek: 1,
       focus: 'Set the rhythm',
       purpose: 'An even pace lets you do more before you tire than a fast start does.',
-      cue: { lifts: ['staircase', 'snatch', 'long-cycle'], text: 'One breath for each movement.' },
+      cue: {
+        lifts: ['staircase', 'snatch', 'long-cycle'],
+        text: 'One breath for each movement.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 4,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
-      cue: { lifts: ['staircase', 'ridge-line'], text: 'Make this round as long as the first.' },
+      cue: {
+        lifts: ['staircase', 'ridge-line'],
+        text: 'Make this round as long as the first.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 7,

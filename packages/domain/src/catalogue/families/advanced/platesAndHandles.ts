@@ -44,6 +44,7 @@ export const PLATES_AND_HANDLES: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press', 'barbell-romanian-deadlift'],
         text: 'Leave three good reps in hand.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -53,6 +54,7 @@ export const PLATES_AND_HANDLES: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-row', 'barbell-romanian-deadlift'],
         text: 'A big breath and a brace before every rep.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -62,6 +64,7 @@ export const PLATES_AND_HANDLES: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press'],
         text: 'One second still at the bottom.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -71,6 +74,7 @@ export const PLATES_AND_HANDLES: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press', 'barbell-row'],
         text: 'Down under control, up with intent.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -66,6 +66,7 @@ export const SHORT_FUSE: Family = {
       cue: {
         lifts: ['snatch', 'jerk', 'clean', 'two-hand-swing'],
         text: 'End the set if a rep slows down.',
+        suitsAnyLift: true,
       },
     },
   ],

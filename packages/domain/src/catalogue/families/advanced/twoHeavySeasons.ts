@@ -44,7 +44,11 @@ export const TWO_HEAVY_SEASONS: Family = {
       focus: 'Lay the base',
       purpose:
         'Five weeks of crisp reps, well short of failure, are what the heavy months stand on.',
-      cue: { lifts: ['clean-and-press', 'rack-squat'], text: 'Leave two good reps in hand.' },
+      cue: {
+        lifts: ['clean-and-press', 'rack-squat'],
+        text: 'Leave two good reps in hand.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 7,
@@ -66,6 +70,7 @@ export const TWO_HEAVY_SEASONS: Family = {
       cue: {
         lifts: ['rack-squat', 'split-squat', 'clean-and-press'],
         text: 'Two seconds still at the bottom, then drive.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -75,6 +80,7 @@ export const TWO_HEAVY_SEASONS: Family = {
       cue: {
         lifts: ['clean-and-press', 'rack-squat', 'press'],
         text: 'Brace as if this were your heaviest bell.',
+        suitsAnyLift: true,
       },
     },
   ],

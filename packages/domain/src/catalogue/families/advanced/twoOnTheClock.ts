@@ -41,7 +41,11 @@ export const TWO_ON_THE_CLOCK: Family = {
       fromWeek: 1,
       focus: 'Earn your rest',
       purpose: 'Whatever is left of the minute is your rest, so tidy reps are paid for at once.',
-      cue: { lifts: ['drawbridge', 'double-clean-and-press'], text: 'No pause between the lifts.' },
+      cue: {
+        lifts: ['drawbridge', 'double-clean-and-press'],
+        text: 'Let each rep flow into the next.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 3,
@@ -49,7 +53,8 @@ export const TWO_ON_THE_CLOCK: Family = {
       purpose: 'Most slips with two bells happen in the last second of a set.',
       cue: {
         lifts: ['drawbridge', 'double-clean-and-press'],
-        text: 'Stay braced until both bells are down.',
+        text: 'Stay braced to the very end of the set.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -65,6 +70,7 @@ export const TWO_ON_THE_CLOCK: Family = {
       cue: {
         lifts: ['drawbridge', 'two-abreast'],
         text: 'The same depth and the same speed as minute one.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -40,7 +40,11 @@ export const FILLING_OUT: Family = {
       focus: 'Find full range',
       purpose:
         'A muscle grows most when it works through its whole length. Depth comes before more reps.',
-      cue: { lifts: ['goblet-squat', 'floor-press'], text: 'All the way down, all the way up.' },
+      cue: {
+        lifts: ['goblet-squat', 'floor-press'],
+        text: 'All the way down, all the way up.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 4,
@@ -50,6 +54,7 @@ export const FILLING_OUT: Family = {
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'two-hand-press'],
         text: 'Take three seconds to lower.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -67,6 +72,7 @@ export const FILLING_OUT: Family = {
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'two-hand-press'],
         text: 'Squeeze for one second on your last two reps.',
+        suitsAnyLift: true,
       },
     },
   ],

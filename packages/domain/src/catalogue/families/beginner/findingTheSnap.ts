@@ -38,7 +38,7 @@ export const FINDING_THE_SNAP: Family = {
       fromWeek: 1,
       focus: 'Set the hinge',
       purpose: 'Power comes from the hips. First you learn where they go, slowly.',
-      cue: { lifts: ['deadlift'], text: 'Down slowly, up fast.' },
+      cue: { lifts: ['deadlift'], text: 'Down slowly, up fast.', suitsAnyLift: true },
     },
     {
       fromWeek: 3,

@@ -65,6 +65,7 @@ export const FIRST_BELL: Family = {
       cue: {
         lifts: ['goblet-squat', 'two-hand-press', 'press'],
         text: 'Pause for one second at the hardest point.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -42,6 +42,7 @@ export const FLOOR_AND_BELL: Family = {
       cue: {
         lifts: ['deadlift', 'bodyweight-squat', 'incline-push-up'],
         text: 'Slowly enough to feel each position.',
+        suitsAnyLift: true,
       },
     },
     {

@@ -49,7 +49,11 @@ export const LEARNING_THE_HANDLE: Family = {
       fromWeek: 2,
       focus: 'Off the floor',
       purpose: 'The get-up teaches your shoulder to stay steady while the rest of you moves.',
-      cue: { lifts: ['unloaded-get-up'], text: 'Stop for one breath at every step.' },
+      cue: {
+        lifts: ['unloaded-get-up'],
+        text: 'Stop for one breath at every step.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 3,
@@ -64,6 +68,7 @@ export const LEARNING_THE_HANDLE: Family = {
       cue: {
         lifts: ['goblet-squat', 'two-hand-press', 'dead-stop-swing'],
         text: 'Make each rep a copy of the last.',
+        suitsAnyLift: true,
       },
     },
   ],

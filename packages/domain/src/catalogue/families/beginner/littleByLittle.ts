@@ -22,9 +22,8 @@ export const LITTLE_BY_LITTLE: Family = {
       support: ['one-arm-row', 'suitcase-carry'],
     },
     B: {
-      name: 'Press and floor',
-      main: ['two-hand-press', 'doorstep'],
-      light: ['doorstep'],
+      name: 'Chain and press',
+      main: ['doorstep', 'two-hand-press'],
       support: ['one-arm-row', 'glute-bridge', 'dead-bug'],
     },
     C: {
@@ -46,7 +45,11 @@ export const LITTLE_BY_LITTLE: Family = {
       fromWeek: 3,
       focus: 'Keep a rhythm',
       purpose: 'An even pace lets you do more before you tire than a fast start does.',
-      cue: { lifts: ['doorstep', 'goblet-squat'], text: 'One breath for each rep.' },
+      cue: {
+        lifts: ['doorstep', 'goblet-squat'],
+        text: 'One breath for each rep.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 5,
@@ -58,7 +61,11 @@ export const LITTLE_BY_LITTLE: Family = {
       fromWeek: 7,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
-      cue: { lifts: ['doorstep', 'garden-path'], text: 'Make this round as long as the first.' },
+      cue: {
+        lifts: ['doorstep', 'garden-path'],
+        text: 'Make this round as long as the first.',
+        suitsAnyLift: true,
+      },
     },
   ],
 };

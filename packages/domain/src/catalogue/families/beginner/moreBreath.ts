@@ -38,7 +38,11 @@ export const MORE_BREATH: Family = {
       fromWeek: 1,
       focus: 'Move and breathe',
       purpose: 'Breathing in time with a lift is what lets you keep going.',
-      cue: { lifts: ['deadlift', 'goblet-squat'], text: 'In on the way down, out on the way up.' },
+      cue: {
+        lifts: ['deadlift', 'goblet-squat'],
+        text: 'In on the way down, out on the way up.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 3,

@@ -46,6 +46,7 @@ export const TWENTY_MINUTES: Family = {
       cue: {
         lifts: ['goblet-squat', 'deadlift'],
         text: 'Set your feet, take a breath, and begin.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -61,6 +62,7 @@ export const TWENTY_MINUTES: Family = {
       cue: {
         lifts: ['goblet-squat', 'two-hand-row'],
         text: 'Pause for one second at the hardest point.',
+        suitsAnyLift: true,
       },
     },
   ],

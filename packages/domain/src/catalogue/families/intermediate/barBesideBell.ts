@@ -52,13 +52,18 @@ export const BAR_BESIDE_BELL: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-romanian-deadlift', 'barbell-row'],
         text: 'A big breath and a brace before every rep.',
+        suitsAnyLift: true,
       },
     },
     {
       fromWeek: 7,
       focus: 'Steady loading',
       purpose: 'A pause keeps a growing load honest.',
-      cue: { lifts: ['barbell-front-squat'], text: 'One second still at the bottom.' },
+      cue: {
+        lifts: ['barbell-front-squat'],
+        text: 'One second still at the bottom.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 10,
@@ -67,6 +72,7 @@ export const BAR_BESIDE_BELL: Family = {
       cue: {
         lifts: ['barbell-front-squat', 'barbell-romanian-deadlift', 'press'],
         text: 'Down under control, up with intent.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -43,6 +43,7 @@ export const BROADER_FRAME: Family = {
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'split-squat'],
         text: 'All the way down, all the way up.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -52,6 +53,7 @@ export const BROADER_FRAME: Family = {
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'press', 'single-leg-deadlift'],
         text: 'Take three seconds to lower.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -69,6 +71,7 @@ export const BROADER_FRAME: Family = {
       cue: {
         lifts: ['floor-press', 'press', 'split-squat'],
         text: 'Squeeze for one second on your last two reps.',
+        suitsAnyLift: true,
       },
     },
   ],

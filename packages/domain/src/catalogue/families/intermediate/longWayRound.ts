@@ -47,7 +47,11 @@ export const LONG_WAY_ROUND: Family = {
       focus: 'Find a pace',
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
-      cue: { lifts: ['two-hand-swing', 'towpath'], text: 'Start slower than you want to.' },
+      cue: {
+        lifts: ['two-hand-swing', 'towpath'],
+        text: 'Start slower than you want to.',
+        suitsAnyLift: true,
+      },
       cardio: { sets: 4, workS: 120, restS: 90, zone: 3, warmUpMinutes: 5 },
     },
     {
@@ -57,6 +61,7 @@ export const LONG_WAY_ROUND: Family = {
       cue: {
         lifts: ['two-hand-swing', 'one-arm-swing', 'push-press'],
         text: 'One sharp breath out for each rep.',
+        suitsAnyLift: true,
       },
       cardio: { sets: 6, workS: 60, restS: 90, zone: 4, warmUpMinutes: 10 },
     },
@@ -74,6 +79,7 @@ export const LONG_WAY_ROUND: Family = {
       cue: {
         lifts: ['two-hand-swing', 'hand-to-hand-swing', 'towpath'],
         text: 'The same height and speed to the last rep.',
+        suitsAnyLift: true,
       },
       cardio: { sets: 5, workS: 120, restS: 90, zone: 4, warmUpMinutes: 10 },
     },

@@ -64,7 +64,8 @@ export const MATCHED_PAIR: Family = {
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
       cue: {
         lifts: ['double-press', 'double-front-squat'],
-        text: 'Lower them as slowly as they went up.',
+        text: 'Lower as slowly as you lift.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -65,6 +65,7 @@ export const QUICK_HIPS: Family = {
       cue: {
         lifts: ['one-arm-swing', 'half-snatch', 'push-press', 'jump-squat'],
         text: 'End the set if a rep slows down.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -49,7 +49,11 @@ export const SHRINKING_RESTS: Family = {
       fromWeek: 3,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
-      cue: { lifts: ['staircase', 'footbridge'], text: 'Make this round as long as the first.' },
+      cue: {
+        lifts: ['staircase', 'footbridge'],
+        text: 'Make this round as long as the first.',
+        suitsAnyLift: true,
+      },
     },
     {
       fromWeek: 5,

@@ -44,6 +44,7 @@ export const SPARE_ROOM_SIZE: Family = {
       cue: {
         lifts: ['push-up', 'goblet-squat', 'split-squat'],
         text: 'All the way down, all the way up.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -53,6 +54,7 @@ export const SPARE_ROOM_SIZE: Family = {
       cue: {
         lifts: ['push-up', 'pike-push-up', 'goblet-squat', 'split-squat'],
         text: 'Take three seconds to lower.',
+        suitsAnyLift: true,
       },
     },
     {
@@ -63,6 +65,7 @@ export const SPARE_ROOM_SIZE: Family = {
       cue: {
         lifts: ['push-up', 'glute-bridge', 'single-leg-bridge'],
         text: 'Squeeze for one second on your last two reps.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -63,7 +63,8 @@ export const STEADY_CLIMB: Family = {
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
       cue: {
         lifts: ['press', 'clean-and-press', 'rack-squat'],
-        text: 'Lower it as slowly as it went up.',
+        text: 'Lower as slowly as you lift.',
+        suitsAnyLift: true,
       },
     },
   ],

@@ -62,7 +62,11 @@ export const SWING_AND_STAND: Family = {
       fromWeek: 10,
       focus: 'Own every step',
       purpose: 'Stopping in each position finds the one that you have been hurrying through.',
-      cue: { lifts: ['get-up', 'half-get-up'], text: 'Stop for one breath at every step.' },
+      cue: {
+        lifts: ['get-up', 'half-get-up'],
+        text: 'Stop for one breath at every step.',
+        suitsAnyLift: true,
+      },
     },
   ],
 };
