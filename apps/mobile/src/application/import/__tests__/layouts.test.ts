@@ -165,6 +165,7 @@ describe('a file that cannot be used', () => {
     ['is JSON with an endless list', `{"a":[${'0,'.repeat(3_000_001)}`, 'over 3,000,000 values'],
     ['is JSON that was cut off', '{"sessions":[{"id"', 'not whole JSON'],
     ['is other JSON', '{"recipes":[]}', 'not a Rung export'],
+    ['is JSON whose sessions are no list', '{"sessions":3}', 'not a Rung export'],
   ])('says so when it %s', async (_idea, text, message) => {
     await expect(readImportFile(fileWith(text))).rejects.toThrow(message);
   });

@@ -87,6 +87,9 @@ function parse(text: string): z.output<typeof exported> {
   requireFewEnoughIn(text, 'lists', '[');
   requireFewEnoughIn(text, 'objects', '{');
   requireFewEnoughIn(text, 'values', ',');
+  // Another app's JSON can take seconds to parse, even within those limits.
+  if (!text.includes('"sessions"')) throw new ImportError(t('importing.errors.otherJson'));
+
   try {
     return exported.parse(JSON.parse(text));
   } catch (error) {
