@@ -12,11 +12,11 @@ function liftIdsOf({ lifts, records }: CoachState): LiftId[] {
 
 /** Null while the stored replay is out of date. */
 export function readCoachState(storage: UserStorage): CoachState | null {
+  const known = inMemory.get(storage);
+  if (known) return storage.has('coachState') ? known : null;
+
   const stored = storage.get('coachState');
   if (stored?.rulesVersion !== RULES_VERSION) return null;
-  const known = inMemory.get(storage);
-  if (known) return known;
-
   const library = storage.get('library');
   if (!library) return null;
   const coach: CoachState = { lifts: {}, records: {}, ...stored.state, ...library };

@@ -42,7 +42,8 @@ function invalidateStoredEntry(storage: UserStorage, key: EntryKey): void {
 /** What differs from the stored session counts as edited now. Remove a log with `withLogs`. */
 export function saveEditedSession(storage: UserStorage, edited: Session, now: Instant): void {
   const key = `session/${edited.id}` as const;
-  const session = editSession(readSession(storage, edited.id) ?? edited, edited, now);
+  const stored = readSession(storage, edited.id);
+  const session = editSession(stored ?? edited, edited, now);
   function write(): void {
     addToMonth(storage, monthOf(session.at), key);
     addToOutbox(storage, [key]);
@@ -50,7 +51,8 @@ export function saveEditedSession(storage: UserStorage, edited: Session, now: In
   }
 
   if (session.endedAt === null) return write();
-  invalidateStoredEntry(storage, key);
+  const wasInProgress = stored?.endedAt === null;
+  if (!wasInProgress) invalidateStoredEntry(storage, key);
   writeAndReplay(storage, session, write);
 }
 

@@ -121,7 +121,7 @@ export function writeAndReplay(storage: UserStorage, entry: Entry, write: () => 
 /** Gives the months that are over their checkpoints, so that no correction has to make them all. */
 export function checkpointPastMonths(storage: UserStorage): void {
   const lastPast = monthsOf(storage).at(-2);
-  if (lastPast === undefined || storage.get(`checkpoint/${lastPast}`)) return;
+  if (lastPast === undefined || storage.has(`checkpoint/${lastPast}`)) return;
   invalidateMonth(storage, lastPast);
   updateReplay(storage);
 }

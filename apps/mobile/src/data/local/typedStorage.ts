@@ -6,6 +6,8 @@ export type Damage = { key: string; text: string };
 export type TypedStorage<Schema> = {
   /** Null for a value that is missing or damaged. */
   get: <Key extends keyof Schema & string>(key: Key) => Schema[Key] | null;
+  /** Does not parse the value. */
+  has: (key: keyof Schema & string) => boolean;
   /** While the storage is full, the value is held in memory. */
   set: <Key extends keyof Schema & string>(key: Key, value: Schema[Key]) => void;
   /** For the user's own work, which must not seem to be saved when it is not. */
@@ -51,6 +53,7 @@ export function createTypedStorage<Schema>(
       const text = store.getString(prefix + key);
       return text === undefined ? null : parse(key, text);
     },
+    has: key => store.getString(prefix + key) !== undefined,
     set: (key, value) => store.set(prefix + key, JSON.stringify(value)),
     setOrThrow: (key, value) => store.setOrThrow(prefix + key, JSON.stringify(value)),
     remove: key => void store.remove(prefix + key),

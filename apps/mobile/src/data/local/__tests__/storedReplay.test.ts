@@ -210,7 +210,7 @@ it('replays one month when the corrected lift was never trained again', () => {
 });
 
 it('is rebuilt whole when it was stored under other rules', () => {
-  const { storage } = storedHistory();
+  const { storage } = openStorage(storedHistory().store);
   const outdated = { rulesVersion: RULES_VERSION - 1 };
   for (const key of ['coachState', ...storage.keysUnder('checkpoint')]) {
     storage.set(key, { ...storage.get(key), ...outdated });
