@@ -40,7 +40,7 @@ describeContract('own lifts', api => {
     const lift = anOwnLift("<b>Z</b>'; --");
     const { seenByBo } = await sharedWithBo(lift);
 
-    expect((await seenByBo()).ownLifts).toEqual([
+    expect((await seenByBo()).namedLifts).toEqual([
       { liftId: lift.liftId, loadKg: 12, name: "<b>Z</b>'; --" },
     ]);
   });
@@ -57,7 +57,7 @@ describeContract('own lifts', api => {
 
     await save(ada, changed(lift, { name: 'Seated press' }));
 
-    expect((await seenByBo()).ownLifts[0].name).toBe('Seated press');
+    expect((await seenByBo()).namedLifts[0].name).toBe('Seated press');
   });
 
   it('lets no other member rename it', async () => {
@@ -66,6 +66,6 @@ describeContract('own lifts', api => {
 
     await save(bo, changed(lift, { name: 'Mine' }));
 
-    expect((await seenByBo()).ownLifts[0].name).toBe('Z press');
+    expect((await seenByBo()).namedLifts[0].name).toBe('Z press');
   });
 });

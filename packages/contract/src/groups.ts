@@ -38,9 +38,12 @@ const feedItem = member.extend({
   date: localDate,
   volumeKg: z.number(),
   cardioS: z.int(),
+  /** An app that is too old to know a lift reads its id as null, and still has its name. */
+  namedLifts: z.array(
+    z.object({ liftId: liftId.nullable().catch(null), loadKg: z.number(), name: z.string() }),
+  ),
+  /** For the first release, which gets only those that it knows. */
   lifts: z.array(z.object({ liftId, loadKg: z.number() })),
-  /** Apart from the others, because the first release accepts only the catalogue's there. */
-  ownLifts: z.array(z.object({ liftId, loadKg: z.number(), name: z.string() })).optional(),
 });
 
 const listedMember = member.extend({ isOwner: z.boolean(), isBlocked: z.boolean() });

@@ -1,7 +1,8 @@
-import { isOwnLift, liftName, type LiftNames, type Session, type SharedView } from '@rung/domain';
+import { liftName, type LiftNames, type Session, type SharedView } from '@rung/domain';
 import { ApiError } from '../errors.ts';
 import type { FeedItem, Standing } from '../groups.ts';
 import { visibleFormOf } from '../names.ts';
+import { FIRST_RELEASE_LIFTS } from './firstReleaseLifts.ts';
 
 /** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
 const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
@@ -37,12 +38,11 @@ export function requireShareable({ importId }: Session): void {
 export function toFeedLifts(
   lifts: SharedView['lifts'],
   names: LiftNames,
-): Pick<FeedItem, 'lifts' | 'ownLifts'> {
-  const ownLifts = lifts
-    .filter(({ liftId }) => isOwnLift(liftId))
-    .map(lift => ({ ...lift, name: liftName(names, lift.liftId) }));
-  if (ownLifts.length === 0) return { lifts };
-  return { lifts: lifts.filter(({ liftId }) => !isOwnLift(liftId)), ownLifts };
+): Pick<FeedItem, 'namedLifts' | 'lifts'> {
+  return {
+    namedLifts: lifts.map(lift => ({ ...lift, name: liftName(names, lift.liftId) })),
+    lifts: lifts.filter(({ liftId }) => FIRST_RELEASE_LIFTS.has(liftId)),
+  };
 }
 
 export function newJoinCode(randomBelow: (limit: number) => number): string {

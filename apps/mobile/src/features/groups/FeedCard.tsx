@@ -4,7 +4,7 @@ import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
-import { useLiftName } from '@/hooks/useLiftName';
+
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay, formatDuration, joinWithDots } from '@/i18n/format';
@@ -15,20 +15,16 @@ export function FeedCard({
   date,
   volumeKg,
   cardioS,
-  lifts,
-  ownLifts = [],
+  namedLifts,
 }: FeedItem): ReactNode {
-  const nameOf = useLiftName();
   const today = useToday();
   const { unit } = useProfile();
-  const allLifts = [...lifts.map(lift => ({ ...lift, name: nameOf(lift.liftId) })), ...ownLifts];
-  const [first] = allLifts;
+  const [first] = namedLifts;
   const lifted =
-    volumeKg > 0 ? formatVolume(volumeKg, unit) : t('lift.count', { count: allLifts.length });
+    volumeKg > 0 ? formatVolume(volumeKg, unit) : t('lift.count', { count: namedLifts.length });
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
-  const named = allLifts.map(
-    ({ liftId, loadKg, name }) =>
-      `${name}${loadKg > 0 ? ` ${formatLoad(liftId, loadKg, unit)}` : ''}`,
+  const named = namedLifts.map(({ liftId, loadKg, name }) =>
+    liftId && loadKg > 0 ? `${name} ${formatLoad(liftId, loadKg, unit)}` : name,
   );
 
   return (
@@ -43,7 +39,9 @@ export function FeedCard({
           </Text>
         </View>
         <View className="flex-row items-center gap-3">
-          {first && <LoadBell {...first} unit={unit} height={48} />}
+          {first?.liftId && (
+            <LoadBell liftId={first.liftId} loadKg={first.loadKg} unit={unit} height={48} />
+          )}
           <View className="flex-1">
             <Text variant="heading">{joinWithDots(first && lifted, cardio)}</Text>
             {first && (

@@ -79,6 +79,17 @@ it('sends the code through the share sheet', async () => {
   });
 });
 
+it('shows the lifts of a session that a member has shared', async () => {
+  const { asBo } = await listBosGroup();
+  const session = aSessionOf(aTarget({ liftId: 'long-cycle' }));
+  await asBo(routes.uploadSessions, { sessions: [session] });
+  await asBo(routes.shareSession, { sessionId: session.id });
+
+  await tap('Garage crew');
+
+  expect(screen.getByText('Long cycle 12 kg')).toBeOnTheScreen();
+});
+
 it('lets the owner rename the group', async () => {
   await openOwnGroup();
   await tap('Members and settings', 'Rename the group');
