@@ -5,6 +5,7 @@ import type { Queryable, Transaction } from '../../database/connect.ts';
 import { sha256 } from '../../sha256.ts';
 import { users } from '../accounts/tables.ts';
 import { lockUser } from '../accounts/users.ts';
+import { isSessionDeleted } from '../history/readSessions.ts';
 import { aiReads, sessionReports } from './tables.ts';
 
 type ReadRow = typeof aiReads.$inferSelect;
@@ -44,6 +45,9 @@ export async function saveRead(
   written: WrittenRead,
 ): Promise<void> {
   const { freeReadsLeft } = await lockUser(transaction, userId);
+  if (request.sessionId && (await isSessionDeleted(transaction, userId, request.sessionId))) {
+    throw apiErrors.notFound('session');
+  }
   const stored = await findRead(transaction, userId, request);
   if (stored?.factsHash === written.factsHash) return;
 

@@ -84,3 +84,12 @@ export async function readDeletedSessionIds(
     .orderBy(deletedSessions.revision);
   return rows.map(({ id }) => id);
 }
+
+export async function isSessionDeleted(
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> {
+  const isTheSession = and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id));
+  return (await db.$count(deletedSessions, isTheSession)) > 0;
+}

@@ -14,7 +14,7 @@ import { createConcurrencyLimiter } from '../../rateLimits/concurrencyLimiter.ts
 import { createRateLimiter } from '../../rateLimits/rateLimiter.ts';
 import { lockUser } from '../accounts/users.ts';
 import { hasSubscription } from '../billing/entitlements.ts';
-import { deletedSessions } from '../history/tables.ts';
+import { isSessionDeleted } from '../history/readSessions.ts';
 import type { VideoRow } from './analyse.ts';
 import { cleanClip } from './clips/cleanClip.ts';
 import { startQueue } from './queue.ts';
@@ -47,11 +47,7 @@ function addVideo(
 ): Promise<number> {
   return inTransaction(db, async transaction => {
     await lockUser(transaction, video.userId);
-    const isDeleted = and(
-      eq(deletedSessions.userId, video.userId),
-      eq(deletedSessions.id, video.sessionId),
-    );
-    if ((await transaction.$count(deletedSessions, isDeleted)) > 0) {
+    if (await isSessionDeleted(transaction, video.userId, video.sessionId)) {
       throw apiErrors.notFound('session');
     }
     const ownAhead = await requireRoomInQueue(transaction, video.userId);

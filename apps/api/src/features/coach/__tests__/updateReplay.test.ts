@@ -34,8 +34,8 @@ describe('a replay', () => {
 
     await user.post('/ai/adapt');
 
-    expect(await api.query('select date::text from session_reports')).toEqual([
-      { date: '2026-09-10' },
-    ]);
+    expect(
+      await api.query('select date::text from session_reports where user_id = $1', [user.id]),
+    ).toEqual([{ date: '2026-09-10' }]);
   });
 });
