@@ -19,11 +19,11 @@ function pagesOf({ name, email }: Operator): Record<string, Page> {
         ],
         [
           'Your training',
-          'We keep your profile, sessions, sets and cardio, so that they come back on a new phone and so that the coach can write about them. We keep what the coach writes and what you ask it.',
+          'We keep your profile, sessions, sets, cardio, notes, routines, your own lifts and what you import, so that they come back on a new phone and so that the coach can write about them. We keep what the coach writes and what you ask it.',
         ],
         [
           'Health data',
-          'If you allow it, Rung reads sleep, heart rate variability and resting heart rate from your phone, and heart rate from a monitor. We keep one figure of each a day, and the zones and average of each cardio log. They are used for your own coaching and nothing else.',
+          'If you allow it, Rung reads sleep, heart rate variability and resting heart rate from your phone, and heart rate from a monitor. We keep one figure of each a day from every app or device that measured it, with that source’s name, and the zones and average of each cardio log. They are used for your own coaching and nothing else.',
         ],
         [
           'Camera and video',
