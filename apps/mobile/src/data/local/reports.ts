@@ -17,8 +17,9 @@ export function readReport(storage: UserStorage, sessionId: string): Report | nu
 export function updateReport(storage: UserStorage, basis: ReportBasis, session: Session): Report {
   const basisJson = JSON.stringify(basis);
   const stored = storage.get(`report/${session.id}`);
-  if (stored?.rulesVersion === RULES_VERSION && stored.basisJson === basisJson)
+  if (stored?.rulesVersion === RULES_VERSION && stored.basisJson === basisJson) {
     return stored.report;
+  }
 
   const report = reportSession(basis, session);
   storage.set(`report/${session.id}`, { rulesVersion: RULES_VERSION, basisJson, report });
