@@ -84,6 +84,7 @@ module.exports = {
     phoneProject('ios', ON_BOTH_PHONES),
     phoneProject('android', [...ON_BOTH_PHONES, SCREEN_TESTS]),
   ],
+  filter: '<rootDir>/test/batches/filter.cjs',
   maxWorkers: '100%',
   // With a cold cache, a file's first test also compiles the screens.
   testTimeout: 300_000,

@@ -44,8 +44,7 @@ const TRAINING_HOUR = 7;
 export function createSimulation(seed: string, body: Body, mishapChance = 0): Simulation {
   const random = seedrandom(seed);
   const lifter = createLifter(body, random);
-  const newId = (): string =>
-    uuid({ random: Uint8Array.from({ length: 16 }, () => random() * 256) });
+  const newId = (): string => uuid({ random: new Uint8Array(16).map(() => random() * 256) });
   const entries: Entry[] = [];
   const reports: Report[] = [];
   let coach = INITIAL_COACH_STATE;

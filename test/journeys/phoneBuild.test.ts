@@ -8,9 +8,12 @@ import { after, before, describe, it } from 'node:test';
 /** Bundles an entry point for the tests of the enclosing `describe`. */
 function useBundles(entry, platforms, env) {
   const folder = mkdtempSync(join(tmpdir(), 'rung-export-'));
+  const sources = {};
   before(() => {
     const flags = platforms.flatMap(platform => ['--platform', platform]);
     exportApp(entry, [...flags, '--no-bytecode', '--source-maps', '--output-dir', folder], env);
+    for (const platform of platforms)
+      sources[platform] = JSON.parse(read(platform, '.map')).sources;
   });
   after(() => rmSync(folder, { recursive: true }));
 
@@ -21,7 +24,7 @@ function useBundles(entry, platforms, env) {
   }
   return {
     codeOf: platform => read(platform, '.js'),
-    sourcesOf: platform => JSON.parse(read(platform, '.map')).sources,
+    sourcesOf: platform => sources[platform],
   };
 }
 

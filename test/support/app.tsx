@@ -12,6 +12,9 @@ import { App } from '@/App';
 import { signIn } from '@/application/account/signIn';
 import { createAppContext, startApp } from '@/application/openApp';
 import { aChoice, aProfile, nextSession, stateAfter } from './builders';
+import { getControl } from './getControl';
+
+export { getControl };
 
 export const EMAIL = 'ada@example.com';
 export const PASSWORD = TEST_PASSWORD;
@@ -31,10 +34,6 @@ export function waitInBackground(seconds) {
 export async function simulate(event) {
   await act(async () => void event());
   await wait(0);
-}
-
-export function getControl(name) {
-  return screen.getAllByRole(/^(button|radio|checkbox|tab)$/, { name })[0];
 }
 
 export async function tap(...names) {
@@ -128,20 +127,25 @@ export function skippedTo(dayIndex, entries = onboarded()) {
   ];
 }
 
-/** Opens the app on Home, signed in to an account with this history. */
-export async function launch(entries = onboarded(), phone = newPhone(), email = EMAIL) {
+async function signedIn(entries = onboarded(), phone = newPhone(), email = EMAIL) {
   const token = await seedAccount(phone.server, email, { entries, days: [] });
   const context = createAppContext(phone.services);
   await startApp(context);
   await signIn(context, { email, password: PASSWORD });
-  await phone.open();
   return { ...phone, callServer: (route, input = {}) => phone.server(route, input, token) };
 }
 
+/** Opens the app on Home, signed in to an account with this history. */
+export async function launch(entries?, unopenedPhone?, email?) {
+  const phone = await signedIn(entries, unopenedPhone, email);
+  await phone.open();
+  return phone;
+}
+
 export async function launchAsSubscriber(entries?) {
-  const phone = await launch(entries);
+  const phone = await signedIn(entries);
   await phone.billing.purchase('rung.coach.month', (await phone.callServer(routes.getMe)).id);
-  await phone.restart();
+  await phone.open();
   return phone;
 }
 

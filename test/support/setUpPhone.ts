@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { MONDAY } from './builders';
 
 jest.mock(
@@ -39,8 +40,13 @@ Error.stackTraceLimit = 10;
 
 // React keeps this clock when the timers are faked. The preset's own records every call, and runs
 // in real time, so React would schedule its work differently on a slow machine.
-performance.now = () => Date.now();
+performance.now = jest.now;
+
+// It cleans up after the tests around the place where it is first loaded, which must be all of them.
+jest.requireActual('@testing-library/react-native');
 
 beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
   jest.useFakeTimers({ now: MONDAY });
 });

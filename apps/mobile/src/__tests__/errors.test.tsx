@@ -43,10 +43,16 @@ describe('a failed request', () => {
 });
 
 describe('a screen that crashes', () => {
+  // React prints every crash.
+  let print;
+  beforeEach(() => {
+    print = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => print.mockRestore());
+
   async function crashAfterOneSet() {
     const phone = await launchIntoSession();
     await logRound();
-    jest.spyOn(console, 'error').mockImplementation();
     jest.spyOn(phone.camera, 'View').mockImplementation(() => {
       throw new Error('A crash');
     });

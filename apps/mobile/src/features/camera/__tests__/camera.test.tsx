@@ -11,7 +11,6 @@ import {
   wait,
 } from '@test/support/app';
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 /** The recorded set has 5 squats. A week in, the day opens with 7, so neither passes for the other. */
 const aWeekIn = () => trainedOn(['2026-12-28', '2026-12-30', '2027-01-01']);
@@ -21,16 +20,6 @@ async function squatOnCamera(phone) {
   await wait(5);
   await simulate(() => phone.camera.show(TRACES.squat));
 }
-
-it('acceptance 2: with the camera denied, a squat set falls back to manual entry with a settings link', async () => {
-  const { camera } = await launchIntoSession();
-  camera.isAllowed = false;
-
-  await tap('Camera', 'Open Settings');
-
-  expect(Linking.openSettings).toHaveBeenCalled();
-  expect(screen.getByLabelText('Reps')).toHaveDisplayValue('5');
-});
 
 describe('the camera', () => {
   it('is not offered for a lift that it cannot count', async () => {

@@ -1,6 +1,11 @@
+// Checks 7 and 11 need the real API, and are in the file beside this.
+
 import {
   finishEarly,
+  getControl,
+  justOnboarded,
   launch,
+  launchAsSubscriber,
   launchIntoSession,
   launchSignedOut,
   logRounds,
@@ -9,9 +14,15 @@ import {
   tap,
   trainedOn,
   type,
+  wait,
 } from '@test/support/app';
 import { aSessionOf, aTarget } from '@test/support/builders';
+import { exhaustFreeReads, finishSquats, trainAgain, TRIAL } from '@test/support/freeUser';
+import { setReduceMotion, zoomOfPhoto } from '@test/support/motion';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+const paywall = () => screen.queryByText('A coach that reads your training, and answers from it.');
 
 it('acceptance 1: a new account that onboards as "new" lands on a beginner program', async () => {
   await launchSignedOut();
@@ -25,6 +36,16 @@ it('acceptance 1: a new account that onboards as "new" lands on a beginner progr
 
   expect(screen.getByText('First Bell: Squat and press')).toBeOnTheScreen();
   expect(screen.getByText('Strength · Week 1 · Learn the hinge')).toBeOnTheScreen();
+});
+
+it('acceptance 2: with the camera denied, a squat set falls back to manual entry with a settings link', async () => {
+  const { camera } = await launchIntoSession();
+  camera.isAllowed = false;
+
+  await tap('Camera', 'Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText('Reps')).toHaveDisplayValue('5');
 });
 
 it('acceptance 3: target reps at RPE 7 with readiness 60 give "add", with a reason', async () => {
@@ -71,6 +92,39 @@ it('acceptance 5: two qualifying sessions with 12 kg bring a move to 16 kg', asy
   expect(screen.getByText('Move to 16 kg')).toBeOnTheScreen();
 });
 
+it('acceptance 6: the trial is offered by itself once, after the first session', async () => {
+  await launchIntoSession(justOnboarded());
+  await finishSquats();
+  expect(paywall()).toBeNull();
+
+  await tap('Done');
+  expect(getControl(TRIAL)).toBeOnTheScreen();
+
+  await tap('Close');
+  await trainAgain();
+  await tap('Done');
+  expect(paywall()).toBeNull();
+});
+
+it('acceptance 8: Coach chat opens the paywall for a free user with no reads left', async () => {
+  await exhaustFreeReads();
+  expect(screen.getByText('0 free reads left')).toBeOnTheScreen();
+
+  await tap('Done', 'Coach chat');
+
+  expect(paywall()).toBeOnTheScreen();
+});
+
+it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 minutes', async () => {
+  await launchAsSubscriber();
+
+  await tap('Adapt today', '20 minutes', 'Rebuild the session');
+  expect(screen.getByLabelText('26 min before')).toBeOnTheScreen();
+  await tap('Use this session');
+
+  expect(screen.getByText('5 lifts · about 18 min')).toBeOnTheScreen();
+});
+
 it('acceptance 10: the last day is followed by a retest with before and after', async () => {
   await launchIntoSession(skippedTo(35, trainedOn(['2027-01-01'])));
   await logRounds(2);
@@ -84,4 +138,14 @@ it('acceptance 10: the last day is followed by a retest with before and after', 
 
   expect(screen.getByLabelText('Total: 10 reps before, 12 reps now')).toBeOnTheScreen();
   expect(screen.getByLabelText('Load: 12 kg before, 12 kg now')).toBeOnTheScreen();
+});
+
+it('acceptance 12: with reduce motion on, the photos change without zoom', async () => {
+  setReduceMotion(true);
+  await launch();
+
+  await wait(5);
+  await wait(2);
+
+  expect(zoomOfPhoto(1)).toBe(1);
 });

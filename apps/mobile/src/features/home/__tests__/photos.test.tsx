@@ -1,25 +1,6 @@
 import { launch, launchSignedOut, simulate, tap, wait } from '@test/support/app';
+import { setReduceMotion, zoomOfPhoto } from '@test/support/motion';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
-
-const zoomOf = turn => getAnimatedStyle(screen.getByTestId(`photo-${turn}`)).transform[0].scale;
-const setReduceMotion = isOn =>
-  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isOn);
-
-beforeEach(() => {
-  setReduceMotion(false);
-});
-
-it('acceptance 12: with reduce motion on, the photos change without zoom', async () => {
-  setReduceMotion(true);
-  await launch();
-
-  await wait(5);
-  await wait(2);
-
-  expect(zoomOf(1)).toBe(1);
-});
 
 it('zooms slowly into each photo otherwise', async () => {
   await launch();
@@ -27,7 +8,7 @@ it('zooms slowly into each photo otherwise', async () => {
   await wait(5);
   await wait(2);
 
-  expect(zoomOf(1)).toBeGreaterThan(1);
+  expect(zoomOfPhoto(1)).toBeGreaterThan(1);
 });
 
 it('holds the photos still in low power mode', async () => {
@@ -36,7 +17,7 @@ it('holds the photos still in low power mode', async () => {
   await simulate(() => phone.lowPower.turn(true));
   await wait(2);
 
-  expect(zoomOf(0)).toBe(1);
+  expect(zoomOfPhoto(0)).toBe(1);
 });
 
 it('stops changing the photos while Home is off screen', async () => {

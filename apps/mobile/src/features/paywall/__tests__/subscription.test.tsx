@@ -14,61 +14,8 @@ import {
   wait,
   waitInBackground,
 } from '@test/support/app';
+import { exhaustFreeReads, finishSquats, trainAgain, TRIAL } from '@test/support/freeUser';
 import { screen } from '@testing-library/react-native';
-
-const TRIAL = 'Start 7-day free trial';
-const paywall = () => screen.queryByText('A coach that reads your training, and answers from it.');
-
-async function finishSquats() {
-  await logRounds(2);
-  await finishEarly();
-}
-
-async function trainAgain() {
-  await tap('Start it now', 'I’m warm');
-  await finishSquats();
-}
-
-/** Ends on the Summary that takes the last one. */
-async function exhaustFreeReads() {
-  await launchIntoSession();
-  await finishSquats();
-  await tap('Done');
-  await trainAgain();
-}
-
-it('acceptance 6: the trial is offered by itself once, after the first session', async () => {
-  await launchIntoSession(justOnboarded());
-  await finishSquats();
-  expect(paywall()).toBeNull();
-
-  await tap('Done');
-  expect(getControl(TRIAL)).toBeOnTheScreen();
-
-  await tap('Close');
-  await trainAgain();
-  await tap('Done');
-  expect(paywall()).toBeNull();
-});
-
-it('acceptance 8: Coach chat opens the paywall for a free user with no reads left', async () => {
-  await exhaustFreeReads();
-  expect(screen.getByText('0 free reads left')).toBeOnTheScreen();
-
-  await tap('Done', 'Coach chat');
-
-  expect(paywall()).toBeOnTheScreen();
-});
-
-it('acceptance 9: "20 minutes" in Adapt today rebuilds the session within 20 minutes', async () => {
-  await launchAsSubscriber();
-
-  await tap('Adapt today', '20 minutes', 'Rebuild the session');
-  expect(screen.getByLabelText('26 min before')).toBeOnTheScreen();
-  await tap('Use this session');
-
-  expect(screen.getByText('5 lifts · about 18 min')).toBeOnTheScreen();
-});
 
 describe('a free user’s Summary', () => {
   it('has the coach’s read while the free reads last', async () => {
