@@ -1,5 +1,5 @@
 import { film } from '@test/fakes/figure';
-import { squat, times } from '@test/fakes/moves';
+import { GOBLET, squat, STAND, times } from '@test/fakes/moves';
 import { performSet } from '@test/fakes/performSet';
 import { aTarget } from '@test/support/builders';
 import { changePreferences } from '../../preferences';
