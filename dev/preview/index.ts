@@ -10,12 +10,14 @@ import { openBrowserStorage } from './browserStorage';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { feedSampleVideo } from './camera';
 import { downloadFile } from './downloadFile';
+import { enlargeText } from './largeText';
 import { pickFile } from './pickFile';
 import { feedSampleReadings } from './sensors';
 
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT ?? location.port;
 const apiUrl = `http://${location.hostname}:${apiPort}`;
 const query = new URLSearchParams(location.search);
+if (query.get('text') === 'large') enlargeText();
 
 void openBrowserStorage().then(storage => {
   const billing = createFakeBilling();

@@ -2,9 +2,14 @@ import { TEST_PASSWORD, type Login } from '@dev/samples/logins';
 import type { Locator, Page } from 'playwright-core';
 import type { Preview } from './server';
 
-export type Device = { width: number; height: number; colorScheme: 'light' | 'dark' };
+export type Device = {
+  width: number;
+  height: number;
+  colorScheme: 'light' | 'dark';
+  text: 'usual' | 'large';
+};
 
-export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light' };
+export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light', text: 'usual' };
 
 /** A sheet covers the middle of the backdrop that closes it. */
 const NEAR_THE_CORNER = { position: { x: 16, y: 8 } };
@@ -28,7 +33,7 @@ export type Driver = {
 
 export async function openPhone(
   { browser, url, startTime, codes }: Preview,
-  { width, height, colorScheme }: Device = PHONE,
+  { width, height, colorScheme, text }: Device = PHONE,
 ): Promise<Driver> {
   const context = await browser.newContext({
     viewport: { width, height },
@@ -39,8 +44,12 @@ export async function openPhone(
   const page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.message));
+  // The fake clock logs what a timer throws. A failed request is logged too, but with no arguments.
+  page.on('console', message => {
+    if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+  });
   await page.clock.install({ time: startTime });
-  await page.goto(url);
+  await page.goto(`${url}?text=${text}`);
 
   const control = (name: Words): Locator =>
     CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true }))

@@ -25,12 +25,6 @@ if (!folder) {
   process.exit(2);
 }
 
-/** A browser has no text size setting, so this sets each size to what a phone at 200% draws. */
-const LARGE_TEXT = `
-  :root { --text-12: 24px; --text-14: 28px; --text-16: 32px; --text-18: 36px }
-  :root { --text-22: 35px; --text-30: 39px; --text-44: 48px }
-  [role=button][aria-label] { --text-16: 24px }
-  [role=tablist] { --text-12: 12px }`;
 const SETTLE_MS = 400;
 
 async function runTours(output: string, colorScheme: Device['colorScheme']): Promise<void> {
@@ -42,9 +36,9 @@ async function runTours(output: string, colorScheme: Device['colorScheme']): Pro
       width: Number(values.width),
       height: Number(values.height),
       colorScheme,
+      text: values['large-text'] ? 'large' : 'usual',
     });
     const { page, errors } = driver;
-    if (values['large-text']) await page.addStyleTag({ content: LARGE_TEXT });
 
     const shoot = async (screen: string): Promise<void> => {
       await page.waitForTimeout(SETTLE_MS);

@@ -66,7 +66,7 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
   },
 
   async lateAlarms({ page, tap, signIn, shoot }) {
-    await page.goto(`${page.url()}?alarms=late`);
+    await page.goto(`${page.url()}&alarms=late`);
     await signIn(LOGINS.beginner);
     await tap('Start session', 'Skip the warm-up', 'Log this set', /^Effort 7/);
     await shoot('rest-late-alarms');
@@ -83,7 +83,7 @@ export const TROUBLE_TOURS: Record<string, Tour> = {
   },
 
   async storeDown({ page, tap, see, signIn, shoot }) {
-    await page.goto(`${page.url()}?store=times-out`);
+    await page.goto(`${page.url()}&store=times-out`);
     await signIn(LOGINS.returning);
     await tap(/^Coach chat/);
     await shoot('paywall-loading');

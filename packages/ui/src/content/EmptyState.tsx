@@ -7,9 +7,9 @@ import { Text } from './Text';
 type EmptyStateProps = { icon: IconName; title: string; text: string; action?: ReactNode };
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
-  const padding = useIsShortScreen() ? 'py-2' : 'px-4 py-10';
+  const padding = useIsShortScreen() ? 'py-2' : 'py-10';
   return (
-    <View className={`items-center gap-3 ${padding}`}>
+    <View className={`items-center gap-3 px-4 ${padding}`}>
       <View className="size-16 items-center justify-center rounded-full bg-card">
         <Icon name={icon} tone="accent" size={28} />
       </View>

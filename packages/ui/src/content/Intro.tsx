@@ -8,8 +8,8 @@ type IntroProps = { title: string; text?: string; action?: ReactNode };
 export function Intro({ title, text, action }: IntroProps): ReactNode {
   return (
     <View className="gap-2 pb-1">
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="title" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Text role="heading" variant="title" className="grow">
           {title}
         </Text>
         {action}

@@ -4,6 +4,7 @@ import { tv } from 'tailwind-variants/lite';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { useIsInSheet } from '../layout/sheetContext';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Touchable } from './Touchable';
 
 const frame = tv({
@@ -56,6 +57,7 @@ type OptionProps = Pick<OptionFrameProps, 'isSelected' | 'onPress'> & {
 
 /** One answer among several. */
 export function Option({ title, detail, icon, isSelected, onPress }: OptionProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <OptionFrame
       role="radio"
@@ -64,7 +66,7 @@ export function Option({ title, detail, icon, isSelected, onPress }: OptionProps
       onPress={onPress}
       className="flex-row items-center gap-4 px-4 py-3"
     >
-      {icon && <Icon name={icon} tone="accent" size={24} />}
+      {icon && !hasLargeText && <Icon name={icon} tone="accent" size={24} />}
       <View className="flex-1">
         <Text variant="emphasis">{title}</Text>
         {detail !== undefined && (

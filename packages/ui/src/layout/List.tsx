@@ -5,6 +5,7 @@ import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import type { Tone } from '../theme/colors';
 import { useIsInSheet } from './sheetContext';
+import { useHasLargeText } from './useHasLargeText';
 
 /** A card of rows with a line between them. */
 export function List({ children }: PropsWithChildren): ReactNode {
@@ -48,7 +49,9 @@ export function Row({
   isHighlighted,
   onPress,
 }: RowProps): ReactNode {
+  const isStacked = useHasLargeText();
   const className = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
+  const picture = icon ? <Icon name={icon} tone={iconTone} /> : leading;
   const heading = (
     <Text variant="emphasis" tone={tone} className="shrink">
       {title}
@@ -56,8 +59,9 @@ export function Row({
   );
   const content = (
     <>
-      {icon ? <Icon name={icon} tone={iconTone} /> : leading}
+      {!isStacked && picture}
       <View className="flex-1">
+        {isStacked && picture && <View className="items-start py-1">{picture}</View>}
         {value === undefined ? (
           heading
         ) : (
@@ -73,8 +77,10 @@ export function Row({
             {detail}
           </Text>
         )}
+        {isStacked && trailing && <View className="items-start py-1">{trailing}</View>}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" tone="quiet" size={18} />)}
+      {!isStacked && trailing}
+      {onPress && !trailing && <Icon name="chevron-right" tone="quiet" size={18} />}
     </>
   );
 

@@ -63,8 +63,10 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
 
   const calendar = (
     <View className="gap-3 px-gutter pt-3">
-      <Intro title={t('history.title')} />
-      <LiftFilter liftId={filter.liftId} onChange={pickLift} />
+      <Intro
+        title={t('history.title')}
+        action={<LiftFilter liftId={filter.liftId} onChange={pickLift} />}
+      />
       <MonthCalendar
         month={filter.month}
         reports={reportsOfMonth(history, filter)}

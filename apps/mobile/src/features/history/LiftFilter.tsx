@@ -22,7 +22,7 @@ export function LiftFilter({ liftId, onChange }: LiftFilterProps): ReactNode {
   };
 
   return (
-    <View className="items-start">
+    <View className="max-w-full">
       <Chip
         label={liftId ? nameOf(liftId) : t('history.filter.all')}
         isSelected={liftId !== null}

@@ -62,15 +62,14 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
       footer={<BlockControls format={target?.ranges.format} phase={phase} isPaused={isPaused} />}
     >
       {sets > 1 && <StepBar steps={sets} filled={timedSets + setsBegunIn(phase)} />}
-      <View className="grow justify-center">
-        <View className="items-center pb-2">
+      <View className="grow items-center justify-center">
+        <View className="pb-2">
           <Text role="heading" variant="title" className="text-center">
             {sets > 1 ? round : nameOf(liftId)}
           </Text>
           <Text variant="lead" tone="quiet" maxFontSizeMultiplier={1.2} className="text-center">
             {joinWithDots(sets > 1 && nameOf(liftId), describeNextSet(coach, lift))}
           </Text>
-          {isShortScreen && <MovementsLine liftId={liftId} />}
         </View>
         <Countdown
           timer={phase}
@@ -78,6 +77,7 @@ export function BlockStage({ open, lift, block }: BlockStageProps): ReactNode {
           caption={captionOf(phase, block, lift)}
           tone={phase.kind === 'work' && !isPaused ? 'accent' : 'quiet'}
         />
+        {isShortScreen && <MovementsLine liftId={liftId} />}
       </View>
       <RecordToBeat target={target} loadKg={nextWork(coach, lift).loadKg} />
       {isComplex(liftId) ? (
