@@ -25,6 +25,11 @@ function hasMoved(coach: CoachState, lift: LiftState, position: Position): boole
   return isFromBeforeBreak(coach, lift) || compareDoses(position, lift.position) !== 0;
 }
 
+/** A heavier bell is no way out for a lift that is struggling with this one. */
+function isBellEnough(bell: Offer | null, lift: LiftState): boolean {
+  return bell?.kind === 'heavier_bell' && lift.lastCause === 'all_done';
+}
+
 function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): (Offer | null)[] {
   const [first] = planned;
   const lift = first && coach.lifts[first.target.liftId];
@@ -39,9 +44,7 @@ function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): 
   if (wayUp || isSmallJump || hasMoved(coach, lift, position)) return [wayUp, bell];
 
   const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, first, inUse) : null;
-  // A heavier bell is no way out for a lift that is struggling with this one.
-  const isBellEnough = bell?.kind === 'heavier_bell' && lift.lastCause === 'all_done';
-  if (harder || isBellEnough) return [harder, bell];
+  if (harder || isBellEnough(bell, lift)) return [harder, bell];
   return [stalledOffer(coach, first, inUse) ?? tooEasyOffer(coach, target), bell];
 }
 

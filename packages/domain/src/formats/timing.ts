@@ -12,7 +12,10 @@ import type { Timing } from './timeline.ts';
 /** Pauses and slow lowering make a round of a complex this much longer. */
 const SLOWER_ROUND = 4 / 3;
 
-function secondsOfRound(complexId: ComplexId, variation: Variation | undefined): number {
+export function complexRoundSeconds(
+  complexId: ComplexId,
+  variation: Variation | undefined,
+): number {
   const { roundS } = COMPLEXES[complexId];
   return variation ? Math.round(roundS * SLOWER_ROUND) : roundS;
 }
@@ -32,7 +35,7 @@ export function timingOf(
       return { workS: format.seconds, restS: 0 };
     case 'rep_ladder':
     case undefined:
-      return isComplex(liftId) ? { workS: secondsOfRound(liftId, variation), restS } : null;
+      return isComplex(liftId) ? { workS: complexRoundSeconds(liftId, variation), restS } : null;
   }
 }
 

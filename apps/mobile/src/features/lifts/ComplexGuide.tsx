@@ -1,9 +1,18 @@
-import { COMPLEXES, exerciseOf, formatAmount, repShareOf, type ComplexId } from '@rung/domain';
+import {
+  COMPLEXES,
+  complexRoundSeconds,
+  exerciseOf,
+  formatAmount,
+  nextPositionOf,
+  repShareOf,
+  type ComplexId,
+} from '@rung/domain';
 import { Card, List, Row, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { LiftThumbnail } from '@/features/figure/LiftThumbnail';
 import { useLiftName } from '@/hooks/useLiftName';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useCoachState } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 
 type ComplexGuideProps = { complexId: ComplexId };
@@ -11,7 +20,9 @@ type ComplexGuideProps = { complexId: ComplexId };
 export function ComplexGuide({ complexId }: ComplexGuideProps): ReactNode {
   const nameOf = useLiftName();
   const navigation = useStackNavigation();
-  const { movements, repsOfMovements, sides, roundS } = COMPLEXES[complexId];
+  const { movements, repsOfMovements, sides } = COMPLEXES[complexId];
+  const variation = nextPositionOf(useCoachState(), complexId)?.variation;
+  const roundS = complexRoundSeconds(complexId, variation);
   return (
     <>
       <Card isHero>
