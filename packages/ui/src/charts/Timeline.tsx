@@ -81,8 +81,6 @@ export function Timeline({
           xKey="date"
           series={series.filter(({ yKey }) => data.some(row => row[yKey] !== null))}
           legend={false}
-          // The library spaces the labels first, and then moves the last one in from the edge.
-          labelMinGap={24}
           // Otherwise the library words every point for screen readers, which skip the chart.
           accessibilityLabel=""
           showHorizontalGridLines
