@@ -1,4 +1,4 @@
-import { ApiError } from '@rung/contract';
+import type { ApiError } from '@rung/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/types/account';
 
@@ -24,7 +24,6 @@ export type AppState = { auth: Auth; notice: Notice | null };
 export function createAppStore(): StoreApi<AppState> {
   return createStore<AppState>(() => ({
     auth: { status: 'starting' },
-
     notice: null,
   }));
 }

@@ -51,3 +51,8 @@ export function weeklyConditioningTarget(
   const isTired = lastWeekReadiness !== null && lastWeekReadiness < readinessToGrow;
   return Math.max(least, Math.round(isTired ? usual : usual * growth));
 }
+
+/** How long easy cardio takes to add up to a load. */
+export function easyMinutesFor(load: number): number {
+  return Math.ceil(load / UNRATED_ZONE);
+}

@@ -3,6 +3,7 @@ import { Chip, Icon, IconButton, Text, Touchable } from '@rung/ui';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ArrowStepper } from '@/components/ArrowStepper';
 import { Sheet } from '@/components/Sheet';
 import { useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -19,24 +20,12 @@ function MonthsOfYear({ month, latest, onPick }: MonthsOfYearProps): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center rounded-full bg-sunken p-1">
-        <IconButton
-          isRepeatable
-          icon="chevron-left"
-          label={t('history.calendar.yearBefore')}
-          onPress={() => setYear(year - 1)}
-        />
-        <Text variant="emphasis" className="flex-1 text-center" aria-live="polite">
-          {year}
-        </Text>
-        <IconButton
-          isRepeatable
-          icon="chevron-right"
-          label={t('history.calendar.yearAfter')}
-          isDisabled={months.includes(latest)}
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
+      <ArrowStepper
+        value={year}
+        previous={{ label: t('history.calendar.yearBefore') }}
+        next={{ label: t('history.calendar.yearAfter'), isDisabled: months.includes(latest) }}
+        onStep={direction => setYear(year + direction)}
+      />
       {/* A month still to come keeps its place, so that the arrows stay under the thumb. */}
       <View className="-m-1 flex-row flex-wrap">
         {months.map(each => (

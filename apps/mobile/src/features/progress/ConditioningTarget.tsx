@@ -1,3 +1,4 @@
+import { easyMinutesFor } from '@rung/domain';
 import { Card, Meter, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { conditioningThisWeek } from '@/application/progress/charts';
@@ -27,7 +28,7 @@ export function ConditioningTarget(): ReactNode {
       <Text variant="small" tone="quiet">
         {load >= target
           ? t('progress.target.met')
-          : t('progress.target.left', { minutes: Math.ceil((target - load) / 2) })}
+          : t('progress.target.left', { minutes: easyMinutesFor(target - load) })}
       </Text>
     </Card>
   );

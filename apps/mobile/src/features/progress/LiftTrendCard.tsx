@@ -45,7 +45,8 @@ function sentenceFor(
     last: format(last),
     date: formatDate(first.date, today),
   };
-  return first === last ? t('progress.onePoint', facts) : t('progress.trend', facts);
+  if (facts.first !== facts.last) return t('progress.trend', facts);
+  return t(first.date === last.date ? 'progress.onePoint' : 'progress.unchanged', facts);
 }
 
 type LiftTrendCardProps = { summaries: ReportSummary[] };

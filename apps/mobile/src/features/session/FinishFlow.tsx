@@ -1,7 +1,6 @@
 import type { LiftId } from '@rung/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
-
 import { notify } from '@/application/notices';
 import { agendaOf, isPartway, isToDo, type AgendaLift } from '@/application/session/agenda';
 import { finishSession, isUntouched, stopUnloggedWork } from '@/application/session/finish';

@@ -26,6 +26,7 @@ export const progress = {
   bestSet: 'Your best set',
   load: 'Load in {{unit}}',
   onePoint: '{{what}} was {{first}} on {{date}}.',
+  unchanged: '{{what}} is {{last}}, as it was on {{date}}.',
   trend: '{{what}} went from {{first}} to {{last}} since {{date}}.',
   otherLift: 'Other lift',
   loadChanges: 'A ring marks each change of load. The latest was to {{load}} on {{date}}.',

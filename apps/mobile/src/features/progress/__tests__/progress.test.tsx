@@ -1,4 +1,5 @@
 import { launch, onboarded, tap, trainedOn } from '@test/support/app';
+import { aSessionOf, aTarget } from '@test/support/builders';
 import { screen } from '@testing-library/react-native';
 
 it('says what will appear before the first session', async () => {
@@ -23,6 +24,15 @@ it('estimates a best single rep from one session', async () => {
   await tap('Progress');
 
   expect(screen.getByText('Your estimated best single rep was 14 kg on 4 Jan.')).toBeOnTheScreen();
+});
+
+it('does not say that a lift went anywhere when it is where it was', async () => {
+  const sessions = ['2027-01-01', '2027-01-04'].map(date => aSessionOf(aTarget(), {}, { date }));
+  await launch([...onboarded(), ...sessions]);
+
+  await tap('Progress');
+
+  expect(screen.getByText(/is 14 kg, as it was on 1 Jan/)).toBeOnTheScreen();
 });
 
 it('reads only the chosen period', async () => {
