@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '../theme/colors';
 
@@ -53,7 +53,8 @@ function withUnbrokenAmounts(children: ReactNode): ReactNode {
     .replaceAll(' × ', '\u00a0×\u00a0');
 }
 
-export function Text({
+// React Compiler cannot skip a component that passes on the rest of its props.
+export const Text = memo(function Text({
   children,
   variant = 'body',
   tone = 'strong',
@@ -72,4 +73,4 @@ export function Text({
       {withUnbrokenAmounts(children)}
     </NativeText>
   );
-}
+});

@@ -14,9 +14,10 @@ export function TargetList({ targets, unit, onOpen }: TargetListProps): ReactNod
   const coach = useCoachState();
   return (
     <List>
-      {targets.map(({ liftId, ...dose }) => (
+      {targets.map(({ liftId, ...dose }, index) => (
         <Row
-          key={liftId}
+          // Rows hold no state, so another day's lifts can reuse them.
+          key={index}
           leading={<LoadBell liftId={liftId} loadKg={dose.loadKg} unit={unit} height={40} />}
           title={nameWithVariation(coach, liftId, dose.variation)}
           detail={withMovements(

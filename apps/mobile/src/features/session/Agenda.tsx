@@ -3,6 +3,7 @@ import {
   isWorkingSet,
   nameWithVariation,
   performanceOf,
+  type LiftId,
   type LocalDate,
   type Unit,
 } from '@rung/domain';
@@ -54,6 +55,14 @@ function countLogs({ session: { sets, cardio } }: OpenSession): string {
     .join(', ');
 }
 
+type AgendaRowProps = { liftId: LiftId; icon: IconName; title: string; detail: string };
+
+function AgendaRow({ liftId, icon, title, detail }: AgendaRowProps): ReactNode {
+  const run = useRunAction();
+  const pick = (): void => run(context => pickLift(context, liftId));
+  return <Row icon={icon} iconTone="quiet" title={title} detail={detail} onPress={pick} />;
+}
+
 type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
 
 /** The rest of the session: lifts to turn to, cardio, and the ways to add to it or drop it. */
@@ -74,13 +83,12 @@ export function Agenda({ open, lifts }: AgendaProps): ReactNode {
           const { icon, detail } = statusOf(lift, session.date, coach.profile.unit);
           const pair = lift.target && isToDo(lift) && describePair(coach, unskipped, lift.target);
           return (
-            <Row
+            <AgendaRow
               key={lift.liftId}
+              liftId={lift.liftId}
               icon={icon}
-              iconTone="quiet"
               title={nameWithVariation(coach, lift.liftId, lift.target?.variation)}
               detail={withMovements(lift.liftId, joinWithDots(detail, pair))}
-              onPress={() => run(context => pickLift(context, lift.liftId))}
             />
           );
         })}
