@@ -38,7 +38,7 @@ function sharedBy(member: StoredMember, me: StoredMember): FeedItem[] {
       shareId,
       date: session.date,
       ...view,
-      ...toFeedLifts(lifts, coach),
+      lifts: toFeedLifts(lifts, coach),
     };
   });
 }

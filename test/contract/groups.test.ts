@@ -189,8 +189,7 @@ describeContract('groups', api => {
         date: '2027-01-04',
         volumeKg: 50,
         cardioS: 1800,
-        namedLifts: [{ liftId: 'goblet-squat', loadKg: 10, name: 'Goblet squat' }],
-        lifts: [{ liftId: 'goblet-squat', loadKg: 10 }],
+        lifts: [{ liftId: 'goblet-squat', loadKg: 10, name: 'Goblet squat' }],
       },
     ]);
   });

@@ -39,11 +39,9 @@ const feedItem = member.extend({
   volumeKg: z.number(),
   cardioS: z.int(),
   /** An app that is too old to know a lift reads its id as null, and still has its name. */
-  namedLifts: z.array(
+  lifts: z.array(
     z.object({ liftId: liftId.nullable().catch(null), loadKg: z.number(), name: z.string() }),
   ),
-  /** For the first release, which gets only those that it knows. */
-  lifts: z.array(z.object({ liftId, loadKg: z.number() })),
 });
 
 const listedMember = member.extend({ isOwner: z.boolean(), isBlocked: z.boolean() });

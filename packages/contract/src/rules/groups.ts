@@ -2,7 +2,6 @@ import { liftName, type LiftNames, type Session, type SharedView } from '@rung/d
 import { ApiError } from '../errors.ts';
 import type { FeedItem, Standing } from '../groups.ts';
 import { visibleFormOf } from '../names.ts';
-import { FIRST_RELEASE_LIFTS } from './firstReleaseLifts.ts';
 
 /** Leaves out what is easily taken for something else: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U. */
 const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY34679';
@@ -35,14 +34,8 @@ export function requireShareable({ importId }: Session): void {
 }
 
 /** `names` are those of the member who shared them. */
-export function toFeedLifts(
-  lifts: SharedView['lifts'],
-  names: LiftNames,
-): Pick<FeedItem, 'namedLifts' | 'lifts'> {
-  return {
-    namedLifts: lifts.map(lift => ({ ...lift, name: liftName(names, lift.liftId) })),
-    lifts: lifts.filter(({ liftId }) => FIRST_RELEASE_LIFTS.has(liftId)),
-  };
+export function toFeedLifts(lifts: SharedView['lifts'], names: LiftNames): FeedItem['lifts'] {
+  return lifts.map(lift => ({ ...lift, name: liftName(names, lift.liftId) }));
 }
 
 export function newJoinCode(randomBelow: (limit: number) => number): string {

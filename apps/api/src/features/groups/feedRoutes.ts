@@ -52,7 +52,7 @@ export function serveFeeds(router: Router, { db }: Dependencies): void {
     );
     const items = shares.map(({ sharerId, lifts, ...item }) => ({
       ...item,
-      ...toFeedLifts(lifts, { ownLifts: ownLiftsByUser.get(sharerId) ?? {} }),
+      lifts: toFeedLifts(lifts, { ownLifts: ownLiftsByUser.get(sharerId) ?? {} }),
     }));
     return { items };
   });

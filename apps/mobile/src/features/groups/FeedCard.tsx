@@ -4,7 +4,6 @@ import { Card, Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadBell } from '@/features/lifts/LoadBell';
-
 import { useProfile, useToday } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
 import { formatDay, formatDuration, joinWithDots } from '@/i18n/format';
@@ -15,15 +14,15 @@ export function FeedCard({
   date,
   volumeKg,
   cardioS,
-  namedLifts,
+  lifts,
 }: FeedItem): ReactNode {
   const today = useToday();
   const { unit } = useProfile();
-  const [first] = namedLifts;
+  const [first] = lifts;
   const lifted =
-    volumeKg > 0 ? formatVolume(volumeKg, unit) : t('lift.count', { count: namedLifts.length });
+    volumeKg > 0 ? formatVolume(volumeKg, unit) : t('lift.count', { count: lifts.length });
   const cardio = cardioS > 0 && t('groups.cardio', { time: formatDuration(cardioS) });
-  const named = namedLifts.map(({ liftId, loadKg, name }) =>
+  const named = lifts.map(({ liftId, loadKg, name }) =>
     liftId && loadKg > 0 ? `${name} ${formatLoad(liftId, loadKg, unit)}` : name,
   );
 
