@@ -1,10 +1,4 @@
-import {
-  changedLifts,
-  directionOf,
-  explainWhatIsNext,
-  leadingLift,
-  openOffers,
-} from '@rung/domain';
+import { directionOf, explainWhatIsNext, leadingLift, openOffers } from '@rung/domain';
 import { Button, Intro, Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +9,7 @@ import { DirectionLabel } from '@/features/lifts/DirectionLabel';
 import { SessionNote } from '@/features/notes/SessionNote';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { OfferList } from '@/features/offers/OfferList';
+import { useNewlyChangedLifts } from '@/features/offers/useNewlyChangedLifts';
 import { FilmedSets } from '@/features/video/FilmedSets';
 import { useCoachState, useTraining } from '@/hooks/useUserContext';
 import { t } from '@/i18n';
@@ -29,6 +24,7 @@ import { RetestCards } from './RetestCards';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
   const coach = useCoachState();
+  const changedIds = useNewlyChangedLifts();
   const past = useTraining(({ history }) => history).pastSession(route.params.sessionId);
   const footer = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
   if (!past) {
@@ -62,7 +58,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
         <NextProgram programId={report.plan.programId} retest={report.retest} />
       )}
       <OfferList offers={offers} />
-      <ChangedLifts liftIds={leading ? changedLifts(coach) : []} />
+      <ChangedLifts liftIds={changedIds} />
       {leading && !report.retest && offers.length === 0 && <LeadingLadder lift={leading} />}
       <LiftResults report={report} />
       <FilmedSets sessionId={report.sessionId} />

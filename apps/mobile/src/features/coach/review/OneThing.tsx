@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChangedLifts } from '@/features/offers/ChangedLifts';
 import { TakeOfferButton } from '@/features/offers/TakeOfferButton';
+import { useNewlyChangedLifts } from '@/features/offers/useNewlyChangedLifts';
 import { t } from '@/i18n';
 import { useAdvisedOffer } from '../useAdvisedOffer';
-import { useNewlyChangedLifts } from '../useNewlyChangedLifts';
 
 type OneThingProps = Review['oneThing'] & { advised: Read['offer'] };
 
