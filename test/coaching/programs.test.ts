@@ -102,6 +102,15 @@ it('every focus changes the lifts, or has a cue for a lift of its week', () => {
   expect(unseen).toEqual([]);
 });
 
+it('no focus has the reminder of another in its program', () => {
+  const repeating = PROGRAMS.filter(
+    ({ family: { phases } }) =>
+      new Set(phases.map(({ reminder }) => reminder)).size < phases.length,
+  );
+
+  expect(repeating.map(({ id }) => id)).toEqual([]);
+});
+
 it('a beginner’s next full session shares two or more lifts with the last', () => {
   const strangers = PROGRAMS.filter(({ family }) => family.level === 'new').flatMap(program =>
     fullDaysOf(program)

@@ -1,6 +1,7 @@
 import {
   choiceToTake,
   compareDoses,
+  cuesFor,
   groupBy,
   HARDER_LIFTS,
   isAtTop,
@@ -104,6 +105,19 @@ export function itIsDeep(walks) {
       });
 
     expect(jumps).toEqual([]);
+  });
+
+  it('every session has a cue, a new lift or a test from its focus', () => {
+    expect(
+      casesOf(walks, ({ targets, day }) => {
+        const { focus, swaps = {}, test } = day.phase;
+        const showsFocus = target =>
+          cuesFor(target, targets, day).some(({ source }) => source === focus) ||
+          Object.values(swaps).includes(target.liftId) ||
+          (test && target.ranges.format?.kind === 'max_reps');
+        return targets.some(showsFocus) ? [] : targets;
+      }),
+    ).toEqual([]);
   });
 
   itKeepsSessionsInBounds(walks.flatMap(({ steps }) => steps));

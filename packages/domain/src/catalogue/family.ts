@@ -20,6 +20,8 @@ export type Phase = {
   fromWeek: number;
   focus: string;
   purpose: string;
+  /** Suits any lift at any tempo. It is for a session in which nothing else of the focus shows. */
+  reminder: string;
   /** How to do these lifts in this phase: a tempo, a pause, or a thing to attend to. */
   cue?: {
     lifts: LiftId[];

@@ -55,11 +55,13 @@ const LIGHTER_WEEK = {
   focus: 'Lighter week',
   purpose:
     'Each lift has one round fewer, so that your body catches up with the work of the last five weeks.',
+  reminder: 'Finish feeling that you could do more.',
 };
 
 const RETEST = {
   focus: 'Retest',
   purpose: 'The lifts of your first day again, to see how far you have come.',
+  reminder: 'Count only the reps that you do well.',
 };
 
 /** The number of days before the retest, which makes it the retest's index too. */

@@ -18,7 +18,7 @@ import type { CoachState, ReplayState } from './state.ts';
 // not current is replayed, and `applyCheckpoint` then takes the coach to the next.
 
 /** Raise this with any change to what a replay gives. Every stored replay is then rebuilt. */
-export const RULES_VERSION = 3;
+export const RULES_VERSION = 4;
 
 /** What a stretch of history did to the coach. It leaves out the lifts that it did not touch. */
 export type Checkpoint = {

@@ -30,6 +30,10 @@ function isBellEnough(bell: Offer | null, lift: LiftState): boolean {
   return bell?.kind === 'heavier_bell' && lift.lastCause === 'all_done';
 }
 
+function isSmallJump(bell: Offer | null): boolean {
+  return bell?.kind === 'heavier_bell' && bell.betweenKg === null;
+}
+
 function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): (Offer | null)[] {
   const [first] = planned;
   const lift = first && coach.lifts[first.target.liftId];
@@ -40,8 +44,7 @@ function offersFor(coach: CoachState, planned: PlannedLift[], inUse: LiftId[]): 
   const bell = bellOffer(coach, target, position);
   const wayUp =
     planned.map(each => harderLiftOffer(coach, each)).find(offer => offer !== null) ?? null;
-  const isSmallJump = bell?.kind === 'heavier_bell' && bell.betweenKg === null;
-  if (wayUp || isSmallJump || hasMoved(coach, lift, position)) return [wayUp, bell];
+  if (wayUp || isSmallJump(bell) || hasMoved(coach, lift, position)) return [wayUp, bell];
 
   const harder = isStuckAtTop(lift) ? harderVariantOffer(coach, first, inUse) : null;
   if (harder || isBellEnough(bell, lift)) return [harder, bell];

@@ -1,6 +1,6 @@
 import { isEntitled } from '@rung/contract';
 import {
-  cueFor,
+  cuesFor,
   dayOfSession,
   exerciseOf,
   fromKg,
@@ -100,10 +100,11 @@ function sayNextLift(step: SetStep, listener: Listener): string {
   const { coach, open } = listener;
   const { liftId } = step.target;
   const isNew = !(liftId in coach.records) && step.slots[0]?.round === 1;
+  const cues = cuesFor(step.target, open.session.targets, dayOfSession(coach, open.session));
   return sentences(
     t('handsFree.voice.next', { lift: sayLiftOf(step, listener) }),
     isNew && !isComplex(liftId) && exerciseOf(liftId).setUp,
-    cueFor(step.target, dayOfSession(coach, open.session))?.text,
+    ...cues.map(({ text }) => text),
   );
 }
 

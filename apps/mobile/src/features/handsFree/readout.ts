@@ -1,6 +1,6 @@
 import {
   amountsDone,
-  cueFor,
+  cuesFor,
   dayOfSession,
   exerciseOf,
   formatAmount,
@@ -118,8 +118,8 @@ export function cuesOf(coach: CoachState, session: Session, step: HandsFreeStep)
   if (step.kind === 'drill') return [t(`warmUp.drills.${step.drillId}.cue`)];
   if (step.kind === 'ramp_up') return cuesOfLift(step.liftId, step.reps);
   const cues = cuesOfLift(step.target.liftId, step.amount);
-  const todays = cueFor(step.target, dayOfSession(coach, session));
-  return todays ? [todays.text, ...cues] : cues;
+  const todays = cuesFor(step.target, session.targets, dayOfSession(coach, session));
+  return [...todays.map(({ text }) => text), ...cues];
 }
 
 /** The camera's cue on the last set, for the first part of the rest after it. */

@@ -1,4 +1,4 @@
-import { cueFor, dayOfSession, targetOf, type LiftId } from '@rung/domain';
+import { cuesFor, dayOfSession, targetOf, type LiftId } from '@rung/domain';
 import { Text } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,15 +11,14 @@ export function TodaysCue({ liftId }: TodaysCueProps): ReactNode {
   const coach = useCoachState();
   const session = useTraining(({ open }) => open?.session);
   const target = session && targetOf(session, liftId);
-  const cue = target && cueFor(target, dayOfSession(coach, session));
-  if (!cue) return null;
+  if (!target) return null;
 
-  return (
-    <View accessible className="gap-0.5 rounded-card bg-tint px-4 py-3">
+  return cuesFor(target, session.targets, dayOfSession(coach, session)).map(({ source, text }) => (
+    <View key={source} accessible className="gap-0.5 rounded-card bg-tint px-4 py-3">
       <Text variant="label" tone="accent">
-        {cue.source}
+        {source}
       </Text>
-      <Text variant="heading">{cue.text}</Text>
+      <Text variant="heading">{text}</Text>
     </View>
-  );
+  ));
 }

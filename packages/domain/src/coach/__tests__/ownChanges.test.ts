@@ -12,7 +12,6 @@ import {
   stateAfter,
 } from '@test/support/builders';
 import { routineDay } from '../../routines/day.ts';
-import { cueFor } from '../cues.ts';
 import { isBigLeap, loadOptions } from '../loadOptions.ts';
 import { changedLifts } from '../openOffers.ts';
 import { canFillIn, earliestDateToLog } from '../pastDay.ts';
@@ -23,41 +22,6 @@ import { withChoice } from '../replay.ts';
 import { canSwapForGood, swapBackChoice, swapChoice, swapOptions } from '../swaps.ts';
 
 const written = ({ rounds, reps, loadKg }) => `${rounds} × ${reps} with ${loadKg}`;
-
-describe('the cue for a set', () => {
-  const cueIn = (coach, liftId, changes) =>
-    cueFor({ ...nextTarget(coach, liftId), ...changes }, nextDay(coach));
-
-  it('is the week’s, for a lift that its focus is about', () => {
-    expect(cueIn(enrolled(), 'deadlift')).toEqual({
-      source: 'Learn the hinge',
-      text: 'Hips back, back long.',
-    });
-  });
-
-  it('is none for any other lift', () => {
-    expect(cueIn(enrolled(), 'goblet-squat')).toBeNull();
-  });
-
-  describe('of a lift that stands in for a pair’s', () => {
-    const withOneBell = enrolled({ level: 'intermediate' }, 'matched-pair-3');
-
-    it('is none while the focus is about two bells', () => {
-      expect(cueIn(withOneBell, 'press')).toBeNull();
-    });
-
-    it('is the week’s when that suits any lift', () => {
-      expect(cueIn(skipTo(withOneBell, 27), 'press').text).toBe('Lower as slowly as you lift.');
-    });
-  });
-
-  it('is the variation’s, when the week asks for another tempo', () => {
-    expect(cueIn(skipTo(enrolled(), 27), 'goblet-squat', { variation: 'pause' })).toEqual({
-      source: 'With a pause',
-      text: 'Hold still for two seconds at the bottom.',
-    });
-  });
-});
 
 describe('picking a lift’s bell', () => {
   it('offers each bell owned, and a much heavier one at half the reps', () => {

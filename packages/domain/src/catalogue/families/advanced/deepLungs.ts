@@ -48,6 +48,7 @@ export const DEEP_LUNGS: Family = {
       focus: 'Find a pace',
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
+      reminder: 'Work at a pace that you could repeat.',
       cue: {
         lifts: ['snatch', 'thruster', 'long-cycle'],
         text: 'Start slower than you want to.',
@@ -60,6 +61,7 @@ export const DEEP_LUNGS: Family = {
       focus: 'Save the grip',
       purpose:
         'In long sets the hand gives out before the lungs, unless you let it rest on every rep.',
+      reminder: 'Grip no harder than you need to.',
       cue: {
         lifts: ['snatch', 'one-arm-swing', 'long-cycle'],
         text: 'Open your fingers overhead, and hook the handle below.',
@@ -70,6 +72,7 @@ export const DEEP_LUNGS: Family = {
       fromWeek: 7,
       focus: 'Longer chains',
       purpose: 'Three lifts on one hand keep your pulse up for longer than any one of them.',
+      reminder: 'Keep breathing through every rep.',
       swaps: { 'long-cycle': 'ridge-line' },
       cardio: { sets: 4, workS: 180, restS: 120, zone: 4, warmUpMinutes: 10 },
     },
@@ -77,6 +80,7 @@ export const DEEP_LUNGS: Family = {
       fromWeek: 10,
       focus: 'Finish level',
       purpose: 'You are fitter when the last round feels like the second.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['snatch', 'thruster', 'ridge-line'],
         text: 'The same speed to the last rep.',

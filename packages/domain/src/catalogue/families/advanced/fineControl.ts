@@ -41,12 +41,14 @@ export const FINE_CONTROL: Family = {
       fromWeek: 1,
       focus: 'Slow get-ups',
       purpose: 'Going slowly leaves no position to hide in.',
+      reminder: 'Hurry through no position.',
       cue: { lifts: ['get-up'], text: 'Take thirty seconds over each one.' },
     },
     {
       fromWeek: 3,
       focus: 'A soft drop',
       purpose: 'The way down is where a snatch wastes grip and skin.',
+      reminder: 'Stay in control on the way back.',
       cue: { lifts: ['snatch'], text: 'Lead the drop with your elbow.' },
     },
     {
@@ -54,12 +56,14 @@ export const FINE_CONTROL: Family = {
       focus: 'Balance overhead',
       purpose:
         'An upside-down bell and a squat under a locked arm both punish any drift from the line.',
+      reminder: 'Keep your balance over your whole foot.',
       swaps: { press: 'bottom-up-press', 'rack-squat': 'overhead-squat' },
     },
     {
       fromWeek: 7,
       focus: 'Polish',
       purpose: 'A lift is mastered when every rep looks the same.',
+      reminder: 'Make every rep look the same.',
       cue: {
         lifts: ['get-up', 'snatch', 'jerk', 'bottom-up-press'],
         text: 'Be still for one second in each finish.',

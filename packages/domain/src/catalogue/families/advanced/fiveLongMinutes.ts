@@ -41,24 +41,28 @@ export const FIVE_LONG_MINUTES: Family = {
       focus: 'Two minutes',
       purpose:
         'A short test finds your pace while your hands toughen. Change hands whenever you like.',
+      reminder: 'Work at a pace that you could repeat.',
       test: { liftId: 'snatch', seconds: 120 },
     },
     {
       fromWeek: 3,
       focus: 'Three minutes',
       purpose: 'The third minute is where a pace that is too fast shows.',
+      reminder: 'Breathe at the same point of every rep.',
       test: { liftId: 'snatch', seconds: 180 },
     },
     {
       fromWeek: 5,
       focus: 'Four minutes',
       purpose: 'Rest overhead, and not in the backswing or on the floor.',
+      reminder: 'Keep your face and neck relaxed.',
       test: { liftId: 'snatch', seconds: 240 },
     },
     {
       fromWeek: 7,
       focus: 'Five minutes',
       purpose: 'The full test. Twenty reps a minute makes a hundred.',
+      reminder: 'Make the last rep look like the first.',
       test: { liftId: 'snatch', seconds: 300 },
     },
   ],

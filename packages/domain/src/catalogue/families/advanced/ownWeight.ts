@@ -44,6 +44,7 @@ export const OWN_WEIGHT: Family = {
       focus: 'Strict reps',
       purpose:
         'With your own weight as the load, a rep with no kick or bounce is the only fair measure.',
+      reminder: 'Keep everything still that need not move.',
       cue: {
         lifts: ['pull-up', 'single-leg-squat', 'pike-push-up'],
         text: 'Start every rep from stillness.',
@@ -55,6 +56,7 @@ export const OWN_WEIGHT: Family = {
       focus: 'Lower slowly',
       purpose:
         'You can lower more than you can lift, and that builds the strength for the next rep.',
+      reminder: 'Stay in control on the way back.',
       cue: {
         lifts: ['pull-up', 'single-leg-squat', 'pike-push-up'],
         text: 'Take three seconds to lower.',
@@ -65,12 +67,14 @@ export const OWN_WEIGHT: Family = {
       fromWeek: 7,
       focus: 'Swing to snatch',
       purpose: 'A stronger back is ready to take the bell overhead.',
+      reminder: 'Keep your ribs down to the very top.',
       swaps: { 'one-arm-swing': 'snatch' },
     },
     {
       fromWeek: 10,
       focus: 'Pause and finish',
       purpose: 'Holding the hardest position proves that you own it.',
+      reminder: 'Finish every rep completely.',
       cue: {
         lifts: ['pull-up', 'clean-and-press'],
         text: 'One second still at the top.',

@@ -40,6 +40,7 @@ export const PACKED_HOUR: Family = {
       fromWeek: 1,
       focus: 'Set the rhythm',
       purpose: 'An even pace lets you do more before you tire than a fast start does.',
+      reminder: 'Give every rep the same time.',
       cue: {
         lifts: ['staircase', 'snatch', 'long-cycle'],
         text: 'One breath for each movement.',
@@ -50,6 +51,7 @@ export const PACKED_HOUR: Family = {
       fromWeek: 4,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
+      reminder: 'Keep the pace of your first round.',
       cue: {
         lifts: ['staircase', 'ridge-line'],
         text: 'Make this round as long as the first.',
@@ -60,12 +62,14 @@ export const PACKED_HOUR: Family = {
       fromWeek: 7,
       focus: 'Five-lift chain',
       purpose: 'The longest chain in Rung tests your grip and your changes at once.',
+      reminder: 'Grip no harder than you need to.',
       swaps: { staircase: 'high-pass' },
     },
     {
       fromWeek: 10,
       focus: 'Stay on the clock',
       purpose: 'Density is work divided by time, so the rest counts as much as the reps.',
+      reminder: 'Be ready before the rest ends.',
       cue: {
         lifts: ['staircase', 'high-pass', 'snatch'],
         text: 'Have your hand on the bell before the rest ends.',

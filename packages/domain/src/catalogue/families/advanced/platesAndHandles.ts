@@ -41,6 +41,7 @@ export const PLATES_AND_HANDLES: Family = {
       fromWeek: 1,
       focus: 'Find working weights',
       purpose: 'A load that leaves three reps in hand gives you months of room to climb.',
+      reminder: 'Stop well short of failure.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press', 'barbell-romanian-deadlift'],
         text: 'Leave three good reps in hand.',
@@ -51,6 +52,7 @@ export const PLATES_AND_HANDLES: Family = {
       fromWeek: 4,
       focus: 'Brace hard',
       purpose: 'A full breath against a tight trunk is what protects your back under a bar.',
+      reminder: 'Brace afresh for every rep.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-row', 'barbell-romanian-deadlift'],
         text: 'A big breath and a brace before every rep.',
@@ -61,6 +63,7 @@ export const PLATES_AND_HANDLES: Family = {
       fromWeek: 7,
       focus: 'Steady loading',
       purpose: 'A pause keeps a growing load honest.',
+      reminder: 'No bounce at either end of a rep.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press'],
         text: 'One second still at the bottom.',
@@ -71,6 +74,7 @@ export const PLATES_AND_HANDLES: Family = {
       fromWeek: 13,
       focus: 'Heavy and tidy',
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-press', 'barbell-row'],
         text: 'Down under control, up with intent.',

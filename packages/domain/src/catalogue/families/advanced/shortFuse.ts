@@ -41,12 +41,14 @@ export const SHORT_FUSE: Family = {
       fromWeek: 1,
       focus: 'Sharp lockout',
       purpose: 'A bell that stops dead overhead had exactly the right force put into it.',
+      reminder: 'Finish every rep completely.',
       cue: { lifts: ['snatch', 'push-press'], text: 'Freeze overhead for one second.' },
     },
     {
       fromWeek: 4,
       focus: 'Leg drive',
       purpose: 'The legs throw the bell, and the arm only finishes.',
+      reminder: 'Push hard into the floor.',
       cue: {
         lifts: ['push-press', 'jump-squat'],
         text: 'A short dip, then drive through the floor.',
@@ -57,12 +59,14 @@ export const SHORT_FUSE: Family = {
       focus: 'Drop under',
       purpose:
         'In the jerk you move yourself under the bell, which takes speed more than strength.',
+      reminder: 'Meet the end of each rep braced.',
       swaps: { 'push-press': 'jerk' },
     },
     {
       fromWeek: 10,
       focus: 'Top speed',
       purpose: 'A slow rep trains slowness.',
+      reminder: 'End the set before a rep turns into a grind.',
       cue: {
         lifts: ['snatch', 'jerk', 'clean', 'two-hand-swing'],
         text: 'End the set if a rep slows down.',

@@ -44,6 +44,7 @@ export const TWO_HEAVY_SEASONS: Family = {
       focus: 'Lay the base',
       purpose:
         'Five weeks of crisp reps, well short of failure, are what the heavy months stand on.',
+      reminder: 'Stop well short of failure.',
       cue: {
         lifts: ['clean-and-press', 'rack-squat'],
         text: 'Leave two good reps in hand.',
@@ -54,6 +55,7 @@ export const TWO_HEAVY_SEASONS: Family = {
       fromWeek: 7,
       focus: 'Resist the twist',
       purpose: 'One-arm swings make your trunk hold against a bell that tries to turn it.',
+      reminder: 'Keep your hips and shoulders square.',
       swaps: { 'two-hand-swing': 'one-arm-swing' },
     },
     {
@@ -61,12 +63,14 @@ export const TWO_HEAVY_SEASONS: Family = {
       focus: 'Strict pressing',
       purpose:
         'Ladders of one, two and three give you many heavy presses with no help from the legs.',
+      reminder: 'Keep everything still that need not move.',
       swaps: { 'push-press': 'press' },
     },
     {
       fromWeek: 19,
       focus: 'Pause and drive',
       purpose: 'Starting from a dead stop builds strength where you have least.',
+      reminder: 'No bounce at either end of a rep.',
       cue: {
         lifts: ['rack-squat', 'split-squat', 'clean-and-press'],
         text: 'Two seconds still at the bottom, then drive.',
@@ -77,6 +81,7 @@ export const TWO_HEAVY_SEASONS: Family = {
       fromWeek: 25,
       focus: 'Show your strength',
       purpose: 'The last weeks rehearse the retest: the same set-up, every rep.',
+      reminder: 'Set up the same way for every rep.',
       cue: {
         lifts: ['clean-and-press', 'rack-squat', 'press'],
         text: 'Brace as if this were your heaviest bell.',

@@ -41,6 +41,7 @@ export const TWO_ON_THE_CLOCK: Family = {
       fromWeek: 1,
       focus: 'Earn your rest',
       purpose: 'Whatever is left of the minute is your rest, so tidy reps are paid for at once.',
+      reminder: 'Waste no movement between reps.',
       cue: {
         lifts: ['drawbridge', 'double-clean-and-press'],
         text: 'Let each rep flow into the next.',
@@ -51,6 +52,7 @@ export const TWO_ON_THE_CLOCK: Family = {
       fromWeek: 3,
       focus: 'Park them well',
       purpose: 'Most slips with two bells happen in the last second of a set.',
+      reminder: 'Take care over the pick-up and the put-down.',
       cue: {
         lifts: ['drawbridge', 'double-clean-and-press'],
         text: 'Stay braced to the very end of the set.',
@@ -61,12 +63,14 @@ export const TWO_ON_THE_CLOCK: Family = {
       fromWeek: 5,
       focus: 'Add the squat',
       purpose: 'The pressing day gains a squat, and so a longer time under the bells.',
+      reminder: 'Keep breathing while you stay braced.',
       swaps: { 'double-clean-and-press': 'two-abreast' },
     },
     {
       fromWeek: 7,
       focus: 'Hold the standard',
       purpose: 'The last minute should look like the first.',
+      reminder: 'Make the last round look like the first.',
       cue: {
         lifts: ['drawbridge', 'two-abreast'],
         text: 'The same depth and the same speed as minute one.',

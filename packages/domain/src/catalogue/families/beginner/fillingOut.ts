@@ -40,6 +40,7 @@ export const FILLING_OUT: Family = {
       focus: 'Find full range',
       purpose:
         'A muscle grows most when it works through its whole length. Depth comes before more reps.',
+      reminder: 'Use all the range that you can control.',
       cue: {
         lifts: ['goblet-squat', 'floor-press'],
         text: 'All the way down, all the way up.',
@@ -51,6 +52,7 @@ export const FILLING_OUT: Family = {
       focus: 'Lower slowly',
       purpose:
         'Slow lowering keeps a muscle working for longer, so one bell does the job of a heavier one.',
+      reminder: 'Stay in control on the way back.',
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'two-hand-press'],
         text: 'Take three seconds to lower.',
@@ -62,6 +64,7 @@ export const FILLING_OUT: Family = {
       focus: 'One leg at a time',
       purpose:
         'On one leg the same bell is twice the work for your hips and the backs of your thighs.',
+      reminder: 'Keep your hips level.',
       swaps: { deadlift: 'single-leg-deadlift' },
     },
     {
@@ -69,6 +72,7 @@ export const FILLING_OUT: Family = {
       focus: 'Strong last reps',
       purpose:
         'The last reps of a set do most of the building, as long as they look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'two-hand-press'],
         text: 'Squeeze for one second on your last two reps.',

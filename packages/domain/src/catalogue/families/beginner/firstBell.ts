@@ -41,6 +41,7 @@ export const FIRST_BELL: Family = {
       focus: 'Learn the hinge',
       purpose:
         'Every kettlebell lift starts from the hips. Two weeks of deadlifts make that shape a habit before the bell moves fast.',
+      reminder: 'Keep your back long.',
       cue: { lifts: ['deadlift'], text: 'Hips back, back long.' },
     },
     {
@@ -48,6 +49,7 @@ export const FIRST_BELL: Family = {
       focus: 'First swings',
       purpose:
         'The swing is your deadlift done fast. It takes the deadlift’s place on every day but the first of the week.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { deadlift: 'two-hand-swing' },
     },
     {
@@ -55,6 +57,7 @@ export const FIRST_BELL: Family = {
       focus: 'One-arm pressing',
       purpose:
         'Pressing with one arm builds the shoulder, and teaches your trunk to hold still under it.',
+      reminder: 'Keep your ribs down and your shoulders level.',
       swaps: { 'floor-press': 'press' },
     },
     {
@@ -62,6 +65,7 @@ export const FIRST_BELL: Family = {
       focus: 'Own the bell',
       purpose:
         'A pause takes the bounce out of a lift, so that the bell is truly yours before the retest.',
+      reminder: 'No bounce at either end of a rep.',
       cue: {
         lifts: ['goblet-squat', 'two-hand-press', 'press'],
         text: 'Pause for one second at the hardest point.',

@@ -39,6 +39,7 @@ export const FLOOR_AND_BELL: Family = {
       fromWeek: 1,
       focus: 'Learn the shapes',
       purpose: 'A hinge, a squat and a push cover most of your body, and need little room.',
+      reminder: 'Feel each position on the way.',
       cue: {
         lifts: ['deadlift', 'bodyweight-squat', 'incline-push-up'],
         text: 'Slowly enough to feel each position.',
@@ -49,12 +50,14 @@ export const FLOOR_AND_BELL: Family = {
       fromWeek: 3,
       focus: 'First swings',
       purpose: 'Swings raise your pulse as running does, with no pounding.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { deadlift: 'two-hand-swing' },
     },
     {
       fromWeek: 4,
       focus: 'Push from the floor',
       purpose: 'Once a week your hands go down to the floor, for just a few reps.',
+      reminder: 'Keep your trunk firm from ribs to hips.',
       swaps: { 'incline-push-up': 'push-up' },
     },
   ],

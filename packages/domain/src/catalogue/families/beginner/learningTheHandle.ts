@@ -40,6 +40,7 @@ export const LEARNING_THE_HANDLE: Family = {
       fromWeek: 1,
       focus: 'Grip and stance',
       purpose: 'Where your hands and feet go decides how every lift feels.',
+      reminder: 'Check your hands and feet before you start.',
       cue: {
         lifts: ['goblet-squat', 'deadlift'],
         text: 'Whole foot on the floor, whole hand on the handle.',
@@ -49,6 +50,7 @@ export const LEARNING_THE_HANDLE: Family = {
       fromWeek: 2,
       focus: 'Off the floor',
       purpose: 'The get-up teaches your shoulder to stay steady while the rest of you moves.',
+      reminder: 'Keep your shoulders away from your ears.',
       cue: {
         lifts: ['unloaded-get-up'],
         text: 'Stop for one breath at every step.',
@@ -59,12 +61,14 @@ export const LEARNING_THE_HANDLE: Family = {
       fromWeek: 3,
       focus: 'First swings',
       purpose: 'The deadlift speeds up into a single swing, and the get-up gains a bell.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { deadlift: 'dead-stop-swing', 'unloaded-get-up': 'half-get-up' },
     },
     {
       fromWeek: 4,
       focus: 'Put it together',
       purpose: 'A lift is learned when every rep looks the same.',
+      reminder: 'Make every rep look the same.',
       cue: {
         lifts: ['goblet-squat', 'two-hand-press', 'dead-stop-swing'],
         text: 'Make each rep a copy of the last.',

@@ -39,12 +39,14 @@ export const LITTLE_BY_LITTLE: Family = {
       focus: 'Link three lifts',
       purpose:
         'A complex is several lifts done without putting the bell down. It packs more work into less time.',
+      reminder: 'Finish each rep before you start the next.',
       cue: { lifts: ['doorstep'], text: 'Finish each lift before you start the next.' },
     },
     {
       fromWeek: 3,
       focus: 'Keep a rhythm',
       purpose: 'An even pace lets you do more before you tire than a fast start does.',
+      reminder: 'Give every rep the same time.',
       cue: {
         lifts: ['doorstep', 'goblet-squat'],
         text: 'One breath for each rep.',
@@ -55,12 +57,14 @@ export const LITTLE_BY_LITTLE: Family = {
       fromWeek: 5,
       focus: 'Add the swing',
       purpose: 'Your hinge is ready to move fast, so a new chain opens with swings.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { doorstep: 'garden-path' },
     },
     {
       fromWeek: 7,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
+      reminder: 'Keep the pace of your first round.',
       cue: {
         lifts: ['doorstep', 'garden-path'],
         text: 'Make this round as long as the first.',

@@ -38,6 +38,7 @@ export const MORE_BREATH: Family = {
       fromWeek: 1,
       focus: 'Move and breathe',
       purpose: 'Breathing in time with a lift is what lets you keep going.',
+      reminder: 'Keep breathing through every rep.',
       cue: {
         lifts: ['deadlift', 'goblet-squat'],
         text: 'In on the way down, out on the way up.',
@@ -48,6 +49,7 @@ export const MORE_BREATH: Family = {
       fromWeek: 3,
       focus: 'First swings',
       purpose: 'Swings raise your pulse as running does, with no pounding.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { deadlift: 'two-hand-swing' },
       cardio: { sets: 4, workS: 60, restS: 120, zone: 3, warmUpMinutes: 5 },
     },
@@ -55,6 +57,7 @@ export const MORE_BREATH: Family = {
       fromWeek: 6,
       focus: 'Hold a steady pace',
       purpose: 'Fitness grows from work that you can repeat, and not from one all-out set.',
+      reminder: 'Work at a pace that you could repeat.',
       cue: { lifts: ['two-hand-swing'], text: 'One sharp breath out at the top of each swing.' },
       cardio: { sets: 5, workS: 90, restS: 120, zone: 3, warmUpMinutes: 5 },
     },

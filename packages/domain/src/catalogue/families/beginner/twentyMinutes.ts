@@ -43,6 +43,7 @@ export const TWENTY_MINUTES: Family = {
       fromWeek: 1,
       focus: 'Make it a habit',
       purpose: 'A short session that happens beats a long one that does not.',
+      reminder: 'Begin as soon as the rest ends.',
       cue: {
         lifts: ['goblet-squat', 'deadlift'],
         text: 'Set your feet, take a breath, and begin.',
@@ -53,12 +54,14 @@ export const TWENTY_MINUTES: Family = {
       fromWeek: 3,
       focus: 'First swings',
       purpose: 'The swing trains your hips and your breath at once, which suits a short session.',
+      reminder: 'Breathe out sharply as you finish each rep.',
       swaps: { deadlift: 'two-hand-swing' },
     },
     {
       fromWeek: 6,
       focus: 'Make each rep count',
       purpose: 'With few sets, a pause gets more out of each one.',
+      reminder: 'No bounce at either end of a rep.',
       cue: {
         lifts: ['goblet-squat', 'two-hand-row'],
         text: 'Pause for one second at the hardest point.',

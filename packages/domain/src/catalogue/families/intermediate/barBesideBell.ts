@@ -40,6 +40,7 @@ export const BAR_BESIDE_BELL: Family = {
       fromWeek: 1,
       focus: 'Groove the bar',
       purpose: 'Light, repeatable reps set the path that heavier ones will follow.',
+      reminder: 'Take the same path on every rep.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-romanian-deadlift'],
         text: 'Keep the bar over the middle of your feet.',
@@ -49,6 +50,7 @@ export const BAR_BESIDE_BELL: Family = {
       fromWeek: 4,
       focus: 'Brace hard',
       purpose: 'A full breath against a tight trunk is what protects your back under a bar.',
+      reminder: 'Brace afresh for every rep.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-romanian-deadlift', 'barbell-row'],
         text: 'A big breath and a brace before every rep.',
@@ -59,6 +61,7 @@ export const BAR_BESIDE_BELL: Family = {
       fromWeek: 7,
       focus: 'Steady loading',
       purpose: 'A pause keeps a growing load honest.',
+      reminder: 'No bounce at either end of a rep.',
       cue: {
         lifts: ['barbell-front-squat'],
         text: 'One second still at the bottom.',
@@ -69,6 +72,7 @@ export const BAR_BESIDE_BELL: Family = {
       fromWeek: 10,
       focus: 'Heavy and tidy',
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['barbell-front-squat', 'barbell-romanian-deadlift', 'press'],
         text: 'Down under control, up with intent.',

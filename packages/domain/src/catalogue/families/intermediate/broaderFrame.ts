@@ -40,6 +40,7 @@ export const BROADER_FRAME: Family = {
       fromWeek: 1,
       focus: 'Full range',
       purpose: 'A muscle grows most when it works through its whole length.',
+      reminder: 'Use all the range that you can control.',
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'split-squat'],
         text: 'All the way down, all the way up.',
@@ -50,6 +51,7 @@ export const BROADER_FRAME: Family = {
       fromWeek: 4,
       focus: 'Lower slowly',
       purpose: 'Slow lowering keeps a muscle working for longer with the same bell.',
+      reminder: 'Stay in control on the way back.',
       cue: {
         lifts: ['goblet-squat', 'floor-press', 'press', 'single-leg-deadlift'],
         text: 'Take three seconds to lower.',
@@ -61,6 +63,7 @@ export const BROADER_FRAME: Family = {
       focus: 'Squat from the rack',
       purpose:
         'The rack holds a heavier bell than your arms can, and gives you a set on each side.',
+      reminder: 'Keep your ribs down and your trunk braced.',
       swaps: { 'goblet-squat': 'rack-squat' },
     },
     {
@@ -68,6 +71,7 @@ export const BROADER_FRAME: Family = {
       focus: 'Strong last reps',
       purpose:
         'The last reps of a set do most of the building, as long as they look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['floor-press', 'press', 'split-squat'],
         text: 'Squeeze for one second on your last two reps.',

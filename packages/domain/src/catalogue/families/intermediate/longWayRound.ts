@@ -47,6 +47,7 @@ export const LONG_WAY_ROUND: Family = {
       focus: 'Find a pace',
       purpose:
         'The right pace is one at which you could speak a short sentence by the end of each rest.',
+      reminder: 'Work at a pace that you could repeat.',
       cue: {
         lifts: ['two-hand-swing', 'towpath'],
         text: 'Start slower than you want to.',
@@ -58,6 +59,7 @@ export const LONG_WAY_ROUND: Family = {
       fromWeek: 3,
       focus: 'Breathe in rhythm',
       purpose: 'Tying each breath to a rep keeps your pulse from running away.',
+      reminder: 'Breathe at the same point of every rep.',
       cue: {
         lifts: ['two-hand-swing', 'one-arm-swing', 'push-press'],
         text: 'One sharp breath out for each rep.',
@@ -69,6 +71,7 @@ export const LONG_WAY_ROUND: Family = {
       fromWeek: 5,
       focus: 'Change hands',
       purpose: 'Passing the bell from hand to hand spares your grip, so sets can run longer.',
+      reminder: 'Keep your face and neck relaxed.',
       swaps: { 'two-hand-swing': 'hand-to-hand-swing' },
       cardio: { sets: 8, workS: 60, restS: 60, zone: 4, warmUpMinutes: 10 },
     },
@@ -76,6 +79,7 @@ export const LONG_WAY_ROUND: Family = {
       fromWeek: 7,
       focus: 'Finish level',
       purpose: 'You are fitter when the last round feels like the second.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['two-hand-swing', 'hand-to-hand-swing', 'towpath'],
         text: 'The same height and speed to the last rep.',

@@ -41,6 +41,7 @@ export const MATCHED_PAIR: Family = {
       fromWeek: 1,
       focus: 'Two bells as one',
       purpose: 'Two bells show up the side that lags.',
+      reminder: 'Make both sides work alike.',
       cue: {
         lifts: ['double-press', 'double-swing', 'double-clean-and-press'],
         text: 'Both bells at the same speed.',
@@ -50,18 +51,21 @@ export const MATCHED_PAIR: Family = {
       fromWeek: 4,
       focus: 'Double cleans',
       purpose: 'The clean is how heavy bells reach your shoulders, so it gets practice of its own.',
+      reminder: 'Take care over the pick-up and the put-down.',
       swaps: { 'double-swing': 'double-clean' },
     },
     {
       fromWeek: 7,
       focus: 'Chain them',
       purpose: 'Cleans, presses and squats in one set keep you under both bells for longer.',
+      reminder: 'Stay braced from the first rep to the last.',
       swaps: { 'double-clean-and-press': 'two-abreast' },
     },
     {
       fromWeek: 10,
       focus: 'Heavy and tidy',
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['double-press', 'double-front-squat'],
         text: 'Lower as slowly as you lift.',

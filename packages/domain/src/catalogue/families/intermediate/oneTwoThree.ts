@@ -45,6 +45,7 @@ export const ONE_TWO_THREE: Family = {
       focus: 'Climb the rungs',
       purpose:
         'A ladder is one rep, then two, then three, and then one again. Starting over keeps you fresh for far more heavy reps than straight sets would.',
+      reminder: 'Treat the first rep as seriously as the last.',
       cue: {
         lifts: ['clean-and-press', 'press'],
         text: 'Treat the single as seriously as the top rung.',
@@ -54,12 +55,14 @@ export const ONE_TWO_THREE: Family = {
       fromWeek: 4,
       focus: 'Wedge under it',
       purpose: 'Pushing yourself away from the bell keeps the shoulder low and strong.',
+      reminder: 'Keep your shoulders away from your ears.',
       cue: { lifts: ['clean-and-press', 'press'], text: 'Push yourself into the floor.' },
     },
     {
       fromWeek: 7,
       focus: 'Pull it down',
       purpose: 'Lowering with control loads the next rep.',
+      reminder: 'Stay in control on the way back.',
       cue: { lifts: ['clean-and-press', 'press'], text: 'Pull the bell down for two seconds.' },
     },
   ],

@@ -41,6 +41,7 @@ export const QUICK_HIPS: Family = {
       fromWeek: 1,
       focus: 'Fast hips',
       purpose: 'Power is force made quickly. Short sets keep every rep at full speed.',
+      reminder: 'Put full intent into the way up.',
       cue: {
         lifts: ['one-arm-swing', 'two-hand-swing', 'clean'],
         text: 'Snap your hips as if to jump.',
@@ -50,18 +51,21 @@ export const QUICK_HIPS: Family = {
       fromWeek: 3,
       focus: 'Leg drive',
       purpose: 'In a push press the legs throw the bell, and the arm only finishes.',
+      reminder: 'Push hard into the floor.',
       cue: { lifts: ['push-press'], text: 'A short dip, then drive through the floor.' },
     },
     {
       fromWeek: 5,
       focus: 'Take it overhead',
       purpose: 'The same hip snap now sends the bell all the way up.',
+      reminder: 'Keep your ribs down to the very top.',
       swaps: { 'one-arm-swing': 'half-snatch' },
     },
     {
       fromWeek: 7,
       focus: 'Every rep fast',
       purpose: 'A slow rep trains slowness.',
+      reminder: 'End the set before a rep turns into a grind.',
       cue: {
         lifts: ['one-arm-swing', 'half-snatch', 'push-press', 'jump-squat'],
         text: 'End the set if a rep slows down.',

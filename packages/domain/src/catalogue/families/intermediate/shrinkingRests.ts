@@ -40,6 +40,7 @@ export const SHRINKING_RESTS: Family = {
       fromWeek: 1,
       focus: 'Smooth changes',
       purpose: 'Most of the time in a chain is lost between the lifts.',
+      reminder: 'Waste no movement between reps.',
       cue: {
         lifts: ['staircase', 'footbridge'],
         text: 'Let the end of one lift be the start of the next.',
@@ -49,6 +50,7 @@ export const SHRINKING_RESTS: Family = {
       fromWeek: 3,
       focus: 'Even rounds',
       purpose: 'You own a pace when your last round takes no longer than your first.',
+      reminder: 'Keep the pace of your first round.',
       cue: {
         lifts: ['staircase', 'footbridge'],
         text: 'Make this round as long as the first.',
@@ -59,12 +61,14 @@ export const SHRINKING_RESTS: Family = {
       fromWeek: 5,
       focus: 'Four-lift chain',
       purpose: 'A longer chain keeps the bell in your hand for longer, on the same rest.',
+      reminder: 'Grip no harder than you need to.',
       swaps: { staircase: 'switchback' },
     },
     {
       fromWeek: 7,
       focus: 'Stay on the clock',
       purpose: 'Density is work divided by time, so the rest counts as much as the reps.',
+      reminder: 'Be ready before the rest ends.',
       cue: {
         lifts: ['staircase', 'switchback', 'two-hand-swing'],
         text: 'Have your hand on the bell before the rest ends.',

@@ -41,6 +41,7 @@ export const SPARE_ROOM_SIZE: Family = {
       fromWeek: 1,
       focus: 'Full range',
       purpose: 'A muscle grows most when it works through its whole length.',
+      reminder: 'Use all the range that you can control.',
       cue: {
         lifts: ['push-up', 'goblet-squat', 'split-squat'],
         text: 'All the way down, all the way up.',
@@ -51,6 +52,7 @@ export const SPARE_ROOM_SIZE: Family = {
       fromWeek: 4,
       focus: 'Lower slowly',
       purpose: 'Slow lowering makes your own weight a heavier load.',
+      reminder: 'Stay in control on the way back.',
       cue: {
         lifts: ['push-up', 'pike-push-up', 'goblet-squat', 'split-squat'],
         text: 'Take three seconds to lower.',
@@ -62,6 +64,7 @@ export const SPARE_ROOM_SIZE: Family = {
       focus: 'Strong last reps',
       purpose:
         'The last reps of a set do most of the building, as long as they look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['push-up', 'glute-bridge', 'single-leg-bridge'],
         text: 'Squeeze for one second on your last two reps.',

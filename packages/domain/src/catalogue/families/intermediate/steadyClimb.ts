@@ -40,12 +40,14 @@ export const STEADY_CLIMB: Family = {
       fromWeek: 1,
       focus: 'Build tension',
       purpose: 'A tight body gives the arm something solid to press from.',
+      reminder: 'Tighten your whole body before you move.',
       cue: { lifts: ['press'], text: 'Crush the handle and squeeze your glutes.' },
     },
     {
       fromWeek: 4,
       focus: 'A solid rack',
       purpose: 'A pause in the rack shows whether the bell is resting on you or hanging off you.',
+      reminder: 'Be settled before each rep.',
       cue: {
         lifts: ['rack-squat', 'press'],
         text: 'Two seconds still in the rack before each rep.',
@@ -55,12 +57,14 @@ export const STEADY_CLIMB: Family = {
       fromWeek: 7,
       focus: 'Clean into press',
       purpose: 'A clean before every press loads you like a spring, and trains the hips too.',
+      reminder: 'Brace afresh for every rep.',
       swaps: { press: 'clean-and-press' },
     },
     {
       fromWeek: 10,
       focus: 'Heavy and tidy',
       purpose: 'Near the top of a ladder, the reps that count are those that look like the first.',
+      reminder: 'Make the last rep look like the first.',
       cue: {
         lifts: ['press', 'clean-and-press', 'rack-squat'],
         text: 'Lower as slowly as you lift.',

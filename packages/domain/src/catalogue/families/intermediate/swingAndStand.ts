@@ -41,12 +41,14 @@ export const SWING_AND_STAND: Family = {
       focus: 'Fast, then slow',
       purpose:
         'The swing is all speed and the get-up all control. Between them they train almost everything.',
+      reminder: 'Give each rep your whole attention.',
       cue: { lifts: ['get-up', 'half-get-up'], text: 'Take thirty seconds over each one.' },
     },
     {
       fromWeek: 4,
       focus: 'Breathe between',
       purpose: 'The rest of each minute is for getting your breath back through your nose.',
+      reminder: 'Breathe slowly through your nose as you rest.',
       cue: {
         lifts: ['one-arm-swing', 'two-hand-swing'],
         text: 'Park the bell, then breathe slowly.',
@@ -56,12 +58,14 @@ export const SWING_AND_STAND: Family = {
       fromWeek: 7,
       focus: 'Change hands',
       purpose: 'A change of hands at the top proves that the bell is really floating.',
+      reminder: 'Keep your face and neck relaxed.',
       swaps: { 'two-hand-swing': 'hand-to-hand-swing' },
     },
     {
       fromWeek: 10,
       focus: 'Own every step',
       purpose: 'Stopping in each position finds the one that you have been hurrying through.',
+      reminder: 'Hurry through no position.',
       cue: {
         lifts: ['get-up', 'half-get-up'],
         text: 'Stop for one breath at every step.',

@@ -40,18 +40,21 @@ export const TIDY_LINES: Family = {
       fromWeek: 1,
       focus: 'A quiet clean',
       purpose: 'A clean that lands without a sound has taken the shortest way up.',
+      reminder: 'Move without a sound.',
       cue: { lifts: ['clean'], text: 'Elbow at your ribs, hand around the bell.' },
     },
     {
       fromWeek: 4,
       focus: 'Punch through',
       purpose: 'The high pull becomes a snatch when your hand meets the bell on its way up.',
+      reminder: 'Finish every rep completely.',
       swaps: { 'high-pull': 'half-snatch' },
     },
     {
       fromWeek: 6,
       focus: 'Polish',
       purpose: 'A lift is learned when every rep looks the same.',
+      reminder: 'Make every rep look the same.',
       cue: {
         lifts: ['get-up', 'clean', 'press', 'half-snatch'],
         text: 'Be still for one second in each finish.',
