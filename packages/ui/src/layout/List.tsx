@@ -37,6 +37,26 @@ type RowProps = {
   onPress?: () => void;
 };
 
+type TitleLineProps = Pick<RowProps, 'title' | 'value' | 'tone' | 'isHighlighted'>;
+
+function TitleLine({ title, value, tone, isHighlighted }: TitleLineProps): ReactNode {
+  const heading = (
+    <Text variant="emphasis" tone={tone} className="shrink">
+      {title}
+    </Text>
+  );
+  if (value === undefined) return heading;
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      {heading}
+      <Text tone={isHighlighted ? 'strong' : 'quiet'} className="shrink">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 export function Row({
   title,
   detail,
@@ -52,26 +72,12 @@ export function Row({
   const isStacked = useHasLargeText();
   const className = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${isHighlighted ? 'bg-tint' : ''}`;
   const picture = icon ? <Icon name={icon} tone={iconTone} /> : leading;
-  const heading = (
-    <Text variant="emphasis" tone={tone} className="shrink">
-      {title}
-    </Text>
-  );
   const content = (
     <>
       {!isStacked && picture}
       <View className="flex-1">
         {isStacked && picture && <View className="items-start py-1">{picture}</View>}
-        {value === undefined ? (
-          heading
-        ) : (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            {heading}
-            <Text tone={isHighlighted ? 'strong' : 'quiet'} className="shrink">
-              {value}
-            </Text>
-          </View>
-        )}
+        <TitleLine title={title} value={value} tone={tone} isHighlighted={isHighlighted} />
         {detail !== undefined && (
           <Text variant="small" tone="quiet">
             {detail}

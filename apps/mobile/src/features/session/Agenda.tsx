@@ -69,7 +69,6 @@ type AgendaProps = { open: OpenSession; lifts: AgendaLift[] };
 export function Agenda({ open, lifts }: AgendaProps): ReactNode {
   const { session } = open;
   const navigation = useStackNavigation();
-  const run = useRunAction();
   const coach = useCoachState();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const unskipped = session.targets.filter(
