@@ -104,7 +104,9 @@ module.exports = {
     exclude: { path: '^dev/preview/dist|/\\.expo/|^(apps|dev)/[^/]+/[^/]+\\.d\\.ts$' },
     tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
+    skipAnalysisNotInRules: true,
     enhancedResolveOptions: {
+      extensions: ['.ts', '.tsx', '.js', '.d.ts'],
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'default'],
       mainFields: ['main', 'module', 'types'],

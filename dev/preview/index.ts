@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './backHandler';
 import './textInputState';
 
 import { createFakePhone } from '@test/fakes/phone';

@@ -7,6 +7,7 @@ export type Device = {
   height: number;
   colorScheme: 'light' | 'dark';
   text: 'usual' | 'large';
+  pixelRatio?: number;
 };
 
 export const PHONE: Device = { width: 390, height: 844, colorScheme: 'light', text: 'usual' };
@@ -33,11 +34,11 @@ export type Driver = {
 
 export async function openPhone(
   { browser, url, startTime, codes }: Preview,
-  { width, height, colorScheme, text }: Device = PHONE,
+  { width, height, colorScheme, text, pixelRatio = 2 }: Device = PHONE,
 ): Promise<Driver> {
   const context = await browser.newContext({
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     colorScheme,
     reducedMotion: 'reduce',
   });

@@ -1,7 +1,7 @@
 import { LOGINS } from '@dev/samples/logins';
 import { expect } from 'expect';
 import { after, before, describe, it } from 'node:test';
-import { openPhone } from '../../scripts/preview/driver';
+import { openPhone, PHONE } from '../../scripts/preview/driver';
 import { buildPreview, startPreview } from '../../scripts/preview/server';
 import { trainAsPlanned } from '../../scripts/preview/steps';
 
@@ -9,12 +9,15 @@ describe('in Chromium, at the size of a phone', () => {
   let preview;
   before(async () => {
     buildPreview();
-    preview = await startPreview();
+    // A machine with no GPU would imitate one, which is slower than drawing without.
+    preview = await startPreview(['--disable-gpu']);
   });
   after(() => preview.close());
 
+  const aPhone = () => openPhone(preview, { ...PHONE, pixelRatio: 1 });
+
   it('a new user trains a first session, and the next one shows the change after a restart', async () => {
-    const driver = await openPhone(preview);
+    const driver = await aPhone();
     const { page, tap, type, see } = driver;
     await tap('Create an account');
     await type('Email', 'ada@example.com');
@@ -36,7 +39,7 @@ describe('in Chromium, at the size of a phone', () => {
   });
 
   it('a double tap on Save stays on the summary, and one on Done stays on Home', async () => {
-    const { control, tap, type, see, signIn } = await openPhone(preview);
+    const { control, tap, type, see, signIn } = await aPhone();
     await signIn(LOGINS.midway);
     await tap(/^Cardio/);
     await type('Minutes', '20');
@@ -49,8 +52,8 @@ describe('in Chromium, at the size of a phone', () => {
   });
 
   it('two users go from creating a group to its leaderboard', async () => {
-    const ada = await openPhone(preview);
-    const bo = await openPhone(preview);
+    const ada = await aPhone();
+    const bo = await aPhone();
     await ada.signIn(LOGINS.beginner);
     await ada.tap('Groups', 'Create a group');
     await ada.type('Group name', 'Iron club');

@@ -12,8 +12,9 @@ function useBundles(entry, platforms, env) {
   before(() => {
     const flags = platforms.flatMap(platform => ['--platform', platform]);
     exportApp(entry, [...flags, '--no-bytecode', '--source-maps', '--output-dir', folder], env);
-    for (const platform of platforms)
+    for (const platform of platforms) {
       sources[platform] = JSON.parse(read(platform, '.map')).sources;
+    }
   });
   after(() => rmSync(folder, { recursive: true }));
 

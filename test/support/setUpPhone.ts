@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { MONDAY } from './builders';
+import { useKeepAwake as mockUseKeepAwake } from './keepAwake';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -18,6 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // There are no native views either, and a sheet warns when it finds no handle for its own.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: mockUseKeepAwake }));
 
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',

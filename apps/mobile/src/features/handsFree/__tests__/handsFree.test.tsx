@@ -8,17 +8,9 @@ import {
   wait,
   waitInBackground,
 } from '@test/support/app';
+import { isScreenKeptOn } from '@test/support/keepAwake';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
-const mockScreen = { isKeptOn: false };
-jest.mock('expo-keep-awake', () => ({
-  useKeepAwake: () =>
-    jest.requireActual('react').useEffect(() => {
-      mockScreen.isKeptOn = true;
-      return () => void (mockScreen.isKeptOn = false);
-    }, []),
-}));
 
 /** Lets time pass in steps, since the screen is drawn only between them. */
 async function waitToHear({ output }, words) {
@@ -171,7 +163,7 @@ it.each([
 
   await wait(minutes * 60);
 
-  expect(mockScreen.isKeptOn).toBe(isKeptOn);
+  expect(isScreenKeptOn()).toBe(isKeptOn);
 });
 
 describe('with the camera denied', () => {
