@@ -81,8 +81,11 @@ function describeStepsUp({ coach, recent }: Training, { day, targets }: Today): 
 
   const liftIds = targets.filter(isStepUp).map(({ liftId }) => liftId);
   if (liftIds.length === 0) return null;
-  const isOnlyOpener = liftIds.length === 1 && liftIds[0] === targets[0]?.liftId;
-  if (isOnlyOpener) return 'That is a step up from last time.';
+  const [first, second, third] = liftIds;
+  if (first === targets[0]?.liftId && !third) {
+    const other = second ? `, and so is ${nameInSentence(coach, second)}` : '';
+    return `That is a step up from last time${other}.`;
+  }
   return `${capitalize(nameLifts(coach, liftIds))} ${liftIds.length === 1 ? 'is' : 'are'} a step up from last time.`;
 }
 

@@ -1,6 +1,8 @@
+import { historyOf, LOGINS } from '@dev/samples/logins';
 import { blankDay, datesFrom, ownLiftIdOf } from '@rung/domain';
+import { logbookFrom, trainingFrom } from '@rung/writer';
 import { aCardioLog, aChoice, anId, aSession } from '@test/support/builders';
-import { ask, sessionOn, trainingOf } from './builders.ts';
+import { ask, sessionOn, TODAY, trainingOf } from './builders.ts';
 
 const run = (date, durationS) =>
   aSession({ date, cardio: [aCardioLog({ distanceM: 5000, durationS })] });
@@ -66,6 +68,10 @@ describe('an answer from the history', () => {
     [
       'longest break',
       'Your longest break from lifting since you began was 27 days, from 5 November 2026',
+    ],
+    [
+      'compare yesterday with the session before',
+      'There is nothing to compare. You logged no session yesterday.',
     ],
     ['whats my streak', 'You have lifted 1 week in a row.'],
   ])('to "%s" opens with what was asked for', async (question, opening) => {
@@ -139,6 +145,14 @@ describe('an answer about coaching', () => {
       'what is my conditioning target',
       'Your conditioning target this week is 60, and you are at 0.',
     ],
+    ['what is 35 lb in kg', '35 lb is 15.88 kg.'],
+    ['what is 24 kg in lb', '24 kg is 52.9 lb.'],
+    [
+      'why is my squat at this weight',
+      'Your goblet squat is at 12 kg, as it was when you last did it',
+    ],
+    ['can I swap my squat just for today', 'For one day only, tap the lift on Home'],
+    ['what is my weakest lift', 'Work on the goblet squat. It is not moving up.'],
     ['I’m travelling with no kettlebell', 'Away from your bell, you can do bodyweight sessions'],
   ])('to "%s" opens with what was asked for', async (question, opening) => {
     expect((await ask(stalled, question)).text.slice(0, opening.length)).toBe(opening);
@@ -214,7 +228,19 @@ describe('a name that may mean several lifts', () => {
 
   it('was last done when any of them was', async () => {
     expect((await ask(training, 'how many swings this week')).text).toContain(
-      'You last did the one-arm swing on Monday 1 June 2026.',
+      'You logged no one-arm swing this week. You last did it on Monday 1 June 2026.',
+    );
+  });
+
+  it('has its heaviest weight only in the lift that reached it', async () => {
+    const presses = trainingOf([
+      sessionOn('2026-12-02', { liftId: 'press', loadKg: 12 }),
+      sessionOn('2026-12-04', { liftId: 'floor-press', loadKg: 16 }),
+      ...datesFrom('2026-12-05', '2026-12-16').map(date => sessionOn(date)),
+    ]);
+
+    expect((await ask(presses, 'what bell was I pressing in December')).text).toMatch(
+      /^Your heaviest weight was 16 kg in the floor press in December 2026\./,
     );
   });
 
@@ -223,6 +249,15 @@ describe('a name that may mean several lifts', () => {
       'Is my one-arm swing stuck?',
     );
   });
+});
+
+it('does not count the running program as completed', async () => {
+  const { entries, days } = historyOf(LOGINS.lastDay, TODAY);
+  const training = { ...trainingFrom(entries, days, TODAY), logbook: logbookFrom(entries, days) };
+
+  expect((await ask(training, 'how many programs have I finished')).text).toMatch(
+    /^You completed 0 programs since you began, of 1 that you trained in\./,
+  );
 });
 
 it('leaves a run out of the effort of a period that has lifting', async () => {

@@ -1,6 +1,7 @@
 import {
   bellKgOf,
   explainNextBell,
+  formatLoad,
   formatWeight,
   fullPositionOf,
   groupBy,
@@ -22,6 +23,7 @@ import { lastJudged } from '../../findings/liftSessions.ts';
 import type { Training } from '../../training.ts';
 import { compose, formatDose, listOf } from '../../words.ts';
 import { HOW_TO_EARN_A_BELL } from '../topics/terms.ts';
+import { nameOfDay } from './dateNames.ts';
 import {
   bullets,
   describeOffer,
@@ -32,8 +34,11 @@ import {
   type Answerer,
   type Reply,
 } from './reply.ts';
+import { sessionsAhead } from './today.ts';
 
 const OTHERS_LISTED = 3;
+const HOW_A_WEIGHT_IS_SET =
+  'A lift starts with a weight that suits your level and your bells, and keeps it while its reps and rounds climb. The weight rises when you take a heavier one, and can drop after a back-off or a long break.';
 
 function earnedBells(coach: CoachState, liftIds?: LiftId[]): Offer[] {
   return openOffers(coach, liftIds).filter(
@@ -55,15 +60,18 @@ function placeOfBell(liftId: LiftId, bellKg: number | undefined, coach: CoachSta
     : null;
 }
 
-function nextBellOf(liftId: LiftId, { coach, recent }: Training): Reply {
+function nextBellOf(
+  liftId: LiftId,
+  { coach, recent }: Training,
+  lift = yourLift(coach, liftId),
+): Reply {
   const last = lastJudged(recent, liftId);
   const cites = last ? [last.report] : [];
-  const lift = yourLift(coach, liftId);
   const [earned] = earnedBells(coach, [liftId]);
   if (earned) {
     const text = `${lift} has earned a heavier weight.`;
     return {
-      ...compose([{ text, cites }, describeOffer(earned, coach)]),
+      ...compose([{ text, cites }, describeOffer(earned, coach, liftId)]),
       actions: [takeOffer(earned)],
     };
   }
@@ -145,6 +153,27 @@ export const answerNextBell: Answerer = (query, training) => {
   };
 };
 
+export const answerWhyWeight: Answerer = (query, training) => {
+  const { coach, today } = training;
+  const [liftId] = plannedLiftsAskedAbout(query, coach);
+  const target = sessionsAhead(training)
+    .flatMap(({ targets }) => targets)
+    .find(each => each.liftId === liftId);
+  if (!liftId || !target?.loadKg) return compose([HOW_A_WEIGHT_IS_SET, HOW_TO_EARN_A_BELL]);
+
+  const loadOf = (kg: number): string => formatLoad(liftId, kg, coach.profile.unit);
+  const last = coach.records[liftId]?.recent.at(-1);
+  const link = last?.loadKg === target.loadKg ? 'as it was' : `after ${loadOf(last?.loadKg ?? 0)}`;
+  const before = last ? `, ${link} when you last did it, ${nameOfDay(last.date, today)}` : '';
+  const next = nextBellOf(liftId, training, 'It');
+  const text = `${yourLift(coach, liftId)} is at ${loadOf(target.loadKg)}${before}.`;
+  return {
+    ...next,
+    text: compose([text, next.text], [HOW_A_WEIGHT_IS_SET]).text,
+    namedLift: liftId,
+  };
+};
+
 function describeOwnedBells({ profile }: CoachState): string {
   const bells = [...groupBy(profile.bellsKg, kg => kg)].map(
     ([kg, { length }]) => `${length > 1 ? 'a pair of ' : ''}${formatWeight(kg, profile.unit)}`,
@@ -168,12 +197,14 @@ export const answerBuyBell: Answerer = (_query, training) => {
     : 'You need no new bell yet, since you own the next one for every lift of your week.';
   return {
     ...compose(
-      [text, describeOwnedBells(coach)],
-      [needy && nextBellOf(needy.liftId, training).text],
+      [text, needy && nextBellOf(needy.liftId, training, 'It').text],
+      [describeOwnedBells(coach)],
     ),
     actions: [{ kind: 'bells' }],
   };
 };
 
-export const answerConversion: Answerer = ({ bellKg = 1 }) =>
-  compose([`${formatWeight(bellKg, 'kg')} is ${formatWeight(bellKg, 'lb')}.`]);
+export const answerConversion: Answerer = ({ bellKg = 1, unit }) => {
+  const [kg, lb] = [formatWeight(bellKg, 'kg'), formatWeight(bellKg, 'lb')];
+  return compose([unit === 'kg' ? `${lb} is ${kg}.` : `${kg} is ${lb}.`]);
+};

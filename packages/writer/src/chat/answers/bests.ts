@@ -65,7 +65,8 @@ export function describeBestSets(
   query: Query,
   scope: Scope,
   { coach, today }: WholeTraining,
-): Remark[] {
+  namedId?: LiftId,
+): (Remark & { liftId: LiftId })[] {
   const { word, beats } = rankingOf(query);
   const bests = bestOfEachLift(scope.sessions, beats);
   return query.lifts
@@ -74,10 +75,14 @@ export function describeBestSets(
         .flatMap(id => bests.find(({ liftId }) => liftId === id) ?? [])
         .slice(0, MOST_VARIANTS),
     )
-    .map(best => ({
-      text: `Your ${word} ${lowerCaseName(coach, best.liftId)} set ${scope.name} was ${formatSet(best.liftId, best, coach.profile.unit)}, ${nameOfDay(best.date, today)}.`,
-      cites: [best],
-    }));
+    .map(best => {
+      const { liftId } = best;
+      const whose =
+        liftId === namedId ? `Its ${word}` : `Your ${word} ${lowerCaseName(coach, liftId)}`;
+      const day = scope.from === scope.to ? '' : `, ${nameOfDay(best.date, today)}`;
+      const text = `${whose} set ${scope.name} was ${formatSet(liftId, best, coach.profile.unit)}${day}.`;
+      return { liftId, text, cites: [best] };
+    });
 }
 
 function describeTimedBests(query: Query, { coach, today }: WholeTraining): string[] {

@@ -13,10 +13,10 @@ import {
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 import { describeBestSets } from './bests.ts';
-import { measureOf, MEASURES } from './measures.ts';
+import { measureOf, MEASURES, workBehind } from './measures.ts';
 import { overviewOf } from './overview.ts';
 import type { Answerer } from './reply.ts';
-import { lastDays, partOf, readScope, subjectOf, type Scope } from './scope.ts';
+import { lastDays, nothingLogged, partOf, readScope, subjectOf, type Scope } from './scope.ts';
 import { describeInFull } from './sessions.ts';
 import { describeFigure, readMeasured, USUAL_DAYS } from './totals.ts';
 
@@ -56,7 +56,11 @@ function describeDifference(
     return [one, other].map(scope => describeFigure(query, scope, training)).join(' ');
   }
 
-  const subject = subjectOf(query, [...one.sessions, ...other.sessions], training);
+  const subject = subjectOf(
+    query,
+    [one, other].flatMap(scope => workBehind(measure, scope)),
+    training,
+  );
   const what = `Your ${name}${subject ? ` in ${subject}` : ''} was`;
   const figure = format(value, training.coach.profile, one);
   const otherFigure = format(otherValue, training.coach.profile, other);
@@ -73,11 +77,14 @@ function compareLikeWithLike(
   query: Query,
   [later, earlier]: [Scope, Scope],
   training: WholeTraining,
-): string {
+): Part {
   const { today } = training;
+  const isSum = MEASURES[measureOf(query)].kind === 'sum';
   const isGoing = query.spans.some(span => span.kind === 'dates' && span.to > today);
   const days = dayCount(later);
-  if (!isGoing || MEASURES[measureOf(query)].kind !== 'sum' || days >= dayCount(earlier)) {
+  // One day's total says nothing beside a month's.
+  if (isSum && !isGoing && (days === 1) !== (dayCount(earlier) === 1)) return null;
+  if (!isGoing || !isSum || days >= dayCount(earlier)) {
     return describeDifference(query, later, earlier, training);
   }
   const start = partOf(earlier, { from: earlier.from, to: addDays(earlier.from, days - 1) }, today);
@@ -108,17 +115,19 @@ export const answerCompare: Answerer = async (asked, training) => {
   const other = await readScope(query, training, otherSpan([first, second], scope, training.today));
   const [later, earlier] = scope.from < other.from ? [other, scope] : [scope, other];
 
-  const isEmpty = [earlier, later].every(
-    ({ sessions, days }) => sessions.length + days.length === 0,
-  );
+  const empty = [later, earlier].find(({ sessions }) => sessions.length === 0);
+  if (empty && !isSignal(query.measure)) {
+    return compose(
+      ['There is nothing to compare.', nothingLogged(query, empty, training)],
+      ...(await describeSide(query, empty === later ? earlier : later, training)),
+    );
+  }
+
+  const [bestBefore] = query.measure ? [] : describeBestSets(query, earlier, training);
+  const [best] = query.measure ? [] : describeBestSets(query, later, training, bestBefore?.liftId);
   return compose(
-    query.measure
-      ? []
-      : [earlier, later].flatMap(each => describeBestSets(query, each, training).slice(0, 1)),
-    [
-      (!isEmpty || isSignal(query.measure)) &&
-        compareLikeWithLike(query, [later, earlier], training),
-    ],
+    [bestBefore, best],
+    [compareLikeWithLike(query, [later, earlier], training)],
     ...(await describeSide(query, earlier, training)),
     ...(await describeSide(query, later, training)),
   );

@@ -105,6 +105,13 @@ function lightDayOf(liftId: LiftId | undefined, training: WholeTraining): Part[]
   return isInIt ? whySmaller(plan, training) : [];
 }
 
+/** On a light day, the next target is less than the one that was decided. */
+function whyReduced(liftId: LiftId | undefined, training: WholeTraining): Part[] {
+  const plan = todaysPlan(training);
+  const isReduced = plan.targets.some(target => target.liftId === liftId && target.reducedFrom);
+  return isReduced ? whySmaller(plan, training) : [];
+}
+
 /** Of the variants that a name may mean, the one in training comes first, as in other answers. */
 function preferLift(decisions: JudgedSession[], liftId: LiftId | undefined): JudgedSession[] {
   const ofLift = decisions.filter(each => each.liftId === liftId);
@@ -121,7 +128,9 @@ export const answerDecision: Answerer = async (query, training) => {
 
   const asked = ASKED_ABOUT[query.topic];
   const latest = listDecisions(preferLift(decisions, liftId), training);
-  if (!asked) return compose(...latest);
+  if (!asked) {
+    return compose(...latest, query.spans.length === 0 ? whyReduced(liftId, training) : []);
+  }
 
   const matches = decisions.filter(({ outcome }) =>
     asked.directions.includes(directionOf(outcome)),
@@ -140,7 +149,7 @@ export const answerDecision: Answerer = async (query, training) => {
     [
       `There was no ${asked.noun}${forLift} ${when}.`,
       older &&
-        `The latest was for ${nameInSentence(coach, older.liftId)}, ${nameOfDay(older.report.date, training.today)}.`,
+        `The latest was ${liftId ? '' : `for ${nameInSentence(coach, older.liftId)}, `}${nameOfDay(older.report.date, training.today)}.`,
       ...(query.topic === 'why_back_off' ? lightDayOf(liftId, training) : []),
     ],
     ...latest,

@@ -74,15 +74,16 @@ export const answerStreak: Answerer = async (_query, training) => {
   if (!longest) return compose(['You have no streak yet. Your first session starts one.']);
 
   // A week that is still going breaks nothing.
-  const current = runs.get(mondayOf(today)) ?? runs.get(addDays(mondayOf(today), -7)) ?? 0;
-  const [lastMonday, weeks] = longest;
+  const latestMonday = mondayOf(runs.has(mondayOf(today)) ? today : addDays(today, -7));
+  const current = runs.get(latestMonday) ?? 0;
+  const [endOfLongest, weeks] = longest;
   return compose([
     current > 0
-      ? `You have lifted ${plural(current, 'week')} in a row.`
+      ? `You have lifted ${plural(current, 'week')} in a row. That began in the week of ${formatLongDate(addDays(latestMonday, 7 - 7 * current), today)}.`
       : 'You have no streak at present. A session this week starts one.',
     weeks > current
-      ? `Your longest streak was ${plural(weeks, 'week')}, up to the week of ${formatLongDate(lastMonday, today)}.`
-      : 'That is your longest streak.',
+      ? `Your longest streak was ${plural(weeks, 'week')}, up to the week of ${formatLongDate(endOfLongest, today)}.`
+      : 'It is your longest streak.',
     'I count weeks, since rest days are part of the plan.',
   ]);
 };

@@ -20,7 +20,8 @@ const answerPain: Answerer = (query, training) => {
   const { area } = query;
   const place = area ? `your ${area.replace('-', ' ')}` : 'where it hurts';
   const areas = area ? [area] : [];
-  const named = liftsAskedAbout(query, coach).map(liftId => {
+  const askedIds = liftsAskedAbout(query, coach);
+  const named = askedIds.map(liftId => {
     const name = capitalize(nameInSentence(coach, liftId));
     return loadsAnyOf(liftId, areas)
       ? `${name} loads ${place}, so leave it out while that hurts.`
@@ -28,13 +29,15 @@ const answerPain: Answerer = (query, training) => {
   });
   const targets = hasSchedule(coach) ? todaysPlan(training).targets : [];
   const loading = targets.map(({ liftId }) => liftId).filter(liftId => loadsAnyOf(liftId, areas));
+  const others = loading.filter(liftId => !askedIds.includes(liftId));
+  const loads = others.length < loading.length ? 'also loads' : 'loads';
 
   return {
     ...compose(
       ['Do not train through pain. I cannot tell what is causing it.', PAIN_ADVICE],
       [
         ...named,
-        loading.length > 0 && `Your next session loads ${place} in ${listLifts(coach, loading)}.`,
+        others.length > 0 && `Your next session ${loads} ${place} in ${listLifts(coach, others)}.`,
         `Adapt today takes out the lifts that load ${place}, and offers safe ones in their place.`,
       ],
     ),

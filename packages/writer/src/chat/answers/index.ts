@@ -65,6 +65,7 @@ const ANSWERERS: Record<Exclude<Topic, keyof typeof FIXED_TOPICS>, Answerer> = {
   why_back_off: answerDecision,
   why_hold: answerDecision,
   why_add: answerDecision,
+  why_weight: bells.answerWhyWeight,
   next_bell: bells.answerNextBell,
   buy_bell: bells.answerBuyBell,
   conversion: bells.answerConversion,

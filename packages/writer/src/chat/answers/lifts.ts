@@ -19,7 +19,8 @@ import {
 } from '@rung/domain';
 import { faultOf } from '../../reads/advice.ts';
 import { todaysPlan, type Training } from '../../training.ts';
-import { compose, formatDose, listLifts, listOf, type Part } from '../../words.ts';
+import { compose, formatDose, listLifts, type Part } from '../../words.ts';
+import { isOneDay } from '../details.ts';
 import { queryOf, type Query } from '../query.ts';
 import {
   bullets,
@@ -100,15 +101,16 @@ export const answerVariants = ofOneLift((liftId, coach) => {
   const name = nameInSentence(coach, liftId);
   const easier = variantsOf(liftId).slice(1);
   const harder = [
-    ...variationsOf(liftId).map(variation => `${name} ${variation.name}`),
-    ...(HARDER_LIFTS[liftId] ?? []).map(id => nameInSentence(coach, id)),
+    ...variationsOf(liftId).map(variation => `Do it ${variation.name}`),
+    ...(HARDER_LIFTS[liftId] ?? []).map(id => `Move on to ${nameInSentence(coach, id)}`),
   ];
   return [
     [
       harder.length > 0
-        ? `The harder steps from ${name} are ${listOf(harder)}. I offer them at the top of its ladder.`
+        ? `These are the harder steps from ${name}, which I offer at the top of its ladder:`
         : `${capitalize(name)} has no harder variant, and grows by reps, rounds and load.`,
     ],
+    [bullets(harder)],
     [easier.length > 0 && `The easier ones are ${listLifts(coach, easier)}.`],
   ];
 });
@@ -139,7 +141,7 @@ export const answerDifference: Answerer = ({ lifts }, { coach }) => {
           ? `${both} differ in how they are done. Both work ${works}.`
           : `${both} train different things. The first works ${works}. The second works ${otherWorks}.`,
         variantsOf(harder).includes(easier) &&
-          `${capitalize(nameInSentence(coach, harder))} is the harder, so learn ${nameInSentence(coach, easier)} first.`,
+          `The ${harder === one ? 'first' : 'second'} is the harder, so learn the other before it.`,
       ],
       [describeLift(one, coach)],
       [describeLift(other, coach)],
@@ -168,7 +170,9 @@ export const answerSwap: Answerer = (query, training) => {
   const [planned] = named.flatMap(id => week.find(({ target }) => target.liftId === id) ?? []);
   if (!planned) {
     const { pattern, easier } = liftOf(fallback);
-    const alike = LIFT_IDS.filter(id => id !== fallback && liftOf(id).pattern === pattern);
+    const alike = LIFT_IDS.filter(
+      id => id !== fallback && id !== easier && liftOf(id).pattern === pattern,
+    );
     return compose([
       `${capitalize(nameInSentence(coach, fallback))} is not in your week ahead, so there is nothing to swap.`,
       alike.length > 0 &&
@@ -182,30 +186,36 @@ export const answerSwap: Answerer = (query, training) => {
   const options = swapOptions(coach, planned.day, planned.target).sort(
     (a, b) => b.loadKg - a.loadKg,
   );
+  if (options.length === 0) {
+    return compose([`No other lift can take the place of ${name} with your bells.`]);
+  }
+
   const [match] = wanted.flatMap(id => options.find(option => option.liftId === id) ?? []);
   const [wantedId] = wanted;
   const lines = (match ? [match] : options.slice(0, SWAPS_LISTED)).map(
     option =>
       `${liftName(coach, option.liftId)}: ${formatDose(option.liftId, option, coach.profile.unit)}`,
   );
-  const choices =
-    options.length > 0
-      ? `You can swap ${name} for:`
-      : `No other lift can take the place of ${name} with your bells.`;
+  const choices = wantedId
+    ? `${whyNoSwap(liftId, wantedId, coach)} These swaps do fit:`
+    : `You can swap ${name} for:`;
   return {
     ...compose(
-      match
-        ? [
-            `Yes, you can swap ${name} for ${nameInSentence(coach, match.liftId)}. You would start at:`,
-          ]
-        : [wantedId && whyNoSwap(liftId, wantedId, coach), choices],
+      [
+        query.spans.some(isOneDay) &&
+          'For one day only, tap the lift on Home that day, and swap it “For today”.',
+      ],
+      [
+        match
+          ? `Yes, you can swap ${name} for ${nameInSentence(coach, match.liftId)}. You would start at:`
+          : choices,
+      ],
       [bullets(lines)],
       [
-        lines.length > 0 &&
-          `The new lift climbs a ladder of its own, and ${name} keeps its place for when you swap back.`,
-        match &&
-          !canSwapForGood(coach, match) &&
-          'One of your days has both, so swap it inside a session, for that day only.',
+        'The new lift climbs a ladder of its own, and the old one keeps its place for when you swap back.',
+        match && !canSwapForGood(coach, match)
+          ? 'One of your days has both, so this swap can be for one day only.'
+          : 'A swap can be for one day, or for good.',
       ],
     ),
     actions: [changeLift(liftId)],

@@ -25,7 +25,7 @@ import {
 import { spellDuration } from '../../words.ts';
 import type { Measure } from '../details.ts';
 import type { Query } from '../query.ts';
-import { liftingOrElseAll, type Scope } from './scope.ts';
+import { liftingOrElseAll, narrow, type Scope } from './scope.ts';
 
 type MeasureDefinition = {
   name: string;
@@ -186,4 +186,10 @@ export function measureOf({ measure, lifts, sport }: Query): Measure {
   if (measure) return measure;
   if (sport) return sport === 'any' ? 'time' : 'distance';
   return lifts.length > 0 ? 'reps' : 'volume';
+}
+
+/** The work that a figure comes from. A heaviest weight belongs only to the lifts that reached it. */
+export function workBehind(measure: Measure, scope: Scope): SessionTotals[] {
+  const bellKg = measure === 'weight' ? MEASURES.weight.read(scope) : null;
+  return bellKg === null ? scope.sessions : narrow(scope.sessions, { lifts: [], bellKg });
 }

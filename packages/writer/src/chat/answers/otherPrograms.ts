@@ -166,20 +166,27 @@ export const answerPastPrograms: Answerer = async (query, training) => {
   const enrolled = sessions.flatMap(({ plan, date }) =>
     plan?.enrollmentId ? { ...plan, date } : [],
   );
-  const lines = [...groupBy(enrolled, ({ enrollmentId }) => enrollmentId)].flatMap(
+  const programs = [...groupBy(enrolled, ({ enrollmentId }) => enrollmentId)].flatMap(
     ([id, [first, ...rest]]) => {
       if (!first) return [];
       const last = rest.at(-1) ?? first;
       const program = getProgram(last.programId);
       const [from, to] = [first, last].map(({ date }) => formatLongDate(date, training.today));
-      const ending = last.dayIndex >= dayCountOf(program) ? ', completed' : '';
+      const isCompleted = last.dayIndex >= dayCountOf(program);
+      const ending = isCompleted ? ', completed' : '';
       const state = id === training.coach.enrollment?.id ? ', still running' : ending;
-      return `${program.family.title}: ${plural(rest.length + 1, 'session')}, ${from} to ${to}${state}`;
+      const line = `${program.family.title}: ${plural(rest.length + 1, 'session')}, ${from} to ${to}${state}`;
+      return { line, isCompleted };
     },
   );
-  if (lines.length === 0) return compose([`You trained in no program ${name}.`]);
+  if (programs.length === 0) return compose([`You trained in no program ${name}.`]);
+
+  const completed = programs.filter(({ isCompleted }) => isCompleted);
+  const lines = programs.map(({ line }) => line);
   return compose(
-    [`You trained in ${plural(lines.length, 'program')} ${name}, the latest first:`],
+    [
+      `You completed ${plural(completed.length, 'program')} ${name}, of ${programs.length} that you trained in. The latest come first:`,
+    ],
     [bullets(lines.reverse().slice(0, MOST_PROGRAMS_LISTED))],
   );
 };

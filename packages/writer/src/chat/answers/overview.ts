@@ -35,14 +35,19 @@ function listCardio(sessions: SessionTotals[], { profile }: CoachState): string 
 }
 
 /** "120 reps of the press with up to 16 kg" */
-function describeLift(liftId: LiftId, sessions: SessionTotals[], coach: CoachState): string {
+function describeLift(
+  liftId: LiftId,
+  name: string,
+  sessions: SessionTotals[],
+  coach: CoachState,
+): string {
   const loads = sessions.flatMap(session => session.loads).filter(load => isOfLift(load, [liftId]));
   const amount = `${formatCount(sum(loads.map(load => load.amount)))} ${liftOf(liftId).measure}`;
   const heaviestKg = maxBy(loads, ({ loadKg }) => loadKg)?.loadKg ?? 0;
   const upTo = loads.every(({ loadKg }) => loadKg === heaviestKg) ? '' : 'up to ';
   const load =
     heaviestKg > 0 ? ` with ${upTo}${formatLoad(liftId, heaviestKg, coach.profile.unit)}` : '';
-  return `${amount} of ${nameInSentence(coach, liftId)}${load}`;
+  return `${amount} of ${name}${load}`;
 }
 
 /** "24 sets, for 1,920 kg lifted" */
@@ -68,14 +73,26 @@ function describeAllTraining({ sessions, name }: Scope, coach: CoachState): stri
   return `${did}, ${time} in all. You lifted in ${lifting.length} of them: ${describeLifting(lifting, coach)}. The cardio was ${cardio}.`;
 }
 
-function describeWork(query: Query, scope: Scope, training: WholeTraining): string {
+function describeWork(
+  query: Query,
+  scope: Scope,
+  training: WholeTraining,
+  namedId?: LiftId,
+): string {
   const { coach } = training;
   const { sessions, name } = scope;
   if (sessions.length === 0) return nothingLogged(query, scope, training);
   if (query.sport) return `You did ${listCardio(sessions, coach)} ${name}.`;
 
   const count = plural(sessions.length, 'session');
-  const lifts = liftsDoneIn(sessions, query).map(liftId => describeLift(liftId, sessions, coach));
+  const lifts = liftsDoneIn(sessions, query).map(liftId =>
+    describeLift(
+      liftId,
+      liftId === namedId ? 'it' : nameInSentence(coach, liftId),
+      sessions,
+      coach,
+    ),
+  );
   if (lifts.length > 0) {
     return `You did ${listOf(lifts)} ${name}. That was ${count} and ${describeSets(sessions, coach)}.`;
   }
@@ -87,4 +104,15 @@ function describeWork(query: Query, scope: Scope, training: WholeTraining): stri
 /** All that was done in a scope, in a sentence or two. */
 export function overviewOf(query: Query, scope: Scope, training: WholeTraining): Remark {
   return { text: describeWork(query, scope, training), cites: scope.sessions.slice(-1) };
+}
+
+/** The same, after a sentence that has named the period and the lifts. */
+export function overviewAfterFigure(query: Query, scope: Scope, training: WholeTraining): string {
+  const [only, another] = liftsDoneIn(scope.sessions, query);
+  return describeWork(
+    query,
+    { ...scope, name: 'in that time' },
+    training,
+    another ? undefined : only,
+  );
 }

@@ -138,11 +138,11 @@ async function progressOfAllLifts(query: Query, training: WholeTraining): Promis
   );
   const rises = risesIn(reports, await training.logbook.reportsOf(justBefore));
   const liftIds = [...new Set(liftSessionsIn(reports).map(({ liftId }) => liftId))];
-  const flatIds = liftIds.filter(
-    id => !rises.some(({ liftId }) => liftId === id) && !endsHigher(id, reports),
-  );
   const stuckIds =
     scope.to === today ? stuckLiftsIn(recent, training).map(({ liftId }) => liftId) : [];
+  const flatIds = liftIds
+    .filter(id => !stuckIds.includes(id))
+    .filter(id => !rises.some(({ liftId }) => liftId === id) && !endsHigher(id, reports));
   const lines = rises.map(
     rise => `${liftName(coach, rise.liftId)}: ${describeRise(rise, coach.profile.unit)}`,
   );
@@ -158,8 +158,9 @@ async function progressOfAllLifts(query: Query, training: WholeTraining): Promis
       ],
       [bullets(lines.slice(0, MOST_LIFTS_LISTED))],
       [
-        flatIds.length > 0 && `No gain: ${listLifts(coach, flatIds.slice(0, MOST_LIFTS_LISTED))}.`,
         stuckIds.length > 0 && `Stuck at present: ${listLifts(coach, stuckIds)}.`,
+        flatIds.length > 0 &&
+          `${stuckIds.length > 0 ? 'Others with no' : 'No'} gain: ${listLifts(coach, flatIds.slice(0, MOST_LIFTS_LISTED))}.`,
       ],
     ),
     actions: [{ kind: 'progress' }],

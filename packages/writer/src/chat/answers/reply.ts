@@ -65,9 +65,11 @@ export function neverLogged(coach: CoachState, liftId?: LiftId): Reply {
   return compose([`You have not logged ${liftId ? nameInSentence(coach, liftId) : 'a lift'} yet.`]);
 }
 
-export function describeOffer(offer: Offer, coach: CoachState): string {
+/** `namedId` is the lift that the answer has just named. */
+export function describeOffer(offer: Offer, coach: CoachState, namedId?: LiftId): string {
   const { action, reason } = explainOffer(offer, coach);
-  return `An offer is open for ${nameInSentence(coach, offer.liftId)}: “${action}”. ${reason}`;
+  const name = offer.liftId === namedId ? 'it' : nameInSentence(coach, offer.liftId);
+  return `An offer is open for ${name}: “${action}”. ${reason}`;
 }
 
 export function takeOffer({ liftId, kind }: Offer): ChatAction {

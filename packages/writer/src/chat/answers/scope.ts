@@ -202,7 +202,8 @@ function describeLastTime(query: Query, from: LocalDate, { coach, today }: Whole
   const [liftId] = lastDoneFirst(coach, query.lifts.flat());
   const date = liftId && lastDoneOn(coach, liftId);
   if (!date || date >= from || query.bellKg) return null;
-  return `You last did ${nameInSentence(coach, liftId)} ${nameOfDay(date, today)}.`;
+  const isNamed = liftsAskedAbout(query, coach).every(id => id === liftId);
+  return `You last did ${isNamed ? 'it' : nameInSentence(coach, liftId)} ${nameOfDay(date, today)}.`;
 }
 
 export function nothingLogged(

@@ -29,7 +29,7 @@ import { latestSpan, type QuerySpan } from '../details.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
 import { formatDay, nameOfDay } from './dateNames.ts';
-import { overviewOf } from './overview.ts';
+import { overviewAfterFigure, overviewOf } from './overview.ts';
 import { partsOf } from './parts.ts';
 import { bullets, type Answerer, type Reply } from './reply.ts';
 import { nothingLogged, readScope, subjectOf, type Scope } from './scope.ts';
@@ -118,7 +118,9 @@ export const answerSession: Answerer = async (query, training) => {
   if (!first) return compose([nothingLogged(query, scope, training)]);
 
   const figure =
-    query.measure && query.measure !== 'weight' && describeFigure(query, scope, training);
+    query.measure &&
+    !['weight', 'sessions'].includes(query.measure) &&
+    describeFigure(query, scope, training);
   const isOfOneThing = subjectOf(query, sessions, training) !== null;
   if (sessions.length <= (isOfOneThing ? MOST_SESSIONS_LISTED : MOST_SESSIONS_IN_FULL)) {
     const each = await Promise.all(
@@ -131,7 +133,7 @@ export const answerSession: Answerer = async (query, training) => {
   const isFew = sessions.length <= MOST_SESSIONS_LISTED;
   return {
     ...compose(
-      [figure, overviewOf(query, scope, training)],
+      [figure, (figure ? overviewAfterFigure : overviewOf)(query, scope, training)],
       [
         isFew
           ? { text: listSessions(scope, training), cites: sessions }

@@ -6,6 +6,7 @@ import {
   DAYS_TO_GO_LIGHTER,
   EASY_CARDIO_MINUTES,
   estimatedSeconds,
+  groupBy,
   mondayOf,
   MOST_DAYS_WITHOUT_BELL,
   nameInSentence,
@@ -162,10 +163,12 @@ export const answerWarmUp: Answerer = (_query, training) => {
   const { coach } = training;
   const { targets, adaptation } = todaysPlan(training);
   const { drills, rampUps, seconds } = planWarmUp(targets, coach, adaptation);
-  const sets = rampUps.map(
-    ({ liftId, reps, loadKg }) =>
-      `${nameInSentence(coach, liftId)} for ${formatSet(liftId, { amount: reps, loadKg }, coach.profile.unit)}`,
-  );
+  const sets = [...groupBy(rampUps, ({ liftId }) => liftId)].map(([liftId, ofLift]) => {
+    const steps = ofLift.map(({ reps, loadKg }) =>
+      formatSet(liftId, { amount: reps, loadKg }, coach.profile.unit),
+    );
+    return `${nameInSentence(coach, liftId)} (${steps.join(', then ')})`;
+  });
   return compose([
     'Every session opens with a short warm-up, chosen for its lifts, and it is worth doing. Its sets count in your volume, and never in a decision.',
     drills.length > 0 &&

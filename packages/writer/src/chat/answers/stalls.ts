@@ -42,7 +42,7 @@ const DAYS_FOR_HARDEST = 14;
 function lastDecision(liftId: LiftId, { recent, coach, today }: Training): Part {
   const last = lastJudged(recent, liftId);
   if (!last) return null;
-  const text = `You last did ${nameInSentence(coach, liftId)} ${nameOfDay(last.report.date, today)}. ${explainLift(last, last.report, coach.profile)}`;
+  const text = `You last did it ${nameOfDay(last.report.date, today)}. ${explainLift(last, last.report, coach.profile)}`;
   return { text, cites: [last.report] };
 }
 
@@ -52,7 +52,7 @@ export function wayOutFor(
   { coach, recent }: Training,
 ): Pick<Reply, 'text' | 'actions'> {
   const [offer] = openOffers(coach, [liftId]);
-  if (offer) return { text: describeOffer(offer, coach), actions: [takeOffer(offer)] };
+  if (offer) return { text: describeOffer(offer, coach, liftId), actions: [takeOffer(offer)] };
 
   const actions = [openLift(liftId)];
   const last = lastJudged(recent, liftId);
@@ -61,26 +61,30 @@ export function wayOutFor(
   return { text: spellOneThing(adviceFor(coach, last)), actions };
 }
 
-function stallOfLift(liftId: LiftId, training: Training): Reply {
+function stallOfLift(
+  liftId: LiftId,
+  training: Training,
+  lift = yourLift(training.coach, liftId),
+): Reply {
   const { coach, recent } = training;
   if (!coach.records[liftId]) return neverLogged(coach, liftId);
   if (!upcomingTargets(coach).some(target => target.liftId === liftId)) {
-    const text = `${yourLift(coach, liftId)} is not in the week ahead, so it has no target to move.`;
+    const text = `${lift} is not in the week ahead, so it has no target to move.`;
     return { ...compose([text, lastDecision(liftId, training)]), actions: [openLift(liftId)] };
   }
 
-  const stuck = stuckLiftsIn(recent, training).find(lift => lift.liftId === liftId);
+  const stuck = stuckLiftsIn(recent, training).find(each => each.liftId === liftId);
   const { text, actions } = wayOutFor(liftId, training);
 
   const finding = stuck
     ? [
         {
-          text: `${yourLift(coach, liftId)} is not moving up. ${describeStuckLift(stuck, training)}`,
+          text: `${lift} is not moving up. ${describeStuckLift(stuck, training)}`,
           cites: [stuck.report],
         },
       ]
     : [
-        `${yourLift(coach, liftId)} is not stuck, which would take ${spellCount(SESSIONS_TO_STALL)} full sessions at one target.`,
+        `${lift} is not stuck, which would take ${spellCount(SESSIONS_TO_STALL)} full sessions at one target.`,
         lastDecision(liftId, training),
       ];
   return { ...compose(finding, [text]), actions };
@@ -115,7 +119,7 @@ export const answerWhatToWorkOn: Answerer = (_query, training) => {
 
   const [stuck] = stuckLiftsIn(recent, training);
   if (stuck) {
-    const reply = stallOfLift(stuck.liftId, training);
+    const reply = stallOfLift(stuck.liftId, training, 'It');
     const text = `Work on ${nameInSentence(coach, stuck.liftId)}. ${reply.text}`;
     return { ...reply, text, namedLift: stuck.liftId };
   }
@@ -148,7 +152,7 @@ export const answerTooEasy: Answerer = (query, training) => {
       [liftId && lastDecision(liftId, training)],
       [
         offer
-          ? describeOffer(offer, coach)
+          ? describeOffer(offer, coach, liftId)
           : `You can also change its bell yourself${liftId ? '' : ', in its guide'}.`,
       ],
     ),

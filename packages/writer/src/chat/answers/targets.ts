@@ -18,7 +18,13 @@ import {
 import { todaysPlan, type Training } from '../../training.ts';
 import { compose, formatSet } from '../../words.ts';
 import { nameOfDay } from './dateNames.ts';
-import { bullets, liftsAskedAbout, openLift, type Answerer } from './reply.ts';
+import {
+  bullets,
+  liftsAskedAbout,
+  openLift,
+  plannedLiftsAskedAbout,
+  type Answerer,
+} from './reply.ts';
 import { answerNextSession, doseOf, restOf, sessionsAhead } from './today.ts';
 
 function firstWeekWith(
@@ -70,7 +76,11 @@ export const answerTarget: Answerer = (query, training) => {
   const paragraphs = liftIds.map((liftId, index) => [
     describeTarget(query.lifts[index] ?? [], liftId, training),
   ]);
-  return { ...compose(...paragraphs), actions: liftIds.slice(0, 1).map(openLift) };
+  return {
+    ...compose(...paragraphs),
+    actions: liftIds.slice(0, 1).map(openLift),
+    namedLift: plannedLiftsAskedAbout(query, training.coach)[0],
+  };
 };
 
 export const answerRestBetweenSets: Answerer = (_query, training) => {

@@ -4,8 +4,8 @@ import { compose, spellDuration, type Part } from '../../words.ts';
 import { isSignal, type Measure } from '../details.ts';
 import type { WholeTraining } from '../logbook.ts';
 import type { Query } from '../query.ts';
-import { commonestSport, measureOf, MEASURES } from './measures.ts';
-import { overviewOf } from './overview.ts';
+import { commonestSport, measureOf, MEASURES, workBehind } from './measures.ts';
+import { overviewAfterFigure, overviewOf } from './overview.ts';
 import { partsOf } from './parts.ts';
 import { bullets, type Answerer } from './reply.ts';
 import { hasSets, lastDays, narrow, readScope, subjectOf, type Scope } from './scope.ts';
@@ -40,7 +40,7 @@ export async function readMeasured(
 export function describeFigure(query: Query, scope: Scope, training: WholeTraining): string {
   const measure = measureOf(query);
   const { name, kind, read, format } = MEASURES[measure];
-  const subject = subjectOf(query, scope.sessions, training);
+  const subject = subjectOf(query, workBehind(measure, scope), training);
   const isMean = kind === 'mean' && (scope.from < scope.to || !isSignal(measure));
   const [verb, link] = SUMS[measure] ?? [`Your ${name} ${isMean ? 'averaged' : 'was'}`, 'in'];
   const ofWhat = `${subject ? ` ${link} ${subject}` : ''} ${scope.name}`;
@@ -73,13 +73,13 @@ export const answerTotal: Answerer = async (asked, training) => {
   const { query, scope } = await readMeasured(asked, training);
   const ofEachLift = query.lifts.map(liftIds => ({ ...query, lifts: [liftIds] }));
 
-  const paragraphs = (ofEachLift.length > 1 ? ofEachLift : [query]).map(each => {
+  const paragraphs = (ofEachLift.length > 1 ? ofEachLift : [query]).flatMap((each): Part[][] => {
     const part = { ...scope, sessions: narrow(scope.sessions, each) };
     const hasFigure = part.sessions.length > 0 && !isInOverview(each);
-    if (!hasFigure) return [overviewOf(each, part, training)];
+    if (!hasFigure) return [[overviewOf(each, part, training)]];
     return [
-      { text: describeFigure(each, part, training), cites: part.sessions.slice(-1) },
-      part.sessions.length > 1 && overviewOf(each, { ...part, name: 'in that time' }, training),
+      [{ text: describeFigure(each, part, training), cites: part.sessions.slice(-1) }],
+      [part.sessions.length > 1 && overviewAfterFigure(each, part, training)],
     ];
   });
   return compose(...paragraphs);

@@ -1,16 +1,16 @@
 import type { Details } from '../details.ts';
 import type { TopicOutline } from './outline.ts';
 
-const uses: (keyof Details)[] = [
+const ungrouped: (keyof Details)[] = [
   'lifts',
   'spans',
   'measure',
-  'per',
   'sport',
   'bellKg',
   'distanceM',
   'unit',
 ];
+const uses: (keyof Details)[] = [...ungrouped, 'per'];
 
 /** What happened. `{when}` stands for the spans, if there are any. */
 export const HISTORY_TOPICS = {
@@ -25,11 +25,11 @@ export const HISTORY_TOPICS = {
     ofLift: 'How many {lift} reps do I average {when}?',
     uses,
   },
-  compare: { question: 'Compare {when}', ofLift: 'Compare my {lift} {when}', uses },
+  compare: { question: 'Compare {when}', ofLift: 'Compare my {lift} {when}', uses: ungrouped },
   trend: {
     question: 'Is my volume going up {when}?',
     ofLift: 'Is my {lift} volume going up {when}?',
-    uses,
+    uses: ungrouped,
   },
   most: {
     question: 'What was my biggest session {when}?',
@@ -57,7 +57,7 @@ export const HISTORY_TOPICS = {
   bell_history: {
     question: 'When did I last move up a bell in any lift?',
     ofLift: 'When did my {lift} last move up a bell?',
-    uses: ['lifts', 'bellKg', 'unit'],
+    uses: ['lifts', 'unit'],
   },
   zones: { question: 'How much time did I spend in each zone {when}?', uses: ['spans', 'sport'] },
   consistency: { question: 'How consistent was I {when}?', uses: ['spans'] },

@@ -1,4 +1,4 @@
-import { CARDIO_MEASURES } from '../details.ts';
+import { CARDIO_MEASURES, QUERY_MEASURES } from '../details.ts';
 import { distinct } from '../distinct.ts';
 import type { Query } from '../query.ts';
 import { isAboutHistory, usesDetail, type Topic } from '../topics/index.ts';
@@ -11,6 +11,7 @@ import { asksForAdvice, isSubject } from './vocabulary/index.ts';
 /** What a rule leaves of a question: words, and parts such as a lift or the past tense. */
 export type LeftOver = { words: string[]; parts: Meaning[] };
 
+const SUPERLATIVES = ['most', 'least'];
 const JOINS_TWO = /\b(and|or|vs|than|to|with|against|compar\w+|then)\b| , /;
 
 /** A loose pattern answers only for the subjects and the tense of the question itself. */
@@ -53,16 +54,22 @@ function meaningsCovered(rule: TopicRule, { topic, measure }: Query): string[] {
   ];
 }
 
+/** "Hardest" is an effort too, but only an answer that ranks covers it. */
+function toCover(meanings: string[]): string[] {
+  return meanings.some(meaning => SUPERLATIVES.includes(meaning))
+    ? meanings.filter(meaning => !QUERY_MEASURES.some(measure => measure === meaning))
+    : meanings;
+}
+
 function wordsLeft(
   { terms }: ParsedQuestion,
   covered: string[],
   matters: (meaning: string) => boolean,
 ): string[] {
-  // "Heaviest" is a weight too, but only an answer about a most or a best covers it.
   const isCovered = (meaning: string): boolean =>
     covered.includes(meaning) && (matters(meaning) || isSubject(meaning) || meaning === 'goal');
   return terms
-    .filter(({ meanings }) => meanings.some(matters) && !meanings.some(isCovered))
+    .filter(({ meanings }) => meanings.some(matters) && !toCover(meanings).some(isCovered))
     .map(({ text }) => text);
 }
 
@@ -85,12 +92,13 @@ function partsUnusedBy(topic: Topic): Meaning[] {
 
   if (!usesDetail(topic, 'spans')) parts.push('span');
   if (!usesDetail(topic, 'bellKg')) parts.push('bell');
-  return [...parts, 'future', 'program_name'];
+  return [...parts, 'future', 'program_name', 'that_amount'];
 }
 
 /** No one query holds these. "3 weeks ago on Friday" reads as two spans with nothing to join them. */
 function partsThatClash({ has, details, text }: ParsedQuestion): Meaning[] {
   if (has('signal') && has('lift', 'sport')) return ['signal'];
+  if (has('sessions', 'how_many') && /\bsince (my|i) last\b/.test(text)) return ['latest'];
   if (details.spans.length > 2 || (has('spans') && !JOINS_TWO.test(text))) return ['spans'];
   return has('lifts') && !JOINS_TWO.test(text) ? ['lifts'] : [];
 }

@@ -22,7 +22,7 @@ function ranksItsOwnSpan({ topic, per, spans: [span] }: Query): boolean {
 
 /** A new detail can turn one topic into its neighbour: "and tomorrow?" after a past session. */
 const REDIRECTS: Redirect[] = [
-  [['session', 'total', 'should_train'], 'next_session', isAhead],
+  [['session', 'total', 'should_train', 'target'], 'next_session', isAhead],
   [['next_session', 'should_train', 'week_plan'], 'session', isBehind],
   [['next_session'], 'week_plan', isManyDays],
   [['next_session', 'rest_between_sets'], 'target', ({ lifts }) => lifts.length > 0],
@@ -30,7 +30,7 @@ const REDIRECTS: Redirect[] = [
   [['readiness'], 'total', (query, today) => isBehind(query, today) || isManyDays(query)],
   [['progress'], 'trend', ({ sport, measure }) => sport !== undefined || isSignal(measure)],
   [['progress'], 'decision', (query, today) => isSingleDay(query) && isBehind(query, today)],
-  [['consistency'], 'total', ({ lifts, sport }) => lifts.length > 0 || sport !== undefined],
+  [['consistency'], 'average', ({ lifts, sport }) => lifts.length > 0 || sport !== undefined],
   [['best', 'last'], 'first', ({ spans }) => spans[0]?.kind === 'first'],
   [['first'], 'last', ({ spans }) => spans[0]?.kind === 'latest'],
   [['best'], 'most', ({ measure }) => isSignal(measure) || measure === 'volume'],
@@ -40,7 +40,7 @@ const REDIRECTS: Redirect[] = [
     query =>
       isSingleDay(query) && ((query.measure ?? 'weight') === 'weight' || query.per === 'lift'),
   ],
-  [['total'], 'average', ({ per }) => per === 'week' || per === 'month'],
+  [['total'], 'average', ({ per }) => per === 'session' || per === 'week' || per === 'month'],
   [['most'], 'best', ({ sport, per }) => sport !== undefined && per === undefined],
   [['session'], 'total', ({ measure }) => isSignal(measure)],
   [['stall', 'what_to_work_on'], 'about_recovery', ({ measure }) => isSignal(measure)],

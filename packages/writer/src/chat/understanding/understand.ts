@@ -34,8 +34,9 @@ export function understand(
   ) {
     return [aboutHealth(lastSign, text, training, last)];
   }
+  if (!hasVitalWord(text)) return understandings;
   return understandings.map(each =>
-    each.kind === 'unclear' ? { ...each, mayBeSymptom: hasVitalWord(text) } : each,
+    each.kind === 'unclear' ? { ...each, guess: null, mayBeSymptom: true } : each,
   );
 }
 

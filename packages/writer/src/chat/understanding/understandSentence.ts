@@ -4,7 +4,7 @@ import { isAboutHistory } from '../topics/index.ts';
 import { chooseTopic } from './chooseTopic.ts';
 import { comparedWithNow } from './comparedWithNow.ts';
 import { carryOver, pointsBack } from './followUps/carryOver.ts';
-import { asFragment } from './followUps/fragments.ts';
+import { asFragment, onlyNarrows } from './followUps/fragments.ts';
 import { asChoice, asReaction } from './followUps/reactions.ts';
 import { referentsOf, unlessItIsLost } from './followUps/referents.ts';
 import { parseQuestion, type ParsedQuestion, type ParsedSentence } from './parsing/parse.ts';
@@ -44,6 +44,7 @@ function interpret(sentence: Sentence, training: Training, last: LastAnswer | nu
   const question = parseQuestion(sentence.whole, training, last);
   const followUp = asBareFollowUp(question, last);
   if (followUp) return understood(refineQuery(followUp, training.today));
+  if (onlyNarrows(question)) return { kind: 'unclear', words: [], guess: null };
 
   const referents = referentsOf(question, last);
   if (referents.length > 0) {

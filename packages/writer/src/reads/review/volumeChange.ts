@@ -60,7 +60,8 @@ function reasonsForLess(
   const backedOffIds = new Set(
     judgedSessionsIn(reports)
       .filter(hasBackedOff)
-      .map(({ liftId }) => liftId),
+      .map(({ liftId }) => liftId)
+      .filter(liftId => !restartedIds.includes(liftId)),
   );
   return [
     ...describeSmallerSessions(reports, before, 'session'),

@@ -64,6 +64,7 @@ export function describeTroubles(coach: CoachState, report: Report, earlier: Rep
     .map(lift => ({ ...lift, run: runAtTarget(judgedSessionsIn([...earlier, report]), lift) }))
     .find(({ run }) => run.length >= SESSIONS_TO_STALL);
   const uneven = mostUnevenIn([report]);
+  const justNamed = stalled ?? (alsoIds.length === 0 ? backedOff : undefined);
 
   return [
     ...(backedOff ? describeBackOff(coach, backedOff, earlier) : []),
@@ -72,6 +73,7 @@ export function describeTroubles(coach: CoachState, report: Report, earlier: Rep
       text: `That made ${describeRun(stalled.run)} at one target for ${nameInSentence(coach, stalled.liftId)}.`,
       cites: stalled.run.slice(-SESSIONS_TO_STALL, -1).map(session => session.report),
     },
-    uneven && `${capitalize(nameInSentence(coach, uneven.liftId))} had ${describeSides(uneven)}.`,
+    uneven &&
+      `${uneven.liftId === justNamed?.liftId ? 'It' : capitalize(nameInSentence(coach, uneven.liftId))} had ${describeSides(uneven)}.`,
   ];
 }

@@ -69,9 +69,10 @@ function spansAskedAbout({ query }: LastAnswer): QuerySpan[] {
 /** What "it" means: the session that the last answer found, or else the period that it was about. */
 export function spansPointedTo(last: LastAnswer): QuerySpan[] {
   const { query, citedDate } = last;
-  if (!citedDate || !SEARCHES.includes(query.topic)) return spansAskedAbout(last);
-  const unit = query.per === 'week' || query.per === 'month' ? query.per : 'day';
-  return [datesSpan(unitAround(citedDate, unit))];
+  const { topic, per = 'session' } = query;
+  const isTime = per === 'session' || per === 'week' || per === 'month';
+  if (!citedDate || !isTime || !SEARCHES.includes(topic)) return spansAskedAbout(last);
+  return [datesSpan(unitAround(citedDate, per === 'session' ? 'day' : per))];
 }
 
 /** "Since then" and "now" run from the time of the last answer to today. */
@@ -82,9 +83,11 @@ function spansSince(last: LastAnswer): QuerySpan[] {
 }
 
 /** "Which was the longest?" looks within the last period, and "what is my longest?" does not. */
-function periodToSearch({ has, text }: ParsedQuestion, last: LastAnswer): QuerySpan[] {
+function periodToSearch(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
+  const { has, text, details } = question;
   const isWithin = !has('my', 'when', 'lift', 'signal') && (isShort(text) || has('past'));
-  return isWithin ? spansAskedAbout(last).filter(span => !isOneDay(span)) : [];
+  const fitsOneDay = has('past') && (topic === 'best' || details.per === 'lift');
+  return isWithin ? spansAskedAbout(last).filter(span => fitsOneDay || !isOneDay(span)) : [];
 }
 
 /** A whole question in the present tense starts afresh. */
@@ -96,13 +99,21 @@ function isNewQuestion({ has, text }: ParsedQuestion): boolean {
 function spansLeftOut(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
   const { has, text } = question;
   const isOfChange = ['progress', 'trend'].includes(topic);
-  if (/\bsince\b/.test(text) || (isOfChange && has('now'))) return spansSince(last);
+  if (has('since') || (isOfChange && has('now'))) return spansSince(last);
   if (has('now', 'so_far')) return [];
-  // "Was that a record?"
-  if (topic === 'best' && /\bwas (it|that)\b/.test(text)) return spansAskedAbout(last);
-  if (isOfChange || SEARCHES.includes(topic)) return periodToSearch(question, last);
+  // "Was that a record?" takes the best ever of a lift or a sport, and a session's new bests.
+  if (topic === 'best' && /\b(is|was) (it|that)\b/.test(text)) {
+    return last.query.lifts.length > 0 || last.query.sport ? [] : spansAskedAbout(last);
+  }
+  if (isOfChange || SEARCHES.includes(topic)) return periodToSearch(question, topic, last);
   if (has('it', 'then') || (topic === 'session' && isShort(text))) return spansPointedTo(last);
   return isNewQuestion(question) ? [] : spansAskedAbout(last);
+}
+
+/** After one session or period, "how many reps in total?" adds that up, and not the whole history. */
+function addsUpLast({ has, text, details }: ParsedQuestion, last: Query): boolean {
+  const isBare = isShort(text) && !has('lift', 'sport', 'span', 'sessions');
+  return isBare && /\bin (total|all)\b/.test(text) && details.measure !== last.measure;
 }
 
 function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): QuerySpan[] {
@@ -114,6 +125,7 @@ function spansFor(question: ParsedQuestion, topic: Topic, last: LastAnswer): Que
     const isWithLast = namesSecondOfTwo && (has('it') || !has('now', 'my'));
     if (isWithLast) return distinct([...spansPointedTo(last).slice(0, 1), ...details.spans]);
   }
+  if (addsUpLast(question, last.query)) return spansAskedAbout(last);
   const looksBack = isAboutHistory(topic) || topic === 'decision';
   return has('span', 'ever') || !looksBack ? details.spans : spansLeftOut(question, topic, last);
 }

@@ -29,6 +29,7 @@ const DETAILS_AND_LINKS = [
 ];
 /** A term with one of these meanings asks something new, whatever else it means. */
 const NEW_QUESTIONS: Meaning[] = ['most', 'least', 'best', 'progress', 'how_long', 'how_often'];
+const ASKS_ANEW = /\b(how many|total \w|which (day|session|week|month))/;
 /** Words with a meaning of their own that here only link: "and over the summer instead". */
 const LINKING_WORDS = ['over', 'instead'];
 const OPENS_AS_FOLLOW_UP =
@@ -44,10 +45,13 @@ function detailsGiven(details: Details): (keyof Details)[] {
 function namesOnlyDetails({ terms, details, has, text }: ParsedQuestion): boolean {
   // "What is that in pounds?"
   if (details.unit && has('it')) return terms.every(({ isKnown }) => isKnown);
-  if (has(...NEW_QUESTIONS) || isPastTense(text) || /\b(how many|total \w)/.test(text)) {
-    return false;
-  }
+  if (has(...NEW_QUESTIONS) || isPastTense(text) || ASKS_ANEW.test(text)) return false;
   return terms.every(term => isOneOf(term, DETAILS_AND_LINKS) || LINKING_WORDS.includes(term.text));
+}
+
+/** "Just swings" only narrows the last question, where "and tomorrow?" can stand by itself. */
+export function onlyNarrows(question: ParsedQuestion): boolean {
+  return /^(just|only|for|with) /.test(question.text) && namesOnlyDetails(question);
 }
 
 /** A bare "swings last month?" is a new question, and a bare "last month?" is not. */

@@ -15,7 +15,7 @@ const FIGURES: Topic[] = ['session', 'total', 'average', 'first', 'last', 'most'
 const SETBACKS: Topic[] = ['stall', 'decision', 'why_hold', 'why_back_off', 'what_to_work_on'];
 const NEXT_SESSION: Topic[] = ['next_session', 'should_train', 'target'];
 const OTHER_PROGRAMS: Topic[] = ['next_program', 'about_program'];
-const AMOUNTS = 'number summary how_many more less reps sets weight';
+const AMOUNTS = 'number summary how_many more less reps sets';
 
 export const REACTION_RULES: ReactionRule[] = [
   // Why?
@@ -51,13 +51,14 @@ export const REACTION_RULES: ReactionRule[] = [
   { after: SETBACKS, pattern: 'sleep it', topic: 'sleep_effect' },
 
   // Is that good? What does that mean?
-  { after: ['total'], pattern: 'good it', topic: 'compare' },
+  { after: ['total'], pattern: 'good it -enough', topic: 'compare' },
   { after: ['average'], pattern: 'good it -enough', topic: 'trend' },
   { after: ['best'], pattern: 'good it', topic: 'progress' },
   { after: ['readiness'], pattern: 'good it' },
   { after: [...SETBACKS, 'next_bell'], pattern: 'define', topic: 'about_progression' },
   { after: ['target'], pattern: 'define', topic: 'about_sets' },
   { after: ['readiness'], pattern: 'define', topic: 'about_readiness' },
+  { after: ['estimate'], pattern: 'how|define it' },
   { after: ['about_zones'], pattern: 'which should', covers: 'most sport' },
   { after: ['about_effort'], pattern: 'number', covers: 'how_to' },
 
@@ -71,6 +72,14 @@ export const REACTION_RULES: ReactionRule[] = [
   { after: ['progress'], pattern: 'most|least|how_many -measure', covers: 'which_lift' },
   { after: ['compare', 'trend'], pattern: 'how_many' },
   { after: ['session'], pattern: 'heavier|raised -looks_ahead', topic: 'decision' },
+  {
+    after: ['session', 'total'],
+    pattern: 'compare before',
+    covers: 'progress more less heavier',
+    topic: 'compare',
+  },
+  { after: ['progress', 'bell_history', 'next_bell', 'buy_bell'], pattern: 'which_lift' },
+  { after: ['most', 'least'], pattern: 'sessions -most -least -so_far', topic: 'total' },
   { after: ['streak'], pattern: 'most|best' },
   { after: ['zones'], pattern: 'zones -what' },
   { after: ['most'], pattern: 'least', topic: 'least' },
@@ -78,7 +87,8 @@ export const REACTION_RULES: ReactionRule[] = [
   { after: FIGURES, pattern: 'more_detail|summary -my', topic: 'session' },
   {
     after: FIGURES,
-    pattern: 'weight|reps|sets|how_many|effort|volume|time -most -least -looks_ahead -now -so_far',
+    pattern:
+      'weight|reps|sets|how_many|effort|volume|time -most -least -progress -looks_ahead -now -so_far',
     topic: 'total',
   },
 
@@ -94,7 +104,9 @@ export const REACTION_RULES: ReactionRule[] = [
     pattern: 'how_long|how_many|which|which_lift|when|what -past',
     topic: 'next_session',
   },
+  { after: ['target'], pattern: 'rest -looks_ahead' },
   { after: NEXT_SESSION, pattern: 'after', topic: 'week_plan' },
+  { after: ['week_plan'], pattern: 'sessions|rest_day|weekday -past -should' },
   { after: ['program', 'retest', 'week_focus'], pattern: 'after', topic: 'next_program' },
   {
     after: OTHER_PROGRAMS,
@@ -122,7 +134,7 @@ export const REACTION_RULES: ReactionRule[] = [
     covers: 'how_many owned number time sport other_sport',
     topic: 'conditioning_target',
   },
-  { after: ['swap'], pattern: 'weight|reps|how_many -past' },
+  { after: ['swap'], pattern: 'weight|reps|how_many|returning -past', covers: 'progress' },
   { after: ['technique'], pattern: 'body' },
   { after: ['travel'], pattern: 'bell' },
   {

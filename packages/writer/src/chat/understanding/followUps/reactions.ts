@@ -16,6 +16,9 @@ const SMALL_TALK = wordsIn(
   'it then also what which how not now only overall thanks yes good can should will',
 );
 
+/** No term carries these, and a reaction would pass over them. */
+const NEW_DETAILS: Meaning[] = ['span', 'since', 'bell', 'program_name'];
+
 const COMPARATIVES: Meaning[] = [
   'compare',
   'differ',
@@ -45,19 +48,29 @@ function saysOnly({ terms }: ParsedQuestion, meanings: string[]): boolean {
 /** "Why?", "when was that?", "what should I do about it?". */
 export function asReaction(question: ParsedQuestion, last: LastAnswer): Query | null {
   const { query } = last;
-  const rule = REACTION_RULES.find(
-    ({ after, pattern, covers = '' }) =>
+  const rule = REACTION_RULES.find(({ after, pattern, covers = '' }) => {
+    const covered = [...meaningsIn(pattern), ...wordsIn(covers)];
+    return (
       after.includes(query.topic) &&
       fitsPattern(pattern, question) &&
-      saysOnly(question, [...meaningsIn(pattern), ...wordsIn(covers)]),
-  );
-  if (!rule || (question.has('span') && !rule.covers?.includes('span'))) return null;
+      saysOnly(question, covered) &&
+      NEW_DETAILS.every(detail => !question.has(detail) || covered.includes(detail))
+    );
+  });
+  if (!rule) return null;
 
   const { topic = query.topic } = rule;
   if (!isAboutHistory(topic)) return { ...query, topic, lifts: liftsOf(last) };
   if (topic !== 'total' && topic !== 'session') return { ...query, topic };
   const { measure } = question.details;
-  return { ...query, topic, measure, per: undefined, spans: spansPointedTo(last) };
+  return {
+    ...query,
+    topic,
+    measure,
+    per: undefined,
+    lifts: liftsOf(last),
+    spans: spansPointedTo(last),
+  };
 }
 
 function pairOf<Item>(before: Item[] = [], latest: Item[]): Item[] {

@@ -14,6 +14,7 @@ const SUBJECT_OF: Partial<Record<Topic, Meaning[]>> = {
   conditioning_target: ['conditioning_load', 'target'],
   about_conditioning: ['conditioning_load', 'target'],
   program: ['program'],
+  past_programs: ['program'],
   next_program: ['program_name'],
   about_program: ['program_name'],
   lighter_week: ['lighter_week'],
@@ -24,16 +25,18 @@ const SUBJECT_OF: Partial<Record<Topic, Meaning[]>> = {
   streak: ['streak'],
 };
 
-/** The lifts that the last question named, or else the one that its answer singled out. */
+/** The lift that the last answer singled out, or else those that its question named. */
 export function liftsOf({ query, namedLift }: LastAnswer): LiftId[][] {
-  return query.lifts.length === 0 && namedLift ? [[namedLift]] : query.lifts;
+  return query.lifts.length < 2 && namedLift ? [[namedLift]] : query.lifts;
 }
 
 /** What the "it" of a question stands for, as terms to read beside its own. */
-export function referentsOf({ has }: ParsedQuestion, last: LastAnswer): Term[] {
+export function referentsOf({ has, text }: ParsedQuestion, last: LastAnswer): Term[] {
   if (!has('it')) return [];
   const meanings = SUBJECT_OF[last.query.topic];
   if (meanings) return [termOf('it', { meanings })];
+  // "Is that a lot?" is about what the answer said, and not about its lift.
+  if (/\bis that\b/.test(text)) return [];
 
   const lifts = liftsOf(last).map(liftIds => termOf('it', { meanings: ['lift'], liftIds }));
   // "Can I swap it for lunges?" names only the second of two lifts.
@@ -47,15 +50,22 @@ function isFigure(topic: Topic): boolean {
   return isAboutHistory(topic) && usesDetail(topic, 'measure');
 }
 
-/** In "when did I last get one?", "one" may stand for something that no query can look up. */
+/** "When did I last get one?" and a bare "how far?" leave their subject to the last answer. */
+function lacksSubject({ has, terms }: ParsedQuestion): boolean {
+  const namesSport = terms.some(({ meanings }) => meanings.includes('sport'));
+  if (namesSport || has('my', 'lift', 'signal')) return false;
+  if (has('it')) return true;
+  const isBare = has('open_question') && terms.length <= 2;
+  return (isBare || (has('how_many') && !has('measure'))) && !has('span', 'ever');
+}
+
+/** After an answer that gave no figure, that subject may be nothing that a query can look up. */
 export function unlessItIsLost(
   understanding: Understanding,
-  { has }: ParsedQuestion,
+  question: ParsedQuestion,
   last: LastAnswer,
 ): Understanding {
-  if (understanding.kind === 'unclear' || !has('it') || has('my', 'lift', 'sport', 'signal')) {
-    return understanding;
-  }
+  if (understanding.kind === 'unclear' || !lacksSubject(question)) return understanding;
   const { query } = understanding;
   const isLost = isFigure(query.topic) && !isFigure(last.query.topic);
   return isLost ? { kind: 'unclear', words: [], guess: query } : understanding;

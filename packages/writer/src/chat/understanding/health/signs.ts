@@ -106,6 +106,12 @@ const DIZZINESS = anyOf(
   `${DIZZY}|woozy|giddy|vertigo|(room|everything|head) ${upTo(1)}spin\\w*|(see|saw|seeing) (stars|spots)`,
   'nause\\w+|queasy|(threw|throw|throwing) up|vomit\\w*|puk\\w+|headaches?|migraines?|head rush',
   near('heart', 'racing|pounding', 2),
+  // People have many words for palpitations, and nobody reports on a heart that feels as usual.
+  '(heart|heart ?beat) (is|was|has|keeps?|kept|feels?|felt|go|went|does|did|start\\w*)(?! not in it)',
+  near(
+    'heart(?! rate)|heartbeat|pulse',
+    'flip\\w*|thump\\w*|jump\\w*|miss\\w*|weird\\w*|funny|strange\\w*|odd|rhythm|all over the place',
+  ),
 );
 
 const INJURY = anyOf(

@@ -19,7 +19,6 @@ import { keyOf, keyOfName } from '../text/phrases.ts';
 
 /** What people say in passing, and would not type into a search. */
 const NICKNAMES: ByLift<string[]> = {
-  'deadlift': ['dead lift', 'deads'],
   'two-hand-swing': ['two hander', 'two handed', 'double handed swing'],
   'one-arm-swing': ['single hand swing'],
   'hand-to-hand-swing': ['hand to hand'],

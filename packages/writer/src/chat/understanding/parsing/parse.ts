@@ -58,11 +58,12 @@ function groupingIn(has: Has, text: string): Grouping | undefined {
     bell: has('which_bell') && isMostOrLeast,
     // "My most trained lift".
     lift:
-      (has('which_lift') && !has('best')) || (isMostOrLeast && /(lift|exercise)( \?)?$/.test(text)),
+      (has('which_lift') && !has('best')) ||
+      (isMostOrLeast && /\b(lift|exercise)( \?)?$/.test(text)),
     weekday: has('weekday'),
     month: has('per_month') || (isRanked && has('month')),
     week: has('per_week') || (isRanked && has('week', 'where_in_program')),
-    session: has('per_session') || (isRanked && has('session', 'day')),
+    session: has('per_session') || (isRanked && has('session', 'day') && !has('record')),
   };
   return GROUPINGS.find(grouping => isNamed[grouping]);
 }

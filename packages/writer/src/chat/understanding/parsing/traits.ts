@@ -55,11 +55,14 @@ export const TRAITS = {
 
   past: ({ text, spans, today }) =>
     isPastTense(text) || (spans.some(span => isOver(span, today)) && !/\bwill\b/.test(text)),
+  since: ({ text }) => /\bsince\b/.test(text),
   so_far: ({ text }) => /\b(have i|i have)\b/.test(text),
   looks_ahead: ({ text }) => /\b(should|shall|need|can|could|will|supposed|meant)\b/.test(text),
   my: ({ text }) => /\b(my|mine|am i)\b/.test(text),
   // "Do I need one?"
   it: ({ text }) => /(?<!which) one( \?)?$/.test(text),
+  // No query keeps the figures that an answer gave.
+  that_amount: ({ text }) => /\b(that (bell|weight|far|fast|heavy)|g[eo]t there)\b/.test(text),
   question: ({ text }) => opensAsQuestion(text),
   open_question: ({ text }) => isOpenQuestion(text),
   statement: ({ text }) => isStatement(text),

@@ -1,7 +1,7 @@
 import type { TopicRule } from './rule.ts';
 
 export const BELL_RULES: TopicRule[] = [
-  { topic: 'conversion', strict: ['bell kg|lb -should -near'] },
+  { topic: 'conversion', strict: ['bell kg|lb -should -near -span -ever'], covers: 'volume' },
   {
     topic: 'my_bells',
     loose: ['owned bell', 'bought bell|weight|heavier -lift -can -when'],
@@ -27,7 +27,7 @@ export const BELL_RULES: TopicRule[] = [
     topic: 'next_bell',
     strict: [
       'heavier -span -sessions -good',
-      'bell near|can|should|will|how_to|when|requirement|enough|too_much',
+      'bell near|can|should|will|how_to|when|requirement|enough|too_much -session',
       'near weight|which_lift',
     ],
   },
@@ -54,7 +54,7 @@ export const DECISION_RULES: TopicRule[] = [
   {
     topic: 'why_today',
     strict: [
-      'light_day',
+      'light_day -weight',
       'why today|this_week -held -measure',
       'why too_easy|too_hard',
       'decision|affect session|today it',
@@ -85,6 +85,7 @@ export const DECISION_RULES: TopicRule[] = [
     loose: ['why raised|heavier -lifts', 'why rest|between_sets lowered'],
     covers: 'past compare',
   },
+  { topic: 'why_weight', strict: ['why weight|bell -reps -sets'] },
   {
     topic: 'decision',
     strict: [

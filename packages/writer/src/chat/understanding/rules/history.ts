@@ -38,14 +38,18 @@ export const HABIT_RULES: TopicRule[] = [
   },
   {
     topic: 'past_programs',
-    strict: ['program past|before which|what|how_many|when'],
+    strict: ['program past|before which|what|how_many|when|in_full'],
     covers: 'program_name',
   },
-  { topic: 'first', strict: ['when past bell -latest'] },
+  { topic: 'first', strict: ['when past bell -latest'], covers: 'heavier' },
   {
     topic: 'bell_history',
-    strict: ['heavier past when|how_long|sessions', 'how_long past weight|bell -session'],
-    covers: 'span',
+    strict: [
+      'heavier past when|how_long|sessions',
+      'how_long past weight|bell -session',
+      'when started|first it weight',
+    ],
+    covers: 'span that_amount',
   },
   { topic: 'estimate', strict: ['estimate'], covers: 'best most can' },
   { topic: 'neglected', strict: ['neglected which_lift|overall|what'], covers: 'span' },
@@ -137,7 +141,7 @@ export const FIGURE_RULES: TopicRule[] = [
     topic: 'total',
     strict: ['sessions|volume', 'how_many|measure span|past|sport|ever', 'measure lift|my -weight'],
   },
-  { topic: 'progress', strict: ['lift how|good|summary -one_day -what'] },
+  { topic: 'progress', strict: ['lift how|good|summary -one_day -what -it', 'lift how it -past'] },
   { topic: 'trend', strict: ['sport how -span -past'] },
   {
     topic: 'session',
@@ -148,7 +152,7 @@ export const FIGURE_RULES: TopicRule[] = [
   { topic: 'session', strict: ['what|how|which_lift past -so_far'] },
   {
     topic: 'progress',
-    strict: ['lift -question', 'how overall|session|lifting', 'summary -where'],
+    strict: ['lift -question -it', 'how overall|session|lifting', 'summary -where'],
   },
   { topic: 'finding', loose: ['where -lift -body'], covers: 'past progress best' },
 ];

@@ -36,6 +36,8 @@ const IN_CONTEXT: Rewrite[] = [
   [/\bform (last|the)\b/g, 'from $1'],
   [/\bhurt(?:s|ing)? my (progress|gains|strength|lifts|lifting|results|recovery)\b/g, 'harm my $1'],
   [/^((?:is|are) my [a-z ]+?)(?<!ing) (up|down)\b(?! or| to)/g, '$1 going $2'],
+  [/\bhow did ([^,?]+) feel\b/g, 'how hard was $1'],
+  [/^(was|were) (it|that|they) (hard|easy|tough)\b/g, 'how hard $1 $2'],
   [/^pull up (my|the|last|\d)/g, 'show $1'],
   [/\b(?:a few|few|several) (days|weeks|months|sessions)\b/g, '3 $1'],
   [/\bone (arm|hand|leg|rep|day|week|month|year|two)/g, '1 $1'],

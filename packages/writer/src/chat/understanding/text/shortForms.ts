@@ -83,6 +83,8 @@ export const SHORT_FORMS = {
   'reps': 'rpes',
   'volume': 'vol',
   'weight': 'wt',
+  'deadlift': 'dead lift, deadlifted, deadlifting',
+  'deadlifts': 'dead lifts, deads',
   'press': 'pres',
   'squat': 'squad',
   'squats': 'squads',

@@ -18,7 +18,7 @@ export const COACHING_SUBJECTS = {
     are/am we/i working on, heavy/hard week, kind/sort/type of week, all about, idea behind`,
   lighter_week: `deload, de load, lighter/light/easy/easier/recovery/down/rest week, back off week,
     taper, week lighter/easier, should/can i take a week off`,
-  light_day: 'light/lighter/easy/easier day/days',
+  light_day: 'light, light/lighter/easy/easier day/days',
   retest: 'retest, re test, test day/week, test, benchmark, reassess, assessment',
 
   heavier: `heavier, move/go/step/bump/size/level/jump up, went/gone up, bump/move me/it up, earn,

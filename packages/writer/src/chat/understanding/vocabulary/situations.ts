@@ -2,7 +2,7 @@
 export const SITUATION_SUBJECTS = {
   swap: `swap, substitute, substitution, sub, replace, replacement, alternative, instead, exchange,
     trade, something else, switch out, variation, modify, rather do, other/another option,
-    options for, change exercise, change the/this exercise`,
+    options for, change exercise, change the/this exercise, for good, permanently`,
   instead_of: 'instead of, in place of, rather than',
   dislike: `hate, dislike, not like/enjoy, can not stand, sick/tired of, fed up, bored, get rid,
     remove, leave out, avoid, do i have to do, scare, afraid, nervous, no room/space/bar,
