@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import './backHandler';
-import './textInputState';
+import './missingOnTheWeb';
 
 import { createFakePhone } from '@test/fakes/phone';
 import { createApiClient } from '@/data/remote/client';

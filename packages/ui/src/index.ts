@@ -33,6 +33,7 @@ export * from './layout/Section';
 export * from './layout/Sheet';
 export * from './layout/SheetHost';
 export { useHasOpenSheet } from './layout/sheetContext';
+export * from './layout/useHasLargeText';
 export * from './layout/useIsShortScreen';
 export * from './theme/OnDark';
 export * from './theme/PaletteProvider';

@@ -1,7 +1,7 @@
 import { LOGINS } from '@dev/samples/logins';
 import type { Analysis } from '@rung/domain';
 import type { Driver } from '../../preview/driver';
-import { scrollTo, type Tour } from './tour';
+import { scrollTo, tapInList, type Tour } from './tour';
 
 const CLEAN = { cause: 'Clean rep', cue: 'Keep it the same.' };
 const SHALLOW = { cause: 'Shallow', cue: 'Sit all the way down.' };
@@ -42,7 +42,8 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
     // The preview keeps clips only until it is reloaded.
     await page.route(/\/videos\/[^/]+$/, route => route.fulfill({ json: { clipBytes: 24e6 } }));
     await page.reload();
-    await tap('Progress', 'History', /Today/);
+    await tap('Progress', 'History');
+    await tapInList(driver, /Today/);
     await scrollTo(driver, 'Rep by rep');
     await shoot('filmed-history');
     await tap(/^Rep by rep/);
@@ -56,7 +57,9 @@ export const FILMED_SET_TOURS: Record<string, Tour> = {
     await filmSquats(driver);
     await tap('Save as a set', /^Effort 7/, 'Finish', 'Done');
     await page.reload();
-    await tap('Progress', 'History', /Today/, /^Rep by rep/);
+    await tap('Progress', 'History');
+    await tapInList(driver, /Today/);
+    await tap(/^Rep by rep/);
     await see('The clip was not kept');
     await shoot('filmed-free');
   },

@@ -1,5 +1,5 @@
 import { LOGINS } from '@dev/samples/logins';
-import { scrollTo, type Tour } from './tour';
+import { scrollTo, tapInList, type Tour } from './tour';
 
 export const FITTING_TOURS: Record<string, Tour> = {
   async experienced(driver) {
@@ -47,7 +47,8 @@ export const FITTING_TOURS: Record<string, Tour> = {
     await tap('Close', 'Back', 'Discard session', 'Discard it');
   },
 
-  async calendar({ tap, type, signIn, shoot }) {
+  async calendar(driver) {
+    const { tap, type, signIn, shoot } = driver;
     await signIn(LOGINS.veteran);
     await tap('Progress', 'History', 'The month before');
     await shoot('history-calendar');
@@ -57,7 +58,8 @@ export const FITTING_TOURS: Record<string, Tour> = {
     await shoot('history-lifts');
     await tap('Rack squat');
     await shoot('history-of-a-lift');
-    await tap(/, week \d+, day \d/, /^(Add a note on this session|Your note)/);
+    await tapInList(driver, /, week \d+, day \d/);
+    await tap(/^(Add a note on this session|Your note)/);
     await type('Your note', 'Hot garage, and the handle was slick.');
     await tap('Save');
     await shoot('past-session-note');

@@ -1,7 +1,7 @@
 import { LOGINS } from '@dev/samples/logins';
 import { DAY_MS } from '@rung/domain';
 import type { Page } from 'playwright-core';
-import { scrollTo, type Tour } from './tour';
+import { scrollTo, tapInList, type Tour } from './tour';
 
 async function swipeSheetDown(page: Page): Promise<void> {
   await page.getByLabel('Bottom sheet handle').hover();
@@ -47,14 +47,16 @@ export const QUESTION_TOURS: Record<string, Tour> = {
     await shoot('complex-done');
   },
 
-  async correctedCardio({ tap, type, signIn, shoot }) {
+  async correctedCardio(driver) {
+    const { tap, type, signIn, shoot } = driver;
     await signIn(LOGINS.returning);
     await tap(/^Cardio/);
     await type('Minutes', '27');
     await type('Distance in km (optional)', '5');
     await tap('Save', 'Done', 'Progress', 'History');
     await shoot('history-with-cardio');
-    await tap(/^Run Today/, /^Run 27:00/, 'Row', 'The day before');
+    await tapInList(driver, /^Run Today/);
+    await tap(/^Run 27:00/, 'Row', 'The day before');
     await shoot('cardio-correct');
     await tap('Save');
     await shoot('cardio-move');

@@ -1,6 +1,6 @@
 import { LOGINS } from '@dev/samples/logins';
 import { trainAsPlanned } from '../../preview/steps';
-import { scrollTo, type Tour } from './tour';
+import { scrollTo, tapInList, type Tour } from './tour';
 
 export const TRAINING_TOURS: Record<string, Tour> = {
   async account({ page, tap, type, shoot }) {
@@ -187,7 +187,7 @@ export const TRAINING_TOURS: Record<string, Tour> = {
     await shoot('progress-records');
     await tap('History');
     await shoot('history');
-    await tap(/, day\s\d/);
+    await tapInList(driver, /, day\s\d/);
     await shoot('past-session');
     await tap(/^Round 1/);
     await type('Reps', '0');

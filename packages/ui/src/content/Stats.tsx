@@ -15,7 +15,7 @@ export function Stats({ stats }: StatsProps): ReactNode {
       className={`flex-row flex-wrap gap-y-2 ${stats.length > 2 ? 'justify-between gap-x-4' : 'gap-x-10'}`}
     >
       {stats.map(({ value, label }) => (
-        <View key={label} accessible aria-label={`${value} ${label}`}>
+        <View key={label} accessible aria-label={`${value} ${label}`} className="max-w-full">
           <Text variant={size}>{value}</Text>
           <Text variant="small" tone="quiet">
             {label}

@@ -6,7 +6,9 @@ type TagProps = { label: string; isAccented?: boolean };
 
 export function Tag({ label, isAccented }: TagProps): ReactNode {
   return (
-    <View className={`rounded-full px-3 py-1.5 ${isAccented ? 'bg-tint' : 'bg-wash'}`}>
+    <View
+      className={`max-w-full rounded-control px-3 py-1.5 ${isAccented ? 'bg-tint' : 'bg-wash'}`}
+    >
       <Text variant="tag" tone={isAccented ? 'accent' : 'strong'}>
         {label}
       </Text>

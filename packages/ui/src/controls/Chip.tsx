@@ -19,7 +19,7 @@ export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): R
       role="button"
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-12 max-w-full min-w-12 flex-row items-center justify-center gap-1 rounded-full px-4 py-1 active:opacity-70 ${isSelected ? 'bg-accent' : unselected}`}
+      className={`min-h-12 max-w-full min-w-12 flex-row items-center justify-center gap-1 rounded-hero px-4 py-1 active:opacity-70 ${isSelected ? 'bg-accent' : unselected}`}
     >
       <Text variant="label" tone={tone} className="shrink">
         {label}

@@ -17,9 +17,9 @@ function Segment<Value>({ value, label, isSelected, onSelect }: SegmentProps<Val
       aria-checked={isSelected}
       hitSlop={{ top: 4, bottom: 4 }}
       onPress={() => onSelect(value)}
-      className={`min-h-10 min-w-12 grow items-center justify-center rounded-full px-2 active:opacity-70 ${isSelected ? 'bg-card' : ''}`}
+      className={`min-h-10 max-w-full min-w-12 grow items-center justify-center rounded-full px-2 active:opacity-70 ${isSelected ? 'bg-card' : ''}`}
     >
-      <Text variant="label" tone={isSelected ? 'accent' : 'quiet'}>
+      <Text variant="label" maxFontSizeMultiplier={1.5} tone={isSelected ? 'accent' : 'quiet'}>
         {label}
       </Text>
     </Touchable>

@@ -62,24 +62,24 @@ export function CameraScreen({
         )
       }
       footer={
-        <>
-          <Text
-            variant="small"
-            maxFontSizeMultiplier={1.3}
-            className="self-center rounded-full bg-scrim px-3 py-1"
-          >
-            {t('camera.private')}
-          </Text>
-          {phase === 'setting_up' ? (
+        phase === 'setting_up' ? (
+          <>
+            <Text
+              variant="small"
+              maxFontSizeMultiplier={1.3}
+              className="self-center rounded-control bg-scrim px-3 py-1 text-center"
+            >
+              {t('camera.private')}
+            </Text>
             <Button
               label={t('camera.startNow')}
               icon="play"
               onPress={() => setPhase('counting_down')}
             />
-          ) : (
-            <Button label={t('session.stop')} icon="square" onPress={() => setPhase('stopped')} />
-          )}
-        </>
+          </>
+        ) : (
+          <Button label={t('session.stop')} icon="square" onPress={() => setPhase('stopped')} />
+        )
       }
     >
       <CountReadout store={store} target={set.initial.amount} />

@@ -1,4 +1,4 @@
-import { IconButton, OnDark, Text } from '@rung/ui';
+import { IconButton, OnDark } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,16 +44,7 @@ export function CameraStage({
           {camera}
         </View>
         <View className="rounded-b-hero bg-scrim pb-3" style={{ paddingTop: top }}>
-          <Header action={turn} onBack={onBack}>
-            <Text
-              role="heading"
-              variant="emphasis"
-              maxFontSizeMultiplier={1.3}
-              className="text-center"
-            >
-              {title}
-            </Text>
-          </Header>
+          <Header action={turn} onBack={onBack} title={title} />
           <View className="items-center gap-1 px-gutter">{children}</View>
         </View>
         <View className="gap-2 px-gutter" style={{ paddingBottom: bottom + 12 }}>

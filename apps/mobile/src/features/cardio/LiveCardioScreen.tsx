@@ -1,4 +1,4 @@
-import { Button, IconButton, Screen, Text } from '@rung/ui';
+import { Button, IconButton, Screen } from '@rung/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -43,11 +43,8 @@ export function LiveCardioScreen(): ReactNode {
               onPress={() => setSheet('monitor')}
             />
           }
-        >
-          <Text role="heading" variant="lead" className="text-center">
-            {t(`cardio.modalities.${modality}`)}
-          </Text>
-        </Header>
+          title={t(`cardio.modalities.${modality}`)}
+        />
       }
       footer={
         <View className="flex-row flex-wrap gap-2">

@@ -1,4 +1,4 @@
-import { Screen, Text } from '@rung/ui';
+import { Screen } from '@rung/ui';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -56,13 +56,7 @@ export function ChatScreen(): ReactNode {
   return (
     <Screen
       hasOwnScroll={hasThread}
-      header={
-        <Header>
-          <Text role="heading" variant="lead" className="text-center">
-            {t('chat.title')}
-          </Text>
-        </Header>
-      }
+      header={<Header title={t('chat.title')} />}
       footer={
         isSubscriber ? (
           <Composer

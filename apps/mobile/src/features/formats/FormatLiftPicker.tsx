@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { canDoInFormat, type FormatKind, type LiftId } from '@rung/domain';
-import { Screen, Text } from '@rung/ui';
+import { Screen } from '@rung/ui';
 import type { ReactNode } from 'react';
 import { notify } from '@/application/notices';
 import { Header } from '@/components/Header';
@@ -30,16 +30,7 @@ export function FormatLiftPicker({ kind, onPick, onClose }: FormatLiftPickerProp
   }
 
   return (
-    <Screen
-      hasOwnScroll
-      header={
-        <Header onBack={onClose}>
-          <Text role="heading" variant="lead" className="text-center">
-            {t('formats.setup.changeLift')}
-          </Text>
-        </Header>
-      }
-    >
+    <Screen hasOwnScroll header={<Header onBack={onClose} title={t('formats.setup.changeLift')} />}>
       <LiftPicker canPick={canPick} measure="reps" onPick={pick} />
     </Screen>
   );

@@ -33,8 +33,8 @@ export function Leaderboard({ standings, isLoading }: LeaderboardProps): ReactNo
                 {rank}
               </Text>
               <View className="flex-1 gap-1.5">
-                <View className="flex-row gap-3">
-                  <Text variant="emphasis" numberOfLines={1} className="flex-1 text-left">
+                <View className="flex-row flex-wrap gap-x-3">
+                  <Text variant="emphasis" numberOfLines={1} className="grow text-left">
                     {name}
                   </Text>
                   <Text variant="emphasis">{volume}</Text>

@@ -1,5 +1,5 @@
 import { isAdapted, isSubstitute, TIRED_PERCENT, type Situation, type Today } from '@rung/domain';
-import { Button, Text } from '@rung/ui';
+import { Button, Text, useHasLargeText } from '@rung/ui';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -37,6 +37,7 @@ type AdaptedNoteProps = { plan: Today };
 /** What adapting has done to the next session, with the way to undo it. */
 export function AdaptedNote({ plan }: AdaptedNoteProps): ReactNode {
   const run = useRunAction();
+  const hasLargeText = useHasLargeText();
   const situation = useSituation();
   const { date, accepted, acceptedFor = date, openTargets } = situation;
   const isOffPlan = openTargets?.length === 0;
@@ -46,8 +47,8 @@ export function AdaptedNote({ plan }: AdaptedNoteProps): ReactNode {
   if (isOffPlan || reasons.length === 0) return null;
 
   return (
-    <View className="flex-row items-center gap-3 rounded-control bg-tint px-4 py-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 rounded-control bg-tint px-4 py-2">
+      <View className={hasLargeText ? 'w-full' : 'flex-1'}>
         {acceptedFor > date && (
           <Text variant="label">
             {t('coach.adapted.forDay', { weekday: dayjs(acceptedFor).format('dddd') })}

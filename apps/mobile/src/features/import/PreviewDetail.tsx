@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { Screen, Text } from '@rung/ui';
+import { Screen } from '@rung/ui';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Header } from '@/components/Header';
 
@@ -13,23 +13,7 @@ type PreviewDetailProps = PropsWithChildren<{
 export function PreviewDetail({ title, footer, onBack, children }: PreviewDetailProps): ReactNode {
   usePreventRemove(true, onBack);
   return (
-    <Screen
-      hasOwnScroll
-      footer={footer}
-      header={
-        <Header onBack={onBack}>
-          <Text
-            role="heading"
-            variant="emphasis"
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={2}
-            className="text-center"
-          >
-            {title}
-          </Text>
-        </Header>
-      }
-    >
+    <Screen hasOwnScroll footer={footer} header={<Header onBack={onBack} title={title} />}>
       {children}
     </Screen>
   );

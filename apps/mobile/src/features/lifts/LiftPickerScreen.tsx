@@ -1,5 +1,5 @@
 import type { LiftId } from '@rung/domain';
-import { Screen, Text } from '@rung/ui';
+import { Screen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { pickLift } from '@/application/session/lifts';
@@ -26,16 +26,7 @@ export function LiftPickerScreen({ navigation }: ScreenProps<'LiftPicker'>): Rea
 
   const title = isTraining ? t('session.addLift') : t('home.offPlan');
   return (
-    <Screen
-      hasOwnScroll
-      header={
-        <Header>
-          <Text role="heading" variant="lead" className="text-center">
-            {title}
-          </Text>
-        </Header>
-      }
-    >
+    <Screen hasOwnScroll header={<Header title={title} />}>
       {!isTraining && (
         <View className="px-gutter pt-3">
           <DayStepper date={date} onChange={setDate} />

@@ -9,7 +9,7 @@ import {
   type LiftNames,
   type RoutineLift,
 } from '@rung/domain';
-import { Button, EmptyState, FieldError, Screen, Section, Text } from '@rung/ui';
+import { Button, EmptyState, FieldError, Screen, Section } from '@rung/ui';
 import { dequal } from 'dequal/lite';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -74,13 +74,7 @@ export function RoutineEditorScreen({
 
   return (
     <Screen
-      header={
-        <Header>
-          <Text role="heading" variant="lead" className="text-center">
-            {opened ? t('routines.edit') : t('routines.new')}
-          </Text>
-        </Header>
-      }
+      header={<Header title={opened ? t('routines.edit') : t('routines.new')} />}
       footer={
         lifts.length === 0 ? (
           <Button label={t('routines.editor.add')} icon="plus" onPress={addLifts} />

@@ -1,5 +1,5 @@
 import { ROUTINE_LIMITS, suggestedRanges, type LiftId } from '@rung/domain';
-import { Button, Screen, Text } from '@rung/ui';
+import { Button, Screen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import { notifyError } from '@/application/notices';
 import { Header } from '@/components/Header';
@@ -35,13 +35,7 @@ export function RoutineLiftsScreen({ route, navigation }: ScreenProps<'RoutineLi
   return (
     <Screen
       hasOwnScroll
-      header={
-        <Header>
-          <Text role="heading" variant="lead" className="text-center">
-            {t('routines.editor.add')}
-          </Text>
-        </Header>
-      }
+      header={<Header title={t('routines.editor.add')} />}
       footer={
         <Button
           label={t('routines.picker.add', { count: pickedIds.length })}

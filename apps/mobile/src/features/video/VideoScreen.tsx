@@ -1,6 +1,6 @@
 import { MAX_CLIP } from '@rung/contract';
 import { isOwnLift } from '@rung/domain';
-import { Button, Card, Intro, Screen, Text } from '@rung/ui';
+import { Button, Card, Intro, Screen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
 import type { UserContext } from '@/application/context';
 import { Header } from '@/components/Header';
@@ -65,13 +65,7 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactN
   }
   return (
     <Screen
-      header={
-        <Header>
-          <Text variant="emphasis" className="text-center">
-            {title}
-          </Text>
-        </Header>
-      }
+      header={<Header title={title} />}
       footer={
         <>
           <Button

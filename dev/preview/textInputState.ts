@@ -1,4 +1,0 @@
-import { TextInput } from 'react-native';
-
-// An input in a sheet calls this when it loses focus, and react-native-web does not have it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
