@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './backHandler';
 import './missingOnTheWeb';
 
 import { createFakePhone } from '@test/fakes/phone';
