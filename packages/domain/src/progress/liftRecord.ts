@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar.ts';
+import { daysBetween, type LocalDate } from '../calendar.ts';
 import { entriesOf, type ByLift } from '../catalogue/byLift.ts';
 import type { Outcome } from '../coach/decide.ts';
 import type { Position } from '../coach/position.ts';
@@ -33,6 +33,7 @@ export type LiftRecord = {
 
 const RECENT_SESSIONS = 3;
 const SESSIONS_IN_TREND = 5;
+const LONGEST_GAP_IN_TREND_DAYS = 56;
 export const SESSIONS_FOR_VERDICT = 3;
 
 export function timedBestOf(
@@ -106,10 +107,20 @@ export function recordOf(performance: Performance, outcome: Outcome | null): Lif
   };
 }
 
-export function trendVerdict({ recentFull }: LiftRecord): Verdict | 'too_early' {
-  const first = recentFull[0];
-  const latest = recentFull.at(-1);
-  return first && latest && recentFull.length >= SESSIONS_FOR_VERDICT
+/** The latest full sessions, without those from before a long time away from the lift. */
+export function sessionsInTrend({ recentFull }: LiftRecord): Performance[] {
+  const lastBeforeGap = recentFull.findLastIndex(({ date }, index) => {
+    const next = recentFull[index + 1];
+    return next !== undefined && daysBetween(date, next.date) > LONGEST_GAP_IN_TREND_DAYS;
+  });
+  return recentFull.slice(lastBeforeGap + 1);
+}
+
+export function trendVerdict(record: LiftRecord): Verdict | 'too_early' {
+  const sessions = sessionsInTrend(record);
+  const first = sessions[0];
+  const latest = sessions.at(-1);
+  return first && latest && sessions.length >= SESSIONS_FOR_VERDICT
     ? compare(first, latest)
     : 'too_early';
 }

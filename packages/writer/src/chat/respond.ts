@@ -9,6 +9,15 @@ import type { WholeTraining } from './logbook.ts';
 import { contextOf, queryOf, type LastAnswer, type Understanding } from './query.ts';
 import { followUpsOf, wordQuery } from './suggestions.ts';
 
+/** Leaves out a paragraph that the answer to an earlier question of the message had. */
+function joinTexts(replies: Reply[]): string {
+  const paragraphs: string[] = [];
+  for (const { text } of replies) {
+    paragraphs.push(...text.split('\n\n').filter(paragraph => !paragraphs.includes(paragraph)));
+  }
+  return paragraphs.join('\n\n');
+}
+
 export type ChatResponse = {
   message: Required<Omit<ChatMessage, 'id' | 'role'>>;
   /** Null when chat only asked back, so that a follow-up goes on from the answer before. */
@@ -80,7 +89,7 @@ export async function respond(
 
   const suggestions = (replies.at(-1)?.followUps ?? []).map(query => wordQuery(query, training));
   const message = {
-    text: distinct(replies.flatMap(({ text }) => text.split('\n\n'))).join('\n\n'),
+    text: joinTexts(replies),
     citations: distinct(replies.flatMap(({ citations }) => citations)),
     leadsToAdapting: replies.some(({ leadsToAdapting }) => leadsToAdapting),
     actions: distinct(replies.flatMap(({ actions = [] }) => actions)),

@@ -266,3 +266,24 @@ it('leaves a run out of the effort of a period that has lifting', async () => {
 
   expect((await ask(training, 'how hard was this week')).text).toMatch(/^Your effort averaged 7 /);
 });
+
+it('leaves sessions from before a long gap out of the latest trend', async () => {
+  const training = trainingOf([
+    sessionOn('2026-10-05', { reps: 7 }),
+    sessionOn('2026-12-28', { reps: 5 }),
+    sessionOn('2026-12-30', { reps: 6 }),
+    sessionOn('2027-01-04', { reps: 7 }),
+  ]);
+
+  expect((await ask(training, 'is my goblet squat improving')).text).toContain(
+    'is improving over its last 3 full sessions',
+  );
+});
+
+it('lists the work of each session, also where two were alike', async () => {
+  const training = trainingOf([sessionOn('2026-12-30'), sessionOn('2027-01-04')]);
+
+  const { text } = await ask(training, 'show my last 2 goblet squat sessions');
+
+  expect(text.match(/• Goblet squat/g)).toHaveLength(2);
+});

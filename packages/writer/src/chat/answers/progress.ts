@@ -7,6 +7,7 @@ import {
   nameInSentence,
   plural,
   SESSIONS_FOR_VERDICT,
+  sessionsInTrend,
   spellCount,
   trendVerdict,
   type LiftId,
@@ -62,16 +63,18 @@ function fullSessionsOf(liftId: LiftId, reports: Report[]): LiftSession[] {
 
 function describeLatestTrend(liftId: LiftId, { coach }: WholeTraining): string | null {
   const record = coach.records[liftId];
-  const verdict = record && trendVerdict(record);
-  const first = record?.recentFull[0];
-  const last = record?.recentFull.at(-1);
-  if (!first || !last || !verdict || verdict === 'too_early') return null;
+  if (!record) return null;
+  const verdict = trendVerdict(record);
+  const sessions = sessionsInTrend(record);
+  const first = sessions[0];
+  const last = sessions.at(-1);
+  if (!first || !last || verdict === 'too_early') return null;
 
   const [from, to] = [first, last].map(each => formatPerformance(liftId, each, coach.profile.unit));
   const rest =
     first.restS === last.restS ? '' : `, with the rest from ${first.restS} s to ${last.restS} s`;
   const change = from === to ? `at ${to}${rest}` : `from ${from} to ${to}`;
-  return `${yourLift(coach, liftId)} ${VERDICTS[verdict]} over its last ${record.recentFull.length} full sessions, ${change}.`;
+  return `${yourLift(coach, liftId)} ${VERDICTS[verdict]} over its last ${sessions.length} full sessions, ${change}.`;
 }
 
 async function progressOfLift(
