@@ -6,6 +6,8 @@ import {
   testSecondsOf,
   type CoachState,
   type LiftId,
+  type Session,
+  type Target,
 } from '@rung/domain';
 import { Button, Card, Stats, Text, useIsShortScreen } from '@rung/ui';
 import { useState, type ReactNode } from 'react';
@@ -27,6 +29,16 @@ function describeLastTime({ records, profile }: CoachState, liftId: LiftId): str
   return t('session.lastTime', { what: describePerformance(liftId, last, profile.unit) });
 }
 
+function describePlace({ targets }: Session, target: Target | null): string {
+  if (!target) return t('session.offPlan');
+  // A lift shares its place with the variant that it was swapped for.
+  const places = [...new Set(targets.map(({ programLiftId }) => programLiftId))];
+  return t('session.place', {
+    number: places.indexOf(target.programLiftId) + 1,
+    total: places.length,
+  });
+}
+
 type LiftCardProps = Pick<LiftStageProps, 'open' | 'lift'> & { loadKg: number };
 
 export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
@@ -41,11 +53,6 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
   const close = (): void => setSheet(null);
   const hasNote = Boolean(liftNotes[liftId]);
   const isFirstSetEver = Object.keys(records).length === 0 && !open.session.sets.some(isWorkingSet);
-  // A lift shares its place with the variant that it was swapped for.
-  const places = [...new Set(open.session.targets.map(({ programLiftId }) => programLiftId))];
-  const place = target
-    ? t('session.place', { number: places.indexOf(target.programLiftId) + 1, total: places.length })
-    : t('session.offPlan');
 
   return (
     <>
@@ -54,7 +61,7 @@ export function LiftCard({ open, lift, loadKg }: LiftCardProps): ReactNode {
           <View className="flex-1">
             <Text variant="small" tone="quiet">
               {joinWithDots(
-                place,
+                describePlace(open.session, target),
                 loadKg > 0 && formatLoad(liftId, loadKg, unit),
                 sides === 2 && testSecondsOf(target) === null && t('session.eachSide'),
               )}
