@@ -58,7 +58,7 @@ export const FITTING_TOURS: Record<string, Tour> = {
     await shoot('history-lifts');
     await tap('Rack squat');
     await shoot('history-of-a-lift');
-    await tapInList(driver, /, week \d+, day \d/);
+    await tapInList(driver, /, day\s\d/);
     await tap(/^(Add a note on this session|Your note)/);
     await type('Your note', 'Hot garage, and the handle was slick.');
     await tap('Save');

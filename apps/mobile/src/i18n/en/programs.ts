@@ -43,5 +43,5 @@ export const programs = {
   daysAWeek: 'Days a week',
   week: 'Week {{week}}',
   retestOf: '{{title}}, retest',
-  dayOf: '{{title}}, week {{week}}, day {{day}}',
+  dayOf: '{{title}}, week\u00a0{{week}}, day\u00a0{{day}}',
 } as const;
