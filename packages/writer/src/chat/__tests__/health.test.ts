@@ -8,6 +8,7 @@ describe('a sign of an emergency', () => {
     'I got chest pain and felt dizzy during my last set',
     'chset pian after swings',
     'my chest feels really tight',
+    'feels like an elephant sitting on me',
     'I passed out during swings',
     'everything went black for a second',
     'short of breath just sitting on the couch',
@@ -115,3 +116,10 @@ describe('other symptoms', () => {
     );
   });
 });
+
+it.each(['feels like a vice around me', 'felt as if someone was standing on me'])(
+  'says when to call for help if it cannot follow "%s"',
+  async question => {
+    expect((await ask(training, question)).text).toContain('Call emergency services at once');
+  },
+);

@@ -34,7 +34,7 @@ const HEART = [
     `${HURTS}|tight\\w*|pressure|crush\\w+|squeez\\w+|stabbing|burning|heaviness`,
   ),
   `chest ${upTo(1)}(feels?|felt|is|went) ${upTo(1)}(heavy|weird|funny|strange|odd)`,
-  '(sitting|weight|elephant|band) (on|around|across) my chest|angina|heart attack|cardiac',
+  '(sitting|weight|band) (on|around|across) my chest|elephant (\\w+ )?on|angina|heart attack|cardiac',
   near(HURTS, 'jaw|down my left arm'),
   near('heart|heartbeat|pulse', 'irregular|flutter\\w*|skip\\w*|erratic'),
   near('heart|chest', 'explod\\w+|burst\\w*', 6),
@@ -171,6 +171,7 @@ export const SIGNS: [HealthTopic, RegExp][] = [
 const VITAL_WORDS = anyOf(
   'heart(?! rate)|chest|head|face|throat|eyes?|breath\\w*|blood|weak|unwell|sick|sudden\\w*|help me',
   'feel\\w* (\\w+ )?(strange|weird|funny|wrong)',
+  '(feel\\w*|felt) (like|as if) (an?|some\\w+)',
 );
 
 export function hasVitalWord(text: string): boolean {
